@@ -1,0 +1,133 @@
+const { defineConfig, globalIgnores } = require("eslint/config")
+const expoConfig = require("eslint-config-expo/flat")
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"]
+
+const IMPORT_ZONES = [
+  { target: "src/lib", from: ["src/components", "src/screens"] },
+  { target: "src/components", from: "src/screens" },
+  {
+    target: ["src/lib", "src/components", "src/screens"],
+    from: "src/navigation",
+    except: ["./routes.ts"],
+  },
+  { target: "src/components/ui", from: "src/components", except: ["./ui"] },
+  { target: "src/components/ui", from: "src/lib", except: ["./theme", "./i18n", "./text"] },
+  {
+    target: ["src/*.tsx", "src/!(platform)/**"],
+    from: "src/platform",
+    message: "Only index.ts and dev/ import src/platform. Use Services.",
+  },
+  { target: ["src", "index.ts"], from: ["dev", "test"] },
+]
+
+const BARREL_IMPORTS = [
+  "lucide-react-native",
+  "@expo-google-fonts/inter",
+  "@expo-google-fonts/fraunces",
+].map(name => ({ name, allowTypeImports: true, message: "Import a single icon or font weight." }))
+const AXIOS_IMPORT = { name: "axios", message: "Only src/lib/api imports axios." }
+const SQL_IMPORTS = {
+  group: ["kysely", "expo-sqlite", "@/lib/database/*", "@/lib/**/storage", "@/lib/**/*Storage"],
+  message: "Screens and components read and write through a feature's hooks.",
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    "**/dist/",
+    "**/dist-web/",
+    "**/.expo/",
+    "server/",
+    "dev/public/sqlite-wasm/",
+    "src/lib/api/generated.ts",
+    "src/uniwind-env.d.ts",
+  ]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: true } },
+    rules: {
+      // tsc reports the same faults without parsing every dependency a second time.
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@{,dev,test}/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: ["builtin"],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      "no-nested-ternary": "error",
+    },
+  },
+  {
+    files: ["**/*.ts"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+    },
+  },
+  {
+    files: ["index.ts", "src/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+      "import/no-nodejs-modules": "error",
+      "no-restricted-imports": ["error", { paths: [...BARREL_IMPORTS, AXIOS_IMPORT] }],
+      "no-restricted-globals": [
+        "error",
+        "window",
+        "document",
+        "navigator",
+        "localStorage",
+        "Buffer",
+        "__DEV__",
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value='web'], Property[key.name='web']",
+          message: "src/ has no web branch. Hand a stand-in in from dev/.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**/*.web.*"],
+    rules: {
+      "no-restricted-syntax": ["error", { selector: "Program", message: "src/ has no web file." }],
+    },
+  },
+  {
+    files: ["src/lib/api/**"],
+    rules: { "no-restricted-imports": ["error", { paths: BARREL_IMPORTS }] },
+  },
+  {
+    files: ["src/{screens,components,navigation}/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: [...BARREL_IMPORTS, AXIOS_IMPORT], patterns: [SQL_IMPORTS] },
+      ],
+    },
+  },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } },
+  },
+])
