@@ -1,0 +1,3 @@
+export const CARD_SYSTEMS = ["rider_waite", "thoth", "marseille", "lenormand", "custom"] as const
+
+export type CardSystem = (typeof CARD_SYSTEMS)[number]

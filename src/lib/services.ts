@@ -1,0 +1,155 @@
+import { createContext, use, type ComponentType } from "react"
+
+import type { Entitlement, Plan, Product } from "./billing/schema"
+import type { SqlConnection } from "./database/createDatabase"
+import type { Pace } from "./profile/schema"
+
+type Unsubscribe = () => void
+
+export interface Clock {
+  getNow(): Date
+  /** Calls `listener` when the time may have jumped, such as on a return to the foreground. */
+  subscribe(listener: () => void): Unsubscribe
+}
+
+export interface Connectivity {
+  isOnline(): Promise<boolean>
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  removeItem(key: string): Promise<void>
+}
+
+/** Every method rejects with a `BillingError` on failure. */
+export interface BillingService {
+  getProducts(): Promise<Product[]>
+  purchase(plan: Plan): Promise<Entitlement>
+  restore(): Promise<Entitlement>
+  getEntitlement(): Promise<Entitlement>
+}
+
+export interface ReminderService {
+  requestPermission(): Promise<boolean>
+  /** Replaces all scheduled reminders. `time` is a wall-clock "HH:mm". */
+  schedule(pace: Pace, time: string): Promise<void>
+  cancelAll(): Promise<void>
+}
+
+export interface SystemSettings {
+  /** Never prompts. False while the user has not been asked. */
+  isNotificationPermissionDenied(): Promise<boolean>
+  openAppSettings(): Promise<void>
+}
+
+export type PhotoSource = "camera" | "gallery"
+export type PhotoPickResult = { status: "denied" } | { status: "granted"; uris: string[] }
+
+export interface PhotoPicker {
+  /** `uris` is empty when the user cancels. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>
+  /** The result of a pick during which Android killed the process. */
+  getPendingUris(): Promise<string[]>
+}
+
+export type JpegImage = { bytes: Uint8Array; width: number; height: number }
+
+export interface ImageEncoder {
+  /** Always re-encodes, which removes metadata, and never upscales. `maxEdge` is in pixels. */
+  encodeJpeg(uri: string, maxEdge: number): Promise<JpegImage>
+}
+
+export type PhotoFile = { photoId: string; modifiedAt: Date }
+
+/** Photo files by photo id. `getUri` and `readBytes` return null for a file that is absent. */
+export interface PhotoFileStorage {
+  getUri(photoId: string): Promise<string | null>
+  readBytes(photoId: string): Promise<Uint8Array | null>
+  /** Atomic: an interrupted write leaves no file under `photoId`. */
+  writeBytes(photoId: string, bytes: Uint8Array): Promise<void>
+  listFiles(): Promise<PhotoFile[]>
+  deleteFile(photoId: string): Promise<void>
+}
+
+export interface InputFile {
+  name: string
+  byteCount: number
+  readBytes(offset: number, length: number): Promise<Uint8Array>
+}
+
+export interface OutputFile {
+  appendBytes(bytes: Uint8Array): Promise<void>
+  /** Returns the URI of the complete file. */
+  close(): Promise<string>
+  discard(): Promise<void>
+}
+
+export interface DocumentService {
+  /** Returns null when the user cancels. */
+  pickFile(): Promise<InputFile | null>
+  createFile(fileName: string): Promise<OutputFile>
+  /** Returns the URI of the PDF file. */
+  createPdf(fileName: string, html: string): Promise<string>
+  shareFile(uri: string, mimeType: string): Promise<void>
+  /** Reads a bundled asset, such as a font, given the value that importing it yields. */
+  readAssetBytes(assetModule: number): Promise<Uint8Array>
+}
+
+export interface DeviceAuthentication {
+  /** False when the device has neither biometrics nor a passcode. */
+  isAvailable(): Promise<boolean>
+  authenticateUser(promptMessage: string): Promise<boolean>
+  setAppSwitcherProtection(isEnabled: boolean): Promise<void>
+}
+
+export type OAuthProvider = "apple" | "google"
+export type OAuthCredential = { idToken: string; nonce: string }
+
+export interface OAuthService {
+  /** The providers that have a client id. */
+  providers: OAuthProvider[]
+  /** Returns null when the user cancels. */
+  requestCredential(provider: OAuthProvider): Promise<OAuthCredential | null>
+}
+
+export type DateTimePickerProps = {
+  mode: "date" | "time" | "datetime"
+  title: string
+  value: Date
+  minimumDate?: Date
+  maximumDate?: Date
+  onConfirm: (value: Date) => void
+  onCancel: () => void
+}
+
+/** Everything that the app needs from the device. An entry point builds it and passes it to App. */
+export type Services = {
+  /** Null in a build that has no server. */
+  apiUrl: string | null
+  openSqlConnection: () => Promise<SqlConnection>
+  keyValueStorage: KeyValueStorage
+  secureStorage: KeyValueStorage
+  clock: Clock
+  connectivity: Connectivity
+  billing: BillingService
+  reminders: ReminderService
+  systemSettings: SystemSettings
+  photoPicker: PhotoPicker
+  imageEncoder: ImageEncoder
+  photoFiles: PhotoFileStorage
+  documents: DocumentService
+  deviceAuthentication: DeviceAuthentication
+  oauth: OAuthService
+  /** A modal picker that is open for as long as it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = use(ServicesContext)
+  if (!services) throw new Error("useServices was called outside ServicesContext")
+  return services
+}
