@@ -1,0 +1,27 @@
+import type { ImageEncoder } from "@/lib/services"
+
+export interface FakeImageEncoder extends ImageEncoder {
+  markUnreadable(uri: string): void
+}
+
+const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xe0]
+const JPEG_TRAILER = [0xff, 0xd9]
+
+/** Treats every source as a large 4:3 image. The bytes are the URI between JPEG markers. */
+export function createFakeImageEncoder(): FakeImageEncoder {
+  const unreadableUris = new Set<string>()
+
+  return {
+    async encodeJpeg(uri, maxEdge) {
+      if (unreadableUris.has(uri)) throw new Error(`Cannot decode the image at uri "${uri}"`)
+      return {
+        bytes: Uint8Array.from([...JPEG_HEADER, ...new TextEncoder().encode(uri), ...JPEG_TRAILER]),
+        width: maxEdge,
+        height: Math.round((maxEdge * 3) / 4),
+      }
+    },
+    markUnreadable(uri) {
+      unreadableUris.add(uri)
+    },
+  }
+}

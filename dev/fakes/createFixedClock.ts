@@ -1,0 +1,5 @@
+import type { Clock } from "@/lib/services"
+
+export function createFixedClock(time: Date): Clock {
+  return { getNow: () => new Date(time), subscribe: () => () => {} }
+}

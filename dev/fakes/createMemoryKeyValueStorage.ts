@@ -1,0 +1,15 @@
+import type { KeyValueStorage } from "@/lib/services"
+
+export function createMemoryKeyValueStorage(): KeyValueStorage {
+  const items = new Map<string, string>()
+
+  return {
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value)
+    },
+    async removeItem(key) {
+      items.delete(key)
+    },
+  }
+}

@@ -1,0 +1,48 @@
+import type { Services } from "@/lib/services"
+import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
+import { createAdjustableConnectivity } from "@dev/fakes/createAdjustableConnectivity"
+import { createFakeBillingService } from "@dev/fakes/createFakeBillingService"
+import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
+import { createFakeDocumentService } from "@dev/fakes/createFakeDocumentService"
+import { createFakeImageEncoder } from "@dev/fakes/createFakeImageEncoder"
+import { createFakeOAuthService } from "@dev/fakes/createFakeOAuthService"
+import { createFakePhotoPicker } from "@dev/fakes/createFakePhotoPicker"
+import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
+import { createFixedClock } from "@dev/fakes/createFixedClock"
+import { createMemoryKeyValueStorage } from "@dev/fakes/createMemoryKeyValueStorage"
+import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileStorage"
+
+import { createTestSqlStorage } from "./createTestSqlStorage"
+import { TestDateTimePicker } from "./TestDateTimePicker"
+
+export const TEST_START_TIME = new Date("2027-01-08T09:00:00Z")
+
+export type TestServices = ReturnType<typeof createTestServices>
+
+/** The services of one device. Each fake keeps its controls, and the clock stands still. */
+export function createTestServices({ apiUrl = null }: { apiUrl?: string | null } = {}) {
+  const clock = createAdjustableClock(createFixedClock(TEST_START_TIME))
+  const reminders = createFakeReminderService()
+  const sqlStorage = createTestSqlStorage()
+
+  const services = {
+    apiUrl,
+    openSqlConnection: sqlStorage.openConnection,
+    keyValueStorage: createMemoryKeyValueStorage(),
+    secureStorage: createMemoryKeyValueStorage(),
+    clock,
+    connectivity: createAdjustableConnectivity(),
+    billing: createFakeBillingService(clock),
+    reminders,
+    systemSettings: reminders,
+    photoPicker: createFakePhotoPicker(),
+    imageEncoder: createFakeImageEncoder(),
+    photoFiles: createMemoryPhotoFileStorage(clock),
+    documents: createFakeDocumentService(),
+    deviceAuthentication: createFakeDeviceAuthentication(),
+    oauth: createFakeOAuthService(),
+    DateTimePicker: TestDateTimePicker,
+  } satisfies Services
+
+  return { ...services, sqlStorage }
+}
