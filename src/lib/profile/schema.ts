@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import type { RecordMetadata } from "@/lib/records/metadata"
 import { createRequiredTextSchema } from "@/lib/text/schema"
 
 export const ARCHETYPES = [
@@ -28,3 +29,6 @@ export const profileContentSchema = z.object({
 export type Archetype = (typeof ARCHETYPES)[number]
 export type Pace = (typeof PACES)[number]
 export type ProfileContent = z.infer<typeof profileContentSchema>
+
+/** The record id is the owner id, so each owner has one profile. */
+export type Profile = RecordMetadata & { recordType: "profile"; content: ProfileContent }

@@ -1,3 +1,20 @@
 import type { Translations } from "../en"
 
-export const dates: Translations["dates"] = {}
+const patterns = {
+  shortDayMonth: "D. MMM",
+  shortDayMonthYear: "D. MMM YYYY",
+  shortWeekdayDayMonth: "ddd, D. MMM",
+  weekdayDayMonth: "dddd, D. MMMM",
+  dayMonthYear: "D. MMMM YYYY",
+  monthYear: "MMMM YYYY",
+  shortMonth: "MMM",
+  weekday: "dddd",
+  shortWeekday: "dd",
+}
+
+export const dates: Translations["dates"] = {
+  today: "Heute",
+  yesterday: "Gestern",
+  dayFirst: patterns,
+  monthFirst: patterns,
+}

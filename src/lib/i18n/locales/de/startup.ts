@@ -1,3 +1,13 @@
 import type { Translations } from "../en"
 
-export const startup: Translations["startup"] = {}
+export const startup: Translations["startup"] = {
+  openFailed: {
+    title: "Dein Tagebuch ließ sich nicht öffnen",
+    body: "Nichts wurde gelöscht. Prüfe, ob auf deinem Handy noch Platz ist, und versuche es erneut.",
+  },
+  crashed: {
+    title: "Etwas ist schiefgegangen",
+    body: "Alles, was du gespeichert hast, ist noch da.",
+  },
+  writeFailed: "Das hat nicht geklappt. Bitte versuche es erneut.",
+}

@@ -1,3 +1,9 @@
 import type { Translations } from "../en"
 
-export const validation: Translations["validation"] = {}
+export const validation: Translations["validation"] = {
+  required: "Das darf nicht leer sein.",
+  tooLong: "Das ist etwas zu lang. Kürze es, um zu speichern.",
+  tooMany: "So viele passen hier nicht. Entferne ein paar, um zu speichern.",
+  tooMuchFormatting: "Hier ist zu viel formatiert. Entferne etwas davon, um zu speichern.",
+  outOfRange: "Gib eine Zahl von 1 bis 999 ein.",
+}

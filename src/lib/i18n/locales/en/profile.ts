@@ -1,1 +1,3 @@
-export const profile = {}
+export const profile = {
+  defaultPenName: "Traveler",
+}

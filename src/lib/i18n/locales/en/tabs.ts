@@ -1,1 +1,7 @@
-export const tabs = {}
+export const tabs = {
+  home: "Home",
+  journal: "Journal",
+  calendar: "Calendar",
+  statistics: "Patterns",
+  decks: "Decks",
+}

@@ -1,1 +1,7 @@
-export const validation = {}
+export const validation = {
+  required: "This can’t be empty.",
+  tooLong: "This is a little too long. Shorten it to save.",
+  tooMany: "That’s more than fits here. Remove a few to save.",
+  tooMuchFormatting: "This has too much formatting. Remove some to save.",
+  outOfRange: "Enter a number from 1 to 999.",
+}

@@ -1,3 +1,20 @@
 import type { Translations } from "../en"
 
-export const dates: Translations["dates"] = {}
+const patterns = {
+  shortDayMonth: "D MMM",
+  shortDayMonthYear: "D MMM YYYY",
+  shortWeekdayDayMonth: "ddd D MMM",
+  weekdayDayMonth: "dddd, D [de] MMMM",
+  dayMonthYear: "D [de] MMMM [de] YYYY",
+  monthYear: "MMMM [de] YYYY",
+  shortMonth: "MMM",
+  weekday: "dddd",
+  shortWeekday: "dd",
+}
+
+export const dates: Translations["dates"] = {
+  today: "Hoy",
+  yesterday: "Ayer",
+  dayFirst: patterns,
+  monthFirst: patterns,
+}

@@ -1,3 +1,5 @@
 import type { Translations } from "../en"
 
-export const profile: Translations["profile"] = {}
+export const profile: Translations["profile"] = {
+  defaultPenName: "Caminante",
+}

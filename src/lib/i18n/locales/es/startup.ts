@@ -1,3 +1,10 @@
 import type { Translations } from "../en"
 
-export const startup: Translations["startup"] = {}
+export const startup: Translations["startup"] = {
+  openFailed: {
+    title: "Tu diario no se ha abierto",
+    body: "No se ha borrado nada. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.",
+  },
+  crashed: { title: "Algo ha salido mal", body: "Todo lo que guardaste sigue aquí." },
+  writeFailed: "No ha funcionado. Vuelve a intentarlo.",
+}

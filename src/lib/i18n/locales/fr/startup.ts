@@ -1,3 +1,13 @@
 import type { Translations } from "../en"
 
-export const startup: Translations["startup"] = {}
+export const startup: Translations["startup"] = {
+  openFailed: {
+    title: "Ton journal ne s’est pas ouvert",
+    body: "Rien n’a été supprimé. Vérifie qu’il reste de la place sur ton téléphone, puis réessaie.",
+  },
+  crashed: {
+    title: "Un problème est survenu",
+    body: "Tout ce que tu as enregistré est toujours là.",
+  },
+  writeFailed: "Cela n’a pas fonctionné. Réessaie.",
+}

@@ -1,3 +1,9 @@
 import type { Translations } from "../en"
 
-export const validation: Translations["validation"] = {}
+export const validation: Translations["validation"] = {
+  required: "Ce champ ne peut pas rester vide.",
+  tooLong: "C’est un peu trop long. Raccourcis pour enregistrer.",
+  tooMany: "Il y en a trop. Retires-en pour enregistrer.",
+  tooMuchFormatting: "Il y a trop de mise en forme. Retires-en pour enregistrer.",
+  outOfRange: "Saisis un nombre de 1 à 999.",
+}

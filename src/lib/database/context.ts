@@ -1,0 +1,11 @@
+import { createContext, use } from "react"
+
+import type { Database } from "./createDatabase"
+
+export const DatabaseContext = createContext<Database | null>(null)
+
+export function useDatabase(): Database {
+  const database = use(DatabaseContext)
+  if (!database) throw new Error("useDatabase was called outside DatabaseContext")
+  return database
+}

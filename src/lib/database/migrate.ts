@@ -1,0 +1,25 @@
+import { sql } from "kysely"
+
+import type { Database } from "./createDatabase"
+
+/** The SQL statements that raise the schema version by one. */
+export type Migration = string[]
+
+export async function migrateDatabase(database: Database, migrations: Migration[]): Promise<void> {
+  await database.transaction().execute(async transaction => {
+    const version = await getSchemaVersion(transaction)
+    if (version === migrations.length) return
+    if (version > migrations.length) {
+      throw new Error(`Schema version ${version} is newer than the supported ${migrations.length}`)
+    }
+    for (const statement of migrations.slice(version).flat()) {
+      await sql.raw(statement).execute(transaction)
+    }
+    await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(transaction)
+  })
+}
+
+async function getSchemaVersion(database: Database): Promise<number> {
+  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(database)
+  return rows[0]?.user_version ?? 0
+}

@@ -1,0 +1,21 @@
+import { createDatabase, type Database, type SqlConnection } from "./createDatabase"
+import { migrateDatabase, type Migration } from "./migrate"
+import { initialSchema } from "./migrations/001-initialSchema"
+
+// Append only: a migration's index is stored in every released database.
+const MIGRATIONS: Migration[] = [initialSchema]
+
+export async function openDatabase(
+  openSqlConnection: () => Promise<SqlConnection>,
+): Promise<Database> {
+  const sqlConnection = await openSqlConnection()
+  const database = createDatabase(sqlConnection)
+  try {
+    await sqlConnection.executeQuery("pragma journal_mode = wal", [])
+    await migrateDatabase(database, MIGRATIONS)
+  } catch (error) {
+    await sqlConnection.close()
+    throw error
+  }
+  return database
+}

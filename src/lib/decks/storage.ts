@@ -1,0 +1,40 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
+import type { RecordEdit } from "@/lib/records/metadata"
+import type { OwnerScope } from "@/lib/records/ownership"
+import { parseRecordRow } from "@/lib/records/rows"
+import { selectLiveRecords } from "@/lib/records/storage"
+import { createNextVersion } from "@/lib/records/version"
+
+import { deckContentSchema, type Deck, type DeckContent } from "./schema"
+
+/** Owned and wished decks, oldest first. */
+export async function listDecks(database: Database, scope: OwnerScope): Promise<Deck[]> {
+  const rows = await selectLiveRecords(database, "deck", scope).orderBy("createdAt").execute()
+  return rows.map(parseRecordRow<Deck>)
+}
+
+export async function findDeck(
+  database: Database,
+  id: string,
+  scope: OwnerScope,
+): Promise<Deck | null> {
+  const row = await selectLiveRecords(database, "deck", scope)
+    .where("id", "=", id)
+    .executeTakeFirst()
+  return row ? parseRecordRow<Deck>(row) : null
+}
+
+export async function saveDeck(
+  database: Database,
+  edit: RecordEdit<DeckContent>,
+  scope: WriteScope,
+): Promise<Deck> {
+  const change = {
+    ...createNextVersion(edit.baseVersion, scope.now),
+    id: edit.id,
+    recordType: "deck" as const,
+    content: deckContentSchema.parse(edit.content),
+  }
+  return writeLocalChange(database, change, scope)
+}

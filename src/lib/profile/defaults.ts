@@ -1,0 +1,24 @@
+import { v4 as createUuid } from "uuid"
+
+import { i18n } from "@/lib/i18n/i18n"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { createNextVersion } from "@/lib/records/version"
+
+import type { Profile } from "./schema"
+
+export function createDefaultProfile(ownerId: string, now: Date): Profile {
+  return {
+    ...createNextVersion(null, now),
+    ...buildUnsyncedFields(ownerId),
+    id: ownerId,
+    recordType: "profile",
+    content: {
+      id: createUuid(),
+      penName: i18n.t("profile.defaultPenName"),
+      archetype: "wanderer",
+      pace: "weekly",
+      reminderTime: "08:00",
+      locale: i18n.language,
+    },
+  }
+}

@@ -1,0 +1,34 @@
+import { readJson, writeJson } from "@/lib/keyValue/json"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { createNextVersion } from "@/lib/records/version"
+import type { KeyValueStorage } from "@/lib/services"
+
+import { profileContentSchema, type Profile, type ProfileContent } from "./schema"
+
+export function findProfile(storage: KeyValueStorage, ownerId: string): Promise<Profile | null> {
+  return readJson<Profile>(storage, getStorageKey(ownerId))
+}
+
+export function putProfile(storage: KeyValueStorage, profile: Profile): Promise<void> {
+  return writeJson(storage, getStorageKey(profile.ownerId), profile)
+}
+
+export async function saveProfileChanges(
+  storage: KeyValueStorage,
+  baseProfile: Profile,
+  changes: Partial<ProfileContent>,
+  now: Date,
+): Promise<Profile> {
+  const profile = {
+    ...baseProfile,
+    ...createNextVersion(baseProfile, now),
+    ...buildUnsyncedFields(baseProfile.ownerId),
+    content: profileContentSchema.parse({ ...baseProfile.content, ...changes }),
+  }
+  await putProfile(storage, profile)
+  return profile
+}
+
+function getStorageKey(ownerId: string): string {
+  return `profile.${ownerId}`
+}

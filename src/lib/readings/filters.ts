@@ -1,0 +1,44 @@
+import { sql, type RawBuilder } from "kysely"
+
+import type { ReadingType } from "./schema"
+import { buildMatchQuery } from "./search"
+import type { ReadingsQuery } from "./visibility"
+
+/** `deckId` is null for a free-text name and for the name of a deleted deck. */
+export type DeckFilter = { deckId: string | null; name: string }
+
+export type ReadingFilters = {
+  searchText?: string
+  deck?: DeckFilter | null
+  type?: ReadingType | null
+  /** "YYYY-MM-DD", in the time zone where the reading was recorded. */
+  localDate?: string
+}
+
+export function applyReadingFilters(query: ReadingsQuery, filters: ReadingFilters): ReadingsQuery {
+  const { searchText, deck, type, localDate } = filters
+  if (type) query = query.where("readings.type", "=", type)
+  if (localDate) query = query.where("readings.localDate", "=", localDate)
+  if (deck) query = query.where(matchesDeck(deck))
+  if (searchText?.trim()) query = query.where(matchesSearchText(searchText))
+  return query
+}
+
+/** A reading belongs to its deck while the deck exists, and otherwise to its stored deck name. */
+function matchesDeck({ deckId, name }: DeckFilter): RawBuilder<boolean> {
+  return sql`case
+    when readings.deckId in (select id from records where recordType = 'deck' and deletedAt is null)
+    then readings.deckId = ${deckId}
+    else readings.deckNameText = ${name}
+  end`
+}
+
+function matchesSearchText(searchText: string): RawBuilder<boolean> {
+  const matchQuery = buildMatchQuery(searchText)
+  if (matchQuery === null) return sql`false`
+  // The unary plus makes SQLite walk the time index and stop at a full page, instead of sorting
+  // every match.
+  return sql`+readings.recordRowId in (
+    select rowid from readingSearch where readingSearch match ${matchQuery}
+  )`
+}

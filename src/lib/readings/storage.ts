@@ -1,0 +1,54 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
+import { findDeck } from "@/lib/decks/storage"
+import type { JournalScope } from "@/lib/journal/scope"
+import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
+import type { RecordEdit } from "@/lib/records/metadata"
+import type { OwnerScope } from "@/lib/records/ownership"
+import { parseRecordRow } from "@/lib/records/rows"
+import { selectLiveRecords } from "@/lib/records/storage"
+import { createNextVersion } from "@/lib/records/version"
+
+import { applyReadingFilters, type ReadingFilters } from "./filters"
+import { loadReadingPage, type PageRequest, type ReadingPage } from "./paging"
+import { readingContentSchema, type Reading, type ReadingContent } from "./schema"
+import { selectVisibleReadings } from "./visibility"
+
+export function listReadings(
+  database: Database,
+  request: ReadingFilters & PageRequest,
+  scope: JournalScope,
+): Promise<ReadingPage> {
+  const query = applyReadingFilters(selectVisibleReadings(database, scope), request)
+  return loadReadingPage(query, request)
+}
+
+/** Also finds a dormant reading, because its detail is shown once after Save. */
+export async function findReading(
+  database: Database,
+  id: string,
+  scope: OwnerScope,
+): Promise<Reading | null> {
+  const row = await selectLiveRecords(database, "reading", scope)
+    .where("id", "=", id)
+    .executeTakeFirst()
+  return row ? parseRecordRow<Reading>(row) : null
+}
+
+export function saveReading(
+  database: Database,
+  edit: RecordEdit<ReadingContent>,
+  scope: WriteScope,
+): Promise<Reading> {
+  return runInTransaction(database, async transaction => {
+    const content = readingContentSchema.parse(edit.content)
+    const deck = content.deckId ? await findDeck(transaction, content.deckId, scope) : null
+    const change = {
+      ...createNextVersion(edit.baseVersion, scope.now),
+      id: edit.id,
+      recordType: "reading" as const,
+      content: { ...content, deckNameText: deck?.content.name ?? content.deckNameText },
+    }
+    return writeLocalChange(transaction, change, scope)
+  })
+}

@@ -1,0 +1,34 @@
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely"
+
+import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import type { Database } from "@/lib/database/createDatabase"
+import type { Tables } from "@/lib/database/schema"
+import type { JournalScope } from "@/lib/journal/scope"
+import { isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
+
+export type ReadingsQuery = SelectQueryBuilder<Tables, "readings", object>
+
+/** Every list, search, count and statistic starts from this query. */
+export function selectVisibleReadings(database: Database, scope: JournalScope): ReadingsQuery {
+  return selectOwnedReadings(database, scope).where(isWithinTier(scope))
+}
+
+export async function countDormantReadings(
+  database: Database,
+  scope: JournalScope,
+): Promise<number> {
+  const { dormantCount } = await selectOwnedReadings(database, scope)
+    .where(({ not }) => not(isWithinTier(scope)))
+    .select(({ fn }) => fn.countAll<number>().as("dormantCount"))
+    .executeTakeFirstOrThrow()
+  return dormantCount
+}
+
+/** Includes dormant readings. */
+export function selectOwnedReadings(database: Database, scope: OwnerScope): ReadingsQuery {
+  return database.selectFrom("readings").where(isInOwnerScope("readings", scope))
+}
+
+function isWithinTier({ isPremium, now }: JournalScope): RawBuilder<boolean> {
+  return isPremium ? sql`true` : sql`readings.occurredAt >= ${getFreeWindowStart(now).getTime()}`
+}

@@ -1,0 +1,43 @@
+import type { Insertable, Selectable } from "kysely"
+
+import type { RecordsTable } from "@/lib/database/schema"
+
+import type { JournalRecord } from "./schema"
+
+export function serializeRecord(record: JournalRecord): Insertable<RecordsTable> {
+  return {
+    id: record.id,
+    recordType: record.recordType,
+    ownerId: record.ownerId,
+    createdAt: Date.parse(record.createdAt),
+    updatedAt: Date.parse(record.updatedAt),
+    deletedAt: record.deletedAt === null ? null : Date.parse(record.deletedAt),
+    mutationId: record.mutationId,
+    ancestorMutationIdsJson: JSON.stringify(record.ancestorMutationIds),
+    conflictSourceId: record.conflictSourceId,
+    syncState: record.syncState,
+    syncErrorCode: record.syncErrorCode,
+    contentJson: record.content === null ? null : JSON.stringify(record.content),
+  }
+}
+
+/** The caller's query determines `Result`. Content is validated when written, not when read. */
+export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
+  row: Selectable<RecordsTable>,
+): Result {
+  const record: JournalRecord = {
+    id: row.id,
+    recordType: row.recordType,
+    ownerId: row.ownerId,
+    createdAt: new Date(row.createdAt).toISOString(),
+    updatedAt: new Date(row.updatedAt).toISOString(),
+    deletedAt: row.deletedAt === null ? null : new Date(row.deletedAt).toISOString(),
+    mutationId: row.mutationId,
+    ancestorMutationIds: JSON.parse(row.ancestorMutationIdsJson),
+    conflictSourceId: row.conflictSourceId,
+    syncState: row.syncState,
+    syncErrorCode: row.syncErrorCode,
+    content: row.contentJson === null ? null : JSON.parse(row.contentJson),
+  }
+  return record as Result
+}

@@ -1,0 +1,86 @@
+import type { Selectable, SelectQueryBuilder } from "kysely"
+
+import { splitIntoBatches } from "@/lib/database/batches"
+import type { Database } from "@/lib/database/createDatabase"
+import type { RecordsTable, Tables } from "@/lib/database/schema"
+import { runInTransaction } from "@/lib/database/transaction"
+
+import { deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
+import { isInOwnerScope, type OwnerScope } from "./ownership"
+import { parseRecordRow, serializeRecord } from "./rows"
+import type { JournalRecord, RecordType } from "./schema"
+
+export function selectLiveRecords(
+  database: Database,
+  recordType: RecordType,
+  scope: OwnerScope,
+): SelectQueryBuilder<Tables, "records", Selectable<RecordsTable>> {
+  return database
+    .selectFrom("records")
+    .selectAll()
+    .where("recordType", "=", recordType)
+    .where("deletedAt", "is", null)
+    .where(isInOwnerScope("records", scope))
+}
+
+/** Finds a record of any owner, tombstones included. */
+export async function findRecord(database: Database, id: string): Promise<JournalRecord | null> {
+  const row = await database
+    .selectFrom("records")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirst()
+  return row ? parseRecordRow(row) : null
+}
+
+/** Inserts or replaces `records`, whose ids must be distinct, and rebuilds their derived rows. */
+export async function putRecords(database: Database, records: JournalRecord[]): Promise<void> {
+  await runInTransaction(database, async transaction => {
+    for (const batch of splitIntoBatches(records)) await putBatch(transaction, batch)
+  })
+}
+
+/** Removes records from this device only: it leaves no tombstone to sync. */
+export async function removeRecords(database: Database, ids: string[]): Promise<void> {
+  await runInTransaction(database, async transaction => {
+    for (const batch of splitIntoBatches(ids)) await removeBatch(transaction, batch)
+  })
+}
+
+async function putBatch(database: Database, records: JournalRecord[]): Promise<void> {
+  const nextRowId = await getNextRowId(database)
+  const previousRowIds = await removeBatch(
+    database,
+    records.map(record => record.id),
+  )
+  // A record keeps its rowId, which orders readings that have the same occurredAt.
+  const storedRecords = records.map((record, index) => ({
+    ...record,
+    rowId: previousRowIds.get(record.id) ?? nextRowId + index,
+  }))
+  await database
+    .insertInto("records")
+    .values(storedRecords.map(record => ({ ...serializeRecord(record), rowId: record.rowId })))
+    .execute()
+  await insertDerivedRows(database, storedRecords)
+}
+
+/** Returns the rowId of each removed record, by record id. */
+async function removeBatch(database: Database, ids: string[]): Promise<Map<string, number>> {
+  const rows = await database
+    .deleteFrom("records")
+    .where("id", "in", ids)
+    .returning(["id", "rowId"])
+    .execute()
+  const rowIds = new Map(rows.map(row => [row.id, row.rowId]))
+  if (rowIds.size > 0) await deleteDerivedRows(database, [...rowIds.values()])
+  return rowIds
+}
+
+async function getNextRowId(database: Database): Promise<number> {
+  const { maxRowId } = await database
+    .selectFrom("records")
+    .select(({ fn }) => fn.max<number | null>("rowId").as("maxRowId"))
+    .executeTakeFirstOrThrow()
+  return (maxRowId ?? 0) + 1
+}

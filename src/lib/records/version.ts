@@ -1,0 +1,27 @@
+import { v4 as createUuid } from "uuid"
+
+import type { RecordVersion } from "./metadata"
+
+/** `baseVersion` is the version that the user saw when the edit began, or null for a new record. */
+export function createNextVersion(baseVersion: RecordVersion | null, now: Date): RecordVersion {
+  if (!baseVersion) {
+    return {
+      createdAt: now.toISOString(),
+      updatedAt: now.toISOString(),
+      deletedAt: null,
+      mutationId: createUuid(),
+      ancestorMutationIds: [],
+      conflictSourceId: null,
+    }
+  }
+  // The base version may come from a device whose clock is ahead of this one.
+  const updatedAt = new Date(Math.max(now.getTime(), Date.parse(baseVersion.updatedAt) + 1))
+  return {
+    createdAt: baseVersion.createdAt,
+    updatedAt: updatedAt.toISOString(),
+    deletedAt: null,
+    mutationId: createUuid(),
+    ancestorMutationIds: [...baseVersion.ancestorMutationIds, baseVersion.mutationId],
+    conflictSourceId: baseVersion.conflictSourceId,
+  }
+}

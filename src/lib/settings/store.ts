@@ -1,0 +1,41 @@
+import { create } from "zustand"
+
+import type { Language } from "@/lib/i18n/languages"
+import { readJson, writeJson } from "@/lib/keyValue/json"
+import type { KeyValueStorage } from "@/lib/services"
+
+const STORAGE_KEY = "settings"
+
+export const APPEARANCES = ["system", "light", "dark"] as const
+
+/** Preferences that belong to this device and are never synced. */
+export type Settings = {
+  hasCompletedOnboarding: boolean
+  remindersOn: boolean
+  isAppLockEnabled: boolean
+  appearance: (typeof APPEARANCES)[number]
+  language: Language | "system"
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  hasCompletedOnboarding: false,
+  remindersOn: false,
+  isAppLockEnabled: false,
+  appearance: "system",
+  language: "system",
+}
+
+export const useSettingsStore = create<Settings>(() => DEFAULT_SETTINGS)
+
+export async function loadSettings(storage: KeyValueStorage): Promise<void> {
+  const storedSettings = await readJson<Partial<Settings>>(storage, STORAGE_KEY)
+  useSettingsStore.setState({ ...DEFAULT_SETTINGS, ...storedSettings })
+}
+
+export async function updateSettings(
+  storage: KeyValueStorage,
+  changes: Partial<Settings>,
+): Promise<void> {
+  useSettingsStore.setState(changes)
+  await writeJson(storage, STORAGE_KEY, useSettingsStore.getState())
+}

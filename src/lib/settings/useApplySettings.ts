@@ -1,0 +1,24 @@
+import { useLocales } from "expo-localization"
+import { useLayoutEffect } from "react"
+import { Uniwind } from "uniwind"
+
+import { i18n } from "@/lib/i18n/i18n"
+import { DEFAULT_LANGUAGE, isLanguage } from "@/lib/i18n/languages"
+
+import { useSettingsStore } from "./store"
+
+/** Keeps the theme and the language in step with the settings and the device. */
+export function useApplySettings(): void {
+  const appearance = useSettingsStore(settings => settings.appearance)
+  const languageSetting = useSettingsStore(settings => settings.language)
+  const deviceLanguages = useLocales().map(locale => locale.languageCode)
+  const language = [languageSetting, ...deviceLanguages].find(isLanguage) ?? DEFAULT_LANGUAGE
+
+  useLayoutEffect(() => {
+    Uniwind.setTheme(appearance)
+  }, [appearance])
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language)
+  }, [language])
+}

@@ -1,0 +1,61 @@
+import dayjs, { type Dayjs } from "dayjs"
+import "dayjs/locale/de"
+import "dayjs/locale/es"
+import "dayjs/locale/fr"
+import type { TFunction } from "i18next"
+
+import type { Language } from "@/lib/i18n/languages"
+import type { Translations } from "@/lib/i18n/locales/en"
+
+import { formatIsoDate } from "./localTime"
+
+/** A string is a local "YYYY-MM-DD" date or an ISO 8601 instant. */
+type Time = Dayjs | Date | string
+type DateStyle = keyof Translations["dates"]["dayFirst"]
+
+type DateFormatterOptions = {
+  t: TFunction
+  language: Language
+  uses24HourClock: boolean
+  isMonthFirst: boolean
+  /** The device's date, as "YYYY-MM-DD". */
+  currentDate: string
+}
+
+export type DateFormatter = {
+  formatDate(time: Time, style: DateStyle): string
+  /** "08:12" or "8:12 AM". */
+  formatTime(time: Time): string
+  /** "Today", "Yesterday" or "Sun 3 Jan", and "3 Jan 2025" in another year. */
+  formatRelativeDate(time: Time): string
+  /** "Today, 08:12". */
+  formatRelativeDateTime(time: Time): string
+}
+
+export function createDateFormatter(options: DateFormatterOptions): DateFormatter {
+  const { t, language, uses24HourClock, isMonthFirst, currentDate } = options
+  const previousDate = formatIsoDate(dayjs(currentDate).subtract(1, "day"))
+
+  function formatDate(time: Time, style: DateStyle): string {
+    const pattern = t(`dates.${isMonthFirst ? "monthFirst" : "dayFirst"}.${style}`)
+    return dayjs(time).locale(language).format(pattern)
+  }
+
+  function formatTime(time: Time): string {
+    return dayjs(time).format(uses24HourClock ? "HH:mm" : "h:mm A")
+  }
+
+  function formatRelativeDate(time: Time): string {
+    const date = formatIsoDate(dayjs(time))
+    if (date === currentDate) return t("dates.today")
+    if (date === previousDate) return t("dates.yesterday")
+    const isCurrentYear = dayjs(date).isSame(currentDate, "year")
+    return formatDate(time, isCurrentYear ? "shortWeekdayDayMonth" : "shortDayMonthYear")
+  }
+
+  function formatRelativeDateTime(time: Time): string {
+    return `${formatRelativeDate(time)}, ${formatTime(time)}`
+  }
+
+  return { formatDate, formatTime, formatRelativeDate, formatRelativeDateTime }
+}

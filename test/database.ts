@@ -1,0 +1,53 @@
+import { v4 as createUuid } from "uuid"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { openDatabase } from "@/lib/database/openDatabase"
+import type { Deck, DeckContent } from "@/lib/decks/schema"
+import { saveDeck } from "@/lib/decks/storage"
+import type { Reading, ReadingContent } from "@/lib/readings/schema"
+import { saveReading } from "@/lib/readings/storage"
+import type { WriteScope } from "@/lib/records/localWrite"
+
+import { buildDeckContent, buildReadingContent, GUEST_SCOPE } from "./factories"
+import { openNodeSqliteConnection } from "./nodeSqliteConnection"
+
+export function createTestDatabase(): Promise<Database> {
+  return openDatabase(openNodeSqliteConnection)
+}
+
+export function insertReading(
+  database: Database,
+  content: Partial<ReadingContent> = {},
+  scope: Partial<WriteScope> = {},
+): Promise<Reading> {
+  const edit = { id: createUuid(), baseVersion: null, content: buildReadingContent(content) }
+  return saveReading(database, edit, { ...GUEST_SCOPE, ...scope })
+}
+
+export function editReading(
+  database: Database,
+  reading: Reading,
+  changes: Partial<ReadingContent>,
+  scope: Partial<WriteScope> = {},
+): Promise<Reading> {
+  const edit = { id: reading.id, baseVersion: reading, content: { ...reading.content, ...changes } }
+  return saveReading(database, edit, { ...GUEST_SCOPE, ...scope })
+}
+
+export function insertDeck(
+  database: Database,
+  content: Partial<DeckContent> = {},
+  scope: Partial<WriteScope> = {},
+): Promise<Deck> {
+  const edit = { id: createUuid(), baseVersion: null, content: buildDeckContent(content) }
+  return saveDeck(database, edit, { ...GUEST_SCOPE, ...scope })
+}
+
+export function editDeck(
+  database: Database,
+  deck: Deck,
+  changes: Partial<DeckContent>,
+): Promise<Deck> {
+  const edit = { id: deck.id, baseVersion: deck, content: { ...deck.content, ...changes } }
+  return saveDeck(database, edit, GUEST_SCOPE)
+}

@@ -1,0 +1,65 @@
+import { v4 as createUuid } from "uuid"
+
+import type { DeckContent } from "@/lib/decks/schema"
+import type { JournalScope } from "@/lib/journal/scope"
+import type { Photo } from "@/lib/photos/schema"
+import type { DrawnCard, ReadingContent } from "@/lib/readings/schema"
+
+export const NOW = new Date("2027-01-08T09:00:00.000Z")
+export const GUEST_SCOPE: JournalScope = { userId: null, isPremium: false, now: NOW }
+export const PREMIUM_SCOPE: JournalScope = { ...GUEST_SCOPE, isPremium: true }
+
+/** The ISO 8601 instant `dayCount` times 24 hours before NOW. */
+export function subtractDaysFromNow(dayCount: number): string {
+  return new Date(NOW.getTime() - dayCount * 24 * 60 * 60 * 1000).toISOString()
+}
+
+export function buildCard(overrides: Partial<DrawnCard> = {}): DrawnCard {
+  return {
+    id: createUuid(),
+    order: 0,
+    name: "The Star",
+    position: null,
+    reversed: false,
+    cardKey: "the_star",
+    deckId: null,
+    ...overrides,
+  }
+}
+
+export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
+  return { id: createUuid(), order: 0, width: 1600, height: 1200, ...overrides }
+}
+
+export function buildReadingContent(overrides: Partial<ReadingContent> = {}): ReadingContent {
+  return {
+    occurredAt: NOW.toISOString(),
+    utcOffsetMinutes: 0,
+    question: null,
+    type: "single",
+    customTypeLabel: null,
+    deckId: null,
+    deckNameText: null,
+    interpretation: "",
+    notes: null,
+    followUpDate: null,
+    outcome: null,
+    cards: [buildCard()],
+    photos: [],
+    ...overrides,
+  }
+}
+
+export function buildDeckContent(overrides: Partial<DeckContent> = {}): DeckContent {
+  return {
+    name: "Lantern Tarot",
+    kind: "tarot",
+    status: "owned",
+    cardSystem: "rider_waite",
+    cardCount: null,
+    themes: [],
+    notes: null,
+    photos: [],
+    ...overrides,
+  }
+}
