@@ -1,3 +1,30 @@
 import type { Translations } from "../en"
 
-export const common: Translations["common"] = {}
+export const common: Translations["common"] = {
+  save: "Speichern",
+  cancel: "Abbrechen",
+  delete: "Löschen",
+  remove: "Entfernen",
+  add: "Hinzufügen",
+  edit: "Bearbeiten",
+  done: "Fertig",
+  back: "Zurück",
+  close: "Schließen",
+  clear: "Leeren",
+  dismiss: "Ausblenden",
+  discard: "Verwerfen",
+  keepEditing: "Weiter bearbeiten",
+  retry: "Erneut versuchen",
+  continue: "Weiter",
+  skip: "Überspringen",
+  unlock: "Freischalten",
+  notNow: "Jetzt nicht",
+  seeAll: "Alle ansehen",
+  undo: "Rückgängig",
+  openSettings: "Einstellungen öffnen",
+  loading: "Wird geladen",
+  characterCount: "{{length}} / {{limit}}",
+  errorTitle: "Das hat nicht geklappt",
+  errorBody: "Dein Tagebuch ist sicher. Bitte versuche es noch einmal.",
+  reversedCard: "{{name}}, umgekehrt",
+}

@@ -1,3 +1,30 @@
 import type { Translations } from "../en"
 
-export const common: Translations["common"] = {}
+export const common: Translations["common"] = {
+  save: "Guardar",
+  cancel: "Cancelar",
+  delete: "Eliminar",
+  remove: "Quitar",
+  add: "Añadir",
+  edit: "Editar",
+  done: "Listo",
+  back: "Atrás",
+  close: "Cerrar",
+  clear: "Borrar",
+  dismiss: "Ocultar",
+  discard: "Descartar",
+  keepEditing: "Seguir editando",
+  retry: "Reintentar",
+  continue: "Continuar",
+  skip: "Omitir",
+  unlock: "Desbloquear",
+  notNow: "Ahora no",
+  seeAll: "Ver todo",
+  undo: "Deshacer",
+  openSettings: "Abrir ajustes",
+  loading: "Cargando",
+  characterCount: "{{length}} / {{limit}}",
+  errorTitle: "Algo no ha salido bien",
+  errorBody: "Tu diario está a salvo. Inténtalo de nuevo.",
+  reversedCard: "{{name}}, invertida",
+}

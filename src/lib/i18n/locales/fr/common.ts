@@ -1,3 +1,30 @@
 import type { Translations } from "../en"
 
-export const common: Translations["common"] = {}
+export const common: Translations["common"] = {
+  save: "Enregistrer",
+  cancel: "Annuler",
+  delete: "Supprimer",
+  remove: "Retirer",
+  add: "Ajouter",
+  edit: "Modifier",
+  done: "Terminé",
+  back: "Retour",
+  close: "Fermer",
+  clear: "Effacer",
+  dismiss: "Masquer",
+  discard: "Abandonner",
+  keepEditing: "Continuer à modifier",
+  retry: "Réessayer",
+  continue: "Continuer",
+  skip: "Passer",
+  unlock: "Débloquer",
+  notNow: "Pas maintenant",
+  seeAll: "Tout voir",
+  undo: "Annuler",
+  openSettings: "Ouvrir les réglages",
+  loading: "Chargement",
+  characterCount: "{{length}} / {{limit}}",
+  errorTitle: "Cela n’a pas fonctionné",
+  errorBody: "Ton journal est intact. Essaie encore une fois.",
+  reversedCard: "{{name}}, renversée",
+}

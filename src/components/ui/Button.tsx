@@ -1,0 +1,81 @@
+import type { LucideIcon } from "lucide-react-native"
+import { Pressable, View } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+import type { Tone } from "@/lib/theme/tones"
+
+import { Icon } from "./Icon"
+import { Spinner } from "./Spinner"
+import { Text } from "./Text"
+
+const VARIANTS = {
+  primary: { tone: "onPrimary", face: "mb-[3px] bg-primary", pressed: "mt-[3px] mb-0" },
+  secondary: { tone: "default", face: "bg-surface-muted", pressed: "opacity-70" },
+  ghost: { tone: "accent", face: "min-h-11 px-2", pressed: "opacity-60" },
+  danger: { tone: "danger", face: "bg-danger-muted", pressed: "opacity-70" },
+} satisfies Record<string, { tone: Tone; face: string; pressed: string }>
+
+const SIZES = {
+  regular: { face: "min-h-13 px-5", textVariant: "bodyStrong", iconSize: 20 },
+  compact: { face: "min-h-11 px-4", textVariant: "labelStrong", iconSize: 17 },
+} as const
+
+type ButtonProps = {
+  label: string
+  onPress: () => void
+  variant?: keyof typeof VARIANTS
+  size?: keyof typeof SIZES
+  icon?: LucideIcon
+  isLoading?: boolean
+  isDisabled?: boolean
+  className?: string
+  "aria-label"?: string
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  className,
+  "aria-label": accessibleName = label,
+}: ButtonProps) {
+  const { tone } = VARIANTS[variant]
+  const { textVariant, iconSize } = SIZES[size]
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibleName}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={mergeClassNames("min-w-11", isDisabled && "opacity-45", className)}
+    >
+      {({ pressed }) => (
+        <>
+          {variant === "primary" && (
+            <View className="absolute inset-x-0 top-[3px] bottom-0 rounded-control bg-primary-shadow" />
+          )}
+          <View
+            className={mergeClassNames(
+              "flex-row items-center justify-center gap-2 rounded-control py-2",
+              SIZES[size].face,
+              VARIANTS[variant].face,
+              pressed && VARIANTS[variant].pressed,
+            )}
+          >
+            {isLoading && <Spinner tone={tone} />}
+            {icon && !isLoading && <Icon icon={icon} tone={tone} size={iconSize} />}
+            <Text variant={textVariant} tone={tone} className="shrink text-center">
+              {label}
+            </Text>
+          </View>
+        </>
+      )}
+    </Pressable>
+  )
+}

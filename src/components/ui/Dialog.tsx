@@ -1,0 +1,50 @@
+import type { ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Backdrop } from "./Backdrop"
+import { Overlay } from "./Overlay"
+import { Text } from "./Text"
+
+export type DialogProps = {
+  isOpen: boolean
+  onClose: () => void
+  title: string
+  body?: string
+  children?: ReactNode
+}
+
+export function Dialog({ isOpen, onClose, title, body, children }: DialogProps) {
+  const { top, bottom } = useSafeAreaInsets()
+
+  if (!isOpen) return null
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 items-center justify-center p-5">
+          <Backdrop onPress={onClose} />
+          <View
+            className="w-full max-w-88 shrink overflow-hidden rounded-panel border border-border bg-surface"
+            style={{ marginTop: top, marginBottom: bottom }}
+          >
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 p-5"
+            >
+              <View className="gap-2">
+                <Text variant="heading" isHeading>
+                  {title}
+                </Text>
+                {body !== undefined && <Text tone="muted">{body}</Text>}
+              </View>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  )
+}

@@ -1,0 +1,55 @@
+import type { LucideIcon } from "lucide-react-native"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+import type { Action } from "./action"
+import { Button } from "./Button"
+import { Medallion } from "./Medallion"
+import { Text } from "./Text"
+
+type EmptyStateProps = {
+  title: string
+  body?: string
+  illustration?: ReactNode
+  /** Drawn in a medallion, for a state that has no `illustration`. */
+  icon?: LucideIcon
+  /** Shown as the screen's primary button. Other buttons go in `children`. */
+  action?: Action
+  children?: ReactNode
+  className?: string
+}
+
+export function EmptyState({
+  title,
+  body,
+  illustration,
+  icon,
+  action,
+  children,
+  className,
+}: EmptyStateProps) {
+  return (
+    <View className={mergeClassNames("grow items-center justify-center gap-5 py-6", className)}>
+      {illustration}
+      {icon && <Medallion icon={icon} hue="violet" size={72} />}
+      <View className="w-full max-w-80 gap-2">
+        <Text variant="title" isHeading className="text-center">
+          {title}
+        </Text>
+        {body !== undefined && (
+          <Text tone="muted" className="text-center">
+            {body}
+          </Text>
+        )}
+      </View>
+      {(action || children) && (
+        <View className="w-full max-w-100 gap-2 pt-1">
+          {action && <Button {...action} />}
+          {children}
+        </View>
+      )}
+    </View>
+  )
+}

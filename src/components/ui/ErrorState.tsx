@@ -1,0 +1,23 @@
+import CloudMoon from "lucide-react-native/icons/cloud-moon"
+import { useTranslation } from "react-i18next"
+
+import { EmptyState } from "./EmptyState"
+
+type ErrorStateProps = {
+  onRetry: () => void
+  title?: string
+  body?: string
+}
+
+export function ErrorState({ onRetry, title, body }: ErrorStateProps) {
+  const { t } = useTranslation()
+
+  return (
+    <EmptyState
+      icon={CloudMoon}
+      title={title ?? t("common.errorTitle")}
+      body={body ?? t("common.errorBody")}
+      action={{ label: t("common.retry"), onPress: onRetry }}
+    />
+  )
+}

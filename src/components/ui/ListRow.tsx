@@ -1,0 +1,46 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { Pressable } from "react-native"
+
+import { Icon } from "./Icon"
+import { ListRowContent, type ListRowContentProps } from "./ListRowContent"
+import { Spinner } from "./Spinner"
+
+type ListRowProps = Omit<ListRowContentProps, "children"> & {
+  onPress?: () => void
+  hasChevron?: boolean
+  isLoading?: boolean
+  isDisabled?: boolean
+}
+
+/** A row of a ListSection. With `onPress` it is a button named "label, value". */
+export function ListRow({
+  onPress,
+  hasChevron = onPress !== undefined,
+  isLoading = false,
+  isDisabled = false,
+  ...contentProps
+}: ListRowProps) {
+  const { label, value, description } = contentProps
+  const content = (
+    <ListRowContent {...contentProps}>
+      {isLoading && <Spinner />}
+      {hasChevron && !isLoading && <Icon icon={ChevronRight} tone="muted" size={18} />}
+    </ListRowContent>
+  )
+
+  if (!onPress) return content
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={value ? `${label}, ${value}` : label}
+      aria-busy={isLoading}
+      accessibilityHint={description}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={isDisabled ? "opacity-45" : "active:bg-surface-muted"}
+    >
+      {content}
+    </Pressable>
+  )
+}

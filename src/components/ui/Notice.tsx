@@ -1,0 +1,85 @@
+import type { LucideIcon } from "lucide-react-native"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import Info from "lucide-react-native/icons/info"
+import X from "lucide-react-native/icons/x"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+import type { Action } from "./action"
+import { Button } from "./Button"
+import { Icon } from "./Icon"
+import { IconButton } from "./IconButton"
+import { Text } from "./Text"
+
+const VARIANTS = {
+  info: { background: "bg-surface-muted", tone: "accent", defaultIcon: Info, role: undefined },
+  danger: {
+    background: "bg-danger-muted",
+    tone: "danger",
+    defaultIcon: CircleAlert,
+    role: "alert",
+  },
+} as const
+
+type NoticeProps = {
+  title?: string
+  body?: string
+  variant?: keyof typeof VARIANTS
+  icon?: LucideIcon
+  action?: Action
+  onDismiss?: () => void
+  className?: string
+}
+
+export function Notice({
+  title,
+  body,
+  variant = "info",
+  icon,
+  action,
+  onDismiss,
+  className,
+}: NoticeProps) {
+  const { t } = useTranslation()
+  const { background, tone, defaultIcon, role } = VARIANTS[variant]
+
+  return (
+    <View
+      className={mergeClassNames("flex-row rounded-surface pr-1.5 pl-3.5", background, className)}
+    >
+      <View className="pt-3.5 pr-3">
+        <Icon icon={icon ?? defaultIcon} tone={tone} />
+      </View>
+      {/* The action wraps below the text when both do not fit in one row. */}
+      <View className="flex-1 flex-row flex-wrap items-center py-1.5">
+        <View
+          accessible
+          role={role}
+          aria-live="polite"
+          className="shrink grow basis-48 gap-0.5 py-2 pr-3"
+        >
+          {title !== undefined && <Text variant="labelStrong">{title}</Text>}
+          {body !== undefined && (
+            <Text variant="bodySmall" tone={title === undefined ? "default" : "muted"}>
+              {body}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Button variant="ghost" size="compact" className="-my-1 -ml-2 shrink" {...action} />
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          tone="muted"
+          label={t("common.dismiss")}
+          onPress={onDismiss}
+          className="mt-0.5"
+        />
+      )}
+    </View>
+  )
+}

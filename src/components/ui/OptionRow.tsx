@@ -1,0 +1,43 @@
+import type { LucideIcon } from "lucide-react-native"
+import Check from "lucide-react-native/icons/check"
+import { Pressable, View } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+import { Icon } from "./Icon"
+import { Text } from "./Text"
+
+type OptionRowProps = {
+  label: string
+  description?: string
+  icon?: LucideIcon
+  isSelected: boolean
+  onPress: () => void
+}
+
+export function OptionRow({ label, description, icon, isSelected, onPress }: OptionRowProps) {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      accessibilityHint={description}
+      onPress={() => onPress()}
+      className={mergeClassNames(
+        "min-h-13 flex-row items-center gap-3 rounded-control px-3 py-2.5 active:opacity-60",
+        isSelected && "bg-surface-muted",
+      )}
+    >
+      {icon && <Icon icon={icon} tone="accent" />}
+      <View className="flex-1">
+        <Text>{label}</Text>
+        {description !== undefined && (
+          <Text variant="bodySmall" tone="muted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {isSelected && <Icon icon={Check} tone="accent" />}
+    </Pressable>
+  )
+}

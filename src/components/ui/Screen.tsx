@@ -1,0 +1,37 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { useBottomInset } from "@/lib/theme/layout"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+type ScreenProps = {
+  children?: ReactNode
+  /** Fixed above the content, and always padded. */
+  header?: ReactNode
+  /** False for a list, which scrolls to the screen's edges and takes `useListContentStyle()`. */
+  isPadded?: boolean
+  className?: string
+}
+
+export function Screen({ children, header, isPadded = true, className }: ScreenProps) {
+  const { top, left, right } = useSafeAreaInsets()
+  const bottomInset = useBottomInset()
+
+  return (
+    <View
+      className="flex-1 items-center bg-background"
+      style={{
+        paddingTop: top,
+        paddingLeft: left,
+        paddingRight: right,
+        paddingBottom: isPadded ? bottomInset : 0,
+      }}
+    >
+      <View className="w-full max-w-content flex-1">
+        {header && <View className="px-5">{header}</View>}
+        <View className={mergeClassNames("flex-1", isPadded && "px-5", className)}>{children}</View>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,55 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet"
+import type { ReactNode } from "react"
+import { useWindowDimensions, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { SCREEN_PADDING, useContentWidth } from "@/lib/theme/layout"
+import { SPRING_CONFIG } from "@/lib/theme/motion"
+
+import { Overlay } from "./Overlay"
+import { SheetBackdrop } from "./SheetBackdrop"
+import { SheetBackground } from "./SheetBackground"
+import { SheetHandle } from "./SheetHandle"
+import { SheetHeader } from "./SheetHeader"
+
+export type SheetProps = {
+  isOpen: boolean
+  onClose: () => void
+  title: string
+  children?: ReactNode
+}
+
+/** As tall as its content, which scrolls. For a text field, use SheetScreen or Dialog. */
+export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+  const { top, bottom } = useSafeAreaInsets()
+  const { width: windowWidth } = useWindowDimensions()
+  const sheetWidth = useContentWidth() + 2 * SCREEN_PADDING
+
+  if (!isOpen) return null
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        enablePanDownToClose
+        // The defaults merge the whole sheet into one element for VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={top + SCREEN_PADDING}
+        animationConfigs={SPRING_CONFIG}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal: (windowWidth - sheetWidth) / 2 }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView>
+          <View className="gap-2 px-5" style={{ paddingBottom: bottom + SCREEN_PADDING }}>
+            <SheetHeader title={title} onClose={onClose} />
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  )
+}

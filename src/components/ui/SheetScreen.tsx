@@ -1,0 +1,42 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import Animated, { SlideInDown } from "react-native-reanimated"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Backdrop } from "./Backdrop"
+import { SheetHandle } from "./SheetHandle"
+import { SheetHeader } from "./SheetHeader"
+
+type SheetScreenProps = {
+  title: string
+  caption?: string
+  onClose: () => void
+  children: ReactNode
+}
+
+/** The frame of a "transparentModal" stack screen. Its content ends above the keyboard. */
+export function SheetScreen({ title, caption, onClose, children }: SheetScreenProps) {
+  const { top } = useSafeAreaInsets()
+
+  return (
+    <View className="flex-1" onAccessibilityEscape={onClose}>
+      <Backdrop onPress={onClose} />
+      <Animated.View entering={SlideInDown} style={{ flex: 1, marginTop: top + 24 }}>
+        <View className="w-full max-w-content flex-1 self-center rounded-t-panel bg-surface">
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={top + 24}
+            style={{ flex: 1 }}
+          >
+            <View className="px-5 pb-1">
+              <SheetHandle />
+              <SheetHeader title={title} caption={caption} onClose={onClose} />
+            </View>
+            <View className="flex-1 gap-2 px-5">{children}</View>
+          </KeyboardAvoidingView>
+        </View>
+      </Animated.View>
+    </View>
+  )
+}

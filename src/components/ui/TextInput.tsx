@@ -1,0 +1,21 @@
+import type { ComponentPropsWithRef } from "react"
+import { TextInput as NativeTextInput } from "react-native"
+
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>
+
+/** A text input with the theme's font and colours, and no frame. */
+export function TextInput({ className, ...inputProps }: TextInputProps) {
+  return (
+    <NativeTextInput
+      placeholderTextColorClassName="accent-foreground-muted"
+      cursorColorClassName="accent-accent"
+      selectionHandleColorClassName="accent-accent"
+      selectionColorClassName="accent-accent android:accent-accent/30"
+      textAlignVertical={inputProps.multiline ? "top" : "center"}
+      className={mergeClassNames("p-0 font-body text-[16px] text-foreground outline-0", className)}
+      {...inputProps}
+    />
+  )
+}

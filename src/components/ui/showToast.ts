@@ -1,0 +1,11 @@
+import { AccessibilityInfo } from "react-native"
+import Toast from "react-native-toast-message"
+
+const DURATIONS_MS = { success: 2500, info: 4000, error: 6000 }
+
+export type ToastVariant = keyof typeof DURATIONS_MS
+
+export function showToast(message: string, variant: ToastVariant = "success"): void {
+  Toast.show({ type: variant, text1: message, visibilityTime: DURATIONS_MS[variant] })
+  AccessibilityInfo.announceForAccessibility(message)
+}

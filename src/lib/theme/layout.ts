@@ -1,0 +1,27 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
+import { use } from "react"
+import type { ViewStyle } from "react-native"
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+
+/** In points; equal to the class `px-5`. */
+export const SCREEN_PADDING = 20
+/** In points; equal to `--container-content` in global.css. */
+const MAX_CONTENT_WIDTH = 640
+
+/** The bottom safe-area inset, or 0 on a tab screen, where the tab bar covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets()
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0
+}
+
+/** The width in points between a screen's left and right padding. */
+export function useContentWidth(): number {
+  const { width } = useSafeAreaFrame()
+  const { left, right } = useSafeAreaInsets()
+  return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING
+}
+
+/** The `contentContainerStyle` of a list inside `<Screen isPadded={false}>`. */
+export function useListContentStyle(): ViewStyle {
+  return { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING + useBottomInset() }
+}

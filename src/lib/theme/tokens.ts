@@ -1,0 +1,28 @@
+export const HUES = ["violet", "orange", "blue", "slate", "green", "pink", "teal"] as const
+
+export type Hue = (typeof HUES)[number]
+
+/** The names of the `--color-*` variables in global.css. */
+export type ColorToken =
+  | "background"
+  | "surface"
+  | "surface-muted"
+  | "border"
+  | "outline"
+  | "foreground"
+  | "foreground-muted"
+  | "accent"
+  | "primary"
+  | "on-primary"
+  | "primary-shadow"
+  | "danger"
+  | "danger-muted"
+  | "scrim"
+  | "shadow"
+  | "gold"
+  | "on-gold"
+  | "on-hero"
+  | "on-hero-muted"
+  | "switch-thumb"
+  | `${Hue | "hero"}-${"center" | "edge"}`
+  | `chart-${"major" | "wands" | "cups" | "swords" | "pentacles"}`
