@@ -1,0 +1,14 @@
+from fastapi import APIRouter
+
+from app.account.service import delete_user
+from app.dependencies import Context, UserId
+from app.error_responses import describe_errors
+from app.errors import ErrorCode
+
+router = APIRouter(tags=["account"])
+
+
+@router.delete("/account", status_code=204, responses=describe_errors(ErrorCode.UNAUTHORIZED))
+async def delete_account(context: Context, user_id: UserId) -> None:
+    """Deletes the account, its tokens and its records at once. The next purge deletes its files."""
+    await delete_user(context.engine, user_id)

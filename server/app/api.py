@@ -1,0 +1,34 @@
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
+
+from app.account.router import router as account_router
+from app.auth.router import router as auth_router
+from app.body_limit import BodyLimitMiddleware
+from app.error_responses import register_error_handler
+from app.health.router import router as health_router
+from app.media.jpeg import MAX_JPEG_BYTES
+from app.media.router import router as media_router
+from app.sync.router import router as sync_router
+from app.sync.schemas import MAX_PUSH_BYTES
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Compose the routes. They need no settings, so the OpenAPI export can run anywhere."""
+    api = FastAPI(
+        title="Duskleaf API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for router in (sync_router, media_router, auth_router, account_router, health_router):
+        api.include_router(router)
+    api.add_middleware(
+        BodyLimitMiddleware,
+        max_bytes_by_path_prefix={"/sync/push": MAX_PUSH_BYTES, "/media/": MAX_JPEG_BYTES},
+    )
+    register_error_handler(api)
+    return api

@@ -1,0 +1,51 @@
+import math
+from datetime import datetime, timedelta
+from ipaddress import IPv6Address, IPv6Network
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from app.auth.models import SignInCode
+from app.database import acquire_advisory_lock
+from app.errors import ApiError, ErrorCode
+from app.settings import Settings
+
+HOURLY_WINDOW = timedelta(hours=1)
+DAILY_WINDOW = timedelta(days=1)
+
+
+def get_client_network(client_host: str) -> str:
+    """Reduce an IPv6 address to its /64 prefix, which one subscriber controls entirely."""
+    try:
+        address = IPv6Address(client_host)
+    except ValueError:
+        return client_host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+
+
+async def check_code_rate_limits(
+    connection: AsyncConnection, settings: Settings, email_hash: str, ip_hash: str, now: datetime
+) -> None:
+    """Raise if a limit is reached. Parallel requests wait until this transaction ends."""
+    await acquire_advisory_lock(connection, email_hash)
+    await acquire_advisory_lock(connection, ip_hash)
+    limits = [
+        (SignInCode.email_hash == email_hash, DAILY_WINDOW, settings.daily_codes_per_email),
+        (SignInCode.email_hash == email_hash, HOURLY_WINDOW, settings.hourly_codes_per_email),
+        (SignInCode.ip_hash == ip_hash, HOURLY_WINDOW, settings.hourly_codes_per_ip),
+    ]
+    for condition, window, max_count in limits:
+        blocking_request_time = await connection.scalar(
+            select(SignInCode.created_at)
+            .where(condition, SignInCode.created_at > now - window)
+            .order_by(SignInCode.created_at.desc())
+            .offset(max_count - 1)
+            .limit(1)
+        )
+        if blocking_request_time is not None:
+            retry_seconds = math.ceil((blocking_request_time + window - now).total_seconds())
+            raise ApiError(
+                ErrorCode.RATE_LIMITED,
+                f"The limit of {max_count} codes is reached. Retry in {retry_seconds} seconds.",
+                headers={"Retry-After": str(retry_seconds)},
+            )

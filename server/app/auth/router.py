@@ -1,0 +1,79 @@
+from typing import Annotated
+from urllib.parse import urlencode
+
+from fastapi import APIRouter, Form, Request
+from fastapi.responses import RedirectResponse
+
+from app.auth.codes import send_code, sign_in_with_code
+from app.auth.oauth import sign_in_with_id_token
+from app.auth.schemas import (
+    CodeRequest,
+    CodeVerificationRequest,
+    OAuthCallbackForm,
+    OAuthRequest,
+    RefreshTokenRequest,
+    TokenResponse,
+)
+from app.auth.sessions import end_session, refresh_session
+from app.dependencies import Context
+from app.error_responses import describe_errors
+from app.errors import ErrorCode
+
+router = APIRouter(
+    prefix="/auth",
+    tags=["auth"],
+    responses=describe_errors(ErrorCode.PAYLOAD_TOO_LARGE, ErrorCode.INVALID_REQUEST),
+)
+
+
+@router.post(
+    "/code/request",
+    status_code=204,
+    responses=describe_errors(ErrorCode.RATE_LIMITED, ErrorCode.MAIL_UNAVAILABLE),
+)
+async def request_code(context: Context, request: Request, body: CodeRequest) -> None:
+    """Mails a six-digit code, which replaces the previous one. A 429 has a Retry-After header."""
+    client_host = request.client.host if request.client else ""
+    await send_code(context, body.email, body.language or "en", client_host)
+
+
+@router.post(
+    "/code/verify",
+    responses=describe_errors(
+        ErrorCode.CODE_INVALID, ErrorCode.CODE_EXPIRED, ErrorCode.CODE_ATTEMPTS_EXCEEDED
+    ),
+)
+async def verify_code(context: Context, body: CodeVerificationRequest) -> TokenResponse:
+    """Exchanges a code for tokens, and creates the account on its first sign-in."""
+    return await sign_in_with_code(context, body.email, body.code)
+
+
+@router.post(
+    "/oauth",
+    responses=describe_errors(
+        ErrorCode.PROVIDER_NOT_CONFIGURED,
+        ErrorCode.ID_TOKEN_INVALID,
+        ErrorCode.PROVIDER_UNAVAILABLE,
+    ),
+)
+async def verify_id_token(context: Context, body: OAuthRequest) -> TokenResponse:
+    """Exchanges an ID token for tokens, and creates the account on its first sign-in."""
+    return await sign_in_with_id_token(context, body.provider, body.id_token, body.nonce)
+
+
+@router.post("/oauth/callback", status_code=303, response_class=RedirectResponse)
+async def redirect_to_app(context: Context, form: Annotated[OAuthCallbackForm, Form()]) -> str:
+    """Passes a provider's form post to the app, in the fragment of a fixed URL."""
+    return f"{context.settings.oauth_app_url}#{urlencode(form.model_dump(exclude_none=True))}"
+
+
+@router.post("/refresh", responses=describe_errors(ErrorCode.UNAUTHORIZED))
+async def refresh_tokens(context: Context, body: RefreshTokenRequest) -> TokenResponse:
+    """Rotates the refresh token. The previous one stays valid until its successor is used."""
+    return await refresh_session(context, body.refresh_token)
+
+
+@router.post("/logout", status_code=204)
+async def revoke_session(context: Context, body: RefreshTokenRequest) -> None:
+    """Revokes this device's refresh tokens. An unknown token also succeeds."""
+    await end_session(context, body.refresh_token)

@@ -1,0 +1,58 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from email_validator import validate_email
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints
+
+from app.schemas import ApiModel
+
+Language = Literal["en", "de", "es", "fr"]
+Provider = Literal["apple", "google"]
+
+
+def _normalize_email(email: str) -> str:
+    address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+Email = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(_normalize_email)
+]
+
+
+class CodeRequest(ApiModel):
+    email: Email
+    language: Language | None = Field(default=None, description="Of the mail. English if omitted.")
+
+
+class CodeVerificationRequest(ApiModel):
+    email: Email
+    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+
+
+class OAuthRequest(ApiModel):
+    provider: Provider
+    id_token: str = Field(min_length=1, max_length=8192)
+    nonce: str = Field(
+        min_length=1,
+        max_length=256,
+        description="The raw value, whose hexadecimal SHA-256 digest was sent to the provider.",
+    )
+
+
+class OAuthCallbackForm(BaseModel):
+    """The provider's form post, with the field names of OpenID Connect."""
+
+    id_token: str | None = Field(default=None, max_length=8192)
+    state: str | None = Field(default=None, max_length=1024)
+    error: str | None = Field(default=None, max_length=1024)
+
+
+class RefreshTokenRequest(ApiModel):
+    refresh_token: str = Field(min_length=1, max_length=256)
+
+
+class TokenResponse(ApiModel):
+    access_token: str
+    refresh_token: str
+    user_id: UUID

@@ -1,0 +1,78 @@
+"""Operator commands: `python -m app.cli --help`."""
+
+import asyncio
+import json
+from collections.abc import Awaitable, Callable
+from dataclasses import asdict, dataclass, field
+from pathlib import Path
+from typing import TypeVar
+
+import click
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from app.api import create_api
+from app.clock import Clock, get_system_time
+from app.database import create_database_engine
+from app.media.storage import create_media_storage
+from app.purge import purge_expired_data
+from app.settings import SERVER_DIRECTORY, Settings
+from app.sync.epoch import replace_epoch
+
+ResultT = TypeVar("ResultT")
+
+
+@dataclass(frozen=True)
+class CommandContext:
+    settings: Settings = field(default_factory=Settings)
+    clock: Clock = get_system_time
+
+
+pass_command_context = click.make_pass_decorator(CommandContext, ensure=True)
+cli = click.Group(help="Maintain a Duskleaf server.")
+
+
+@cli.command("purge")
+@pass_command_context
+def run_purge(context: CommandContext) -> None:
+    """Delete expired data. Safe to repeat or interrupt."""
+    media_storage = create_media_storage(context.settings)
+    counts = _run_with_engine(
+        context.settings, lambda engine: purge_expired_data(engine, media_storage, context.clock())
+    )
+    click.echo(json.dumps(asdict(counts)))
+
+
+@cli.command()
+@pass_command_context
+def change_epoch(context: CommandContext) -> None:
+    """Make every device resend its journal, after a restore."""
+    click.echo(_run_with_engine(context.settings, replace_epoch))
+
+
+@cli.command()
+@click.option(
+    "--output",
+    "output_path",
+    type=click.Path(dir_okay=False, path_type=Path),
+    default=SERVER_DIRECTORY / "openapi.json",
+)
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document."""
+    output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n", encoding="utf-8")
+
+
+def _run_with_engine(
+    settings: Settings, operation: Callable[[AsyncEngine], Awaitable[ResultT]]
+) -> ResultT:
+    async def run_operation() -> ResultT:
+        engine = create_database_engine(settings)
+        try:
+            return await operation(engine)
+        finally:
+            await engine.dispose()
+
+    return asyncio.run(run_operation())
+
+
+if __name__ == "__main__":
+    cli()

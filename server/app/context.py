@@ -1,0 +1,21 @@
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from app.auth.id_tokens import IdTokenVerifier
+from app.clock import Clock
+from app.mailer import Mailer
+from app.media.storage import MediaStorage
+from app.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """The collaborators that services use."""
+
+    settings: Settings
+    engine: AsyncEngine
+    mailer: Mailer
+    media_storage: MediaStorage
+    id_token_verifier: IdTokenVerifier
+    clock: Clock

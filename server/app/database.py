@@ -1,0 +1,43 @@
+from datetime import datetime
+
+from sqlalchemy import DateTime, MetaData, Text, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from app.settings import Settings
+
+CONNECTION_TIMEOUT_SECONDS = 8
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "%(table_name)s_pkey",
+                "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+                "uq": "%(table_name)s_%(column_0_N_name)s_key",
+                "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            }
+        ),
+        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+    )
+
+
+def create_database_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg accepts libpq options such as sslmode only when it parses the URL itself.
+        connect_args={"dsn": settings.database_url, "timeout": CONNECTION_TIMEOUT_SECONDS},
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+        # Statement parameters contain journal text, which must not reach a logged exception.
+        hide_parameters=True,
+    )
+
+
+async def acquire_advisory_lock(connection: AsyncConnection, lock_name: str) -> None:
+    """Serialize transactions on `lock_name`, for work that has no row to lock yet."""
+    await connection.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0)))
+    )

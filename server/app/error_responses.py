@@ -1,0 +1,75 @@
+"""Gives every failure the same JSON body, and describes that body in OpenAPI."""
+
+import logging
+from collections import defaultdict
+from typing import Any
+
+from asyncpg import CannotConnectNowError, TooManyConnectionsError
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import Field
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from app.errors import STATUS_CODES, ApiError, ErrorCode
+from app.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+HTTP_ERROR_CODES = {
+    404: ErrorCode.NOT_FOUND,
+    405: ErrorCode.METHOD_NOT_ALLOWED,
+    413: ErrorCode.PAYLOAD_TOO_LARGE,
+}
+# The other collaborators convert their own OSError, so only the database driver's arrives here.
+CONNECTION_ERRORS = (OSError, PoolTimeoutError, CannotConnectNowError, TooManyConnectionsError)
+
+
+class ErrorResponse(ApiModel):
+    error_code: ErrorCode
+    message: str = Field(description="For developers. The app translates errorCode.")
+
+
+def describe_errors(*error_codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
+    """Build a route's `responses` from its own `error_codes` and those of every route."""
+    codes_by_status = defaultdict(list)
+    for error_code in (*error_codes, ErrorCode.INTERNAL_ERROR, ErrorCode.DATABASE_UNAVAILABLE):
+        codes_by_status[STATUS_CODES[error_code]].append(error_code)
+    return {
+        status_code: {"model": ErrorResponse, "description": ", ".join(codes)}
+        for status_code, codes in sorted(codes_by_status.items())
+    }
+
+
+def register_error_handler(app: FastAPI) -> None:
+    expected_errors = (ApiError, RequestValidationError, HTTPException, *CONNECTION_ERRORS)
+    # Starlette re-raises after the handler for Exception, so that the server logs the traceback.
+    for error_class in (*expected_errors, Exception):
+        app.add_exception_handler(error_class, _handle_error)
+
+
+async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
+    api_error = _convert_to_api_error(error)
+    status_code = STATUS_CODES[api_error.error_code]
+    if status_code == 503:
+        logger.error("%s: %r", api_error.error_code, error.__cause__ or error)
+    body = ErrorResponse(error_code=api_error.error_code, message=str(api_error))
+    return JSONResponse(body.model_dump(), status_code, api_error.headers)
+
+
+def _convert_to_api_error(error: Exception) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, RequestValidationError):
+        first_error = error.errors()[0]
+        location = ".".join(str(part) for part in first_error["loc"])
+        return ApiError(ErrorCode.INVALID_REQUEST, f"{location}: {first_error['msg']}")
+    if isinstance(error, HTTPException):
+        error_code = HTTP_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        return ApiError(error_code, error.detail, dict(error.headers or {}))
+    is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
+    if is_disconnect or isinstance(error, CONNECTION_ERRORS):
+        return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")
+    return ApiError(ErrorCode.INTERNAL_ERROR, "The server failed to handle the request.")

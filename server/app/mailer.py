@@ -1,0 +1,64 @@
+import asyncio
+import smtplib
+import ssl
+from dataclasses import dataclass
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from typing import Protocol
+
+from app.errors import ApiError, ErrorCode
+from app.settings import Settings
+
+SMTP_TIMEOUT_SECONDS = 8
+
+
+@dataclass(frozen=True)
+class Mail:
+    recipient: str
+    subject: str
+    body: str
+
+
+class Mailer(Protocol):
+    async def send_mail(self, mail: Mail) -> None:
+        """Deliver `mail`, or raise ApiError with MAIL_UNAVAILABLE."""
+
+
+class SmtpMailer:
+    """Sends over TLS with a verified certificate, and never falls back to plain text."""
+
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings
+        self._tls_context = ssl.create_default_context(cafile=settings.smtp_ca_file)
+
+    async def send_mail(self, mail: Mail) -> None:
+        try:
+            await asyncio.to_thread(self._send_message, self._build_message(mail))
+        except OSError as error:  # Includes SMTPException and SSLError.
+            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail could not be sent.") from error
+
+    def _build_message(self, mail: Mail) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._settings.mail_sender
+        message["To"] = mail.recipient
+        message["Subject"] = mail.subject
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message["Auto-Submitted"] = "auto-generated"
+        message.set_content(mail.body, cte="quoted-printable")
+        return message
+
+    def _send_message(self, message: EmailMessage) -> None:
+        settings = self._settings
+        with self._open_connection() as connection:
+            if settings.smtp_tls_mode == "starttls":
+                connection.starttls(context=self._tls_context)
+            if settings.smtp_username:
+                connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+            connection.send_message(message)
+
+    def _open_connection(self) -> smtplib.SMTP:
+        host, port = self._settings.smtp_host, self._settings.smtp_port
+        if self._settings.smtp_tls_mode == "starttls":
+            return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
+        return smtplib.SMTP_SSL(host, port, timeout=SMTP_TIMEOUT_SECONDS, context=self._tls_context)

@@ -1,0 +1,47 @@
+from collections.abc import Callable
+from typing import Protocol, TypeVar, TypeVarTuple
+from uuid import UUID
+
+from anyio import to_thread
+from botocore.exceptions import BotoCoreError, ClientError
+
+from app.errors import ApiError, ErrorCode
+from app.media.directory_storage import DirectoryStorage
+from app.media.s3_storage import S3Storage
+from app.settings import Settings, SettingsError
+
+ArgumentsT = TypeVarTuple("ArgumentsT")
+ResultT = TypeVar("ResultT")
+
+
+class MediaStorage(Protocol):
+    """Photo files, namespaced by user. Every method blocks: use `call_storage`."""
+
+    def write_file(self, user_id: UUID, key: UUID, content: bytes) -> None:
+        """Store `content` atomically: a reader never sees part of a file."""
+
+    def read_file(self, user_id: UUID, key: UUID) -> bytes | None:
+        """Return the file's content, or None if it does not exist."""
+
+    def delete_file(self, user_id: UUID, key: UUID) -> None:
+        """Delete the file if it exists."""
+
+    def delete_user_files(self, user_id: UUID) -> None:
+        """Delete all files of `user_id`, if there are any."""
+
+
+def create_media_storage(settings: Settings) -> MediaStorage:
+    if bool(settings.media_directory) == bool(settings.s3_bucket):
+        raise SettingsError("Exactly one of MEDIA_DIRECTORY and S3_BUCKET must be set.")
+    if settings.media_directory:
+        return DirectoryStorage(settings.media_directory)
+    settings.require_fields("s3_access_key_id", "s3_secret_access_key")
+    return S3Storage(settings)
+
+
+async def call_storage(method: Callable[[*ArgumentsT], ResultT], *args: *ArgumentsT) -> ResultT:
+    """Run a MediaStorage method in a thread, and report its failure as STORAGE_UNAVAILABLE."""
+    try:
+        return await to_thread.run_sync(method, *args)
+    except (OSError, BotoCoreError, ClientError) as error:
+        raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, "The media storage failed.") from error

@@ -1,0 +1,55 @@
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+
+
+class SettingsError(Exception):
+    """A required setting is missing, or two settings conflict."""
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name, or from `.env`."""
+
+    model_config = SettingsConfigDict(
+        env_file=SERVER_DIRECTORY / ".env",
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+        validate_default=False,
+    )
+
+    database_url: str = Field(default="postgresql:///duskleaf", pattern=r"^postgres(ql)?://")
+    database_pool_size: PositiveInt = 10
+    secret_key: SecretStr = Field(default=SecretStr(""), min_length=32)
+
+    smtp_host: str = ""
+    smtp_port: PositiveInt = 587
+    smtp_tls_mode: Literal["starttls", "implicit"] = "starttls"
+    smtp_ca_file: Path | None = None
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    mail_sender: str = ""
+
+    media_directory: Path | None = None
+    s3_bucket: str = ""
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str = ""
+    s3_secret_access_key: SecretStr = SecretStr("")
+    media_quota_bytes: PositiveInt = 20 * 1024**3
+
+    apple_client_id: str = ""
+    google_client_id: str = ""
+    oauth_app_url: str = "duskleaf://oauth"
+
+    hourly_codes_per_email: PositiveInt = 5
+    daily_codes_per_email: PositiveInt = 15
+    hourly_codes_per_ip: PositiveInt = 60
+
+    def require_fields(self, *field_names: str) -> None:
+        missing_names = [name.upper() for name in field_names if not getattr(self, name)]
+        if missing_names:
+            raise SettingsError(f"Required settings are missing: {', '.join(missing_names)}")

@@ -1,0 +1,92 @@
+"""The conflict rules of a push, as a pure function.
+
+Saved text is lost only when someone who had seen it replaces or deletes it. Clocks decide which of
+two concurrent versions keeps the record's id; the other one becomes a conflict copy.
+"""
+
+from collections.abc import Iterable, Mapping, Set
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID, uuid5
+
+from app.sync.records import SyncRecord
+
+
+class Mutation(NamedTuple):
+    record_id: UUID
+    mutation_id: UUID
+
+
+@dataclass
+class MergeState:
+    records: dict[UUID, SyncRecord]
+    mutation_log: set[Mutation]
+    changed_records: dict[UUID, SyncRecord] = field(default_factory=dict)
+
+    def log_mutation(self, record: SyncRecord) -> None:
+        self.mutation_log.add(Mutation(record.id, record.mutation_id))
+
+    def store_record(self, record: SyncRecord) -> None:
+        if replaced := self.records.get(record.id):
+            self.log_mutation(replaced)
+        if record.ancestor_mutation_ids:
+            record = record.model_copy(update={"ancestor_mutation_ids": []})
+        self.records[record.id] = self.changed_records[record.id] = record
+
+
+def get_conflict_copy_id(record_id: UUID, mutation_id: UUID) -> UUID:
+    return uuid5(record_id, str(mutation_id))
+
+
+def merge_records(
+    stored_records: Mapping[UUID, SyncRecord],
+    mutation_log: Set[Mutation],
+    incoming_records: Iterable[SyncRecord],
+    now: datetime,
+) -> MergeState:
+    """Return the state after applying `incoming_records` in order. No argument is modified."""
+    state = MergeState(dict(stored_records), set(mutation_log))
+    for incoming in incoming_records:
+        stored = state.records.get(incoming.id)
+        if stored is not None and _is_replay(state, stored, incoming):
+            continue
+        if stored is None or stored.mutation_id in incoming.ancestor_mutation_ids:
+            state.store_record(incoming)
+        elif incoming.updated_at > stored.updated_at:
+            state.store_record(incoming)
+            _store_conflict_copy(state, loser=stored, winner=incoming)
+        else:
+            state.log_mutation(incoming)
+            _store_conflict_copy(state, loser=incoming, winner=stored)
+        _supersede_ancestors(state, incoming, now)
+    return state
+
+
+def _is_replay(state: MergeState, stored: SyncRecord, incoming: SyncRecord) -> bool:
+    return (
+        incoming.mutation_id == stored.mutation_id
+        or Mutation(incoming.id, incoming.mutation_id) in state.mutation_log
+    )
+
+
+def _store_conflict_copy(state: MergeState, loser: SyncRecord, winner: SyncRecord) -> None:
+    if loser.deleted_at or loser.record_type == "profile" or loser.content == winner.content:
+        return
+    copy_id = get_conflict_copy_id(loser.id, loser.mutation_id)
+    if copy_id not in state.records:
+        state.store_record(loser.model_copy(update={"id": copy_id, "conflict_source_id": loser.id}))
+
+
+def _supersede_ancestors(state: MergeState, incoming: SyncRecord, now: datetime) -> None:
+    """Log the versions that the author of `incoming` replaced, and delete their unedited copies."""
+    for ancestor_id in incoming.ancestor_mutation_ids:
+        state.mutation_log.add(Mutation(incoming.id, ancestor_id))
+        copy = state.records.get(get_conflict_copy_id(incoming.id, ancestor_id))
+        if copy is not None and copy.mutation_id == ancestor_id:
+            tombstone_fields = {
+                "mutation_id": uuid5(copy.id, "tombstone"),
+                "updated_at": max(now, copy.updated_at),
+                "deleted_at": now,
+            }
+            state.store_record(copy.model_copy(update=tombstone_fields))

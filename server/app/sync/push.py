@@ -1,0 +1,80 @@
+from collections import Counter
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+
+from app.media.references import update_reference_counts
+from app.sync import push_queries
+from app.sync.epoch import check_epoch
+from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
+from app.sync.records import ProfileRecord, SyncRecord, list_media_keys
+from app.sync.schemas import AcceptedResult, PushItem, PushRequest, PushResponse, RejectedResult
+
+
+async def apply_push(
+    engine: AsyncEngine, user_id: UUID, request: PushRequest, now: datetime
+) -> PushResponse:
+    items = [_reject_foreign_profile(item, user_id) for item in request.records]
+    valid_records = [item for item in items if not isinstance(item, RejectedResult)]
+    async with engine.begin() as connection:
+        epoch, latest_revision = await push_queries.lock_user(connection, user_id)
+        check_epoch(request.epoch, epoch)
+        records = await _merge_and_save(connection, user_id, valid_records, latest_revision, now)
+    results = [
+        item
+        if isinstance(item, RejectedResult)
+        else AcceptedResult(id=item.id, status="accepted", record=records[item.id])
+        for item in items
+    ]
+    return PushResponse(epoch=epoch, results=results)
+
+
+def _reject_foreign_profile(item: PushItem, user_id: UUID) -> PushItem:
+    if isinstance(item, ProfileRecord) and item.id != user_id:
+        return RejectedResult(id=str(item.id), status="rejected", error_code="invalid_record")
+    return item
+
+
+async def _merge_and_save(
+    connection: AsyncConnection,
+    user_id: UUID,
+    incoming: list[SyncRecord],
+    latest_revision: int,
+    now: datetime,
+) -> dict[UUID, SyncRecord]:
+    """Return the version that is stored afterwards for each id in `incoming`."""
+    record_ids = _list_affected_ids(incoming)
+    stored = await push_queries.load_records(connection, user_id, record_ids)
+    possible_replays = [
+        Mutation(record.id, record.mutation_id) for record in incoming if record.id in stored
+    ]
+    mutation_log = await push_queries.find_logged_mutations(connection, user_id, possible_replays)
+
+    merged = merge_records(stored, mutation_log, incoming, now)
+    # Only a merge reveals the ids of its conflict copies, and an existing copy must be kept.
+    if copy_ids := merged.changed_records.keys() - record_ids:
+        stored |= await push_queries.load_records(connection, user_id, copy_ids)
+        merged = merge_records(stored, mutation_log, incoming, now)
+
+    changed = list(merged.changed_records.values())
+    await push_queries.save_records(connection, user_id, changed, latest_revision, now)
+    await push_queries.log_mutations(connection, user_id, merged.mutation_log - mutation_log)
+    await update_reference_counts(connection, user_id, _diff_references(stored, changed), now)
+    return merged.records
+
+
+def _list_affected_ids(incoming: list[SyncRecord]) -> set[UUID]:
+    ancestor_copy_ids = {
+        get_conflict_copy_id(record.id, ancestor_id)
+        for record in incoming
+        for ancestor_id in record.ancestor_mutation_ids
+    }
+    return {record.id for record in incoming} | ancestor_copy_ids
+
+
+def _diff_references(stored: dict[UUID, SyncRecord], changed: list[SyncRecord]) -> Counter[UUID]:
+    replaced = [stored[record.id] for record in changed if record.id in stored]
+    deltas_by_key = Counter(key for record in changed for key in list_media_keys(record))
+    deltas_by_key.subtract(key for record in replaced for key in list_media_keys(record))
+    return deltas_by_key

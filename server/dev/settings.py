@@ -1,0 +1,20 @@
+from pathlib import Path
+
+from pydantic import SecretStr
+from pydantic_settings import SettingsConfigDict
+
+from app.settings import Settings
+
+DEV_DIRECTORY = Path(__file__).parent
+
+
+class DevSettings(Settings):
+    """Defaults that need no setup. `.env` is ignored, because it may describe production."""
+
+    model_config = SettingsConfigDict(env_file=None)
+
+    host: str = "127.0.0.1"
+    port: int = 8000
+    secret_key: SecretStr = SecretStr("a-public-secret-key-for-development-only")
+    media_directory: Path = DEV_DIRECTORY / "media"
+    outbox_directory: Path = DEV_DIRECTORY / "outbox"
