@@ -3,6 +3,7 @@ import {
   MAJOR_KEYS,
   MINOR_SUITS,
   RANKS,
+  type CardKey,
   type LenormandKey,
   type MajorKey,
   type MinorKey,
@@ -23,14 +24,14 @@ export const MAJOR_CARD_COUNT = MAJOR_KEYS.length
 const MAX_PIP_NUMBER = 10
 
 /** Waite swapped these two cards. Marseille and Thoth decks have the earlier order. */
-const EARLIER_NUMBERS: Partial<Record<CatalogCard["key"], number>> = { justice: 8, strength: 11 }
+const EARLIER_NUMBERS: Partial<Record<CardKey, number>> = { justice: 8, strength: 11 }
 
-const MAJOR_CARDS = MAJOR_KEYS.map((key, index): MajorCard => ({
+export const MAJOR_CARDS = MAJOR_KEYS.map((key, index): MajorCard => ({
   key,
   suit: "major",
   number: index,
 }))
-const MINOR_CARDS = MINOR_SUITS.flatMap(suit =>
+export const MINOR_CARDS = MINOR_SUITS.flatMap(suit =>
   RANKS.map((rank, index): MinorCard => ({
     key: `${rank}_of_${suit}`,
     suit,
@@ -38,7 +39,7 @@ const MINOR_CARDS = MINOR_SUITS.flatMap(suit =>
     number: index + 1,
   })),
 )
-const LENORMAND_CARDS = LENORMAND_KEYS.map((key, index): LenormandCard => ({
+export const LENORMAND_CARDS = LENORMAND_KEYS.map((key, index): LenormandCard => ({
   key,
   suit: "lenormand",
   number: index + 1,
@@ -57,6 +58,12 @@ const CARDS_BY_KEY = new Map<string | null, CatalogCard>(
 /** Returns null for a free-text card, and for a key that this version of the app does not know. */
 export function findCatalogCard(cardKey: string | null): CatalogCard | null {
   return CARDS_BY_KEY.get(cardKey) ?? null
+}
+
+export function getCatalogCard(cardKey: CardKey): CatalogCard {
+  const card = findCatalogCard(cardKey)
+  if (!card) throw new Error(`cardKey "${cardKey}" is not in the catalog`)
+  return card
 }
 
 /** A deck's cards in its own order. A tarot deck with a `cardCount` of 22 has the majors only. */

@@ -1,0 +1,13 @@
+import type { CardKey } from "../cardKeys"
+
+export type CardMatch = {
+  /** Several keys mean that the input is ambiguous. */
+  cardKeys: CardKey[]
+  /** False for shorthand. */
+  isFullName: boolean
+}
+
+/** Returns null for no keys, so that the next matching rule can be chained with `??`. */
+export function createMatch(cardKeys: CardKey[], isFullName = false): CardMatch | null {
+  return cardKeys.length > 0 ? { cardKeys, isFullName } : null
+}

@@ -1,0 +1,43 @@
+import { createMatch, type CardMatch } from "./cardMatch"
+import { matchMajorCard, matchMajorContraction } from "./matchMajorCard"
+import { matchMinorCard } from "./matchMinorCard"
+import { matchNamedCard } from "./matchNamedCard"
+import { matchThothTitle } from "./matchThothTitle"
+import { splitNameWords } from "./nameWords"
+import { createTermIndex } from "./termIndex"
+import { LENORMAND_KEYS } from "../cardKeys"
+import type { CardSystem } from "../schema"
+
+const TRAILING_REMARK = /[([][^()[\]]*[)\]]$/
+
+const lenormandIndex = createTermIndex(LENORMAND_KEYS)
+
+/** `name` has no reversal mark. `remark` is a bracketed ending, such as "(clarifier)", or "". */
+export function matchCardName(
+  name: string,
+  cardSystem: CardSystem | null,
+): CardMatch & { remark: string } {
+  const wholeMatch = matchWords(splitNameWords(name), cardSystem)
+  if (wholeMatch) return { ...wholeMatch, remark: "" }
+
+  const remark = TRAILING_REMARK.exec(name)?.[0]
+  const match = remark && matchWords(splitNameWords(name.slice(0, -remark.length)), cardSystem)
+  return match ? { ...match, remark } : { cardKeys: [], isFullName: false, remark: "" }
+}
+
+function matchWords(words: string[], cardSystem: CardSystem | null): CardMatch | null {
+  if (cardSystem === "custom") return null
+  if (cardSystem === "lenormand") {
+    return matchNamedCard(words, lenormandIndex, number =>
+      LENORMAND_KEYS.filter((_cardKey, index) => index + 1 === number),
+    )
+  }
+
+  const majorMatch = matchMajorCard(words, cardSystem)
+  const titleMatch = matchThothTitle(words, cardSystem)
+  // In a Thoth deck, "Strength" is also the title of the Nine of Wands.
+  if (majorMatch && titleMatch) return createMatch([...majorMatch.cardKeys, ...titleMatch.cardKeys])
+  return (
+    majorMatch ?? titleMatch ?? matchMinorCard(words, cardSystem) ?? matchMajorContraction(words)
+  )
+}

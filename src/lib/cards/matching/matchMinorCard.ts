@@ -1,0 +1,71 @@
+import { createMatch, type CardMatch } from "./cardMatch"
+import { removeStopWords } from "./nameWords"
+import { createTermIndex, type TermIndex } from "./termIndex"
+import { MINOR_SUITS, RANKS, type MinorKey, type MinorSuit, type Rank } from "../cardKeys"
+import { parseNumeral } from "../romanNumerals"
+import type { CardSystem } from "../schema"
+import { ORDINARY_WORDS } from "../vocabulary/shorthand"
+
+const MIN_PREFIX_LENGTH = 2
+/** A rank and a suit with no space between them: "qs", "3oc", "knofw", "queenofcups". */
+const COMPACT_FORMS = [
+  /^(\d+|a|pg?|n|kn?t?|qn?|kg)(?:of?)?([wcspd])$/,
+  /^(\d+)of?([a-z]{2,})$/,
+  /^([a-z]+)of([a-z]{3,})$/,
+]
+const PRINCE_NAMES = new Set(["prince", "prinz", "principe"])
+
+const rankIndex = createTermIndex(RANKS)
+const suitIndex = createTermIndex(MINOR_SUITS)
+
+/** Matches a rank and a suit, in either order. */
+export function matchMinorCard(words: string[], cardSystem: CardSystem | null): CardMatch | null {
+  const [first, second, ...otherWords] = removeStopWords(words)
+  if (!first || otherWords.length > 0) return null
+  if (!second) return matchCompactForm(first, cardSystem)
+  return (
+    matchRankAndSuit(first, second, cardSystem) ??
+    matchRankAndSuit(second, first, cardSystem) ??
+    matchCompactForm(first + second, cardSystem)
+  )
+}
+
+function matchCompactForm(spelling: string, cardSystem: CardSystem | null): CardMatch | null {
+  if (ORDINARY_WORDS.has(spelling)) return null
+  const [, rankWord, suitWord] =
+    COMPACT_FORMS.find(form => form.test(spelling))?.exec(spelling) ?? []
+  if (!rankWord || !suitWord) return null
+  return createMatch(matchRankAndSuit(rankWord, suitWord, cardSystem)?.cardKeys ?? [])
+}
+
+function matchRankAndSuit(
+  rankWord: string,
+  suitWord: string,
+  cardSystem: CardSystem | null,
+): CardMatch | null {
+  const cardKeys = findTerms(suitWord, suitIndex).flatMap(suit =>
+    findRanks(rankWord, cardSystem).map((rank): MinorKey => `${rank}_of_${suit}`),
+  )
+  return createMatch(cardKeys, rankIndex.isFullName(rankWord) && isFullSuitName(suitWord))
+}
+
+function findRanks(word: string, cardSystem: CardSystem | null): Rank[] {
+  const number = parseNumeral(word)
+  if (number !== null) return RANKS.filter((_rank, index) => index + 1 === number)
+  // A Thoth prince stands in for the king. Other decks use the title for the knight as well.
+  if (PRINCE_NAMES.has(word) && cardSystem !== "thoth") return ["knight", "king"]
+  // In a Thoth deck, the princess and the prince share their initial.
+  if (word === "p" && cardSystem === "thoth") return ["page", "king"]
+  return findTerms(word, rankIndex)
+}
+
+function findTerms<T extends Rank | MinorSuit>(word: string, termIndex: TermIndex<T>): T[] {
+  const term = termIndex.findExact(word)
+  if (term) return [term]
+  return word.length < MIN_PREFIX_LENGTH ? [] : termIndex.findByPrefix(word)
+}
+
+/** Marseille decks print the suit in the singular: "Reyne de Coupe". */
+function isFullSuitName(word: string): boolean {
+  return suitIndex.isFullName(word) || suitIndex.isFullName(`${word}s`)
+}

@@ -1,0 +1,65 @@
+import { removeStopWords, splitNameWords } from "./nameWords"
+import { VOCABULARIES } from "../vocabulary"
+import type { Term } from "../vocabulary/schema"
+import { SHORTHAND } from "../vocabulary/shorthand"
+
+/** Looks terms up by a spelling: the folded words of a name, joined without spaces. */
+export type TermIndex<T extends Term> = {
+  findExact(spelling: string): T | null
+  findByPrefix(prefix: string): T[]
+  /** True for a name as a deck prints it. False for shorthand and for a name without its article. */
+  isFullName(spelling: string): boolean
+}
+
+type Spellings<T> = { termBySpelling: Map<string, T>; termByFullName: Map<string, T> }
+
+/** Covers every language and card system. The tables are built on first use. */
+export function createTermIndex<T extends Term>(terms: readonly T[]): TermIndex<T> {
+  let spellings: Spellings<T> | undefined
+  const getSpellings = (): Spellings<T> => (spellings ??= buildSpellings(terms))
+
+  return {
+    findExact: spelling => {
+      const { termBySpelling, termByFullName } = getSpellings()
+      return termBySpelling.get(spelling) ?? termByFullName.get(spelling) ?? null
+    },
+    findByPrefix: prefix => {
+      const matches = new Set<T>()
+      getSpellings().termBySpelling.forEach((term, spelling) => {
+        if (spelling.startsWith(prefix)) matches.add(term)
+      })
+      return [...matches]
+    },
+    isFullName: spelling => getSpellings().termByFullName.has(spelling),
+  }
+}
+
+function buildSpellings<T extends Term>(terms: readonly T[]): Spellings<T> {
+  const termBySpelling = new Map<string, T>()
+  const termByFullName = new Map<string, T>()
+
+  for (const term of terms) {
+    for (const words of listNames(term).map(splitNameWords)) {
+      termByFullName.set(words.join(""), term)
+      termBySpelling.set(removeStopWords(words).join(""), term)
+    }
+    for (const spelling of SHORTHAND[term] ?? []) termBySpelling.set(spelling, term)
+  }
+  return { termBySpelling, termByFullName }
+}
+
+function listNames(term: Term): string[] {
+  const termNames = Object.values(VOCABULARIES)
+    .flatMap(({ names, thothNames, marseilleNames, synonyms }) => [
+      names[term],
+      thothNames[term],
+      marseilleNames[term],
+      ...(synonyms[term] ?? []),
+    ])
+    .filter(name => name !== undefined)
+  return [...new Set([...termNames, ...termNames.map(transliterateUmlauts)])]
+}
+
+function transliterateUmlauts(name: string): string {
+  return name.replace(/ä/gi, "ae").replace(/ö/gi, "oe").replace(/ü/gi, "ue")
+}

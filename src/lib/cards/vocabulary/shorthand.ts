@@ -1,0 +1,31 @@
+import type { Term } from "./schema"
+
+/** Initials, contractions and frequent misspellings that no prefix rule derives from a name. */
+export const SHORTHAND: Partial<Record<Term, string[]>> = {
+  the_magician: ["magican"],
+  the_high_priestess: ["hp", "thp", "hps", "hpriestess", "highpreistess", "preistess"],
+  the_emperor: ["empr", "emporer", "emperer"],
+  the_hierophant: ["heirophant", "heiro", "hierophent"],
+  strength: ["strenght", "strengh"],
+  wheel_of_fortune: ["wof", "wf"],
+  the_hanged_man: ["hm", "thm"],
+  temperance: ["temperence", "temprance"],
+  ace: ["a"],
+  page: ["p", "pg"],
+  knight: ["n", "kn", "kt", "knt"],
+  queen: ["q", "qn"],
+  king: ["k", "kg"],
+  wands: ["w", "b", "wnds"],
+  cups: ["c", "k", "cps"],
+  swords: ["s", "swds", "swrds"],
+  pentacles: ["p", "d", "m", "pents", "penticles", "pentacals"],
+  lenormand_scythe: ["sythe"],
+  lenormand_lily: ["lilly", "lillies"],
+}
+
+/** Words that have the form of shorthand but are more likely the name of an oracle card. */
+export const ORDINARY_WORDS = new Set(
+  "amour arc bat blast car casa dia gran grand haus high house last liebe love magic magie maison name now pen priest schicksal temper tor triumph".split(
+    " ",
+  ),
+)
