@@ -15,6 +15,8 @@
 
   --container-content: 640px;
 
+  --shadow-card: 0 2px 6px #0b071a59;
+
   --color-gold: #e9c77b;
   --color-on-gold: #241a0a;
   --color-hero-center: #3b2a78;

@@ -1,3 +1,12 @@
 import type { Translations } from "../en"
 
-export const moon: Translations["moon"] = {}
+export const moon: Translations["moon"] = {
+  new: "Neumond",
+  waxingCrescent: "Zunehmende Sichel",
+  firstQuarter: "Erstes Viertel",
+  waxingGibbous: "Zunehmender Mond",
+  full: "Vollmond",
+  waningGibbous: "Abnehmender Mond",
+  lastQuarter: "Letztes Viertel",
+  waningCrescent: "Abnehmende Sichel",
+}

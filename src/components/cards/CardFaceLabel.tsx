@@ -1,0 +1,30 @@
+import { Text } from "react-native"
+
+import type { CardLabel } from "@/lib/cardArt/cardLabels"
+import { useColorToken } from "@/lib/theme/useColorToken"
+
+const LINE_HEIGHT_RATIO = 1.4
+
+type CardFaceLabelProps = {
+  label: CardLabel
+  /** Points per card unit. */
+  scale: number
+}
+
+/** Native text, because react-native-svg lays out glyphs one by one, which breaks joined scripts. */
+export function CardFaceLabel({ label, scale }: CardFaceLabelProps) {
+  const color = useColorToken(label.color)
+  const fontSize = label.fontSize * scale
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO
+
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      className="absolute right-[8%] left-[8%] text-center font-display"
+      style={{ color, fontSize, lineHeight, top: label.centerY * scale - lineHeight / 2 }}
+    >
+      {label.text}
+    </Text>
+  )
+}

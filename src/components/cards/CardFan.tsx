@@ -1,0 +1,62 @@
+import { View } from "react-native"
+
+import type { FaceCard } from "@/lib/cardArt/cardDesign"
+import { getCardHeight } from "@/lib/cardArt/geometry"
+
+import { CardFace } from "./CardFace"
+import { EmptyCardSlot } from "./EmptyCardSlot"
+
+/** By card count: each card's side of the centre, from -1 (left) to 1 (right). */
+const CARD_POSITIONS = [[], [0], [-0.6, 0.6], [-1, 0, 1]]
+const MAX_CARD_COUNT = 3
+
+/** `offset` and `width` are multiples of the card's width; `angle` is in degrees. */
+const VARIANTS = {
+  narrow: { offset: 0.34, angle: 9, width: 1.94 },
+  wide: { offset: 0.64, angle: 13, width: 2.64 },
+}
+
+type CardFanProps = {
+  cards: readonly FaceCard[]
+  cardWidth: number
+  variant?: keyof typeof VARIANTS
+}
+
+/** The first three cards. Its size does not depend on their count, so that list rows align. */
+export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) {
+  const { offset, angle, width } = VARIANTS[variant]
+  const visibleCards = cards.slice(0, MAX_CARD_COUNT)
+
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center"
+      style={{ width: cardWidth * width, height: getCardHeight(cardWidth) * 1.14 }}
+    >
+      {visibleCards.length === 0 && <EmptyCardSlot width={cardWidth} hasIcon={false} />}
+      {visibleCards.map(({ name, cardKey, reversed }, index) => {
+        const position = CARD_POSITIONS[visibleCards.length]?.[index] ?? 0
+        const transform = [
+          { translateX: position * offset * cardWidth },
+          { translateY: (Math.abs(position) * 0.08 - 0.03) * cardWidth },
+          { rotate: `${position * angle}deg` },
+        ]
+        return (
+          <View
+            key={index}
+            className="absolute"
+            style={{ transform, zIndex: position === 0 ? 1 : 0 }}
+          >
+            <CardFace
+              name={name}
+              cardKey={cardKey}
+              reversed={reversed}
+              width={cardWidth}
+              isLabelHidden
+            />
+          </View>
+        )
+      })}
+    </View>
+  )
+}

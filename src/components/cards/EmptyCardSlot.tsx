@@ -1,0 +1,21 @@
+import Plus from "lucide-react-native/icons/plus"
+import { View } from "react-native"
+
+import { Icon } from "@/components/ui/Icon"
+import { getCardHeight, getCardRadius } from "@/lib/cardArt/geometry"
+
+type EmptyCardSlotProps = {
+  width: number
+  hasIcon?: boolean
+}
+
+export function EmptyCardSlot({ width, hasIcon = true }: EmptyCardSlotProps) {
+  return (
+    <View
+      className="items-center justify-center border border-dashed border-accent bg-accent/5"
+      style={{ width, height: getCardHeight(width), borderRadius: getCardRadius(width) }}
+    >
+      {hasIcon && <Icon icon={Plus} tone="accent" size={Math.min(26, width / 2)} />}
+    </View>
+  )
+}

@@ -1,0 +1,106 @@
+import { __iconData as chessKing } from "lucide-react-native/icons/chess-king"
+import { __iconData as chessKnight } from "lucide-react-native/icons/chess-knight"
+import { __iconData as chessPawn } from "lucide-react-native/icons/chess-pawn"
+import { __iconData as chessQueen } from "lucide-react-native/icons/chess-queen"
+
+import type { MinorSuit, Rank } from "@/lib/cards/cardKeys"
+import { findCatalogCard, type MinorCard } from "@/lib/cards/catalog"
+import { normalizeName } from "@/lib/text/normalize"
+import { HUES, type Hue } from "@/lib/theme/tokens"
+
+import { SUIT_EMBLEMS } from "./drawnEmblems"
+import type { Emblem } from "./emblemPath"
+import { LENORMAND_EMBLEMS } from "./lenormandEmblems"
+import { MAJOR_EMBLEMS } from "./majorEmblems"
+import { findWordEmblem } from "./wordEmblems"
+
+export type FaceCard = { name: string; cardKey: string | null; reversed?: boolean }
+
+export type RosetteMotif = {
+  kind: "rosette"
+  petalCount: number
+  ringCount: number
+  isPointed: boolean
+}
+export type Motif =
+  | { kind: "emblem"; emblem: Emblem; ring: "rayed" | "scalloped" }
+  | { kind: "court"; emblem: Emblem; suit: MinorSuit }
+  | { kind: "pips"; suit: MinorSuit; count: number }
+  | RosetteMotif
+export type CardDesign = { hue: Hue; motif: Motif }
+
+const SUIT_HUES: Record<MinorSuit, Hue> = {
+  wands: "orange",
+  cups: "blue",
+  swords: "slate",
+  pentacles: "green",
+}
+const LENORMAND_HUES = ["pink", "teal"] as const
+const COURT_EMBLEMS: Partial<Record<Rank, Emblem>> = {
+  page: chessPawn,
+  knight: chessKnight,
+  queen: chessQueen,
+  king: chessKing,
+}
+
+/** 32-bit FNV-1a. */
+function hashText(text: string): number {
+  let hash = 0x811c9dc5
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193)
+  }
+  return hash >>> 0
+}
+
+function selectItem<Item>(items: readonly [Item, ...Item[]], seed: number): Item {
+  return items[seed % items.length] ?? items[0]
+}
+
+function getMinorMotif({ suit, rank, number }: MinorCard): Motif {
+  if (rank === "ace") return { kind: "emblem", emblem: SUIT_EMBLEMS[suit], ring: "rayed" }
+  const emblem = COURT_EMBLEMS[rank]
+  return emblem ? { kind: "court", emblem, suit } : { kind: "pips", suit, count: number }
+}
+
+function getRosetteMotif(hash: number): RosetteMotif {
+  return {
+    kind: "rosette",
+    petalCount: selectItem([6, 7, 8, 9, 10, 12], hash >>> 8),
+    ringCount: selectItem([1, 2, 3], hash >>> 16),
+    isPointed: selectItem([true, false], hash >>> 24),
+  }
+}
+
+function getFreeTextDesign(name: string): CardDesign {
+  const hash = hashText(normalizeName(name))
+  const match = findWordEmblem(name)
+  if (!match) return { hue: selectItem(HUES, hash), motif: getRosetteMotif(hash) }
+  return {
+    hue: selectItem(match.hues, hash),
+    motif: { kind: "emblem", emblem: match.emblem, ring: "scalloped" },
+  }
+}
+
+export function getCardDesign({ name, cardKey }: FaceCard): CardDesign {
+  const card = findCatalogCard(cardKey)
+  if (!card) return getFreeTextDesign(name)
+
+  switch (card.suit) {
+    case "major":
+      return {
+        hue: "violet",
+        motif: { kind: "emblem", emblem: MAJOR_EMBLEMS[card.key], ring: "rayed" },
+      }
+    case "lenormand":
+      return {
+        hue: selectItem(LENORMAND_HUES, card.number),
+        motif: { kind: "emblem", emblem: LENORMAND_EMBLEMS[card.key], ring: "scalloped" },
+      }
+    default:
+      return { hue: SUIT_HUES[card.suit], motif: getMinorMotif(card) }
+  }
+}
+
+export function getCardHue(card: FaceCard): Hue {
+  return getCardDesign(card).hue
+}

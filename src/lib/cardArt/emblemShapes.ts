@@ -1,0 +1,71 @@
+import type { MinorSuit } from "@/lib/cards/cardKeys"
+
+import { SUIT_EMBLEMS } from "./drawnEmblems"
+import { EMBLEM_GRID_SIZE, getEmblemPath, type Emblem } from "./emblemPath"
+import {
+  buildCirclePath,
+  buildDottedRingPath,
+  buildRaysPath,
+  formatPolarPoint,
+  repeatPath,
+} from "./paths"
+import type { Shape } from "./shape"
+
+const SCALLOP_COUNT = 16
+const COURT_RING_Y = -14
+const COURT_SUIT_Y = 35
+
+const DISC_PATH = buildCirclePath(25)
+const SCALLOPS_PATH =
+  `M${formatPolarPoint(28.5, 0)}` +
+  repeatPath(
+    SCALLOP_COUNT,
+    index => `A6.4 6.4 0 0 1 ${formatPolarPoint(28.5, (index + 1) / SCALLOP_COUNT)}`,
+  )
+
+const DISC: Shape = { path: DISC_PATH, color: "edge", fillOpacity: 0.55, isOrnament: true }
+const RINGS = {
+  rayed: [
+    DISC,
+    {
+      path: DISC_PATH + buildRaysPath(32, 31, index => (index % 2 ? 34.5 : 38.5)),
+      strokeWidth: 0.7,
+      strokeOpacity: 0.85,
+    },
+    { path: buildDottedRingPath(64, 28), strokeWidth: 0.8, isOrnament: true },
+  ],
+  scalloped: [
+    DISC,
+    {
+      path: DISC_PATH + SCALLOPS_PATH + buildRaysPath(SCALLOP_COUNT, 33, () => 37),
+      strokeWidth: 0.7,
+      strokeOpacity: 0.85,
+    },
+    { path: buildDottedRingPath(SCALLOP_COUNT, 39), strokeWidth: 1.2, isOrnament: true },
+  ],
+} satisfies Record<string, Shape[]>
+
+function buildEmblemShape(emblem: Emblem, size: number, centerY: number): Shape {
+  return {
+    path: getEmblemPath(emblem),
+    strokeWidth: 1.5,
+    offset: [-size / 2, centerY - size / 2],
+    scale: size / EMBLEM_GRID_SIZE,
+  }
+}
+
+export function buildRingedEmblemShapes(emblem: Emblem, ring: keyof typeof RINGS): Shape[] {
+  return [...RINGS[ring], buildEmblemShape(emblem, 33, 0)]
+}
+
+export function buildCourtShapes(emblem: Emblem, suit: MinorSuit): Shape[] {
+  return [
+    ...RINGS.rayed.map((shape): Shape => ({ ...shape, offset: [0, COURT_RING_Y], scale: 0.86 })),
+    buildEmblemShape(emblem, 29, COURT_RING_Y),
+    {
+      ...buildEmblemShape(SUIT_EMBLEMS[suit], 24, COURT_SUIT_Y),
+      strokeWidth: 1.1,
+      fillOpacity: 0.2,
+    },
+  ]
+}
