@@ -26,6 +26,12 @@
   --color-switch-thumb: #ffffff;
   --color-shadow: #0b071a59;
 
+  --color-print-paper: #ffffff;
+  --color-print-ink: #221b35;
+  --color-print-ink-muted: #675f7a;
+  --color-print-accent: #5a3fb0;
+  --color-print-rule: #e6dfd2;
+
   --color-violet-center: #4b3591;
   --color-violet-edge: #241a4d;
   --color-orange-center: #9a3f22;

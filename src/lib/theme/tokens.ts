@@ -26,3 +26,4 @@ export type ColorToken =
   | "switch-thumb"
   | `${Hue | "hero"}-${"center" | "edge"}`
   | `chart-${"major" | "wands" | "cups" | "swords" | "pentacles"}`
+  | `print-${"paper" | "ink" | "ink-muted" | "accent" | "rule"}`
