@@ -23,3 +23,5 @@ jest.mock("expo-crypto", () => {
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
   }
 })
+// Metro compiles global.css, so Jest has no theme variables.
+jest.mock("uniwind", () => ({ ...jest.requireActual("uniwind"), useCSSVariable: () => "#808080" }))

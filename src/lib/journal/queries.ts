@@ -11,10 +11,10 @@ import {
 
 import { useUserId } from "@/lib/auth/store"
 import { useIsPremium } from "@/lib/billing/store"
-import { useDatabase } from "@/lib/database/context"
 import type { Database } from "@/lib/database/createDatabase"
 import { useServices } from "@/lib/services"
 
+import { useDatabase } from "./context"
 import type { JournalScope } from "./scope"
 
 /** The prefix of every query that reads the journal, and the key of every mutation that writes it. */
@@ -65,7 +65,5 @@ export function useJournalMutation<Input, Result>(
 }
 
 export function refreshJournalQueries(queryClient: QueryClient): void {
-  // An editor that opened on a stale cached record would save over the newer version.
-  queryClient.removeQueries({ queryKey: JOURNAL_KEY, type: "inactive" })
   void queryClient.invalidateQueries({ queryKey: JOURNAL_KEY })
 }

@@ -1,9 +1,9 @@
 import type { Translations } from "../en"
 
 export const tabs: Translations["tabs"] = {
-  home: "Start",
-  journal: "Tagebuch",
-  calendar: "Kalender",
-  statistics: "Muster",
-  decks: "Decks",
+  Home: "Start",
+  Journal: "Tagebuch",
+  Calendar: "Kalender",
+  Statistics: "Muster",
+  Decks: "Decks",
 }

@@ -1,7 +1,7 @@
 export const tabs = {
-  home: "Home",
-  journal: "Journal",
-  calendar: "Calendar",
-  statistics: "Patterns",
-  decks: "Decks",
+  Home: "Home",
+  Journal: "Journal",
+  Calendar: "Calendar",
+  Statistics: "Patterns",
+  Decks: "Decks",
 }

@@ -1,9 +1,9 @@
 import type { Translations } from "../en"
 
 export const tabs: Translations["tabs"] = {
-  home: "Inicio",
-  journal: "Diario",
-  calendar: "Calendario",
-  statistics: "Patrones",
-  decks: "Barajas",
+  Home: "Inicio",
+  Journal: "Diario",
+  Calendar: "Calendario",
+  Statistics: "Patrones",
+  Decks: "Barajas",
 }

@@ -1,9 +1,9 @@
 import type { Translations } from "../en"
 
 export const tabs: Translations["tabs"] = {
-  home: "Accueil",
-  journal: "Journal",
-  calendar: "Calendrier",
-  statistics: "Tendances",
-  decks: "Jeux",
+  Home: "Accueil",
+  Journal: "Journal",
+  Calendar: "Calendrier",
+  Statistics: "Tendances",
+  Decks: "Jeux",
 }

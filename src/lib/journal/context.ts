@@ -1,6 +1,6 @@
 import { createContext, use } from "react"
 
-import type { Database } from "./createDatabase"
+import type { Database } from "@/lib/database/createDatabase"
 
 export const DatabaseContext = createContext<Database | null>(null)
 

@@ -1,0 +1,46 @@
+import "react-native-get-random-values"
+import "./global.css"
+
+import { QueryClientProvider } from "@tanstack/react-query"
+import { StatusBar } from "expo-status-bar"
+import { useState } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+
+import { BackgroundTasks } from "@/components/startup/BackgroundTasks"
+import { ErrorBoundary } from "@/components/startup/ErrorBoundary"
+import { StartupGate } from "@/components/startup/StartupGate"
+import { ToastHost } from "@/components/ui/ToastHost"
+import { ServicesContext, type Services } from "@/lib/services"
+import { useApplySettings } from "@/lib/settings/useApplySettings"
+import { createQueryClient } from "@/lib/startup/createQueryClient"
+import { RootNavigator } from "@/navigation/RootNavigator"
+
+type AppProps = { services: Services }
+
+export function App({ services }: AppProps) {
+  const [queryClient] = useState(createQueryClient)
+  useApplySettings()
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar />
+              <ErrorBoundary>
+                <StartupGate>
+                  <BackgroundTasks />
+                  <RootNavigator />
+                </StartupGate>
+              </ErrorBoundary>
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  )
+}

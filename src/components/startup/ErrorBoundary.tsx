@@ -1,0 +1,29 @@
+import { Component, type ReactNode } from "react"
+
+import { ErrorState } from "@/components/ui/ErrorState"
+import { Screen } from "@/components/ui/Screen"
+import { i18n } from "@/lib/i18n/i18n"
+
+type ErrorBoundaryProps = { children: ReactNode }
+type ErrorBoundaryState = { hasError: boolean }
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+  state = { hasError: false }
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true }
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children
+    return (
+      <Screen>
+        <ErrorState
+          title={i18n.t("startup.crashed.title")}
+          body={i18n.t("startup.crashed.body")}
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </Screen>
+    )
+  }
+}

@@ -1,0 +1,68 @@
+import { NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+
+import { useSettingsStore } from "@/lib/settings/store"
+import { AccountScreen } from "@/screens/AccountScreen"
+import { CardHistoryScreen } from "@/screens/CardHistoryScreen"
+import { CardPickerScreen } from "@/screens/CardPickerScreen"
+import { DataTransferScreen } from "@/screens/DataTransferScreen"
+import { DeckEditorScreen } from "@/screens/DeckEditorScreen"
+import { OnboardingScreen } from "@/screens/OnboardingScreen"
+import { PaywallScreen } from "@/screens/PaywallScreen"
+import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
+import { ProfileEditorScreen } from "@/screens/ProfileEditorScreen"
+import { ReadingDetailScreen } from "@/screens/ReadingDetailScreen"
+import { ReadingEditorScreen } from "@/screens/ReadingEditorScreen"
+import { SettingsScreen } from "@/screens/SettingsScreen"
+import { SignInScreen } from "@/screens/SignInScreen"
+import { SpreadsheetImportScreen } from "@/screens/SpreadsheetImportScreen"
+
+import type { RootStackParamList } from "./routes"
+import { TabNavigator } from "./TabNavigator"
+import { useNavigationTheme } from "./useNavigationTheme"
+
+const Stack = createNativeStackNavigator<RootStackParamList>()
+
+export function RootNavigator() {
+  const theme = useNavigationTheme()
+  const hasCompletedOnboarding = useSettingsStore(settings => settings.hasCompletedOnboarding)
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasCompletedOnboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ReadingEditor" component={ReadingEditorScreen} />
+            <Stack.Screen
+              name="CardPicker"
+              component={CardPickerScreen}
+              options={{ presentation: "transparentModal", animation: "fade" }}
+            />
+            <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={{ animation: "fade" }}
+            />
+            <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
+            <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={{ animation: "slide_from_bottom" }}
+            />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
+            <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import type { LucideIcon } from "lucide-react-native"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import House from "lucide-react-native/icons/house"
+import Layers from "lucide-react-native/icons/layers"
+import NotebookPen from "lucide-react-native/icons/notebook-pen"
+import Sparkles from "lucide-react-native/icons/sparkles"
+import { useTranslation } from "react-i18next"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import { CalendarScreen } from "@/screens/CalendarScreen"
+import { DecksScreen } from "@/screens/DecksScreen"
+import { HomeScreen } from "@/screens/HomeScreen"
+import { JournalScreen } from "@/screens/JournalScreen"
+import { StatisticsScreen } from "@/screens/StatisticsScreen"
+
+import type { TabParamList } from "./routes"
+
+/** In points. The default height clips the labels' descenders. */
+const TAB_BAR_HEIGHT = 60
+
+const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+  Home: House,
+  Journal: NotebookPen,
+  Calendar: CalendarDays,
+  Statistics: Sparkles,
+  Decks: Layers,
+}
+
+const Tabs = createBottomTabNavigator<TabParamList>()
+
+export function TabNavigator() {
+  const { t } = useTranslation()
+  const { bottom } = useSafeAreaInsets()
+
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarLabelPosition: "below-icon",
+        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon icon={TAB_ICONS[route.name]} tone={focused ? "accent" : "muted"} size={24} />
+        ),
+        tabBarLabel: ({ focused }) => (
+          <Text
+            variant="caption"
+            tone={focused ? "accent" : "muted"}
+            numberOfLines={1}
+            allowFontScaling={false}
+            className="text-[11px] leading-[15px]"
+          >
+            {t(`tabs.${route.name}`)}
+          </Text>
+        ),
+      })}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Journal" component={JournalScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
+      <Tabs.Screen name="Statistics" component={StatisticsScreen} />
+      <Tabs.Screen name="Decks" component={DecksScreen} />
+    </Tabs.Navigator>
+  )
+}

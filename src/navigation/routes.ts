@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+import type { DeckStatus } from "@/lib/decks/schema"
+import type { Photo } from "@/lib/photos/schema"
+
+export type TabParamList = {
+  Home: undefined
+  Journal: undefined
+  Calendar: undefined
+  Statistics: undefined
+  Decks: undefined
+}
+
+export type RootStackParamList = {
+  Onboarding: undefined
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  /** `localDate` ("YYYY-MM-DD") presets the day of a new reading. */
+  ReadingEditor: { readingId?: string; localDate?: string } | undefined
+  CardPicker: { slotId: string }
+  ReadingDetail: { readingId: string }
+  PhotoViewer: { photos: Photo[]; initialIndex: number }
+  /** `deckId` and `deckNameText` identify the deck that the card was drawn from. */
+  CardHistory: {
+    name: string
+    cardKey: string | null
+    deckId: string | null
+    deckNameText: string | null
+  }
+  DeckEditor: { deckId?: string; status?: DeckStatus } | undefined
+  Paywall: undefined
+  Settings: undefined
+  ProfileEditor: undefined
+  SignIn: undefined
+  Account: undefined
+  DataTransfer: undefined
+  SpreadsheetImport: undefined
+}
+
+export type RootScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Route
+>
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into useNavigation's type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
