@@ -1,0 +1,54 @@
+import dayjs from "dayjs"
+
+import { getCardName } from "@/lib/cards/cardNames"
+import type { DrawnCard, ReadingContent } from "@/lib/readings/schema"
+import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
+
+import { getDefaultPosition } from "./positions"
+import type { SampleReading } from "./readings/schema"
+import { SAMPLE_DECKS } from "./sampleDecks"
+import type { SeededRandom } from "./seededRandom"
+
+export function buildSampleContent(
+  sample: SampleReading,
+  now: Date,
+  random: SeededRandom,
+): ReadingContent {
+  const deck = SAMPLE_DECKS[sample.deck]
+  const day = dayjs(now)
+    .subtract(sample.yearsAgo ?? 0, "year")
+    .subtract(sample.daysAgo, "day")
+  const time = dayjs(`${formatIsoDate(day)}T${sample.time}`)
+  return {
+    // Early in the day, sample.time of today's readings is later than now.
+    ...createRecordedInstant(time.isAfter(now) ? now : time.toDate()),
+    question: sample.question ?? null,
+    type: sample.type,
+    customTypeLabel: sample.customTypeLabel ?? null,
+    deckId: deck.id,
+    deckNameText: deck.content.name,
+    interpretation: sample.interpretation.join(""),
+    notes: sample.notes ?? null,
+    followUpDate: sample.followUpAfterDays
+      ? formatIsoDate(day.add(sample.followUpAfterDays, "day"))
+      : null,
+    outcome: sample.outcome ?? null,
+    cards: buildCards(sample, random),
+    photos: [],
+  }
+}
+
+function buildCards(sample: SampleReading, random: SeededRandom): DrawnCard[] {
+  return sample.cards.map((card, index) => {
+    const { cardSystem } = SAMPLE_DECKS[card.deck ?? sample.deck].content
+    return {
+      id: random.createUuid(),
+      order: index,
+      name: "key" in card ? getCardName(card.key, cardSystem, "en") : card.name,
+      position: card.position ?? getDefaultPosition(sample.type, index),
+      reversed: card.reversed ?? false,
+      cardKey: "key" in card ? card.key : null,
+      deckId: card.deck ? SAMPLE_DECKS[card.deck].id : null,
+    }
+  })
+}

@@ -1,0 +1,74 @@
+import dayjs from "dayjs"
+
+import { getCardName } from "@/lib/cards/cardNames"
+import { listCatalogCards } from "@/lib/cards/catalog"
+import type { Deck, DeckContent } from "@/lib/decks/schema"
+import type { DrawnCard, ReadingContent, ReadingType } from "@/lib/readings/schema"
+import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
+
+import { generateInterpretation, generateParagraph, generateQuestion } from "./generateText"
+import { getDefaultPosition } from "./positions"
+import type { SeededRandom } from "./seededRandom"
+import { OBJECTS } from "./vocabulary"
+
+type Spread = { type: ReadingType; cardCount: number; customTypeLabel?: string }
+type CardIdentity = Pick<DrawnCard, "name" | "cardKey">
+
+/** In descending order of frequency. */
+const SPREADS: Spread[] = [
+  { type: "three", cardCount: 3 },
+  { type: "single", cardCount: 1 },
+  { type: "yes_no", cardCount: 1 },
+  { type: "custom", cardCount: 5, customTypeLabel: "Horseshoe" },
+  { type: "celtic_cross", cardCount: 10 },
+]
+const ORACLE_CARD_NAMES = OBJECTS.map(word => `The ${word.charAt(0).toUpperCase()}${word.slice(1)}`)
+
+export function generateReadingContent(
+  deck: Deck,
+  occurredAt: Date,
+  random: SeededRandom,
+): ReadingContent {
+  const spread = random.pickZipf(SPREADS)
+  return {
+    ...createRecordedInstant(occurredAt),
+    question: random.getBoolean(0.85) ? generateQuestion(random) : null,
+    type: spread.type,
+    customTypeLabel: spread.customTypeLabel ?? null,
+    deckId: deck.id,
+    deckNameText: deck.content.name,
+    interpretation: generateInterpretation(random),
+    notes: random.getBoolean(0.5) ? generateParagraph(random) : null,
+    ...generateFollowUp(occurredAt, random),
+    cards: pickCards(deck.content, spread.cardCount, random).map((card, index) => ({
+      ...card,
+      id: random.createUuid(),
+      order: index,
+      position: getDefaultPosition(spread.type, index),
+      reversed: deck.content.kind === "tarot" && random.getBoolean(0.25),
+      deckId: null,
+    })),
+    photos: [],
+  }
+}
+
+function generateFollowUp(
+  occurredAt: Date,
+  random: SeededRandom,
+): Pick<ReadingContent, "followUpDate" | "outcome"> {
+  const hasFollowUp = random.getBoolean(0.15)
+  return {
+    followUpDate: hasFollowUp ? formatIsoDate(dayjs(occurredAt).add(1, "week")) : null,
+    outcome: hasFollowUp && random.getBoolean(0.9) ? generateParagraph(random) : null,
+  }
+}
+
+function pickCards(deck: DeckContent, count: number, random: SeededRandom): CardIdentity[] {
+  if (deck.cardSystem === "custom") {
+    const names = ORACLE_CARD_NAMES.slice(0, deck.cardCount ?? undefined)
+    return random.pickDistinct(names, count).map(name => ({ name, cardKey: null }))
+  }
+  return random
+    .pickDistinct(listCatalogCards(deck.cardSystem), count)
+    .map(({ key }) => ({ name: getCardName(key, deck.cardSystem, "en"), cardKey: key }))
+}

@@ -1,0 +1,59 @@
+import dayjs from "dayjs"
+
+import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import type { Database } from "@/lib/database/createDatabase"
+import type { Deck } from "@/lib/decks/schema"
+import type { Reading } from "@/lib/readings/schema"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { findRecord, putRecords } from "@/lib/records/storage"
+import { createNextVersion } from "@/lib/records/version"
+
+import { buildSampleContent } from "./buildSampleContent"
+import { SAMPLE_READINGS } from "./readings"
+import { SAMPLE_DECKS } from "./sampleDecks"
+import { createSeededRandom } from "./seededRandom"
+
+// A fixed seed gives each reading the same id on every load.
+const ID_SEED = 0x5a3b1e
+const QUOTA_EVENT_COUNT = 3
+
+/** Adds the sample records that are missing. Stored ones keep their dates, edits and deletions. */
+export async function loadSampleJournal(
+  database: Database,
+  ownerId: string,
+  now: Date,
+): Promise<void> {
+  const records = [...buildDecks(ownerId, now), ...buildReadings(ownerId, now)]
+  const storedRecords = await Promise.all(records.map(({ id }) => findRecord(database, id)))
+  const missingRecords = records.filter((_, index) => storedRecords[index] === null)
+  await putRecords(database, missingRecords)
+}
+
+function buildDecks(ownerId: string, now: Date): Deck[] {
+  return Object.values(SAMPLE_DECKS).map(({ id, daysAgo, content }) => ({
+    id,
+    ...createNextVersion(null, dayjs(now).subtract(daysAgo, "day").toDate()),
+    ...buildUnsyncedFields(ownerId),
+    recordType: "deck",
+    content: { ...content, photos: [] },
+  }))
+}
+
+function buildReadings(ownerId: string, now: Date): Reading[] {
+  const random = createSeededRandom(ID_SEED)
+  const beforeQuotaWindow = dayjs(getFreeWindowStart(now)).subtract(1, "day").valueOf()
+  return SAMPLE_READINGS.map((sample, index) => {
+    const content = buildSampleContent(sample, now, random)
+    const occurredAt = Date.parse(content.occurredAt)
+    // Only the latest readings use quota, so that the free tier can still save new ones.
+    const usesQuota = index >= SAMPLE_READINGS.length - QUOTA_EVENT_COUNT
+    const createdAt = usesQuota ? occurredAt : Math.min(occurredAt, beforeQuotaWindow)
+    return {
+      id: random.createUuid(),
+      ...createNextVersion(null, new Date(createdAt)),
+      ...buildUnsyncedFields(ownerId),
+      recordType: "reading",
+      content,
+    }
+  })
+}
