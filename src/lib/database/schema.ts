@@ -60,8 +60,43 @@ export type ReadingSearchTable = {
 type DraftsTable = {
   ownerId: string
   recordType: RecordsTable["recordType"]
+  /** The record that the draft edits. */
+  recordId: string | null
   draftJson: string
   photoIdsJson: string
+}
+
+/** The latest sign-in on this device, in at most one row. It remains after the session ends. */
+export type SessionTable = {
+  /** Differs between two sign-ins of the same user. */
+  id: string
+  userId: string
+  method: "email" | "apple" | "google"
+  email: string | null
+  status: "active" | "signedOut" | "expired" | "accountDeleted"
+}
+
+export type SyncCheckpointsTable = {
+  ownerId: string
+  cursor: Generated<number>
+  epoch: string | null
+  /** The end of the latest complete sync cycle. */
+  completedAt: number | null
+}
+
+/** A photo that has no row awaits upload. "absent" means that this device lacks the file. */
+export type PhotoSyncStatesTable = {
+  ownerId: string
+  photoId: string
+  syncState: "absent" | "synced" | "failed"
+  syncErrorCode: string | null
+}
+
+/** Maps a server id to a local id, and that local id back to the server id. */
+type RecordIdAliasesTable = {
+  ownerId: string
+  id: string
+  aliasId: string
 }
 
 export type Tables = {
@@ -71,4 +106,8 @@ export type Tables = {
   photos: PhotosTable
   readingSearch: ReadingSearchTable
   drafts: DraftsTable
+  session: SessionTable
+  syncCheckpoints: SyncCheckpointsTable
+  photoSyncStates: PhotoSyncStatesTable
+  recordIdAliases: RecordIdAliasesTable
 }

@@ -4,6 +4,8 @@ import { listSearchableTexts } from "@/lib/readings/search"
 import { foldText, normalizeName } from "@/lib/text/normalize"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
+import { isConflictCopy } from "./conflictCopy"
+
 export type StoredReading = Reading & { rowId: number }
 
 export function buildReadingRow(reading: StoredReading): ReadingsTable {
@@ -19,7 +21,7 @@ export function buildReadingRow(reading: StoredReading): ReadingsTable {
     deckNameText: content.deckNameText,
     followUpDate: content.followUpDate,
     hasOutcome: content.outcome ? 1 : 0,
-    isConflictCopy: reading.conflictSourceId ? 1 : 0,
+    isConflictCopy: isConflictCopy(reading) ? 1 : 0,
   }
 }
 

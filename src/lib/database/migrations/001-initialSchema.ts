@@ -69,8 +69,39 @@ export const initialSchema = [
   `create table drafts (
     ownerId text not null,
     recordType text not null,
+    recordId text,
     draftJson text not null,
     photoIdsJson text not null,
     primary key (ownerId, recordType)
   ) strict`,
+
+  `create table session (
+    id text primary key,
+    userId text not null,
+    method text not null,
+    email text,
+    status text not null
+  ) strict`,
+
+  `create table syncCheckpoints (
+    ownerId text primary key,
+    cursor integer not null default 0,
+    epoch text,
+    completedAt integer
+  ) strict`,
+
+  `create table photoSyncStates (
+    ownerId text not null,
+    photoId text not null,
+    syncState text not null,
+    syncErrorCode text,
+    primary key (ownerId, photoId)
+  ) strict, without rowid`,
+
+  `create table recordIdAliases (
+    ownerId text not null,
+    id text not null,
+    aliasId text not null,
+    primary key (ownerId, id)
+  ) strict, without rowid`,
 ]
