@@ -62,7 +62,7 @@ export const SAMPLE_DECKS = {
   },
   glasshouse: {
     id: "6309d1c9-1a83-434f-9510-f8fd5d9c412e",
-    daysAgo: 18,
+    daysAgo: 2,
     content: {
       name: "The Glasshouse Thoth",
       kind: "tarot",

@@ -4,7 +4,7 @@ import type { ReadingType } from "@/lib/readings/schema"
 import type { SampleDeckKey } from "../sampleDecks"
 
 /** A catalog card has a `key`; a free-text card has a `name`. */
-export type SampleCard = ({ key: CardKey } | { name: string }) & {
+type SampleCard = ({ key: CardKey } | { name: string }) & {
   reversed?: boolean
   /** Defaults to the label that the reading type gives this index. */
   position?: string

@@ -127,7 +127,7 @@ export const TWO_MONTHS_AGO_READINGS: SampleReading[] = [
     time: "09:25",
     deck: "saltmarsh",
     type: "single",
-    question: "Mr Adeyemi’s last session. What do I take from it?",
+    question: "Mr A’s last session. What do I take from it?",
     cards: [{ key: "the_world" }],
     interpretation: [
       "<p>He did up his own shirt buttons, all seven, and made me time him. Eight months of work. The hands are the cases that I think about on the way home.</p>",

@@ -10,7 +10,6 @@ export function useDailyMessage(profile: MessageRecipient, localDate: string): s
   const { data: message } = useQuery({
     queryKey: ["dailyMessage", profile.id, profile.archetype, localDate, language],
     queryFn: () => selectDailyMessage(profile, localDate, language),
-    staleTime: Infinity,
     placeholderData: keepPreviousData,
   })
   return message?.text
