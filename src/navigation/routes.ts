@@ -18,7 +18,8 @@ export type RootStackParamList = {
   /** `localDate` ("YYYY-MM-DD") presets the day of a new reading. */
   ReadingEditor: { readingId?: string; localDate?: string } | undefined
   CardPicker: { slotId: string }
-  ReadingDetail: { readingId: string }
+  /** A dormant reading is shown only with `isOpenedAfterSave`. */
+  ReadingDetail: { readingId: string; isOpenedAfterSave?: boolean }
   PhotoViewer: { photos: Photo[]; initialIndex: number }
   /** `deckId` and `deckNameText` identify the deck that the card was drawn from. */
   CardHistory: {

@@ -1,12 +1,31 @@
-import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
+import {
+  partialMatchKey,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
 
-import { useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
+import type { Database } from "@/lib/database/createDatabase"
+import { useJournalAccess, useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
+import type { JournalScope } from "@/lib/journal/scope"
 import { deleteRecord } from "@/lib/records/deletion"
 import type { RecordEdit } from "@/lib/records/metadata"
 
+import { listDeckFilters } from "./deckFilters"
+import type { DeckFilter, ReadingFilters } from "./filters"
+import type { PageCursor, PageRequest, ReadingPage } from "./paging"
 import type { Reading, ReadingContent } from "./schema"
 import { findReading, listReadings, saveReading } from "./storage"
 import { countDormantReadings } from "./visibility"
+
+/** `searchText` is the text that produced `readings`, which lags behind the search field. */
+type ReadingResults = { readings: Reading[]; searchText?: string }
+type ResultPage = ReadingPage & ReadingResults
+
+export type ReadingPagesQuery = UseInfiniteQueryResult<ReadingResults>
 
 export function useReading(id: string): UseQueryResult<Reading | null> {
   return useJournalQuery(["reading", id], (database, scope) => findReading(database, id, scope))
@@ -19,6 +38,36 @@ export function useLatestReadings(count: number): UseQueryResult<Reading[]> {
   })
 }
 
+/** When `key` changes, the same user's previous results stay until the first page has loaded. */
+export function useReadingPages(
+  key: QueryKey,
+  loadPage: (database: Database, request: PageRequest, scope: JournalScope) => Promise<ResultPage>,
+): ReadingPagesQuery {
+  const { database, getScope, buildQueryKey } = useJournalAccess()
+  return useInfiniteQuery({
+    queryKey: buildQueryKey(key),
+    queryFn: ({ pageParam }) => loadPage(database, { cursor: pageParam }, getScope()),
+    initialPageParam: null as PageCursor | null,
+    getNextPageParam: page => page.nextCursor,
+    select: mergePages,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && partialMatchKey(previousQuery.queryKey, buildQueryKey([]))
+        ? previousData
+        : undefined,
+  })
+}
+
+export function useFilteredReadings(filters: ReadingFilters): ReadingPagesQuery {
+  return useReadingPages(["readings", filters], async (database, request, scope) => {
+    const page = await listReadings(database, { ...filters, ...request }, scope)
+    return { ...page, searchText: filters.searchText }
+  })
+}
+
+export function useDeckFilters(): UseQueryResult<DeckFilter[]> {
+  return useJournalQuery(["deckFilters"], listDeckFilters)
+}
+
 export function useDormantCount(): UseQueryResult<number> {
   return useJournalQuery(["dormantCount"], countDormantReadings)
 }
@@ -29,4 +78,8 @@ export function useSaveReading(): UseMutationResult<Reading, Error, RecordEdit<R
 
 export function useDeleteReading(): UseMutationResult<void, Error, Reading> {
   return useJournalMutation<Reading, void>(deleteRecord)
+}
+
+function mergePages({ pages }: InfiniteData<ResultPage>): ReadingResults {
+  return { readings: pages.flatMap(page => page.readings), searchText: pages[0]?.searchText }
 }

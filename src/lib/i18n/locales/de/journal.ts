@@ -1,3 +1,34 @@
 import type { Translations } from "../en"
 
-export const journal: Translations["journal"] = {}
+export const journal: Translations["journal"] = {
+  title: "Tagebuch",
+  search: "Fragen, Karten, Notizen",
+  deckFilter: {
+    title: "Deck",
+    all: "Alle Decks",
+    notInCollection: "Nicht in deiner Sammlung",
+  },
+  typeFilter: {
+    title: "Art der Legung",
+    all: "Alle Arten",
+    locked: "Art der Legung, gesperrt",
+  },
+  dormant: {
+    title_one: "{{count}} ältere Legung ruht",
+    title_other: "{{count, number}} ältere Legungen ruhen",
+    body_one: "Sie bleibt erhalten und erwacht mit Premium.",
+    body_other: "Sie bleiben erhalten und erwachen mit Premium.",
+  },
+  noMatches: {
+    title: "Keine Legung passt",
+    body: "Versuche es mit weniger Wörtern oder einem anderen Filter.",
+    action: "Alle Legungen zeigen",
+  },
+  empty: {
+    title: "Hier sammeln sich deine Legungen",
+    body: "Schreib eine auf und finde sie über jedes Wort, jede Karte und jedes Deck wieder.",
+    action: "Legung festhalten",
+  },
+  conflictCopy: "Konfliktkopie",
+  syncFailed: "Nicht gesichert",
+}

@@ -1,1 +1,60 @@
-export const decks = {}
+export const decks = {
+  title: "Decks",
+  add: "Add a deck",
+  statuses: {
+    owned: "Owned",
+    wished: "Wish list",
+  },
+  kinds: {
+    tarot: "Tarot",
+    oracle: "Oracle",
+  },
+  empty: {
+    owned: {
+      title: "A shelf for your decks",
+      body: "Add the decks you draw from, and they are one tap away in every reading.",
+      action: "Add your first deck",
+    },
+    wished: {
+      title: "Has a deck caught your eye?",
+      body: "Keep it here until it finds its way to you.",
+      action: "Add to the wish list",
+    },
+  },
+  editor: {
+    newTitle: "New deck",
+    editTitle: "Edit deck",
+    name: "Deck name",
+    status: "Collection",
+    kind: "Kind",
+    cardSystem: "Card names",
+    majorsOnly: "Major arcana only",
+    majorsOnlyHint: "You draw from 22 cards, not 78.",
+    cardCount: "Number of cards",
+    optional: "Optional",
+    cardCountHint: "With this, Patterns can tell a card that keeps returning from chance.",
+    photos: "Photos",
+    coverHint: "The first photo is the cover.",
+    themes: "Themes",
+    themePlaceholder: "nature, shadow work",
+    addTheme: "Add theme",
+    removeTheme: "Remove {{theme}}",
+    themeLimits: "Up to {{maxCount}} themes, each up to {{maxLength}} characters.",
+    notes: "Notes",
+    notesPlaceholder: "Where it came from, how it speaks to you…",
+    markAcquired: "Mark as acquired",
+    acquired: "Moved to your decks",
+    saved: "Deck saved",
+    saveFailed: "The deck wasn’t saved. Everything you wrote is still here, so please try again.",
+  },
+  deletion: {
+    title: "Delete this deck?",
+    body: "Your readings stay, and keep the deck’s name. This can’t be undone.",
+    confirm: "Delete deck",
+    success: "Deck deleted",
+  },
+  notFound: {
+    title: "This deck is no longer here",
+    body: "It has been deleted. Your readings keep its name.",
+  },
+}

@@ -1,3 +1,62 @@
 import type { Translations } from "../en"
 
-export const decks: Translations["decks"] = {}
+export const decks: Translations["decks"] = {
+  title: "Barajas",
+  add: "Añadir una baraja",
+  statuses: {
+    owned: "Mis barajas",
+    wished: "Lista de deseos",
+  },
+  kinds: {
+    tarot: "Tarot",
+    oracle: "Oráculo",
+  },
+  empty: {
+    owned: {
+      title: "Un estante para tus barajas",
+      body: "Añade las barajas que usas y las tendrás a mano en cada lectura.",
+      action: "Añade tu primera baraja",
+    },
+    wished: {
+      title: "¿Le has echado el ojo a una baraja?",
+      body: "Guárdala aquí hasta que llegue a tus manos.",
+      action: "Añadir a la lista de deseos",
+    },
+  },
+  editor: {
+    newTitle: "Nueva baraja",
+    editTitle: "Editar baraja",
+    name: "Nombre de la baraja",
+    status: "Colección",
+    kind: "Tipo",
+    cardSystem: "Nombres de las cartas",
+    majorsOnly: "Solo arcanos mayores",
+    majorsOnlyHint: "Usas 22 cartas en vez de 78.",
+    cardCount: "Número de cartas",
+    optional: "Opcional",
+    cardCountHint: "Así, Patrones puede distinguir del azar una carta que se repite.",
+    photos: "Fotos",
+    coverHint: "La primera foto es la portada.",
+    themes: "Temas",
+    themePlaceholder: "naturaleza, calma",
+    addTheme: "Añadir tema",
+    removeTheme: "Quitar {{theme}}",
+    themeLimits: "Hasta {{maxCount}} temas de {{maxLength}} caracteres como máximo.",
+    notes: "Notas",
+    notesPlaceholder: "De dónde viene, cómo te habla…",
+    markAcquired: "Marcar como adquirida",
+    acquired: "Ya está entre tus barajas",
+    saved: "Baraja guardada",
+    saveFailed: "La baraja no se ha guardado. Lo que escribiste sigue aquí; vuelve a intentarlo.",
+  },
+  deletion: {
+    title: "¿Eliminar esta baraja?",
+    body: "Tus lecturas se quedan y conservan el nombre de la baraja. No se puede deshacer.",
+    confirm: "Eliminar baraja",
+    success: "Baraja eliminada",
+  },
+  notFound: {
+    title: "Esta baraja ya no está aquí",
+    body: "Se ha eliminado. Tus lecturas conservan su nombre.",
+  },
+}

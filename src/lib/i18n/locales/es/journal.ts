@@ -1,3 +1,34 @@
 import type { Translations } from "../en"
 
-export const journal: Translations["journal"] = {}
+export const journal: Translations["journal"] = {
+  title: "Diario",
+  search: "Preguntas, cartas, notas",
+  deckFilter: {
+    title: "Baraja",
+    all: "Todas las barajas",
+    notInCollection: "No está en tu colección",
+  },
+  typeFilter: {
+    title: "Tipo de lectura",
+    all: "Todos los tipos",
+    locked: "Tipo de lectura, bloqueado",
+  },
+  dormant: {
+    title_one: "{{count}} lectura anterior descansa",
+    title_other: "{{count, number}} lecturas anteriores descansan",
+    body_one: "Está a salvo y despierta con Premium.",
+    body_other: "Están a salvo y despiertan con Premium.",
+  },
+  noMatches: {
+    title: "Ninguna lectura coincide",
+    body: "Prueba con menos palabras o con otro filtro.",
+    action: "Ver todas las lecturas",
+  },
+  empty: {
+    title: "Aquí se reúnen tus lecturas",
+    body: "Anota una y vuelve a encontrarla por cualquier palabra, carta o baraja.",
+    action: "Anotar una lectura",
+  },
+  conflictCopy: "Copia en conflicto",
+  syncFailed: "Sin guardar en tu cuenta",
+}

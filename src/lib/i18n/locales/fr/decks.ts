@@ -1,3 +1,62 @@
 import type { Translations } from "../en"
 
-export const decks: Translations["decks"] = {}
+export const decks: Translations["decks"] = {
+  title: "Jeux",
+  add: "Ajouter un jeu",
+  statuses: {
+    owned: "Mes jeux",
+    wished: "Liste d’envies",
+  },
+  kinds: {
+    tarot: "Tarot",
+    oracle: "Oracle",
+  },
+  empty: {
+    owned: {
+      title: "Une étagère pour tes jeux",
+      body: "Ajoute les jeux que tu utilises pour les avoir sous la main à chaque tirage.",
+      action: "Ajouter ton premier jeu",
+    },
+    wished: {
+      title: "Un jeu te fait envie ?",
+      body: "Garde-le ici en attendant qu’il arrive chez toi.",
+      action: "Ajouter à la liste d’envies",
+    },
+  },
+  editor: {
+    newTitle: "Nouveau jeu",
+    editTitle: "Modifier le jeu",
+    name: "Nom du jeu",
+    status: "Collection",
+    kind: "Type",
+    cardSystem: "Noms des cartes",
+    majorsOnly: "Arcanes majeurs seuls",
+    majorsOnlyHint: "Tu tires parmi 22 cartes au lieu de 78.",
+    cardCount: "Nombre de cartes",
+    optional: "Facultatif",
+    cardCountHint: "Ainsi, Tendances distingue du hasard une carte qui revient souvent.",
+    photos: "Photos",
+    coverHint: "La première photo sert de couverture.",
+    themes: "Thèmes",
+    themePlaceholder: "nature, introspection",
+    addTheme: "Ajouter le thème",
+    removeTheme: "Retirer {{theme}}",
+    themeLimits: "Jusqu’à {{maxCount}} thèmes de {{maxLength}} caractères au plus.",
+    notes: "Notes",
+    notesPlaceholder: "D’où il vient, comment il te parle…",
+    markAcquired: "Marquer comme acquis",
+    acquired: "Ajouté à tes jeux",
+    saved: "Jeu enregistré",
+    saveFailed: "Le jeu n’a pas été enregistré. Ce que tu as écrit est toujours là, réessaie.",
+  },
+  deletion: {
+    title: "Supprimer ce jeu ?",
+    body: "Tes tirages restent et gardent le nom du jeu. C’est définitif.",
+    confirm: "Supprimer le jeu",
+    success: "Jeu supprimé",
+  },
+  notFound: {
+    title: "Ce jeu n’est plus là",
+    body: "Il a été supprimé. Tes tirages gardent son nom.",
+  },
+}

@@ -1,3 +1,34 @@
 import type { Translations } from "../en"
 
-export const journal: Translations["journal"] = {}
+export const journal: Translations["journal"] = {
+  title: "Journal",
+  search: "Questions, cartes, notes",
+  deckFilter: {
+    title: "Jeu",
+    all: "Tous les jeux",
+    notInCollection: "Hors de ta collection",
+  },
+  typeFilter: {
+    title: "Type de tirage",
+    all: "Tous les types",
+    locked: "Type de tirage, verrouillé",
+  },
+  dormant: {
+    title_one: "{{count}} ancien tirage est en sommeil",
+    title_other: "{{count, number}} anciens tirages sont en sommeil",
+    body_one: "Il est à l’abri et se réveille avec Premium.",
+    body_other: "Ils sont à l’abri et se réveillent avec Premium.",
+  },
+  noMatches: {
+    title: "Aucun tirage ne correspond",
+    body: "Essaie avec moins de mots ou un autre filtre.",
+    action: "Voir tous les tirages",
+  },
+  empty: {
+    title: "Tes tirages se retrouvent ici",
+    body: "Notes-en un, puis retrouve-le par un mot, une carte ou un jeu.",
+    action: "Noter un tirage",
+  },
+  conflictCopy: "Copie en conflit",
+  syncFailed: "Non sauvegardé",
+}

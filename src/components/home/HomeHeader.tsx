@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native"
+import Settings from "lucide-react-native/icons/settings"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { MoonCaption } from "@/components/readings/MoonCaption"
+import { IconButton } from "@/components/ui/IconButton"
+import { Text } from "@/components/ui/Text"
+import { useProfile } from "@/lib/profile/store"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { useNow } from "@/lib/time/useNow"
+
+import { getDayPeriod } from "./dayPeriod"
+
+type HomeHeaderProps = { isJournalEmpty: boolean }
+
+export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { penName } = useProfile()
+  const { formatDate } = useDateFormatter()
+  const now = useNow()
+  const greetingKey = isJournalEmpty ? "welcome" : getDayPeriod(now)
+
+  return (
+    <View className="flex-row items-center gap-2 pt-3">
+      <View className="flex-1 gap-1">
+        <MoonCaption date={now} dateLabel={formatDate(now, "weekdayDayMonth")} />
+        <Text variant="title" isHeading className="text-[26px] leading-[33px]">
+          {t(`home.greetings.${greetingKey}`, { penName })}
+        </Text>
+      </View>
+      <IconButton
+        icon={Settings}
+        variant="filled"
+        label={t("home.settings")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from "react"
+import { View } from "react-native"
+
+import { PagedReadingList, type PagedReadingListRef } from "@/components/readings/PagedReadingList"
+import { ChipRow } from "@/components/ui/ChipRow"
+import { useIsPremium } from "@/lib/billing/store"
+import type { DeckFilter } from "@/lib/readings/filters"
+import { useFilteredReadings } from "@/lib/readings/queries"
+import type { ReadingType } from "@/lib/readings/schema"
+
+import { DeckFilterChip } from "./DeckFilterChip"
+import { DormantBanner } from "./DormantBanner"
+import { EmptyJournal } from "./EmptyJournal"
+import { JournalSearchField } from "./JournalSearchField"
+import { NoMatches } from "./NoMatches"
+import { TypeFilterChip } from "./TypeFilterChip"
+
+type JournalBrowserProps = { onClearFilters: () => void }
+
+export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
+  const [searchText, setSearchText] = useState("")
+  const [deck, setDeck] = useState<DeckFilter | null>(null)
+  const [selectedType, setSelectedType] = useState<ReadingType | null>(null)
+  const isTypeFilterLocked = !useIsPremium()
+  const type = isTypeFilterLocked ? null : selectedType
+  const hasFilters = searchText !== "" || deck !== null || type !== null
+  const query = useFilteredReadings({ searchText, deck, type })
+  const listRef = useRef<PagedReadingListRef>(null)
+
+  useEffect(() => {
+    listRef.current?.scrollToTop()
+  }, [searchText, deck, type])
+
+  return (
+    <>
+      <View className="gap-2 px-5 pb-2">
+        <JournalSearchField onSearch={setSearchText} />
+        <ChipRow>
+          <DeckFilterChip value={deck} onChange={setDeck} />
+          <TypeFilterChip value={type} onChange={setSelectedType} isLocked={isTypeFilterLocked} />
+        </ChipRow>
+      </View>
+      <PagedReadingList
+        ref={listRef}
+        query={query}
+        hasMonthHeadings
+        header={<DormantBanner className="mb-2" />}
+        emptyState={hasFilters ? <NoMatches onClearFilters={onClearFilters} /> : <EmptyJournal />}
+      />
+    </>
+  )
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { MoonIcon } from "@/components/moon/MoonIcon"
+import { Text } from "@/components/ui/Text"
+import { getMoonPhase } from "@/lib/moon/moonPhase"
+import { joinLabels } from "@/lib/readings/labels"
+
+type MoonCaptionProps = { date: Date; dateLabel: string }
+
+export function MoonCaption({ date, dateLabel }: MoonCaptionProps) {
+  const { t } = useTranslation()
+  const phase = getMoonPhase(date).name
+
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <MoonIcon phase={phase} />
+      <Text variant="caption" tone="muted" className="shrink">
+        {joinLabels([dateLabel, t(`moon.${phase}`)])}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list"
+import type { ReactElement, Ref } from "react"
+import { View, type ScrollViewProps } from "react-native"
+
+import { ErrorState } from "@/components/ui/ErrorState"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { buildListItems, type ReadingListItem } from "@/lib/readings/listItems"
+import type { ReadingPagesQuery } from "@/lib/readings/queries"
+import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
+import { useListContentStyle } from "@/lib/theme/layout"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+import { ReadingRow } from "./ReadingRow"
+
+export type PagedReadingListRef = FlashListRef<ReadingListItem>
+
+type PagedReadingListProps = Pick<ScrollViewProps, "refreshControl"> & {
+  query: ReadingPagesQuery
+  header?: ReactElement
+  emptyState?: ReactElement
+  hasMonthHeadings?: boolean
+  ref?: Ref<PagedReadingListRef>
+}
+
+/** Fills a `<Screen isPadded={false}>`. */
+export function PagedReadingList({
+  query: { data, isError, fetchNextPage, refetch },
+  header,
+  emptyState,
+  hasMonthHeadings = false,
+  refreshControl,
+  ref,
+}: PagedReadingListProps) {
+  const contentStyle = useListContentStyle()
+  const { formatDate } = useDateFormatter()
+  const formatCaption = useReadingCaptionFormatter()
+  const items = data && !isError ? buildListItems(data.readings, hasMonthHeadings) : []
+
+  function renderItem({ item }: ListRenderItemInfo<ReadingListItem>) {
+    if (item.type === "month") {
+      return <SectionHeader title={formatDate(item.month, "monthYear")} className="pt-2 pb-3" />
+    }
+    return (
+      <View className="pb-2">
+        <ReadingRow
+          reading={item.reading}
+          caption={formatCaption(item.reading.content)}
+          searchText={data?.searchText}
+        />
+      </View>
+    )
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.key}
+      getItemType={item => item.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={isError ? <ErrorState onRetry={refetch} /> : data && emptyState}
+      onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1}
+      // The default keeps the rows in view still, which hides a new first row above them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  )
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { CardFan } from "@/components/cards/CardFan"
+import { RecordStateTags } from "@/components/journal/RecordStateTags"
+import { Surface } from "@/components/ui/Surface"
+import { Text } from "@/components/ui/Text"
+import { findSearchExcerpt } from "@/lib/readings/excerpt"
+import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
+import type { Reading } from "@/lib/readings/schema"
+
+import { HighlightedText } from "./HighlightedText"
+
+type ReadingRowProps = { reading: Reading; caption: string; searchText?: string }
+
+export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const title = getReadingTitle(reading.content, t)
+  const searchExcerpt = findSearchExcerpt(reading.content, title, searchText)
+  const excerpt = searchExcerpt ?? getReadingSummary(reading.content, t)
+
+  return (
+    <Surface
+      onPress={() => navigation.navigate("ReadingDetail", { readingId: reading.id })}
+      className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5"
+    >
+      <CardFan cards={reading.content.cards} cardWidth={40} />
+      <View className="flex-1 gap-px">
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {caption}
+        </Text>
+        <Text variant="subheading" numberOfLines={2}>
+          <HighlightedText text={title} searchText={searchText} />
+        </Text>
+        {excerpt !== "" && (
+          <Text variant="bodySmall" tone="muted" numberOfLines={searchExcerpt ? 2 : 1}>
+            <HighlightedText text={excerpt} searchText={searchText} />
+          </Text>
+        )}
+        <RecordStateTags record={reading} />
+      </View>
+    </Surface>
+  )
+}

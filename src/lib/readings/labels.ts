@@ -1,0 +1,41 @@
+import type { TFunction } from "i18next"
+
+import { extractPlainText } from "@/lib/text/richText"
+
+import type { DrawnCard, ReadingContent } from "./schema"
+
+const MAX_LISTED_CARD_COUNT = 3
+
+/** Joins the parts that have text with a middle dot. */
+export function joinLabels(labels: (string | null | false)[]): string {
+  return labels.filter(Boolean).join(" · ")
+}
+
+export function getReadingTypeLabel(
+  { type, customTypeLabel }: Pick<ReadingContent, "type" | "customTypeLabel">,
+  t: TFunction,
+): string {
+  return type === "custom" && customTypeLabel ? customTypeLabel : t(`reading.types.${type}`)
+}
+
+export function getReadingTitle(content: ReadingContent, t: TFunction): string {
+  return content.question || summarizeCards(content.cards, t) || getReadingTypeLabel(content, t)
+}
+
+/** The cards, unless the title already names them, followed by the first line of text. */
+export function getReadingSummary(content: ReadingContent, t: TFunction): string {
+  const text = extractPlainText(content.interpretation) || content.notes || ""
+  const [firstLine = ""] = text.split("\n", 1)
+  return joinLabels([content.question && summarizeCards(content.cards, t), firstLine])
+}
+
+function summarizeCards(cards: DrawnCard[], t: TFunction): string {
+  const names = cards.map(card => card.name)
+  if (names.length <= MAX_LISTED_CARD_COUNT) return names.join(", ")
+
+  const listedNames = names.slice(0, MAX_LISTED_CARD_COUNT - 1)
+  return t("reading.moreCards", {
+    names: listedNames.join(", "),
+    remainingCount: names.length - listedNames.length,
+  })
+}

@@ -1,0 +1,22 @@
+import { getRecordedTime } from "@/lib/time/localTime"
+
+import type { Reading } from "./schema"
+
+export type ReadingListItem =
+  /** `month` is "YYYY-MM". */
+  { type: "month"; key: string; month: string } | { type: "reading"; key: string; reading: Reading }
+
+export function buildListItems(readings: Reading[], hasMonthHeadings: boolean): ReadingListItem[] {
+  const items: ReadingListItem[] = []
+  let previousMonth: string | null = null
+  for (const reading of readings) {
+    const month = getRecordedTime(reading.content).format("YYYY-MM")
+    if (hasMonthHeadings && month !== previousMonth) {
+      // Readings from different time zones can repeat a month, so `month` is not a unique key.
+      items.push({ type: "month", key: `month-${reading.id}`, month })
+    }
+    items.push({ type: "reading", key: reading.id, reading })
+    previousMonth = month
+  }
+  return items
+}

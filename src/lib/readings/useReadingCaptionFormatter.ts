@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next"
+
+import { getDeckName } from "@/lib/decks/deckName"
+import { useDecks } from "@/lib/decks/queries"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { useNow } from "@/lib/time/useNow"
+
+import { getReadingTypeLabel, joinLabels } from "./labels"
+import type { ReadingContent } from "./schema"
+
+/** Call once for a list, so that its rows need no query or timer of their own. */
+export function useReadingCaptionFormatter(): (content: ReadingContent) => string {
+  const { t } = useTranslation()
+  const { data: decks } = useDecks()
+  const { formatRelativeDate, formatRelativeDateTime } = useDateFormatter()
+  const currentDate = formatIsoDate(useNow())
+
+  return content => {
+    const time = getRecordedTime(content)
+    const isToday = formatIsoDate(time) === currentDate
+    // The row's one card face already shows the type.
+    const deckName = content.type === "single" ? getDeckName(content, decks ?? []) : null
+    return joinLabels([
+      isToday ? formatRelativeDateTime(time) : formatRelativeDate(time),
+      deckName || getReadingTypeLabel(content, t),
+    ])
+  }
+}
