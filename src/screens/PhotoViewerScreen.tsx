@@ -1,5 +1,20 @@
-import { Screen } from "@/components/ui/Screen"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
 
-export function PhotoViewerScreen() {
-  return <Screen />
+import { PhotoPager } from "@/components/photos/PhotoPager"
+import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoViewer">) {
+  const { t } = useTranslation()
+  const { photos, initialIndex } = route.params
+  const [index, setIndex] = useState(initialIndex)
+  const title = t("photos.position", { number: index + 1, total: photos.length })
+
+  return (
+    <Screen isPadded={false} header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
+      <PhotoPager photos={photos} initialIndex={initialIndex} onIndexChange={setIndex} />
+    </Screen>
+  )
 }

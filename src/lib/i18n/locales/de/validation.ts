@@ -6,4 +6,7 @@ export const validation: Translations["validation"] = {
   tooMany: "So viele passen hier nicht. Entferne ein paar, um zu speichern.",
   tooMuchFormatting: "Hier ist zu viel formatiert. Entferne etwas davon, um zu speichern.",
   outOfRange: "Gib eine Zahl von 1 bis 999 ein.",
+  invalid: "Bitte prüfe das und versuch es noch einmal.",
+  emptyReading: "Füge eine Karte hinzu oder schreibe eine Deutung, um zu speichern.",
+  futureDate: "Wähle einen Zeitpunkt, der nicht in der Zukunft liegt.",
 }

@@ -4,4 +4,7 @@ export const validation = {
   tooMany: "That’s more than fits here. Remove a few to save.",
   tooMuchFormatting: "This has too much formatting. Remove some to save.",
   outOfRange: "Enter a number from 1 to 999.",
+  invalid: "Please check this and try again.",
+  emptyReading: "Add a card or write an interpretation to save.",
+  futureDate: "Choose a time that isn’t in the future.",
 }

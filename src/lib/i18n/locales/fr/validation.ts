@@ -6,4 +6,7 @@ export const validation: Translations["validation"] = {
   tooMany: "Il y en a trop. Retires-en pour enregistrer.",
   tooMuchFormatting: "Il y a trop de mise en forme. Retires-en pour enregistrer.",
   outOfRange: "Saisis un nombre de 1 à 999.",
+  invalid: "Vérifie ceci et réessaie.",
+  emptyReading: "Ajoute une carte ou écris une interprétation pour enregistrer.",
+  futureDate: "Choisis un moment qui n’est pas dans le futur.",
 }

@@ -1,0 +1,20 @@
+import NotebookPen from "lucide-react-native/icons/notebook-pen"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Notice } from "@/components/ui/Notice"
+
+export function RestoredDraftNotice() {
+  const { t } = useTranslation()
+  const [isDismissed, setIsDismissed] = useState(false)
+
+  if (isDismissed) return null
+
+  return (
+    <Notice
+      icon={NotebookPen}
+      body={t("editor.draft.restored")}
+      onDismiss={() => setIsDismissed(true)}
+    />
+  )
+}

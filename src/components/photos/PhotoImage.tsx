@@ -1,0 +1,49 @@
+import { Image } from "expo-image"
+import ImageOff from "lucide-react-native/icons/image-off"
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+
+import { Icon } from "@/components/ui/Icon"
+import { usePhotoUri } from "@/lib/photos/queries"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+type PhotoImageProps = {
+  photoId: string
+  /** Sets the size and the corners. */
+  className: string
+  contentFit?: "cover" | "contain"
+  /** Replaces the icon that is shown while the file is absent. */
+  placeholder?: ReactNode
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function PhotoImage({
+  photoId,
+  className,
+  contentFit = "cover",
+  placeholder,
+}: PhotoImageProps) {
+  const { data: uri, isPending } = usePhotoUri(photoId)
+
+  return (
+    <View
+      aria-hidden
+      className={mergeClassNames(
+        "pointer-events-none items-center justify-center overflow-hidden bg-surface-muted",
+        className,
+      )}
+    >
+      {uri && (
+        <Image
+          source={{ uri }}
+          recyclingKey={photoId}
+          contentFit={contentFit}
+          // A disk cache would keep a copy of the photo after its file is deleted.
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!uri && !isPending && (placeholder ?? <Icon icon={ImageOff} tone="muted" size={24} />)}
+    </View>
+  )
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { Pressable } from "react-native"
+
+import type { Photo } from "@/lib/photos/schema"
+import type { Size } from "@/lib/photos/zoom"
+
+import { PhotoImage } from "./PhotoImage"
+
+type PhotoThumbnailProps = {
+  photo: Photo
+  /** The photos that the viewer pages through, `photo` among them. */
+  photos: Photo[]
+  size: Size
+}
+
+export function PhotoThumbnail({ photo, photos, size }: PhotoThumbnailProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const index = photos.indexOf(photo)
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("photos.position", { number: index + 1, total: photos.length })}
+      onPress={() => navigation.navigate("PhotoViewer", { photos, initialIndex: index })}
+      className="active:opacity-75"
+      style={size}
+    >
+      <PhotoImage photoId={photo.id} className="flex-1 rounded-control" />
+    </Pressable>
+  )
+}

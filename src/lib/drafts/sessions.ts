@@ -1,0 +1,67 @@
+import { v4 as createUuid } from "uuid"
+
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/journal/scope"
+import type { RecordVersion } from "@/lib/records/metadata"
+import { getOwnerId } from "@/lib/records/ownership"
+import { parseRecordRow } from "@/lib/records/rows"
+import type { JournalRecord } from "@/lib/records/schema"
+import { selectLiveRecords } from "@/lib/records/storage"
+
+import type { Draft, DraftSession } from "./schema"
+import { findDraft } from "./storage"
+
+export type DraftRequest<EditedRecord extends JournalRecord, Values> = {
+  recordType: EditedRecord["recordType"]
+  /** Undefined for a new record. */
+  recordId: string | undefined
+  buildValues: (
+    record: EditedRecord | null,
+    database: Database,
+    scope: JournalScope,
+  ) => Values | Promise<Values>
+}
+
+export type DraftSessions<Values> = {
+  /** Null when the requested record does not exist. */
+  requested: DraftSession<Values> | null
+  /** The owner's stored draft, which may belong to another record. */
+  stored: DraftSession<Values> | null
+}
+
+export async function loadDraftSessions<EditedRecord extends JournalRecord, Values>(
+  database: Database,
+  request: DraftRequest<EditedRecord, Values>,
+  scope: JournalScope,
+): Promise<DraftSessions<Values>> {
+  const key = { ownerId: getOwnerId(scope), recordType: request.recordType }
+  const requestedDraft = await createDraft(database, request, scope)
+  const storedDraft = await findDraft<Values>(database, key)
+  return {
+    requested: requestedDraft && { ...requestedDraft, key, isRestored: false },
+    stored: storedDraft && { ...storedDraft, key, isRestored: true },
+  }
+}
+
+async function createDraft<EditedRecord extends JournalRecord, Values>(
+  database: Database,
+  { recordType, recordId, buildValues }: DraftRequest<EditedRecord, Values>,
+  scope: JournalScope,
+): Promise<Draft<Values> | null> {
+  if (recordId === undefined) {
+    return { id: createUuid(), baseVersion: null, values: await buildValues(null, database, scope) }
+  }
+  const row = await selectLiveRecords(database, recordType, scope)
+    .where("id", "=", recordId)
+    .executeTakeFirst()
+  if (!row) return null
+  const record = parseRecordRow<EditedRecord>(row)
+  const values = await buildValues(record, database, scope)
+  return { id: recordId, baseVersion: pickVersion(record), values }
+}
+
+function pickVersion(record: RecordVersion): RecordVersion {
+  const { createdAt, updatedAt, deletedAt, mutationId, ancestorMutationIds, conflictSourceId } =
+    record
+  return { createdAt, updatedAt, deletedAt, mutationId, ancestorMutationIds, conflictSourceId }
+}

@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
+import { useJournalMutation } from "@/lib/journal/queries"
+import type { JournalScope } from "@/lib/journal/scope"
+import type { RecordEdit } from "@/lib/records/metadata"
+
+import { useDeleteDraft } from "./queries"
+import type { DraftSession, DraftValues } from "./schema"
+import { deleteDraft } from "./storage"
+import { useDiscardGuard, type DiscardGuard } from "./useDiscardGuard"
+import { useDraftWriter, type DraftForm } from "./useDraftWriter"
+
+type DraftOptions<Values extends DraftValues, Content, SavedRecord> = {
+  session: DraftSession<Values>
+  form: DraftForm<Values>
+  saveRecord: (
+    database: Database,
+    edit: RecordEdit<Content>,
+    scope: JournalScope,
+  ) => Promise<SavedRecord>
+  /** Called once the discard guard is off. It must leave the editor. */
+  onSaved: (record: SavedRecord) => void
+}
+
+export type DraftStatus = {
+  /** True while `runWithStoredDraft` runs, when a save would miss the task's result. */
+  isTaskRunning: boolean
+  hasSaveFailed: boolean
+  hasWriteFailed: boolean
+  discardGuard: DiscardGuard
+}
+
+export type DraftControls<Content> = DraftStatus & {
+  saveContent: (content: Content) => void
+  runWithStoredDraft: (task: () => Promise<void>) => Promise<void>
+}
+
+/** Keeps `form` in storage until it is saved or discarded. */
+export function useDraft<Values extends DraftValues, Content, SavedRecord>(
+  options: DraftOptions<Values, Content, SavedRecord>,
+): DraftControls<Content> {
+  const { session, form, saveRecord, onSaved } = options
+  const { key, id, baseVersion } = session
+  const { hasChanges, hasWriteFailed, writeDraft, setPaused } = useDraftWriter(session, form)
+  const [isTaskRunning, setIsTaskRunning] = useState(false)
+  // A second tap can arrive before the mutation's state has rendered.
+  const hasSaveStartedRef = useRef(false)
+
+  const deletion = useDeleteDraft()
+  const {
+    mutate,
+    data: savedRecord,
+    isError,
+  } = useJournalMutation((database, content: Content, scope) =>
+    runInTransaction(database, async transaction => {
+      await deleteDraft(transaction, key)
+      return saveRecord(transaction, { id, baseVersion, content }, scope)
+    }),
+  )
+
+  const discardGuard = useDiscardGuard((hasChanges || isTaskRunning) && !savedRecord, () => {
+    setPaused(true)
+    deletion.mutate(key)
+  })
+
+  const handleSaved = useEffectEvent(onSaved)
+  useEffect(() => {
+    if (savedRecord) handleSaved(savedRecord)
+  }, [savedRecord])
+
+  function saveContent(content: Content): void {
+    if (hasSaveStartedRef.current) return
+    hasSaveStartedRef.current = true
+    setPaused(true)
+    mutate(content, {
+      onError: () => {
+        hasSaveStartedRef.current = false
+        setPaused(false)
+      },
+    })
+  }
+
+  async function runWithStoredDraft(task: () => Promise<void>): Promise<void> {
+    setIsTaskRunning(true)
+    await writeDraft({ isForced: true })
+    await task().finally(() => setIsTaskRunning(false))
+    await writeDraft()
+  }
+
+  return {
+    isTaskRunning,
+    hasSaveFailed: isError,
+    hasWriteFailed,
+    discardGuard,
+    saveContent,
+    runWithStoredDraft,
+  }
+}
