@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { useDraftRestoration } from "@/lib/drafts/useDraftRestoration"
 import { CalendarScreen } from "@/screens/CalendarScreen"
 import { DecksScreen } from "@/screens/DecksScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
@@ -34,6 +35,7 @@ const Tabs = createBottomTabNavigator<TabParamList>()
 export function TabNavigator() {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
+  useDraftRestoration()
 
   return (
     <Tabs.Navigator
