@@ -7,3 +7,7 @@ export const FREE_WINDOW_HOURS = 720
 export function getFreeWindowStart(now: Date): Date {
   return dayjs(now).subtract(FREE_WINDOW_HOURS, "hour").toDate()
 }
+
+export function getFreeWindowEnd(windowStart: Date): Date {
+  return dayjs(windowStart).add(FREE_WINDOW_HOURS, "hour").toDate()
+}

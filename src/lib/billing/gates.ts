@@ -1,0 +1,28 @@
+import { useDecks } from "@/lib/decks/queries"
+import { useJournalQuery } from "@/lib/journal/queries"
+
+import { getDeckAccess, type DeckAccess } from "./deckLimit"
+import type { ReadingQuota } from "./quota"
+import { findReadingQuota } from "./storage"
+import { useIsPremium } from "./store"
+
+type FeatureAccess = {
+  hasCalendar: boolean
+  hasTypeFilter: boolean
+  hasLongStatisticsRanges: boolean
+}
+
+export function useFeatureAccess(): FeatureAccess {
+  const isPremium = useIsPremium()
+  return { hasCalendar: isPremium, hasTypeFilter: isPremium, hasLongStatisticsRanges: isPremium }
+}
+
+/** Null on the premium tier, and until the quota has loaded. */
+export function useReadingQuota(): ReadingQuota | null {
+  return useJournalQuery(["readingQuota"], findReadingQuota).data ?? null
+}
+
+export function useDeckAccess(): DeckAccess {
+  const { data: decks } = useDecks()
+  return getDeckAccess(decks?.length ?? 0, useIsPremium())
+}

@@ -1,0 +1,23 @@
+import dayjs from "dayjs"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
+import { parseRecordRow } from "@/lib/records/rows"
+import { putRecords } from "@/lib/records/storage"
+
+const RETENTION_HOURS = 30 * 24
+
+/** Erases the content of each expired tombstone. Its version and its quota event remain. */
+export function purgeDeletedRecords(database: Database, now: Date): Promise<void> {
+  const cutoff = dayjs(now).subtract(RETENTION_HOURS, "hour")
+  return runInTransaction(database, async transaction => {
+    const rows = await transaction
+      .selectFrom("records")
+      .selectAll()
+      .where("deletedAt", "<=", cutoff.valueOf())
+      .where("contentJson", "is not", null)
+      .execute()
+    const tombstones = rows.map(row => parseRecordRow({ ...row, contentJson: null }))
+    await putRecords(transaction, tombstones)
+  })
+}
