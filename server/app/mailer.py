@@ -39,7 +39,7 @@ class SmtpMailer:
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
-        message["From"] = self._settings.mail_sender
+        message["From"] = str(self._settings.mail_sender)
         message["To"] = mail.recipient
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import Field, NameEmail, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -31,7 +31,7 @@ class Settings(BaseSettings):
     smtp_ca_file: Path | None = None
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
-    mail_sender: str = ""
+    mail_sender: NameEmail | None = None
 
     media_directory: Path | None = None
     s3_bucket: str = ""

@@ -54,10 +54,16 @@ class JwksIdTokenVerifier:
         return VerifiedIdentity(claims["sub"], _get_authoritative_email(provider, claims))
 
     def _fetch_signing_key(self, provider: Provider, id_token: str) -> jwt.PyJWK:
+        client = self._jwks_clients[provider]
+        message = f"The key set of {provider} is unreachable or unreadable."
+        # An unreadable key set and an unknown key id raise the same type, so load the set first.
         try:
-            return self._jwks_clients[provider].get_signing_key_from_jwt(id_token)
-        except (jwt.PyJWKClientConnectionError, jwt.PyJWKSetError, OSError, ValueError) as error:
-            message = f"The key set of {provider} is unreachable or unreadable."
+            client.get_signing_keys()
+        except (jwt.PyJWTError, OSError, ValueError) as error:
+            raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, message) from error
+        try:
+            return client.get_signing_key_from_jwt(id_token)
+        except (jwt.PyJWKClientConnectionError, OSError) as error:
             raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, message) from error
 
 

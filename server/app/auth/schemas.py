@@ -12,6 +12,9 @@ Provider = Literal["apple", "google"]
 
 def _normalize_email(email: str) -> str:
     address = validate_email(email, check_deliverability=False, allow_smtputf8=False)
+    # Python's email package would decode an encoded word, and mail the code to another address.
+    if "=?" in address.local_part:
+        raise ValueError("email must not contain an RFC 2047 encoded word")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

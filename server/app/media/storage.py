@@ -42,6 +42,7 @@ def create_media_storage(settings: Settings) -> MediaStorage:
 async def call_storage(method: Callable[[*ArgumentsT], ResultT], *args: *ArgumentsT) -> ResultT:
     """Run a MediaStorage method in a thread, and report its failure as STORAGE_UNAVAILABLE."""
     try:
+        # AnyIO's thread pool is separate from asyncio's, which a stalled mail server can fill.
         return await to_thread.run_sync(method, *args)
     except (OSError, BotoCoreError, ClientError) as error:
         raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, "The media storage failed.") from error

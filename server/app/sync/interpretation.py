@@ -13,7 +13,7 @@ from pydantic_core import PydanticKnownError
 
 from app.sync.fields import Sanitized
 
-MAX_MARKUP_BYTES = 200 * 1024
+MAX_MARKUP_BYTES = 200_000
 MAX_VISIBLE_LENGTH = 10_000
 ALLOWED_TAGS = ("p", "br", "b", "i", "u", "s", "ul", "ol", "li", "blockquote")
 ALLOWED_TAG_PATTERN = re.compile(f"</?(?:{'|'.join(ALLOWED_TAGS)}) ?/?>")

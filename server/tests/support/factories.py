@@ -1,0 +1,108 @@
+"""Builds records in their JSON form, as the app sends them."""
+
+from io import BytesIO
+from uuid import uuid4
+
+from PIL import Image
+
+EARLIER = "2025-03-01T09:00:00.000Z"
+CREATED = "2025-03-01T10:00:00.000Z"
+LATER = "2025-03-01T12:00:00.000Z"
+
+
+def create_id() -> str:
+    return str(uuid4())
+
+
+def build_card(**overrides) -> dict:
+    return {
+        "id": create_id(),
+        "order": 0,
+        "name": "The Star",
+        "position": None,
+        "reversed": False,
+        "cardKey": "the_star",
+        "deckId": None,
+    } | overrides
+
+
+def build_photo(**overrides) -> dict:
+    return {"id": create_id(), "order": 0, "width": 1600, "height": 1200} | overrides
+
+
+def build_reading(**content_overrides) -> dict:
+    content = {
+        "occurredAt": CREATED,
+        "utcOffsetMinutes": 60,
+        "question": "What needs my attention?",
+        "type": "single",
+        "customTypeLabel": None,
+        "deckId": None,
+        "deckNameText": None,
+        "interpretation": "<p>Hope</p>",
+        "notes": "original",
+        "followUpDate": "2025-04-01",
+        "outcome": None,
+        "cards": [build_card()],
+        "photos": [],
+    }
+    return _build_record("reading", content | content_overrides)
+
+
+def build_deck(**content_overrides) -> dict:
+    content = {
+        "name": "Moon Garden",
+        "kind": "oracle",
+        "status": "owned",
+        "cardSystem": "custom",
+        "cardCount": 44,
+        "themes": ["botanical"],
+        "notes": None,
+        "photos": [],
+    }
+    return _build_record("deck", content | content_overrides)
+
+
+def build_profile(user_id: str, **content_overrides) -> dict:
+    content = {
+        "id": create_id(),
+        "penName": "Traveler",
+        "archetype": "wanderer",
+        "pace": "weekly",
+        "reminderTime": "08:00",
+        "locale": "en",
+    }
+    return _build_record("profile", content | content_overrides) | {"id": user_id}
+
+
+def edit_record(base_record: dict, updated_at: str = LATER, **content_overrides) -> dict:
+    return base_record | {
+        "mutationId": create_id(),
+        "ancestorMutationIds": [*base_record["ancestorMutationIds"], base_record["mutationId"]],
+        "updatedAt": updated_at,
+        "content": base_record["content"] | content_overrides,
+    }
+
+
+def delete_record(base_record: dict, deleted_at: str = LATER) -> dict:
+    return edit_record(base_record, deleted_at) | {"deletedAt": deleted_at}
+
+
+def encode_image(color: str = "indigo", size=(64, 48), image_format: str = "JPEG") -> bytes:
+    output = BytesIO()
+    Image.new("RGB", size, color).save(output, image_format)
+    return output.getvalue()
+
+
+def _build_record(record_type: str, content: dict) -> dict:
+    return {
+        "id": create_id(),
+        "recordType": record_type,
+        "mutationId": create_id(),
+        "ancestorMutationIds": [],
+        "createdAt": CREATED,
+        "updatedAt": CREATED,
+        "deletedAt": None,
+        "conflictSourceId": None,
+        "content": content,
+    }

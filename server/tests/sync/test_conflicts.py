@@ -1,0 +1,126 @@
+from uuid import UUID, uuid5
+
+import pytest
+
+from tests.support.factories import (
+    CREATED,
+    EARLIER,
+    LATER,
+    build_profile,
+    build_reading,
+    delete_record,
+    edit_record,
+)
+
+BASE = build_reading()
+LOSER = edit_record(BASE, EARLIER, notes="loser")
+WINNER = edit_record(BASE, LATER, notes="winner")
+COPY = LOSER | {
+    "id": str(uuid5(UUID(BASE["id"]), LOSER["mutationId"])),
+    "conflictSourceId": BASE["id"],
+    "ancestorMutationIds": [],
+}
+
+
+@pytest.fixture(params=[list, reversed], ids=["in order", "in reverse order"])
+def push_concurrent_versions(request, device):
+    def push_versions(*versions):
+        for version in request.param(versions):
+            device.push_records(version)
+
+    return push_versions
+
+
+def test_later_version_wins_and_loser_becomes_conflict_copy(device, push_concurrent_versions):
+    push_concurrent_versions(LOSER, WINNER)
+
+    assert {record["id"]: record for record in device.pull_records()} == {
+        BASE["id"]: WINNER | {"ancestorMutationIds": []},
+        COPY["id"]: COPY,
+    }
+
+
+@pytest.mark.parametrize("updated_at", [EARLIER, LATER, "2025-03-01T13:00:00+02:00"])
+def test_version_that_is_not_later_receives_stored_version(device, updated_at):
+    device.push_records(WINNER)
+
+    [result] = device.push_records(edit_record(BASE, updated_at, notes="incoming"))
+
+    assert result["record"]["content"]["notes"] == "winner"
+
+
+@pytest.mark.parametrize("deleted_at", [EARLIER, LATER])
+def test_edit_survives_concurrent_deletion(device, push_concurrent_versions, deleted_at):
+    edited = edit_record(BASE, CREATED, notes="edited")
+
+    push_concurrent_versions(edited, delete_record(BASE, deleted_at))
+
+    assert device.pull_live_notes() == {"edited"}
+
+
+def test_losing_tombstone_is_not_copied(device, push_concurrent_versions):
+    push_concurrent_versions(delete_record(BASE, EARLIER), WINNER)
+
+    assert len(device.pull_records()) == 1
+
+
+def test_losing_profile_is_not_copied(device, push_concurrent_versions):
+    profile = build_profile(device.user_id)
+
+    push_concurrent_versions(
+        edit_record(profile, EARLIER, penName="Ash"), edit_record(profile, LATER, penName="Rowan")
+    )
+
+    assert [record["content"]["penName"] for record in device.pull_records()] == ["Rowan"]
+
+
+def test_loser_with_equal_content_is_not_copied(device, push_concurrent_versions):
+    push_concurrent_versions(edit_record(BASE, EARLIER, notes="winner"), WINNER)
+
+    assert len(device.pull_records()) == 1
+
+
+def test_replay_of_uncopied_loser_creates_no_copy(device, push_concurrent_versions):
+    equal_loser = edit_record(BASE, EARLIER, notes="winner")
+    push_concurrent_versions(equal_loser, WINNER)
+    device.push_records(edit_record(WINNER, notes="edited winner"))
+
+    device.push_records(equal_loser)
+
+    assert device.pull_live_notes() == {"edited winner"}
+
+
+def test_existing_copy_is_not_overwritten(device, push_concurrent_versions):
+    device.push_records(edit_record(COPY, notes="edited copy") | {"conflictSourceId": None})
+
+    push_concurrent_versions(LOSER, WINNER)
+
+    assert device.pull_live_notes() == {"winner", "edited copy"}
+
+
+def test_unedited_copy_is_deleted_when_its_author_replaces_it(device, push_concurrent_versions):
+    push_concurrent_versions(LOSER, WINNER)
+
+    device.push_records(edit_record(LOSER, CREATED, notes="edited loser"))
+
+    assert device.pull_live_notes() == {"winner", "edited loser"}
+
+
+def test_edited_copy_survives_when_its_author_replaces_it(device, push_concurrent_versions):
+    device.push_records(LOSER, WINNER)
+
+    push_concurrent_versions(
+        edit_record(COPY, CREATED, notes="edited copy"),
+        edit_record(LOSER, CREATED, notes="edited loser"),
+    )
+
+    assert device.pull_live_notes() == {"winner", "edited copy", "edited loser"}
+
+
+def test_deleted_copy_has_new_mutation_id(device):
+    device.push_records(LOSER, WINNER)
+
+    device.push_records(edit_record(LOSER, CREATED, notes="edited loser"))
+
+    [tombstone] = [record for record in device.pull_records() if record["id"] == COPY["id"]]
+    assert tombstone["mutationId"] != COPY["mutationId"]

@@ -1,0 +1,124 @@
+import pytest
+from sqlalchemy import event
+
+from tests.support.factories import (
+    EARLIER,
+    LATER,
+    build_deck,
+    build_photo,
+    build_profile,
+    build_reading,
+    delete_record,
+    edit_record,
+)
+
+
+def test_new_records_are_stored_unchanged(device):
+    records = [build_reading(photos=[build_photo()]), build_deck(), build_profile(device.user_id)]
+
+    device.push_records(*records)
+
+    assert device.pull_records() == records
+
+
+def test_accepted_result_carries_stored_record(device):
+    reading = build_reading()
+
+    results = device.push_records(reading)
+
+    assert results == [{"id": reading["id"], "status": "accepted", "record": reading}]
+
+
+@pytest.mark.parametrize("updated_at", [EARLIER, LATER])
+def test_descendant_replaces_stored_version_whatever_the_clock(device, updated_at):
+    reading = build_reading()
+    device.push_records(reading)
+    edited = edit_record(edit_record(reading), updated_at, notes="edited")
+
+    device.push_records(edited)
+
+    assert device.pull_records() == [edited | {"ancestorMutationIds": []}]
+
+
+def test_replay_takes_no_revision(device):
+    reading = build_reading()
+    device.push_records(reading)
+
+    device.push_records(reading)
+
+    assert device.pull_page()["cursor"] == 1
+
+
+def test_replay_of_replaced_version_returns_current_version(device):
+    reading = build_reading()
+    device.push_records(reading)
+    device.push_records(edit_record(reading, EARLIER, notes="edited"))
+
+    [result] = device.push_records(reading)
+
+    assert result["record"]["content"]["notes"] == "edited"
+    assert device.pull_live_notes() == {"edited"}
+
+
+def test_ancestor_that_arrives_after_its_descendant_is_a_replay(device):
+    reading = build_reading()
+    device.push_records(edit_record(reading, EARLIER, notes="edited"))
+
+    device.push_records(reading)
+
+    assert device.pull_live_notes() == {"edited"}
+
+
+def test_replay_does_not_restore_deleted_record(device):
+    reading = build_reading()
+    device.push_records(reading)
+    device.push_records(delete_record(reading))
+
+    device.push_records(reading)
+
+    assert device.pull_live_notes() == set()
+
+
+def test_versions_of_one_record_in_one_batch_apply_in_order(device):
+    reading = build_reading()
+
+    device.push_records(reading, edit_record(reading, notes="edited"), reading)
+
+    assert device.pull_live_notes() == {"edited"}
+
+
+def test_tombstone_without_content_is_stored(device):
+    tombstone = build_reading() | {"deletedAt": LATER, "content": None}
+
+    device.push_records(tombstone)
+
+    assert device.pull_records() == [tombstone]
+
+
+def test_empty_batch_has_no_results(device):
+    assert device.push_records() == []
+
+
+@pytest.mark.parametrize("record_count", [1, 200])
+def test_statement_count_is_independent_of_batch_size(client, device, record_count):
+    readings = [build_reading() for _ in range(record_count)]
+    device.push_records(*(edit_record(reading) for reading in readings))
+    statements = []
+    engine = client.app.state.context.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args))
+
+    device.push_records(*(edit_record(reading, photos=[build_photo()]) for reading in readings))
+
+    assert len(statements) == 8
+
+
+def test_failure_in_last_statement_rolls_back_whole_batch(device, monkeypatch):
+    async def raise_connection_error(*_args):
+        raise ConnectionResetError
+
+    monkeypatch.setattr("app.sync.push.update_reference_counts", raise_connection_error)
+
+    response = device.send_push({"records": [build_reading()]})
+
+    assert response.status_code == 503
+    assert device.pull_records() == []

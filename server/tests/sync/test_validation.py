@@ -1,0 +1,131 @@
+import pytest
+
+from tests.support.factories import (
+    build_card,
+    build_deck,
+    build_photo,
+    build_profile,
+    build_reading,
+    create_id,
+)
+from tests.support.requests import get_error
+
+# Outside the Basic Multilingual Plane: one code point, two UTF-16 units, four bytes.
+MOON = "\N{CRESCENT MOON}"
+
+LIMITS = {
+    "question": (500, lambda size: build_reading(question=MOON * size)),
+    "notes": (5000, lambda size: build_reading(notes=MOON * size)),
+    "outcome": (5000, lambda size: build_reading(outcome=MOON * size)),
+    "type label": (60, lambda size: build_reading(customTypeLabel=MOON * size)),
+    "deck name text": (80, lambda size: build_reading(deckNameText=MOON * size)),
+    "visible text": (10_000, lambda size: build_reading(interpretation=f"<p>{MOON * size}\n</p>")),
+    "entities": (10_000, lambda size: build_reading(interpretation="<b>&amp;</b>" * size)),
+    "markup": (50_000, lambda size: build_reading(interpretation="<br>" * size)),
+    "card name": (80, lambda size: build_reading(cards=[build_card(name=MOON * size)])),
+    "position": (60, lambda size: build_reading(cards=[build_card(position=MOON * size)])),
+    "cards": (100, lambda size: build_reading(cards=[build_card() for _ in range(size)])),
+    "photos": (6, lambda size: build_reading(photos=[build_photo() for _ in range(size)])),
+    "deck name": (80, lambda size: build_deck(name=MOON * size)),
+    "deck notes": (5000, lambda size: build_deck(notes=MOON * size)),
+    "deck photos": (4, lambda size: build_deck(photos=[build_photo() for _ in range(size)])),
+    "theme": (24, lambda size: build_deck(themes=[MOON * size])),
+    "themes": (10, lambda size: build_deck(themes=["moon"] * size)),
+}
+
+INVALID_RECORDS = {
+    "id is no UUID": build_reading() | {"id": "1"},
+    "unknown record type": build_reading() | {"recordType": "spread"},
+    "content of other type": build_reading() | {"recordType": "deck"},
+    "live record without content": build_reading() | {"content": None},
+    "unknown field": build_reading(mood="calm"),
+    "time without offset": build_reading(occurredAt="2025-03-01T10:00:00"),
+    "time is a year": build_reading(occurredAt="2025"),
+    "time is a number": build_reading(occurredAt=1740823200),
+    "time overflows in UTC": build_reading(occurredAt="0001-01-01T00:00:00+14:00"),
+    "impossible date": build_reading(followUpDate="2025-02-30"),
+    "empty card name": build_reading(cards=[build_card(name="")]),
+    "duplicate card id": build_reading(cards=[build_card()] * 2),
+    "duplicate photo id": build_deck(photos=[build_photo()] * 2),
+    "profile of other user": build_profile(create_id()),
+}
+
+
+@pytest.mark.parametrize(("limit", "build_record"), LIMITS.values(), ids=list(LIMITS))
+def test_limit_is_exact(device, limit, build_record):
+    at_limit, above_limit = device.push_records(build_record(limit), build_record(limit + 1))
+
+    assert at_limit["status"] == "accepted"
+    assert above_limit["errorCode"] == "limit_exceeded"
+
+
+@pytest.mark.parametrize("record", INVALID_RECORDS.values(), ids=list(INVALID_RECORDS))
+def test_invalid_record_is_rejected_alone(device, record):
+    valid_record = build_reading()
+
+    result, _ = device.push_records(record, valid_record)
+
+    assert result == {"id": record["id"], "status": "rejected", "errorCode": "invalid_record"}
+    assert device.pull_records() == [valid_record]
+
+
+@pytest.mark.parametrize("field", ["notes", "interpretation"])
+@pytest.mark.parametrize("text", ["Ho\0pe", "Ho\ud83cpe", "Hope\udf19"], ids=ascii)
+def test_nul_and_unpaired_surrogates_are_removed(device, field, text):
+    device.push_records(build_reading(**{field: text}))
+
+    assert device.pull_records()[0]["content"][field] == "Hope"
+
+
+@pytest.mark.parametrize(
+    "text", ["<b>a</b> & b", "'; DROP TABLE records; --", '"records":[]', "\\u0000", " a\r\nb "]
+)
+def test_plain_text_is_stored_verbatim(device, text):
+    device.push_records(build_reading(notes=text))
+
+    assert device.pull_live_notes() == {text}
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        "",
+        "<p><b>a</b><i>b</i><u>c</u><s>d</s><br>e<br/>f</p>",
+        "<ul><li>a</li></ul><ol><li>b</li></ol><blockquote><p>c</p></blockquote>",
+        '<p>&lt;script&gt; &amp; "L’Étoile"\N{NO-BREAK SPACE}!</p>',
+    ],
+)
+def test_allowed_markup_is_stored_verbatim(device, markup):
+    device.push_records(build_reading(interpretation=markup))
+
+    assert device.pull_records()[0]["content"]["interpretation"] == markup
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        "<script>alert(1)</script>",
+        '<p onclick="alert(1)">a</p>',
+        "<p/onclick=alert(1)>",
+        "<img src=x",
+        "<<b>script>",
+        "<!-- a -->",
+    ],
+)
+def test_other_markup_is_rejected(device, markup):
+    [result] = device.push_records(build_reading(interpretation=markup))
+
+    assert result["errorCode"] == "invalid_record"
+
+
+def test_timestamp_is_returned_in_utc_with_milliseconds(device):
+    device.push_records(build_reading(occurredAt="2025-03-01T00:30:00+13:00"))
+
+    assert device.pull_records()[0]["content"]["occurredAt"] == "2025-02-28T11:30:00.000Z"
+
+
+def test_batch_of_501_records_is_refused_whole(device):
+    response = device.send_push({"records": [build_reading() for _ in range(501)]})
+
+    assert get_error(response) == (422, "invalid_request")
+    assert device.pull_records() == []

@@ -1,0 +1,60 @@
+import pytest
+
+from tests.support.factories import build_photo, build_reading, create_id, edit_record, encode_image
+from tests.support.requests import EMAIL, get_error, refresh_tokens, send_id_token
+
+for_each_protected_route = pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        pytest.param("POST", "/sync/push", {"json": {"records": [build_reading()]}}, id="push"),
+        pytest.param("GET", "/sync/pull", {}, id="pull"),
+        pytest.param("PUT", f"/media/{create_id()}", {"content": encode_image()}, id="upload"),
+        pytest.param("GET", f"/media/{create_id()}", {}, id="download"),
+        pytest.param("DELETE", "/account", {}, id="delete account"),
+    ],
+)
+
+
+@for_each_protected_route
+def test_route_requires_access_token(client, method, path, body):
+    assert get_error(client.request(method, path, **body)) == (401, "unauthorized")
+
+
+@for_each_protected_route
+def test_deletion_revokes_access_token(client, device, method, path, body):
+    device.delete_account()
+
+    response = client.request(method, path, headers=device.headers, **body)
+
+    assert get_error(response) == (401, "unauthorized")
+
+
+def test_deletion_revokes_other_devices_refresh_token(client, sign_in):
+    phone, tablet = sign_in(), sign_in()
+
+    phone.delete_account()
+
+    assert get_error(refresh_tokens(client, tablet.refresh_token)) == (401, "unauthorized")
+
+
+def test_sign_in_after_deletion_finds_new_empty_account(device, sign_in):
+    device.push_records(build_reading())
+    device.delete_account()
+
+    new_device = sign_in()
+
+    assert new_device.user_id != device.user_id
+    assert new_device.pull_records() == []
+
+
+@pytest.mark.parametrize(
+    "table",
+    ["users", "oauth_identities", "refresh_tokens", "records", "mutation_log", "media_files"],
+)
+def test_deletion_removes_rows_at_once(client, device, execute_sql, table):
+    send_id_token(client, "apple", f"test:{EMAIL}").raise_for_status()
+    device.push_records(edit_record(build_reading(photos=[build_photo()])))
+
+    device.delete_account()
+
+    assert execute_sql(f"SELECT count(*) FROM {table}").scalar_one() == 0

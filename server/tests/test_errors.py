@@ -1,0 +1,97 @@
+import json
+import traceback
+
+import pytest
+from sqlalchemy.exc import DBAPIError
+
+from app.api import create_api
+from tests.support.factories import build_reading
+from tests.support.requests import EMAIL, get_error, request_code
+from tests.support.services import HOST, find_free_port
+
+
+def test_health_reports_ok(client):
+    assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_unreachable_database_returns_503(create_client, settings):
+    settings.database_url = f"postgresql://{HOST}:{find_free_port()}/duskleaf"
+
+    with create_client() as client:
+        assert get_error(client.get("/health")) == (503, "database_unavailable")
+
+
+def test_worker_recovers_from_closed_database_connection(create_client, execute_sql):
+    with create_client(raise_server_exceptions=False) as client:
+        client.get("/health")
+        execute_sql(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE "
+            "datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
+        )
+
+        assert [client.get("/health").status_code for _ in range(2)] == [503, 200]
+
+
+def test_unexpected_exception_returns_typed_500(create_client, monkeypatch):
+    monkeypatch.setattr("app.auth.router.send_code", None)
+
+    with create_client(raise_server_exceptions=False) as client:
+        assert get_error(request_code(client)) == (500, "internal_error")
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_error"),
+    [("/unknown", (404, "not_found")), ("/sync/push", (405, "method_not_allowed"))],
+)
+def test_routing_errors_have_error_codes(client, path, expected_error):
+    assert get_error(client.get(path)) == expected_error
+
+
+@pytest.mark.parametrize("text", ["a\0", "a\ud800"], ids=ascii)
+@pytest.mark.parametrize(
+    ("path", "field"),
+    [
+        ("/auth/code/request", "email"),
+        ("/auth/code/request", "language"),
+        ("/auth/code/verify", "code"),
+        ("/auth/oauth", "idToken"),
+        ("/auth/oauth", "nonce"),
+        ("/auth/refresh", "refreshToken"),
+    ],
+)
+def test_unstorable_character_in_auth_request_is_a_client_error(client, path, field, text):
+    body = {"email": EMAIL, "provider": "apple", "idToken": "a", "nonce": "a", field: text}
+
+    response = client.post(
+        path, content=json.dumps(body), headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code in (401, 422)
+
+
+def test_database_error_traceback_contains_no_journal_text(device, execute_sql):
+    reading = build_reading(question="confidential")
+    execute_sql("ALTER TABLE records RENAME content_expires_at TO renamed")
+    try:
+        with pytest.raises(DBAPIError) as raised:
+            device.push_records(reading)
+    finally:
+        execute_sql("ALTER TABLE records RENAME renamed TO content_expires_at")
+
+    logged_text = "".join(traceback.format_exception(raised.value))
+    assert "confidential" not in logged_text
+    assert reading["mutationId"] not in logged_text
+
+
+def test_openapi_types_every_error_response():
+    paths = create_api().openapi()["paths"]
+
+    error_schemas = {
+        response["content"]["application/json"]["schema"]["$ref"]
+        for operations in paths.values()
+        for operation in operations.values()
+        for status_code, response in operation["responses"].items()
+        if int(status_code) >= 400
+    }
+
+    assert error_schemas == {"#/components/schemas/ErrorResponse"}
