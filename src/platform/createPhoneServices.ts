@@ -1,0 +1,49 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { Linking, Platform } from "react-native"
+
+import type { Services } from "@/lib/services"
+
+import { AndroidDateTimePicker } from "./AndroidDateTimePicker"
+import { billingService } from "./billingService"
+import { connectivity } from "./connectivity"
+import { deviceAuthentication } from "./deviceAuthentication"
+import { createDocumentService } from "./documentService"
+import { imageEncoder } from "./imageEncoder"
+import { IosDateTimePicker } from "./IosDateTimePicker"
+import { createNotificationPermission } from "./notificationPermission"
+import { createOAuthService, type OAuthClientIds } from "./oauthService"
+import { photoFileStorage } from "./photoFileStorage"
+import { photoPicker } from "./photoPicker"
+import { createReminderService } from "./reminderService"
+import { secureStorage } from "./secureStorage"
+import { openSqliteConnection } from "./sqliteConnection"
+import { systemClock } from "./systemClock"
+
+type PhoneConfig = { apiUrl: string | undefined; oauthClientIds: OAuthClientIds }
+
+export function createPhoneServices(config: PhoneConfig): Services {
+  const apiUrl = config.apiUrl ? config.apiUrl.replace(/\/+$/, "") : null
+  const notificationPermission = createNotificationPermission()
+
+  return {
+    apiUrl,
+    openSqlConnection: openSqliteConnection,
+    keyValueStorage: AsyncStorage,
+    secureStorage,
+    clock: systemClock,
+    connectivity,
+    billing: billingService,
+    reminders: createReminderService(notificationPermission),
+    systemSettings: {
+      isNotificationPermissionDenied: notificationPermission.isDenied,
+      openAppSettings: () => Linking.openSettings(),
+    },
+    photoPicker,
+    imageEncoder,
+    photoFiles: photoFileStorage,
+    documents: createDocumentService(),
+    deviceAuthentication,
+    oauth: createOAuthService(apiUrl, config.oauthClientIds),
+    DateTimePicker: Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,
+  }
+}

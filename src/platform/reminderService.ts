@@ -1,0 +1,68 @@
+import * as Notifications from "expo-notifications"
+import { Platform } from "react-native"
+
+import { i18n } from "@/lib/i18n/i18n"
+import type { Pace } from "@/lib/profile/schema"
+import type { ReminderService } from "@/lib/services"
+
+import type { NotificationPermission } from "./notificationPermission"
+
+type ReminderTrigger = Notifications.DailyTriggerInput | Notifications.WeeklyTriggerInput
+
+const CHANNEL_ID = "reminders"
+
+// expo-notifications numbers weekdays from Sunday = 1.
+const WEEKDAYS_BY_PACE = { several_weekly: [2, 4, 6], weekly: [1] }
+
+export function createReminderService(permission: NotificationPermission): ReminderService {
+  let lastUpdate = Promise.resolve()
+
+  // Updates run in order, so that overlapping calls cannot leave a mix of two schedules.
+  function enqueueUpdate(triggers: ReminderTrigger[]): Promise<void> {
+    async function replaceReminders(): Promise<void> {
+      await Notifications.cancelAllScheduledNotificationsAsync()
+      if (triggers.length > 0 && (await permission.isGranted())) await scheduleReminders(triggers)
+    }
+    lastUpdate = lastUpdate.then(replaceReminders, replaceReminders)
+    return lastUpdate
+  }
+
+  return {
+    async requestPermission() {
+      // Android shows the prompt only to an app that has a channel.
+      await createChannel()
+      return permission.request()
+    },
+    schedule: (pace, time) => enqueueUpdate(buildTriggers(pace, time)),
+    cancelAll: () => enqueueUpdate([]),
+  }
+}
+
+function buildTriggers(pace: Pace, time: string): ReminderTrigger[] {
+  const { DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes
+  const [hour, minute] = time.split(":")
+  const trigger = { channelId: CHANNEL_ID, hour: Number(hour), minute: Number(minute) }
+  if (pace === "daily") return [{ ...trigger, type: DAILY }]
+  return WEEKDAYS_BY_PACE[pace].map(weekday => ({ ...trigger, type: WEEKLY, weekday }))
+}
+
+async function scheduleReminders(triggers: ReminderTrigger[]): Promise<void> {
+  await createChannel()
+  const content = {
+    title: i18n.t("reminders.notificationTitle"),
+    body: i18n.t("reminders.notificationBody"),
+    sound: true,
+  }
+  for (const trigger of triggers) {
+    await Notifications.scheduleNotificationAsync({ content, trigger })
+  }
+}
+
+/** Renames the channel if it exists, which keeps its name in the app's language. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== "android") return
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t("reminders.channelName"),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  })
+}

@@ -1,0 +1,13 @@
+import * as SecureStore from "expo-secure-store"
+
+import type { KeyValueStorage } from "@/lib/services"
+
+// A token refresh can finish after the screen locks, and a backup must not carry a token elsewhere.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+/** A key may contain only letters, digits, ".", "-" and "_". */
+export const secureStorage: KeyValueStorage = {
+  getItem: key => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: key => SecureStore.deleteItemAsync(key, OPTIONS),
+}
