@@ -8,7 +8,7 @@ export type SubscriptionState = Entitlement["state"]
 
 export interface FakeBillingService extends BillingService {
   /** The subscription expires when the clock passes the end of its period; it never renews. */
-  setSubscriptionState(state: SubscriptionState, plan?: Plan): void
+  setSubscriptionState(state: SubscriptionState, plan?: Plan): Entitlement
   /** Adds a purchase from another device, which only `restore` finds. */
   setRestorablePlan(plan: Plan): void
   /** "unavailable" fails every request; "cancelled" fails `purchase` and `restore`. */
@@ -46,9 +46,10 @@ export function createFakeBillingService(
   let resumption = Promise.resolve()
   let resolveResumption = (): void => {}
 
-  function setSubscriptionState(state: SubscriptionState, plan: Plan = "yearly"): void {
+  function setSubscriptionState(state: SubscriptionState, plan: Plan = "yearly"): Entitlement {
     entitlement = buildEntitlement(state, plan, clock.getNow())
     onChange?.(entitlement)
+    return entitlement
   }
 
   function getCurrentEntitlement(): Entitlement {
@@ -69,8 +70,7 @@ export function createFakeBillingService(
     },
     async purchase(plan) {
       await startRequest(["unavailable", "cancelled"])
-      setSubscriptionState(entitlement.trialUsed ? "active" : "trial", plan)
-      return entitlement
+      return setSubscriptionState(entitlement.trialUsed ? "active" : "trial", plan)
     },
     async restore() {
       await startRequest(["unavailable", "cancelled"])

@@ -1,0 +1,10 @@
+const { expo } = require("../app.json")
+
+// Expo resolves asset paths from the project root, which is dev/ for this entry.
+const appConfig = JSON.parse(JSON.stringify(expo).replaceAll("./assets/", "../assets/"))
+
+module.exports = {
+  ...appConfig,
+  platforms: [...appConfig.platforms, "web"],
+  web: { bundler: "metro", output: "single", favicon: "../assets/favicon.png" },
+}

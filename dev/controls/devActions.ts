@@ -1,0 +1,71 @@
+import {
+  createAction,
+  createBillingFailureToggle,
+  createClockAction,
+  createFlagToggle,
+  createStartupAction,
+  createSubscriptionAction,
+  type DevAction,
+} from "./actionFactories"
+import { updateDevSettings } from "./devSettings"
+import {
+  completeOnboarding,
+  resetApp,
+  seedFiveYearJournal,
+  seedSampleJournal,
+} from "./journalActions"
+
+/** Feeds the phone's dev menu, the preview's control panel and Playwright. */
+export const DEV_ACTIONS = {
+  loadSampleJournal: createStartupAction("Load the sample journal", seedSampleJournal),
+  loadFiveYearJournal: createStartupAction("Load five years", seedFiveYearJournal),
+  completeOnboarding: createStartupAction("Skip onboarding", completeOnboarding),
+  resetApp: createStartupAction("Erase and start over", resetApp),
+
+  advanceOneHour: createClockAction("+1 hour", 1),
+  advanceOneDay: createClockAction("+1 day", 24),
+  advanceOneWeek: createClockAction("+7 days", 7 * 24),
+  advanceOneMonth: createClockAction("+31 days", 31 * 24),
+  resetClock: createAction("Clock", "Back to now", () => updateDevSettings({ clockOffsetMs: 0 })),
+
+  removeSubscription: createSubscriptionAction("None", "none"),
+  startTrial: createSubscriptionAction("Trial", "trial"),
+  activateSubscription: createSubscriptionAction("Active", "active"),
+  enterGracePeriod: createSubscriptionAction("Grace period", "grace"),
+  expireSubscription: createSubscriptionAction("Expired", "expired"),
+
+  toggleBillingCancelled: createBillingFailureToggle("Cancel purchases", "cancelled"),
+  toggleBillingUnavailable: createBillingFailureToggle("Unavailable", "unavailable"),
+  toggleBillingPaused: createFlagToggle("Store", "No response", "isBillingPaused"),
+  addRestorablePurchase: createAction("Store", "Add a purchase to restore", ({ services }) =>
+    services.billing.setRestorablePlan("yearly"),
+  ),
+
+  toggleNotificationsDenied: createFlagToggle(
+    "Permissions",
+    "Deny notifications",
+    "isNotificationDenied",
+  ),
+  toggleCameraDenied: createFlagToggle("Permissions", "Deny the camera", "isCameraDenied"),
+  toggleGalleryDenied: createFlagToggle("Permissions", "Deny the gallery", "isGalleryDenied"),
+
+  toggleOffline: createFlagToggle("Device", "Offline", "isOffline"),
+  toggleUnlockRejected: createFlagToggle("Device", "Reject unlocking", "isUnlockRejected"),
+  togglePasscodeRemoved: createFlagToggle("Device", "No passcode", "isPasscodeRemoved"),
+
+  toggleDatabaseOpenFailure: {
+    ...createFlagToggle("Database", "Fail to open", "isDatabaseOpenFailing"),
+    requiresRestart: true,
+  },
+  toggleDatabaseWriteFailure: createFlagToggle(
+    "Database",
+    "Fail to write",
+    "isDatabaseWriteFailing",
+  ),
+
+  toggleCardGallery: createFlagToggle("Design", "Show all card faces", "isCardGalleryVisible"),
+} satisfies Record<string, DevAction>
+
+export type DevActionId = keyof typeof DEV_ACTIONS
+
+export const DEV_ACTION_IDS = Object.keys(DEV_ACTIONS) as DevActionId[]

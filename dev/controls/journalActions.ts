@@ -1,0 +1,74 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { openDatabase } from "@/lib/database/openDatabase"
+import { loadProfile, updateProfile } from "@/lib/profile/store"
+import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { putRecords } from "@/lib/records/storage"
+import { loadSettings, updateSettings, useSettingsStore } from "@/lib/settings/store"
+import type { DevEnvironment } from "@dev/devEnvironment"
+import { generateJournal } from "@dev/sample/generateJournal"
+import { loadSampleJournal } from "@dev/sample/loadSampleJournal"
+
+import { DEFAULT_DEV_SETTINGS, updateDevSettings } from "./devSettings"
+
+// The id is fixed because it selects the daily message.
+const SAMPLE_PROFILE = {
+  id: "6f1c2a9e-4b7d-4e38-9a51-0c3d8e7f2b64",
+  penName: "Wren",
+  archetype: "healer",
+  pace: "daily",
+} as const
+
+const FIVE_YEAR_JOURNAL = { seed: 1, readingCount: 2000, deckCount: 15 }
+
+export async function completeOnboarding({ services }: DevEnvironment): Promise<void> {
+  await loadSettings(services.keyValueStorage)
+  if (useSettingsStore.getState().hasCompletedOnboarding) return
+  await loadProfile(services, GUEST_OWNER_ID)
+  await updateProfile(services, SAMPLE_PROFILE)
+  await updateSettings(services.keyValueStorage, { hasCompletedOnboarding: true })
+}
+
+export function seedSampleJournal(environment: DevEnvironment): Promise<void> {
+  return seedJournal(environment, (database, now) =>
+    loadSampleJournal(database, GUEST_OWNER_ID, now),
+  )
+}
+
+export function seedFiveYearJournal(environment: DevEnvironment): Promise<void> {
+  return seedJournal(environment, async (database, now) => {
+    const { decks, readings } = generateJournal({
+      ...FIVE_YEAR_JOURNAL,
+      now,
+      ownerId: GUEST_OWNER_ID,
+    })
+    await putRecords(database, [...decks, ...readings])
+  })
+}
+
+/** Like a reinstall, this leaves the secure storage for the app to clear. */
+export async function resetApp({ services, deleteDatabase }: DevEnvironment): Promise<void> {
+  await deleteDatabase()
+  for (const { photoId } of await services.photoFiles.listFiles()) {
+    await services.photoFiles.deleteFile(photoId)
+  }
+  await services.reminders.cancelAll()
+  await AsyncStorage.clear()
+  services.billing.setSubscriptionState("none")
+  await updateDevSettings(DEFAULT_DEV_SETTINGS)
+}
+
+async function seedJournal(
+  environment: DevEnvironment,
+  writeRecords: (database: Database, now: Date) => Promise<void>,
+): Promise<void> {
+  const { openSqlConnection, clock } = environment.services
+  await completeOnboarding(environment)
+  const database = await openDatabase(openSqlConnection)
+  try {
+    await writeRecords(database, clock.getNow())
+  } finally {
+    await database.destroy()
+  }
+}

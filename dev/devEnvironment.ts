@@ -1,0 +1,26 @@
+import type { Services } from "@/lib/services"
+
+import { createDevServices, type DevServices } from "./controls/createDevServices"
+import { loadDevSettings } from "./controls/devSettings"
+import { runStartupActions } from "./controls/runDevAction"
+
+const SERVER_PORT = 8000
+
+export type DevEnvironment = {
+  services: DevServices
+  deleteDatabase: () => Promise<void>
+}
+
+export function getDevApiUrl(hostname: string): string {
+  return `http://${hostname}:${SERVER_PORT}`
+}
+
+export async function startDevEnvironment(
+  baseServices: Omit<Services, "billing" | "oauth">,
+  deleteDatabase: () => Promise<void>,
+): Promise<DevEnvironment> {
+  await loadDevSettings()
+  const environment = { services: createDevServices(baseServices), deleteDatabase }
+  await runStartupActions(environment)
+  return environment
+}

@@ -1,0 +1,21 @@
+import { registerRootComponent } from "expo"
+import Constants from "expo-constants"
+import { deleteDatabaseAsync } from "expo-sqlite"
+import { createElement } from "react"
+
+import { createPhoneServices } from "@/platform/createPhoneServices"
+import { DATABASE_NAME } from "@/platform/sqliteConnection"
+
+import { registerDevMenu } from "./controls/registerDevMenu"
+import { DevApp } from "./DevApp"
+import { getDevApiUrl, startDevEnvironment } from "./devEnvironment"
+
+const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? "localhost"}`)
+
+const environmentPromise = startDevEnvironment(
+  createPhoneServices({ apiUrl: getDevApiUrl(metroUrl.hostname), oauthClientIds: {} }),
+  () => deleteDatabaseAsync(DATABASE_NAME),
+)
+
+void environmentPromise.then(registerDevMenu)
+registerRootComponent(() => createElement(DevApp, { environmentPromise }))

@@ -1,0 +1,74 @@
+import dayjs, { type Dayjs } from "dayjs"
+import ChevronLeft from "lucide-react-native/icons/chevron-left"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import { Pressable, View } from "react-native"
+
+import { IconButton } from "@/components/ui/IconButton"
+import { Text } from "@/components/ui/Text"
+import { useLanguage } from "@/lib/i18n/useLanguage"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+import { formatIsoDate } from "@/lib/time/localTime"
+
+const CELL_COUNT = 6 * 7
+
+/** All dates are "YYYY-MM-DD". */
+type DayGridProps = { date: string; min?: string; max?: string; onChange: (date: string) => void }
+
+export function DayGrid({ date, min, max, onChange }: DayGridProps) {
+  const selectedDay = dayjs(date).locale(useLanguage())
+  const firstDay = selectedDay.startOf("month").startOf("week")
+  const days = Array.from({ length: CELL_COUNT }, (_, index) => firstDay.add(index, "day"))
+
+  function clampDay(day: Dayjs) {
+    if (min && day.isBefore(min, "day")) return min
+    if (max && day.isAfter(max, "day")) return max
+    return formatIsoDate(day)
+  }
+
+  return (
+    <View>
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => onChange(clampDay(selectedDay.subtract(1, "month")))}
+        />
+        <Text variant="subheading">{selectedDay.format("MMMM YYYY")}</Text>
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          onPress={() => onChange(clampDay(selectedDay.add(1, "month")))}
+        />
+      </View>
+      <View className="flex-row flex-wrap">
+        {days.slice(0, 7).map(day => (
+          <Text key={day.day()} variant="caption" tone="muted" className="w-1/7 py-1 text-center">
+            {day.format("dd")}
+          </Text>
+        ))}
+        {days.map(day => {
+          const cellDate = formatIsoDate(day)
+          const isDisabled = clampDay(day) !== cellDate
+          if (!day.isSame(selectedDay, "month")) return <View key={cellDate} className="w-1/7" />
+          return (
+            <Pressable
+              key={cellDate}
+              role="button"
+              disabled={isDisabled}
+              onPress={() => onChange(cellDate)}
+              className={mergeClassNames(
+                "aspect-square w-1/7 items-center justify-center rounded-full",
+                cellDate === date && "bg-primary",
+                isDisabled && "opacity-35",
+              )}
+            >
+              <Text variant="label" tone={cellDate === date ? "onPrimary" : "default"}>
+                {day.date()}
+              </Text>
+            </Pressable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}

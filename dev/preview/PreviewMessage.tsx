@@ -1,0 +1,13 @@
+import { useFonts } from "expo-font"
+import AppWindow from "lucide-react-native/icons/app-window"
+
+import { EmptyState } from "@/components/ui/EmptyState"
+import { FONT_ASSETS } from "@/lib/theme/fonts"
+
+type PreviewMessageProps = { title: string; body: string }
+
+export function PreviewMessage({ title, body }: PreviewMessageProps) {
+  useFonts(FONT_ASSETS)
+
+  return <EmptyState icon={AppWindow} title={title} body={body} className="bg-background px-5" />
+}

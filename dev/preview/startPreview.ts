@@ -1,0 +1,40 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+
+import { connectivity } from "@/platform/connectivity"
+import { systemClock } from "@/platform/systemClock"
+import { getDevApiUrl, startDevEnvironment, type DevEnvironment } from "@dev/devEnvironment"
+import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
+import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
+
+import { BrowserDateTimePicker } from "./BrowserDateTimePicker"
+import { createBrowserDocumentService } from "./browserDocumentService"
+import { openBrowserPhotoFileStorage } from "./browserPhotoFileStorage"
+import { browserPhotoPicker } from "./browserPhotoPicker"
+import { canvasImageEncoder } from "./canvasImageEncoder"
+import { createPreviewControls } from "./previewControls"
+import { startSqliteWorker } from "./sqliteWorker"
+
+export async function startPreview(): Promise<DevEnvironment> {
+  const sqliteWorker = await startSqliteWorker()
+  const reminders = createFakeReminderService()
+  const browserServices = {
+    apiUrl: getDevApiUrl(window.location.hostname),
+    openSqlConnection: sqliteWorker.openConnection,
+    keyValueStorage: AsyncStorage,
+    secureStorage: AsyncStorage,
+    clock: systemClock,
+    connectivity,
+    reminders,
+    systemSettings: reminders,
+    photoPicker: browserPhotoPicker,
+    imageEncoder: canvasImageEncoder,
+    photoFiles: await openBrowserPhotoFileStorage(),
+    documents: createBrowserDocumentService(),
+    deviceAuthentication: createFakeDeviceAuthentication(),
+    DateTimePicker: BrowserDateTimePicker,
+  }
+
+  const environment = await startDevEnvironment(browserServices, sqliteWorker.deleteDatabase)
+  window.previewControls = createPreviewControls(environment)
+  return environment
+}
