@@ -1,0 +1,68 @@
+import type { FileChooser, Locator, Page } from "@playwright/test"
+import type { TFunction } from "i18next"
+
+import type { DevActionId } from "@dev/controls/devActions"
+
+import { captureScreen } from "./captureScreen"
+
+/** Operates one simulated phone. */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    private readonly t: TFunction,
+  ) {}
+
+  async waitUntilStarted(): Promise<void> {
+    await this.page.waitForFunction(
+      () => window.previewControls && document.getElementById("root")?.innerText,
+      null,
+      { timeout: 60_000 },
+    )
+  }
+
+  /** Discards everything in memory, as when the system kills the app. */
+  async restart(): Promise<void> {
+    await this.page.reload()
+    await this.waitUntilStarted()
+  }
+
+  async runAction(actionId: DevActionId): Promise<void> {
+    const result = await this.page.evaluate(id => window.previewControls!.runAction(id), actionId)
+    if (result.requiresRestart) await this.restart()
+  }
+
+  async advanceClock(milliseconds: number): Promise<void> {
+    await this.page.evaluate(value => window.previewControls!.advanceClock(value), milliseconds)
+  }
+
+  async setAppState(appState: "active" | "background"): Promise<void> {
+    await this.page.evaluate(
+      value => {
+        Object.defineProperty(document, "visibilityState", { value, configurable: true })
+        document.dispatchEvent(new Event("visibilitychange", { bubbles: true }))
+      },
+      appState === "active" ? "visible" : "hidden",
+    )
+  }
+
+  /** Presses `trigger`, which opens the photo or file picker, and answers with `files`. */
+  async chooseFiles(
+    trigger: Locator,
+    files: Parameters<FileChooser["setFiles"]>[0],
+  ): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), trigger.click()])
+    await chooser.setFiles(files)
+  }
+
+  /** Fills in and confirms the open picker. `date` is "YYYY-MM-DD" and `time` is "HH:mm". */
+  async submitDateTimePicker({ date, time }: { date?: string; time?: string }): Promise<void> {
+    const dialog = this.page.getByRole("dialog").last()
+    if (date) await dialog.locator("input[type=date]").fill(date)
+    if (time) await dialog.locator("input[type=time]").fill(time)
+    await dialog.getByRole("button", { name: this.t("common.done") }).click()
+  }
+
+  captureScreen(name: string): Promise<void> {
+    return captureScreen(this.page, name)
+  }
+}

@@ -1,0 +1,44 @@
+import { mkdir, writeFile } from "node:fs/promises"
+import path from "node:path"
+
+import AxeBuilder from "@axe-core/playwright"
+import { expect, test, type Page } from "@playwright/test"
+
+const OUTPUT_DIRECTORY = path.join(__dirname, "../screenshots")
+
+/** Writes e2e/screenshots/<project>/<name>.png, and fails the test on a serious axe violation. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const directory = path.join(OUTPUT_DIRECTORY, test.info().project.name)
+  await mkdir(directory, { recursive: true })
+  await writeFile(path.join(directory, `${name}.png`), await takeStableScreenshot(page))
+
+  expect.soft(await findSeriousViolations(page), `axe violations on "${name}"`).toEqual([])
+}
+
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let latestImage: Buffer = Buffer.alloc(0)
+
+  async function isScreenUnchanged(): Promise<boolean> {
+    const previousImage = latestImage
+    latestImage = await page.screenshot({ animations: "disabled" })
+    return latestImage.equals(previousImage)
+  }
+
+  await expect
+    .poll(isScreenUnchanged, { message: "the screen stops changing", intervals: [0] })
+    .toBe(true)
+  return latestImage
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode skips a second page that only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"], iframes: false })
+    // This rule is about scrolling with a keyboard in a browser, and has no phone equivalent.
+    .disableRules("scrollable-region-focusable")
+    .analyze()
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`))
+}

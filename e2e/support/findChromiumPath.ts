@@ -1,0 +1,13 @@
+import { existsSync } from "node:fs"
+import path from "node:path"
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"]
+
+/** Undefined leaves Playwright with the browser that `playwright install` downloads. */
+export function findChromiumPath(): string | undefined {
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter)
+  const candidates = directories.flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+  )
+  return process.env.CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate))
+}

@@ -1,0 +1,57 @@
+import { defineConfig } from "@playwright/test"
+
+import { findChromiumPath } from "./e2e/support/findChromiumPath"
+import type { PhoneOptions } from "./e2e/support/fixtures"
+
+const HOST = "127.0.0.1"
+const port = Number(process.env.E2E_PORT ?? 8090)
+const baseURL = `http://${HOST}:${port}`
+
+const SCREENSHOT_OPTIONS = { deviceScaleFactor: 2, safeAreaInsets: { top: 47, bottom: 34 } }
+
+export default defineConfig<PhoneOptions>({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    contextOptions: { reducedMotion: "reduce" },
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    { name: "flows", testDir: "e2e/flows" },
+    {
+      name: "screenshots-light",
+      testDir: "e2e/screens",
+      use: { ...SCREENSHOT_OPTIONS, colorScheme: "light" },
+    },
+    {
+      name: "screenshots-dark",
+      testDir: "e2e/screens",
+      use: { ...SCREENSHOT_OPTIONS, colorScheme: "dark" },
+    },
+    {
+      name: "screenshots-small",
+      testDir: "e2e/screens",
+      use: {
+        ...SCREENSHOT_OPTIONS,
+        viewport: { width: 320, height: 568 },
+        safeAreaInsets: { top: 20, bottom: 0 },
+        locale: "de-DE",
+      },
+    },
+  ],
+  webServer: [
+    {
+      command: `sirv dev/dist-web --single --quiet --host ${HOST} --port ${port}`,
+      url: baseURL,
+    },
+  ],
+})
