@@ -1,5 +1,45 @@
-import { Screen } from "@/components/ui/Screen"
+import { useState } from "react"
 
-export function ReadingDetailScreen() {
-  return <Screen />
+import { DeleteRecordDialog } from "@/components/journal/DeleteRecordDialog"
+import { DormantReadingNotice } from "@/components/readings/DormantReadingNotice"
+import { ReadingActions } from "@/components/readings/ReadingActions"
+import { ReadingDetail } from "@/components/readings/ReadingDetail"
+import { UnavailableReading } from "@/components/readings/UnavailableReading"
+import { ErrorState } from "@/components/ui/ErrorState"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { useReadingWithDormancy } from "@/lib/readings/queries"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"ReadingDetail">) {
+  const { readingId, isOpenedAfterSave = false } = route.params
+  const { data, isError, refetch } = useReadingWithDormancy(readingId)
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
+
+  if (!data?.reading || (data.isDormant && !isOpenedAfterSave)) {
+    return (
+      <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
+        {isError && <ErrorState onRetry={refetch} />}
+        {!isError && data && <UnavailableReading isDormant={data.isDormant} />}
+      </ScrollScreen>
+    )
+  }
+
+  const { reading, isDormant } = data
+  const openDeleteDialog = () => setIsDeleteDialogOpen(true)
+  const actions = <ReadingActions reading={reading} onDelete={openDeleteDialog} />
+
+  return (
+    <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}>
+      {isDormant && <DormantReadingNotice />}
+      <ReadingDetail reading={reading} />
+      {isDeleteDialogOpen && (
+        <DeleteRecordDialog
+          record={reading}
+          onClose={() => setIsDeleteDialogOpen(false)}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </ScrollScreen>
+  )
 }

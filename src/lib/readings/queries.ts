@@ -19,7 +19,7 @@ import type { DeckFilter, ReadingFilters } from "./filters"
 import type { PageCursor, PageRequest, ReadingPage } from "./paging"
 import type { Reading, ReadingContent } from "./schema"
 import { findReading, listReadings, saveReading } from "./storage"
-import { countDormantReadings } from "./visibility"
+import { countDormantReadings, isReadingDormant } from "./visibility"
 
 /** `searchText` is the text that produced `readings`, which lags behind the search field. */
 type ReadingResults = { readings: Reading[]; searchText?: string }
@@ -29,6 +29,15 @@ export type ReadingPagesQuery = UseInfiniteQueryResult<ReadingResults>
 
 export function useReading(id: string): UseQueryResult<Reading | null> {
   return useJournalQuery(["reading", id], (database, scope) => findReading(database, id, scope))
+}
+
+export function useReadingWithDormancy(
+  id: string,
+): UseQueryResult<{ reading: Reading | null; isDormant: boolean }> {
+  return useJournalQuery(["readingWithDormancy", id], async (database, scope) => ({
+    reading: await findReading(database, id, scope),
+    isDormant: await isReadingDormant(database, id, scope),
+  }))
 }
 
 export function useLatestReadings(count: number): UseQueryResult<Reading[]> {

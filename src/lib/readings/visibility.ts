@@ -17,16 +17,32 @@ export async function countDormantReadings(
   database: Database,
   scope: JournalScope,
 ): Promise<number> {
-  const { dormantCount } = await selectOwnedReadings(database, scope)
-    .where(({ not }) => not(isWithinTier(scope)))
+  const { dormantCount } = await selectDormantReadings(database, scope)
     .select(({ fn }) => fn.countAll<number>().as("dormantCount"))
     .executeTakeFirstOrThrow()
   return dormantCount
 }
 
+export async function isReadingDormant(
+  database: Database,
+  id: string,
+  scope: JournalScope,
+): Promise<boolean> {
+  const row = await selectDormantReadings(database, scope)
+    .innerJoin("records", "records.rowId", "readings.recordRowId")
+    .where("records.id", "=", id)
+    .select("records.id")
+    .executeTakeFirst()
+  return row !== undefined
+}
+
 /** Includes dormant readings. */
 export function selectOwnedReadings(database: Database, scope: OwnerScope): ReadingsQuery {
   return database.selectFrom("readings").where(isInOwnerScope("readings", scope))
+}
+
+function selectDormantReadings(database: Database, scope: JournalScope): ReadingsQuery {
+  return selectOwnedReadings(database, scope).where(({ not }) => not(isWithinTier(scope)))
 }
 
 function isWithinTier({ isPremium, now }: JournalScope): RawBuilder<boolean> {

@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native"
+import Pencil from "lucide-react-native/icons/pencil"
+import Trash from "lucide-react-native/icons/trash"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { IconButton } from "@/components/ui/IconButton"
+import type { Reading } from "@/lib/readings/schema"
+
+type ReadingActionsProps = { reading: Reading; onDelete: () => void }
+
+export function ReadingActions({ reading, onDelete }: ReadingActionsProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  return (
+    <View className="-mr-2.5 flex-row">
+      <IconButton
+        icon={Pencil}
+        label={t("common.edit")}
+        onPress={() => navigation.navigate("ReadingEditor", { readingId: reading.id })}
+      />
+      <IconButton icon={Trash} label={t("common.delete")} onPress={onDelete} />
+    </View>
+  )
+}

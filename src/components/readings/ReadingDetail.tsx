@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Text } from "@/components/ui/Text"
+import { getDeckName } from "@/lib/decks/deckName"
+import { useDecks } from "@/lib/decks/queries"
+import type { Reading } from "@/lib/readings/schema"
+import { getSpreadLayout } from "@/lib/readings/spreadLayout"
+import { extractPlainText } from "@/lib/text/richText"
+
+import { DetailSection } from "./DetailSection"
+import { DrawnCardRow } from "./DrawnCardRow"
+import { ReadingHeading } from "./ReadingHeading"
+import { SpreadPanel } from "./spread/SpreadPanel"
+import { useSpreadCards } from "./spread/useSpreadCards"
+
+type ReadingDetailProps = { reading: Reading }
+
+export function ReadingDetail({ reading }: ReadingDetailProps) {
+  const { t } = useTranslation()
+  const { content } = reading
+  const { data: decks = [] } = useDecks()
+  const cards = useSpreadCards(content, decks)
+
+  return (
+    <>
+      <ReadingHeading content={content} deckName={getDeckName(content, decks)} />
+      {cards.length > 0 && <SpreadPanel layout={getSpreadLayout(content)} cards={cards} />}
+      {content.interpretation !== "" && (
+        <DetailSection title={t("reading.interpretation")}>
+          <Text>{extractPlainText(content.interpretation)}</Text>
+        </DetailSection>
+      )}
+      {cards.length > 0 && (
+        <DetailSection title={t("reading.cards")}>
+          <View>
+            {cards.map(card => (
+              <DrawnCardRow key={card.id} card={card} hasNumber={cards.length > 1} />
+            ))}
+          </View>
+        </DetailSection>
+      )}
+      {Boolean(content.notes) && (
+        <DetailSection title={t("reading.notes")}>
+          <Text selectable>{content.notes}</Text>
+        </DetailSection>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Text } from "@/components/ui/Text"
+import { getReadingTitle, getReadingTypeLabel, joinLabels } from "@/lib/readings/labels"
+import type { ReadingContent } from "@/lib/readings/schema"
+import { getRecordedTime } from "@/lib/time/localTime"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+import { MoonCaption } from "./MoonCaption"
+
+/** In characters. A longer title is set smaller, so that the spread stays near the top. */
+const MAX_LARGE_TITLE_LENGTH = 90
+
+type ReadingHeadingProps = { content: ReadingContent; deckName: string | null }
+
+export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
+  const { t } = useTranslation()
+  const { formatRelativeDateTime } = useDateFormatter()
+  const title = getReadingTitle(content, t)
+
+  return (
+    <View className="gap-1">
+      <MoonCaption
+        date={new Date(content.occurredAt)}
+        dateLabel={formatRelativeDateTime(getRecordedTime(content))}
+      />
+      <Text
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+        isHeading
+        selectable
+      >
+        {title}
+      </Text>
+      <Text variant="bodySmall" tone="muted">
+        {joinLabels([getReadingTypeLabel(content, t), deckName])}
+      </Text>
+    </View>
+  )
+}
