@@ -23,6 +23,7 @@
   --color-hero-edge: #191335;
   --color-on-hero: #fbf5e6;
   --color-on-hero-muted: #cfc6ea;
+  --color-moon-outline: #a8853c;
   --color-switch-thumb: #ffffff;
   --color-shadow: #0b071a59;
 
@@ -31,6 +32,11 @@
   --color-print-ink-muted: #675f7a;
   --color-print-accent: #5a3fb0;
   --color-print-rule: #e6dfd2;
+
+  --color-google-red: #ea4335;
+  --color-google-blue: #4285f4;
+  --color-google-yellow: #fbbc05;
+  --color-google-green: #34a853;
 
   --color-violet-center: #4b3591;
   --color-violet-edge: #241a4d;
@@ -64,7 +70,10 @@
       --color-primary-shadow: #2b1d5c;
       --color-danger: #b3263a;
       --color-danger-muted: #fbe9e8;
+      --color-selection: #5a3fb040;
       --color-scrim: #19133580;
+      --color-apple-button: #000000;
+      --color-on-apple-button: #ffffff;
       --color-chart-major: #6a4fc7;
       --color-chart-wands: #c25a30;
       --color-chart-cups: #2a78b8;
@@ -86,7 +95,10 @@
       --color-primary-shadow: #a8853c;
       --color-danger: #f59a9a;
       --color-danger-muted: #38202f;
+      --color-selection: #e9c77b4d;
       --color-scrim: #07050db3;
+      --color-apple-button: #ffffff;
+      --color-on-apple-button: #000000;
       --color-chart-major: #8f78e0;
       --color-chart-wands: #d9744c;
       --color-chart-cups: #4a97d3;

@@ -21,7 +21,7 @@ export function CardFaceLabel({ label, scale }: CardFaceLabelProps) {
     <Text
       allowFontScaling={false}
       numberOfLines={1}
-      className="absolute right-[8%] left-[8%] text-center font-display"
+      className="absolute inset-x-0 text-center font-display"
       style={{ color, fontSize, lineHeight, top: label.centerY * scale - lineHeight / 2 }}
     >
       {label.text}

@@ -12,7 +12,7 @@ type EmptyCardSlotProps = {
 export function EmptyCardSlot({ width, hasIcon = true }: EmptyCardSlotProps) {
   return (
     <View
-      className="items-center justify-center border border-dashed border-accent bg-accent/5"
+      className="items-center justify-center border border-dashed border-accent"
       style={{ width, height: getCardHeight(width), borderRadius: getCardRadius(width) }}
     >
       {hasIcon && <Icon icon={Plus} tone="accent" size={Math.min(26, width / 2)} />}

@@ -2,7 +2,6 @@ import { View } from "react-native"
 import Svg, { Circle, Path } from "react-native-svg"
 
 import type { MoonPhaseName } from "@/lib/moon/moonPhase"
-import { TONES, type Tone } from "@/lib/theme/tones"
 import { useColorToken } from "@/lib/theme/useColorToken"
 
 const RIGHT_LIMB = "M8 1A7 7 0 0 1 8 15"
@@ -23,18 +22,19 @@ const PHASE_PATHS: Record<MoonPhaseName, string | null> = {
 type MoonIconProps = {
   phase: MoonPhaseName
   size?: number
-  tone?: Tone
 }
 
-export function MoonIcon({ phase, size = 14, tone = "accent" }: MoonIconProps) {
-  const color = useColorToken(TONES[tone].token)
+export function MoonIcon({ phase, size = 14 }: MoonIconProps) {
+  const outlineColor = useColorToken("moon-outline")
+  const darkColor = useColorToken("hero-edge")
+  const litColor = useColorToken("gold")
   const path = PHASE_PATHS[phase]
 
   return (
     <View aria-hidden className="pointer-events-none">
       <Svg width={size} height={size} viewBox="0 0 16 16">
-        <Circle cx={8} cy={8} r={7} fill="none" stroke={color} strokeWidth={1.2} />
-        {path !== null && <Path d={path} fill={color} />}
+        <Circle cx={8} cy={8} r={7.3} fill={darkColor} stroke={outlineColor} strokeWidth={1.2} />
+        {path !== null && <Path d={path} fill={litColor} />}
       </Svg>
     </View>
   )

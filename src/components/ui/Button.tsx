@@ -17,7 +17,7 @@ const VARIANTS = {
 
 const SIZES = {
   regular: { face: "min-h-13 px-5", textVariant: "bodyStrong", iconSize: 20 },
-  compact: { face: "min-h-11 px-4", textVariant: "labelStrong", iconSize: 17 },
+  compact: { face: "min-h-9.5 px-4", textVariant: "labelStrong", iconSize: 17 },
 } as const
 
 type ButtonProps = {
@@ -53,10 +53,14 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={mergeClassNames("min-w-11", isDisabled && "opacity-45", className)}
+      className={mergeClassNames(
+        "min-h-11 min-w-11 justify-center",
+        isDisabled && "opacity-45",
+        className,
+      )}
     >
       {({ pressed }) => (
-        <>
+        <View>
           {variant === "primary" && (
             <View className="absolute inset-x-0 top-[3px] bottom-0 rounded-control bg-primary-shadow" />
           )}
@@ -74,7 +78,7 @@ export function Button({
               {label}
             </Text>
           </View>
-        </>
+        </View>
       )}
     </Pressable>
   )

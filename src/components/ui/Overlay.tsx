@@ -1,5 +1,5 @@
 import type { ReactNode } from "react"
-import { Modal } from "react-native"
+import { Modal, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 
 type OverlayProps = {
@@ -24,7 +24,10 @@ export function Overlay({ onClose, children, label }: OverlayProps) {
     >
       {/* On Android a Modal is outside the app's gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
-        {children}
+        {/* Takes the initial focus, so that it does not go to a control that is still off screen. */}
+        <View tabIndex={-1} className="flex-1 outline-0">
+          {children}
+        </View>
       </GestureHandlerRootView>
     </Modal>
   )

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet"
-import type { ReactNode } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { useEffect, type ReactNode } from "react"
+import { Keyboard, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { SCREEN_PADDING, useContentWidth } from "@/lib/theme/layout"
@@ -24,6 +24,10 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets()
   const { width: windowWidth } = useWindowDimensions()
   const sheetWidth = useContentWidth() + 2 * SCREEN_PADDING
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss()
+  }, [isOpen])
 
   if (!isOpen) return null
 

@@ -8,6 +8,9 @@ import { Backdrop } from "./Backdrop"
 import { SheetHandle } from "./SheetHandle"
 import { SheetHeader } from "./SheetHeader"
 
+/** In points: the part of the previous screen that stays visible. */
+const TOP_MARGIN = 56
+
 type SheetScreenProps = {
   title: string
   caption?: string
@@ -17,16 +20,16 @@ type SheetScreenProps = {
 
 /** The frame of a "transparentModal" stack screen. Its content ends above the keyboard. */
 export function SheetScreen({ title, caption, onClose, children }: SheetScreenProps) {
-  const { top } = useSafeAreaInsets()
+  const topOffset = useSafeAreaInsets().top + TOP_MARGIN
 
   return (
     <View className="flex-1" onAccessibilityEscape={onClose}>
       <Backdrop onPress={onClose} />
-      <Animated.View entering={SlideInDown} style={{ flex: 1, marginTop: top + 24 }}>
+      <Animated.View entering={SlideInDown} style={{ flex: 1, marginTop: topOffset }}>
         <View className="w-full max-w-content flex-1 self-center rounded-t-panel bg-surface">
           <KeyboardAvoidingView
             behavior="padding"
-            keyboardVerticalOffset={top + 24}
+            keyboardVerticalOffset={topOffset}
             style={{ flex: 1 }}
           >
             <View className="px-5 pb-1">

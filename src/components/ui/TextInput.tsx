@@ -12,7 +12,7 @@ export function TextInput({ className, ...inputProps }: TextInputProps) {
       placeholderTextColorClassName="accent-foreground-muted"
       cursorColorClassName="accent-accent"
       selectionHandleColorClassName="accent-accent"
-      selectionColorClassName="accent-accent android:accent-accent/30"
+      selectionColorClassName="accent-accent android:accent-selection"
       textAlignVertical={inputProps.multiline ? "top" : "center"}
       className={mergeClassNames("p-0 font-body text-[16px] text-foreground outline-0", className)}
       {...inputProps}

@@ -60,7 +60,7 @@ export function buildCardLabels(card: FaceCard, cardSystem: CardSystem | null): 
   const nameLabels = lines.map((text, index): CardLabel => ({
     text,
     centerY: NAME_CENTER_Y + (index - (lines.length - 1) / 2) * NAME_LINE_HEIGHT,
-    fontSize: countCodePoints(card.name) <= MAX_SINGLE_LINE_LENGTH ? 9.6 : 8.6,
+    fontSize: countCodePoints(card.name) <= MAX_SINGLE_LINE_LENGTH ? 9.3 : 8.4,
     color: "on-hero",
   }))
 

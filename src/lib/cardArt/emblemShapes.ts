@@ -48,7 +48,7 @@ const RINGS = {
 function buildEmblemShape(emblem: Emblem, size: number, centerY: number): Shape {
   return {
     path: getEmblemPath(emblem),
-    strokeWidth: 1.5,
+    strokeWidth: 1.3,
     offset: [-size / 2, centerY - size / 2],
     scale: size / EMBLEM_GRID_SIZE,
   }

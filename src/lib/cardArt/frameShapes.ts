@@ -35,11 +35,17 @@ export const LABELLED_FRAME: Shape[] = [
 /** Takes the numeral's position on a card that has none. */
 export const NUMERAL_ORNAMENT: Shape = { path: buildSparklePath(4.5, [50, 17]), fillOpacity: 1 }
 
-/** A downward arrow in a disc, in the top right corner. */
+/** A turning arrow in a disc, in the top right corner. */
 export function buildReversedMarkerShapes(scale: number): Shape[] {
   const offset = [97.5 - 8 * scale, 2.5 + 8 * scale] as const
   return [
     { path: buildCirclePath(8), fillOpacity: 1, offset, scale },
-    { path: "M0-4V4M-3.4 .8 0 4.2 3.4 .8", color: "edge", strokeWidth: 1.6, offset, scale },
+    {
+      path: "M-4 2.5V-1a3.1 3.1 0 0 1 6.2 0V4M-.4 1.6 2.2 4.2 4.8 1.6",
+      color: "edge",
+      strokeWidth: 1.4,
+      offset,
+      scale,
+    },
   ]
 }

@@ -7,7 +7,6 @@ import { __iconData as castle } from "lucide-react-native/icons/castle"
 import { __iconData as chessKnight } from "lucide-react-native/icons/chess-knight"
 import { __iconData as cloudy } from "lucide-react-native/icons/cloudy"
 import { __iconData as clover } from "lucide-react-native/icons/clover"
-import { __iconData as cross } from "lucide-react-native/icons/cross"
 import { __iconData as dog } from "lucide-react-native/icons/dog"
 import { __iconData as fence } from "lucide-react-native/icons/fence"
 import { __iconData as fish } from "lucide-react-native/icons/fish"
@@ -68,5 +67,5 @@ export const LENORMAND_EMBLEMS: Record<LenormandKey, Emblem> = {
   lenormand_key: keyRound,
   lenormand_fish: fish,
   lenormand_anchor: anchor,
-  lenormand_cross: cross,
+  lenormand_cross: DRAWN_EMBLEMS.cross,
 }

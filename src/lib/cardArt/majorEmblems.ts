@@ -1,5 +1,4 @@
 import { __iconData as amphora } from "lucide-react-native/icons/amphora"
-import { __iconData as bellRing } from "lucide-react-native/icons/bell-ring"
 import { __iconData as chessRook } from "lucide-react-native/icons/chess-rook"
 import { __iconData as compass } from "lucide-react-native/icons/compass"
 import { __iconData as crown } from "lucide-react-native/icons/crown"
@@ -10,12 +9,10 @@ import { __iconData as heartHandshake } from "lucide-react-native/icons/heart-ha
 import { __iconData as hourglass } from "lucide-react-native/icons/hourglass"
 import { __iconData as infinity } from "lucide-react-native/icons/infinity"
 import { __iconData as landmark } from "lucide-react-native/icons/landmark"
-import { __iconData as link } from "lucide-react-native/icons/link"
 import { __iconData as moonStar } from "lucide-react-native/icons/moon-star"
 import { __iconData as scale } from "lucide-react-native/icons/scale"
 import { __iconData as shipWheel } from "lucide-react-native/icons/ship-wheel"
 import { __iconData as skull } from "lucide-react-native/icons/skull"
-import { __iconData as sun } from "lucide-react-native/icons/sun"
 import { __iconData as wandSparkles } from "lucide-react-native/icons/wand-sparkles"
 import { __iconData as wheat } from "lucide-react-native/icons/wheat"
 
@@ -40,11 +37,11 @@ export const MAJOR_EMBLEMS: Record<MajorKey, Emblem> = {
   the_hanged_man: hourglass,
   death: skull,
   temperance: amphora,
-  the_devil: link,
+  the_devil: DRAWN_EMBLEMS.goat,
   the_tower: chessRook,
   the_star: DRAWN_EMBLEMS.eightPointedStar,
   the_moon: moonStar,
-  the_sun: sun,
-  judgement: bellRing,
+  the_sun: DRAWN_EMBLEMS.sun,
+  judgement: DRAWN_EMBLEMS.trumpet,
   the_world: earth,
 }

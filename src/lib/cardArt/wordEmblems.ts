@@ -22,7 +22,6 @@ import { __iconData as rose } from "lucide-react-native/icons/rose"
 import { __iconData as shell } from "lucide-react-native/icons/shell"
 import { __iconData as snowflake } from "lucide-react-native/icons/snowflake"
 import { __iconData as sprout } from "lucide-react-native/icons/sprout"
-import { __iconData as sun } from "lucide-react-native/icons/sun"
 import { __iconData as sunrise } from "lucide-react-native/icons/sunrise"
 import { __iconData as treeDeciduous } from "lucide-react-native/icons/tree-deciduous"
 import { __iconData as wavesHorizontal } from "lucide-react-native/icons/waves-horizontal"
@@ -46,7 +45,7 @@ const FIRE_HUES = ["orange", "pink"] as const
 const WATER_HUES = ["teal", "blue"] as const
 const EARTH_HUES = ["green", "teal"] as const
 
-const WORD_EMBLEMS: WordEmblem[] = [
+export const WORD_EMBLEMS: WordEmblem[] = [
   {
     emblem: moonStar,
     hues: NIGHT_HUES,
@@ -57,7 +56,11 @@ const WORD_EMBLEMS: WordEmblem[] = [
     hues: NIGHT_HUES,
     words: "star stars stern sterne estrella estrellas etoile etoiles",
   },
-  { emblem: sun, hues: FIRE_HUES, words: "sun summer sonne sommer sol verano soleil" },
+  {
+    emblem: DRAWN_EMBLEMS.sun,
+    hues: FIRE_HUES,
+    words: "sun summer sonne sommer sol verano soleil",
+  },
   {
     emblem: sunrise,
     hues: FIRE_HUES,

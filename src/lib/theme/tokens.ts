@@ -17,13 +17,18 @@ export type ColorToken =
   | "primary-shadow"
   | "danger"
   | "danger-muted"
+  | "selection"
   | "scrim"
   | "shadow"
   | "gold"
   | "on-gold"
   | "on-hero"
   | "on-hero-muted"
+  | "moon-outline"
   | "switch-thumb"
+  | "apple-button"
+  | "on-apple-button"
+  | `google-${"red" | "blue" | "yellow" | "green"}`
   | `${Hue | "hero"}-${"center" | "edge"}`
   | `chart-${"major" | "wands" | "cups" | "swords" | "pentacles"}`
   | `print-${"paper" | "ink" | "ink-muted" | "accent" | "rule"}`
