@@ -39,7 +39,12 @@ export async function putDraft(
   const photoIds = draft.values.photos.map(photo => photo.id)
   await database
     .replaceInto("drafts")
-    .values({ ...key, draftJson: JSON.stringify(draft), photoIdsJson: JSON.stringify(photoIds) })
+    .values({
+      ...key,
+      recordId: draft.id,
+      draftJson: JSON.stringify(draft),
+      photoIdsJson: JSON.stringify(photoIds),
+    })
     .execute()
 }
 

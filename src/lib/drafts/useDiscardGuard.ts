@@ -1,29 +1,43 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { Keyboard } from "react-native"
 
 export type DiscardGuard = { isOpen: boolean; onConfirm: () => void; onClose: () => void }
 
+type DiscardControls = {
+  discardGuard: DiscardGuard
+  /** Turns the guard off, and calls `navigate` once that has rendered. */
+  leaveEditor: (navigate: () => void) => void
+}
+
 /** Intercepts Close, Android Back and the iOS swipe while `hasChanges` is true. */
-export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): DiscardGuard {
+export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): DiscardControls {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
+  const [exit, setExit] = useState<{ navigate: () => void } | null>(null)
 
-  usePreventRemove(hasChanges, ({ data }) => {
+  usePreventRemove(hasChanges && !exit, ({ data }) => {
     Keyboard.dismiss()
     setBlockedAction(data.action)
   })
+
+  useEffect(() => {
+    exit?.navigate()
+  }, [exit])
 
   function confirmDiscard(): void {
     if (!blockedAction) return
     setBlockedAction(null)
     onDiscard()
-    navigation.dispatch(blockedAction)
+    setExit({ navigate: () => navigation.dispatch(blockedAction) })
   }
 
   return {
-    isOpen: blockedAction !== null,
-    onConfirm: confirmDiscard,
-    onClose: () => setBlockedAction(null),
+    discardGuard: {
+      isOpen: blockedAction !== null,
+      onConfirm: confirmDiscard,
+      onClose: () => setBlockedAction(null),
+    },
+    leaveEditor: navigate => setExit({ navigate }),
   }
 }

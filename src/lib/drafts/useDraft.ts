@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react"
+import { useNavigation } from "@react-navigation/native"
+import { useRef, useState } from "react"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
@@ -34,6 +35,8 @@ export type DraftStatus = {
 
 export type DraftControls<Content> = DraftStatus & {
   saveContent: (content: Content) => void
+  /** Deletes the draft and goes back without a confirmation. */
+  discardDraft: () => void
   runWithStoredDraft: (task: () => Promise<void>) => Promise<void>
 }
 
@@ -43,38 +46,38 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
 ): DraftControls<Content> {
   const { session, form, saveRecord, onSaved } = options
   const { key, id, baseVersion } = session
+  const navigation = useNavigation()
   const { hasChanges, hasWriteFailed, writeDraft, setPaused } = useDraftWriter(session, form)
   const [isTaskRunning, setIsTaskRunning] = useState(false)
   // A second tap can arrive before the mutation's state has rendered.
   const hasSaveStartedRef = useRef(false)
 
   const deletion = useDeleteDraft()
-  const {
-    mutate,
-    data: savedRecord,
-    isError,
-  } = useJournalMutation((database, content: Content, scope) =>
+  const { mutate, isError } = useJournalMutation((database, content: Content, scope) =>
     runInTransaction(database, async transaction => {
       await deleteDraft(transaction, key)
       return saveRecord(transaction, { id, baseVersion, content }, scope)
     }),
   )
 
-  const discardGuard = useDiscardGuard((hasChanges || isTaskRunning) && !savedRecord, () => {
+  function dropDraft(): void {
     setPaused(true)
     deletion.mutate(key)
-  })
+  }
 
-  const handleSaved = useEffectEvent(onSaved)
-  useEffect(() => {
-    if (savedRecord) handleSaved(savedRecord)
-  }, [savedRecord])
+  const { discardGuard, leaveEditor } = useDiscardGuard(hasChanges || isTaskRunning, dropDraft)
+
+  function discardDraft(): void {
+    dropDraft()
+    leaveEditor(navigation.goBack)
+  }
 
   function saveContent(content: Content): void {
     if (hasSaveStartedRef.current) return
     hasSaveStartedRef.current = true
     setPaused(true)
     mutate(content, {
+      onSuccess: record => leaveEditor(() => onSaved(record)),
       onError: () => {
         hasSaveStartedRef.current = false
         setPaused(false)
@@ -95,6 +98,7 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
     hasWriteFailed,
     discardGuard,
     saveContent,
+    discardDraft,
     runWithStoredDraft,
   }
 }
