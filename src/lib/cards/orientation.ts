@@ -32,16 +32,22 @@ const ORIENTATION_MARKS = [
   },
 ].map(({ isReversed, source }) => ({ isReversed, pattern: new RegExp(source, "i") }))
 
+const STANDALONE_REVERSAL_MARK = new RegExp(`^\\(?(?:${REVERSED_WORDS})\\)?$`, "i")
+const STANDALONE_UPRIGHT_MARK = new RegExp(`^\\(?(?:${UPRIGHT_WORDS})\\)?$`, "i")
+
 /** Separates a card's name from a mark such as "rx", "(R)", "umgekehrt" or "upright". */
 export function splitOrientation(input: string): { name: string; isReversed: boolean } {
-  const text = input.normalize("NFC").trim()
+  const text = input.normalize("NFC").replace(/\s+/g, " ").trim()
   const mark = ORIENTATION_MARKS.find(({ pattern }) => pattern.test(text))
   const name = mark && text.replace(mark.pattern, "").trim()
   return name ? { name, isReversed: mark.isReversed } : { name: text, isReversed: false }
 }
 
-const STANDALONE_MARK = new RegExp(`^\\(?(?:${REVERSED_WORDS}|${UPRIGHT_WORDS})\\)?$`, "i")
-
+/** True if `text` is a mark and nothing else. */
 export function isOrientationMark(text: string): boolean {
-  return STANDALONE_MARK.test(text)
+  return isReversalMark(text) || STANDALONE_UPRIGHT_MARK.test(text)
+}
+
+export function isReversalMark(text: string): boolean {
+  return STANDALONE_REVERSAL_MARK.test(text)
 }

@@ -36,5 +36,6 @@ export function parseCardEntry(
     return { card: isKept ? { ...card, name } : card, candidates: [] }
   }
   // "Upright" is part of a free-text name such as "Stand Upright".
-  return { card: { name: reversed ? name : input.trim(), cardKey: null, reversed }, candidates }
+  const freeText = reversed ? name : input.replace(/\s+/g, " ").trim()
+  return { card: { name: freeText, cardKey: null, reversed }, candidates }
 }

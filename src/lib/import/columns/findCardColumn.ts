@@ -1,0 +1,28 @@
+import type { ColumnMapping, MappedColumn } from "../schema"
+
+/**
+ * The card column that a position or reversal column describes, or null if it describes all of a
+ * row's cards.
+ */
+export function findCardColumn(column: MappedColumn, columns: ColumnMapping): MappedColumn | null {
+  if (column.field !== "position" && column.field !== "reversed") return null
+  const cardColumns = columns.filter(({ field }) => field === "cards" || field === "rank")
+  const siblingColumns = columns.filter(({ field }) => field === column.field)
+
+  // "Reversed 2" belongs to "Card 2", and "Past reversed" to "Past".
+  const number = findHeaderNumber(column)
+  const [namedColumn, otherNamedColumn] = cardColumns.filter(cardColumn =>
+    number
+      ? findHeaderNumber(cardColumn) === number
+      : column.header.startsWith(`${cardColumn.header} `),
+  )
+  if (namedColumn && !otherNamedColumn) return namedColumn
+  if (siblingColumns.length === 1) return null
+  if (siblingColumns.length === cardColumns.length)
+    return cardColumns[siblingColumns.indexOf(column)] ?? null
+  return cardColumns.findLast(({ index }) => index < column.index) ?? null
+}
+
+function findHeaderNumber({ header }: MappedColumn): string | undefined {
+  return /\d+/.exec(header)?.[0]
+}

@@ -1,0 +1,75 @@
+import { splitNameWords } from "@/lib/cards/matching/nameWords"
+
+import type { ColumnField } from "../schema"
+
+const MAX_HEADER_LENGTH = 80
+
+/** Folded words in English, German, Spanish and French. The first match wins: "Card meaning" is not "cards". */
+const HEADER_KEYWORDS: [ColumnField | null, string][] = [
+  ["exactValues", "^duskleaf data$"],
+  ["ignored", "^(id|uuid|no|nr|index|row|zeile|fila|ligne)$"],
+  // These describe the cards or the day without naming them.
+  [
+    null,
+    "count|number of|how many|anzahl|(numero|cantidad|nombre) de (cartas|cartes)|zone|^time of day",
+  ],
+  [
+    null,
+    "keywords?|element|images?|photos?|pictures?|fotos?|bild|imagen|url|card type|tipo de carta|type de carte",
+  ],
+  [
+    "followUpDate",
+    "look back|follow ?up date|review date|revisit|zuruckblicken|wiedervorlage|volver a mirar|y revenir",
+  ],
+  [
+    "reversed",
+    "reversed?|reversals?|rev|rx|orientation|inverted|umgekehrt|umgedreht|ausrichtung|invertidas?|orientacion|(ren|in)versee?s?|envers|^sens$",
+  ],
+  [
+    "interpretation",
+    "interpretations?|meanings?|message|insights?|(be)?deutung|botschaft|interpretacion|significado|mensaje|signification",
+  ],
+  [
+    "notes",
+    "notes?|comments?|thoughts|reflections?|notiz(en)?|(an|be)merkung(en)?|kommentare?|notas?|comentarios?|observaciones|commentaires?|remarques?",
+  ],
+  ["outcome", "outcome|result|what happened|ergebnis|ausgang|resultado|que paso|resultat|bilan"],
+  ["position", "positions?|positionen|posicion(es)?"],
+  ["deck", "decks?|kartendeck|kartenset|barajas?|mazos?|jeux?"],
+  ["question", "questions?|query|fragen?|fragestellung|preguntas?"],
+  ["date", "date|datetime|timestamp|datum|zeitstempel|fecha|marca temporal|horodateur"],
+  ["time", "time|uhrzeit|zeit|hora|heure"],
+  ["spread", "spread|layout|type|legemuster|legesystem|legeart|tirada|tipo|disposition"],
+  ["suit", "suits?|farbe|palo|couleur|enseigne"],
+  ["rank", "rank|number|value|rang|wert|zahl|nummer|numero|valor|valeur"],
+  ["cards", "cards?|pull|draw|drawn|(tages)?karten?|cartas?|cartes?|lames?"],
+]
+
+const HEADER_PATTERNS = HEADER_KEYWORDS.map(([field, keywords]) => ({
+  field,
+  pattern: new RegExp(`\\b(?:${keywords})\\b`),
+}))
+const TITLE_HEADER =
+  /^(name|title|topic|subject|focus|titel|thema|nombre|titulo|tema|nom|titre|sujet)$/
+const POSITION_HEADER =
+  /^(past|present|future|clarifier|vergangenheit|gegenwart|zukunft|pasado|presente|futuro|passe|futur|avenir)$/
+
+export function findHeaderField(header: string): ColumnField | null {
+  if (header === "#") return "ignored"
+  const words = normalizeHeader(header)
+  return HEADER_PATTERNS.find(({ pattern }) => pattern.test(words))?.field ?? null
+}
+
+/** A title stands in for the question in a file that has none. */
+export function isTitleHeader(header: string): boolean {
+  return TITLE_HEADER.test(normalizeHeader(header))
+}
+
+export function isPositionHeader(header: string): boolean {
+  return POSITION_HEADER.test(normalizeHeader(header))
+}
+
+function normalizeHeader(header: string): string {
+  if (header.length > MAX_HEADER_LENGTH) return ""
+  return splitNameWords(header.replace(/([a-z]{2})([A-Z][a-z]{2})/g, "$1 $2")).join(" ")
+}

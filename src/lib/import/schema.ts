@@ -1,0 +1,68 @@
+import type { CardSystem } from "@/lib/cards/schema"
+import type { ReadingContent } from "@/lib/readings/schema"
+
+export const MAX_FILE_MEGABYTES = 25
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024
+export const MAX_ROW_COUNT = 50_000
+export const MAX_COLUMN_COUNT = 400
+
+export const COLUMN_FIELDS = [
+  "date",
+  "time",
+  "question",
+  "cards",
+  "suit",
+  "rank",
+  "reversed",
+  "position",
+  "deck",
+  "spread",
+  "interpretation",
+  "notes",
+  "followUpDate",
+  "outcome",
+  "exactValues",
+  "ignored",
+] as const
+
+export type ColumnField = (typeof COLUMN_FIELDS)[number]
+
+export type MappedColumn = {
+  /** Zero-based. */
+  index: number
+  /** Empty for a column without one. */
+  header: string
+  sampleValue: string
+  field: ColumnField
+}
+
+/** The columns that have any content, from left to right. */
+export type ColumnMapping = MappedColumn[]
+
+export type DateOrder = "dayFirst" | "monthFirst"
+
+export type ImportDeck = { id: string; content: { name: string; cardSystem: CardSystem } }
+
+/** `id` is derived from the row's cells, so the same row always has the same id. */
+export type ParsedReading = ReadingContent & { id: string; rowNumber: number }
+
+export type SkipReason =
+  | "missing_date"
+  | "invalid_date"
+  | "missing_year"
+  | "invalid_time"
+  | "future_date"
+  | "no_cards"
+  | "invalid_reversal"
+  | "too_many_cards"
+  | "text_too_long"
+  | "extra_cells"
+  | "duplicate"
+
+export type SkippedRow = {
+  /** One-based, as a spreadsheet shows it. */
+  rowNumber: number
+  reason: SkipReason
+  /** The start of the row's text. */
+  excerpt: string
+}

@@ -1,0 +1,88 @@
+import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import { splitIntoBatches } from "@/lib/database/batches"
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
+import type { Reading } from "@/lib/readings/schema"
+import { buildUnsyncedFields, type WriteScope } from "@/lib/records/localWrite"
+import { getOwnerId } from "@/lib/records/ownership"
+import { parseRecordRow } from "@/lib/records/rows"
+import { putRecords, selectLiveRecords } from "@/lib/records/storage"
+import { createNextVersion } from "@/lib/records/version"
+
+import { findNewReadings, type ImportTarget } from "./duplicateStorage"
+import type { ParsedReading } from "./schema"
+
+export type ImportRequest = {
+  readings: ParsedReading[]
+  /** `progress` runs from 0 to 1. */
+  onProgress?: (progress: number) => void
+}
+
+export type ImportedVersion = { id: string; mutationId: string }
+
+/** Stores the readings that the journal does not have yet: all of them, or none on a failure. */
+export function importReadings(
+  database: Database,
+  { readings, onProgress }: ImportRequest,
+  scope: WriteScope,
+): Promise<ImportedVersion[]> {
+  return runInTransaction(database, async transaction => {
+    const targets = await findNewReadings(transaction, readings, scope)
+    const versions: ImportedVersion[] = []
+    for (const batch of splitIntoBatches(targets)) {
+      const records = batch.map(target => buildRecord(target, scope))
+      await putRecords(transaction, records)
+      versions.push(...records.map(({ id, mutationId }) => ({ id, mutationId })))
+      onProgress?.(versions.length / targets.length)
+    }
+    return versions
+  })
+}
+
+/** Deletes the imported readings, except those that have been edited since. */
+export function undoImport(
+  database: Database,
+  versions: ImportedVersion[],
+  scope: WriteScope,
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    for (const batch of splitIntoBatches(versions)) {
+      const rows = await selectLiveRecords(transaction, "reading", scope)
+        .where(
+          "id",
+          "in",
+          batch.map(({ id }) => id),
+        )
+        .where(
+          "mutationId",
+          "in",
+          batch.map(({ mutationId }) => mutationId),
+        )
+        .execute()
+      const tombstones = rows.map(parseRecordRow<Reading>).map(reading => ({
+        ...reading,
+        ...createNextVersion(reading, scope.now),
+        ...buildUnsyncedFields(reading.ownerId),
+        deletedAt: scope.now.toISOString(),
+      }))
+      await putRecords(transaction, tombstones)
+    }
+  })
+}
+
+function buildRecord({ reading, id, storedRecord }: ImportTarget, scope: WriteScope): Reading {
+  const { id: parsedId, rowNumber, ...content } = reading
+  // A createdAt outside the free tier's window uses no quota.
+  const createdAt = Math.min(
+    Date.parse(content.occurredAt),
+    getFreeWindowStart(scope.now).getTime(),
+  )
+  return {
+    ...createNextVersion(storedRecord, scope.now),
+    ...buildUnsyncedFields(storedRecord?.ownerId ?? getOwnerId(scope)),
+    id,
+    recordType: "reading",
+    createdAt: new Date(createdAt).toISOString(),
+    content,
+  }
+}
