@@ -1,5 +1,33 @@
-import { Screen } from "@/components/ui/Screen"
+import { useEffect, useEffectEvent } from "react"
+import { useTranslation } from "react-i18next"
 
-export function PaywallScreen() {
-  return <Screen />
+import { BenefitList } from "@/components/paywall/BenefitList"
+import { CheckoutSection } from "@/components/paywall/CheckoutSection"
+import { PaywallLayout } from "@/components/paywall/PaywallLayout"
+import { showToast } from "@/components/ui/showToast"
+import { useIsPremium } from "@/lib/billing/store"
+import { playSuccessHaptic } from "@/lib/theme/haptics"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
+  const { t } = useTranslation()
+  const isPremium = useIsPremium()
+
+  const closeWithConfirmation = useEffectEvent(() => {
+    playSuccessHaptic()
+    showToast(t("billing.paywall.unlocked"))
+    navigation.goBack()
+  })
+
+  // Premium also arrives without a checkout, as when the store confirms a deferred purchase.
+  useEffect(() => {
+    if (isPremium) closeWithConfirmation()
+  }, [isPremium])
+
+  return (
+    <PaywallLayout onClose={navigation.goBack}>
+      <BenefitList />
+      <CheckoutSection />
+    </PaywallLayout>
+  )
 }

@@ -1,18 +1,43 @@
-import dayjs from "dayjs"
+import type { TimeInterval } from "@/lib/time/useOnIntervalExit"
 
 import type { Entitlement } from "./schema"
 
-const CACHE_LIFETIME_HOURS = 72
-const MAX_CLOCK_SKEW_MINUTES = 5
-const PREMIUM_STATES: Entitlement["state"][] = ["trial", "active", "grace"]
+const CACHE_LIFETIME_MS = 72 * 60 * 60 * 1000
+const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000
 
 export type EntitlementCache = { entitlement: Entitlement; fetchedAt: string }
 
-export function hasPremiumAccess(cache: EntitlementCache | null, now: Date): boolean {
-  if (!cache) return false
-  const fetchedAt = dayjs(cache.fetchedAt)
-  const isExpired = !fetchedAt.add(CACHE_LIFETIME_HOURS, "hour").isAfter(now)
-  // Otherwise setting the clock back would extend the cache without limit.
-  const isFromFuture = fetchedAt.subtract(MAX_CLOCK_SKEW_MINUTES, "minute").isAfter(now)
-  return !isExpired && !isFromFuture && PREMIUM_STATES.includes(cache.entitlement.state)
+/** "stale" is a premium state whose cache is no longer valid. */
+export type SubscriptionStatus = Entitlement["state"] | "stale"
+
+export function isPremiumStatus(status: SubscriptionStatus): boolean {
+  return status === "trial" || status === "active" || status === "grace"
+}
+
+export function getSubscriptionStatus(
+  cache: EntitlementCache | null,
+  now: Date,
+): SubscriptionStatus {
+  if (!cache) return "none"
+  const { state } = cache.entitlement
+  const { startTime, endTime } = getCacheValidity(cache)
+  const isValid = startTime <= now.getTime() && now.getTime() < endTime
+  return isPremiumStatus(state) && !isValid ? "stale" : state
+}
+
+/** The time from `now` until the cache's validity changes or the subscription period ends. */
+export function getStatusInterval(cache: EntitlementCache, now: Date): TimeInterval {
+  const { startTime, endTime } = getCacheValidity(cache)
+  const { expiresAt } = cache.entitlement
+  const boundaries = [startTime, endTime, expiresAt ? Date.parse(expiresAt) : Infinity]
+  return {
+    startTime: now.getTime(),
+    endTime: Math.min(...boundaries.filter(time => time > now.getTime())),
+  }
+}
+
+function getCacheValidity(cache: EntitlementCache): TimeInterval {
+  const fetchTime = Date.parse(cache.fetchedAt)
+  // Without startTime, setting the clock back would extend the cache without limit.
+  return { startTime: fetchTime - MAX_CLOCK_SKEW_MS, endTime: fetchTime + CACHE_LIFETIME_MS }
 }

@@ -2,22 +2,31 @@ import { create } from "zustand"
 
 import { readJson, writeJson } from "@/lib/keyValue/json"
 import type { Services } from "@/lib/services"
+import type { TimeInterval } from "@/lib/time/useOnIntervalExit"
 
-import { hasPremiumAccess, type EntitlementCache } from "./entitlementCache"
+import {
+  getStatusInterval,
+  getSubscriptionStatus,
+  isPremiumStatus,
+  type EntitlementCache,
+  type SubscriptionStatus,
+} from "./entitlementCache"
 import type { Entitlement } from "./schema"
 
 const STORAGE_KEY = "entitlement"
 
 type EntitlementServices = Pick<Services, "keyValueStorage" | "clock">
-type EntitlementState = { cache: EntitlementCache | null; isPremium: boolean }
+type EntitlementState = {
+  cache: EntitlementCache | null
+  status: SubscriptionStatus
+  /** `status` must be refreshed once the clock is outside this interval. */
+  statusInterval?: TimeInterval
+}
 
-export const useEntitlementStore = create<EntitlementState>(() => ({
-  cache: null,
-  isPremium: false,
-}))
+export const useEntitlementStore = create<EntitlementState>(() => ({ cache: null, status: "none" }))
 
 export function useIsPremium(): boolean {
-  return useEntitlementStore(state => state.isPremium)
+  return useEntitlementStore(state => isPremiumStatus(state.status))
 }
 
 export async function loadEntitlement(services: EntitlementServices): Promise<void> {
@@ -35,6 +44,21 @@ export async function storeEntitlement(
   await writeJson(services.keyValueStorage, STORAGE_KEY, cache)
 }
 
+/** A failed read leaves the cached entitlement in force until it expires. */
+export async function refreshEntitlement(
+  services: EntitlementServices & Pick<Services, "billing">,
+): Promise<void> {
+  const { cache } = useEntitlementStore.getState()
+  setCache(cache, services.clock.getNow())
+  const entitlement = await services.billing.getEntitlement()
+  // A purchase that completed during the read is newer than its result.
+  if (useEntitlementStore.getState().cache === cache) await storeEntitlement(services, entitlement)
+}
+
 function setCache(cache: EntitlementCache | null, now: Date): void {
-  useEntitlementStore.setState({ cache, isPremium: hasPremiumAccess(cache, now) })
+  useEntitlementStore.setState({
+    cache,
+    status: getSubscriptionStatus(cache, now),
+    statusInterval: cache ? getStatusInterval(cache, now) : undefined,
+  })
 }

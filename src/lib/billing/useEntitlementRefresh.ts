@@ -1,15 +1,12 @@
-import { useMutation } from "@tanstack/react-query"
-
-import { useServices } from "@/lib/services"
 import { useOnForeground } from "@/lib/startup/useOnForeground"
+import { useOnIntervalExit } from "@/lib/time/useOnIntervalExit"
 
-import { storeEntitlement } from "./store"
+import { useRefreshEntitlement } from "./queries"
+import { useEntitlementStore } from "./store"
 
-/** A failed read leaves the cached entitlement in force until it expires. */
 export function useEntitlementRefresh(): void {
-  const services = useServices()
-  const { mutate: refreshEntitlement } = useMutation({
-    mutationFn: async () => storeEntitlement(services, await services.billing.getEntitlement()),
-  })
+  const statusInterval = useEntitlementStore(state => state.statusInterval)
+  const { mutate: refreshEntitlement } = useRefreshEntitlement()
   useOnForeground(refreshEntitlement)
+  useOnIntervalExit(statusInterval, refreshEntitlement)
 }

@@ -36,7 +36,6 @@ export const profile: Translations["profile"] = {
     several_weekly: "Montag, Mittwoch und Freitag",
     weekly: "Jeden Sonntag",
   },
-  saveFailed: "Dein Profil wurde nicht gespeichert. Versuch es bitte noch einmal.",
   discardTitle: "Änderungen verwerfen?",
   discardBody: "Dein Profil bleibt, wie es war.",
 }

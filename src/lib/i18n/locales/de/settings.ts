@@ -1,3 +1,33 @@
 import type { Translations } from "../en"
 
-export const settings: Translations["settings"] = {}
+export const settings: Translations["settings"] = {
+  title: "Einstellungen",
+  editProfile: "Profil bearbeiten",
+  sections: {
+    account: "Konto",
+    practice: "Deine Praxis",
+    journal: "Dein Tagebuch",
+  },
+  appearance: "Darstellung",
+  appearances: {
+    system: "System",
+    light: "Hell",
+    dark: "Dunkel",
+  },
+  language: "Sprache",
+  systemLanguage: "System",
+  dataTransfer: "Export und Import",
+  version: "Duskleaf {{version}}",
+  saveFailed: "Die Änderung wurde nicht gespeichert. Versuch es bitte noch einmal.",
+  erase: {
+    label: "Mein Tagebuch löschen",
+    title: "Dein Tagebuch löschen?",
+    body: "Alle Legungen, Decks, Fotos und Entwürfe auf diesem Handy werden gelöscht, auch ruhende Legungen. Das lässt sich nicht rückgängig machen.",
+    accountNotice:
+      "Was schon gesichert ist, bleibt im Konto. Noch nicht gesicherte Änderungen gehen verloren.",
+    exportFirst: "Erst eine Kopie exportieren",
+    confirm: "Alles löschen",
+    done: "Dein Tagebuch wurde gelöscht.",
+    failed: "Dein Tagebuch wurde nicht vollständig gelöscht. Versuch es bitte noch einmal.",
+  },
+}

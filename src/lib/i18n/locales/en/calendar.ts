@@ -1,1 +1,16 @@
-export const calendar = {}
+export const calendar = {
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  previousYear: "Previous year",
+  nextYear: "Next year",
+  chooseMonth: "Go to a month",
+  readingCount_one: "{{count}} reading",
+  readingCount_other: "{{count}} readings",
+  emptyDay: "No readings on this day.",
+  futureDay: "This day is still to come.",
+  newReading: "New reading on this day",
+  locked: {
+    title: "Your readings, day by day",
+    body: "See when you drew, beside each new and full moon. The calendar is part of Premium.",
+  },
+}

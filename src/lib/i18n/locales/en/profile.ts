@@ -34,7 +34,6 @@ export const profile = {
     several_weekly: "Monday, Wednesday and Friday",
     weekly: "Every Sunday",
   },
-  saveFailed: "Your profile wasn’t saved. Please try again.",
   discardTitle: "Discard your changes?",
   discardBody: "Your profile will stay as it was.",
 }

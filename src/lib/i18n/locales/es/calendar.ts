@@ -1,3 +1,18 @@
 import type { Translations } from "../en"
 
-export const calendar: Translations["calendar"] = {}
+export const calendar: Translations["calendar"] = {
+  previousMonth: "Mes anterior",
+  nextMonth: "Mes siguiente",
+  previousYear: "Año anterior",
+  nextYear: "Año siguiente",
+  chooseMonth: "Ir a un mes",
+  readingCount_one: "{{count}} lectura",
+  readingCount_other: "{{count}} lecturas",
+  emptyDay: "No hay lecturas este día.",
+  futureDay: "Este día aún está por llegar.",
+  newReading: "Nueva lectura en este día",
+  locked: {
+    title: "Tus lecturas, día a día",
+    body: "Mira cuándo sacaste cartas, junto a cada luna nueva y llena. El calendario forma parte de Premium.",
+  },
+}

@@ -1,3 +1,32 @@
 import type { Translations } from "../en"
 
-export const onboarding: Translations["onboarding"] = {}
+export const onboarding: Translations["onboarding"] = {
+  progress: "Paso {{step}} de {{stepCount}}",
+  welcome: {
+    title: "Te damos la bienvenida a Duskleaf",
+    body: "Un diario privado para las cartas que sacas.",
+  },
+  PenName: {
+    title: "¿Cómo te llamamos?",
+    body: "Vale cualquier nombre. No hace falta una cuenta.",
+  },
+  Archetype: {
+    title: "¿Qué se parece más a ti, {{penName}}?",
+    body: "Dará forma a tu mensaje diario.",
+  },
+  Pace: {
+    title: "¿Cada cuánto te gusta sacar cartas?",
+    body: "Sin presión. Puedes cambiarlo cuando quieras.",
+  },
+  ReminderTime: {
+    title: "¿A qué hora te lo recordamos?",
+    body: "Nunca muestra nada de lo que escribes.",
+    change: "Cambiar la hora",
+    confirm: "Recuérdamelo",
+    presets: {
+      morning: "Mañana",
+      midday: "Mediodía",
+      evening: "Noche",
+    },
+  },
+}

@@ -36,7 +36,6 @@ export const profile: Translations["profile"] = {
     several_weekly: "Lunes, miércoles y viernes",
     weekly: "Los domingos",
   },
-  saveFailed: "Tu perfil no se ha guardado. Inténtalo de nuevo.",
   discardTitle: "¿Descartar los cambios?",
   discardBody: "Tu perfil se quedará como estaba.",
 }

@@ -4,4 +4,9 @@ export const reminders: Translations["reminders"] = {
   notificationTitle: "Un momento para tus cartas",
   notificationBody: "Tu diario está aquí para cuando quieras.",
   channelName: "Recordatorios",
+  label: "Recordatorios",
+  time: "Hora",
+  timeTitle: "Hora del recordatorio",
+  permissionDenied: "Los recordatorios están desactivados en los ajustes del sistema",
+  scheduleFailed: "No se han podido actualizar tus recordatorios. Inténtalo de nuevo en Ajustes.",
 }

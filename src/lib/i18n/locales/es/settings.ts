@@ -1,3 +1,33 @@
 import type { Translations } from "../en"
 
-export const settings: Translations["settings"] = {}
+export const settings: Translations["settings"] = {
+  title: "Ajustes",
+  editProfile: "Editar el perfil",
+  sections: {
+    account: "Cuenta",
+    practice: "Práctica",
+    journal: "Tu diario",
+  },
+  appearance: "Apariencia",
+  appearances: {
+    system: "Sistema",
+    light: "Claro",
+    dark: "Oscuro",
+  },
+  language: "Idioma",
+  systemLanguage: "Sistema",
+  dataTransfer: "Exportar e importar",
+  version: "Duskleaf {{version}}",
+  saveFailed: "El cambio no se ha guardado. Inténtalo de nuevo.",
+  erase: {
+    label: "Borrar mi diario",
+    title: "¿Borrar tu diario?",
+    body: "Se borrarán todas las lecturas, barajas, fotos y borradores de este teléfono, también las lecturas que descansan. No se puede deshacer.",
+    accountNotice:
+      "Lo que ya está guardado en una cuenta seguirá allí. Los cambios aún sin guardar se perderán.",
+    exportFirst: "Exportar antes una copia",
+    confirm: "Borrarlo todo",
+    done: "Tu diario se ha borrado.",
+    failed: "No se ha podido borrar todo tu diario. Inténtalo de nuevo.",
+  },
+}

@@ -1,3 +1,18 @@
 import type { Translations } from "../en"
 
-export const calendar: Translations["calendar"] = {}
+export const calendar: Translations["calendar"] = {
+  previousMonth: "Mois précédent",
+  nextMonth: "Mois suivant",
+  previousYear: "Année précédente",
+  nextYear: "Année suivante",
+  chooseMonth: "Aller à un mois",
+  readingCount_one: "{{count}} tirage",
+  readingCount_other: "{{count}} tirages",
+  emptyDay: "Aucun tirage ce jour-là.",
+  futureDay: "Ce jour est encore à venir.",
+  newReading: "Nouveau tirage à cette date",
+  locked: {
+    title: "Tes tirages, jour après jour",
+    body: "Retrouve tes tirages, avec chaque nouvelle et pleine lune. Le calendrier fait partie de Premium.",
+  },
+}

@@ -36,7 +36,6 @@ export const profile: Translations["profile"] = {
     several_weekly: "Lundi, mercredi et vendredi",
     weekly: "Le dimanche",
   },
-  saveFailed: "Ton profil n’a pas été enregistré. Réessaie.",
   discardTitle: "Abandonner tes modifications ?",
   discardBody: "Ton profil restera tel qu’il était.",
 }

@@ -1,3 +1,33 @@
 import type { Translations } from "../en"
 
-export const settings: Translations["settings"] = {}
+export const settings: Translations["settings"] = {
+  title: "Réglages",
+  editProfile: "Modifier le profil",
+  sections: {
+    account: "Compte",
+    practice: "Pratique",
+    journal: "Ton journal",
+  },
+  appearance: "Apparence",
+  appearances: {
+    system: "Système",
+    light: "Clair",
+    dark: "Sombre",
+  },
+  language: "Langue",
+  systemLanguage: "Système",
+  dataTransfer: "Exporter et importer",
+  version: "Duskleaf {{version}}",
+  saveFailed: "La modification n’a pas été enregistrée. Réessaie.",
+  erase: {
+    label: "Effacer mon journal",
+    title: "Effacer ton journal ?",
+    body: "Tous les tirages, jeux, photos et brouillons de ce téléphone seront effacés, même les tirages en sommeil. C’est irréversible.",
+    accountNotice:
+      "Ce qui est déjà sauvegardé reste dans son compte. Les modifications non sauvegardées seront perdues.",
+    exportFirst: "Exporter d’abord une copie",
+    confirm: "Tout effacer",
+    done: "Ton journal a été effacé.",
+    failed: "Ton journal n’a pas pu être entièrement effacé. Réessaie.",
+  },
+}
