@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
+import { AppLockGate } from "@/components/appLock/AppLockGate"
 import { BackgroundTasks } from "@/components/startup/BackgroundTasks"
 import { ErrorBoundary } from "@/components/startup/ErrorBoundary"
 import { StartupGate } from "@/components/startup/StartupGate"
@@ -33,7 +34,9 @@ export function App({ services }: AppProps) {
               <ErrorBoundary>
                 <StartupGate>
                   <BackgroundTasks />
-                  <RootNavigator />
+                  <AppLockGate>
+                    <RootNavigator />
+                  </AppLockGate>
                 </StartupGate>
               </ErrorBoundary>
               <ToastHost />

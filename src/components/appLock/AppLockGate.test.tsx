@@ -1,0 +1,119 @@
+import { act, screen, waitFor } from "@testing-library/react-native"
+
+import { updateSettings } from "@/lib/settings/store"
+import { changeAppState } from "@test/appState"
+import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+
+const LOCK_TITLE = "Your journal is locked"
+const HOME_BUTTON = { name: "New reading" }
+
+async function createLockedDevice() {
+  const device = await createTestDevice()
+  await updateSettings(device.services.keyValueStorage, { isAppLockEnabled: true })
+  device.services.deviceAuthentication.setRejecting(true)
+  return device
+}
+
+async function unlockApp({ services }: TestDevice) {
+  await screen.findByText(LOCK_TITLE)
+  services.deviceAuthentication.setRejecting(false)
+  await pressButton("Unlock journal")
+  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull())
+  services.deviceAuthentication.setRejecting(true)
+}
+
+async function renderUnlockedApp() {
+  const device = await createLockedDevice()
+  await renderApp(device)
+  await unlockApp(device)
+  await screen.findByRole("button", HOME_BUTTON)
+  return device
+}
+
+async function leaveAndReturn({ services }: TestDevice, seconds: number) {
+  await changeAppState("background")
+  await act(() => services.clock.advanceTime(seconds * 1000))
+  await changeAppState("active")
+}
+
+it("mounts no screen before the first unlock", async () => {
+  await renderApp(await createLockedDevice())
+
+  await screen.findByText(LOCK_TITLE)
+
+  expect(screen.queryByText("Journal", { includeHiddenElements: true })).toBeNull()
+})
+
+it("prompts on start without a tap", async () => {
+  const device = await createLockedDevice()
+  device.services.deviceAuthentication.setRejecting(false)
+
+  await renderApp(device)
+
+  expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen()
+})
+
+it("opens after the device's passcode was removed", async () => {
+  const device = await createLockedDevice()
+  device.services.deviceAuthentication.setAvailable(false)
+
+  await renderApp(device)
+
+  expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen()
+})
+
+it("stays locked and says so when the prompt fails to open", async () => {
+  const device = await createLockedDevice()
+  jest
+    .spyOn(device.services.deviceAuthentication, "authenticateUser")
+    .mockRejectedValue(new Error("The activity is missing"))
+
+  await renderApp(device)
+
+  expect(await screen.findByText(/couldn’t check that it’s you/)).toBeOnTheScreen()
+})
+
+it("protects the app switcher's preview", async () => {
+  const { services } = await renderUnlockedApp()
+
+  expect(services.deviceAuthentication.isAppSwitcherProtected()).toBe(true)
+})
+
+it("covers the content in the background", async () => {
+  await renderUnlockedApp()
+
+  await changeAppState("background")
+
+  expect(screen.queryByRole("button", HOME_BUTTON)).toBeNull()
+})
+
+it("stays open after 59 seconds in the background", async () => {
+  await leaveAndReturn(await renderUnlockedApp(), 59)
+
+  expect(screen.getByRole("button", HOME_BUTTON)).toBeOnTheScreen()
+})
+
+it("locks after a minute in the background", async () => {
+  await leaveAndReturn(await renderUnlockedApp(), 60)
+
+  expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen()
+})
+
+it("stays locked after a short return to the background", async () => {
+  const device = await renderUnlockedApp()
+  await leaveAndReturn(device, 60)
+
+  await leaveAndReturn(device, 1)
+
+  expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen()
+})
+
+it("does not lock while the lock is off", async () => {
+  const device = await createTestDevice()
+  device.services.deviceAuthentication.setRejecting(true)
+  await renderApp(device)
+
+  await leaveAndReturn(device, 3600)
+
+  expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen()
+})
