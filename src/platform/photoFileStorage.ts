@@ -29,7 +29,7 @@ export const photoFileStorage: PhotoFileStorage = {
       .list()
       .filter(entry => entry instanceof File)
       .map(file => ({
-        photoId: Paths.basename(file, EXTENSION),
+        photoId: file.name.replace(EXTENSION, ""),
         // A file of unknown age counts as new, so that no cleanup removes it.
         modifiedAt: new Date(file.lastModified ?? Date.now()),
       }))
