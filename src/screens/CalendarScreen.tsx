@@ -1,5 +1,8 @@
-import { Screen } from "@/components/ui/Screen"
+import { LockedCalendar } from "@/components/calendar/LockedCalendar"
+import { ReadingCalendar } from "@/components/calendar/ReadingCalendar"
+import { useFeatureAccess } from "@/lib/billing/gates"
 
 export function CalendarScreen() {
-  return <Screen />
+  const { hasCalendar } = useFeatureAccess()
+  return hasCalendar ? <ReadingCalendar /> : <LockedCalendar />
 }

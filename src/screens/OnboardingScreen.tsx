@@ -1,5 +1,21 @@
-import { Screen } from "@/components/ui/Screen"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+
+import { ArchetypeStep } from "@/components/onboarding/ArchetypeStep"
+import { PaceStep } from "@/components/onboarding/PaceStep"
+import { PenNameStep } from "@/components/onboarding/PenNameStep"
+import { ReminderTimeStep } from "@/components/onboarding/ReminderTimeStep"
+import type { OnboardingParamList } from "@/components/onboarding/steps"
+
+// A stack, so that Android Back and the iOS swipe return to the previous step.
+const Stack = createNativeStackNavigator<OnboardingParamList>()
 
 export function OnboardingScreen() {
-  return <Screen />
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="PenName" component={PenNameStep} />
+      <Stack.Screen name="Archetype" component={ArchetypeStep} />
+      <Stack.Screen name="Pace" component={PaceStep} />
+      <Stack.Screen name="ReminderTime" component={ReminderTimeStep} />
+    </Stack.Navigator>
+  )
 }

@@ -1,5 +1,50 @@
-import { Screen } from "@/components/ui/Screen"
+import { useController, useFormState } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
-export function ProfileEditorScreen() {
-  return <Screen />
+import { EditorHeader } from "@/components/drafts/EditorHeader"
+import { ArchetypePicker } from "@/components/profile/ArchetypePicker"
+import { PenNameField } from "@/components/profile/PenNameField"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { Text } from "@/components/ui/Text"
+import { useDiscardGuard } from "@/lib/drafts/useDiscardGuard"
+import { useUpdateProfile } from "@/lib/profile/queries"
+import { useProfile } from "@/lib/profile/store"
+import { useProfileForm } from "@/lib/profile/useProfileForm"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function ProfileEditorScreen({ navigation }: RootScreenProps<"ProfileEditor">) {
+  const { t } = useTranslation()
+  const { penName, archetype } = useProfile()
+  const { mutate: updateProfile, isPending, isError } = useUpdateProfile()
+  const { control, handleSubmit, reset } = useProfileForm({ penName, archetype })
+  const { isDirty } = useFormState({ control })
+  const { field: archetypeField } = useController({ control, name: "archetype" })
+  const { discardGuard, leaveEditor } = useDiscardGuard(isDirty, reset)
+
+  const submitForm = handleSubmit(values =>
+    updateProfile(values, { onSuccess: () => leaveEditor(navigation.goBack) }),
+  )
+  const draftStatus = {
+    discardGuard,
+    isTaskRunning: isPending,
+    hasSaveFailed: isError,
+    hasWriteFailed: false,
+  }
+
+  return (
+    <ScrollScreen
+      header={
+        <EditorHeader title={t("profile.editTitle")} draft={draftStatus} onSave={submitForm} />
+      }
+    >
+      <PenNameField control={control} />
+      <View className="gap-2">
+        <Text variant="caption" tone="muted" aria-hidden>
+          {t("profile.archetype")}
+        </Text>
+        <ArchetypePicker value={archetypeField.value} onChange={archetypeField.onChange} />
+      </View>
+    </ScrollScreen>
+  )
 }

@@ -1,4 +1,3 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -11,16 +10,15 @@ import type { Plan, Product } from "@/lib/billing/schema"
 import { PlanPicker } from "./PlanPicker"
 
 type CheckoutFormProps = {
-  /** Not empty. */
   products: Product[]
+  selectedProduct: Product
+  onSelectPlan: (plan: Plan) => void
 }
 
-export function CheckoutForm({ products }: CheckoutFormProps) {
+export function CheckoutForm({ products, selectedProduct, onSelectPlan }: CheckoutFormProps) {
   const { t } = useTranslation()
   const checkout = useCheckout()
-  const [selectedPlan, setSelectedPlan] = useState<Plan>("yearly")
-  const { plan, localizedPrice, isTrialEligible } =
-    products.find(product => product.plan === selectedPlan) ?? products[0]
+  const { plan, localizedPrice, isTrialEligible } = selectedProduct
   const offer = isTrialEligible ? "trial" : "paid"
   const pendingType = checkout.isPending ? checkout.variables.type : null
   const result = checkout.isError ? "unavailable" : checkout.data
@@ -31,7 +29,7 @@ export function CheckoutForm({ products }: CheckoutFormProps) {
         products={products}
         value={plan}
         isDisabled={checkout.isPending}
-        onChange={setSelectedPlan}
+        onChange={onSelectPlan}
       />
       {result && result !== "premium" && (
         <Notice

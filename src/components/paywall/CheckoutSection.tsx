@@ -1,4 +1,5 @@
 import CloudOff from "lucide-react-native/icons/cloud-off"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -8,14 +9,21 @@ import { Spinner } from "@/components/ui/Spinner"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { useProducts } from "@/lib/billing/queries"
+import type { Plan } from "@/lib/billing/schema"
 
 import { CheckoutForm } from "./CheckoutForm"
 
 export function CheckoutSection() {
   const { t } = useTranslation()
   const { data: products = [], isFetching, refetch } = useProducts()
+  const [plan, setPlan] = useState<Plan>("yearly")
+  const selectedProduct = products.find(product => product.plan === plan) ?? products[0]
 
-  if (products.length > 0) return <CheckoutForm products={products} />
+  if (selectedProduct) {
+    return (
+      <CheckoutForm products={products} selectedProduct={selectedProduct} onSelectPlan={setPlan} />
+    )
+  }
 
   if (isFetching) {
     return (

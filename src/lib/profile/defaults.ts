@@ -6,6 +6,12 @@ import { createNextVersion } from "@/lib/records/version"
 
 import type { Profile } from "./schema"
 
+export const DEFAULT_PREFERENCES = {
+  archetype: "wanderer",
+  pace: "weekly",
+  reminderTime: "08:00",
+} as const
+
 export function createDefaultProfile(ownerId: string, now: Date): Profile {
   return {
     ...createNextVersion(null, now),
@@ -15,9 +21,7 @@ export function createDefaultProfile(ownerId: string, now: Date): Profile {
     content: {
       id: createUuid(),
       penName: i18n.t("profile.defaultPenName"),
-      archetype: "wanderer",
-      pace: "weekly",
-      reminderTime: "08:00",
+      ...DEFAULT_PREFERENCES,
       locale: i18n.language,
     },
   }

@@ -1,10 +1,14 @@
 import type { Translations } from "../en"
 
 export const calendar: Translations["calendar"] = {
-  previousMonth: "Voriger Monat",
-  nextMonth: "Nächster Monat",
-  previousYear: "Voriges Jahr",
-  nextYear: "Nächstes Jahr",
+  previous: {
+    month: "Voriger Monat",
+    year: "Voriges Jahr",
+  },
+  next: {
+    month: "Nächster Monat",
+    year: "Nächstes Jahr",
+  },
   chooseMonth: "Zu einem Monat springen",
   readingCount_one: "{{count}} Legung",
   readingCount_other: "{{count}} Legungen",

@@ -4,11 +4,12 @@ export const profile: Translations["profile"] = {
   defaultPenName: "Zugvogel",
   editTitle: "Dein Profil",
   penName: "Pseudonym",
+  penNamePlaceholder: "Ein Name, der zu dir passt",
   archetype: "Archetyp",
   archetypes: {
     seer: "Weitblick",
     healer: "Heilung",
-    wanderer: "Wanderschaft",
+    wanderer: "Aufbruch",
     sage: "Weisheit",
     creator: "Schöpfung",
     guardian: "Obhut",
@@ -36,6 +37,4 @@ export const profile: Translations["profile"] = {
     several_weekly: "Montag, Mittwoch und Freitag",
     weekly: "Jeden Sonntag",
   },
-  discardTitle: "Änderungen verwerfen?",
-  discardBody: "Dein Profil bleibt, wie es war.",
 }

@@ -2,7 +2,8 @@ import type { Translations } from "../en"
 
 export const settings: Translations["settings"] = {
   title: "Einstellungen",
-  editProfile: "Profil bearbeiten",
+  edit: "Ändern",
+  editProfile: "Profil ändern",
   sections: {
     account: "Konto",
     practice: "Deine Praxis",

@@ -1,8 +1,12 @@
 export const calendar = {
-  previousMonth: "Previous month",
-  nextMonth: "Next month",
-  previousYear: "Previous year",
-  nextYear: "Next year",
+  previous: {
+    month: "Previous month",
+    year: "Previous year",
+  },
+  next: {
+    month: "Next month",
+    year: "Next year",
+  },
   chooseMonth: "Go to a month",
   readingCount_one: "{{count}} reading",
   readingCount_other: "{{count}} readings",

@@ -2,6 +2,7 @@ export const profile = {
   defaultPenName: "Traveler",
   editTitle: "Your profile",
   penName: "Pen name",
+  penNamePlaceholder: "A name that feels like you",
   archetype: "Archetype",
   archetypes: {
     seer: "Seer",
@@ -34,6 +35,4 @@ export const profile = {
     several_weekly: "Monday, Wednesday and Friday",
     weekly: "Every Sunday",
   },
-  discardTitle: "Discard your changes?",
-  discardBody: "Your profile will stay as it was.",
 }

@@ -1,5 +1,6 @@
 export const settings = {
   title: "Settings",
+  edit: "Edit",
   editProfile: "Edit profile",
   sections: {
     account: "Account",

@@ -1,10 +1,14 @@
 import type { Translations } from "../en"
 
 export const calendar: Translations["calendar"] = {
-  previousMonth: "Mes anterior",
-  nextMonth: "Mes siguiente",
-  previousYear: "Año anterior",
-  nextYear: "Año siguiente",
+  previous: {
+    month: "Mes anterior",
+    year: "Año anterior",
+  },
+  next: {
+    month: "Mes siguiente",
+    year: "Año siguiente",
+  },
   chooseMonth: "Ir a un mes",
   readingCount_one: "{{count}} lectura",
   readingCount_other: "{{count}} lecturas",

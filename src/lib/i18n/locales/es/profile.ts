@@ -4,6 +4,7 @@ export const profile: Translations["profile"] = {
   defaultPenName: "Caminante",
   editTitle: "Tu perfil",
   penName: "Seudónimo",
+  penNamePlaceholder: "Un nombre que vaya contigo",
   archetype: "Arquetipo",
   archetypes: {
     seer: "Visión",
@@ -36,6 +37,4 @@ export const profile: Translations["profile"] = {
     several_weekly: "Lunes, miércoles y viernes",
     weekly: "Los domingos",
   },
-  discardTitle: "¿Descartar los cambios?",
-  discardBody: "Tu perfil se quedará como estaba.",
 }

@@ -2,6 +2,7 @@ import type { Translations } from "../en"
 
 export const settings: Translations["settings"] = {
   title: "Ajustes",
+  edit: "Editar",
   editProfile: "Editar el perfil",
   sections: {
     account: "Cuenta",

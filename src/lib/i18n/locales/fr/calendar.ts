@@ -1,10 +1,14 @@
 import type { Translations } from "../en"
 
 export const calendar: Translations["calendar"] = {
-  previousMonth: "Mois précédent",
-  nextMonth: "Mois suivant",
-  previousYear: "Année précédente",
-  nextYear: "Année suivante",
+  previous: {
+    month: "Mois précédent",
+    year: "Année précédente",
+  },
+  next: {
+    month: "Mois suivant",
+    year: "Année suivante",
+  },
   chooseMonth: "Aller à un mois",
   readingCount_one: "{{count}} tirage",
   readingCount_other: "{{count}} tirages",

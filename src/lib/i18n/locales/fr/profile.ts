@@ -4,6 +4,7 @@ export const profile: Translations["profile"] = {
   defaultPenName: "Nomade",
   editTitle: "Ton profil",
   penName: "Nom de plume",
+  penNamePlaceholder: "Un nom qui te ressemble",
   archetype: "Archétype",
   archetypes: {
     seer: "Vision",
@@ -36,6 +37,4 @@ export const profile: Translations["profile"] = {
     several_weekly: "Lundi, mercredi et vendredi",
     weekly: "Le dimanche",
   },
-  discardTitle: "Abandonner tes modifications ?",
-  discardBody: "Ton profil restera tel qu’il était.",
 }

@@ -2,6 +2,7 @@ import type { Translations } from "../en"
 
 export const settings: Translations["settings"] = {
   title: "Réglages",
+  edit: "Modifier",
   editProfile: "Modifier le profil",
   sections: {
     account: "Compte",

@@ -1,0 +1,83 @@
+import dayjs from "dayjs"
+import { useTranslation } from "react-i18next"
+import { Pressable, View } from "react-native"
+
+import { Text } from "@/components/ui/Text"
+import { findMoonEvent } from "@/lib/moon/moonPhase"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+import { MoonMarker } from "./MoonMarker"
+
+const VARIANTS = {
+  selected: { frame: "border-primary bg-primary", tone: "onPrimary", textVariant: "bodyStrong" },
+  today: { frame: "border-accent", tone: "accent", textVariant: "bodyStrong" },
+  past: { frame: "border-transparent", tone: "default", textVariant: "body" },
+  future: { frame: "border-transparent", tone: "muted", textVariant: "body" },
+} as const
+
+type DayCellProps = {
+  date: string
+  dateLabel: string
+  currentDate: string
+  readingCount: number
+  isSelected: boolean
+  onSelect?: (date: string) => void
+}
+
+export function DayCell({
+  date,
+  dateLabel,
+  currentDate,
+  readingCount,
+  isSelected,
+  onSelect,
+}: DayCellProps) {
+  const { t } = useTranslation()
+  const day = dayjs(date)
+  const moonEvent = findMoonEvent(day.toDate())
+  const { frame, tone, textVariant } =
+    VARIANTS[isSelected ? "selected" : classifyDate(date, currentDate)]
+  const labels = [
+    date === currentDate && t("dates.today"),
+    dateLabel,
+    readingCount > 0 && t("calendar.readingCount", { count: readingCount }),
+    moonEvent && t(`moon.${moonEvent}`),
+  ]
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={labels.filter(Boolean).join(", ")}
+      aria-checked={isSelected}
+      disabled={!onSelect}
+      onPress={() => onSelect?.(date)}
+      className="items-center py-px active:opacity-60"
+    >
+      <View
+        className={mergeClassNames(
+          "min-h-11 w-full max-w-11 items-center justify-center rounded-control border pt-1.5 pb-2",
+          frame,
+        )}
+      >
+        <Text variant={textVariant} tone={tone} maxFontSizeMultiplier={1.5}>
+          {day.date()}
+        </Text>
+        {readingCount > 0 && (
+          <View
+            testID="reading-dot"
+            className={mergeClassNames(
+              "absolute bottom-1 size-[5px] rounded-full",
+              isSelected ? "bg-on-primary" : "bg-accent",
+            )}
+          />
+        )}
+        {moonEvent && <MoonMarker event={moonEvent} className="absolute top-0.5 right-0.5" />}
+      </View>
+    </Pressable>
+  )
+}
+
+function classifyDate(date: string, currentDate: string): "past" | "today" | "future" {
+  if (date === currentDate) return "today"
+  return date < currentDate ? "past" : "future"
+}

@@ -1,0 +1,17 @@
+import dayjs from "dayjs"
+
+import { MoonCaption } from "@/components/readings/MoonCaption"
+import { SectionHeader } from "@/components/ui/SectionHeader"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+type DayHeadingProps = { date: string }
+
+export function DayHeading({ date }: DayHeadingProps) {
+  const { formatDate } = useDateFormatter()
+
+  return (
+    <SectionHeader title={formatDate(date, "weekdayDayMonth")} className="pt-4 pb-3">
+      <MoonCaption date={dayjs(date).toDate()} dateLabel="" />
+    </SectionHeader>
+  )
+}

@@ -1,0 +1,26 @@
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/Button"
+import { Text } from "@/components/ui/Text"
+
+type EmptyDayProps = {
+  isFuture: boolean
+  onCreateReading: () => void
+}
+
+export function EmptyDay({ isFuture, onCreateReading }: EmptyDayProps) {
+  const { t } = useTranslation()
+
+  return (
+    <View className="items-center gap-3 rounded-surface border border-dashed border-outline p-5">
+      <Text tone="muted" className="text-center">
+        {t(isFuture ? "calendar.futureDay" : "calendar.emptyDay")}
+      </Text>
+      {!isFuture && (
+        <Button size="compact" icon={Plus} label={t("reading.new")} onPress={onCreateReading} />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,68 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Pressable } from "react-native"
+
+import { Icon } from "@/components/ui/Icon"
+import { Sheet } from "@/components/ui/Sheet"
+import { Surface } from "@/components/ui/Surface"
+import { Text } from "@/components/ui/Text"
+import { addMonths, getMonthOfDate } from "@/lib/calendar/monthGrid"
+import { useReadingCountsByDate } from "@/lib/calendar/queries"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+import { MonthGrid } from "./MonthGrid"
+import { MonthPicker } from "./MonthPicker"
+import { MoonLegend } from "./MoonLegend"
+import { PeriodStepper } from "./PeriodStepper"
+
+type MonthPanelProps = {
+  selectedDate: string
+  currentDate: string
+  onSelectDate: (date: string) => void
+}
+
+export function MonthPanel({ selectedDate, currentDate, onSelectDate }: MonthPanelProps) {
+  const { t } = useTranslation()
+  const { formatDate } = useDateFormatter()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const month = getMonthOfDate(selectedDate)
+  const readingCounts = useReadingCountsByDate(month)
+
+  function selectMonth(nextMonth: string) {
+    setIsPickerOpen(false)
+    onSelectDate(nextMonth === getMonthOfDate(currentDate) ? currentDate : `${nextMonth}-01`)
+  }
+
+  return (
+    <Surface className="px-1 pt-1.5 pb-3">
+      <PeriodStepper unit="month" onStep={step => selectMonth(addMonths(month, step))}>
+        <Pressable
+          role="button"
+          accessibilityHint={t("calendar.chooseMonth")}
+          onPress={() => setIsPickerOpen(true)}
+          className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
+        >
+          <Text variant="heading" className="shrink text-center">
+            {formatDate(month, "monthYear")}
+          </Text>
+          <Icon icon={ChevronDown} tone="muted" size={16} />
+        </Pressable>
+      </PeriodStepper>
+      <MonthGrid
+        selectedDate={selectedDate}
+        currentDate={currentDate}
+        getReadingCount={date => readingCounts[date] ?? 0}
+        onSelectDate={onSelectDate}
+      />
+      <MoonLegend />
+      <Sheet
+        isOpen={isPickerOpen}
+        title={t("calendar.chooseMonth")}
+        onClose={() => setIsPickerOpen(false)}
+      >
+        <MonthPicker value={month} onChange={selectMonth} />
+      </Sheet>
+    </Surface>
+  )
+}

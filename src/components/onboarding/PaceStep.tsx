@@ -1,0 +1,52 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { useSaveProfile } from "@/components/profile/useSaveProfile"
+import { RadioCard } from "@/components/ui/RadioCard"
+import { Text } from "@/components/ui/Text"
+import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
+import { PACES, type Pace } from "@/lib/profile/schema"
+import { useProfile } from "@/lib/profile/store"
+
+import { PaceWeekdays } from "./PaceWeekdays"
+import { StepLayout } from "./StepLayout"
+import type { StepProps } from "./steps"
+
+export function PaceStep({ navigation }: StepProps) {
+  const { t } = useTranslation()
+  const profile = useProfile()
+  const saveProfile = useSaveProfile()
+  const [selectedPace, setSelectedPace] = useState(profile.pace)
+
+  function completeStep(pace: Pace) {
+    saveProfile({ pace }, () => navigation.navigate("ReminderTime"))
+  }
+
+  return (
+    <StepLayout
+      step="Pace"
+      onContinue={() => completeStep(selectedPace)}
+      onSkip={() => completeStep(DEFAULT_PREFERENCES.pace)}
+    >
+      <View role="radiogroup" aria-label={t("profile.pace")} className="gap-2.5">
+        {PACES.map(pace => (
+          <RadioCard
+            key={pace}
+            label={`${t(`profile.paces.${pace}`)}, ${t(`profile.paceDays.${pace}`)}`}
+            isSelected={pace === selectedPace}
+            onSelect={() => setSelectedPace(pace)}
+          >
+            <Text variant="heading" className="pr-6">
+              {t(`profile.paces.${pace}`)}
+            </Text>
+            <Text variant="bodySmall" tone="muted" className="pb-3">
+              {t(`profile.paceDays.${pace}`)}
+            </Text>
+            <PaceWeekdays pace={pace} />
+          </RadioCard>
+        ))}
+      </View>
+    </StepLayout>
+  )
+}

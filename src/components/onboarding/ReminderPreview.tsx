@@ -1,0 +1,74 @@
+import Bell from "lucide-react-native/icons/bell"
+import Pencil from "lucide-react-native/icons/pencil"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { Pressable, View } from "react-native"
+
+import { ReminderTimePicker } from "@/components/profile/ReminderTimePicker"
+import { HeroPanel } from "@/components/ui/HeroPanel"
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import type { Pace } from "@/lib/profile/schema"
+import { parseReminderTime } from "@/lib/reminders/reminderTime"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+type ReminderPreviewProps = {
+  pace: Pace
+  /** "HH:mm". */
+  time: string
+  onChangeTime: (time: string) => void
+}
+
+/** The reminder as a lock screen would show it. Its clock opens the time picker. */
+export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewProps) {
+  const { t } = useTranslation()
+  const { formatTime } = useDateFormatter()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const timeLabel = formatTime(parseReminderTime(time))
+
+  return (
+    <HeroPanel className="gap-4 p-3.5">
+      <Pressable
+        role="button"
+        aria-label={`${t("onboarding.ReminderTime.change")}, ${timeLabel}`}
+        onPress={() => setIsPickerOpen(true)}
+        className="items-center py-3 active:opacity-70"
+      >
+        <Text variant="label" tone="onHeroMuted" className="text-center">
+          {t(`profile.paceDays.${pace}`)}
+        </Text>
+        <Text
+          variant="display"
+          tone="onHero"
+          allowFontScaling={false}
+          className="text-[52px] leading-[68px]"
+        >
+          {timeLabel}
+        </Text>
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={Pencil} tone="gold" size={15} />
+          <Text variant="labelStrong" tone="gold">
+            {t("onboarding.ReminderTime.change")}
+          </Text>
+        </View>
+      </Pressable>
+      <View className="flex-row items-center gap-3 rounded-control bg-on-hero/10 p-3.5">
+        <Icon icon={Bell} tone="gold" size={22} />
+        <View className="flex-1">
+          <Text variant="labelStrong" tone="onHero">
+            {t("reminders.notificationTitle")}
+          </Text>
+          <Text variant="bodySmall" tone="onHeroMuted">
+            {t("reminders.notificationBody")}
+          </Text>
+        </View>
+      </View>
+      <ReminderTimePicker
+        isOpen={isPickerOpen}
+        value={time}
+        onChange={onChangeTime}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </HeroPanel>
+  )
+}

@@ -1,0 +1,7 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+export const ONBOARDING_STEPS = ["PenName", "Archetype", "Pace", "ReminderTime"] as const
+
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number]
+export type OnboardingParamList = Record<OnboardingStep, undefined>
+export type StepProps = NativeStackScreenProps<OnboardingParamList>

@@ -1,0 +1,33 @@
+import Moon from "lucide-react-native/icons/moon"
+import Smartphone from "lucide-react-native/icons/smartphone"
+import Sun from "lucide-react-native/icons/sun"
+import SunMoon from "lucide-react-native/icons/sun-moon"
+import { useTranslation } from "react-i18next"
+
+import { useUpdateSettings } from "@/lib/settings/queries"
+import { APPEARANCES, useSettingsStore } from "@/lib/settings/store"
+
+import { SelectRow } from "./SelectRow"
+import { showSaveError } from "./showSaveError"
+
+const APPEARANCE_ICONS = { system: Smartphone, light: Sun, dark: Moon }
+
+export function AppearanceRow() {
+  const { t } = useTranslation()
+  const selectedAppearance = useSettingsStore(settings => settings.appearance)
+  const { mutate: updateSettings } = useUpdateSettings()
+
+  return (
+    <SelectRow
+      icon={SunMoon}
+      label={t("settings.appearance")}
+      options={APPEARANCES.map(value => ({
+        value,
+        label: t(`settings.appearances.${value}`),
+        icon: APPEARANCE_ICONS[value],
+      }))}
+      value={selectedAppearance}
+      onChange={appearance => updateSettings({ appearance }, { onError: showSaveError })}
+    />
+  )
+}

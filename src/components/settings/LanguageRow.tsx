@@ -1,0 +1,36 @@
+import Languages from "lucide-react-native/icons/languages"
+import { useTranslation } from "react-i18next"
+
+import { LANGUAGES, type Language } from "@/lib/i18n/languages"
+import { useUpdateSettings } from "@/lib/settings/queries"
+import { useSettingsStore } from "@/lib/settings/store"
+
+import { SelectRow } from "./SelectRow"
+import { showSaveError } from "./showSaveError"
+
+// Not translated, so that a user can find their language from any other.
+const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  de: "Deutsch",
+  es: "Español",
+  fr: "Français",
+}
+
+export function LanguageRow() {
+  const { t } = useTranslation()
+  const selectedLanguage = useSettingsStore(settings => settings.language)
+  const { mutate: updateSettings } = useUpdateSettings()
+
+  return (
+    <SelectRow
+      icon={Languages}
+      label={t("settings.language")}
+      options={[
+        { value: "system", label: t("settings.systemLanguage") },
+        ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
+      ]}
+      value={selectedLanguage}
+      onChange={language => updateSettings({ language }, { onError: showSaveError })}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { ARCHETYPE_EMBLEMS } from "@/components/profile/archetypeEmblems"
+import { Button } from "@/components/ui/Button"
+import { Medallion } from "@/components/ui/Medallion"
+import { Text } from "@/components/ui/Text"
+import { useIsPremium } from "@/lib/billing/store"
+import { useProfile } from "@/lib/profile/store"
+import { joinLabels } from "@/lib/readings/labels"
+
+export function ProfileSummary() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { penName, archetype } = useProfile()
+  const tier = useIsPremium() ? "premium" : "free"
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <Medallion {...ARCHETYPE_EMBLEMS[archetype]} size={58} />
+      <View className="flex-1">
+        <Text variant="title">{penName}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {joinLabels([t(`profile.archetypes.${archetype}`), t(`billing.tiers.${tier}`)])}
+        </Text>
+      </View>
+      <Button
+        variant="ghost"
+        size="compact"
+        label={t("settings.edit")}
+        aria-label={t("settings.editProfile")}
+        onPress={() => navigation.navigate("ProfileEditor")}
+        className="-mx-2"
+      />
+    </View>
+  )
+}
