@@ -10,7 +10,8 @@ export function CardFaceGallery() {
   return (
     <ScrollView
       className="flex-1 bg-background"
-      contentContainerClassName="flex-row flex-wrap justify-center gap-2 px-4 py-16"
+      contentContainerClassName="flex-row flex-wrap justify-center gap-2"
+      contentContainerStyle={{ paddingVertical: 64 }}
     >
       {CATALOG_CARDS.map(({ key }) => (
         <CardFace key={key} name={key} cardKey={key} width={CARD_WIDTH} isLabelHidden />

@@ -12,7 +12,7 @@ import { clampDate } from "@/platform/clampDate"
 import { DayGrid } from "./DayGrid"
 
 const INPUT_CLASSES =
-  "h-13 grow rounded-control border border-border bg-background px-3 font-display text-[17px] text-foreground outline-accent"
+  "min-h-13 grow rounded-control border border-border bg-background px-2 font-display text-[17px] text-foreground"
 
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, title, value, minimumDate, maximumDate, onConfirm, onCancel } = props

@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native"
+import { ScrollView, StyleSheet, View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
 import { Text } from "@/components/ui/Text"
@@ -13,19 +13,19 @@ export function ControlPanel({ onRunAction }: ControlPanelProps) {
   const settings = useDevSettings()
 
   return (
-    <ScrollView className="max-h-full max-w-170" contentContainerClassName="py-2">
+    <ScrollView style={styles.panel}>
       <Text variant="display" isHeading>
         Duskleaf preview
       </Text>
-      <Text variant="bodySmall" tone="muted" className="pt-1 pb-4">
+      <Text variant="bodySmall" tone="muted" style={styles.description}>
         These controls are for development only. On a phone they are in the dev menu.
       </Text>
       {ACTION_GROUPS.map(([group, actionIds]) => (
-        <View key={group} className="flex-row border-t border-outline/25 py-2">
-          <Text variant="caption" tone="muted" isHeading className="w-26 pt-3.25">
+        <View key={group} style={styles.group}>
+          <Text variant="caption" tone="muted" isHeading style={styles.groupName}>
             {group}
           </Text>
-          <View className="flex-1 flex-row flex-wrap gap-x-1.5">
+          <View style={styles.actions}>
             {actionIds.map(actionId => {
               const { label, isActive } = DEV_ACTIONS[actionId]
               return (
@@ -44,3 +44,11 @@ export function ControlPanel({ onRunAction }: ControlPanelProps) {
     </ScrollView>
   )
 }
+
+const styles = StyleSheet.create({
+  panel: { maxWidth: 740, maxHeight: "100%" },
+  description: { paddingTop: 4, paddingBottom: 16 },
+  group: { flexDirection: "row", paddingVertical: 8, borderTopWidth: 1, borderColor: "#8c849c40" },
+  groupName: { width: 104, paddingTop: 13 },
+  actions: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+})

@@ -10,6 +10,7 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { formatIsoDate } from "@/lib/time/localTime"
 
 const CELL_COUNT = 6 * 7
+const COLUMN_STYLE = { width: `${100 / 7}%` } as const
 
 /** All dates are "YYYY-MM-DD". */
 type DayGridProps = { date: string; min?: string; max?: string; onChange: (date: string) => void }
@@ -42,22 +43,29 @@ export function DayGrid({ date, min, max, onChange }: DayGridProps) {
       </View>
       <View className="flex-row flex-wrap">
         {days.slice(0, 7).map(day => (
-          <Text key={day.day()} variant="caption" tone="muted" className="w-1/7 py-1 text-center">
+          <Text
+            key={day.day()}
+            variant="caption"
+            tone="muted"
+            className="py-1 text-center"
+            style={COLUMN_STYLE}
+          >
             {day.format("dd")}
           </Text>
         ))}
         {days.map(day => {
           const cellDate = formatIsoDate(day)
           const isDisabled = clampDay(day) !== cellDate
-          if (!day.isSame(selectedDay, "month")) return <View key={cellDate} className="w-1/7" />
+          if (!day.isSame(selectedDay, "month")) return <View key={cellDate} style={COLUMN_STYLE} />
           return (
             <Pressable
               key={cellDate}
               role="button"
               disabled={isDisabled}
               onPress={() => onChange(cellDate)}
+              style={[COLUMN_STYLE, { aspectRatio: 1 }]}
               className={mergeClassNames(
-                "aspect-square w-1/7 items-center justify-center rounded-full",
+                "items-center justify-center rounded-full",
                 cellDate === date && "bg-primary",
                 isDisabled && "opacity-35",
               )}

@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font"
 import { useEffect, useRef } from "react"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { FONT_ASSETS } from "@/lib/theme/fonts"
 import type { DevActionId } from "@dev/controls/devActions"
@@ -26,14 +26,36 @@ export function PreviewPage() {
   }
 
   return (
-    <View className="flex-1 flex-row items-center justify-center gap-12 bg-surface-muted px-6 py-4">
-      <iframe
-        ref={frameRef}
-        title="Duskleaf"
-        src={window.location.pathname}
-        className="box-content h-full max-h-[844px] w-[390px] shrink-0 rounded-[28px] bg-background shadow-2xl ring-1 shadow-shadow ring-outline/40"
-      />
+    <View className="bg-surface-muted" style={styles.page}>
+      <View className="bg-background" style={styles.phone}>
+        <iframe
+          ref={frameRef}
+          title="Duskleaf"
+          src={window.location.pathname}
+          style={{ flex: 1, border: 0 }}
+        />
+      </View>
       <ControlPanel onRunAction={runAction} />
     </View>
   )
 }
+
+// Tailwind generates only the classes that src/ uses, so dev/ states its own sizes as styles.
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 48,
+    padding: 16,
+  },
+  phone: {
+    width: 390,
+    height: "100%",
+    maxHeight: 844,
+    borderRadius: 28,
+    overflow: "hidden",
+    boxShadow: "0 0 0 1px #8c849c66, 0 20px 50px #0b071a40",
+  },
+})
