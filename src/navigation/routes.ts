@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from "@react-navigation/native"
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { DeckStatus } from "@/lib/decks/schema"
@@ -9,7 +10,7 @@ export type TabParamList = {
   Journal: undefined
   Calendar: undefined
   Statistics: undefined
-  Decks: undefined
+  Decks: { status: DeckStatus } | undefined
 }
 
 export type RootStackParamList = {
@@ -41,6 +42,11 @@ export type RootStackParamList = {
 export type RootScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Route
+>
+
+export type TabScreenProps<Route extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Route>,
+  RootScreenProps<"Tabs">
 >
 
 declare global {

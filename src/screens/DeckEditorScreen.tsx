@@ -1,5 +1,30 @@
-import { Screen } from "@/components/ui/Screen"
+import { useTranslation } from "react-i18next"
 
-export function DeckEditorScreen() {
-  return <Screen />
+import { DeckEditor } from "@/components/decks/editor/DeckEditor"
+import { DraftGate } from "@/components/drafts/DraftGate"
+import { showToast } from "@/components/ui/showToast"
+import { buildDeckFormValues, buildNewDeckContent, type DeckFormValues } from "@/lib/decks/form"
+import type { Deck } from "@/lib/decks/schema"
+import { playSuccessHaptic } from "@/lib/theme/haptics"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function DeckEditorScreen({ navigation, route }: RootScreenProps<"DeckEditor">) {
+  const { t } = useTranslation()
+  const { deckId, status = "owned" } = route.params ?? {}
+
+  function showSavedDeck(deck: Deck) {
+    playSuccessHaptic()
+    showToast(t("decks.editor.saved"))
+    navigation.popTo("Tabs", { screen: "Decks", params: { status: deck.content.status } })
+  }
+
+  return (
+    <DraftGate<Deck, DeckFormValues>
+      recordType="deck"
+      recordId={deckId}
+      buildValues={deck => buildDeckFormValues(deck?.content ?? buildNewDeckContent(status))}
+    >
+      {session => <DeckEditor session={session} onSaved={showSavedDeck} />}
+    </DraftGate>
+  )
 }

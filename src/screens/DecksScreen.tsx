@@ -1,5 +1,62 @@
-import { Screen } from "@/components/ui/Screen"
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
-export function DecksScreen() {
-  return <Screen />
+import { DeckGrid } from "@/components/decks/DeckGrid"
+import { EmptyDecks } from "@/components/decks/EmptyDecks"
+import { ErrorState } from "@/components/ui/ErrorState"
+import { IconButton } from "@/components/ui/IconButton"
+import { Screen } from "@/components/ui/Screen"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { TabHeader } from "@/components/ui/TabHeader"
+import { useDeckAccess } from "@/lib/billing/gates"
+import { useDecks } from "@/lib/decks/queries"
+import { DECK_STATUSES, type Deck, type DeckStatus } from "@/lib/decks/schema"
+import { joinLabels } from "@/lib/readings/labels"
+import type { TabScreenProps } from "@/navigation/routes"
+
+export function DecksScreen({ navigation, route }: TabScreenProps<"Decks">) {
+  const { t } = useTranslation()
+  const { data: decks = [], isSuccess, isError, refetch } = useDecks()
+  const { canAddDeck } = useDeckAccess()
+  const selectedStatus = route.params?.status ?? "owned"
+
+  const statusOptions = DECK_STATUSES.map(status => {
+    const deckCount = filterByStatus(decks, status).length
+    const label = joinLabels([t(`decks.statuses.${status}`), deckCount > 0 && String(deckCount)])
+    return { value: status, label }
+  })
+
+  function addDeck() {
+    if (canAddDeck) navigation.navigate("DeckEditor", { status: selectedStatus })
+    else navigation.navigate("Paywall")
+  }
+
+  const addButton = (
+    <IconButton icon={Plus} variant="filled" label={t("decks.add")} onPress={addDeck} />
+  )
+
+  return (
+    <Screen isPadded={false} header={<TabHeader title={t("decks.title")} actions={addButton} />}>
+      <View className="px-5 pb-2">
+        <SegmentedControl
+          options={statusOptions}
+          value={selectedStatus}
+          onChange={status => navigation.setParams({ status })}
+        />
+        {isError && <ErrorState onRetry={refetch} />}
+      </View>
+      {isSuccess && (
+        <DeckGrid
+          key={selectedStatus}
+          decks={filterByStatus(decks, selectedStatus).reverse()}
+          emptyState={<EmptyDecks status={selectedStatus} onAdd={addDeck} />}
+        />
+      )}
+    </Screen>
+  )
+}
+
+function filterByStatus(decks: Deck[], status: DeckStatus): Deck[] {
+  return decks.filter(deck => deck.content.status === status)
 }

@@ -1,29 +1,41 @@
-import { useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
-import { useTranslation } from "react-i18next"
-
+import { DailyMessagePanel } from "@/components/home/DailyMessagePanel"
+import { EmptyHome } from "@/components/home/EmptyHome"
 import { HomeHeader } from "@/components/home/HomeHeader"
-import { ReadingList } from "@/components/readings/ReadingList"
-import { Button } from "@/components/ui/Button"
+import { LatestReadings } from "@/components/home/LatestReadings"
+import { NewReadingAction } from "@/components/home/NewReadingAction"
+import { ErrorState } from "@/components/ui/ErrorState"
+import { Screen } from "@/components/ui/Screen"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useLatestReadings } from "@/lib/readings/queries"
 
-const LATEST_READING_COUNT = 3
-
 export function HomeScreen() {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const { data: readings } = useLatestReadings(LATEST_READING_COUNT)
+  const { data, isPending, isError, refetch } = useLatestReadings()
+
+  if (isPending) return <Screen />
+
+  if (isError) {
+    return (
+      <ScrollScreen>
+        <HomeHeader isJournalEmpty={false} />
+        <ErrorState onRetry={refetch} />
+      </ScrollScreen>
+    )
+  }
+
+  const { readings, isJournalEmpty } = data
 
   return (
     <ScrollScreen>
-      <HomeHeader isJournalEmpty={readings?.length === 0} />
-      <Button
-        icon={Plus}
-        label={t("reading.new")}
-        onPress={() => navigation.navigate("ReadingEditor")}
-      />
-      <ReadingList readings={readings ?? []} />
+      <HomeHeader isJournalEmpty={isJournalEmpty} />
+      <DailyMessagePanel />
+      {readings.length === 0 ? (
+        <EmptyHome isJournalEmpty={isJournalEmpty} />
+      ) : (
+        <>
+          <NewReadingAction />
+          <LatestReadings readings={readings} />
+        </>
+      )}
     </ScrollScreen>
   )
 }

@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { PagedReadingList, type PagedReadingListRef } from "@/components/readings/PagedReadingList"
 import { ChipRow } from "@/components/ui/ChipRow"
-import { useIsPremium } from "@/lib/billing/store"
+import { useFeatureAccess } from "@/lib/billing/gates"
 import type { DeckFilter } from "@/lib/readings/filters"
 import { useFilteredReadings } from "@/lib/readings/queries"
 import type { ReadingType } from "@/lib/readings/schema"
@@ -21,8 +21,8 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   const [searchText, setSearchText] = useState("")
   const [deck, setDeck] = useState<DeckFilter | null>(null)
   const [selectedType, setSelectedType] = useState<ReadingType | null>(null)
-  const isTypeFilterLocked = !useIsPremium()
-  const type = isTypeFilterLocked ? null : selectedType
+  const { hasTypeFilter } = useFeatureAccess()
+  const type = hasTypeFilter ? selectedType : null
   const hasFilters = searchText !== "" || deck !== null || type !== null
   const query = useFilteredReadings({ searchText, deck, type })
   const listRef = useRef<PagedReadingListRef>(null)
@@ -37,7 +37,7 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
         <JournalSearchField onSearch={setSearchText} />
         <ChipRow>
           <DeckFilterChip value={deck} onChange={setDeck} />
-          <TypeFilterChip value={type} onChange={setSelectedType} isLocked={isTypeFilterLocked} />
+          <TypeFilterChip value={type} onChange={setSelectedType} isLocked={!hasTypeFilter} />
         </ChipRow>
       </View>
       <PagedReadingList

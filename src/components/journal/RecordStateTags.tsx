@@ -4,20 +4,20 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Tag } from "@/components/ui/Tag"
+import { isConflictCopy } from "@/lib/records/conflictCopy"
 import type { RecordMetadata } from "@/lib/records/metadata"
 
 type RecordStateTagsProps = { record: RecordMetadata }
 
 export function RecordStateTags({ record }: RecordStateTagsProps) {
   const { t } = useTranslation()
-  const isConflictCopy = record.conflictSourceId !== null
   const hasSyncFailed = record.syncState === "failed"
 
-  if (!isConflictCopy && !hasSyncFailed) return null
+  if (!isConflictCopy(record) && !hasSyncFailed) return null
 
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
-      {isConflictCopy && <Tag icon={Copy} label={t("journal.conflictCopy")} />}
+      {isConflictCopy(record) && <Tag icon={Copy} label={t("journal.conflictCopy")} />}
       {hasSyncFailed && <Tag icon={CloudAlert} tone="danger" label={t("journal.syncFailed")} />}
     </View>
   )

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { PhotoGallery } from "@/components/photos/PhotoGallery"
+import { RichTextView } from "@/components/richText/RichTextView"
 import { Text } from "@/components/ui/Text"
 import { getDeckName } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import type { Reading } from "@/lib/readings/schema"
 import { getSpreadLayout } from "@/lib/readings/spreadLayout"
-import { extractPlainText } from "@/lib/text/richText"
 
 import { DetailSection } from "./DetailSection"
 import { DrawnCardRow } from "./DrawnCardRow"
@@ -28,7 +29,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
       {cards.length > 0 && <SpreadPanel layout={getSpreadLayout(content)} cards={cards} />}
       {content.interpretation !== "" && (
         <DetailSection title={t("reading.interpretation")}>
-          <Text>{extractPlainText(content.interpretation)}</Text>
+          <RichTextView html={content.interpretation} />
         </DetailSection>
       )}
       {cards.length > 0 && (
@@ -38,6 +39,11 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
               <DrawnCardRow key={card.id} card={card} hasNumber={cards.length > 1} />
             ))}
           </View>
+        </DetailSection>
+      )}
+      {content.photos.length > 0 && (
+        <DetailSection title={t("reading.photos")}>
+          <PhotoGallery photos={content.photos} />
         </DetailSection>
       )}
       {Boolean(content.notes) && (

@@ -20,7 +20,11 @@ export const deckContentSchema = z.object({
   kind: z.enum(DECK_KINDS),
   status: z.enum(DECK_STATUSES),
   cardSystem: z.enum(CARD_SYSTEMS),
-  cardCount: z.int().min(1, "outOfRange").max(MAX_DECK_CARD_COUNT, "outOfRange").nullable(),
+  cardCount: z
+    .int("outOfRange")
+    .min(1, "outOfRange")
+    .max(MAX_DECK_CARD_COUNT, "outOfRange")
+    .nullable(),
   themes: z.array(createRequiredTextSchema(MAX_THEME_LENGTH)).max(MAX_THEME_COUNT, "tooMany"),
   notes: createTextSchema(MAX_DECK_NOTES_LENGTH).nullable(),
   photos: z.array(photoSchema).max(MAX_DECK_PHOTO_COUNT, "tooMany"),

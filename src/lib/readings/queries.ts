@@ -18,7 +18,13 @@ import { listDeckFilters } from "./deckFilters"
 import type { DeckFilter, ReadingFilters } from "./filters"
 import type { PageCursor, PageRequest, ReadingPage } from "./paging"
 import type { Reading, ReadingContent } from "./schema"
-import { findReading, listReadings, saveReading } from "./storage"
+import {
+  findReading,
+  listReadings,
+  loadLatestReadings,
+  saveReading,
+  type LatestReadings,
+} from "./storage"
 import { countDormantReadings, isReadingDormant } from "./visibility"
 
 /** `searchText` is the text that produced `readings`, which lags behind the search field. */
@@ -40,11 +46,8 @@ export function useReadingWithDormancy(
   }))
 }
 
-export function useLatestReadings(count: number): UseQueryResult<Reading[]> {
-  return useJournalQuery(["latestReadings", count], async (database, scope) => {
-    const page = await listReadings(database, { pageSize: count }, scope)
-    return page.readings
-  })
+export function useLatestReadings(): UseQueryResult<LatestReadings> {
+  return useJournalQuery(["latestReadings"], loadLatestReadings)
 }
 
 /** When `key` changes, the same user's previous results stay until the first page has loaded. */

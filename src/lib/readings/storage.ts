@@ -12,7 +12,12 @@ import { createNextVersion } from "@/lib/records/version"
 import { applyReadingFilters, type ReadingFilters } from "./filters"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "./paging"
 import { readingContentSchema, type Reading, type ReadingContent } from "./schema"
-import { selectVisibleReadings } from "./visibility"
+import { countDormantReadings, selectVisibleReadings } from "./visibility"
+
+const LATEST_READING_COUNT = 3
+
+/** `isJournalEmpty` is false if `readings` is empty only because every reading is dormant. */
+export type LatestReadings = { readings: Reading[]; isJournalEmpty: boolean }
 
 export function listReadings(
   database: Database,
@@ -21,6 +26,16 @@ export function listReadings(
 ): Promise<ReadingPage> {
   const query = applyReadingFilters(selectVisibleReadings(database, scope), request)
   return loadReadingPage(query, request)
+}
+
+export async function loadLatestReadings(
+  database: Database,
+  scope: JournalScope,
+): Promise<LatestReadings> {
+  const { readings } = await listReadings(database, { pageSize: LATEST_READING_COUNT }, scope)
+  const isJournalEmpty =
+    readings.length === 0 && (await countDormantReadings(database, scope)) === 0
+  return { readings, isJournalEmpty }
 }
 
 /** Also finds a dormant reading, because its detail is shown once after Save. */

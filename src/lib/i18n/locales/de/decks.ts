@@ -46,19 +46,12 @@ export const decks: Translations["decks"] = {
     notes: "Notizen",
     notesPlaceholder: "Woher es stammt, wie es zu dir spricht …",
     markAcquired: "Als erworben markieren",
-    acquired: "Zu deinen Decks verschoben",
     saved: "Deck gespeichert",
-    saveFailed:
-      "Das Deck wurde nicht gespeichert. Deine Eingaben sind noch da, bitte versuche es erneut.",
   },
   deletion: {
     title: "Dieses Deck löschen?",
     body: "Deine Legungen bleiben und behalten den Namen des Decks. Das lässt sich nicht rückgängig machen.",
     confirm: "Deck löschen",
     success: "Deck gelöscht",
-  },
-  notFound: {
-    title: "Dieses Deck ist nicht mehr da",
-    body: "Es wurde gelöscht. Deine Legungen behalten seinen Namen.",
   },
 }

@@ -9,7 +9,7 @@ export const home: Translations["home"] = {
     night: "Guten Abend, {{penName}}",
   },
   settings: "Einstellungen",
-  messageHeading: "Heute für dich · {{archetype}}",
+  messageHeading: "Heute · {{archetype}}",
   latestReadings: "Letzte Legungen",
   empty: {
     title: "Deine erste Seite wartet",

@@ -43,18 +43,12 @@ export const decks = {
     notes: "Notes",
     notesPlaceholder: "Where it came from, how it speaks to you…",
     markAcquired: "Mark as acquired",
-    acquired: "Moved to your decks",
     saved: "Deck saved",
-    saveFailed: "The deck wasn’t saved. Everything you wrote is still here, so please try again.",
   },
   deletion: {
     title: "Delete this deck?",
     body: "Your readings stay, and keep the deck’s name. This can’t be undone.",
     confirm: "Delete deck",
     success: "Deck deleted",
-  },
-  notFound: {
-    title: "This deck is no longer here",
-    body: "It has been deleted. Your readings keep its name.",
   },
 }

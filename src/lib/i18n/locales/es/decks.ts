@@ -45,18 +45,12 @@ export const decks: Translations["decks"] = {
     notes: "Notas",
     notesPlaceholder: "De dónde viene, cómo te habla…",
     markAcquired: "Marcar como adquirida",
-    acquired: "Ya está entre tus barajas",
     saved: "Baraja guardada",
-    saveFailed: "La baraja no se ha guardado. Lo que escribiste sigue aquí; vuelve a intentarlo.",
   },
   deletion: {
     title: "¿Eliminar esta baraja?",
     body: "Tus lecturas se quedan y conservan el nombre de la baraja. No se puede deshacer.",
     confirm: "Eliminar baraja",
     success: "Baraja eliminada",
-  },
-  notFound: {
-    title: "Esta baraja ya no está aquí",
-    body: "Se ha eliminado. Tus lecturas conservan su nombre.",
   },
 }

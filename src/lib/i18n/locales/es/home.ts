@@ -9,7 +9,7 @@ export const home: Translations["home"] = {
     night: "Buenas noches, {{penName}}",
   },
   settings: "Ajustes",
-  messageHeading: "Hoy, para ti · {{archetype}}",
+  messageHeading: "Hoy · {{archetype}}",
   latestReadings: "Últimas lecturas",
   empty: {
     title: "Tu primera página te espera",

@@ -45,18 +45,12 @@ export const decks: Translations["decks"] = {
     notes: "Notes",
     notesPlaceholder: "D’où il vient, comment il te parle…",
     markAcquired: "Marquer comme acquis",
-    acquired: "Ajouté à tes jeux",
     saved: "Jeu enregistré",
-    saveFailed: "Le jeu n’a pas été enregistré. Ce que tu as écrit est toujours là, réessaie.",
   },
   deletion: {
     title: "Supprimer ce jeu ?",
     body: "Tes tirages restent et gardent le nom du jeu. C’est définitif.",
     confirm: "Supprimer le jeu",
     success: "Jeu supprimé",
-  },
-  notFound: {
-    title: "Ce jeu n’est plus là",
-    body: "Il a été supprimé. Tes tirages gardent son nom.",
   },
 }

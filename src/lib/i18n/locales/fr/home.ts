@@ -9,7 +9,7 @@ export const home: Translations["home"] = {
     night: "Bonsoir, {{penName}}",
   },
   settings: "Réglages",
-  messageHeading: "Aujourd’hui, pour toi · {{archetype}}",
+  messageHeading: "Aujourd’hui · {{archetype}}",
   latestReadings: "Derniers tirages",
   empty: {
     title: "Ta première page t’attend",

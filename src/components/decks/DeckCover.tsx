@@ -1,0 +1,34 @@
+import { View } from "react-native"
+
+import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { PhotoImage } from "@/components/photos/PhotoImage"
+import { GradientFill } from "@/components/ui/GradientFill"
+import { getCardHue } from "@/lib/cardArt/cardDesign"
+import type { DeckContent } from "@/lib/decks/schema"
+
+/** A card's width as a fraction of the cover's height. */
+const CARD_WIDTH_RATIO = 0.42
+
+type DeckCoverProps = { content: DeckContent; height: number }
+
+/** The first photo. A deck without one, or whose photo has not arrived yet, gets a fan of cards. */
+export function DeckCover({ content: { name, photos }, height }: DeckCoverProps) {
+  const [coverPhoto] = photos
+  const cardFan = (
+    <View className="size-full items-center justify-center">
+      <GradientFill hue={getCardHue({ name, cardKey: null })} />
+      <View className="absolute inset-0 bg-shadow" />
+      <DecorativeCardFan seed={name} cardWidth={height * CARD_WIDTH_RATIO} />
+    </View>
+  )
+
+  return (
+    <View style={{ height }}>
+      {coverPhoto ? (
+        <PhotoImage photoId={coverPhoto.id} placeholder={cardFan} className="size-full" />
+      ) : (
+        cardFan
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,42 @@
+import { FlashList } from "@shopify/flash-list"
+import type { ReactElement } from "react"
+import { useWindowDimensions, View } from "react-native"
+
+import type { Deck } from "@/lib/decks/schema"
+import { SCREEN_PADDING, useContentWidth, useListContentStyle } from "@/lib/theme/layout"
+
+import { DeckTile } from "./DeckTile"
+
+/** In points. */
+const TILE_MARGIN = 6
+const MIN_COLUMN_WIDTH = 140
+const MAX_COVER_HEIGHT = 200
+
+type DeckGridProps = { decks: Deck[]; emptyState: ReactElement }
+
+export function DeckGrid({ decks, emptyState }: DeckGridProps) {
+  const contentStyle = useListContentStyle()
+  const { fontScale } = useWindowDimensions()
+  const gridWidth = useContentWidth() + 2 * TILE_MARGIN
+  const columnCount = Math.max(
+    1,
+    Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+  )
+  const coverHeight = Math.min(MAX_COVER_HEIGHT, gridWidth / columnCount)
+
+  return (
+    <FlashList
+      data={decks}
+      numColumns={columnCount}
+      keyExtractor={deck => deck.id}
+      renderItem={({ item }) => (
+        <View className="grow" style={{ padding: TILE_MARGIN }}>
+          <DeckTile deck={item} coverHeight={coverHeight} />
+        </View>
+      )}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[contentStyle, { paddingHorizontal: SCREEN_PADDING - TILE_MARGIN }]}
+    />
+  )
+}

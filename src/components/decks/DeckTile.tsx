@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { RecordStateTags } from "@/components/journal/RecordStateTags"
+import { Surface } from "@/components/ui/Surface"
+import { Tag } from "@/components/ui/Tag"
+import { Text } from "@/components/ui/Text"
+import type { Deck } from "@/lib/decks/schema"
+
+import { DeckCover } from "./DeckCover"
+
+const MAX_VISIBLE_THEME_COUNT = 3
+
+type DeckTileProps = { deck: Deck; coverHeight: number }
+
+export function DeckTile({ deck, coverHeight }: DeckTileProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { name, kind, themes } = deck.content
+  const hiddenThemeCount = themes.length - MAX_VISIBLE_THEME_COUNT
+
+  return (
+    <Surface
+      onPress={() => navigation.navigate("DeckEditor", { deckId: deck.id })}
+      className="grow overflow-hidden p-0"
+    >
+      <DeckCover content={deck.content} height={coverHeight} />
+      <View className="gap-1.5 p-3">
+        <Text variant="subheading" numberOfLines={3}>
+          {name}
+        </Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          {themes.length === 0 && <Tag tone="muted" label={t(`decks.kinds.${kind}`)} />}
+          {themes.slice(0, MAX_VISIBLE_THEME_COUNT).map((theme, index) => (
+            <Tag key={index} label={theme} />
+          ))}
+          {hiddenThemeCount > 0 && <Tag tone="muted" label={`+${hiddenThemeCount}`} />}
+        </View>
+        <RecordStateTags record={deck} />
+      </View>
+    </Surface>
+  )
+}

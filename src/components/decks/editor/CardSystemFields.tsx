@@ -1,0 +1,45 @@
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { Chip } from "@/components/ui/Chip"
+import { ChipRow } from "@/components/ui/ChipRow"
+import { SegmentedControl } from "@/components/ui/SegmentedControl"
+import { KIND_CARD_SYSTEMS } from "@/lib/decks/form"
+import { DECK_KINDS, type DeckKind } from "@/lib/decks/schema"
+import type { DeckForm } from "@/lib/decks/useDeckForm"
+
+import { FieldGroup } from "./FieldGroup"
+
+type CardSystemFieldsProps = { form: DeckForm }
+
+export function CardSystemFields({ form: { control, setValue } }: CardSystemFieldsProps) {
+  const { t } = useTranslation()
+  const [selectedKind, selectedSystem] = useWatch({ control, name: ["kind", "cardSystem"] })
+
+  function selectKind(kind: DeckKind) {
+    if (kind === selectedKind) return
+    setValue("kind", kind)
+    setValue("cardSystem", KIND_CARD_SYSTEMS[kind][0])
+  }
+
+  return (
+    <FieldGroup label={t("decks.editor.kind")}>
+      <SegmentedControl
+        options={DECK_KINDS.map(kind => ({ value: kind, label: t(`decks.kinds.${kind}`) }))}
+        value={selectedKind}
+        onChange={selectKind}
+      />
+      <ChipRow role="radiogroup" aria-label={t("decks.editor.cardSystem")}>
+        {KIND_CARD_SYSTEMS[selectedKind].map(cardSystem => (
+          <Chip
+            key={cardSystem}
+            role="radio"
+            label={t(`cards.systems.${cardSystem}`)}
+            isSelected={cardSystem === selectedSystem}
+            onPress={() => setValue("cardSystem", cardSystem)}
+          />
+        ))}
+      </ChipRow>
+    </FieldGroup>
+  )
+}

@@ -1,0 +1,96 @@
+import PackageCheck from "lucide-react-native/icons/package-check"
+import Trash from "lucide-react-native/icons/trash"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { DeckCover } from "@/components/decks/DeckCover"
+import { ControlledTextField } from "@/components/drafts/ControlledTextField"
+import { EditorHeader } from "@/components/drafts/EditorHeader"
+import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
+import { DeleteRecordDialog } from "@/components/journal/DeleteRecordDialog"
+import { Button } from "@/components/ui/Button"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import type { DeckFormValues } from "@/lib/decks/form"
+import { MAX_DECK_NAME_LENGTH, MAX_DECK_NOTES_LENGTH, type Deck } from "@/lib/decks/schema"
+import { useDeckForm } from "@/lib/decks/useDeckForm"
+import type { DraftSession } from "@/lib/drafts/schema"
+
+import { CardCountField } from "./CardCountField"
+import { CardSystemFields } from "./CardSystemFields"
+import { DeckPhotoField } from "./DeckPhotoField"
+import { StatusField } from "./StatusField"
+import { ThemesField } from "./ThemesField"
+
+type DeckEditorProps = { session: DraftSession<DeckFormValues>; onSaved: (deck: Deck) => void }
+
+export function DeckEditor({ session, onSaved }: DeckEditorProps) {
+  const { t } = useTranslation()
+  const { form, draft, storedDeck, submitForm, markAsAcquired } = useDeckForm(session, onSaved)
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
+  const isNew = session.baseVersion === null
+  const title = t(isNew ? "decks.editor.newTitle" : "decks.editor.editTitle")
+  const openDeleteDialog = () => setIsDeleteDialogOpen(true)
+
+  return (
+    <ScrollScreen
+      header={<EditorHeader title={title} draft={draft} onSave={submitForm} />}
+      className="gap-4.5"
+    >
+      {session.isRestored && <RestoredDraftNotice />}
+      {storedDeck && (
+        <View className="overflow-hidden rounded-panel">
+          <DeckCover content={storedDeck.content} height={164} />
+        </View>
+      )}
+      <ControlledTextField
+        control={form.control}
+        name="name"
+        variant="title"
+        label={t("decks.editor.name")}
+        placeholder={t("decks.editor.name")}
+        characterLimit={MAX_DECK_NAME_LENGTH}
+        autoCapitalize="words"
+        autoFocus={isNew && !session.isRestored}
+      />
+      {storedDeck?.content.status === "wished" ? (
+        <Button
+          variant="secondary"
+          icon={PackageCheck}
+          label={t("decks.editor.markAcquired")}
+          isDisabled={draft.isTaskRunning}
+          onPress={markAsAcquired}
+        />
+      ) : (
+        <StatusField form={form} />
+      )}
+      <CardSystemFields form={form} />
+      <CardCountField form={form} />
+      <DeckPhotoField form={form} runWithStoredDraft={draft.runWithStoredDraft} />
+      <ThemesField form={form} />
+      <ControlledTextField
+        control={form.control}
+        name="notes"
+        multiline
+        label={t("decks.editor.notes")}
+        placeholder={t("decks.editor.notesPlaceholder")}
+        characterLimit={MAX_DECK_NOTES_LENGTH}
+      />
+      {storedDeck && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t("common.delete")}
+          onPress={openDeleteDialog}
+        />
+      )}
+      {storedDeck && isDeleteDialogOpen && (
+        <DeleteRecordDialog
+          record={storedDeck}
+          onClose={() => setIsDeleteDialogOpen(false)}
+          onDeleted={draft.discardDraft}
+        />
+      )}
+    </ScrollScreen>
+  )
+}

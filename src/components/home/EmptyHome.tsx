@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next"
+
+import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DormantBanner } from "@/components/journal/DormantBanner"
+import { EmptyState } from "@/components/ui/EmptyState"
+
+import { NewReadingAction } from "./NewReadingAction"
+
+type EmptyHomeProps = { isJournalEmpty: boolean }
+
+/** Also shown when the journal has readings but all of them are dormant. */
+export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
+  const { t } = useTranslation()
+
+  return (
+    <EmptyState
+      illustration={<DecorativeCardFan cardWidth={76} />}
+      title={t(isJournalEmpty ? "home.empty.title" : "home.empty.dormantTitle")}
+      body={t("home.empty.body")}
+      className="gap-4 py-0"
+    >
+      <NewReadingAction />
+      <DormantBanner />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from "@react-navigation/native"
+import Plus from "lucide-react-native/icons/plus"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { QuotaBadge } from "@/components/billing/QuotaBadge"
+import { Button } from "@/components/ui/Button"
+
+export function NewReadingAction() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  return (
+    <View>
+      <Button
+        icon={Plus}
+        label={t("reading.new")}
+        onPress={() => navigation.navigate("ReadingEditor")}
+      />
+      <QuotaBadge />
+    </View>
+  )
+}

@@ -1,0 +1,95 @@
+import { z } from "zod"
+
+import { MAJOR_CARD_COUNT } from "@/lib/cards/catalog"
+import type { CardSystem } from "@/lib/cards/schema"
+import { normalizeName } from "@/lib/text/normalize"
+
+import { deckContentSchema, type DeckContent, type DeckKind, type DeckStatus } from "./schema"
+
+/** The first card system of each kind is its default. */
+export const KIND_CARD_SYSTEMS = {
+  tarot: ["rider_waite", "thoth", "marseille"],
+  oracle: ["custom", "lenormand"],
+} as const satisfies Record<DeckKind, CardSystem[]>
+
+const { shape } = deckContentSchema
+
+const deckFieldsSchema = deckContentSchema.extend({
+  isMajorsOnly: z.boolean(),
+  cardCount: z.string().trim(),
+  /** Themes that are typed but not yet added. Save includes them. */
+  themeInput: z.string(),
+  notes: shape.notes.unwrap(),
+})
+
+export type DeckFormValues = z.infer<typeof deckFieldsSchema>
+
+export const deckFormSchema = deckFieldsSchema
+  .superRefine((values, context) => {
+    const { cardCount, themes } = buildDeckContent(values)
+    const issuesByField = {
+      cardCount: shape.cardCount.safeParse(cardCount).error?.issues[0],
+      themeInput: shape.themes.safeParse(themes).error?.issues[0],
+    }
+    for (const [field, issue] of Object.entries(issuesByField)) {
+      if (issue) context.addIssue({ code: "custom", path: [field], message: issue.message })
+    }
+  })
+  .transform(buildDeckContent)
+
+export function buildNewDeckContent(status: DeckStatus): DeckContent {
+  return {
+    name: "",
+    kind: "tarot",
+    status,
+    cardSystem: KIND_CARD_SYSTEMS.tarot[0],
+    cardCount: null,
+    themes: [],
+    notes: null,
+    photos: [],
+  }
+}
+
+export function buildDeckFormValues(content: DeckContent): DeckFormValues {
+  const { kind, cardSystem, cardCount, notes } = content
+  return {
+    ...content,
+    isMajorsOnly: kind === "tarot" && cardCount === MAJOR_CARD_COUNT,
+    cardCount: cardSystem === "custom" && cardCount !== null ? String(cardCount) : "",
+    themeInput: "",
+    notes: notes ?? "",
+  }
+}
+
+/** Appends the comma-separated themes of `themeInput`, except those already present. */
+export function mergeThemes({ themes, themeInput }: DeckFormValues): string[] {
+  const allThemes = [...themes, ...themeInput.split(",").map(theme => theme.trim())].filter(Boolean)
+  const normalizedThemes = allThemes.map(normalizeName)
+  return allThemes.filter(
+    (theme, index) => normalizedThemes.indexOf(normalizeName(theme)) === index,
+  )
+}
+
+function buildDeckContent(values: DeckFormValues): DeckContent {
+  const { name, kind, status, cardSystem, notes, photos } = values
+  return {
+    name,
+    kind,
+    status,
+    cardSystem,
+    cardCount: getCardCount(values),
+    themes: mergeThemes(values),
+    notes: notes || null,
+    photos,
+  }
+}
+
+function getCardCount({
+  kind,
+  cardSystem,
+  isMajorsOnly,
+  cardCount,
+}: DeckFormValues): number | null {
+  if (kind === "tarot") return isMajorsOnly ? MAJOR_CARD_COUNT : null
+  return cardSystem === "custom" && cardCount !== "" ? Number(cardCount) : null
+}
