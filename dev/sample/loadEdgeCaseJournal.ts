@@ -1,0 +1,65 @@
+import dayjs from "dayjs"
+
+import type { Database } from "@/lib/database/createDatabase"
+import type { Deck } from "@/lib/decks/schema"
+import type { Reading, ReadingContent } from "@/lib/readings/schema"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import type { RecordMetadata } from "@/lib/records/metadata"
+import { putRecords } from "@/lib/records/storage"
+import { createNextVersion } from "@/lib/records/version"
+import { createRecordedInstant } from "@/lib/time/localTime"
+
+import { EDGE_CASE_READINGS, LONGEST_DECK } from "./edgeCases"
+import { createSeededRandom } from "./seededRandom"
+
+// A fixed seed gives each record the same id on every load.
+const ID_SEED = 0xed6e
+
+/** Stores the edge cases, and a conflict copy of one of them that the server has refused. */
+export async function loadEdgeCaseJournal(
+  database: Database,
+  ownerId: string,
+  now: Date,
+): Promise<void> {
+  const random = createSeededRandom(ID_SEED)
+
+  function buildMetadata(): RecordMetadata {
+    return {
+      id: random.createUuid(),
+      ...createNextVersion(null, now),
+      ...buildUnsyncedFields(ownerId),
+    }
+  }
+
+  const deck: Deck = { ...buildMetadata(), recordType: "deck", content: LONGEST_DECK }
+  const readings = Object.values(EDGE_CASE_READINGS).map((fields, index): Reading => ({
+    ...buildMetadata(),
+    recordType: "reading",
+    content: { ...buildEmptyContent(dayjs(now).subtract(index, "day").toDate()), ...fields },
+  }))
+  const conflictCopies = readings.slice(0, 1).map((source): Reading => ({
+    ...source,
+    ...buildMetadata(),
+    conflictSourceId: source.id,
+    syncState: "failed",
+    syncErrorCode: "limit_exceeded",
+  }))
+  await putRecords(database, [deck, ...conflictCopies, ...readings])
+}
+
+function buildEmptyContent(occurredAt: Date): ReadingContent {
+  return {
+    ...createRecordedInstant(occurredAt),
+    question: null,
+    type: "single",
+    customTypeLabel: null,
+    deckId: null,
+    deckNameText: null,
+    interpretation: "",
+    notes: null,
+    followUpDate: null,
+    outcome: null,
+    cards: [],
+    photos: [],
+  }
+}
