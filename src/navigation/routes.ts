@@ -18,7 +18,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   /** `localDate` ("YYYY-MM-DD") presets the day of a new reading. */
   ReadingEditor: { readingId?: string; localDate?: string } | undefined
-  CardPicker: { slotId: string }
+  /** A `slotIndex` equal to the slot count appends a card. */
+  CardPicker: { slotIndex: number }
   /** A dormant reading is shown only with `isOpenedAfterSave`. */
   ReadingDetail: { readingId: string; isOpenedAfterSave?: boolean }
   PhotoViewer: { photos: Photo[]; initialIndex: number }

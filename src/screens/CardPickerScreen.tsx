@@ -1,5 +1,13 @@
-import { Screen } from "@/components/ui/Screen"
+import { CardPicker } from "@/components/cardPicker/CardPicker"
+import { useEditorStore } from "@/lib/editor/store"
+import type { RootScreenProps } from "@/navigation/routes"
 
-export function CardPickerScreen() {
-  return <Screen />
+export function CardPickerScreen({ navigation, route }: RootScreenProps<"CardPicker">) {
+  const form = useEditorStore(state => state.form)
+
+  if (!form) return null
+
+  return (
+    <CardPicker form={form} initialIndex={route.params.slotIndex} onClose={navigation.goBack} />
+  )
 }

@@ -9,4 +9,7 @@ export const validation: Translations["validation"] = {
   invalid: "Bitte prüfe das und versuch es noch einmal.",
   emptyReading: "Füge eine Karte hinzu oder schreibe eine Deutung, um zu speichern.",
   futureDate: "Wähle einen Zeitpunkt, der nicht in der Zukunft liegt.",
+  cardNameTooLong: "Der Name einer Karte darf bis zu 80 Zeichen haben.",
+  positionTooLong: "Eine Position darf bis zu 60 Zeichen haben.",
+  tooManyCards: "Eine Legung fasst bis zu 100 Karten.",
 }

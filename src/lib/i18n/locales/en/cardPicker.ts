@@ -1,1 +1,32 @@
-export const cardPicker = {}
+export const cardPicker = {
+  progress: "Card {{number}} of {{total}}",
+  search: "Card name",
+  categories: {
+    recent: "Recent",
+    major: "Major",
+    lenormand: "All cards",
+  },
+  tarotHint: "Several at once? Try “3oC, tower rx, HP”.",
+  commaHint: "Several at once? Put commas between them.",
+  emptyDeck: {
+    title: "Type the card’s name",
+    body: "Duskleaf remembers this deck’s cards and suggests them next time.",
+  },
+  drawnTwice: "drawn twice",
+  drawCount_one: "drawn once",
+  drawCount_other: "drawn {{count}} times",
+  alreadyPlaced: "Already in this reading",
+  addAsWritten: "Add “{{name}}” as written",
+  keepAsWritten: "Keep as written",
+  asWritten: "As written",
+  ambiguous: "Which card do you mean?",
+  addCards_one: "Add this card",
+  addCards_other: "Add {{count}} cards",
+  otherDeck: "Take from another deck",
+  position: "Position",
+  positionPlaceholder: "Such as “Advice”",
+  replace: "Choose a different card",
+  moveEarlier: "Move earlier",
+  moveLater: "Move later",
+  remove: "Remove card",
+}

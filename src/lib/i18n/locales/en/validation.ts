@@ -7,4 +7,7 @@ export const validation = {
   invalid: "Please check this and try again.",
   emptyReading: "Add a card or write an interpretation to save.",
   futureDate: "Choose a time that isn’t in the future.",
+  cardNameTooLong: "A card’s name can have up to 80 characters.",
+  positionTooLong: "A position can have up to 60 characters.",
+  tooManyCards: "A reading can hold up to 100 cards.",
 }

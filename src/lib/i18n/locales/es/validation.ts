@@ -9,4 +9,7 @@ export const validation: Translations["validation"] = {
   invalid: "Revisa esto e inténtalo de nuevo.",
   emptyReading: "Añade una carta o escribe una interpretación para guardar.",
   futureDate: "Elige un momento que no esté en el futuro.",
+  cardNameTooLong: "El nombre de una carta puede tener hasta 80 caracteres.",
+  positionTooLong: "Una posición puede tener hasta 60 caracteres.",
+  tooManyCards: "Una lectura admite hasta 100 cartas.",
 }

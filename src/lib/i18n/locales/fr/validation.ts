@@ -9,4 +9,7 @@ export const validation: Translations["validation"] = {
   invalid: "Vérifie ceci et réessaie.",
   emptyReading: "Ajoute une carte ou écris une interprétation pour enregistrer.",
   futureDate: "Choisis un moment qui n’est pas dans le futur.",
+  cardNameTooLong: "Le nom d’une carte peut compter jusqu’à 80 caractères.",
+  positionTooLong: "Une position peut compter jusqu’à 60 caractères.",
+  tooManyCards: "Un tirage peut contenir jusqu’à 100 cartes.",
 }

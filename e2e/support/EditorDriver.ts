@@ -1,0 +1,45 @@
+import type { Locator, Page } from "@playwright/test"
+import type { TFunction } from "i18next"
+
+import type { ReadingType } from "@/lib/readings/schema"
+
+/** Operates the reading editor and the card picker. */
+export class EditorDriver {
+  readonly searchBox: Locator
+  readonly interpretation: Locator
+
+  constructor(
+    private readonly page: Page,
+    private readonly t: TFunction,
+  ) {
+    this.searchBox = page.getByRole("searchbox", { name: t("cardPicker.search") })
+    this.interpretation = page.locator("[contenteditable=true]")
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole("button", { name, exact: true }).last()
+  }
+
+  getEmptySlot(): Locator {
+    return this.page.getByRole("button", { name: this.t("editor.slots.choose") }).first()
+  }
+
+  async openNewReading(): Promise<void> {
+    await this.getButton(this.t("reading.new")).click()
+    await this.interpretation.waitFor()
+  }
+
+  async fillQuestion(question: string): Promise<void> {
+    await this.page.getByRole("textbox", { name: this.t("editor.question") }).fill(question)
+  }
+
+  async selectType(type: ReadingType): Promise<void> {
+    await this.page.getByRole("radio", { name: this.t(`reading.types.${type}`) }).click()
+  }
+
+  async enterCards(line: string): Promise<void> {
+    await this.getEmptySlot().click()
+    await this.searchBox.fill(line)
+    await this.searchBox.press("Enter")
+  }
+}

@@ -1,0 +1,69 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { Chip } from "@/components/ui/Chip"
+import { ChipRow } from "@/components/ui/ChipRow"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { Text } from "@/components/ui/Text"
+import { listCategories, listCategoryCards, type CardCategory } from "@/lib/cardPicker/categories"
+import { getTermName } from "@/lib/cards/cardNames"
+import type { CardChoice } from "@/lib/cards/parseCardEntry"
+
+import { SuggestionList, type SuggestionListProps } from "./SuggestionList"
+
+type CardBrowserProps = Pick<SuggestionListProps, "context" | "placedCards" | "onSelect"> & {
+  recentCards: CardChoice[]
+}
+
+export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserProps) {
+  const { t } = useTranslation()
+  const categories = listCategories(context, recentCards.length > 0)
+  const [selectedCategory, setSelectedCategory] = useState(categories[0])
+
+  function getCategoryLabel(category: CardCategory) {
+    if (category === "recent" || category === "major" || category === "lenormand") {
+      return t(`cardPicker.categories.${category}`)
+    }
+    return getTermName(category, context.cardSystem, context.language)
+  }
+
+  const hint = (
+    <Text variant="caption" tone="muted" className="pb-1 font-body">
+      {t(categories.includes("cups") ? "cardPicker.tarotHint" : "cardPicker.commaHint")}
+    </Text>
+  )
+  const emptyState = (
+    <EmptyState
+      illustration={<DecorativeCardFan cardWidth={56} />}
+      title={t("cardPicker.emptyDeck.title")}
+      body={t("cardPicker.emptyDeck.body")}
+    />
+  )
+
+  return (
+    <>
+      {categories.length > 0 && (
+        <ChipRow role="radiogroup">
+          {categories.map(category => (
+            <Chip
+              key={category}
+              role="radio"
+              label={getCategoryLabel(category)}
+              isSelected={category === selectedCategory}
+              onPress={() => setSelectedCategory(category)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <SuggestionList
+        key={selectedCategory}
+        cards={listCategoryCards(selectedCategory, context, recentCards)}
+        context={context}
+        header={hint}
+        footer={categories.length === 0 && recentCards.length === 0 ? emptyState : null}
+        {...listProps}
+      />
+    </>
+  )
+}

@@ -1,0 +1,120 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { FieldMessage } from "@/components/ui/FieldMessage"
+import { SearchField } from "@/components/ui/SearchField"
+import { Tag } from "@/components/ui/Tag"
+import { getLineSelections, parseCardLine, type EntryChoices } from "@/lib/cardPicker/parseCardLine"
+import { useDeckCards } from "@/lib/cardPicker/queries"
+import type { CardSelection } from "@/lib/cardPicker/schema"
+import type { CardChoice } from "@/lib/cards/parseCardEntry"
+import type { DeckReference } from "@/lib/decks/deckName"
+import { useDecks } from "@/lib/decks/queries"
+import { createDeckReference } from "@/lib/editor/deckReference"
+import { getSlotLabel } from "@/lib/editor/positions"
+import type { CardSlot } from "@/lib/editor/schema"
+import { listTargetIndexes, type CardAssignment } from "@/lib/editor/slots"
+import { MAX_CARD_COUNT } from "@/lib/readings/schema"
+
+import { AddAsWrittenRow } from "./AddAsWrittenRow"
+import { CardBrowser } from "./CardBrowser"
+import { LinePreview } from "./LinePreview"
+import { SecondDeckButton } from "./SecondDeckButton"
+import { SuggestionList } from "./SuggestionList"
+
+type CardSearchProps = {
+  readingDeck: DeckReference
+  slots: CardSlot[]
+  slotIndex: number
+  onAdd: (assignments: CardAssignment[]) => void
+}
+
+export function CardSearch({ readingDeck, slots, slotIndex, onAdd }: CardSearchProps) {
+  const { t } = useTranslation()
+  const [input, setInput] = useState("")
+  const [choices, setChoices] = useState<EntryChoices>({})
+  const [deckId, setDeckId] = useState(slots[slotIndex]?.card?.deckId ?? null)
+  const otherCards = slots.flatMap(({ card }, index) => (card && index !== slotIndex ? [card] : []))
+  const secondDeck = useDecks().data?.find(({ id }) => id === deckId)
+  const { context, recentCards, isPending } = useDeckCards(
+    secondDeck ? createDeckReference(secondDeck) : readingDeck,
+  )
+  const { entries, freeTextCard, errorCode } = parseCardLine(
+    input,
+    context,
+    MAX_CARD_COUNT - otherCards.length,
+  )
+  const [firstEntry] = entries
+
+  function addSelections(selections: CardSelection[]) {
+    setInput("")
+    setChoices({})
+    onAdd(
+      selections.map(({ card, position }) => ({
+        card: { ...card, deckId: secondDeck?.id ?? null },
+        position,
+      })),
+    )
+  }
+
+  function addCard(card: CardChoice) {
+    addSelections([{ card, position: null }])
+  }
+
+  function submitLine() {
+    const selections = getLineSelections(entries, choices)
+    if (selections) addSelections(selections)
+  }
+
+  const listProps = {
+    context,
+    placedCards: otherCards.filter(card => card.deckId === deckId),
+    onSelect: addCard,
+  }
+
+  function renderResults() {
+    if (errorCode) return <FieldMessage error={t(`validation.${errorCode}`)} />
+    if (!firstEntry)
+      return !isPending && <CardBrowser key={deckId} recentCards={recentCards} {...listProps} />
+
+    const footer = freeTextCard && <AddAsWrittenRow card={freeTextCard} onSelect={addCard} />
+    if (entries.length === 1 && firstEntry.position === null) {
+      return <SuggestionList cards={firstEntry.candidates} footer={footer} {...listProps} />
+    }
+    const slotLabels = listTargetIndexes(slots, slotIndex, entries.length).map(index =>
+      getSlotLabel(slots[index], index, t),
+    )
+    return (
+      <LinePreview
+        entries={entries}
+        slotLabels={slotLabels}
+        choices={choices}
+        footer={footer}
+        onChoicesChange={setChoices}
+        onSubmit={submitLine}
+      />
+    )
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        <SearchField
+          autoFocus
+          autoCapitalize={context.cardSystem === "custom" ? "words" : "none"}
+          enterKeyHint="done"
+          submitBehavior="submit"
+          label={t("cardPicker.search")}
+          value={input}
+          onChangeText={setInput}
+          onSubmitEditing={submitLine}
+          className="flex-1"
+        />
+        <SecondDeckButton readingDeck={readingDeck} deckId={deckId} onChange={setDeckId} />
+      </View>
+      {secondDeck && <Tag label={secondDeck.content.name} className="self-start" />}
+      {renderResults()}
+    </>
+  )
+}

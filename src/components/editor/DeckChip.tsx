@@ -1,0 +1,72 @@
+import Layers from "lucide-react-native/icons/layers"
+import PencilLine from "lucide-react-native/icons/pencil-line"
+import { useState } from "react"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/ui/Button"
+import { Chip } from "@/components/ui/Chip"
+import { OptionSheet } from "@/components/ui/OptionSheet"
+import { getDeckName, type DeckReference } from "@/lib/decks/deckName"
+import { useDecks } from "@/lib/decks/queries"
+import { createDeckReference, filterOwnedDecks, resolveDeckName } from "@/lib/editor/deckReference"
+import type { ReadingForm } from "@/lib/editor/schema"
+import { applyDeck } from "@/lib/editor/slotDecks"
+import { setSlots } from "@/lib/editor/slots"
+
+import { DeckNameDialog } from "./DeckNameDialog"
+
+type DeckChipProps = { form: ReadingForm }
+
+export function DeckChip({ form }: DeckChipProps) {
+  const { t } = useTranslation()
+  const { data: decks = [] } = useDecks()
+  const reference = useWatch({ control: form.control, name: "deck" })
+  const [overlay, setOverlay] = useState<"list" | "name" | null>(null)
+  const ownedDecks = filterOwnedDecks(decks)
+  const deckName = getDeckName(reference, decks)
+  const freeTextName = reference.deckId ? null : deckName
+
+  function selectDeck(nextReference: DeckReference) {
+    const deck = decks.find(({ id }) => id === nextReference.deckId)
+    setOverlay(null)
+    form.setValue("deck", nextReference)
+    setSlots(form, applyDeck(form.getValues("slots"), deck))
+  }
+
+  return (
+    <>
+      <Chip
+        icon={Layers}
+        label={deckName ?? t("editor.deck.choose")}
+        aria-label={deckName ? `${t("editor.deck.title")}, ${deckName}` : undefined}
+        onPress={() => setOverlay(ownedDecks.length > 0 ? "list" : "name")}
+      />
+      <OptionSheet
+        isOpen={overlay === "list"}
+        onClose={() => setOverlay(null)}
+        title={t("editor.deck.title")}
+        options={[
+          ...ownedDecks.map(deck => ({ value: deck.id, label: deck.content.name })),
+          { value: null, label: t("editor.deck.none") },
+        ]}
+        value={freeTextName ? undefined : reference.deckId}
+        onChange={deckId => selectDeck(createDeckReference(decks.find(({ id }) => id === deckId)))}
+      >
+        <Button
+          variant="secondary"
+          icon={PencilLine}
+          label={t("editor.deck.other")}
+          onPress={() => setOverlay("name")}
+        />
+      </OptionSheet>
+      {overlay === "name" && (
+        <DeckNameDialog
+          initialName={freeTextName ?? ""}
+          onConfirm={name => selectDeck(resolveDeckName(name, ownedDecks))}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,67 @@
+import PencilLine from "lucide-react-native/icons/pencil-line"
+import { useState } from "react"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { ControlledTextField } from "@/components/drafts/ControlledTextField"
+import { PhotoField } from "@/components/photos/PhotoField"
+import { Chip } from "@/components/ui/Chip"
+import type { ReadingForm, ReadingFormValues } from "@/lib/editor/schema"
+import type { PhotoFieldOptions } from "@/lib/photos/usePhotoField"
+import {
+  MAX_NOTES_LENGTH,
+  MAX_OUTCOME_LENGTH,
+  MAX_READING_PHOTO_COUNT,
+} from "@/lib/readings/schema"
+
+import { FollowUpChip } from "./FollowUpChip"
+
+type OptionalFieldsProps = Pick<PhotoFieldOptions, "runWithStoredDraft"> & {
+  form: ReadingForm
+  initialValues: ReadingFormValues
+}
+
+export function OptionalFields({ form, initialValues, runWithStoredDraft }: OptionalFieldsProps) {
+  const { t } = useTranslation()
+  const photos = useWatch({ control: form.control, name: "photos" })
+  const [areNotesVisible, setAreNotesVisible] = useState(initialValues.notes !== "")
+
+  return (
+    <>
+      {areNotesVisible && (
+        <ControlledTextField
+          control={form.control}
+          name="notes"
+          multiline
+          autoFocus={initialValues.notes === ""}
+          label={t("reading.notes")}
+          characterLimit={MAX_NOTES_LENGTH}
+        />
+      )}
+      {initialValues.outcome !== "" && (
+        <ControlledTextField
+          control={form.control}
+          name="outcome"
+          multiline
+          label={t("editor.outcome")}
+          characterLimit={MAX_OUTCOME_LENGTH}
+        />
+      )}
+      <PhotoField
+        photos={photos}
+        maxCount={MAX_READING_PHOTO_COUNT}
+        onChange={nextPhotos => form.setValue("photos", nextPhotos)}
+        runWithStoredDraft={runWithStoredDraft}
+      >
+        {!areNotesVisible && (
+          <Chip
+            icon={PencilLine}
+            label={t("reading.notes")}
+            onPress={() => setAreNotesVisible(true)}
+          />
+        )}
+        <FollowUpChip form={form} />
+      </PhotoField>
+    </>
+  )
+}

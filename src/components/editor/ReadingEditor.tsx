@@ -1,0 +1,77 @@
+import { useRef } from "react"
+import type { FieldErrors } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
+
+import { ControlledTextField } from "@/components/drafts/ControlledTextField"
+import { EditorHeader } from "@/components/drafts/EditorHeader"
+import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import type { DraftSession } from "@/lib/drafts/schema"
+import type { ReadingFormValues } from "@/lib/editor/schema"
+import { useReadingEditor } from "@/lib/editor/useReadingEditor"
+import { MAX_QUESTION_LENGTH } from "@/lib/readings/schema"
+
+import { DeckChip } from "./DeckChip"
+import { InterpretationField } from "./InterpretationField"
+import { OptionalFields } from "./OptionalFields"
+import { QuotaNotice } from "./QuotaNotice"
+import { SlotsField } from "./SlotsField"
+import { TimeChip } from "./TimeChip"
+import { TimeNotice } from "./TimeNotice"
+import { TypeField } from "./TypeField"
+
+type ReadingEditorProps = { session: DraftSession<ReadingFormValues> }
+
+/** Subscribes to no form value. Each field does, so a keystroke renders only its own field. */
+export function ReadingEditor({ session }: ReadingEditorProps) {
+  const { t } = useTranslation()
+  const { form, draft, quotaRenewsAt, saveValues } = useReadingEditor(session)
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const title = session.baseVersion ? t("editor.editTitle") : t("reading.new")
+
+  // The form focuses an invalid text field, which scrolls to it. These two fields take no focus.
+  function revealErrors(errors: FieldErrors<ReadingFormValues>) {
+    if (errors.time || errors.slots) scrollRef.current?.scrollTo({ y: 0 })
+  }
+
+  function submitForm() {
+    void form.handleSubmit(saveValues, revealErrors)()
+  }
+
+  return (
+    <ScrollScreen
+      scrollRef={scrollRef}
+      header={<EditorHeader title={title} draft={draft} onSave={submitForm} />}
+      className="gap-2.5"
+    >
+      {session.isRestored && <RestoredDraftNotice />}
+      {quotaRenewsAt && <QuotaNotice renewsAt={quotaRenewsAt} />}
+      <View className="flex-row flex-wrap gap-x-2">
+        <TimeChip form={form} />
+        <DeckChip form={form} />
+      </View>
+      <TimeNotice form={form} />
+      <ControlledTextField
+        control={form.control}
+        name="question"
+        variant="title"
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
+        label={t("editor.question")}
+        placeholder={t("editor.questionPlaceholder")}
+        characterLimit={MAX_QUESTION_LENGTH}
+      />
+      <TypeField form={form} />
+      <SlotsField form={form} />
+      <InterpretationField form={form} />
+      <OptionalFields
+        form={form}
+        initialValues={session.values}
+        runWithStoredDraft={draft.runWithStoredDraft}
+      />
+    </ScrollScreen>
+  )
+}

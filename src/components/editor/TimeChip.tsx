@@ -1,0 +1,54 @@
+import Clock from "lucide-react-native/icons/clock"
+import { useState } from "react"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { Chip } from "@/components/ui/Chip"
+import {
+  convertFromPickerDate,
+  convertToPickerDate,
+  getMaximumPickerDate,
+} from "@/lib/editor/readingTime"
+import type { ReadingForm } from "@/lib/editor/schema"
+import { useServices } from "@/lib/services"
+import { getRecordedTime } from "@/lib/time/localTime"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { useNow } from "@/lib/time/useNow"
+
+type TimeChipProps = { form: ReadingForm }
+
+export function TimeChip({ form }: TimeChipProps) {
+  const { t } = useTranslation()
+  const { DateTimePicker } = useServices()
+  const { formatRelativeDateTime } = useDateFormatter()
+  const now = useNow()
+  const time = useWatch({ control: form.control, name: "time" })
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const label = formatRelativeDateTime(getRecordedTime(time))
+
+  function confirmDate(pickerDate: Date) {
+    setIsPickerOpen(false)
+    form.setValue("time", convertFromPickerDate(pickerDate, time), { shouldValidate: true })
+  }
+
+  return (
+    <>
+      <Chip
+        icon={Clock}
+        label={label}
+        aria-label={`${t("editor.time")}, ${label}`}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="datetime"
+          title={t("editor.time")}
+          value={convertToPickerDate(time)}
+          maximumDate={getMaximumPickerDate(time, now)}
+          onConfirm={confirmDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  )
+}

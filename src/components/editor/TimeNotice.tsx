@@ -1,0 +1,24 @@
+import Moon from "lucide-react-native/icons/moon"
+import { useController } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { FieldMessage } from "@/components/ui/FieldMessage"
+import { Notice } from "@/components/ui/Notice"
+import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import { useIsPremium } from "@/lib/billing/store"
+import type { ReadingForm } from "@/lib/editor/schema"
+import { translateIssue } from "@/lib/i18n/translateIssue"
+import { useNow } from "@/lib/time/useNow"
+
+type TimeNoticeProps = { form: ReadingForm }
+
+export function TimeNotice({ form }: TimeNoticeProps) {
+  const { t } = useTranslation()
+  const { field, fieldState } = useController({ control: form.control, name: "time" })
+  const isPremium = useIsPremium()
+  const now = useNow()
+  const isDormant = !isPremium && new Date(field.value.occurredAt) < getFreeWindowStart(now)
+
+  if (fieldState.error) return <FieldMessage error={translateIssue(t, fieldState.error)} />
+  return isDormant ? <Notice icon={Moon} body={t("editor.dormantNotice")} /> : null
+}

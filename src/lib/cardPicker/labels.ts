@@ -1,0 +1,28 @@
+import type { TFunction } from "i18next"
+
+import { getCardKeywords } from "@/lib/cards/cardKeywords"
+import { findCatalogCard } from "@/lib/cards/catalog"
+import type { Language } from "@/lib/i18n/languages"
+import type { DrawnCard } from "@/lib/readings/schema"
+
+type LabelledCard = Pick<DrawnCard, "name" | "cardKey" | "reversed">
+
+export function formatCardLabel({ name, reversed }: LabelledCard, t: TFunction): string {
+  return reversed ? t("common.reversedCard", { name }) : name
+}
+
+/** The keywords for the card's orientation, or "" for a free-text card. */
+export function formatKeywords(card: LabelledCard, language: Language, maxCount?: number): string {
+  const catalogCard = findCatalogCard(card.cardKey)
+  if (!catalogCard) return ""
+  const { upright, reversed } = getCardKeywords(catalogCard.key, language)
+  const text = (card.reversed && reversed.length > 0 ? reversed : upright)
+    .slice(0, maxCount)
+    .join(", ")
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
+export function formatDrawCount(count: number, t: TFunction): string {
+  if (count === 0) return ""
+  return count === 2 ? t("cardPicker.drawnTwice") : t("cardPicker.drawCount", { count })
+}

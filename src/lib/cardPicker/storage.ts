@@ -1,0 +1,77 @@
+import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from "kysely"
+
+import type { Database } from "@/lib/database/createDatabase"
+import type { Tables } from "@/lib/database/schema"
+import type { DeckReference } from "@/lib/decks/deckName"
+import type { JournalScope } from "@/lib/journal/scope"
+import type { DrawnCard } from "@/lib/readings/schema"
+import { selectVisibleReadings } from "@/lib/readings/visibility"
+
+import type { CardUsage } from "./schema"
+
+const RECENT_DRAW_COUNT = 30
+
+export type RecentCard = Pick<DrawnCard, "name" | "cardKey">
+
+export async function loadCardUsage(
+  database: Database,
+  deck: DeckReference,
+  scope: JournalScope,
+): Promise<CardUsage> {
+  const countedCards = selectVisibleCards(database, scope).select(({ fn }) =>
+    fn.countAll<number>().as("drawCount"),
+  )
+  const catalogRows = await countedCards
+    .select("cardKey")
+    .where("cardKey", "is not", null)
+    .$narrowType<{ cardKey: NotNull }>()
+    .groupBy("cardKey")
+    .execute()
+  const learnedCards = await countedCards
+    // With max(), SQLite takes `name` from the latest draw, and so its latest spelling.
+    .select(({ fn }) => ["name", "normalizedName", fn.max("occurredAt").as("lastDrawnAt")])
+    .where("cardKey", "is", null)
+    .where(isDrawnFromDeck(deck))
+    .groupBy("normalizedName")
+    .orderBy("drawCount", "desc")
+    .orderBy("lastDrawnAt", "desc")
+    .execute()
+  return {
+    drawCounts: Object.fromEntries(catalogRows.map(row => [row.cardKey, row.drawCount])),
+    learnedCards,
+  }
+}
+
+/** The distinct cards among the deck's latest draws, newest first. */
+export async function listRecentCards(
+  database: Database,
+  deck: DeckReference,
+  scope: JournalScope,
+): Promise<RecentCard[]> {
+  const rows = await selectVisibleCards(database, scope)
+    .select(["name", "normalizedName", "cardKey"])
+    .where(isDrawnFromDeck(deck))
+    .orderBy("occurredAt", "desc")
+    .limit(RECENT_DRAW_COUNT)
+    .execute()
+  const cardsByIdentity = new Map(
+    rows.map(({ name, normalizedName, cardKey }) => [cardKey ?? normalizedName, { name, cardKey }]),
+  )
+  return [...cardsByIdentity.values()]
+}
+
+function selectVisibleCards(
+  database: Database,
+  scope: JournalScope,
+): SelectQueryBuilder<Tables, "readings" | "drawnCards", object> {
+  return selectVisibleReadings(database, scope)
+    .where("isConflictCopy", "=", 0)
+    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
+}
+
+function isDrawnFromDeck({ deckId, deckNameText }: DeckReference): RawBuilder<boolean> {
+  const cardDeckId = sql`coalesce(drawnCards.deckId, readings.deckId)`
+  return deckId
+    ? sql`${cardDeckId} = ${deckId}`
+    : sql`${cardDeckId} is null and readings.deckNameText is ${deckNameText}`
+}

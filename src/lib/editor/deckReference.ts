@@ -1,0 +1,17 @@
+import type { DeckReference } from "@/lib/decks/deckName"
+import type { Deck } from "@/lib/decks/schema"
+import { normalizeName } from "@/lib/text/normalize"
+
+export function filterOwnedDecks(decks: Deck[]): Deck[] {
+  return decks.filter(deck => deck.content.status === "owned")
+}
+
+export function createDeckReference(deck: Deck | undefined): DeckReference {
+  return { deckId: deck?.id ?? null, deckNameText: deck?.content.name ?? null }
+}
+
+/** Links a typed `name` to the deck that has it, and keeps any other name as free text. */
+export function resolveDeckName(name: string, decks: Deck[]): DeckReference {
+  const deck = decks.find(({ content }) => normalizeName(content.name) === normalizeName(name))
+  return deck ? createDeckReference(deck) : { deckId: null, deckNameText: name || null }
+}

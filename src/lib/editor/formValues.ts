@@ -1,0 +1,66 @@
+import type { TFunction } from "i18next"
+
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/journal/scope"
+import type { ReadingContent } from "@/lib/readings/schema"
+
+import { getTypePositions } from "./positions"
+import { createInitialTime } from "./readingTime"
+import type { ReadingFormValues } from "./schema"
+import { buildSlots, createEmptySlot } from "./slotLayout"
+import { findDefaultDeck } from "./storage"
+
+export async function loadNewFormValues(
+  database: Database,
+  localDate: string | undefined,
+  scope: JournalScope,
+): Promise<ReadingFormValues> {
+  return {
+    time: createInitialTime(scope.now, localDate),
+    deck: await findDefaultDeck(database, scope),
+    question: "",
+    type: "single",
+    customTypeLabel: "",
+    slots: [createEmptySlot()],
+    interpretation: "",
+    notes: "",
+    followUpDate: null,
+    outcome: "",
+    photos: [],
+  }
+}
+
+export function convertToFormValues(content: ReadingContent, t: TFunction): ReadingFormValues {
+  return {
+    time: { occurredAt: content.occurredAt, utcOffsetMinutes: content.utcOffsetMinutes },
+    deck: { deckId: content.deckId, deckNameText: content.deckNameText },
+    question: content.question ?? "",
+    type: content.type,
+    customTypeLabel: content.customTypeLabel ?? "",
+    slots: buildSlots(content.cards, getTypePositions(content.type, t)),
+    interpretation: content.interpretation,
+    notes: content.notes ?? "",
+    followUpDate: content.followUpDate,
+    outcome: content.outcome ?? "",
+    photos: content.photos,
+  }
+}
+
+export function convertToContent(values: ReadingFormValues): ReadingContent {
+  return {
+    ...values.time,
+    ...values.deck,
+    question: values.question || null,
+    type: values.type,
+    customTypeLabel: (values.type === "custom" && values.customTypeLabel) || null,
+    // `order` is the slot's index, so a partly filled spread keeps its shape.
+    cards: values.slots.flatMap(({ id, position, card }, order) =>
+      card ? [{ ...card, id, order, position: position.trim() || null }] : [],
+    ),
+    interpretation: values.interpretation,
+    notes: values.notes || null,
+    followUpDate: values.followUpDate,
+    outcome: values.outcome || null,
+    photos: values.photos,
+  }
+}

@@ -1,0 +1,30 @@
+import type { TFunction } from "i18next"
+
+import type { ReadingType } from "@/lib/readings/schema"
+
+import type { CardSlot } from "./schema"
+
+const THREE_CARD_POSITIONS = ["past", "present", "future"] as const
+const CELTIC_CROSS_POSITIONS = [
+  "situation",
+  "challenge",
+  "root",
+  "recentPast",
+  "goal",
+  "nearFuture",
+  "self",
+  "environment",
+  "hopesAndFears",
+  "result",
+] as const
+
+/** One label for each slot that `type` lays out. */
+export function getTypePositions(type: ReadingType, t: TFunction): string[] {
+  if (type !== "three" && type !== "celtic_cross") return [""]
+  const keys = type === "three" ? THREE_CARD_POSITIONS : CELTIC_CROSS_POSITIONS
+  return keys.map(key => t(`editor.positions.${key}`))
+}
+
+export function getSlotLabel(slot: CardSlot | undefined, index: number, t: TFunction): string {
+  return slot?.position || t("editor.slots.number", { number: index + 1 })
+}
