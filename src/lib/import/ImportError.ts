@@ -1,5 +1,10 @@
 export type ImportErrorCode =
-  "file_too_large" | "too_many_rows" | "too_many_columns" | "invalid_encoding" | "invalid_quotes"
+  | "file_too_large"
+  | "too_many_rows"
+  | "too_many_columns"
+  | "invalid_encoding"
+  | "invalid_quotes"
+  | "no_rows"
 
 /** The whole file is refused. */
 export class ImportError extends Error {

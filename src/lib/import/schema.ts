@@ -46,6 +46,8 @@ export type ImportDeck = { id: string; content: { name: string; cardSystem: Card
 /** `id` is derived from the row's cells, so the same row always has the same id. */
 export type ParsedReading = ReadingContent & { id: string; rowNumber: number }
 
+export type ImportedVersion = { id: string; mutationId: string }
+
 export type SkipReason =
   | "missing_date"
   | "invalid_date"
@@ -55,6 +57,8 @@ export type SkipReason =
   | "no_cards"
   | "invalid_reversal"
   | "too_many_cards"
+  | "question_too_long"
+  | "name_too_long"
   | "text_too_long"
   | "extra_cells"
   | "duplicate"

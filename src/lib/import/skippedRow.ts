@@ -1,5 +1,4 @@
-import { removeUnstorableCharacters } from "@/lib/text/normalize"
-
+import { createExcerpt } from "./excerpt"
 import type { SkippedRow, SkipReason } from "./schema"
 
 const MAX_EXCERPT_LENGTH = 120
@@ -9,7 +8,6 @@ export function createSkippedRow(
   reason: SkipReason,
   cells: string[],
 ): SkippedRow {
-  const text = cells.filter(Boolean).join(" · ").slice(0, MAX_EXCERPT_LENGTH)
-  // The cut may have split a surrogate pair.
-  return { rowNumber, reason, excerpt: removeUnstorableCharacters(text).replaceAll("\n", " ") }
+  const excerpt = createExcerpt(cells.filter(Boolean).join(" · "), MAX_EXCERPT_LENGTH)
+  return { rowNumber, reason, excerpt }
 }

@@ -10,15 +10,13 @@ import { putRecords, selectLiveRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
 import { findNewReadings, type ImportTarget } from "./duplicateStorage"
-import type { ParsedReading } from "./schema"
+import type { ImportedVersion, ParsedReading } from "./schema"
 
 export type ImportRequest = {
   readings: ParsedReading[]
   /** `progress` runs from 0 to 1. */
   onProgress?: (progress: number) => void
 }
-
-export type ImportedVersion = { id: string; mutationId: string }
 
 /** Stores the readings that the journal does not have yet: all of them, or none on a failure. */
 export function importReadings(

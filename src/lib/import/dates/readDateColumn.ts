@@ -5,7 +5,12 @@ import type { ColumnField, ColumnMapping, DateOrder } from "../schema"
 import type { Table } from "../table/readTable"
 
 /** A date that reads differently in the two orders, such as "3/4/2022". */
-export type AmbiguousDate = { text: string; firstNumber: number; secondNumber: number }
+export type AmbiguousDate = {
+  text: string
+  year: number | null
+  firstNumber: number
+  secondNumber: number
+}
 
 type DateColumn = {
   /** One for each row. Null where the cell is not a date. */
@@ -43,6 +48,6 @@ function listCells({ rows }: Table, columns: ColumnMapping, field: ColumnField):
 function findAmbiguousDate(cells: string[], dates: (DateCell | null)[]): AmbiguousDate {
   const index = dates.findIndex(date => date && isAmbiguousDate(date))
   const [text, date] = [cells[index], dates[index]]
-  if (!text || !date) return { text: "3/4", firstNumber: 3, secondNumber: 4 }
-  return { text, firstNumber: date.day, secondNumber: date.month }
+  if (!text || !date) return { text: "3/4", year: null, firstNumber: 3, secondNumber: 4 }
+  return { text, year: date.year, firstNumber: date.day, secondNumber: date.month }
 }

@@ -18,6 +18,15 @@ import {
 } from "../exactValues"
 import { getCardId } from "../ids"
 import { RowError } from "../RowError"
+import type { SkipReason } from "../schema"
+
+const SKIP_REASONS_BY_FIELD: Record<string, SkipReason> = {
+  utcOffsetMinutes: "invalid_time",
+  question: "question_too_long",
+  customTypeLabel: "name_too_long",
+  deckNameText: "name_too_long",
+  cards: "name_too_long",
+}
 
 /** Throws a `RowError` for a row that is not a valid reading. */
 export function readContent(
@@ -46,10 +55,7 @@ export function readContent(
     photos: [],
   } satisfies ReadingContent)
   if (content) return content
-  // Besides a length, only the UTC offset can still be out of range here.
-  throw new RowError(
-    error.issues.some(({ message }) => message === "tooLong") ? "text_too_long" : "invalid_time",
-  )
+  throw new RowError(SKIP_REASONS_BY_FIELD[String(error.issues[0]?.path[0])] ?? "text_too_long")
 }
 
 function selectCards(

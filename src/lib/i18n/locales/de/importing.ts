@@ -1,3 +1,160 @@
 import type { Translations } from "../en"
 
-export const importing: Translations["importing"] = {}
+export const importing: Translations["importing"] = {
+  title: "Importieren",
+  entry: {
+    label: "Tabelle importieren",
+    description: "Deine Liste aus Excel, Google Tabellen oder Notion",
+  },
+  pickFile: "Datei wählen",
+  pickAnotherFile: "Andere Datei wählen",
+  introduction: {
+    title: "Bring deine alten Legungen mit",
+    body: "Eine Zeile pro Legung, mit Datum und Karten. Du siehst alles, bevor es hinzukommt.",
+    hintTitle: "Speichere deine Tabelle zuerst als CSV",
+    hintBody:
+      "Wähle in Excel „CSV UTF-8“. In Google Tabellen, Numbers oder Notion exportierst du als CSV.",
+  },
+  example: {
+    date: "14. Mai",
+    cards: "3 Kelche, Stern, Stab-Ass",
+  },
+  loading: "Deine Datei wird geöffnet",
+  dateOrder: {
+    question: "Welcher Tag ist {{date}}?",
+    body: "Die Daten in dieser Datei lassen sich auf zwei Arten lesen. Deine Antwort gilt für alle.",
+    label: "{{date}} bedeutet",
+    dayFirst: "Der Tag steht vorn",
+    monthFirst: "Der Monat steht vorn",
+  },
+  readingCount_one: "{{count, number}} Legung gefunden",
+  readingCount_other: "{{count, number}} Legungen gefunden",
+  skippedCount_one: "{{count, number}} Zeile entfällt",
+  skippedCount_other: "{{count, number}} Zeilen entfallen",
+  emptyReasons: {
+    no_date_column: {
+      title: "Wo steht das Datum?",
+      body: "Jede Legung braucht eins. Tippe auf die passende Spalte und wähle „Datum“.",
+    },
+    no_card_column: {
+      title: "Wo stehen die Karten?",
+      body: "Tippe auf jede Spalte mit Karten und wähle „Karten“.",
+    },
+    only_duplicates: {
+      title: "Nichts Neues dabei",
+      body: "Die Legungen aus dieser Datei stehen schon in deinem Tagebuch.",
+    },
+    only_skipped_rows: {
+      title: "Keine Legungen gefunden",
+      body: "Bei jeder Zeile steht der Grund. Prüfe die Spalten, oder korrigiere die Datei und wähle sie erneut.",
+    },
+  },
+  dormant: {
+    preview_one: "{{count, number}} Legung wird ruhen",
+    preview_other: "{{count, number}} Legungen werden ruhen",
+    result_one: "{{count, number}} Legung ruht",
+    result_other: "{{count, number}} Legungen ruhen",
+    body_one: "Sie ist älter als 30 Tage, bleibt erhalten und erwacht mit Premium.",
+    body_other: "Sie sind älter als 30 Tage, bleiben erhalten und erwachen mit Premium.",
+  },
+  tabs: {
+    readings: "Legungen",
+    columns: "Spalten",
+    skippedRows: "Entfällt",
+  },
+  emptyTabs: {
+    readings: "Noch gibt es keine Legungen zum Hinzufügen.",
+    skippedRows: "Nichts entfällt. Jede Zeile ist eine Legung.",
+  },
+  reversedCard: "{{name}} (umgekehrt)",
+  columns: {
+    title: "Wohin jede Spalte kommt",
+    footer: "Was sonst nirgends passt, kommt in die Notizen.",
+    unnamed: "Spalte {{number}}",
+    question: "Was steht in „{{name}}“?",
+  },
+  fields: {
+    date: "Datum",
+    time: "Uhrzeit",
+    question: "Frage",
+    cards: "Karten",
+    suit: "Farbe der Karte",
+    rank: "Wert der Karte",
+    reversed: "Umgekehrt oder nicht",
+    position: "Position",
+    deck: "Deck",
+    spread: "Legemuster",
+    interpretation: "Deutung",
+    notes: "Notizen",
+    followUpDate: "Tag zum Zurückblicken",
+    outcome: "Was geschah",
+    ignored: "Weglassen",
+  },
+  defaultDeck: {
+    label: "Übliches Deck",
+    none: "Keines",
+    footer: "Für die Zeilen, die kein Deck nennen.",
+  },
+  rowNumber: "Zeile {{rowNumber}}",
+  skipReasons: {
+    missing_date: "Das Datum fehlt",
+    invalid_date: "Ein Datum ist nicht lesbar",
+    missing_year: "Bei einem Datum fehlt das Jahr",
+    invalid_time: "Die Uhrzeit ist nicht lesbar",
+    future_date: "Das Datum liegt in der Zukunft",
+    no_cards: "Weder Karten noch eine Deutung",
+    invalid_reversal: "Unklar, welche Karten umgekehrt sind",
+    too_many_cards: "Mehr Karten, als in eine Legung passen",
+    question_too_long: "Die Frage ist zu lang",
+    name_too_long: "Der Name von Karte, Position, Legemuster oder Deck ist zu lang",
+    text_too_long: "Mehr Text, als in eine Legung passt",
+    extra_cells: "Mehr Zellen, als es Spalten gibt",
+    duplicate: "Steht schon in deinem Tagebuch",
+  },
+  submit_one: "{{count, number}} Legung importieren",
+  submit_other: "{{count, number}} Legungen importieren",
+  failure: "Das Speichern hat nicht geklappt, es wurde nichts hinzugefügt. Versuch es noch einmal.",
+  progress: {
+    title: "Deine Legungen ziehen ein",
+    body: "Bitte bleib einen Moment hier.",
+  },
+  result: {
+    title_one: "{{count, number}} Legung hinzugefügt",
+    title_other: "{{count, number}} Legungen hinzugefügt",
+    body: "Solange du auf dieser Seite bleibst, kannst du das rückgängig machen.",
+    openJournal: "Tagebuch öffnen",
+    undo: "Rückgängig machen",
+    undone: "Import rückgängig gemacht",
+    undoFailure: "Der Import ließ sich nicht rückgängig machen. Versuch es noch einmal.",
+  },
+  refusals: {
+    invalid_encoding: {
+      title: "Speichere sie als CSV UTF-8",
+      body: "In dieser Form kann Duskleaf die Datei nicht lesen. Wähle in Excel „Speichern unter“ und dann „CSV UTF-8“. In Google Tabellen oder Numbers exportierst du sie als CSV.",
+    },
+    file_too_large: {
+      title: "Diese Datei ist zu groß",
+      body: "Duskleaf nimmt bis zu {{maxMegabytes}} MB auf einmal. Teile sie auf, etwa nach Jahren, und importiere jeden Teil.",
+    },
+    too_many_rows: {
+      title: "Diese Datei hat zu viele Zeilen",
+      body: "Duskleaf nimmt bis zu {{maxRowCount, number}} auf einmal. Teile sie auf, etwa nach Jahren, und importiere jeden Teil.",
+    },
+    too_many_columns: {
+      title: "Diese Datei hat zu viele Spalten",
+      body: "Zeile {{rowNumber}} hat mehr als {{maxColumnCount}}. Gib jeder Legung eine eigene Zeile und wähle die Datei erneut.",
+    },
+    invalid_quotes: {
+      title: "Ein Zeichen steht falsch",
+      body: "Ein Anführungszeichen in Zeile {{rowNumber}} würde mehrere Legungen vermischen. Korrigiere es und wähle die Datei erneut.",
+    },
+    no_rows: {
+      title: "Keine Legungen in dieser Datei",
+      body: "Sie ist leer oder hat nur Überschriften. Hat deine Tabelle mehrere Blätter, speichere das mit deinen Legungen.",
+    },
+    unreadable: {
+      title: "Die Datei ließ sich nicht öffnen",
+      body: "Liegt sie online, lade sie auf dieses Handy und versuch es noch einmal.",
+    },
+  },
+}

@@ -1,3 +1,160 @@
 import type { Translations } from "../en"
 
-export const importing: Translations["importing"] = {}
+export const importing: Translations["importing"] = {
+  title: "Importar",
+  entry: {
+    label: "Importar una hoja de cálculo",
+    description: "Tu registro de Excel, Google o Notion",
+  },
+  pickFile: "Elegir un archivo",
+  pickAnotherFile: "Elegir otro archivo",
+  introduction: {
+    title: "Trae tus lecturas de antes",
+    body: "Una fila por lectura, con su fecha y sus cartas. Lo verás todo antes de añadirlo.",
+    hintTitle: "Guarda antes tu hoja de cálculo como CSV",
+    hintBody:
+      "En Excel, elige «CSV UTF-8». En Hojas de cálculo de Google, Numbers o Notion, exporta como CSV.",
+  },
+  example: {
+    date: "14 may",
+    cards: "3 copas, estrella, as bastos",
+  },
+  loading: "Abriendo tu archivo",
+  dateOrder: {
+    question: "¿Qué día es {{date}}?",
+    body: "Las fechas de este archivo se pueden leer de dos formas. Tu respuesta vale para todas.",
+    label: "{{date}} significa",
+    dayFirst: "Primero el día",
+    monthFirst: "Primero el mes",
+  },
+  readingCount_one: "{{count, number}} lectura encontrada",
+  readingCount_other: "{{count, number}} lecturas encontradas",
+  skippedCount_one: "Se omitirá {{count, number}} fila",
+  skippedCount_other: "Se omitirán {{count, number}} filas",
+  emptyReasons: {
+    no_date_column: {
+      title: "¿Dónde están las fechas?",
+      body: "Cada lectura necesita una. Toca la columna que las contiene y elige «Fecha».",
+    },
+    no_card_column: {
+      title: "¿Dónde están las cartas?",
+      body: "Toca cada columna que las contiene y elige «Cartas».",
+    },
+    only_duplicates: {
+      title: "No hay nada nuevo",
+      body: "Las lecturas de este archivo ya están en tu diario.",
+    },
+    only_skipped_rows: {
+      title: "No se encontraron lecturas",
+      body: "Cada fila dice por qué. Revisa las columnas, o corrige el archivo y elígelo de nuevo.",
+    },
+  },
+  dormant: {
+    preview_one: "{{count, number}} lectura descansará",
+    preview_other: "{{count, number}} lecturas descansarán",
+    result_one: "{{count, number}} lectura descansa",
+    result_other: "{{count, number}} lecturas descansan",
+    body_one: "Tiene más de 30 días. Está a salvo y despierta con Premium.",
+    body_other: "Tienen más de 30 días. Están a salvo y despiertan con Premium.",
+  },
+  tabs: {
+    readings: "Lecturas",
+    columns: "Columnas",
+    skippedRows: "Omitidas",
+  },
+  emptyTabs: {
+    readings: "Aún no hay lecturas que añadir.",
+    skippedRows: "No se omite nada. Cada fila es una lectura.",
+  },
+  reversedCard: "{{name}} (invertida)",
+  columns: {
+    title: "Adónde va cada columna",
+    footer: "Lo que no encaja en otro sitio se guarda en las notas.",
+    unnamed: "Columna {{number}}",
+    question: "¿Qué hay en «{{name}}»?",
+  },
+  fields: {
+    date: "Fecha",
+    time: "Hora",
+    question: "Pregunta",
+    cards: "Cartas",
+    suit: "Palo de la carta",
+    rank: "Número de la carta",
+    reversed: "Invertida o no",
+    position: "Posición",
+    deck: "Baraja",
+    spread: "Tirada",
+    interpretation: "Interpretación",
+    notes: "Notas",
+    followUpDate: "Día para volver a mirar",
+    outcome: "Qué pasó",
+    ignored: "No importar",
+  },
+  defaultDeck: {
+    label: "Baraja habitual",
+    none: "Ninguna",
+    footer: "Para las filas que no nombran una baraja.",
+  },
+  rowNumber: "Fila {{rowNumber}}",
+  skipReasons: {
+    missing_date: "No tiene fecha",
+    invalid_date: "No se pudo leer una fecha",
+    missing_year: "A una fecha le falta el año",
+    invalid_time: "No se pudo leer la hora",
+    future_date: "Su fecha está en el futuro",
+    no_cards: "No tiene cartas ni interpretación",
+    invalid_reversal: "No está claro qué cartas están invertidas",
+    too_many_cards: "Tiene más cartas de las que caben en una lectura",
+    question_too_long: "La pregunta es demasiado larga",
+    name_too_long: "El nombre de una carta, posición, tirada o baraja es demasiado largo",
+    text_too_long: "Tiene más texto del que cabe en una lectura",
+    extra_cells: "Tiene más celdas que columnas",
+    duplicate: "Ya está en tu diario",
+  },
+  submit_one: "Importar {{count, number}} lectura",
+  submit_other: "Importar {{count, number}} lecturas",
+  failure: "No se pudieron guardar las lecturas, así que no se añadió nada. Inténtalo de nuevo.",
+  progress: {
+    title: "Añadiendo tus lecturas",
+    body: "Quédate aquí un momento.",
+  },
+  result: {
+    title_one: "{{count, number}} lectura añadida",
+    title_other: "{{count, number}} lecturas añadidas",
+    body: "¿Has cambiado de idea? Puedes deshacerlo mientras sigas en esta página.",
+    openJournal: "Abrir el diario",
+    undo: "Deshacer la importación",
+    undone: "Importación deshecha",
+    undoFailure: "No se pudo deshacer la importación. Inténtalo de nuevo.",
+  },
+  refusals: {
+    invalid_encoding: {
+      title: "Guárdalo como CSV UTF-8",
+      body: "Duskleaf no puede leer el archivo en este formato. En Excel, elige «Guardar como» y luego «CSV UTF-8». En Hojas de cálculo de Google o Numbers, expórtalo como CSV.",
+    },
+    file_too_large: {
+      title: "Este archivo es demasiado grande",
+      body: "Duskleaf admite hasta {{maxMegabytes}} MB cada vez. Divídelo, por ejemplo por años, e importa cada parte.",
+    },
+    too_many_rows: {
+      title: "Este archivo tiene demasiadas filas",
+      body: "Duskleaf admite hasta {{maxRowCount, number}} cada vez. Divídelo, por ejemplo por años, e importa cada parte.",
+    },
+    too_many_columns: {
+      title: "Este archivo tiene demasiadas columnas",
+      body: "La fila {{rowNumber}} tiene más de {{maxColumnCount}}. Pon cada lectura en su propia fila y elige el archivo de nuevo.",
+    },
+    invalid_quotes: {
+      title: "Hay unas comillas fuera de lugar",
+      body: "Están en la fila {{rowNumber}} y mezclarían varias lecturas. Corrígelas y elige el archivo de nuevo.",
+    },
+    no_rows: {
+      title: "No hay lecturas en este archivo",
+      body: "Está vacío o solo tiene encabezados. Si tu documento tiene varias hojas, guarda la de tus lecturas.",
+    },
+    unreadable: {
+      title: "No se pudo abrir este archivo",
+      body: "Si está guardado en línea, descárgalo en este teléfono e inténtalo de nuevo.",
+    },
+  },
+}

@@ -1,3 +1,160 @@
 import type { Translations } from "../en"
 
-export const importing: Translations["importing"] = {}
+export const importing: Translations["importing"] = {
+  title: "Importer",
+  entry: {
+    label: "Importer un tableau",
+    description: "Ton carnet tenu dans Excel, Google Sheets ou Notion",
+  },
+  pickFile: "Choisir un fichier",
+  pickAnotherFile: "Choisir un autre fichier",
+  introduction: {
+    title: "Apporte tes anciens tirages",
+    body: "Une ligne par tirage, avec sa date et ses cartes. Tu verras tout avant l’ajout.",
+    hintTitle: "Enregistre d’abord ton tableau en CSV",
+    hintBody:
+      "Dans Excel, choisis « CSV UTF-8 ». Dans Google Sheets, Numbers ou Notion, exporte en CSV.",
+  },
+  example: {
+    date: "14 mai",
+    cards: "3 coupes, étoile, as bâton",
+  },
+  loading: "Ouverture de ton fichier",
+  dateOrder: {
+    question: "Quel jour est le {{date}} ?",
+    body: "Les dates de ce fichier se lisent de deux façons. Ta réponse vaut pour toutes.",
+    label: "{{date}} signifie",
+    dayFirst: "Le jour d’abord",
+    monthFirst: "Le mois d’abord",
+  },
+  readingCount_one: "{{count, number}} tirage trouvé",
+  readingCount_other: "{{count, number}} tirages trouvés",
+  skippedCount_one: "{{count, number}} ligne sera ignorée",
+  skippedCount_other: "{{count, number}} lignes seront ignorées",
+  emptyReasons: {
+    no_date_column: {
+      title: "Où sont les dates ?",
+      body: "Chaque tirage en a besoin. Touche la colonne qui les contient et choisis « Date ».",
+    },
+    no_card_column: {
+      title: "Où sont les cartes ?",
+      body: "Touche chaque colonne qui en contient et choisis « Cartes ».",
+    },
+    only_duplicates: {
+      title: "Rien de nouveau ici",
+      body: "Les tirages de ce fichier sont déjà dans ton journal.",
+    },
+    only_skipped_rows: {
+      title: "Aucun tirage trouvé",
+      body: "Chaque ligne dit pourquoi. Vérifie les colonnes, ou corrige le fichier et choisis-le à nouveau.",
+    },
+  },
+  dormant: {
+    preview_one: "{{count, number}} tirage sera en sommeil",
+    preview_other: "{{count, number}} tirages seront en sommeil",
+    result_one: "{{count, number}} tirage est en sommeil",
+    result_other: "{{count, number}} tirages sont en sommeil",
+    body_one: "Il a plus de 30 jours. Il reste à l’abri et se réveille avec Premium.",
+    body_other: "Ils ont plus de 30 jours. Ils restent à l’abri et se réveillent avec Premium.",
+  },
+  tabs: {
+    readings: "Tirages",
+    columns: "Colonnes",
+    skippedRows: "Ignorées",
+  },
+  emptyTabs: {
+    readings: "Il n’y a pas encore de tirage à ajouter.",
+    skippedRows: "Rien n’est ignoré. Chaque ligne est un tirage.",
+  },
+  reversedCard: "{{name}} (renversée)",
+  columns: {
+    title: "Où va chaque colonne",
+    footer: "Ce qui ne va nulle part ailleurs est gardé dans les notes.",
+    unnamed: "Colonne {{number}}",
+    question: "Que contient « {{name}} » ?",
+  },
+  fields: {
+    date: "Date",
+    time: "Heure",
+    question: "Question",
+    cards: "Cartes",
+    suit: "Couleur de la carte",
+    rank: "Valeur de la carte",
+    reversed: "Renversée ou non",
+    position: "Position",
+    deck: "Jeu",
+    spread: "Disposition",
+    interpretation: "Interprétation",
+    notes: "Notes",
+    followUpDate: "Jour pour y revenir",
+    outcome: "Ce qui s’est passé",
+    ignored: "Ne pas importer",
+  },
+  defaultDeck: {
+    label: "Jeu habituel",
+    none: "Aucun",
+    footer: "Pour les lignes qui ne nomment aucun jeu.",
+  },
+  rowNumber: "Ligne {{rowNumber}}",
+  skipReasons: {
+    missing_date: "La date manque",
+    invalid_date: "Une date est illisible",
+    missing_year: "Il manque l’année à une date",
+    invalid_time: "L’heure est illisible",
+    future_date: "Sa date est dans le futur",
+    no_cards: "Ni cartes ni interprétation",
+    invalid_reversal: "Impossible de savoir quelles cartes sont renversées",
+    too_many_cards: "Plus de cartes qu’un tirage ne peut en contenir",
+    question_too_long: "La question est trop longue",
+    name_too_long: "Un nom de carte, de position, de disposition ou de jeu est trop long",
+    text_too_long: "Plus de texte qu’un tirage ne peut en contenir",
+    extra_cells: "Plus de cellules que de colonnes",
+    duplicate: "Déjà dans ton journal",
+  },
+  submit_one: "Importer {{count, number}} tirage",
+  submit_other: "Importer {{count, number}} tirages",
+  failure: "Les tirages n’ont pas pu être enregistrés, rien n’a été ajouté. Réessaie.",
+  progress: {
+    title: "Ajout de tes tirages",
+    body: "Reste ici un instant.",
+  },
+  result: {
+    title_one: "{{count, number}} tirage ajouté",
+    title_other: "{{count, number}} tirages ajoutés",
+    body: "Tu as changé d’avis ? Tu peux annuler tant que tu restes sur cette page.",
+    openJournal: "Ouvrir le journal",
+    undo: "Annuler l’import",
+    undone: "Import annulé",
+    undoFailure: "L’import n’a pas pu être annulé. Réessaie.",
+  },
+  refusals: {
+    invalid_encoding: {
+      title: "Enregistre-le en CSV UTF-8",
+      body: "Duskleaf ne peut pas lire ce fichier sous cette forme. Dans Excel, choisis « Enregistrer sous », puis « CSV UTF-8 ». Dans Google Sheets ou Numbers, exporte-le en CSV.",
+    },
+    file_too_large: {
+      title: "Ce fichier est trop volumineux",
+      body: "Duskleaf accepte jusqu’à {{maxMegabytes}} Mo à la fois. Divise-le, par année par exemple, et importe chaque partie.",
+    },
+    too_many_rows: {
+      title: "Ce fichier a trop de lignes",
+      body: "Duskleaf en accepte jusqu’à {{maxRowCount, number}} à la fois. Divise-le, par année par exemple, et importe chaque partie.",
+    },
+    too_many_columns: {
+      title: "Ce fichier a trop de colonnes",
+      body: "La ligne {{rowNumber}} en a plus de {{maxColumnCount}}. Mets chaque tirage sur sa propre ligne et choisis à nouveau le fichier.",
+    },
+    invalid_quotes: {
+      title: "Un guillemet est mal placé",
+      body: "Il est à la ligne {{rowNumber}} et mélangerait plusieurs tirages. Corrige-le et choisis à nouveau le fichier.",
+    },
+    no_rows: {
+      title: "Aucun tirage dans ce fichier",
+      body: "Il est vide ou n’a que des titres. Si ton tableau a plusieurs feuilles, enregistre celle de tes tirages.",
+    },
+    unreadable: {
+      title: "Ce fichier n’a pas pu être ouvert",
+      body: "S’il est stocké en ligne, télécharge-le sur ce téléphone et réessaie.",
+    },
+  },
+}

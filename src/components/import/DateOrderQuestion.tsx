@@ -1,0 +1,51 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { Surface } from "@/components/ui/Surface"
+import { Text } from "@/components/ui/Text"
+import type { AmbiguousDate } from "@/lib/import/dates/readDateColumn"
+import type { DateOrder } from "@/lib/import/schema"
+
+import { ImportHeader } from "./ImportHeader"
+import { useDateOrderOptions } from "./useDateOrderOptions"
+
+export type DateOrderProps = {
+  date: AmbiguousDate
+  value: DateOrder | undefined
+  onChange: (dateOrder: DateOrder) => void
+}
+
+export function DateOrderQuestion({ date, value, onChange }: DateOrderProps) {
+  const { t } = useTranslation()
+  const options = useDateOrderOptions(date)
+  return (
+    <ScrollScreen header={<ImportHeader />}>
+      <EmptyState
+        icon={CalendarDays}
+        title={t("importing.dateOrder.question", { date: date.text })}
+        body={t("importing.dateOrder.body")}
+      >
+        <View role="radiogroup" className="gap-2">
+          {options.map(option => (
+            <Surface
+              key={option.value}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+              className="items-center py-3"
+            >
+              <Text variant="heading" className="text-center">
+                {option.label}
+              </Text>
+              <Text variant="bodySmall" tone="muted" className="text-center">
+                {option.description}
+              </Text>
+            </Surface>
+          ))}
+        </View>
+      </EmptyState>
+    </ScrollScreen>
+  )
+}

@@ -1,0 +1,63 @@
+import { useState } from "react"
+
+import type { ImportChoices } from "@/lib/import/preview"
+import { useImportPreview, useImportReadings, type Spreadsheet } from "@/lib/import/queries"
+import type { ParsedReading } from "@/lib/import/schema"
+import { playSuccessHaptic } from "@/lib/theme/haptics"
+
+import { DateOrderQuestion } from "./DateOrderQuestion"
+import { ImportLoading } from "./ImportLoading"
+import { ImportProgress } from "./ImportProgress"
+import { ImportRefusal } from "./ImportRefusal"
+import { ImportResult } from "./ImportResult"
+import { ImportReview } from "./ImportReview"
+
+type ImportFlowProps = { spreadsheet: Spreadsheet; onPickFile: () => void }
+
+/** The steps after a file is picked. The user's choices outlast a failed import and Undo. */
+export function ImportFlow({ spreadsheet, onPickFile }: ImportFlowProps) {
+  const [choices, setChoices] = useState<ImportChoices>({})
+  const [progress, setProgress] = useState(0)
+  const { data: preview, error, isPlaceholderData } = useImportPreview(spreadsheet, choices)
+  const importMutation = useImportReadings()
+
+  function startImport(readings: ParsedReading[]) {
+    setProgress(0)
+    importMutation.mutate({ readings, onProgress: setProgress }, { onSuccess: playSuccessHaptic })
+  }
+
+  if (error) return <ImportRefusal error={error} onPickFile={onPickFile} />
+  if (!preview) return <ImportLoading />
+  if (importMutation.isPending)
+    return <ImportProgress readings={preview.readings} progress={progress} />
+  if (importMutation.isSuccess) {
+    return (
+      <ImportResult
+        preview={preview}
+        versions={importMutation.data}
+        onUndone={importMutation.reset}
+      />
+    )
+  }
+  if (preview.isDateOrderAmbiguous && preview.ambiguousDate) {
+    return (
+      <DateOrderQuestion
+        date={preview.ambiguousDate}
+        value={choices.dateOrder}
+        onChange={dateOrder => setChoices({ ...choices, dateOrder })}
+      />
+    )
+  }
+  return (
+    <ImportReview
+      fileName={spreadsheet.name}
+      preview={preview}
+      choices={choices}
+      isUpdating={isPlaceholderData}
+      hasFailed={importMutation.isError}
+      onChangeChoices={setChoices}
+      onImport={() => startImport(preview.readings)}
+      onPickFile={onPickFile}
+    />
+  )
+}

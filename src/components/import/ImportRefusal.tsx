@@ -1,0 +1,36 @@
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
+import { useTranslation } from "react-i18next"
+
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { ImportError } from "@/lib/import/ImportError"
+import { MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from "@/lib/import/schema"
+
+import { ImportHeader } from "./ImportHeader"
+
+const LIMITS = {
+  maxMegabytes: MAX_FILE_MEGABYTES,
+  maxRowCount: MAX_ROW_COUNT,
+  maxColumnCount: MAX_COLUMN_COUNT,
+}
+
+type ImportRefusalProps = { error: Error; onPickFile: () => void }
+
+export function ImportRefusal({ error, onPickFile }: ImportRefusalProps) {
+  const { t } = useTranslation()
+  const importError = error instanceof ImportError ? error : null
+  const code = importError?.code ?? "unreadable"
+  return (
+    <ScrollScreen header={<ImportHeader />}>
+      <EmptyState
+        icon={FileSpreadsheet}
+        title={t(`importing.refusals.${code}.title`)}
+        body={t(`importing.refusals.${code}.body`, {
+          ...LIMITS,
+          rowNumber: importError?.rowNumber,
+        })}
+        action={{ label: t("importing.pickAnotherFile"), onPress: onPickFile }}
+      />
+    </ScrollScreen>
+  )
+}

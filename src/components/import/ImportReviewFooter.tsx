@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/Button"
+import { Notice } from "@/components/ui/Notice"
+import { useBottomInset } from "@/lib/theme/layout"
+
+export type ImportActionProps = {
+  /** True while the preview is being rebuilt for a changed choice. */
+  isUpdating: boolean
+  hasFailed: boolean
+  onImport: () => void
+  onPickFile: () => void
+}
+
+type ImportReviewFooterProps = ImportActionProps & { readingCount: number }
+
+export function ImportReviewFooter({
+  readingCount,
+  isUpdating,
+  hasFailed,
+  onImport,
+  onPickFile,
+}: ImportReviewFooterProps) {
+  const { t } = useTranslation()
+  const bottomInset = useBottomInset()
+  return (
+    <View className="gap-2 px-5 py-3" style={{ marginBottom: bottomInset }}>
+      {hasFailed && <Notice variant="danger" body={t("importing.failure")} />}
+      {readingCount > 0 ? (
+        <Button
+          label={t("importing.submit", { count: readingCount })}
+          isLoading={isUpdating}
+          onPress={onImport}
+        />
+      ) : (
+        <Button
+          label={t("importing.pickAnotherFile")}
+          variant="secondary"
+          isLoading={isUpdating}
+          onPress={onPickFile}
+        />
+      )}
+    </View>
+  )
+}
