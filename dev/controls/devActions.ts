@@ -1,3 +1,6 @@
+import { loadEdgeCaseJournal } from "@dev/sample/loadEdgeCaseJournal"
+import { loadSampleJournal } from "@dev/sample/loadSampleJournal"
+
 import {
   createAction,
   createBillingFailureToggle,
@@ -8,17 +11,19 @@ import {
   type DevAction,
 } from "./actionFactories"
 import { updateDevSettings } from "./devSettings"
-import {
-  completeOnboarding,
-  resetApp,
-  seedFiveYearJournal,
-  seedSampleJournal,
-} from "./journalActions"
+import { completeOnboarding, loadFiveYearJournal, resetApp, seedJournal } from "./journalActions"
 
 /** Feeds the phone's dev menu, the preview's control panel and Playwright. */
 export const DEV_ACTIONS = {
-  loadSampleJournal: createStartupAction("Load the sample journal", seedSampleJournal),
-  loadFiveYearJournal: createStartupAction("Load five years", seedFiveYearJournal),
+  loadSampleJournal: createStartupAction("Load the sample journal", environment =>
+    seedJournal(environment, loadSampleJournal),
+  ),
+  loadFiveYearJournal: createStartupAction("Load five years", environment =>
+    seedJournal(environment, loadFiveYearJournal),
+  ),
+  loadEdgeCaseJournal: createStartupAction("Load the edge cases", environment =>
+    seedJournal(environment, loadEdgeCaseJournal),
+  ),
   completeOnboarding: createStartupAction("Skip onboarding", completeOnboarding),
   resetApp: createStartupAction("Erase and start over", resetApp),
 

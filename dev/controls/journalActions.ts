@@ -8,7 +8,6 @@ import { putRecords } from "@/lib/records/storage"
 import { loadSettings, updateSettings, useSettingsStore } from "@/lib/settings/store"
 import type { DevEnvironment } from "@dev/devEnvironment"
 import { generateJournal } from "@dev/sample/generateJournal"
-import { loadSampleJournal } from "@dev/sample/loadSampleJournal"
 
 import { DEFAULT_DEV_SETTINGS, updateDevSettings } from "./devSettings"
 
@@ -30,21 +29,27 @@ export async function completeOnboarding({ services }: DevEnvironment): Promise<
   await updateSettings(services.keyValueStorage, { hasCompletedOnboarding: true })
 }
 
-export function seedSampleJournal(environment: DevEnvironment): Promise<void> {
-  return seedJournal(environment, (database, now) =>
-    loadSampleJournal(database, GUEST_OWNER_ID, now),
-  )
+export async function seedJournal(
+  environment: DevEnvironment,
+  loadJournal: (database: Database, ownerId: string, now: Date) => Promise<void>,
+): Promise<void> {
+  const { openSqlConnection, clock } = environment.services
+  await completeOnboarding(environment)
+  const database = await openDatabase(openSqlConnection)
+  try {
+    await loadJournal(database, GUEST_OWNER_ID, clock.getNow())
+  } finally {
+    await database.destroy()
+  }
 }
 
-export function seedFiveYearJournal(environment: DevEnvironment): Promise<void> {
-  return seedJournal(environment, async (database, now) => {
-    const { decks, readings } = generateJournal({
-      ...FIVE_YEAR_JOURNAL,
-      now,
-      ownerId: GUEST_OWNER_ID,
-    })
-    await putRecords(database, [...decks, ...readings])
-  })
+export async function loadFiveYearJournal(
+  database: Database,
+  ownerId: string,
+  now: Date,
+): Promise<void> {
+  const { decks, readings } = generateJournal({ ...FIVE_YEAR_JOURNAL, ownerId, now })
+  await putRecords(database, [...decks, ...readings])
 }
 
 /** Like a reinstall, this leaves the secure storage for the app to clear. */
@@ -57,18 +62,4 @@ export async function resetApp({ services, deleteDatabase }: DevEnvironment): Pr
   await AsyncStorage.clear()
   services.billing.setSubscriptionState("none")
   await updateDevSettings(DEFAULT_DEV_SETTINGS)
-}
-
-async function seedJournal(
-  environment: DevEnvironment,
-  writeRecords: (database: Database, now: Date) => Promise<void>,
-): Promise<void> {
-  const { openSqlConnection, clock } = environment.services
-  await completeOnboarding(environment)
-  const database = await openDatabase(openSqlConnection)
-  try {
-    await writeRecords(database, clock.getNow())
-  } finally {
-    await database.destroy()
-  }
 }

@@ -7,6 +7,7 @@ import { DEV_SETTINGS_KEY } from "@dev/controls/devSettingsKey"
 const JOURNAL_ACTIONS = {
   empty: [],
   sample: ["loadSampleJournal"],
+  edgeCases: ["loadEdgeCaseJournal"],
   fiveYears: ["loadFiveYearJournal"],
 } satisfies Record<string, DevActionId[]>
 
