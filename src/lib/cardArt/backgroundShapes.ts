@@ -10,7 +10,7 @@ const PATTERN_TILE_WIDTH = 12
 /** One tile of each suit's pattern: flames, waves, blades and hills. */
 const PATTERN_TILES: Record<MinorSuit, string> = {
   wands: "q5 0 6 -5q1 5 6 5",
-  cups: "q3 -3.5 6 0t6 0",
+  cups: "q3 -3.5 6 0q3 3.5 6 0",
   swords: "l6 -4l6 4",
   pentacles: "a7 7 0 0 1 12 0",
 }
