@@ -43,6 +43,10 @@ export function insertDeck(
   return saveDeck(database, edit, { ...GUEST_SCOPE, ...scope })
 }
 
+export async function insertDecks(database: Database, deckCount: number): Promise<void> {
+  for (let index = 0; index < deckCount; index++) await insertDeck(database)
+}
+
 export function editDeck(
   database: Database,
   deck: Deck,
