@@ -4,6 +4,8 @@ import type { Database } from "@/lib/database/createDatabase"
 import { openDatabase } from "@/lib/database/openDatabase"
 import type { Deck, DeckContent } from "@/lib/decks/schema"
 import { saveDeck } from "@/lib/decks/storage"
+import { putDraft } from "@/lib/drafts/storage"
+import type { Photo } from "@/lib/photos/schema"
 import type { Reading, ReadingContent } from "@/lib/readings/schema"
 import { saveReading } from "@/lib/readings/storage"
 import type { WriteScope } from "@/lib/records/localWrite"
@@ -54,4 +56,13 @@ export function editDeck(
 ): Promise<Deck> {
   const edit = { id: deck.id, baseVersion: deck, content: { ...deck.content, ...changes } }
   return saveDeck(database, edit, GUEST_SCOPE)
+}
+
+export function insertDraft(
+  database: Database,
+  ownerId: string,
+  photos: Photo[] = [],
+): Promise<void> {
+  const draft = { id: createUuid(), baseVersion: null, values: { photos } }
+  return putDraft(database, { ownerId, recordType: "reading" }, draft)
 }

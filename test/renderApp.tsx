@@ -43,6 +43,10 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole("button", { name }))
 }
 
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole("radio", { name }))
+}
+
 export async function openTab(name: string): Promise<void> {
   // React Navigation gives a tab the role "button" on iOS and "tab" on Android.
   await userEvent.press(await screen.findByRole(/^(button|tab)$/, { name }))
