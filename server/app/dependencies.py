@@ -20,10 +20,11 @@ Context = Annotated[AppContext, Depends(get_context)]
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_user_id(context: Context, credentials: Credentials) -> UUID:
+async def get_user_id(request: Request, credentials: Credentials) -> UUID:
     """Return the token's user id. Each service checks that the account still exists."""
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token.")
+    context = await get_context(request)
     return decode_access_token(context.settings, credentials.credentials, context.clock())
 
 

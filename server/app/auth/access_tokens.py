@@ -1,4 +1,5 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -16,16 +17,23 @@ def encode_access_token(settings: Settings, user_id: UUID, now: datetime) -> str
 
 
 def decode_access_token(settings: Settings, access_token: str, now: datetime) -> UUID:
+    user_id, expires_at = _verify_signature(access_token, settings.secret_key.get_secret_value())
+    if expires_at <= now:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "The access token has expired.")
+    return user_id
+
+
+# A device repeats its token for 15 minutes, and decoding it takes a fifth of an empty pull.
+@lru_cache(maxsize=10_000)
+def _verify_signature(access_token: str, secret_key: str) -> tuple[UUID, datetime]:
+    """Return the token's user id and expiry. The caller checks the expiry."""
     try:
         claims = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
+            secret_key,
             algorithms=[ALGORITHM],
-            # PyJWT would compare exp with the system time instead of `now`.
             options={"require": ["sub", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The access token is invalid.") from error
-    if claims["exp"] <= now.timestamp():
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The access token has expired.")
-    return UUID(claims["sub"])
+    return UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC)

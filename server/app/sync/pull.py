@@ -8,7 +8,7 @@ from app.account.models import User
 from app.errors import AccountDeletedError
 from app.media.models import IS_MISSING, MediaFile
 from app.sync.epoch import CURRENT_EPOCH, check_epoch
-from app.sync.models import StoredRecord
+from app.sync.models import REVISION_INDEX_CONDITION, StoredRecord
 from app.sync.schemas import PullResponse
 
 MAX_PAGE_RECORD_COUNT = 500
@@ -34,6 +34,7 @@ PAGE_CANDIDATES = (
         .label("cumulative_bytes"),
     )
     .where(StoredRecord.user_id == bindparam("user_id"), StoredRecord.revision > bindparam("since"))
+    .where(REVISION_INDEX_CONDITION)
     .order_by(StoredRecord.revision)
     .limit(MAX_PAGE_RECORD_COUNT)
     .subquery()

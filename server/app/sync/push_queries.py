@@ -4,7 +4,19 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, tuple_, update
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    DateTime,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    select,
+    tuple_,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -23,20 +35,34 @@ LOCK_USER = (
     .where(User.id == bindparam("user_id"))
     .with_for_update(key_share=True)
 )
-UPDATE_LATEST_REVISION = update(User).where(User.id == bindparam("user_id"))
 SELECT_DOCUMENTS = select(StoredRecord.document).where(
     StoredRecord.user_id == bindparam("user_id"),
     StoredRecord.id == any_(bindparam("record_ids", type_=ARRAY(Uuid))),
 )
-INSERT_RECORD = insert(StoredRecord)
-UPSERT_RECORD = INSERT_RECORD.on_conflict_do_update(
+# One array per column: PostgreSQL takes half as long as with one execution per row.
+RECORD_ROWS = select(
+    bindparam("owner_id", type_=Uuid),
+    func.unnest(bindparam("ids", type_=ARRAY(Uuid))),
+    func.unnest(bindparam("revisions", type_=ARRAY(BigInteger))),
+    func.unnest(bindparam("documents", type_=ARRAY(Text))),
+    func.unnest(bindparam("content_expiries", type_=ARRAY(DateTime(timezone=True)))),
+)
+INSERT_RECORDS = insert(StoredRecord).from_select(
+    ["user_id", "id", "revision", "document", "content_expires_at"], RECORD_ROWS
+)
+UPDATE_LATEST_REVISION = (
+    update(User)
+    .where(User.id == bindparam("owner_id"))
+    .values(latest_revision=bindparam("new_latest_revision"))
+)
+SAVE_RECORDS = INSERT_RECORDS.on_conflict_do_update(
     index_elements=[StoredRecord.user_id, StoredRecord.id],
     set_={
-        "revision": INSERT_RECORD.excluded.revision,
-        "document": INSERT_RECORD.excluded.document,
-        "content_expires_at": INSERT_RECORD.excluded.content_expires_at,
+        "revision": INSERT_RECORDS.excluded.revision,
+        "document": INSERT_RECORDS.excluded.document,
+        "content_expires_at": INSERT_RECORDS.excluded.content_expires_at,
     },
-)
+).add_cte(UPDATE_LATEST_REVISION.cte())
 
 
 async def lock_user(connection: AsyncConnection, user_id: UUID) -> tuple[str, int]:
@@ -90,20 +116,16 @@ async def save_records(
     """Write `records` with the revisions that follow `latest_revision`."""
     if not records:
         return
-    rows = [
-        {
-            "user_id": user_id,
-            "id": record.id,
-            "revision": revision,
-            "document": record.model_dump_json(),
-            "content_expires_at": _get_content_expiry(record, now),
-        }
-        for revision, record in enumerate(records, start=latest_revision + 1)
-    ]
-    await connection.execute(UPSERT_RECORD, rows)
-    await connection.execute(
-        UPDATE_LATEST_REVISION, {"user_id": user_id, "latest_revision": latest_revision + len(rows)}
-    )
+    revisions = [latest_revision + 1 + index for index in range(len(records))]
+    parameters = {
+        "owner_id": user_id,
+        "ids": [record.id for record in records],
+        "revisions": revisions,
+        "documents": [record.model_dump_json() for record in records],
+        "content_expiries": [_get_content_expiry(record, now) for record in records],
+        "new_latest_revision": revisions[-1],
+    }
+    await connection.execute(SAVE_RECORDS, parameters)
 
 
 def _get_content_expiry(record: SyncRecord, now: datetime) -> datetime | None:

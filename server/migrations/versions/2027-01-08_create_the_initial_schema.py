@@ -108,7 +108,12 @@ def upgrade() -> None:
         ["content_expires_at"],
         postgresql_where=sa.text("content_expires_at IS NOT NULL"),
     )
-    op.create_index(op.f("records_user_id_revision_idx"), "records", ["user_id", "revision"])
+    op.create_index(
+        op.f("records_user_id_revision_idx"),
+        "records",
+        ["user_id", "revision"],
+        postgresql_where=sa.text("revision > 0"),
+    )
     op.create_table(
         "refresh_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),

@@ -109,7 +109,7 @@ def test_statement_count_is_independent_of_batch_size(client, device, record_cou
 
     device.push_records(*(edit_record(reading, photos=[build_photo()]) for reading in readings))
 
-    assert len(statements) == 8
+    assert len(statements) == 7
 
 
 def test_failure_in_last_statement_rolls_back_whole_batch(device, monkeypatch):
