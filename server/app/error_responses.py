@@ -12,6 +12,7 @@ from pydantic import Field
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from app.errors import STATUS_CODES, ApiError, ErrorCode
 from app.schemas import ApiModel
@@ -44,7 +45,13 @@ def describe_errors(*error_codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
 
 
 def register_error_handler(app: FastAPI) -> None:
-    expected_errors = (ApiError, RequestValidationError, HTTPException, *CONNECTION_ERRORS)
+    expected_errors = (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        ClientDisconnect,
+        *CONNECTION_ERRORS,
+    )
     # Starlette re-raises after the handler for Exception, so that the server logs the traceback.
     for error_class in (*expected_errors, Exception):
         app.add_exception_handler(error_class, _handle_error)
@@ -69,6 +76,8 @@ def _convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, HTTPException):
         error_code = HTTP_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return ApiError(error_code, error.detail, dict(error.headers or {}))
+    if isinstance(error, ClientDisconnect):
+        return ApiError(ErrorCode.INVALID_REQUEST, "The request body is incomplete.")
     is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
     if is_disconnect or isinstance(error, CONNECTION_ERRORS):
         return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")

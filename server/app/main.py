@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,11 +25,14 @@ def create_app(
     engine = create_database_engine(settings)
 
     @asynccontextmanager
-    async def dispose_engine_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Rescanning the imported modules' objects would take a fifth of a large push.
+        gc.freeze()
         yield
+        gc.unfreeze()
         await engine.dispose()
 
-    app = create_api(lifespan=dispose_engine_on_shutdown)
+    app = create_api(lifespan=manage_lifespan)
     app.state.context = AppContext(
         settings, engine, mailer, media_storage, id_token_verifier, clock
     )
@@ -36,7 +40,6 @@ def create_app(
 
 
 def create_production_app() -> FastAPI:
-    """The production entry: `uvicorn --factory app.main:create_production_app`."""
     settings = Settings()
     settings.require_fields("secret_key", "smtp_host", "mail_sender")
     return create_app(

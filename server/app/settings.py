@@ -21,6 +21,11 @@ class Settings(BaseSettings):
         validate_default=False,
     )
 
+    host: str = "127.0.0.1"
+    port: PositiveInt = 8000
+    web_concurrency: PositiveInt = 1
+    forwarded_allow_ips: str = "127.0.0.1"
+
     database_url: str = Field(default="postgresql:///duskleaf", pattern=r"^postgres(ql)?://")
     database_pool_size: PositiveInt = 10
     secret_key: SecretStr = Field(default=SecretStr(""), min_length=32)

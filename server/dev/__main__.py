@@ -3,8 +3,8 @@
 import sys
 
 import asyncpg
-import uvicorn
 
+from app.workers import run_workers
 from dev.database import prepare_database
 from dev.settings import DevSettings
 
@@ -19,16 +19,7 @@ def run_dev_server() -> None:
             f"create databases ({error})."
         )
     print(f"Server: http://{settings.host}:{settings.port}", flush=True)
-    uvicorn.run(
-        "dev.main:create_dev_app",
-        factory=True,
-        host=settings.host,
-        port=settings.port,
-        log_level="warning",
-        # Longer than the idle timeout of HTTP clients, which otherwise reuse a closing socket.
-        timeout_keep_alive=75,
-        timeout_graceful_shutdown=5,
-    )
+    run_workers("dev.main:create_dev_app", settings, log_level="warning")
 
 
 if __name__ == "__main__":

@@ -13,8 +13,6 @@ class DevSettings(Settings):
 
     model_config = SettingsConfigDict(env_file=None)
 
-    host: str = "127.0.0.1"
-    port: int = 8000
     secret_key: SecretStr = SecretStr("a-public-secret-key-for-development-only")
     media_directory: Path = DEV_DIRECTORY / "media"
     outbox_directory: Path = DEV_DIRECTORY / "outbox"

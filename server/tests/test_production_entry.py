@@ -1,4 +1,5 @@
 import logging
+import os
 import re
 import subprocess
 import sys
@@ -13,7 +14,7 @@ from tests.support.device import Device
 from tests.support.factories import build_reading
 from tests.support.mailpit import run_mailpit
 from tests.support.requests import EMAIL, get_error, request_code, send_id_token, verify_code
-from tests.support.services import HOST
+from tests.support.services import HOST, STARTUP_TIMEOUT_SECONDS
 
 
 @pytest.fixture(autouse=True)
@@ -38,6 +39,20 @@ def test_invalid_setting_prevents_startup(monkeypatch, name):
 
     with pytest.raises(ValidationError, match=name.lower()):
         create_production_app()
+
+
+def test_entry_exits_instead_of_restarting_misconfigured_workers():
+    result = subprocess.run(
+        [sys.executable, "-m", "app"],
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | {"SECRET_KEY": "too-short", "WEB_CONCURRENCY": "2"},
+        capture_output=True,
+        text=True,
+        timeout=STARTUP_TIMEOUT_SECONDS,
+    )
+
+    assert result.returncode == 1
+    assert "secret_key" in result.stderr
 
 
 def test_two_media_storages_prevent_startup(monkeypatch):
