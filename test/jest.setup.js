@@ -1,5 +1,10 @@
+/* global afterEach */
 require("react-native-gesture-handler/jestSetup")
 require("@shopify/flash-list/jestSetup")
+const { cleanup } = require("@testing-library/react-native/pure")
+
+// The automatic cleanup first waits one macrotask, in which pending work renders outside act().
+afterEach(cleanup)
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
 jest.mock("react-native-keyboard-controller", () =>
