@@ -36,7 +36,10 @@ export function DeckGrid({ decks, emptyState }: DeckGridProps) {
       )}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={[contentStyle, { paddingHorizontal: SCREEN_PADDING - TILE_MARGIN }]}
+      contentContainerStyle={[
+        contentStyle,
+        { flexGrow: 1, paddingHorizontal: SCREEN_PADDING - TILE_MARGIN },
+      ]}
     />
   )
 }

@@ -44,7 +44,8 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
         ref={listRef}
         query={query}
         hasMonthHeadings
-        header={<DormantBanner className="mb-2" />}
+        // Above the keyboard, the banner would take the space of the first result.
+        header={hasFilters ? undefined : <DormantBanner className="mb-2" />}
         emptyState={hasFilters ? <NoMatches onClearFilters={onClearFilters} /> : <EmptyJournal />}
       />
     </>

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 
+import { DormantBanner } from "./DormantBanner"
+
 type NoMatchesProps = { onClearFilters: () => void }
 
 export function NoMatches({ onClearFilters }: NoMatchesProps) {
@@ -14,8 +16,10 @@ export function NoMatches({ onClearFilters }: NoMatchesProps) {
       icon={Search}
       title={t("journal.noMatches.title")}
       body={t("journal.noMatches.body")}
+      className="grow-0"
     >
-      <Button variant="secondary" label={t("journal.noMatches.action")} onPress={onClearFilters} />
+      <Button variant="ghost" label={t("journal.noMatches.action")} onPress={onClearFilters} />
+      <DormantBanner className="mt-3" />
     </EmptyState>
   )
 }

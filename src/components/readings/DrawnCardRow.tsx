@@ -14,7 +14,11 @@ type DrawnCardRowProps = { card: SpreadCard; hasNumber: boolean; tag?: ReactNode
 
 export function DrawnCardRow({ card, hasNumber, tag }: DrawnCardRowProps) {
   const { t } = useTranslation()
-  const caption = joinLabels([hasNumber && String(card.number), card.position])
+  const { number, position } = card
+  const numberedPosition = position
+    ? joinLabels([String(number), position])
+    : t("reading.cardNumber", { number })
+  const caption = hasNumber ? numberedPosition : position
 
   return (
     <Pressable
@@ -26,7 +30,7 @@ export function DrawnCardRow({ card, hasNumber, tag }: DrawnCardRowProps) {
       {/* The tag wraps below the name when both do not fit in one row. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="shrink">
-          {caption !== "" && (
+          {Boolean(caption) && (
             <Text variant="caption" tone="muted">
               {caption}
             </Text>

@@ -67,7 +67,7 @@ export function PagedReadingList({
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, { flexGrow: 1 }]}
     />
   )
 }

@@ -73,7 +73,8 @@ export function mergeThemes({ themes, themeInput }: DeckFormValues): string[] {
 function buildDeckContent(values: DeckFormValues): DeckContent {
   const { name, kind, status, cardSystem, notes, photos } = values
   return {
-    name,
+    // The field wraps long names, so pasted text can contain line breaks.
+    name: name.replace(/\s+/g, " "),
     kind,
     status,
     cardSystem,

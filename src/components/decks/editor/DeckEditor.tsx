@@ -50,6 +50,9 @@ export function DeckEditor({ session, onSaved }: DeckEditorProps) {
         label={t("decks.editor.name")}
         placeholder={t("decks.editor.name")}
         characterLimit={MAX_DECK_NAME_LENGTH}
+        multiline
+        submitBehavior="blurAndSubmit"
+        enterKeyHint="done"
         autoCapitalize="words"
         autoFocus={isNew && !session.isRestored}
       />

@@ -39,7 +39,7 @@ export const decks: Translations["decks"] = {
     photos: "Fotos",
     coverHint: "Das erste Foto ist das Titelbild.",
     themes: "Themen",
-    themePlaceholder: "Natur, Schattenarbeit",
+    themePlaceholder: "Etwa Natur oder Träume",
     addTheme: "Thema hinzufügen",
     removeTheme: "{{theme}} entfernen",
     themeLimits: "Bis zu {{maxCount}} Themen mit je bis zu {{maxLength}} Zeichen.",

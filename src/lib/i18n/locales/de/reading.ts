@@ -15,6 +15,7 @@ export const reading: Translations["reading"] = {
   notes: "Notizen",
   photos: "Fotos",
   reversed: "Umgekehrt",
+  cardNumber: "Karte {{number}}",
   deletion: {
     title: "Diese Legung löschen?",
     body: "Ihre Karten, Texte und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.",

@@ -13,6 +13,7 @@ export const reading = {
   notes: "Notes",
   photos: "Photos",
   reversed: "Reversed",
+  cardNumber: "Card {{number}}",
   deletion: {
     title: "Delete this reading?",
     body: "Its cards, words and photos go with it. This can’t be undone.",

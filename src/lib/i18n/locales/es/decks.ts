@@ -38,7 +38,7 @@ export const decks: Translations["decks"] = {
     photos: "Fotos",
     coverHint: "La primera foto es la portada.",
     themes: "Temas",
-    themePlaceholder: "naturaleza, calma",
+    themePlaceholder: "Por ejemplo, naturaleza",
     addTheme: "Añadir tema",
     removeTheme: "Quitar {{theme}}",
     themeLimits: "Hasta {{maxCount}} temas de {{maxLength}} caracteres como máximo.",

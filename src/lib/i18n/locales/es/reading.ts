@@ -15,6 +15,7 @@ export const reading: Translations["reading"] = {
   notes: "Notas",
   photos: "Fotos",
   reversed: "Invertida",
+  cardNumber: "Carta {{number}}",
   deletion: {
     title: "¿Eliminar esta lectura?",
     body: "Sus cartas, textos y fotos se irán con ella. No se puede deshacer.",

@@ -38,7 +38,7 @@ export const decks: Translations["decks"] = {
     photos: "Photos",
     coverHint: "La première photo sert de couverture.",
     themes: "Thèmes",
-    themePlaceholder: "nature, introspection",
+    themePlaceholder: "Par exemple, nature",
     addTheme: "Ajouter le thème",
     removeTheme: "Retirer {{theme}}",
     themeLimits: "Jusqu’à {{maxCount}} thèmes de {{maxLength}} caractères au plus.",

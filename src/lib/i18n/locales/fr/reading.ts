@@ -15,6 +15,7 @@ export const reading: Translations["reading"] = {
   notes: "Notes",
   photos: "Photos",
   reversed: "Renversée",
+  cardNumber: "Carte {{number}}",
   deletion: {
     title: "Supprimer ce tirage ?",
     body: "Ses cartes, ses textes et ses photos partiront avec lui. C’est définitif.",

@@ -1,0 +1,28 @@
+import { i18n } from "@/lib/i18n/i18n"
+import { buildCard, buildReadingContent } from "@test/factories"
+
+import { getReadingSummary, getReadingTitle } from "./labels"
+import type { DrawnCard, ReadingContent } from "./schema"
+
+function buildCards(...names: string[]): DrawnCard[] {
+  return names.map(name => buildCard({ name }))
+}
+
+it.each<[string, Partial<ReadingContent>]>([
+  ["Why now?", { question: "Why now?" }],
+  ["Sun, Key, Fox", { cards: buildCards("Sun", "Key", "Fox") }],
+  ["Sun, Key and 2 more", { cards: buildCards("Sun", "Key", "Fox", "Ring") }],
+  ["Yes / No", { cards: [], type: "yes_no" }],
+  ["Horseshoe", { cards: [], type: "custom", customTypeLabel: "Horseshoe" }],
+])("derives the title %j", (expectedTitle, fields) => {
+  expect(getReadingTitle(buildReadingContent(fields), i18n.t)).toBe(expectedTitle)
+})
+
+it.each<[string, Partial<ReadingContent>]>([
+  ["The Star · Rest.", { question: "Why now?", interpretation: "<p>Rest.</p><p>Then go.</p>" }],
+  ["Rest.", { interpretation: "<p><b>Rest</b>.</p>" }],
+  ["By the window", { notes: "By the window" }],
+  ["", {}],
+])("derives the summary %j", (expectedSummary, fields) => {
+  expect(getReadingSummary(buildReadingContent(fields), i18n.t)).toBe(expectedSummary)
+})

@@ -1,0 +1,75 @@
+import { act, screen } from "@testing-library/react-native"
+
+import { insertReading } from "@test/database"
+import { subtractDaysFromNow } from "@test/factories"
+import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+
+let device: TestDevice
+
+beforeEach(async () => {
+  device = await createTestDevice()
+})
+
+it("shows the first-launch greeting and prompt for an empty journal", async () => {
+  await renderApp(device)
+
+  expect(await screen.findByRole("heading", { name: "Welcome, Traveler" })).toBeOnTheScreen()
+  expect(screen.getByText("Your first page is waiting")).toBeOnTheScreen()
+})
+
+it("shows the dormant banner when every reading is dormant", async () => {
+  await insertReading(device.database, { occurredAt: subtractDaysFromNow(40) })
+
+  await renderApp(device)
+
+  expect(await screen.findByText("1 older reading is resting")).toBeOnTheScreen()
+  expect(screen.getByText("A fresh page is waiting")).toBeOnTheScreen()
+})
+
+it("updates the greeting as the time of day changes", async () => {
+  await insertReading(device.database)
+  device.services.clock.setTime(new Date("2027-01-09T08:00"))
+  await renderApp(device)
+  await screen.findByText("Good morning, Traveler")
+
+  await act(() => device.services.clock.setTime(new Date("2027-01-09T19:00")))
+
+  expect(await screen.findByText("Good evening, Traveler")).toBeOnTheScreen()
+})
+
+it("lists the 3 latest readings, newest first", async () => {
+  for (const dayCount of [2, 4, 1, 3]) {
+    const occurredAt = subtractDaysFromNow(dayCount)
+    await insertReading(device.database, { question: `Question ${dayCount}`, occurredAt })
+  }
+
+  await renderApp(device)
+
+  const titles = await screen.findAllByText(/^Question/)
+  expect(titles.flatMap(title => title.children)).toEqual([
+    "Question 1",
+    "Question 2",
+    "Question 3",
+  ])
+})
+
+it("opens the Journal from See all", async () => {
+  await insertReading(device.database)
+  await renderApp(device)
+
+  await pressButton("See all")
+
+  expect(await screen.findByRole("heading", { name: "Journal" })).toBeOnTheScreen()
+})
+
+it("recovers from a failed read on Retry", async () => {
+  await insertReading(device.database, { question: "Why now?" })
+  device.services.sqlStorage.setFailingStatementPattern(/from "readings"/)
+  await renderApp(device)
+  await screen.findByText("That didn’t work")
+  device.services.sqlStorage.setFailingStatementPattern(null)
+
+  await pressButton("Retry")
+
+  expect(await screen.findByText("Why now?")).toBeOnTheScreen()
+})

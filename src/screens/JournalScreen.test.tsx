@@ -1,0 +1,148 @@
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
+
+import type { RecordMetadata } from "@/lib/records/metadata"
+import { putRecords } from "@/lib/records/storage"
+import { changeAppState } from "@test/appState"
+import { insertReading } from "@test/database"
+import { subtractDaysFromNow } from "@test/factories"
+import { createTestDevice, openTab, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+
+let device: TestDevice
+
+async function openJournal(): Promise<void> {
+  await renderApp(device)
+  await openTab("Journal")
+}
+
+async function selectFilter(chipName: string, optionName: string): Promise<void> {
+  await pressButton(chipName)
+  await userEvent.press(await screen.findByRole("radio", { name: optionName }))
+}
+
+async function waitUntilAbsent(text: string): Promise<void> {
+  await waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen())
+}
+
+beforeEach(async () => {
+  device = await createTestDevice()
+})
+
+describe("the list", () => {
+  it("shows the empty state for a journal without readings", async () => {
+    await openJournal()
+
+    expect(await screen.findByText("Your readings gather here")).toBeOnTheScreen()
+  })
+
+  it("groups readings by the month in which they were recorded", async () => {
+    await insertReading(device.database)
+    await insertReading(device.database, { occurredAt: "2027-01-02T12:00:00Z" })
+    await insertReading(device.database, {
+      occurredAt: "2027-01-01T02:00:00Z",
+      utcOffsetMinutes: -480,
+    })
+
+    await openJournal()
+
+    const headings = await screen.findAllByRole("heading", { name: /\d{4}/ })
+    expect(headings.flatMap(heading => heading.children)).toEqual(["January 2027", "December 2026"])
+  })
+
+  it("counts several dormant readings in the plural", async () => {
+    await insertReading(device.database, { occurredAt: subtractDaysFromNow(31) })
+    await insertReading(device.database, { occurredAt: subtractDaysFromNow(400) })
+
+    await openJournal()
+
+    expect(await screen.findByText("2 older readings are resting")).toBeOnTheScreen()
+  })
+
+  it.each<[string, Partial<RecordMetadata>]>([
+    ["Conflict copy", { conflictSourceId: "0b9c6a52-7d1e-4f38-a6c4-5e2f8d1b3a70" }],
+    ["Not backed up", { syncState: "failed" }],
+  ])("shows the tag %j for a reading with %j", async (expectedTag, metadata) => {
+    const reading = await insertReading(device.database)
+    await putRecords(device.database, [{ ...reading, ...metadata }])
+
+    await openJournal()
+
+    expect(await screen.findByText(expectedTag)).toBeOnTheScreen()
+  })
+})
+
+describe("search", () => {
+  beforeEach(async () => {
+    const notes = "It rained all the way to the harbour"
+    await insertReading(device.database, { question: "Stay or go?", notes })
+    await insertReading(device.database, { question: "Why now?" })
+    await openJournal()
+    await screen.findByText("Why now?")
+  })
+
+  afterEach(() => {
+    jest.useRealTimers()
+  })
+
+  it("shows only the matching reading, with its excerpt", async () => {
+    await userEvent.type(screen.getByRole("searchbox"), "harb")
+
+    expect(await screen.findByText("…way to the harbour")).toBeOnTheScreen()
+    expect(screen.queryByText("Why now?")).not.toBeOnTheScreen()
+  })
+
+  it("clears a search without matches on Show all readings", async () => {
+    await userEvent.type(screen.getByRole("searchbox"), "zeppelin")
+    await screen.findByText("No readings match")
+
+    await pressButton("Show all readings")
+
+    expect(await screen.findByText("Why now?")).toBeOnTheScreen()
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("")
+  })
+
+  it("renders no row on a keystroke", async () => {
+    jest.useFakeTimers()
+    // Each render of a row gives its title a new props object.
+    const previousProps = screen.getByText("Why now?").props
+
+    await fireEvent.changeText(screen.getByRole("searchbox"), "why")
+
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("why")
+    expect(screen.getByText("Why now?").props).toBe(previousProps)
+  })
+})
+
+describe("filters", () => {
+  beforeEach(async () => {
+    device = await createTestDevice({ isPremium: true })
+    await insertReading(device.database, { question: "Stay or go?", type: "yes_no" })
+    await insertReading(device.database, { question: "Why now?", deckNameText: "Borrowed" })
+    await openJournal()
+    await screen.findByText("Why now?")
+  })
+
+  it("filters by a free-text deck name", async () => {
+    await selectFilter("All decks", "Borrowed")
+
+    await waitUntilAbsent("Stay or go?")
+    expect(screen.getByText("Why now?")).toBeOnTheScreen()
+  })
+
+  it("filters by reading type", async () => {
+    await selectFilter("Reading type", "Yes / No")
+
+    await waitUntilAbsent("Why now?")
+    expect(screen.getByText("Stay or go?")).toBeOnTheScreen()
+  })
+
+  it("stops applying the type filter when premium lapses", async () => {
+    await selectFilter("Reading type", "Yes / No")
+    await waitUntilAbsent("Why now?")
+
+    device.services.billing.setSubscriptionState("expired")
+    await changeAppState("active")
+
+    expect(await screen.findByText("Why now?")).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Reading type, locked" })).toBeOnTheScreen()
+  })
+})
