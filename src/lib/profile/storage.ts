@@ -1,9 +1,13 @@
 import { readJson, writeJson } from "@/lib/keyValue/json"
+import { createMutex } from "@/lib/keyValue/mutex"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
 import { createNextVersion } from "@/lib/records/version"
 import type { KeyValueStorage } from "@/lib/services"
 
 import { profileContentSchema, type Profile, type ProfileContent } from "./schema"
+
+/** The user and sync both write profiles. Each runs its read and its write inside this mutex. */
+export const runWithProfileLock = createMutex()
 
 export function findProfile(storage: KeyValueStorage, ownerId: string): Promise<Profile | null> {
   return readJson<Profile>(storage, getStorageKey(ownerId))
@@ -11,6 +15,10 @@ export function findProfile(storage: KeyValueStorage, ownerId: string): Promise<
 
 export function putProfile(storage: KeyValueStorage, profile: Profile): Promise<void> {
   return writeJson(storage, getStorageKey(profile.ownerId), profile)
+}
+
+export function removeProfile(storage: KeyValueStorage, ownerId: string): Promise<void> {
+  return storage.removeItem(getStorageKey(ownerId))
 }
 
 export async function saveProfileChanges(

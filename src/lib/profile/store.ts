@@ -1,40 +1,54 @@
 import { create } from "zustand"
+import { useShallow } from "zustand/shallow"
 
+import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import type { Services } from "@/lib/services"
 
 import { createDefaultProfile } from "./defaults"
 import type { Profile, ProfileContent } from "./schema"
-import { findProfile, putProfile, saveProfileChanges } from "./storage"
+import { findProfile, putProfile, runWithProfileLock, saveProfileChanges } from "./storage"
 
 type ProfileServices = Pick<Services, "keyValueStorage" | "clock">
-type ProfileState = { profile: Profile | null }
+type ProfileState = { ownerId: string; profile: Profile | null }
 
-const useProfileStore = create<ProfileState>(() => ({ profile: null }))
+const useProfileStore = create<ProfileState>(() => ({ ownerId: GUEST_OWNER_ID, profile: null }))
 
 export function useProfile(): ProfileContent {
-  return useProfileStore(selectProfile).content
+  const content = useProfileStore(useShallow(state => state.profile?.content))
+  if (!content) throw new Error("The profile was read before loadProfile completed")
+  return content
 }
 
-export async function loadProfile(services: ProfileServices, ownerId: string): Promise<void> {
-  const { keyValueStorage, clock } = services
-  let profile = await findProfile(keyValueStorage, ownerId)
-  if (!profile) {
-    profile = createDefaultProfile(ownerId, clock.getNow())
-    await putProfile(keyValueStorage, profile)
-  }
-  useProfileStore.setState({ profile })
+export function loadProfile(services: ProfileServices, ownerId: string): Promise<void> {
+  return runWithProfileLock(async () => {
+    useProfileStore.setState({ ownerId, profile: await findOrCreateProfile(services, ownerId) })
+  })
 }
 
-export async function updateProfile(
-  { keyValueStorage, clock }: ProfileServices,
+export function updateProfile(
+  services: ProfileServices,
   changes: Partial<ProfileContent>,
 ): Promise<void> {
-  const baseProfile = selectProfile(useProfileStore.getState())
-  const profile = await saveProfileChanges(keyValueStorage, baseProfile, changes, clock.getNow())
-  useProfileStore.setState({ profile })
+  const { keyValueStorage, clock } = services
+  const { ownerId } = useProfileStore.getState()
+  return runWithProfileLock(async () => {
+    const baseProfile = await findOrCreateProfile(services, ownerId)
+    const profile = await saveProfileChanges(keyValueStorage, baseProfile, changes, clock.getNow())
+    useProfileStore.setState({ profile })
+  })
 }
 
-function selectProfile({ profile }: ProfileState): Profile {
-  if (!profile) throw new Error("The profile was read before loadProfile completed")
+/** An account uses the guest's profile until its first complete pull has supplied its own. */
+async function findOrCreateProfile(
+  { keyValueStorage, clock }: ProfileServices,
+  ownerId: string,
+): Promise<Profile> {
+  const storedProfile =
+    (await findProfile(keyValueStorage, ownerId)) ??
+    (await findProfile(keyValueStorage, GUEST_OWNER_ID))
+  if (storedProfile) return storedProfile
+
+  const profile = createDefaultProfile(GUEST_OWNER_ID, clock.getNow())
+  await putProfile(keyValueStorage, profile)
   return profile
 }

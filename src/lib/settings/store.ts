@@ -11,6 +11,7 @@ export const APPEARANCES = ["system", "light", "dark"] as const
 /** Preferences that belong to this device and are never synced. */
 export type Settings = {
   hasCompletedOnboarding: boolean
+  hasDismissedSignInOffer: boolean
   remindersOn: boolean
   isAppLockEnabled: boolean
   appearance: (typeof APPEARANCES)[number]
@@ -19,6 +20,7 @@ export type Settings = {
 
 const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
+  hasDismissedSignInOffer: false,
   remindersOn: false,
   isAppLockEnabled: false,
   appearance: "system",

@@ -1,0 +1,30 @@
+import type { ApiSchemas } from "./schema"
+
+/**
+ * The server's codes, and three of the client's own: no response arrived, the response was not the
+ * API's (as from a proxy), or the session has no usable tokens.
+ */
+export type ApiErrorCode =
+  ApiSchemas["ErrorCode"] | "network_error" | "unexpected_response" | "session_ended"
+
+type ResponseDetails = { status?: number; retryAfterSeconds?: number }
+
+const REFUSAL_STATUSES = new Set<number | undefined>([400, 403, 413, 415, 422])
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    readonly details: ResponseDetails = {},
+  ) {
+    super(`API request failed with code "${code}"`)
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code
+}
+
+/** True if the request's content was refused, so that repeating the request cannot succeed. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && REFUSAL_STATUSES.has(error.details.status)
+}

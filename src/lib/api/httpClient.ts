@@ -1,0 +1,46 @@
+import axios, { isAxiosError, type AxiosError, type AxiosRequestConfig } from "axios"
+
+import { ApiError } from "./ApiError"
+import type { paths } from "./generated"
+import type { ApiSchemas } from "./schema"
+
+const DEFAULT_TIMEOUT_MS = 10_000
+const NO_CONTENT_STATUS = 204
+
+export type HttpRequest = Pick<
+  AxiosRequestConfig,
+  "method" | "params" | "data" | "headers" | "timeout" | "responseType"
+> & {
+  url: keyof paths | `/media/${string}`
+  /** The media type of the response's body. Omitted for a route that answers 204. */
+  responseMediaType?: "application/json" | "image/jpeg"
+}
+
+/** Resolves to the response's body, and rejects with an `ApiError`. */
+export type SendRequest = <Body>(request: HttpRequest) => Promise<Body>
+
+export function createHttpClient(apiUrl: string): SendRequest {
+  const client = axios.create({ baseURL: apiUrl, timeout: DEFAULT_TIMEOUT_MS })
+
+  return async ({ responseMediaType, ...config }) => {
+    const response = await client.request(config).catch(error => {
+      throw isAxiosError(error) ? convertAxiosError(error) : error
+    })
+    // A captive portal answers any request with status 200 and its own page.
+    const isApiResponse = responseMediaType
+      ? String(response.headers["content-type"]).startsWith(responseMediaType)
+      : response.status === NO_CONTENT_STATUS
+    if (!isApiResponse) throw new ApiError("unexpected_response", { status: response.status })
+    return response.data
+  }
+}
+
+function convertAxiosError({
+  response,
+}: AxiosError<Partial<ApiSchemas["ErrorResponse"]> | null>): ApiError {
+  if (!response?.status) return new ApiError("network_error")
+  return new ApiError(response.data?.errorCode ?? "unexpected_response", {
+    status: response.status,
+    retryAfterSeconds: Number(response.headers["retry-after"]) || undefined,
+  })
+}

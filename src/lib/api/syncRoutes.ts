@@ -1,0 +1,55 @@
+import type { paths } from "./generated"
+import type { SendRequest } from "./httpClient"
+import type { ApiSchemas } from "./schema"
+
+const MEDIA_TIMEOUT_MS = 60_000
+
+export function pushRecords(
+  sendRequest: SendRequest,
+  data: ApiSchemas["PushRequest"],
+): Promise<ApiSchemas["PushResponse"]> {
+  return sendRequest({
+    method: "POST",
+    url: "/sync/push",
+    data,
+    responseMediaType: "application/json",
+  })
+}
+
+export function pullRecords(
+  sendRequest: SendRequest,
+  params: paths["/sync/pull"]["get"]["parameters"]["query"],
+): Promise<ApiSchemas["PullResponse"]> {
+  return sendRequest({
+    method: "GET",
+    url: "/sync/pull",
+    params,
+    responseMediaType: "application/json",
+  })
+}
+
+export function uploadMedia(
+  sendRequest: SendRequest,
+  key: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  return sendRequest({
+    method: "PUT",
+    url: `/media/${key}`,
+    // axios sends a view's whole underlying buffer, so the viewed range is copied first.
+    data: new Uint8Array(bytes).buffer,
+    headers: { "Content-Type": "image/jpeg" },
+    timeout: MEDIA_TIMEOUT_MS,
+  })
+}
+
+export async function downloadMedia(sendRequest: SendRequest, key: string): Promise<Uint8Array> {
+  const buffer = await sendRequest<ArrayBuffer>({
+    method: "GET",
+    url: `/media/${key}`,
+    responseType: "arraybuffer",
+    responseMediaType: "image/jpeg",
+    timeout: MEDIA_TIMEOUT_MS,
+  })
+  return new Uint8Array(buffer)
+}

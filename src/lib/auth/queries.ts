@@ -1,0 +1,97 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query"
+
+import { requestCode, verifyCode, verifyIdToken } from "@/lib/api/authRoutes"
+import type { ApiSchemas } from "@/lib/api/schema"
+import { useLanguage } from "@/lib/i18n/useLanguage"
+import { useDatabase } from "@/lib/journal/context"
+import { useJournalQuery } from "@/lib/journal/queries"
+import { getOwnerId } from "@/lib/records/ownership"
+import { useServices, type OAuthProvider } from "@/lib/services"
+
+import { findRecordsNeedingConsent } from "./adoption"
+import { createDevice, type Device } from "./device"
+import { countLiveRecords, type RecordCounts } from "./recordCounts"
+import type { Session, VerifiedIdentity } from "./schema"
+import {
+  deleteAccount,
+  signOut,
+  startSession,
+  type SignInRequest,
+  type SignOutOptions,
+} from "./session"
+import { loadSession } from "./store"
+
+const SESSION_END_ACTIONS = { signOut, deleteAccount }
+
+export type SessionEndAction = keyof typeof SESSION_END_ACTIONS
+
+type Mutation<Input, Result = void> = UseMutationResult<Result, Error, Input>
+
+/** The mutation's input is an e-mail address. */
+export function useRequestCode(): Mutation<string> {
+  const language = useLanguage()
+  const { sendRequest } = useDevice()
+  return useMutation({ mutationFn: email => requestCode(sendRequest, { email, language }) })
+}
+
+export function useVerifyCode(): Mutation<ApiSchemas["CodeVerificationRequest"], VerifiedIdentity> {
+  const { sendRequest } = useDevice()
+  return useMutation({
+    mutationFn: async request => {
+      const tokens = await verifyCode(sendRequest, request)
+      return { method: "email", email: request.email, tokens }
+    },
+  })
+}
+
+/** The result is null if the user cancels. */
+export function useVerifyWithProvider(): Mutation<OAuthProvider, VerifiedIdentity | null> {
+  const { oauth } = useServices()
+  const { sendRequest } = useDevice()
+  return useMutation({
+    mutationFn: async provider => {
+      const credential = await oauth.requestCredential(provider)
+      if (!credential) return null
+      const tokens = await verifyIdToken(sendRequest, { provider, ...credential })
+      return { method: provider, email: null, tokens }
+    },
+  })
+}
+
+export function useRecordsNeedingConsent(): UseQueryResult<RecordCounts | null> {
+  return useJournalQuery(["recordsNeedingConsent"], findRecordsNeedingConsent)
+}
+
+/** The records on this device that the signed-in user cannot see. */
+export function useOtherOwnerCounts(): UseQueryResult<RecordCounts | null> {
+  return useJournalQuery(["otherOwnerCounts"], (database, scope) =>
+    countLiveRecords(database, "!=", getOwnerId(scope)),
+  )
+}
+
+export function useStartSession(): Mutation<SignInRequest, Session> {
+  return useSessionMutation(startSession)
+}
+
+export function useEndSession(
+  action: SessionEndAction,
+  session: Session,
+): Mutation<SignOutOptions> {
+  return useSessionMutation((device, options) =>
+    SESSION_END_ACTIONS[action](device, session, options),
+  )
+}
+
+function useSessionMutation<Input, Result>(
+  changeSession: (device: Device, input: Input) => Promise<Result>,
+): Mutation<Input, Result> {
+  const device = useDevice()
+  return useMutation({
+    mutationFn: input => changeSession(device, input),
+    onSettled: () => loadSession(device),
+  })
+}
+
+function useDevice(): Device {
+  return createDevice(useServices(), useDatabase())
+}

@@ -1,0 +1,97 @@
+import { v4 as createUuid } from "uuid"
+
+import { hasErrorCode } from "@/lib/api/ApiError"
+import { requestAccountDeletion, revokeTokens } from "@/lib/api/authRoutes"
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
+
+import { adoptGuestRecords } from "./adoption"
+import { createAuthorizedClient } from "./authorizedClient"
+import type { Device } from "./device"
+import { eraseOwnerData } from "./erasure"
+import type { Session, VerifiedIdentity } from "./schema"
+import { findSession, putSession } from "./storage"
+import { findTokens, putTokens, removeTokens } from "./tokenStorage"
+
+export type SignInRequest = VerifiedIdentity & { hasAdoptionConsent: boolean }
+export type SignOutOptions = { shouldRemoveJournal: boolean }
+
+/** The device's first sign-in adopts the guest's records without consent. */
+export async function startSession(
+  device: Device,
+  { tokens, method, email, hasAdoptionConsent }: SignInRequest,
+): Promise<Session> {
+  const { userId } = tokens
+  const session: Session = { id: createUuid(), userId, method, email, status: "active" }
+  await putTokens(device.secureStorage, { ...tokens, sessionId: session.id })
+  await runInTransaction(device.database, async transaction => {
+    const isFirstSignIn = (await findSession(transaction)) === null
+    await putSession(transaction, session)
+    if (isFirstSignIn || hasAdoptionConsent) await adoptGuestRecords(transaction, userId)
+  })
+  return session
+}
+
+export async function signOut(
+  device: Device,
+  session: Session,
+  options: SignOutOptions,
+): Promise<void> {
+  const tokens = await findTokens(device.secureStorage, session.id)
+  await endSession(device, { ...session, status: "signedOut" }, options)
+  if (!tokens) return
+  // Sign-out works offline. If the request fails, the discarded token expires unused.
+  revokeTokens(device.sendRequest, { refreshToken: tokens.refreshToken }).catch(() => {})
+}
+
+export async function deleteAccount(
+  device: Device,
+  session: Session,
+  options: SignOutOptions,
+): Promise<void> {
+  try {
+    await requestAccountDeletion(createAuthorizedClient(device, session))
+  } catch (error) {
+    if (hasErrorCode(error, "session_ended")) await expireSession(device, session)
+    throw error
+  }
+  await endSession(device, { ...session, status: "accountDeleted" }, options)
+}
+
+/** Does nothing if `session` has already ended. */
+export async function expireSession(device: Device, session: Session): Promise<void> {
+  await device.database
+    .updateTable("session")
+    .set({ status: "expired" })
+    .where("id", "=", session.id)
+    .where("status", "=", "active")
+    .execute()
+  await removeOrphanedTokens(device)
+}
+
+/**
+ * Removes the tokens unless the database has an active session. The iOS keychain survives a
+ * reinstall, and the process can die between two writes, so this also runs on every start.
+ */
+export async function removeOrphanedTokens({
+  database,
+  secureStorage,
+}: Pick<Device, "database" | "secureStorage">): Promise<void> {
+  const session = await findSession(database)
+  if (session?.status === "active") return
+  // A keychain failure must not block the journal. No other session can read these tokens.
+  await removeTokens(secureStorage).catch(() => {})
+}
+
+async function endSession(
+  device: Device,
+  endedSession: Session,
+  { shouldRemoveJournal }: SignOutOptions,
+): Promise<void> {
+  const storeSession = (database: Database): Promise<void> =>
+    putSession(database, { ...endedSession, email: null })
+
+  if (shouldRemoveJournal) await eraseOwnerData(device, endedSession.userId, storeSession)
+  else await storeSession(device.database)
+  await removeOrphanedTokens(device)
+}

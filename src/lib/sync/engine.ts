@@ -1,0 +1,97 @@
+import { ApiError, hasErrorCode } from "@/lib/api/ApiError"
+import type { Device } from "@/lib/auth/device"
+import type { Session } from "@/lib/auth/schema"
+import { runMaintenance } from "@/lib/maintenance/runMaintenance"
+import type { Connectivity } from "@/lib/services"
+
+import { runSyncCycle } from "./cycle"
+import { createSyncScheduler } from "./scheduler"
+import type { SyncActivity, SyncProgress } from "./schema"
+
+// Limits how often screens query again during a large transfer.
+const DATA_CHANGE_INTERVAL_MS = 1_000
+// Maintenance lists every photo file, which is too costly for each cycle.
+const MAINTENANCE_INTERVAL_MS = 3_600_000
+
+type SyncEngineOptions = {
+  device: Device
+  session: Session
+  connectivity: Connectivity
+  onActivityChange: (changes: Partial<SyncActivity>) => void
+  onDataChange: () => void
+}
+
+type SyncEngine = {
+  /** Resolves when a new cycle has exchanged its records or failed. Photos continue afterwards. */
+  requestSync(): Promise<void>
+  setPaused(isPaused: boolean): void
+  stop(): void
+}
+
+/** Schedules the cycles of one session and reports their activity. */
+export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
+  const { device, session, connectivity, onActivityChange, onDataChange } = options
+  const scheduler = createSyncScheduler(runReportedCycle)
+  const queuedResolvers: (() => void)[] = []
+  let hasDataChanged = false
+  let maintainedAt = 0
+  let isStopped = false
+
+  function flushDataChange(): void {
+    if (hasDataChanged && !isStopped) onDataChange()
+    hasDataChanged = false
+  }
+
+  async function runReportedCycle(): Promise<boolean> {
+    const resolvers = queuedResolvers.splice(0)
+    const resolveRequests = (): void => resolvers.splice(0).forEach(resolve => resolve())
+    const interval = setInterval(flushDataChange, DATA_CHANGE_INTERVAL_MS)
+    const failure = await attemptCycle(progress => {
+      if (!isStopped) onActivityChange({ progress })
+      if (progress.phase === "photoUpload" || progress.phase === "photoDownload") resolveRequests()
+    })
+    clearInterval(interval)
+    flushDataChange()
+    if (!isStopped) onActivityChange({ progress: null, failure })
+    resolveRequests()
+    return failure === null
+  }
+
+  async function attemptCycle(
+    onProgress: (progress: SyncProgress) => void,
+  ): Promise<SyncActivity["failure"]> {
+    try {
+      if (!(await connectivity.isOnline())) return "offline"
+      await runSyncCycle(device, session, {
+        onProgress,
+        onDataChange: () => (hasDataChanged = true),
+        shouldDeferPhotos: () => isStopped || scheduler.isCycleQueued(),
+      })
+      await runMaintenanceIfDue()
+      return null
+    } catch (error) {
+      if (hasErrorCode(error, "session_ended")) hasDataChanged = true
+      return error instanceof ApiError ? "unreachable" : "storageError"
+    }
+  }
+
+  async function runMaintenanceIfDue(): Promise<void> {
+    const time = device.clock.getNow().getTime()
+    if (time - maintainedAt < MAINTENANCE_INTERVAL_MS) return
+    maintainedAt = time
+    await runMaintenance(device)
+  }
+
+  return {
+    requestSync: () =>
+      new Promise(resolve => {
+        queuedResolvers.push(resolve)
+        scheduler.requestCycle()
+      }),
+    setPaused: scheduler.setPaused,
+    stop() {
+      isStopped = true
+      scheduler.stop()
+    },
+  }
+}

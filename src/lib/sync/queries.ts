@@ -1,0 +1,79 @@
+import {
+  useMutation,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+
+import { JOURNAL_KEY, useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
+import { getOwnerId } from "@/lib/records/ownership"
+import { useServices } from "@/lib/services"
+
+import { findConflictingRecord, keepConflictCopy } from "./conflicts"
+import { getSyncOverview, type SyncOverview } from "./overview"
+import {
+  findRefusal,
+  listRefusedRecords,
+  retryRefusals,
+  type Refusal,
+  type RefusedRecord,
+} from "./refusals"
+import type { LiveRecord } from "./schema"
+import { useSyncStore } from "./store"
+import { loadSyncSummary, type SyncSummary } from "./summary"
+
+const SUMMARY_KEY = "syncSummary"
+
+export function useSyncSummary(): UseQueryResult<SyncSummary> {
+  const { keyValueStorage } = useServices()
+  return useJournalQuery([SUMMARY_KEY], (database, scope) =>
+    loadSyncSummary({ database, keyValueStorage }, getOwnerId(scope)),
+  )
+}
+
+export function refreshSyncSummary(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({
+    queryKey: JOURNAL_KEY,
+    predicate: query => query.queryKey.includes(SUMMARY_KEY),
+  })
+}
+
+/** Null until the summary has loaded. */
+export function useSyncOverview(): SyncOverview | null {
+  const { data: summary } = useSyncSummary()
+  const activity = useSyncStore()
+  return summary ? getSyncOverview(summary, activity) : null
+}
+
+export function useRequestSync(): UseMutationResult<void, Error, void> {
+  const requestSync = useSyncStore(state => state.requestSync)
+  return useMutation({ mutationFn: requestSync })
+}
+
+export function useRefusal(record: LiveRecord): UseQueryResult<Refusal | null> {
+  const key = ["refusal", record.id, record.mutationId, record.syncState]
+  return useJournalQuery(key, database => findRefusal(database, record))
+}
+
+export function useRefusedRecords(): UseQueryResult<RefusedRecord[]> {
+  return useJournalQuery(["refusedRecords"], listRefusedRecords)
+}
+
+/** The mutation's input is an owner id. */
+export function useRetryRefusals(): UseMutationResult<void, Error, string> {
+  const { keyValueStorage } = useServices()
+  return useJournalMutation((database, ownerId) =>
+    retryRefusals({ database, keyValueStorage }, ownerId),
+  )
+}
+
+export function useConflictingRecord(record: LiveRecord): UseQueryResult<LiveRecord | null> {
+  return useJournalQuery(
+    ["conflictingRecord", record.id, record.conflictSourceId],
+    (database, scope) => findConflictingRecord(database, record, scope),
+  )
+}
+
+export function useKeepConflictCopy(): UseMutationResult<void, Error, LiveRecord> {
+  return useJournalMutation(keepConflictCopy)
+}

@@ -1,0 +1,31 @@
+import type { Device } from "@/lib/auth/device"
+import type { Session } from "@/lib/auth/schema"
+import type { Deck } from "@/lib/decks/schema"
+import type { Reading } from "@/lib/readings/schema"
+
+export type LiveRecord = Reading | Deck
+
+export type SyncProgress = {
+  phase: "push" | "pull" | "photoUpload" | "photoDownload"
+  completedCount: number
+  /** Null during a pull, whose size the server does not announce. */
+  totalCount: number | null
+}
+
+export type SyncActivity = {
+  /** Null between cycles. */
+  progress: SyncProgress | null
+  /** Why the latest cycle failed. */
+  failure: "offline" | "unreachable" | "storageError" | null
+}
+
+export type SyncObserver = {
+  onProgress?: (progress: SyncProgress) => void
+  /** Called after each write that a screen could show. */
+  onDataChange?: () => void
+  /** While this returns true, the cycle starts no further photo transfer. */
+  shouldDeferPhotos?: () => boolean
+}
+
+/** The context of one cycle. Its `sendRequest` adds the session's credentials. */
+export type SyncContext = Device & SyncObserver & { session: Session }
