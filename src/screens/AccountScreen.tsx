@@ -1,5 +1,34 @@
-import { Screen } from "@/components/ui/Screen"
+import { useTranslation } from "react-i18next"
 
-export function AccountScreen() {
-  return <Screen />
+import { AccountActions } from "@/components/account/AccountActions"
+import { EndedSessionState } from "@/components/account/EndedSessionState"
+import { IdentitySection } from "@/components/account/IdentitySection"
+import { RefusedRecordList } from "@/components/sync/RefusedRecordList"
+import { SyncPanel } from "@/components/sync/SyncPanel"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { useActiveSession } from "@/lib/auth/store"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function AccountScreen({ navigation }: RootScreenProps<"Account">) {
+  const { t } = useTranslation()
+  const session = useActiveSession()
+
+  return (
+    <ScrollScreen
+      className="gap-5"
+      header={<ScreenHeader title={t("account.title")} onBack={navigation.goBack} />}
+    >
+      {session ? (
+        <>
+          <SyncPanel userId={session.userId} />
+          <RefusedRecordList />
+          <IdentitySection session={session} />
+          <AccountActions session={session} />
+        </>
+      ) : (
+        <EndedSessionState onDone={navigation.goBack} />
+      )}
+    </ScrollScreen>
+  )
 }

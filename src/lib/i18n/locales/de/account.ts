@@ -1,3 +1,112 @@
 import type { Translations } from "../en"
 
-export const account: Translations["account"] = {}
+export const account: Translations["account"] = {
+  title: "Konto",
+  signedInAs: "Angemeldet als",
+  methods: {
+    email: "Mit deiner E-Mail-Adresse",
+    apple: "Mit deinem Apple Account",
+    google: "Mit deinem Google-Konto",
+  },
+  hiddenRecords:
+    "Außerdem auf diesem Handy, außerhalb dieses Kontos: {{records}}. Melde dich ab, um alles zu sehen.",
+  revokeApple:
+    "Um Duskleaf auch von Apple zu trennen, öffne deinen Apple Account in den Systemeinstellungen, wähle „Mit Apple anmelden“ und dann Duskleaf.",
+  unavailable: {
+    title: "Konten sind nicht verfügbar",
+    body: "In dieser Version bleibt dein Tagebuch auf diesem Handy.",
+  },
+  signIn: {
+    action: "Anmelden",
+    hint: "Sichere dein Tagebuch",
+    title: "Dein Tagebuch, gut verwahrt",
+    body: "Ein kostenloses Konto sichert deine Legungen und bringt sie auf deine anderen Geräte. Ganz ohne Passwort.",
+    offer: "Deine Legungen sind nur auf diesem Handy. Ein kostenloses Konto sichert sie.",
+    apple: "Mit Apple fortfahren",
+    google: "Weiter mit Google",
+    or: "oder",
+    emailLabel: "E-Mail-Adresse",
+    emailPlaceholder: "name@example.com",
+    sendCode: "Code per E-Mail senden",
+    done: "Du bist angemeldet",
+  },
+  code: {
+    title: "Schau in dein Postfach",
+    body: "Dein sechsstelliger Code ging an",
+    label: "Sechsstelliger Code",
+    resend: "Neuen Code senden",
+    resendCountdown_one: "Neuer Code in {{count}} Sekunde möglich",
+    resendCountdown_other: "Neuer Code in {{count}} Sekunden möglich",
+    resent: "Ein neuer Code ist unterwegs",
+    changeEmail: "Andere Adresse verwenden",
+  },
+  errors: {
+    invalidEmail: "Das sieht nicht nach einer E-Mail-Adresse aus.",
+    wrongCode: "Dieser Code stimmt nicht. Sieh in der neuesten E-Mail nach.",
+    expiredCode: "Dieser Code ist abgelaufen. Lass dir einen neuen senden.",
+    tooManyAttempts: "Das waren zu viele Versuche für einen Code. Lass dir einen neuen senden.",
+    mailUnavailable:
+      "Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuche es gleich noch einmal.",
+    providerFailed:
+      "Die Anmeldung hat nicht geklappt. Versuche es noch einmal oder nutze deine E-Mail-Adresse.",
+    offline: "Gerade gibt es keine Verbindung. Prüfe dein Netz und versuche es noch einmal.",
+    unknown: "Das hat nicht geklappt. Bitte versuche es gleich noch einmal.",
+  },
+  rateLimited: {
+    minutes_one: "Das waren viele Codes. Bitte versuche es in einer Minute wieder.",
+    minutes_other: "Das waren viele Codes. Bitte versuche es in {{count}} Minuten wieder.",
+    hours_one: "Das waren viele Codes. Bitte versuche es in einer Stunde wieder.",
+    hours_other: "Das waren viele Codes. Bitte versuche es in {{count}} Stunden wieder.",
+  },
+  counts: {
+    separator: " und ",
+    readingCount_one: "{{count, number}} Legung",
+    readingCount_other: "{{count, number}} Legungen",
+    deckCount_one: "{{count, number}} Deck",
+    deckCount_other: "{{count, number}} Decks",
+    changeCount_one: "{{count, number}} Änderung",
+    changeCount_other: "{{count, number}} Änderungen",
+    photoCount_one: "{{count, number}} Foto",
+    photoCount_other: "{{count, number}} Fotos",
+  },
+  adoption: {
+    title: "{{records}} aus der Zeit ohne Anmeldung hinzufügen?",
+    body: "Füge nur hinzu, was dir gehört. Alles andere bleibt auf diesem Handy und erscheint wieder, wenn du dich abmeldest.",
+    confirm: "Zum Konto hinzufügen",
+    decline: "Nicht hinzufügen",
+  },
+  signOut: {
+    action: "Abmelden",
+    title: "Abmelden?",
+    body: "Die Sicherung pausiert bis zur nächsten Anmeldung. Dein Tagebuch bleibt auf diesem Handy lesbar, wenn du es nicht entfernst.",
+    confirm: "Jetzt abmelden",
+  },
+  deleteAccount: {
+    action: "Konto löschen",
+    title: "Dein Konto löschen?",
+    body: "Dein Konto mit seinen Legungen und Decks wird sofort gelöscht, die Fotos innerhalb von 30 Tagen. Das ist endgültig.\n\nEin Abo endet dadurch nicht: Kündige es in deinem App-Store.",
+    confirm: "Mein Konto löschen",
+  },
+  removal: {
+    label: "Mein Tagebuch von diesem Handy entfernen",
+    unsynced: "Noch nicht gesichert: {{records}}",
+    keepsUnsynced: "Alles bleibt auf diesem Handy.",
+    losesUnsynced: "Was nicht gesichert ist, geht für immer verloren.",
+    losesEverything:
+      "Dein ganzes Tagebuch geht für immer verloren. Exportiere es vorher, wenn du eine Kopie behalten möchtest.",
+  },
+  ended: {
+    signedOut: {
+      title: "Du bist abgemeldet",
+      body: "Alles, was gesichert wurde, wartet in deinem Konto auf dich.",
+    },
+    expired: {
+      title: "Deine Anmeldung ist abgelaufen",
+      body: "Dein Tagebuch ist auf diesem Handy sicher. Melde dich wieder an, um es weiter zu sichern.",
+    },
+    accountDeleted: {
+      title: "Dein Konto wurde gelöscht",
+      body: "Du bist abgemeldet. Du kannst hier gern ohne Konto weiterschreiben.",
+    },
+  },
+}

@@ -1,3 +1,74 @@
 import type { Translations } from "../en"
 
-export const sync: Translations["sync"] = {}
+export const sync: Translations["sync"] = {
+  syncNow: "Jetzt abgleichen",
+  justNow: "Gerade eben",
+  minutesAgo_one: "Vor {{count}} Minute",
+  minutesAgo_other: "Vor {{count}} Minuten",
+  pendingCount_one: "{{count, number}} Änderung wartet",
+  pendingCount_other: "{{count, number}} Änderungen warten",
+  failedCount_one: "{{count, number}} nicht gesichert",
+  failedCount_other: "{{count, number}} nicht gesichert",
+  writeFailed: "Das ließ sich nicht speichern. Bitte versuche es noch einmal.",
+  states: {
+    synced: {
+      title: "Gesichert",
+      body: "Deine Legungen, Decks und Fotos sind sicher in deinem Konto.",
+    },
+    syncing: {
+      title: "Tagebuch wird abgeglichen",
+      body: "Du kannst währenddessen weiterschreiben.",
+    },
+    pending: {
+      title: "Wird gleich gesichert",
+      body: "Deine letzten Änderungen sind gleich in deinem Konto.",
+    },
+    offline: {
+      title: "Offline",
+      body: "Dein Tagebuch ist auf diesem Handy sicher und wird abgeglichen, sobald du online bist.",
+    },
+    unreachable: {
+      title: "Keine Verbindung",
+      body: "Dein Konto ist gerade nicht erreichbar. Dein Tagebuch ist auf diesem Handy sicher, und wir versuchen es weiter.",
+    },
+    storageError: {
+      title: "Abgleich pausiert",
+      body: "Etwas ließ sich auf diesem Handy nicht speichern. Prüfe den freien Speicher, wir versuchen es weiter.",
+    },
+    refused: {
+      title: "Bitte prüfen",
+      body: "Ein Teil deines Tagebuchs ist nur auf diesem Handy. Alles andere ist sicher in deinem Konto.",
+    },
+  },
+  progress: {
+    push: "Legungen und Decks werden gesichert: {{completedCount, number}} von {{totalCount, number}}",
+    pull: "Legungen und Decks werden geladen: bisher {{completedCount, number}}",
+    photoUpload: "Fotos werden gesichert: {{completedCount, number}} von {{totalCount, number}}",
+    photoDownload: "Fotos werden geladen: {{completedCount, number}} von {{totalCount, number}}",
+  },
+  refusal: {
+    title: "Nicht gesichert",
+    record: {
+      tooLarge: "Das ist zu lang für dein Konto. Kürze es, dann wird es gesichert.",
+      invalid:
+        "Dein Konto hat das nicht angenommen. Auf diesem Handy ist es sicher: Bearbeite es oder versuche es erneut.",
+    },
+    photo: {
+      tooLarge: "Ein Foto ist zu groß für dein Konto. Es bleibt auf diesem Handy.",
+      invalid:
+        "Dein Konto hat ein Foto nicht angenommen. Füge es neu hinzu oder versuche es erneut.",
+      overQuota: "In deinem Konto ist kein Platz für weitere Fotos. Neue bleiben auf diesem Handy.",
+    },
+  },
+  conflict: {
+    title: "Konfliktkopie",
+    copyBody: "Das wurde auf zwei Geräten geändert, darum sind beide Fassungen erhalten.",
+    orphanBody:
+      "Die andere Fassung wurde gelöscht. Diese ist erhalten, damit nichts verloren geht.",
+    sourceBody: "Das wurde auf zwei Geräten geändert. Die andere Fassung ist als Kopie erhalten.",
+    openOther: "Andere Fassung ansehen",
+    keep: "Kopie behalten",
+    delete: "Kopie löschen",
+    kept: "Bleibt in deinem Tagebuch",
+  },
+}

@@ -1,1 +1,108 @@
-export const account = {}
+export const account = {
+  title: "Account",
+  signedInAs: "Signed in as",
+  methods: {
+    email: "With your email address",
+    apple: "With your Apple Account",
+    google: "With your Google Account",
+  },
+  hiddenRecords:
+    "Also on this phone, outside this account: {{records}}. Sign out to see everything.",
+  revokeApple:
+    "To disconnect Duskleaf from Apple too, open your Apple Account in system settings, choose “Sign in with Apple”, then Duskleaf.",
+  unavailable: {
+    title: "Accounts are not available",
+    body: "In this version, your journal stays on this phone.",
+  },
+  signIn: {
+    action: "Sign in",
+    hint: "Back up your journal",
+    title: "Keep your journal safe",
+    body: "A free account backs up your readings and brings them to your other devices. No password needed.",
+    offer: "Your readings are only on this phone. A free account backs them up.",
+    apple: "Continue with Apple",
+    google: "Continue with Google",
+    or: "or",
+    emailLabel: "Email address",
+    emailPlaceholder: "name@example.com",
+    sendCode: "Email me a code",
+    done: "You’re signed in",
+  },
+  code: {
+    title: "Check your inbox",
+    body: "We sent a six-digit code to",
+    label: "Six-digit code",
+    resend: "Send a new code",
+    resendCountdown_one: "Send a new code in {{count}} second",
+    resendCountdown_other: "Send a new code in {{count}} seconds",
+    resent: "A new code is on its way",
+    changeEmail: "Use another address",
+  },
+  errors: {
+    invalidEmail: "That doesn’t look like an email address.",
+    wrongCode: "That code isn’t right. Check the latest email and try again.",
+    expiredCode: "That code has expired. Send yourself a new one.",
+    tooManyAttempts: "That was too many tries for one code. Send yourself a new one.",
+    mailUnavailable: "We couldn’t send the email. Check the address, or try again in a moment.",
+    providerFailed: "That sign-in didn’t go through. Try again, or use your email address.",
+    offline: "We can’t connect right now. Check your connection and try again.",
+    unknown: "That didn’t work. Please try again in a moment.",
+  },
+  rateLimited: {
+    minutes_one: "That’s a lot of codes. Please try again in a minute.",
+    minutes_other: "That’s a lot of codes. Please try again in {{count}} minutes.",
+    hours_one: "That’s a lot of codes. Please try again in an hour.",
+    hours_other: "That’s a lot of codes. Please try again in {{count}} hours.",
+  },
+  counts: {
+    separator: " and ",
+    readingCount_one: "{{count, number}} reading",
+    readingCount_other: "{{count, number}} readings",
+    deckCount_one: "{{count, number}} deck",
+    deckCount_other: "{{count, number}} decks",
+    changeCount_one: "{{count, number}} change",
+    changeCount_other: "{{count, number}} changes",
+    photoCount_one: "{{count, number}} photo",
+    photoCount_other: "{{count, number}} photos",
+  },
+  adoption: {
+    title: "Add {{records}} written while signed out?",
+    body: "Add only what is yours. Anything you leave out stays on this phone and shows again when you sign out.",
+    confirm: "Add to my account",
+    decline: "Leave out",
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    body: "Backups pause until you sign in again. Unless you remove it, your journal stays readable on this phone.",
+    confirm: "Sign me out",
+  },
+  deleteAccount: {
+    action: "Delete account",
+    title: "Delete your account?",
+    body: "Your account and its readings and decks are erased at once, and its photos within 30 days. This can’t be undone.\n\nIt doesn’t cancel a subscription: do that in your app store.",
+    confirm: "Delete my account",
+  },
+  removal: {
+    label: "Remove my journal from this phone",
+    unsynced: "Not backed up yet: {{records}}",
+    keepsUnsynced: "Everything stays on this phone.",
+    losesUnsynced: "What isn’t backed up will be gone for good.",
+    losesEverything:
+      "Your whole journal will be gone for good. Export it first if you’d like to keep a copy.",
+  },
+  ended: {
+    signedOut: {
+      title: "You’re signed out",
+      body: "Everything that was backed up is waiting in your account.",
+    },
+    expired: {
+      title: "Your sign-in has expired",
+      body: "Your journal is safe on this phone. Sign in again to keep backing it up.",
+    },
+    accountDeleted: {
+      title: "Your account has been deleted",
+      body: "You’re signed out. You’re welcome to keep writing here without an account.",
+    },
+  },
+}

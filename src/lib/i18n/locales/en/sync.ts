@@ -1,1 +1,69 @@
-export const sync = {}
+export const sync = {
+  syncNow: "Sync now",
+  justNow: "Just now",
+  minutesAgo_one: "{{count}} minute ago",
+  minutesAgo_other: "{{count}} minutes ago",
+  pendingCount_one: "{{count, number}} change waiting",
+  pendingCount_other: "{{count, number}} changes waiting",
+  failedCount_one: "{{count, number}} not backed up",
+  failedCount_other: "{{count, number}} not backed up",
+  writeFailed: "That couldn’t be saved. Please try again.",
+  states: {
+    synced: {
+      title: "Backed up",
+      body: "Your readings, decks and photos are safe in your account.",
+    },
+    syncing: {
+      title: "Syncing your journal",
+      body: "You can keep writing in the meantime.",
+    },
+    pending: {
+      title: "Backing up soon",
+      body: "Your latest changes will reach your account in a moment.",
+    },
+    offline: {
+      title: "Offline",
+      body: "Your journal is safe on this phone, and will sync when you’re back online.",
+    },
+    unreachable: {
+      title: "Can’t connect",
+      body: "We can’t reach your account right now. Your journal is safe on this phone, and we’ll keep trying.",
+    },
+    storageError: {
+      title: "Sync paused",
+      body: "Something couldn’t be saved on this phone. Check that it has free space, and we’ll keep trying.",
+    },
+    refused: {
+      title: "Needs a look",
+      body: "Part of your journal is only on this phone. Everything else is safe in your account.",
+    },
+  },
+  progress: {
+    push: "Backing up readings and decks: {{completedCount, number}} of {{totalCount, number}}",
+    pull: "Fetching readings and decks: {{completedCount, number}} so far",
+    photoUpload: "Backing up photos: {{completedCount, number}} of {{totalCount, number}}",
+    photoDownload: "Fetching photos: {{completedCount, number}} of {{totalCount, number}}",
+  },
+  refusal: {
+    title: "Not backed up",
+    record: {
+      tooLarge: "This is too long for your account. Shorten it and it will be backed up.",
+      invalid: "Your account didn’t accept this. It’s safe on this phone: edit it, or try again.",
+    },
+    photo: {
+      tooLarge: "A photo is too large for your account. It stays on this phone.",
+      invalid: "Your account didn’t accept a photo. Add it afresh, or try again.",
+      overQuota: "Your account has no room for more photos. New ones stay on this phone.",
+    },
+  },
+  conflict: {
+    title: "Conflict copy",
+    copyBody: "This was changed on two devices, so both versions were kept.",
+    orphanBody: "The other version was deleted. This one was kept so that nothing is lost.",
+    sourceBody: "This was changed on two devices. The other version was kept as a copy.",
+    openOther: "See the other version",
+    keep: "Keep this copy",
+    delete: "Delete this copy",
+    kept: "Kept in your journal",
+  },
+}

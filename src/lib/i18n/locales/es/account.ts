@@ -1,3 +1,110 @@
 import type { Translations } from "../en"
 
-export const account: Translations["account"] = {}
+export const account: Translations["account"] = {
+  title: "Cuenta",
+  signedInAs: "Sesión iniciada como",
+  methods: {
+    email: "Con tu correo",
+    apple: "Con tu cuenta de Apple",
+    google: "Con tu cuenta de Google",
+  },
+  hiddenRecords:
+    "También en este teléfono, fuera de esta cuenta: {{records}}. Cierra sesión para verlo todo.",
+  revokeApple:
+    "Para desvincular Duskleaf también de Apple, abre tu cuenta de Apple en los ajustes del sistema, elige «Iniciar sesión con Apple» y luego Duskleaf.",
+  unavailable: {
+    title: "Las cuentas no están disponibles",
+    body: "En esta versión, tu diario se queda en este teléfono.",
+  },
+  signIn: {
+    action: "Iniciar sesión",
+    hint: "Guarda tu diario en una cuenta",
+    title: "Pon tu diario a salvo",
+    body: "Una cuenta gratuita guarda tus lecturas y las lleva a tus otros dispositivos. Sin contraseña.",
+    offer: "Tus lecturas solo están en este teléfono. Una cuenta gratuita las guarda.",
+    apple: "Continuar con Apple",
+    google: "Continuar con Google",
+    or: "o",
+    emailLabel: "Correo electrónico",
+    emailPlaceholder: "nombre@example.com",
+    sendCode: "Enviarme un código",
+    done: "Has iniciado sesión",
+  },
+  code: {
+    title: "Revisa tu correo",
+    body: "Enviamos un código de seis cifras a",
+    label: "Código de seis cifras",
+    resend: "Enviar otro código",
+    resendCountdown_one: "Podrás pedir otro en {{count}} segundo",
+    resendCountdown_other: "Podrás pedir otro en {{count}} segundos",
+    resent: "Hay un código nuevo en camino",
+    changeEmail: "Usar otro correo",
+  },
+  errors: {
+    invalidEmail: "Eso no parece una dirección de correo.",
+    wrongCode: "Ese código no es correcto. Revisa el último correo.",
+    expiredCode: "Ese código ha caducado. Pide uno nuevo.",
+    tooManyAttempts: "Demasiados intentos para un código. Pide uno nuevo.",
+    mailUnavailable: "No pudimos enviar el correo. Revisa la dirección o inténtalo en un momento.",
+    providerFailed: "No se pudo iniciar sesión. Inténtalo de nuevo o usa tu correo.",
+    offline: "No podemos conectar ahora. Revisa tu conexión e inténtalo de nuevo.",
+    unknown: "No ha funcionado. Inténtalo de nuevo en un momento.",
+  },
+  rateLimited: {
+    minutes_one: "Son muchos códigos. Inténtalo de nuevo en un minuto.",
+    minutes_other: "Son muchos códigos. Inténtalo de nuevo en {{count}} minutos.",
+    hours_one: "Son muchos códigos. Inténtalo de nuevo en una hora.",
+    hours_other: "Son muchos códigos. Inténtalo de nuevo en {{count}} horas.",
+  },
+  counts: {
+    separator: " y ",
+    readingCount_one: "{{count, number}} lectura",
+    readingCount_other: "{{count, number}} lecturas",
+    deckCount_one: "{{count, number}} baraja",
+    deckCount_other: "{{count, number}} barajas",
+    changeCount_one: "{{count, number}} cambio",
+    changeCount_other: "{{count, number}} cambios",
+    photoCount_one: "{{count, number}} foto",
+    photoCount_other: "{{count, number}} fotos",
+  },
+  adoption: {
+    title: "¿Añadir {{records}} de cuando no había sesión iniciada?",
+    body: "Añade solo lo que sea tuyo. Lo demás se queda en este teléfono y vuelve a verse al cerrar sesión.",
+    confirm: "Añadir a mi cuenta",
+    decline: "No añadir",
+  },
+  signOut: {
+    action: "Cerrar sesión",
+    title: "¿Cerrar sesión?",
+    body: "El guardado se pausa hasta que vuelvas a iniciar sesión. Si no lo quitas, tu diario se podrá seguir leyendo en este teléfono.",
+    confirm: "Cerrar mi sesión",
+  },
+  deleteAccount: {
+    action: "Eliminar cuenta",
+    title: "¿Eliminar tu cuenta?",
+    body: "Tu cuenta, con sus lecturas y barajas, se borra de inmediato, y sus fotos en un plazo de 30 días. No se puede deshacer.\n\nEsto no cancela una suscripción: hazlo en tu tienda de apps.",
+    confirm: "Eliminar mi cuenta",
+  },
+  removal: {
+    label: "Quitar mi diario de este teléfono",
+    unsynced: "Aún sin guardar en tu cuenta: {{records}}",
+    keepsUnsynced: "Todo se queda en este teléfono.",
+    losesUnsynced: "Lo que no esté guardado se perderá para siempre.",
+    losesEverything:
+      "Todo tu diario se perderá para siempre. Expórtalo antes si quieres conservar una copia.",
+  },
+  ended: {
+    signedOut: {
+      title: "Has cerrado sesión",
+      body: "Todo lo que se guardó te espera en tu cuenta.",
+    },
+    expired: {
+      title: "Tu sesión ha caducado",
+      body: "Tu diario está a salvo en este teléfono. Vuelve a iniciar sesión para seguir guardándolo.",
+    },
+    accountDeleted: {
+      title: "Tu cuenta se ha eliminado",
+      body: "La sesión se ha cerrado. Puedes seguir escribiendo aquí sin cuenta.",
+    },
+  },
+}

@@ -1,3 +1,72 @@
 import type { Translations } from "../en"
 
-export const sync: Translations["sync"] = {}
+export const sync: Translations["sync"] = {
+  syncNow: "Sincronizar ahora",
+  justNow: "Ahora mismo",
+  minutesAgo_one: "Hace {{count}} minuto",
+  minutesAgo_other: "Hace {{count}} minutos",
+  pendingCount_one: "{{count, number}} cambio en espera",
+  pendingCount_other: "{{count, number}} cambios en espera",
+  failedCount_one: "{{count, number}} sin guardar",
+  failedCount_other: "{{count, number}} sin guardar",
+  writeFailed: "No se pudo guardar. Inténtalo de nuevo.",
+  states: {
+    synced: {
+      title: "Guardado en tu cuenta",
+      body: "Tus lecturas, barajas y fotos están a salvo.",
+    },
+    syncing: {
+      title: "Sincronizando tu diario",
+      body: "Mientras tanto, puedes seguir escribiendo.",
+    },
+    pending: {
+      title: "Se guardará pronto",
+      body: "Tus últimos cambios llegarán a tu cuenta en un momento.",
+    },
+    offline: {
+      title: "Sin conexión",
+      body: "Tu diario está a salvo en este teléfono y se sincronizará cuando vuelva la conexión.",
+    },
+    unreachable: {
+      title: "No se puede conectar",
+      body: "Ahora no podemos acceder a tu cuenta. Tu diario está a salvo en este teléfono y seguiremos intentándolo.",
+    },
+    storageError: {
+      title: "Sincronización en pausa",
+      body: "Algo no se pudo guardar en este teléfono. Comprueba que haya espacio libre; seguiremos intentándolo.",
+    },
+    refused: {
+      title: "Necesita un vistazo",
+      body: "Parte de tu diario solo está en este teléfono. Todo lo demás está a salvo en tu cuenta.",
+    },
+  },
+  progress: {
+    push: "Guardando lecturas y barajas: {{completedCount, number}} de {{totalCount, number}}",
+    pull: "Descargando lecturas y barajas: {{completedCount, number}} hasta ahora",
+    photoUpload: "Guardando fotos: {{completedCount, number}} de {{totalCount, number}}",
+    photoDownload: "Descargando fotos: {{completedCount, number}} de {{totalCount, number}}",
+  },
+  refusal: {
+    title: "Sin guardar en tu cuenta",
+    record: {
+      tooLarge: "Es demasiado largo para tu cuenta. Acórtalo y se guardará.",
+      invalid:
+        "Tu cuenta no lo ha aceptado. Está a salvo en este teléfono: edítalo o inténtalo de nuevo.",
+    },
+    photo: {
+      tooLarge: "Una foto es demasiado grande para tu cuenta. Se queda en este teléfono.",
+      invalid: "Tu cuenta no ha aceptado una foto. Añádela otra vez o inténtalo de nuevo.",
+      overQuota: "En tu cuenta no caben más fotos. Las nuevas se quedan en este teléfono.",
+    },
+  },
+  conflict: {
+    title: "Copia en conflicto",
+    copyBody: "Se cambió en dos dispositivos, así que se conservan las dos versiones.",
+    orphanBody: "La otra versión se eliminó. Esta se conserva para que no se pierda nada.",
+    sourceBody: "Se cambió en dos dispositivos. La otra versión se conserva como copia.",
+    openOther: "Ver la otra versión",
+    keep: "Conservar la copia",
+    delete: "Eliminar la copia",
+    kept: "Se queda en tu diario",
+  },
+}

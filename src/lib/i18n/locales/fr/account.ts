@@ -1,3 +1,110 @@
 import type { Translations } from "../en"
 
-export const account: Translations["account"] = {}
+export const account: Translations["account"] = {
+  title: "Compte",
+  signedInAs: "Compte connecté",
+  methods: {
+    email: "Avec ton adresse e-mail",
+    apple: "Avec ton compte Apple",
+    google: "Avec ton compte Google",
+  },
+  hiddenRecords:
+    "Aussi sur ce téléphone, en dehors de ce compte : {{records}}. Déconnecte-toi pour tout voir.",
+  revokeApple:
+    "Pour dissocier aussi Duskleaf d’Apple, ouvre ton compte Apple dans les réglages du système, choisis « Se connecter avec Apple », puis Duskleaf.",
+  unavailable: {
+    title: "Les comptes ne sont pas disponibles",
+    body: "Dans cette version, ton journal reste sur ce téléphone.",
+  },
+  signIn: {
+    action: "Se connecter",
+    hint: "Sauvegarde ton journal",
+    title: "Mets ton journal à l’abri",
+    body: "Un compte gratuit sauvegarde tes tirages et les retrouve sur tes autres appareils. Sans mot de passe.",
+    offer: "Tes tirages ne sont que sur ce téléphone. Un compte gratuit les sauvegarde.",
+    apple: "Continuer avec Apple",
+    google: "Continuer avec Google",
+    or: "ou",
+    emailLabel: "Adresse e-mail",
+    emailPlaceholder: "nom@example.com",
+    sendCode: "Recevoir un code",
+    done: "Connexion réussie",
+  },
+  code: {
+    title: "Regarde tes e-mails",
+    body: "Ton code à six chiffres a été envoyé à",
+    label: "Code à six chiffres",
+    resend: "Envoyer un nouveau code",
+    resendCountdown_one: "Nouveau code possible dans {{count}} seconde",
+    resendCountdown_other: "Nouveau code possible dans {{count}} secondes",
+    resent: "Un nouveau code est en route",
+    changeEmail: "Utiliser une autre adresse",
+  },
+  errors: {
+    invalidEmail: "Cela ne ressemble pas à une adresse e-mail.",
+    wrongCode: "Ce code n’est pas le bon. Vérifie le dernier e-mail.",
+    expiredCode: "Ce code a expiré. Demandes-en un nouveau.",
+    tooManyAttempts: "Trop d’essais pour ce code. Demandes-en un nouveau.",
+    mailUnavailable: "L’e-mail n’a pas pu partir. Vérifie l’adresse ou réessaie dans un instant.",
+    providerFailed: "La connexion n’a pas abouti. Réessaie ou utilise ton adresse e-mail.",
+    offline: "Connexion impossible pour le moment. Vérifie ton réseau et réessaie.",
+    unknown: "Cela n’a pas fonctionné. Réessaie dans un instant.",
+  },
+  rateLimited: {
+    minutes_one: "Cela fait beaucoup de codes. Réessaie dans une minute.",
+    minutes_other: "Cela fait beaucoup de codes. Réessaie dans {{count}} minutes.",
+    hours_one: "Cela fait beaucoup de codes. Réessaie dans une heure.",
+    hours_other: "Cela fait beaucoup de codes. Réessaie dans {{count}} heures.",
+  },
+  counts: {
+    separator: " et ",
+    readingCount_one: "{{count, number}} tirage",
+    readingCount_other: "{{count, number}} tirages",
+    deckCount_one: "{{count, number}} jeu",
+    deckCount_other: "{{count, number}} jeux",
+    changeCount_one: "{{count, number}} modification",
+    changeCount_other: "{{count, number}} modifications",
+    photoCount_one: "{{count, number}} photo",
+    photoCount_other: "{{count, number}} photos",
+  },
+  adoption: {
+    title: "Ajouter {{records}} datant d’avant cette connexion ?",
+    body: "N’ajoute que ce qui t’appartient. Le reste demeure sur ce téléphone et réapparaît quand tu te déconnectes.",
+    confirm: "Ajouter à mon compte",
+    decline: "Ne pas ajouter",
+  },
+  signOut: {
+    action: "Se déconnecter",
+    title: "Te déconnecter ?",
+    body: "La sauvegarde s’arrête jusqu’à ta prochaine connexion. Si tu ne le retires pas, ton journal reste lisible sur ce téléphone.",
+    confirm: "Me déconnecter",
+  },
+  deleteAccount: {
+    action: "Supprimer le compte",
+    title: "Supprimer ton compte ?",
+    body: "Ton compte, ses tirages et ses jeux sont effacés aussitôt, et ses photos sous 30 jours. C’est définitif.\n\nCela ne résilie pas un abonnement : fais-le dans ta boutique d’applications.",
+    confirm: "Supprimer mon compte",
+  },
+  removal: {
+    label: "Retirer mon journal de ce téléphone",
+    unsynced: "En attente de sauvegarde : {{records}}",
+    keepsUnsynced: "Tout reste sur ce téléphone.",
+    losesUnsynced: "Ce qui n’est pas sauvegardé sera perdu pour de bon.",
+    losesEverything:
+      "Tout ton journal sera perdu pour de bon. Exporte-le d’abord si tu veux en garder une copie.",
+  },
+  ended: {
+    signedOut: {
+      title: "Déconnexion réussie",
+      body: "Tout ce qui a été sauvegardé t’attend dans ton compte.",
+    },
+    expired: {
+      title: "Ta connexion a expiré",
+      body: "Ton journal est en sécurité sur ce téléphone. Reconnecte-toi pour continuer à le sauvegarder.",
+    },
+    accountDeleted: {
+      title: "Ton compte a été supprimé",
+      body: "La session est fermée. Tu peux continuer à écrire ici sans compte.",
+    },
+  },
+}

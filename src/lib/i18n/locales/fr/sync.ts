@@ -1,3 +1,72 @@
 import type { Translations } from "../en"
 
-export const sync: Translations["sync"] = {}
+export const sync: Translations["sync"] = {
+  syncNow: "Synchroniser",
+  justNow: "À l’instant",
+  minutesAgo_one: "Il y a {{count}} minute",
+  minutesAgo_other: "Il y a {{count}} minutes",
+  pendingCount_one: "{{count, number}} modification en attente",
+  pendingCount_other: "{{count, number}} modifications en attente",
+  failedCount_one: "{{count, number}} non sauvegardé",
+  failedCount_other: "{{count, number}} non sauvegardés",
+  writeFailed: "L’enregistrement a échoué. Réessaie.",
+  states: {
+    synced: {
+      title: "Sauvegardé",
+      body: "Tes tirages, tes jeux et tes photos sont à l’abri dans ton compte.",
+    },
+    syncing: {
+      title: "Synchronisation du journal",
+      body: "Tu peux continuer à écrire pendant ce temps.",
+    },
+    pending: {
+      title: "Sauvegarde à venir",
+      body: "Tes dernières modifications rejoindront ton compte dans un instant.",
+    },
+    offline: {
+      title: "Hors ligne",
+      body: "Ton journal est en sécurité sur ce téléphone et se synchronisera au retour du réseau.",
+    },
+    unreachable: {
+      title: "Connexion impossible",
+      body: "Ton compte est injoignable pour le moment. Ton journal est en sécurité sur ce téléphone, et nous réessayons.",
+    },
+    storageError: {
+      title: "Synchronisation en pause",
+      body: "Un enregistrement a échoué sur ce téléphone. Vérifie l’espace libre ; nous réessayons.",
+    },
+    refused: {
+      title: "À vérifier",
+      body: "Une partie de ton journal n’est que sur ce téléphone. Tout le reste est à l’abri dans ton compte.",
+    },
+  },
+  progress: {
+    push: "Sauvegarde des tirages et des jeux : {{completedCount, number}} sur {{totalCount, number}}",
+    pull: "Réception des tirages et des jeux : {{completedCount, number}} pour l’instant",
+    photoUpload: "Sauvegarde des photos : {{completedCount, number}} sur {{totalCount, number}}",
+    photoDownload: "Réception des photos : {{completedCount, number}} sur {{totalCount, number}}",
+  },
+  refusal: {
+    title: "Non sauvegardé",
+    record: {
+      tooLarge: "C’est trop long pour ton compte. Raccourcis le texte pour le sauvegarder.",
+      invalid: "Ton compte ne l’a pas accepté. Il reste sur ce téléphone : modifie-le ou réessaie.",
+    },
+    photo: {
+      tooLarge: "Une photo est trop lourde pour ton compte. Elle reste sur ce téléphone.",
+      invalid: "Ton compte n’a pas accepté une photo. Ajoute-la de nouveau ou réessaie.",
+      overQuota:
+        "Ton compte n’a plus de place pour des photos. Les nouvelles restent sur ce téléphone.",
+    },
+  },
+  conflict: {
+    title: "Copie en conflit",
+    copyBody: "Il a été modifié sur deux appareils, alors les deux versions ont été gardées.",
+    orphanBody: "L’autre version a été supprimée. Celle-ci a été gardée pour ne rien perdre.",
+    sourceBody: "Il a été modifié sur deux appareils. L’autre version a été gardée en copie.",
+    openOther: "Voir l’autre version",
+    keep: "Garder la copie",
+    delete: "Supprimer la copie",
+    kept: "Gardée dans ton journal",
+  },
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native"
+import CloudOff from "lucide-react-native/icons/cloud-off"
+import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import { useTranslation } from "react-i18next"
+
+import { SyncRow } from "@/components/sync/SyncRow"
+import { ListRow } from "@/components/ui/ListRow"
+import { useLatestSession } from "@/lib/auth/store"
+import { useServices } from "@/lib/services"
+
+/** The account's row in Settings. */
+export function AccountRow() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { apiUrl } = useServices()
+  const status = useLatestSession()?.status
+
+  if (status === "active") return <SyncRow onPress={() => navigation.navigate("Account")} />
+  if (apiUrl === null) {
+    return (
+      <ListRow
+        icon={CloudOff}
+        label={t("account.unavailable.title")}
+        description={t("account.unavailable.body")}
+      />
+    )
+  }
+  return (
+    <ListRow
+      icon={CloudUpload}
+      label={t("account.signIn.action")}
+      description={t(status === "expired" ? "account.ended.expired.title" : "account.signIn.hint")}
+      onPress={() => navigation.navigate("SignIn")}
+    />
+  )
+}

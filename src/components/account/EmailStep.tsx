@@ -1,0 +1,75 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useNavigation } from "@react-navigation/native"
+import { Controller, useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/ui/Button"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { TextField } from "@/components/ui/TextField"
+import { useRequestCode } from "@/lib/auth/queries"
+import { emailFormSchema, type VerifiedIdentity } from "@/lib/auth/schema"
+
+import { describeAccountError } from "./describeAccountError"
+import { ProviderButtons } from "./ProviderButtons"
+import { SignInHero } from "./SignInHero"
+
+type EmailStepProps = {
+  initialEmail: string
+  onCodeSent: (email: string) => void
+  onVerified: (identity: VerifiedIdentity) => void
+}
+
+export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const codeRequest = useRequestCode()
+  const form = useForm({
+    defaultValues: { email: initialEmail },
+    resolver: zodResolver(emailFormSchema, { error: () => t("account.errors.invalidEmail") }),
+  })
+
+  const submitEmail = form.handleSubmit(({ email }) => {
+    if (codeRequest.isPending) return
+    codeRequest.mutate(email, {
+      onSuccess: () => onCodeSent(email),
+      onError: error => form.setError("email", { message: describeAccountError(error, t) }),
+    })
+  })
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={t("account.signIn.action")} onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label={t("account.signIn.sendCode")}
+          isLoading={codeRequest.isPending}
+          onPress={submitEmail}
+        />
+      }
+    >
+      <SignInHero />
+      <ProviderButtons onVerified={onVerified} />
+      <Controller
+        control={form.control}
+        name="email"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t("account.signIn.emailLabel")}
+            placeholder={t("account.signIn.emailPlaceholder")}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => submitEmail()}
+            error={fieldState.error?.message}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+          />
+        )}
+      />
+    </ScrollScreen>
+  )
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native"
+import Feather from "lucide-react-native/icons/feather"
+import KeyRound from "lucide-react-native/icons/key-round"
+import MoonStar from "lucide-react-native/icons/moon-star"
+import { useTranslation } from "react-i18next"
+
+import { EmptyState } from "@/components/ui/EmptyState"
+import { Notice } from "@/components/ui/Notice"
+import { useLatestSession } from "@/lib/auth/store"
+
+const ICONS = { signedOut: MoonStar, expired: KeyRound, accountDeleted: Feather }
+
+type EndedSessionStateProps = { onDone: () => void }
+
+export function EndedSessionState({ onDone }: EndedSessionStateProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const session = useLatestSession()
+  if (!session || session.status === "active") return null
+
+  const { status, method } = session
+  const action =
+    status === "expired"
+      ? { label: t("account.signIn.action"), onPress: () => navigation.navigate("SignIn") }
+      : { label: t("common.done"), onPress: onDone }
+
+  return (
+    <EmptyState
+      icon={ICONS[status]}
+      title={t(`account.ended.${status}.title`)}
+      body={t(`account.ended.${status}.body`)}
+      action={action}
+    >
+      {status === "accountDeleted" && method === "apple" && (
+        <Notice className="mt-3" body={t("account.revokeApple")} />
+      )}
+    </EmptyState>
+  )
+}

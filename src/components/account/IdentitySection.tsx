@@ -1,0 +1,31 @@
+import UserRound from "lucide-react-native/icons/user-round"
+import { useTranslation } from "react-i18next"
+
+import { ListRow } from "@/components/ui/ListRow"
+import { ListSection } from "@/components/ui/ListSection"
+import { useOtherOwnerCounts } from "@/lib/auth/queries"
+import type { Session } from "@/lib/auth/schema"
+import { useProfile } from "@/lib/profile/store"
+
+import { describeCounts } from "./describeCounts"
+
+type IdentitySectionProps = { session: Session }
+
+export function IdentitySection({ session }: IdentitySectionProps) {
+  const { t } = useTranslation()
+  const { penName } = useProfile()
+  const { data: hiddenCounts } = useOtherOwnerCounts()
+  const footer = hiddenCounts
+    ? t("account.hiddenRecords", { records: describeCounts(hiddenCounts, t) })
+    : undefined
+
+  return (
+    <ListSection title={t("account.signedInAs")} footer={footer}>
+      <ListRow
+        icon={UserRound}
+        label={penName}
+        description={session.email ?? t(`account.methods.${session.method}`)}
+      />
+    </ListSection>
+  )
+}

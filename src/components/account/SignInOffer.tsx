@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native"
+import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import { useTranslation } from "react-i18next"
+
+import { Notice } from "@/components/ui/Notice"
+import { useLatestReadings } from "@/lib/readings/queries"
+import { useUpdateSettings } from "@/lib/settings/queries"
+import { useSettingsStore } from "@/lib/settings/store"
+
+const MIN_READING_COUNT = 3
+
+export function SignInOffer() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const isDismissed = useSettingsStore(settings => settings.hasDismissedSignInOffer)
+  const { mutate: updateSettings } = useUpdateSettings()
+  const { data: readings = [] } = useLatestReadings(MIN_READING_COUNT)
+
+  if (isDismissed || readings.length < MIN_READING_COUNT) return null
+
+  return (
+    <Notice
+      icon={CloudUpload}
+      title={t("account.signIn.title")}
+      body={t("account.signIn.offer")}
+      action={{ label: t("account.signIn.action"), onPress: () => navigation.navigate("SignIn") }}
+      onDismiss={() => updateSettings({ hasDismissedSignInOffer: true })}
+    />
+  )
+}
