@@ -1,0 +1,11 @@
+import type { ApiSchemas } from "@/lib/api/schema"
+
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly errorCode: ApiSchemas["ErrorCode"],
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(`The request failed with errorCode "${errorCode}"`)
+  }
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from "node:crypto"
+
+import type { SyncRecord } from "@/lib/api/schema"
+
+export type Account = {
+  userId: string
+  email: string
+  latestRevision: number
+  /** By record id, in ascending order of revision. */
+  entries: Map<string, { revision: number; record: SyncRecord }>
+  /** Holds "<record id> <mutation id>". */
+  mutationLog: Set<string>
+  mediaFiles: Map<string, Buffer>
+}
+
+export function createAccount(email: string): Account {
+  return {
+    userId: randomUUID(),
+    email,
+    latestRevision: 0,
+    entries: new Map(),
+    mutationLog: new Set(),
+    mediaFiles: new Map(),
+  }
+}
+
+export function storeRecord(account: Account, record: SyncRecord): void {
+  account.latestRevision += 1
+  // Deleting first moves the entry to the end of the map.
+  account.entries.delete(record.id)
+  account.entries.set(record.id, {
+    revision: account.latestRevision,
+    record: { ...record, ancestorMutationIds: [] },
+  })
+}
+
+export function listRecords(account: Account): SyncRecord[] {
+  return [...account.entries.values()].map(entry => entry.record)
+}
+
+export function listMissingMediaKeys(account: Account): string[] {
+  const photos = listRecords(account).flatMap(({ recordType, deletedAt, content }) =>
+    recordType === "profile" || deletedAt || !content ? [] : content.photos,
+  )
+  return [...new Set(photos.map(photo => photo.id))].filter(key => !account.mediaFiles.has(key))
+}

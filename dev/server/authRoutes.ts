@@ -1,0 +1,72 @@
+import { randomInt, randomUUID } from "node:crypto"
+
+import type { ApiSchemas, TokenResponse } from "@/lib/api/schema"
+
+import { createAccount, type Account } from "./account"
+import { HttpError } from "./HttpError"
+import { authenticateRequest, parseBody, requireAccount, type Routes, type ServerState } from "./state"
+
+const CODE_LIFETIME_MS = 10 * 60_000
+const MAX_ATTEMPT_COUNT = 5
+
+export const AUTH_ROUTES: Routes = {
+  "POST /auth/code/request"(state, request) {
+    if (state.switches.isRefusing) throw new HttpError(429, "rate_limited", { "Retry-After": "720" })
+    const email = normalizeEmail(parseBody<ApiSchemas["CodeRequest"]>(request).email)
+    const code = String(randomInt(100_000, 1_000_000))
+    state.codesByEmail.set(email, { code, expiresAt: Date.now() + CODE_LIFETIME_MS, attemptCount: 0 })
+    state.onCodeSent?.(email, code)
+  },
+
+  "POST /auth/code/verify"(state, request) {
+    const body = parseBody<ApiSchemas["CodeVerificationRequest"]>(request)
+    const email = normalizeEmail(body.email)
+    const sentCode = state.codesByEmail.get(email)
+    if (!sentCode) throw new HttpError(400, "code_invalid")
+    if (Date.now() >= sentCode.expiresAt) throw new HttpError(400, "code_expired")
+    sentCode.attemptCount += 1
+    if (sentCode.attemptCount > MAX_ATTEMPT_COUNT) throw new HttpError(400, "code_attempts_exceeded")
+    if (body.code !== sentCode.code) throw new HttpError(400, "code_invalid")
+    state.codesByEmail.delete(email)
+    return issueTokens(state, findOrCreateAccount(state, email))
+  },
+
+  "POST /auth/oauth"(state, request) {
+    const email = /^test:(.+)$/.exec(parseBody<ApiSchemas["OAuthRequest"]>(request).idToken)?.[1]
+    if (!email) throw new HttpError(401, "id_token_invalid")
+    return issueTokens(state, findOrCreateAccount(state, normalizeEmail(email)))
+  },
+
+  "POST /auth/refresh"(state, request) {
+    const { refreshToken } = parseBody<ApiSchemas["RefreshTokenRequest"]>(request)
+    const session = state.sessionsByRefreshToken.get(refreshToken)
+    if (session?.previousToken) state.sessionsByRefreshToken.delete(session.previousToken)
+    return issueTokens(state, requireAccount(state, session?.account), refreshToken)
+  },
+
+  "POST /auth/logout"(state, request) {
+    const { refreshToken } = parseBody<ApiSchemas["RefreshTokenRequest"]>(request)
+    state.sessionsByRefreshToken.delete(refreshToken)
+  },
+
+  "DELETE /account"(state, request) {
+    state.accountsByEmail.delete(authenticateRequest(state, request).email)
+  },
+}
+
+function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase()
+}
+
+function findOrCreateAccount(state: ServerState, email: string): Account {
+  const account = state.accountsByEmail.get(email) ?? createAccount(email)
+  state.accountsByEmail.set(email, account)
+  return account
+}
+
+function issueTokens(state: ServerState, account: Account, previousToken?: string): TokenResponse {
+  const tokens = { userId: account.userId, accessToken: randomUUID(), refreshToken: randomUUID() }
+  state.accountsByAccessToken.set(tokens.accessToken, account)
+  state.sessionsByRefreshToken.set(tokens.refreshToken, { account, previousToken })
+  return tokens
+}

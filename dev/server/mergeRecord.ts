@@ -1,0 +1,41 @@
+import { randomUUID } from "node:crypto"
+import { isDeepStrictEqual } from "node:util"
+
+import { v5 as deriveUuid } from "uuid"
+
+import type { SyncRecord } from "@/lib/api/schema"
+
+import { storeRecord, type Account } from "./account"
+
+/** Applies the conflict rules of docs/sync.md, and returns the stored record. */
+export function mergeRecord(account: Account, incoming: SyncRecord): SyncRecord {
+  const { id, mutationId, ancestorMutationIds } = incoming
+  const stored = account.entries.get(id)?.record
+  if (stored && account.mutationLog.has(`${id} ${mutationId}`)) return stored
+
+  if (!stored || ancestorMutationIds.includes(stored.mutationId)) {
+    storeRecord(account, incoming)
+  } else if (Date.parse(incoming.updatedAt) > Date.parse(stored.updatedAt)) {
+    storeRecord(account, incoming)
+    storeConflictCopy(account, stored, incoming)
+  } else {
+    storeConflictCopy(account, incoming, stored)
+  }
+
+  account.mutationLog.add(`${id} ${mutationId}`)
+  for (const ancestorId of ancestorMutationIds) {
+    account.mutationLog.add(`${id} ${ancestorId}`)
+    const copy = account.entries.get(deriveUuid(ancestorId, id))?.record
+    if (copy?.mutationId === ancestorId) {
+      storeRecord(account, { ...copy, mutationId: randomUUID(), deletedAt: incoming.updatedAt })
+    }
+  }
+  return account.entries.get(id)?.record ?? incoming
+}
+
+function storeConflictCopy(account: Account, loser: SyncRecord, winner: SyncRecord): void {
+  if (loser.deletedAt || loser.recordType === "profile") return
+  const id = deriveUuid(loser.mutationId, loser.id)
+  if (account.entries.has(id) || isDeepStrictEqual(loser.content, winner.content)) return
+  storeRecord(account, { ...loser, id, conflictSourceId: loser.id })
+}

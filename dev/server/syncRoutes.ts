@@ -1,0 +1,80 @@
+import path from "node:path"
+
+import type { ApiSchemas, SyncRecord } from "@/lib/api/schema"
+import { deckContentSchema } from "@/lib/decks/schema"
+import { profileContentSchema } from "@/lib/profile/schema"
+import { readingContentSchema } from "@/lib/readings/schema"
+
+import { listMissingMediaKeys } from "./account"
+import { HttpError } from "./HttpError"
+import { mergeRecord } from "./mergeRecord"
+import { authenticateRequest, parseBody, type Routes, type ServerState } from "./state"
+
+const PAGE_RECORD_COUNT = 500
+const JPEG_SIGNATURE = "ffd8"
+const CONTENT_SCHEMAS = {
+  reading: readingContentSchema,
+  deck: deckContentSchema,
+  profile: profileContentSchema,
+}
+
+export const SYNC_ROUTES: Routes = {
+  "POST /sync/push"(state, request): ApiSchemas["PushResponse"] {
+    const account = authenticateRequest(state, request)
+    const { epoch, records } = parseBody<ApiSchemas["PushRequest"]>(request)
+    checkEpoch(state, epoch)
+    return {
+      epoch: state.epoch,
+      results: records.map(record => {
+        const errorCode = findRejectionCode(state, record)
+        if (errorCode) return { id: record.id, status: "rejected", errorCode }
+        return { id: record.id, status: "accepted", record: mergeRecord(account, record) }
+      }),
+    }
+  },
+
+  "GET /sync/pull"(state, request): ApiSchemas["PullResponse"] {
+    const account = authenticateRequest(state, request)
+    checkEpoch(state, request.url.searchParams.get("epoch"))
+    const since = Number(request.url.searchParams.get("since"))
+    const changes = [...account.entries.values()].filter(entry => entry.revision > since)
+    const page = changes.slice(0, PAGE_RECORD_COUNT)
+    return {
+      epoch: state.epoch,
+      records: page.map(entry => entry.record),
+      cursor: page.at(-1)?.revision ?? since,
+      hasMore: changes.length > page.length,
+      missingMediaKeys: listMissingMediaKeys(account),
+    }
+  },
+
+  "PUT /media/{key}"(state, request) {
+    const { mediaFiles } = authenticateRequest(state, request)
+    const key = path.basename(request.url.pathname)
+    if (state.switches.isRefusing) throw new HttpError(403, "media_quota_exceeded")
+    if (request.body.toString("hex", 0, 2) !== JPEG_SIGNATURE) throw new HttpError(422, "media_invalid")
+    if (!mediaFiles.has(key)) mediaFiles.set(key, request.body)
+  },
+
+  "GET /media/{key}"(state, request) {
+    const { mediaFiles } = authenticateRequest(state, request)
+    const bytes = mediaFiles.get(path.basename(request.url.pathname))
+    if (!bytes) throw new HttpError(404, "not_found")
+    return bytes
+  },
+}
+
+function checkEpoch(state: ServerState, epoch?: string | null): void {
+  if (epoch && epoch !== state.epoch) throw new HttpError(409, "epoch_mismatch")
+}
+
+function findRejectionCode(
+  state: ServerState,
+  { recordType, deletedAt, content }: SyncRecord,
+): ApiSchemas["RejectedResult"]["errorCode"] | null {
+  if (state.switches.isRefusing && recordType !== "profile") return "invalid_record"
+  if (deletedAt && !content) return null
+  const issue = CONTENT_SCHEMAS[recordType].safeParse(content).error?.issues[0]
+  if (!issue) return null
+  return ["tooLong", "tooMany"].includes(issue.message) ? "limit_exceeded" : "invalid_record"
+}

@@ -1,0 +1,108 @@
+import {
+  refreshTokens,
+  requestAccountDeletion,
+  requestCode,
+  revokeTokens,
+  verifyCode,
+  verifyIdToken,
+} from "@/lib/api/authRoutes"
+import { createHttpClient, type SendRequest } from "@/lib/api/httpClient"
+import { pullRecords } from "@/lib/api/syncRoutes"
+import { createUniqueEmail } from "@test/sync/SyncDevice"
+
+import { createAccountClient, type ContractServer } from "./support"
+
+export function describeAuthContract(getServer: () => ContractServer): void {
+  let client: SendRequest
+  let email: string
+
+  beforeEach(() => {
+    client = createHttpClient(getServer().url)
+    email = createUniqueEmail()
+  })
+
+  async function obtainCode() {
+    await requestCode(client, { email })
+    return getServer().readSignInCode(email)
+  }
+
+  const signIn = async () => verifyCode(client, { email, code: await obtainCode() })
+  const getWrongCode = (code: string) => (code === "111111" ? "222222" : "111111")
+
+  it("identifies the same user whatever the address's case", async () => {
+    const { userId } = await signIn()
+
+    const tokens = await verifyCode(client, {
+      email: email.toUpperCase(),
+      code: await obtainCode(),
+    })
+
+    expect(tokens.userId).toBe(userId)
+  })
+
+  it("refuses a wrong code", async () => {
+    const code = getWrongCode(await obtainCode())
+
+    await expect(verifyCode(client, { email, code })).rejects.toMatchObject({
+      code: "code_invalid",
+      details: { status: 400 },
+    })
+  })
+
+  it("refuses a used code", async () => {
+    const code = await obtainCode()
+    await verifyCode(client, { email, code })
+
+    await expect(verifyCode(client, { email, code })).rejects.toThrow("code_invalid")
+  })
+
+  it("refuses the right code after five wrong ones", async () => {
+    const code = await obtainCode()
+    const wrongRequest = { email, code: getWrongCode(code) }
+    await Promise.allSettled(Array.from({ length: 5 }, () => verifyCode(client, wrongRequest)))
+
+    await expect(verifyCode(client, { email, code })).rejects.toThrow("code_attempts_exceeded")
+  })
+
+  it("refuses an invalid ID token", async () => {
+    const request = { provider: "apple", idToken: "invalid", nonce: "test-nonce" } as const
+
+    await expect(verifyIdToken(client, request)).rejects.toThrow("id_token_invalid")
+  })
+
+  it("answers 401 without an access token", async () => {
+    await expect(pullRecords(client, { since: 0 })).rejects.toMatchObject({
+      code: "unauthorized",
+      details: { status: 401 },
+    })
+  })
+
+  it("accepts a refresh token again while its successor is unused", async () => {
+    const { refreshToken, userId } = await signIn()
+    await refreshTokens(client, { refreshToken })
+
+    expect(await refreshTokens(client, { refreshToken })).toMatchObject({ userId })
+  })
+
+  it("refuses a refresh token once its successor is used", async () => {
+    const { refreshToken } = await signIn()
+    const successor = await refreshTokens(client, { refreshToken })
+    await refreshTokens(client, { refreshToken: successor.refreshToken })
+
+    await expect(refreshTokens(client, { refreshToken })).rejects.toThrow("unauthorized")
+  })
+
+  it("refuses a refresh token after logout", async () => {
+    const { refreshToken } = await signIn()
+    await revokeTokens(client, { refreshToken })
+
+    await expect(refreshTokens(client, { refreshToken })).rejects.toThrow("unauthorized")
+  })
+
+  it("refuses both tokens of a deleted account", async () => {
+    const accountClient = await createAccountClient(getServer())
+    await requestAccountDeletion(accountClient)
+
+    await expect(pullRecords(accountClient, { since: 0 })).rejects.toThrow("session_ended")
+  })
+}

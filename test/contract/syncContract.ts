@@ -1,0 +1,111 @@
+import type { SendRequest } from "@/lib/api/httpClient"
+import type { SyncRecord } from "@/lib/api/schema"
+import { pullRecords, pushRecords } from "@/lib/api/syncRoutes"
+import { NOW } from "@test/factories"
+
+import { buildEdit, buildRecord, createAccountClient, type ContractServer } from "./support"
+
+export function describeSyncContract(getServer: () => ContractServer): void {
+  const original = buildRecord({ notes: "original" })
+  const earlierEdit = buildEdit(original, "earlier", 1_000)
+  const laterEdit = buildEdit(original, "later", 2_000)
+  let client: SendRequest
+
+  beforeEach(async () => {
+    client = await createAccountClient(getServer())
+  })
+
+  async function pushInOrder(...records: SyncRecord[]) {
+    for (const record of records) await pushRecords(client, { records: [record] })
+  }
+
+  async function listLiveNotes() {
+    const { records } = await pullRecords(client, { since: 0 })
+    return records
+      .flatMap(record => (record.recordType === "reading" && !record.deletedAt ? record : []))
+      .map(
+        ({ conflictSourceId, content }) => `${content?.notes}${conflictSourceId ? " (copy)" : ""}`,
+      )
+      .sort()
+  }
+
+  it("returns a pushed record unchanged", async () => {
+    await pushInOrder(original)
+
+    expect((await pullRecords(client, { since: 0 })).records).toEqual([original])
+  })
+
+  it("returns nothing of another account", async () => {
+    await pushInOrder(original)
+    const otherClient = await createAccountClient(getServer())
+
+    expect((await pullRecords(otherClient, { since: 0 })).records).toEqual([])
+  })
+
+  it.each([
+    ["a descendant replaces its ancestor", [original, earlierEdit], ["earlier"]],
+    ["a replay changes nothing", [original, earlierEdit, original], ["earlier"]],
+    ["an ancestor that arrives late changes nothing", [earlierEdit, original], ["earlier"]],
+    ["a stored loser becomes a copy", [earlierEdit, laterEdit], ["earlier (copy)", "later"]],
+    ["an incoming loser becomes a copy", [laterEdit, earlierEdit], ["earlier (copy)", "later"]],
+    ["equal content makes no copy", [laterEdit, buildEdit(original, "later")], ["later"]],
+    [
+      "a losing tombstone makes no copy",
+      [laterEdit, { ...earlierEdit, deletedAt: NOW.toISOString() }],
+      ["later"],
+    ],
+    [
+      "an edit survives a purged tombstone",
+      [{ ...laterEdit, deletedAt: NOW.toISOString(), content: null }, earlierEdit],
+      ["earlier (copy)"],
+    ],
+    [
+      "a copy is deleted when its author replaces that version",
+      [earlierEdit, laterEdit, buildEdit(earlierEdit, "latest", 3_000)],
+      ["later (copy)", "latest"],
+    ],
+  ])("%s", async (_rule, records, expectedNotes) => {
+    await pushInOrder(...records)
+
+    expect(await listLiveNotes()).toEqual(expectedNotes)
+  })
+
+  it("answers a losing push with the stored record", async () => {
+    await pushInOrder(laterEdit)
+
+    const { results } = await pushRecords(client, { records: [earlierEdit] })
+
+    const record = { ...laterEdit, ancestorMutationIds: [] }
+    expect(results).toEqual([{ id: original.id, status: "accepted", record }])
+  })
+
+  it.each([
+    ["limit_exceeded", { question: "?".repeat(501) }],
+    ["invalid_record", { occurredAt: "yesterday" }],
+  ])("rejects one record of a batch with %s", async (errorCode, content) => {
+    const { results } = await pushRecords(client, { records: [buildRecord(content), original] })
+
+    expect(results).toMatchObject([{ status: "rejected", errorCode }, { status: "accepted" }])
+  })
+
+  it("continues after the cursor of a full page", async () => {
+    await pushRecords(client, { records: Array.from({ length: 500 }, () => buildRecord()) })
+    await pushInOrder(original)
+
+    const firstPage = await pullRecords(client, { since: 0 })
+    const lastPage = await pullRecords(client, { since: firstPage.cursor, epoch: firstPage.epoch })
+
+    expect(firstPage.hasMore).toBe(true)
+    expect(lastPage).toMatchObject({ records: [original], hasMore: false })
+  })
+
+  it.each([
+    ["push", () => pushRecords(client, { epoch: "outdated", records: [original] })],
+    ["pull", () => pullRecords(client, { epoch: "outdated", since: 0 })],
+  ])("refuses a %s with an outdated epoch", async (_route, sendRequest) => {
+    await expect(sendRequest()).rejects.toMatchObject({
+      code: "epoch_mismatch",
+      details: { status: 409 },
+    })
+  })
+}

@@ -1,0 +1,22 @@
+import { splitIntoBatches } from "@/lib/database/batches"
+import { startRealServer, type RealServer } from "@test/server/startRealServer"
+
+import { runSimulations } from "./runSimulations"
+
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1)
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10)
+const PARALLEL_SEED_COUNT = 10
+
+const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index)
+const seedBatches = splitIntoBatches(seeds, PARALLEL_SEED_COUNT).map(batch => [batch])
+
+let server: RealServer
+
+beforeAll(async () => {
+  server = await startRealServer()
+})
+afterAll(() => server.stop())
+
+it.each(seedBatches)("keeps every invariant on three devices for seeds %j", async batch => {
+  expect(await runSimulations(server, batch)).toEqual([])
+})

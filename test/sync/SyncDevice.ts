@@ -1,0 +1,135 @@
+import { randomUUID } from "node:crypto"
+
+import { ApiError } from "@/lib/api/ApiError"
+import { verifyIdToken } from "@/lib/api/authRoutes"
+import { createHttpClient, type HttpRequest, type SendRequest } from "@/lib/api/httpClient"
+import type { Device } from "@/lib/auth/device"
+import type { Session } from "@/lib/auth/schema"
+import { signOut, startSession } from "@/lib/auth/session"
+import { findSession } from "@/lib/auth/storage"
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/journal/scope"
+import type { Reading, ReadingContent } from "@/lib/readings/schema"
+import { listReadings } from "@/lib/readings/storage"
+import { deleteRecord } from "@/lib/records/deletion"
+import { findRecord } from "@/lib/records/storage"
+import { runSyncCycle } from "@/lib/sync/cycle"
+import type { SyncObserver } from "@/lib/sync/schema"
+import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
+import { createFixedClock } from "@dev/fakes/createFixedClock"
+import { createMemoryKeyValueStorage } from "@dev/fakes/createMemoryKeyValueStorage"
+import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileStorage"
+
+import { createTestDatabase, editReading, insertReading } from "../database"
+import { NOW } from "../factories"
+
+/** Replaces the network for one request. `forwardRequest` sends that request to the server. */
+type Interceptor = (
+  forwardRequest: () => Promise<unknown>,
+  request: HttpRequest,
+) => Promise<unknown>
+
+export function createUniqueEmail(): string {
+  return `${randomUUID()}@example.com`
+}
+
+export async function createSyncDevice(apiUrl: string): Promise<SyncDevice> {
+  return new SyncDevice(await createTestDatabase(), apiUrl)
+}
+
+export async function createSignedInDevice(apiUrl: string, email: string): Promise<SyncDevice> {
+  const device = await createSyncDevice(apiUrl)
+  await device.signIn(email)
+  return device
+}
+
+export async function dropRequest(): Promise<never> {
+  throw new ApiError("network_error")
+}
+
+export function dropResponse(forwardRequest: () => Promise<unknown>): Promise<never> {
+  return forwardRequest().then(dropRequest)
+}
+
+/** The storage and sync code of one phone, with no UI and no scheduler. */
+export class SyncDevice implements Device {
+  readonly clock = createAdjustableClock(createFixedClock(NOW))
+  readonly keyValueStorage = createMemoryKeyValueStorage()
+  readonly secureStorage = createMemoryKeyValueStorage()
+  readonly photoFiles = createMemoryPhotoFileStorage(this.clock)
+  readonly sendRequest: SendRequest
+  /** The latest session as it was at sign-in. */
+  session!: Session
+  private readonly interceptors = new Map<string, Interceptor>()
+
+  constructor(
+    readonly database: Database,
+    apiUrl: string,
+  ) {
+    const sendRequest = createHttpClient(apiUrl)
+    this.sendRequest = async <Body>(request: HttpRequest) => {
+      const intercept = this.interceptors.get(request.url)
+      if (!intercept) return sendRequest<Body>(request)
+      return (await intercept(() => sendRequest(request), request)) as Body
+    }
+  }
+
+  interceptRequests(url: HttpRequest["url"], intercept: Interceptor): void {
+    this.interceptors.set(url, intercept)
+  }
+
+  interceptNextRequest(url: HttpRequest["url"], intercept: Interceptor): void {
+    this.interceptRequests(url, (forwardRequest, request) => {
+      this.interceptors.delete(url)
+      return intercept(forwardRequest, request)
+    })
+  }
+
+  async signIn(email: string, { hasAdoptionConsent = false } = {}): Promise<void> {
+    const credential = { idToken: `test:${email}`, nonce: "test-nonce" }
+    const tokens = await verifyIdToken(this.sendRequest, { provider: "google", ...credential })
+    this.session = await startSession(this, { method: "google", email, tokens, hasAdoptionConsent })
+  }
+
+  signOut({ shouldRemoveJournal = false } = {}): Promise<void> {
+    return signOut(this, this.session, { shouldRemoveJournal })
+  }
+
+  runCycle(observer?: SyncObserver): Promise<void> {
+    return runSyncCycle(this, this.session, observer)
+  }
+
+  async getScope(): Promise<JournalScope> {
+    const session = await findSession(this.database)
+    const userId = session?.status === "active" ? session.userId : null
+    return { userId, isPremium: true, now: this.clock.getNow() }
+  }
+
+  async insertReading(content: Partial<ReadingContent> = {}): Promise<Reading> {
+    return insertReading(this.database, content, await this.getScope())
+  }
+
+  async editReading(baseReading: Reading, changes: Partial<ReadingContent>): Promise<Reading> {
+    return editReading(this.database, baseReading, changes, await this.getScope())
+  }
+
+  async deleteReading(baseReading: Reading): Promise<void> {
+    await deleteRecord(this.database, baseReading, await this.getScope())
+  }
+
+  /** Also finds a tombstone and another owner's reading. */
+  async getReading(id: string): Promise<Reading> {
+    return (await findRecord(this.database, id)) as Reading
+  }
+
+  /** The readings that the Journal shows. */
+  async listReadings(): Promise<Reading[]> {
+    const page = await listReadings(this.database, { pageSize: 10_000 }, await this.getScope())
+    return page.readings
+  }
+
+  /** The notes of those readings, sorted. */
+  async listNotes(): Promise<(string | null)[]> {
+    return (await this.listReadings()).map(reading => reading.content.notes).sort()
+  }
+}
