@@ -14,9 +14,9 @@ export function SignInOffer() {
   const navigation = useNavigation()
   const isDismissed = useSettingsStore(settings => settings.hasDismissedSignInOffer)
   const { mutate: updateSettings } = useUpdateSettings()
-  const { data: readings = [] } = useLatestReadings(MIN_READING_COUNT)
+  const readingCount = useLatestReadings().data?.readings.length ?? 0
 
-  if (isDismissed || readings.length < MIN_READING_COUNT) return null
+  if (isDismissed || readingCount < MIN_READING_COUNT) return null
 
   return (
     <Notice
