@@ -1,10 +1,19 @@
+import { useState } from "react"
+
 import { ImportFlow } from "@/components/import/ImportFlow"
 import { ImportIntroduction } from "@/components/import/ImportIntroduction"
 import { ImportRefusal } from "@/components/import/ImportRefusal"
-import { usePickSpreadsheet } from "@/lib/import/queries"
+import { usePickSpreadsheet, type Spreadsheet } from "@/lib/import/queries"
 
 export function SpreadsheetImportScreen() {
-  const { data: spreadsheet, error, isPending, mutate: pickFile } = usePickSpreadsheet()
+  const [spreadsheet, setSpreadsheet] = useState<Spreadsheet | null>(null)
+  const { mutate: pickSpreadsheet, error, isPending } = usePickSpreadsheet()
+
+  function pickFile() {
+    pickSpreadsheet(undefined, {
+      onSuccess: pickedSpreadsheet => setSpreadsheet(pickedSpreadsheet ?? spreadsheet),
+    })
+  }
 
   if (error) return <ImportRefusal error={error} onPickFile={pickFile} />
   if (!spreadsheet) return <ImportIntroduction isPicking={isPending} onPickFile={pickFile} />

@@ -1,3 +1,4 @@
+import type { LucideIcon } from "lucide-react-native"
 import { useState } from "react"
 
 import { ListRow } from "@/components/ui/ListRow"
@@ -7,7 +8,7 @@ type ChoiceRowProps<Value> = {
   label: string
   description?: string
   sheetTitle: string
-  options: { value: Value; label: string; description?: string }[]
+  options: { value: Value; label: string; description?: string; icon?: LucideIcon }[]
   value: Value | undefined
   onChange: (value: Value) => void
 }
@@ -24,6 +25,7 @@ export function ChoiceRow<Value extends string | null>({
   return (
     <>
       <ListRow
+        icon={selectedOption?.icon}
         label={label}
         description={description}
         value={selectedOption?.label}

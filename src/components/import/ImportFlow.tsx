@@ -56,7 +56,7 @@ export function ImportFlow({ spreadsheet, onPickFile }: ImportFlowProps) {
       isUpdating={isPlaceholderData}
       hasFailed={importMutation.isError}
       onChangeChoices={setChoices}
-      onImport={() => startImport(preview.readings)}
+      onImport={() => startImport(preview.allReadings)}
       onPickFile={onPickFile}
     />
   )

@@ -33,7 +33,7 @@ export function ImportOverview({
   return (
     <View className="gap-3.5 pt-1 pb-3.5">
       <ImportSummary fileName={fileName} preview={preview} />
-      <DormantImportNotice count={preview.oldReadingCount} stage="preview" />
+      <DormantImportNotice count={preview.dormantCount} stage="preview" />
       <SegmentedControl options={options} value={tab} onChange={onChangeTab} />
       {tab !== "columns" && preview[tab].length === 0 && (
         <Text tone="muted" className="py-6 text-center">

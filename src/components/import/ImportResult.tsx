@@ -57,7 +57,7 @@ export function ImportResult({ preview, versions, onUndone }: ImportResultProps)
         body={t("importing.result.body")}
         className="py-1"
       />
-      <DormantImportNotice count={preview.oldReadingCount} stage="result" />
+      <DormantImportNotice count={preview.dormantCount} stage="result" />
     </ScrollScreen>
   )
 }

@@ -71,7 +71,10 @@ async function findTargets(
   }))
 }
 
-async function findRecords(database: Database, ids: string[]): Promise<Map<string, JournalRecord>> {
+export async function findRecords(
+  database: Database,
+  ids: string[],
+): Promise<Map<string, JournalRecord>> {
   const records = new Map<string, JournalRecord>()
   for (const batch of splitIntoBatches(ids)) {
     const rows = await database.selectFrom("records").selectAll().where("id", "in", batch).execute()

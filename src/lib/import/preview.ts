@@ -11,8 +11,13 @@ import { createSkippedRow } from "./skippedRow"
 
 export type ImportChoices = Pick<ParseOptions, "columnMapping" | "dateOrder" | "defaultDeckId">
 
-/** `readings` are those that the journal lacks. `oldReadingCount` of them are dormant on the free tier. */
-export type ImportPreview = ParseResult & { oldReadingCount: number }
+/** `readings` are those that the journal lacks. */
+export type ImportPreview = ParseResult & {
+  /** Includes the duplicates, which the import needs to tell identical rows apart. */
+  allReadings: ParsedReading[]
+  /** How many of `readings` the free tier would hide. */
+  dormantCount: number
+}
 
 type EmptyReason = "no_date_column" | "no_card_column" | "only_duplicates" | "only_skipped_rows"
 
@@ -37,10 +42,10 @@ export async function buildImportPreview(
   return {
     ...result,
     readings,
+    allReadings: result.readings,
     // The rows that can be corrected come first.
     skippedRows: [...result.skippedRows, ...duplicateRows],
-    oldReadingCount: readings.filter(({ occurredAt }) => Date.parse(occurredAt) < windowStart)
-      .length,
+    dormantCount: readings.filter(({ occurredAt }) => Date.parse(occurredAt) < windowStart).length,
   }
 }
 

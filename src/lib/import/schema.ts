@@ -36,7 +36,7 @@ export type MappedColumn = {
   field: ColumnField
 }
 
-/** The columns that have any content, from left to right. */
+/** The columns in use, from left to right. */
 export type ColumnMapping = MappedColumn[]
 
 export type DateOrder = "dayFirst" | "monthFirst"

@@ -5,11 +5,11 @@ import { runInTransaction } from "@/lib/database/transaction"
 import type { Reading } from "@/lib/readings/schema"
 import { buildUnsyncedFields, type WriteScope } from "@/lib/records/localWrite"
 import { getOwnerId } from "@/lib/records/ownership"
-import { parseRecordRow } from "@/lib/records/rows"
-import { putRecords, selectLiveRecords } from "@/lib/records/storage"
+import type { JournalRecord } from "@/lib/records/schema"
+import { putRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
-import { findNewReadings, type ImportTarget } from "./duplicateStorage"
+import { findNewReadings, findRecords, type ImportTarget } from "./duplicateStorage"
 import type { ImportedVersion, ParsedReading } from "./schema"
 
 export type ImportRequest = {
@@ -45,24 +45,14 @@ export function undoImport(
 ): Promise<void> {
   return runInTransaction(database, async transaction => {
     for (const batch of splitIntoBatches(versions)) {
-      const rows = await selectLiveRecords(transaction, "reading", scope)
-        .where(
-          "id",
-          "in",
-          batch.map(({ id }) => id),
-        )
-        .where(
-          "mutationId",
-          "in",
-          batch.map(({ mutationId }) => mutationId),
-        )
-        .execute()
-      const tombstones = rows.map(parseRecordRow<Reading>).map(reading => ({
-        ...reading,
-        ...createNextVersion(reading, scope.now),
-        ...buildUnsyncedFields(reading.ownerId),
-        deletedAt: scope.now.toISOString(),
-      }))
+      const records = await findRecords(
+        transaction,
+        batch.map(({ id }) => id),
+      )
+      const tombstones = batch.flatMap(({ id, mutationId }) => {
+        const record = records.get(id)
+        return record?.mutationId === mutationId ? [buildTombstone(record, scope.now)] : []
+      })
       await putRecords(transaction, tombstones)
     }
   })
@@ -82,5 +72,14 @@ function buildRecord({ reading, id, storedRecord }: ImportTarget, scope: WriteSc
     recordType: "reading",
     createdAt: new Date(createdAt).toISOString(),
     content,
+  }
+}
+
+function buildTombstone(record: JournalRecord, now: Date): JournalRecord {
+  return {
+    ...record,
+    ...createNextVersion(record, now),
+    ...buildUnsyncedFields(record.ownerId),
+    deletedAt: now.toISOString(),
   }
 }

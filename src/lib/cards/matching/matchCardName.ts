@@ -8,6 +8,7 @@ import { createTermIndex } from "./termIndex"
 import { LENORMAND_KEYS } from "../cardKeys"
 import type { CardSystem } from "../schema"
 
+const MAX_WORD_COUNT = 12
 const TRAILING_REMARK = /[([][^()[\]]*[)\]]$/
 
 const lenormandIndex = createTermIndex(LENORMAND_KEYS)
@@ -26,7 +27,7 @@ export function matchCardName(
 }
 
 function matchWords(words: string[], cardSystem: CardSystem | null): CardMatch | null {
-  if (cardSystem === "custom") return null
+  if (cardSystem === "custom" || words.length > MAX_WORD_COUNT) return null
   if (cardSystem === "lenormand") {
     return matchNamedCard(words, lenormandIndex, number =>
       LENORMAND_KEYS.filter((_cardKey, index) => index + 1 === number),

@@ -7,7 +7,7 @@ import { parseTimeCell } from "../dates/splitTime"
 import type { Table } from "../table/readTable"
 
 const SAMPLE_SIZE = 50
-const MAX_NAME_WORD_COUNT = 5
+const MAX_NAME_WORD_COUNT = 6
 
 /** The first cells of a column that are not empty. */
 export function sampleColumn({ rows }: Table, columnIndex: number): string[] {
@@ -35,15 +35,19 @@ export function hasTimes(values: string[]): boolean {
 /** A bare number is not evidence, although it can name a major card. */
 export function hasCatalogCards(values: string[]): boolean {
   return isMajority(values, value => {
-    const text = splitCardEntries(value.slice(0, MAX_CARD_NAME_LENGTH))[0]?.text ?? ""
+    const text = getFirstEntry(value)
     return /\p{L}.|.\p{L}/u.test(text) && resolveCardName(text, null).cardKeys.length === 1
   })
 }
 
-export function hasShortNames(values: string[]): boolean {
-  return isMajority(values, value => value.split(" ").length <= MAX_NAME_WORD_COUNT)
+export function hasProse(values: string[]): boolean {
+  return isMajority(values, value => getFirstEntry(value).split(" ").length > MAX_NAME_WORD_COUNT)
 }
 
 export function isMajority(values: string[], predicate: (value: string) => boolean): boolean {
   return values.filter(predicate).length > values.length / 2
+}
+
+function getFirstEntry(value: string): string {
+  return splitCardEntries(value.slice(0, MAX_CARD_NAME_LENGTH))[0]?.text ?? ""
 }

@@ -8,15 +8,6 @@ const MAX_HEADER_LENGTH = 80
 const HEADER_KEYWORDS: [ColumnField | null, string][] = [
   ["exactValues", "^duskleaf data$"],
   ["ignored", "^(id|uuid|no|nr|index|row|zeile|fila|ligne)$"],
-  // These describe the cards or the day without naming them.
-  [
-    null,
-    "count|number of|how many|anzahl|(numero|cantidad|nombre) de (cartas|cartes)|zone|^time of day",
-  ],
-  [
-    null,
-    "keywords?|element|images?|photos?|pictures?|fotos?|bild|imagen|url|card type|tipo de carta|type de carte",
-  ],
   [
     "followUpDate",
     "look back|follow ?up date|review date|revisit|zuruckblicken|wiedervorlage|volver a mirar|y revenir",
@@ -49,6 +40,13 @@ const HEADER_PATTERNS = HEADER_KEYWORDS.map(([field, keywords]) => ({
   field,
   pattern: new RegExp(`\\b(?:${keywords})\\b`),
 }))
+const DESCRIPTIVE_KEYWORDS = [
+  "count|number of|how many|anzahl|(numero|cantidad|nombre) de (cartas|cartes)",
+  "keywords?|description|beschreibung|descripcion|element|card type|tipo de carta|type de carte",
+  "images?|photos?|pictures?|fotos?|bild|imagen|url",
+  "zone|time of day|weather|wetter|clima|meteo|planet[ae]?|astrology|moon|mond|luna|lune",
+]
+const DESCRIPTIVE_HEADER = new RegExp(`\\b(?:${DESCRIPTIVE_KEYWORDS.join("|")})\\b`)
 const TITLE_HEADER =
   /^(name|title|topic|subject|focus|titel|thema|nombre|titulo|tema|nom|titre|sujet)$/
 const POSITION_HEADER =
@@ -56,8 +54,14 @@ const POSITION_HEADER =
 
 export function findHeaderField(header: string): ColumnField | null {
   if (header === "#") return "ignored"
+  if (isDescriptiveHeader(header)) return null
   const words = normalizeHeader(header)
   return HEADER_PATTERNS.find(({ pattern }) => pattern.test(words))?.field ?? null
+}
+
+/** True for a column that is about the cards or the day: "Card keywords", "Weather". */
+export function isDescriptiveHeader(header: string): boolean {
+  return DESCRIPTIVE_HEADER.test(normalizeHeader(header))
 }
 
 /** A title stands in for the question in a file that has none. */

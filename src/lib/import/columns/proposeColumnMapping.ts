@@ -4,15 +4,23 @@ import { isSingleColumnField } from "./assignColumnField"
 import {
   hasCatalogCards,
   hasDates,
-  hasShortNames,
+  hasProse,
   hasTimes,
   isMajority,
   sampleColumn,
 } from "./columnContent"
-import { findHeaderField, isPositionHeader, isTitleHeader } from "./headerFields"
+import {
+  findHeaderField,
+  isDescriptiveHeader,
+  isPositionHeader,
+  isTitleHeader,
+} from "./headerFields"
 import { reconcileSuitColumns } from "./reconcileSuitColumns"
 import type { ColumnField, ColumnMapping } from "../schema"
 import type { Table } from "../table/readTable"
+
+/** These pair up by their order, so an empty one still counts. */
+const PAIRED_FIELDS: (ColumnField | null)[] = ["cards", "position", "reversed"]
 
 /** Maps each column by its header and its content. What is not recognized goes into the notes. */
 export function proposeColumnMapping(table: Table): ColumnMapping {
@@ -23,9 +31,10 @@ export function proposeColumnMapping(table: Table): ColumnMapping {
   const columns = Array.from({ length: columnCount }).flatMap((_item, index) => {
     const header = table.headers[index] ?? ""
     const values = sampleColumn(table, index)
-    const [sampleValue] = values
-    if (!sampleValue) return []
-    const ownField = isOwnFormat ? findHeaderField(header) : null
+    const [sampleValue = ""] = values
+    const headerField = findHeaderField(header)
+    if (sampleValue === "" && !PAIRED_FIELDS.includes(headerField)) return []
+    const ownField = isOwnFormat ? headerField : null
     return [{ index, header, sampleValue, field: ownField ?? proposeField(header, values) }]
   })
   return reconcileSuitColumns(removeRepeatedFields(columns), table)
@@ -41,6 +50,8 @@ function proposeField(header: string, values: string[]): ColumnField {
     case "time":
       if (hasDates(values)) return "date"
       return hasTimes(values) ? "time" : "notes"
+    case "cards":
+      return hasProse(values) && !hasCatalogCards(values) ? "notes" : "cards"
     case "followUpDate":
       return hasDates(values) ? "followUpDate" : "notes"
     // "Outcome" is also the last position of many spreads, and a "Spread" column may list its cards.
@@ -53,8 +64,9 @@ function proposeField(header: string, values: string[]): ColumnField {
 }
 
 function inferField(header: string, values: string[]): ColumnField {
+  if (isDescriptiveHeader(header)) return "notes"
   if (hasDates(values)) return "date"
-  if (hasCatalogCards(values) || (isPositionHeader(header) && hasShortNames(values))) return "cards"
+  if (hasCatalogCards(values) || (isPositionHeader(header) && !hasProse(values))) return "cards"
   if (isTitleHeader(header)) return "question"
   if (header !== "") return "notes"
   if (hasTimes(values)) return "time"

@@ -9,7 +9,7 @@ const SAMPLE_ROW_COUNT = 50
 /** Suit and rank columns name the card only together. Beside a complete name they repeat it. */
 export function reconcileSuitColumns(columns: ColumnMapping, { rows }: Table): ColumnMapping {
   const suitColumn = columns.find(({ field }) => field === "suit")
-  const cardsColumn = columns.find(({ field }) => field === "cards")
+  const cardsColumn = columns.find(({ field, sampleValue }) => field === "cards" && sampleValue)
   const hasRankColumn = columns.some(({ field }) => field === "rank")
   if (suitColumn && hasRankColumn && !cardsColumn) return columns
 

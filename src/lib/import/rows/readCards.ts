@@ -1,13 +1,16 @@
 import type { CardChoice } from "@/lib/cards/parseCardEntry"
 import { parseNumeral } from "@/lib/cards/romanNumerals"
 import { splitCardEntries } from "@/lib/cards/splitCardEntries"
-import { MAX_CARD_COUNT } from "@/lib/readings/schema"
 
 import { applyPositions, applyReversals } from "./cardModifiers"
 import type { CardParser } from "./cardParser"
 import type { FieldCell, FieldCells } from "./fieldCells"
 import type { CardValues } from "../exactValues"
 import { RowError } from "../RowError"
+
+/** Above any valid list. A longer cell is refused without being parsed. */
+const MAX_CARD_LIST_LENGTH = 40_000
+const CONJUNCTION = /(?:^| )(?:and|und|y|et|[&–-]) /i
 
 /** Reads the cards of each card column, with the position and reversal columns that belong to it. */
 export function readCards(row: FieldCells, parseCard: CardParser): CardValues[] {
@@ -30,13 +33,22 @@ export function readCards(row: FieldCells, parseCard: CardParser): CardValues[] 
 }
 
 function readCardList({ label, value }: FieldCell, parseCard: CardParser): CardValues[] {
-  const entries = splitCardEntries(value)
-  if (entries.length > MAX_CARD_COUNT) throw new RowError("too_many_cards")
-  return entries.map(({ position, text }) => ({
-    ...parseCard(text),
-    position: position ?? label,
-    deckId: null,
-  }))
+  if (value.length > MAX_CARD_LIST_LENGTH) throw new RowError("text_too_long")
+  return splitCardEntries(value).flatMap(({ position, text }) =>
+    parseJoinedCards(text, parseCard).map(card => ({
+      ...card,
+      position: position ?? label,
+      deckId: null,
+    })),
+  )
+}
+
+/** "Sun and Moon" is two cards, and "Death and Rebirth" is one: each part must be in the catalog. */
+function parseJoinedCards(text: string, parseCard: CardParser): CardChoice[] {
+  const card = parseCard(text)
+  if (card.cardKey) return [card]
+  const cards = text.split(CONJUNCTION).filter(Boolean).map(parseCard)
+  return cards.every(({ cardKey }) => cardKey) ? cards : [card]
 }
 
 function parseSuitAndRank(suit: string, rank: string, parseCard: CardParser): CardChoice {

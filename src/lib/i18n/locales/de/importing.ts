@@ -27,8 +27,8 @@ export const importing: Translations["importing"] = {
     dayFirst: "Der Tag steht vorn",
     monthFirst: "Der Monat steht vorn",
   },
-  readingCount_one: "{{count, number}} Legung gefunden",
-  readingCount_other: "{{count, number}} Legungen gefunden",
+  readingCount_one: "{{count, number}} Legung",
+  readingCount_other: "{{count, number}} Legungen",
   skippedCount_one: "{{count, number}} Zeile entfällt",
   skippedCount_other: "{{count, number}} Zeilen entfallen",
   emptyReasons: {
@@ -113,7 +113,7 @@ export const importing: Translations["importing"] = {
   },
   submit_one: "{{count, number}} Legung importieren",
   submit_other: "{{count, number}} Legungen importieren",
-  failure: "Das Speichern hat nicht geklappt, es wurde nichts hinzugefügt. Versuch es noch einmal.",
+  failure: "Es ließ sich nichts speichern. Versuch es noch einmal.",
   progress: {
     title: "Deine Legungen ziehen ein",
     body: "Bitte bleib einen Moment hier.",

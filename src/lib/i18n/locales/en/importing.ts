@@ -8,7 +8,7 @@ export const importing = {
   pickAnotherFile: "Choose another file",
   introduction: {
     title: "Bring your old log along",
-    body: "One row for each reading, with its date and cards. You’ll see everything before it is added.",
+    body: "One row for each reading, with its date and cards. You’ll see it all before it’s added.",
     hintTitle: "Save your spreadsheet as CSV first",
     hintBody: "In Excel, choose “CSV UTF-8”. In Google Sheets, Numbers or Notion, export as CSV.",
   },

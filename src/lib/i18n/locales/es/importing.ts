@@ -27,8 +27,8 @@ export const importing: Translations["importing"] = {
     dayFirst: "Primero el día",
     monthFirst: "Primero el mes",
   },
-  readingCount_one: "{{count, number}} lectura encontrada",
-  readingCount_other: "{{count, number}} lecturas encontradas",
+  readingCount_one: "{{count, number}} lectura",
+  readingCount_other: "{{count, number}} lecturas",
   skippedCount_one: "Se omitirá {{count, number}} fila",
   skippedCount_other: "Se omitirán {{count, number}} filas",
   emptyReasons: {

@@ -1,0 +1,36 @@
+import type { LucideIcon } from "lucide-react-native"
+import Ban from "lucide-react-native/icons/ban"
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
+import Clock from "lucide-react-native/icons/clock"
+import Feather from "lucide-react-native/icons/feather"
+import Hash from "lucide-react-native/icons/hash"
+import Layers from "lucide-react-native/icons/layers"
+import LayoutGrid from "lucide-react-native/icons/layout-grid"
+import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark"
+import RotateCw from "lucide-react-native/icons/rotate-cw"
+import Sparkles from "lucide-react-native/icons/sparkles"
+import Sprout from "lucide-react-native/icons/sprout"
+import StickyNote from "lucide-react-native/icons/sticky-note"
+import Sword from "lucide-react-native/icons/sword"
+import Tag from "lucide-react-native/icons/tag"
+
+import type { ColumnField } from "@/lib/import/schema"
+
+export const COLUMN_FIELD_ICONS: Record<Exclude<ColumnField, "exactValues">, LucideIcon> = {
+  date: CalendarDays,
+  time: Clock,
+  question: MessageCircleQuestionMark,
+  cards: Sparkles,
+  suit: Sword,
+  rank: Hash,
+  reversed: RotateCw,
+  position: Tag,
+  deck: Layers,
+  spread: LayoutGrid,
+  interpretation: Feather,
+  notes: StickyNote,
+  followUpDate: CalendarClock,
+  outcome: Sprout,
+  ignored: Ban,
+}

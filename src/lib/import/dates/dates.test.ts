@@ -1,0 +1,126 @@
+import { execFileSync } from "node:child_process"
+
+import { getRecordedTime } from "@/lib/time/localTime"
+import { NOW } from "@test/factories"
+
+import { parseReadingsCsv, type ParseOptions, type ParseResult } from "../parseReadingsCsv"
+
+function parseDates(cells: string[], options: ParseOptions = {}): ParseResult {
+  return parseReadingsCsv(["Date\tCard", ...cells.map(cell => `${cell}\tSun`)].join("\n"), {
+    now: NOW,
+    ...options,
+  })
+}
+
+function formatTimes({ readings }: ParseResult, pattern = "YYYY-MM-DD"): string[] {
+  return readings.map(reading => getRecordedTime(reading).format(pattern))
+}
+
+it.each([
+  "2024-03-19",
+  "2024/3/19",
+  "20240319",
+  "19/03/2024",
+  "3/19/24",
+  "19.3.24",
+  "19-Mar-24",
+  "March 19th, 2024",
+  "Tuesday, the 19th of March 2024",
+  "Di., 19. März 2024",
+  "19 de marzo de 2024",
+  "mar. 19 mars 2024",
+  "45370",
+])("reads the date %s", cell => {
+  expect(formatTimes(parseDates([cell]))).toEqual(["2024-03-19"])
+})
+
+it.each([
+  ["2024-03-19 21:05", "21:05"],
+  ["2024-03-19T21:05:30.123Z", "21:05"],
+  ["March 19, 2024 at 9:05 PM", "21:05"],
+  ["3/19/2024 12:30 am", "00:30"],
+  ["19 Mar 2024 9pm", "21:00"],
+  ["19.03.2024, 21.05 Uhr", "21:05"],
+  ["19 mars 2024 à 21h05", "21:05"],
+  ["19/3/2024 9:05 p. m.", "21:05"],
+  ["March 19, 2024 9:05 PM (GMT+1)", "21:05"],
+  ["3/19/2024 9:05 PM PDT", "21:05"],
+])("reads the time in %s", (cell, expected) => {
+  expect(formatTimes(parseDates([cell]), "MM-DD HH:mm")).toEqual([`03-19 ${expected}`])
+})
+
+it("reads the time from its own column", () => {
+  expect(
+    formatTimes(parseReadingsCsv("Datum;Uhrzeit;Karte\n19.03.2024;7.45;Sonne"), "HH:mm"),
+  ).toEqual(["07:45"])
+})
+
+it("keeps a written UTC offset", () => {
+  expect(parseDates(["2024-03-19T00:30:00+05:45"]).readings).toMatchObject([
+    { occurredAt: "2024-03-18T18:45:00.000Z", utcOffsetMinutes: 345 },
+  ])
+})
+
+it.each([
+  ["America/Los_Angeles", "2021-01-01T20:00:00.000Z -480"],
+  ["Pacific/Auckland", "2020-12-31T23:00:00.000Z 780"],
+])("puts a date without a time at noon of that day in %s", (timeZone, expected) => {
+  // Jest cannot change the time zone of its own process.
+  const script = `
+    const { parseReadingsCsv } = require("./src/lib/import/parseReadingsCsv.ts")
+    const [reading] = parseReadingsCsv("Date,Card\\n2021-01-01,Sun").readings
+    process.stdout.write(reading.occurredAt + " " + reading.utcOffsetMinutes)`
+
+  const output = execFileSync(process.execPath, ["--import", "tsx", "--eval", script], {
+    env: { ...process.env, TZ: timeZone },
+  })
+
+  expect(output.toString()).toBe(expected)
+})
+
+it("accepts today's date before noon", () => {
+  const result = parseDates(["2027-01-08"], { now: new Date(2027, 0, 8, 7, 30) })
+
+  expect(formatTimes(result, "MM-DD HH:mm")).toEqual(["01-08 07:30"])
+})
+
+describe("day and month order", () => {
+  it.each([
+    ["25/2/2024", "2024-02-01"],
+    ["2/25/2024", "2024-01-02"],
+  ])("lets a later %s settle the whole file", (cell, expected) => {
+    const result = parseDates(["1/2/2024", cell])
+
+    expect(result.isDateOrderAmbiguous).toBe(false)
+    expect(formatTimes(result)).toEqual([expected, "2024-02-25"])
+  })
+
+  it.each([
+    [["1/2/2024", "7/8/2024"], true],
+    [["1/2/2024", "25/2/2024", "2/26/2024"], true],
+    [["5/5/2024", "2024-01-02"], false],
+  ])("reports whether %j is ambiguous", (cells, expected) => {
+    expect(parseDates(cells).isDateOrderAmbiguous).toBe(expected)
+  })
+
+  it("applies the chosen order", () => {
+    const result = parseDates(["1/2/2024"], { dateOrder: "monthFirst" })
+
+    expect(result.isDateOrderAmbiguous).toBe(false)
+    expect(formatTimes(result)).toEqual(["2024-01-02"])
+  })
+})
+
+describe("a date without a year", () => {
+  it.each([
+    [["20/8/2019", "20/8/2021", "21/8"], "2021-08-21"],
+    [["30/12/2021", "2/1"], "2022-01-02"],
+    [["2/1/2022", "30/12"], "2021-12-30"],
+  ])("follows the row before it in %j", (cells, expected) => {
+    expect(formatTimes(parseDates(cells)).at(-1)).toBe(expected)
+  })
+
+  it("is skipped if no row has a year", () => {
+    expect(parseDates(["21 August"]).skippedRows).toMatchObject([{ reason: "missing_year" }])
+  })
+})
