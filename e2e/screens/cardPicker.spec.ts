@@ -19,7 +19,7 @@ test("card picker", async ({ openApp, page, t }) => {
   await editor.searchBox.fill("x".repeat(81))
   await app.captureScreen("picker-name-too-long")
 
-  await editor.searchBox.fill("3oC, KoS rx, Heron")
+  await editor.searchBox.fill("3oC, Emp rx, Heron")
   await app.captureScreen("picker-ambiguous-line")
 
   await editor.searchBox.fill("3oC, tower rx, HP")

@@ -9,15 +9,19 @@ import { CardChoiceRow, ROW_FACE_WIDTH } from "./CardChoiceRow"
 
 type AddAsWrittenRowProps = {
   card: CardChoice
+  /** True when the name could also be read as several cards. */
+  hasSeparator: boolean
   onSelect: (card: CardChoice) => void
 }
 
-export function AddAsWrittenRow({ card, onSelect }: AddAsWrittenRowProps) {
+export function AddAsWrittenRow({ card, hasSeparator, onSelect }: AddAsWrittenRowProps) {
   const { t } = useTranslation()
-  const label = t("cardPicker.addAsWritten", { name: card.name })
+  const label = t(`cardPicker.${hasSeparator ? "addAsOneCard" : "addAsWritten"}`, {
+    name: card.name,
+  })
 
   return (
-    <CardChoiceRow card={card} label={label} onSelect={onSelect}>
+    <CardChoiceRow card={card} onSelect={onSelect}>
       <EmptyCardSlot width={ROW_FACE_WIDTH} />
       <Text variant="labelStrong" tone="accent" className="flex-1">
         {formatCardLabel({ ...card, name: label }, t)}

@@ -11,30 +11,19 @@ export const ROW_FACE_WIDTH = 38
 
 type CardChoiceRowProps = {
   card: CardChoice
-  /** The accessible name for the upright card. */
-  label: string
-  description?: string
   onSelect: (card: CardChoice) => void
   children: ReactNode
 }
 
 /** Selects `card`, or with its trailing button the same card reversed. */
-export function CardChoiceRow({
-  card,
-  label,
-  description,
-  onSelect,
-  children,
-}: CardChoiceRowProps) {
+export function CardChoiceRow({ card, onSelect, children }: CardChoiceRowProps) {
   const { t } = useTranslation()
-  const reversedLabel = t("common.reversedCard", { name: label })
+  const reversedLabel = t("cardPicker.addReversed", { name: card.name })
 
   return (
     <View className="flex-row items-center gap-2">
       <Pressable
         role="button"
-        aria-label={card.reversed ? reversedLabel : label}
-        accessibilityHint={description}
         onPress={() => onSelect(card)}
         className="flex-1 flex-row items-center gap-3.5 py-1.5 active:opacity-60"
       >

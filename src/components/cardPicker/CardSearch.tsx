@@ -78,7 +78,9 @@ export function CardSearch({ readingDeck, slots, slotIndex, onAdd }: CardSearchP
     if (!firstEntry)
       return !isPending && <CardBrowser key={deckId} recentCards={recentCards} {...listProps} />
 
-    const footer = freeTextCard && <AddAsWrittenRow card={freeTextCard} onSelect={addCard} />
+    const footer = freeTextCard && (
+      <AddAsWrittenRow card={freeTextCard} hasSeparator={entries.length > 1} onSelect={addCard} />
+    )
     if (entries.length === 1 && firstEntry.position === null) {
       return <SuggestionList cards={firstEntry.candidates} footer={footer} {...listProps} />
     }

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { CardFace } from "@/components/cards/CardFace"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
-import { formatKeywords } from "@/lib/cardPicker/labels"
+import { capitalizeText, formatKeywords } from "@/lib/cardPicker/labels"
 import { getDeckName, type DeckReference } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import type { SlotCard } from "@/lib/editor/schema"
@@ -27,7 +27,7 @@ export function CardSummary({ card, readingDeck }: CardSummaryProps) {
         <Text variant="title">{card.name}</Text>
         {keywords !== "" && (
           <Text variant="bodySmall" tone="muted">
-            {keywords}
+            {capitalizeText(keywords)}
           </Text>
         )}
         {deckName && <Tag icon={Layers} tone="muted" label={deckName} />}

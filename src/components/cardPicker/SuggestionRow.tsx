@@ -3,7 +3,12 @@ import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import { Text } from "@/components/ui/Text"
-import { formatCardLabel, formatDrawCount, formatKeywords } from "@/lib/cardPicker/labels"
+import {
+  capitalizeText,
+  formatCardLabel,
+  formatDrawCount,
+  formatKeywords,
+} from "@/lib/cardPicker/labels"
 import type { CardChoice } from "@/lib/cards/parseCardEntry"
 import { useLanguage } from "@/lib/i18n/useLanguage"
 import { joinLabels } from "@/lib/readings/labels"
@@ -27,13 +32,13 @@ export function SuggestionRow({ card, drawCount, isPlaced, onSelect }: Suggestio
     : joinLabels([formatKeywords(card, language, KEYWORD_COUNT), formatDrawCount(drawCount, t)])
 
   return (
-    <CardChoiceRow card={card} label={card.name} description={description} onSelect={onSelect}>
+    <CardChoiceRow card={card} onSelect={onSelect}>
       <CardFace {...card} width={ROW_FACE_WIDTH} />
       <View className="flex-1">
         <Text variant="subheading">{formatCardLabel(card, t)}</Text>
         {description !== "" && (
           <Text variant="caption" tone={isPlaced ? "accent" : "muted"} className="font-body">
-            {description}
+            {capitalizeText(description)}
           </Text>
         )}
       </View>

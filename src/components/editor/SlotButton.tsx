@@ -14,8 +14,8 @@ import { joinLabels } from "@/lib/readings/labels"
 import type { SlotSize } from "./useSlotSize"
 
 const VARIANT_CLASSES = {
-  large: "items-center gap-2 active:opacity-70",
-  compact: "flex-row items-center gap-2.5 active:opacity-70",
+  large: "items-center gap-2",
+  compact: "flex-row items-center gap-2.5",
 }
 
 type SlotButtonProps = {
@@ -38,33 +38,35 @@ export function SlotButton({ slot, index, size, deck, onPress }: SlotButtonProps
     : position || cardLabel
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`${title}, ${cardLabel}`}
-      onPress={() => onPress()}
-      className={VARIANT_CLASSES[size.variant]}
-      style={{ width: size.width }}
-    >
-      {card ? (
-        <CardFlip key={card.name}>
-          <CardFace {...card} width={size.faceWidth} cardSystem={deck?.content.cardSystem} />
-        </CardFlip>
-      ) : (
-        <EmptyCardSlot width={size.faceWidth} />
-      )}
-      {size.variant === "large" && caption !== "" && (
-        <Text variant="caption" tone="muted" className="-mx-1.5 self-stretch text-center">
-          {caption}
-        </Text>
-      )}
-      {size.variant === "compact" && (
-        <View className="flex-1">
-          <Text variant="caption" tone="muted">
-            {joinLabels([position && String(index + 1), title, secondDeckName])}
+    <View style={{ width: size.width }}>
+      <View aria-hidden className={VARIANT_CLASSES[size.variant]}>
+        {card ? (
+          <CardFlip key={card.name}>
+            <CardFace {...card} width={size.faceWidth} cardSystem={deck?.content.cardSystem} />
+          </CardFlip>
+        ) : (
+          <EmptyCardSlot width={size.faceWidth} />
+        )}
+        {size.variant === "large" && caption !== "" && (
+          <Text variant="caption" tone="muted" className="-mx-1.5 self-stretch text-center">
+            {caption}
           </Text>
-          {card && <Text variant="label">{cardLabel}</Text>}
-        </View>
-      )}
-    </Pressable>
+        )}
+        {size.variant === "compact" && (
+          <View className="flex-1">
+            <Text variant="caption" tone="muted">
+              {joinLabels([position && String(index + 1), title, secondDeckName])}
+            </Text>
+            {card && <Text variant="label">{cardLabel}</Text>}
+          </View>
+        )}
+      </View>
+      <Pressable
+        role="button"
+        aria-label={[title, cardLabel, secondDeckName].filter(Boolean).join(", ")}
+        onPress={() => onPress()}
+        className="absolute inset-0 active:bg-background/35"
+      />
+    </View>
   )
 }

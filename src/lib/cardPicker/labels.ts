@@ -16,9 +16,11 @@ export function formatKeywords(card: LabelledCard, language: Language, maxCount?
   const catalogCard = findCatalogCard(card.cardKey)
   if (!catalogCard) return ""
   const { upright, reversed } = getCardKeywords(catalogCard.key, language)
-  const text = (card.reversed && reversed.length > 0 ? reversed : upright)
-    .slice(0, maxCount)
-    .join(", ")
+  const keywords = card.reversed && reversed.length > 0 ? reversed : upright
+  return keywords.slice(0, maxCount).join(", ")
+}
+
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
 

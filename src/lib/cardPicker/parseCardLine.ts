@@ -22,7 +22,7 @@ export type LineEntry = CardEntry &
 
 export type CardLine = {
   entries: LineEntry[]
-  /** The whole input as one card. Null if it is too long, or already among the candidates. */
+  /** The whole input as one card. Null if it is too long, a learned name or a list of known cards. */
   freeTextCard: CardChoice | null
   /** A key under `validation`. */
   errorCode: "tooManyCards" | "cardNameTooLong" | "positionTooLong" | null
@@ -56,10 +56,11 @@ export function parseCardLine(
   // Shorthand with a remark, such as "3oC (…)", grows when it is expanded.
   if (entries.some(entry => entry.exactCard && isNameTooLong(entry.exactCard)))
     return rejectLine("cardNameTooLong")
-  const isListed = entries.length === 1 && learnedCard !== undefined
+  const isRecognized =
+    entries.length === 1 ? learnedCard !== undefined : entries.every(entry => entry.exactCard)
   return {
     entries,
-    freeTextCard: isListed || isNameTooLong(freeTextCard) ? null : freeTextCard,
+    freeTextCard: isRecognized || isNameTooLong(freeTextCard) ? null : freeTextCard,
     errorCode: null,
   }
 }

@@ -81,6 +81,7 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
       onError: () => {
         hasSaveStartedRef.current = false
         setPaused(false)
+        void writeDraft()
       },
     })
   }

@@ -3,6 +3,7 @@ import type { UseFormReturn } from "react-hook-form"
 
 import { useDatabase } from "@/lib/journal/context"
 
+import { createCoalescingQueue } from "./createCoalescingQueue"
 import type { DraftSession, DraftValues } from "./schema"
 import { deleteDraft, putDraft } from "./storage"
 
@@ -28,22 +29,26 @@ export function useDraftWriter<Values extends DraftValues>(
   const database = useDatabase()
   const [hasChanges, setHasChanges] = useState(session.isRestored)
   const [hasWriteFailed, setHasWriteFailed] = useState(false)
+  const [enqueueWrite] = useState(createCoalescingQueue)
   const isPausedRef = useRef(false)
 
-  async function writeDraft(options?: { isForced: boolean }): Promise<void> {
-    if (isPausedRef.current) return
+  function writeDraft(options?: { isForced: boolean }): Promise<void> {
     const { key, id, baseVersion, isRestored } = session
     const values = getValues()
     const isChanged = isRestored || JSON.stringify(values) !== JSON.stringify(session.values)
     setHasChanges(isChanged)
-    const write =
-      isChanged || options?.isForced
-        ? putDraft(database, key, { id, baseVersion, values })
-        : deleteDraft(database, key)
-    await write.then(
-      () => setHasWriteFailed(false),
-      () => setHasWriteFailed(true),
-    )
+
+    return enqueueWrite(async () => {
+      if (isPausedRef.current) return
+      const write =
+        isChanged || options?.isForced
+          ? putDraft(database, key, { id, baseVersion, values })
+          : deleteDraft(database, key)
+      await write.then(
+        () => setHasWriteFailed(false),
+        () => setHasWriteFailed(true),
+      )
+    })
   }
 
   const handleChange = useEffectEvent(() => void writeDraft())

@@ -19,6 +19,8 @@ export const cardPicker: Translations["cardPicker"] = {
   drawCount_other: "{{count}}-mal gezogen",
   alreadyPlaced: "Schon in dieser Legung",
   addAsWritten: "„{{name}}“ so übernehmen",
+  addAsOneCard: "„{{name}}“ als eine Karte übernehmen",
+  addReversed: "„{{name}}“ umgekehrt hinzufügen",
   keepAsWritten: "So übernehmen",
   asWritten: "Wie geschrieben",
   ambiguous: "Welche Karte meinst du?",

@@ -78,7 +78,7 @@ export const editor: Translations["editor"] = {
     remove: "Nicht zurückblicken",
   },
   quota: {
-    title: "Deine kostenlosen Legungen sind vorerst aufgebraucht",
+    title: "Vorerst keine kostenlose Legung mehr",
     body: "Die nächste kannst du am {{date}} speichern, mit Premium sofort.",
   },
   dormantNotice:

@@ -7,8 +7,6 @@ export const photos: Translations["photos"] = {
   },
   position: "Foto {{number}} von {{total}}",
   remove: "Foto {{number}} entfernen",
-  previous: "Vorheriges Foto",
-  next: "Nächstes Foto",
   adding: "Fotos werden hinzugefügt",
   missing: "Dieses Foto ist noch nicht auf diesem Handy.",
   limitReached: "Hier ist Platz für {{limit}} Fotos. Entferne eins, um ein anderes hinzuzufügen.",

@@ -17,6 +17,8 @@ export const cardPicker = {
   drawCount_other: "drawn {{count}} times",
   alreadyPlaced: "Already in this reading",
   addAsWritten: "Add “{{name}}” as written",
+  addAsOneCard: "Add “{{name}}” as one card",
+  addReversed: "Add “{{name}}” reversed",
   keepAsWritten: "Keep as written",
   asWritten: "As written",
   ambiguous: "Which card do you mean?",

@@ -75,7 +75,7 @@ export const editor = {
     remove: "Don’t look back",
   },
   quota: {
-    title: "You’ve used your free readings for now",
+    title: "No free readings left for now",
     body: "You can save the next one on {{date}}, or now with Premium.",
   },
   dormantNotice:

@@ -5,8 +5,6 @@ export const photos = {
   },
   position: "Photo {{number}} of {{total}}",
   remove: "Remove photo {{number}}",
-  previous: "Previous photo",
-  next: "Next photo",
   adding: "Adding photos",
   missing: "This photo isn’t on this phone yet.",
   limitReached: "There’s room for {{limit}} photos. Remove one to add another.",

@@ -19,6 +19,8 @@ export const cardPicker: Translations["cardPicker"] = {
   drawCount_other: "salió {{count}} veces",
   alreadyPlaced: "Ya está en esta lectura",
   addAsWritten: "Añadir «{{name}}» tal cual",
+  addAsOneCard: "Añadir «{{name}}» como una sola carta",
+  addReversed: "Añadir «{{name}}» invertida",
   keepAsWritten: "Dejar tal cual",
   asWritten: "Tal cual",
   ambiguous: "¿A qué carta te refieres?",

@@ -78,7 +78,7 @@ export const editor: Translations["editor"] = {
     remove: "No volver a mirar",
   },
   quota: {
-    title: "Has usado tus lecturas gratuitas por ahora",
+    title: "Sin lecturas gratuitas por ahora",
     body: "Podrás guardar la siguiente el {{date}}, o ahora con Premium.",
   },
   dormantNotice:

@@ -7,8 +7,6 @@ export const photos: Translations["photos"] = {
   },
   position: "Foto {{number}} de {{total}}",
   remove: "Quitar la foto {{number}}",
-  previous: "Foto anterior",
-  next: "Foto siguiente",
   adding: "Añadiendo fotos",
   missing: "Esta foto aún no está en este teléfono.",
   limitReached: "Caben {{limit}} fotos. Quita una para añadir otra.",

@@ -19,6 +19,8 @@ export const cardPicker: Translations["cardPicker"] = {
   drawCount_other: "tirée {{count}} fois",
   alreadyPlaced: "Déjà dans ce tirage",
   addAsWritten: "Ajouter « {{name}} » tel quel",
+  addAsOneCard: "Ajouter « {{name}} » comme une seule carte",
+  addReversed: "Ajouter « {{name}} » renversée",
   keepAsWritten: "Garder tel quel",
   asWritten: "Tel quel",
   ambiguous: "De quelle carte s’agit-il ?",

@@ -77,7 +77,7 @@ export const editor: Translations["editor"] = {
     remove: "Ne pas y revenir",
   },
   quota: {
-    title: "Tu as utilisé tes tirages gratuits pour le moment",
+    title: "Plus de tirage gratuit pour le moment",
     body: "Tu pourras enregistrer le prochain le {{date}}, ou tout de suite avec Premium.",
   },
   dormantNotice:

@@ -7,8 +7,6 @@ export const photos: Translations["photos"] = {
   },
   position: "Photo {{number}} sur {{total}}",
   remove: "Retirer la photo {{number}}",
-  previous: "Photo précédente",
-  next: "Photo suivante",
   adding: "Ajout des photos",
   missing: "Cette photo n’est pas encore sur ce téléphone.",
   limitReached:

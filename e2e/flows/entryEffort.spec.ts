@@ -1,0 +1,65 @@
+import type { JSHandle, Page } from "@playwright/test"
+
+import { EditorDriver } from "../support/EditorDriver"
+import { expect, test } from "../support/fixtures"
+
+/** Counts the input events that reach the page from now on. */
+function countInputEvents(
+  page: Page,
+): Promise<JSHandle<{ tapCount: number; keystrokeCount: number }>> {
+  return page.evaluateHandle(() => {
+    const counts = { tapCount: 0, keystrokeCount: 0 }
+    window.addEventListener("pointerdown", () => counts.tapCount++, true)
+    window.addEventListener("keydown", () => counts.keystrokeCount++, true)
+    return counts
+  })
+}
+
+test("a daily card takes 4 taps and 3 keystrokes", async ({ openApp, page, t }) => {
+  await openApp({ journal: "sample" })
+  const editor = new EditorDriver(page, t)
+  const counts = await countInputEvents(page)
+
+  await editor.openNewReading()
+  await editor.getEmptySlot().click()
+  await expect(editor.searchBox).toBeFocused()
+  await page.keyboard.type("her")
+  await editor.getButton(/^The Hermit/).click()
+  await editor.getButton("Save").click()
+
+  await expect(page.getByRole("heading", { name: "The Hermit" })).toBeVisible()
+  await expect(page.getByText("Saltmarsh Tarot").last()).toBeVisible()
+  expect(await counts.jsonValue()).toEqual({ tapCount: 4, keystrokeCount: 3 })
+})
+
+test("a labelled Celtic cross takes 5 taps and 54 keystrokes", async ({ openApp, page, t }) => {
+  await openApp({ journal: "sample" })
+  const editor = new EditorDriver(page, t)
+  const counts = await countInputEvents(page)
+
+  await editor.openNewReading()
+  await editor.selectType("celtic_cross")
+  await editor.getEmptySlot().click()
+  await expect(editor.searchBox).toBeFocused()
+  await page.keyboard.type("3oc, tower rx, hp, 10p, knw, sun, aos, 7c, qop, 2os rx")
+  await editor.getButton("Add 10 cards").click()
+  await editor.getButton("Save").click()
+
+  await expect(
+    page.getByRole("heading", { name: "Three of Cups, The Tower and 8 more" }),
+  ).toBeVisible()
+  await expect(page.getByText("Where it leads")).toBeVisible()
+  for (const name of [
+    "The High Priestess",
+    "Ten of Pentacles",
+    "Knight of Wands",
+    "The Sun",
+    "Ace of Swords",
+    "Seven of Cups",
+    "Queen of Pentacles",
+    "Two of Swords",
+  ]) {
+    await expect(page.getByText(name).last()).toBeVisible()
+  }
+  expect(await counts.jsonValue()).toEqual({ tapCount: 5, keystrokeCount: 54 })
+})

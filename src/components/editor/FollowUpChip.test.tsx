@@ -1,0 +1,40 @@
+import { enterCards, renderNewReading, selectOption, submitReading } from "@test/editor"
+import { pressButton, type TestDevice } from "@test/renderApp"
+import { submitDateTimePicker } from "@test/TestDateTimePicker"
+
+async function renderFollowUpOptions(): Promise<TestDevice> {
+  const device = await renderNewReading()
+  await enterCards("The Sun")
+  await pressButton("Look back on this later")
+  return device
+}
+
+it.each([
+  ["In a week", "2027-01-15"],
+  ["In four weeks", "2027-02-05"],
+])("stores “%s” as %s", async (optionName, expectedDate) => {
+  const device = await renderFollowUpOptions()
+
+  await selectOption(optionName)
+
+  expect((await submitReading(device)).followUpDate).toBe(expectedDate)
+})
+
+it("stores a picked day", async () => {
+  const device = await renderFollowUpOptions()
+
+  await pressButton("Choose a day")
+  await submitDateTimePicker(new Date(2027, 5, 21))
+
+  expect((await submitReading(device)).followUpDate).toBe("2027-06-21")
+})
+
+it("removes the follow-up date", async () => {
+  const device = await renderFollowUpOptions()
+  await selectOption("In a week")
+
+  await pressButton(/^Look back: /)
+  await selectOption("Don’t look back")
+
+  expect((await submitReading(device)).followUpDate).toBeNull()
+})
