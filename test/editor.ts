@@ -32,10 +32,6 @@ export async function fillField(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text)
 }
 
-export async function selectOption(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("radio", { name }))
-}
-
 /** Opens the card picker for the first empty slot. */
 export async function openCardPicker(): Promise<void> {
   const [slot] = await screen.findAllByRole("button", { name: /, Choose a card$/ })

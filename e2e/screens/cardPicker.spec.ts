@@ -38,3 +38,19 @@ test("card picker", async ({ openApp, page, t }) => {
   await oracleOption.click()
   await app.captureScreen("picker-learned-cards")
 })
+
+test("card picker for a new oracle deck", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const editor = new EditorDriver(page, t)
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  await editor.getButton(t("decks.empty.owned.action")).click()
+  await page.getByRole("textbox", { name: t("decks.editor.name") }).fill("Tide Oracle")
+  await page.getByText(t("decks.kinds.oracle"), { exact: true }).click()
+  await editor.getButton(t("common.save")).click()
+  await page.getByRole("tab", { name: t("tabs.Home") }).click()
+
+  await editor.openNewReading()
+  await editor.getEmptySlot().click()
+  await expect(page.getByText(t("cardPicker.emptyDeck.title"))).toBeVisible()
+  await app.captureScreen("picker-new-oracle-deck")
+})

@@ -43,7 +43,8 @@ export function RootNavigator() {
             <Stack.Screen
               name="PhotoViewer"
               component={PhotoViewerScreen}
-              options={{ animation: "fade" }}
+              // The iOS back swipe would compete with paging and panning.
+              options={{ animation: "fade", gestureEnabled: false }}
             />
             <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
             <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />

@@ -6,18 +6,17 @@ import {
   fillField,
   openCardPicker,
   renderNewReading,
-  selectOption,
   submitCardLine,
   submitReading,
 } from "@test/editor"
 import { buildCard } from "@test/factories"
-import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
+import { createTestDevice, pressButton, pressRadio, type TestDevice } from "@test/renderApp"
 
 const ORACLE_DECK = { name: "Tide Oracle", kind: "oracle", cardSystem: "custom" } as const
 
 async function renderThreeCardPicker(): Promise<TestDevice> {
   const device = await renderNewReading()
-  await selectOption("Three cards")
+  await pressRadio("Three cards")
   await openCardPicker()
   return device
 }
@@ -54,12 +53,22 @@ describe("adding cards", () => {
     await fillField("Card name", "XIX, Emp rx, HP")
     expect(screen.getByRole("button", { name: "Add 3 cards" })).toBeDisabled()
 
-    await selectOption("The Emperor")
+    await pressRadio("The Emperor")
     await pressButton("Add 3 cards")
 
     expect(
       await screen.findByRole("button", { name: "Present, The Emperor, reversed" }),
     ).toBeOnTheScreen()
+  })
+
+  it("asks before closing on a line that has not been added", async () => {
+    await renderThreeCardPicker()
+    await fillField("Card name", "3oC, XVI rx")
+
+    await pressButton("Close")
+    await pressButton("Keep editing")
+
+    expect(screen.getByLabelText("Card name")).toHaveDisplayValue("3oC, XVI rx")
   })
 
   it("takes a position that is typed before the card", async () => {
@@ -74,7 +83,7 @@ describe("adding cards", () => {
     await renderNewReading()
     await openCardPicker()
 
-    await selectOption("Swords")
+    await pressRadio("Swords")
     await pressButton("Add “Two of Swords” reversed")
 
     expect(
@@ -101,7 +110,7 @@ describe("adding cards", () => {
 
     await pressButton("Add a card")
     await pressButton("Take from another deck")
-    await selectOption("Tide Oracle")
+    await pressRadio("Tide Oracle")
     await submitCardLine("Strength")
 
     expect((await submitReading(device)).cards).toMatchObject([

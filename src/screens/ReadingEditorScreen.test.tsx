@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import { insertReading } from "@test/database"
 import {
@@ -12,6 +12,12 @@ import {
 } from "@test/editor"
 import { buildCard, buildPhoto } from "@test/factories"
 import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
+
+// The form focuses an invalid interpretation through a native command, which Jest cannot dispatch.
+jest.mock("react-native/Libraries/Utilities/codegenNativeCommands", () => ({
+  __esModule: true,
+  default: () => ({ focus: jest.fn() }),
+}))
 
 const EMPTY_MESSAGE = "Add a card or write an interpretation to save."
 const TOO_LONG_MESSAGE = "This is a little too long. Shorten it to save."
@@ -76,12 +82,13 @@ describe("saving", () => {
   it("writes one reading when Save is tapped twice", async () => {
     const device = await renderNewReading()
     await enterCards("The Sun")
-    // An open transaction holds the only connection, so the first save waits for the second tap.
-    const transaction = await device.database.startTransaction().execute()
+    const saveButton = screen.getByRole("button", { name: "Save" })
 
-    await pressButton("Save")
-    await pressButton("Save")
-    await act(() => transaction.rollback().execute())
+    // Inside one act() nothing renders between the two presses.
+    await act(async () => {
+      await fireEvent.press(saveButton)
+      await fireEvent.press(saveButton)
+    })
     await screen.findByRole("button", { name: "Edit" })
 
     expect(await listStoredContents(device)).toHaveLength(1)
@@ -185,13 +192,13 @@ it.each([
   await renderNewReading()
   await enterCards("The Sun")
   await typeText("W")
-  const cardFaceLabel = screen.getByText("XIX", { includeHiddenElements: true })
+  const slotButton = screen.getByRole("button", { name: "Card 1, The Sun" })
   const saveButton = screen.getByRole("button", { name: "Save" })
-  const [cardFaceProps, saveButtonProps] = [cardFaceLabel.props, saveButton.props]
+  const [slotButtonProps, saveButtonProps] = [slotButton.props, saveButton.props]
 
   await typeText("Wh")
   await typeText("Why")
 
-  expect(cardFaceLabel.props).toBe(cardFaceProps)
+  expect(slotButton.props).toBe(slotButtonProps)
   expect(saveButton.props).toBe(saveButtonProps)
 })

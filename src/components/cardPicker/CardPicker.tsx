@@ -3,7 +3,10 @@ import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { AccessibilityInfo } from "react-native"
 
+import { DiscardDialog } from "@/components/drafts/DiscardDialog"
 import { SheetScreen } from "@/components/ui/SheetScreen"
+import { splitCardEntries } from "@/lib/cards/splitCardEntries"
+import { useDiscardGuard } from "@/lib/drafts/useDiscardGuard"
 import { getSlotLabel } from "@/lib/editor/positions"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { assignCards, listEmptyIndexes, setSlots, type CardAssignment } from "@/lib/editor/slots"
@@ -24,6 +27,8 @@ export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
   const [slotIndex, setSlotIndex] = useState(initialIndex)
   const slot = slots[slotIndex]
   const [isSearching, setIsSearching] = useState(!slot?.card)
+  const [input, setInput] = useState("")
+  const { discardGuard, leaveScreen } = useDiscardGuard(splitCardEntries(input).length > 1)
   const total = Math.max(slots.length, slotIndex + 1)
   const title =
     isSearching && !slot?.position ? t("editor.slots.choose") : getSlotLabel(slot, slotIndex, t)
@@ -32,8 +37,9 @@ export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
     const nextSlots = assignCards(slots, slotIndex, assignments)
     const [nextIndex] = listEmptyIndexes(nextSlots, slotIndex)
     playImpactHaptic()
+    setInput("")
     setSlots(form, nextSlots)
-    if (nextIndex === undefined || slot?.card) return onClose()
+    if (nextIndex === undefined || slot?.card) return leaveScreen(onClose)
     setSlotIndex(nextIndex)
     AccessibilityInfo.announceForAccessibility(
       t("cardPicker.progress", { number: nextIndex + 1, total }),
@@ -51,6 +57,8 @@ export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
           readingDeck={readingDeck}
           slots={slots}
           slotIndex={slotIndex}
+          input={input}
+          onInputChange={setInput}
           onAdd={addCards}
         />
       ) : (
@@ -64,6 +72,7 @@ export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
           onClose={onClose}
         />
       )}
+      <DiscardDialog {...discardGuard} />
     </SheetScreen>
   )
 }

@@ -27,12 +27,14 @@ type CardSearchProps = {
   readingDeck: DeckReference
   slots: CardSlot[]
   slotIndex: number
+  input: string
+  onInputChange: (input: string) => void
   onAdd: (assignments: CardAssignment[]) => void
 }
 
-export function CardSearch({ readingDeck, slots, slotIndex, onAdd }: CardSearchProps) {
+export function CardSearch(props: CardSearchProps) {
+  const { readingDeck, slots, slotIndex, input, onInputChange, onAdd } = props
   const { t } = useTranslation()
-  const [input, setInput] = useState("")
   const [choices, setChoices] = useState<EntryChoices>({})
   const [deckId, setDeckId] = useState(slots[slotIndex]?.card?.deckId ?? null)
   const otherCards = slots.flatMap(({ card }, index) => (card && index !== slotIndex ? [card] : []))
@@ -48,7 +50,6 @@ export function CardSearch({ readingDeck, slots, slotIndex, onAdd }: CardSearchP
   const [firstEntry] = entries
 
   function addSelections(selections: CardSelection[]) {
-    setInput("")
     setChoices({})
     onAdd(
       selections.map(({ card, position }) => ({
@@ -109,7 +110,7 @@ export function CardSearch({ readingDeck, slots, slotIndex, onAdd }: CardSearchP
           submitBehavior="submit"
           label={t("cardPicker.search")}
           value={input}
-          onChangeText={setInput}
+          onChangeText={onInputChange}
           onSubmitEditing={submitLine}
           className="flex-1"
         />

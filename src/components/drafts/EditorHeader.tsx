@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { Notice } from "@/components/ui/Notice"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import type { DraftStatus } from "@/lib/drafts/useDraft"
+
+import { DiscardDialog } from "./DiscardDialog"
 
 type EditorHeaderProps = {
   title: string
@@ -40,14 +41,7 @@ export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
           className="mb-2"
         />
       )}
-      <ConfirmDialog
-        isDestructive
-        title={t("editor.draft.discard.title")}
-        body={t("editor.draft.discard.body")}
-        confirmLabel={t("common.discard")}
-        cancelLabel={t("common.keepEditing")}
-        {...discardGuard}
-      />
+      <DiscardDialog {...discardGuard} />
     </>
   )
 }

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native"
 
 import { insertDeck } from "@test/database"
-import { enterCards, fillField, renderNewReading, selectOption, submitReading } from "@test/editor"
-import { createTestDevice, pressButton } from "@test/renderApp"
+import { enterCards, fillField, renderNewReading, submitReading } from "@test/editor"
+import { createTestDevice, pressButton, pressRadio } from "@test/renderApp"
 
 it("offers owned decks and no wished deck", async () => {
   const device = await createTestDevice()
@@ -41,7 +41,7 @@ it("identifies the cards again when the deck changes", async () => {
   await enterCards("The Tower")
 
   await pressButton("Choose a deck")
-  await selectOption("Blue Owl")
+  await pressRadio("Blue Owl")
 
   expect(await submitReading(device)).toMatchObject({
     deckId: deck.id,

@@ -1,5 +1,5 @@
-import { enterCards, renderNewReading, selectOption, submitReading } from "@test/editor"
-import { pressButton, type TestDevice } from "@test/renderApp"
+import { enterCards, renderNewReading, submitReading } from "@test/editor"
+import { pressButton, pressRadio, type TestDevice } from "@test/renderApp"
 import { submitDateTimePicker } from "@test/TestDateTimePicker"
 
 async function renderFollowUpOptions(): Promise<TestDevice> {
@@ -15,7 +15,7 @@ it.each([
 ])("stores “%s” as %s", async (optionName, expectedDate) => {
   const device = await renderFollowUpOptions()
 
-  await selectOption(optionName)
+  await pressRadio(optionName)
 
   expect((await submitReading(device)).followUpDate).toBe(expectedDate)
 })
@@ -31,10 +31,10 @@ it("stores a picked day", async () => {
 
 it("removes the follow-up date", async () => {
   const device = await renderFollowUpOptions()
-  await selectOption("In a week")
+  await pressRadio("In a week")
 
   await pressButton(/^Look back: /)
-  await selectOption("Don’t look back")
+  await pressRadio("Don’t look back")
 
   expect((await submitReading(device)).followUpDate).toBeNull()
 })

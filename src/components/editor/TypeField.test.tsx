@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native"
 
 import { insertReading } from "@test/database"
-import { enterCards, fillField, renderNewReading, selectOption, submitReading } from "@test/editor"
+import { enterCards, fillField, renderNewReading, submitReading } from "@test/editor"
 import { buildCard } from "@test/factories"
-import { createTestDevice } from "@test/renderApp"
+import { createTestDevice, pressRadio } from "@test/renderApp"
 
 it.each([
   ["Three cards", 3, "Future"],
@@ -14,7 +14,7 @@ it.each([
   async (typeName, expectedCount, expectedLabel) => {
     await renderNewReading()
 
-    await selectOption(typeName)
+    await pressRadio(typeName)
 
     const slots = screen.getAllByRole("button", { name: /, Choose a card$/ })
     expect(slots).toHaveLength(expectedCount)
@@ -26,7 +26,7 @@ it("stores the label of a custom spread", async () => {
   const device = await renderNewReading()
   await enterCards("The Sun")
 
-  await selectOption("Custom spread")
+  await pressRadio("Custom spread")
   await fillField("Name of the spread", "Crossroads")
 
   expect(await submitReading(device)).toMatchObject({
@@ -38,10 +38,10 @@ it("stores the label of a custom spread", async () => {
 it("ignores an overlong label once the type is no longer custom", async () => {
   const device = await renderNewReading()
   await enterCards("The Sun")
-  await selectOption("Custom spread")
+  await pressRadio("Custom spread")
   await fillField("Name of the spread", "a".repeat(61))
 
-  await selectOption("Yes / No")
+  await pressRadio("Yes / No")
 
   expect(await submitReading(device)).toMatchObject({ type: "yes_no", customTypeLabel: null })
 })
@@ -55,7 +55,7 @@ it("offers an earlier custom spread with its positions", async () => {
   })
   await renderNewReading(device)
 
-  await selectOption("Crossroads")
+  await pressRadio("Crossroads")
   await enterCards("XVIII, XIX")
 
   expect(await submitReading(device)).toMatchObject({

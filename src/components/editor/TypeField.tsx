@@ -1,15 +1,16 @@
+import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
-import { getTypePositions } from "@/lib/editor/positions"
+import { findLayoutOption, listLayoutOptions, type LayoutOption } from "@/lib/editor/layoutOptions"
 import { useCustomSpreads } from "@/lib/editor/queries"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { applyPositions } from "@/lib/editor/slotLayout"
 import { setSlots } from "@/lib/editor/slots"
-import { MAX_LABEL_LENGTH, READING_TYPES, type ReadingType } from "@/lib/readings/schema"
+import { MAX_LABEL_LENGTH } from "@/lib/readings/schema"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
 
 type TypeFieldProps = { form: ReadingForm }
@@ -21,37 +22,36 @@ export function TypeField({ form }: TypeFieldProps) {
     control: form.control,
     name: ["type", "customTypeLabel"],
   })
-  const selectedSpread = spreads.find(spread => selectedType === "custom" && spread.label === label)
+  const options = listLayoutOptions(spreads, t)
+  const selectedOption = findLayoutOption(options, selectedType, label)
+  const [initialValues] = useState({ type: selectedType, label })
+  const initialOption = findLayoutOption(options, initialValues.type, initialValues.label)
+  // The row scrolls, so the option that the editor opened with comes first, where it is visible.
+  const orderedOptions = [...options].sort(
+    (left, right) => Number(right === initialOption) - Number(left === initialOption),
+  )
 
-  function selectLayout(type: ReadingType, nextLabel: string, positions: string[]) {
-    const previousPositions = selectedSpread?.positions ?? getTypePositions(selectedType, t)
+  function selectOption({ type, spreadLabel, positions }: LayoutOption) {
+    const typedLabel = selectedOption?.spreadLabel ? "" : label
     playSelectionHaptic()
     form.setValue("type", type)
-    form.setValue("customTypeLabel", nextLabel)
-    setSlots(form, applyPositions(form.getValues("slots"), previousPositions, positions))
+    form.setValue("customTypeLabel", spreadLabel ?? typedLabel)
+    setSlots(
+      form,
+      applyPositions(form.getValues("slots"), selectedOption?.positions ?? [], positions),
+    )
   }
 
   return (
     <>
       <ChipRow role="radiogroup" aria-label={t("editor.type")}>
-        {READING_TYPES.map(type => (
+        {orderedOptions.map(option => (
           <Chip
-            key={type}
+            key={`${option.type}:${option.spreadLabel ?? ""}`}
             role="radio"
-            label={t(`reading.types.${type}`)}
-            isSelected={type === selectedType && !selectedSpread}
-            onPress={() =>
-              selectLayout(type, selectedSpread ? "" : label, getTypePositions(type, t))
-            }
-          />
-        ))}
-        {spreads.map(spread => (
-          <Chip
-            key={spread.label}
-            role="radio"
-            label={spread.label}
-            isSelected={spread === selectedSpread}
-            onPress={() => selectLayout("custom", spread.label, spread.positions)}
+            label={option.spreadLabel ?? t(`reading.types.${option.type}`)}
+            isSelected={option === selectedOption}
+            onPress={() => selectOption(option)}
           />
         ))}
       </ChipRow>

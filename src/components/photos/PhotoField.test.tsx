@@ -1,7 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native"
 
 import { enterCards, fillField, renderNewReading, submitReading } from "@test/editor"
-import { pressButton, restartApp, type TestDevice } from "@test/renderApp"
+import {
+  createTestDevice,
+  openTab,
+  pressButton,
+  restartApp,
+  type TestDevice,
+} from "@test/renderApp"
 
 async function pickFromGallery(device: TestDevice, uris: string[]): Promise<void> {
   device.services.photoPicker.setNextUris(uris)
@@ -9,12 +15,16 @@ async function pickFromGallery(device: TestDevice, uris: string[]): Promise<void
   await waitFor(() => expect(screen.getByRole("button", { name: "Remove photo 1" })).toBeEnabled())
 }
 
+/** The camera of this device never returns. */
+async function renderWithStalledCamera(): Promise<TestDevice> {
+  const device = await createTestDevice()
+  jest.spyOn(device.services.photoPicker, "pickPhotos").mockReturnValue(new Promise(() => {}))
+  return renderNewReading(device)
+}
+
 async function killProcessBehindCamera(device: TestDevice): Promise<void> {
-  const pickPhotos = jest
-    .spyOn(device.services.photoPicker, "pickPhotos")
-    .mockReturnValue(new Promise(() => {}))
   await pressButton("Camera")
-  await waitFor(() => expect(pickPhotos).toHaveBeenCalled())
+  await waitFor(() => expect(device.services.photoPicker.pickPhotos).toHaveBeenCalled())
   device.services.photoPicker.setPendingUris(["memory://pending.jpg"])
   await restartApp(device)
 }
@@ -113,7 +123,7 @@ it("opens the viewer on the pressed photo", async () => {
 
 describe("when Android kills the process behind the camera", () => {
   it("restores the draft and the photo", async () => {
-    const device = await renderNewReading()
+    const device = await renderWithStalledCamera()
     await fillField("Question", "Before the camera")
 
     await killProcessBehindCamera(device)
@@ -122,8 +132,20 @@ describe("when Android kills the process behind the camera", () => {
     expect(screen.getByLabelText("Question")).toHaveDisplayValue("Before the camera")
   })
 
+  it("returns the photo to the deck editor when that opened the camera", async () => {
+    const device = await renderWithStalledCamera()
+    await pressButton("Close")
+    await openTab("Decks")
+    await pressButton("Add your first deck")
+
+    await killProcessBehindCamera(device)
+
+    expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen()
+    expect(screen.getByRole("heading", { name: "New deck" })).toBeOnTheScreen()
+  })
+
   it("restores the photo of an editor that had no change yet", async () => {
-    const device = await renderNewReading()
+    const device = await renderWithStalledCamera()
 
     await killProcessBehindCamera(device)
 

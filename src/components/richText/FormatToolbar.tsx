@@ -32,7 +32,7 @@ export function FormatToolbar({ label, state, onToggle }: FormatToolbarProps) {
 
   return (
     <View className="flex-row flex-wrap justify-between px-1">
-      <Text variant="caption" tone="muted" aria-hidden className="pt-[13px] pl-3">
+      <Text variant="caption" tone="muted" className="pt-[13px] pl-3">
         {label}
       </Text>
       <View className="flex-row">

@@ -5,10 +5,8 @@ import { useLanguage } from "@/lib/i18n/useLanguage"
 import { useJournalQuery } from "@/lib/journal/queries"
 
 import { createCardChoice } from "./categories"
-import type { CardUsage, SuggestionContext } from "./schema"
-import { listRecentCards, loadCardUsage } from "./storage"
-
-const EMPTY_USAGE: CardUsage = { drawCounts: {}, learnedCards: [] }
+import type { SuggestionContext } from "./schema"
+import { countCatalogDraws, listLearnedCards, listRecentCards } from "./storage"
 
 type DeckCards = { context: SuggestionContext; recentCards: CardChoice[]; isPending: boolean }
 
@@ -16,20 +14,26 @@ type DeckCards = { context: SuggestionContext; recentCards: CardChoice[]; isPend
 export function useDeckCards(reference: DeckReference): DeckCards {
   const language = useLanguage()
   const deck = useDecks().data?.find(({ id }) => id === reference.deckId)
-  // The recent cards load first: the counts scan every draw, and the list does not wait for them.
-  const recent = useJournalQuery(["recentCards", reference], (database, scope) =>
+  const cardSystem = deck?.content.cardSystem ?? null
+
+  // The queries share one connection, so they are ordered from the fastest to the slowest.
+  const recentQuery = useJournalQuery(["recentCards", reference], (database, scope) =>
     listRecentCards(database, reference, scope),
   )
-  const usage = useJournalQuery(["cardUsage", reference], (database, scope) =>
-    loadCardUsage(database, reference, scope),
+  const learnedQuery = useJournalQuery(["learnedCards", reference], (database, scope) =>
+    listLearnedCards(database, reference, scope),
   )
+  const countsQuery = useJournalQuery(["catalogDrawCounts"], countCatalogDraws, {
+    enabled: cardSystem !== "custom",
+  })
 
   const context = {
-    ...(usage.data ?? EMPTY_USAGE),
-    cardSystem: deck?.content.cardSystem ?? null,
+    drawCounts: countsQuery.data ?? {},
+    learnedCards: learnedQuery.data ?? [],
+    cardSystem,
     cardCount: deck?.content.cardCount ?? null,
     language,
   }
-  const recentCards = (recent.data ?? []).map(card => createCardChoice(card, context))
-  return { context, recentCards, isPending: recent.isPending }
+  const recentCards = (recentQuery.data ?? []).map(card => createCardChoice(card, context))
+  return { context, recentCards, isPending: recentQuery.isPending }
 }

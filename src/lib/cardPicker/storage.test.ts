@@ -4,7 +4,7 @@ import { putRecords } from "@/lib/records/storage"
 import { createTestDatabase, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 
-import { listRecentCards, loadCardUsage } from "./storage"
+import { countCatalogDraws, listLearnedCards, listRecentCards } from "./storage"
 
 const NO_DECK = { deckId: null, deckNameText: null }
 
@@ -20,7 +20,7 @@ it("counts a catalog card across decks", async () => {
     cards: [buildCard({ name: "L’Étoile" })],
   })
 
-  expect((await loadCardUsage(database, NO_DECK, GUEST_SCOPE)).drawCounts).toEqual({ the_star: 2 })
+  expect(await countCatalogDraws(database, GUEST_SCOPE)).toEqual({ the_star: 2 })
 })
 
 it("lists learned names by frequency, in their latest spelling", async () => {
@@ -31,7 +31,7 @@ it("lists learned names by frequency, in their latest spelling", async () => {
     occurredAt: subtractDaysFromNow(1),
   })
 
-  expect((await loadCardUsage(database, NO_DECK, GUEST_SCOPE)).learnedCards).toMatchObject([
+  expect(await listLearnedCards(database, NO_DECK, GUEST_SCOPE)).toMatchObject([
     { name: "The River", drawCount: 2 },
     { name: "Acorn", drawCount: 1 },
   ])
@@ -43,13 +43,13 @@ it("learns a card from a second deck for that deck only", async () => {
   const clarifier = buildCard({ order: 1, name: "Heron", cardKey: null, deckId: oracle.id })
   await insertReading(database, { cards: [...buildFreeTextCards("Acorn"), clarifier] })
 
-  const usage = await loadCardUsage(
+  const learnedCards = await listLearnedCards(
     database,
     { deckId: oracle.id, deckNameText: null },
     GUEST_SCOPE,
   )
 
-  expect(usage.learnedCards).toMatchObject([{ name: "Heron" }])
+  expect(learnedCards).toMatchObject([{ name: "Heron" }])
 })
 
 it("lists each recent card once, newest first", async () => {
@@ -72,10 +72,8 @@ it("takes no suggestion and no count from a dormant reading", async () => {
   const cards = [...buildFreeTextCards("Owl"), buildCard({ order: 1 })]
   await insertReading(database, { cards, occurredAt: subtractDaysFromNow(31) })
 
-  expect(await loadCardUsage(database, NO_DECK, GUEST_SCOPE)).toEqual({
-    drawCounts: {},
-    learnedCards: [],
-  })
+  expect(await countCatalogDraws(database, GUEST_SCOPE)).toEqual({})
+  expect(await listLearnedCards(database, NO_DECK, GUEST_SCOPE)).toEqual([])
   expect(await listRecentCards(database, NO_DECK, GUEST_SCOPE)).toEqual([])
 })
 
@@ -84,5 +82,5 @@ it("does not count a conflict copy", async () => {
   const reading = await insertReading(database)
   await putRecords(database, [{ ...reading, id: createUuid(), conflictSourceId: reading.id }])
 
-  expect((await loadCardUsage(database, NO_DECK, GUEST_SCOPE)).drawCounts).toEqual({ the_star: 1 })
+  expect(await countCatalogDraws(database, GUEST_SCOPE)).toEqual({ the_star: 1 })
 })

@@ -7,39 +7,43 @@ import type { JournalScope } from "@/lib/journal/scope"
 import type { DrawnCard } from "@/lib/readings/schema"
 import { selectVisibleReadings } from "@/lib/readings/visibility"
 
-import type { CardUsage } from "./schema"
+import type { CardUsage, LearnedCard } from "./schema"
 
 const RECENT_DRAW_COUNT = 30
 
 export type RecentCard = Pick<DrawnCard, "name" | "cardKey">
 
-export async function loadCardUsage(
+export async function countCatalogDraws(
   database: Database,
-  deck: DeckReference,
   scope: JournalScope,
-): Promise<CardUsage> {
-  const countedCards = selectVisibleCards(database, scope).select(({ fn }) =>
-    fn.countAll<number>().as("drawCount"),
-  )
-  const catalogRows = await countedCards
-    .select("cardKey")
+): Promise<CardUsage["drawCounts"]> {
+  const rows = await selectVisibleCards(database, scope)
+    .select(({ fn }) => ["cardKey", fn.countAll<number>().as("drawCount")])
     .where("cardKey", "is not", null)
     .$narrowType<{ cardKey: NotNull }>()
     .groupBy("cardKey")
     .execute()
-  const learnedCards = await countedCards
-    // With max(), SQLite takes `name` from the latest draw, and so its latest spelling.
-    .select(({ fn }) => ["name", "normalizedName", fn.max("occurredAt").as("lastDrawnAt")])
+  return Object.fromEntries(rows.map(row => [row.cardKey, row.drawCount]))
+}
+
+export function listLearnedCards(
+  database: Database,
+  deck: DeckReference,
+  scope: JournalScope,
+): Promise<LearnedCard[]> {
+  // With max(), SQLite takes `name` from the latest draw, and so its latest spelling.
+  return selectVisibleCards(database, scope)
+    .select(["name", "normalizedName"])
+    .select(({ fn }) => [
+      fn.countAll<number>().as("drawCount"),
+      fn.max("occurredAt").as("lastDrawnAt"),
+    ])
     .where("cardKey", "is", null)
     .where(isDrawnFromDeck(deck))
     .groupBy("normalizedName")
     .orderBy("drawCount", "desc")
     .orderBy("lastDrawnAt", "desc")
     .execute()
-  return {
-    drawCounts: Object.fromEntries(catalogRows.map(row => [row.cardKey, row.drawCount])),
-    learnedCards,
-  }
 }
 
 /** The distinct cards among the deck's latest draws, newest first. */

@@ -24,6 +24,9 @@ export function findSuggestions(text: string, context: SuggestionContext): CardS
   const catalogCandidates = suggestCards(text, cardSystem, language, cardCount).map(card =>
     card.cardKey === parsedCard.cardKey ? parsedCard : card,
   )
+  // A majors-only deck suggests no minor card, but one that is named exactly is still offered.
+  if (parsedCard.cardKey && !catalogCandidates.includes(parsedCard))
+    catalogCandidates.push(parsedCard)
   const learnedCandidates = searchLearnedCards(freeTextCard.name, context).map(({ name }) => ({
     ...freeTextCard,
     name,

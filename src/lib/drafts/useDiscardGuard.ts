@@ -7,11 +7,11 @@ export type DiscardGuard = { isOpen: boolean; onConfirm: () => void; onClose: ()
 type DiscardControls = {
   discardGuard: DiscardGuard
   /** Turns the guard off, and calls `navigate` once that has rendered. */
-  leaveEditor: (navigate: () => void) => void
+  leaveScreen: (navigate: () => void) => void
 }
 
 /** Intercepts Close, Android Back and the iOS swipe while `hasChanges` is true. */
-export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): DiscardControls {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardControls {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null)
@@ -28,7 +28,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
   function confirmDiscard(): void {
     if (!blockedAction) return
     setBlockedAction(null)
-    onDiscard()
+    onDiscard?.()
     setExit({ navigate: () => navigation.dispatch(blockedAction) })
   }
 
@@ -38,6 +38,6 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard: () => void): Dis
       onConfirm: confirmDiscard,
       onClose: () => setBlockedAction(null),
     },
-    leaveEditor: navigate => setExit({ navigate }),
+    leaveScreen: navigate => setExit({ navigate }),
   }
 }

@@ -65,11 +65,11 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
     deletion.mutate(key)
   }
 
-  const { discardGuard, leaveEditor } = useDiscardGuard(hasChanges || isTaskRunning, dropDraft)
+  const { discardGuard, leaveScreen } = useDiscardGuard(hasChanges || isTaskRunning, dropDraft)
 
   function discardDraft(): void {
     dropDraft()
-    leaveEditor(navigation.goBack)
+    leaveScreen(navigation.goBack)
   }
 
   function saveContent(content: Content): void {
@@ -77,7 +77,7 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
     hasSaveStartedRef.current = true
     setPaused(true)
     mutate(content, {
-      onSuccess: record => leaveEditor(() => onSaved(record)),
+      onSuccess: record => leaveScreen(() => onSaved(record)),
       onError: () => {
         hasSaveStartedRef.current = false
         setPaused(false)
