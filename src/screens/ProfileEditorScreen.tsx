@@ -20,10 +20,10 @@ export function ProfileEditorScreen({ navigation }: RootScreenProps<"ProfileEdit
   const { control, handleSubmit, reset } = useProfileForm({ penName, archetype })
   const { isDirty } = useFormState({ control })
   const { field: archetypeField } = useController({ control, name: "archetype" })
-  const { discardGuard, leaveEditor } = useDiscardGuard(isDirty, reset)
+  const { discardGuard, leaveScreen } = useDiscardGuard(isDirty, reset)
 
   const submitForm = handleSubmit(values =>
-    updateProfile(values, { onSuccess: () => leaveEditor(navigation.goBack) }),
+    updateProfile(values, { onSuccess: () => leaveScreen(navigation.goBack) }),
   )
   const draftStatus = {
     discardGuard,
