@@ -1,27 +1,43 @@
+import type { ApiSchemas } from "@/lib/api/schema"
 import { pullRecords } from "@/lib/api/syncRoutes"
 import { runInSessionTransaction } from "@/lib/auth/storage"
+import { splitIntoBatches } from "@/lib/database/batches"
 
 import { getCheckpoint, updateCheckpoint } from "./checkpointStorage"
 import { storePulledProfile } from "./profileSync"
 import { storeReceivedRecords } from "./receivedRecords"
 import type { SyncContext } from "./schema"
 
+// A Save waits for the open transaction, so a full page is stored in several short ones.
+const TRANSACTION_RECORD_COUNT = 100
+
 /** Returns the keys of the photo files that the server lacks. */
 export async function pullChangedRecords(context: SyncContext): Promise<string[]> {
-  const { userId } = context.session
   let completedCount = 0
 
   while (true) {
     context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
-    const { cursor, epoch } = await getCheckpoint(context.database, userId)
+    const { cursor, epoch } = await getCheckpoint(context.database, context.session.userId)
     const page = await pullRecords(context.sendRequest, { since: cursor, epoch })
-    await runInSessionTransaction(context, async transaction => {
-      await storeReceivedRecords(transaction, userId, page.records)
-      await storePulledProfile(context, page.records)
-      await updateCheckpoint(transaction, userId, { cursor: page.cursor, epoch: page.epoch })
-    })
-    if (page.records.length > 0) context.onDataChange?.()
+    await storePage(context, page)
     if (!page.hasMore) return page.missingMediaKeys
     completedCount += page.records.length
+  }
+}
+
+/** The cursor commits with the last record, so an interrupted page is pulled again. */
+async function storePage(context: SyncContext, page: ApiSchemas["PullResponse"]): Promise<void> {
+  const { userId } = context.session
+  const { records, cursor, epoch } = page
+  const batches = splitIntoBatches(records, TRANSACTION_RECORD_COUNT)
+
+  for (const batch of batches) {
+    const checkpoint = batch === batches.at(-1) ? { epoch, cursor } : { epoch }
+    await runInSessionTransaction(context, async transaction => {
+      await storeReceivedRecords(transaction, userId, batch)
+      await storePulledProfile(context, batch)
+      await updateCheckpoint(transaction, userId, checkpoint)
+    })
+    context.onDataChange?.()
   }
 }
