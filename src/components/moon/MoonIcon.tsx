@@ -2,22 +2,8 @@ import { View } from "react-native"
 import Svg, { Circle, Path } from "react-native-svg"
 
 import type { MoonPhaseName } from "@/lib/moon/moonPhase"
+import { MOON_PHASE_PATHS } from "@/lib/moon/phasePaths"
 import { useColorToken } from "@/lib/theme/useColorToken"
-
-const RIGHT_LIMB = "M8 1A7 7 0 0 1 8 15"
-const LEFT_LIMB = "M8 1A7 7 0 0 0 8 15"
-
-/** The illuminated part, as seen from the northern hemisphere. */
-const PHASE_PATHS: Record<MoonPhaseName, string | null> = {
-  new: null,
-  waxingCrescent: `${RIGHT_LIMB}A3.2 7 0 0 0 8 1`,
-  firstQuarter: `${RIGHT_LIMB}z`,
-  waxingGibbous: `${RIGHT_LIMB}A3.2 7 0 0 1 8 1`,
-  full: `${RIGHT_LIMB}A7 7 0 0 1 8 1`,
-  waningGibbous: `${LEFT_LIMB}A3.2 7 0 0 0 8 1`,
-  lastQuarter: `${LEFT_LIMB}z`,
-  waningCrescent: `${LEFT_LIMB}A3.2 7 0 0 1 8 1`,
-}
 
 type MoonIconProps = {
   phase: MoonPhaseName
@@ -28,7 +14,7 @@ export function MoonIcon({ phase, size = 14 }: MoonIconProps) {
   const outlineColor = useColorToken("moon-outline")
   const darkColor = useColorToken("hero-edge")
   const litColor = useColorToken("gold")
-  const path = PHASE_PATHS[phase]
+  const path = MOON_PHASE_PATHS[phase]
 
   return (
     <View aria-hidden className="pointer-events-none">

@@ -1,20 +1,8 @@
 import { View } from "react-native"
 import Svg, { Path } from "react-native-svg"
 
+import { STAR_FIELD_SIZE, STAR_LAYERS } from "@/lib/theme/starField"
 import { useColorToken } from "@/lib/theme/useColorToken"
-
-const FIELD_SIZE = 401
-
-/** Zero-length segments, which round caps draw as dots. Quadratic residues scatter them. */
-function buildDotsPath(firstIndex: number, count: number): string {
-  return Array.from({ length: count }, (_, offset) => {
-    const index = firstIndex + offset
-    return `M${(index * index * 37 + 11) % FIELD_SIZE} ${(index * 153) % FIELD_SIZE}h0.01`
-  }).join("")
-}
-
-const SMALL_STARS_PATH = buildDotsPath(1, 55)
-const LARGE_STARS_PATH = buildDotsPath(56, 13)
 
 export function StarField() {
   const color = useColorToken("gold")
@@ -24,23 +12,12 @@ export function StarField() {
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${FIELD_SIZE} ${FIELD_SIZE}`}
+        viewBox={`0 0 ${STAR_FIELD_SIZE} ${STAR_FIELD_SIZE}`}
         preserveAspectRatio="xMidYMid slice"
       >
-        <Path
-          d={SMALL_STARS_PATH}
-          stroke={color}
-          strokeOpacity={0.25}
-          strokeWidth={1.4}
-          strokeLinecap="round"
-        />
-        <Path
-          d={LARGE_STARS_PATH}
-          stroke={color}
-          strokeOpacity={0.35}
-          strokeWidth={2.2}
-          strokeLinecap="round"
-        />
+        {STAR_LAYERS.map(layer => (
+          <Path key={layer.d} {...layer} stroke={color} strokeLinecap="round" />
+        ))}
       </Svg>
     </View>
   )

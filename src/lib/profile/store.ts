@@ -19,6 +19,12 @@ export function useProfile(): ProfileContent {
   return content
 }
 
+/** False until a change has been saved, on this device or another. */
+export function isProfileEdited(): boolean {
+  const { profile } = useProfileStore.getState()
+  return profile?.updatedAt !== profile?.createdAt
+}
+
 export function loadProfile(services: ProfileServices, ownerId: string): Promise<void> {
   return runWithProfileLock(async () => {
     useProfileStore.setState({ ownerId, profile: await findOrCreateProfile(services, ownerId) })

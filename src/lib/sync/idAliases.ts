@@ -61,7 +61,7 @@ function listRecordIds(records: JournalRecord[]): string[] {
   return [...new Set(ids)].filter(id => id !== null)
 }
 
-function mapRecordIds(record: JournalRecord, mapId: (id: string) => string): JournalRecord {
+export function mapRecordIds(record: JournalRecord, mapId: (id: string) => string): JournalRecord {
   const mapReference = (id: string | null): string | null => (id === null ? null : mapId(id))
   const ids = { id: mapId(record.id), conflictSourceId: mapReference(record.conflictSourceId) }
   if (record.recordType === "deck" || !record.content) return { ...record, ...ids }
