@@ -1,19 +1,60 @@
+import Archive from "lucide-react-native/icons/archive"
+import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import { useTranslation } from "react-i18next"
 
+import { BackupFlow } from "@/components/export/BackupFlow"
+import { PdfFlow } from "@/components/export/PdfFlow"
+import { PdfOffer } from "@/components/export/PdfOffer"
+import { RestoreFlow } from "@/components/export/RestoreFlow"
 import { SpreadsheetImportRow } from "@/components/import/SpreadsheetImportRow"
+import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { showToast } from "@/components/ui/showToast"
+import { usePickBackupFile, useValidateBackup, useWriteBackup } from "@/lib/backup/queries"
+import { useCreateVolumePdf } from "@/lib/pdf/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer">) {
   const { t } = useTranslation()
+  const pdfTask = useCreateVolumePdf()
+  const backupTask = useWriteBackup()
+  const validation = useValidateBackup()
+  const { mutate: pickFile, isPending: isPicking } = usePickBackupFile()
+
+  function pickBackup() {
+    pickFile(undefined, {
+      onSuccess: file => file && validation.start(file),
+      onError: () => showToast(t("exporting.refusals.unreadable.title"), "error"),
+    })
+  }
+
+  if (pdfTask.status !== "idle") return <PdfFlow task={pdfTask} />
+  if (backupTask.status !== "idle") return <BackupFlow task={backupTask} />
+  if (validation.status !== "idle") {
+    return <RestoreFlow validation={validation} onPickFile={pickBackup} />
+  }
 
   return (
     <ScrollScreen
       header={<ScreenHeader title={t("settings.dataTransfer")} onBack={navigation.goBack} />}
     >
-      <ListSection>
+      <PdfOffer onSelect={pdfTask.start} />
+      <ListSection footer={t("exporting.footer")}>
+        <ListRow
+          icon={Archive}
+          label={t("exporting.backup.label")}
+          description={t("exporting.backup.description")}
+          onPress={backupTask.start}
+        />
+        <ListRow
+          icon={ArchiveRestore}
+          label={t("exporting.restore.label")}
+          description={t("exporting.restore.description")}
+          isLoading={isPicking}
+          onPress={pickBackup}
+        />
         <SpreadsheetImportRow />
       </ListSection>
     </ScrollScreen>

@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { SharePdfButton } from "@/components/export/SharePdfButton"
 import { IconButton } from "@/components/ui/IconButton"
 import type { Reading } from "@/lib/readings/schema"
 
@@ -15,6 +16,7 @@ export function ReadingActions({ reading, onDelete }: ReadingActionsProps) {
 
   return (
     <View className="-mr-2.5 flex-row">
+      <SharePdfButton content={reading.content} />
       <IconButton
         icon={Pencil}
         label={t("common.edit")}

@@ -14,3 +14,12 @@ export const MOON_PHASE_PATHS: Record<MoonPhaseName, string | null> = {
   lastQuarter: `${LEFT_LIMB}z`,
   waningCrescent: `${LEFT_LIMB}A3.2 7 0 0 1 8 1`,
 }
+
+/** A symmetrical row of moons, for decoration. */
+export const ORNAMENT_PHASES: MoonPhaseName[] = [
+  "waxingCrescent",
+  "firstQuarter",
+  "full",
+  "lastQuarter",
+  "waningCrescent",
+]

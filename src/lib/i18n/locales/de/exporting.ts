@@ -1,3 +1,120 @@
 import type { Translations } from "../en"
 
-export const exporting: Translations["exporting"] = {}
+export const exporting: Translations["exporting"] = {
+  footer: "Immer kostenlos, auch mit ruhenden Legungen.",
+  keepOpen: "Bitte lass Duskleaf einen Moment geöffnet.",
+  failureBody:
+    "Dein Tagebuch ist sicher. Prüfe, ob dein Handy noch Platz hat, und versuche es erneut.",
+  share: "Speichern oder teilen",
+  shareFailure: "Die Datei ließ sich nicht teilen. Bitte versuche es erneut.",
+  units: {
+    readingCount_one: "Legung",
+    readingCount_other: "Legungen",
+    deckCount_one: "Deck",
+    deckCount_other: "Decks",
+    photoCount_one: "Foto",
+    photoCount_other: "Fotos",
+  },
+  missingPhotos: {
+    device_one: "{{count, number}} Foto ist auf diesem Handy nicht verfügbar und fehlt deshalb.",
+    device_other:
+      "{{count, number}} Fotos sind auf diesem Handy nicht verfügbar und fehlen deshalb.",
+    backup_one: "In dieser Sicherung fehlt {{count, number}} Foto.",
+    backup_other: "In dieser Sicherung fehlen {{count, number}} Fotos.",
+  },
+  book: {
+    title: "Ein Tagebuch der Legungen",
+    attribution: "Aus dem Tagebuch von {{penName}}",
+  },
+  pdf: {
+    title: "Deine Legungen als Buch",
+    body: "Deine Karten, Worte und Fotos, zum Drucken oder Aufbewahren.",
+    emptyBody: "Sobald du eine Legung notiert hast, kannst du hier ein Buch daraus machen.",
+    create: "PDF erstellen",
+    shareReading: "Als PDF teilen",
+    volumeTitle: "Was kommt ins Buch?",
+    wholeJournal: "Ganzes Tagebuch",
+    yearPart: "{{year}}, Teil {{partNumber}}",
+    largeJournal: "Dein Tagebuch passt nicht mehr in einen Band, darum gibt es jedes Jahr einzeln.",
+    progress: "Die Seiten entstehen",
+    readyTitle: "Dein Buch ist fertig",
+    readyBody: "Speichere es, drucke es oder schicke es einem Menschen, dem du vertraust.",
+    failure: "Das PDF ließ sich nicht erstellen",
+  },
+  backup: {
+    label: "Sicherung erstellen",
+    description: "Alle Legungen, Decks und Fotos in einer Datei",
+    progress: "Dein Tagebuch wird eingepackt",
+    readyTitle: "Jetzt noch speichern",
+    readyBody:
+      "Wähle einen privaten Ort außerhalb dieses Handys. Wer die Datei hat, kann sie lesen.",
+    failure: "Die Sicherung ließ sich nicht erstellen",
+    tooLarge:
+      "Dein Tagebuch hat mehr Text, als in eine Sicherung passt. Als PDF kannst du es trotzdem speichern.",
+  },
+  restore: {
+    label: "Sicherung einlesen",
+    description: "Ergänzt, was fehlt, und überschreibt nichts",
+    validation: "Die Sicherung wird geprüft",
+    reviewTitle: "Sicherung vom {{date}}",
+    reviewBody: "Was im Tagebuch fehlt, kommt zurück, auch Gelöschtes. Nichts wird überschrieben.",
+    confirm: "Wiederherstellen",
+    progress: "Dein Tagebuch kehrt zurück",
+    resultTitle: "Zurück im Tagebuch",
+    resultBody: "Alles, was schon da war, ist geblieben, wie es war.",
+    unchangedTitle: "Es ist schon alles da",
+    unchangedBody: "Dein Tagebuch enthält alle Legungen und Decks aus dieser Sicherung.",
+    profile: "Auch Pseudonym, Archetyp, Rhythmus und Erinnerungszeit sind zurück.",
+    failure: "Die Sicherung ließ sich nicht einlesen",
+  },
+  refusals: {
+    not_a_backup: {
+      title: "Das ist keine Sicherung von Duskleaf",
+      body: "Wähle die ZIP-Datei, deren Name mit „Duskleaf-backup“ beginnt. Falls du sie entpackt hast, packe den ganzen Ordner wieder als ZIP.",
+    },
+    multiple_backups: {
+      title: "Diese Datei enthält mehrere Sicherungen",
+      body: "Packe den Ordner jeder Sicherung einzeln als ZIP und lies sie nacheinander ein.",
+    },
+    truncated_archive: {
+      title: "Diese Sicherung ist unvollständig",
+      body: "Das Ende der Datei fehlt. Lade oder kopiere sie noch einmal und versuche es erneut.",
+    },
+    corrupt_archive: {
+      title: "Diese Sicherung ist beschädigt",
+      body: "Ein Teil der Datei ist nicht lesbar, darum wurde nichts übernommen. Bitte versuche eine andere Kopie.",
+    },
+    encrypted_archive: {
+      title: "Diese Datei hat ein Passwort",
+      body: "Entpacke sie, packe den Ordner ohne Passwort wieder als ZIP und wähle die neue Datei.",
+    },
+    unsupported_compression: {
+      title: "Duskleaf kann diese Datei nicht entpacken",
+      body: "Sie wurde auf ungewöhnliche Art neu gepackt. Wähle das Original oder packe den Ordner mit der Dateien-App deines Handys.",
+    },
+    unsupported_version: {
+      title: "Diese Sicherung ist aus einer neueren Version",
+      body: "Aktualisiere Duskleaf und lies sie dann ein.",
+    },
+    size_limit_exceeded: {
+      title: "Diese Datei enthält zu viel",
+      body: "Text oder Fotos sind größer als alles, was Duskleaf speichert. Bitte wähle die ursprüngliche Sicherung.",
+    },
+    invalid_journal: {
+      title: "Das Tagebuch in dieser Sicherung ist nicht lesbar",
+      body: "Vielleicht wurde es in einer anderen App geändert. Bitte wähle die ursprüngliche Sicherung.",
+    },
+    invalid_record: {
+      title: "Ein Eintrag ist nicht lesbar",
+      body: "Eintrag {{recordNumber}} ist nicht so, wie Duskleaf ihn schreibt, darum wurde nichts übernommen. Bitte wähle die ursprüngliche Sicherung.",
+    },
+    duplicate_id: {
+      title: "In dieser Sicherung ist etwas doppelt",
+      body: "Eintrag {{recordNumber}} wiederholt eine Legung, ein Deck, eine Karte oder ein Foto, darum wurde nichts übernommen. Bitte wähle die ursprüngliche Sicherung.",
+    },
+    unreadable: {
+      title: "Diese Datei ließ sich nicht öffnen",
+      body: "Speichere sie zuerst auf diesem Handy und versuche es erneut.",
+    },
+  },
+}

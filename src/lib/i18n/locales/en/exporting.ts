@@ -1,1 +1,116 @@
-export const exporting = {}
+export const exporting = {
+  footer: "Always free, and resting readings are included.",
+  keepOpen: "Please keep Duskleaf open for a moment.",
+  failureBody: "Your journal is safe. Check that your phone has free space, then try again.",
+  share: "Save or share",
+  shareFailure: "The file couldn’t be shared. Please try again.",
+  units: {
+    readingCount_one: "reading",
+    readingCount_other: "readings",
+    deckCount_one: "deck",
+    deckCount_other: "decks",
+    photoCount_one: "photo",
+    photoCount_other: "photos",
+  },
+  missingPhotos: {
+    device_one: "{{count, number}} photo isn’t available on this phone, so it was left out.",
+    device_other: "{{count, number}} photos aren’t available on this phone, so they were left out.",
+    backup_one: "{{count, number}} photo is missing from this backup.",
+    backup_other: "{{count, number}} photos are missing from this backup.",
+  },
+  book: {
+    title: "A journal of readings",
+    attribution: "From the journal of {{penName}}",
+  },
+  pdf: {
+    title: "Your journal as a book",
+    body: "Your cards, words and photos, set out to print or to keep.",
+    emptyBody: "Once you have written a reading, you can make it into a book here.",
+    create: "Make a PDF",
+    shareReading: "Share as PDF",
+    volumeTitle: "What goes in the book?",
+    wholeJournal: "Whole journal",
+    yearPart: "{{year}}, part {{partNumber}}",
+    largeJournal: "Your journal has outgrown a single book, so it comes year by year.",
+    progress: "Setting the pages",
+    readyTitle: "Your book is ready",
+    readyBody: "Save it, print it, or send it to someone you trust.",
+    failure: "The PDF couldn’t be made",
+  },
+  backup: {
+    label: "Make a backup",
+    description: "Every reading, deck and photo in one file",
+    progress: "Gathering your journal",
+    readyTitle: "Now save your backup",
+    readyBody:
+      "Keep it somewhere private, away from this phone. Anyone who has the file can read it.",
+    failure: "The backup couldn’t be made",
+    tooLarge: "Your journal has more text than one backup can hold. You can still save it as PDFs.",
+  },
+  restore: {
+    label: "Restore a backup",
+    description: "Adds what is missing, overwrites nothing",
+    validation: "Checking the backup",
+    reviewTitle: "Backup from {{date}}",
+    reviewBody:
+      "Whatever your journal lacks comes back, even if you deleted it. Nothing here is overwritten.",
+    confirm: "Restore",
+    progress: "Restoring your journal",
+    resultTitle: "Back in your journal",
+    resultBody: "Everything that was already here is just as you left it.",
+    unchangedTitle: "It’s all here already",
+    unchangedBody: "Your journal has every reading and deck in this backup.",
+    profile: "Your pen name, archetype, pace and reminder time are back too.",
+    failure: "The backup couldn’t be restored",
+  },
+  refusals: {
+    not_a_backup: {
+      title: "This isn’t a Duskleaf backup",
+      body: "Choose the ZIP file whose name starts with “Duskleaf-backup”. If you unzipped it, zip the whole folder again.",
+    },
+    multiple_backups: {
+      title: "This file holds several backups",
+      body: "Zip each backup’s folder on its own, and restore them one at a time.",
+    },
+    truncated_archive: {
+      title: "This backup is incomplete",
+      body: "The end of the file is missing. Download or copy it once more, and try again.",
+    },
+    corrupt_archive: {
+      title: "This backup is damaged",
+      body: "Part of the file can’t be read, so nothing was restored. Please try another copy.",
+    },
+    encrypted_archive: {
+      title: "This file has a password",
+      body: "Unzip it, zip the folder again without a password, and choose the new file.",
+    },
+    unsupported_compression: {
+      title: "Duskleaf can’t unzip this file",
+      body: "It was zipped again in an unusual way. Choose the original, or zip the folder with your phone’s Files app.",
+    },
+    unsupported_version: {
+      title: "This backup is from a newer Duskleaf",
+      body: "Update the app, and then restore it.",
+    },
+    size_limit_exceeded: {
+      title: "This file holds too much",
+      body: "Its text or photos are larger than any that Duskleaf saves. Please choose the original backup.",
+    },
+    invalid_journal: {
+      title: "The journal in this backup can’t be read",
+      body: "It may have been changed in another app. Please choose the original backup.",
+    },
+    invalid_record: {
+      title: "One entry can’t be read",
+      body: "Entry {{recordNumber}} of this backup isn’t as Duskleaf writes it, so nothing was restored. Please choose the original backup.",
+    },
+    duplicate_id: {
+      title: "Something is in this backup twice",
+      body: "Entry {{recordNumber}} repeats a reading, deck, card or photo, so nothing was restored. Please choose the original backup.",
+    },
+    unreadable: {
+      title: "This file couldn’t be opened",
+      body: "Save it on this phone first, and try again.",
+    },
+  },
+}

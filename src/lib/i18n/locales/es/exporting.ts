@@ -1,3 +1,121 @@
 import type { Translations } from "../en"
 
-export const exporting: Translations["exporting"] = {}
+export const exporting: Translations["exporting"] = {
+  footer: "Siempre gratis, e incluye las lecturas que descansan.",
+  keepOpen: "Deja Duskleaf abierto un momento.",
+  failureBody:
+    "Tu diario está a salvo. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.",
+  share: "Guardar o compartir",
+  shareFailure: "No se ha podido compartir el archivo. Vuelve a intentarlo.",
+  units: {
+    readingCount_one: "lectura",
+    readingCount_other: "lecturas",
+    deckCount_one: "baraja",
+    deckCount_other: "barajas",
+    photoCount_one: "foto",
+    photoCount_other: "fotos",
+  },
+  missingPhotos: {
+    device_one: "{{count, number}} foto no está disponible en este teléfono y se ha quedado fuera.",
+    device_other:
+      "{{count, number}} fotos no están disponibles en este teléfono y se han quedado fuera.",
+    backup_one: "En esta copia falta {{count, number}} foto.",
+    backup_other: "En esta copia faltan {{count, number}} fotos.",
+  },
+  book: {
+    title: "Un diario de lecturas",
+    attribution: "Del diario de {{penName}}",
+  },
+  pdf: {
+    title: "Tu diario hecho libro",
+    body: "Tus cartas, palabras y fotos, listas para imprimir o conservar.",
+    emptyBody: "Cuando hayas anotado una lectura, aquí podrás convertirla en un libro.",
+    create: "Crear un PDF",
+    shareReading: "Compartir como PDF",
+    volumeTitle: "¿Qué va en el libro?",
+    wholeJournal: "Todo el diario",
+    yearPart: "{{year}}, parte {{partNumber}}",
+    largeJournal: "Tu diario ya no cabe en un solo libro, así que va año por año.",
+    progress: "Componiendo las páginas",
+    readyTitle: "Tu libro está listo",
+    readyBody: "Guárdalo, imprímelo o envíaselo a alguien de confianza.",
+    failure: "No se ha podido crear el PDF",
+  },
+  backup: {
+    label: "Crear una copia de seguridad",
+    description: "Todas las lecturas, barajas y fotos en un archivo",
+    progress: "Reuniendo tu diario",
+    readyTitle: "Ahora guarda tu copia",
+    readyBody:
+      "Elige un lugar privado, fuera de este teléfono. Quien tenga el archivo puede leerlo.",
+    failure: "No se ha podido crear la copia",
+    tooLarge:
+      "Tu diario tiene más texto del que cabe en una copia. Aun así, puedes guardarlo en PDF.",
+  },
+  restore: {
+    label: "Restaurar una copia",
+    description: "Añade lo que falta, sin sustituir nada",
+    validation: "Comprobando la copia",
+    reviewTitle: "Copia del {{date}}",
+    reviewBody:
+      "Vuelve todo lo que le falta a tu diario, aunque lo hayas eliminado. No se sustituye nada.",
+    confirm: "Restaurar",
+    progress: "Restaurando tu diario",
+    resultTitle: "De vuelta en tu diario",
+    resultBody: "Todo lo que ya estaba sigue tal como lo dejaste.",
+    unchangedTitle: "Ya está todo aquí",
+    unchangedBody: "Tu diario tiene todas las lecturas y barajas de esta copia.",
+    profile: "También han vuelto tu seudónimo, tu arquetipo, tu ritmo y la hora del recordatorio.",
+    failure: "No se ha podido restaurar la copia",
+  },
+  refusals: {
+    not_a_backup: {
+      title: "No es una copia de Duskleaf",
+      body: "Elige el archivo ZIP cuyo nombre empieza por «Duskleaf-backup». Si lo descomprimiste, vuelve a comprimir la carpeta entera.",
+    },
+    multiple_backups: {
+      title: "Este archivo contiene varias copias",
+      body: "Comprime por separado la carpeta de cada copia y restáuralas de una en una.",
+    },
+    truncated_archive: {
+      title: "Esta copia está incompleta",
+      body: "Falta el final del archivo. Descárgalo o cópialo otra vez y vuelve a intentarlo.",
+    },
+    corrupt_archive: {
+      title: "Esta copia está dañada",
+      body: "Una parte del archivo no se puede leer, así que no se ha restaurado nada. Prueba con otra copia.",
+    },
+    encrypted_archive: {
+      title: "Este archivo tiene contraseña",
+      body: "Descomprímelo, vuelve a comprimir la carpeta sin contraseña y elige el archivo nuevo.",
+    },
+    unsupported_compression: {
+      title: "Duskleaf no puede descomprimir este archivo",
+      body: "Se volvió a comprimir de una forma poco habitual. Elige el original o comprime la carpeta con la app Archivos del teléfono.",
+    },
+    unsupported_version: {
+      title: "Esta copia es de una versión más reciente",
+      body: "Actualiza Duskleaf y después restáurala.",
+    },
+    size_limit_exceeded: {
+      title: "Este archivo contiene demasiado",
+      body: "Su texto o sus fotos ocupan más de lo que guarda Duskleaf. Elige la copia original.",
+    },
+    invalid_journal: {
+      title: "El diario de esta copia no se puede leer",
+      body: "Puede que se haya modificado en otra app. Elige la copia original.",
+    },
+    invalid_record: {
+      title: "Una entrada no se puede leer",
+      body: "La entrada {{recordNumber}} no está como la escribe Duskleaf, así que no se ha restaurado nada. Elige la copia original.",
+    },
+    duplicate_id: {
+      title: "Hay algo repetido en esta copia",
+      body: "La entrada {{recordNumber}} repite una lectura, baraja, carta o foto, así que no se ha restaurado nada. Elige la copia original.",
+    },
+    unreadable: {
+      title: "No se ha podido abrir este archivo",
+      body: "Guárdalo primero en este teléfono y vuelve a intentarlo.",
+    },
+  },
+}

@@ -1,3 +1,122 @@
 import type { Translations } from "../en"
 
-export const exporting: Translations["exporting"] = {}
+export const exporting: Translations["exporting"] = {
+  footer: "Toujours gratuit, tirages en sommeil compris.",
+  keepOpen: "Laisse Duskleaf ouvert un instant.",
+  failureBody:
+    "Ton journal est à l’abri. Vérifie qu’il reste de la place sur ton téléphone, puis réessaie.",
+  share: "Enregistrer ou partager",
+  shareFailure: "Le fichier n’a pas pu être partagé. Réessaie.",
+  units: {
+    readingCount_one: "tirage",
+    readingCount_other: "tirages",
+    deckCount_one: "jeu",
+    deckCount_other: "jeux",
+    photoCount_one: "photo",
+    photoCount_other: "photos",
+  },
+  missingPhotos: {
+    device_one: "{{count, number}} photo n’est pas disponible sur ce téléphone et a été omise.",
+    device_other:
+      "{{count, number}} photos ne sont pas disponibles sur ce téléphone et ont été omises.",
+    backup_one: "Il manque {{count, number}} photo dans cette sauvegarde.",
+    backup_other: "Il manque {{count, number}} photos dans cette sauvegarde.",
+  },
+  book: {
+    title: "Un journal de tirages",
+    attribution: "Extrait du journal tenu par {{penName}}",
+  },
+  pdf: {
+    title: "Ton journal devient livre",
+    body: "Tes cartes, tes mots et tes photos, mis en page pour les imprimer ou les garder.",
+    emptyBody: "Dès que tu auras noté un tirage, tu pourras en faire un livre ici.",
+    create: "Créer un PDF",
+    shareReading: "Partager en PDF",
+    volumeTitle: "Que mettre dans le livre ?",
+    wholeJournal: "Tout le journal",
+    yearPart: "{{year}}, partie {{partNumber}}",
+    largeJournal: "Ton journal ne tient plus dans un seul livre : le voici année par année.",
+    progress: "Mise en page en cours",
+    readyTitle: "Ton livre est prêt",
+    readyBody: "Enregistre-le, imprime-le ou envoie-le à une personne de confiance.",
+    failure: "Le PDF n’a pas pu être créé",
+  },
+  backup: {
+    label: "Créer une sauvegarde",
+    description: "Tous les tirages, jeux et photos dans un fichier",
+    progress: "Préparation de la sauvegarde",
+    readyTitle: "Il reste à l’enregistrer",
+    readyBody:
+      "Choisis un endroit privé, hors de ce téléphone. Quiconque a le fichier peut le lire.",
+    failure: "La sauvegarde n’a pas pu être créée",
+    tooLarge:
+      "Ton journal a plus de texte qu’une sauvegarde ne peut en contenir. Tu peux toujours l’enregistrer en PDF.",
+  },
+  restore: {
+    label: "Restaurer une sauvegarde",
+    description: "Ajoute ce qui manque, sans rien remplacer",
+    validation: "Vérification de la sauvegarde",
+    reviewTitle: "Sauvegarde du {{date}}",
+    reviewBody:
+      "Tout ce qui manque à ton journal revient, même si tu l’as supprimé. Rien n’est remplacé.",
+    confirm: "Restaurer",
+    progress: "Restauration de ton journal",
+    resultTitle: "De retour dans ton journal",
+    resultBody: "Tout ce qui s’y trouvait déjà est resté tel quel.",
+    unchangedTitle: "Tout est déjà là",
+    unchangedBody: "Ton journal contient tous les tirages et tous les jeux de cette sauvegarde.",
+    profile:
+      "Ton nom de plume, ton archétype, ton rythme et l’heure du rappel sont aussi de retour.",
+    failure: "La sauvegarde n’a pas pu être restaurée",
+  },
+  refusals: {
+    not_a_backup: {
+      title: "Ce n’est pas une sauvegarde Duskleaf",
+      body: "Choisis le fichier ZIP dont le nom commence par « Duskleaf-backup ». Si tu l’as décompressé, compresse à nouveau tout le dossier.",
+    },
+    multiple_backups: {
+      title: "Ce fichier contient plusieurs sauvegardes",
+      body: "Compresse séparément le dossier de chaque sauvegarde, puis restaure-les une à une.",
+    },
+    truncated_archive: {
+      title: "Cette sauvegarde est incomplète",
+      body: "Il manque la fin du fichier. Télécharge-le ou copie-le à nouveau, puis réessaie.",
+    },
+    corrupt_archive: {
+      title: "Cette sauvegarde est endommagée",
+      body: "Une partie du fichier est illisible, donc rien n’a été restauré. Essaie une autre copie.",
+    },
+    encrypted_archive: {
+      title: "Ce fichier a un mot de passe",
+      body: "Décompresse-le, compresse le dossier sans mot de passe et choisis le nouveau fichier.",
+    },
+    unsupported_compression: {
+      title: "Duskleaf ne peut pas décompresser ce fichier",
+      body: "Il a été recompressé de façon inhabituelle. Choisis l’original, ou compresse le dossier avec l’app Fichiers de ton téléphone.",
+    },
+    unsupported_version: {
+      title: "Cette sauvegarde vient d’une version plus récente",
+      body: "Mets Duskleaf à jour, puis restaure-la.",
+    },
+    size_limit_exceeded: {
+      title: "Ce fichier est trop chargé",
+      body: "Son texte ou ses photos dépassent tout ce que Duskleaf enregistre. Choisis la sauvegarde d’origine.",
+    },
+    invalid_journal: {
+      title: "Le journal de cette sauvegarde est illisible",
+      body: "Il a peut-être été modifié dans une autre app. Choisis la sauvegarde d’origine.",
+    },
+    invalid_record: {
+      title: "Une entrée est illisible",
+      body: "L’entrée {{recordNumber}} n’est pas telle que Duskleaf l’écrit, donc rien n’a été restauré. Choisis la sauvegarde d’origine.",
+    },
+    duplicate_id: {
+      title: "Cette sauvegarde contient un doublon",
+      body: "L’entrée {{recordNumber}} répète un tirage, un jeu, une carte ou une photo, donc rien n’a été restauré. Choisis la sauvegarde d’origine.",
+    },
+    unreadable: {
+      title: "Ce fichier n’a pas pu être ouvert",
+      body: "Enregistre-le d’abord sur ce téléphone, puis réessaie.",
+    },
+  },
+}

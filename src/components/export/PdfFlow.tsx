@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next"
+
+import type { ExportedFile } from "@/lib/export/schema"
+import type { TaskState } from "@/lib/export/useCancellableTask"
+
+import { CoverPreview } from "./CoverPreview"
+import { ExportResult } from "./ExportResult"
+import { TaskFailure } from "./TaskFailure"
+import { TaskProgress } from "./TaskProgress"
+
+type PdfFlowProps = { task: TaskState<ExportedFile> }
+
+export function PdfFlow({ task }: PdfFlowProps) {
+  const { t } = useTranslation()
+  const illustration = <CoverPreview />
+
+  if (task.error) return <TaskFailure task={task} title={t("exporting.pdf.failure")} />
+  if (!task.result) {
+    return (
+      <TaskProgress task={task} title={t("exporting.pdf.progress")} illustration={illustration} />
+    )
+  }
+  return (
+    <ExportResult
+      file={task.result}
+      title={t("exporting.pdf.readyTitle")}
+      body={t("exporting.pdf.readyBody")}
+      illustration={illustration}
+      onClose={task.reset}
+    />
+  )
+}

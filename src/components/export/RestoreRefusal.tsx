@@ -1,0 +1,26 @@
+import FileArchive from "lucide-react-native/icons/file-archive"
+import { useTranslation } from "react-i18next"
+
+import { EmptyState } from "@/components/ui/EmptyState"
+import { BackupError } from "@/lib/backup/BackupError"
+
+import { TaskLayout } from "./TaskLayout"
+
+type RestoreRefusalProps = { error: Error; onPickFile: () => void; onClose: () => void }
+
+export function RestoreRefusal({ error, onPickFile, onClose }: RestoreRefusalProps) {
+  const { t } = useTranslation()
+  const backupError = error instanceof BackupError ? error : null
+  const code = backupError?.code ?? "unreadable"
+
+  return (
+    <TaskLayout onClose={onClose}>
+      <EmptyState
+        icon={FileArchive}
+        title={t(`exporting.refusals.${code}.title`)}
+        body={t(`exporting.refusals.${code}.body`, { recordNumber: backupError?.recordNumber })}
+        action={{ label: t("importing.pickAnotherFile"), onPress: onPickFile }}
+      />
+    </TaskLayout>
+  )
+}

@@ -1,0 +1,56 @@
+import { z } from "zod"
+
+import { deckContentSchema } from "@/lib/decks/schema"
+import { profileContentSchema } from "@/lib/profile/schema"
+import { readingContentSchema } from "@/lib/readings/schema"
+
+export const BACKUP_FORMAT = "duskleaf-backup"
+export const BACKUP_VERSION = 1
+
+export const JOURNAL_ENTRY_NAME = "journal.json"
+export const CSV_ENTRY_NAME = "readings.csv"
+
+/** A restore parses the journal as one string. The writer enforces the same limit. */
+export const MAX_JOURNAL_BYTE_COUNT = 128_000_000
+/** Twice the size of the largest photo's uncompressed pixels. */
+export const MAX_PHOTO_BYTE_COUNT = 16_000_000
+
+export function getPhotoEntryName(photoId: string): string {
+  return `photos/${photoId}.jpg`
+}
+
+// The server returns ids in lower case, so an id in upper case would come back as another record.
+const idSchema = z.uuid().lowercase()
+
+const metadataSchema = z.object({
+  id: idSchema,
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  mutationId: idSchema,
+  ancestorMutationIds: z.array(idSchema),
+  conflictSourceId: idSchema.nullable(),
+})
+
+export const backupRecordSchema = z.discriminatedUnion("recordType", [
+  metadataSchema.extend({ recordType: z.literal("reading"), content: readingContentSchema }),
+  metadataSchema.extend({ recordType: z.literal("deck"), content: deckContentSchema }),
+])
+
+/** The fields that every version of the format has. */
+export const formatSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().positive(),
+})
+
+export const journalSchema = z.object({
+  createdAt: z.iso.datetime(),
+  profile: profileContentSchema,
+  // Validated one at a time, so that the work can be cancelled and an error can name the record.
+  records: z.array(z.unknown()),
+})
+
+export type BackupRecord = z.infer<typeof backupRecordSchema>
+export type BackupJournal = Omit<z.infer<typeof journalSchema>, "records"> & {
+  /** Newest first within each record type. */
+  records: BackupRecord[]
+}

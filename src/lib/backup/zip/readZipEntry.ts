@@ -1,0 +1,65 @@
+import { UnzipInflate, UnzipPassThrough, ZipPassThrough } from "fflate"
+
+import type { ProgressReporter } from "@/lib/export/progress"
+import type { InputFile } from "@/lib/services"
+
+import { BackupError } from "../BackupError"
+import { LOCAL_HEADER_SIGNATURE, readRange, readUnsignedInteger } from "./byteRanges"
+import type { ZipEntry } from "./readZipDirectory"
+
+const LOCAL_HEADER_OFFSETS = { nameLength: 26, extraLength: 28, name: 30 }
+const DECODERS = [
+  { Decoder: UnzipPassThrough, chunkLength: 1024 * 1024 },
+  // A chunk can inflate to a thousand times its size before the output is checked.
+  { Decoder: UnzipInflate, chunkLength: 32 * 1024 },
+]
+
+/** Unpacks exactly `entry.byteCount` bytes, which the caller must bound, and verifies their CRC. */
+export async function readZipEntry(
+  file: InputFile,
+  entry: ZipEntry,
+  reportProgress?: ProgressReporter,
+): Promise<Uint8Array> {
+  if (entry.isEncrypted) throw new BackupError("encrypted_archive")
+  const method = DECODERS.find(({ Decoder }) => Decoder.compression === entry.compressionMethod)
+  if (!method) throw new BackupError("unsupported_compression")
+
+  const output = new Uint8Array(entry.byteCount)
+  let outputLength = 0
+  // fflate exposes its CRC-32 only as a property of an entry that is being written.
+  const checksumStream = new ZipPassThrough(entry.name)
+  checksumStream.ondata = () => {}
+  const decoder = new method.Decoder()
+  decoder.ondata = (error, chunk) => {
+    if (error || outputLength + chunk.length > output.length) {
+      throw new BackupError("corrupt_archive")
+    }
+    output.set(chunk, outputLength)
+    outputLength += chunk.length
+    checksumStream.push(chunk)
+  }
+
+  const dataOffset = await findDataOffset(file, entry)
+  for (let offset = 0; offset < entry.compressedByteCount; offset += method.chunkLength) {
+    const endOffset = Math.min(offset + method.chunkLength, entry.compressedByteCount)
+    const chunk = await readRange(file, dataOffset + offset, endOffset - offset)
+    decoder.push(chunk, endOffset === entry.compressedByteCount)
+    await reportProgress?.(endOffset / entry.compressedByteCount)
+  }
+
+  checksumStream.push(new Uint8Array(), true)
+  const isIntact = outputLength === output.length && checksumStream.crc >>> 0 === entry.crc
+  if (!isIntact) throw new BackupError("corrupt_archive")
+  return output
+}
+
+/** The local header's extra field can differ in length from the central directory's. */
+async function findDataOffset(file: InputFile, { localHeaderOffset }: ZipEntry): Promise<number> {
+  const header = await readRange(file, localHeaderOffset, LOCAL_HEADER_OFFSETS.name)
+  if (readUnsignedInteger(header, 0, 4) !== LOCAL_HEADER_SIGNATURE) {
+    throw new BackupError("corrupt_archive")
+  }
+  const nameLength = readUnsignedInteger(header, LOCAL_HEADER_OFFSETS.nameLength, 2)
+  const extraLength = readUnsignedInteger(header, LOCAL_HEADER_OFFSETS.extraLength, 2)
+  return localHeaderOffset + header.length + nameLength + extraLength
+}

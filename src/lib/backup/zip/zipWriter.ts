@@ -1,0 +1,65 @@
+import { Zip, ZipDeflate, ZipPassThrough } from "fflate"
+
+import type { OutputFile } from "@/lib/services"
+
+/** The fastest level. Text is a small part of a backup that has photos. */
+const DEFLATE_LEVEL = 1
+
+export type TextEntryWriter = {
+  appendText(text: string): Promise<void>
+  /** The uncompressed size so far. */
+  getByteCount(): number
+  close(): Promise<void>
+}
+
+/** Close each entry before adding the next: fflate buffers an entry until its predecessor ends. */
+export type ZipWriter = {
+  openTextEntry(name: string): TextEntryWriter
+  addStoredEntry(name: string, bytes: Uint8Array): Promise<void>
+  /** Returns the URI of the complete file. */
+  close(): Promise<string>
+}
+
+export function createZipWriter(file: OutputFile, modifiedAt: Date): ZipWriter {
+  const pendingChunks: Uint8Array[] = []
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error
+    pendingChunks.push(chunk)
+  })
+
+  async function flushChunks(): Promise<void> {
+    for (const chunk of pendingChunks.splice(0)) await file.appendBytes(chunk)
+  }
+
+  function addEntry<Entry extends ZipDeflate | ZipPassThrough>(entry: Entry): Entry {
+    entry.mtime = modifiedAt
+    zip.add(entry)
+    return entry
+  }
+
+  return {
+    openTextEntry(name) {
+      const entry = addEntry(new ZipDeflate(name, { level: DEFLATE_LEVEL }))
+      return {
+        async appendText(text) {
+          entry.push(new TextEncoder().encode(text))
+          await flushChunks()
+        },
+        getByteCount: () => entry.size,
+        async close() {
+          entry.push(new Uint8Array(), true)
+          await flushChunks()
+        },
+      }
+    },
+    async addStoredEntry(name, bytes) {
+      addEntry(new ZipPassThrough(name)).push(bytes, true)
+      await flushChunks()
+    },
+    async close() {
+      zip.end()
+      await flushChunks()
+      return file.close()
+    },
+  }
+}

@@ -1,0 +1,43 @@
+import { getReadingTitle, joinLabels } from "@/lib/readings/labels"
+import type { ReadingContent } from "@/lib/readings/schema"
+
+import type { TemplateContext, Volume } from "../schema"
+import { renderCover } from "./cover"
+import { markup, type Markup } from "./markup"
+import { renderMonths } from "./months"
+import { renderMoonRow } from "./moon"
+import { renderReading } from "./reading"
+import { renderStyleSheet } from "./styleSheet"
+
+export function renderVolumeDocument(
+  volume: Volume,
+  contents: ReadingContent[],
+  context: TemplateContext,
+): string {
+  const title = joinLabels([context.t("exporting.book.title"), context.penName])
+  const body = markup`${renderCover(volume, contents, context)}${renderMonths(contents, context)}`
+  return renderDocument(title, body, context)
+}
+
+export function renderReadingDocument(content: ReadingContent, context: TemplateContext): string {
+  const { t, penName } = context
+  const header = markup`<header class="page-header">
+    ${renderMoonRow(context)}
+    <p class="overline">${t("exporting.book.attribution", { penName })}</p>
+  </header>`
+  const body = renderReading(content, context, header)
+  return renderDocument(getReadingTitle(content, t), body, context)
+}
+
+function renderDocument(title: string, body: Markup, context: TemplateContext): string {
+  return markup`<!doctype html>
+<html lang="${context.language}">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>${title}</title>
+    ${renderStyleSheet(context)}
+  </head>
+  <body>${body}</body>
+</html>`.html
+}

@@ -1,0 +1,47 @@
+import dayjs from "dayjs"
+
+import { joinLabels } from "@/lib/readings/labels"
+import type { ReadingContent } from "@/lib/readings/schema"
+import { getRecordedTime } from "@/lib/time/localTime"
+
+import type { TemplateContext } from "../schema"
+import { markup, type Markup } from "./markup"
+import { renderMoonRow } from "./moon"
+import { renderReading } from "./reading"
+
+/** Each month starts a new page. */
+export function renderMonths(contents: ReadingContent[], context: TemplateContext): Markup[] {
+  const contentsByMonth = new Map<string, ReadingContent[]>()
+  for (const content of contents) {
+    const month = getRecordedTime(content).format("YYYY-MM")
+    contentsByMonth.set(month, [...(contentsByMonth.get(month) ?? []), content])
+  }
+
+  return [...contentsByMonth].map(([month, monthContents]) => {
+    const header = renderMonthHeader(month, monthContents, context)
+    const readings = monthContents.map((content, index) =>
+      renderReading(content, context, index === 0 ? header : null),
+    )
+    return markup`<section class="month">${readings}</section>`
+  })
+}
+
+function renderMonthHeader(
+  month: string,
+  contents: ReadingContent[],
+  context: TemplateContext,
+): Markup {
+  const firstDay = dayjs(month).locale(context.language)
+  const readingCount = context.t("account.counts.readingCount", { count: contents.length })
+  const readingDays = new Set(contents.map(content => getRecordedTime(content).date()))
+  const days = Array.from({ length: firstDay.daysInMonth() }, (_, index) => index + 1)
+
+  return markup`<header class="page-header">
+    ${renderMoonRow(context)}
+    <h2>${firstDay.format("MMMM")}</h2>
+    <p class="overline">${joinLabels([firstDay.format("YYYY"), readingCount])}</p>
+    <div class="days">
+      ${days.map(day => (readingDays.has(day) ? markup`<b>${day}</b>` : markup`<span>${day}</span>`))}
+    </div>
+  </header>`
+}

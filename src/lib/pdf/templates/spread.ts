@@ -1,0 +1,81 @@
+import { getCardHeight } from "@/lib/cardArt/geometry"
+import { renderCardSvg } from "@/lib/cardArt/renderCardSvg"
+import { splitIntoBatches } from "@/lib/database/batches"
+import { CELTIC_CROSS_SLOTS, getCelticCrossSize } from "@/lib/readings/celticCross"
+import { joinLabels } from "@/lib/readings/labels"
+import { resolveCards, type ResolvedCard } from "@/lib/readings/resolveCards"
+import type { ReadingContent } from "@/lib/readings/schema"
+import { getGridColumnCount, getSpreadLayout } from "@/lib/readings/spreadLayout"
+
+import type { TemplateContext } from "../schema"
+import { markup, type Markup } from "./markup"
+
+/** In CSS pixels. */
+const CARD_WIDTHS = { row: 100, grid: 84, celticCross: 58 }
+
+/** Returns blocks, between which a page may break. */
+export function renderSpread(content: ReadingContent, context: TemplateContext): Markup[] {
+  const cards = resolveCards(content, context.decks)
+  const layout = getSpreadLayout(content)
+  if (cards.length === 0) return []
+
+  if (layout === "celticCross") {
+    const slotCards = cards.filter(card => card.number <= CELTIC_CROSS_SLOTS.length)
+    const extraCards = cards.filter(card => card.number > CELTIC_CROSS_SLOTS.length)
+    return [
+      renderCelticCross(slotCards, context),
+      ...renderRows(extraCards, CARD_WIDTHS.grid, context),
+    ]
+  }
+  if (cards.length > 1) return renderRows(cards, CARD_WIDTHS[layout], context)
+  return cards.map(
+    card => markup`<div class="margin-card">${renderFigure(card, CARD_WIDTHS.row, context)}</div>`,
+  )
+}
+
+function renderRows(cards: ResolvedCard[], cardWidth: number, context: TemplateContext): Markup[] {
+  return splitIntoBatches(cards, getGridColumnCount(cards.length)).map(rowCards => {
+    const figures = rowCards.map(card => renderFigure(card, cardWidth, context))
+    return markup`<div class="unbreakable card-row"><div>${figures}</div></div>`
+  })
+}
+
+function renderCelticCross(cards: ResolvedCard[], context: TemplateContext): Markup {
+  const cardWidth = CARD_WIDTHS.celticCross
+  const { width, height } = getCelticCrossSize(cardWidth)
+  const slots = CELTIC_CROSS_SLOTS.map(({ x, y, isCrossing }, index) => {
+    const card = cards.find(({ number }) => number === index + 1)
+    return markup`<div class="slot ${isCrossing && "crossing"}" style="left: ${x * cardWidth}px;
+      top: ${y * cardWidth}px; width: ${cardWidth}px; height: ${getCardHeight(cardWidth)}px">
+      ${card ? markup`${renderFace(card, cardWidth, context)}<b class="number">${card.number}</b>` : markup`<div class="empty"></div>`}
+    </div>`
+  })
+  const legendItems = cards.map(
+    card =>
+      markup`<figure><b class="number">${card.number}</b>${renderCaption(card, context)}</figure>`,
+  )
+
+  return markup`<div class="celtic-cross">
+    <div class="slots" style="width: ${width}px; height: ${height}px">${slots}</div>
+    <div class="legend">${legendItems}</div>
+  </div>`
+}
+
+function renderFigure(card: ResolvedCard, width: number, context: TemplateContext): Markup {
+  return markup`<figure style="width: ${width}px">
+    ${renderFace(card, width, context)}${renderCaption(card, context)}
+  </figure>`
+}
+
+function renderFace(card: ResolvedCard, width: number, { getColor }: TemplateContext): Markup {
+  return { html: renderCardSvg(card, { width, getColor, cardSystem: card.cardSystem }) }
+}
+
+function renderCaption(card: ResolvedCard, { t }: TemplateContext): Markup {
+  const details = joinLabels([card.reversed && t("reading.reversed"), card.secondDeckName])
+  return markup`<figcaption>
+    ${card.position && markup`<p class="position">${card.position}</p>`}
+    <p class="card-name">${card.name}</p>
+    ${details && markup`<p class="details">${details}</p>`}
+  </figcaption>`
+}
