@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native"
 import { useState } from "react"
 
 import { ListRow } from "@/components/ui/ListRow"
@@ -6,9 +5,8 @@ import { OptionSheet } from "@/components/ui/OptionSheet"
 
 type ChoiceRowProps<Value> = {
   label: string
-  description?: string
   sheetTitle: string
-  options: { value: Value; label: string; description?: string; icon?: LucideIcon }[]
+  options: { value: Value; label: string; description?: string }[]
   value: Value | undefined
   onChange: (value: Value) => void
 }
@@ -16,7 +14,6 @@ type ChoiceRowProps<Value> = {
 /** A row of a ListSection that shows the selected option and opens the others in a sheet. */
 export function ChoiceRow<Value extends string | null>({
   label,
-  description,
   sheetTitle,
   ...selectionProps
 }: ChoiceRowProps<Value>) {
@@ -25,9 +22,8 @@ export function ChoiceRow<Value extends string | null>({
   return (
     <>
       <ListRow
-        icon={selectedOption?.icon}
         label={label}
-        description={description}
+
         value={selectedOption?.label}
         onPress={() => setIsOpen(true)}
       />

@@ -25,20 +25,18 @@ export function ImportSettings({ preview, choices, onChange }: ImportSettingsPro
   return (
     <View className="gap-3.5">
       <ListSection title={t("importing.columns.title")} footer={t("importing.columns.footer")}>
-        {columns
-          .filter(({ field }) => field !== "exactValues")
-          .map(column => (
-            <ColumnRow
-              key={column.index}
-              column={column}
-              onChange={field =>
-                onChange({
-                  ...choices,
-                  columnMapping: assignColumnField(columns, column.index, field),
-                })
-              }
-            />
-          ))}
+        {columns.map(column => (
+          <ColumnRow
+            key={column.index}
+            column={column}
+            onChange={field =>
+              onChange({
+                ...choices,
+                columnMapping: assignColumnField(columns, column.index, field),
+              })
+            }
+          />
+        ))}
       </ListSection>
       {preview.ambiguousDate && (
         <ListSection>

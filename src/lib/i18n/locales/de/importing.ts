@@ -80,7 +80,7 @@ export const importing: Translations["importing"] = {
     cards: "Karten",
     suit: "Farbe der Karte",
     rank: "Wert der Karte",
-    reversed: "Umgekehrt oder nicht",
+    reversed: "Umgekehrt",
     position: "Position",
     deck: "Deck",
     spread: "Legemuster",

@@ -8,7 +8,7 @@ export const importing = {
   pickAnotherFile: "Choose another file",
   introduction: {
     title: "Bring your old log along",
-    body: "One row for each reading, with its date and cards. You’ll see it all before it’s added.",
+    body: "One row for each reading, with its date and cards. You’ll see a preview first.",
     hintTitle: "Save your spreadsheet as CSV first",
     hintBody: "In Excel, choose “CSV UTF-8”. In Google Sheets, Numbers or Notion, export as CSV.",
   },
@@ -77,7 +77,7 @@ export const importing = {
     cards: "Cards",
     suit: "A card’s suit",
     rank: "A card’s number",
-    reversed: "Reversed or not",
+    reversed: "Reversed",
     position: "Position",
     deck: "Deck",
     spread: "Spread",

@@ -80,7 +80,7 @@ export const importing: Translations["importing"] = {
     cards: "Cartas",
     suit: "Palo de la carta",
     rank: "Número de la carta",
-    reversed: "Invertida o no",
+    reversed: "Invertida",
     position: "Posición",
     deck: "Baraja",
     spread: "Tirada",

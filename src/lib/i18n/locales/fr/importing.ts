@@ -80,7 +80,7 @@ export const importing: Translations["importing"] = {
     cards: "Cartes",
     suit: "Couleur de la carte",
     rank: "Valeur de la carte",
-    reversed: "Renversée ou non",
+    reversed: "Renversée",
     position: "Position",
     deck: "Jeu",
     spread: "Disposition",
