@@ -19,6 +19,7 @@ const RAISED_CODE_LIMIT = "1000000"
 
 export type RealServer = {
   url: string
+  databaseUrl: string
   processId: number | undefined
   /** Returns the latest code sent to `email`. */
   readSignInCode(email: string): Promise<string>
@@ -63,6 +64,7 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
   await waitUntilResponding(server, url)
   return {
     url,
+    databaseUrl: env.DATABASE_URL,
     processId: server.pid,
     readSignInCode: email => readSignInCode(env.OUTBOX_DIRECTORY, email),
     runCommand: (command, now = new Date()) => runCli("--now", now.toISOString(), command),

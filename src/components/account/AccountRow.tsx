@@ -28,8 +28,8 @@ export function AccountRow() {
   return (
     <ListRow
       icon={CloudUpload}
-      label={t("account.signIn.action")}
-      description={t(status === "expired" ? "account.ended.expired.title" : "account.signIn.hint")}
+      value={t("account.signIn.action")}
+      label={t(status === "expired" ? "account.ended.expired.title" : "account.signIn.hint")}
       onPress={() => navigation.navigate("SignIn")}
     />
   )

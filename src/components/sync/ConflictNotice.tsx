@@ -11,10 +11,16 @@ import type { LiveRecord } from "@/lib/sync/schema"
 
 import { useOpenRecord } from "./useOpenRecord"
 
-type ConflictNoticeProps = { record: LiveRecord; onDelete: () => void }
+export type ConflictNoticeProps = {
+  record: LiveRecord
+  /** Asks for confirmation and deletes `record`. */
+  onDelete: () => void
+  /** Replaces the default write, which would leave an open editor with a stale base version. */
+  onKeep?: () => void
+}
 
 /** Shown on a conflict copy and on its source, each with a link to the other. */
-export function ConflictNotice({ record, onDelete }: ConflictNoticeProps) {
+export function ConflictNotice({ record, onDelete, onKeep }: ConflictNoticeProps) {
   const { t } = useTranslation()
   const openRecord = useOpenRecord("replace")
   const { data: otherRecord } = useConflictingRecord(record)
@@ -50,7 +56,7 @@ export function ConflictNotice({ record, onDelete }: ConflictNoticeProps) {
           className="grow"
           label={t("sync.conflict.keep")}
           isDisabled={isPending}
-          onPress={keepCopy}
+          onPress={onKeep ?? keepCopy}
         />
         <Button
           variant="ghost"

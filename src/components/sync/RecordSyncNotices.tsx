@@ -2,19 +2,12 @@ import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { useRefusal } from "@/lib/sync/queries"
-import type { LiveRecord } from "@/lib/sync/schema"
 
-import { ConflictNotice } from "./ConflictNotice"
+import { ConflictNotice, type ConflictNoticeProps } from "./ConflictNotice"
 import { describeRefusal } from "./describeRefusal"
 import { useRetryAction } from "./useRetryAction"
 
-type RecordSyncNoticesProps = {
-  record: LiveRecord
-  /** Asks for confirmation and deletes `record`. */
-  onDelete: () => void
-}
-
-export function RecordSyncNotices({ record, onDelete }: RecordSyncNoticesProps) {
+export function RecordSyncNotices({ record, ...conflictActions }: ConflictNoticeProps) {
   const { t } = useTranslation()
   const { data: refusal } = useRefusal(record)
   const retryAction = useRetryAction(record.ownerId)
@@ -29,7 +22,7 @@ export function RecordSyncNotices({ record, onDelete }: RecordSyncNoticesProps) 
           action={retryAction}
         />
       )}
-      <ConflictNotice record={record} onDelete={onDelete} />
+      <ConflictNotice record={record} {...conflictActions} />
     </>
   )
 }
