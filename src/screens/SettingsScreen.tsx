@@ -2,8 +2,10 @@ import Constants from "expo-constants"
 import Download from "lucide-react-native/icons/download"
 import { useTranslation } from "react-i18next"
 
+import { AccountRow } from "@/components/account/AccountRow"
 import { AppLockRow } from "@/components/appLock/AppLockRow"
 import { AppearanceRow } from "@/components/settings/AppearanceRow"
+import { EraseJournalSection } from "@/components/settings/EraseJournalSection"
 import { LanguageRow } from "@/components/settings/LanguageRow"
 import { ReminderSection } from "@/components/settings/ReminderSection"
 import { ProfileSummary } from "@/components/settings/ProfileSummary"
@@ -13,15 +15,18 @@ import { ListSection } from "@/components/ui/ListSection"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Text } from "@/components/ui/Text"
+import { useUserId } from "@/lib/auth/store"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
   const { t } = useTranslation()
+  const isGuest = useUserId() === null
 
   return (
     <ScrollScreen header={<ScreenHeader title={t("settings.title")} onBack={navigation.goBack} />}>
       <ProfileSummary />
       <ListSection title={t("settings.sections.account")}>
+        <AccountRow />
         <SubscriptionRows />
       </ListSection>
       <ReminderSection />
@@ -35,6 +40,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
           onPress={() => navigation.navigate("DataTransfer")}
         />
       </ListSection>
+      {isGuest && <EraseJournalSection />}
       <Text variant="caption" tone="muted" className="pt-2 text-center">
         {t("settings.version", { version: Constants.expoConfig?.version })}
       </Text>

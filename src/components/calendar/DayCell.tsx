@@ -2,11 +2,10 @@ import dayjs from "dayjs"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
+import { MoonIcon } from "@/components/moon/MoonIcon"
 import { Text } from "@/components/ui/Text"
 import { findMoonEvent } from "@/lib/moon/moonPhase"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-
-import { MoonMarker } from "./MoonMarker"
 
 const VARIANTS = {
   selected: { frame: "border-primary bg-primary", tone: "onPrimary", textVariant: "bodyStrong" },
@@ -71,7 +70,11 @@ export function DayCell({
             )}
           />
         )}
-        {moonEvent && <MoonMarker event={moonEvent} className="absolute top-0.5 right-0.5" />}
+        {moonEvent && (
+          <View className="absolute top-0.5 right-0.5">
+            <MoonIcon phase={moonEvent} size={10} />
+          </View>
+        )}
       </View>
     </Pressable>
   )

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MoonIcon } from "@/components/moon/MoonIcon"
 import { Text } from "@/components/ui/Text"
 import type { MoonEvent } from "@/lib/moon/moonPhase"
-
-import { MoonMarker } from "./MoonMarker"
 
 const MOON_EVENTS: MoonEvent[] = ["new", "full"]
 
@@ -16,7 +15,7 @@ export function MoonLegend() {
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-5 pt-1">
       {MOON_EVENTS.map(event => (
         <View key={event} className="flex-row items-center gap-1.5">
-          <MoonMarker event={event} />
+          <MoonIcon phase={event} size={10} />
           <Text variant="caption" tone="muted" className="font-body">
             {t(`moon.${event}`)}
           </Text>

@@ -43,7 +43,7 @@ export function PaceStep({ navigation }: StepProps) {
             <Text variant="bodySmall" tone="muted" className="pb-3">
               {t(`profile.paceDays.${pace}`)}
             </Text>
-            <PaceWeekdays pace={pace} />
+            <PaceWeekdays pace={pace} isSelected={pace === selectedPace} />
           </RadioCard>
         ))}
       </View>

@@ -10,30 +10,34 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { useNow } from "@/lib/time/useNow"
 
-type PaceWeekdaysProps = { pace: Pace }
+const VARIANTS = {
+  selected: { frame: "border-primary bg-primary", tone: "onPrimary" },
+  unselected: { frame: "border-accent bg-surface-muted", tone: "accent" },
+  noReminder: { frame: "border-transparent", tone: "muted" },
+} as const
 
-export function PaceWeekdays({ pace }: PaceWeekdaysProps) {
+type PaceWeekdaysProps = { pace: Pace; isSelected: boolean }
+
+export function PaceWeekdays({ pace, isSelected }: PaceWeekdaysProps) {
   const { formatDate } = useDateFormatter()
   const firstWeekday = useFirstWeekday()
   const now = useNow()
+  const reminderVariant = isSelected ? VARIANTS.selected : VARIANTS.unselected
 
   return (
     <View className="max-w-80 flex-row justify-between">
       {listWeekdays(firstWeekday).map(weekday => {
         const hasReminder = REMINDER_WEEKDAYS[pace].includes(weekday)
+        const { frame, tone } = hasReminder ? reminderVariant : VARIANTS.noReminder
         return (
           <View
             key={weekday}
             className={mergeClassNames(
               "size-8 items-center justify-center rounded-full border",
-              hasReminder ? "border-primary bg-primary" : "border-border",
+              frame,
             )}
           >
-            <Text
-              variant="caption"
-              tone={hasReminder ? "onPrimary" : "muted"}
-              allowFontScaling={false}
-            >
+            <Text variant="caption" tone={tone} allowFontScaling={false}>
               {formatDate(dayjs(now).day(weekday), "shortWeekday")}
             </Text>
           </View>

@@ -24,15 +24,13 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
   const { t } = useTranslation()
   const { formatTime } = useDateFormatter()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const timeLabel = formatTime(parseReminderTime(time))
 
   return (
-    <HeroPanel className="gap-4 p-3.5">
+    <HeroPanel className="grow gap-2 p-3.5">
       <Pressable
         role="button"
-        aria-label={`${t("onboarding.ReminderTime.change")}, ${timeLabel}`}
         onPress={() => setIsPickerOpen(true)}
-        className="items-center py-3 active:opacity-70"
+        className="grow items-center justify-center py-2 active:opacity-70"
       >
         <Text variant="label" tone="onHeroMuted" className="text-center">
           {t(`profile.paceDays.${pace}`)}
@@ -43,7 +41,7 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
           allowFontScaling={false}
           className="text-[52px] leading-[68px]"
         >
-          {timeLabel}
+          {formatTime(parseReminderTime(time))}
         </Text>
         <View className="flex-row items-center gap-1.5">
           <Icon icon={Pencil} tone="gold" size={15} />

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text"
 import { SCREEN_PADDING } from "@/lib/theme/layout"
 
 /** Of the screen's height, so that a short screen keeps its space for the plans. */
-const CARD_WIDTH_FRACTION = 0.1
+const CARD_WIDTH_FRACTION = 0.11
 
 export function PaywallHero() {
   const { t } = useTranslation()
@@ -16,7 +16,7 @@ export function PaywallHero() {
 
   return (
     <HeroPanel
-      className="items-center gap-2 rounded-t-none"
+      className="items-center gap-4 rounded-t-none"
       style={{ paddingTop: top + SCREEN_PADDING }}
     >
       <DecorativeCardFan cardWidth={Math.round(height * CARD_WIDTH_FRACTION)} />

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import ExternalLink from "lucide-react-native/icons/external-link"
+import LockOpen from "lucide-react-native/icons/lock-open"
 import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import Sparkles from "lucide-react-native/icons/sparkles"
 import { useTranslation } from "react-i18next"
@@ -23,7 +24,10 @@ export function SubscriptionRows() {
   const status = useEntitlementStore(state => state.status)
   const description = useSubscriptionDescription()
   const { mutate: refreshEntitlement, isPending: isRefreshing } = useRefreshEntitlement()
-  const canSubscribe = status === "none" || status === "expired"
+
+  function openPaywall() {
+    navigation.navigate("Paywall")
+  }
 
   function showStoreError() {
     showToast(t("billing.paywall.results.unavailable"), "error")
@@ -36,7 +40,7 @@ export function SubscriptionRows() {
         label={t("billing.subscription.label")}
         value={t(`billing.subscription.statuses.${status}`)}
         description={description}
-        onPress={canSubscribe ? () => navigation.navigate("Paywall") : undefined}
+        onPress={status === "none" ? openPaywall : undefined}
       />
       {isPremiumStatus(status) && (
         <ListRow
@@ -44,6 +48,9 @@ export function SubscriptionRows() {
           label={t("billing.subscription.manage")}
           onPress={() => Linking.openURL(STORE_SUBSCRIPTIONS_URL).catch(showStoreError)}
         />
+      )}
+      {status === "expired" && (
+        <ListRow icon={LockOpen} label={t("billing.subscription.seePlans")} onPress={openPaywall} />
       )}
       {status === "stale" && (
         <ListRow

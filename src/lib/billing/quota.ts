@@ -8,10 +8,10 @@ export type ReadingQuota = {
   renewsAt: Date | null
 }
 
-export function calculateReadingQuota(quotaEvents: Date[], now: Date): ReadingQuota {
+export function calculateReadingQuota(eventTimes: Date[], now: Date): ReadingQuota {
   const windowStart = getFreeWindowStart(now)
   // After a guest merge or a lapse, the events beyond the limit expire without opening a slot.
-  const countedEvents = quotaEvents
+  const countedEvents = eventTimes
     .filter(event => event > windowStart)
     .sort((left, right) => left.getTime() - right.getTime())
     .slice(-FREE_READING_LIMIT)

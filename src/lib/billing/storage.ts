@@ -1,8 +1,12 @@
+import { sql } from "kysely"
+
 import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
 import { isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
 
 import { calculateReadingQuota, FREE_READING_LIMIT, type ReadingQuota } from "./quota"
+
+export type QuotaEvent = { eventId: string; createdAt: Date }
 
 /** Returns null on the premium tier, which has no quota. */
 export async function findReadingQuota(
@@ -10,24 +14,28 @@ export async function findReadingQuota(
   scope: JournalScope,
 ): Promise<ReadingQuota | null> {
   if (scope.isPremium) return null
-  return calculateReadingQuota(await listLatestQuotaEvents(database, scope), scope.now)
-}
-
-export async function canCreateReading(database: Database, scope: JournalScope): Promise<boolean> {
-  const quota = await findReadingQuota(database, scope)
-  return quota === null || quota.remainingCount > 0
+  const events = await listLatestQuotaEvents(database, scope)
+  const eventTimes = events.map(event => event.createdAt)
+  return calculateReadingQuota(eventTimes, scope.now)
 }
 
 /** Tombstones are quota events, so that deleting a reading returns no quota. */
-async function listLatestQuotaEvents(database: Database, scope: OwnerScope): Promise<Date[]> {
+export async function listLatestQuotaEvents(
+  database: Database,
+  scope: OwnerScope,
+): Promise<QuotaEvent[]> {
+  // eraseJournal stores a reading's id as the mutationId of a new tombstone, so that the reading
+  // counts once if a backup restores it.
+  const eventId = sql<string>`iif(contentJson is null, mutationId, id)`.as("eventId")
   const rows = await database
     .selectFrom("records")
-    .select("createdAt")
+    .select([eventId, "createdAt"])
+    .distinct()
     .where("recordType", "=", "reading")
     .where("conflictSourceId", "is", null)
     .where(isInOwnerScope("records", scope))
     .orderBy("createdAt", "desc")
     .limit(FREE_READING_LIMIT)
     .execute()
-  return rows.map(row => new Date(row.createdAt))
+  return rows.map(row => ({ ...row, createdAt: new Date(row.createdAt) }))
 }

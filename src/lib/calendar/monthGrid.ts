@@ -13,7 +13,7 @@ export function addMonths(month: string, monthCount: number): string {
   return dayjs(month).add(monthCount, "month").format("YYYY-MM")
 }
 
-export function listMonthDates(month: string): string[] {
+function listMonthDates(month: string): string[] {
   const firstDay = dayjs(month)
   return Array.from({ length: firstDay.daysInMonth() }, (_, index) =>
     formatIsoDate(firstDay.add(index, "day")),

@@ -38,6 +38,12 @@ export async function updateSettings(
   storage: KeyValueStorage,
   changes: Partial<Settings>,
 ): Promise<void> {
+  const previousSettings = useSettingsStore.getState()
   useSettingsStore.setState(changes)
-  await writeJson(storage, STORAGE_KEY, useSettingsStore.getState())
+  try {
+    await writeJson(storage, STORAGE_KEY, useSettingsStore.getState())
+  } catch (error) {
+    useSettingsStore.setState(previousSettings)
+    throw error
+  }
 }

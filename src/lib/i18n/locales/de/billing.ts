@@ -13,8 +13,8 @@ export const billing: Translations["billing"] = {
   paywall: {
     title: "Halte jede Seite wach",
     benefits: {
-      unlimited: "Beliebig viele Legungen und Decks",
-      history: "Dein ganzes Tagebuch, vom ersten Tag an",
+      unlimited: "Legungen und Decks ohne Limit",
+      history: "Dein Tagebuch von Anfang an",
       calendar: "Der Kalender, Tag für Tag",
       statistics: "Muster über Monate und Jahre",
       typeFilter: "Suche nach Art der Legung",
@@ -76,6 +76,7 @@ export const billing: Translations["billing"] = {
       stale: "Premium pausiert, bis der Store erreichbar ist. Nichts wurde gelöscht.",
     },
     manage: "Abo verwalten",
+    seePlans: "Abos ansehen",
     checkAgain: "Erneut prüfen",
   },
 }

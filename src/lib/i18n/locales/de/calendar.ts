@@ -16,7 +16,7 @@ export const calendar: Translations["calendar"] = {
   futureDay: "Dieser Tag liegt noch vor dir.",
   newReading: "Neue Legung an diesem Tag",
   locked: {
-    title: "Deine Legungen, Tag für Tag",
-    body: "Sieh, wann du Karten gezogen hast, mit Neu- und Vollmond. Der Kalender gehört zu Premium.",
+    title: "Jeder Tag im Blick",
+    body: "Mit Premium siehst du jede Legung an ihrem Tag, samt Mondphase.",
   },
 }

@@ -74,6 +74,7 @@ export const billing = {
       stale: "Premium is paused until we can reach the store. Nothing has been deleted.",
     },
     manage: "Manage subscription",
+    seePlans: "See the plans",
     checkAgain: "Check again",
   },
 }

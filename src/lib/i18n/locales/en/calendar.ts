@@ -15,6 +15,6 @@ export const calendar = {
   newReading: "New reading on this day",
   locked: {
     title: "Your readings, day by day",
-    body: "See when you drew, beside each new and full moon. The calendar is part of Premium.",
+    body: "With Premium, see every reading on its day, beside the new and full moons.",
   },
 }

@@ -13,7 +13,7 @@ export const onboarding = {
     body: "It shapes your daily message.",
   },
   Pace: {
-    title: "How often do you like to draw?",
+    title: "How often do you like to draw cards?",
     body: "There’s no streak to keep. You can change this any time.",
   },
   ReminderTime: {

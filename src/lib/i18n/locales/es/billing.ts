@@ -76,6 +76,7 @@ export const billing: Translations["billing"] = {
       stale: "Premium está en pausa hasta que conectemos con la tienda. No se ha borrado nada.",
     },
     manage: "Gestionar la suscripción",
+    seePlans: "Ver los planes",
     checkAgain: "Comprobar de nuevo",
   },
 }

@@ -17,6 +17,6 @@ export const calendar: Translations["calendar"] = {
   newReading: "Nueva lectura en este día",
   locked: {
     title: "Tus lecturas, día a día",
-    body: "Mira cuándo sacaste cartas, junto a cada luna nueva y llena. El calendario forma parte de Premium.",
+    body: "Con Premium verás cada lectura en su día, junto a las fases de la luna.",
   },
 }

@@ -77,6 +77,7 @@ export const billing: Translations["billing"] = {
       stale: "Premium est en pause tant que la boutique est injoignable. Rien n’a été supprimé.",
     },
     manage: "Gérer l’abonnement",
+    seePlans: "Voir les formules",
     checkAgain: "Vérifier à nouveau",
   },
 }

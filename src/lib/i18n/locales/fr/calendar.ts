@@ -17,6 +17,6 @@ export const calendar: Translations["calendar"] = {
   newReading: "Nouveau tirage à cette date",
   locked: {
     title: "Tes tirages, jour après jour",
-    body: "Retrouve tes tirages, avec chaque nouvelle et pleine lune. Le calendrier fait partie de Premium.",
+    body: "Avec Premium, retrouve chaque tirage à sa date, avec les phases de la lune.",
   },
 }

@@ -4,7 +4,7 @@ import { useOnIntervalExit } from "@/lib/time/useOnIntervalExit"
 import { useRefreshEntitlement } from "./queries"
 import { useEntitlementStore } from "./store"
 
-export function useEntitlementRefresh(): void {
+export function useEntitlementMonitor(): void {
   const statusInterval = useEntitlementStore(state => state.statusInterval)
   const { mutate: refreshEntitlement } = useRefreshEntitlement()
   useOnForeground(refreshEntitlement)

@@ -1,0 +1,68 @@
+import { v4 as createUuid } from "uuid"
+
+import { eraseOwnerData } from "@/lib/auth/erasure"
+import { listLatestQuotaEvents, type QuotaEvent } from "@/lib/billing/storage"
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import type { JournalRecord } from "@/lib/records/schema"
+import { putRecords, removeRecords } from "@/lib/records/storage"
+import { createNextVersion } from "@/lib/records/version"
+import type { KeyValueStorage } from "@/lib/services"
+
+import { deleteUnreferencedPhotos, type JournalStorage } from "./photoCleanup"
+
+type EraseServices = JournalStorage & { keyValueStorage: KeyValueStorage }
+
+/** Removes every owner's records, drafts and photos from this device. It queues no deletion. */
+export async function eraseJournal(services: EraseServices, now: Date): Promise<void> {
+  await eraseGuestRows(services.database, now)
+  for (const accountId of await listAccountIds(services.database)) {
+    await eraseOwnerData(services, accountId)
+  }
+  const photoIds = (await services.photoFiles.listFiles()).map(file => file.photoId)
+  await deleteUnreferencedPhotos(services, photoIds)
+}
+
+/** The accounts that have a record or a draft on this device. */
+export async function listAccountIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom("records")
+    .select("ownerId")
+    .union(database.selectFrom("drafts").select("ownerId"))
+    .execute()
+  return rows.map(row => row.ownerId).filter(ownerId => ownerId !== GUEST_OWNER_ID)
+}
+
+function eraseGuestRows(database: Database, now: Date): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const quotaEvents = await listLatestQuotaEvents(transaction, { userId: GUEST_OWNER_ID })
+    const tombstones = quotaEvents.map(event => createQuotaTombstone(event, now))
+    const rows = await transaction
+      .selectFrom("records")
+      .select("id")
+      .where("ownerId", "=", GUEST_OWNER_ID)
+      .execute()
+    const recordIds = rows.map(row => row.id)
+    await removeRecords(transaction, recordIds)
+    await putRecords(transaction, tombstones)
+    await transaction.deleteFrom("drafts").where("ownerId", "=", GUEST_OWNER_ID).execute()
+  })
+}
+
+/**
+ * The id is new because a reading restored from a backup can share its id with an account's
+ * reading, which a tombstone with that id would delete after sign-in.
+ */
+function createQuotaTombstone({ eventId, createdAt }: QuotaEvent, now: Date): JournalRecord {
+  return {
+    ...createNextVersion(null, createdAt),
+    ...buildUnsyncedFields(GUEST_OWNER_ID),
+    id: createUuid(),
+    mutationId: eventId,
+    recordType: "reading",
+    deletedAt: now.toISOString(),
+    content: null,
+  }
+}
