@@ -1,0 +1,28 @@
+import { expect, test } from "../support/fixtures"
+
+test("calendar", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", isPremium: true })
+  await page.getByRole("tab", { name: t("tabs.Calendar") }).click()
+  await expect(page.getByTestId("reading-dot").first()).toBeVisible()
+  await app.captureScreen("calendar-today")
+
+  await page.getByRole("button", { name: t("calendar.next.month") }).click()
+  await expect(page.getByText(t("calendar.futureDay"))).toBeVisible()
+  await app.captureScreen("calendar-future-day")
+
+  await page.getByRole("button", { name: /2027$/ }).click()
+  await page.getByRole("button", { name: t("calendar.previous.year") }).click()
+  await expect(page.getByRole("radio", { name: /2026, [1-9]/ }).first()).toBeVisible()
+  await app.captureScreen("calendar-month-picker")
+
+  await page.getByRole("radio", { name: "August 2026" }).click()
+  await page.getByText(t("calendar.emptyDay")).scrollIntoViewIfNeeded()
+  await app.captureScreen("calendar-empty-day")
+})
+
+test("calendar on the free tier", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("tab", { name: t("tabs.Calendar") }).click()
+  await expect(page.getByText(t("calendar.locked.title"))).toBeVisible()
+  await app.captureScreen("calendar-locked")
+})

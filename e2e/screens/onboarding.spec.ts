@@ -1,0 +1,35 @@
+import { expect, test } from "../support/fixtures"
+
+test("onboarding steps", async ({ openApp, page, t }) => {
+  const app = await openApp({ isOnboarded: false })
+  const continueButton = page.getByRole("button", { name: t("common.continue") })
+  await app.captureScreen("onboarding-pen-name")
+
+  await page.getByRole("textbox").fill("Wren")
+  await continueButton.click()
+  await page.getByRole("radio", { name: t("profile.archetypes.healer") }).click()
+  await app.captureScreen("onboarding-archetype")
+
+  await continueButton.click()
+  await page.getByRole("radio", { name: t("profile.paces.several_weekly") }).click()
+  await app.captureScreen("onboarding-pace")
+
+  await continueButton.click()
+  await expect(page.getByText(t("onboarding.ReminderTime.title"))).toBeVisible()
+  await app.captureScreen("onboarding-reminder-time")
+})
+
+test("onboarding with a long pen name", async ({ openApp, page, t }) => {
+  const app = await openApp({ isOnboarded: false })
+  const continueButton = page.getByRole("button", { name: t("common.continue") })
+
+  await page.getByRole("textbox").fill("Wilhelmina Montgomery-Whitworth")
+  await continueButton.click()
+  await page.getByText(t("validation.tooLong")).scrollIntoViewIfNeeded()
+  await app.captureScreen("onboarding-pen-name-invalid")
+
+  await page.getByRole("textbox").fill("Wilhelmina Montgomery-Whitmore")
+  await continueButton.click()
+  await expect(page.getByText(t("onboarding.Archetype.body"))).toBeVisible()
+  await app.captureScreen("onboarding-archetype-long-name")
+})

@@ -1,0 +1,71 @@
+import { expect, test } from "../support/fixtures"
+
+const CACHE_LIFETIME_MS = 72 * 60 * 60 * 1000
+
+test("settings", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("button", { name: t("settings.title") }).click()
+  await page.getByRole("switch", { name: t("reminders.label") }).click()
+  await app.captureScreen("settings")
+
+  for (const [name, label] of [
+    ["settings-pace", t("profile.pace")],
+    ["settings-appearance", t("settings.appearance")],
+    ["settings-language", t("settings.language")],
+  ] as const) {
+    await page.getByRole("button", { name: label }).click()
+    await expect(page.getByRole("radio").last()).toBeInViewport()
+    await app.captureScreen(name)
+    await page.getByRole("button", { name: t("common.close") }).click()
+  }
+
+  await page.getByText(/^Duskleaf \d/).scrollIntoViewIfNeeded()
+  await app.captureScreen("settings-end")
+
+  await page.getByRole("button", { name: t("settings.erase.label") }).click()
+  await expect(page.getByText(t("settings.erase.body"))).toBeVisible()
+  await app.captureScreen("settings-erase")
+})
+
+test("settings with notifications denied", async ({ openApp, page, t }) => {
+  const app = await openApp({ actions: ["toggleNotificationsDenied"] })
+  await page.getByRole("button", { name: t("settings.title") }).click()
+  await page.getByRole("switch", { name: t("reminders.label") }).click()
+  await expect(page.getByText(t("reminders.permissionDenied"))).toBeVisible()
+  await app.captureScreen("settings-notifications-denied")
+})
+
+test("subscription statuses", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("button", { name: t("settings.title") }).click()
+
+  for (const [status, action] of [
+    ["trial", "startTrial"],
+    ["grace", "enterGracePeriod"],
+    ["expired", "expireSubscription"],
+    ["active", "activateSubscription"],
+  ] as const) {
+    await app.runAction(action)
+    const statusLabel = t(`billing.subscription.statuses.${status}`)
+    await expect(page.getByText(statusLabel, { exact: true })).toBeVisible()
+    await app.captureScreen(`settings-subscription-${status}`)
+  }
+
+  await app.runAction("toggleBillingUnavailable")
+  await app.advanceClock(CACHE_LIFETIME_MS)
+  await expect(page.getByText(t("billing.subscription.statuses.stale"))).toBeVisible()
+  await app.captureScreen("settings-subscription-stale")
+})
+
+test("profile editor", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("button", { name: t("settings.title") }).click()
+  const editButton = page.getByRole("button", { name: t("settings.editProfile") })
+  await editButton.click()
+  await page.getByRole("textbox").fill("Wilhelmina Montgomery-Whitmore")
+  await app.captureScreen("profile-editor")
+
+  await page.getByRole("button", { name: t("common.save") }).click()
+  await expect(editButton).toBeVisible()
+  await app.captureScreen("settings-long-name")
+})

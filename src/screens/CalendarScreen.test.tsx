@@ -1,0 +1,103 @@
+import { act, screen } from "@testing-library/react-native"
+
+import { insertReading } from "@test/database"
+import { createTestDevice, openTab, pressButton, pressRadio, renderApp } from "@test/renderApp"
+
+async function openCalendar({ isPremium = true } = {}) {
+  const device = await createTestDevice({ isPremium })
+  await insertReading(device.database, { occurredAt: "2026-03-14T09:00:00Z" })
+  await renderApp(device)
+  await openTab("Calendar")
+  return device.services
+}
+
+it("starts the week on the device's first weekday", async () => {
+  await openCalendar()
+
+  const weekdays = await screen.findAllByText(/^(Su|Mo|Sa)$/, { includeHiddenElements: true })
+
+  expect(weekdays.map(weekday => weekday.props.children)).toEqual(["Su", "Mo", "Sa"])
+})
+
+it.each(["Thursday, January 7, New moon", "Friday, January 22, Full moon"])(
+  "marks %s",
+  async name => {
+    await openCalendar()
+
+    expect(await screen.findByRole("radio", { name })).toBeOnTheScreen()
+  },
+)
+
+it.each([
+  ["Previous month", "Tuesday, December 1"],
+  ["Next month", "Monday, February 1"],
+])("on %s, selects %s", async (buttonName, expected) => {
+  await openCalendar()
+
+  await pressButton(buttonName)
+
+  expect(await screen.findByRole("radio", { checked: true })).toHaveAccessibleName(expected)
+})
+
+it("jumps to a month of another year", async () => {
+  await openCalendar()
+
+  await pressButton("January 2027")
+  await pressButton("Previous year")
+  await pressRadio("March 2026, 1 reading")
+
+  expect(await screen.findByLabelText("Saturday, March 14, 1 reading")).toBeOnTheScreen()
+})
+
+it("returns to the current date on Today", async () => {
+  await openCalendar()
+  await pressButton("Previous month")
+
+  await pressButton("Today")
+
+  expect(await screen.findByLabelText("Today, Friday, January 8")).toBeChecked()
+})
+
+it("selects the new date at midnight", async () => {
+  const { clock } = await openCalendar()
+
+  await act(async () => clock.setTime(new Date(2027, 0, 9)))
+
+  expect(await screen.findByLabelText("Today, Saturday, January 9")).toBeChecked()
+})
+
+it("opens the editor on the selected date", async () => {
+  await openCalendar()
+  await pressRadio("Tuesday, January 5")
+
+  await pressButton("New reading on this day")
+
+  expect(await screen.findByText(/^Tue, Jan 5, /)).toBeOnTheScreen()
+})
+
+it("disables New reading on a future date", async () => {
+  await openCalendar()
+
+  await pressRadio("Saturday, January 9")
+
+  expect(await screen.findByRole("button", { name: /New reading/ })).toBeDisabled()
+})
+
+describe("on the free tier", () => {
+  it("draws sample dots in a month that has no readings", async () => {
+    await openCalendar({ isPremium: false })
+
+    const dots = await screen.findAllByTestId("reading-dot", { includeHiddenElements: true })
+
+    expect(dots).toHaveLength(15)
+  })
+
+  it("unlocks after a purchase", async () => {
+    await openCalendar({ isPremium: false })
+
+    await pressButton("Unlock")
+    await pressButton("Start 7 days free")
+
+    expect(await screen.findByRole("button", { name: "January 2027" })).toBeOnTheScreen()
+  })
+})
