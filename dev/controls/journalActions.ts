@@ -35,6 +35,7 @@ export async function seedJournal(
 ): Promise<void> {
   const { openSqlConnection, clock } = environment.services
   await completeOnboarding(environment)
+  await updateDevSettings({ isDatabaseOpenFailing: false, isDatabaseWriteFailing: false })
   const database = await openDatabase(openSqlConnection)
   try {
     await loadJournal(database, GUEST_OWNER_ID, clock.getNow())

@@ -12,7 +12,7 @@ import { clampDate } from "@/platform/clampDate"
 import { DayGrid } from "./DayGrid"
 
 const INPUT_CLASSES =
-  "min-h-13 grow rounded-control border border-border bg-background px-2 font-display text-[17px] text-foreground"
+  "min-h-11 rounded-control border border-border bg-background px-2 font-body-medium text-[14px] text-foreground"
 
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const { mode, title, value, minimumDate, maximumDate, onConfirm, onCancel } = props
@@ -25,7 +25,7 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const inputProps = {
     "aria-label": title,
     className: INPUT_CLASSES,
-    style: { colorScheme: theme },
+    style: { colorScheme: theme, flex: 1, minWidth: 0 },
   }
 
   return (
@@ -37,7 +37,7 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
       onConfirm={() => onConfirm(clampDate(new Date(`${date}T${time}`), minimumDate, maximumDate))}
       onClose={onCancel}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         {mode !== "time" && (
           <input
             {...inputProps}

@@ -7,7 +7,7 @@ import { useSqliteWorkerStatus } from "./sqliteWorker"
 
 const MESSAGES = {
   blocked: {
-    title: "Open in another tab",
+    title: "Already open in another tab",
     body: "The preview runs in one tab at a time. Close the other tab and it continues here.",
   },
   failed: {

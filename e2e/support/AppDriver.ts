@@ -14,7 +14,7 @@ export class AppDriver {
 
   async waitUntilStarted(): Promise<void> {
     await this.page.waitForFunction(
-      () => window.previewControls && document.getElementById("root")?.innerText,
+      () => window.previewControls && document.body.innerText.trim(),
       null,
       { timeout: 60_000 },
     )

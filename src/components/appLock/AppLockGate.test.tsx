@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { updateSettings } from "@/lib/settings/store"
 import { changeAppState } from "@test/appState"
+import { fillField, openNewReading } from "@test/editor"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
 
 const LOCK_TITLE = "Your journal is locked"
@@ -30,7 +31,7 @@ async function renderUnlockedApp() {
   return device
 }
 
-async function leaveAndReturn({ services }: TestDevice, seconds: number) {
+async function simulateBackgroundPeriod({ services }: TestDevice, seconds: number) {
   await changeAppState("background")
   await act(() => services.clock.advanceTime(seconds * 1000))
   await changeAppState("active")
@@ -88,24 +89,49 @@ it("covers the content in the background", async () => {
 })
 
 it("stays open after 59 seconds in the background", async () => {
-  await leaveAndReturn(await renderUnlockedApp(), 59)
+  await simulateBackgroundPeriod(await renderUnlockedApp(), 59)
 
   expect(screen.getByRole("button", HOME_BUTTON)).toBeOnTheScreen()
 })
 
 it("locks after a minute in the background", async () => {
-  await leaveAndReturn(await renderUnlockedApp(), 60)
+  await simulateBackgroundPeriod(await renderUnlockedApp(), 60)
 
   expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen()
 })
 
 it("stays locked after a short return to the background", async () => {
   const device = await renderUnlockedApp()
-  await leaveAndReturn(device, 60)
+  await simulateBackgroundPeriod(device, 60)
 
-  await leaveAndReturn(device, 1)
+  await simulateBackgroundPeriod(device, 1)
 
   expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen()
+})
+
+it("stays open after five minutes in the camera", async () => {
+  const device = await createLockedDevice()
+  jest.spyOn(device.services.photoPicker, "pickPhotos").mockReturnValue(new Promise(() => {}))
+  await renderApp(device)
+  await unlockApp(device)
+  await openNewReading()
+  await pressButton("Camera")
+  await waitFor(() => expect(device.services.photoPicker.pickPhotos).toHaveBeenCalled())
+
+  await simulateBackgroundPeriod(device, 300)
+
+  expect(screen.getByLabelText("Question")).toBeOnTheScreen()
+})
+
+it("keeps an open draft through locking and unlocking", async () => {
+  const device = await renderUnlockedApp()
+  await openNewReading()
+  await fillField("Question", "What am I avoiding?")
+
+  await simulateBackgroundPeriod(device, 60)
+  await unlockApp(device)
+
+  expect(screen.getByLabelText("Question")).toHaveDisplayValue("What am I avoiding?")
 })
 
 it("does not lock while the lock is off", async () => {
@@ -113,7 +139,7 @@ it("does not lock while the lock is off", async () => {
   device.services.deviceAuthentication.setRejecting(true)
   await renderApp(device)
 
-  await leaveAndReturn(device, 3600)
+  await simulateBackgroundPeriod(device, 3600)
 
   expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen()
 })

@@ -36,7 +36,7 @@ export function UnlockPrompt({ onUnlock }: UnlockPromptProps) {
           <Text variant="display" tone="onHero" isHeading className="text-center">
             {t("appLock.title")}
           </Text>
-          <Text tone="onHeroMuted" className="text-center">
+          <Text tone="onHeroMuted" className="px-8 text-center">
             {t(authentication.isError ? "appLock.promptFailed" : "appLock.body")}
           </Text>
         </View>
