@@ -3,11 +3,13 @@ import { screen, userEvent } from "@testing-library/react-native"
 import type { DeckContent } from "@/lib/decks/schema"
 import { listDecks } from "@/lib/decks/storage"
 import { insertDeck, insertDecks, insertReading } from "@test/database"
+import { fillField } from "@test/editor"
 import { GUEST_SCOPE } from "@test/factories"
 import {
   createTestDevice,
   openTab,
   pressButton,
+  pressRadio,
   renderApp,
   restartApp,
   type TestDevice,
@@ -26,10 +28,6 @@ async function openDecks(): Promise<void> {
   await openTab("Decks")
 }
 
-async function fillField(label: string, text: string): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(label), text)
-}
-
 async function startNewDeck(name: string): Promise<void> {
   await openDecks()
   await pressButton("Add a deck")
@@ -46,7 +44,7 @@ async function saveAndReadDeck(): Promise<DeckContent | undefined> {
 describe("a new deck", () => {
   it("stores a tarot deck's card system, majors-only count, notes and photo", async () => {
     await startNewDeck("Moss")
-    await userEvent.press(screen.getByRole("radio", { name: "Thoth" }))
+    await pressRadio("Thoth")
     await userEvent.press(screen.getByRole("switch", { name: "Major arcana only" }))
     await fillField("Notes", "A gift")
     await pressButton("Gallery")

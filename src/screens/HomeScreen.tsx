@@ -3,6 +3,8 @@ import { EmptyHome } from "@/components/home/EmptyHome"
 import { HomeHeader } from "@/components/home/HomeHeader"
 import { LatestReadings } from "@/components/home/LatestReadings"
 import { NewReadingAction } from "@/components/home/NewReadingAction"
+import { HomeSyncNotice } from "@/components/sync/HomeSyncNotice"
+import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -10,6 +12,7 @@ import { useLatestReadings } from "@/lib/readings/queries"
 
 export function HomeScreen() {
   const { data, isPending, isError, refetch } = useLatestReadings()
+  const refreshControl = useSyncRefreshControl()
 
   if (isPending) return <Screen />
 
@@ -25,14 +28,18 @@ export function HomeScreen() {
   const { readings, isJournalEmpty } = data
 
   return (
-    <ScrollScreen>
+    <ScrollScreen refreshControl={refreshControl}>
       <HomeHeader isJournalEmpty={isJournalEmpty} />
       <DailyMessagePanel />
       {readings.length === 0 ? (
-        <EmptyHome isJournalEmpty={isJournalEmpty} />
+        <>
+          <HomeSyncNotice />
+          <EmptyHome isJournalEmpty={isJournalEmpty} />
+        </>
       ) : (
         <>
           <NewReadingAction />
+          <HomeSyncNotice />
           <LatestReadings readings={readings} />
         </>
       )}

@@ -5,7 +5,14 @@ import { putRecords } from "@/lib/records/storage"
 import { changeAppState } from "@test/appState"
 import { insertReading } from "@test/database"
 import { subtractDaysFromNow } from "@test/factories"
-import { createTestDevice, openTab, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+import {
+  createTestDevice,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+  type TestDevice,
+} from "@test/renderApp"
 
 let device: TestDevice
 
@@ -16,7 +23,7 @@ async function openJournal(): Promise<void> {
 
 async function selectFilter(chipName: string, optionName: string): Promise<void> {
   await pressButton(chipName)
-  await userEvent.press(await screen.findByRole("radio", { name: optionName }))
+  await pressRadio(optionName)
 }
 
 async function waitUntilAbsent(text: string): Promise<void> {

@@ -5,6 +5,7 @@ import { DormantReadingNotice } from "@/components/readings/DormantReadingNotice
 import { ReadingActions } from "@/components/readings/ReadingActions"
 import { ReadingDetail } from "@/components/readings/ReadingDetail"
 import { UnavailableReading } from "@/components/readings/UnavailableReading"
+import { RecordSyncNotices } from "@/components/sync/RecordSyncNotices"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -32,6 +33,7 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
   return (
     <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}>
       {isDormant && <DormantReadingNotice />}
+      <RecordSyncNotices record={reading} onDelete={openDeleteDialog} />
       <ReadingDetail reading={reading} />
       {isDeleteDialogOpen && (
         <DeleteRecordDialog

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { insertDeck, insertReading } from "@test/database"
-import { createTestDevice, openTab, pressButton, renderApp } from "@test/renderApp"
+import { createTestDevice, openTab, pressButton, pressRadio, renderApp } from "@test/renderApp"
 
 beforeEach(async () => {
   const device = await createTestDevice()
@@ -28,7 +28,7 @@ it("filters by keyword on the free tier", async () => {
 
 it("filters by deck on the free tier", async () => {
   await pressButton("All decks")
-  await userEvent.press(await screen.findByRole("radio", { name: "Moss Tarot" }))
+  await pressRadio("Moss Tarot")
 
   await waitFor(() => expect(screen.queryByText("Stay or go?")).not.toBeOnTheScreen())
   expect(screen.getByText("Why now?")).toBeOnTheScreen()

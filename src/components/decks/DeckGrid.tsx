@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 import { useWindowDimensions, View } from "react-native"
 
+import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
 import type { Deck } from "@/lib/decks/schema"
 import { SCREEN_PADDING, useContentWidth, useListContentStyle } from "@/lib/theme/layout"
 
@@ -16,6 +17,7 @@ type DeckGridProps = { decks: Deck[]; emptyState: ReactElement }
 
 export function DeckGrid({ decks, emptyState }: DeckGridProps) {
   const contentStyle = useListContentStyle()
+  const refreshControl = useSyncRefreshControl()
   const { fontScale } = useWindowDimensions()
   const gridWidth = useContentWidth() + 2 * TILE_MARGIN
   const columnCount = Math.max(
@@ -34,6 +36,7 @@ export function DeckGrid({ decks, emptyState }: DeckGridProps) {
           <DeckTile deck={item} coverHeight={coverHeight} />
         </View>
       )}
+      refreshControl={refreshControl}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { DormantBanner } from "@/components/journal/DormantBanner"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { NewReadingAction } from "./NewReadingAction"
 
@@ -11,16 +12,21 @@ type EmptyHomeProps = { isJournalEmpty: boolean }
 /** Also shown when the journal has readings but all of them are dormant. */
 export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
   const { t } = useTranslation()
+  // After the illustration, the action would be outside a short screen's viewport.
+  const isActionFirst = useIsShortScreen()
 
   return (
-    <EmptyState
-      illustration={<DecorativeCardFan cardWidth={76} />}
-      title={t(isJournalEmpty ? "home.empty.title" : "home.empty.dormantTitle")}
-      body={t("home.empty.body")}
-      className="gap-4 py-0"
-    >
-      <NewReadingAction />
-      <DormantBanner />
-    </EmptyState>
+    <>
+      {isActionFirst && <NewReadingAction />}
+      <EmptyState
+        illustration={<DecorativeCardFan cardWidth={76} />}
+        title={t(isJournalEmpty ? "home.empty.title" : "home.empty.dormantTitle")}
+        body={t("home.empty.body")}
+        className="gap-4 py-0"
+      >
+        {!isActionFirst && <NewReadingAction />}
+        <DormantBanner />
+      </EmptyState>
+    </>
   )
 }

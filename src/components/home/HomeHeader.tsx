@@ -23,19 +23,19 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
   const greetingKey = isJournalEmpty ? "welcome" : getDayPeriod(now)
 
   return (
-    <View className="flex-row items-center gap-2 pt-3">
-      <View className="flex-1 gap-1">
-        <MoonCaption date={now} dateLabel={formatDate(now, "weekdayDayMonth")} />
-        <Text variant="title" isHeading className="text-[26px] leading-[33px]">
+    <View className="pt-3">
+      <MoonCaption date={now} dateLabel={formatDate(now, "weekdayDayMonth")} />
+      <View className="flex-row items-center gap-2">
+        <Text variant="title" isHeading className="flex-1 py-1 text-[26px] leading-[33px]">
           {t(`home.greetings.${greetingKey}`, { penName })}
         </Text>
+        <IconButton
+          icon={Settings}
+          variant="filled"
+          label={t("home.settings")}
+          onPress={() => navigation.navigate("Settings")}
+        />
       </View>
-      <IconButton
-        icon={Settings}
-        variant="filled"
-        label={t("home.settings")}
-        onPress={() => navigation.navigate("Settings")}
-      />
     </View>
   )
 }

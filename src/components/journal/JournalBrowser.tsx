@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react"
 import { View } from "react-native"
 
 import { PagedReadingList, type PagedReadingListRef } from "@/components/readings/PagedReadingList"
+import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { useFeatureAccess } from "@/lib/billing/gates"
 import type { DeckFilter } from "@/lib/readings/filters"
@@ -25,6 +26,7 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   const type = hasTypeFilter ? selectedType : null
   const hasFilters = searchText !== "" || deck !== null || type !== null
   const query = useFilteredReadings({ searchText, deck, type })
+  const refreshControl = useSyncRefreshControl()
   const listRef = useRef<PagedReadingListRef>(null)
 
   useEffect(() => {
@@ -43,6 +45,7 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
       <PagedReadingList
         ref={listRef}
         query={query}
+        refreshControl={refreshControl}
         hasMonthHeadings
         // Above the keyboard, the banner would take the space of the first result.
         header={hasFilters ? undefined : <DormantBanner className="mb-2" />}

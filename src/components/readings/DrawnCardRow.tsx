@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native"
 import { CardFace } from "@/components/cards/CardFace"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { formatCardLabel } from "@/lib/cardPicker/labels"
 import { joinLabels } from "@/lib/readings/labels"
 
 import type { SpreadCard } from "./spread/useSpreadCards"
@@ -35,9 +36,7 @@ export function DrawnCardRow({ card, hasNumber, tag }: DrawnCardRowProps) {
               {caption}
             </Text>
           )}
-          <Text variant="subheading">
-            {card.reversed ? t("common.reversedCard", { name: card.name }) : card.name}
-          </Text>
+          <Text variant="subheading">{formatCardLabel(card, t)}</Text>
           {card.secondDeckName !== null && (
             <Text variant="bodySmall" tone="muted">
               {card.secondDeckName}

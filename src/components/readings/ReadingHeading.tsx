@@ -26,7 +26,7 @@ export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
         dateLabel={formatRelativeDateTime(getRecordedTime(content))}
       />
       <Text
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}
         isHeading
         selectable
       >

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from "react"
-import { View } from "react-native"
+import { View, type ScrollViewProps } from "react-native"
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -14,7 +14,7 @@ import { Screen } from "./Screen"
 /** In points below the caret: enough for the field's padding and its error message. */
 const CARET_MARGIN = 48
 
-type ScrollScreenProps = {
+type ScrollScreenProps = Pick<ScrollViewProps, "refreshControl"> & {
   children: ReactNode
   header?: ReactNode
   /** Fixed below the content, and above the keyboard while that is open. */
@@ -28,6 +28,7 @@ export function ScrollScreen({
   header,
   footer,
   scrollRef,
+  refreshControl,
   className,
 }: ScrollScreenProps) {
   const bottomInset = useBottomInset()
@@ -37,6 +38,7 @@ export function ScrollScreen({
     <Screen header={header} isPadded={false}>
       <KeyboardAwareScrollView
         ref={scrollRef}
+        refreshControl={refreshControl}
         bottomOffset={CARET_MARGIN + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -38,3 +38,15 @@ export async function saveDeck(
   }
   return writeLocalChange(database, change, scope)
 }
+
+/** Like `saveDeck`, but a conflict copy becomes an ordinary deck: see `isConflictCopy`. */
+export function saveAndKeepDeck(
+  database: Database,
+  edit: RecordEdit<DeckContent>,
+  scope: WriteScope,
+): Promise<Deck> {
+  const baseVersion = edit.baseVersion?.conflictSourceId
+    ? { ...edit.baseVersion, conflictSourceId: edit.id }
+    : edit.baseVersion
+  return saveDeck(database, { ...edit, baseVersion }, scope)
+}

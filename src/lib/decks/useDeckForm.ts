@@ -9,7 +9,7 @@ import { useDraft, type DraftControls } from "@/lib/drafts/useDraft"
 import { deckFormSchema, type DeckFormValues } from "./form"
 import { useDecks } from "./queries"
 import type { Deck, DeckContent } from "./schema"
-import { saveDeck } from "./storage"
+import { saveAndKeepDeck } from "./storage"
 
 export type DeckForm = UseFormReturn<DeckFormValues, unknown, DeckContent>
 
@@ -35,7 +35,7 @@ export function useDeckForm(
     resolver: zodResolver(deckFormSchema),
     mode: "onChange",
   })
-  const draft = useDraft({ session, form, saveRecord: saveDeck, onSaved })
+  const draft = useDraft({ session, form, saveRecord: saveAndKeepDeck, onSaved })
 
   // The tier or the deck count can change while a draft is open or stored.
   function saveWithinLimit(content: DeckContent): void {

@@ -28,6 +28,14 @@ describe("findSearchExcerpt", () => {
     expect(findSearchExcerpt(content, "Which harbour?", "harbour")).toBeNull()
   })
 
+  it("returns the end of a title that the row truncates before the match", () => {
+    const question = "What do I need to understand before I move to the harbour?"
+
+    expect(findSearchExcerpt(buildReadingContent({ question }), question, "harbour")).toBe(
+      "…move to the harbour?",
+    )
+  })
+
   it("returns the line of the term that the title lacks", () => {
     const content = buildReadingContent({ question: "Which harbour?", notes: "A harbour\nA ferry" })
 

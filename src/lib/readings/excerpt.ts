@@ -8,6 +8,8 @@ const WORD_PATTERN = /([\p{L}\p{N}][\p{L}\p{N}\p{M}]*)/u
 /** A token is a word or the separator between two words. */
 const LEADING_TOKEN_COUNT = 6
 const EXCERPT_TOKEN_COUNT = 80
+/** In characters: about what a row shows of its title before truncating it. */
+const VISIBLE_TITLE_LENGTH = 36
 
 type TextSegment = { text: string; isMatch: boolean }
 
@@ -20,7 +22,8 @@ export function findSearchExcerpt(
   title: string,
   searchText: string,
 ): string | null {
-  const terms = splitFoldedWords(searchText).filter(term => !matchesAnyTerm(title, [term]))
+  const visibleTitle = title.slice(0, VISIBLE_TITLE_LENGTH)
+  const terms = splitFoldedWords(searchText).filter(term => !matchesAnyTerm(visibleTitle, [term]))
   if (terms.length === 0) return null
 
   const lines = listSearchableTexts(content).flatMap(text => text.split("\n"))

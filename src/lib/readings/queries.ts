@@ -12,19 +12,12 @@ import type { Database } from "@/lib/database/createDatabase"
 import { useJournalAccess, useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
 import type { JournalScope } from "@/lib/journal/scope"
 import { deleteRecord } from "@/lib/records/deletion"
-import type { RecordEdit } from "@/lib/records/metadata"
 
 import { listDeckFilters } from "./deckFilters"
 import type { DeckFilter, ReadingFilters } from "./filters"
 import type { PageCursor, PageRequest, ReadingPage } from "./paging"
-import type { Reading, ReadingContent } from "./schema"
-import {
-  findReading,
-  listReadings,
-  loadLatestReadings,
-  saveReading,
-  type LatestReadings,
-} from "./storage"
+import type { Reading } from "./schema"
+import { findReading, listReadings, loadLatestReadings, type LatestReadings } from "./storage"
 import { countDormantReadings, isReadingDormant } from "./visibility"
 
 /** `searchText` is the text that produced `readings`, which lags behind the search field. */
@@ -32,10 +25,6 @@ type ReadingResults = { readings: Reading[]; searchText?: string }
 type ResultPage = ReadingPage & ReadingResults
 
 export type ReadingPagesQuery = UseInfiniteQueryResult<ReadingResults>
-
-export function useReading(id: string): UseQueryResult<Reading | null> {
-  return useJournalQuery(["reading", id], (database, scope) => findReading(database, id, scope))
-}
 
 export function useReadingWithDormancy(
   id: string,
@@ -82,10 +71,6 @@ export function useDeckFilters(): UseQueryResult<DeckFilter[]> {
 
 export function useDormantCount(): UseQueryResult<number> {
   return useJournalQuery(["dormantCount"], countDormantReadings)
-}
-
-export function useSaveReading(): UseMutationResult<Reading, Error, RecordEdit<ReadingContent>> {
-  return useJournalMutation(saveReading)
 }
 
 export function useDeleteReading(): UseMutationResult<void, Error, Reading> {

@@ -7,6 +7,12 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 export const SCREEN_PADDING = 20
 /** In points; equal to `--container-content` in global.css. */
 const MAX_CONTENT_WIDTH = 640
+/** In points. Phones without a home button are taller than this. */
+const MAX_SHORT_SCREEN_HEIGHT = 760
+
+export function useIsShortScreen(): boolean {
+  return useSafeAreaFrame().height <= MAX_SHORT_SCREEN_HEIGHT
+}
 
 /** The bottom safe-area inset, or 0 on a tab screen, where the tab bar covers it. */
 export function useBottomInset(): number {

@@ -9,6 +9,7 @@ import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { EditorHeader } from "@/components/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
 import { DeleteRecordDialog } from "@/components/journal/DeleteRecordDialog"
+import { RecordSyncNotices } from "@/components/sync/RecordSyncNotices"
 import { Button } from "@/components/ui/Button"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { DeckFormValues } from "@/lib/decks/form"
@@ -38,6 +39,7 @@ export function DeckEditor({ session, onSaved }: DeckEditorProps) {
       className="gap-4.5"
     >
       {session.isRestored && <RestoredDraftNotice />}
+      {storedDeck && <RecordSyncNotices record={storedDeck} onDelete={openDeleteDialog} />}
       {storedDeck && (
         <View className="overflow-hidden rounded-panel">
           <DeckCover content={storedDeck.content} height={164} />

@@ -26,7 +26,7 @@ export const journal: Translations["journal"] = {
   },
   empty: {
     title: "Hier sammeln sich deine Legungen",
-    body: "Schreib eine auf und finde sie über jedes Wort, jede Karte und jedes Deck wieder.",
+    body: "Schreib eine auf und finde sie per Wort, Karte oder Deck wieder.",
     action: "Legung festhalten",
   },
   conflictCopy: "Konfliktkopie",

@@ -18,7 +18,7 @@ export const reading: Translations["reading"] = {
   cardNumber: "Karte {{number}}",
   deletion: {
     title: "Diese Legung löschen?",
-    body: "Ihre Karten, Texte und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.",
+    body: "Karten, Texte und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.",
     confirm: "Legung löschen",
     success: "Legung gelöscht",
   },
