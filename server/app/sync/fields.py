@@ -3,13 +3,9 @@
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AwareDatetime, BeforeValidator, ConfigDict, Field, PlainSerializer
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, WithJsonSchema
 
 from app.schemas import ApiModel
-
-# One day inside datetime's range, so that conversion to UTC cannot overflow.
-MIN_TIMESTAMP = datetime(1, 1, 2, tzinfo=UTC)
-MAX_TIMESTAMP = datetime(9999, 12, 31, tzinfo=UTC)
 
 
 class RecordModel(ApiModel):
@@ -26,26 +22,33 @@ def _sanitize_text(value: object) -> object:
     return remove_invalid_characters(value) if isinstance(value, str) else value
 
 
-def _parse_timestamp(value: object) -> object:
-    return datetime.fromisoformat(value) if isinstance(value, str) else value
-
-
-def _parse_date(value: object) -> object:
-    return date.fromisoformat(value) if isinstance(value, str) else value
-
-
-def _format_timestamp(timestamp: datetime) -> str:
+def format_timestamp(timestamp: datetime) -> str:
     """Match JavaScript's toISOString, so that the app receives the string that it sent."""
     return timestamp.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def _normalize_timestamp(value: str) -> str:
+    timestamp = datetime.fromisoformat(value)
+    if timestamp.tzinfo is None:
+        raise ValueError("the timestamp has no UTC offset")
+    try:
+        return format_timestamp(timestamp)
+    except OverflowError as error:
+        raise ValueError("the timestamp's year in UTC is outside 1 to 9999") from error
+
+
+def _normalize_date(value: str) -> str:
+    return date.fromisoformat(value).isoformat()
+
+
 Sanitized = BeforeValidator(_sanitize_text)
 
-# Pydantic's own parser would read a number, or a string such as "2024", as Unix time.
-CalendarDate = Annotated[date, Field(strict=True), BeforeValidator(_parse_date)]
+CalendarDate = Annotated[
+    str, AfterValidator(_normalize_date), WithJsonSchema({"type": "string", "format": "date"})
+]
+# Always in UTC and of fixed width, so string order is chronological order.
 Timestamp = Annotated[
-    AwareDatetime,
-    Field(strict=True, ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),
-    BeforeValidator(_parse_timestamp),
-    PlainSerializer(_format_timestamp),
+    str,
+    AfterValidator(_normalize_timestamp),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

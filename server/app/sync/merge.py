@@ -10,6 +10,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID, uuid5
 
+from app.sync.fields import format_timestamp
 from app.sync.records import SyncRecord
 
 
@@ -84,9 +85,10 @@ def _supersede_ancestors(state: MergeState, incoming: SyncRecord, now: datetime)
         state.mutation_log.add(Mutation(incoming.id, ancestor_id))
         copy = state.records.get(get_conflict_copy_id(incoming.id, ancestor_id))
         if copy is not None and copy.mutation_id == ancestor_id:
+            deleted_at = format_timestamp(now)
             tombstone_fields = {
                 "mutation_id": uuid5(copy.id, "tombstone"),
-                "updated_at": max(now, copy.updated_at),
-                "deleted_at": now,
+                "updated_at": max(deleted_at, copy.updated_at),
+                "deleted_at": deleted_at,
             }
             state.store_record(copy.model_copy(update=tombstone_fields))

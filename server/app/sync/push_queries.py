@@ -29,7 +29,7 @@ from app.sync.records import SyncRecord, record_adapter
 
 TOMBSTONE_CONTENT_RETENTION = timedelta(days=30)
 
-# Building a statement costs as much as running it, so those of every push are built once.
+# The statements that every push runs are built once, at import.
 LOCK_USER = (
     select(CURRENT_EPOCH, User.latest_revision)
     .where(User.id == bindparam("user_id"))
@@ -39,7 +39,7 @@ SELECT_DOCUMENTS = select(StoredRecord.document).where(
     StoredRecord.user_id == bindparam("user_id"),
     StoredRecord.id == any_(bindparam("record_ids", type_=ARRAY(Uuid))),
 )
-# One array per column: PostgreSQL takes half as long as with one execution per row.
+# One array per column, so that a whole batch is a single execution.
 RECORD_ROWS = select(
     bindparam("owner_id", type_=Uuid),
     func.unnest(bindparam("ids", type_=ARRAY(Uuid))),
@@ -132,4 +132,4 @@ def _get_content_expiry(record: SyncRecord, now: datetime) -> datetime | None:
     if record.deleted_at is None or record.content is None:
         return None
     # A device clock in the future must not extend the retention.
-    return min(record.deleted_at, now) + TOMBSTONE_CONTENT_RETENTION
+    return min(datetime.fromisoformat(record.deleted_at), now) + TOMBSTONE_CONTENT_RETENTION
