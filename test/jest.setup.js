@@ -29,4 +29,8 @@ jest.mock("expo-crypto", () => {
   }
 })
 // Metro compiles global.css, so Jest has no theme variables.
-jest.mock("uniwind", () => ({ ...jest.requireActual("uniwind"), useCSSVariable: () => "#808080" }))
+jest.mock("uniwind", () => {
+  const uniwind = jest.requireActual("uniwind")
+  uniwind.Uniwind.getCSSVariable = () => "#808080"
+  return { ...uniwind, useCSSVariable: () => "#808080" }
+})

@@ -19,6 +19,7 @@ type CardSvgOptions = {
   width: number
   getColor: (token: ColorToken) => string
   cardSystem?: CardSystem | null
+  isLabelHidden?: boolean
 }
 
 function renderPath(
@@ -37,9 +38,9 @@ function renderLabel({ text, centerY, fontSize }: CardLabel, color: string): str
 /** A face as inline SVG for an HTML document. Its text inherits the surrounding font family. */
 export function renderCardSvg(
   card: FaceCard,
-  { width, getColor, cardSystem = null }: CardSvgOptions,
+  { width, getColor, cardSystem = null, isLabelHidden }: CardSvgOptions,
 ): string {
-  const detail = getFaceDetail(width)
+  const detail = getFaceDetail(width, isLabelHidden)
   const { hue, paths } = buildCardArt(card, detail)
   const labels = detail === "labelled" ? buildCardLabels(card, cardSystem) : []
   const colors = { gold: getColor("gold"), edge: getColor(`${hue}-edge`) }

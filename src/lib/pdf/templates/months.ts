@@ -9,7 +9,7 @@ import { markup, type Markup } from "./markup"
 import { renderMoonRow } from "./moon"
 import { renderReading } from "./reading"
 
-/** Each month starts a new page. */
+/** A month does not start a new page, which would leave a sparse journal mostly blank. */
 export function renderMonths(contents: ReadingContent[], context: TemplateContext): Markup[] {
   const contentsByMonth = new Map<string, ReadingContent[]>()
   for (const content of contents) {

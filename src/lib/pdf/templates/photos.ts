@@ -6,7 +6,7 @@ import { markup, type Markup } from "./markup"
 
 const MAX_ROW_PHOTO_COUNT = 3
 /** In CSS pixels. */
-const MAX_ROW_HEIGHT = 240
+const MAX_ROW_HEIGHT = 220
 
 export function renderPhotos(photos: Photo[], { photosById }: TemplateContext): Markup[] {
   const images = photos.flatMap(photo => photosById.get(photo.id) ?? [])

@@ -11,7 +11,7 @@ import type { TemplateContext } from "../schema"
 import { markup, type Markup } from "./markup"
 
 /** In CSS pixels. */
-const CARD_WIDTHS = { row: 100, grid: 84, celticCross: 58 }
+const CARD_WIDTHS = { single: 84, row: 88, grid: 80, celticCross: 58 }
 
 /** Returns blocks, between which a page may break. */
 export function renderSpread(content: ReadingContent, context: TemplateContext): Markup[] {
@@ -29,7 +29,8 @@ export function renderSpread(content: ReadingContent, context: TemplateContext):
   }
   if (cards.length > 1) return renderRows(cards, CARD_WIDTHS[layout], context)
   return cards.map(
-    card => markup`<div class="margin-card">${renderFigure(card, CARD_WIDTHS.row, context)}</div>`,
+    card =>
+      markup`<div class="margin-card">${renderFigure(card, CARD_WIDTHS.single, context)}</div>`,
   )
 }
 
@@ -67,8 +68,9 @@ function renderFigure(card: ResolvedCard, width: number, context: TemplateContex
   </figure>`
 }
 
+/** The name is in the caption, where it is larger and never shortened. */
 function renderFace(card: ResolvedCard, width: number, { getColor }: TemplateContext): Markup {
-  return { html: renderCardSvg(card, { width, getColor, cardSystem: card.cardSystem }) }
+  return { html: renderCardSvg(card, { width, getColor, isLabelHidden: true }) }
 }
 
 function renderCaption(card: ResolvedCard, { t }: TemplateContext): Markup {

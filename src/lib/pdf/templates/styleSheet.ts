@@ -41,17 +41,18 @@ const COVER_RULES = `
 h1 { margin: 12px 0; font: 500 60px/1.12 Fraunces, serif; color: var(--on-hero) }
 .period { font: italic 400 26px/1.3 Fraunces, serif; color: var(--gold) }
 .card-fan { display: grid; justify-content: center; padding-bottom: 48px }
-.card-fan svg { grid-area: 1 / 1 }
+.card-fan svg { grid-area: 1 / 1; font-family: Fraunces, serif }
 .card-fan svg:nth-child(1) { z-index: 1 }
 .card-fan svg:nth-child(2) { transform: translate(-140px, 20px) rotate(-10deg) scale(0.9) }
 .card-fan svg:nth-child(3) { transform: translate(140px, 20px) rotate(10deg) scale(0.9) }`
 
 const MONTH_RULES = `
-.month { break-before: page }
-.page-header { margin-bottom: 28px; padding: 8px 0 14px; border-bottom: 1px solid var(--moon-outline); text-align: center }
+.cover + .month { break-before: page }
+.month + .month { margin-top: 48px }
+.page-header { margin-bottom: 24px; padding: 4px 0 12px; border-bottom: 1px solid var(--moon-outline); text-align: center }
 .page-header .moon-row { margin-bottom: 10px }
-h2 { font: 500 46px/1.25 Fraunces, serif; text-transform: capitalize }
-.days { display: flex; justify-content: space-between; margin-top: 18px; font-size: 8.5px; line-height: 17px; color: var(--print-ink-muted) }
+h2 { font: 500 42px/1.25 Fraunces, serif; text-transform: capitalize }
+.days { display: flex; justify-content: space-between; margin-top: 14px; font-size: 8.5px; line-height: 17px; color: var(--print-ink-muted) }
 .days > * { width: 17px; border-radius: 50% }
 .days b { background: var(--gold); color: var(--on-gold) }`
 
@@ -59,7 +60,7 @@ h2 { font: 500 46px/1.25 Fraunces, serif; text-transform: capitalize }
 const READING_RULES = `
 article { break-inside: avoid }
 article::after { content: ""; display: block; clear: both }
-article + article { margin-top: 26px; padding-top: 24px; border-top: 1px solid var(--print-rule) }
+article + article { margin-top: 22px; padding-top: 22px; border-top: 1px solid var(--print-rule) }
 .reading-header { display: flex; gap: 32px; padding-bottom: 2px }
 .date { flex: none; width: 100px; font-size: 10px; line-height: 16px; color: var(--print-ink-muted); text-align: center }
 .date b { display: block; font: 500 44px/50px Fraunces, serif; color: var(--print-accent) }
@@ -79,10 +80,10 @@ h3.long { font-size: 16px; line-height: 22px }
 .photo-row img { width: 100%; border-radius: 4px }`
 
 const SPREAD_RULES = `
-.margin-card { float: left; padding-top: 16px; break-inside: avoid }
+.margin-card { float: left; padding: 12px 8px 0; break-inside: avoid }
 .card-row { padding: 4px 0 }
-.card-row > div { display: flex; gap: 14px }
-figcaption { margin-top: 7px; text-align: center }
+.card-row > div { display: flex; gap: 20px }
+figcaption { margin: 7px -8px 0; text-align: center }
 .position { font-size: 9.5px; line-height: 13px; color: var(--print-ink-muted) }
 .card-name { font: 500 12px/16px Fraunces, serif }
 .details { font: italic 400 11px/14px Fraunces, serif; color: var(--print-ink-muted) }

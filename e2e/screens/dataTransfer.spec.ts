@@ -1,0 +1,103 @@
+import type { Page } from "@playwright/test"
+
+import type { AppDriver } from "../support/AppDriver"
+import { DataTransferDriver } from "../support/DataTransferDriver"
+import { expect, test } from "../support/fixtures"
+
+async function captureState(app: AppDriver, name: string, text: string): Promise<void> {
+  await expect(app.page.getByText(text)).toBeVisible()
+  await app.captureScreen(`export-${name}`)
+}
+
+/** Makes every later read of a font, a photo or a picked file wait forever. */
+function suspendFileReads(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    Response.prototype.arrayBuffer = () => new Promise(() => {})
+    Blob.prototype.arrayBuffer = () => new Promise(() => {})
+  })
+}
+
+function deletePhotoFiles(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    const cache = await caches.open("photos")
+    for (const request of await cache.keys()) await cache.delete(request)
+  })
+}
+
+test("PDF", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const driver = new DataTransferDriver(app, t)
+  await driver.openScreen()
+  await captureState(app, "menu", t("exporting.pdf.body"))
+
+  await driver.getButton(t("exporting.pdf.create")).click()
+  await captureState(app, "pdf-volumes", t("exporting.pdf.wholeJournal"))
+
+  await driver.getButton(t("exporting.pdf.wholeJournal")).click()
+  await captureState(app, "pdf-ready", t("exporting.pdf.readyTitle"))
+
+  await driver.getButton(t("common.close")).click()
+  await suspendFileReads(page)
+  await driver.getButton(t("exporting.pdf.create")).click()
+  await driver.getButton(t("exporting.pdf.wholeJournal")).click()
+  await captureState(app, "pdf-progress", t("exporting.pdf.progress"))
+})
+
+test("PDF of a large journal", async ({ openApp, t }) => {
+  const app = await openApp({ journal: "fiveYears" })
+  const driver = new DataTransferDriver(app, t)
+  await driver.openScreen()
+
+  await driver.getButton(t("exporting.pdf.create")).click()
+  await captureState(app, "pdf-large-journal", t("exporting.pdf.largeJournal"))
+})
+
+test("backup and restore", async ({ openApp, openSecondPhone, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const source = new DataTransferDriver(app, t)
+  await source.saveReadingWithPhoto("Should I move?")
+  await source.getButton(t("common.back")).click()
+  await source.openScreen()
+  await source.getButton(t("exporting.backup.label")).click()
+  await captureState(app, "backup-ready", t("exporting.backup.readyTitle"))
+
+  await source.getButton(t("common.close")).click()
+  await deletePhotoFiles(page)
+  await source.getButton(t("exporting.backup.label")).click()
+  await captureState(app, "backup-missing-photo", t("exporting.backup.readyTitle"))
+
+  const archive = await source.downloadResult()
+  await source.pickBackup(archive)
+  await captureState(app, "restore-review", t("exporting.restore.reviewBody"))
+
+  await source.getButton(t("exporting.restore.confirm")).click()
+  await captureState(app, "restore-unchanged", t("exporting.restore.unchangedTitle"))
+
+  const secondPhone = await openSecondPhone()
+  const target = new DataTransferDriver(secondPhone, t)
+  await target.openScreen()
+  await target.pickBackup(archive)
+  await secondPhone.page.getByText(t("exporting.restore.reviewBody")).waitFor()
+  await secondPhone.runAction("toggleDatabaseWriteFailure")
+  await target.getButton(t("exporting.restore.confirm")).click()
+  await captureState(secondPhone, "restore-failure", t("exporting.restore.failure"))
+
+  await secondPhone.runAction("toggleDatabaseWriteFailure")
+  await target.getButton(t("common.retry")).click()
+  await captureState(secondPhone, "restore-result", t("exporting.restore.resultTitle"))
+})
+
+test("an empty journal and a refused file", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const driver = new DataTransferDriver(app, t)
+  await driver.openScreen()
+  await captureState(app, "menu-empty", t("exporting.pdf.emptyBody"))
+
+  await driver.pickBackup(Buffer.alloc(100))
+  await captureState(app, "restore-refusal", t("exporting.refusals.not_a_backup.title"))
+
+  await driver.getButton(t("common.close")).click()
+  await suspendFileReads(page)
+  await driver.pickBackup(Buffer.alloc(100))
+  await captureState(app, "restore-validation", t("exporting.restore.validation"))
+})

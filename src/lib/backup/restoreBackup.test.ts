@@ -1,0 +1,256 @@
+import { v5 as createNameUuid } from "uuid"
+
+import { listReadings } from "@/lib/readings/storage"
+import { deleteRecord } from "@/lib/records/deletion"
+import { findRecord, putRecords } from "@/lib/records/storage"
+import { storeReceivedRecords } from "@/lib/sync/receivedRecords"
+import { convertToSyncRecord } from "@/lib/sync/recordConversion"
+import {
+  createArchive,
+  createStorageDevice,
+  editJournalText,
+  restoreArchive,
+  storePhoto,
+  type StorageDevice,
+} from "@test/backup"
+import { editReading, insertDeck, insertReading } from "@test/database"
+import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
+
+const USER_ID = "7d0c2f5e-3b1a-4c8e-9f6d-2a4b6c8d0e1f"
+const SIGNED_IN = { scope: { ...GUEST_SCOPE, userId: USER_ID } }
+const NO_ADDITIONS = { readingCount: 0, deckCount: 0, photoCount: 0 }
+
+let device: StorageDevice
+let emptyDevice: StorageDevice
+
+beforeEach(async () => {
+  device = await createStorageDevice()
+  emptyDevice = await createStorageDevice()
+})
+
+describe("an absent record", () => {
+  it("keeps its version and is queued for the signed-in account", async () => {
+    const firstVersion = await insertReading(device.database)
+    const reading = await editReading(device.database, firstVersion, { notes: "Edited" })
+
+    await restoreArchive(emptyDevice, (await createArchive(device)).bytes, SIGNED_IN)
+
+    expect(await findRecord(emptyDevice.database, reading.id)).toMatchObject({
+      mutationId: reading.mutationId,
+      ancestorMutationIds: [firstVersion.mutationId],
+      updatedAt: "2027-01-08T09:00:00.001Z",
+      ownerId: USER_ID,
+      syncState: "pending",
+    })
+  })
+
+  it("is added only once", async () => {
+    await insertReading(device.database, { photos: [await storePhoto(device)] })
+    const { bytes } = await createArchive(device)
+    await restoreArchive(emptyDevice, bytes)
+
+    expect(await restoreArchive(emptyDevice, bytes)).toMatchObject(NO_ADDITIONS)
+  })
+
+  it("is added beyond the free tier's limits, and counted if it is dormant", async () => {
+    for (let index = 0; index < 6; index++) await insertDeck(device.database)
+    for (let index = 0; index < 6; index++) await insertReading(device.database)
+    await insertReading(device.database, { occurredAt: subtractDaysFromNow(31) })
+
+    const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
+
+    expect(summary).toMatchObject({ readingCount: 7, deckCount: 6, dormantCount: 1 })
+  })
+
+  it("loses markup that the editor cannot write", async () => {
+    const { id } = await insertReading(device.database, { interpretation: "<p>Rest</p>" })
+    const { bytes } = await createArchive(device)
+    const addMarkup = (text: string) => text.replace("<p>", "<p onclick=run()><img src=x>")
+
+    await restoreArchive(emptyDevice, editJournalText(bytes, addMarkup))
+
+    const record = await findRecord(emptyDevice.database, id)
+    expect(record?.content).toMatchObject({ interpretation: "<p>Rest</p>" })
+  })
+})
+
+describe("a live record", () => {
+  it("keeps an edit made after the backup", async () => {
+    const reading = await insertReading(device.database)
+    const { bytes } = await createArchive(device)
+    const editedReading = await editReading(device.database, reading, { notes: "Later" })
+
+    await restoreArchive(device, bytes)
+
+    expect(await findRecord(device.database, reading.id)).toEqual(editedReading)
+  })
+
+  it("is not replaced by a newer version in the backup", async () => {
+    const reading = await insertReading(device.database)
+    await putRecords(emptyDevice.database, [reading])
+    await editReading(device.database, reading, { photos: [await storePhoto(device)] })
+
+    const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
+
+    expect(summary).toMatchObject(NO_ADDITIONS)
+    expect(await findRecord(emptyDevice.database, reading.id)).toEqual(reading)
+  })
+
+  it("stays when the backup lacks it", async () => {
+    const reading = await insertReading(device.database)
+
+    await restoreArchive(device, (await createArchive(emptyDevice)).bytes)
+
+    expect(await findRecord(device.database, reading.id)).toEqual(reading)
+  })
+})
+
+describe("a deleted record", () => {
+  it("comes back as its owner's local write over the tombstone", async () => {
+    const reading = await insertReading(device.database, { notes: "Keep" }, { userId: USER_ID })
+    const { bytes } = await createArchive(device)
+    await deleteRecord(device.database, reading, GUEST_SCOPE)
+    const tombstone = (await findRecord(device.database, reading.id))!
+    await putRecords(device.database, [{ ...tombstone, syncState: "synced", content: null }])
+
+    await restoreArchive(device, bytes)
+
+    expect(await findRecord(device.database, reading.id)).toMatchObject({
+      deletedAt: null,
+      ancestorMutationIds: [reading.mutationId, tombstone.mutationId],
+      updatedAt: "2027-01-08T09:00:00.002Z",
+      ownerId: USER_ID,
+      syncState: "pending",
+      content: { notes: "Keep" },
+    })
+  })
+})
+
+describe("a record that exists under a hidden owner", () => {
+  it("is copied to the id uuid5(id, ownerId)", async () => {
+    const reading = await insertReading(device.database)
+
+    await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
+
+    const { readings } = await listReadings(device.database, {}, GUEST_SCOPE)
+    const id = createNameUuid(USER_ID, reading.id)
+    expect(readings).toEqual([{ ...reading, id, ownerId: USER_ID, syncState: "pending" }, reading])
+  })
+
+  it("refers to the copy of its deck", async () => {
+    const deck = await insertDeck(device.database)
+    await insertReading(device.database, {
+      deckId: deck.id,
+      cards: [buildCard({ deckId: deck.id })],
+    })
+
+    await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
+
+    const { readings } = await listReadings(device.database, {}, SIGNED_IN.scope)
+    const deckId = createNameUuid(USER_ID, deck.id)
+    expect(readings).toMatchObject([{ content: { deckId, cards: [{ deckId }] } }])
+  })
+
+  it("is copied only once", async () => {
+    await insertReading(device.database)
+    const { bytes } = await createArchive(device)
+    await restoreArchive(device, bytes, SIGNED_IN)
+
+    expect(await restoreArchive(device, bytes, SIGNED_IN)).toMatchObject(NO_ADDITIONS)
+  })
+
+  it("is not copied when sync has already stored it under an alias", async () => {
+    const reading = await insertReading(device.database)
+    const { bytes } = await createArchive(device)
+    await storeReceivedRecords(device.database, USER_ID, [convertToSyncRecord(reading)])
+
+    expect(await restoreArchive(device, bytes, SIGNED_IN)).toMatchObject(NO_ADDITIONS)
+  })
+
+  it("does not collide with its earlier copy in the same backup", async () => {
+    await insertReading(device.database)
+    await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
+    const { bytes } = await createArchive(device)
+    await restoreArchive(emptyDevice, bytes)
+
+    expect(await restoreArchive(emptyDevice, bytes, SIGNED_IN)).toMatchObject({ readingCount: 2 })
+  })
+})
+
+describe("a photo", () => {
+  it("comes back to a live record that has lost its file", async () => {
+    const photo = await storePhoto(device, Uint8Array.of(1, 2))
+    await insertReading(device.database, { photos: [photo] })
+    const { bytes } = await createArchive(device)
+    await device.services.photoFiles.deleteFile(photo.id)
+
+    await restoreArchive(device, bytes)
+
+    expect(await device.services.photoFiles.readBytes(photo.id)).toEqual(Uint8Array.of(1, 2))
+  })
+
+  it("does not replace a file", async () => {
+    const photo = await storePhoto(device)
+    await insertReading(device.database, { photos: [photo] })
+    await emptyDevice.services.photoFiles.writeBytes(photo.id, Uint8Array.of(9))
+
+    await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
+
+    expect(await emptyDevice.services.photoFiles.readBytes(photo.id)).toEqual(Uint8Array.of(9))
+  })
+
+  it("is counted as missing when the archive has no file for it", async () => {
+    await insertReading(device.database, { photos: [buildPhoto()] })
+
+    const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
+
+    expect(summary).toMatchObject({ readingCount: 1, photoCount: 0, missingPhotoCount: 1 })
+  })
+})
+
+describe("an interrupted restore", () => {
+  let bytes: Uint8Array
+
+  beforeEach(async () => {
+    const photos = [await storePhoto(device), await storePhoto(device)]
+    await insertReading(device.database, { photos })
+    bytes = (await createArchive(device)).bytes
+  })
+
+  async function listStoredItems(): Promise<unknown[]> {
+    const rows = await emptyDevice.database.selectFrom("records").select("id").execute()
+    return [...rows, ...(await emptyDevice.services.photoFiles.listFiles())]
+  }
+
+  it("leaves nothing when cancelled at its last step", async () => {
+    async function reportProgress(progress: number): Promise<void> {
+      if (progress === 1) throw new Error("Cancelled")
+    }
+
+    await expect(restoreArchive(emptyDevice, bytes, { reportProgress })).rejects.toThrow(
+      "Cancelled",
+    )
+
+    expect(await listStoredItems()).toEqual([])
+  })
+
+  it("leaves nothing when the second photo cannot be written", async () => {
+    const { writeBytes } = emptyDevice.services.photoFiles
+    jest
+      .spyOn(emptyDevice.services.photoFiles, "writeBytes")
+      .mockImplementationOnce(writeBytes)
+      .mockRejectedValueOnce(new Error("No space left"))
+
+    await expect(restoreArchive(emptyDevice, bytes)).rejects.toThrow("No space left")
+
+    expect(await listStoredItems()).toEqual([])
+  })
+
+  it("leaves nothing when a row cannot be written", async () => {
+    emptyDevice.services.sqlStorage.setFailingStatementPattern(/^insert into "photos"/)
+
+    await expect(restoreArchive(emptyDevice, bytes)).rejects.toThrow("disk is full")
+
+    expect(await listStoredItems()).toEqual([])
+  })
+})

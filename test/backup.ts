@@ -1,0 +1,65 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
+
+import { restoreBackup, type RestoreSummary } from "@/lib/backup/restoreBackup"
+import { validateBackup } from "@/lib/backup/validateBackup"
+import { writeBackup, type BackupFile } from "@/lib/backup/writeBackup"
+import type { Database } from "@/lib/database/createDatabase"
+import { openDatabase } from "@/lib/database/openDatabase"
+import { ignoreProgress } from "@/lib/export/progress"
+import type { Photo } from "@/lib/photos/schema"
+import type { ProfileContent } from "@/lib/profile/schema"
+import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
+
+import { createTestServices, type TestServices } from "./createTestServices"
+import { buildPhoto, GUEST_SCOPE } from "./factories"
+
+const PROFILE: ProfileContent = {
+  id: "0b6f0c0e-8f0a-4f43-9d55-6f1f4c1d2a10",
+  penName: "Wren",
+  archetype: "healer",
+  pace: "daily",
+  reminderTime: "21:30",
+  locale: "en",
+}
+
+export type StorageDevice = { services: TestServices; database: Database }
+
+/** Unlike `createTestDevice`, this does not load the app's components. */
+export async function createStorageDevice(): Promise<StorageDevice> {
+  const services = createTestServices()
+  return { services, database: await openDatabase(services.openSqlConnection) }
+}
+
+export async function storePhoto(
+  { services }: StorageDevice,
+  bytes: Uint8Array = strToU8("photo bytes"),
+): Promise<Photo> {
+  const photo = buildPhoto()
+  await services.photoFiles.writeBytes(photo.id, bytes)
+  return photo
+}
+
+export async function createArchive(
+  { services, database }: StorageDevice,
+  { scope = GUEST_SCOPE, reportProgress = ignoreProgress } = {},
+): Promise<BackupFile & { bytes: Uint8Array }> {
+  const source = { database, scope, profile: PROFILE, language: "en" as const }
+  const file = await writeBackup(services, source, reportProgress)
+  return { ...file, bytes: services.documents.getWrittenFiles().at(-1)!.bytes }
+}
+
+export async function restoreArchive(
+  { services, database }: StorageDevice,
+  bytes: Uint8Array,
+  { scope = GUEST_SCOPE, reportProgress = ignoreProgress } = {},
+): Promise<RestoreSummary> {
+  const backup = await validateBackup(createMemoryInputFile("backup.zip", bytes), ignoreProgress)
+  return restoreBackup({ ...services, database }, backup, scope, reportProgress)
+}
+
+/** Zips the archive again with a changed journal.json. */
+export function editJournalText(bytes: Uint8Array, editText: (text: string) => string): Uint8Array {
+  const entries = unzipSync(bytes)
+  const text = editText(strFromU8(entries["journal.json"]!))
+  return zipSync({ ...entries, "journal.json": Uint8Array.from(strToU8(text)) })
+}
