@@ -5,6 +5,7 @@ import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import type { ContentCounts } from "@/lib/backup/contentCounts"
+import { useIsShortScreen } from "@/lib/theme/layout"
 
 const COUNT_KEYS = ["readingCount", "deckCount", "photoCount"] as const
 
@@ -12,10 +13,11 @@ type ContentCountsPanelProps = { counts: ContentCounts }
 
 export function ContentCountsPanel({ counts }: ContentCountsPanelProps) {
   const { t, i18n } = useTranslation()
+  const isShortScreen = useIsShortScreen()
 
   return (
     <HeroPanel className="w-full max-w-100 items-center gap-3">
-      <DecorativeCardFan cardWidth={58} />
+      {!isShortScreen && <DecorativeCardFan cardWidth={58} />}
       <View className="w-full flex-row flex-wrap gap-2">
         {COUNT_KEYS.map(key => (
           <View

@@ -12,7 +12,7 @@ type ListRowProps = Omit<ListRowContentProps, "children"> & {
   isDisabled?: boolean
 }
 
-/** A row of a ListSection. With `onPress` it is a button named "label, value". */
+/** A row of a ListSection. With `onPress` it is a button named "label, value, description". */
 export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
@@ -33,9 +33,8 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      aria-label={value ? `${label}, ${value}` : label}
+      aria-label={[label, value, description].filter(Boolean).join(", ")}
       aria-busy={isLoading}
-      accessibilityHint={description}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={isDisabled ? "opacity-45" : "active:bg-surface-muted"}

@@ -82,7 +82,7 @@ h3.long { font-size: 16px; line-height: 22px }
 const SPREAD_RULES = `
 .margin-card { float: left; padding: 12px 8px 0; break-inside: avoid }
 .card-row { padding: 4px 0 }
-.card-row > div { display: flex; gap: 20px }
+.card-row > div { display: flex; gap: 18px }
 figcaption { margin: 7px -8px 0; text-align: center }
 .position { font-size: 9.5px; line-height: 13px; color: var(--print-ink-muted) }
 .card-name { font: 500 12px/16px Fraunces, serif }

@@ -27,9 +27,9 @@ export const exporting: Translations["exporting"] = {
     attribution: "Aus dem Tagebuch von {{penName}}",
   },
   pdf: {
-    title: "Deine Legungen als Buch",
+    title: "Dein eigenes Buch",
     body: "Deine Karten, Worte und Fotos, zum Drucken oder Aufbewahren.",
-    emptyBody: "Sobald du eine Legung notiert hast, kannst du hier ein Buch daraus machen.",
+    emptyBody: "Mit deiner ersten Legung kann hier ein Buch entstehen.",
     create: "PDF erstellen",
     shareReading: "Als PDF teilen",
     volumeTitle: "Was kommt ins Buch?",
@@ -43,7 +43,7 @@ export const exporting: Translations["exporting"] = {
   },
   backup: {
     label: "Sicherung erstellen",
-    description: "Alle Legungen, Decks und Fotos in einer Datei",
+    description: "Dein ganzes Tagebuch in einer Datei",
     progress: "Dein Tagebuch wird eingepackt",
     readyTitle: "Jetzt noch speichern",
     readyBody:
@@ -54,9 +54,9 @@ export const exporting: Translations["exporting"] = {
   },
   restore: {
     label: "Sicherung einlesen",
-    description: "Ergänzt, was fehlt, und überschreibt nichts",
+    description: "Ergänzt nur, was fehlt",
     validation: "Die Sicherung wird geprüft",
-    reviewTitle: "Sicherung vom {{date}}",
+    reviewTitle: "Sicherung vom\n{{date}}",
     reviewBody: "Was im Tagebuch fehlt, kommt zurück, auch Gelöschtes. Nichts wird überschrieben.",
     confirm: "Wiederherstellen",
     progress: "Dein Tagebuch kehrt zurück",

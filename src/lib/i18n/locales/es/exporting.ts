@@ -43,7 +43,7 @@ export const exporting: Translations["exporting"] = {
   },
   backup: {
     label: "Crear una copia de seguridad",
-    description: "Todas las lecturas, barajas y fotos en un archivo",
+    description: "Todo tu diario en un archivo",
     progress: "Reuniendo tu diario",
     readyTitle: "Ahora guarda tu copia",
     readyBody:
@@ -54,9 +54,9 @@ export const exporting: Translations["exporting"] = {
   },
   restore: {
     label: "Restaurar una copia",
-    description: "Añade lo que falta, sin sustituir nada",
+    description: "Solo añade lo que falta",
     validation: "Comprobando la copia",
-    reviewTitle: "Copia del {{date}}",
+    reviewTitle: "Copia del\n{{date}}",
     reviewBody:
       "Vuelve todo lo que le falta a tu diario, aunque lo hayas eliminado. No se sustituye nada.",
     confirm: "Restaurar",

@@ -43,7 +43,7 @@ export const exporting: Translations["exporting"] = {
   },
   backup: {
     label: "Créer une sauvegarde",
-    description: "Tous les tirages, jeux et photos dans un fichier",
+    description: "Tout ton journal dans un fichier",
     progress: "Préparation de la sauvegarde",
     readyTitle: "Il reste à l’enregistrer",
     readyBody:
@@ -54,9 +54,9 @@ export const exporting: Translations["exporting"] = {
   },
   restore: {
     label: "Restaurer une sauvegarde",
-    description: "Ajoute ce qui manque, sans rien remplacer",
+    description: "N’ajoute que ce qui manque",
     validation: "Vérification de la sauvegarde",
-    reviewTitle: "Sauvegarde du {{date}}",
+    reviewTitle: "Sauvegarde du\n{{date}}",
     reviewBody:
       "Tout ce qui manque à ton journal revient, même si tu l’as supprimé. Rien n’est remplacé.",
     confirm: "Restaurer",
