@@ -2,6 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native"
 
 import type { DeckContent } from "@/lib/decks/schema"
 import { listDecks } from "@/lib/decks/storage"
+import { findRecord, putRecords } from "@/lib/records/storage"
 import { insertDeck, insertDecks, insertReading } from "@test/database"
 import { fillField } from "@test/editor"
 import { GUEST_SCOPE } from "@test/factories"
@@ -177,4 +178,22 @@ it.each([
   await pressButton("Mark as acquired")
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+it("keeps a conflict copy and saves its edits as one version", async () => {
+  const source = await insertDeck(device.database)
+  const copy = await insertDeck(device.database, { name: "Moss" })
+  await putRecords(device.database, [{ ...copy, conflictSourceId: source.id }])
+  await openDecks()
+  await pressButton(/Moss/)
+  await fillField("Deck name", "Fern")
+
+  await pressButton("Keep this copy")
+
+  await screen.findByRole("heading", { name: "Decks" })
+  expect(await findRecord(device.database, copy.id)).toMatchObject({
+    conflictSourceId: copy.id,
+    ancestorMutationIds: [copy.mutationId],
+    content: { name: "Fern" },
+  })
 })

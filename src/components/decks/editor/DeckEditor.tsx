@@ -39,7 +39,9 @@ export function DeckEditor({ session, onSaved }: DeckEditorProps) {
       className="gap-4.5"
     >
       {session.isRestored && <RestoredDraftNotice />}
-      {storedDeck && <RecordSyncNotices record={storedDeck} onDelete={openDeleteDialog} />}
+      {storedDeck && (
+        <RecordSyncNotices record={storedDeck} onKeep={submitForm} onDelete={openDeleteDialog} />
+      )}
       {storedDeck && (
         <View className="overflow-hidden rounded-panel">
           <DeckCover content={storedDeck.content} height={164} />

@@ -1,0 +1,34 @@
+import type { Page } from "@playwright/test"
+
+import { expect, test } from "../support/fixtures"
+
+// About 100 readings from the top, which is several pages.
+const DISTANT_MONTH = "September 2026"
+
+async function scrollToDistantMonth(page: Page): Promise<void> {
+  await page.mouse.move(200, 500)
+  await expect(async () => {
+    await page.mouse.wheel(0, 600)
+    await expect(page.getByRole("heading", { name: DISTANT_MONTH })).toBeVisible({ timeout: 200 })
+  }).toPass({ intervals: [0] })
+}
+
+test.beforeEach(async ({ openApp, page }) => {
+  await openApp({ journal: "fiveYears", isPremium: true })
+  await page.getByRole("tab", { name: "Journal" }).click()
+  await expect(page.getByRole("heading", { name: "January 2027" })).toBeVisible()
+})
+
+test("scrolling loads further pages and keeps only nearby rows mounted", async ({ page }) => {
+  await scrollToDistantMonth(page)
+
+  expect(await page.getByRole("button", { name: /2026 ·/ }).count()).toBeLessThan(30)
+})
+
+test("a search returns the list to its first result", async ({ page }) => {
+  await scrollToDistantMonth(page)
+
+  await page.getByRole("searchbox").fill("the")
+
+  await expect(page.getByRole("heading", { name: "January 2027" })).toBeInViewport()
+})

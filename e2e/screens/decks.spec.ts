@@ -1,0 +1,80 @@
+import { expect, test } from "../support/fixtures"
+
+test("Decks with no deck", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  await expect(page.getByText(t("decks.empty.owned.title"))).toBeVisible()
+  await app.captureScreen("decks-empty")
+
+  await page.getByRole("tab", { name: t("decks.statuses.wished") }).click()
+  await expect(page.getByText(t("decks.empty.wished.title"))).toBeVisible()
+  await app.captureScreen("decks-empty-wish-list")
+})
+
+test("Decks, the wish list and a wished deck", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  await expect(page.getByRole("button", { name: /^Night Ferry Lenormand/ })).toBeVisible()
+  await app.captureScreen("decks")
+
+  await page.getByRole("tab", { name: t("decks.statuses.wished") }).click()
+  const wishedDeck = page.getByRole("button", { name: /^The Glasshouse Thoth/ })
+  await expect(wishedDeck).toBeVisible()
+  await app.captureScreen("decks-wish-list")
+
+  await wishedDeck.click()
+  await expect(page.getByRole("button", { name: t("decks.editor.markAcquired") })).toBeVisible()
+  await app.captureScreen("deck-editor-wished")
+
+  await page.getByRole("button", { name: t("common.delete") }).click()
+  await app.captureScreen("deck-editor-delete")
+})
+
+test("a new deck", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  await page.getByRole("button", { name: t("decks.add"), exact: true }).click()
+  await expect(page.getByLabel(t("decks.editor.name"))).toBeVisible()
+  await app.captureScreen("deck-editor-new")
+
+  await page.getByRole("tab", { name: t("decks.kinds.oracle") }).click()
+  await page.getByLabel(t("decks.editor.cardCount")).fill("0")
+  await page.getByRole("button", { name: t("common.save") }).click()
+  await expect(page.getByText(t("validation.required"))).toBeVisible()
+  await app.captureScreen("deck-editor-invalid")
+
+  await page.getByLabel(t("decks.editor.name")).fill("Wild Waters Oracle")
+  await page.getByLabel(t("decks.editor.cardCount")).fill("44")
+  await page.getByLabel(t("decks.editor.themes")).fill("nature, calm")
+  await page.getByRole("button", { name: t("decks.editor.addTheme") }).click()
+  await app.chooseFiles(
+    page.getByRole("button", { name: t("photos.sources.gallery") }),
+    "assets/icon.png",
+  )
+  await expect(page.locator("img").first()).toBeVisible()
+  await page.getByLabel(t("decks.editor.notes")).scrollIntoViewIfNeeded()
+  await app.captureScreen("deck-editor-filled")
+
+  await page.getByRole("button", { name: t("common.close") }).click()
+  await app.captureScreen("deck-editor-discard")
+
+  await page.getByRole("button", { name: t("common.keepEditing") }).click()
+  await page.getByRole("button", { name: t("common.save") }).click()
+  await expect(page.getByRole("button", { name: /^Wild Waters Oracle/ })).toBeVisible()
+  await app.captureScreen("decks-photo-cover")
+})
+
+test("a deck with the longest texts", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "edgeCases", actions: ["loadSampleJournal"] })
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  const deck = page.getByRole("button", { name: /^Whatever the lighthouse/ })
+  await expect(deck).toBeVisible()
+  await app.captureScreen("decks-longest-texts")
+
+  await deck.click()
+  await expect(page.getByLabel(t("decks.editor.name"))).toBeVisible()
+  await app.captureScreen("deck-editor-longest-name")
+
+  await page.getByRole("button", { name: "4. Whatever" }).scrollIntoViewIfNeeded()
+  await app.captureScreen("deck-editor-longest-themes")
+})

@@ -1,0 +1,33 @@
+import { expect, test } from "../support/fixtures"
+
+const LONGEST_PEN_NAME = "Wilhelmina Featherstonehaugh M"
+
+test("Home on first launch", async ({ openApp, page, t }) => {
+  const app = await openApp()
+
+  await expect(page.getByText(t("home.empty.title"))).toBeVisible()
+  await app.captureScreen("home-empty")
+})
+
+test("Home with readings, and after all have turned dormant", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  await expect(page.getByText(t("home.latestReadings"))).toBeVisible()
+  await app.captureScreen("home")
+
+  await app.runAction("advanceOneMonth")
+  await expect(page.getByText(t("home.empty.dormantTitle"))).toBeVisible()
+  await app.captureScreen("home-all-dormant")
+})
+
+test("Home on the premium tier with the longest texts", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "edgeCases", isPremium: true, time: "2027-01-22T21:30:00Z" })
+  await page.getByRole("button", { name: t("home.settings") }).click()
+  await page.getByRole("button", { name: t("settings.editProfile") }).click()
+  await page.getByLabel(t("profile.penName")).fill(LONGEST_PEN_NAME)
+  await page.getByRole("button", { name: t("common.save") }).click()
+  await expect(page.getByRole("button", { name: t("settings.editProfile") })).toBeVisible()
+  await page.getByRole("button", { name: t("common.back"), exact: true }).click()
+
+  await expect(page.getByText(t("home.latestReadings"))).toBeVisible()
+  await app.captureScreen("home-longest-texts")
+})

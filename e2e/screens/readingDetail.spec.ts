@@ -1,0 +1,84 @@
+import type { Locator, Page } from "@playwright/test"
+import type { TFunction } from "i18next"
+
+import { buildPhotoFile } from "../support/buildPhotoFile"
+import { EditorDriver } from "../support/EditorDriver"
+import { expect, test } from "../support/fixtures"
+
+const READINGS = [
+  { name: "single", journal: "sample", question: "What can I bring to the clinic" },
+  { name: "row", journal: "sample", question: "tell Mum about the course" },
+  { name: "celtic-cross", journal: "sample", question: "ready to be a student again" },
+  { name: "grid", journal: "sample", question: "Idris mentioned Lisbon" },
+  { name: "partial-celtic-cross", journal: "edgeCases", question: "before the phone rang" },
+  { name: "whole-deck", journal: "edgeCases", question: "the year hold" },
+  { name: "longest-texts", journal: "edgeCases", question: "Whatever the lighthouse" },
+] as const
+
+async function openReading(page: Page, t: TFunction, question: string): Promise<void> {
+  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await page.getByRole("searchbox").fill(question)
+  // FlashList reuses its rows, so a click before the results arrive can land on another reading.
+  const highlightedWord = page.getByText(question.split(" ")[0]!, { exact: true })
+  await page
+    .getByRole("button", { name: question })
+    .filter({ has: highlightedWord })
+    .first()
+    .click()
+  await expect(page.getByRole("heading", { name: question })).toBeVisible()
+}
+
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate(element => element.scrollIntoView())
+}
+
+for (const { name, journal, question } of READINGS) {
+  test(`Reading detail: ${name}`, async ({ openApp, page, t }) => {
+    const app = await openApp({ journal })
+    await openReading(page, t, question)
+    await app.captureScreen(`reading-${name}`)
+
+    await scrollToTop(page.getByRole("heading", { name: t("reading.cards"), exact: true }))
+    await app.captureScreen(`reading-${name}-cards`)
+  })
+}
+
+test("a reading without cards, its deletion and its dormancy", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "edgeCases" })
+  await openReading(page, t, "dream mean")
+  await app.captureScreen("reading-without-cards")
+
+  await page.getByRole("button", { name: t("common.delete") }).click()
+  await app.captureScreen("reading-delete")
+
+  await app.runAction("toggleDatabaseWriteFailure")
+  await page.getByRole("button", { name: t("reading.deletion.confirm") }).click()
+  await expect(page.getByText(t("startup.writeFailed"))).toBeVisible()
+  await app.captureScreen("reading-delete-failed")
+
+  await page.getByRole("button", { name: t("common.cancel") }).click()
+  await app.runAction("advanceOneMonth")
+  await expect(page.getByText(t("reading.dormant.title"))).toBeVisible()
+  await app.captureScreen("reading-dormant")
+})
+
+test("a dormant reading with photos, just after Save", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.enterCards("The Hermit")
+  await page.getByRole("button", { name: t("editor.time") }).click()
+  await app.submitDateTimePicker({ date: "2026-10-31" })
+  await app.chooseFiles(
+    editor.getButton(t("photos.sources.gallery")),
+    [20, 200].map(buildPhotoFile),
+  )
+  await expect(page.locator("img")).toHaveCount(2)
+
+  await editor.getButton(t("common.save")).click()
+  await expect(page.getByText(t("reading.dormant.savedTitle"))).toBeVisible()
+  await app.captureScreen("reading-dormant-after-save")
+
+  await scrollToTop(page.getByRole("heading", { name: t("reading.photos") }))
+  await app.captureScreen("reading-photos")
+})

@@ -1,0 +1,142 @@
+import { act, screen } from "@testing-library/react-native"
+
+import type { Reading, ReadingContent } from "@/lib/readings/schema"
+import { deleteRecord } from "@/lib/records/deletion"
+import { findRecord } from "@/lib/records/storage"
+import { editReading, insertDeck, insertReading } from "@test/database"
+import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
+import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+import { submitDateTimePicker } from "@test/TestDateTimePicker"
+
+const DAY_MS = 24 * 60 * 60 * 1000
+
+let device: TestDevice
+
+beforeEach(async () => {
+  device = await createTestDevice()
+})
+
+async function openReading(content: Partial<ReadingContent> = {}): Promise<Reading> {
+  const reading = await insertReading(device.database, { question: "Why now?", ...content })
+  await renderApp(device)
+  await pressButton(/Why now/)
+  await screen.findByRole("heading", { name: "Why now?" })
+  return reading
+}
+
+/** Midnight refreshes every query, which also loads changes written directly to the database. */
+async function advanceOneDay(): Promise<void> {
+  await act(() => device.services.clock.advanceTime(DAY_MS))
+}
+
+it.each<[string, Partial<ReadingContent>, string | RegExp]>([
+  ["recorded time", { occurredAt: "2027-01-03T23:40:00Z", utcOffsetMinutes: 660 }, /^Mon.*10:40/],
+  ["moon phase", { occurredAt: "2027-01-03T12:00:00Z" }, /Waning crescent$/],
+  ["type and deck", { type: "yes_no", deckNameText: "Borrowed" }, "Yes / No · Borrowed"],
+  ["custom type label", { type: "custom", customTypeLabel: "Horseshoe" }, "Horseshoe"],
+  ["card position", { cards: [buildCard({ position: "Advice" })] }, "Advice"],
+  ["card orientation", { cards: [buildCard({ reversed: true })] }, "The Star, reversed"],
+  ["notes", { notes: "By the window" }, "By the window"],
+])("shows the %s", async (_field, content, expectedText) => {
+  await openReading(content)
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+it("shows each photo", async () => {
+  await openReading({ photos: [buildPhoto(), buildPhoto({ order: 1 })] })
+
+  expect(await screen.findAllByRole("button", { name: /photo \d of 2/i })).toHaveLength(2)
+})
+
+it("names the deck of a card from a second deck", async () => {
+  const deck = await insertDeck(device.database, { name: "Moss Oracle" })
+
+  await openReading({ cards: [buildCard({ name: "Fern", cardKey: null, deckId: deck.id })] })
+
+  expect(await screen.findByRole("button", { name: /Fern/ })).toHaveTextContent(/Moss Oracle/)
+})
+
+it("opens the reading in the editor", async () => {
+  await openReading()
+
+  await pressButton("Edit")
+
+  expect(await screen.findByDisplayValue("Why now?")).toBeOnTheScreen()
+})
+
+it("reports a reading that was deleted while it was open", async () => {
+  const reading = await openReading()
+
+  await deleteRecord(device.database, reading, GUEST_SCOPE)
+  await advanceOneDay()
+
+  expect(await screen.findByText("This reading is no longer here")).toBeOnTheScreen()
+})
+
+it("hides a reading that turns dormant while it is open", async () => {
+  await openReading({ occurredAt: subtractDaysFromNow(29.5) })
+
+  await advanceOneDay()
+
+  expect(await screen.findByText("This reading is resting")).toBeOnTheScreen()
+  expect(screen.queryByText("Why now?")).not.toBeOnTheScreen()
+})
+
+it("shows a reading that was saved with a dormant date, with a notice", async () => {
+  await openReading()
+  await pressButton("Edit")
+  await pressButton(/^Date and time/)
+  await submitDateTimePicker(new Date(subtractDaysFromNow(45)))
+
+  await pressButton("Save")
+
+  expect(await screen.findByText(/It will rest once you leave/)).toBeOnTheScreen()
+  expect(screen.getByRole("heading", { name: "Why now?" })).toBeOnTheScreen()
+})
+
+describe("Delete", () => {
+  it("removes the reading from Home after confirmation", async () => {
+    await openReading()
+
+    await pressButton("Delete")
+    await pressButton("Delete reading")
+
+    expect(await screen.findByText("Your first page is waiting")).toBeOnTheScreen()
+  })
+
+  it("keeps the reading on Cancel", async () => {
+    const reading = await openReading()
+
+    await pressButton("Delete")
+    await pressButton("Cancel")
+
+    expect(await findRecord(device.database, reading.id)).toMatchObject({ deletedAt: null })
+  })
+
+  it("reports a failed write", async () => {
+    await openReading()
+    device.services.sqlStorage.setFailingStatementPattern(/^insert/)
+
+    await pressButton("Delete")
+    await pressButton("Delete reading")
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(
+      "That didn’t work. Please try again.",
+    )
+  })
+
+  it("bases the tombstone on the version that was shown when the dialog opened", async () => {
+    const reading = await openReading()
+    await pressButton("Delete")
+    await editReading(device.database, reading, { notes: "Written on another device" })
+    await advanceOneDay()
+    await screen.findByText("Written on another device", { includeHiddenElements: true })
+
+    await pressButton("Delete reading")
+
+    await screen.findByText("Your first page is waiting")
+    const tombstone = await findRecord(device.database, reading.id)
+    expect(tombstone?.ancestorMutationIds).toEqual([reading.mutationId])
+  })
+})
