@@ -13,10 +13,10 @@ import {
 import { formatRomanNumeral } from "./romanNumerals"
 import type { CardSystem } from "./schema"
 
-export type MajorCard = { key: MajorKey; suit: "major"; number: number }
+type MajorCard = { key: MajorKey; suit: "major"; number: number }
 /** `number` runs from 1 (ace) to 14 (king). */
 export type MinorCard = { key: MinorKey; suit: MinorSuit; rank: Rank; number: number }
-export type LenormandCard = { key: LenormandKey; suit: "lenormand"; number: number }
+type LenormandCard = { key: LenormandKey; suit: "lenormand"; number: number }
 export type CatalogCard = MajorCard | MinorCard | LenormandCard
 export type Suit = CatalogCard["suit"]
 

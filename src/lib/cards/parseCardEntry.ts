@@ -8,7 +8,7 @@ import type { CardSystem } from "./schema"
 
 export type CardChoice = { name: string; cardKey: CardKey | null; reversed: boolean }
 
-export type ParsedCardEntry = {
+type ParsedCardEntry = {
   /** Free text while the entry is ambiguous. */
   card: CardChoice
   /** Empty unless the entry is ambiguous. */

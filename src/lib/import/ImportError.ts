@@ -1,4 +1,4 @@
-export type ImportErrorCode =
+type ImportErrorCode =
   | "file_too_large"
   | "too_many_rows"
   | "too_many_columns"

@@ -1,4 +1,4 @@
-import { findCardColumn } from "../columns/findCardColumn"
+import { findCardColumn, sortCardColumns } from "../columns/cardColumns"
 import { findHeaderField, isTitleHeader } from "../columns/headerFields"
 import { unescapeFormula } from "../formulaEscaping"
 import type { ColumnField, ColumnMapping, MappedColumn } from "../schema"
@@ -26,7 +26,7 @@ export type FieldCells = Partial<Record<ColumnField, FieldCell[]>>
 
 export function createFieldCellReader(columns: ColumnMapping): (cells: string[]) => FieldCells {
   const isOwnFormat = columns.some(({ field }) => field === "exactValues")
-  const labelledColumns = columns.map(column => ({
+  const labelledColumns = sortCardColumns(columns).map(column => ({
     ...column,
     label: getLabel(column, columns),
     cardColumnIndex: findCardColumn(column, columns)?.index ?? null,

@@ -19,6 +19,7 @@ it.each([
   ["Cards", '"sun & moon, and star"', "The Sun\nThe Moon\nThe Star"],
   ["Cards", "Sun and Shadow", "Sun and Shadow"],
   ["Cards", "The Sun (https://example.com/The-Sun-01?v=2)", "The Sun"],
+  ["Card 10,Card 2", "moon,sun", "The Sun\nThe Moon"],
   ["Mind,Body", "sun,moon", "Mind: The Sun\nBody: The Moon"],
   ["Card,Reversed?", "sun,TRUE", "The Sun (reversed)"],
   ["Card,Orientation", "sun,Upright", "The Sun"],

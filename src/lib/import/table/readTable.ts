@@ -7,7 +7,7 @@ import { findTableStart, MAX_LEADING_ROW_COUNT } from "./findTableStart"
 import { ImportError } from "../ImportError"
 import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from "../schema"
 
-export type TableRow = { rowNumber: number; cells: string[] }
+type TableRow = { rowNumber: number; cells: string[] }
 
 /** Cells are trimmed, and blank rows are left out. `headers` is empty for a file without any. */
 export type Table = { headers: string[]; rows: TableRow[] }

@@ -23,6 +23,16 @@ export function findCardColumn(column: MappedColumn, columns: ColumnMapping): Ma
   return cardColumns.findLast(({ index }) => index < column.index) ?? null
 }
 
+/** Puts "Card 2" after "Card 1" wherever they stand, if every card column is numbered. */
+export function sortCardColumns(columns: ColumnMapping): ColumnMapping {
+  const cardColumns = columns.filter(({ field }) => field === "cards")
+  if (!cardColumns.every(findHeaderNumber)) return columns
+  cardColumns.sort(
+    (first, second) => Number(findHeaderNumber(first)) - Number(findHeaderNumber(second)),
+  )
+  return [...cardColumns, ...columns.filter(({ field }) => field !== "cards")]
+}
+
 function findHeaderNumber({ header }: MappedColumn): string | undefined {
   return /\d+/.exec(header)?.[0]
 }

@@ -1,0 +1,131 @@
+import { writeFile } from "node:fs/promises"
+
+import type { TFunction } from "i18next"
+
+import type { AppDriver } from "../support/AppDriver"
+import { expect, test } from "../support/fixtures"
+
+const LOG = `My tarot log
+
+Date,Question,Deck,Cards,Mood,Notes
+14/01/2024,What is this winter for?,Lantern Tarot,"hermit, 4oS, star",quiet,Slept ten hours
+03/02/2024,,Tide Oracle,The River,hopeful,Let it take its time
+21/06/2025,Should I say yes to the allotment?,Lantern Tarot,"3oC, tower rx, HP",,
+sometime in May,Who do I need to call?,Lantern Tarot,QoC,,
+02/11/2026,,,,tired,
+29/12/2026,What do I carry into January?,Lantern Tarot,"8oC, sun",glad,
+12/03/2031,,Lantern Tarot,AoW,,
+`
+const AMBIGUOUS_LOG = "Date,Card\n3/4/2022,The Sun\n5/6/2022,The Moon\n"
+const REFUSED_FILES = [
+  ["invalid_encoding", Buffer.from("Datum;Karte\n14.04.2023;Mäßigkeit", "latin1")],
+  ["file_too_large", Buffer.alloc(26 * 1024 * 1024, " ")],
+  ["too_many_rows", "2024-01-14,Sun\n".repeat(50_001)],
+  ["too_many_columns", "Sun,".repeat(401)],
+  ["invalid_quotes", 'Date,Card\n2024-01-14,"Sun\n2024-01-15,Moon'],
+  ["no_rows", "Date,Card\n"],
+] as const
+
+async function openImport({ page }: AppDriver, t: TFunction): Promise<void> {
+  await page.getByRole("button", { name: t("home.settings") }).click()
+  await page.getByRole("button", { name: t("settings.dataTransfer") }).click()
+  await page.getByRole("button", { name: t("importing.entry.label") }).click()
+}
+
+async function openFile(app: AppDriver, t: TFunction, content: string | Buffer): Promise<void> {
+  await openImport(app, t)
+  const filePath = test.info().outputPath("tarot-log.csv")
+  await writeFile(filePath, content)
+  await app.chooseFiles(app.page.getByRole("button", { name: t("importing.pickFile") }), filePath)
+}
+
+test("the import's introduction", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await openImport(app, t)
+
+  await expect(page.getByText(t("importing.introduction.title"))).toBeVisible()
+  await app.captureScreen("import-introduction")
+})
+
+test("the review of a spreadsheet", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", isPremium: true })
+  await openFile(app, t, LOG)
+  await expect(page.getByText(t("importing.readingCount", { count: 4 }))).toBeVisible()
+  await app.captureScreen("import-review-readings")
+
+  await page.getByRole("tab", { name: t("importing.tabs.skippedRows") }).click()
+  await expect(page.getByText(t("importing.skipReasons.invalid_date"))).toBeVisible()
+  await app.captureScreen("import-review-skipped-rows")
+
+  await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
+  await app.captureScreen("import-review-columns")
+
+  await page.getByRole("button", { name: /^Mood/ }).click()
+  await expect(page.getByRole("radio", { name: t("importing.fields.date") })).toBeInViewport()
+  await app.captureScreen("import-review-column-sheet")
+})
+
+test("an import on the free tier that fails once", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const importButton = page.getByRole("button", { name: t("importing.submit", { count: 4 }) })
+  await openFile(app, t, LOG)
+  await expect(page.getByText(t("importing.dormant.preview", { count: 3 }))).toBeVisible()
+  await app.captureScreen("import-review-free")
+
+  await app.runAction("toggleDatabaseWriteFailure")
+  await importButton.click()
+  await expect(page.getByText(t("importing.failure"))).toBeVisible()
+  await app.captureScreen("import-failure")
+
+  await app.runAction("toggleDatabaseWriteFailure")
+  await importButton.click()
+  await expect(page.getByText(t("importing.result.title", { count: 4 }))).toBeVisible()
+  await app.captureScreen("import-result")
+})
+
+test("the date order question", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", isPremium: true })
+  await openFile(app, t, AMBIGUOUS_LOG)
+  await expect(page.getByText(t("importing.dateOrder.body"))).toBeVisible()
+  await app.captureScreen("import-date-order")
+
+  await page.getByRole("radio", { name: t("importing.dateOrder.monthFirst") }).click()
+  await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
+  await page.getByText(t("importing.defaultDeck.footer")).scrollIntoViewIfNeeded()
+  await app.captureScreen("import-review-settings")
+})
+
+test("a spreadsheet without a card column", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await openFile(app, t, "When,Animal\n2024-01-14,Otter\n")
+
+  await expect(page.getByText(t("importing.emptyReasons.no_card_column.title"))).toBeVisible()
+  await app.captureScreen("import-no-card-column")
+})
+
+test("an import in progress", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await openFile(app, t, `Date,Cards\n${"2024-01-14,sun + 6oC + world\n".repeat(1500)}`)
+  // Stalls the database's worker once the first batch is stored, so that the screen holds still.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype
+    Worker.prototype.postMessage = function (...parameters: unknown[]) {
+      if (!document.querySelector("[aria-valuenow='33']"))
+        Reflect.apply(postMessage, this, parameters)
+    }
+  })
+  await page.getByRole("button", { name: t("importing.submit", { count: 1500 }) }).click()
+
+  await expect(page.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "33")
+  await app.captureScreen("import-progress")
+})
+
+for (const [code, content] of REFUSED_FILES) {
+  test(`a file refused with ${code}`, async ({ openApp, page, t }) => {
+    const app = await openApp()
+    await openFile(app, t, content)
+
+    await expect(page.getByText(t(`importing.refusals.${code}.title`))).toBeVisible()
+    await app.captureScreen(`import-refusal-${code.replaceAll("_", "-")}`)
+  })
+}
