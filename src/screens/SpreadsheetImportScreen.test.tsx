@@ -18,7 +18,7 @@ async function openFile(device: TestDevice, content: string | Uint8Array): Promi
   await renderApp(device)
   await pressButton("Settings")
   await pressButton("Export and import")
-  await pressButton("Import a spreadsheet")
+  await pressButton(/^Import a spreadsheet/)
   device.services.documents.setNextPickedFile("log.csv", content)
   await pressButton("Choose a file")
 }
