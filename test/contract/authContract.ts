@@ -12,18 +12,18 @@ import { createUniqueEmail } from "@test/sync/SyncDevice"
 
 import { createAccountClient, type ContractServer } from "./support"
 
-export function describeAuthContract(getServer: () => ContractServer): void {
+export function describeAuthContract(server: ContractServer): void {
   let client: SendRequest
   let email: string
 
   beforeEach(() => {
-    client = createHttpClient(getServer().url)
+    client = createHttpClient(server.url)
     email = createUniqueEmail()
   })
 
   async function obtainCode() {
     await requestCode(client, { email })
-    return getServer().readSignInCode(email)
+    return server.readSignInCode(email)
   }
 
   const signIn = async () => verifyCode(client, { email, code: await obtainCode() })
@@ -100,7 +100,7 @@ export function describeAuthContract(getServer: () => ContractServer): void {
   })
 
   it("refuses both tokens of a deleted account", async () => {
-    const accountClient = await createAccountClient(getServer())
+    const accountClient = await createAccountClient(server)
     await requestAccountDeletion(accountClient)
 
     await expect(pullRecords(accountClient, { since: 0 })).rejects.toThrow("session_ended")

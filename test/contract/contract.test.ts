@@ -1,4 +1,5 @@
 import { startInMemoryServer } from "@dev/server/startInMemoryServer"
+import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
 import { describeAuthContract } from "./authContract"
@@ -10,14 +11,9 @@ describe.each([
   ["the real server", startRealServer],
   ["the in-memory server", startInMemoryServer],
 ])("%s", (_name, startServer) => {
-  let server: ContractServer
+  const server = setUpServer<ContractServer>(startServer)
 
-  beforeAll(async () => {
-    server = await startServer()
-  })
-  afterAll(() => server.stop())
-
-  describe("sign-in", () => describeAuthContract(() => server))
-  describe("sync", () => describeSyncContract(() => server))
-  describe("media", () => describeMediaContract(() => server))
+  describe("sign-in", () => describeAuthContract(server))
+  describe("sync", () => describeSyncContract(server))
+  describe("media", () => describeMediaContract(server))
 })

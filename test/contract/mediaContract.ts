@@ -5,12 +5,12 @@ import { JPEG_BYTES } from "@test/sync/photos"
 
 import { buildRecord, createAccountClient, type ContractServer } from "./support"
 
-export function describeMediaContract(getServer: () => ContractServer): void {
+export function describeMediaContract(server: ContractServer): void {
   const photo = buildPhoto()
   let client: SendRequest
 
   beforeEach(async () => {
-    client = await createAccountClient(getServer())
+    client = await createAccountClient(server)
   })
 
   it("stores only the viewed range of a larger buffer", async () => {
@@ -37,7 +37,7 @@ export function describeMediaContract(getServer: () => ContractServer): void {
 
   it("answers 404 for another account's file", async () => {
     await uploadMedia(client, photo.id, JPEG_BYTES)
-    const otherClient = await createAccountClient(getServer())
+    const otherClient = await createAccountClient(server)
 
     await expect(downloadMedia(otherClient, photo.id)).rejects.toMatchObject({
       details: { status: 404 },

@@ -5,14 +5,14 @@ import { NOW } from "@test/factories"
 
 import { buildEdit, buildRecord, createAccountClient, type ContractServer } from "./support"
 
-export function describeSyncContract(getServer: () => ContractServer): void {
+export function describeSyncContract(server: ContractServer): void {
   const original = buildRecord({ notes: "original" })
   const earlierEdit = buildEdit(original, "earlier", 1_000)
   const laterEdit = buildEdit(original, "later", 2_000)
   let client: SendRequest
 
   beforeEach(async () => {
-    client = await createAccountClient(getServer())
+    client = await createAccountClient(server)
   })
 
   async function pushInOrder(...records: SyncRecord[]) {
@@ -37,7 +37,7 @@ export function describeSyncContract(getServer: () => ContractServer): void {
 
   it("returns nothing of another account", async () => {
     await pushInOrder(original)
-    const otherClient = await createAccountClient(getServer())
+    const otherClient = await createAccountClient(server)
 
     expect((await pullRecords(otherClient, { since: 0 })).records).toEqual([])
   })

@@ -1,5 +1,6 @@
 import { splitIntoBatches } from "@/lib/database/batches"
-import { startRealServer, type RealServer } from "@test/server/startRealServer"
+import { setUpServer } from "@test/server/setUpServer"
+import { startRealServer } from "@test/server/startRealServer"
 
 import { runSimulations } from "./runSimulations"
 
@@ -10,12 +11,7 @@ const PARALLEL_SEED_COUNT = 10
 const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index)
 const seedBatches = splitIntoBatches(seeds, PARALLEL_SEED_COUNT).map(batch => [batch])
 
-let server: RealServer
-
-beforeAll(async () => {
-  server = await startRealServer()
-})
-afterAll(() => server.stop())
+const server = setUpServer(startRealServer)
 
 it.each(seedBatches)("keeps every invariant on three devices for seeds %j", async batch => {
   expect(await runSimulations(server, batch)).toEqual([])

@@ -43,6 +43,16 @@ export async function createSignedInDevice(apiUrl: string, email: string): Promi
   return device
 }
 
+export async function startTestSession(
+  device: Device,
+  email: string,
+  hasAdoptionConsent = false,
+): Promise<Session> {
+  const credential = { idToken: `test:${email}`, nonce: "test-nonce" }
+  const tokens = await verifyIdToken(device.sendRequest, { provider: "google", ...credential })
+  return startSession(device, { method: "google", email, tokens, hasAdoptionConsent })
+}
+
 export async function dropRequest(): Promise<never> {
   throw new ApiError("network_error")
 }
@@ -86,9 +96,7 @@ export class SyncDevice implements Device {
   }
 
   async signIn(email: string, { hasAdoptionConsent = false } = {}): Promise<void> {
-    const credential = { idToken: `test:${email}`, nonce: "test-nonce" }
-    const tokens = await verifyIdToken(this.sendRequest, { provider: "google", ...credential })
-    this.session = await startSession(this, { method: "google", email, tokens, hasAdoptionConsent })
+    this.session = await startTestSession(this, email, hasAdoptionConsent)
   }
 
   signOut({ shouldRemoveJournal = false } = {}): Promise<void> {

@@ -1,0 +1,111 @@
+import { isConflictCopy } from "@/lib/records/conflictCopy"
+import { findRefusal } from "@/lib/sync/refusals"
+import { loadSyncSummary } from "@/lib/sync/summary"
+import { buildPhoto, subtractDaysFromNow } from "@test/factories"
+import { setUpServer } from "@test/server/setUpServer"
+import { startRealServer } from "@test/server/startRealServer"
+
+import { JPEG_BYTES, storePhoto } from "./photos"
+import { createSyncedPair, downloadAccount, runCycles } from "./scenarios"
+import { dropRequest, type SyncDevice } from "./SyncDevice"
+
+const server = setUpServer(startRealServer)
+
+const purgeAfter31Days = () => server.runCommand("purge", new Date(Date.now() + 31 * 86_400_000))
+
+async function countPendingPhotos(device: SyncDevice) {
+  return (await loadSyncSummary(device, device.session.userId)).pending.photoCount
+}
+
+it("transfers the other photos when one upload fails", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  const photos = await Promise.all(Array.from({ length: 6 }, () => storePhoto(phone)))
+  await phone.insertReading({ photos })
+  phone.interceptRequests(`/media/${photos[0].id}`, dropRequest)
+
+  await expect(phone.runCycle()).rejects.toThrow("network_error")
+  await tablet.runCycle()
+
+  expect(await tablet.photoFiles.listFiles()).toHaveLength(5)
+  expect(await countPendingPhotos(phone)).toBe(1)
+})
+
+it("downloads a photo that reaches the server after its reading", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  const photo = await storePhoto(phone)
+  await phone.insertReading({ photos: [photo] })
+  await phone.runCycle({ shouldDeferPhotos: () => true })
+
+  await runCycles(tablet, phone, tablet)
+
+  expect(await tablet.photoFiles.readBytes(photo.id)).toEqual(JPEG_BYTES)
+})
+
+it("downloads the photos of the newest readings first", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  const requestedAges: number[] = []
+  for (const dayCount of [3, 1, 2]) {
+    const photo = await storePhoto(phone)
+    await phone.insertReading({ photos: [photo], occurredAt: subtractDaysFromNow(dayCount) })
+    tablet.interceptRequests(`/media/${photo.id}`, forwardRequest => {
+      requestedAges.push(dayCount)
+      return forwardRequest()
+    })
+  }
+
+  await runCycles(phone, tablet)
+
+  expect(requestedAges).toEqual([1, 2, 3])
+})
+
+it("does not wait for a file that no device holds", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url, { photos: [buildPhoto()] })
+
+  expect([await countPendingPhotos(phone), await countPendingPhotos(tablet)]).toEqual([0, 0])
+})
+
+it("stores the reason for a refused photo", async () => {
+  const { phone } = await createSyncedPair(server.url)
+  const reading = await phone.insertReading({ photos: [await storePhoto(phone, Uint8Array.of(1))] })
+
+  await phone.runCycle()
+
+  expect(await findRefusal(phone.database, reading)).toEqual({
+    subject: "photo",
+    errorCode: "media_invalid",
+  })
+})
+
+it("keeps a conflict copy's photo after its source is deleted and purged", async () => {
+  const { email, phone, tablet } = await createSyncedPair(server.url)
+  const photo = await storePhoto(phone)
+  const source = await phone.insertReading({ photos: [photo] })
+  await runCycles(phone, tablet)
+  await phone.editReading(source, { notes: "phone" })
+  await tablet.editReading(source, { notes: "tablet" })
+  await runCycles(tablet, phone)
+
+  await phone.deleteReading(await phone.getReading(source.id))
+  await phone.runCycle()
+  await purgeAfter31Days()
+
+  const newDevice = await downloadAccount(server.url, email)
+  expect((await newDevice.listReadings()).find(isConflictCopy)?.content.photos).toEqual([photo])
+  expect(await newDevice.photoFiles.readBytes(photo.id)).toEqual(JPEG_BYTES)
+})
+
+it("uploads a purged photo again when an offline edit revives its reading", async () => {
+  const { email, phone, tablet } = await createSyncedPair(server.url)
+  const photo = await storePhoto(phone)
+  const reading = await phone.insertReading({ photos: [photo] })
+  await runCycles(phone, tablet)
+  await tablet.editReading(reading, { notes: "offline edit" })
+  await phone.deleteReading(reading)
+  await phone.runCycle()
+  await purgeAfter31Days()
+
+  await tablet.runCycle()
+
+  const newDevice = await downloadAccount(server.url, email)
+  expect(await newDevice.photoFiles.readBytes(photo.id)).toEqual(JPEG_BYTES)
+})

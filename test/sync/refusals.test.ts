@@ -1,0 +1,72 @@
+import { ApiError } from "@/lib/api/ApiError"
+import type { ReadingContent } from "@/lib/readings/schema"
+import { putRecords } from "@/lib/records/storage"
+import { retryRefusals } from "@/lib/sync/refusals"
+import { setUpServer } from "@test/server/setUpServer"
+import { startRealServer } from "@test/server/startRealServer"
+
+import { createSyncedPair, runCycles } from "./scenarios"
+import type { SyncDevice } from "./SyncDevice"
+
+const server = setUpServer(startRealServer)
+
+async function insertUnvalidatedReading(device: SyncDevice, content: Partial<ReadingContent>) {
+  const reading = await device.insertReading()
+  await putRecords(device.database, [{ ...reading, content: { ...reading.content, ...content } }])
+  return reading
+}
+
+function answerWithStatus(status: number): Promise<never> {
+  return Promise.reject(new ApiError("unexpected_response", { status }))
+}
+
+it("refuses only the oversized record of a batch that also has a NUL and a lone surrogate", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  await insertUnvalidatedReading(phone, { notes: "n\0ul" })
+  await insertUnvalidatedReading(phone, { notes: "surro\ud83dgate" })
+  const oversizedReading = await insertUnvalidatedReading(phone, { notes: "x".repeat(5_001) })
+  await phone.insertReading({ notes: "valid" })
+
+  await runCycles(phone, tablet)
+
+  expect(await tablet.listNotes()).toEqual(["nul", "original", "surrogate", "valid"])
+  expect(await phone.getReading(oversizedReading.id)).toMatchObject({
+    syncState: "failed",
+    syncErrorCode: "limit_exceeded",
+  })
+})
+
+it("isolates the record that makes a proxy refuse the whole request", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  for (const notes of ["a", "b", "blocked", "c"]) await phone.insertReading({ notes })
+  phone.interceptRequests("/sync/push", (forwardRequest, { data }) =>
+    JSON.stringify(data).includes("blocked") ? answerWithStatus(413) : forwardRequest(),
+  )
+
+  await runCycles(phone, tablet)
+
+  expect(await tablet.listNotes()).toEqual(["a", "b", "c", "original"])
+})
+
+it.each([401, 404, 408, 409, 429, 500, 503])("leaves a record pending after a %i", async status => {
+  const { phone } = await createSyncedPair(server.url)
+  const { id } = await phone.insertReading()
+  phone.interceptRequests("/sync/push", () => answerWithStatus(status))
+
+  await expect(phone.runCycle()).rejects.toThrow(ApiError)
+
+  expect((await phone.getReading(id)).syncState).toBe("pending")
+})
+
+it("keeps a refused edit through a pull, and uploads it on Retry", async () => {
+  const { phone, tablet, reading } = await createSyncedPair(server.url)
+  await tablet.editReading(reading, { notes: "tablet" })
+  await phone.editReading(reading, { notes: "refused" })
+  phone.interceptNextRequest("/sync/push", () => answerWithStatus(422))
+  await runCycles(tablet, phone)
+
+  await retryRefusals(phone, phone.session.userId)
+  await runCycles(phone, tablet)
+
+  expect(await tablet.listNotes()).toEqual(["refused", "tablet"])
+})
