@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next"
 import { CheckboxRow } from "@/components/ui/CheckboxRow"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { FieldMessage } from "@/components/ui/FieldMessage"
-import { Notice } from "@/components/ui/Notice"
 import { useEndSession, type SessionEndAction } from "@/lib/auth/queries"
 import type { Session } from "@/lib/auth/schema"
 
 import { describeAccountError } from "./describeAccountError"
-import { UnsyncedDataNotice } from "./UnsyncedDataNotice"
+import { RemovalNotice } from "./RemovalNotice"
 
 type EndSessionDialogProps = {
   action: SessionEndAction
@@ -21,7 +20,6 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
   const { t } = useTranslation()
   const [shouldRemoveJournal, setShouldRemoveJournal] = useState(false)
   const { mutate: endSession, isPending, error } = useEndSession(action, session)
-  const isDeletion = action === "deleteAccount"
 
   return (
     <ConfirmDialog
@@ -29,7 +27,7 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
       title={t(`account.${action}.title`)}
       body={t(`account.${action}.body`)}
       confirmLabel={t(`account.${action}.confirm`)}
-      isDestructive={isDeletion || shouldRemoveJournal}
+      isDestructive={action === "deleteAccount" || shouldRemoveJournal}
       isLoading={isPending}
       onConfirm={() => endSession({ shouldRemoveJournal })}
       onClose={onClose}
@@ -39,10 +37,7 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
         isChecked={shouldRemoveJournal}
         onChange={setShouldRemoveJournal}
       />
-      <UnsyncedDataNotice willBeRemoved={shouldRemoveJournal} />
-      {isDeletion && shouldRemoveJournal && (
-        <Notice variant="danger" body={t("account.removal.losesEverything")} />
-      )}
+      <RemovalNotice action={action} shouldRemoveJournal={shouldRemoveJournal} />
       {error && <FieldMessage error={describeAccountError(error, t)} />}
     </ConfirmDialog>
   )

@@ -58,7 +58,10 @@ export function Notice({
           accessible
           role={role}
           aria-live="polite"
-          className="shrink grow basis-48 gap-0.5 py-2 pr-3"
+          className={mergeClassNames(
+            "shrink grow gap-0.5 py-2",
+            onDismiss ? "basis-full" : "basis-48 pr-3",
+          )}
         >
           {title !== undefined && <Text variant="labelStrong">{title}</Text>}
           {body !== undefined && (

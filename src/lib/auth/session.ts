@@ -37,7 +37,8 @@ export async function signOut(
   session: Session,
   options: SignOutOptions,
 ): Promise<void> {
-  const tokens = await findTokens(device.secureStorage, session.id)
+  // Unreadable tokens must not prevent sign-out.
+  const tokens = await findTokens(device.secureStorage, session.id).catch(() => null)
   await endSession(device, { ...session, status: "signedOut" }, options)
   if (!tokens) return
   // Sign-out works offline. If the request fails, the discarded token expires unused.

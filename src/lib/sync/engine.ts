@@ -92,6 +92,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     stop() {
       isStopped = true
       scheduler.stop()
+      queuedResolvers.forEach(resolve => resolve())
     },
   }
 }

@@ -78,22 +78,22 @@ export const account: Translations["account"] = {
   signOut: {
     action: "Abmelden",
     title: "Abmelden?",
-    body: "Die Sicherung pausiert bis zur nächsten Anmeldung. Dein Tagebuch bleibt auf diesem Handy lesbar, wenn du es nicht entfernst.",
+    body: "Die Sicherung pausiert bis zur nächsten Anmeldung.",
     confirm: "Jetzt abmelden",
+    removal: "Nur was gesichert ist, kommt bei der nächsten Anmeldung zurück.",
   },
   deleteAccount: {
     action: "Konto löschen",
     title: "Dein Konto löschen?",
     body: "Dein Konto mit seinen Legungen und Decks wird sofort gelöscht, die Fotos innerhalb von 30 Tagen. Das ist endgültig.\n\nEin Abo endet dadurch nicht: Kündige es in deinem App-Store.",
     confirm: "Mein Konto löschen",
+    removal:
+      "Dein ganzes Tagebuch geht für immer verloren. Exportiere es vorher, wenn du eine Kopie behalten möchtest.",
   },
   removal: {
     label: "Mein Tagebuch von diesem Handy entfernen",
     unsynced: "Noch nicht gesichert: {{records}}",
-    keepsUnsynced: "Alles bleibt auf diesem Handy.",
-    losesUnsynced: "Was nicht gesichert ist, geht für immer verloren.",
-    losesEverything:
-      "Dein ganzes Tagebuch geht für immer verloren. Exportiere es vorher, wenn du eine Kopie behalten möchtest.",
+    declined: "Dein Tagebuch bleibt auf diesem Handy lesbar.",
   },
   ended: {
     signedOut: {

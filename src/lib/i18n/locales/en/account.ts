@@ -74,22 +74,22 @@ export const account = {
   signOut: {
     action: "Sign out",
     title: "Sign out?",
-    body: "Backups pause until you sign in again. Unless you remove it, your journal stays readable on this phone.",
+    body: "Backups pause until you sign in again.",
     confirm: "Sign me out",
+    removal: "Only what is backed up will return when you sign in again.",
   },
   deleteAccount: {
     action: "Delete account",
     title: "Delete your account?",
     body: "Your account and its readings and decks are erased at once, and its photos within 30 days. This can’t be undone.\n\nIt doesn’t cancel a subscription: do that in your app store.",
     confirm: "Delete my account",
+    removal:
+      "Your whole journal will be gone for good. Export it first if you’d like to keep a copy.",
   },
   removal: {
     label: "Remove my journal from this phone",
     unsynced: "Not backed up yet: {{records}}",
-    keepsUnsynced: "Everything stays on this phone.",
-    losesUnsynced: "What isn’t backed up will be gone for good.",
-    losesEverything:
-      "Your whole journal will be gone for good. Export it first if you’d like to keep a copy.",
+    declined: "Your journal stays readable on this phone.",
   },
   ended: {
     signedOut: {

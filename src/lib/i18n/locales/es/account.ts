@@ -76,22 +76,22 @@ export const account: Translations["account"] = {
   signOut: {
     action: "Cerrar sesión",
     title: "¿Cerrar sesión?",
-    body: "El guardado se pausa hasta que vuelvas a iniciar sesión. Si no lo quitas, tu diario se podrá seguir leyendo en este teléfono.",
+    body: "El guardado se pausa hasta que vuelvas a iniciar sesión.",
     confirm: "Cerrar mi sesión",
+    removal: "Solo volverá lo que esté guardado en tu cuenta cuando inicies sesión.",
   },
   deleteAccount: {
     action: "Eliminar cuenta",
     title: "¿Eliminar tu cuenta?",
     body: "Tu cuenta, con sus lecturas y barajas, se borra de inmediato, y sus fotos en un plazo de 30 días. No se puede deshacer.\n\nEsto no cancela una suscripción: hazlo en tu tienda de apps.",
     confirm: "Eliminar mi cuenta",
+    removal:
+      "Todo tu diario se perderá para siempre. Expórtalo antes si quieres conservar una copia.",
   },
   removal: {
     label: "Quitar mi diario de este teléfono",
     unsynced: "Aún sin guardar en tu cuenta: {{records}}",
-    keepsUnsynced: "Todo se queda en este teléfono.",
-    losesUnsynced: "Lo que no esté guardado se perderá para siempre.",
-    losesEverything:
-      "Todo tu diario se perderá para siempre. Expórtalo antes si quieres conservar una copia.",
+    declined: "Tu diario se podrá seguir leyendo en este teléfono.",
   },
   ended: {
     signedOut: {

@@ -76,22 +76,22 @@ export const account: Translations["account"] = {
   signOut: {
     action: "Se déconnecter",
     title: "Te déconnecter ?",
-    body: "La sauvegarde s’arrête jusqu’à ta prochaine connexion. Si tu ne le retires pas, ton journal reste lisible sur ce téléphone.",
+    body: "La sauvegarde s’arrête jusqu’à ta prochaine connexion.",
     confirm: "Me déconnecter",
+    removal: "Seul ce qui est sauvegardé reviendra à ta prochaine connexion.",
   },
   deleteAccount: {
     action: "Supprimer le compte",
     title: "Supprimer ton compte ?",
     body: "Ton compte, ses tirages et ses jeux sont effacés aussitôt, et ses photos sous 30 jours. C’est définitif.\n\nCela ne résilie pas un abonnement : fais-le dans ta boutique d’applications.",
     confirm: "Supprimer mon compte",
+    removal:
+      "Tout ton journal sera perdu pour de bon. Exporte-le d’abord si tu veux en garder une copie.",
   },
   removal: {
     label: "Retirer mon journal de ce téléphone",
     unsynced: "En attente de sauvegarde : {{records}}",
-    keepsUnsynced: "Tout reste sur ce téléphone.",
-    losesUnsynced: "Ce qui n’est pas sauvegardé sera perdu pour de bon.",
-    losesEverything:
-      "Tout ton journal sera perdu pour de bon. Exporte-le d’abord si tu veux en garder une copie.",
+    declined: "Ton journal reste lisible sur ce téléphone.",
   },
   ended: {
     signedOut: {

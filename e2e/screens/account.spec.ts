@@ -1,0 +1,134 @@
+import { startInMemoryServer, type InMemoryServer } from "@dev/server/startInMemoryServer"
+
+import { AccountDriver } from "../support/AccountDriver"
+import { expect, test as baseTest } from "../support/fixtures"
+
+const EMAIL = "wren@example.com"
+
+const test = baseTest.extend<{ server: InMemoryServer; account: AccountDriver }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
+  server: async ({}, provide) => {
+    const server = await startInMemoryServer()
+    await provide(server)
+    await server.stop()
+  },
+  account: ({ page, t }, provide) => provide(new AccountDriver(page, t)),
+})
+
+test("sign-in", async ({ openApp, page, t, server, account }) => {
+  const app = await openApp({ apiUrl: server.url, journal: "sample" })
+  await page.getByText(t("account.signIn.offer")).scrollIntoViewIfNeeded()
+  await app.captureScreen("home-sign-in-offer")
+
+  await account.getButton(t("account.signIn.action")).click()
+  await account.getButton(t("account.signIn.apple")).waitFor()
+  await app.captureScreen("sign-in")
+
+  server.switches.isRefusing = true
+  await account.submitEmail(EMAIL)
+  await expect(page.getByRole("alert")).toBeInViewport()
+  await app.captureScreen("sign-in-rate-limited")
+
+  server.switches.isRefusing = false
+  await account.submitEmail(EMAIL)
+  await account.codeField.fill("000")
+  await app.captureScreen("sign-in-code")
+
+  await account.codeField.fill("000000")
+  await expect(page.getByText(t("account.errors.wrongCode"))).toBeVisible()
+  await app.captureScreen("sign-in-code-wrong")
+
+  server.expireSignInCodes()
+  await app.advanceClock(11 * 60_000)
+  await account.enterSentCode(server, EMAIL)
+  await expect(page.getByText(t("account.errors.expiredCode"))).toBeVisible()
+  await app.captureScreen("sign-in-code-expired")
+
+  server.switches.isOffline = true
+  await account.codeField.fill("407193")
+  await expect(page.getByText(t("account.errors.offline"))).toBeVisible()
+  await app.captureScreen("sign-in-code-offline")
+})
+
+test("account", async ({ openApp, page, t, server, account }) => {
+  const app = await openApp({ apiUrl: server.url, journal: "sample" })
+  await account.openSettings()
+  await account.signIn(server, EMAIL)
+  await app.restart()
+  await account.openSettings()
+  await account.getSyncRow("synced").waitFor()
+  await app.captureScreen("settings-synced")
+
+  await account.getSyncRow("synced").click()
+  await account.getButton(t("sync.syncNow")).waitFor()
+  await app.captureScreen("account")
+
+  server.switches.isOffline = true
+  await account.getButton(t("sync.syncNow")).click()
+  await expect(page.getByText(t("sync.states.unreachable.body"))).toBeVisible()
+  await app.captureScreen("account-unreachable")
+
+  server.switches.isOffline = false
+  server.expireSessions()
+  await app.restart()
+  await page.getByText(t("account.ended.expired.body")).scrollIntoViewIfNeeded()
+  await app.captureScreen("home-session-expired")
+
+  await app.runAction("loadEdgeCaseJournal")
+  await account.getButton(t("account.signIn.action")).click()
+  await account.getButton(t("account.signIn.google")).click()
+  await account.getButton(t("account.adoption.confirm")).waitFor()
+  await app.captureScreen("sign-in-adoption")
+})
+
+test("first sync, refusals and deletion", async ({ openApp, page, t, server, account }) => {
+  const app = await openApp({ apiUrl: server.url, journal: "sample", actions: ["toggleOffline"] })
+  await account.getButton(t("account.signIn.action")).click()
+  await account.getButton(t("account.signIn.apple")).click()
+  await page.getByText(t("sync.states.offline.body")).waitFor()
+  await app.restart()
+  await account.openSettings()
+  await account.getSyncRow("offline").click()
+  await account.getButton(t("sync.syncNow")).waitFor()
+  await app.captureScreen("account-offline")
+
+  await account.getButton(t("account.signOut.action")).click()
+  await page.getByRole("checkbox").click()
+  await app.captureScreen("account-sign-out")
+  await account.getButton(t("common.cancel")).click()
+
+  await page.route("**/sync/push", () => {})
+  await app.runAction("toggleOffline")
+  await app.restart()
+  await page.getByRole("progressbar").scrollIntoViewIfNeeded()
+  await app.captureScreen("home-first-sync")
+
+  await account.openSettings()
+  // On a slow machine the stalled push times out first.
+  await account.getSyncRow("syncing").or(account.getSyncRow("unreachable")).click()
+  await account.getButton(t("account.signOut.action")).waitFor()
+  await app.captureScreen("account-syncing")
+
+  server.switches.isRefusing = true
+  await page.unrouteAll()
+  await app.restart()
+  await account.openSettings()
+  await account.getSyncRow("refused").click()
+  await account.getButton(t("common.retry")).waitFor()
+  await app.captureScreen("account-refused")
+
+  await account.getButton(t("account.deleteAccount.action")).click()
+  await page.getByRole("checkbox").waitFor()
+  await app.captureScreen("account-delete")
+
+  await account.getButton(t("account.deleteAccount.confirm")).click()
+  await account.getButton(t("common.done")).waitFor()
+  await app.captureScreen("account-deleted")
+})
+
+test("a refused conflict copy", async ({ openApp, page, t, account }) => {
+  const app = await openApp({ journal: "edgeCases" })
+  await page.getByRole("button", { name: t("journal.conflictCopy") }).click()
+  await account.getButton(t("sync.conflict.openOther")).waitFor()
+  await app.captureScreen("reading-conflict-copy")
+})

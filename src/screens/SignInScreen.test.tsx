@@ -1,0 +1,132 @@
+import { act, screen } from "@testing-library/react-native"
+
+import {
+  EMAIL,
+  enterSentCode,
+  listServerQuestions,
+  renderSignIn,
+  setUpInMemoryServer,
+  signInAndSync,
+  submitEmail,
+} from "@test/account"
+import { insertReading } from "@test/database"
+import { fillField } from "@test/editor"
+import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+
+const WRONG_CODE = "000000"
+
+const server = setUpInMemoryServer()
+let device: TestDevice
+
+beforeEach(async () => {
+  device = await createTestDevice({ apiUrl: server.url })
+})
+
+const findSyncedRow = () => screen.findByRole("button", { name: "Backed up, Just now" })
+
+async function renderCodeStep() {
+  await renderSignIn(device)
+  await submitEmail()
+  await screen.findByLabelText("Six-digit code")
+}
+
+it("says that accounts are not available in a build without a server", async () => {
+  await renderApp(await createTestDevice())
+  await pressButton("Settings")
+
+  expect(await screen.findByText("Accounts are not available")).toBeOnTheScreen()
+})
+
+it.each([
+  ["a malformed address", "reader@", {}, /doesn’t look like an email address/],
+  ["a rate limit", EMAIL, { isRefusing: true }, /try again in 12 minutes/],
+  ["no connection", EMAIL, { isOffline: true }, /can’t connect right now/],
+])("explains %s beside the address", async (_cause, email, switches, expectedMessage) => {
+  Object.assign(server.switches, switches)
+  await renderSignIn(device)
+
+  await submitEmail(email)
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(expectedMessage)
+})
+
+it("accepts a pasted address and code with stray spaces", async () => {
+  await renderSignIn(device)
+  await submitEmail(" Reader@Example.com ")
+  await screen.findByText(EMAIL)
+  const code = await server.readSignInCode(EMAIL)
+
+  await fillField("Six-digit code", ` ${code.slice(0, 3)} ${code.slice(3)}\n`)
+
+  expect(await findSyncedRow()).toBeOnTheScreen()
+})
+
+it("asks for a new code after five wrong ones", async () => {
+  await renderCodeStep()
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await fillField("Six-digit code", WRONG_CODE)
+    await screen.findByText(/That code isn’t right/)
+  }
+
+  await enterSentCode(server)
+
+  expect(await screen.findByText(/too many tries/)).toBeOnTheScreen()
+})
+
+it("replaces an expired code once the countdown has ended", async () => {
+  await renderCodeStep()
+  server.expireSignInCodes()
+  await enterSentCode(server)
+  await screen.findByText(/That code has expired/)
+  expect(screen.getByText("Send a new code in 30 seconds")).toBeOnTheScreen()
+
+  await act(async () => device.services.clock.advanceTime(30_000))
+  await pressButton("Send a new code")
+  await screen.findByText("Send a new code in 30 seconds")
+  await enterSentCode(server)
+
+  expect(await findSyncedRow()).toBeOnTheScreen()
+})
+
+it("keeps the code when the connection fails", async () => {
+  await renderCodeStep()
+  server.switches.isOffline = true
+  await enterSentCode(server)
+  await screen.findByText(/can’t connect right now/)
+
+  server.switches.isOffline = false
+  await pressButton("Continue")
+
+  expect(await findSyncedRow()).toBeOnTheScreen()
+})
+
+it.each([
+  ["Add to my account", ["Written while signed out"]],
+  ["Leave out", []],
+])("asks at a later sign-in, and follows %s", async (answer, expectedQuestions) => {
+  await signInAndSync(device)
+  await insertReading(device.database, { question: "Written while signed out" })
+  server.expireSessions()
+  await renderApp(device)
+  await pressButton("Sign in")
+
+  await pressButton("Continue with Google")
+  await screen.findByRole("heading", { name: "Add 1 reading written while signed out?" })
+  await pressButton(answer)
+  await pressButton("Backed up, Just now")
+  await pressButton("Sync now")
+  await screen.findByRole("button", { name: "Sync now", busy: false })
+
+  expect(listServerQuestions(server)).toEqual(expectedQuestions)
+})
+
+it("tells an Apple user where to revoke the app after deleting the account", async () => {
+  await renderSignIn(device)
+  await pressButton("Continue with Apple")
+  await pressButton("Backed up, Just now")
+
+  await pressButton("Delete account")
+  await pressButton("Delete my account")
+
+  expect(await screen.findByText(/open your Apple Account in system settings/)).toBeOnTheScreen()
+})
