@@ -47,7 +47,8 @@ test("card picker for a new oracle deck", async ({ openApp, page, t }) => {
   await page.getByRole("textbox", { name: t("decks.editor.name") }).fill("Tide Oracle")
   await page.getByText(t("decks.kinds.oracle"), { exact: true }).click()
   await editor.getButton(t("common.save")).click()
-  await page.getByRole("tab", { name: t("tabs.Home") }).click()
+  await page.getByText(t("decks.editor.saved")).waitFor()
+  await app.restart()
 
   await editor.openNewReading()
   await editor.getEmptySlot().click()

@@ -1,5 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { Keyboard } from "react-native"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Chip } from "@/components/ui/Chip"
@@ -20,6 +21,11 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
   const { t } = useTranslation()
   const categories = listCategories(context, recentCards.length > 0)
   const [selectedCategory, setSelectedCategory] = useState(categories[0])
+
+  function selectCategory(category: CardCategory) {
+    Keyboard.dismiss()
+    setSelectedCategory(category)
+  }
 
   function getCategoryLabel(category: CardCategory) {
     if (category === "recent" || category === "major" || category === "lenormand") {
@@ -51,7 +57,7 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
               role="radio"
               label={getCategoryLabel(category)}
               isSelected={category === selectedCategory}
-              onPress={() => setSelectedCategory(category)}
+              onPress={() => selectCategory(category)}
             />
           ))}
         </ChipRow>

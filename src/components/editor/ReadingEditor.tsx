@@ -1,12 +1,12 @@
 import { useRef } from "react"
 import type { FieldErrors } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { EditorHeader } from "@/components/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
+import { ChipRow } from "@/components/ui/ChipRow"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { DraftSession } from "@/lib/drafts/schema"
 import type { ReadingFormValues } from "@/lib/editor/schema"
@@ -48,10 +48,10 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
     >
       {session.isRestored && <RestoredDraftNotice />}
       {quotaRenewsAt && <QuotaNotice renewsAt={quotaRenewsAt} />}
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipRow>
         <TimeChip form={form} />
         <DeckChip form={form} />
-      </View>
+      </ChipRow>
       <TimeNotice form={form} />
       <ControlledTextField
         control={form.control}

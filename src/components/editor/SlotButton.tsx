@@ -4,13 +4,12 @@ import { Pressable, View } from "react-native"
 import { CardFace } from "@/components/cards/CardFace"
 import { CardFlip } from "@/components/cards/CardFlip"
 import { EmptyCardSlot } from "@/components/cards/EmptyCardSlot"
-import { Text } from "@/components/ui/Text"
 import { formatCardLabel } from "@/lib/cardPicker/labels"
 import type { Deck } from "@/lib/decks/schema"
 import { getSlotLabel } from "@/lib/editor/positions"
 import type { CardSlot } from "@/lib/editor/schema"
-import { joinLabels } from "@/lib/readings/labels"
 
+import { SlotCaption } from "./SlotCaption"
 import type { SlotSize } from "./useSlotSize"
 
 const VARIANT_CLASSES = {
@@ -29,13 +28,10 @@ type SlotButtonProps = {
 
 export function SlotButton({ slot, index, size, deck, onPress }: SlotButtonProps) {
   const { t } = useTranslation()
-  const { card, position } = slot
+  const { card } = slot
   const title = getSlotLabel(slot, index, t)
   const cardLabel = card ? formatCardLabel(card, t) : t("editor.slots.choose")
   const secondDeckName = card?.deckId && deck ? deck.content.name : null
-  const caption = card
-    ? joinLabels([position, card.reversed && t("reading.reversed"), secondDeckName])
-    : position || cardLabel
 
   return (
     <View style={{ width: size.width }}>
@@ -47,19 +43,12 @@ export function SlotButton({ slot, index, size, deck, onPress }: SlotButtonProps
         ) : (
           <EmptyCardSlot width={size.faceWidth} />
         )}
-        {size.variant === "large" && caption !== "" && (
-          <Text variant="caption" tone="muted" className="-mx-1.5 self-stretch text-center">
-            {caption}
-          </Text>
-        )}
-        {size.variant === "compact" && (
-          <View className="flex-1">
-            <Text variant="caption" tone="muted">
-              {joinLabels([position && String(index + 1), title, secondDeckName])}
-            </Text>
-            {card && <Text variant="label">{cardLabel}</Text>}
-          </View>
-        )}
+        <SlotCaption
+          slot={slot}
+          index={index}
+          variant={size.variant}
+          secondDeckName={secondDeckName}
+        />
       </View>
       <Pressable
         role="button"

@@ -5,9 +5,13 @@ import { Pressable, View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Spinner } from "@/components/ui/Spinner"
 import type { Photo } from "@/lib/photos/schema"
+import { useContentWidth } from "@/lib/theme/layout"
 
 import { PhotoThumbnail } from "./PhotoThumbnail"
 import { useThumbnailWidth } from "./useThumbnailWidth"
+
+/** In points. Below it, the remove button would reach the centre of a thumbnail. */
+const MIN_THREE_COLUMN_WIDTH = 320
 
 type EditablePhotoGridProps = {
   photos: Photo[]
@@ -17,7 +21,7 @@ type EditablePhotoGridProps = {
 
 export function EditablePhotoGrid({ photos, isAdding, onRemove }: EditablePhotoGridProps) {
   const { t } = useTranslation()
-  const width = useThumbnailWidth(3)
+  const width = useThumbnailWidth(useContentWidth() < MIN_THREE_COLUMN_WIDTH ? 2 : 3)
   const size = { width, height: width }
 
   if (photos.length === 0 && !isAdding) return null

@@ -67,7 +67,11 @@ export function RichTextField({
           error && "border-danger",
         )}
       >
-        <FormatToolbar label={label} state={formatState} onToggle={toggleFormat} />
+        <FormatToolbar
+          label={label}
+          state={focusState === "focused" ? formatState : null}
+          onToggle={toggleFormat}
+        />
         <EnrichedTextInput
           ref={inputRef}
           // This native view is not a `View`, so `aria-label` does not reach it.

@@ -5,6 +5,8 @@ import { findCatalogCard } from "@/lib/cards/catalog"
 import type { Language } from "@/lib/i18n/languages"
 import type { DrawnCard } from "@/lib/readings/schema"
 
+const NO_BREAK_SPACE = "\u00a0"
+
 type LabelledCard = Pick<DrawnCard, "name" | "cardKey" | "reversed">
 
 export function formatCardLabel({ name, reversed }: LabelledCard, t: TFunction): string {
@@ -26,5 +28,6 @@ export function capitalizeText(text: string): string {
 
 export function formatDrawCount(count: number, t: TFunction): string {
   if (count === 0) return ""
-  return count === 2 ? t("cardPicker.drawnTwice") : t("cardPicker.drawCount", { count })
+  const text = count === 2 ? t("cardPicker.drawnTwice") : t("cardPicker.drawCount", { count })
+  return text.replaceAll(" ", NO_BREAK_SPACE)
 }

@@ -1,3 +1,5 @@
+import { i18n } from "@/lib/i18n/i18n"
+import { LANGUAGES } from "@/lib/i18n/languages"
 import { normalizeName } from "@/lib/text/normalize"
 
 import { getLineSelections, parseCardLine } from "./parseCardLine"
@@ -63,4 +65,15 @@ it.each([
   ["tooManyCards", "I, II, III, IV"],
 ])("reports the error %s at a limit", (expectedCode, line) => {
   expect(parseCardLine(line, buildContext("rider_waite"), 3).errorCode).toBe(expectedCode)
+})
+
+it.each(LANGUAGES)("recognizes every card of the example in the %s hint", language => {
+  const [, example = ""] = i18n
+    .getFixedT(language)("cardPicker.tarotHint")
+    .split(/[“”„«»]/)
+
+  const { entries } = parseCardLine(example, { ...buildContext(null), language }, 100)
+
+  expect(entries[0]?.exactCard?.cardKey).toBe("three_of_cups")
+  expect(entries.filter(entry => !entry.exactCard)).toEqual([])
 })

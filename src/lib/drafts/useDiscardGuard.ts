@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native"
 import { useEffect, useState } from "react"
-import { Keyboard } from "react-native"
+import { KeyboardController } from "react-native-keyboard-controller"
 
 export type DiscardGuard = { isOpen: boolean; onConfirm: () => void; onClose: () => void }
 
@@ -17,7 +17,8 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): Di
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null)
 
   usePreventRemove(hasChanges && !exit, ({ data }) => {
-    Keyboard.dismiss()
+    // React Native's Keyboard.dismiss() blurs only its own inputs, and not the rich-text editor.
+    void KeyboardController.dismiss()
     setBlockedAction(data.action)
   })
 

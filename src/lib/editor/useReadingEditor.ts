@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
 import { useEffect } from "react"
 import { useForm } from "react-hook-form"
-import { Keyboard } from "react-native"
+import { KeyboardController } from "react-native-keyboard-controller"
 
 import { useReadingQuota } from "@/lib/billing/gates"
 import type { DraftSession } from "@/lib/drafts/schema"
@@ -59,7 +59,7 @@ export function useReadingEditor(session: DraftSession<ReadingFormValues>): Read
   }, [form])
 
   function saveValues(values: ReadingFormValues): void {
-    Keyboard.dismiss()
+    void KeyboardController.dismiss()
     if (quotaRenewsAt) navigation.navigate("Paywall")
     else draft.saveContent(convertToContent(values))
   }

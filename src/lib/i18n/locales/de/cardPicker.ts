@@ -8,7 +8,7 @@ export const cardPicker: Translations["cardPicker"] = {
     major: "Große Arkana",
     lenormand: "Alle Karten",
   },
-  tarotHint: "Mehrere auf einmal? „3 Kelche, Turm rx, XVII“",
+  tarotHint: "Mehrere auf einmal? „3 Kelche, Turm rx“",
   commaHint: "Mehrere auf einmal? Trenne sie mit Kommas.",
   emptyDeck: {
     title: "Gib den Namen der Karte ein",

@@ -67,7 +67,7 @@ export const editor = {
   },
   followUp: {
     add: "Look back on this later",
-    title: "When would you like to look back?",
+    title: "When will you look back?",
     scheduled: "Look back: {{date}}",
     inOneWeek: "In a week",
     inFourWeeks: "In four weeks",
