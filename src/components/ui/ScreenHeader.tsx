@@ -23,7 +23,7 @@ export function ScreenHeader({ title, onBack, onClose, actions, children }: Scre
   return (
     <View className="min-h-15 flex-row items-center gap-2 py-1.5">
       {/* As wide as the actions, which centres the title. It shrinks first when the title is long. */}
-      <View className="min-w-8 shrink-[100] flex-row" style={{ width: actionsWidth }}>
+      <View className="min-w-8 shrink-[100000] flex-row" style={{ width: actionsWidth }}>
         {onBack && (
           <IconButton
             icon={ChevronLeft}
