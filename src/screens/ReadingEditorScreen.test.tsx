@@ -14,9 +14,9 @@ import { buildCard, buildPhoto } from "@test/factories"
 import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
 
 // The form focuses an invalid interpretation through a native command, which Jest cannot dispatch.
-jest.mock("react-native/Libraries/Utilities/codegenNativeCommands", () => ({
-  __esModule: true,
-  default: () => ({ focus: jest.fn() }),
+jest.mock("react-native/Libraries/ReactNative/RendererProxy", () => ({
+  ...jest.requireActual("react-native/Libraries/ReactNative/RendererProxy"),
+  dispatchCommand: jest.fn(),
 }))
 
 const EMPTY_MESSAGE = "Add a card or write an interpretation to save."

@@ -1,7 +1,9 @@
 import { act, screen } from "@testing-library/react-native"
 import { v4 as createUuid } from "uuid"
 
-import { useSessionStore } from "@/lib/auth/store"
+import type { Session } from "@/lib/auth/schema"
+import { putSession } from "@/lib/auth/storage"
+import { loadSession } from "@/lib/auth/store"
 import { findDraft, putDraft } from "@/lib/drafts/storage"
 import { convertToFormValues } from "@/lib/editor/formValues"
 import { i18n } from "@/lib/i18n/i18n"
@@ -160,12 +162,21 @@ it("does not show another owner's draft", async () => {
 })
 
 it("keeps the open editor's text when the sign-in expires", async () => {
-  await renderApp(await createTestDevice())
-  await act(async () => useSessionStore.setState({ userId: createUuid() }))
-  await openNewReading()
+  const device = await createTestDevice()
+  const { database, services } = device
+  const session: Session = {
+    id: createUuid(),
+    userId: createUuid(),
+    method: "email",
+    email: "wren@example.com",
+    status: "active",
+  }
+  await putSession(database, session)
+  await renderNewReading(device)
   await fillField("Question", "Half written")
 
-  await act(async () => useSessionStore.setState({ userId: null }))
+  await putSession(database, { ...session, status: "expired" })
+  await act(() => loadSession({ ...services, database }))
 
   expect(await screen.findByLabelText("Question")).toHaveDisplayValue("Half written")
 })
