@@ -20,7 +20,7 @@ export type LineEntry = CardEntry &
     key: string
   }
 
-export type CardLine = {
+type CardLine = {
   entries: LineEntry[]
   /** The whole input as one card. Null if it is too long, a learned name or a list of known cards. */
   freeTextCard: CardChoice | null
