@@ -15,7 +15,7 @@ import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileSt
 import { createTestSqlStorage } from "./createTestSqlStorage"
 import { TestDateTimePicker } from "./TestDateTimePicker"
 
-export const TEST_START_TIME = new Date("2027-01-08T09:00:00Z")
+const TEST_START_TIME = new Date("2027-01-08T09:00:00Z")
 
 export type TestServices = ReturnType<typeof createTestServices>
 
