@@ -17,10 +17,10 @@ export function ProfileEditorScreen({ navigation }: RootScreenProps<"ProfileEdit
   const { t } = useTranslation()
   const { penName, archetype } = useProfile()
   const { mutate: updateProfile, isPending, isError } = useUpdateProfile()
-  const { control, handleSubmit, reset } = useProfileForm({ penName, archetype })
+  const { control, handleSubmit } = useProfileForm({ penName, archetype })
   const { isDirty } = useFormState({ control })
   const { field: archetypeField } = useController({ control, name: "archetype" })
-  const { discardGuard, leaveScreen } = useDiscardGuard(isDirty, reset)
+  const { discardGuard, leaveScreen } = useDiscardGuard(isDirty)
 
   const submitForm = handleSubmit(values =>
     updateProfile(values, { onSuccess: () => leaveScreen(navigation.goBack) }),
