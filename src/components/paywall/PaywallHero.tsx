@@ -1,25 +1,22 @@
 import { useTranslation } from "react-i18next"
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
-import { SCREEN_PADDING } from "@/lib/theme/layout"
-
-/** Of the screen's height, so that a short screen keeps its space for the plans. */
-const CARD_WIDTH_FRACTION = 0.11
+import { SCREEN_PADDING, useIsShortScreen } from "@/lib/theme/layout"
 
 export function PaywallHero() {
   const { t } = useTranslation()
   const { top } = useSafeAreaInsets()
-  const { height } = useSafeAreaFrame()
+  const isShortScreen = useIsShortScreen()
 
   return (
     <HeroPanel
-      className="items-center gap-4 rounded-t-none"
+      className="items-center gap-3 rounded-t-none"
       style={{ paddingTop: top + SCREEN_PADDING }}
     >
-      <DecorativeCardFan cardWidth={Math.round(height * CARD_WIDTH_FRACTION)} />
+      <DecorativeCardFan cardWidth={isShortScreen ? 48 : 92} />
       <Text variant="title" tone="onHero" isHeading className="text-center">
         {t("billing.paywall.title")}
       </Text>

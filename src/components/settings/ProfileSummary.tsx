@@ -9,18 +9,23 @@ import { Text } from "@/components/ui/Text"
 import { useIsPremium } from "@/lib/billing/store"
 import { useProfile } from "@/lib/profile/store"
 import { joinLabels } from "@/lib/readings/labels"
+import { countCodePoints } from "@/lib/text/length"
+
+/** A longer pen name is set in smaller type, so that it wraps between words. */
+const MAX_TITLE_LENGTH = 9
 
 export function ProfileSummary() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { penName, archetype } = useProfile()
   const tier = useIsPremium() ? "premium" : "free"
+  const isLongName = countCodePoints(penName) > MAX_TITLE_LENGTH
 
   return (
     <View className="flex-row items-center gap-3">
       <Medallion {...ARCHETYPE_EMBLEMS[archetype]} size={58} />
       <View className="flex-1">
-        <Text variant="title">{penName}</Text>
+        <Text variant={isLongName ? "heading" : "title"}>{penName}</Text>
         <Text variant="bodySmall" tone="muted">
           {joinLabels([t(`profile.archetypes.${archetype}`), t(`billing.tiers.${tier}`)])}
         </Text>

@@ -2,7 +2,7 @@ import type { Translations } from "../en"
 
 export const profile: Translations["profile"] = {
   defaultPenName: "Zugvogel",
-  editTitle: "Dein Profil",
+  editTitle: "Profil",
   penName: "Pseudonym",
   penNamePlaceholder: "Ein Name, der zu dir passt",
   archetype: "Archetyp",

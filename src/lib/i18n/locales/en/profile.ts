@@ -1,6 +1,6 @@
 export const profile = {
   defaultPenName: "Traveler",
-  editTitle: "Your profile",
+  editTitle: "Profile",
   penName: "Pen name",
   penNamePlaceholder: "A name that feels like you",
   archetype: "Archetype",

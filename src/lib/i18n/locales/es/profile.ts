@@ -2,7 +2,7 @@ import type { Translations } from "../en"
 
 export const profile: Translations["profile"] = {
   defaultPenName: "Caminante",
-  editTitle: "Tu perfil",
+  editTitle: "Perfil",
   penName: "Seudónimo",
   penNamePlaceholder: "Un nombre que vaya contigo",
   archetype: "Arquetipo",

@@ -2,7 +2,7 @@ import type { Translations } from "../en"
 
 export const profile: Translations["profile"] = {
   defaultPenName: "Nomade",
-  editTitle: "Ton profil",
+  editTitle: "Profil",
   penName: "Nom de plume",
   penNamePlaceholder: "Un nom qui te ressemble",
   archetype: "Archétype",
