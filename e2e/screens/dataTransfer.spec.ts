@@ -9,12 +9,11 @@ async function captureState(app: AppDriver, name: string, text: string): Promise
   await app.captureScreen(`export-${name}`)
 }
 
-/** Makes every later read of a font, a photo or a picked file wait forever. */
-function suspendFileReads(page: Page): Promise<void> {
-  return page.evaluate(() => {
-    Response.prototype.arrayBuffer = () => new Promise(() => {})
-    Blob.prototype.arrayBuffer = () => new Promise(() => {})
-  })
+/** The preview reads a font or a photo from a Response, and a picked file from a Blob. */
+function suspendFileReads(page: Page, source: "Response" | "Blob"): Promise<void> {
+  return page.evaluate(className => {
+    window[className].prototype.arrayBuffer = () => new Promise(() => {})
+  }, source)
 }
 
 function deletePhotoFiles(page: Page): Promise<void> {
@@ -31,13 +30,13 @@ test("PDF", async ({ openApp, page, t }) => {
   await captureState(app, "menu", t("exporting.pdf.body"))
 
   await driver.getButton(t("exporting.pdf.create")).click()
-  await captureState(app, "pdf-volumes", t("exporting.pdf.wholeJournal"))
+  await captureState(app, "pdf-volumes", t("exporting.pdf.volumeTitle"))
 
   await driver.getButton(t("exporting.pdf.wholeJournal")).click()
   await captureState(app, "pdf-ready", t("exporting.pdf.readyTitle"))
 
   await driver.getButton(t("common.close")).click()
-  await suspendFileReads(page)
+  await suspendFileReads(page, "Response")
   await driver.getButton(t("exporting.pdf.create")).click()
   await driver.getButton(t("exporting.pdf.wholeJournal")).click()
   await captureState(app, "pdf-progress", t("exporting.pdf.progress"))
@@ -97,7 +96,47 @@ test("an empty journal and a refused file", async ({ openApp, page, t }) => {
   await captureState(app, "restore-refusal", t("exporting.refusals.not_a_backup.title"))
 
   await driver.getButton(t("common.close")).click()
-  await suspendFileReads(page)
+  await suspendFileReads(page, "Blob")
   await driver.pickBackup(Buffer.alloc(100))
   await captureState(app, "restore-validation", t("exporting.restore.validation"))
+})
+
+test("a backup and a restore in progress", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const driver = new DataTransferDriver(app, t)
+  await driver.saveReadingWithPhoto("Should I move?")
+  await driver.getButton(t("common.back")).click()
+  await driver.openScreen()
+  await driver.getButton(t("exporting.backup.label")).click()
+  const archive = await driver.downloadResult()
+
+  await suspendFileReads(page, "Response")
+  await driver.getButton(t("exporting.backup.label")).click()
+  await captureState(app, "backup-progress", t("exporting.backup.progress"))
+
+  await driver.getButton(t("common.cancel")).click()
+  await deletePhotoFiles(page)
+  await driver.pickBackup(archive)
+  await page.getByText(t("exporting.restore.reviewBody")).waitFor()
+  await suspendFileReads(page, "Blob")
+  await driver.getButton(t("exporting.restore.confirm")).click()
+  await captureState(app, "restore-progress", t("exporting.restore.progress"))
+})
+
+test("a failed PDF and a failed backup", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "edgeCases" })
+  const driver = new DataTransferDriver(app, t)
+  await driver.openScreen()
+  await page.evaluate(() => {
+    Response.prototype.arrayBuffer = URL.createObjectURL = () => {
+      throw new Error("Simulated file system failure")
+    }
+  })
+
+  await driver.getButton(t("exporting.pdf.create")).click()
+  await captureState(app, "pdf-failure", t("exporting.pdf.failure"))
+
+  await driver.getButton(t("common.close")).click()
+  await driver.getButton(t("exporting.backup.label")).click()
+  await captureState(app, "backup-failure", t("exporting.backup.failure"))
 })

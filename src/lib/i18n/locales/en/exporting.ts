@@ -42,8 +42,7 @@ export const exporting = {
     description: "Your whole journal in one file",
     progress: "Gathering your journal",
     readyTitle: "Now save your backup",
-    readyBody:
-      "Keep it off this phone, and private: anyone with the file can read it.",
+    readyBody: "Keep it off this phone, and private: anyone with the file can read it.",
     failure: "The backup couldn’t be made",
     tooLarge: "Your journal has more text than one backup can hold. You can still save it as PDFs.",
   },
@@ -52,8 +51,7 @@ export const exporting = {
     description: "Adds only what is missing",
     validation: "Checking the backup",
     reviewTitle: "Backup from\n{{date}}",
-    reviewBody:
-      "Whatever is missing comes back, even if you deleted it. Nothing is replaced.",
+    reviewBody: "Whatever is missing comes back, even if you deleted it. Nothing is replaced.",
     confirm: "Restore",
     progress: "Restoring your journal",
     resultTitle: "Back in your journal",
