@@ -16,6 +16,8 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">) {
 
   return (
     <ScrollScreen
+      // Resets the scroll position when the session ends.
+      key={session?.id}
       className="gap-5"
       header={<ScreenHeader title={t("account.title")} onBack={navigation.goBack} />}
     >

@@ -113,6 +113,7 @@ it.each([
   await pressButton("Continue with Google")
   await screen.findByRole("heading", { name: "Add 1 reading written while signed out?" })
   await pressButton(answer)
+  await pressButton("Settings")
   await pressButton("Backed up, Just now")
   await pressButton("Sync now")
   await screen.findByRole("button", { name: "Sync now", busy: false })

@@ -1,8 +1,8 @@
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
 import { putRecords } from "@/lib/records/storage"
 import { generateJournal } from "@dev/sample/generateJournal"
 import { NOW } from "@test/factories"
+import { setUpServer } from "@test/server/setUpServer"
+import { startRealServer } from "@test/server/startRealServer"
 
 import { createSignedInDevice, createUniqueEmail } from "./SyncDevice"
 

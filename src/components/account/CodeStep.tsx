@@ -1,10 +1,8 @@
-import MailOpen from "lucide-react-native/icons/mail-open"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
-import { Medallion } from "@/components/ui/Medallion"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { showToast } from "@/components/ui/showToast"
@@ -15,6 +13,7 @@ import { CODE_LENGTH, type VerifiedIdentity } from "@/lib/auth/schema"
 import { useCountdown } from "@/lib/auth/useCountdown"
 
 import { CodeField } from "./CodeField"
+import { CodeHeading } from "./CodeHeading"
 import { describeAccountError } from "./describeAccountError"
 
 const RESEND_DELAY_SECONDS = 30
@@ -70,18 +69,7 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps) {
         />
       }
     >
-      <View className="items-center gap-1 pt-4">
-        <Medallion icon={MailOpen} hue="violet" size={64} />
-        <Text variant="title" isHeading className="pt-3 pb-1 text-center">
-          {t("account.code.title")}
-        </Text>
-        <Text tone="muted" className="text-center">
-          {t("account.code.body")}
-        </Text>
-        <Text variant="bodyStrong" className="max-w-full text-center">
-          {email}
-        </Text>
-      </View>
+      <CodeHeading email={email} />
       <CodeField
         code={code}
         error={error ? describeAccountError(error, t) : undefined}

@@ -1,7 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
+import { useRef } from "react"
 import { Controller, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { Button } from "@/components/ui/Button"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -24,6 +27,7 @@ export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepPro
   const { t } = useTranslation()
   const navigation = useNavigation()
   const codeRequest = useRequestCode()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const form = useForm({
     defaultValues: { email: initialEmail },
     resolver: zodResolver(emailFormSchema, { error: () => t("account.errors.invalidEmail") }),
@@ -39,6 +43,7 @@ export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepPro
 
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t("account.signIn.action")} onBack={navigation.goBack} />}
       footer={
         <Button
@@ -54,20 +59,22 @@ export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepPro
         control={form.control}
         name="email"
         render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t("account.signIn.emailLabel")}
-            placeholder={t("account.signIn.emailPlaceholder")}
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => submitEmail()}
-            error={fieldState.error?.message}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
-          />
+          <View onLayout={() => fieldState.error && scrollRef.current?.scrollToEnd()}>
+            <TextField
+              ref={field.ref}
+              label={t("account.signIn.emailLabel")}
+              placeholder={t("account.signIn.emailPlaceholder")}
+              value={field.value}
+              onChangeText={field.onChange}
+              onSubmitEditing={() => submitEmail()}
+              error={fieldState.error?.message}
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="send"
+            />
+          </View>
         )}
       />
     </ScrollScreen>

@@ -10,9 +10,18 @@ export function SignInHero() {
   const { t } = useTranslation()
   const isShortScreen = useIsShortScreen()
 
+  // The panel would push the address field out of view.
+  if (isShortScreen) {
+    return (
+      <Text tone="muted" className="text-center">
+        {t("account.signIn.body")}
+      </Text>
+    )
+  }
+
   return (
     <HeroPanel className="max-h-110 grow items-center justify-center gap-4">
-      {!isShortScreen && <DecorativeCardFan cardWidth={76} />}
+      <DecorativeCardFan cardWidth={76} />
       <View className="gap-1.5">
         <Text variant="title" tone="onHero" isHeading className="text-center">
           {t("account.signIn.title")}

@@ -43,13 +43,8 @@ export function SyncPanel({ userId }: SyncPanelProps) {
           {body}
         </Text>
       </HeroPanel>
-      {progress === undefined ? (
-        <Button icon={RefreshCw} isLoading={isPending} {...action} />
-      ) : (
-        <View className="min-h-13.75 justify-center">
-          <ProgressBar progress={progress} label={title} />
-        </View>
-      )}
+      {progress !== undefined && <ProgressBar progress={progress} label={title} />}
+      <Button icon={RefreshCw} isLoading={isPending} {...action} />
     </View>
   )
 }

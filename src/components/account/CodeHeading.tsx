@@ -1,0 +1,33 @@
+import MailOpen from "lucide-react-native/icons/mail-open"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Medallion } from "@/components/ui/Medallion"
+import { Text } from "@/components/ui/Text"
+import { useIsShortScreen } from "@/lib/theme/layout"
+
+type CodeHeadingProps = { email: string }
+
+export function CodeHeading({ email }: CodeHeadingProps) {
+  const { t } = useTranslation()
+  const isShortScreen = useIsShortScreen()
+
+  return (
+    <View className="items-center gap-1">
+      {!isShortScreen && (
+        <View className="py-3.5">
+          <Medallion icon={MailOpen} hue="violet" size={64} />
+        </View>
+      )}
+      <Text variant="title" isHeading className="pb-1 text-center">
+        {t("account.code.title")}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {t("account.code.body")}
+      </Text>
+      <Text variant="bodyStrong" className="max-w-full text-center">
+        {email}
+      </Text>
+    </View>
+  )
+}
