@@ -24,8 +24,8 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   const [selectedType, setSelectedType] = useState<ReadingType | null>(null)
   const { hasTypeFilter } = useFeatureAccess()
   const type = hasTypeFilter ? selectedType : null
-  const hasFilters = searchText !== "" || deck !== null || type !== null
   const query = useFilteredReadings({ searchText, deck, type })
+  const hasFilters = Boolean(query.data?.searchText) || deck !== null || type !== null
   const refreshControl = useSyncRefreshControl()
   const listRef = useRef<PagedReadingListRef>(null)
 

@@ -14,13 +14,13 @@ export function useDateFormatter(): DateFormatter {
   const language = useLanguage()
   const [locale] = useLocales()
   const [calendar] = useCalendars()
-  const currentDate = formatIsoDate(useNow())
+  const now = useNow()
 
   return createDateFormatter({
     t,
     language,
     uses24HourClock: calendar.uses24hourClock ?? true,
     isMonthFirst: MONTH_FIRST_REGIONS.has(locale.regionCode),
-    currentDate,
+    currentDate: formatIsoDate(now),
   })
 }
