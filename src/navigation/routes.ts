@@ -17,7 +17,7 @@ export type RootStackParamList = {
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   /** `localDate` ("YYYY-MM-DD") presets the day of a new reading. */
-  ReadingEditor: { readingId?: string; localDate?: string } | undefined
+  ReadingEditor: { readingId?: string; localDate?: string; isOutcomeOnly?: boolean } | undefined
   /** A `slotIndex` equal to the slot count appends a card. */
   CardPicker: { slotIndex: number }
   /** A dormant reading is shown only with `isOpenedAfterSave`. */

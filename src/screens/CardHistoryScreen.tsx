@@ -1,5 +1,25 @@
+import { CardHistoryHeader } from "@/components/cardHistory/CardHistoryHeader"
+import { PagedReadingList } from "@/components/readings/PagedReadingList"
+import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { useCardHistory, useCardReadings } from "@/lib/statistics/queries"
+import type { RootScreenProps } from "@/navigation/routes"
 
-export function CardHistoryScreen() {
-  return <Screen />
+export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHistory">) {
+  const card = route.params
+  const { data: history, isSuccess, isError, refetch } = useCardHistory(card)
+  const readingsQuery = useCardReadings(card)
+
+  return (
+    <Screen header={<ScreenHeader onBack={navigation.goBack} />} isPadded={isError}>
+      {isError && <ErrorState onRetry={() => Promise.all([refetch(), readingsQuery.refetch()])} />}
+      {isSuccess && (
+        <PagedReadingList
+          query={readingsQuery}
+          header={<CardHistoryHeader card={card} history={history} />}
+        />
+      )}
+    </Screen>
+  )
 }

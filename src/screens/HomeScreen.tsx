@@ -1,3 +1,4 @@
+import { HomePrompt } from "@/components/followUp/HomePrompt"
 import { DailyMessagePanel } from "@/components/home/DailyMessagePanel"
 import { EmptyHome } from "@/components/home/EmptyHome"
 import { HomeHeader } from "@/components/home/HomeHeader"
@@ -40,6 +41,7 @@ export function HomeScreen() {
         <>
           <NewReadingAction />
           <HomeSyncNotice />
+          <HomePrompt />
           <LatestReadings readings={readings} />
         </>
       )}

@@ -2,26 +2,36 @@ import { useTranslation } from "react-i18next"
 
 import { DraftGate } from "@/components/drafts/DraftGate"
 import { ReadingEditor } from "@/components/editor/ReadingEditor"
+import { OutcomeEditor } from "@/components/followUp/OutcomeEditor"
 import { convertToFormValues, loadNewFormValues } from "@/lib/editor/formValues"
 import type { ReadingFormValues } from "@/lib/editor/schema"
+import { buildOutcomeFormValues, type OutcomeFormValues } from "@/lib/followUp/schema"
 import type { Reading } from "@/lib/readings/schema"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function ReadingEditorScreen({ route }: RootScreenProps<"ReadingEditor">) {
   const { t } = useTranslation()
-  const { readingId, localDate } = route.params ?? {}
+  const { readingId, localDate, isOutcomeOnly } = route.params ?? {}
 
   return (
-    <DraftGate<Reading, ReadingFormValues>
+    <DraftGate<Reading, ReadingFormValues | OutcomeFormValues>
       recordType="reading"
       recordId={readingId}
-      buildValues={(reading, database, scope) =>
-        reading
-          ? convertToFormValues(reading.content, t)
-          : loadNewFormValues(database, localDate, scope)
-      }
+      buildValues={(reading, database, scope) => {
+        if (!reading) return loadNewFormValues(database, localDate, scope)
+        return isOutcomeOnly
+          ? buildOutcomeFormValues(reading.content)
+          : convertToFormValues(reading.content, t)
+      }}
     >
-      {session => <ReadingEditor session={session} />}
+      {({ values, ...session }) =>
+        // The values decide, not the route, so that a stored draft reopens in its own editor.
+        "baseContent" in values ? (
+          <OutcomeEditor session={{ ...session, values }} />
+        ) : (
+          <ReadingEditor session={{ ...session, values }} />
+        )
+      }
     </DraftGate>
   )
 }

@@ -1,5 +1,50 @@
-import { Screen } from "@/components/ui/Screen"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { DeckFilterChip } from "@/components/journal/DeckFilterChip"
+import { RangeChips } from "@/components/statistics/RangeChips"
+import { StatisticsOverview } from "@/components/statistics/StatisticsOverview"
+import { ErrorState } from "@/components/ui/ErrorState"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { TabHeader } from "@/components/ui/TabHeader"
+import { Text } from "@/components/ui/Text"
+import { useFeatureAccess } from "@/lib/billing/gates"
+import type { DeckFilter } from "@/lib/readings/filters"
+import { joinLabels } from "@/lib/readings/labels"
+import { useStatistics } from "@/lib/statistics/queries"
+import { FREE_RANGE } from "@/lib/statistics/ranges"
 
 export function StatisticsScreen() {
-  return <Screen />
+  const { t } = useTranslation()
+  const { hasLongStatisticsRanges } = useFeatureAccess()
+  const [selectedRange, setSelectedRange] = useState(FREE_RANGE)
+  const [deck, setDeck] = useState<DeckFilter | null>(null)
+  const range = hasLongStatisticsRanges ? selectedRange : FREE_RANGE
+  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ range, deck })
+
+  return (
+    <ScrollScreen header={<TabHeader title={t("tabs.Statistics")} />} className="pt-0">
+      <View className="-mb-1">
+        <RangeChips
+          value={range}
+          onChange={setSelectedRange}
+          hasLongRanges={hasLongStatisticsRanges}
+        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <DeckFilterChip value={deck} onChange={setDeck} />
+          {isSuccess && statistics.readingCount > 0 && (
+            <Text variant="caption" tone="muted">
+              {joinLabels([
+                t("statistics.readingCount", { count: statistics.readingCount }),
+                t("statistics.cardCount", { count: statistics.drawCount }),
+              ])}
+            </Text>
+          )}
+        </View>
+      </View>
+      {isError && <ErrorState onRetry={refetch} />}
+      {isSuccess && <StatisticsOverview statistics={statistics} />}
+    </ScrollScreen>
+  )
 }

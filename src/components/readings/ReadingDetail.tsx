@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { OutcomeSection } from "@/components/followUp/OutcomeSection"
 import { PhotoGallery } from "@/components/photos/PhotoGallery"
 import { RichTextView } from "@/components/richText/RichTextView"
+import { DrawOrdinalTag } from "@/components/statistics/DrawOrdinalTag"
 import { Text } from "@/components/ui/Text"
 import { getDeckName } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import type { Reading } from "@/lib/readings/schema"
 import { getSpreadLayout } from "@/lib/readings/spreadLayout"
+import { useDrawOrdinals } from "@/lib/statistics/queries"
 
 import { DetailSection } from "./DetailSection"
 import { DrawnCardRow } from "./DrawnCardRow"
@@ -22,6 +25,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
   const { content } = reading
   const { data: decks = [] } = useDecks()
   const cards = useSpreadCards(content, decks)
+  const drawOrdinals = useDrawOrdinals(reading.id)
 
   return (
     <>
@@ -32,11 +36,17 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
           <RichTextView html={content.interpretation} />
         </DetailSection>
       )}
+      {Boolean(content.outcome) && <OutcomeSection reading={reading} />}
       {cards.length > 0 && (
         <DetailSection title={t("reading.cards")}>
           <View>
             {cards.map(card => (
-              <DrawnCardRow key={card.id} card={card} hasNumber={cards.length > 1} />
+              <DrawnCardRow
+                key={card.id}
+                card={card}
+                hasNumber={cards.length > 1}
+                tag={<DrawOrdinalTag drawOrdinal={drawOrdinals[card.id]} />}
+              />
             ))}
           </View>
         </DetailSection>
@@ -51,6 +61,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
           <Text selectable>{content.notes}</Text>
         </DetailSection>
       )}
+      {!content.outcome && <OutcomeSection reading={reading} />}
     </>
   )
 }

@@ -1,11 +1,10 @@
-import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from "kysely"
+import { sql, type NotNull, type RawBuilder } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { Tables } from "@/lib/database/schema"
 import type { DeckReference } from "@/lib/decks/deckName"
 import type { JournalScope } from "@/lib/journal/scope"
 import type { DrawnCard } from "@/lib/readings/schema"
-import { selectVisibleReadings } from "@/lib/readings/visibility"
+import { selectCountedCards } from "@/lib/readings/visibility"
 
 import type { CardUsage, LearnedCard } from "./schema"
 
@@ -17,7 +16,7 @@ export async function countCatalogDraws(
   database: Database,
   scope: JournalScope,
 ): Promise<CardUsage["drawCounts"]> {
-  const rows = await selectVisibleCards(database, scope)
+  const rows = await selectCountedCards(database, scope)
     .select(({ fn }) => ["cardKey", fn.countAll<number>().as("drawCount")])
     .where("cardKey", "is not", null)
     .$narrowType<{ cardKey: NotNull }>()
@@ -32,7 +31,7 @@ export function listLearnedCards(
   scope: JournalScope,
 ): Promise<LearnedCard[]> {
   // With max(), SQLite takes `name` from the latest draw, and so its latest spelling.
-  return selectVisibleCards(database, scope)
+  return selectCountedCards(database, scope)
     .select(["name", "normalizedName"])
     .select(({ fn }) => [
       fn.countAll<number>().as("drawCount"),
@@ -52,7 +51,7 @@ export async function listRecentCards(
   deck: DeckReference,
   scope: JournalScope,
 ): Promise<RecentCard[]> {
-  const rows = await selectVisibleCards(database, scope)
+  const rows = await selectCountedCards(database, scope)
     .select(["name", "normalizedName", "cardKey"])
     .where(isDrawnFromDeck(deck))
     .orderBy("occurredAt", "desc")
@@ -62,15 +61,6 @@ export async function listRecentCards(
     rows.map(({ name, normalizedName, cardKey }) => [cardKey ?? normalizedName, { name, cardKey }]),
   )
   return [...cardsByIdentity.values()]
-}
-
-function selectVisibleCards(
-  database: Database,
-  scope: JournalScope,
-): SelectQueryBuilder<Tables, "readings" | "drawnCards", object> {
-  return selectVisibleReadings(database, scope)
-    .where("isConflictCopy", "=", 0)
-    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
 }
 
 function isDrawnFromDeck({ deckId, deckNameText }: DeckReference): RawBuilder<boolean> {

@@ -25,7 +25,7 @@ export function applyReadingFilters(query: ReadingsQuery, filters: ReadingFilter
 }
 
 /** A reading belongs to its deck while the deck exists, and otherwise to its stored deck name. */
-function matchesDeck({ deckId, name }: DeckFilter): RawBuilder<boolean> {
+export function matchesDeck({ deckId, name }: DeckFilter): RawBuilder<boolean> {
   return sql`case
     when readings.deckId in (select id from records where recordType = 'deck' and deletedAt is null)
     then readings.deckId = ${deckId}

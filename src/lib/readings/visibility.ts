@@ -7,10 +7,21 @@ import type { JournalScope } from "@/lib/journal/scope"
 import { isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
 
 export type ReadingsQuery = SelectQueryBuilder<Tables, "readings", object>
+export type CardsQuery = SelectQueryBuilder<Tables, "readings" | "drawnCards", object>
 
 /** Every list, search, count and statistic starts from this query. */
 export function selectVisibleReadings(database: Database, scope: JournalScope): ReadingsQuery {
   return selectOwnedReadings(database, scope).where(isWithinTier(scope))
+}
+
+/** Omits conflict copies, which repeat the draw of another reading. */
+export function selectCountedReadings(database: Database, scope: JournalScope): ReadingsQuery {
+  return selectVisibleReadings(database, scope).where("readings.isConflictCopy", "=", 0)
+}
+
+export function selectCountedCards(database: Database, scope: JournalScope): CardsQuery {
+  const readings = selectCountedReadings(database, scope)
+  return readings.innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
 }
 
 export async function countDormantReadings(

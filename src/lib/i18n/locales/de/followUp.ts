@@ -1,3 +1,23 @@
 import type { Translations } from "../en"
 
-export const followUp: Translations["followUp"] = {}
+export const followUp: Translations["followUp"] = {
+  title: "Zurückblicken",
+  due: "Zeit zurückzublicken",
+  question: "Was ist passiert?",
+  placeholder: "Wie ist es ausgegangen? Was siehst du heute?",
+  interpretation: "Was du damals geschrieben hast",
+  hint: "Halte fest, wie es ausgegangen ist, wann immer du magst.",
+  write: "Aufschreiben",
+  revise: "Weiterschreiben",
+  postpone: {
+    action: "Später",
+    tomorrow: "Morgen",
+    dormant: "dann ruht diese Legung schon",
+    error: "Das ließ sich nicht speichern. Bitte versuche es noch einmal.",
+  },
+  anniversary: {
+    overline: "An diesem Tag",
+    title_one: "Vor einem Jahr",
+    title_other: "Vor {{count}} Jahren",
+  },
+}

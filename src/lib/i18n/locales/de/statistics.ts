@@ -1,3 +1,77 @@
 import type { Translations } from "../en"
 
-export const statistics: Translations["statistics"] = {}
+const repeated = "{{count}}. Mal in 30 Tagen"
+
+export const statistics: Translations["statistics"] = {
+  range: "Zeitraum",
+  ranges: { thirtyDays: "30 Tage", threeMonths: "3 Monate", year: "Jahr", allTime: "Gesamt" },
+  lockedRange: "{{range}}, mit Premium",
+  readingCount_one: "{{count, number}} Legung",
+  readingCount_other: "{{count, number}} Legungen",
+  cardCount_one: "{{count, number}} Karte",
+  cardCount_other: "{{count, number}} Karten",
+  frequency_one: "einmal",
+  frequency_other: "{{count, number}}-mal",
+  twice: "zweimal",
+  percent: "{{percent}} %",
+  highlight: {
+    recurring: "Kehrt immer wieder",
+    alsoRecurring: "Kehrt ebenfalls wieder",
+    topCard: "Am häufigsten",
+    inSystem: "{{frequency}} unter {{groupDrawCount, number}} {{system}}-Karten.",
+    inDeck: "{{frequency}} unter {{groupDrawCount, number}} Karten aus „{{deck}}“.",
+    inReadings: "In {{readingCount, number}} Legungen {{frequency}} gezogen.",
+    expected: "Per Zufall käme sie etwa {{frequency}}.",
+    expectedBelowOne: "Per Zufall käme sie weniger als einmal.",
+    notSignificant: "Irgendeine Karte liegt immer vorn, das muss also nichts heißen.",
+    noComparison: "Für den Vergleich mit dem Zufall muss die Größe des Decks bekannt sein.",
+  },
+  mostDrawn: "Meistgezogen",
+  suits: {
+    title: "Farben",
+    caption: "Der Strich zeigt den Anteil am ganzen Deck.",
+    description: "{{suit}}, {{share}} deiner Tarotkarten, {{deckShare}} eines ganzen Decks",
+  },
+  reversedShare_one: "{{reversedCount, number}} von {{count, number}} Karte",
+  reversedShare_other: "{{reversedCount, number}} von {{count, number}} Karten",
+  decks: { title: "Verwendete Decks", remaining: "Anderes oder kein Deck" },
+  timeline: {
+    titles: {
+      day: "Legungen pro Tag",
+      week: "Legungen pro Woche",
+      month: "Legungen pro Monat",
+      year: "Legungen pro Jahr",
+    },
+    week: "Woche ab {{date}}",
+    peak: "Höchster Balken: {{description}}",
+  },
+  empty: {
+    title: "Muster brauchen Zeit",
+    body_one: "Noch eine Legung, dann siehst du, welche Karten am häufigsten kommen.",
+    body_other: "Noch {{count}} Legungen, dann siehst du, welche Karten am häufigsten kommen.",
+  },
+  tags: {
+    firstInJournal: "Zum ersten Mal",
+    firstInWindow: "1. Mal in 30 Tagen",
+    repeated_ordinal_one: repeated,
+    repeated_ordinal_two: repeated,
+    repeated_ordinal_few: repeated,
+    repeated_ordinal_other: repeated,
+  },
+  history: {
+    drawn: {
+      allTime: "Bisher {{frequency}} gezogen.",
+      thirtyDays: "In den letzten 30 Tagen {{frequency}} gezogen.",
+    },
+    notDrawn: {
+      allTime: "Für diese Karte zählt noch keine Legung.",
+      thirtyDays: "Für diese Karte zählt in den letzten 30 Tagen keine Legung.",
+    },
+    reversed: "Davon {{frequency}} umgekehrt.",
+    keywords: "Stichworte",
+    firstDate: { allTime: "Erstmals", thirtyDays: "Erstmals in 30 Tagen" },
+    lastDate: "Zuletzt",
+    coOccurring: "Am häufigsten gezogen mit",
+    readings: "Legungen",
+  },
+}

@@ -1,3 +1,77 @@
 import type { Translations } from "../en"
 
-export const statistics: Translations["statistics"] = {}
+const repeated = "{{count}}.ª vez en 30 días"
+
+export const statistics: Translations["statistics"] = {
+  range: "Periodo",
+  ranges: { thirtyDays: "30 días", threeMonths: "3 meses", year: "Año", allTime: "Todo" },
+  lockedRange: "{{range}}, con Premium",
+  readingCount_one: "{{count, number}} lectura",
+  readingCount_other: "{{count, number}} lecturas",
+  cardCount_one: "{{count, number}} carta",
+  cardCount_other: "{{count, number}} cartas",
+  frequency_one: "una vez",
+  frequency_other: "{{count, number}} veces",
+  twice: "dos veces",
+  percent: "{{percent}} %",
+  highlight: {
+    recurring: "Sigue volviendo",
+    alsoRecurring: "También sigue volviendo",
+    topCard: "La más frecuente",
+    inSystem: "{{frequency}} en {{groupDrawCount, number}} cartas de {{system}}.",
+    inDeck: "{{frequency}} en {{groupDrawCount, number}} cartas de «{{deck}}».",
+    inReadings: "Salió {{frequency}} en {{readingCount, number}} lecturas.",
+    expected: "Por azar la verías más o menos {{frequency}}.",
+    expectedBelowOne: "Por azar la verías menos de una vez.",
+    notSignificant: "Alguna carta tiene que ir primero, así que puede ser casualidad.",
+    noComparison: "Para compararlo con el azar hay que saber cuántas cartas tiene la baraja.",
+  },
+  mostDrawn: "Las que más salen",
+  suits: {
+    title: "Palos",
+    caption: "Cada marca indica su parte en una baraja completa.",
+    description: "{{suit}}, {{share}} de tus cartas de tarot, {{deckShare}} de una baraja completa",
+  },
+  reversedShare_one: "{{reversedCount, number}} de {{count, number}} carta",
+  reversedShare_other: "{{reversedCount, number}} de {{count, number}} cartas",
+  decks: { title: "Barajas usadas", remaining: "Otra baraja o ninguna" },
+  timeline: {
+    titles: {
+      day: "Lecturas por día",
+      week: "Lecturas por semana",
+      month: "Lecturas por mes",
+      year: "Lecturas por año",
+    },
+    week: "semana del {{date}}",
+    peak: "Barra más alta: {{description}}",
+  },
+  empty: {
+    title: "Los patrones llevan su tiempo",
+    body_one: "Una lectura más y verás qué cartas y palos salen más.",
+    body_other: "{{count}} lecturas más y verás qué cartas y palos salen más.",
+  },
+  tags: {
+    firstInJournal: "Primera vez",
+    firstInWindow: "1.ª vez en 30 días",
+    repeated_ordinal_one: repeated,
+    repeated_ordinal_two: repeated,
+    repeated_ordinal_few: repeated,
+    repeated_ordinal_other: repeated,
+  },
+  history: {
+    drawn: {
+      allTime: "Salió {{frequency}}.",
+      thirtyDays: "Salió {{frequency}} en los últimos 30 días.",
+    },
+    notDrawn: {
+      allTime: "Aún no hay lecturas que contar para esta carta.",
+      thirtyDays: "No hay lecturas que contar para esta carta en los últimos 30 días.",
+    },
+    reversed: "Invertida {{frequency}}.",
+    keywords: "Palabras clave",
+    firstDate: { allTime: "Primera vez", thirtyDays: "Primera en 30 días" },
+    lastDate: "Última vez",
+    coOccurring: "Sale más a menudo con",
+    readings: "Lecturas",
+  },
+}

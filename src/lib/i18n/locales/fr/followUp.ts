@@ -1,3 +1,23 @@
 import type { Translations } from "../en"
 
-export const followUp: Translations["followUp"] = {}
+export const followUp: Translations["followUp"] = {
+  title: "Y revenir",
+  due: "Le moment d’y revenir",
+  question: "Que s’est-il passé ?",
+  placeholder: "Comment les choses ont-elles tourné ? Que vois-tu maintenant ?",
+  interpretation: "Ce que tu avais écrit",
+  hint: "Quand tu veux, note comment les choses ont tourné.",
+  write: "Le noter",
+  revise: "Compléter",
+  postpone: {
+    action: "Plus tard",
+    tomorrow: "Demain",
+    dormant: "ce tirage sera alors en sommeil",
+    error: "L’enregistrement a échoué. Réessaie.",
+  },
+  anniversary: {
+    overline: "Ce jour-là",
+    title_one: "Il y a un an",
+    title_other: "Il y a {{count}} ans",
+  },
+}

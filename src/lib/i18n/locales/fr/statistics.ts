@@ -1,3 +1,77 @@
 import type { Translations } from "../en"
 
-export const statistics: Translations["statistics"] = {}
+const repeated = "{{count}}e fois en 30 jours"
+
+export const statistics: Translations["statistics"] = {
+  range: "Période",
+  ranges: { thirtyDays: "30 jours", threeMonths: "3 mois", year: "Année", allTime: "Tout" },
+  lockedRange: "{{range}}, avec Premium",
+  readingCount_one: "{{count, number}} tirage",
+  readingCount_other: "{{count, number}} tirages",
+  cardCount_one: "{{count, number}} carte",
+  cardCount_other: "{{count, number}} cartes",
+  frequency_one: "une fois",
+  frequency_other: "{{count, number}} fois",
+  twice: "deux fois",
+  percent: "{{percent}} %",
+  highlight: {
+    recurring: "Revient sans cesse",
+    alsoRecurring: "Revient aussi",
+    topCard: "La plus fréquente",
+    inSystem: "{{frequency}} sur {{groupDrawCount, number}} cartes ({{system}}).",
+    inDeck: "{{frequency}} sur {{groupDrawCount, number}} cartes du jeu « {{deck}} ».",
+    inReadings: "Tirée {{frequency}} en {{readingCount, number}} tirages.",
+    expected: "Par hasard, tu la verrais environ {{frequency}}.",
+    expectedBelowOne: "Par hasard, tu la verrais moins d’une fois.",
+    notSignificant: "Il faut bien une carte en tête : c’est peut-être une coïncidence.",
+    noComparison: "Pour comparer au hasard, il faut connaître la taille du jeu.",
+  },
+  mostDrawn: "Les plus tirées",
+  suits: {
+    title: "Couleurs",
+    caption: "Chaque repère indique sa part dans un jeu complet.",
+    description: "{{suit}}, {{share}} de tes cartes de tarot, {{deckShare}} d’un jeu complet",
+  },
+  reversedShare_one: "{{reversedCount, number}} sur {{count, number}} carte",
+  reversedShare_other: "{{reversedCount, number}} sur {{count, number}} cartes",
+  decks: { title: "Jeux utilisés", remaining: "Autre jeu ou aucun" },
+  timeline: {
+    titles: {
+      day: "Tirages par jour",
+      week: "Tirages par semaine",
+      month: "Tirages par mois",
+      year: "Tirages par an",
+    },
+    week: "semaine du {{date}}",
+    peak: "Barre la plus haute : {{description}}",
+  },
+  empty: {
+    title: "Les tendances prennent leur temps",
+    body_one: "Encore un tirage, et tu verras quelles cartes sortent le plus.",
+    body_other: "Encore {{count}} tirages, et tu verras quelles cartes sortent le plus.",
+  },
+  tags: {
+    firstInJournal: "Première fois",
+    firstInWindow: "1re fois en 30 jours",
+    repeated_ordinal_one: "{{count}}re fois en 30 jours",
+    repeated_ordinal_two: repeated,
+    repeated_ordinal_few: repeated,
+    repeated_ordinal_other: repeated,
+  },
+  history: {
+    drawn: {
+      allTime: "Tirée {{frequency}}.",
+      thirtyDays: "Tirée {{frequency}} ces 30 derniers jours.",
+    },
+    notDrawn: {
+      allTime: "Pas encore de tirage à compter pour cette carte.",
+      thirtyDays: "Aucun tirage à compter pour cette carte ces 30 derniers jours.",
+    },
+    reversed: "Renversée {{frequency}}.",
+    keywords: "Mots-clés",
+    firstDate: { allTime: "Première fois", thirtyDays: "Première en 30 jours" },
+    lastDate: "Dernière fois",
+    coOccurring: "Le plus souvent tirée avec",
+    readings: "Tirages",
+  },
+}

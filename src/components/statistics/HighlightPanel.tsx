@@ -1,0 +1,27 @@
+import { Pressable } from "react-native"
+
+import { useLanguage } from "@/lib/i18n/useLanguage"
+import { getDisplayName } from "@/lib/statistics/labels"
+import type { IdentifiedCard } from "@/lib/statistics/schema"
+
+import { CardHeroPanel } from "./CardHeroPanel"
+import { useOpenCardHistory } from "./useOpenCardHistory"
+
+type HighlightPanelProps = { card: IdentifiedCard; overline: string; description: string }
+
+export function HighlightPanel({ card, overline, description }: HighlightPanelProps) {
+  const language = useLanguage()
+  const openCardHistory = useOpenCardHistory()
+
+  return (
+    <Pressable role="button" onPress={() => openCardHistory(card)} className="active:opacity-80">
+      <CardHeroPanel
+        name={getDisplayName(card, language)}
+        cardKey={card.cardKey}
+        cardSystem={card.deck.cardSystem}
+        overline={overline}
+        description={description}
+      />
+    </Pressable>
+  )
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Text } from "@/components/ui/Text"
+import type { DateCount, Timeline } from "@/lib/statistics/schema"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+import { ChartPanel } from "./ChartPanel"
+
+type TimelineChartProps = { timeline: Timeline }
+
+export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProps) {
+  const { t } = useTranslation()
+  const { formatDate } = useDateFormatter()
+  const peakBucket = buckets.reduce((peak, bucket) =>
+    bucket.readingCount >= peak.readingCount ? bucket : peak,
+  )
+  const edgeBuckets = buckets.filter((_, index) => index === 0 || index === buckets.length - 1)
+  const nonEmptyBuckets = buckets.filter(bucket => bucket.readingCount > 0)
+
+  function formatPeriod({ localDate }: DateCount): string {
+    if (unit === "year") return localDate.slice(0, 4)
+    return formatDate(localDate, unit === "month" ? "monthYear" : "shortDayMonth")
+  }
+
+  function describeBucket(bucket: DateCount): string {
+    const date = formatPeriod(bucket)
+    const period = unit === "week" ? t("statistics.timeline.week", { date }) : date
+    return `${period}, ${t("statistics.readingCount", { count: bucket.readingCount })}`
+  }
+
+  return (
+    <ChartPanel
+      title={t(`statistics.timeline.titles.${unit}`)}
+      caption={t("statistics.timeline.peak", { description: describeBucket(peakBucket) })}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={nonEmptyBuckets.map(describeBucket).join("; ")}
+        className="gap-1.5"
+      >
+        <View className="h-24 flex-row">
+          {buckets.map(({ localDate, readingCount }) => (
+            <View key={localDate} className="flex-1 items-center justify-end">
+              <View
+                className={mergeClassNames(
+                  "min-h-1 w-2/3 max-w-8 rounded-[5px]",
+                  readingCount > 0 ? "bg-accent" : "bg-border",
+                )}
+                style={{ height: `${(readingCount / peakBucket.readingCount) * 100}%` }}
+              />
+            </View>
+          ))}
+        </View>
+        <View className="flex-row justify-between gap-3">
+          {edgeBuckets.map(bucket => (
+            <Text key={bucket.localDate} variant="caption" tone="muted" className="shrink">
+              {formatPeriod(bucket)}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </ChartPanel>
+  )
+}

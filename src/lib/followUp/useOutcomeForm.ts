@@ -1,0 +1,36 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useNavigation } from "@react-navigation/native"
+import { useForm, type UseFormReturn } from "react-hook-form"
+
+import type { DraftSession } from "@/lib/drafts/schema"
+import { useDraft, type DraftStatus } from "@/lib/drafts/useDraft"
+import { saveReading } from "@/lib/readings/storage"
+import { playSuccessHaptic } from "@/lib/theme/haptics"
+import type { RootScreenProps } from "@/navigation/routes"
+
+import { outcomeFormSchema, type OutcomeFormValues } from "./schema"
+
+type OutcomeForm = {
+  form: UseFormReturn<OutcomeFormValues>
+  draft: DraftStatus
+  submitForm: () => void
+}
+
+export function useOutcomeForm(session: DraftSession<OutcomeFormValues>): OutcomeForm {
+  const navigation = useNavigation<RootScreenProps<"ReadingEditor">["navigation"]>()
+  const form = useForm({ defaultValues: session.values, resolver: zodResolver(outcomeFormSchema) })
+
+  function handleSaved(): void {
+    playSuccessHaptic()
+    // With no Reading detail below, popTo() replaces the editor with one.
+    navigation.popTo("ReadingDetail", { readingId: session.id, isOpenedAfterSave: true })
+  }
+
+  const draft = useDraft({ session, form, saveRecord: saveReading, onSaved: handleSaved })
+
+  function saveValues({ baseContent, outcome }: OutcomeFormValues): void {
+    draft.saveContent({ ...baseContent, outcome: outcome || null })
+  }
+
+  return { form, draft, submitForm: () => void form.handleSubmit(saveValues)() }
+}

@@ -1,0 +1,83 @@
+import { sql } from "kysely"
+
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/journal/scope"
+import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
+import {
+  selectCountedCards,
+  selectVisibleReadings,
+  type CardsQuery,
+} from "@/lib/readings/visibility"
+import { normalizeName } from "@/lib/text/normalize"
+
+import { listSourceDecks, listTallies, matchesAnyCard, matchesDeckReference } from "./drawStorage"
+import { identifyCard } from "./identity"
+import {
+  MAX_LISTED_CARD_COUNT,
+  type CardHistory,
+  type CardReference,
+  type IdentifiedCard,
+  type SourceDeck,
+} from "./schema"
+import { mergeTallies } from "./tallies"
+
+/** `draws` selects exactly the draws of `card`. */
+type CardSelection = { card: IdentifiedCard; draws: CardsQuery; decks: SourceDeck[] }
+
+export async function loadCardHistory(
+  database: Database,
+  reference: CardReference,
+  scope: JournalScope,
+): Promise<CardHistory> {
+  const { card, draws, decks } = await loadCardSelection(database, reference, scope)
+  const totals = await draws
+    .select(({ fn }) => [
+      fn.countAll<number>().as("drawCount"),
+      fn.agg<number>("total", ["reversed"]).as("reversedCount"),
+      fn.min<string | null>("localDate").as("firstDate"),
+      fn.max<string | null>("localDate").as("lastDate"),
+    ])
+    .executeTakeFirstOrThrow()
+
+  const rowIds = draws.select("drawnCards.recordRowId")
+  const cards = selectCountedCards(database, scope).where("readings.recordRowId", "in", rowIds)
+  const coOccurringCards = mergeTallies(await listTallies(cards, decks))
+    .filter(tally => tally.identity !== card.identity)
+    .slice(0, MAX_LISTED_CARD_COUNT)
+  return { ...totals, deck: card.deck, coOccurringCards }
+}
+
+export async function listCardReadings(
+  database: Database,
+  request: PageRequest & { card: CardReference },
+  scope: JournalScope,
+): Promise<ReadingPage> {
+  const { draws } = await loadCardSelection(database, request.card, scope)
+  const rowIds = draws.select("drawnCards.recordRowId")
+  // The unary plus makes SQLite walk the time index and stop at a full page.
+  const query = selectVisibleReadings(database, scope).where(
+    sql<number>`+readings.recordRowId`,
+    "in",
+    rowIds,
+  )
+  return loadReadingPage(query, request)
+}
+
+async function loadCardSelection(
+  database: Database,
+  reference: CardReference,
+  scope: JournalScope,
+): Promise<CardSelection> {
+  const decks = await listSourceDecks(database, scope)
+  const card = identifyCard({ ...reference, normalizedName: normalizeName(reference.name) }, decks)
+  const candidates = selectCountedCards(database, scope)
+    .where(matchesAnyCard([card]))
+    .where("cardKey", card.cardKey === null ? "is" : "is not", null)
+  if (card.cardKey !== null) return { card, decks, draws: candidates }
+
+  // A deck has several references once it has been renamed, or used as a second deck.
+  const deckMatches = (await listTallies(candidates, decks))
+    .filter(tally => tally.identity === card.identity)
+    .map(matchesDeckReference)
+  return { card, decks, draws: candidates.where(({ or }) => or(deckMatches)) }
+}

@@ -1,0 +1,49 @@
+import { sql } from "kysely"
+
+import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/journal/scope"
+import { selectCountedCards } from "@/lib/readings/visibility"
+
+import { listDraws, listSourceDecks, listTallies, matchesAnyCard, type Draw } from "./drawStorage"
+import type { CardTally, DrawOrdinal } from "./schema"
+import { countDraws } from "./tallies"
+
+/** Keyed by the id of the drawn card. Empty for a dormant reading and for a conflict copy. */
+export async function loadDrawOrdinals(
+  database: Database,
+  readingId: string,
+  scope: JournalScope,
+): Promise<Record<string, DrawOrdinal>> {
+  const decks = await listSourceDecks(database, scope)
+  const cards = selectCountedCards(database, scope)
+  const rowId = database.selectFrom("records").select("rowId").where("records.id", "=", readingId)
+  const draws = await listDraws(cards.where("readings.recordRowId", "=", rowId), decks)
+  if (!draws[0]) return {}
+
+  const { occurredAt, recordRowId } = draws[0]
+  const windowStart = getFreeWindowStart(new Date(occurredAt)).getTime()
+  const cardsInWindow = cards
+    .where(matchesAnyCard(draws))
+    .where("occurredAt", ">=", windowStart)
+    .where(sql<boolean>`(occurredAt, readings.recordRowId) <= (${occurredAt}, ${recordRowId})`)
+  const windowTallies = await listTallies(cardsInWindow, decks)
+
+  const firstDraws = draws.filter(draw => countCardDraws(draw, windowTallies) === 1)
+  const earlierCards = cards.where(matchesAnyCard(firstDraws)).where("occurredAt", "<", windowStart)
+  const earlierTallies = await listTallies(earlierCards, decks)
+
+  return Object.fromEntries(
+    draws.map(draw => {
+      const ordinal = countCardDraws(draw, windowTallies)
+      // The free tier cannot rule out an earlier draw in a dormant reading.
+      const isFirstInJournal =
+        scope.isPremium && ordinal === 1 && countCardDraws(draw, earlierTallies) === 0
+      return [draw.id, { ordinal, isFirstInJournal }]
+    }),
+  )
+}
+
+function countCardDraws({ identity }: Draw, tallies: CardTally[]): number {
+  return countDraws(tallies.filter(tally => tally.identity === identity))
+}

@@ -1,0 +1,46 @@
+import { useIsFocused } from "@react-navigation/native"
+import { partialMatchKey, type UseQueryResult } from "@tanstack/react-query"
+
+import { useJournalAccess, useJournalQuery } from "@/lib/journal/queries"
+import { useReadingPages, type ReadingPagesQuery } from "@/lib/readings/queries"
+
+import { listCardReadings, loadCardHistory } from "./historyStorage"
+import { loadDrawOrdinals } from "./ordinalStorage"
+import type { CardHistory, CardReference, DrawOrdinal, Statistics } from "./schema"
+import { loadStatistics, type StatisticsFilters } from "./storage"
+
+/** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
+export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {
+  const isFocused = useIsFocused()
+  const scopeKey = useJournalAccess().buildQueryKey([])
+  return useJournalQuery(
+    ["statistics", filters],
+    (database, scope) => loadStatistics(database, filters, scope),
+    {
+      // The tab stays mounted, and would otherwise scan the journal after every write elsewhere.
+      enabled: isFocused,
+      placeholderData: (statistics, query) =>
+        query && partialMatchKey(query.queryKey, scopeKey) ? statistics : undefined,
+    },
+  )
+}
+
+export function useCardHistory(card: CardReference): UseQueryResult<CardHistory> {
+  return useJournalQuery(["cardHistory", card], (database, scope) =>
+    loadCardHistory(database, card, scope),
+  )
+}
+
+export function useCardReadings(card: CardReference): ReadingPagesQuery {
+  return useReadingPages(["cardReadings", card], (database, request, scope) =>
+    listCardReadings(database, { ...request, card }, scope),
+  )
+}
+
+/** Empty until the ordinals have loaded. */
+export function useDrawOrdinals(readingId: string): Record<string, DrawOrdinal> {
+  const { data } = useJournalQuery(["drawOrdinals", readingId], (database, scope) =>
+    loadDrawOrdinals(database, readingId, scope),
+  )
+  return data ?? {}
+}

@@ -1,0 +1,30 @@
+import { groupItems, sumValues } from "./aggregation"
+import { computeBinomialTail } from "./binomial"
+import type { CardGroup } from "./groups"
+import type { Recurrence } from "./schema"
+
+const SIGNIFICANCE_LEVEL = 0.05
+/** Two draws can be significant in a very short journal, but they are only one repetition. */
+const MIN_DRAW_COUNT = 3
+
+/**
+ * Runs a one-sided binomial test on each card, with a Bonferroni correction for every card of
+ * every group, drawn or not. Returns each significant card once, the most significant first.
+ */
+export function findRecurrences(groups: CardGroup[]): Recurrence[] {
+  const testCount = sumValues(groups, group => group.size)
+  const recurrences = groups
+    .flatMap(({ cards, drawCount, size }) =>
+      cards
+        .filter(card => card.drawCount >= MIN_DRAW_COUNT)
+        .map(card => ({
+          card,
+          groupDrawCount: drawCount,
+          expectedCount: drawCount / size,
+          adjustedPValue: testCount * computeBinomialTail(card.drawCount, drawCount, 1 / size),
+        })),
+    )
+    .filter(({ adjustedPValue }) => adjustedPValue < SIGNIFICANCE_LEVEL)
+    .sort((left, right) => left.adjustedPValue - right.adjustedPValue)
+  return groupItems(recurrences, ({ card }) => card.identity).map(([first]) => first)
+}

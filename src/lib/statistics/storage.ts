@@ -1,0 +1,64 @@
+import { sql } from "kysely"
+
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/journal/scope"
+import { matchesDeck, type DeckFilter } from "@/lib/readings/filters"
+import {
+  selectCountedCards,
+  selectCountedReadings,
+  type ReadingsQuery,
+} from "@/lib/readings/visibility"
+
+import { sumValues } from "./aggregation"
+import { listSourceDecks, listTalliesByDeck } from "./drawStorage"
+import { resolveSourceDeck } from "./identity"
+import { getRangeStart, type StatisticsRange } from "./ranges"
+import type { DateCount, Statistics } from "./schema"
+import { summarizeDraws } from "./summary"
+import { buildTimeline } from "./timeline"
+
+export type StatisticsFilters = { range: StatisticsRange; deck: DeckFilter | null }
+
+export async function loadStatistics(
+  database: Database,
+  { range, deck }: StatisticsFilters,
+  scope: JournalScope,
+): Promise<Statistics> {
+  const rangeStart = getRangeStart(range, scope.now)
+  let readings = selectCountedReadings(database, scope)
+  let cards = selectCountedCards(database, scope)
+  if (rangeStart) {
+    readings = readings.where("occurredAt", ">=", rangeStart.getTime())
+    cards = cards.where("occurredAt", ">=", rangeStart.getTime())
+  }
+
+  const decks = await listSourceDecks(database, scope)
+  const tallies = await listTalliesByDeck(cards, decks)
+  const dateCounts = await countReadingsByLocalDate(readings, deck)
+  const deckKey =
+    deck && resolveSourceDeck({ deckId: deck.deckId, deckNameText: deck.name }, decks).key
+
+  return {
+    ...summarizeDraws(deck ? tallies.filter(tally => tally.deck.key === deckKey) : tallies),
+    readingCount: sumValues(dateCounts, day => day.readingCount),
+    timeline: buildTimeline(dateCounts, rangeStart, scope.now),
+  }
+}
+
+/** A reading also counts for `deck` if that is the second deck of one of its cards. */
+function countReadingsByLocalDate(
+  query: ReadingsQuery,
+  deck: DeckFilter | null,
+): Promise<DateCount[]> {
+  if (deck) {
+    query = query.where(
+      sql<boolean>`(${matchesDeck(deck)} or readings.recordRowId in (
+        select recordRowId from drawnCards where drawnCards.deckId = ${deck.deckId}
+      ))`,
+    )
+  }
+  return query
+    .select(({ fn }) => ["localDate", fn.countAll<number>().as("readingCount")])
+    .groupBy("localDate")
+    .execute()
+}
