@@ -16,7 +16,12 @@ sometime in May,Who do I need to call?,Lantern Tarot,QoC,,
 29/12/2026,What do I carry into January?,Lantern Tarot,"8oC, sun",glad,
 12/03/2031,,Lantern Tarot,AoW,,
 `
-const AMBIGUOUS_LOG = "Date,Card\n3/4/2022,The Sun\n5/6/2022,The Moon\n"
+const AMBIGUOUS_LOG = "Date,Card\n03/04/22,The Sun\n05/06/23,The Moon\n"
+const LOGS_WITHOUT_READINGS = [
+  ["no_date_column", "Question,Card\nStay or go?,The Hermit\n"],
+  ["no_card_column", "When,Animal\n2024-01-14,Otter\n"],
+  ["only_skipped_rows", "Date,Card\nlast spring,The Sun\n14 May,The Moon\n"],
+] as const
 const REFUSED_FILES = [
   ["invalid_encoding", Buffer.from("Datum;Karte\n14.04.2023;Mäßigkeit", "latin1")],
   ["file_too_large", Buffer.alloc(26 * 1024 * 1024, " ")],
@@ -89,18 +94,33 @@ test("the date order question", async ({ openApp, page, t }) => {
   await expect(page.getByText(t("importing.dateOrder.body"))).toBeVisible()
   await app.captureScreen("import-date-order")
 
-  await page.getByRole("radio", { name: t("importing.dateOrder.monthFirst") }).click()
+  await page.getByRole("button", { name: t("importing.dateOrder.monthFirst") }).click()
   await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
   await page.getByText(t("importing.defaultDeck.footer")).scrollIntoViewIfNeeded()
   await app.captureScreen("import-review-settings")
 })
 
-test("a spreadsheet without a card column", async ({ openApp, page, t }) => {
-  const app = await openApp()
-  await openFile(app, t, "When,Animal\n2024-01-14,Otter\n")
+for (const [reason, content] of LOGS_WITHOUT_READINGS) {
+  test(`a spreadsheet with ${reason}`, async ({ openApp, page, t }) => {
+    const app = await openApp()
+    await openFile(app, t, content)
 
-  await expect(page.getByText(t("importing.emptyReasons.no_card_column.title"))).toBeVisible()
-  await app.captureScreen("import-no-card-column")
+    await expect(page.getByText(t(`importing.emptyReasons.${reason}.title`))).toBeVisible()
+    await app.captureScreen(`import-${reason.replaceAll("_", "-")}`)
+  })
+}
+
+test("a spreadsheet that was imported before", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const content = "Date,Question,Cards\n2024-01-14,Stay or go?,6oS + hermit\n2024-01-15,,sun\n"
+  await openFile(app, t, content)
+  await page.getByRole("button", { name: t("importing.submit", { count: 2 }) }).click()
+  await expect(page.getByText(t("importing.result.title", { count: 2 }))).toBeVisible()
+  await app.restart()
+  await openFile(app, t, content)
+
+  await expect(page.getByText(t("importing.emptyReasons.only_duplicates.title"))).toBeVisible()
+  await app.captureScreen("import-only-duplicates")
 })
 
 test("an import in progress", async ({ openApp, page, t }) => {

@@ -78,9 +78,17 @@ it("reports a failed import and offers it again", async () => {
 it("asks whether the day or the month comes first", async () => {
   await openFile(await createTestDevice(), "Date,Card\n1/2/2024,Sun")
 
-  await pressRadio(/The month comes first/)
+  await pressButton(/The month comes first/)
 
   expect(await screen.findAllByText(/^(2 Jan|Jan 2,) 2024$/)).toHaveLength(2)
+})
+
+it("asks whether a two-digit year comes first", async () => {
+  await openFile(await createTestDevice(), "Date,Card\n24-01-14,Sun")
+
+  await pressButton(/The year comes first/)
+
+  expect(await screen.findAllByText(/^(14 Jan|Jan 14,) 2024$/)).toHaveLength(2)
 })
 
 it("applies a changed column mapping", async () => {

@@ -17,5 +17,12 @@ export function SpreadsheetImportScreen() {
 
   if (error) return <ImportRefusal error={error} onPickFile={pickFile} />
   if (!spreadsheet) return <ImportIntroduction isPicking={isPending} onPickFile={pickFile} />
-  return <ImportFlow key={spreadsheet.id} spreadsheet={spreadsheet} onPickFile={pickFile} />
+  return (
+    <ImportFlow
+      key={spreadsheet.id}
+      spreadsheet={spreadsheet}
+      isPicking={isPending}
+      onPickFile={pickFile}
+    />
+  )
 }

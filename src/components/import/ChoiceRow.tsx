@@ -21,12 +21,7 @@ export function ChoiceRow<Value extends string | null>({
   const selectedOption = selectionProps.options.find(({ value }) => value === selectionProps.value)
   return (
     <>
-      <ListRow
-        label={label}
-
-        value={selectedOption?.label}
-        onPress={() => setIsOpen(true)}
-      />
+      <ListRow label={label} value={selectedOption?.label} onPress={() => setIsOpen(true)} />
       <OptionSheet
         isOpen={isOpen}
         title={sheetTitle}

@@ -6,19 +6,15 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import type { AmbiguousDate } from "@/lib/import/dates/readDateColumn"
+import type { AmbiguousDate } from "@/lib/import/dates/schema"
 import type { DateOrder } from "@/lib/import/schema"
 
 import { ImportHeader } from "./ImportHeader"
 import { useDateOrderOptions } from "./useDateOrderOptions"
 
-export type DateOrderProps = {
-  date: AmbiguousDate
-  value: DateOrder | undefined
-  onChange: (dateOrder: DateOrder) => void
-}
+type DateOrderQuestionProps = { date: AmbiguousDate; onChange: (dateOrder: DateOrder) => void }
 
-export function DateOrderQuestion({ date, value, onChange }: DateOrderProps) {
+export function DateOrderQuestion({ date, onChange }: DateOrderQuestionProps) {
   const { t } = useTranslation()
   const options = useDateOrderOptions(date)
   return (
@@ -28,11 +24,10 @@ export function DateOrderQuestion({ date, value, onChange }: DateOrderProps) {
         title={t("importing.dateOrder.question", { date: date.text })}
         body={t("importing.dateOrder.body")}
       >
-        <View role="radiogroup" className="gap-2">
+        <View className="gap-2">
           {options.map(option => (
             <Surface
               key={option.value}
-              isSelected={option.value === value}
               onPress={() => onChange(option.value)}
               className="items-center py-3"
             >

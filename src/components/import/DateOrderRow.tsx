@@ -1,10 +1,18 @@
 import { useTranslation } from "react-i18next"
 
+import type { AmbiguousDate } from "@/lib/import/dates/schema"
+import type { DateOrder } from "@/lib/import/schema"
+
 import { ChoiceRow } from "./ChoiceRow"
-import type { DateOrderProps } from "./DateOrderQuestion"
 import { useDateOrderOptions } from "./useDateOrderOptions"
 
-export function DateOrderRow({ date, value, onChange }: DateOrderProps) {
+type DateOrderRowProps = {
+  date: AmbiguousDate
+  value: DateOrder | undefined
+  onChange: (dateOrder: DateOrder) => void
+}
+
+export function DateOrderRow({ date, value, onChange }: DateOrderRowProps) {
   const { t } = useTranslation()
   const options = useDateOrderOptions(date)
   return (

@@ -12,13 +12,17 @@ import { ImportRefusal } from "./ImportRefusal"
 import { ImportResult } from "./ImportResult"
 import { ImportReview } from "./ImportReview"
 
-type ImportFlowProps = { spreadsheet: Spreadsheet; onPickFile: () => void }
+type ImportFlowProps = { spreadsheet: Spreadsheet; isPicking: boolean; onPickFile: () => void }
 
 /** The steps after a file is picked. The user's choices outlast a failed import and Undo. */
-export function ImportFlow({ spreadsheet, onPickFile }: ImportFlowProps) {
+export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowProps) {
   const [choices, setChoices] = useState<ImportChoices>({})
   const [progress, setProgress] = useState(0)
-  const { data: preview, error, isPlaceholderData } = useImportPreview(spreadsheet, choices)
+  const {
+    data: preview,
+    error,
+    isPlaceholderData,
+  } = useImportPreview(spreadsheet, choices, setProgress)
   const importMutation = useImportReadings()
 
   function startImport(readings: ParsedReading[]) {
@@ -27,7 +31,9 @@ export function ImportFlow({ spreadsheet, onPickFile }: ImportFlowProps) {
   }
 
   if (error) return <ImportRefusal error={error} onPickFile={onPickFile} />
-  if (!preview) return <ImportLoading />
+  if (!preview || (preview.isDateOrderAmbiguous && isPlaceholderData)) {
+    return <ImportLoading fileName={spreadsheet.name} progress={progress} />
+  }
   if (importMutation.isPending)
     return <ImportProgress readings={preview.readings} progress={progress} />
   if (importMutation.isSuccess) {
@@ -43,7 +49,6 @@ export function ImportFlow({ spreadsheet, onPickFile }: ImportFlowProps) {
     return (
       <DateOrderQuestion
         date={preview.ambiguousDate}
-        value={choices.dateOrder}
         onChange={dateOrder => setChoices({ ...choices, dateOrder })}
       />
     )
@@ -53,7 +58,7 @@ export function ImportFlow({ spreadsheet, onPickFile }: ImportFlowProps) {
       fileName={spreadsheet.name}
       preview={preview}
       choices={choices}
-      isUpdating={isPlaceholderData}
+      isUpdating={isPlaceholderData || isPicking}
       hasFailed={importMutation.isError}
       onChangeChoices={setChoices}
       onImport={() => startImport(preview.allReadings)}

@@ -1,21 +1,27 @@
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useTranslation } from "react-i18next"
 import Animated, { FadeIn } from "react-native-reanimated"
 
-import { Screen } from "@/components/ui/Screen"
-import { Spinner } from "@/components/ui/Spinner"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ProgressBar } from "@/components/ui/ProgressBar"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
 
 import { ImportHeader } from "./ImportHeader"
 
-/** A small file is parsed before the spinner appears. */
-const SPINNER_DELAY_MS = 300
+/** A small file is parsed before the progress appears. */
+const FADE_IN_DELAY_MS = 300
 
-export function ImportLoading() {
+type ImportLoadingProps = { fileName: string; progress: number }
+
+export function ImportLoading({ fileName, progress }: ImportLoadingProps) {
   const { t } = useTranslation()
   return (
-    <Screen header={<ImportHeader />} className="items-center justify-center">
-      <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)}>
-        <Spinner size="large" label={t("importing.loading")} />
+    <ScrollScreen header={<ImportHeader />}>
+      <Animated.View entering={FadeIn.delay(FADE_IN_DELAY_MS)} style={{ flexGrow: 1 }}>
+        <EmptyState icon={FileSpreadsheet} title={t("importing.loading")} body={fileName}>
+          <ProgressBar progress={progress} label={t("importing.loading")} />
+        </EmptyState>
       </Animated.View>
-    </Screen>
+    </ScrollScreen>
   )
 }

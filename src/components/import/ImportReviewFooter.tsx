@@ -6,7 +6,7 @@ import { Notice } from "@/components/ui/Notice"
 import { useBottomInset } from "@/lib/theme/layout"
 
 export type ImportActionProps = {
-  /** True while the preview is being rebuilt for a changed choice. */
+  /** True while the preview is being rebuilt for a changed choice or another file. */
   isUpdating: boolean
   hasFailed: boolean
   onImport: () => void

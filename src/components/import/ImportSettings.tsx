@@ -5,6 +5,7 @@ import { ListSection } from "@/components/ui/ListSection"
 import { useDecks } from "@/lib/decks/queries"
 import { assignColumnField } from "@/lib/import/columns/assignColumnField"
 import type { ImportChoices, ImportPreview } from "@/lib/import/preview"
+import type { ColumnField } from "@/lib/import/schema"
 
 import { ChoiceRow } from "./ChoiceRow"
 import { ColumnRow } from "./ColumnRow"
@@ -22,6 +23,15 @@ export function ImportSettings({ preview, choices, onChange }: ImportSettingsPro
   const columns = choices.columnMapping ?? preview.columnMapping
   const deckOptions = decks.map(({ id, content }) => ({ value: id, label: content.name }))
 
+  function changeField(columnIndex: number, field: ColumnField) {
+    onChange({
+      ...choices,
+      columnMapping: assignColumnField(columns, columnIndex, field),
+      // The chosen order was that of the previous date column.
+      dateOrder: field === "date" ? undefined : choices.dateOrder,
+    })
+  }
+
   return (
     <View className="gap-3.5">
       <ListSection title={t("importing.columns.title")} footer={t("importing.columns.footer")}>
@@ -29,12 +39,7 @@ export function ImportSettings({ preview, choices, onChange }: ImportSettingsPro
           <ColumnRow
             key={column.index}
             column={column}
-            onChange={field =>
-              onChange({
-                ...choices,
-                columnMapping: assignColumnField(columns, column.index, field),
-              })
-            }
+            onChange={field => changeField(column.index, field)}
           />
         ))}
       </ListSection>

@@ -1,5 +1,7 @@
 import type { LucideIcon } from "lucide-react-native"
+import ArrowUp from "lucide-react-native/icons/arrow-up"
 import Ban from "lucide-react-native/icons/ban"
+import Calendar from "lucide-react-native/icons/calendar"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import Clock from "lucide-react-native/icons/clock"
@@ -25,6 +27,7 @@ export const COLUMN_FIELD_ICONS: Record<Exclude<ColumnField, "exactValues">, Luc
   suit: Sword,
   rank: Hash,
   reversed: RotateCw,
+  upright: ArrowUp,
   position: Tag,
   deck: Layers,
   spread: LayoutGrid,
@@ -32,5 +35,8 @@ export const COLUMN_FIELD_ICONS: Record<Exclude<ColumnField, "exactValues">, Luc
   notes: StickyNote,
   followUpDate: CalendarClock,
   outcome: Sprout,
+  day: Calendar,
+  month: Calendar,
+  year: Calendar,
   ignored: Ban,
 }

@@ -1,53 +1,60 @@
 const REVERSED_WORDS = [
-  "rx|℞|reversed|inverted|upside[ -]down",
-  "umgekehrt|umgedreht|verkehrt(?: herum)?|auf dem kopf",
-  "invertid[ao]|al rev[eé]s",
-  "(?:ren|in)vers(?:ée?|ee)|[aà] l['’ ]envers",
+  "rx|℞|reversed|in reverse|inverted|upside[ -]down",
+  "umgekehrt(?:e[rs]?)?|umgedreht|verkehrt(?: herum)?|auf dem kopf|kopfüber",
+  "invertid[ao]s?|(?:al|del) rev[eé]s",
+  "(?:renvers|invers|retourn)(?:ée?|ee)s?|[aà] l['’ ]envers",
 ].join("|")
 const UPRIGHT_WORDS = "upright|aufrecht|al derecho|[aà] l['’ ]endroit"
 /** These begin too many ordinary names ("Rev. Moon", "Reverse Course") to count before one. */
-const REVERSED_SUFFIXES = "r|rv|rvs|rev|revd|reverse|inv|umg|renv|(?:ren|in)verse"
-/** These end too many ordinary names ("Rise Up") to count outside brackets. */
-const UPRIGHT_ABBREVIATIONS = "u|up|derech[ao]|droite?"
+const REVERSED_SUFFIXES = "r|rv|rvs|rev|revd|reverse|inv|umg|umgek|renv|(?:ren|in)verse|envers"
+/** These end too many ordinary names ("Role Reversal", "Rise Up") to count outside brackets. */
+const BRACKETED_REVERSED_WORDS = "reversal|down"
+const BRACKETED_UPRIGHT_WORDS = "u|up|derech[ao]|droite?|endroit"
+const REVERSED_SYMBOL = "(?:[℞®↓⬇]|🔄|🔃|🙃)\ufe0f?"
+const UPRIGHT_SYMBOL = "[↑⬆]\ufe0f?"
 
-const SEPARATOR = "[\\s,:_–—-]{1,4}"
+const ANY_REVERSED_WORD = `(?:${REVERSED_WORDS}|${REVERSED_SUFFIXES}|${BRACKETED_REVERSED_WORDS})\\.?`
+const ANY_UPRIGHT_WORD = `(?:${UPRIGHT_WORDS}|${BRACKETED_UPRIGHT_WORDS})`
+const SEPARATOR = "[\\s,:_*–—-]{1,4}"
 
-const ORIENTATION_MARKS = [
-  {
-    isReversed: true,
-    source: `\\s?[([]\\s?(?:${REVERSED_WORDS}|${REVERSED_SUFFIXES})\\.?\\s?[)\\]]`,
-  },
-  {
-    isReversed: true,
-    source: `${SEPARATOR}(?:${REVERSED_WORDS}|${REVERSED_SUFFIXES})\\.?(?=$| \\([^()]*\\)$)`,
-  },
-  { isReversed: true, source: `^(?:${REVERSED_WORDS})${SEPARATOR}` },
-  { isReversed: true, source: "[℞↓]" },
-  // Attached to shorthand: "3oCr", "10Srx".
-  { isReversed: true, source: "(?<=^(?:\\d{1,2}o?|(?:a|p|kn?|q)o)[wcspd])rx?$" },
-  { isReversed: false, source: `\\s?[([](?:${UPRIGHT_WORDS}|${UPRIGHT_ABBREVIATIONS})[)\\]]` },
-  {
-    isReversed: false,
-    source: `${SEPARATOR}(?:${UPRIGHT_WORDS})$|^(?:${UPRIGHT_WORDS})${SEPARATOR}|↑`,
-  },
-].map(({ isReversed, source }) => ({ isReversed, pattern: new RegExp(source, "i") }))
+const REVERSAL_MARKS = [
+  `\\s?[([]\\s?${ANY_REVERSED_WORD}\\s?[)\\]]`,
+  // In the same brackets as a remark: "(reversed, clarifier)".
+  `(?<=\\()${ANY_REVERSED_WORD}[,;] ?|[,;] ?${ANY_REVERSED_WORD}(?=\\))`,
+  `${SEPARATOR}(?:${REVERSED_WORDS}|${REVERSED_SUFFIXES})[.!*]{0,3}(?=$| \\([^()]*\\)$)`,
+  `^(?:${REVERSED_WORDS})${SEPARATOR}`,
+  REVERSED_SYMBOL,
+  // With no separator: "3oCr", "10Srx", "TowerRx".
+  "(?<=^(?:\\d{1,2}o?|(?:a|p|kn?|q)o)[wcspd])rx?$|(?<=[a-z]{3})rx$",
+].map(source => new RegExp(source, "i"))
 
-const STANDALONE_REVERSAL_MARK = new RegExp(`^\\(?(?:${REVERSED_WORDS})\\)?$`, "i")
-const STANDALONE_UPRIGHT_MARK = new RegExp(`^\\(?(?:${UPRIGHT_WORDS})\\)?$`, "i")
+const UPRIGHT_MARKS = [
+  `\\s?[([]${ANY_UPRIGHT_WORD}[)\\]]`,
+  `${SEPARATOR}(?:${UPRIGHT_WORDS})$`,
+  `^(?:${UPRIGHT_WORDS})${SEPARATOR}`,
+  UPRIGHT_SYMBOL,
+].map(source => new RegExp(source, "i"))
+
+const STANDALONE_MARK = new RegExp(`^\\(?(?:${REVERSED_WORDS}|${UPRIGHT_WORDS})\\)?$`, "i")
+const REVERSED_VALUE = new RegExp(`^\\(?(?:${ANY_REVERSED_WORD}|${REVERSED_SYMBOL})\\)?$`, "i")
+const UPRIGHT_VALUE = new RegExp(`^\\(?(?:${ANY_UPRIGHT_WORD}|${UPRIGHT_SYMBOL})\\)?$`, "i")
 
 /** Separates a card's name from a mark such as "rx", "(R)", "umgekehrt" or "upright". */
 export function splitOrientation(input: string): { name: string; isReversed: boolean } {
   const text = input.normalize("NFC").replace(/\s+/g, " ").trim()
-  const mark = ORIENTATION_MARKS.find(({ pattern }) => pattern.test(text))
-  const name = mark && text.replace(mark.pattern, "").trim()
-  return name ? { name, isReversed: mark.isReversed } : { name: text, isReversed: false }
+  const reversalMark = REVERSAL_MARKS.find(pattern => pattern.test(text))
+  const mark = reversalMark ?? UPRIGHT_MARKS.find(pattern => pattern.test(text))
+  const name = mark && text.replace(mark, "").trim()
+  return name ? { name, isReversed: mark === reversalMark } : { name: text, isReversed: false }
 }
 
-/** True if `text` is a mark and nothing else. */
+/** True if `text` is a mark that cannot be anything else: "reversed", but not "R" or "up". */
 export function isOrientationMark(text: string): boolean {
-  return isReversalMark(text) || STANDALONE_UPRIGHT_MARK.test(text)
+  return STANDALONE_MARK.test(text)
 }
 
-export function isReversalMark(text: string): boolean {
-  return STANDALONE_REVERSAL_MARK.test(text)
+/** Parses `text` that is expected to be an orientation, so "R" and "up" count as well. */
+export function parseOrientation(text: string): "upright" | "reversed" | null {
+  if (REVERSED_VALUE.test(text)) return "reversed"
+  return UPRIGHT_VALUE.test(text) ? "upright" : null
 }

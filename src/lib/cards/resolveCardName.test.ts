@@ -17,6 +17,7 @@ it.each([
   ["Daughter of Cups", "page_of_cups"],
   ["Fuenf der Staebe", "five_of_wands"],
   ["Schwert-König", "king_of_swords"],
+  ["Kelchritter", "knight_of_cups"],
   ["Caballo de Oros", "knight_of_pentacles"],
   ["Valet d'Épée", "page_of_swords"],
   ["Six of Swords – Science", "six_of_swords"],
@@ -41,7 +42,21 @@ it.each([
 })
 
 it.each([
+  ["The Magican", "the_magician"],
+  ["Le Charriot", "the_chariot"],
+  ["strenght", "strength"],
+  ["Qeuen of Swrods", "queen_of_swords"],
+])("resolves %s despite its typo", (input, expected) => {
+  expect(resolveCardName(input, null).cardKeys).toEqual([expected])
+})
+
+it.each([
   "4oW rx",
+  "4 WandsRx",
+  "Four of Wands ®",
+  "Four of Wands ⬇️",
+  "Four of Wands (reversed, clarifier)",
+  "Quatre de Bâtons (envers)",
   "4oWr",
   "4w [rev.]",
   "℞ Four of Wands",
@@ -84,6 +99,8 @@ it.each([
   ["Abundance", null],
   ["Queen Bee", null],
   ["Kings", null],
+  ["Justine", null],
+  ["Three Words", null],
   ["31 Sun", null],
   ["15 of Cups", null],
   ["Three of Cups Worry", "thoth"],

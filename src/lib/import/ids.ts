@@ -1,5 +1,7 @@
 import { v5 as createNameUuid } from "uuid"
 
+import type { RowGroup } from "./rows/schema"
+
 // Changing this would make every row of an already imported file look new.
 const IMPORT_NAMESPACE = "1b017830-5ae7-4cc1-b796-6decc7bcbd7b"
 
@@ -12,14 +14,18 @@ export function getCardId(order: number): string {
 }
 
 /**
- * Derives a reading's id from its cells and its year, which the cells may leave out. Identical rows
+ * Derives a reading's id from its cells and its date, which they may give only in part. Identical rows
  * of one file are separate readings, so each repetition gets the next id.
  */
-export function createReadingIdGenerator(): (cells: string[], year: number | null) => string {
+export function createReadingIdGenerator(): (rows: RowGroup) => string {
+  const encoder = new TextEncoder()
   const lastIds = new Map<string, string>()
-  return (cells, year) => {
-    const rowText = JSON.stringify([year, ...cells.filter(Boolean)])
-    const id = createNameUuid(rowText, lastIds.get(rowText) ?? IMPORT_NAMESPACE)
+  return rows => {
+    const [{ date, dateCell }] = rows
+    const cells = rows.flatMap(row => row.cells.filter(Boolean))
+    const rowText = JSON.stringify([date?.year, dateCell, cells])
+    // uuid's own conversion of a string to bytes takes longer than the hash.
+    const id = createNameUuid(encoder.encode(rowText), lastIds.get(rowText) ?? IMPORT_NAMESPACE)
     lastIds.set(rowText, id)
     return id
   }

@@ -24,12 +24,15 @@ describe("the file's layout", () => {
     expect(parseReadingsCsv(joinRows(delimiter)).readings).toMatchObject(EXPECTED_READINGS)
   })
 
-  it.each(["\r\n", "\r", "\n\n", "\r\n,,\n"])("reads rows separated by %j", lineEnd => {
-    expect(parseReadingsCsv(joinRows(",", lineEnd))).toMatchObject({
-      readings: EXPECTED_READINGS,
-      skippedRows: [],
-    })
-  })
+  it.each(["\r\n", "\r", "\n\n", "\r\n,,\n", "\n,,FALSE\n"])(
+    "reads rows separated by %j",
+    lineEnd => {
+      expect(parseReadingsCsv(joinRows(",", lineEnd))).toMatchObject({
+        readings: EXPECTED_READINGS,
+        skippedRows: [],
+      })
+    },
+  )
 
   it.each(["\ufeff", "\n\n", "Cards; notes and more\n,,\n", "Exported on,2025-01-20\n", "sep=,\n"])(
     "ignores %j above the header",
@@ -73,6 +76,14 @@ describe("text", () => {
     )
 
     expect(readings[0]?.notes).toBe("Slept well\nMood: calm")
+  })
+
+  it("keeps a remark in a time column as a note", () => {
+    const { readings } = parseReadingsCsv(
+      "Date,Time,Card\n2024-05-14,evening,Sun\n2024-05-15,8:00,Sun\n2024-05-16,9:00,Sun",
+    )
+
+    expect(readings[0]?.notes).toBe("Time: evening")
   })
 
   it.each([

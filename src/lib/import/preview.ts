@@ -1,13 +1,20 @@
 import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import { splitIntoBatches } from "@/lib/database/batches"
 import type { Database } from "@/lib/database/createDatabase"
 import { listDecks } from "@/lib/decks/storage"
+import { ignoreProgress, type ProgressReporter } from "@/lib/export/progress"
 import type { JournalScope } from "@/lib/journal/scope"
 
-import { findNewReadings } from "./duplicateStorage"
+import { createTableParser, type ParsedRows, type ParseOptions } from "./createTableParser"
+import { findImportTargets } from "./duplicates/targetStorage"
 import { ImportError } from "./ImportError"
-import { parseReadingsCsv, type ParseOptions, type ParseResult } from "./parseReadingsCsv"
+import type { ParseResult } from "./parseReadingsCsv"
 import type { ParsedReading, SkippedRow } from "./schema"
 import { createSkippedRow } from "./skippedRow"
+import type { Table } from "./table/readTable"
+
+/** Small enough for the screen to respond between two batches. */
+const PARSE_BATCH_SIZE = 100
 
 export type ImportChoices = Pick<ParseOptions, "columnMapping" | "dateOrder" | "defaultDeckId">
 
@@ -23,17 +30,17 @@ type EmptyReason = "no_date_column" | "no_card_column" | "only_duplicates" | "on
 
 export async function buildImportPreview(
   database: Database,
-  text: string,
+  table: Table,
   options: Omit<ParseOptions, "decks" | "now">,
   scope: JournalScope,
+  reportProgress: ProgressReporter = ignoreProgress,
 ): Promise<ImportPreview> {
-  const decks = await listDecks(database, scope)
-  const result = parseReadingsCsv(text, { ...options, decks, now: scope.now })
-  if (result.readings.length + result.skippedRows.length === 0) throw new ImportError("no_rows")
+  if (table.rows.length === 0) throw new ImportError("no_rows")
 
-  const readings = (await findNewReadings(database, result.readings, scope)).map(
-    ({ reading }) => reading,
-  )
+  const decks = await listDecks(database, scope)
+  const result = await parseInBatches(table, { ...options, decks, now: scope.now }, reportProgress)
+  const targets = await findImportTargets(database, result.readings, scope)
+  const readings = targets.map(({ reading }) => reading)
   const newReadings = new Set(readings)
   const duplicateRows = result.readings
     .filter(reading => !newReadings.has(reading))
@@ -61,6 +68,27 @@ export function findEmptyReason({
   if (!fields.has("date")) return "no_date_column"
   if (skippedRows.some(({ reason }) => reason === "duplicate")) return "only_duplicates"
   return fields.has("cards") || fields.has("rank") ? "only_skipped_rows" : "no_card_column"
+}
+
+async function parseInBatches(
+  table: Table,
+  options: ParseOptions,
+  reportProgress: ProgressReporter,
+): Promise<ParseResult> {
+  await reportProgress(0)
+  const { format, rowGroups, parseRowGroups } = createTableParser(table, options)
+  // No reading is shown until the user has chosen the date order.
+  const batches = format.isDateOrderAmbiguous ? [] : splitIntoBatches(rowGroups, PARSE_BATCH_SIZE)
+  const results: ParsedRows[] = []
+  for (const batch of batches) {
+    results.push(parseRowGroups(batch))
+    await reportProgress(results.length / batches.length)
+  }
+  return {
+    ...format,
+    readings: results.flatMap(({ readings }) => readings),
+    skippedRows: results.flatMap(({ skippedRows }) => skippedRows),
+  }
 }
 
 function createDuplicateRow({ rowNumber, question, cards }: ParsedReading): SkippedRow {

@@ -8,6 +8,7 @@ import {
 import { v4 as createUuid } from "uuid"
 
 import { useUserId } from "@/lib/auth/store"
+import { createProgressReporter } from "@/lib/export/progress"
 import { useLanguage } from "@/lib/i18n/useLanguage"
 import { useJournalAccess, useJournalMutation } from "@/lib/journal/queries"
 import { useServices } from "@/lib/services"
@@ -16,9 +17,10 @@ import { buildImportPreview, type ImportChoices, type ImportPreview } from "./pr
 import { readSpreadsheetText } from "./readSpreadsheetText"
 import type { ImportedVersion } from "./schema"
 import { importReadings, undoImport, type ImportRequest } from "./storage"
+import { readTable, type Table } from "./table/readTable"
 
 /** `id` identifies one pick of a file. */
-export type Spreadsheet = { id: string; name: string; text: string }
+export type Spreadsheet = { id: string; name: string; table: Table }
 
 /** The result is null when the user cancels. */
 export function usePickSpreadsheet(): UseMutationResult<Spreadsheet | null, Error, void> {
@@ -26,14 +28,21 @@ export function usePickSpreadsheet(): UseMutationResult<Spreadsheet | null, Erro
   return useMutation({
     mutationFn: async () => {
       const file = await documents.pickFile()
-      return file && { id: createUuid(), name: file.name, text: await readSpreadsheetText(file) }
+      if (!file) return null
+      return {
+        id: createUuid(),
+        name: file.name,
+        table: readTable(await readSpreadsheetText(file)),
+      }
     },
   })
 }
 
+/** A change of `choices`, or leaving the screen, cancels a running parse. */
 export function useImportPreview(
-  { id, text }: Spreadsheet,
+  { id, table }: Spreadsheet,
   choices: ImportChoices,
+  onProgress: (progress: number) => void,
 ): UseQueryResult<ImportPreview> {
   const { database, getScope } = useJournalAccess()
   const userId = useUserId()
@@ -41,7 +50,16 @@ export function useImportPreview(
   return useQuery({
     // Not under JOURNAL_KEY: each sync would parse the file again. The import itself checks for duplicates.
     queryKey: ["importPreview", id, userId, language, choices],
-    queryFn: () => buildImportPreview(database, text, { ...choices, language }, getScope()),
+    queryFn: ({ signal }) => {
+      const reportProgress = createProgressReporter(signal, onProgress)
+      return buildImportPreview(
+        database,
+        table,
+        { ...choices, language },
+        getScope(),
+        reportProgress,
+      )
+    },
     placeholderData: keepPreviousData,
     structuralSharing: false,
   })

@@ -14,6 +14,7 @@ export const COLUMN_FIELDS = [
   "suit",
   "rank",
   "reversed",
+  "upright",
   "position",
   "deck",
   "spread",
@@ -21,6 +22,9 @@ export const COLUMN_FIELDS = [
   "notes",
   "followUpDate",
   "outcome",
+  "day",
+  "month",
+  "year",
   "exactValues",
   "ignored",
 ] as const
@@ -39,11 +43,11 @@ export type MappedColumn = {
 /** The columns in use, from left to right. */
 export type ColumnMapping = MappedColumn[]
 
-export type DateOrder = "dayFirst" | "monthFirst"
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst"
 
 export type ImportDeck = { id: string; content: { name: string; cardSystem: CardSystem } }
 
-/** `id` is derived from the row's cells, so the same row always has the same id. */
+/** `id` is derived from the cells, so the same rows always have the same id. `rowNumber` is the first row's. */
 export type ParsedReading = ReadingContent & { id: string; rowNumber: number }
 
 export type ImportedVersion = { id: string; mutationId: string }

@@ -10,6 +10,7 @@ import { parseReadingsCsv } from "./parseReadingsCsv"
 import { buildImportPreview } from "./preview"
 import type { ImportedVersion } from "./schema"
 import { importReadings, undoImport } from "./storage"
+import { readTable } from "./table/readTable"
 
 const LOG = "Date,Deck,Card\n2024-05-14T08:00Z,Tide,Sun\n2027-01-07T08:00Z,Tide,Moon"
 const FIRST_USER_SCOPE = { ...PREMIUM_SCOPE, userId: "first-user" }
@@ -22,7 +23,7 @@ beforeEach(async () => {
 })
 
 async function importText(text: string, scope = PREMIUM_SCOPE): Promise<ImportedVersion[]> {
-  const { allReadings } = await buildImportPreview(database, text, {}, scope)
+  const { allReadings } = await buildImportPreview(database, readTable(text), {}, scope)
   return importReadings(database, { readings: allReadings }, scope)
 }
 

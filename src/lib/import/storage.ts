@@ -9,7 +9,7 @@ import type { JournalRecord } from "@/lib/records/schema"
 import { putRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
-import { findNewReadings, findRecords, type ImportTarget } from "./duplicateStorage"
+import { findImportTargets, findRecords, type ImportTarget } from "./duplicates/targetStorage"
 import type { ImportedVersion, ParsedReading } from "./schema"
 
 export type ImportRequest = {
@@ -25,7 +25,7 @@ export function importReadings(
   scope: WriteScope,
 ): Promise<ImportedVersion[]> {
   return runInTransaction(database, async transaction => {
-    const targets = await findNewReadings(transaction, readings, scope)
+    const targets = await findImportTargets(transaction, readings, scope)
     const versions: ImportedVersion[] = []
     for (const batch of splitIntoBatches(targets)) {
       const records = batch.map(target => buildRecord(target, scope))

@@ -7,7 +7,7 @@ import type { CardSystem } from "../schema"
 
 /** Words that only say that a major card follows: "m-fool", "trump 16", "Arcano XIII". */
 const MAJOR_MARKERS = new Set(
-  "m ma maj major majors trump trumps atu arcana arcanum grosse grosses arkana arkanum trumpf trumpfe arcano arcanos mayor mayores triunfo triunfos arcane arcanes majeur majeurs atout atouts".split(
+  "m ma maj major majors trump trumps atu arcana arcanum grosse grosses arkana arkanum trumpf trumpfe arcano arcanos mayor mayores triunfo triunfos arcane arcanes majeur majeurs atout atouts lame".split(
     " ",
   ),
 )

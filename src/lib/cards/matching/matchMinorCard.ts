@@ -7,12 +7,15 @@ import type { CardSystem } from "../schema"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 
 const MIN_PREFIX_LENGTH = 2
+const MIN_TYPO_LENGTH = 5
 /** A rank and a suit with no space between them: "qs", "3oc", "knofw", "queenofcups". */
 const COMPACT_FORMS = [
   /^(\d+|a|pg?|n|kn?t?|qn?|kg)(?:of?)?([wcspd])$/,
   /^(\d+)of?([a-z]{2,})$/,
   /^([a-z]+)of([a-z]{3,})$/,
 ]
+/** German joins the stem of the suit to the rank: "Schwertkönigin". */
+const GERMAN_COMPOUND = /^(stab|kelch|schwert|mue?nz|scheiben)([a-z]{3,})$/
 const PRINCE_NAMES = new Set(["prince", "prinz", "principe"])
 
 const rankIndex = createTermIndex(RANKS)
@@ -32,6 +35,10 @@ export function matchMinorCard(words: string[], cardSystem: CardSystem | null): 
 
 function matchCompactForm(spelling: string, cardSystem: CardSystem | null): CardMatch | null {
   if (ORDINARY_WORDS.has(spelling)) return null
+
+  const [, suitStem, rankName] = GERMAN_COMPOUND.exec(spelling) ?? []
+  if (suitStem && rankName) return matchRankAndSuit(rankName, suitStem, cardSystem)
+
   const [, rankWord, suitWord] =
     COMPACT_FORMS.find(form => form.test(spelling))?.exec(spelling) ?? []
   if (!rankWord || !suitWord) return null
@@ -62,7 +69,10 @@ function findRanks(word: string, cardSystem: CardSystem | null): Rank[] {
 function findTerms<T extends Rank | MinorSuit>(word: string, termIndex: TermIndex<T>): T[] {
   const term = termIndex.findExact(word)
   if (term) return [term]
-  return word.length < MIN_PREFIX_LENGTH ? [] : termIndex.findByPrefix(word)
+  if (word.length < MIN_PREFIX_LENGTH) return []
+
+  const terms = termIndex.findByPrefix(word)
+  return terms.length > 0 || word.length < MIN_TYPO_LENGTH ? terms : termIndex.findByTypo(word)
 }
 
 /** Marseille decks print the suit in the singular: "Reyne de Coupe". */

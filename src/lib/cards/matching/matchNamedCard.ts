@@ -6,6 +6,7 @@ import { parseNumeral } from "../romanNumerals"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 
 const MIN_PREFIX_LENGTH = 3
+const MIN_TYPO_LENGTH = 7
 
 type NameIndex = TermIndex<MajorKey | LenormandKey>
 
@@ -42,5 +43,8 @@ function matchName(words: string[], nameIndex: NameIndex): CardMatch | null {
     return createMatch([cardKey], hasStopWord || nameIndex.isFullName(spelling))
   }
   if (spelling.length < MIN_PREFIX_LENGTH || ORDINARY_WORDS.has(spelling)) return null
-  return createMatch(nameIndex.findByPrefix(spelling))
+
+  const prefixMatch = createMatch(nameIndex.findByPrefix(spelling))
+  if (prefixMatch || spelling.length < MIN_TYPO_LENGTH) return prefixMatch
+  return createMatch(nameIndex.findByTypo(spelling))
 }

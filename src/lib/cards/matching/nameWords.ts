@@ -3,7 +3,9 @@ import { foldText } from "@/lib/text/normalize"
 const LETTER_OR_DIGIT_RUNS = /\p{L}+|\p{N}+/gu
 
 /** Articles and forms of "of" in the four languages. */
-const STOP_WORDS = new Set("the of o der die das des el la los las de del le les l d du".split(" "))
+const STOP_WORDS = new Set(
+  "the of o der die das des von el la los las de del le les l d du".split(" "),
+)
 
 /** Folds case and accents, and separates digits from letters: "10Pents" is ["10", "pents"]. */
 export function splitNameWords(name: string): string[] {

@@ -1,3 +1,4 @@
+import { isTypoOf } from "./isTypoOf"
 import { removeStopWords, splitNameWords } from "./nameWords"
 import { VOCABULARIES } from "../vocabulary"
 import type { Term } from "../vocabulary/schema"
@@ -7,6 +8,7 @@ import { SHORTHAND } from "../vocabulary/shorthand"
 export type TermIndex<T extends Term> = {
   findExact(spelling: string): T | null
   findByPrefix(prefix: string): T[]
+  findByTypo(input: string): T[]
   /** True for a name as a deck prints it. False for shorthand and for a name without its article. */
   isFullName(spelling: string): boolean
 }
@@ -18,18 +20,21 @@ export function createTermIndex<T extends Term>(terms: readonly T[]): TermIndex<
   let spellings: Spellings<T> | undefined
   const getSpellings = (): Spellings<T> => (spellings ??= buildSpellings(terms))
 
+  function filterTerms(isMatch: (spelling: string) => boolean): T[] {
+    const matches = new Set<T>()
+    getSpellings().termBySpelling.forEach((term, spelling) => {
+      if (isMatch(spelling)) matches.add(term)
+    })
+    return [...matches]
+  }
+
   return {
     findExact: spelling => {
       const { termBySpelling, termByFullName } = getSpellings()
       return termBySpelling.get(spelling) ?? termByFullName.get(spelling) ?? null
     },
-    findByPrefix: prefix => {
-      const matches = new Set<T>()
-      getSpellings().termBySpelling.forEach((term, spelling) => {
-        if (spelling.startsWith(prefix)) matches.add(term)
-      })
-      return [...matches]
-    },
+    findByPrefix: prefix => filterTerms(spelling => spelling.startsWith(prefix)),
+    findByTypo: input => filterTerms(spelling => isTypoOf(input, spelling)),
     isFullName: spelling => getSpellings().termByFullName.has(spelling),
   }
 }

@@ -118,7 +118,7 @@ export const en: Vocabulary = {
     wands: ["Rods", "Staves", "Staffs", "Clubs"],
     cups: ["Chalices", "Goblets"],
     swords: ["Blades"],
-    pentacles: ["Discs"],
+    pentacles: ["Discs", "Pentagrams"],
     lenormand_rider: ["Horseman", "Cavalier", "Messenger"],
     lenormand_ship: ["Boat"],
     lenormand_snake: ["Serpent"],

@@ -112,6 +112,7 @@ export const fr: Vocabulary = {
     knight: ["Fils"],
     queen: ["Reyne", "Dame", "Mère"],
     king: ["Roy", "Père"],
+    pentacles: ["Écus"],
     lenormand_ship: ["Le Bateau", "Le Vaisseau"],
     lenormand_bouquet: ["Les Fleurs"],
     lenormand_whip: ["Les Verges", "Le Balai"],

@@ -1,15 +1,14 @@
 import type { Term } from "./schema"
 
-/** Initials, contractions and frequent misspellings that no prefix rule derives from a name. */
+/** Initials, contractions and frequent misspellings that neither the prefix rule nor the typo rule covers. */
 export const SHORTHAND: Partial<Record<Term, string[]>> = {
-  the_magician: ["magican"],
-  the_high_priestess: ["hp", "thp", "hps", "hpriestess", "highpreistess", "preistess"],
+  the_magician: ["magitian"],
+  the_high_priestess: ["hp", "thp", "hps", "hpriestess", "hipriestess"],
   the_emperor: ["empr", "emporer", "emperer"],
-  the_hierophant: ["heirophant", "heiro", "hierophent"],
-  strength: ["strenght", "strengh"],
+  the_hierophant: ["heiro", "hierophent"],
   wheel_of_fortune: ["wof", "wf"],
   the_hanged_man: ["hm", "thm"],
-  temperance: ["temperence", "temprance"],
+  temperance: ["temperence"],
   ace: ["a"],
   page: ["p", "pg"],
   knight: ["n", "kn", "kt", "knt"],
@@ -25,7 +24,7 @@ export const SHORTHAND: Partial<Record<Term, string[]>> = {
 
 /** Words that have the form of shorthand but are more likely the name of an oracle card. */
 export const ORDINARY_WORDS = new Set(
-  "amour arc bat blast car casa dia gran grand haus high house last liebe love magic magie maison name now pen priest schicksal temper tor triumph".split(
+  "amour arc bat blast car casa devi dia gran grand haus high house last liebe love magic magie maison name now pen priest schicksal temper tor triumph".split(
     " ",
   ),
 )

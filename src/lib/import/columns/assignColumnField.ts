@@ -2,6 +2,9 @@ import type { ColumnField, ColumnMapping } from "../schema"
 
 const SINGLE_COLUMN_FIELDS: ColumnField[] = [
   "date",
+  "day",
+  "month",
+  "year",
   "time",
   "question",
   "deck",

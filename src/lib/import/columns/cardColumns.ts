@@ -1,11 +1,13 @@
-import type { ColumnMapping, MappedColumn } from "../schema"
+import type { ColumnField, ColumnMapping, MappedColumn } from "../schema"
+
+const MODIFIER_FIELDS: ColumnField[] = ["position", "reversed", "upright"]
 
 /**
- * The card column that a position or reversal column describes, or null if it describes all of a
+ * The card column that a position or orientation column describes, or null if it describes all of a
  * row's cards.
  */
 export function findCardColumn(column: MappedColumn, columns: ColumnMapping): MappedColumn | null {
-  if (column.field !== "position" && column.field !== "reversed") return null
+  if (!MODIFIER_FIELDS.includes(column.field)) return null
   const cardColumns = columns.filter(({ field }) => field === "cards" || field === "rank")
   const siblingColumns = columns.filter(({ field }) => field === column.field)
 

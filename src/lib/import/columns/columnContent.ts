@@ -22,10 +22,12 @@ export function sampleColumn({ rows }: Table, columnIndex: number): string[] {
 
 /** Without any year, "7.5" and "4/5" are more likely ratings. */
 export function hasDates(values: string[]): boolean {
-  return (
-    isMajority(values, value => parseDateCell(value) !== null) &&
-    values.some(value => parseDateCell(value)?.year)
-  )
+  return isMajority(values, value => parseDateCell(value) !== null) && values.some(hasYear)
+}
+
+export function hasYear(value: string): boolean {
+  const candidates = parseDateCell(value)
+  return candidates !== null && Object.values(candidates).some(date => date?.year)
 }
 
 export function hasTimes(values: string[]): boolean {

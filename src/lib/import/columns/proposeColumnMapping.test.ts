@@ -28,6 +28,13 @@ it.each([
   ["Outcome", "The Sun", "cards"],
   ["Outcome", "I got the flat", "outcome"],
   ["Position", "Upright", "reversed"],
+  ["Position", "Rev", "reversed"],
+  ["Mood", "down", "notes"],
+  ["Card #", "1", "notes"],
+  ["Court card?", "No", "notes"],
+  ["Weekday", "Sun", "notes"],
+  ["Month", "May", "notes"],
+  ["What do you think the card means?", "Rest", "interpretation"],
   ["Number of cards", "3", "notes"],
   ["Weather", "Sun", "notes"],
   ["How did the cards feel?", "Kinder than I had expected them to be", "notes"],
@@ -51,6 +58,14 @@ it("prefers a question column to a title", () => {
     "notes",
     "date",
     "question",
+  ])
+})
+
+it("prefers the date of the reading to the timestamp of a form", () => {
+  expect(proposeFields("Timestamp,Date of reading,Card\n2024-06-01 08:00,2024-05-14,Sun")).toEqual([
+    "notes",
+    "date",
+    "cards",
   ])
 })
 

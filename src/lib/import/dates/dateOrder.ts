@@ -1,34 +1,51 @@
-import type { DateCell } from "./parseDateCell"
+import { detectYearPosition } from "./detectYearPosition"
+import { parseDateCell } from "./parseDateCell"
+import type { AmbiguousDate, DateCandidates } from "./schema"
 import type { DateOrder } from "../schema"
 
-const MONTH_COUNT = 12
+/** Stands in where none of the file's dates fits every order, as with "25/2" and "2/26". */
+const EXAMPLE_DATE = "03/04/25"
 
-/**
- * Decides one order for a whole file from the dates that only fit one, such as 14/4. It is
- * ambiguous if no date does and the order matters, or if the dates contradict each other.
- */
-export function detectDateOrder(dates: DateCell[]): { dateOrder: DateOrder; isAmbiguous: boolean } {
-  const numericDates = dates.filter(date => !date.isOrderKnown)
-  const dayFirstCount = numericDates.filter(
-    ({ day, month }) => day > MONTH_COUNT && month <= MONTH_COUNT,
-  ).length
-  const monthFirstCount = numericDates.filter(
-    ({ day, month }) => month > MONTH_COUNT && day <= MONTH_COUNT,
-  ).length
+/** The orders that the whole file may be in, most likely first. None if the order does not matter. */
+export function listDateOrders(allDates: DateCandidates[], now: Date): DateOrder[] {
+  const dates = allDates.filter(dependsOnOrder)
+  const yearPosition = detectYearPosition(dates, now)
+  if (yearPosition === "first") return ["yearFirst"]
 
-  const isContradictory = dayFirstCount > 0 && monthFirstCount > 0
-  const isUndecided = dayFirstCount + monthFirstCount === 0 && dates.some(isAmbiguousDate)
-  return {
-    dateOrder: monthFirstCount > dayFirstCount ? "monthFirst" : "dayFirst",
-    isAmbiguous: isContradictory || isUndecided,
+  const dateOrders = listDayAndMonthOrders(dates)
+  return yearPosition === "last" ? dateOrders : [...dateOrders, "yearFirst"]
+}
+
+/** The first of `cells` that each of `dateOrders` reads as a different day. */
+export function findAmbiguousDate(cells: string[], dateOrders: DateOrder[]): AmbiguousDate {
+  function listOptions(text: string): AmbiguousDate["options"] {
+    const candidates = parseDateCell(text)
+    return dateOrders.flatMap(dateOrder => {
+      const date = candidates?.[dateOrder]
+      return date ? [{ dateOrder, date }] : []
+    })
   }
+
+  function isAmbiguous(text: string): boolean {
+    const days = new Set(listOptions(text).map(({ date }) => JSON.stringify(date)))
+    return days.size === dateOrders.length
+  }
+
+  const text = cells.find(isAmbiguous) ?? EXAMPLE_DATE
+  return { text, options: listOptions(text) }
 }
 
-export function isAmbiguousDate({ isOrderKnown, day, month }: DateCell): boolean {
-  return !isOrderKnown && day !== month && day <= MONTH_COUNT && month <= MONTH_COUNT
+function dependsOnOrder({ dayFirst, monthFirst, yearFirst }: DateCandidates): boolean {
+  return dayFirst !== monthFirst || dayFirst !== yearFirst
 }
 
-export function applyDateOrder(date: DateCell, dateOrder: DateOrder): DateCell {
-  if (date.isOrderKnown || dateOrder === "dayFirst") return date
-  return { ...date, month: date.day, day: date.month }
+/** A date such as "14/4" settles the order, unless another date contradicts it. */
+function listDayAndMonthOrders(dates: DateCandidates[]): DateOrder[] {
+  const needsDayFirst = dates.some(date => date.dayFirst && !date.monthFirst)
+  const needsMonthFirst = dates.some(date => date.monthFirst && !date.dayFirst)
+  if (needsDayFirst !== needsMonthFirst) return needsDayFirst ? ["dayFirst"] : ["monthFirst"]
+  if (dates.some(date => date.dayFirst?.day !== date.monthFirst?.day)) {
+    return ["dayFirst", "monthFirst"]
+  }
+  return dates.some(date => date.dayFirst) ? ["dayFirst"] : []
 }

@@ -42,3 +42,8 @@ export function isIgnorableDateWord(word: string): boolean {
   if (STOP_WORDS.has(word)) return true
   return word.length >= MIN_WEEKDAY_LENGTH && WEEKDAY_NAMES.some(name => name.startsWith(word))
 }
+
+/** The English name of the one-based `monthNumber`. */
+export function findMonthName(monthNumber: number): string | null {
+  return MONTH_NAMES[monthNumber - 1]?.[0] ?? null
+}

@@ -1,10 +1,10 @@
-import type { DateCell } from "./parseDateCell"
+import type { DateTime } from "./schema"
 
-const JANUARY = 1
-const DECEMBER = 12
+/** From November to February, the month falls by 9. */
+const MIN_MONTH_DIFFERENCE_AT_NEW_YEAR = 9
 
 /** A date without a year takes that of the row before it. The first rows take the first one given. */
-export function fillMissingYears(dates: (DateCell | null)[]): (DateCell | null)[] {
+export function fillMissingYears(dates: (DateTime | null)[]): (DateTime | null)[] {
   let previousDate = dates.find(date => date && date.year !== null)
   return dates.map(date => {
     if (!date || !previousDate?.year) return date
@@ -16,7 +16,6 @@ export function fillMissingYears(dates: (DateCell | null)[]): (DateCell | null)[
 
 /** A log may run oldest first or newest first. */
 function getYearChange(previousMonth: number, month: number): number {
-  if (previousMonth === DECEMBER && month === JANUARY) return 1
-  if (previousMonth === JANUARY && month === DECEMBER) return -1
-  return 0
+  const difference = previousMonth - month
+  return Math.abs(difference) >= MIN_MONTH_DIFFERENCE_AT_NEW_YEAR ? Math.sign(difference) : 0
 }

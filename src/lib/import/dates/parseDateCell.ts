@@ -1,74 +1,73 @@
 import { findMonthNumber, isIgnorableDateWord } from "./dateWords"
-import { splitTime, type TimeOfDay } from "./splitTime"
+import { parseSerialDate } from "./parseSerialDate"
+import type { DateCandidates, DateTime, TimeOfDay } from "./schema"
+import { splitTime } from "./splitTime"
 
-type DateNumbers = {
-  year: number | null
-  month: number
-  day: number
-  /** False for "3/4/2022". `day` is then the first number and `month` the second. */
-  isOrderKnown: boolean
-}
-
-export type DateCell = DateNumbers & { time: TimeOfDay | null }
-
-const MAX_DATE_LENGTH = 80
+const MAX_DATE_LENGTH = 100
 /** As in POSIX, 69 is 1969 and 68 is 2068. */
 const FIRST_SHORT_YEAR_OF_1900S = 69
-/** Spreadsheets count days from 30 December 1899. This range is the years 1954 to 2064. */
-const SERIAL_DATE = /^[2-5]\d{4}(?:[.,]\d+)?$/
-const UNIX_EPOCH_SERIAL = 25_569
-const SECONDS_PER_DAY = 86_400
+/** Notion writes a date range as "start → end". */
+const RANGE_END = / → .*/
+const COMPACT_ISO_DATE = /^(\d{4})(\d\d)(\d\d)$/
+const NUMERIC_DATE = /\d([./-])\d+\1\d/
 
-/** Reads the spelling only: whether the day exists depends on the file's date order. */
-export function parseDateCell(cell: string): DateCell | null {
+/** Returns null if `cell` is not a date in any order. */
+export function parseDateCell(cell: string): DateCandidates | null {
   if (cell.length > MAX_DATE_LENGTH) return null
-  if (SERIAL_DATE.test(cell)) return parseSerialDate(Number(cell.replace(",", ".")))
+  const serialDate = parseSerialDate(cell)
+  if (serialDate) return createSingleCandidate(serialDate)
 
-  const { dateText, time } = splitTime(cell)
+  const { dateText, time } = splitTime(cell.replace(RANGE_END, ""))
   const words = dateText.match(/\p{L}+/gu) ?? []
   if (!words.every(word => isIgnorableDateWord(word) || findMonthNumber(word))) return null
 
-  // A weekday comes first, and "mar." is Tuesday in Spanish and French.
-  const month = words.map(findMonthNumber).findLast(monthNumber => monthNumber !== null)
-  const numbers = dateText.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3").match(/\d+/g) ?? []
-  const date = month ? parseNamedMonthDate(month, numbers) : parseNumericDate(numbers)
-  return date && date.day <= 31 && date.month <= 31 ? { ...date, time } : null
+  // "mar." before a month or a numeric date is Tuesday in Spanish and French.
+  const month = NUMERIC_DATE.test(dateText) ? null : words.map(findMonthNumber).findLast(Boolean)
+  const numbers = dateText.replace(COMPACT_ISO_DATE, "$1-$2-$3").match(/\d+/g) ?? []
+  return month ? parseNamedMonthDate(month, numbers, time) : parseNumericDate(numbers, time)
 }
 
-function parseNamedMonthDate(month: number, [first, second, extra]: string[]): DateNumbers | null {
+/** Accepts two or four digits. */
+export function parseYear(text: string): number | null {
+  if (/^\d{4}$/.test(text)) return Number(text)
+  if (!/^\d\d$/.test(text)) return null
+  return Number(text) + (Number(text) < FIRST_SHORT_YEAR_OF_1900S ? 2000 : 1900)
+}
+
+function parseNamedMonthDate(
+  month: number,
+  [first, second, extra]: string[],
+  time: TimeOfDay | null,
+): DateCandidates | null {
   if (!first || extra) return null
   const [day, year] = first.length === 4 ? [second, first] : [first, second]
-  return day ? { year: parseYear(year), month, day: Number(day), isOrderKnown: true } : null
+  return createSingleCandidate(buildDateTime(year, month, Number(day), time))
 }
 
-function parseNumericDate([first, second, third, extra]: string[]): DateNumbers | null {
+function parseNumericDate(
+  [first, second, third, extra]: string[],
+  time: TimeOfDay | null,
+): DateCandidates | null {
   if (!first || !second || extra) return null
-  if (first.length === 4 && third) {
-    return { year: Number(first), month: Number(second), day: Number(third), isOrderKnown: true }
-  }
-  return { year: parseYear(third), month: Number(second), day: Number(first), isOrderKnown: false }
+  const yearFirst = buildDateTime(first, Number(second), Number(third), time)
+  if (first.length === 4) return createSingleCandidate(yearFirst)
+
+  const dayFirst = buildDateTime(third, Number(second), Number(first), time)
+  const monthFirst = buildDateTime(third, Number(first), Number(second), time)
+  return dayFirst || monthFirst || yearFirst ? { dayFirst, monthFirst, yearFirst } : null
 }
 
-function parseYear(digits: string | undefined): number | null {
-  if (!digits) return null
-  const year = Number(digits)
-  if (digits.length !== 2) return year
-  return year + (year < FIRST_SHORT_YEAR_OF_1900S ? 2000 : 1900)
+function buildDateTime(
+  yearText: string | undefined,
+  month: number,
+  day: number,
+  time: TimeOfDay | null,
+): DateTime | null {
+  const year = yearText ? parseYear(yearText) : null
+  if (yearText && year === null) return null
+  return month >= 1 && month <= 12 && day >= 1 && day <= 31 ? { year, month, day, time } : null
 }
 
-function parseSerialDate(serial: number): DateCell {
-  const date = new Date(Math.round((serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY) * 1000)
-  const time = {
-    hour: date.getUTCHours(),
-    minute: date.getUTCMinutes(),
-    second: date.getUTCSeconds(),
-    utcOffsetMinutes: null,
-  }
-  return {
-    year: date.getUTCFullYear(),
-    month: date.getUTCMonth() + 1,
-    day: date.getUTCDate(),
-    isOrderKnown: true,
-    time: Number.isInteger(serial) ? null : time,
-  }
+function createSingleCandidate(date: DateTime | null): DateCandidates | null {
+  return date && { dayFirst: date, monthFirst: date, yearFirst: date }
 }

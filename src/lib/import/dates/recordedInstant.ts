@@ -1,6 +1,6 @@
 import { createRecordedInstant, type RecordedInstant } from "@/lib/time/localTime"
 
-import type { DateCell } from "./parseDateCell"
+import type { DateTime } from "./schema"
 import { RowError } from "../RowError"
 
 const MIN_YEAR = 1900
@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000
 const NOON = { hour: 12, minute: 0, second: 0, utcOffsetMinutes: null }
 
 /** The date and time as written, in the UTC fields of the result. Throws for a day that does not exist. */
-export function buildWallClockTime({ year, month, day, time }: DateCell): Date {
+export function buildWallClockTime({ year, month, day, time }: DateTime): Date {
   if (year === null) throw new RowError("missing_year")
 
   const { hour, minute, second } = time ?? NOON
@@ -20,7 +20,7 @@ export function buildWallClockTime({ year, month, day, time }: DateCell): Date {
 }
 
 /** A date without an offset is in the device's time zone, so it stays on the day that was written. */
-export function buildRecordedInstant(date: DateCell, now: Date): RecordedInstant {
+export function buildRecordedInstant(date: DateTime, now: Date): RecordedInstant {
   const wallClockTime = buildWallClockTime(date)
   const { hour, minute, second, utcOffsetMinutes } = date.time ?? NOON
   if (utcOffsetMinutes !== null) {

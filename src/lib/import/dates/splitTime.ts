@@ -1,12 +1,6 @@
 import { foldText } from "@/lib/text/normalize"
 
-export type TimeOfDay = {
-  hour: number
-  minute: number
-  second: number
-  /** Null where the text gives no offset. */
-  utcOffsetMinutes: number | null
-}
+import type { TimeOfDay } from "./schema"
 
 const MERIDIEM = "[ap]\\.? ?m\\b\\.?"
 const HOUR = `(?:^|[\\s,]|(?<=\\d)t)(\\d{1,2})(?=:\\d\\d| ?h(?![a-z])|(?:\\.\\d\\d)? ?(?:${MERIDIEM}|uhr))`

@@ -1,14 +1,11 @@
-import { isOrientationMark, isReversalMark } from "@/lib/cards/orientation"
-import { normalizeName } from "@/lib/text/normalize"
+import { parseOrientation } from "@/lib/cards/orientation"
 
 import type { CardParser } from "./cardParser"
+import { getCardIdentity } from "../cardIdentity"
 import type { CardValues } from "../exactValues"
+import { parseBoolean } from "../parseBoolean"
 import { RowError } from "../RowError"
 
-const TRUE_VALUE =
-  /^(?:t|true|y|yes|1|x|r|rev|checked|j|ja|wahr|s|si|verdadero|o|oui|v|vrai|[✓✔✅☑]\ufe0f?)$/
-const FALSE_VALUE =
-  /^(?:f|false|n|no|0|u|up|unchecked|nein|falsch|falso|derech[ao]|non|faux|droite?|endroit|)$/
 const LIST_SEPARATOR = /[,;\n]/
 
 /** `cell` holds one yes or no for each card, or the names of the cards that are reversed. */
@@ -17,20 +14,36 @@ export function applyReversals(
   cell: string,
   parseCard: CardParser,
 ): CardValues[] {
-  const items = cell.split(LIST_SEPARATOR).map(item => item.trim())
+  if (cell === "" || cards.length === 0) return cards
+  const items = splitList(cell)
   const flags = items.map(parseReversedFlag)
-  if (cards.length === 0 || flags.every(flag => flag === false)) return cards
+  if (flags.every(flag => flag === false)) return cards
+  if (flags.length === cards.length && !flags.includes(null)) return reverseCards(cards, flags)
 
-  if (flags.length === cards.length && !flags.includes(null)) {
-    return cards.map((card, index) => (flags[index] ? { ...card, reversed: true } : card))
-  }
+  // A single yes, or a count, may only summarize the marks in the cards' own cells.
+  const markedCount = cards.filter(({ reversed }) => reversed).length
+  if (markedCount > 0 && (parseBoolean(cell) || cell === String(markedCount))) return cards
 
   const identities = cards.map(getCardIdentity)
   const reversedIdentities = items.map(item => getCardIdentity(parseCard(item)))
-  if (!reversedIdentities.every(identity => identities.includes(identity)))
+  if (!reversedIdentities.every(identity => identities.includes(identity))) {
     throw new RowError("invalid_reversal")
-  return cards.map(card =>
-    reversedIdentities.includes(getCardIdentity(card)) ? { ...card, reversed: true } : card,
+  }
+  return reverseCards(
+    cards,
+    identities.map(identity => reversedIdentities.includes(identity)),
+  )
+}
+
+/** `cell` holds one yes or no for each card, where no means reversed. */
+export function applyUprightFlags(cards: CardValues[], cell: string): CardValues[] {
+  if (cell === "" || cards.length === 0) return cards
+  const flags = splitList(cell).map(parseUprightFlag)
+  if (flags.every(Boolean)) return cards
+  if (flags.length !== cards.length || flags.includes(null)) throw new RowError("invalid_reversal")
+  return reverseCards(
+    cards,
+    flags.map(isUpright => !isUpright),
   )
 }
 
@@ -43,13 +56,21 @@ export function applyPositions(cards: CardValues[], cell: string): CardValues[] 
   return cards.map((card, index) => ({ ...card, position: labels[index]?.trim() || card.position }))
 }
 
-export function getCardIdentity({ cardKey, name }: Pick<CardValues, "cardKey" | "name">): string {
-  return cardKey ?? normalizeName(name)
+function splitList(cell: string): string[] {
+  return cell.split(LIST_SEPARATOR).map(item => item.trim())
+}
+
+function reverseCards(cards: CardValues[], flags: (boolean | null)[]): CardValues[] {
+  return cards.map((card, index) => (flags[index] ? { ...card, reversed: true } : card))
 }
 
 function parseReversedFlag(text: string): boolean | null {
-  const value = normalizeName(text)
-  if (FALSE_VALUE.test(value)) return false
-  if (TRUE_VALUE.test(value)) return true
-  return isOrientationMark(text) ? isReversalMark(text) : null
+  if (text === "") return false
+  const orientation = parseOrientation(text)
+  return orientation ? orientation === "reversed" : parseBoolean(text)
+}
+
+function parseUprightFlag(text: string): boolean | null {
+  const orientation = parseOrientation(text)
+  return orientation ? orientation === "upright" : parseBoolean(text)
 }

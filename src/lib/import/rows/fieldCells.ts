@@ -1,44 +1,34 @@
-import { findCardColumn, sortCardColumns } from "../columns/cardColumns"
-import { findHeaderField, isTitleHeader } from "../columns/headerFields"
+import { cleanCell } from "./cleanCell"
+import { describeColumns, type ColumnDescriptor } from "../columns/describeColumns"
+import { parseDateCell } from "../dates/parseDateCell"
+import { parseTimeCell } from "../dates/splitTime"
 import { unescapeFormula } from "../formulaEscaping"
-import type { ColumnField, ColumnMapping, MappedColumn } from "../schema"
+import type { ColumnField, ColumnMapping } from "../schema"
+import type { Table } from "../table/readTable"
 
-/** What people and programs write for "nothing", and spreadsheet errors. */
-const PLACEHOLDER = /^(?:[-–—]+|#?n\/a|#[a-z/0]+[!?]|na|nan|null|none|\\n)$/i
-/** A cell format can turn 9 into "9.00" or "9E+00". */
-const FORMATTED_NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i
-/** Notion exports a linked page as its title, followed by its address in brackets. */
-const NOTION_LINKS = / \((?:https:[^\s()]+|[^\s()]+\.(?:md|csv))\)/g
-const NUMERIC_FIELDS: ColumnField[] = ["rank", "reversed"]
-const FREE_TEXT_FIELDS: ColumnField[] = ["question", "interpretation", "notes", "outcome"]
-
-export type FieldCell = {
-  value: string
-  /** The column's header, where that says more than the field does: "Past", "Mood". */
-  label: string | null
-  columnIndex: number
-  /** The card column that a position or reversal cell describes. Null means all of them. */
-  cardColumnIndex: number | null
-}
+export type FieldCell = { value: string; column: ColumnDescriptor }
 
 /** One row's cells by field, from left to right, empty cells included. */
 export type FieldCells = Partial<Record<ColumnField, FieldCell[]>>
 
-export function createFieldCellReader(columns: ColumnMapping): (cells: string[]) => FieldCells {
-  const isOwnFormat = columns.some(({ field }) => field === "exactValues")
-  const labelledColumns = sortCardColumns(columns).map(column => ({
-    ...column,
-    label: getLabel(column, columns),
-    cardColumnIndex: findCardColumn(column, columns)?.index ?? null,
-  }))
+export function createFieldCellReader(
+  columnMapping: ColumnMapping,
+  table: Table,
+): (cells: string[]) => FieldCells {
+  const isOwnFormat = columnMapping.some(({ field }) => field === "exactValues")
+  const columns = describeColumns(columnMapping, table)
 
   return cells => {
     const fieldCells: FieldCells = {}
-    for (const { index, field, label, cardColumnIndex } of labelledColumns) {
-      const cell = cells[index] ?? ""
-      const value = isOwnFormat ? unescapeFormula(cell) : cleanCell(cell, field)
+    for (const column of columns) {
+      const cell = cells[column.index] || column.defaultValue
+      const value = isOwnFormat ? unescapeFormula(cell) : cleanCell(cell, column.field)
+      const fieldCell = isRemark(value, column.field)
+        ? createNote(value, column)
+        : { value, column }
+      const { field } = fieldCell.column
       fieldCells[field] ??= []
-      fieldCells[field].push({ value, label, columnIndex: index, cardColumnIndex })
+      fieldCells[field].push(fieldCell)
     }
     return fieldCells
   }
@@ -52,20 +42,17 @@ export function getValue(cells: FieldCell[] = []): string {
 export function joinValues(cells: FieldCell[] = []): string {
   return cells
     .filter(({ value }) => value !== "")
-    .map(({ label, value }) => (label ? `${label}: ${value}` : value))
+    .map(({ column, value }) => (column.label ? `${column.label}: ${value}` : value))
     .join("\n")
 }
 
-function getLabel({ header, field }: MappedColumn, columns: ColumnMapping): string | null {
-  const isOnlyColumn = columns.filter(column => column.field === field).length === 1
-  if (header === "" || findHeaderField(header) === field) return null
-  if (field === "cards" && isTitleHeader(header)) return null
-  return isOnlyColumn && field !== "notes" ? null : header.replace(/\s+/g, " ").replace(/:$/, "")
+/** True for text such as "evening" or "tbd" in place of an optional time or date. */
+function isRemark(value: string, field: ColumnField): boolean {
+  if (value === "") return false
+  if (field === "time") return parseTimeCell(value) === null
+  return field === "followUpDate" && parseDateCell(value) === null
 }
 
-function cleanCell(cell: string, field: ColumnField): string {
-  if (FREE_TEXT_FIELDS.includes(field)) return cell
-  if (PLACEHOLDER.test(cell)) return ""
-  const isFormattedNumber = NUMERIC_FIELDS.includes(field) && FORMATTED_NUMBER.test(cell)
-  return isFormattedNumber ? String(Number(cell.replace(",", "."))) : cell.replace(NOTION_LINKS, "")
+function createNote(value: string, column: ColumnDescriptor): FieldCell {
+  return { value, column: { ...column, field: "notes", label: column.header } }
 }

@@ -1,5 +1,6 @@
+import type { ParseOptions } from "../createTableParser"
 import { formatCardsCell } from "../exactValues"
-import { parseReadingsCsv, type ParseOptions, type ParseResult } from "../parseReadingsCsv"
+import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
 import type { ImportDeck } from "../schema"
 
 const DECKS: ImportDeck[] = [
@@ -17,12 +18,24 @@ it.each([
   ["Cards", '"Past: sun\nFuture: 2oC rx"', "Past: The Sun\nFuture: Two of Cups (reversed)"],
   ["Card 1,Card 2,Card 3", "sun,,Otter", "The Sun\nOtter"],
   ["Cards", '"sun & moon, and star"', "The Sun\nThe Moon\nThe Star"],
+  ["Cards", "1. sun 2. moon", "The Sun\nThe Moon"],
+  ["Cards", "sun → moon", "The Sun\nThe Moon"],
+  ["Cards", "2oC 3oC sun", "Two of Cups\nThree of Cups\nThe Sun"],
+  ["Cards", '"sun, R, moon"', "The Sun (reversed)\nThe Moon"],
+  ["Cards", "Stay - sun; Go - moon", "Stay: The Sun\nGo: The Moon"],
+  ["Cards", "The Sun: joy", "The Sun (joy)"],
+  ["Cards", "Bear - Strength", "Bear - Strength"],
+  ["Cards", "Moon Priestess", "Moon Priestess"],
   ["Cards", "Sun and Shadow", "Sun and Shadow"],
   ["Cards", "The Sun (https://example.com/The-Sun-01?v=2)", "The Sun"],
   ["Card 10,Card 2", "moon,sun", "The Sun\nThe Moon"],
   ["Mind,Body", "sun,moon", "Mind: The Sun\nBody: The Moon"],
   ["Card,Reversed?", "sun,TRUE", "The Sun (reversed)"],
   ["Card,Orientation", "sun,Upright", "The Sun"],
+  ["Card,U/R", "sun,R", "The Sun (reversed)"],
+  ["Card,Upright?", "sun,no", "The Sun (reversed)"],
+  ["Card,Upright?", "sun,yes", "The Sun"],
+  ["Cards,Reversals", "sun rx + moon,1", "The Sun (reversed)\nThe Moon"],
   ["Card,Rx,Card,Rx", "sun,,moon,x", "The Sun\nThe Moon (reversed)"],
   ["Card 1,Card 2,Reversed 1,Reversed 2", "sun,moon,yes,", "The Sun (reversed)\nThe Moon"],
   ["Position,Card,Position,Card", "Stay,sun,Go,moon", "Stay: The Sun\nGo: The Moon"],
@@ -43,6 +56,21 @@ it.each([
 it("skips a row whose single reversal flag could mean any of its cards", () => {
   expect(parseRow("Cards,Reversed", "sun + moon,yes").skippedRows).toMatchObject([
     { reason: "invalid_reversal" },
+  ])
+})
+
+it.each([
+  ["checked", true],
+  ["no", false],
+])("reads an empty Upright cell below %j as reversed: %s", (cell, expected) => {
+  const { readings } = parseRow("Card,Upright", `sun,${cell}\n2024-05-15,moon,`)
+
+  expect(readings[1]?.cards).toMatchObject([{ reversed: expected }])
+})
+
+it("leaves the card of an oracle column as free text", () => {
+  expect(parseRow("Tarot card,Oracle card", "Strength,Strength").readings).toMatchObject([
+    { cards: [{ cardKey: "strength" }, { cardKey: null }] },
   ])
 })
 

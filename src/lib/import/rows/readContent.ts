@@ -6,8 +6,8 @@ import { getValue, joinValues, type FieldCells } from "./fieldCells"
 import { readCards } from "./readCards"
 import { readFollowUpDate, readInstant } from "./readDates"
 import { readSpread, type Spread } from "./readSpread"
-import type { RowContext } from "./rowContext"
-import type { DateCell } from "../dates/parseDateCell"
+import { readText } from "./readText"
+import type { RowContext, RowGroup } from "./schema"
 import {
   formatCardsCell,
   formatInterpretationCell,
@@ -28,30 +28,32 @@ const SKIP_REASONS_BY_FIELD: Record<string, SkipReason> = {
   cards: "name_too_long",
 }
 
-/** Throws a `RowError` for a row that is not a valid reading. */
-export function readContent(
-  row: FieldCells,
-  date: DateCell | null,
-  context: RowContext,
-): ReadingContent {
-  const exactValues = parseExactValues(getValue(row.exactValues))
-  const instant = readInstant(row, date, exactValues, context.now)
-  const { cardSystem, ...deckReference } = context.findDeck(getValue(row.deck))
-  const cards = selectCards(row, exactValues, cardSystem, context)
-  const interpretation = selectInterpretation(joinValues(row.interpretation), exactValues)
+/** Throws a `RowError` if `rows` are not a valid reading. */
+export function readContent(rows: RowGroup, context: RowContext): ReadingContent {
+  const [firstRow] = rows
+  const { fields } = firstRow
+  const exactValues = parseExactValues(getValue(fields.exactValues))
+  const { occurredAt, utcOffsetMinutes } = readInstant(firstRow, exactValues, context.now)
+  const { deckId, deckNameText, cardSystem } = context.findDeck(getValue(fields.deck))
+  const cards = rows.flatMap(row => selectCards(row.fields, exactValues, cardSystem, context))
+  const interpretation = selectInterpretation(readText(rows, "interpretation"), exactValues)
   if (cards.length === 0 && interpretation === "") throw new RowError("no_cards")
   if (cards.length > MAX_CARD_COUNT) throw new RowError("too_many_cards")
 
+  const { type, customTypeLabel } = selectSpread(getValue(fields.spread), exactValues, cards.length)
   const { data: content, error } = readingContentSchema.safeParse({
-    ...instant,
-    ...deckReference,
-    ...selectSpread(getValue(row.spread), exactValues, cards.length),
-    question: getValue(row.question) || null,
+    occurredAt,
+    utcOffsetMinutes,
+    deckId,
+    deckNameText,
+    type,
+    customTypeLabel,
+    question: getValue(fields.question) || null,
     interpretation,
-    notes: joinValues(row.notes) || null,
-    followUpDate: readFollowUpDate(row, context.dateOrder),
-    outcome: joinValues(row.outcome) || null,
-    cards: cards.map((card, order) => ({ ...card, id: getCardId(order), order })),
+    notes: readText(rows, "notes") || null,
+    followUpDate: readFollowUpDate(fields, context.dateOrder),
+    outcome: readText(rows, "outcome") || null,
+    cards: cards.map((card, order) => ({ id: getCardId(order), order, ...card })),
     photos: [],
   } satisfies ReadingContent)
   if (content) return content
@@ -62,13 +64,13 @@ function selectCards(
   row: FieldCells,
   exactValues: ExactValues | null,
   cardSystem: CardSystem | null,
-  { decks, parseCard }: RowContext,
+  context: RowContext,
 ): CardValues[] {
   if (!exactValues || formatCardsCell(exactValues.cards) !== joinValues(row.cards)) {
-    return readCards(row, text => parseCard(text, cardSystem))
+    return readCards(row, cardSystem, context)
   }
   return exactValues.cards.map(card =>
-    decks.some(({ id }) => id === card.deckId) ? card : { ...card, deckId: null },
+    context.decks.some(({ id }) => id === card.deckId) ? card : { ...card, deckId: null },
   )
 }
 

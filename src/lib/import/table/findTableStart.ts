@@ -43,7 +43,9 @@ function findHeaderIndex(rows: string[][]): number {
 }
 
 function isKnownHeaderRow(cells: string[]): boolean {
-  const hasDateHeader = cells.some(cell => findHeaderField(cell) === "date")
+  const hasDateHeader = cells
+    .map(findHeaderField)
+    .some(field => field === "date" || field === "day")
   return hasDateHeader && countKnownHeaders(cells) >= MIN_CELL_COUNT && !isDatedRow(cells)
 }
 

@@ -7,7 +7,10 @@ import { findTableStart, MAX_LEADING_ROW_COUNT } from "./findTableStart"
 import { ImportError } from "../ImportError"
 import { MAX_COLUMN_COUNT, MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from "../schema"
 
-type TableRow = { rowNumber: number; cells: string[] }
+/** A column of checkboxes fills every unused row of a sheet with FALSE. */
+const BLANK_CELL = /^(?:false|falsch|falso|faux|)$/i
+
+export type TableRow = { rowNumber: number; cells: string[] }
 
 /** Cells are trimmed, and blank rows are left out. `headers` is empty for a file without any. */
 export type Table = { headers: string[]; rows: TableRow[] }
@@ -37,7 +40,9 @@ function readRows(text: string, delimiter: string): TableRow[] {
       const cells = data.map(cell => cell.trim())
       if (cells.slice(MAX_COLUMN_COUNT).some(Boolean))
         throw new ImportError("too_many_columns", rowNumber)
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) })
+      if (cells.every(cell => BLANK_CELL.test(cell))) return
+
+      rows.push({ rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) })
       if (rows.length > MAX_LEADING_ROW_COUNT + MAX_ROW_COUNT)
         throw new ImportError("too_many_rows")
     },

@@ -10,7 +10,7 @@ export const importing: Translations["importing"] = {
   pickAnotherFile: "Andere Datei wählen",
   introduction: {
     title: "Bring deine alten Legungen mit",
-    body: "Eine Zeile pro Legung, mit Datum und Karten. Du siehst alles, bevor es hinzukommt.",
+    body: "Datum und Karten jeder Legung genügen. Du siehst alles, bevor es hinzukommt.",
     hintTitle: "Speichere deine Tabelle zuerst als CSV",
     hintBody:
       "Wähle in Excel „CSV UTF-8“. In Google Tabellen, Numbers oder Notion exportierst du als CSV.",
@@ -22,10 +22,11 @@ export const importing: Translations["importing"] = {
   loading: "Deine Datei wird geöffnet",
   dateOrder: {
     question: "Welcher Tag ist {{date}}?",
-    body: "Die Daten in dieser Datei lassen sich auf zwei Arten lesen. Deine Antwort gilt für alle.",
+    body: "Die Daten in dieser Datei lassen sich auf mehrere Arten lesen. Deine Antwort gilt für alle.",
     label: "{{date}} bedeutet",
     dayFirst: "Der Tag steht vorn",
     monthFirst: "Der Monat steht vorn",
+    yearFirst: "Das Jahr steht vorn",
   },
   readingCount_one: "{{count, number}} Legung",
   readingCount_other: "{{count, number}} Legungen",
@@ -64,7 +65,7 @@ export const importing: Translations["importing"] = {
   },
   emptyTabs: {
     readings: "Noch gibt es keine Legungen zum Hinzufügen.",
-    skippedRows: "Nichts entfällt. Jede Zeile ist eine Legung.",
+    skippedRows: "Nichts entfällt. Jede Zeile wird übernommen.",
   },
   reversedCard: "{{name}} (umgekehrt)",
   columns: {
@@ -81,6 +82,7 @@ export const importing: Translations["importing"] = {
     suit: "Farbe der Karte",
     rank: "Wert der Karte",
     reversed: "Umgekehrt",
+    upright: "Aufrecht",
     position: "Position",
     deck: "Deck",
     spread: "Legemuster",
@@ -88,6 +90,9 @@ export const importing: Translations["importing"] = {
     notes: "Notizen",
     followUpDate: "Tag zum Zurückblicken",
     outcome: "Was geschah",
+    day: "Tag im Monat",
+    month: "Monat",
+    year: "Jahr",
     ignored: "Weglassen",
   },
   defaultDeck: {

@@ -8,7 +8,7 @@ export const importing = {
   pickAnotherFile: "Choose another file",
   introduction: {
     title: "Bring your old log along",
-    body: "One row for each reading, with its date and cards. You’ll see a preview first.",
+    body: "All it needs is each reading’s date and cards. You’ll see a preview first.",
     hintTitle: "Save your spreadsheet as CSV first",
     hintBody: "In Excel, choose “CSV UTF-8”. In Google Sheets, Numbers or Notion, export as CSV.",
   },
@@ -19,10 +19,11 @@ export const importing = {
   loading: "Opening your file",
   dateOrder: {
     question: "Which day is {{date}}?",
-    body: "The dates in this file can be read both ways. Your answer counts for all of them.",
+    body: "The dates in this file can be read in more than one way. Your answer counts for all of them.",
     label: "{{date}} means",
     dayFirst: "The day comes first",
     monthFirst: "The month comes first",
+    yearFirst: "The year comes first",
   },
   readingCount_one: "{{count, number}} reading found",
   readingCount_other: "{{count, number}} readings found",
@@ -61,7 +62,7 @@ export const importing = {
   },
   emptyTabs: {
     readings: "There are no readings to add yet.",
-    skippedRows: "Nothing is skipped. Every row is a reading.",
+    skippedRows: "Nothing is skipped. Every row will be imported.",
   },
   reversedCard: "{{name}} (reversed)",
   columns: {
@@ -78,6 +79,7 @@ export const importing = {
     suit: "A card’s suit",
     rank: "A card’s number",
     reversed: "Reversed",
+    upright: "Upright",
     position: "Position",
     deck: "Deck",
     spread: "Spread",
@@ -85,6 +87,9 @@ export const importing = {
     notes: "Notes",
     followUpDate: "Day to look back",
     outcome: "What happened",
+    day: "Day of the month",
+    month: "Month",
+    year: "Year",
     ignored: "Leave out",
   },
   defaultDeck: {

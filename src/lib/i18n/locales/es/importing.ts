@@ -10,7 +10,7 @@ export const importing: Translations["importing"] = {
   pickAnotherFile: "Elegir otro archivo",
   introduction: {
     title: "Trae tus lecturas de antes",
-    body: "Una fila por lectura, con su fecha y sus cartas. Lo verás todo antes de añadirlo.",
+    body: "Basta con la fecha y las cartas de cada lectura. Lo verás todo antes de añadirlo.",
     hintTitle: "Guarda antes tu hoja de cálculo como CSV",
     hintBody:
       "En Excel, elige «CSV UTF-8». En Hojas de cálculo de Google, Numbers o Notion, exporta como CSV.",
@@ -22,10 +22,11 @@ export const importing: Translations["importing"] = {
   loading: "Abriendo tu archivo",
   dateOrder: {
     question: "¿Qué día es {{date}}?",
-    body: "Las fechas de este archivo se pueden leer de dos formas. Tu respuesta vale para todas.",
+    body: "Las fechas de este archivo se pueden leer de varias formas. Tu respuesta vale para todas.",
     label: "{{date}} significa",
     dayFirst: "Primero el día",
     monthFirst: "Primero el mes",
+    yearFirst: "Primero el año",
   },
   readingCount_one: "{{count, number}} lectura",
   readingCount_other: "{{count, number}} lecturas",
@@ -64,7 +65,7 @@ export const importing: Translations["importing"] = {
   },
   emptyTabs: {
     readings: "Aún no hay lecturas que añadir.",
-    skippedRows: "No se omite nada. Cada fila es una lectura.",
+    skippedRows: "No se omite nada. Se importarán todas las filas.",
   },
   reversedCard: "{{name}} (invertida)",
   columns: {
@@ -81,6 +82,7 @@ export const importing: Translations["importing"] = {
     suit: "Palo de la carta",
     rank: "Número de la carta",
     reversed: "Invertida",
+    upright: "Al derecho",
     position: "Posición",
     deck: "Baraja",
     spread: "Tirada",
@@ -88,6 +90,9 @@ export const importing: Translations["importing"] = {
     notes: "Notas",
     followUpDate: "Día para volver a mirar",
     outcome: "Qué pasó",
+    day: "Día del mes",
+    month: "Mes",
+    year: "Año",
     ignored: "No importar",
   },
   defaultDeck: {

@@ -10,7 +10,7 @@ export const importing: Translations["importing"] = {
   pickAnotherFile: "Choisir un autre fichier",
   introduction: {
     title: "Apporte tes anciens tirages",
-    body: "Une ligne par tirage, avec sa date et ses cartes. Tu verras tout avant l’ajout.",
+    body: "La date et les cartes de chaque tirage suffisent. Tu verras tout avant l’ajout.",
     hintTitle: "Enregistre d’abord ton tableau en CSV",
     hintBody:
       "Dans Excel, choisis « CSV UTF-8 ». Dans Google Sheets, Numbers ou Notion, exporte en CSV.",
@@ -22,10 +22,11 @@ export const importing: Translations["importing"] = {
   loading: "Ouverture de ton fichier",
   dateOrder: {
     question: "Quel jour est le {{date}} ?",
-    body: "Les dates de ce fichier se lisent de deux façons. Ta réponse vaut pour toutes.",
+    body: "Les dates de ce fichier se lisent de plusieurs façons. Ta réponse vaut pour toutes.",
     label: "{{date}} signifie",
     dayFirst: "Le jour d’abord",
     monthFirst: "Le mois d’abord",
+    yearFirst: "L’année d’abord",
   },
   readingCount_one: "{{count, number}} tirage trouvé",
   readingCount_other: "{{count, number}} tirages trouvés",
@@ -64,7 +65,7 @@ export const importing: Translations["importing"] = {
   },
   emptyTabs: {
     readings: "Il n’y a pas encore de tirage à ajouter.",
-    skippedRows: "Rien n’est ignoré. Chaque ligne est un tirage.",
+    skippedRows: "Rien n’est ignoré. Toutes les lignes seront importées.",
   },
   reversedCard: "{{name}} (renversée)",
   columns: {
@@ -81,6 +82,7 @@ export const importing: Translations["importing"] = {
     suit: "Couleur de la carte",
     rank: "Valeur de la carte",
     reversed: "Renversée",
+    upright: "À l’endroit",
     position: "Position",
     deck: "Jeu",
     spread: "Disposition",
@@ -88,6 +90,9 @@ export const importing: Translations["importing"] = {
     notes: "Notes",
     followUpDate: "Jour pour y revenir",
     outcome: "Ce qui s’est passé",
+    day: "Jour du mois",
+    month: "Mois",
+    year: "Année",
     ignored: "Ne pas importer",
   },
   defaultDeck: {

@@ -1,7 +1,7 @@
 import type { ReadingContent } from "@/lib/readings/schema"
 
-import { formatInterpretationCell } from "./exactValues"
-import { getCardIdentity } from "./rows/cardModifiers"
+import { getCardIdentity } from "../cardIdentity"
+import { formatInterpretationCell } from "../exactValues"
 
 const MINUTE_MS = 60_000
 

@@ -3,7 +3,8 @@ import { execFileSync } from "node:child_process"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { NOW } from "@test/factories"
 
-import { parseReadingsCsv, type ParseOptions, type ParseResult } from "../parseReadingsCsv"
+import type { ParseOptions } from "../createTableParser"
+import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
 
 function parseDates(cells: string[], options: ParseOptions = {}): ParseResult {
   return parseReadingsCsv(["Date\tCard", ...cells.map(cell => `${cell}\tSun`)].join("\n"), {
@@ -29,6 +30,8 @@ it.each([
   "Di., 19. März 2024",
   "19 de marzo de 2024",
   "mar. 19 mars 2024",
+  "mar. 19/03/2024",
+  "March 19, 2024 → March 25, 2024",
   "45370",
 ])("reads the date %s", cell => {
   expect(formatTimes(parseDates([cell]))).toEqual(["2024-03-19"])
@@ -111,10 +114,54 @@ describe("day and month order", () => {
   })
 })
 
+describe("two-digit years", () => {
+  it.each([
+    [["19-03-24", "20-03-24"], "2024-03-19"],
+    [["30-03-24"], "2024-03-30"],
+    [["24-03-19", "24-03-30"], "2024-03-19"],
+  ])("settles the year of %j", (cells, expected) => {
+    const result = parseDates(cells)
+
+    expect(result.isDateOrderAmbiguous).toBe(false)
+    expect(formatTimes(result)[0]).toBe(expected)
+  })
+
+  it.each([
+    [["24-03-19"], ["dayFirst", "yearFirst"]],
+    [
+      ["24/12/21", "24/12/22", "24/12/23"],
+      ["dayFirst", "yearFirst"],
+    ],
+    [
+      ["14/01/24", "15/01/31"],
+      ["dayFirst", "yearFirst"],
+    ],
+    [["03/04/22"], ["dayFirst", "monthFirst", "yearFirst"]],
+    [
+      ["03/04/22", "05/06/22"],
+      ["dayFirst", "monthFirst"],
+    ],
+  ])("offers the orders that fit %j", (cells, expected) => {
+    expect(parseDates(cells).ambiguousDate?.options.map(option => option.dateOrder)).toEqual(
+      expected,
+    )
+  })
+})
+
+it.each([
+  "Day,Month,Year,Card\n3,2,2024,Sun\n4,2,24,Moon",
+  "Jahr;Monat;Tag;Karte\n2024;Februar;3;Sonne\n;;4;Mond",
+  "Month,Day,Card\nFeb 2024,3rd,Sun\n,4th,Moon",
+  "Year,Date,Card\n2024,3 Feb,Sun\n2024,4 Feb,Moon",
+])("joins the date that is split over columns in %j", text => {
+  expect(formatTimes(parseReadingsCsv(text))).toEqual(["2024-02-03", "2024-02-04"])
+})
+
 describe("a date without a year", () => {
   it.each([
     [["20/8/2019", "20/8/2021", "21/8"], "2021-08-21"],
     [["30/12/2021", "2/1"], "2022-01-02"],
+    [["20/11/2021", "15/2"], "2022-02-15"],
     [["2/1/2022", "30/12"], "2021-12-30"],
   ])("follows the row before it in %j", (cells, expected) => {
     expect(formatTimes(parseDates(cells)).at(-1)).toBe(expected)

@@ -2,17 +2,13 @@ import { v5 as createNameUuid } from "uuid"
 
 import { splitIntoBatches } from "@/lib/database/batches"
 import type { Database } from "@/lib/database/createDatabase"
-import { loadReadingPage, type PageCursor } from "@/lib/readings/paging"
-import { selectOwnedReadings } from "@/lib/readings/visibility"
 import type { OwnerScope } from "@/lib/records/ownership"
 import { parseRecordRow } from "@/lib/records/rows"
 import type { JournalRecord } from "@/lib/records/schema"
 
 import { buildFingerprint } from "./fingerprint"
-import type { ParsedReading } from "./schema"
-
-/** The same wall-clock time lies up to 28 hours apart in two time zones. */
-const MAX_ZONE_DIFFERENCE_MS = 28 * 60 * 60 * 1000
+import { countFingerprints } from "./fingerprintStorage"
+import type { ParsedReading } from "../schema"
 
 /** `storedRecord` is the record that has `id`. For a new reading, that can only be a tombstone. */
 export type ImportTarget = {
@@ -25,7 +21,7 @@ export type ImportTarget = {
  * Leaves out each reading that the journal already has: by id, which survives later edits, or by
  * content, which also covers readings that were never imported.
  */
-export async function findNewReadings(
+export async function findImportTargets(
   database: Database,
   readings: ParsedReading[],
   scope: OwnerScope,
@@ -37,7 +33,8 @@ export async function findNewReadings(
   const unmatchedTargets = targets.filter(({ id }) => !liveIds.has(id))
   if (unmatchedTargets.length === 0) return []
 
-  const counts = await countFingerprints(database, readings, liveIds, scope)
+  const unmatchedReadings = unmatchedTargets.map(({ reading }) => reading)
+  const counts = await countFingerprints(database, unmatchedReadings, liveIds, scope)
   if (counts.size === 0) return unmatchedTargets
   return unmatchedTargets.filter(({ reading }) => {
     // Each stored reading accounts for one row.
@@ -81,38 +78,4 @@ export async function findRecords(
     for (const row of rows) records.set(row.id, parseRecordRow(row))
   }
   return records
-}
-
-/** Covers the stored readings in the period of `readings`, dormant ones included. */
-async function countFingerprints(
-  database: Database,
-  readings: ParsedReading[],
-  excludedIds: Set<string>,
-  scope: OwnerScope,
-): Promise<Map<string, number>> {
-  const times = readings.map(({ occurredAt }) => Date.parse(occurredAt))
-  const query = selectOwnedReadings(database, scope)
-    .where(
-      "readings.occurredAt",
-      ">=",
-      times.reduce((first, second) => Math.min(first, second)) - MAX_ZONE_DIFFERENCE_MS,
-    )
-    .where(
-      "readings.occurredAt",
-      "<=",
-      times.reduce((first, second) => Math.max(first, second)) + MAX_ZONE_DIFFERENCE_MS,
-    )
-
-  const counts = new Map<string, number>()
-  let cursor: PageCursor | null = null
-  do {
-    const page = await loadReadingPage(query, { cursor, pageSize: 500 })
-    for (const { id, content } of page.readings) {
-      if (excludedIds.has(id)) continue
-      const fingerprint = buildFingerprint(content)
-      counts.set(fingerprint, (counts.get(fingerprint) ?? 0) + 1)
-    }
-    cursor = page.nextCursor
-  } while (cursor)
-  return counts
 }

@@ -1,0 +1,45 @@
+import { formatCardsCell } from "../exactValues"
+import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
+
+const FIRST_ROW = "2024-05-14,Move?,Stay,sun"
+
+function parseRows(...rows: string[]): ParseResult {
+  return parseReadingsCsv(["Date,Question,Position,Card,Notes", ...rows].join("\n"))
+}
+
+it.each([
+  ["repeats the date and question", "2024-05-14,Move?,Go,moon rx"],
+  ["repeats only the date", "2024-05-14,,Go,moon rx"],
+  ["has merged cells", ",,Go,moon rx"],
+])("adds the card of a row that %s to the reading", (_description, row) => {
+  expect(parseRows(FIRST_ROW, row).readings.map(({ cards }) => formatCardsCell(cards))).toEqual([
+    "Stay: The Sun\nGo: The Moon (reversed)",
+  ])
+})
+
+it.each([
+  ["another date", "2024-05-15,Move?,Go,moon"],
+  ["another question", "2024-05-14,Travel?,Go,moon"],
+  ["the first position again", "2024-05-14,Move?,Stay,moon"],
+  ["no position", "2024-05-14,Move?,,moon"],
+  ["several cards", "2024-05-14,Move?,Near/Far,moon + star"],
+])("starts a new reading at a row with %s", (_description, row) => {
+  expect(parseRows(FIRST_ROW, row).readings).toHaveLength(2)
+})
+
+it("keeps text that every row repeats once", () => {
+  expect(parseRows(`${FIRST_ROW},Rain`, ",,Go,moon,Rain").readings[0]?.notes).toBe("Rain")
+})
+
+it("labels text that differs between rows with each position", () => {
+  expect(parseRows(`${FIRST_ROW},Warm`, ",,Go,moon,Foggy").readings[0]?.notes).toBe(
+    "Stay: Warm\nGo: Foggy",
+  )
+})
+
+it("lists every row of a skipped reading", () => {
+  expect(parseRows("soon,Move?,Stay,sun", ",,Go,moon").skippedRows).toMatchObject([
+    { rowNumber: 2, reason: "invalid_date" },
+    { rowNumber: 3, reason: "invalid_date" },
+  ])
+})
