@@ -1,12 +1,13 @@
 import NativeDateTimePicker from "@react-native-community/datetimepicker"
 import { useLocales } from "expo-localization"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { useLanguage } from "@/lib/i18n/useLanguage"
 import type { DateTimePickerProps } from "@/lib/services"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { useColorToken } from "@/lib/theme/useColorToken"
 
 import { clampDate } from "./clampDate"
@@ -18,6 +19,8 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
   const [deviceLocale] = useLocales()
   const accentColor = useColorToken("accent")
   const [selectedDate, setSelectedDate] = useState(value)
+
+  useEffect(() => dismissKeyboard(), [])
 
   return (
     <ConfirmDialog

@@ -1,8 +1,7 @@
 import { StatusBar } from "expo-status-bar"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { BackHandler, Platform } from "react-native"
-import { FullWindowOverlay } from "react-native-screens"
+import { BackHandler } from "react-native"
 
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Overlay } from "@/components/ui/Overlay"
@@ -13,19 +12,12 @@ type LockOverlayProps = { children: ReactNode }
 export function LockOverlay({ children }: LockOverlayProps) {
   const { t } = useTranslation()
 
-  const panel = (
-    <HeroPanel className="flex-1 rounded-none p-0">
-      <StatusBar style="light" />
-      {children}
-    </HeroPanel>
-  )
-
-  // iOS does not present a modal from a view controller that is already presenting one.
-  if (Platform.OS === "ios") return <FullWindowOverlay>{panel}</FullWindowOverlay>
-
   return (
     <Overlay label={t("appLock.title")} onClose={() => BackHandler.exitApp()}>
-      {panel}
+      <HeroPanel className="flex-1 rounded-none p-0">
+        <StatusBar style="light" />
+        {children}
+      </HeroPanel>
     </Overlay>
   )
 }

@@ -1,6 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard } from "react-native"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Chip } from "@/components/ui/Chip"
@@ -23,7 +23,7 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
   const [selectedCategory, setSelectedCategory] = useState(categories[0])
 
   function selectCategory(category: CardCategory) {
-    Keyboard.dismiss()
+    dismissKeyboard()
     setSelectedCategory(category)
   }
 

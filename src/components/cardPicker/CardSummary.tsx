@@ -30,7 +30,7 @@ export function CardSummary({ card, readingDeck }: CardSummaryProps) {
             {capitalizeText(keywords)}
           </Text>
         )}
-        {deckName && <Tag icon={Layers} tone="muted" label={deckName} />}
+        {deckName ? <Tag icon={Layers} tone="muted" label={deckName} /> : null}
       </View>
     </View>
   )

@@ -10,6 +10,7 @@ import { useDecks } from "@/lib/decks/queries"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { translateIssue } from "@/lib/i18n/translateIssue"
 import { MAX_CARD_COUNT } from "@/lib/readings/schema"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { SlotButton } from "./SlotButton"
@@ -28,6 +29,8 @@ export function SlotsField({ form }: SlotsFieldProps) {
   const canAddSlot = slots.length < MAX_CARD_COUNT && slots.every(slot => slot.card)
 
   function openPicker(slotIndex: number) {
+    // iOS would refocus the previous field when the picker closes, and cover the cards.
+    dismissKeyboard()
     navigation.navigate("CardPicker", { slotIndex })
   }
 

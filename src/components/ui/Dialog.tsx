@@ -3,6 +3,8 @@ import { ScrollView, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { SCREEN_PADDING } from "@/lib/theme/layout"
+
 import { Backdrop } from "./Backdrop"
 import { Overlay } from "./Overlay"
 import { Text } from "./Text"
@@ -22,27 +24,28 @@ export function Dialog({ isOpen, onClose, title, body, children }: DialogProps) 
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 items-center justify-center p-5">
-          <Backdrop onPress={onClose} />
-          <View
-            className="w-full max-w-88 shrink overflow-hidden rounded-panel border border-border bg-surface"
-            style={{ marginTop: top, marginBottom: bottom }}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, justifyContent: "center", paddingHorizontal: SCREEN_PADDING }}
+      >
+        <Backdrop onPress={onClose} />
+        <View
+          className="w-full max-w-88 shrink self-center overflow-hidden rounded-panel border border-border bg-surface"
+          style={{ marginTop: top + SCREEN_PADDING, marginBottom: bottom + SCREEN_PADDING }}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 p-5"
           >
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 p-5"
-            >
-              <View className="gap-2">
-                <Text variant="heading" isHeading>
-                  {title}
-                </Text>
-                {body !== undefined && <Text tone="muted">{body}</Text>}
-              </View>
-              {children}
-            </ScrollView>
-          </View>
+            <View className="gap-2">
+              <Text variant="heading" isHeading>
+                {title}
+              </Text>
+              {body !== undefined && <Text tone="muted">{body}</Text>}
+            </View>
+            {children}
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Overlay>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
-import { Modal, View } from "react-native"
+import { Modal, Platform, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { FullWindowOverlay } from "react-native-screens"
 
 type OverlayProps = {
   onClose: () => void
@@ -8,11 +9,22 @@ type OverlayProps = {
   label?: string
 }
 
-/**
- * A transparent native window above every screen, closed by Android Back. It has no native
- * transition, because iOS does not present a modal while the previous one is animating out.
- */
+/** A transparent layer above every screen, closed by Android Back and VoiceOver's escape gesture. */
 export function Overlay({ onClose, children, label }: OverlayProps) {
+  // Both containers are outside the app's gesture root.
+  const content = (
+    <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+      {/* Takes the initial focus, so that it does not go to a control that is still off screen. */}
+      <View tabIndex={-1} className="flex-1 outline-0">
+        {children}
+      </View>
+    </GestureHandlerRootView>
+  )
+
+  // On iOS a Modal is a view controller. Presenting one during another transition, such as a
+  // cancelled back swipe, can leave the app unresponsive.
+  if (Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>
+
   return (
     <Modal
       transparent
@@ -22,13 +34,7 @@ export function Overlay({ onClose, children, label }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {/* On Android a Modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
-        {/* Takes the initial focus, so that it does not go to a control that is still off screen. */}
-        <View tabIndex={-1} className="flex-1 outline-0">
-          {children}
-        </View>
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   )
 }

@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet"
 import { useEffect, type ReactNode } from "react"
-import { Keyboard, useWindowDimensions, View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { SCREEN_PADDING, useContentWidth } from "@/lib/theme/layout"
 import { SPRING_CONFIG } from "@/lib/theme/motion"
 
@@ -26,7 +27,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const sheetWidth = useContentWidth() + 2 * SCREEN_PADDING
 
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss()
+    if (isOpen) dismissKeyboard()
   }, [isOpen])
 
   if (!isOpen) return null

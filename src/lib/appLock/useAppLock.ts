@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react"
-import { AppState, Keyboard, type AppStateStatus } from "react-native"
+import { AppState, type AppStateStatus } from "react-native"
 
 import { useServices } from "@/lib/services"
 import { useSettingsStore } from "@/lib/settings/store"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
 import { hasLockTimeoutElapsed, type BackgroundPeriod } from "./timeout"
 
@@ -30,7 +31,7 @@ export function useAppLock(isSystemUiOpen: () => boolean): AppLock {
       backgroundPeriodRef.current = null
       const shouldLock = isEnabled && hasLockTimeoutElapsed(backgroundPeriod, clock.getNow())
       // The keyboard would stay above the lock screen and type into the hidden field.
-      if (shouldLock) Keyboard.dismiss()
+      if (shouldLock) dismissKeyboard()
       setLockState(shouldLock ? "locked" : "unlocked")
     }
   })

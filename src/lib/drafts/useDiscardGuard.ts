@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native"
 import { useEffect, useState } from "react"
-import { KeyboardController } from "react-native-keyboard-controller"
+
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
 export type DiscardGuard = { isOpen: boolean; onConfirm: () => void; onClose: () => void }
 
@@ -17,8 +18,7 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): Di
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null)
 
   usePreventRemove(hasChanges && !exit, ({ data }) => {
-    // React Native's Keyboard.dismiss() blurs only its own inputs, and not the rich-text editor.
-    void KeyboardController.dismiss()
+    dismissKeyboard()
     setBlockedAction(data.action)
   })
 

@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
 import { useEffect } from "react"
 import { useForm } from "react-hook-form"
-import { KeyboardController } from "react-native-keyboard-controller"
 
 import { useReadingQuota } from "@/lib/billing/gates"
 import type { DraftSession } from "@/lib/drafts/schema"
@@ -10,6 +9,7 @@ import { useDraft, type DraftControls } from "@/lib/drafts/useDraft"
 import type { Reading, ReadingContent } from "@/lib/readings/schema"
 import { saveReading } from "@/lib/readings/storage"
 import { useServices } from "@/lib/services"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
 
@@ -59,7 +59,7 @@ export function useReadingEditor(session: DraftSession<ReadingFormValues>): Read
   }, [form])
 
   function saveValues(values: ReadingFormValues): void {
-    void KeyboardController.dismiss()
+    dismissKeyboard()
     if (quotaRenewsAt) navigation.navigate("Paywall")
     else draft.saveContent(convertToContent(values))
   }
