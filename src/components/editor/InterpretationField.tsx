@@ -2,13 +2,14 @@ import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { RichTextField } from "@/components/richText/RichTextField"
+import type { RichTextControls } from "@/components/richText/useRichTextControls"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { translateIssue } from "@/lib/i18n/translateIssue"
 import { MAX_INTERPRETATION_LENGTH } from "@/lib/readings/schema"
 
-type InterpretationFieldProps = { form: ReadingForm }
+type InterpretationFieldProps = { form: ReadingForm; controls: RichTextControls }
 
-export function InterpretationField({ form }: InterpretationFieldProps) {
+export function InterpretationField({ form, controls }: InterpretationFieldProps) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({
     control: form.control,
@@ -21,6 +22,7 @@ export function InterpretationField({ form }: InterpretationFieldProps) {
   return (
     <RichTextField
       ref={ref}
+      controls={controls}
       label={t("reading.interpretation")}
       placeholder={t("editor.interpretationPlaceholder")}
       html={value}

@@ -6,6 +6,8 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { EditorHeader } from "@/components/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
+import { FormatToolbar } from "@/components/richText/FormatToolbar"
+import { useRichTextControls } from "@/components/richText/useRichTextControls"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { DraftSession } from "@/lib/drafts/schema"
@@ -29,6 +31,7 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
   const { t } = useTranslation()
   const { form, draft, quotaRenewsAt, saveValues } = useReadingEditor(session)
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const richTextControls = useRichTextControls()
   const title = session.baseVersion ? t("editor.editTitle") : t("reading.new")
 
   // The form focuses an invalid text field, which scrolls to it. These two fields take no focus.
@@ -44,6 +47,8 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
     <ScrollScreen
       scrollRef={scrollRef}
       header={<EditorHeader title={title} draft={draft} onSave={submitForm} />}
+      footer={richTextControls.hasFocus && <FormatToolbar controls={richTextControls} />}
+      footerClassName="p-0"
       className="gap-2.5"
     >
       {session.isRestored && <RestoredDraftNotice />}
@@ -66,7 +71,7 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
       />
       <TypeField form={form} />
       <SlotsField form={form} />
-      <InterpretationField form={form} />
+      <InterpretationField form={form} controls={richTextControls} />
       <OptionalFields
         form={form}
         initialValues={session.values}

@@ -1,59 +1,29 @@
-import Bold from "lucide-react-native/icons/bold"
-import Italic from "lucide-react-native/icons/italic"
-import List from "lucide-react-native/icons/list"
-import ListOrdered from "lucide-react-native/icons/list-ordered"
-import Quote from "lucide-react-native/icons/quote"
+import KeyboardOff from "lucide-react-native/icons/keyboard-off"
 import { useTranslation } from "react-i18next"
-import { Pressable, View } from "react-native"
-import type { OnChangeStateEvent } from "react-native-enriched-html"
+import { View } from "react-native"
 
-import { Icon } from "@/components/ui/Icon"
-import { Text } from "@/components/ui/Text"
-import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+import { IconButton } from "@/components/ui/IconButton"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
-const FORMATS = [
-  { name: "bold", icon: Bold, command: "toggleBold" },
-  { name: "italic", icon: Italic, command: "toggleItalic" },
-  { name: "unorderedList", icon: List, command: "toggleUnorderedList" },
-  { name: "orderedList", icon: ListOrdered, command: "toggleOrderedList" },
-  { name: "blockQuote", icon: Quote, command: "toggleBlockQuote" },
-] as const
+import { FormatButtons } from "./FormatButtons"
+import type { RichTextControls } from "./useRichTextControls"
 
-export type FormatCommand = (typeof FORMATS)[number]["command"]
+type FormatToolbarProps = { controls: RichTextControls }
 
-type FormatToolbarProps = {
-  label: string
-  state: OnChangeStateEvent | null
-  onToggle: (command: FormatCommand) => void
-}
-
-export function FormatToolbar({ label, state, onToggle }: FormatToolbarProps) {
+/** A screen's footer while its RichTextField has the focus, so that no text scrolls it away. */
+export function FormatToolbar({ controls }: FormatToolbarProps) {
   const { t } = useTranslation()
+  const { formatState, toggleFormat, setHasFocus } = controls
 
   return (
-    <View className="flex-row flex-wrap justify-between px-1">
-      <Text variant="caption" tone="muted" className="pt-[13px] pl-3">
-        {label}
-      </Text>
-      <View className="flex-row">
-        {FORMATS.map(({ name, icon, command }) => {
-          const isActive = state?.[name].isActive ?? false
-          return (
-            <Pressable
-              key={name}
-              role="switch"
-              aria-label={t(`editor.formats.${name}`)}
-              aria-checked={isActive}
-              onPress={() => onToggle(command)}
-              className="size-11 items-center justify-center active:opacity-60"
-            >
-              <View className={mergeClassNames("rounded-[10px] p-[7px]", isActive && "bg-primary")}>
-                <Icon icon={icon} tone={isActive ? "onPrimary" : "muted"} size={18} />
-              </View>
-            </Pressable>
-          )
-        })}
-      </View>
+    <View className="flex-row justify-between border-t border-border bg-surface px-3">
+      <FormatButtons state={formatState} onToggle={toggleFormat} onFocusChange={setHasFocus} />
+      <IconButton
+        icon={KeyboardOff}
+        tone="muted"
+        label={t("editor.hideKeyboard")}
+        onPress={dismissKeyboard}
+      />
     </View>
   )
 }

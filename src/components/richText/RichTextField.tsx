@@ -1,25 +1,26 @@
 import { useImperativeHandle, useRef, useState, type Ref } from "react"
-import { View } from "react-native"
-import {
-  EnrichedTextInput,
-  type EnrichedTextInputInstance,
-  type OnChangeStateEvent,
-} from "react-native-enriched-html"
+import { Platform, View } from "react-native"
+import { EnrichedTextInput } from "react-native-enriched-html"
 
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { Surface } from "@/components/ui/Surface"
-import { extractPlainText, sanitizeRichText } from "@/lib/text/richText"
+import { Text } from "@/components/ui/Text"
+import { countVisibleCodePoints, extractPlainText, sanitizeRichText } from "@/lib/text/richText"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { useColorToken } from "@/lib/theme/useColorToken"
 
-import { FormatToolbar, type FormatCommand } from "./FormatToolbar"
+import { FormatButtons } from "./FormatButtons"
+import type { RichTextControls } from "./useRichTextControls"
 import { useRichTextStyles } from "./useRichTextStyles"
 import { wrapHtml } from "./wrapHtml"
 
 const INPUT_STYLE = { minHeight: 96, paddingHorizontal: 16, paddingBottom: 14 }
+// iOS ignores `cursorColor` and draws the caret in `selectionColor`.
+const SELECTION_COLOR_TOKEN = Platform.OS === "ios" ? "accent" : "selection"
 
 type RichTextFieldProps = {
   ref: Ref<{ focus: () => void }>
+  controls: RichTextControls
   label: string
   placeholder: string
   /** The input is uncontrolled: a later value only updates the character count. */
@@ -31,6 +32,7 @@ type RichTextFieldProps = {
 
 export function RichTextField({
   ref,
+  controls,
   label,
   placeholder,
   html,
@@ -38,40 +40,41 @@ export function RichTextField({
   error,
   characterLimit,
 }: RichTextFieldProps) {
+  const { inputRef, hasFocus, setHasFocus, setFormatState, toggleFormat } = controls
   const { textStyle, htmlStyle } = useRichTextStyles()
   const accentColor = useColorToken("accent")
   const mutedColor = useColorToken("foreground-muted")
-  const inputRef = useRef<EnrichedTextInputInstance>(null)
+  const selectionColor = useColorToken(SELECTION_COLOR_TOKEN)
   const [defaultValue] = useState(() => wrapHtml(sanitizeRichText(html)))
-  const [formatState, setFormatState] = useState<OnChangeStateEvent | null>(null)
-  const [focusState, setFocusState] = useState<"untouched" | "focused" | "blurred">("untouched")
+  const hasBeenFocusedRef = useRef(false)
 
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }))
 
-  function toggleFormat(command: FormatCommand) {
-    inputRef.current?.focus()
-    inputRef.current?.[command]()
+  function handleFocus() {
+    hasBeenFocusedRef.current = true
+    setHasFocus(true)
   }
 
-  function changeHtml(nextHtml: string) {
-    // The input also reports its content while it loads `defaultValue`, which is not an edit.
-    if (focusState !== "untouched") onChange(sanitizeRichText(nextHtml))
+  function changeHtml(inputHtml: string) {
+    const nextHtml = sanitizeRichText(inputHtml)
+    // Before its first focus, the input reports `defaultValue` as it loads it, which is not an edit.
+    // Drag and drop is an edit without focus, and it always adds text.
+    const isEdit =
+      hasBeenFocusedRef.current || countVisibleCodePoints(nextHtml) > countVisibleCodePoints(html)
+    if (isEdit) onChange(nextHtml)
   }
 
   return (
     <View className="gap-1.5">
       <Surface
-        className={mergeClassNames(
-          "p-0",
-          focusState === "focused" && "border-accent",
-          error && "border-danger",
-        )}
+        className={mergeClassNames("p-0", hasFocus && "border-accent", error && "border-danger")}
       >
-        <FormatToolbar
-          label={label}
-          state={focusState === "focused" ? formatState : null}
-          onToggle={toggleFormat}
-        />
+        <View className="min-h-11 flex-row flex-wrap justify-between px-1">
+          <Text variant="caption" tone="muted" className="pt-[13px] pl-3">
+            {label}
+          </Text>
+          {!hasFocus && <FormatButtons state={null} onToggle={toggleFormat} />}
+        </View>
         <EnrichedTextInput
           ref={inputRef}
           // This native view is not a `View`, so `aria-label` does not reach it.
@@ -80,13 +83,16 @@ export function RichTextField({
           placeholder={placeholder}
           placeholderTextColor={mutedColor}
           cursorColor={accentColor}
+          selectionColor={selectionColor}
           scrollEnabled={false}
           linkRegex={null}
           mentionIndicators={[]}
           style={{ ...textStyle, ...INPUT_STYLE }}
           htmlStyle={htmlStyle}
-          onFocus={() => setFocusState("focused")}
-          onBlur={() => setFocusState("blurred")}
+          // Otherwise the scroll view takes the tap and closes the previous field's keyboard.
+          onStartShouldSetResponder={() => true}
+          onFocus={handleFocus}
+          onBlur={() => setHasFocus(false)}
           onChangeHtml={event => changeHtml(event.nativeEvent.value)}
           onChangeState={event => setFormatState(event.nativeEvent)}
         />

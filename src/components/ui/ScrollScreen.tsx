@@ -19,6 +19,7 @@ type ScrollScreenProps = Pick<ScrollViewProps, "refreshControl"> & {
   header?: ReactNode
   /** Fixed below the content, and above the keyboard while that is open. */
   footer?: ReactNode
+  footerClassName?: string
   scrollRef?: Ref<KeyboardAwareScrollViewRef>
   className?: string
 }
@@ -27,6 +28,7 @@ export function ScrollScreen({
   children,
   header,
   footer,
+  footerClassName,
   scrollRef,
   refreshControl,
   className,
@@ -51,7 +53,7 @@ export function ScrollScreen({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }} style={{ paddingBottom: bottomInset }}>
           <View
-            className="gap-2 bg-background px-5 py-3"
+            className={mergeClassNames("gap-2 bg-background px-5 py-3", footerClassName)}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

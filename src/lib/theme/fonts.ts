@@ -3,6 +3,7 @@ import { Fraunces_500Medium } from "@expo-google-fonts/fraunces/500Medium"
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular"
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium"
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold"
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold"
 
 /** Keyed by the family names in global.css: `fontWeight` does not select a custom font's weight. */
 export const FONT_ASSETS = {
@@ -11,4 +12,6 @@ export const FONT_ASSETS = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
+  // On iOS, rich text looks up the family's bold face and does not synthesize one.
+  Inter_700Bold,
 }

@@ -31,6 +31,7 @@ export const editor: Translations["editor"] = {
     orderedList: "Nummerierte Liste",
     blockQuote: "Zitat",
   },
+  hideKeyboard: "Tastatur ausblenden",
   editTitle: "Legung bearbeiten",
   time: "Datum und Uhrzeit",
   question: "Frage",

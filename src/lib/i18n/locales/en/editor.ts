@@ -28,6 +28,7 @@ export const editor = {
     orderedList: "Numbered list",
     blockQuote: "Quote",
   },
+  hideKeyboard: "Hide keyboard",
   editTitle: "Edit reading",
   time: "Date and time",
   question: "Question",

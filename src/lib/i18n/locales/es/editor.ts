@@ -31,6 +31,7 @@ export const editor: Translations["editor"] = {
     orderedList: "Lista numerada",
     blockQuote: "Cita",
   },
+  hideKeyboard: "Ocultar el teclado",
   editTitle: "Editar lectura",
   time: "Fecha y hora",
   question: "Pregunta",

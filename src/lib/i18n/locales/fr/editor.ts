@@ -30,6 +30,7 @@ export const editor: Translations["editor"] = {
     orderedList: "Liste numérotée",
     blockQuote: "Citation",
   },
+  hideKeyboard: "Masquer le clavier",
   editTitle: "Modifier le tirage",
   time: "Date et heure",
   question: "Question",

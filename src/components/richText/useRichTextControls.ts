@@ -1,0 +1,31 @@
+import { useDeferredValue, useRef, useState, type RefObject } from "react"
+import type { EnrichedTextInputInstance, OnChangeStateEvent } from "react-native-enriched-html"
+
+import type { FormatCommand } from "./FormatButtons"
+
+export type RichTextControls = {
+  inputRef: RefObject<EnrichedTextInputInstance | null>
+  /** True while the input or its toolbar has the focus. */
+  hasFocus: boolean
+  formatState: OnChangeStateEvent | null
+  setHasFocus: (hasFocus: boolean) => void
+  setFormatState: (formatState: OnChangeStateEvent) => void
+  toggleFormat: (command: FormatCommand) => void
+}
+
+/** The state that a RichTextField shares with its FormatToolbar, which is outside the scroll view. */
+export function useRichTextControls(): RichTextControls {
+  const inputRef = useRef<EnrichedTextInputInstance>(null)
+  const [formatState, setFormatState] = useState<OnChangeStateEvent | null>(null)
+  const [hasFocusNow, setHasFocus] = useState(false)
+  // Deferred, so that the toolbar stays mounted between the input's blur and a button's focus.
+  const hasFocus = useDeferredValue(hasFocusNow)
+
+  function toggleFormat(command: FormatCommand): void {
+    // On Android, focus() collapses the selection that the command should apply to.
+    if (!hasFocus) inputRef.current?.focus()
+    inputRef.current?.[command]()
+  }
+
+  return { inputRef, hasFocus, formatState, setHasFocus, setFormatState, toggleFormat }
+}
