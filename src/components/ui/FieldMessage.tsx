@@ -6,6 +6,7 @@ import { countCodePoints } from "@/lib/text/length"
 
 import { Icon } from "./Icon"
 import { Text } from "./Text"
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 
 /** The fraction of `characterLimit` from which the count is shown. */
 const COUNT_THRESHOLD = 0.8
@@ -22,6 +23,7 @@ export function FieldMessage({ error, value = "", characterLimit = Infinity }: F
   const length = countCodePoints(value)
   const hasError = Boolean(error)
   const isCountVisible = length >= characterLimit * COUNT_THRESHOLD
+  useVoiceOverAnnouncement(error)
 
   if (!hasError && !isCountVisible) return null
 

@@ -12,6 +12,7 @@ import { Button } from "./Button"
 import { Icon } from "./Icon"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 
 const VARIANTS = {
   info: { background: "bg-surface-muted", tone: "accent", defaultIcon: Info, role: undefined },
@@ -44,6 +45,7 @@ export function Notice({
 }: NoticeProps) {
   const { t } = useTranslation()
   const { background, tone, defaultIcon, role } = VARIANTS[variant]
+  useVoiceOverAnnouncement(role === "alert" ? (title ?? body) : undefined)
 
   return (
     <View

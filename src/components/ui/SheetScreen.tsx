@@ -4,12 +4,15 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import Animated, { SlideInDown } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { useIsShortScreen } from "@/lib/theme/layout"
+
 import { Backdrop } from "./Backdrop"
 import { SheetHandle } from "./SheetHandle"
 import { SheetHeader } from "./SheetHeader"
 
 /** In points: the part of the previous screen that stays visible. */
 const TOP_MARGIN = 56
+const SHORT_SCREEN_TOP_MARGIN = 12
 
 type SheetScreenProps = {
   title: string
@@ -20,7 +23,8 @@ type SheetScreenProps = {
 
 /** The frame of a "transparentModal" stack screen. Its content ends above the keyboard. */
 export function SheetScreen({ title, caption, onClose, children }: SheetScreenProps) {
-  const topOffset = useSafeAreaInsets().top + TOP_MARGIN
+  const { top, bottom } = useSafeAreaInsets()
+  const topOffset = top + (useIsShortScreen() ? SHORT_SCREEN_TOP_MARGIN : TOP_MARGIN)
 
   return (
     <View className="flex-1" onAccessibilityEscape={onClose}>
@@ -29,7 +33,8 @@ export function SheetScreen({ title, caption, onClose, children }: SheetScreenPr
         <View className="w-full max-w-content flex-1 self-center rounded-t-panel bg-surface">
           <KeyboardAvoidingView
             behavior="padding"
-            keyboardVerticalOffset={topOffset}
+            // The keyboard may cover the padding that the content keeps for the bottom inset.
+            keyboardVerticalOffset={topOffset - bottom}
             style={{ flex: 1 }}
           >
             <View className="px-5 pb-1">

@@ -21,11 +21,18 @@ const VARIANT_CLASSES = {
 type TextVariant = keyof typeof VARIANT_CLASSES
 
 // Large type scales less than body text, as in the system's text styles, so that words still fit.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+// iOS goes up to 3.6, at which a button's label would push its neighbours off the screen.
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.5,
   quote: 1.6,
   heading: 1.8,
+  subheading: 2,
+  bodyStrong: 2,
+  label: 2,
+  labelStrong: 2,
+  caption: 2,
+  overline: 2,
 }
 
 type TextProps = NativeTextProps & {

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { FieldMessage } from "./FieldMessage"
-import { Text } from "./Text"
+import { MAX_FONT_SCALES, Text } from "./Text"
 import { TextInput, type TextInputProps } from "./TextInput"
 
 const VARIANT_CLASSES = {
@@ -39,6 +39,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={isOutlined ? undefined : MAX_FONT_SCALES.title}
         className={mergeClassNames(
           "min-h-12.5",
           VARIANT_CLASSES[variant],

@@ -1,4 +1,5 @@
 import { View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 
@@ -16,13 +17,15 @@ const TOAST_CONFIG: ToastConfig = {
 /** Touches pass through a toast to the screen below it. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets()
+  // Toast avoids the keyboard by itself on iOS only.
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
 
   return (
     <View className="pointer-events-none absolute inset-0 overflow-hidden">
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={bottom + BOTTOM_OFFSET}
+        bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
         swipeable={false}
       />
     </View>
