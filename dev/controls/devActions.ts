@@ -11,7 +11,14 @@ import {
   type DevAction,
 } from "./actionFactories"
 import { updateDevSettings } from "./devSettings"
-import { completeOnboarding, loadFiveYearJournal, resetApp, seedJournal } from "./journalActions"
+import {
+  completeOnboarding,
+  deleteGuestDecks,
+  deletePhotoFiles,
+  loadFiveYearJournal,
+  resetApp,
+  seedJournal,
+} from "./journalActions"
 
 /** Feeds the phone's dev menu, the preview's control panel and Playwright. */
 export const DEV_ACTIONS = {
@@ -25,6 +32,8 @@ export const DEV_ACTIONS = {
     seedJournal(environment, loadEdgeCaseJournal),
   ),
   completeOnboarding: createStartupAction("Skip onboarding", completeOnboarding),
+  deleteGuestDecks: createAction("Journal", "Delete decks without a refresh", deleteGuestDecks),
+  deletePhotoFiles: createStartupAction("Delete the photo files", deletePhotoFiles),
   resetApp: createStartupAction("Erase and start over", resetApp),
 
   advanceOneHour: createClockAction("+1 hour", 1),

@@ -2,7 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { openDatabase } from "@/lib/database/openDatabase"
+import { listDecks } from "@/lib/decks/storage"
 import { loadProfile, updateProfile } from "@/lib/profile/store"
+import { deleteRecord } from "@/lib/records/deletion"
 import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import { putRecords } from "@/lib/records/storage"
 import { loadSettings, updateSettings, useSettingsStore } from "@/lib/settings/store"
@@ -33,12 +35,21 @@ export async function seedJournal(
   environment: DevEnvironment,
   loadJournal: (database: Database, ownerId: string, now: Date) => Promise<void>,
 ): Promise<void> {
-  const { openSqlConnection, clock } = environment.services
+  const { services } = environment
   await completeOnboarding(environment)
   await updateDevSettings({ isDatabaseOpenFailing: false, isDatabaseWriteFailing: false })
-  const database = await openDatabase(openSqlConnection)
+  await runWithDatabase(services, database =>
+    loadJournal(database, GUEST_OWNER_ID, services.clock.getNow()),
+  )
+}
+
+async function runWithDatabase(
+  services: DevEnvironment["services"],
+  task: (database: Database) => Promise<void>,
+): Promise<void> {
+  const database = await openDatabase(services.openSqlConnection)
   try {
-    await loadJournal(database, GUEST_OWNER_ID, clock.getNow())
+    await task(database)
   } finally {
     await database.destroy()
   }
@@ -53,12 +64,25 @@ export async function loadFiveYearJournal(
   await putRecords(database, [...decks, ...readings])
 }
 
-/** Like a reinstall, this leaves the secure storage for the app to clear. */
-export async function resetApp({ services, deleteDatabase }: DevEnvironment): Promise<void> {
-  await deleteDatabase()
+/** The open screens are not refreshed, as in the moment before a pull finishes. */
+export async function deleteGuestDecks({ services }: DevEnvironment): Promise<void> {
+  const scope = { userId: null, isPremium: true, now: services.clock.getNow() }
+  await runWithDatabase(services, async database => {
+    for (const deck of await listDecks(database, scope)) await deleteRecord(database, deck, scope)
+  })
+}
+
+export async function deletePhotoFiles({ services }: DevEnvironment): Promise<void> {
   for (const { photoId } of await services.photoFiles.listFiles()) {
     await services.photoFiles.deleteFile(photoId)
   }
+}
+
+/** Like a reinstall, this leaves the secure storage for the app to clear. */
+export async function resetApp(environment: DevEnvironment): Promise<void> {
+  const { services, deleteDatabase } = environment
+  await deleteDatabase()
+  await deletePhotoFiles(environment)
   await services.reminders.cancelAll()
   await AsyncStorage.clear()
   services.billing.setSubscriptionState("none")

@@ -118,3 +118,63 @@ test("no quota left", async ({ openApp, page, t }) => {
   await expect(page.getByText(t("editor.quota.title"))).toBeVisible()
   await app.captureScreen("editor-no-quota")
 })
+
+test("a long interpretation", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.interpretation.fill("The same card again, and this time I listened. ".repeat(40))
+  await page.keyboard.type("At last.")
+
+  await expect(page.getByRole("switch", { name: t("editor.formats.bold") })).toBeInViewport()
+  await app.captureScreen("editor-long-interpretation")
+})
+
+test("another draft is unfinished", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.fillQuestion("Half written")
+  // The picker opens only after the draft has been written. A failed discard then leaves it stored.
+  await app.chooseFiles(editor.getButton(t("photos.sources.camera")), [])
+  await app.runAction("toggleDatabaseWriteFailure")
+  await editor.getButton(t("common.close")).click()
+  await editor.getButton(t("common.discard")).click()
+  await editor.getButton(/bring to the clinic/).click()
+  await editor.getButton(t("common.edit")).click()
+
+  await expect(editor.getButton(t("editor.draft.conflict.resume"))).toBeVisible()
+  await app.captureScreen("editor-other-draft")
+})
+
+test("the record is gone", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "edgeCases" })
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  const deckTile = page.getByRole("button", { name: /^Whatever the lighthouse/ })
+  await deckTile.waitFor()
+  await app.runAction("deleteGuestDecks")
+  await deckTile.click()
+
+  await expect(page.getByText(t("editor.draft.missing"))).toBeVisible()
+  await app.captureScreen("editor-record-missing")
+})
+
+test("a photo whose file is missing", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const editor = new EditorDriver(page, t)
+  const thumbnail = editor.getButton(t("photos.position", { number: 1, total: 1 }))
+  await editor.openNewReading()
+  await editor.fillQuestion("Where is the photo?")
+  await editor.enterCards("XVIII")
+  await app.chooseFiles(editor.getButton(t("photos.sources.gallery")), buildPhotoFile(20))
+  await editor.getButton(t("common.save")).click()
+  await editor.getButton(t("common.edit")).waitFor()
+  await app.runAction("deletePhotoFiles")
+  await editor.getButton(/Where is the photo/).click()
+  await thumbnail.scrollIntoViewIfNeeded()
+  await app.captureScreen("photo-missing-thumbnail")
+
+  await thumbnail.click()
+  await expect(page.getByText(t("photos.missing"))).toBeVisible()
+  await app.captureScreen("photo-missing")
+})

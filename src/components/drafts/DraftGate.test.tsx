@@ -29,6 +29,7 @@ import {
 } from "@test/renderApp"
 
 const GUEST_KEY = { ownerId: "guest", recordType: "reading" } as const
+const MISSING_TITLE = "This is no longer in your journal"
 
 function insertDraft(device: TestDevice, ownerId: string): Promise<void> {
   const values = convertToFormValues(buildReadingContent({ question: "Unfinished" }), i18n.t)
@@ -140,6 +141,33 @@ describe("opening a reading while another has a draft", () => {
     await pressButton(buttonName)
 
     expect(await screen.findByLabelText("Question")).toHaveDisplayValue(expectedQuestion)
+  })
+})
+
+describe("opening a reading that was deleted after its screen rendered", () => {
+  async function renderMissingReading(): Promise<void> {
+    const device = await createTestDevice()
+    const reading = await insertReading(device.database)
+    await renderApp(device)
+    await pressButton(/The Star/)
+    await screen.findByRole("button", { name: "Edit" })
+    await deleteRecord(device.database, reading, GUEST_SCOPE)
+    await pressButton("Edit")
+  }
+
+  it("says that it is gone", async () => {
+    await renderMissingReading()
+
+    expect(await screen.findByRole("heading", { name: MISSING_TITLE })).toBeOnTheScreen()
+  })
+
+  it("leaves the editor on Back", async () => {
+    await renderMissingReading()
+    await screen.findByText(MISSING_TITLE)
+
+    await pressButton("Back")
+
+    expect(screen.queryByText(MISSING_TITLE)).toBeNull()
   })
 })
 
