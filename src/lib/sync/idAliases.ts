@@ -41,12 +41,13 @@ export async function applyIdAliases(
   ownerId: string,
   records: JournalRecord[],
 ): Promise<JournalRecord[]> {
-  const rows = await database
+  const aliases = database
     .selectFrom("recordIdAliases")
     .select(["id", "aliasId"])
     .where("ownerId", "=", ownerId)
-    .where("id", "in", listRecordIds(records))
-    .execute()
+  if (!(await aliases.limit(1).executeTakeFirst())) return records
+
+  const rows = await aliases.where("id", "in", listRecordIds(records)).execute()
   const aliasesById = new Map(rows.map(row => [row.id, row.aliasId]))
   return records.map(record => mapRecordIds(record, id => aliasesById.get(id) ?? id))
 }
