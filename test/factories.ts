@@ -4,6 +4,7 @@ import type { DeckContent } from "@/lib/decks/schema"
 import type { JournalScope } from "@/lib/journal/scope"
 import type { Photo } from "@/lib/photos/schema"
 import type { DrawnCard, ReadingContent } from "@/lib/readings/schema"
+import { DAY_MS } from "@/lib/time/durations"
 
 export const NOW = new Date("2027-01-08T09:00:00.000Z")
 export const GUEST_SCOPE: JournalScope = { userId: null, isPremium: false, now: NOW }
@@ -11,7 +12,7 @@ export const PREMIUM_SCOPE: JournalScope = { ...GUEST_SCOPE, isPremium: true }
 
 /** The ISO 8601 instant `dayCount` times 24 hours before NOW. */
 export function subtractDaysFromNow(dayCount: number): string {
-  return new Date(NOW.getTime() - dayCount * 24 * 60 * 60 * 1000).toISOString()
+  return new Date(NOW.getTime() - dayCount * DAY_MS).toISOString()
 }
 
 export function buildCard(overrides: Partial<DrawnCard> = {}): DrawnCard {

@@ -1,11 +1,10 @@
 import type { BillingErrorCode } from "@/lib/billing/BillingError"
 import { storeEntitlement } from "@/lib/billing/store"
+import { HOUR_MS } from "@/lib/time/durations"
 import type { DevEnvironment } from "@dev/devEnvironment"
 import type { SubscriptionState } from "@dev/fakes/createFakeBillingService"
 
 import { updateDevSettings, useDevSettings, type DevFlag, type DevSettings } from "./devSettings"
-
-const HOUR_MS = 3_600_000
 
 export type DevAction = {
   group: string

@@ -1,3 +1,5 @@
+import { DAY_MS } from "@/lib/time/durations"
+
 import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
 
@@ -19,7 +21,7 @@ test("a reading saved at 00:30 in Auckland keeps its day when edited in Los Ange
   await editor.getButton("Edit").waitFor()
 
   await devTools.send("Emulation.setTimezoneOverride", { timezoneId: "America/Los_Angeles" })
-  await app.advanceClock(5 * 24 * 60 * 60 * 1000)
+  await app.advanceClock(5 * DAY_MS)
   await app.restart()
   expect(await page.evaluate(() => new Date("2027-01-05").getTimezoneOffset())).toBe(480)
   await editor.getButton(/The Chariot/).click()

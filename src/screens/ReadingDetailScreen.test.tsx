@@ -3,12 +3,11 @@ import { act, screen } from "@testing-library/react-native"
 import type { Reading, ReadingContent } from "@/lib/readings/schema"
 import { deleteRecord } from "@/lib/records/deletion"
 import { findRecord } from "@/lib/records/storage"
+import { DAY_MS } from "@/lib/time/durations"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
 import { submitDateTimePicker } from "@test/TestDateTimePicker"
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 let device: TestDevice
 

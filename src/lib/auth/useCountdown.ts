@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react"
 
 import { useServices } from "@/lib/services"
-
-const SECOND_MS = 1_000
+import { SECOND_MS } from "@/lib/time/durations"
 
 type Countdown = { remainingSeconds: number; restartCountdown: () => void }
 

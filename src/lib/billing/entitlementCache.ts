@@ -1,9 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from "@/lib/time/durations"
 import type { TimeInterval } from "@/lib/time/useOnIntervalExit"
 
 import type { Entitlement } from "./schema"
 
-const CACHE_LIFETIME_MS = 72 * 60 * 60 * 1000
-const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000
+const CACHE_LIFETIME_MS = 72 * HOUR_MS
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS
 
 export type EntitlementCache = { entitlement: Entitlement; fetchedAt: string }
 

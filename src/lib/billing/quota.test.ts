@@ -1,10 +1,10 @@
 import * as fc from "fast-check"
 
+import { DAY_MS } from "@/lib/time/durations"
 import { NOW, subtractDaysFromNow } from "@test/factories"
 
 import { calculateReadingQuota } from "./quota"
 
-const DAY_MS = 24 * 60 * 60 * 1000
 const WINDOW_MS = 30 * DAY_MS
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 500 }
 

@@ -1,12 +1,12 @@
 import { deleteRecord } from "@/lib/records/deletion"
 import { findRecord } from "@/lib/records/storage"
+import { DAY_MS } from "@/lib/time/durations"
 import { createTestServices } from "@test/createTestServices"
 import { createTestDatabase, insertDeck, insertDraft, insertReading } from "@test/database"
 import { buildPhoto, GUEST_SCOPE } from "@test/factories"
 
 import { runMaintenance } from "./runMaintenance"
 
-const DAY_MS = 24 * 60 * 60 * 1000
 const PHOTO = buildPhoto()
 
 async function createDeviceWithPhotoFile() {

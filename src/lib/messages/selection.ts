@@ -2,17 +2,17 @@ import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto"
 
 import type { Language } from "@/lib/i18n/languages"
 import type { ProfileContent } from "@/lib/profile/schema"
+import { DAY_MS } from "@/lib/time/durations"
 
 import { type DailyMessage, getMessagePool } from "./catalog"
 
 export type MessageRecipient = Pick<ProfileContent, "id" | "archetype">
 
-const MILLISECONDS_PER_DAY = 86_400_000
 const UINT32_HEX_LENGTH = 8
 
 /** Days since 1970-01-01. A date-only ISO string parses as UTC, so DST has no effect. */
 function getDayNumber(localDate: string): number {
-  return Date.parse(localDate) / MILLISECONDS_PER_DAY
+  return Date.parse(localDate) / DAY_MS
 }
 
 async function hashToUint32(text: string): Promise<number> {

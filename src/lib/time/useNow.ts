@@ -2,7 +2,7 @@ import { useEffect, useState } from "react"
 
 import { useServices } from "@/lib/services"
 
-const MINUTE_MS = 60_000
+import { MINUTE_MS } from "./durations"
 
 /** The current time, refreshed as each minute begins and whenever the clock jumps. */
 export function useNow(): Date {

@@ -4,9 +4,10 @@ import { ServicesContext } from "@/lib/services"
 import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
 import { createTestServices } from "@test/createTestServices"
 
+import { DAY_MS } from "./durations"
 import { useOnIntervalExit } from "./useOnIntervalExit"
 
-const THIRTY_DAYS_MS = 30 * 24 * 60 * 60 * 1000
+const THIRTY_DAYS_MS = 30 * DAY_MS
 
 async function renderInterval(durationMs: number) {
   const clock = createAdjustableClock({ getNow: () => new Date(), subscribe: () => () => {} })

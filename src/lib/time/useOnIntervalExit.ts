@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent } from "react"
 
 import { useServices } from "@/lib/services"
 
+import { DAY_MS } from "./durations"
+
 // setTimeout fires at once for a delay above 2^31 - 1 ms, which is under 25 days.
-const MAX_DELAY_MS = 24 * 60 * 60 * 1000
+const MAX_DELAY_MS = DAY_MS
 
 /** In milliseconds since the Unix epoch. `endTime` is exclusive and may be Infinity. */
 export type TimeInterval = { startTime: number; endTime: number }
