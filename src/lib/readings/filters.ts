@@ -1,5 +1,7 @@
 import { sql, type RawBuilder } from "kysely"
 
+import { isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
+
 import type { ReadingType } from "./schema"
 import { buildMatchQuery } from "./search"
 import type { ReadingsQuery } from "./visibility"
@@ -15,19 +17,26 @@ export type ReadingFilters = {
   localDate?: string
 }
 
-export function applyReadingFilters(query: ReadingsQuery, filters: ReadingFilters): ReadingsQuery {
+export function applyReadingFilters(
+  query: ReadingsQuery,
+  filters: ReadingFilters,
+  scope: OwnerScope,
+): ReadingsQuery {
   const { searchText, deck, type, localDate } = filters
   if (type) query = query.where("readings.type", "=", type)
   if (localDate) query = query.where("readings.localDate", "=", localDate)
-  if (deck) query = query.where(matchesDeck(deck))
+  if (deck) query = query.where(matchesDeck(deck, scope))
   if (searchText?.trim()) query = query.where(matchesSearchText(searchText))
   return query
 }
 
-/** A reading belongs to its deck while the deck exists, and otherwise to its stored deck name. */
-export function matchesDeck({ deckId, name }: DeckFilter): RawBuilder<boolean> {
+/** A reading belongs to its deck while that exists in `scope`, and otherwise to its stored name. */
+export function matchesDeck({ deckId, name }: DeckFilter, scope: OwnerScope): RawBuilder<boolean> {
   return sql`case
-    when readings.deckId in (select id from records where recordType = 'deck' and deletedAt is null)
+    when readings.deckId in (
+      select id from records
+      where recordType = 'deck' and deletedAt is null and ${isInOwnerScope("records", scope)}
+    )
     then readings.deckId = ${deckId}
     else readings.deckNameText = ${name}
   end`

@@ -24,7 +24,7 @@ export function listReadings(
   request: ReadingFilters & PageRequest,
   scope: JournalScope,
 ): Promise<ReadingPage> {
-  const query = applyReadingFilters(selectVisibleReadings(database, scope), request)
+  const query = applyReadingFilters(selectVisibleReadings(database, scope), request, scope)
   return loadReadingPage(query, request)
 }
 

@@ -34,7 +34,7 @@ export async function loadStatistics(
 
   const decks = await listSourceDecks(database, scope)
   const tallies = await listTalliesByDeck(cards, decks)
-  const dateCounts = await countReadingsByLocalDate(readings, deck)
+  const dateCounts = await countReadingsByLocalDate(readings, deck, scope)
   const deckKey =
     deck && resolveSourceDeck({ deckId: deck.deckId, deckNameText: deck.name }, decks).key
 
@@ -49,10 +49,11 @@ export async function loadStatistics(
 function countReadingsByLocalDate(
   query: ReadingsQuery,
   deck: DeckFilter | null,
+  scope: JournalScope,
 ): Promise<DateCount[]> {
   if (deck) {
     query = query.where(
-      sql<boolean>`(${matchesDeck(deck)} or readings.recordRowId in (
+      sql<boolean>`(${matchesDeck(deck, scope)} or readings.recordRowId in (
         select recordRowId from drawnCards where drawnCards.deckId = ${deck.deckId}
       ))`,
     )
