@@ -1,5 +1,6 @@
 import dayjs from "dayjs"
 
+import { splitIntoBatches } from "@/lib/database/batches"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
 import type { PhotoFileStorage } from "@/lib/services"
@@ -22,19 +23,22 @@ export async function deleteUnreferencedPhotos(
   photoIds: string[],
 ): Promise<void> {
   if (photoIds.length === 0) return
-  const referencedIds = await listReferencedPhotoIds(database)
-  for (const photoId of new Set(photoIds)) {
-    if (!referencedIds.has(photoId)) await photoFiles.deleteFile(photoId)
-  }
+  // The transaction keeps a save, a pull or a restore from adding a reference during the deletion.
+  await runInTransaction(database, async transaction => {
+    const referencedIds = await listReferencedPhotoIds(transaction)
+    const unreferencedIds = [...new Set(photoIds)].filter(id => !referencedIds.has(id))
+    for (const batch of splitIntoBatches(unreferencedIds)) {
+      for (const photoId of batch) await photoFiles.deleteFile(photoId)
+      // Sync never downloads a photo that is marked as synced, even if an edit references it again.
+      await transaction.deleteFrom("photoSyncStates").where("photoId", "in", batch).execute()
+    }
+  })
 }
 
-function listReferencedPhotoIds(database: Database): Promise<Set<string>> {
-  // One transaction, because a save moves a reference from a draft to a record.
-  return runInTransaction(database, async transaction => {
-    const photos = await transaction.selectFrom("photos").select("id").execute()
-    const drafts = await transaction.selectFrom("drafts").select("photoIdsJson").execute()
-    return new Set([...photos.map(photo => photo.id), ...drafts.flatMap(parseDraftPhotoIds)])
-  })
+async function listReferencedPhotoIds(database: Database): Promise<Set<string>> {
+  const photos = await database.selectFrom("photos").select("id").execute()
+  const drafts = await database.selectFrom("drafts").select("photoIdsJson").execute()
+  return new Set([...photos.map(photo => photo.id), ...drafts.flatMap(parseDraftPhotoIds)])
 }
 
 export function parseDraftPhotoIds(draft: { photoIdsJson: string }): string[] {
