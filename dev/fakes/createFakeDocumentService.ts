@@ -53,6 +53,7 @@ export function createFakeDocumentService(): FakeDocumentService {
       if (!file) throw new Error(`No file exists at uri "${uri}"`)
       sharedFiles.push({ ...file, mimeType })
     },
+    deleteTemporaryFiles: async () => filesByUri.clear(),
     readAssetBytes: async () => new TextEncoder().encode("asset"),
     setNextPickedFile(name, content) {
       nextPickedFile = createMemoryInputFile(name, content)

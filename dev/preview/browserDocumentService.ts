@@ -45,6 +45,10 @@ export function createBrowserDocumentService(): DocumentService {
       if (!handleShare) throw new Error(`No file exists at uri "${uri}"`)
       handleShare()
     },
+    async deleteTemporaryFiles() {
+      for (const uri of shareHandlersByUri.keys()) URL.revokeObjectURL(uri)
+      shareHandlersByUri.clear()
+    },
     async readAssetBytes(assetModule) {
       const response = await fetch(Asset.fromModule(assetModule).uri)
       return new Uint8Array(await response.arrayBuffer())

@@ -73,10 +73,10 @@ it("keeps a file for the rest of the run", async () => {
   expect(new File(uri).exists).toBe(true)
 })
 
-it("removes the files of an earlier run", async () => {
+it("deletes the temporary files of an earlier run", async () => {
   const uri = await (await createDocumentService().createFile("first.zip")).close()
 
-  await createDocumentService().createFile("second.zip")
+  await createDocumentService().deleteTemporaryFiles()
 
   expect(new File(uri).exists).toBe(false)
 })

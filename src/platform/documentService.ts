@@ -18,18 +18,6 @@ const PAGE_OPTIONS = {
 }
 
 export function createDocumentService(): DocumentService {
-  let hasRemovedOldFiles = false
-
-  // Another app may read a shared file after the share sheet closes, so files stay for this run.
-  function createTemporaryDirectory(): Directory {
-    const rootDirectory = new Directory(Paths.cache, "documents")
-    if (!hasRemovedOldFiles && rootDirectory.exists) rootDirectory.delete()
-    hasRemovedOldFiles = true
-    const directory = new Directory(rootDirectory, randomUUID())
-    directory.create({ intermediates: true })
-    return directory
-  }
-
   return {
     async pickFile() {
       // No MIME type filter: file providers label CSV and ZIP files inconsistently.
@@ -50,9 +38,23 @@ export function createDocumentService(): DocumentService {
       return namedFile.uri
     },
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    async deleteTemporaryFiles() {
+      const rootDirectory = getRootDirectory()
+      if (rootDirectory.exists) rootDirectory.delete()
+    },
     async readAssetBytes(assetModule) {
       const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync()
       return new File(localUri ?? uri).bytes()
     },
   }
+}
+
+function getRootDirectory(): Directory {
+  return new Directory(Paths.cache, "documents")
+}
+
+function createTemporaryDirectory(): Directory {
+  const directory = new Directory(getRootDirectory(), randomUUID())
+  directory.create({ intermediates: true })
+  return directory
 }

@@ -16,6 +16,7 @@ import { findRecord } from "@/lib/records/storage"
 import { runSyncCycle } from "@/lib/sync/cycle"
 import type { SyncObserver } from "@/lib/sync/schema"
 import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
+import { createFakeDocumentService } from "@dev/fakes/createFakeDocumentService"
 import { createFixedClock } from "@dev/fakes/createFixedClock"
 import { createMemoryKeyValueStorage } from "@dev/fakes/createMemoryKeyValueStorage"
 import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileStorage"
@@ -67,6 +68,7 @@ export class SyncDevice implements Device {
   readonly keyValueStorage = createMemoryKeyValueStorage()
   readonly secureStorage = createMemoryKeyValueStorage()
   readonly photoFiles = createMemoryPhotoFileStorage(this.clock)
+  readonly documents = createFakeDocumentService()
   readonly sendRequest: SendRequest
   /** The latest session as it was at sign-in. */
   session!: Session

@@ -3,7 +3,10 @@ import { createHttpClient, type SendRequest } from "@/lib/api/httpClient"
 import type { Database } from "@/lib/database/createDatabase"
 import type { Services } from "@/lib/services"
 
-type DeviceServices = Pick<Services, "keyValueStorage" | "secureStorage" | "photoFiles" | "clock">
+type DeviceServices = Pick<
+  Services,
+  "keyValueStorage" | "secureStorage" | "photoFiles" | "documents" | "clock"
+>
 
 /** The collaborators of sign-in and sync. `sendRequest` adds no credentials. */
 export type Device = DeviceServices & { database: Database; sendRequest: SendRequest }

@@ -1,6 +1,7 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
-import { deleteUnreferencedPhotos, parseDraftPhotoIds } from "@/lib/maintenance/photoCleanup"
+import { parseDraftPhotoIds } from "@/lib/maintenance/photoCleanup"
+import { deleteResidualData } from "@/lib/maintenance/residualData"
 import { removeProfile, runWithProfileLock } from "@/lib/profile/storage"
 import { removeRecords } from "@/lib/records/storage"
 
@@ -10,7 +11,7 @@ const SYNC_TABLES = ["syncCheckpoints", "photoSyncStates", "recordIdAliases"] as
 
 /** Removes an account's data from this device. `beforeErase` runs in the same transaction. */
 export async function eraseOwnerData(
-  device: Pick<Device, "database" | "photoFiles" | "keyValueStorage">,
+  device: Pick<Device, "database" | "photoFiles" | "keyValueStorage" | "documents">,
   ownerId: string,
   beforeErase?: (transaction: Database) => Promise<void>,
 ): Promise<void> {
@@ -19,7 +20,7 @@ export async function eraseOwnerData(
     return deleteOwnerRows(transaction, ownerId)
   })
   await runWithProfileLock(() => removeProfile(device.keyValueStorage, ownerId))
-  await deleteUnreferencedPhotos(device, photoIds)
+  await deleteResidualData(device, photoIds)
 }
 
 /** Returns the ids of the photos that the deleted rows referenced. */

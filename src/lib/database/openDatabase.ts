@@ -12,6 +12,8 @@ export async function openDatabase(
   const database = createDatabase(sqlConnection)
   try {
     await sqlConnection.executeQuery("pragma journal_mode = wal", [])
+    // By default, deleted text stays readable in the file's free pages.
+    await sqlConnection.executeQuery("pragma secure_delete = on", [])
     await migrateDatabase(database, MIGRATIONS)
   } catch (error) {
     await sqlConnection.close()

@@ -9,11 +9,12 @@ import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import type { JournalRecord } from "@/lib/records/schema"
 import { putRecords, removeRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
-import type { KeyValueStorage } from "@/lib/services"
+import type { Services } from "@/lib/services"
 
-import { deleteUnreferencedPhotos, type JournalStorage } from "./photoCleanup"
+import type { JournalStorage } from "./photoCleanup"
+import { deleteResidualData } from "./residualData"
 
-type EraseServices = JournalStorage & { keyValueStorage: KeyValueStorage }
+type EraseServices = JournalStorage & Pick<Services, "keyValueStorage" | "documents">
 
 /** Removes every owner's records, drafts and photos from this device. It queues no deletion. */
 export async function eraseJournal(services: EraseServices, now: Date): Promise<void> {
@@ -22,7 +23,7 @@ export async function eraseJournal(services: EraseServices, now: Date): Promise<
     await eraseOwnerData(services, accountId)
   }
   const photoIds = (await services.photoFiles.listFiles()).map(file => file.photoId)
-  await deleteUnreferencedPhotos(services, photoIds)
+  await deleteResidualData(services, photoIds)
 }
 
 /** The accounts that have a record or a draft on this device. */

@@ -1,5 +1,6 @@
 import dayjs from "dayjs"
 
+import { compactDatabase } from "@/lib/database/compactDatabase"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
 import { parseRecordRow } from "@/lib/records/rows"
@@ -8,9 +9,9 @@ import { putRecords } from "@/lib/records/storage"
 const RETENTION_HOURS = 30 * 24
 
 /** Erases the content of each expired tombstone. Its version and its quota event remain. */
-export function purgeDeletedRecords(database: Database, now: Date): Promise<void> {
+export async function purgeDeletedRecords(database: Database, now: Date): Promise<void> {
   const cutoff = dayjs(now).subtract(RETENTION_HOURS, "hour")
-  return runInTransaction(database, async transaction => {
+  const purgedCount = await runInTransaction(database, async transaction => {
     const rows = await transaction
       .selectFrom("records")
       .selectAll()
@@ -19,5 +20,7 @@ export function purgeDeletedRecords(database: Database, now: Date): Promise<void
       .execute()
     const tombstones = rows.map(row => parseRecordRow({ ...row, contentJson: null }))
     await putRecords(transaction, tombstones)
+    return tombstones.length
   })
+  if (purgedCount > 0) await compactDatabase(database)
 }

@@ -12,5 +12,8 @@ export async function loadStoredState(services: Services): Promise<Database> {
   const database = await openDatabase(services.openSqlConnection)
   const device = { ...services, database }
   await Promise.all([loadSession(device), removeOrphanedTokens(device)])
+  // Another app may read a shared file after the share sheet closes, so exports stay until the next
+  // start. A failure to delete them must not block the journal.
+  await services.documents.deleteTemporaryFiles().catch(() => {})
   return database
 }
