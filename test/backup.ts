@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 
 import { restoreBackup, type RestoreSummary } from "@/lib/backup/restoreBackup"
+import type { BackupSource } from "@/lib/backup/textEntries"
 import { validateBackup } from "@/lib/backup/validateBackup"
 import { writeBackup, type BackupFile } from "@/lib/backup/writeBackup"
 import type { Database } from "@/lib/database/createDatabase"
@@ -39,12 +40,15 @@ export async function storePhoto(
   return photo
 }
 
+export function buildBackupSource(database: Database, scope = GUEST_SCOPE): BackupSource {
+  return { database, scope, profile: PROFILE, language: "en" }
+}
+
 export async function createArchive(
   { services, database }: StorageDevice,
   { scope = GUEST_SCOPE, reportProgress = ignoreProgress } = {},
 ): Promise<BackupFile & { bytes: Uint8Array }> {
-  const source = { database, scope, profile: PROFILE, language: "en" as const }
-  const file = await writeBackup(services, source, reportProgress)
+  const file = await writeBackup(services, buildBackupSource(database, scope), reportProgress)
   return { ...file, bytes: services.documents.getWrittenFiles().at(-1)!.bytes }
 }
 

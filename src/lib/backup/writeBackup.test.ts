@@ -41,6 +41,15 @@ it("includes a dormant reading", async () => {
   expect(await createArchive(device)).toMatchObject({ readingCount: 1 })
 })
 
+it("includes a dormant reading in the CSV", async () => {
+  const device = await createStorageDevice()
+  await insertReading(device.database, { question: "Old?", occurredAt: subtractDaysFromNow(400) })
+
+  const { bytes } = await createArchive(device)
+
+  expect(readText(bytes, "readings.csv")).toContain('"Old?"')
+})
+
 it("omits a deleted reading", async () => {
   const device = await createStorageDevice()
   await deleteRecord(device.database, await insertReading(device.database), GUEST_SCOPE)
