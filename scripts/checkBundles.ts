@@ -1,7 +1,7 @@
 import { globSync, readFileSync, statSync } from "node:fs"
 
 const PLATFORMS = ["ios", "android"]
-const MAX_BUNDLE_BYTES = 8_000_000
+const MAX_BUNDLE_BYTE_COUNT = 8_000_000
 const APP_SOURCE = "/src/App.tsx"
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|node_modules\/duskleaf-dev)\//
 
@@ -19,8 +19,10 @@ function checkBundle(platform: string): void {
   }
 
   const byteCount = statSync(bundlePath).size
-  if (byteCount >= MAX_BUNDLE_BYTES) {
-    throw new Error(`${bundlePath} has ${byteCount} bytes; it must stay under ${MAX_BUNDLE_BYTES}`)
+  if (byteCount >= MAX_BUNDLE_BYTE_COUNT) {
+    throw new Error(
+      `${bundlePath} has ${byteCount} bytes; it must stay under ${MAX_BUNDLE_BYTE_COUNT}`,
+    )
   }
 
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB, no development code`)

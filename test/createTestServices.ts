@@ -19,7 +19,7 @@ const TEST_START_TIME = new Date("2027-01-08T09:00:00Z")
 
 export type TestServices = ReturnType<typeof createTestServices>
 
-/** The services of one device. Each fake keeps its controls, and the clock stands still. */
+/** The services of one device. Each fake keeps its controls, and the clock is fixed at NOW. */
 export function createTestServices({ apiUrl = null }: { apiUrl?: string | null } = {}) {
   const clock = createAdjustableClock(createFixedClock(TEST_START_TIME))
   const reminders = createFakeReminderService()

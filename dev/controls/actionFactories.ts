@@ -19,7 +19,7 @@ export function createAction(group: string, label: string, run: DevAction["run"]
   return { group, label, run }
 }
 
-export function createStartupAction(label: string, run: DevAction["run"]): DevAction {
+export function createJournalAction(label: string, run: DevAction["run"]): DevAction {
   return { group: "Journal", label, run, requiresRestart: true }
 }
 

@@ -6,7 +6,7 @@ import {
   createBillingFailureToggle,
   createClockAction,
   createFlagToggle,
-  createStartupAction,
+  createJournalAction,
   createSubscriptionAction,
   type DevAction,
 } from "./actionFactories"
@@ -22,19 +22,19 @@ import {
 
 /** Feeds the phone's dev menu, the preview's control panel and Playwright. */
 export const DEV_ACTIONS = {
-  loadSampleJournal: createStartupAction("Load the sample journal", environment =>
+  loadSampleJournal: createJournalAction("Load the sample journal", environment =>
     seedJournal(environment, loadSampleJournal),
   ),
-  loadFiveYearJournal: createStartupAction("Load five years", environment =>
+  loadFiveYearJournal: createJournalAction("Load five years", environment =>
     seedJournal(environment, loadFiveYearJournal),
   ),
-  loadEdgeCaseJournal: createStartupAction("Load the edge cases", environment =>
+  loadEdgeCaseJournal: createJournalAction("Load the edge cases", environment =>
     seedJournal(environment, loadEdgeCaseJournal),
   ),
-  completeOnboarding: createStartupAction("Skip onboarding", completeOnboarding),
+  completeOnboarding: createJournalAction("Skip onboarding", completeOnboarding),
   deleteGuestDecks: createAction("Journal", "Delete decks without a refresh", deleteGuestDecks),
-  deletePhotoFiles: createStartupAction("Delete the photo files", deletePhotoFiles),
-  resetApp: createStartupAction("Erase and start over", resetApp),
+  deletePhotoFiles: createJournalAction("Delete the photo files", deletePhotoFiles),
+  resetApp: createJournalAction("Erase and start over", resetApp),
 
   advanceOneHour: createClockAction("+1 hour", 1),
   advanceOneDay: createClockAction("+1 day", 24),

@@ -1,7 +1,7 @@
 import type { DeviceAuthentication } from "@/lib/services"
 
 export interface FakeDeviceAuthentication extends DeviceAuthentication {
-  /** False stands for a device with neither biometrics nor a passcode. */
+  /** False simulates a device with neither biometrics nor a passcode. */
   setAvailable(isAvailable: boolean): void
   /** Makes every prompt fail, as when the user cancels it. */
   setRejecting(isRejecting: boolean): void

@@ -16,7 +16,7 @@ export type InitialState = {
   isOnboarded?: boolean
   journal?: keyof typeof JOURNAL_ACTIONS
   isPremium?: boolean
-  /** The clock stands still at this ISO 8601 instant. */
+  /** The clock is fixed at this ISO 8601 instant. */
   time?: string
   apiUrl?: string | null
   /** Further dev actions to run before the first render. */
@@ -42,8 +42,9 @@ export async function seedInitialState(page: Page, initialState: InitialState): 
   await page.addInitScript(
     ({ key, json }) => {
       // The script runs on every load, and a restart must keep the state that the test reached.
-      if (location.protocol === "http:" && !localStorage.getItem(key))
+      if (location.protocol === "http:" && !localStorage.getItem(key)) {
         localStorage.setItem(key, json)
+      }
     },
     { key: DEV_SETTINGS_KEY, json: JSON.stringify(settings) },
   )

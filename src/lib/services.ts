@@ -54,14 +54,14 @@ export interface PhotoPicker {
   getPendingUris(): Promise<string[]>
 }
 
-export type JpegImage = { bytes: Uint8Array; width: number; height: number }
+type JpegImage = { bytes: Uint8Array; width: number; height: number }
 
 export interface ImageEncoder {
   /** Always re-encodes, which removes metadata, and never upscales. `maxEdge` is in pixels. */
   encodeJpeg(uri: string, maxEdge: number): Promise<JpegImage>
 }
 
-export type PhotoFile = { photoId: string; modifiedAt: Date }
+type PhotoFile = { photoId: string; modifiedAt: Date }
 
 /** Photo files by photo id. `getUri` and `readBytes` return null for a file that is absent. */
 export interface PhotoFileStorage {
@@ -107,7 +107,7 @@ export interface DeviceAuthentication {
 }
 
 export type OAuthProvider = "apple" | "google"
-export type OAuthCredential = { idToken: string; nonce: string }
+type OAuthCredential = { idToken: string; nonce: string }
 
 export interface OAuthService {
   /** The providers that have a client id. */

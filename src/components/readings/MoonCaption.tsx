@@ -10,7 +10,7 @@ type MoonCaptionProps = { date: Date; dateLabel: string }
 
 export function MoonCaption({ date, dateLabel }: MoonCaptionProps) {
   const { t } = useTranslation()
-  const phase = getMoonPhase(date).name
+  const phase = getMoonPhase(date)
 
   return (
     <View className="flex-row items-center gap-1.5">

@@ -1,4 +1,4 @@
-export const FREE_DECK_LIMIT = 5
+const FREE_DECK_LIMIT = 5
 
 export type DeckAccess = { canAddDeck: boolean; canAcquireDeck: boolean }
 

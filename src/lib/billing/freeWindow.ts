@@ -1,7 +1,7 @@
 import dayjs from "dayjs"
 
 // In hours, so that a daylight saving change does not alter the length of the 30 days.
-export const FREE_WINDOW_HOURS = 720
+const FREE_WINDOW_HOURS = 720
 
 /** The start of the period that the free tier's quota and visibility cover. */
 export function getFreeWindowStart(now: Date): Date {

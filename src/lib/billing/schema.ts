@@ -1,17 +1,13 @@
-import { z } from "zod"
+export type Plan = "monthly" | "yearly"
 
-const planSchema = z.enum(["monthly", "yearly"])
-
-export const entitlementSchema = z.object({
-  isPremium: z.boolean(),
-  plan: planSchema.nullable(),
-  state: z.enum(["none", "trial", "active", "grace", "expired"]),
-  expiresAt: z.iso.datetime().nullable(),
-  trialUsed: z.boolean(),
-})
-
-export type Plan = z.infer<typeof planSchema>
-export type Entitlement = z.infer<typeof entitlementSchema>
+export type Entitlement = {
+  isPremium: boolean
+  plan: Plan | null
+  state: "none" | "trial" | "active" | "grace" | "expired"
+  /** An ISO 8601 instant. */
+  expiresAt: string | null
+  trialUsed: boolean
+}
 
 export type Product = {
   plan: Plan

@@ -46,7 +46,7 @@ export type DrawnCardsTable = {
 }
 
 /** Derived from `records`: the photos of each record that still has content. */
-export type PhotosTable = {
+type PhotosTable = {
   recordRowId: number
   id: string
 }

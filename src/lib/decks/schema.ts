@@ -11,7 +11,7 @@ export const DECK_STATUSES = ["owned", "wished"] as const
 export const MAX_DECK_NAME_LENGTH = 80
 export const MAX_DECK_NOTES_LENGTH = 5_000
 export const MAX_DECK_PHOTO_COUNT = 4
-export const MAX_DECK_CARD_COUNT = 999
+const MAX_DECK_CARD_COUNT = 999
 export const MAX_THEME_LENGTH = 24
 export const MAX_THEME_COUNT = 10
 

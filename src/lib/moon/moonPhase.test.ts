@@ -11,13 +11,11 @@ describe("getMoonPhase", () => {
     ["2024-05-01T11:27Z", "lastQuarter"],
     ["2024-05-04T12:00Z", "waningCrescent"],
   ])("names the day of %s %s", (time, expectedName) => {
-    expect(getMoonPhase(new Date(time)).name).toBe(expectedName)
+    expect(getMoonPhase(new Date(time))).toBe(expectedName)
   })
 
-  it("gives the same phase throughout a local day", () => {
-    expect(getMoonPhase(new Date(2024, 3, 8, 0, 0))).toEqual(
-      getMoonPhase(new Date(2024, 3, 8, 23, 59)),
-    )
+  it.each(["00:00", "23:59"])("gives the local time %s the phase of its whole day", time => {
+    expect(getMoonPhase(new Date(`2024-06-06T${time}`))).toBe("new")
   })
 })
 

@@ -19,15 +19,15 @@ function getQuarter(date: Date): Quarter {
 }
 
 /** The phase of the local day of `date`. A day in which a quarter starts is named after that. */
-export function getMoonPhase(date: Date): { name: MoonPhaseName } {
+export function getMoonPhase(date: Date): MoonPhaseName {
   const dayStart = dayjs(date).startOf("day")
   const startQuarter = getQuarter(dayStart.toDate())
   const endQuarter = getQuarter(dayStart.add(1, "day").toDate())
-  return { name: startQuarter === endQuarter ? startQuarter.span : endQuarter.start }
+  return startQuarter === endQuarter ? startQuarter.span : endQuarter.start
 }
 
 /** The new or full moon that falls on the local day of `date`. */
 export function findMoonEvent(date: Date): MoonEvent | null {
-  const { name } = getMoonPhase(date)
-  return name === "new" || name === "full" ? name : null
+  const phase = getMoonPhase(date)
+  return phase === "new" || phase === "full" ? phase : null
 }

@@ -20,7 +20,7 @@ const FONTS = [
   { family: "Inter", weight: 600, style: "normal", asset: FONT_ASSETS.Inter_600SemiBold },
 ]
 
-/** In pixels. A document with few photos can afford sharper ones. */
+/** In pixels. The HTML holds every photo in memory, so many photos get the smaller edge. */
 const LARGE_PHOTO_EDGE = 1200
 const SMALL_PHOTO_EDGE = 720
 const MAX_LARGE_PHOTO_COUNT = 40

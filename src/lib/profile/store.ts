@@ -15,7 +15,7 @@ const useProfileStore = create<ProfileState>(() => ({ ownerId: GUEST_OWNER_ID, p
 
 export function useProfile(): ProfileContent {
   const content = useProfileStore(useShallow(state => state.profile?.content))
-  if (!content) throw new Error("The profile was read before loadProfile completed")
+  if (!content) throw new Error("useProfile was called before loadProfile completed")
   return content
 }
 

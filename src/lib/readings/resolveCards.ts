@@ -10,7 +10,7 @@ export type ResolvedCard = NumberedCard & {
   secondDeckName: string | null
 }
 
-/** Adds each card's number, and what its deck determines. */
+/** Adds each card's number, and the card system and name of its deck. */
 export function resolveCards(content: ReadingContent, decks: Deck[]): ResolvedCard[] {
   return numberCards(content).map(card => {
     const deckId = card.deckId ?? content.deckId

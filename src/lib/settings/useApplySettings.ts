@@ -7,7 +7,7 @@ import { DEFAULT_LANGUAGE, isLanguage } from "@/lib/i18n/languages"
 
 import { useSettingsStore } from "./store"
 
-/** Keeps the theme and the language in step with the settings and the device. */
+/** Derives the theme and the language from the settings and the device's locales. */
 export function useApplySettings(): void {
   const appearance = useSettingsStore(settings => settings.appearance)
   const languageSetting = useSettingsStore(settings => settings.language)

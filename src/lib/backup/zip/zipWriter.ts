@@ -5,7 +5,7 @@ import type { OutputFile } from "@/lib/services"
 /** The fastest level. Text is a small part of a backup that has photos. */
 const DEFLATE_LEVEL = 1
 
-export type TextEntryWriter = {
+type TextEntryWriter = {
   appendText(text: string): Promise<void>
   /** The uncompressed size so far. */
   getByteCount(): number

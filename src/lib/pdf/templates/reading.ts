@@ -40,7 +40,7 @@ function renderHeading(content: ReadingContent, context: TemplateContext): Marku
   const { formatDate, formatTime } = context.dateFormatter
   const time = getRecordedTime(content)
   const title = getReadingTitle(content, t)
-  const phase = getMoonPhase(new Date(content.occurredAt)).name
+  const phase = getMoonPhase(new Date(content.occurredAt))
   const timeLabels = [formatDate(time, "weekday"), formatTime(time), t(`moon.${phase}`)]
 
   return markup`<header class="reading-header">
