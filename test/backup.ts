@@ -7,12 +7,11 @@ import { writeBackup, type BackupFile } from "@/lib/backup/writeBackup"
 import type { Database } from "@/lib/database/createDatabase"
 import { openDatabase } from "@/lib/database/openDatabase"
 import { ignoreProgress } from "@/lib/export/progress"
-import type { Photo } from "@/lib/photos/schema"
 import type { ProfileContent } from "@/lib/profile/schema"
 import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
 
 import { createTestServices, type TestServices } from "./createTestServices"
-import { buildPhoto, GUEST_SCOPE } from "./factories"
+import { GUEST_SCOPE } from "./factories"
 
 const PROFILE: ProfileContent = {
   id: "0b6f0c0e-8f0a-4f43-9d55-6f1f4c1d2a10",
@@ -29,15 +28,6 @@ export type StorageDevice = { services: TestServices; database: Database }
 export async function createStorageDevice(): Promise<StorageDevice> {
   const services = createTestServices()
   return { services, database: await openDatabase(services.openSqlConnection) }
-}
-
-export async function storePhoto(
-  { services }: StorageDevice,
-  bytes: Uint8Array = strToU8("photo bytes"),
-): Promise<Photo> {
-  const photo = buildPhoto()
-  await services.photoFiles.writeBytes(photo.id, bytes)
-  return photo
 }
 
 export function buildBackupSource(database: Database, scope = GUEST_SCOPE): BackupSource {

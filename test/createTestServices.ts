@@ -13,15 +13,14 @@ import { createMemoryKeyValueStorage } from "@dev/fakes/createMemoryKeyValueStor
 import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileStorage"
 
 import { createTestSqlStorage } from "./createTestSqlStorage"
+import { NOW } from "./factories"
 import { TestDateTimePicker } from "./TestDateTimePicker"
-
-const TEST_START_TIME = new Date("2027-01-08T09:00:00Z")
 
 export type TestServices = ReturnType<typeof createTestServices>
 
 /** The services of one device. Each fake keeps its controls, and the clock is fixed at NOW. */
 export function createTestServices({ apiUrl = null }: { apiUrl?: string | null } = {}) {
-  const clock = createAdjustableClock(createFixedClock(TEST_START_TIME))
+  const clock = createAdjustableClock(createFixedClock(NOW))
   const reminders = createFakeReminderService()
   const sqlStorage = createTestSqlStorage()
 

@@ -5,6 +5,7 @@ import type { JournalScope } from "@/lib/journal/scope"
 import type { Photo } from "@/lib/photos/schema"
 import type { DrawnCard, ReadingContent } from "@/lib/readings/schema"
 import { DAY_MS } from "@/lib/time/durations"
+import { buildEmptyContent } from "@dev/sample/buildEmptyContent"
 
 export const NOW = new Date("2027-01-08T09:00:00.000Z")
 export const GUEST_SCOPE: JournalScope = { userId: null, isPremium: false, now: NOW }
@@ -33,22 +34,7 @@ export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
 }
 
 export function buildReadingContent(overrides: Partial<ReadingContent> = {}): ReadingContent {
-  return {
-    occurredAt: NOW.toISOString(),
-    utcOffsetMinutes: 0,
-    question: null,
-    type: "single",
-    customTypeLabel: null,
-    deckId: null,
-    deckNameText: null,
-    interpretation: "",
-    notes: null,
-    followUpDate: null,
-    outcome: null,
-    cards: [buildCard()],
-    photos: [],
-    ...overrides,
-  }
+  return { ...buildEmptyContent(NOW), utcOffsetMinutes: 0, cards: [buildCard()], ...overrides }
 }
 
 export function buildDeckContent(overrides: Partial<DeckContent> = {}): DeckContent {

@@ -2,9 +2,8 @@ import dayjs from "dayjs"
 
 import type { Deck } from "@/lib/decks/schema"
 import type { Reading } from "@/lib/readings/schema"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { createRecordMetadata } from "@/lib/records/localWrite"
 import type { RecordMetadata } from "@/lib/records/metadata"
-import { createNextVersion } from "@/lib/records/version"
 
 import { generateDeckContents } from "./generateDeckContents"
 import { generateReadingContent } from "./generateReadingContent"
@@ -53,9 +52,7 @@ export function generateJournal(options: JournalOptions): GeneratedJournal {
 
 function generateMetadata(ownerId: string, createdAt: Date, random: SeededRandom): RecordMetadata {
   return {
-    ...createNextVersion(null, createdAt),
-    ...buildUnsyncedFields(ownerId),
-    id: random.createUuid(),
+    ...createRecordMetadata(random.createUuid(), ownerId, createdAt),
     mutationId: random.createUuid(),
   }
 }

@@ -2,13 +2,12 @@ import dayjs from "dayjs"
 
 import type { Database } from "@/lib/database/createDatabase"
 import type { Deck } from "@/lib/decks/schema"
-import type { Reading, ReadingContent } from "@/lib/readings/schema"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import type { Reading } from "@/lib/readings/schema"
+import { createRecordMetadata } from "@/lib/records/localWrite"
 import type { RecordMetadata } from "@/lib/records/metadata"
 import { putRecords } from "@/lib/records/storage"
-import { createNextVersion } from "@/lib/records/version"
-import { createRecordedInstant } from "@/lib/time/localTime"
 
+import { buildEmptyContent } from "./buildEmptyContent"
 import { EDGE_CASE_READINGS, LONGEST_DECK } from "./edgeCases"
 import { createSeededRandom } from "./seededRandom"
 
@@ -24,11 +23,7 @@ export async function loadEdgeCaseJournal(
   const random = createSeededRandom(ID_SEED)
 
   function buildMetadata(): RecordMetadata {
-    return {
-      id: random.createUuid(),
-      ...createNextVersion(null, now),
-      ...buildUnsyncedFields(ownerId),
-    }
+    return createRecordMetadata(random.createUuid(), ownerId, now)
   }
 
   const deck: Deck = { ...buildMetadata(), recordType: "deck", content: LONGEST_DECK }
@@ -45,21 +40,4 @@ export async function loadEdgeCaseJournal(
     syncErrorCode: "limit_exceeded",
   }))
   await putRecords(database, [deck, ...conflictCopies, ...readings])
-}
-
-function buildEmptyContent(occurredAt: Date): ReadingContent {
-  return {
-    ...createRecordedInstant(occurredAt),
-    question: null,
-    type: "single",
-    customTypeLabel: null,
-    deckId: null,
-    deckNameText: null,
-    interpretation: "",
-    notes: null,
-    followUpDate: null,
-    outcome: null,
-    cards: [],
-    photos: [],
-  }
 }

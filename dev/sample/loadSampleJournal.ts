@@ -4,9 +4,8 @@ import { getFreeWindowStart } from "@/lib/billing/freeWindow"
 import type { Database } from "@/lib/database/createDatabase"
 import type { Deck } from "@/lib/decks/schema"
 import type { Reading } from "@/lib/readings/schema"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { createRecordMetadata } from "@/lib/records/localWrite"
 import { findRecord, putRecords } from "@/lib/records/storage"
-import { createNextVersion } from "@/lib/records/version"
 
 import { buildSampleContent } from "./buildSampleContent"
 import { SAMPLE_READINGS } from "./readings"
@@ -31,9 +30,7 @@ export async function loadSampleJournal(
 
 function buildDecks(ownerId: string, now: Date): Deck[] {
   return Object.values(SAMPLE_DECKS).map(({ id, daysAgo, content }) => ({
-    id,
-    ...createNextVersion(null, dayjs(now).subtract(daysAgo, "day").toDate()),
-    ...buildUnsyncedFields(ownerId),
+    ...createRecordMetadata(id, ownerId, dayjs(now).subtract(daysAgo, "day").toDate()),
     recordType: "deck",
     content: { ...content, photos: [] },
   }))
@@ -49,9 +46,7 @@ function buildReadings(ownerId: string, now: Date): Reading[] {
     const usesQuota = index >= SAMPLE_READINGS.length - QUOTA_EVENT_COUNT
     const createdAt = usesQuota ? occurredAt : Math.min(occurredAt, beforeQuotaWindow)
     return {
-      id: random.createUuid(),
-      ...createNextVersion(null, new Date(createdAt)),
-      ...buildUnsyncedFields(ownerId),
+      ...createRecordMetadata(random.createUuid(), ownerId, new Date(createdAt)),
       recordType: "reading",
       content,
     }

@@ -3,21 +3,17 @@ import type { TFunction } from "i18next"
 
 import type { SyncOverview } from "@/lib/sync/overview"
 
+import { ScreenDriver } from "./ScreenDriver"
+
 type CodeSource = { readSignInCode(email: string): Promise<string> }
 
 /** Operates the sign-in and account screens. */
-export class AccountDriver {
+export class AccountDriver extends ScreenDriver {
   readonly codeField: Locator
 
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {
+  constructor(page: Page, t: TFunction) {
+    super(page, t)
     this.codeField = page.getByRole("textbox", { name: t("account.code.label") })
-  }
-
-  getButton(name: string): Locator {
-    return this.page.getByRole("button", { name, exact: true }).last()
   }
 
   /** The row in Settings, once it reports `state`. */

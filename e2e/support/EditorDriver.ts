@@ -3,21 +3,17 @@ import type { TFunction } from "i18next"
 
 import type { ReadingType } from "@/lib/readings/schema"
 
+import { ScreenDriver } from "./ScreenDriver"
+
 /** Operates the reading editor and the card picker. */
-export class EditorDriver {
+export class EditorDriver extends ScreenDriver {
   readonly searchBox: Locator
   readonly interpretation: Locator
 
-  constructor(
-    private readonly page: Page,
-    private readonly t: TFunction,
-  ) {
+  constructor(page: Page, t: TFunction) {
+    super(page, t)
     this.searchBox = page.getByRole("searchbox", { name: t("cardPicker.search") })
     this.interpretation = page.locator("[contenteditable=true]")
-  }
-
-  getButton(name: string | RegExp): Locator {
-    return this.page.getByRole("button", { name, exact: true }).last()
   }
 
   getEmptySlot(): Locator {

@@ -3,8 +3,8 @@ import { screen, userEvent } from "@testing-library/react-native"
 import { createDevice } from "@/lib/auth/device"
 import { EMAIL, renderAccount, setUpInMemoryServer, signInAndSync } from "@test/account"
 import { insertReading } from "@test/database"
+import { storePhoto } from "@test/photos"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
-import { storePhoto } from "@test/sync/photos"
 import { startTestSession } from "@test/sync/SyncDevice"
 
 const server = setUpInMemoryServer()

@@ -2,9 +2,10 @@ import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { findProfile } from "@/lib/profile/storage"
 import { updateProfile } from "@/lib/profile/store"
-import { createArchive, createStorageDevice, storePhoto } from "@test/backup"
+import { createArchive, createStorageDevice } from "@test/backup"
 import { insertReading } from "@test/database"
 import { buildPhoto, subtractDaysFromNow } from "@test/factories"
+import { storePhoto } from "@test/photos"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
 
 let device: TestDevice
@@ -129,7 +130,10 @@ describe("restore", () => {
 
   beforeAll(async () => {
     const source = await createStorageDevice()
-    await insertReading(source.database, { question: "Stay?", photos: [await storePhoto(source)] })
+    await insertReading(source.database, {
+      question: "Stay?",
+      photos: [await storePhoto(source.services)],
+    })
     await insertReading(source.database, { occurredAt: subtractDaysFromNow(100) })
     archive = (await createArchive(source)).bytes
   })

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native"
 
 import { enterSentCode, renderSignIn, setUpInMemoryServer, submitEmail } from "@test/account"
 import { insertReading } from "@test/database"
+import { JPEG_BYTES, storePhoto } from "@test/photos"
 import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
-import { JPEG_BYTES, storePhoto } from "@test/sync/photos"
 
 const server = setUpInMemoryServer()
 

@@ -1,7 +1,7 @@
 import type { SendRequest } from "@/lib/api/httpClient"
 import { downloadMedia, pullRecords, pushRecords, uploadMedia } from "@/lib/api/syncRoutes"
 import { buildPhoto } from "@test/factories"
-import { JPEG_BYTES } from "@test/sync/photos"
+import { JPEG_BYTES } from "@test/photos"
 
 import { buildRecord, createAccountClient, type ContractServer } from "./support"
 

@@ -3,10 +3,10 @@ import { deleteAccount, expireSession } from "@/lib/auth/session"
 import { findLatestDraft, putDraft } from "@/lib/drafts/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import { insertDraft } from "@test/database"
+import { storePhoto } from "@test/photos"
 import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
-import { storePhoto } from "./photos"
 import { createSyncedPair, downloadAccount, runCycles } from "./scenarios"
 import { createSyncDevice, createUniqueEmail, type SyncDevice } from "./SyncDevice"
 

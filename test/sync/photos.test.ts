@@ -2,10 +2,10 @@ import { isConflictCopy } from "@/lib/records/conflictCopy"
 import { findRefusal } from "@/lib/sync/refusals"
 import { loadSyncSummary } from "@/lib/sync/summary"
 import { buildPhoto, subtractDaysFromNow } from "@test/factories"
+import { JPEG_BYTES, storePhoto } from "@test/photos"
 import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
-import { JPEG_BYTES, storePhoto } from "./photos"
 import { createSyncedPair, downloadAccount, runCycles } from "./scenarios"
 import { dropRequest, type SyncDevice } from "./SyncDevice"
 

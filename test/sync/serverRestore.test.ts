@@ -1,9 +1,9 @@
 import { execFileSync } from "node:child_process"
 
+import { JPEG_BYTES, storePhoto } from "@test/photos"
 import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
-import { JPEG_BYTES, storePhoto } from "./photos"
 import { createSyncedPair, downloadAccount } from "./scenarios"
 
 const server = setUpServer(startRealServer)

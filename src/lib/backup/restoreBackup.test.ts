@@ -10,11 +10,11 @@ import {
   createStorageDevice,
   editJournalText,
   restoreArchive,
-  storePhoto,
   type StorageDevice,
 } from "@test/backup"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
+import { storePhoto } from "@test/photos"
 
 const USER_ID = "7d0c2f5e-3b1a-4c8e-9f6d-2a4b6c8d0e1f"
 const SIGNED_IN = { scope: { ...GUEST_SCOPE, userId: USER_ID } }
@@ -45,7 +45,7 @@ describe("an absent record", () => {
   })
 
   it("is added only once", async () => {
-    await insertReading(device.database, { photos: [await storePhoto(device)] })
+    await insertReading(device.database, { photos: [await storePhoto(device.services)] })
     const { bytes } = await createArchive(device)
     await restoreArchive(emptyDevice, bytes)
 
@@ -88,7 +88,7 @@ describe("a live record", () => {
   it("is not replaced by a newer version in the backup", async () => {
     const reading = await insertReading(device.database)
     await putRecords(emptyDevice.database, [reading])
-    await editReading(device.database, reading, { photos: [await storePhoto(device)] })
+    await editReading(device.database, reading, { photos: [await storePhoto(device.services)] })
 
     const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
 
@@ -179,7 +179,7 @@ describe("a record that exists under a hidden owner", () => {
 
 describe("a photo", () => {
   it("comes back to a live record that has lost its file", async () => {
-    const photo = await storePhoto(device, Uint8Array.of(1, 2))
+    const photo = await storePhoto(device.services, Uint8Array.of(1, 2))
     await insertReading(device.database, { photos: [photo] })
     const { bytes } = await createArchive(device)
     await device.services.photoFiles.deleteFile(photo.id)
@@ -190,7 +190,7 @@ describe("a photo", () => {
   })
 
   it("does not replace a file", async () => {
-    const photo = await storePhoto(device)
+    const photo = await storePhoto(device.services)
     await insertReading(device.database, { photos: [photo] })
     await emptyDevice.services.photoFiles.writeBytes(photo.id, Uint8Array.of(9))
 
@@ -212,7 +212,7 @@ describe("an interrupted restore", () => {
   let bytes: Uint8Array
 
   beforeEach(async () => {
-    const photos = [await storePhoto(device), await storePhoto(device)]
+    const photos = [await storePhoto(device.services), await storePhoto(device.services)]
     await insertReading(device.database, { photos })
     bytes = (await createArchive(device)).bytes
   })

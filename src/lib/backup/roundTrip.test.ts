@@ -11,11 +11,11 @@ import {
   createArchive,
   createStorageDevice,
   restoreArchive,
-  storePhoto,
   type StorageDevice,
 } from "@test/backup"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { NOW, PREMIUM_SCOPE } from "@test/factories"
+import { storePhoto } from "@test/photos"
 
 const ZIP_SIGNATURES = ["PK\x01\x02", "PK\x03\x04", "PK\x05\x06", "PK\x06\x07", "PK\x07\x08"]
 
@@ -59,7 +59,10 @@ it("restores any journal with the same records and photo bytes", async () => {
       const source = await createStorageDevice()
       const storePhotos = (files: Uint8Array[]) =>
         Promise.all(
-          files.map(async (bytes, order) => ({ ...(await storePhoto(source, bytes)), order })),
+          files.map(async (bytes, order) => ({
+            ...(await storePhoto(source.services, bytes)),
+            order,
+          })),
         )
       const deckIds: string[] = []
       for (const [content, files] of deckInputs) {

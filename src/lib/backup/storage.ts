@@ -1,14 +1,8 @@
 import type { Database } from "@/lib/database/createDatabase"
-import type { ProgressReporter } from "@/lib/export/progress"
-import { loadReadingPage, type PageCursor } from "@/lib/readings/paging"
-import type { Reading } from "@/lib/readings/schema"
-import { selectOwnedReadings } from "@/lib/readings/visibility"
 import type { RecordMetadata } from "@/lib/records/metadata"
 import { getOwnerId, isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
 import { parseRecordRow } from "@/lib/records/rows"
 import type { PhotoFileStorage } from "@/lib/services"
-
-const PAGE_SIZE = 100
 
 /** The ids that are in use on this device, as one owner scope sees them. */
 export type StoredIds = {
@@ -18,27 +12,6 @@ export type StoredIds = {
   hiddenIds: Set<string>
   /** The local id under which sync has stored a record whose own id is hidden. */
   aliasesById: Map<string, string>
-}
-
-/** Visits every reading in `scope`, dormant ones included, newest first. */
-export async function visitReadingPages(
-  database: Database,
-  scope: OwnerScope,
-  visitPage: (readings: Reading[]) => Promise<void>,
-  reportProgress: ProgressReporter,
-): Promise<void> {
-  const query = selectOwnedReadings(database, scope)
-  const { readingCount } = await query
-    .select(({ fn }) => fn.countAll<number>().as("readingCount"))
-    .executeTakeFirstOrThrow()
-
-  let cursor: PageCursor | null = null
-  for (let visitedCount = 0; visitedCount < readingCount; visitedCount += PAGE_SIZE) {
-    await reportProgress(visitedCount / readingCount)
-    const page = await loadReadingPage(query, { cursor, pageSize: PAGE_SIZE })
-    await visitPage(page.readings)
-    cursor = page.nextCursor
-  }
 }
 
 export async function loadStoredIds(database: Database, scope: OwnerScope): Promise<StoredIds> {

@@ -16,7 +16,7 @@ import {
   JOURNAL_ENTRY_NAME,
   MAX_JOURNAL_BYTE_COUNT,
 } from "./schema"
-import { visitReadingPages } from "./storage"
+import { visitReadingPages } from "./visitReadingPages"
 import type { ZipWriter } from "./zip/zipWriter"
 
 export type BackupSource = {

@@ -7,9 +7,10 @@ import { ignoreProgress } from "@/lib/export/progress"
 import type { Photo } from "@/lib/photos/schema"
 import type { Reading } from "@/lib/readings/schema"
 import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
-import { createArchive, createStorageDevice, editJournalText, storePhoto } from "@test/backup"
+import { createArchive, createStorageDevice, editJournalText } from "@test/backup"
 import { insertReading } from "@test/database"
 import { buildCard } from "@test/factories"
+import { storePhoto } from "@test/photos"
 
 import { BackupError } from "./BackupError"
 import { validateBackup, type ValidatedBackup } from "./validateBackup"
@@ -23,7 +24,7 @@ let secondReading: Reading
 
 beforeAll(async () => {
   const device = await createStorageDevice()
-  photos = [await storePhoto(device), await storePhoto(device)]
+  photos = [await storePhoto(device.services), await storePhoto(device.services)]
   const cards = [buildCard(), buildCard({ order: 1 })]
   secondReading = await insertReading(device.database, { question: "Stay?", cards, photos })
   firstReading = await insertReading(device.database)
@@ -117,7 +118,7 @@ it.each([
   [
     "a changed byte in a photo",
     "corrupt_archive",
-    () => archive.with(Buffer.from(archive).indexOf("photo bytes"), 0),
+    () => archive.with(Buffer.from(archive).indexOf("JFIF"), 0),
   ],
   [
     "an entry that unpacks to more than it declares",

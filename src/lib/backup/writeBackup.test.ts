@@ -1,9 +1,10 @@
 import { strFromU8, unzipSync } from "fflate"
 
 import { deleteRecord } from "@/lib/records/deletion"
-import { createArchive, createStorageDevice, restoreArchive, storePhoto } from "@test/backup"
+import { createArchive, createStorageDevice, restoreArchive } from "@test/backup"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
+import { storePhoto } from "@test/photos"
 
 function readText(bytes: Uint8Array, entryName: string): string {
   return strFromU8(unzipSync(bytes)[entryName]!)
@@ -11,7 +12,7 @@ function readText(bytes: Uint8Array, entryName: string): string {
 
 it("writes the journal, the CSV and each photo once", async () => {
   const device = await createStorageDevice()
-  const photo = await storePhoto(device)
+  const photo = await storePhoto(device.services)
   await insertReading(device.database, { photos: [photo] })
   await insertDeck(device.database, { photos: [photo] })
 
@@ -59,7 +60,11 @@ it("omits a deleted reading", async () => {
 
 it("omits another owner's records and photos while signed in", async () => {
   const device = await createStorageDevice()
-  await insertReading(device.database, { photos: [await storePhoto(device)] }, { userId: "other" })
+  await insertReading(
+    device.database,
+    { photos: [await storePhoto(device.services)] },
+    { userId: "other" },
+  )
   await insertDeck(device.database, {}, { userId: "other" })
 
   const file = await createArchive(device, { scope: { ...GUEST_SCOPE, userId: "user" } })
@@ -69,7 +74,9 @@ it("omits another owner's records and photos while signed in", async () => {
 
 it("counts a photo whose file is absent, and writes the others", async () => {
   const device = await createStorageDevice()
-  await insertReading(device.database, { photos: [buildPhoto(), await storePhoto(device)] })
+  await insertReading(device.database, {
+    photos: [buildPhoto(), await storePhoto(device.services)],
+  })
 
   expect(await createArchive(device)).toMatchObject({ photoCount: 1, missingPhotoCount: 1 })
 })

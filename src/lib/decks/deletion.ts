@@ -1,10 +1,10 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
+import { loadReadings } from "@/lib/readings/loadReadings"
 import type { Reading } from "@/lib/readings/schema"
 import { selectOwnedReadings } from "@/lib/readings/visibility"
 import { deleteRecord } from "@/lib/records/deletion"
 import { buildUnsyncedFields, type WriteScope } from "@/lib/records/localWrite"
-import { parseRecordRow } from "@/lib/records/rows"
 import { putRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
@@ -25,16 +25,13 @@ export async function deleteDeck(database: Database, deck: Deck, scope: WriteSco
   })
 }
 
-async function listReadingsWithOutdatedName(
+function listReadingsWithOutdatedName(
   database: Database,
   deck: Deck,
   scope: WriteScope,
 ): Promise<Reading[]> {
-  const rows = await selectOwnedReadings(database, scope)
+  const query = selectOwnedReadings(database, scope)
     .where("readings.deckId", "=", deck.id)
     .where("readings.deckNameText", "is not", deck.content.name)
-    .innerJoin("records", "records.rowId", "readings.recordRowId")
-    .selectAll("records")
-    .execute()
-  return rows.map(parseRecordRow<Reading>)
+  return loadReadings(query)
 }

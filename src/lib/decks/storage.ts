@@ -3,7 +3,7 @@ import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
 import type { RecordEdit } from "@/lib/records/metadata"
 import type { OwnerScope } from "@/lib/records/ownership"
 import { parseRecordRow } from "@/lib/records/rows"
-import { selectLiveRecords } from "@/lib/records/storage"
+import { findLiveRecord, selectLiveRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
 import { deckContentSchema, type Deck, type DeckContent } from "./schema"
@@ -14,15 +14,8 @@ export async function listDecks(database: Database, scope: OwnerScope): Promise<
   return rows.map(parseRecordRow<Deck>)
 }
 
-export async function findDeck(
-  database: Database,
-  id: string,
-  scope: OwnerScope,
-): Promise<Deck | null> {
-  const row = await selectLiveRecords(database, "deck", scope)
-    .where("id", "=", id)
-    .executeTakeFirst()
-  return row ? parseRecordRow<Deck>(row) : null
+export function findDeck(database: Database, id: string, scope: OwnerScope): Promise<Deck | null> {
+  return findLiveRecord<Deck>(database, { recordType: "deck", id }, scope)
 }
 
 export async function saveDeck(

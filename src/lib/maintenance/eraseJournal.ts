@@ -4,11 +4,10 @@ import { eraseOwnerData } from "@/lib/auth/erasure"
 import { listLatestQuotaEvents, type QuotaEvent } from "@/lib/billing/storage"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { createRecordMetadata } from "@/lib/records/localWrite"
 import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import type { JournalRecord } from "@/lib/records/schema"
 import { putRecords, removeRecords } from "@/lib/records/storage"
-import { createNextVersion } from "@/lib/records/version"
 import type { Services } from "@/lib/services"
 
 import type { JournalStorage } from "./photoCleanup"
@@ -58,9 +57,7 @@ function eraseGuestRows(database: Database, now: Date): Promise<void> {
  */
 function createQuotaTombstone({ eventId, createdAt }: QuotaEvent, now: Date): JournalRecord {
   return {
-    ...createNextVersion(null, createdAt),
-    ...buildUnsyncedFields(GUEST_OWNER_ID),
-    id: createUuid(),
+    ...createRecordMetadata(createUuid(), GUEST_OWNER_ID, createdAt),
     mutationId: eventId,
     recordType: "reading",
     deletedAt: now.toISOString(),

@@ -1,6 +1,7 @@
 import { listUnsyncedPhotos, setPhotoStates } from "@/lib/sync/photoStorage"
-import { createArchive, createStorageDevice, restoreArchive, storePhoto } from "@test/backup"
+import { createArchive, createStorageDevice, restoreArchive } from "@test/backup"
 import { editReading, insertReading } from "@test/database"
+import { storePhoto } from "@test/photos"
 
 import { deleteOrphanedPhotos } from "./photoCleanup"
 
@@ -8,7 +9,7 @@ const NEXT_WEEK = new Date("2027-01-15T09:00:00Z")
 
 async function createArchiveWithPhoto() {
   const device = await createStorageDevice()
-  const photo = await storePhoto(device)
+  const photo = await storePhoto(device.services)
   await insertReading(device.database, { photos: [photo] })
   return { photo, bytes: (await createArchive(device)).bytes }
 }
@@ -43,9 +44,8 @@ it("keeps the photo of a restore that starts while its orphaned file is being de
 })
 
 it("syncs a deleted photo again when an editor saves a version that references it", async () => {
-  const device = await createStorageDevice()
-  const { services, database } = device
-  const photo = await storePhoto(device)
+  const { services, database } = await createStorageDevice()
+  const photo = await storePhoto(services)
   const openedVersion = await insertReading(database, { photos: [photo] }, { userId: "user" })
   await setPhotoStates(database, "user", [photo.id], { syncState: "synced" })
   await editReading(database, openedVersion, { photos: [] })

@@ -3,9 +3,10 @@ import { DomUtils, parseDocument } from "htmlparser2"
 import { ignoreProgress } from "@/lib/export/progress"
 import { i18n } from "@/lib/i18n/i18n"
 import { createDateFormatter } from "@/lib/time/dateFormatter"
-import { createStorageDevice, storePhoto, type StorageDevice } from "@test/backup"
+import { createStorageDevice, type StorageDevice } from "@test/backup"
 import { insertDeck, insertReading } from "@test/database"
 import { buildCard, buildPhoto, buildReadingContent, GUEST_SCOPE } from "@test/factories"
+import { storePhoto } from "@test/photos"
 
 import { createReadingPdf, createVolumePdf, type PdfRequest } from "./createPdf"
 import { listVolumes } from "./storage"
@@ -45,7 +46,7 @@ function listTexts(tagName: string): string[] {
 }
 
 it("references photos and fonts only as data URIs, because iOS prints no file URI", async () => {
-  await insertReading(device.database, { photos: [await storePhoto(device)] })
+  await insertReading(device.database, { photos: [await storePhoto(device.services)] })
 
   await printVolume()
 
@@ -136,10 +137,10 @@ it("omits another owner's reading while signed in", async () => {
 })
 
 it("omits and counts an absent photo and an unreadable one", async () => {
-  const unreadablePhoto = await storePhoto(device)
+  const unreadablePhoto = await storePhoto(device.services)
   const { imageEncoder, photoFiles } = device.services
   imageEncoder.markUnreadable((await photoFiles.getUri(unreadablePhoto.id))!)
-  const photos = [buildPhoto(), unreadablePhoto, await storePhoto(device)]
+  const photos = [buildPhoto(), unreadablePhoto, await storePhoto(device.services)]
 
   const file = await createReadingPdf(buildReadingContent({ photos }), request)
 
@@ -151,7 +152,7 @@ it.each([
   [41, 720],
 ])("reduces each of %i photos to %i pixels", async (photoCount, expectedEdge) => {
   for (let index = 0; index < photoCount; index++) {
-    await insertReading(device.database, { photos: [await storePhoto(device)] })
+    await insertReading(device.database, { photos: [await storePhoto(device.services)] })
   }
   const encodeJpeg = jest.spyOn(device.services.imageEncoder, "encodeJpeg")
 

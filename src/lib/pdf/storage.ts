@@ -1,10 +1,10 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { Reading, ReadingContent } from "@/lib/readings/schema"
+import { loadReadings } from "@/lib/readings/loadReadings"
+import type { ReadingContent } from "@/lib/readings/schema"
 import { selectOwnedReadings, type ReadingsQuery } from "@/lib/readings/visibility"
 import type { OwnerScope } from "@/lib/records/ownership"
-import { parseRecordRow } from "@/lib/records/rows"
 
 import type { Volume } from "./schema"
 import { planVolumes } from "./volumes"
@@ -30,12 +30,9 @@ export async function loadVolumeContents(
   volume: Volume,
   scope: OwnerScope,
 ): Promise<ReadingContent[]> {
-  const rows = await selectReadingsInPrintOrder(database, scope)
-    .where("recordRowId", "in", volume.recordRowIds)
-    .innerJoin("records", "records.rowId", "readings.recordRowId")
-    .selectAll("records")
-    .execute()
-  return rows.map(row => parseRecordRow<Reading>(row).content)
+  const query = selectReadingsInPrintOrder(database, scope)
+  const readings = await loadReadings(query.where("recordRowId", "in", volume.recordRowIds))
+  return readings.map(reading => reading.content)
 }
 
 /** By local date first, so that travel across time zones cannot interleave two months. */

@@ -1,8 +1,7 @@
 import { v4 as createUuid } from "uuid"
 
 import { i18n } from "@/lib/i18n/i18n"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
-import { createNextVersion } from "@/lib/records/version"
+import { createRecordMetadata } from "@/lib/records/localWrite"
 
 import type { Profile } from "./schema"
 
@@ -14,9 +13,7 @@ export const DEFAULT_PREFERENCES = {
 
 export function createDefaultProfile(ownerId: string, now: Date): Profile {
   return {
-    ...createNextVersion(null, now),
-    ...buildUnsyncedFields(ownerId),
-    id: ownerId,
+    ...createRecordMetadata(ownerId, ownerId, now),
     recordType: "profile",
     content: {
       id: createUuid(),

@@ -5,8 +5,7 @@ import type { JournalScope } from "@/lib/journal/scope"
 import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
 import type { RecordEdit } from "@/lib/records/metadata"
 import type { OwnerScope } from "@/lib/records/ownership"
-import { parseRecordRow } from "@/lib/records/rows"
-import { selectLiveRecords } from "@/lib/records/storage"
+import { findLiveRecord } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
 import { applyReadingFilters, type ReadingFilters } from "./filters"
@@ -39,15 +38,12 @@ export async function loadLatestReadings(
 }
 
 /** Also finds a dormant reading, because its detail is shown once after Save. */
-export async function findReading(
+export function findReading(
   database: Database,
   id: string,
   scope: OwnerScope,
 ): Promise<Reading | null> {
-  const row = await selectLiveRecords(database, "reading", scope)
-    .where("id", "=", id)
-    .executeTakeFirst()
-  return row ? parseRecordRow<Reading>(row) : null
+  return findLiveRecord<Reading>(database, { recordType: "reading", id }, scope)
 }
 
 export function saveReading(

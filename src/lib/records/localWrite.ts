@@ -5,6 +5,7 @@ import type { RecordMetadata, RecordVersion } from "./metadata"
 import { getOwnerId, GUEST_OWNER_ID, type OwnerScope } from "./ownership"
 import type { RecordBody } from "./schema"
 import { findRecord, putRecords } from "./storage"
+import { createNextVersion } from "./version"
 
 export type WriteScope = OwnerScope & { now: Date }
 
@@ -18,6 +19,11 @@ export function buildUnsyncedFields(ownerId: string): LocalFields {
     syncState: ownerId === GUEST_OWNER_ID ? "local" : "pending",
     syncErrorCode: null,
   }
+}
+
+/** The metadata of a record's first version. */
+export function createRecordMetadata(id: string, ownerId: string, createdAt: Date): RecordMetadata {
+  return { id, ...createNextVersion(null, createdAt), ...buildUnsyncedFields(ownerId) }
 }
 
 /** Stores a change made on this device. An existing record keeps its owner. */

@@ -23,6 +23,17 @@ export function selectLiveRecords(
     .where(isInOwnerScope("records", scope))
 }
 
+export async function findLiveRecord<Result extends JournalRecord>(
+  database: Database,
+  { recordType, id }: Pick<Result, "recordType" | "id">,
+  scope: OwnerScope,
+): Promise<Result | null> {
+  const row = await selectLiveRecords(database, recordType, scope)
+    .where("id", "=", id)
+    .executeTakeFirst()
+  return row ? parseRecordRow<Result>(row) : null
+}
+
 /** Finds a record of any owner, tombstones included. */
 export async function findRecord(database: Database, id: string): Promise<JournalRecord | null> {
   const row = await database

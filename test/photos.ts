@@ -1,7 +1,7 @@
 import type { Photo } from "@/lib/photos/schema"
 import type { Services } from "@/lib/services"
 
-import { buildPhoto } from "../factories"
+import { buildPhoto } from "./factories"
 
 /** A 1 x 1 image. The real server decodes every upload. */
 export const JPEG_BYTES = new Uint8Array(
