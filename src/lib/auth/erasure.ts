@@ -24,7 +24,7 @@ export async function eraseOwnerData(
 }
 
 /** Returns the ids of the photos that the deleted rows referenced. */
-async function deleteOwnerRows(transaction: Database, ownerId: string): Promise<string[]> {
+export async function deleteOwnerRows(transaction: Database, ownerId: string): Promise<string[]> {
   const records = transaction.selectFrom("records").where("ownerId", "=", ownerId)
   const photos = await transaction
     .selectFrom("photos")

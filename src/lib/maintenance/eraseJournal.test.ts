@@ -1,15 +1,18 @@
+import { sql } from "kysely"
+
 import { findReadingQuota } from "@/lib/billing/storage"
 import { deleteRecord } from "@/lib/records/deletion"
 import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import { findRecord, putRecords } from "@/lib/records/storage"
-import { createTestServices } from "@test/createTestServices"
-import { createTestDatabase, insertDeck, insertDraft, insertReading } from "@test/database"
+import { createStorageDevice } from "@test/backup"
+import { insertDeck, insertDraft, insertReading } from "@test/database"
 import { buildPhoto, GUEST_SCOPE, NOW, subtractDaysFromNow } from "@test/factories"
 
 import { eraseJournal } from "./eraseJournal"
 
 async function createStorage() {
-  return { ...createTestServices(), database: await createTestDatabase() }
+  const { services, database } = await createStorageDevice()
+  return { ...services, database }
 }
 
 it("leaves no content of a live, dormant or deleted record", async () => {
@@ -90,4 +93,17 @@ it("deletes every photo file, whatever its age", async () => {
   await eraseJournal(storage, NOW)
 
   expect(await storage.photoFiles.listFiles()).toEqual([])
+})
+
+it("keeps the guest's records when an account's rows cannot be deleted", async () => {
+  const storage = await createStorage()
+  const reading = await insertReading(storage.database)
+  await insertReading(storage.database, {}, { userId: "user" })
+  await sql`
+    create trigger failDeletion before delete on records when old.ownerId = 'user'
+    begin select raise(abort, 'disk I/O error'); end`.execute(storage.database)
+
+  await expect(eraseJournal(storage, NOW)).rejects.toMatchObject({ message: "disk I/O error" })
+
+  expect(await findRecord(storage.database, reading.id)).toEqual(reading)
 })

@@ -1,13 +1,14 @@
 import { v4 as createUuid } from "uuid"
 
-import { eraseOwnerData } from "@/lib/auth/erasure"
+import { deleteOwnerRows } from "@/lib/auth/erasure"
 import { listLatestQuotaEvents, type QuotaEvent } from "@/lib/billing/storage"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
+import { removeProfile, runWithProfileLock } from "@/lib/profile/storage"
 import { createRecordMetadata } from "@/lib/records/localWrite"
 import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import type { JournalRecord } from "@/lib/records/schema"
-import { putRecords, removeRecords } from "@/lib/records/storage"
+import { putRecords } from "@/lib/records/storage"
 import type { Services } from "@/lib/services"
 
 import type { JournalStorage } from "./photoCleanup"
@@ -17,9 +18,8 @@ type EraseServices = JournalStorage & Pick<Services, "keyValueStorage" | "docume
 
 /** Removes every owner's records, drafts and photos from this device. It queues no deletion. */
 export async function eraseJournal(services: EraseServices, now: Date): Promise<void> {
-  await eraseGuestRows(services.database, now)
-  for (const accountId of await listAccountIds(services.database)) {
-    await eraseOwnerData(services, accountId)
+  for (const accountId of await deleteAllRows(services.database, now)) {
+    await runWithProfileLock(() => removeProfile(services.keyValueStorage, accountId))
   }
   const photoIds = (await services.photoFiles.listFiles()).map(file => file.photoId)
   await deleteResidualData(services, photoIds)
@@ -35,19 +35,18 @@ export async function listAccountIds(database: Database): Promise<string[]> {
   return rows.map(row => row.ownerId).filter(ownerId => ownerId !== GUEST_OWNER_ID)
 }
 
-function eraseGuestRows(database: Database, now: Date): Promise<void> {
+/** Keeps the guest's quota events. Returns the ids of the accounts that had rows. */
+function deleteAllRows(database: Database, now: Date): Promise<string[]> {
   return runInTransaction(database, async transaction => {
+    const accountIds = await listAccountIds(transaction)
     const quotaEvents = await listLatestQuotaEvents(transaction, { userId: GUEST_OWNER_ID })
     const tombstones = quotaEvents.map(event => createQuotaTombstone(event, now))
-    const rows = await transaction
-      .selectFrom("records")
-      .select("id")
-      .where("ownerId", "=", GUEST_OWNER_ID)
-      .execute()
-    const recordIds = rows.map(row => row.id)
-    await removeRecords(transaction, recordIds)
+
+    for (const ownerId of [GUEST_OWNER_ID, ...accountIds]) {
+      await deleteOwnerRows(transaction, ownerId)
+    }
     await putRecords(transaction, tombstones)
-    await transaction.deleteFrom("drafts").where("ownerId", "=", GUEST_OWNER_ID).execute()
+    return accountIds
   })
 }
 
