@@ -64,8 +64,7 @@ export async function listRecentCards(
 }
 
 function isDrawnFromDeck({ deckId, deckNameText }: DeckReference): RawBuilder<boolean> {
-  const cardDeckId = sql`coalesce(drawnCards.deckId, readings.deckId)`
   return deckId
-    ? sql`${cardDeckId} = ${deckId}`
-    : sql`${cardDeckId} is null and readings.deckNameText is ${deckNameText}`
+    ? sql`drawnCards.deckId = ${deckId}`
+    : sql`drawnCards.deckId is null and drawnCards.deckNameText is ${deckNameText}`
 }

@@ -4,6 +4,8 @@ import { initialSchema } from "./migrations/001-initialSchema"
 
 // Append only: a migration's index is stored in every released database.
 const MIGRATIONS: Migration[] = [initialSchema]
+/** The default of 2,000 KiB is smaller than the `readings` table of a large journal. */
+const PAGE_CACHE_KIB = 16_000
 
 export async function openDatabase(
   openSqlConnection: () => Promise<SqlConnection>,
@@ -14,6 +16,7 @@ export async function openDatabase(
     await sqlConnection.executeQuery("pragma journal_mode = wal", [])
     // By default, deleted text stays readable in the file's free pages.
     await sqlConnection.executeQuery("pragma secure_delete = on", [])
+    await sqlConnection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIB}`, [])
     await migrateDatabase(database, MIGRATIONS)
   } catch (error) {
     await sqlConnection.close()

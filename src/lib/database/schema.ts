@@ -42,7 +42,10 @@ export type DrawnCardsTable = {
   normalizedName: string
   cardKey: string | null
   reversed: number
+  /** The card's second deck, or else the reading's deck. */
   deckId: string | null
+  /** Null for a second deck, whose name a reading does not store. */
+  deckNameText: string | null
 }
 
 /** Derived from `records`: the photos of each record that still has content. */

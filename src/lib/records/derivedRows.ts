@@ -26,14 +26,16 @@ export function buildReadingRow(reading: StoredReading): ReadingsTable {
 }
 
 export function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
-  return reading.content.cards.map(card => ({
+  const { cards, deckId, deckNameText } = reading.content
+  return cards.map(card => ({
     recordRowId: reading.rowId,
     id: card.id,
     name: card.name,
     normalizedName: normalizeName(card.name),
     cardKey: card.cardKey,
     reversed: card.reversed ? 1 : 0,
-    deckId: card.deckId,
+    deckId: card.deckId ?? deckId,
+    deckNameText: card.deckId === null || card.deckId === deckId ? deckNameText : null,
   }))
 }
 

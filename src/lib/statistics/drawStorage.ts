@@ -15,21 +15,12 @@ type CardLookup = Pick<DrawnCardsTable, "cardKey" | "normalizedName">
 export type Draw = IdentifiedCard &
   CardLookup & { id: string; recordRowId: number; occurredAt: number }
 
-/** The expression of the index drawnCardsByCard. */
-const LOOKUP_KEY = sql`coalesce(drawnCards.cardKey, drawnCards.normalizedName)`
-const DECK_ID = sql<string | null>`coalesce(drawnCards.deckId, readings.deckId)`
-// A reading does not store the name of a second deck.
-const DECK_NAME = sql<
-  string | null
->`iif(${DECK_ID} is readings.deckId, readings.deckNameText, null)`
-const DECK_KEY = sql`concat(${DECK_ID}, '/', ${DECK_NAME})`
-
 const CARD_COLUMNS = [
   "name",
   "normalizedName",
   "cardKey",
-  DECK_ID.as("deckId"),
-  DECK_NAME.as("deckNameText"),
+  "drawnCards.deckId",
+  "drawnCards.deckNameText",
 ] as const
 
 export async function listSourceDecks(
@@ -40,12 +31,14 @@ export async function listSourceDecks(
 }
 
 /** Also matches the same name in other decks, so the caller must compare identities. */
-export function matchesAnyCard(cards: CardLookup[]): RawBuilder<boolean> {
-  return sql`${LOOKUP_KEY} in (${sql.join(cards.map(card => card.cardKey ?? card.normalizedName))})`
+export function matchesCard({ cardKey, normalizedName }: CardLookup): RawBuilder<boolean> {
+  return cardKey === null
+    ? sql`(cardKey is null and normalizedName = ${normalizedName})`
+    : sql`cardKey = ${cardKey}`
 }
 
 export function matchesDeckReference({ deckId, deckNameText }: DeckReference): RawBuilder<boolean> {
-  return sql`(${DECK_ID}, ${DECK_NAME}) is (${deckId}, ${deckNameText})`
+  return sql`(drawnCards.deckId, drawnCards.deckNameText) is (${deckId}, ${deckNameText})`
 }
 
 export async function listDraws(query: CardsQuery, decks: SourceDeck[]): Promise<Draw[]> {
@@ -57,29 +50,31 @@ export async function listDraws(query: CardsQuery, decks: SourceDeck[]): Promise
 
 /** One tally for each catalog card, and one for each free-text card and deck reference. */
 export function listTallies(query: CardsQuery, decks: SourceDeck[]): Promise<CardTally[]> {
-  return aggregateDraws(query, sql`coalesce(cardKey, normalizedName || '/' || ${DECK_KEY})`, decks)
+  const freeTextKey = sql`concat_ws('/', normalizedName, drawnCards.deckId, drawnCards.deckNameText)`
+  return aggregateDraws(query.groupBy(sql`coalesce(cardKey, ${freeTextKey})`), decks)
 }
 
-/** One tally for each card and deck reference. */
+/** One tally for each card, spelling and deck reference. */
 export function listTalliesByDeck(query: CardsQuery, decks: SourceDeck[]): Promise<CardTally[]> {
-  return aggregateDraws(query, sql`coalesce(cardKey, normalizedName || '/') || ${DECK_KEY}`, decks)
+  // In the order of the index drawnCardsByCard, so that the whole journal needs no sort.
+  const columns = [
+    "cardKey",
+    "normalizedName",
+    "drawnCards.deckId",
+    "drawnCards.deckNameText",
+  ] as const
+  return aggregateDraws(query.groupBy(columns), decks)
 }
 
-/** `groupKey` is one string, which SQLite sorts faster than several columns. */
-async function aggregateDraws(
-  query: CardsQuery,
-  groupKey: RawBuilder<unknown>,
-  decks: SourceDeck[],
-): Promise<CardTally[]> {
+async function aggregateDraws(groupedQuery: CardsQuery, decks: SourceDeck[]): Promise<CardTally[]> {
   // With max(), SQLite takes the other columns from the latest draw.
-  const rows = await query
+  const rows = await groupedQuery
     .select(CARD_COLUMNS)
     .select(({ fn }) => [
       fn.countAll<number>().as("drawCount"),
       fn.sum<number>("reversed").as("reversedCount"),
       fn.max("occurredAt").as("lastDrawnAt"),
     ])
-    .groupBy(groupKey)
     .execute()
   return rows.map(row => identifyCard(row, decks))
 }

@@ -10,7 +10,7 @@ import {
 } from "@/lib/readings/visibility"
 import { normalizeName } from "@/lib/text/normalize"
 
-import { listSourceDecks, listTallies, matchesAnyCard, matchesDeckReference } from "./drawStorage"
+import { listSourceDecks, listTallies, matchesCard, matchesDeckReference } from "./drawStorage"
 import { identifyCard } from "./identity"
 import {
   MAX_LISTED_CARD_COUNT,
@@ -70,14 +70,12 @@ async function loadCardSelection(
 ): Promise<CardSelection> {
   const decks = await listSourceDecks(database, scope)
   const card = identifyCard({ ...reference, normalizedName: normalizeName(reference.name) }, decks)
-  const candidates = selectCountedCards(database, scope)
-    .where(matchesAnyCard([card]))
-    .where("cardKey", card.cardKey === null ? "is" : "is not", null)
+  const candidates = selectCountedCards(database, scope).where(matchesCard(card))
   if (card.cardKey !== null) return { card, decks, draws: candidates }
 
   // A deck has several references once it has been renamed, or used as a second deck.
-  const deckMatches = (await listTallies(candidates, decks))
+  const conditions = (await listTallies(candidates, decks))
     .filter(tally => tally.identity === card.identity)
     .map(matchesDeckReference)
-  return { card, decks, draws: candidates.where(({ or }) => or(deckMatches)) }
+  return { card, decks, draws: candidates.where(({ or }) => or(conditions)) }
 }

@@ -5,7 +5,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
 import { selectCountedCards } from "@/lib/readings/visibility"
 
-import { listDraws, listSourceDecks, listTallies, matchesAnyCard, type Draw } from "./drawStorage"
+import { listDraws, listSourceDecks, listTallies, matchesCard, type Draw } from "./drawStorage"
 import type { CardTally, DrawOrdinal } from "./schema"
 import { countDraws } from "./tallies"
 
@@ -24,13 +24,14 @@ export async function loadDrawOrdinals(
   const { occurredAt, recordRowId } = draws[0]
   const windowStart = getFreeWindowStart(new Date(occurredAt)).getTime()
   const cardsInWindow = cards
-    .where(matchesAnyCard(draws))
     .where("occurredAt", ">=", windowStart)
     .where(sql<boolean>`(occurredAt, readings.recordRowId) <= (${occurredAt}, ${recordRowId})`)
   const windowTallies = await listTallies(cardsInWindow, decks)
 
   const firstDraws = draws.filter(draw => countCardDraws(draw, windowTallies) === 1)
-  const earlierCards = cards.where(matchesAnyCard(firstDraws)).where("occurredAt", "<", windowStart)
+  const earlierCards = cards
+    .where(({ or }) => or(firstDraws.map(matchesCard)))
+    .where("occurredAt", "<", windowStart)
   const earlierTallies = await listTallies(earlierCards, decks)
 
   return Object.fromEntries(

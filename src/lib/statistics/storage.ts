@@ -28,8 +28,10 @@ export async function loadStatistics(
   let readings = selectCountedReadings(database, scope)
   let cards = selectCountedCards(database, scope)
   if (rangeStart) {
-    readings = readings.where("occurredAt", ">=", rangeStart.getTime())
-    cards = cards.where("occurredAt", ">=", rangeStart.getTime())
+    // The hint makes SQLite start from the time index instead of scanning every card.
+    const isInRange = sql<boolean>`likelihood(occurredAt >= ${rangeStart.getTime()}, 0.01)`
+    readings = readings.where(isInRange)
+    cards = cards.where(isInRange)
   }
 
   const decks = await listSourceDecks(database, scope)

@@ -48,8 +48,11 @@ export const initialSchema = [
     cardKey text,
     reversed integer not null,
     deckId text,
+    deckNameText text,
     primary key (recordRowId, id)
   ) strict, without rowid`,
+  `create index drawnCardsByCard on drawnCards
+    (cardKey, normalizedName, deckId, deckNameText, recordRowId, reversed, name)`,
 
   `create table photos (
     recordRowId integer not null,
