@@ -60,7 +60,7 @@ export function OptionalFields({ form, initialValues, runWithStoredDraft }: Opti
             onPress={() => setAreNotesVisible(true)}
           />
         )}
-        <FollowUpChip form={form} />
+        {initialValues.outcome === "" && <FollowUpChip form={form} />}
       </PhotoField>
     </>
   )
