@@ -23,23 +23,24 @@ export function CardTallyList({ title, cards }: CardTallyListProps) {
     const name = getDisplayName(card, language)
     const frequency = formatFrequency(card.drawCount, t)
     return (
-      <View key={card.identity} className="items-center gap-1.5">
-        <Pressable
-          role="button"
-          aria-label={`${name}, ${frequency}`}
-          onPress={() => openCardHistory(card)}
-          className="active:opacity-70"
-        >
+      <View key={card.identity}>
+        <View aria-hidden className="items-center gap-1.5">
           <CardFace
             name={name}
             cardKey={card.cardKey}
             cardSystem={card.deck.cardSystem}
             width={84}
           />
-        </Pressable>
-        <Text variant="caption" tone="muted" aria-hidden>
-          {frequency}
-        </Text>
+          <Text variant="caption" tone="muted">
+            {frequency}
+          </Text>
+        </View>
+        <Pressable
+          role="button"
+          aria-label={`${name}, ${frequency}`}
+          onPress={() => openCardHistory(card)}
+          className="absolute inset-0 active:bg-background/35"
+        />
       </View>
     )
   }

@@ -15,6 +15,7 @@ type StatisticsOverviewProps = { statistics: Statistics }
 export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
   const { t } = useTranslation()
   const { readingCount, drawCount, reversedCount, suitShares, deckTallies } = statistics
+  const hasRepeats = statistics.mostDrawnCards.some(card => card.drawCount > 1)
 
   if (readingCount < MIN_READING_COUNT) {
     return <EmptyStatistics missingReadingCount={MIN_READING_COUNT - readingCount} />
@@ -23,7 +24,10 @@ export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
   return (
     <>
       <CardHighlights statistics={statistics} />
-      <CardTallyList title={t("statistics.mostDrawn")} cards={statistics.mostDrawnCards} />
+      <CardTallyList
+        title={hasRepeats ? t("statistics.mostDrawn") : t("statistics.noRepeats")}
+        cards={statistics.mostDrawnCards}
+      />
       {suitShares.length > 0 && <SuitChart suitShares={suitShares} />}
       {drawCount > 0 && <ReversedChart reversedCount={reversedCount} drawCount={drawCount} />}
       {deckTallies.length > 0 && <DeckChart deckTallies={deckTallies} totalDrawCount={drawCount} />}

@@ -1,7 +1,7 @@
 import type { Translations } from "../en"
 
 export const followUp: Translations["followUp"] = {
-  title: "Zurückblicken",
+  title: "Rückblick",
   due: "Zeit zurückzublicken",
   question: "Was ist passiert?",
   placeholder: "Wie ist es ausgegangen? Was siehst du heute?",

@@ -26,7 +26,8 @@ export const statistics: Translations["statistics"] = {
     notSignificant: "Irgendeine Karte liegt immer vorn, das muss also nichts heißen.",
     noComparison: "Für den Vergleich mit dem Zufall muss die Größe des Decks bekannt sein.",
   },
-  mostDrawn: "Meistgezogen",
+  mostDrawn: "Am meisten gezogen",
+  noRepeats: "Noch keine Karte doppelt",
   suits: {
     title: "Farben",
     caption: "Der Strich zeigt den Anteil am ganzen Deck.",

@@ -23,6 +23,7 @@ export const statistics = {
     noComparison: "Comparing that with chance takes a deck of known size.",
   },
   mostDrawn: "Most drawn",
+  noRepeats: "No card twice yet",
   suits: {
     title: "Suits",
     caption: "Each mark is that suit’s share of a full deck.",

@@ -27,6 +27,7 @@ export const statistics: Translations["statistics"] = {
     noComparison: "Para compararlo con el azar hay que saber cuántas cartas tiene la baraja.",
   },
   mostDrawn: "Las que más salen",
+  noRepeats: "Aún no se repite ninguna",
   suits: {
     title: "Palos",
     caption: "Cada marca indica su parte en una baraja completa.",

@@ -27,6 +27,7 @@ export const statistics: Translations["statistics"] = {
     noComparison: "Pour comparer au hasard, il faut connaître la taille du jeu.",
   },
   mostDrawn: "Les plus tirées",
+  noRepeats: "Aucune n’est encore revenue",
   suits: {
     title: "Couleurs",
     caption: "Chaque repère indique sa part dans un jeu complet.",
