@@ -1,9 +1,10 @@
-import type { Locator, Page } from "@playwright/test"
+import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
 import { buildPhotoFile } from "../support/buildPhotoFile"
 import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollToTop } from "../support/scrollToTop"
 
 const READINGS = [
   { name: "single", journal: "sample", question: "What can I bring to the clinic" },
@@ -26,10 +27,6 @@ async function openReading(page: Page, t: TFunction, question: string): Promise<
     .first()
     .click()
   await expect(page.getByRole("heading", { name: question })).toBeVisible()
-}
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate(element => element.scrollIntoView())
 }
 
 for (const { name, journal, question } of READINGS) {

@@ -1,0 +1,77 @@
+import { expect, test } from "../support/fixtures"
+import { scrollToTop } from "../support/scrollToTop"
+
+test("statistics", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", isPremium: true })
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  await page.getByRole("radio", { name: t("statistics.ranges.threeMonths") }).click()
+  const timelineTitle = page.getByText(t("statistics.timeline.titles.week"))
+  await expect(timelineTitle).toBeVisible()
+  await app.captureScreen("statistics-recurring")
+
+  await scrollToTop(page.getByRole("heading", { name: t("statistics.suits.title") }))
+  await app.captureScreen("statistics-suits")
+
+  await scrollToTop(timelineTitle)
+  await app.captureScreen("statistics-timeline")
+
+  await page.getByText(t("statistics.highlight.recurring"), { exact: true }).click()
+  const coOccurringTitle = page.getByText(t("statistics.history.coOccurring"))
+  await expect(coOccurringTitle).toBeVisible()
+  await app.captureScreen("card-history")
+
+  await scrollToTop(coOccurringTitle)
+  await app.captureScreen("card-history-readings")
+})
+
+test("statistics of an oracle deck with no repeats", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", isPremium: true })
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  await page.getByRole("radio", { name: t("statistics.ranges.allTime") }).click()
+  await page.getByRole("button", { name: t("journal.deckFilter.all") }).click()
+  await page.getByRole("radio", { name: "Kitchen Drawer Oracle" }).click()
+  await expect(page.getByText(t("statistics.noRepeats"))).toBeVisible()
+  await app.captureScreen("statistics-no-repeats")
+
+  await page
+    .getByRole("button", { name: `, ${t("statistics.frequency", { count: 1 })}` })
+    .first()
+    .click()
+  await expect(page.getByText(t("statistics.history.lastDate"), { exact: true })).toBeVisible()
+  await app.captureScreen("card-history-oracle")
+})
+
+test("statistics of five years of random draws", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "fiveYears", isPremium: true })
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  await scrollToTop(page.getByText(t("statistics.timeline.titles.day")))
+  await app.captureScreen("statistics-days")
+
+  await page.getByRole("radio", { name: t("statistics.ranges.allTime") }).click()
+  const timelineTitle = page.getByText(t("statistics.timeline.titles.year"))
+  await expect(timelineTitle).toBeVisible()
+  await expect(page.getByText(t("statistics.highlight.notSignificant"))).toBeVisible()
+  await app.captureScreen("statistics-not-significant")
+
+  await scrollToTop(timelineTitle)
+  await app.captureScreen("statistics-years")
+})
+
+test("statistics on the free tier", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  const overline = page.getByText(t("statistics.highlight.recurring"), { exact: true })
+  await expect(overline).toBeVisible()
+  await app.captureScreen("statistics-free")
+
+  await overline.click()
+  await expect(page.getByText(t("statistics.history.keywords"))).toBeVisible()
+  await app.captureScreen("card-history-free")
+})
+
+test("statistics of an empty journal", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  await expect(page.getByText(t("statistics.empty.title"))).toBeVisible()
+  await app.captureScreen("statistics-empty")
+})

@@ -1,0 +1,131 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { deleteDeck } from "@/lib/decks/deletion"
+import type { DeckFilter } from "@/lib/readings/filters"
+import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
+import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
+import { buildCatalogCard, insertConflictCopy, insertPastReadings } from "@test/statistics"
+
+import { loadStatistics } from "./storage"
+
+const ORACLE = { name: "Oracle", kind: "oracle", cardSystem: "custom" } as const
+const RIVER = buildCard({ name: "The River", cardKey: null })
+
+let database: Database
+
+beforeEach(async () => {
+  database = await createTestDatabase()
+})
+
+function loadAllTime(deck: DeckFilter | null = null, scope = PREMIUM_SCOPE) {
+  return loadStatistics(database, { range: "allTime", deck }, scope)
+}
+
+it.each([
+  ["thirtyDays", 2],
+  ["threeMonths", 3],
+  ["year", 4],
+  ["allTime", 5],
+] as const)("counts the readings and draws of the range %s", async (range, expectedCount) => {
+  await insertPastReadings(database, [0, 30, 31, 100, 400])
+
+  expect(await loadStatistics(database, { range, deck: null }, PREMIUM_SCOPE)).toMatchObject({
+    readingCount: expectedCount,
+    drawCount: expectedCount,
+  })
+})
+
+it("is unaffected by dormant readings on the free tier", async () => {
+  await insertPastReadings(database, [0, 1, 2])
+  const statisticsBefore = await loadAllTime(null, GUEST_SCOPE)
+
+  await insertPastReadings(database, [31, 32, 400])
+
+  expect(await loadAllTime(null, GUEST_SCOPE)).toEqual(statisticsBefore)
+})
+
+it("omits conflict copies", async () => {
+  await insertConflictCopy(database, await insertReading(database))
+
+  expect(await loadAllTime()).toMatchObject({ readingCount: 1, drawCount: 1 })
+})
+
+it("counts a catalog card as one card across decks and languages", async () => {
+  await insertReading(database, { deckId: (await insertDeck(database)).id })
+  await insertReading(database, { cards: [buildCard({ name: "L’Étoile", reversed: true })] })
+
+  expect((await loadAllTime()).mostDrawnCards).toMatchObject([
+    { cardKey: "the_star", drawCount: 2, reversedCount: 1 },
+  ])
+})
+
+it("identifies a free-text card by its deck and normalized name", async () => {
+  const deck = await insertDeck(database, ORACLE)
+  await insertPastReadings(database, [1], {
+    deckId: deck.id,
+    cards: [{ ...RIVER, name: "the  rivér" }],
+  })
+  await editDeck(database, deck, { name: "Renamed" })
+  await insertReading(database, { deckId: deck.id, cards: [RIVER] })
+  await insertReading(database, { deckNameText: "Borrowed", cards: [RIVER] })
+
+  expect((await loadAllTime()).mostDrawnCards).toMatchObject([
+    { name: "The River", deck: { name: "Renamed" }, drawCount: 2 },
+    { name: "The River", deck: { name: "Borrowed" }, drawCount: 1 },
+  ])
+})
+
+it("separates a free-text name from the catalog key with the same spelling", async () => {
+  const cards = [buildCatalogCard("strength"), buildCard({ name: "Strength", cardKey: null })]
+  await insertReading(database, { cards })
+
+  expect((await loadAllTime()).mostDrawnCards).toHaveLength(2)
+})
+
+it("counts a card from a second deck, and its reading, for that deck", async () => {
+  const oracle = await insertDeck(database, ORACLE)
+  const cards = [buildCard(), { ...RIVER, deckId: oracle.id }]
+  await insertReading(database, { deckId: (await insertDeck(database)).id, cards })
+  await insertReading(database)
+
+  expect(await loadAllTime({ deckId: oracle.id, name: "Oracle" })).toMatchObject({
+    readingCount: 1,
+    mostDrawnCards: [{ name: "The River" }],
+    deckTallies: [{ name: "Oracle", drawCount: 1 }],
+  })
+})
+
+it("filters by the name of a deleted deck", async () => {
+  const deck = await insertDeck(database)
+  await insertPastReadings(database, [0, 1], { deckId: deck.id })
+  await insertReading(database)
+  await deleteDeck(database, deck, PREMIUM_SCOPE)
+
+  expect(await loadAllTime({ deckId: null, name: "Lantern Tarot" })).toMatchObject({
+    readingCount: 2,
+    drawCount: 2,
+  })
+})
+
+it.each([
+  [null, { recurrences: [], topCardExpectedCount: null }],
+  [40, { recurrences: [{ expectedCount: 0.1 }], topCardExpectedCount: 0.1 }],
+])("compares with chance only if the deck size is known: %s", async (cardCount, expected) => {
+  const deck = await insertDeck(database, { ...ORACLE, cardCount })
+  await insertPastReadings(database, [0, 1, 2, 3], { deckId: deck.id, cards: [RIVER] })
+
+  expect(await loadAllTime()).toMatchObject(expected)
+})
+
+it("sums the expected count over the groups that contain the card", async () => {
+  await insertReading(database, { deckId: (await insertDeck(database)).id })
+  await insertReading(database, { deckId: (await insertDeck(database, { cardCount: 22 })).id })
+
+  expect((await loadAllTime()).topCardExpectedCount).toBeCloseTo(0.058275, 6)
+})
+
+it("omits majors-only decks and free-text cards from the suit shares", async () => {
+  await insertReading(database, { cards: [buildCard(), buildCatalogCard("ace_of_cups"), RIVER] })
+  await insertReading(database, { deckId: (await insertDeck(database, { cardCount: 22 })).id })
+
+  expect((await loadAllTime()).suitShares.map(({ share }) => share)).toEqual([0.5, 0, 0.5, 0, 0])
+})

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native"
+
+import { insertDeck, insertReading } from "@test/database"
+import { enterCards, openNewReading, submitReading } from "@test/editor"
+import { buildCard } from "@test/factories"
+import {
+  createTestDevice,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+  type TestDevice,
+} from "@test/renderApp"
+import { buildCatalogCard, insertPastReadings } from "@test/statistics"
+
+let device: TestDevice
+
+beforeEach(async () => {
+  device = await createTestDevice()
+})
+
+async function renderStatistics(): Promise<void> {
+  await renderApp(device)
+  await openTab("Patterns")
+}
+
+it("replaces the empty state with charts once the third reading is saved", async () => {
+  await insertPastReadings(device.database, [1, 2, 31])
+  await renderStatistics()
+  await screen.findByText(/^One more reading/)
+
+  await openNewReading()
+  await enterCards("tower")
+  await submitReading(device)
+  await pressButton("Back")
+
+  expect(await screen.findByRole("button", { name: "The Tower, once" })).toBeOnTheScreen()
+})
+
+it("shows a significant card under “Keeps returning”, with its expected count", async () => {
+  const deck = await insertDeck(device.database)
+  await insertPastReadings(device.database, [0, 1, 2], { deckId: deck.id })
+
+  await renderStatistics()
+
+  expect(await screen.findByText("Keeps returning")).toBeOnTheScreen()
+  expect(
+    screen.getByText("3 times in 3 Rider-Waite cards. By chance you would see it less than once."),
+  ).toBeOnTheScreen()
+})
+
+it("gives counts and no claim for a deck of unknown size", async () => {
+  await insertPastReadings(device.database, [0, 1, 2], { deckNameText: "Borrowed" })
+
+  await renderStatistics()
+
+  expect(await screen.findByText(/^Drawn 3 times in 3 readings\./)).toBeOnTheScreen()
+  expect(screen.queryByText(/Keeps returning|By chance/)).toBeNull()
+})
+
+it("has a text alternative for each chart", async () => {
+  await insertPastReadings(device.database, [1, 1, 1], { deckNameText: "Borrowed" })
+  await insertReading(device.database, {
+    cards: [buildCatalogCard("ace_of_cups", { reversed: true })],
+  })
+
+  await renderStatistics()
+
+  expect(await screen.findByText("1 of 4 cards")).toBeOnTheScreen()
+  expect(
+    screen.getByLabelText("Cups, 25% of your tarot cards, 18% of a full deck"),
+  ).toBeOnTheScreen()
+  expect(screen.getByLabelText("Borrowed, 3 cards")).toBeOnTheScreen()
+  expect(screen.getByLabelText(/7.*, 3 readings; .*8.*, 1 reading$/)).toBeOnTheScreen()
+})
+
+it("opens the Paywall for a longer range on the free tier", async () => {
+  await renderStatistics()
+
+  await pressRadio("Year, with Premium")
+
+  expect(await screen.findByText("Keep every page awake")).toBeOnTheScreen()
+})
+
+it("includes older readings in a longer range on the premium tier", async () => {
+  device = await createTestDevice({ isPremium: true })
+  await insertPastReadings(device.database, [0, 40, 200])
+  await renderStatistics()
+
+  await pressRadio("Year")
+
+  expect(await screen.findByText("3 readings · 3 cards")).toBeOnTheScreen()
+})
+
+it("filters by deck", async () => {
+  await insertPastReadings(device.database, [0, 1, 2])
+  await insertReading(device.database, {
+    deckNameText: "Borrowed",
+    cards: [buildCard(), buildCard()],
+  })
+  await renderStatistics()
+
+  await pressButton("All decks")
+  await pressRadio(/Borrowed/)
+
+  expect(await screen.findByText("1 reading · 2 cards")).toBeOnTheScreen()
+})

@@ -1,0 +1,29 @@
+import type { CardKey } from "@/lib/cards/cardKeys"
+import { getCardName } from "@/lib/cards/cardNames"
+import type { Database } from "@/lib/database/createDatabase"
+import type { DrawnCard, Reading, ReadingContent } from "@/lib/readings/schema"
+import { putRecords } from "@/lib/records/storage"
+
+import { insertReading } from "./database"
+import { buildCard, subtractDaysFromNow } from "./factories"
+
+export function buildCatalogCard(cardKey: CardKey, overrides: Partial<DrawnCard> = {}): DrawnCard {
+  return buildCard({ cardKey, name: getCardName(cardKey, null, "en"), ...overrides })
+}
+
+/** Inserts one reading for each age, in days before NOW. */
+export async function insertPastReadings(
+  database: Database,
+  agesInDays: number[],
+  content: Partial<ReadingContent> = {},
+): Promise<void> {
+  for (const age of agesInDays) {
+    await insertReading(database, { ...content, occurredAt: subtractDaysFromNow(age) })
+  }
+}
+
+export async function insertConflictCopy(database: Database, source: Reading): Promise<Reading> {
+  const copy = { ...(await insertReading(database, source.content)), conflictSourceId: source.id }
+  await putRecords(database, [copy])
+  return copy
+}
