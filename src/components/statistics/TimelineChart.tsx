@@ -8,6 +8,9 @@ import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { ChartPanel } from "./ChartPanel"
 
+/** With more buckets, only the first and the last have a label. */
+const MAX_LABELLED_BUCKET_COUNT = 6
+
 type TimelineChartProps = { timeline: Timeline }
 
 export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProps) {
@@ -16,7 +19,10 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
   const peakBucket = buckets.reduce((peak, bucket) =>
     bucket.readingCount >= peak.readingCount ? bucket : peak,
   )
-  const edgeBuckets = buckets.filter((_, index) => index === 0 || index === buckets.length - 1)
+  const hasAllLabels = buckets.length <= MAX_LABELLED_BUCKET_COUNT
+  const labelledBuckets = buckets.filter(
+    (_, index) => hasAllLabels || index === 0 || index === buckets.length - 1,
+  )
   const nonEmptyBuckets = buckets.filter(bucket => bucket.readingCount > 0)
 
   function formatPeriod({ localDate }: DateCount): string {
@@ -54,9 +60,14 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
             </View>
           ))}
         </View>
-        <View className="flex-row justify-between gap-3">
-          {edgeBuckets.map(bucket => (
-            <Text key={bucket.localDate} variant="caption" tone="muted" className="shrink">
+        <View className="flex-row justify-between">
+          {labelledBuckets.map(bucket => (
+            <Text
+              key={bucket.localDate}
+              variant="caption"
+              tone="muted"
+              className={hasAllLabels ? "flex-1 text-center" : "shrink"}
+            >
               {formatPeriod(bucket)}
             </Text>
           ))}
