@@ -1,7 +1,10 @@
 /* global afterEach */
 require("react-native-gesture-handler/jestSetup")
 require("@shopify/flash-list/jestSetup")
-const { cleanup } = require("@testing-library/react-native/pure")
+const { cleanup, configure } = require("@testing-library/react-native/pure")
+
+// Rendering the whole app can exceed the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 15_000 })
 
 // The automatic cleanup first waits one macrotask, in which pending work renders outside act().
 afterEach(cleanup)
