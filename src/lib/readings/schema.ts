@@ -20,12 +20,21 @@ export const MAX_READING_PHOTO_COUNT = 6
 const MAX_INTERPRETATION_BYTE_COUNT = 200_000
 const MAX_UTC_OFFSET_MINUTES = 14 * 60
 
+/** Such `html` is within both limits, so it need not be parsed or encoded to be measured. */
+function isShortHtml(html: string): boolean {
+  return html.length <= MAX_INTERPRETATION_LENGTH
+}
+
 const interpretationSchema = z
   .string()
   .overwrite(html => sanitizeRichText(removeUnstorableCharacters(html)))
-  .refine(html => countVisibleCodePoints(html) <= MAX_INTERPRETATION_LENGTH, "tooLong")
   .refine(
-    html => new TextEncoder().encode(html).length <= MAX_INTERPRETATION_BYTE_COUNT,
+    html => isShortHtml(html) || countVisibleCodePoints(html) <= MAX_INTERPRETATION_LENGTH,
+    "tooLong",
+  )
+  .refine(
+    html =>
+      isShortHtml(html) || new TextEncoder().encode(html).length <= MAX_INTERPRETATION_BYTE_COUNT,
     "tooMuchFormatting",
   )
 
