@@ -44,6 +44,16 @@ async function openFile(app: AppDriver, t: TFunction, content: string | Buffer):
   await app.chooseFiles(app.page.getByRole("button", { name: t("importing.pickFile") }), filePath)
 }
 
+/** Drops the messages to the database's worker while a progress bar shows `percent`. */
+async function blockDatabaseAtProgress({ page }: AppDriver, percent: number): Promise<void> {
+  await page.evaluate(selector => {
+    const { postMessage } = Worker.prototype
+    Worker.prototype.postMessage = function (...parameters: unknown[]) {
+      if (!document.querySelector(selector)) Reflect.apply(postMessage, this, parameters)
+    }
+  }, `[aria-valuenow='${percent}']`)
+}
+
 test("the import's introduction", async ({ openApp, page, t }) => {
   const app = await openApp()
   await openImport(app, t)
@@ -123,17 +133,19 @@ test("a spreadsheet that was imported before", async ({ openApp, page, t }) => {
   await app.captureScreen("import-only-duplicates")
 })
 
+test("a spreadsheet being parsed", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await blockDatabaseAtProgress(app, 0)
+  await openFile(app, t, LOG)
+
+  await expect(page.getByText(t("importing.loading"))).toBeVisible()
+  await app.captureScreen("import-loading")
+})
+
 test("an import in progress", async ({ openApp, page, t }) => {
   const app = await openApp()
   await openFile(app, t, `Date,Cards\n${"2024-01-14,sun + 6oC + world\n".repeat(1500)}`)
-  // Stalls the database's worker once the first batch is stored, so that the screen holds still.
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype
-    Worker.prototype.postMessage = function (...parameters: unknown[]) {
-      if (!document.querySelector("[aria-valuenow='33']"))
-        Reflect.apply(postMessage, this, parameters)
-    }
-  })
+  await blockDatabaseAtProgress(app, 33)
   await page.getByRole("button", { name: t("importing.submit", { count: 1500 }) }).click()
 
   await expect(page.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "33")

@@ -42,6 +42,15 @@ export function hasCatalogCards(values: string[]): boolean {
   })
 }
 
+/** True for a count that restarts with each reading: 1, 2, 3, 1, 2. */
+export function hasRestartingCount(values: string[]): boolean {
+  const numbers = values.map(Number)
+  const isCount = numbers.every(
+    (number, index) => number === 1 || number - 1 === numbers[index - 1],
+  )
+  return isCount && numbers.includes(2) && numbers.lastIndexOf(1) > numbers.indexOf(2)
+}
+
 export function hasProse(values: string[]): boolean {
   return isMajority(values, value => getFirstEntry(value).split(" ").length > MAX_NAME_WORD_COUNT)
 }

@@ -7,6 +7,9 @@ import { parseBoolean } from "../parseBoolean"
 import type { ColumnMapping, MappedColumn } from "../schema"
 import type { Table } from "../table/readTable"
 
+/** About half of all cards are upright. Far fewer marks mean that the column was rarely filled in. */
+const MIN_CHECKED_RATIO = 0.25
+
 export type ColumnDescriptor = MappedColumn & {
   /** The header, where that says more than the field does: "Past", "Mood". */
   label: string | null
@@ -41,5 +44,5 @@ function getLabel({ header, field }: MappedColumn, columns: ColumnMapping): stri
 /** A checkbox is exported as a yes or as an empty cell. */
 function isCheckboxColumn({ index }: MappedColumn, { rows }: Table): boolean {
   const values = rows.flatMap(({ cells }) => cells[index] || [])
-  return values.length > 0 && values.every(parseBoolean)
+  return values.length >= rows.length * MIN_CHECKED_RATIO && values.every(parseBoolean)
 }

@@ -61,6 +61,7 @@ const POSITION_HEADER =
   /^(past|present|future|clarifier|vergangenheit|gegenwart|zukunft|pasado|presente|futuro|passe|futur|avenir)$/
 const ORIENTATION_HEADER =
   /\b(position|posicion|direction|richtung|lage|sentido|u r|r u|up down)\b|^$/
+const CARD_ORDER_HEADER = /\b(card|karte|cart[ae]|order|reihenfolge|orden|ordre)\b/
 const TIMESTAMP_HEADER =
   /\b(timestamp|created|added|edited|modified|updated|zeitstempel|erstellt|marca temporal|creacion|horodateur|creation)\b/
 
@@ -88,6 +89,10 @@ export function isPositionHeader(header: string): boolean {
 /** True for a header under which "R" and "up" are orientations. Under "Mood" they are not. */
 export function isOrientationHeader(header: string): boolean {
   return ORIENTATION_HEADER.test(normalizeHeader(header))
+}
+
+export function isCardOrderHeader(header: string): boolean {
+  return CARD_ORDER_HEADER.test(normalizeHeader(header))
 }
 
 /** True for the time at which a form or database stored the row, which may be long after the reading. */

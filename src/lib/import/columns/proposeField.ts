@@ -1,8 +1,16 @@
 import { isOrientationMark, parseOrientation } from "@/lib/cards/orientation"
 
-import { hasCatalogCards, hasDates, hasProse, hasTimes, isMajority } from "./columnContent"
+import {
+  hasCatalogCards,
+  hasDates,
+  hasProse,
+  hasRestartingCount,
+  hasTimes,
+  isMajority,
+} from "./columnContent"
 import {
   findHeaderField,
+  isCardOrderHeader,
   isDescriptiveHeader,
   isOrientationHeader,
   isPositionHeader,
@@ -13,6 +21,7 @@ import type { ColumnField } from "../schema"
 /** The field that `header` names, unless the sampled `values` contradict it. */
 export function proposeField(header: string, values: string[]): ColumnField {
   if (hasOrientations(header, values)) return "reversed"
+  if (isCardOrderHeader(header) && hasRestartingCount(values)) return "position"
 
   const headerField = findHeaderField(header)
   switch (headerField) {

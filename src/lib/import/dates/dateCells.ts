@@ -1,5 +1,6 @@
 import { findMonthName } from "./dateWords"
 import type { ColumnField, ColumnMapping } from "../schema"
+import { cleanCell } from "../table/cleanCell"
 import type { Table } from "../table/readTable"
 
 /** Each row's date as text, from the date column or else from the day and month columns. */
@@ -21,7 +22,7 @@ export function listYearCells(table: Table, columns: ColumnMapping): string[] {
 /** One cell for each row, or none if no column has `field`. */
 export function listCells({ rows }: Table, columns: ColumnMapping, field: ColumnField): string[] {
   const column = columns.find(candidate => candidate.field === field)
-  return column ? rows.map(({ cells }) => cells[column.index] ?? "") : []
+  return column ? rows.map(({ cells }) => cleanCell(cells[column.index] ?? "", field)) : []
 }
 
 /** A month or a year is often written only in the row where it changes. */

@@ -150,6 +150,7 @@ describe("two-digit years", () => {
 
 it.each([
   "Day,Month,Year,Card\n3,2,2024,Sun\n4,2,24,Moon",
+  "Day,Month,Year,Card\n3.0,2.0,2024.0,Sun\n4.0,2.0,2024.0,Moon",
   "Jahr;Monat;Tag;Karte\n2024;Februar;3;Sonne\n;;4;Mond",
   "Month,Day,Card\nFeb 2024,3rd,Sun\n,4th,Moon",
   "Year,Date,Card\n2024,3 Feb,Sun\n2024,4 Feb,Moon",

@@ -1,9 +1,9 @@
-import { cleanCell } from "./cleanCell"
 import { describeColumns, type ColumnDescriptor } from "../columns/describeColumns"
 import { parseDateCell } from "../dates/parseDateCell"
 import { parseTimeCell } from "../dates/splitTime"
 import { unescapeFormula } from "../formulaEscaping"
 import type { ColumnField, ColumnMapping } from "../schema"
+import { cleanCell } from "../table/cleanCell"
 import type { Table } from "../table/readTable"
 
 export type FieldCell = { value: string; column: ColumnDescriptor }

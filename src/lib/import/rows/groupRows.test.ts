@@ -27,6 +27,14 @@ it.each([
   expect(parseRows(FIRST_ROW, row).readings).toHaveLength(2)
 })
 
+it("takes a card number that restarts at 1 as the position", () => {
+  const { readings } = parseReadingsCsv(
+    "Date,Card #,Card\n2024-05-14,1,sun\n2024-05-14,2,moon\n2024-05-15,1,star",
+  )
+
+  expect(readings.map(({ cards }) => cards.length)).toEqual([2, 1])
+})
+
 it("keeps text that every row repeats once", () => {
   expect(parseRows(`${FIRST_ROW},Rain`, ",,Go,moon,Rain").readings[0]?.notes).toBe("Rain")
 })

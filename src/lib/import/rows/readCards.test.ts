@@ -68,6 +68,12 @@ it.each([
   expect(readings[1]?.cards).toMatchObject([{ reversed: expected }])
 })
 
+it("reverses no card for an Upright column that is rarely filled in", () => {
+  const { readings } = parseRow("Card,Upright", `sun,yes${"\n2024-05-15,moon,".repeat(9)}`)
+
+  expect(readings[1]?.cards).toMatchObject([{ reversed: false }])
+})
+
 it("leaves the card of an oracle column as free text", () => {
   expect(parseRow("Tarot card,Oracle card", "Strength,Strength").readings).toMatchObject([
     { cards: [{ cardKey: "strength" }, { cardKey: null }] },

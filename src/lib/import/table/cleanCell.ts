@@ -6,7 +6,7 @@ const PLACEHOLDER = /^(?:[-–—]+|#?n\/a|#[a-z/0]+[!?]|na|nan|null|none|\\n)$/
 const FORMATTED_NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i
 /** Notion exports a linked page as its title, followed by its address in brackets. */
 const NOTION_LINKS = / \((?:https:[^\s()]+|[^\s()]+\.(?:md|csv))\)/g
-const NUMERIC_FIELDS: ColumnField[] = ["rank", "reversed", "upright"]
+const NUMERIC_FIELDS: ColumnField[] = ["day", "month", "year", "rank", "reversed", "upright"]
 const FREE_TEXT_FIELDS: ColumnField[] = ["question", "interpretation", "notes", "outcome"]
 
 /** Removes what the exporting program added to a cell. Free text is returned unchanged. */
