@@ -10,6 +10,10 @@ const services = createPhoneServices({
     apple: process.env.EXPO_PUBLIC_APPLE_CLIENT_ID,
     google: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID,
   },
+  legalUrls: {
+    terms: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  },
 })
 
 registerRootComponent(() => createElement(App, { services }))

@@ -1,10 +1,15 @@
-import type { Services } from "@/lib/services"
+import type { LegalUrls, Services } from "@/lib/services"
 
 import { createDevServices, type DevServices } from "./controls/createDevServices"
 import { loadDevSettings } from "./controls/devSettings"
 import { runStartupActions } from "./controls/runDevAction"
 
 const SERVER_PORT = 8000
+
+export const DEV_LEGAL_URLS: LegalUrls = {
+  terms: "https://example.com/terms",
+  privacy: "https://example.com/privacy",
+}
 
 export type DevEnvironment = {
   services: DevServices

@@ -8,12 +8,16 @@ import { DATABASE_NAME } from "@/platform/sqliteConnection"
 
 import { registerDevMenu } from "./controls/registerDevMenu"
 import { DevApp } from "./DevApp"
-import { getDevApiUrl, startDevEnvironment } from "./devEnvironment"
+import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "./devEnvironment"
 
 const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? "localhost"}`)
 
 const environmentPromise = startDevEnvironment(
-  createPhoneServices({ apiUrl: getDevApiUrl(metroUrl.hostname), oauthClientIds: {} }),
+  createPhoneServices({
+    apiUrl: getDevApiUrl(metroUrl.hostname),
+    oauthClientIds: {},
+    legalUrls: DEV_LEGAL_URLS,
+  }),
   () => deleteDatabaseAsync(DATABASE_NAME),
 )
 

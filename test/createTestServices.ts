@@ -26,6 +26,7 @@ export function createTestServices({ apiUrl = null }: { apiUrl?: string | null }
 
   const services = {
     apiUrl,
+    legalUrls: { terms: "https://example.com/terms", privacy: "https://example.com/privacy" },
     openSqlConnection: sqlStorage.openConnection,
     keyValueStorage: createMemoryKeyValueStorage(),
     secureStorage: createMemoryKeyValueStorage(),

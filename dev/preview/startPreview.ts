@@ -2,7 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { connectivity } from "@/platform/connectivity"
 import { systemClock } from "@/platform/systemClock"
-import { getDevApiUrl, startDevEnvironment, type DevEnvironment } from "@dev/devEnvironment"
+import {
+  DEV_LEGAL_URLS,
+  getDevApiUrl,
+  startDevEnvironment,
+  type DevEnvironment,
+} from "@dev/devEnvironment"
 import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
 import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
 
@@ -19,6 +24,7 @@ export async function startPreview(): Promise<DevEnvironment> {
   const reminders = createFakeReminderService()
   const browserServices = {
     apiUrl: getDevApiUrl(window.location.hostname),
+    legalUrls: DEV_LEGAL_URLS,
     openSqlConnection: sqliteWorker.openConnection,
     keyValueStorage: AsyncStorage,
     secureStorage: AsyncStorage,

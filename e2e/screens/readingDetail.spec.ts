@@ -50,7 +50,7 @@ test("a reading without cards, its deletion and its dormancy", async ({ openApp,
 
   await app.runAction("toggleDatabaseWriteFailure")
   await page.getByRole("button", { name: t("reading.deletion.confirm") }).click()
-  await expect(page.getByText(t("startup.writeFailed"))).toBeVisible()
+  await expect(page.getByText(t("common.actionFailed"))).toBeVisible()
   await app.captureScreen("reading-delete-failed")
 
   await page.getByRole("button", { name: t("common.cancel") }).click()

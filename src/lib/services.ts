@@ -126,10 +126,14 @@ export type DateTimePickerProps = {
   onCancel: () => void
 }
 
+/** A document whose URL is missing or empty has no link. */
+export type LegalUrls = { terms?: string; privacy?: string }
+
 /** Everything that the app needs from the device. An entry point builds it and passes it to App. */
 export type Services = {
   /** Null in a build that has no server. */
   apiUrl: string | null
+  legalUrls: LegalUrls
   openSqlConnection: () => Promise<SqlConnection>
   keyValueStorage: KeyValueStorage
   secureStorage: KeyValueStorage

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { Linking, Platform } from "react-native"
 
-import type { Services } from "@/lib/services"
+import type { LegalUrls, Services } from "@/lib/services"
 
 import { AndroidDateTimePicker } from "./AndroidDateTimePicker"
 import { billingService } from "./billingService"
@@ -19,7 +19,11 @@ import { secureStorage } from "./secureStorage"
 import { openSqliteConnection } from "./sqliteConnection"
 import { systemClock } from "./systemClock"
 
-type PhoneConfig = { apiUrl: string | undefined; oauthClientIds: OAuthClientIds }
+type PhoneConfig = {
+  apiUrl: string | undefined
+  oauthClientIds: OAuthClientIds
+  legalUrls: LegalUrls
+}
 
 export function createPhoneServices(config: PhoneConfig): Services {
   const apiUrl = config.apiUrl ? config.apiUrl.replace(/\/+$/, "") : null
@@ -27,6 +31,7 @@ export function createPhoneServices(config: PhoneConfig): Services {
 
   return {
     apiUrl,
+    legalUrls: config.legalUrls,
     openSqlConnection: openSqliteConnection,
     keyValueStorage: AsyncStorage,
     secureStorage,

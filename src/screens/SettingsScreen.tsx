@@ -1,12 +1,14 @@
 import Constants from "expo-constants"
 import Download from "lucide-react-native/icons/download"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { AccountRow } from "@/components/account/AccountRow"
 import { AppLockRow } from "@/components/appLock/AppLockRow"
 import { AppearanceRow } from "@/components/settings/AppearanceRow"
 import { EraseJournalSection } from "@/components/settings/EraseJournalSection"
 import { LanguageRow } from "@/components/settings/LanguageRow"
+import { LegalLinks } from "@/components/settings/LegalLinks"
 import { ProfileSummary } from "@/components/settings/ProfileSummary"
 import { ReminderSection } from "@/components/settings/ReminderSection"
 import { SubscriptionRows } from "@/components/settings/SubscriptionRows"
@@ -41,9 +43,12 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
         />
       </ListSection>
       {isGuest && <EraseJournalSection />}
-      <Text variant="caption" tone="muted" className="pt-2 text-center">
-        {t("settings.version", { version: Constants.expoConfig?.version })}
-      </Text>
+      <View>
+        <LegalLinks />
+        <Text variant="caption" tone="muted" className="text-center">
+          {t("settings.version", { version: Constants.expoConfig?.version })}
+        </Text>
+      </View>
     </ScrollScreen>
   )
 }

@@ -51,7 +51,7 @@ export function DeleteRecordDialog({ record, onClose, onDeleted }: DeleteRecordD
       onConfirm={deleteBaseRecord}
       onClose={onClose}
     >
-      {isError && <Notice variant="danger" body={t("startup.writeFailed")} />}
+      {isError && <Notice variant="danger" body={t("common.actionFailed")} />}
     </ConfirmDialog>
   )
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { LegalLinks } from "@/components/settings/LegalLinks"
 import { Button } from "@/components/ui/Button"
 import { Notice } from "@/components/ui/Notice"
 import { Text } from "@/components/ui/Text"
@@ -56,6 +57,7 @@ export function CheckoutForm({ products, selectedProduct, onSelectPlan }: Checko
           isDisabled={pendingType === "purchase"}
           onPress={() => checkout.mutate({ type: "restore" })}
         />
+        <LegalLinks />
       </View>
     </View>
   )

@@ -11,6 +11,7 @@ export const billing: Translations["billing"] = {
     yearly: "Jährlich",
   },
   paywall: {
+    productName: "Duskleaf Premium",
     title: "Halte jede Seite wach",
     benefits: {
       unlimited: "Legungen und Decks ohne Limit",

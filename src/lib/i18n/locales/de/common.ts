@@ -27,4 +27,5 @@ export const common: Translations["common"] = {
   errorTitle: "Das hat nicht geklappt",
   errorBody: "Dein Tagebuch ist sicher. Bitte versuche es noch einmal.",
   reversedCard: "{{name}}, umgekehrt",
+  actionFailed: "Das hat nicht geklappt. Bitte versuch es noch einmal.",
 }

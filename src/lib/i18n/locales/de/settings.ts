@@ -19,6 +19,7 @@ export const settings: Translations["settings"] = {
   systemLanguage: "System",
   dataTransfer: "Export und Import",
   version: "Duskleaf {{version}}",
+  legal: { terms: "Nutzungsbedingungen", privacy: "Datenschutz" },
   saveFailed: "Die Änderung wurde nicht gespeichert. Versuch es bitte noch einmal.",
   erase: {
     label: "Mein Tagebuch löschen",

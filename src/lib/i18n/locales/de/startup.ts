@@ -9,5 +9,4 @@ export const startup: Translations["startup"] = {
     title: "Etwas ist schiefgegangen",
     body: "Alles, was du gespeichert hast, ist noch da.",
   },
-  writeFailed: "Das hat nicht geklappt. Bitte versuche es erneut.",
 }

@@ -9,6 +9,7 @@ export const billing = {
     yearly: "Yearly",
   },
   paywall: {
+    productName: "Duskleaf Premium",
     title: "Keep every page awake",
     benefits: {
       unlimited: "Unlimited readings and decks",

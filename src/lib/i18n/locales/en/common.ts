@@ -25,4 +25,5 @@ export const common = {
   errorTitle: "That didn’t work",
   errorBody: "Your journal is safe. Please try again.",
   reversedCard: "{{name}}, reversed",
+  actionFailed: "That didn’t work. Please try again.",
 }

@@ -17,6 +17,7 @@ export const settings = {
   systemLanguage: "System",
   dataTransfer: "Export and import",
   version: "Duskleaf {{version}}",
+  legal: { terms: "Terms of use", privacy: "Privacy policy" },
   saveFailed: "That change wasn’t saved. Please try again.",
   erase: {
     label: "Erase my journal",

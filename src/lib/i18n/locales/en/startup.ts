@@ -4,5 +4,4 @@ export const startup = {
     body: "Nothing has been deleted. Check that your phone has some free space, then try again.",
   },
   crashed: { title: "Something went wrong", body: "Everything you saved is still here." },
-  writeFailed: "That didn’t work. Please try again.",
 }

@@ -11,6 +11,7 @@ export const billing: Translations["billing"] = {
     yearly: "Anual",
   },
   paywall: {
+    productName: "Duskleaf Premium",
     title: "Mantén despierta cada página",
     benefits: {
       unlimited: "Lecturas y barajas sin límite",

@@ -27,4 +27,5 @@ export const common: Translations["common"] = {
   errorTitle: "Algo no ha salido bien",
   errorBody: "Tu diario está a salvo. Inténtalo de nuevo.",
   reversedCard: "{{name}}, invertida",
+  actionFailed: "No ha funcionado. Inténtalo de nuevo.",
 }

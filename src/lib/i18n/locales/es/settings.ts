@@ -19,6 +19,7 @@ export const settings: Translations["settings"] = {
   systemLanguage: "Sistema",
   dataTransfer: "Exportar e importar",
   version: "Duskleaf {{version}}",
+  legal: { terms: "Condiciones de uso", privacy: "Privacidad" },
   saveFailed: "El cambio no se ha guardado. Inténtalo de nuevo.",
   erase: {
     label: "Borrar mi diario",

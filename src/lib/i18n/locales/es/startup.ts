@@ -6,5 +6,4 @@ export const startup: Translations["startup"] = {
     body: "No se ha borrado nada. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.",
   },
   crashed: { title: "Algo ha salido mal", body: "Todo lo que guardaste sigue aquí." },
-  writeFailed: "No ha funcionado. Vuelve a intentarlo.",
 }

@@ -11,6 +11,7 @@ export const billing: Translations["billing"] = {
     yearly: "Annuel",
   },
   paywall: {
+    productName: "Duskleaf Premium",
     title: "Garde chaque page en éveil",
     benefits: {
       unlimited: "Tirages et jeux illimités",

@@ -27,4 +27,5 @@ export const common: Translations["common"] = {
   errorTitle: "Cela n’a pas fonctionné",
   errorBody: "Ton journal est intact. Essaie encore une fois.",
   reversedCard: "{{name}}, renversée",
+  actionFailed: "Cela n’a pas fonctionné. Réessaie.",
 }

@@ -19,6 +19,7 @@ export const settings: Translations["settings"] = {
   systemLanguage: "Système",
   dataTransfer: "Exporter et importer",
   version: "Duskleaf {{version}}",
+  legal: { terms: "Conditions d’utilisation", privacy: "Confidentialité" },
   saveFailed: "La modification n’a pas été enregistrée. Réessaie.",
   erase: {
     label: "Effacer mon journal",

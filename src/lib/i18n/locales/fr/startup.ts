@@ -9,5 +9,4 @@ export const startup: Translations["startup"] = {
     title: "Un problème est survenu",
     body: "Tout ce que tu as enregistré est toujours là.",
   },
-  writeFailed: "Cela n’a pas fonctionné. Réessaie.",
 }
