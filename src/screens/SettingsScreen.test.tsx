@@ -1,7 +1,9 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 import { Linking, Platform } from "react-native"
 
 import { listDecks } from "@/lib/decks/storage"
+import { findProfile } from "@/lib/profile/storage"
+import { isProfileEdited, updateProfile } from "@/lib/profile/store"
 import { insertDeck, insertReading } from "@test/database"
 import { GUEST_SCOPE } from "@test/factories"
 import {
@@ -86,6 +88,23 @@ describe("preferences", () => {
 
     expect(await screen.findByRole("heading", { name: expected })).toBeOnTheScreen()
   })
+
+  it.each([true, false])(
+    "stores the language in a profile whose edited state is %s",
+    async isEdited => {
+      const device = await createTestDevice()
+      await openSettings(device)
+      if (isEdited) await act(() => updateProfile(device.services, { penName: "Wren" }))
+
+      await pressButton("Language, System")
+      await pressRadio("Deutsch")
+      await screen.findByRole("heading", { name: "Einstellungen" })
+
+      const profile = await findProfile(device.services.keyValueStorage, "guest")
+      expect(profile?.content.locale).toBe("de")
+      expect(isProfileEdited()).toBe(isEdited)
+    },
+  )
 
   it("reports a failed write and keeps the previous value", async () => {
     const device = await createTestDevice()

@@ -1,7 +1,9 @@
+import { useLocales } from "expo-localization"
 import Languages from "lucide-react-native/icons/languages"
 import { useTranslation } from "react-i18next"
 
-import { LANGUAGES, type Language } from "@/lib/i18n/languages"
+import { LANGUAGES, resolveLanguage, type Language } from "@/lib/i18n/languages"
+import { useUpdateProfileLocale } from "@/lib/profile/queries"
 import { useUpdateSettings } from "@/lib/settings/queries"
 import { useSettingsStore } from "@/lib/settings/store"
 
@@ -20,6 +22,16 @@ export function LanguageRow() {
   const { t } = useTranslation()
   const selectedLanguage = useSettingsStore(settings => settings.language)
   const { mutate: updateSettings } = useUpdateSettings()
+  const { mutate: updateProfileLocale } = useUpdateProfileLocale()
+  const deviceLocales = useLocales()
+
+  // Only a selection writes the profile. An effect on the active language would make two devices
+  // of one account overwrite each other's locale.
+  function selectLanguage(language: Language | "system") {
+    const locale = resolveLanguage(language, deviceLocales)
+    const saveLocale = () => updateProfileLocale(locale, { onError: showSaveError })
+    updateSettings({ language }, { onSuccess: saveLocale, onError: showSaveError })
+  }
 
   return (
     <SelectRow
@@ -30,7 +42,7 @@ export function LanguageRow() {
         ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
       ]}
       value={selectedLanguage}
-      onChange={language => updateSettings({ language }, { onError: showSaveError })}
+      onChange={selectLanguage}
     />
   )
 }

@@ -4,12 +4,20 @@ import { JOURNAL_KEY } from "@/lib/journal/queries"
 import { useServices } from "@/lib/services"
 
 import type { ProfileContent } from "./schema"
-import { updateProfile } from "./store"
+import { updateProfile, updateProfileLocale } from "./store"
 
 export function useUpdateProfile(): UseMutationResult<void, Error, Partial<ProfileContent>> {
   const services = useServices()
   return useMutation({
     mutationKey: JOURNAL_KEY,
     mutationFn: changes => updateProfile(services, changes),
+  })
+}
+
+export function useUpdateProfileLocale(): UseMutationResult<void, Error, string> {
+  const services = useServices()
+  return useMutation({
+    mutationKey: JOURNAL_KEY,
+    mutationFn: locale => updateProfileLocale(services, locale),
   })
 }

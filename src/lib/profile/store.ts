@@ -44,6 +44,19 @@ export function updateProfile(
   })
 }
 
+/** An unedited profile keeps its version, so that `isProfileEdited` stays false. */
+export function updateProfileLocale(services: ProfileServices, locale: string): Promise<void> {
+  if (isProfileEdited()) return updateProfile(services, { locale })
+
+  const { ownerId } = useProfileStore.getState()
+  return runWithProfileLock(async () => {
+    const baseProfile = await findOrCreateProfile(services, ownerId)
+    const profile = { ...baseProfile, content: { ...baseProfile.content, locale } }
+    await putProfile(services.keyValueStorage, profile)
+    useProfileStore.setState({ profile })
+  })
+}
+
 /** An account uses the guest's profile until its first complete pull has supplied its own. */
 async function findOrCreateProfile(
   { keyValueStorage, clock }: ProfileServices,

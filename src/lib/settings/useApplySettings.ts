@@ -3,7 +3,7 @@ import { useLayoutEffect } from "react"
 import { Uniwind } from "uniwind"
 
 import { i18n } from "@/lib/i18n/i18n"
-import { DEFAULT_LANGUAGE, isLanguage } from "@/lib/i18n/languages"
+import { resolveLanguage } from "@/lib/i18n/languages"
 
 import { useSettingsStore } from "./store"
 
@@ -11,8 +11,7 @@ import { useSettingsStore } from "./store"
 export function useApplySettings(): void {
   const appearance = useSettingsStore(settings => settings.appearance)
   const languageSetting = useSettingsStore(settings => settings.language)
-  const deviceLanguages = useLocales().map(locale => locale.languageCode)
-  const language = [languageSetting, ...deviceLanguages].find(isLanguage) ?? DEFAULT_LANGUAGE
+  const language = resolveLanguage(languageSetting, useLocales())
 
   useLayoutEffect(() => {
     Uniwind.setTheme(appearance)
