@@ -129,7 +129,7 @@ describe("filters", () => {
   })
 
   it("filters by a free-text deck name", async () => {
-    await selectFilter("All decks", "Borrowed")
+    await selectFilter("All decks", "Borrowed, Not in your collection")
 
     await waitUntilAbsent("Stay or go?")
     expect(screen.getByText("Why now?")).toBeOnTheScreen()

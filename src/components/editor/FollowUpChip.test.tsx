@@ -10,8 +10,8 @@ async function renderFollowUpOptions(): Promise<TestDevice> {
 }
 
 it.each([
-  ["In a week", "2027-01-15"],
-  ["In four weeks", "2027-02-05"],
+  ["In a week, Friday, January 15", "2027-01-15"],
+  ["In four weeks, Friday, February 5", "2027-02-05"],
 ])("stores “%s” as %s", async (optionName, expectedDate) => {
   const device = await renderFollowUpOptions()
 
@@ -31,7 +31,7 @@ it("stores a picked day", async () => {
 
 it("removes the follow-up date", async () => {
   const device = await renderFollowUpOptions()
-  await pressRadio("In a week")
+  await pressRadio("In a week, Friday, January 15")
 
   await pressButton(/^Look back: /)
   await pressRadio("Don’t look back")

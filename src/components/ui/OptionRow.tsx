@@ -19,9 +19,8 @@ export function OptionRow({ label, description, icon, isSelected, onPress }: Opt
   return (
     <Pressable
       role="radio"
-      aria-label={label}
+      aria-label={[label, description].filter(Boolean).join(", ")}
       aria-checked={isSelected}
-      accessibilityHint={description}
       onPress={() => onPress()}
       className={mergeClassNames(
         "min-h-13 flex-row items-center gap-3 rounded-control px-3 py-2.5 active:opacity-60",

@@ -26,7 +26,7 @@ it("reschedules when the pace changes", async () => {
   const { reminders } = await openSettingsWithRemindersOn()
 
   await pressButton("Pace, Weekly")
-  await pressRadio("Daily")
+  await pressRadio("Daily, Every day")
 
   await screen.findByRole("button", { name: "Pace, Daily" })
   expect(reminders.getScheduledReminders()).toEqual([{ pace: "daily", time: "08:00" }])
@@ -85,7 +85,7 @@ it("reports a failure to schedule", async () => {
   jest.mocked(reminders.schedule).mockRejectedValue(new Error("Scheduling failed"))
 
   await pressButton("Pace, Weekly")
-  await pressRadio("Daily")
+  await pressRadio("Daily, Every day")
 
   expect(await screen.findByText(/Your reminders couldn’t be updated/)).toBeOnTheScreen()
 })
