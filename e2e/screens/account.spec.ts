@@ -128,7 +128,7 @@ test("first sync, refusals and deletion", async ({ openApp, page, t, server, acc
 
 test("a refused conflict copy", async ({ openApp, page, t, account }) => {
   const app = await openApp({ journal: "edgeCases" })
-  await page.getByRole("button", { name: t("journal.conflictCopy") }).click()
+  await page.getByRole("button", { name: t("sync.conflict.title") }).click()
   await account.getButton(t("sync.conflict.openOther")).waitFor()
   await app.captureScreen("reading-conflict-copy")
 })

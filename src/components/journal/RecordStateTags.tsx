@@ -17,8 +17,8 @@ export function RecordStateTags({ record }: RecordStateTagsProps) {
 
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
-      {isConflictCopy(record) && <Tag icon={Copy} label={t("journal.conflictCopy")} />}
-      {hasSyncFailed && <Tag icon={CloudAlert} tone="danger" label={t("journal.syncFailed")} />}
+      {isConflictCopy(record) && <Tag icon={Copy} label={t("sync.conflict.title")} />}
+      {hasSyncFailed && <Tag icon={CloudAlert} tone="danger" label={t("sync.refusal.title")} />}
     </View>
   )
 }

@@ -32,7 +32,7 @@ export function ConflictNotice({ record, onDelete, onKeep }: ConflictNoticeProps
   function keepCopy(): void {
     keepConflictCopy(record, {
       onSuccess: () => showToast(t("sync.conflict.kept")),
-      onError: () => showToast(t("sync.writeFailed"), "error"),
+      onError: () => showToast(t("common.actionFailed"), "error"),
     })
   }
 

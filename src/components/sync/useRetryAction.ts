@@ -11,6 +11,6 @@ export function useRetryAction(ownerId: string): Action {
   return {
     label: t("common.retry"),
     onPress: () =>
-      retryRefusals(ownerId, { onError: () => showToast(t("sync.writeFailed"), "error") }),
+      retryRefusals(ownerId, { onError: () => showToast(t("common.actionFailed"), "error") }),
   }
 }

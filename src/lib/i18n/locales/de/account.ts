@@ -46,17 +46,17 @@ export const account: Translations["account"] = {
     expiredCode: "Dieser Code ist abgelaufen. Lass dir einen neuen senden.",
     tooManyAttempts: "Das waren zu viele Versuche für einen Code. Lass dir einen neuen senden.",
     mailUnavailable:
-      "Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuche es gleich noch einmal.",
+      "Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuch es gleich noch einmal.",
     providerFailed:
-      "Die Anmeldung hat nicht geklappt. Versuche es noch einmal oder nutze deine E-Mail-Adresse.",
-    offline: "Gerade gibt es keine Verbindung. Prüfe dein Netz und versuche es noch einmal.",
-    unknown: "Das hat nicht geklappt. Bitte versuche es gleich noch einmal.",
+      "Die Anmeldung hat nicht geklappt. Versuch es noch einmal oder nutze deine E-Mail-Adresse.",
+    offline: "Gerade gibt es keine Verbindung. Prüfe deinen Empfang und versuch es noch einmal.",
+    unknown: "Das hat nicht geklappt. Bitte versuch es gleich noch einmal.",
   },
   rateLimited: {
-    minutes_one: "Das waren viele Codes. Bitte versuche es in einer Minute wieder.",
-    minutes_other: "Das waren viele Codes. Bitte versuche es in {{count}} Minuten wieder.",
-    hours_one: "Das waren viele Codes. Bitte versuche es in einer Stunde wieder.",
-    hours_other: "Das waren viele Codes. Bitte versuche es in {{count}} Stunden wieder.",
+    minutes_one: "Das waren viele Codes. Bitte versuch es in einer Minute wieder.",
+    minutes_other: "Das waren viele Codes. Bitte versuch es in {{count}} Minuten wieder.",
+    hours_one: "Das waren viele Codes. Bitte versuch es in einer Stunde wieder.",
+    hours_other: "Das waren viele Codes. Bitte versuch es in {{count}} Stunden wieder.",
   },
   counts: {
     separator: " und ",

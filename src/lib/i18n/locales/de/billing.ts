@@ -3,7 +3,7 @@ import type { Translations } from "../en"
 export const billing: Translations["billing"] = {
   quota: {
     unused: "Noch {{remainingCount}} von {{limit}} Legungen",
-    renewing: "Noch {{remainingCount}} von {{limit}} Legungen, mehr ab {{date}}",
+    renewing: "Noch {{remainingCount}} von {{limit}}, mehr ab {{date}}",
     hint: "Zeigt, was Premium bietet",
   },
   plans: {
@@ -12,7 +12,7 @@ export const billing: Translations["billing"] = {
   },
   paywall: {
     productName: "Duskleaf Premium",
-    title: "Halte jede Seite wach",
+    title: "Jede Seite bleibt wach",
     benefits: {
       unlimited: "Legungen und Decks ohne Limit",
       history: "Dein Tagebuch von Anfang an",

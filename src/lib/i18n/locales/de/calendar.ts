@@ -12,7 +12,7 @@ export const calendar: Translations["calendar"] = {
   chooseMonth: "Zu einem Monat springen",
   readingCount_one: "{{count}} Legung",
   readingCount_other: "{{count}} Legungen",
-  emptyDay: "Keine Legungen an diesem Tag.",
+  emptyDay: "Keine Legung an diesem Tag.",
   futureDay: "Dieser Tag liegt noch vor dir.",
   newReading: "Neue Legung an diesem Tag",
   locked: {

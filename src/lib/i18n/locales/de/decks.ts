@@ -4,7 +4,7 @@ export const decks: Translations["decks"] = {
   title: "Decks",
   add: "Deck hinzufügen",
   statuses: {
-    owned: "Im Besitz",
+    owned: "Meine Decks",
     wished: "Wunschliste",
   },
   kinds: {
@@ -19,7 +19,7 @@ export const decks: Translations["decks"] = {
     },
     wished: {
       title: "Hat es dir ein Deck angetan?",
-      body: "Merke es dir hier, bis es zu dir findet.",
+      body: "Merk es dir hier, bis es den Weg zu dir findet.",
       action: "Auf die Wunschliste setzen",
     },
   },

@@ -5,7 +5,7 @@ export const editor: Translations["editor"] = {
     restored: "Dein angefangener Eintrag ist wieder da.",
     errors: {
       saveFailed:
-        "Das ließ sich nicht speichern. Alles, was du geschrieben hast, ist noch da. Versuch es bitte noch einmal.",
+        "Das ließ sich nicht speichern. Alles, was du geschrieben hast, ist noch da. Bitte versuch es noch einmal.",
       writeFailed:
         "Deine Änderungen werden beim Schreiben nicht festgehalten. Vielleicht ist der Speicher voll.",
     },

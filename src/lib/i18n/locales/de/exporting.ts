@@ -4,9 +4,9 @@ export const exporting: Translations["exporting"] = {
   footer: "Immer kostenlos, auch mit ruhenden Legungen.",
   keepOpen: "Bitte lass Duskleaf einen Moment geöffnet.",
   failureBody:
-    "Dein Tagebuch ist sicher. Prüfe, ob dein Handy noch Platz hat, und versuche es erneut.",
+    "Dein Tagebuch ist sicher. Prüfe, ob dein Handy noch Platz hat, und versuch es noch einmal.",
   share: "Speichern oder teilen",
-  shareFailure: "Die Datei ließ sich nicht teilen. Bitte versuche es erneut.",
+  shareFailure: "Die Datei ließ sich nicht teilen. Bitte versuch es noch einmal.",
   units: {
     readingCount_one: "Legung",
     readingCount_other: "Legungen",
@@ -38,7 +38,7 @@ export const exporting: Translations["exporting"] = {
     largeJournal: "Dein Tagebuch passt nicht mehr in einen Band, darum gibt es jedes Jahr einzeln.",
     progress: "Die Seiten entstehen",
     readyTitle: "Dein Buch ist fertig",
-    readyBody: "Speichere es, drucke es oder schicke es einem Menschen, dem du vertraust.",
+    readyBody: "Du kannst es speichern, drucken oder verschicken.",
     failure: "Das PDF ließ sich nicht erstellen",
   },
   backup: {
@@ -53,7 +53,7 @@ export const exporting: Translations["exporting"] = {
       "Dein Tagebuch hat mehr Text, als in eine Sicherung passt. Als PDF kannst du es trotzdem speichern.",
   },
   restore: {
-    label: "Sicherung einlesen",
+    label: "Sicherung wiederherstellen",
     description: "Ergänzt nur, was fehlt",
     validation: "Die Sicherung wird geprüft",
     reviewTitle: "Sicherung vom\n{{date}}",
@@ -65,7 +65,7 @@ export const exporting: Translations["exporting"] = {
     unchangedTitle: "Es ist schon alles da",
     unchangedBody: "Dein Tagebuch enthält alle Legungen und Decks aus dieser Sicherung.",
     profile: "Auch Pseudonym, Archetyp, Rhythmus und Erinnerungszeit sind zurück.",
-    failure: "Die Sicherung ließ sich nicht einlesen",
+    failure: "Die Sicherung ließ sich nicht wiederherstellen",
   },
   refusals: {
     not_a_backup: {
@@ -74,15 +74,15 @@ export const exporting: Translations["exporting"] = {
     },
     multiple_backups: {
       title: "Diese Datei enthält mehrere Sicherungen",
-      body: "Packe den Ordner jeder Sicherung einzeln als ZIP und lies sie nacheinander ein.",
+      body: "Packe den Ordner jeder Sicherung einzeln als ZIP und stelle sie nacheinander wieder her.",
     },
     truncated_archive: {
       title: "Diese Sicherung ist unvollständig",
-      body: "Das Ende der Datei fehlt. Lade oder kopiere sie noch einmal und versuche es erneut.",
+      body: "Das Ende der Datei fehlt. Lade oder kopiere sie neu und versuch es noch einmal.",
     },
     corrupt_archive: {
       title: "Diese Sicherung ist beschädigt",
-      body: "Ein Teil der Datei ist nicht lesbar, darum wurde nichts übernommen. Bitte versuche eine andere Kopie.",
+      body: "Ein Teil der Datei ist nicht lesbar, darum wurde nichts übernommen. Bitte versuch es mit einer anderen Kopie.",
     },
     encrypted_archive: {
       title: "Diese Datei hat ein Passwort",
@@ -94,7 +94,7 @@ export const exporting: Translations["exporting"] = {
     },
     unsupported_version: {
       title: "Diese Sicherung ist aus einer neueren Version",
-      body: "Aktualisiere Duskleaf und lies sie dann ein.",
+      body: "Aktualisiere Duskleaf und stelle sie dann wieder her.",
     },
     size_limit_exceeded: {
       title: "Diese Datei enthält zu viel",
@@ -114,7 +114,7 @@ export const exporting: Translations["exporting"] = {
     },
     unreadable: {
       title: "Diese Datei ließ sich nicht öffnen",
-      body: "Speichere sie zuerst auf diesem Handy und versuche es erneut.",
+      body: "Speichere sie zuerst auf diesem Handy und versuch es noch einmal.",
     },
   },
 }

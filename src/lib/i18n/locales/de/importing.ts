@@ -22,7 +22,7 @@ export const importing: Translations["importing"] = {
   loading: "Deine Datei wird geöffnet",
   dateOrder: {
     question: "Welcher Tag ist {{date}}?",
-    body: "Die Daten in dieser Datei lassen sich auf mehrere Arten lesen. Deine Antwort gilt für alle.",
+    body: "Die Datumsangaben in dieser Datei lassen sich auf mehrere Arten lesen. Deine Antwort gilt für alle.",
     label: "{{date}} bedeutet",
     dayFirst: "Der Tag steht vorn",
     monthFirst: "Der Monat steht vorn",
@@ -89,7 +89,7 @@ export const importing: Translations["importing"] = {
     interpretation: "Deutung",
     notes: "Notizen",
     followUpDate: "Tag zum Zurückblicken",
-    outcome: "Was geschah",
+    outcome: "Was passiert ist",
     day: "Tag im Monat",
     month: "Monat",
     year: "Jahr",

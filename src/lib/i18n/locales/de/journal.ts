@@ -21,14 +21,12 @@ export const journal: Translations["journal"] = {
   },
   noMatches: {
     title: "Keine Legung passt",
-    body: "Versuche es mit weniger Wörtern oder einem anderen Filter.",
+    body: "Versuch es mit weniger Wörtern oder einem anderen Filter.",
     action: "Alle Legungen zeigen",
   },
   empty: {
     title: "Hier sammeln sich deine Legungen",
-    body: "Schreib eine auf und finde sie per Wort, Karte oder Deck wieder.",
+    body: "Schreib eine auf und finde sie über Wörter, Karten oder Decks.",
     action: "Legung festhalten",
   },
-  conflictCopy: "Konfliktkopie",
-  syncFailed: "Nicht gesichert",
 }

@@ -12,7 +12,7 @@ export const onboarding: Translations["onboarding"] = {
   },
   Archetype: {
     title: "Was passt am besten zu dir, {{penName}}?",
-    body: "Es prägt deine tägliche Botschaft.",
+    body: "Deine Wahl prägt die tägliche Botschaft.",
   },
   Pace: {
     title: "Wie oft ziehst du gern Karten?",

@@ -14,7 +14,7 @@ export const photos: Translations["photos"] = {
     cameraDenied:
       "Duskleaf darf die Kamera nicht nutzen. Du kannst trotzdem ein Foto aus der Galerie wählen.",
     galleryDenied: "Duskleaf darf deine Fotos nicht sehen. Du kannst trotzdem die Kamera nutzen.",
-    pickerFailed: "Das ließ sich nicht öffnen. Versuch es bitte noch einmal.",
+    pickerFailed: "Das ließ sich nicht öffnen. Bitte versuch es noch einmal.",
     importFailed:
       "Ein Foto ließ sich nicht hinzufügen. Versuch es noch einmal oder wähle ein anderes.",
   },

@@ -6,7 +6,7 @@ export const settings: Translations["settings"] = {
   editProfile: "Profil ändern",
   sections: {
     account: "Konto",
-    practice: "Deine Praxis",
+    practice: "Dein Ritual",
     journal: "Dein Tagebuch",
   },
   appearance: "Darstellung",
@@ -20,7 +20,7 @@ export const settings: Translations["settings"] = {
   dataTransfer: "Export und Import",
   version: "Duskleaf {{version}}",
   legal: { terms: "Nutzungsbedingungen", privacy: "Datenschutz" },
-  saveFailed: "Die Änderung wurde nicht gespeichert. Versuch es bitte noch einmal.",
+  saveFailed: "Die Änderung wurde nicht gespeichert. Bitte versuch es noch einmal.",
   erase: {
     label: "Mein Tagebuch löschen",
     title: "Dein Tagebuch löschen?",
@@ -30,6 +30,6 @@ export const settings: Translations["settings"] = {
     exportFirst: "Erst eine Kopie exportieren",
     confirm: "Alles löschen",
     done: "Dein Tagebuch wurde gelöscht.",
-    failed: "Dein Tagebuch wurde nicht vollständig gelöscht. Versuch es bitte noch einmal.",
+    failed: "Dein Tagebuch wurde nicht vollständig gelöscht. Bitte versuch es noch einmal.",
   },
 }

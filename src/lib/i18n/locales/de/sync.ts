@@ -9,7 +9,6 @@ export const sync: Translations["sync"] = {
   pendingCount_other: "{{count, number}} Änderungen warten",
   failedCount_one: "{{count, number}} nicht gesichert",
   failedCount_other: "{{count, number}} nicht gesichert",
-  writeFailed: "Das ließ sich nicht speichern. Bitte versuche es noch einmal.",
   states: {
     synced: {
       title: "Gesichert",
@@ -51,12 +50,12 @@ export const sync: Translations["sync"] = {
     record: {
       tooLarge: "Das ist zu lang für dein Konto. Kürze es, dann wird es gesichert.",
       invalid:
-        "Dein Konto hat das nicht angenommen. Auf diesem Handy ist es sicher: Bearbeite es oder versuche es erneut.",
+        "Dein Konto hat das nicht angenommen. Auf diesem Handy ist es sicher: Bearbeite es oder versuch es noch einmal.",
     },
     photo: {
       tooLarge: "Ein Foto ist zu groß für dein Konto. Es bleibt auf diesem Handy.",
       invalid:
-        "Dein Konto hat ein Foto nicht angenommen. Füge es neu hinzu oder versuche es erneut.",
+        "Dein Konto hat ein Foto nicht angenommen. Füge es neu hinzu oder versuch es noch einmal.",
       overQuota: "In deinem Konto ist kein Platz für weitere Fotos. Neue bleiben auf diesem Handy.",
     },
   },

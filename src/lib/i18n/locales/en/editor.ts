@@ -33,7 +33,7 @@ export const editor = {
   time: "Date and time",
   question: "Question",
   questionPlaceholder: "What did you ask?",
-  type: "Type of reading",
+  type: "Reading type",
   customTypeLabel: "Name of the spread",
   customTypePlaceholder: "Name it to use it again",
   interpretationPlaceholder: "What do the cards say to you?",

@@ -27,6 +27,4 @@ export const journal = {
     body: "Write one down, and find it again by any word, card or deck.",
     action: "Record a reading",
   },
-  conflictCopy: "Conflict copy",
-  syncFailed: "Not backed up",
 }

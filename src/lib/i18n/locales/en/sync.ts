@@ -7,7 +7,6 @@ export const sync = {
   pendingCount_other: "{{count, number}} changes waiting",
   failedCount_one: "{{count, number}} not backed up",
   failedCount_other: "{{count, number}} not backed up",
-  writeFailed: "That couldn’t be saved. Please try again.",
   states: {
     synced: {
       title: "Backed up",

@@ -21,7 +21,7 @@ export const account: Translations["account"] = {
     hint: "Guarda tu diario en una cuenta",
     title: "Pon tu diario a salvo",
     body: "Una cuenta gratuita guarda tus lecturas y las lleva a tus otros dispositivos. Sin contraseña.",
-    offer: "Tus lecturas solo están en este teléfono. Una cuenta gratuita las guarda.",
+    offer: "Tus lecturas solo están en este teléfono. Una cuenta gratuita las pone a salvo.",
     apple: "Continuar con Apple",
     google: "Continuar con Google",
     or: "o",
@@ -32,7 +32,7 @@ export const account: Translations["account"] = {
   },
   code: {
     title: "Revisa tu correo",
-    body: "Enviamos un código de seis cifras a",
+    body: "Hemos enviado un código de seis cifras a",
     label: "Código de seis cifras",
     resend: "Enviar otro código",
     resendCountdown_one: "Podrás pedir otro en {{count}} segundo",
@@ -45,8 +45,9 @@ export const account: Translations["account"] = {
     wrongCode: "Ese código no es correcto. Revisa el último correo.",
     expiredCode: "Ese código ha caducado. Pide uno nuevo.",
     tooManyAttempts: "Demasiados intentos para un código. Pide uno nuevo.",
-    mailUnavailable: "No pudimos enviar el correo. Revisa la dirección o inténtalo en un momento.",
-    providerFailed: "No se pudo iniciar sesión. Inténtalo de nuevo o usa tu correo.",
+    mailUnavailable:
+      "No hemos podido enviar el correo. Revisa la dirección o inténtalo en un momento.",
+    providerFailed: "No se ha podido iniciar sesión. Inténtalo de nuevo o usa tu correo.",
     offline: "No podemos conectar ahora. Revisa tu conexión e inténtalo de nuevo.",
     unknown: "No ha funcionado. Inténtalo de nuevo en un momento.",
   },
@@ -76,7 +77,7 @@ export const account: Translations["account"] = {
   signOut: {
     action: "Cerrar sesión",
     title: "¿Cerrar sesión?",
-    body: "El guardado se pausa hasta que vuelvas a iniciar sesión.",
+    body: "Tu diario dejará de guardarse en tu cuenta hasta que vuelvas a iniciar sesión.",
     confirm: "Cerrar mi sesión",
     removal: "Solo volverá lo que esté guardado en tu cuenta cuando inicies sesión.",
   },

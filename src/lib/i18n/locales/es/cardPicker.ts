@@ -30,7 +30,7 @@ export const cardPicker: Translations["cardPicker"] = {
   position: "Posición",
   positionPlaceholder: "Por ejemplo, «Consejo»",
   replace: "Elegir otra carta",
-  moveEarlier: "Mover antes",
-  moveLater: "Mover después",
+  moveEarlier: "Colocar antes",
+  moveLater: "Colocar después",
   remove: "Quitar la carta",
 }

@@ -15,7 +15,7 @@ export const decks: Translations["decks"] = {
     owned: {
       title: "Un estante para tus barajas",
       body: "Añade las barajas que usas y las tendrás a mano en cada lectura.",
-      action: "Añade tu primera baraja",
+      action: "Añadir mi primera baraja",
     },
     wished: {
       title: "¿Le has echado el ojo a una baraja?",
@@ -34,7 +34,7 @@ export const decks: Translations["decks"] = {
     majorsOnlyHint: "Usas 22 cartas en vez de 78.",
     cardCount: "Número de cartas",
     optional: "Opcional",
-    cardCountHint: "Así, Patrones puede distinguir del azar una carta que se repite.",
+    cardCountHint: "Así verás en Patrones si una carta sale más de lo que cabe esperar por azar.",
     photos: "Fotos",
     coverHint: "La primera foto es la portada.",
     themes: "Temas",

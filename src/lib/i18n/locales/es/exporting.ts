@@ -4,9 +4,9 @@ export const exporting: Translations["exporting"] = {
   footer: "Siempre gratis, e incluye las lecturas que descansan.",
   keepOpen: "Deja Duskleaf abierto un momento.",
   failureBody:
-    "Tu diario está a salvo. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.",
+    "Tu diario está a salvo. Comprueba que queda espacio en el teléfono e inténtalo de nuevo.",
   share: "Guardar o compartir",
-  shareFailure: "No se ha podido compartir el archivo. Vuelve a intentarlo.",
+  shareFailure: "No se ha podido compartir el archivo. Inténtalo de nuevo.",
   units: {
     readingCount_one: "lectura",
     readingCount_other: "lecturas",
@@ -79,7 +79,7 @@ export const exporting: Translations["exporting"] = {
     },
     truncated_archive: {
       title: "Esta copia está incompleta",
-      body: "Falta el final del archivo. Descárgalo o cópialo otra vez y vuelve a intentarlo.",
+      body: "Falta el final del archivo. Descárgalo o cópialo otra vez e inténtalo de nuevo.",
     },
     corrupt_archive: {
       title: "Esta copia está dañada",
@@ -115,7 +115,7 @@ export const exporting: Translations["exporting"] = {
     },
     unreadable: {
       title: "No se ha podido abrir este archivo",
-      body: "Guárdalo primero en este teléfono y vuelve a intentarlo.",
+      body: "Guárdalo primero en este teléfono e inténtalo de nuevo.",
     },
   },
 }

@@ -103,9 +103,9 @@ export const importing: Translations["importing"] = {
   rowNumber: "Fila {{rowNumber}}",
   skipReasons: {
     missing_date: "No tiene fecha",
-    invalid_date: "No se pudo leer una fecha",
+    invalid_date: "No se ha podido leer una fecha",
     missing_year: "A una fecha le falta el año",
-    invalid_time: "No se pudo leer la hora",
+    invalid_time: "No se ha podido leer la hora",
     future_date: "Su fecha está en el futuro",
     no_cards: "No tiene cartas ni interpretación",
     invalid_reversal: "No está claro qué cartas están invertidas",
@@ -118,7 +118,8 @@ export const importing: Translations["importing"] = {
   },
   submit_one: "Importar {{count, number}} lectura",
   submit_other: "Importar {{count, number}} lecturas",
-  failure: "No se pudieron guardar las lecturas, así que no se añadió nada. Inténtalo de nuevo.",
+  failure:
+    "No se han podido guardar las lecturas, así que no se ha añadido nada. Inténtalo de nuevo.",
   progress: {
     title: "Añadiendo tus lecturas",
     body: "Quédate aquí un momento.",
@@ -130,7 +131,7 @@ export const importing: Translations["importing"] = {
     openJournal: "Abrir el diario",
     undo: "Deshacer la importación",
     undone: "Importación deshecha",
-    undoFailure: "No se pudo deshacer la importación. Inténtalo de nuevo.",
+    undoFailure: "No se ha podido deshacer la importación. Inténtalo de nuevo.",
   },
   refusals: {
     invalid_encoding: {
@@ -158,7 +159,7 @@ export const importing: Translations["importing"] = {
       body: "Está vacío o solo tiene encabezados. Si tu documento tiene varias hojas, guarda la de tus lecturas.",
     },
     unreadable: {
-      title: "No se pudo abrir este archivo",
+      title: "No se ha podido abrir este archivo",
       body: "Si está guardado en línea, descárgalo en este teléfono e inténtalo de nuevo.",
     },
   },

@@ -29,6 +29,4 @@ export const journal: Translations["journal"] = {
     body: "Anota una y vuelve a encontrarla por cualquier palabra, carta o baraja.",
     action: "Anotar una lectura",
   },
-  conflictCopy: "Copia en conflicto",
-  syncFailed: "Sin guardar en tu cuenta",
 }

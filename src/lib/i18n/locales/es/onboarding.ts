@@ -11,7 +11,7 @@ export const onboarding: Translations["onboarding"] = {
     body: "Vale cualquier nombre. No hace falta una cuenta.",
   },
   Archetype: {
-    title: "¿Qué se parece más a ti, {{penName}}?",
+    title: "¿Qué va más contigo, {{penName}}?",
     body: "Dará forma a tu mensaje diario.",
   },
   Pace: {

@@ -7,9 +7,8 @@ export const sync: Translations["sync"] = {
   minutesAgo_other: "Hace {{count}} minutos",
   pendingCount_one: "{{count, number}} cambio en espera",
   pendingCount_other: "{{count, number}} cambios en espera",
-  failedCount_one: "{{count, number}} sin guardar",
-  failedCount_other: "{{count, number}} sin guardar",
-  writeFailed: "No se pudo guardar. Inténtalo de nuevo.",
+  failedCount_one: "{{count, number}} sin guardar en tu cuenta",
+  failedCount_other: "{{count, number}} sin guardar en tu cuenta",
   states: {
     synced: {
       title: "Guardado en tu cuenta",
@@ -33,10 +32,10 @@ export const sync: Translations["sync"] = {
     },
     storageError: {
       title: "Sincronización en pausa",
-      body: "Algo no se pudo guardar en este teléfono. Comprueba que haya espacio libre; seguiremos intentándolo.",
+      body: "Algo no se ha podido guardar en este teléfono. Comprueba que haya espacio libre; seguiremos intentándolo.",
     },
     refused: {
-      title: "Necesita un vistazo",
+      title: "Hay algo que revisar",
       body: "Parte de tu diario solo está en este teléfono. Todo lo demás está a salvo en tu cuenta.",
     },
   },

@@ -20,7 +20,7 @@ export const account: Translations["account"] = {
     action: "Se connecter",
     hint: "Sauvegarde ton journal",
     title: "Mets ton journal à l’abri",
-    body: "Un compte gratuit sauvegarde tes tirages et les retrouve sur tes autres appareils. Sans mot de passe.",
+    body: "Avec un compte gratuit, sauvegarde tes tirages et retrouve-les sur tes autres appareils. Sans mot de passe.",
     offer: "Tes tirages ne sont que sur ce téléphone. Un compte gratuit les sauvegarde.",
     apple: "Continuer avec Apple",
     google: "Continuer avec Google",
@@ -100,7 +100,7 @@ export const account: Translations["account"] = {
     },
     expired: {
       title: "Ta connexion a expiré",
-      body: "Ton journal est en sécurité sur ce téléphone. Reconnecte-toi pour continuer à le sauvegarder.",
+      body: "Ton journal est à l’abri sur ce téléphone. Reconnecte-toi pour continuer à le sauvegarder.",
     },
     accountDeleted: {
       title: "Ton compte a été supprimé",

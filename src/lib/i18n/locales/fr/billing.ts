@@ -3,7 +3,7 @@ import type { Translations } from "../en"
 export const billing: Translations["billing"] = {
   quota: {
     unused: "Tirages restants : {{remainingCount}} sur {{limit}}",
-    renewing: "Tirages restants : {{remainingCount}} sur {{limit}}, un autre le {{date}}",
+    renewing: "Encore {{remainingCount}} sur {{limit}}, un autre le {{date}}",
     hint: "Présente ce qu’offre Premium",
   },
   plans: {
@@ -17,7 +17,7 @@ export const billing: Translations["billing"] = {
       unlimited: "Tirages et jeux illimités",
       history: "Tout ton journal, depuis le premier jour",
       calendar: "Le calendrier, jour après jour",
-      statistics: "Les tendances au fil des mois",
+      statistics: "Les tendances, au fil des ans",
       typeFilter: "La recherche par type de tirage",
     },
     plan: "Formule",
@@ -36,12 +36,12 @@ export const billing: Translations["billing"] = {
       yearly: "{{price}} par an.",
     },
     renewalTerms:
-      "Renouvellement automatique. Résiliable à tout moment dans ton compte de la boutique.",
+      "Renouvellement automatique. Résiliable à tout moment depuis ta boutique d’applications.",
     restore: "Restaurer les achats",
     loading: "Chargement des formules…",
     unavailableTitle: "Premium n’est pas disponible pour le moment",
     unavailableBody:
-      "La boutique est injoignable. Ton journal est en sécurité, et tu peux l’exporter en entier depuis les Réglages.",
+      "La boutique est injoignable. Ton journal est à l’abri, et tu peux l’exporter en entier depuis les Réglages.",
     results: {
       cancelled: "Annulé. Rien ne t’a été facturé.",
       unavailable: "La boutique est injoignable. Réessaie dans un instant.",

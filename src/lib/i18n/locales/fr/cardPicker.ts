@@ -30,7 +30,7 @@ export const cardPicker: Translations["cardPicker"] = {
   position: "Position",
   positionPlaceholder: "Par exemple « Conseil »",
   replace: "Choisir une autre carte",
-  moveEarlier: "Déplacer avant",
-  moveLater: "Déplacer après",
+  moveEarlier: "Placer avant",
+  moveLater: "Placer après",
   remove: "Retirer la carte",
 }

@@ -15,7 +15,7 @@ export const decks: Translations["decks"] = {
     owned: {
       title: "Une étagère pour tes jeux",
       body: "Ajoute les jeux que tu utilises pour les avoir sous la main à chaque tirage.",
-      action: "Ajouter ton premier jeu",
+      action: "Ajouter mon premier jeu",
     },
     wished: {
       title: "Un jeu te fait envie ?",
@@ -34,7 +34,8 @@ export const decks: Translations["decks"] = {
     majorsOnlyHint: "Tu tires parmi 22 cartes au lieu de 78.",
     cardCount: "Nombre de cartes",
     optional: "Facultatif",
-    cardCountHint: "Ainsi, Tendances distingue du hasard une carte qui revient souvent.",
+    cardCountHint:
+      "Tu verras ainsi dans Tendances si une carte sort plus souvent que ne le veut le hasard.",
     photos: "Photos",
     coverHint: "La première photo sert de couverture.",
     themes: "Thèmes",

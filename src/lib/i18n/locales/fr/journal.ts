@@ -29,6 +29,4 @@ export const journal: Translations["journal"] = {
     body: "Notes-en un, puis retrouve-le par un mot, une carte ou un jeu.",
     action: "Noter un tirage",
   },
-  conflictCopy: "Copie en conflit",
-  syncFailed: "Non sauvegardé",
 }

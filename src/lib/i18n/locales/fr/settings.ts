@@ -24,7 +24,7 @@ export const settings: Translations["settings"] = {
   erase: {
     label: "Effacer mon journal",
     title: "Effacer ton journal ?",
-    body: "Tous les tirages, jeux, photos et brouillons de ce téléphone seront effacés, même les tirages en sommeil. C’est irréversible.",
+    body: "Tous les tirages, jeux, photos et brouillons de ce téléphone seront effacés, même les tirages en sommeil. C’est définitif.",
     accountNotice:
       "Ce qui est déjà sauvegardé reste dans son compte. Les modifications non sauvegardées seront perdues.",
     exportFirst: "Exporter d’abord une copie",

@@ -9,7 +9,6 @@ export const sync: Translations["sync"] = {
   pendingCount_other: "{{count, number}} modifications en attente",
   failedCount_one: "{{count, number}} non sauvegardé",
   failedCount_other: "{{count, number}} non sauvegardés",
-  writeFailed: "L’enregistrement a échoué. Réessaie.",
   states: {
     synced: {
       title: "Sauvegardé",
@@ -25,11 +24,11 @@ export const sync: Translations["sync"] = {
     },
     offline: {
       title: "Hors ligne",
-      body: "Ton journal est en sécurité sur ce téléphone et se synchronisera au retour du réseau.",
+      body: "Ton journal est à l’abri sur ce téléphone et se synchronisera au retour du réseau.",
     },
     unreachable: {
       title: "Connexion impossible",
-      body: "Ton compte est injoignable pour le moment. Ton journal est en sécurité sur ce téléphone, et nous réessayons.",
+      body: "Ton compte est injoignable pour le moment. Ton journal est à l’abri sur ce téléphone, et nous réessayons.",
     },
     storageError: {
       title: "Synchronisation en pause",
