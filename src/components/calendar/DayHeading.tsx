@@ -2,6 +2,7 @@ import dayjs from "dayjs"
 
 import { MoonCaption } from "@/components/readings/MoonCaption"
 import { SectionHeader } from "@/components/ui/SectionHeader"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 type DayHeadingProps = { date: string }
@@ -10,7 +11,10 @@ export function DayHeading({ date }: DayHeadingProps) {
   const { formatDate } = useDateFormatter()
 
   return (
-    <SectionHeader title={formatDate(date, "weekdayDayMonth")} className="pt-4 pb-3">
+    <SectionHeader
+      title={capitalizeText(formatDate(date, "weekdayDayMonth"))}
+      className="pt-4 pb-3"
+    >
       <MoonCaption date={dayjs(date).toDate()} dateLabel="" />
     </SectionHeader>
   )

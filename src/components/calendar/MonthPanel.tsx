@@ -9,6 +9,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { addMonths, getMonthOfDate } from "@/lib/calendar/monthGrid"
 import { useReadingCountsByDate } from "@/lib/calendar/queries"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { MonthGrid } from "./MonthGrid"
@@ -44,7 +45,7 @@ export function MonthPanel({ selectedDate, currentDate, onSelectDate }: MonthPan
           className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
         >
           <Text variant="heading" className="shrink text-center">
-            {formatDate(month, "monthYear")}
+            {capitalizeText(formatDate(month, "monthYear"))}
           </Text>
           <Icon icon={ChevronDown} tone="muted" size={16} />
         </Pressable>

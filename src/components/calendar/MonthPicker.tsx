@@ -7,6 +7,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { addMonths } from "@/lib/calendar/monthGrid"
 import { useReadingCountsByMonth } from "@/lib/calendar/queries"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { PeriodStepper } from "./PeriodStepper"
@@ -45,7 +46,7 @@ export function MonthPicker({ value, onChange }: MonthPickerProps) {
                 onPress={() => onChange(month)}
                 className="min-h-15 grow items-center justify-center rounded-control p-1"
               >
-                <Text variant="subheading">{formatDate(month, "shortMonth")}</Text>
+                <Text variant="subheading">{capitalizeText(formatDate(month, "shortMonth"))}</Text>
                 {count > 0 && (
                   <Text variant="caption" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
                     {countLabel}

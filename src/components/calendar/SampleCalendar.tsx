@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Text } from "@/components/ui/Text"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { formatIsoDate } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { useNow } from "@/lib/time/useNow"
@@ -20,7 +21,7 @@ export function SampleCalendar() {
   return (
     <View className="p-4">
       <Text variant="heading" className="pb-2 text-center">
-        {formatDate(currentDate, "monthYear")}
+        {capitalizeText(formatDate(currentDate, "monthYear"))}
       </Text>
       <MonthGrid
         selectedDate={currentDate}

@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import { MoonIcon } from "@/components/moon/MoonIcon"
 import { Text } from "@/components/ui/Text"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { getMoonPhase } from "@/lib/moon/moonPhase"
 import { joinLabels } from "@/lib/readings/labels"
 
@@ -16,7 +17,7 @@ export function MoonCaption({ date, dateLabel }: MoonCaptionProps) {
     <View className="flex-row items-center gap-1.5">
       <MoonIcon phase={phase} />
       <Text variant="caption" tone="muted" className="shrink">
-        {joinLabels([dateLabel, t(`moon.${phase}`)])}
+        {capitalizeText(joinLabels([dateLabel, t(`moon.${phase}`)]))}
       </Text>
     </View>
   )

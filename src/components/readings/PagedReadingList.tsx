@@ -4,6 +4,7 @@ import { View, type ScrollViewProps } from "react-native"
 
 import { ErrorState } from "@/components/ui/ErrorState"
 import { SectionHeader } from "@/components/ui/SectionHeader"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { buildListItems, type ReadingListItem } from "@/lib/readings/listItems"
 import type { ReadingPagesQuery } from "@/lib/readings/queries"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
@@ -38,7 +39,12 @@ export function PagedReadingList({
 
   function renderItem({ item }: ListRenderItemInfo<ReadingListItem>) {
     if (item.type === "month") {
-      return <SectionHeader title={formatDate(item.month, "monthYear")} className="pt-2 pb-3" />
+      return (
+        <SectionHeader
+          title={capitalizeText(formatDate(item.month, "monthYear"))}
+          className="pt-2 pb-3"
+        />
+      )
     }
     return (
       <View className="pb-2">

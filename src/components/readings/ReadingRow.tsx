@@ -6,6 +6,7 @@ import { CardFan } from "@/components/cards/CardFan"
 import { RecordStateTags } from "@/components/journal/RecordStateTags"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
+import { capitalizeText } from "@/lib/cardPicker/labels"
 import { findSearchExcerpt } from "@/lib/readings/excerpt"
 import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
 import type { Reading } from "@/lib/readings/schema"
@@ -29,7 +30,7 @@ export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProp
       <CardFan cards={reading.content.cards} cardWidth={40} />
       <View className="flex-1 gap-px">
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          {caption}
+          {capitalizeText(caption)}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
           <HighlightedText text={title} searchText={searchText} />

@@ -23,6 +23,7 @@ it.each<[Language, string, string]>([
   ["de", "2027-01-03", "So., 3. Jan."],
   ["es", "2027-01-03", "dom. 3 ene"],
   ["fr", "2027-01-03", "dim. 3 janv."],
+  ["fr", "2027-01-01", "ven. 1er janv."],
 ])("formats in %s the date %s as %s", (language, date, expected) => {
   expect(createFormatter(language).formatRelativeDate(date)).toBe(expected)
 })

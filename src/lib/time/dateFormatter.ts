@@ -2,12 +2,15 @@ import dayjs, { type Dayjs } from "dayjs"
 import "dayjs/locale/de"
 import "dayjs/locale/es"
 import "dayjs/locale/fr"
+import advancedFormat from "dayjs/plugin/advancedFormat"
 import type { TFunction } from "i18next"
 
 import type { Language } from "@/lib/i18n/languages"
 import type { Translations } from "@/lib/i18n/locales/en"
 
 import { formatIsoDate } from "./localTime"
+
+dayjs.extend(advancedFormat)
 
 /** A string is a local "YYYY-MM-DD" date or an ISO 8601 instant. */
 type Time = Dayjs | Date | string

@@ -1,11 +1,12 @@
 import type { Translations } from "../en"
 
+// In French, the token Do gives "1er" for the first of the month and a plain number otherwise.
 const patterns = {
-  shortDayMonth: "D MMM",
-  shortDayMonthYear: "D MMM YYYY",
-  shortWeekdayDayMonth: "ddd D MMM",
-  weekdayDayMonth: "dddd D MMMM",
-  dayMonthYear: "D MMMM YYYY",
+  shortDayMonth: "Do MMM",
+  shortDayMonthYear: "Do MMM YYYY",
+  shortWeekdayDayMonth: "ddd Do MMM",
+  weekdayDayMonth: "dddd Do MMMM",
+  dayMonthYear: "Do MMMM YYYY",
   monthYear: "MMMM YYYY",
   shortMonth: "MMM",
   weekday: "dddd",
