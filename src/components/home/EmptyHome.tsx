@@ -18,14 +18,14 @@ export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
   return (
     <>
       {isActionFirst && <NewReadingAction />}
+      <DormantBanner />
       <EmptyState
-        illustration={<DecorativeCardFan cardWidth={76} />}
+        illustration={isJournalEmpty && <DecorativeCardFan cardWidth={76} />}
         title={t(isJournalEmpty ? "home.empty.title" : "home.empty.dormantTitle")}
         body={t("home.empty.body")}
         className="gap-4 py-0"
       >
         {!isActionFirst && <NewReadingAction />}
-        <DormantBanner />
       </EmptyState>
     </>
   )
