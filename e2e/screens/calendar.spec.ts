@@ -16,6 +16,10 @@ test("calendar", async ({ openApp, page, t }) => {
   await app.captureScreen("calendar-month-picker")
 
   await page.getByRole("radio", { name: "August 2026" }).click()
+  await expect(page.getByRole("radio", { name: / 7\.? August/ })).toBeChecked()
+  await app.captureScreen("calendar-past-month")
+
+  await page.getByRole("radio", { name: / 1\.? August/ }).click()
   await page.getByText(t("calendar.emptyDay")).scrollIntoViewIfNeeded()
   await app.captureScreen("calendar-empty-day")
 })

@@ -39,14 +39,14 @@ it.each([
   expect(await screen.findByRole("radio", { checked: true })).toHaveAccessibleName(expected)
 })
 
-it("jumps to a month of another year", async () => {
+it("jumps to the first reading in a month of another year", async () => {
   await openCalendar()
 
   await pressButton("January 2027")
   await pressButton("Previous year")
   await pressRadio("March 2026, 1 reading")
 
-  expect(await screen.findByLabelText("Saturday, March 14, 1 reading")).toBeOnTheScreen()
+  expect(await screen.findByLabelText("Saturday, March 14, 1 reading")).toBeChecked()
 })
 
 it("returns to the current date on Today", async () => {

@@ -21,9 +21,15 @@ type MonthPanelProps = {
   selectedDate: string
   currentDate: string
   onSelectDate: (date: string) => void
+  onSelectMonth: (month: string) => void
 }
 
-export function MonthPanel({ selectedDate, currentDate, onSelectDate }: MonthPanelProps) {
+export function MonthPanel({
+  selectedDate,
+  currentDate,
+  onSelectDate,
+  onSelectMonth,
+}: MonthPanelProps) {
   const { t } = useTranslation()
   const { formatDate } = useDateFormatter()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -32,7 +38,7 @@ export function MonthPanel({ selectedDate, currentDate, onSelectDate }: MonthPan
 
   function selectMonth(nextMonth: string) {
     setIsPickerOpen(false)
-    onSelectDate(nextMonth === getMonthOfDate(currentDate) ? currentDate : `${nextMonth}-01`)
+    onSelectMonth(nextMonth)
   }
 
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { PagedReadingList } from "@/components/readings/PagedReadingList"
@@ -8,6 +7,7 @@ import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
+import { useDateSelection } from "@/lib/calendar/useDateSelection"
 import { useFilteredReadings } from "@/lib/readings/queries"
 import { formatIsoDate } from "@/lib/time/localTime"
 import { useNow } from "@/lib/time/useNow"
@@ -20,9 +20,7 @@ export function ReadingCalendar() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const currentDate = formatIsoDate(useNow())
-  // While null, the selection follows the current date past midnight.
-  const [pickedDate, setPickedDate] = useState<string | null>(null)
-  const selectedDate = pickedDate ?? currentDate
+  const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
   const isFuture = selectedDate > currentDate
   const readingsQuery = useFilteredReadings({ localDate: selectedDate })
 
@@ -32,9 +30,7 @@ export function ReadingCalendar() {
 
   const actions = (
     <>
-      {selectedDate !== currentDate && (
-        <Chip label={t("dates.today")} onPress={() => setPickedDate(null)} />
-      )}
+      {selectedDate !== currentDate && <Chip label={t("dates.today")} onPress={resetSelection} />}
       <IconButton
         icon={Plus}
         variant="filled"
@@ -54,7 +50,8 @@ export function ReadingCalendar() {
             <MonthPanel
               selectedDate={selectedDate}
               currentDate={currentDate}
-              onSelectDate={setPickedDate}
+              onSelectDate={selectDate}
+              onSelectMonth={selectMonth}
             />
             <DayHeading date={selectedDate} />
           </>
