@@ -77,6 +77,13 @@ describe("the list", () => {
   })
 })
 
+it("has no search field while the journal is empty", async () => {
+  await openJournal()
+  await screen.findByText("Your readings gather here")
+
+  expect(screen.queryByRole("searchbox")).not.toBeOnTheScreen()
+})
+
 describe("search", () => {
   beforeEach(async () => {
     const notes = "It rained all the way to the harbour"

@@ -6,7 +6,7 @@ import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { useFeatureAccess } from "@/lib/billing/gates"
 import type { DeckFilter } from "@/lib/readings/filters"
-import { useFilteredReadings } from "@/lib/readings/queries"
+import { useFilteredReadings, useLatestReadings } from "@/lib/readings/queries"
 import type { ReadingType } from "@/lib/readings/schema"
 
 import { DeckFilterChip } from "./DeckFilterChip"
@@ -26,6 +26,7 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   const type = hasTypeFilter ? selectedType : null
   const query = useFilteredReadings({ searchText, deck, type })
   const hasFilters = Boolean(query.data?.searchText) || deck !== null || type !== null
+  const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
   const refreshControl = useSyncRefreshControl()
   const listRef = useRef<PagedReadingListRef>(null)
 
@@ -35,13 +36,15 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
 
   return (
     <>
-      <View className="gap-2 px-5 pb-2">
-        <JournalSearchField onSearch={setSearchText} />
-        <ChipRow>
-          <DeckFilterChip value={deck} onChange={setDeck} />
-          <TypeFilterChip value={type} onChange={setSelectedType} isLocked={!hasTypeFilter} />
-        </ChipRow>
-      </View>
+      {(hasFilters || !isJournalEmpty) && (
+        <View className="gap-2 px-5 pb-2">
+          <JournalSearchField onSearch={setSearchText} />
+          <ChipRow>
+            <DeckFilterChip value={deck} onChange={setDeck} />
+            <TypeFilterChip value={type} onChange={setSelectedType} isLocked={!hasTypeFilter} />
+          </ChipRow>
+        </View>
+      )}
       <PagedReadingList
         ref={listRef}
         query={query}
