@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import KeyRound from "lucide-react-native/icons/key-round"
 import { useTranslation } from "react-i18next"
 
+import { showSaveError } from "@/components/settings/showSaveError"
 import { Notice } from "@/components/ui/Notice"
 import { useEndSession } from "@/lib/auth/queries"
 import type { Session } from "@/lib/auth/schema"
@@ -19,7 +20,7 @@ export function ExpiredSessionNotice({ session }: ExpiredSessionNoticeProps) {
       title={t("account.ended.expired.title")}
       body={t("account.ended.expired.body")}
       action={{ label: t("account.signIn.action"), onPress: () => navigation.navigate("SignIn") }}
-      onDismiss={() => signOut({ shouldRemoveJournal: false })}
+      onDismiss={() => signOut({ shouldRemoveJournal: false }, { onError: showSaveError })}
     />
   )
 }

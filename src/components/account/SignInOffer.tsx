@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import { useTranslation } from "react-i18next"
 
+import { showSaveError } from "@/components/settings/showSaveError"
 import { Notice } from "@/components/ui/Notice"
 import { useLatestReadings } from "@/lib/readings/queries"
 import { useUpdateSettings } from "@/lib/settings/queries"
@@ -24,7 +25,9 @@ export function SignInOffer() {
       title={t("account.signIn.title")}
       body={t("account.signIn.offer")}
       action={{ label: t("account.signIn.action"), onPress: () => navigation.navigate("SignIn") }}
-      onDismiss={() => updateSettings({ hasDismissedSignInOffer: true })}
+      onDismiss={() =>
+        updateSettings({ hasDismissedSignInOffer: true }, { onError: showSaveError })
+      }
     />
   )
 }

@@ -14,7 +14,7 @@ export function NotificationPermissionNotice() {
   if (!isPermissionDenied) return null
 
   function openSystemSettings() {
-    systemSettings.openAppSettings().catch(() => showToast(t("common.errorTitle"), "error"))
+    systemSettings.openAppSettings().catch(() => showToast(t("common.actionFailed"), "error"))
   }
 
   return (
