@@ -56,7 +56,7 @@ export const es: Messages = {
   },
   wanderer: {
     earlyStop: "Bájate una parada antes y conoce el barrio que siempre te saltas.",
-    pebble: "Para a sacarte la piedra del zapato mientras solo sea una piedra.",
+    pebble: "Párate a sacarte la piedra del zapato mientras solo sea una piedra.",
     unpacked: "¿Qué has cargado en cada mudanza sin sacarlo nunca de la caja?",
     switchback: "En la cuesta, el sendero va y vuelve. La misma vista, un poco más arriba.",
     directions: "Pregunta el camino aunque lleves mapa. La gente añade lo que el mapa calla.",
@@ -109,7 +109,7 @@ export const es: Messages = {
   creator: {
     pancake: "La primera tortita es para probar la sartén. Échala sin miedo.",
     goodPaper: "Usa el papel bueno. Lleva años esperando en ese cajón.",
-    midSentence: "Para cuando aún sepas la línea siguiente y déjala lista para mañana.",
+    midSentence: "Detente cuando aún sepas la línea siguiente y déjala lista para mañana.",
     threeColours: "Tres colores, veinte minutos, el dorso de un sobre. Adelante.",
     clay: "El barro húmedo revienta en el horno. Los días de secado también hacen la vasija.",
     envy: "¿Qué obra te da envidia? Tómalo como una pista de lo que quieres probar.",
@@ -192,7 +192,7 @@ export const es: Messages = {
     opposite: "Llevar siempre la contraria es otra forma de dejar que elijan por ti.",
     stove: "Ponle una estufa alrededor a tu rabia: da para calentar la casa todo el invierno.",
     nap: "Échate una siesta que no le rinda a nadie.",
-    secondVoice: "Cuando alguien proteste a solas, sé la segunda voz. Ahí es cuando gira la sala.",
+    secondVoice: "Cuando alguien proteste a solas, sé la segunda voz. Ahí es cuando todo cambia.",
     ownRule: "¿Cuál de tus propias normas se merece ya un motín?",
     fence: "Antes de tirar la cerca, averigua si hay toro.",
     uncool: "Ama algo pasado de moda, a todo volumen y con las ventanillas bajadas.",

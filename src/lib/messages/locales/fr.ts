@@ -35,7 +35,7 @@ export const fr: Messages = {
     coat: "Vérifie à qui est la tristesse que tu portes. On se trompe vite de manteau.",
     answer: "La prochaine fois qu’on te demande si ça va, donne la réponse longue.",
     cast: "Le plâtre ne fait que tenir. L’os se ressoude tout seul.",
-    watering: "On noie plus de plantes qu’on n’en assoiffe. Tâte la terre avant d’aider.",
+    watering: "On noie plus de plantes qu’on n’en laisse sécher. Tâte la terre avant d’aider.",
     bag: "Laisse quelqu’un porter le sac lourd. Les autres aussi aiment être utiles.",
     basics: "Eau, repas, lumière, sommeil. Vérifie cela avant de douter de toute ta vie.",
     flowers: "Les fleurs arrivent toutes la première semaine. Qui en est à la sixième ?",

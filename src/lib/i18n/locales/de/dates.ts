@@ -1,7 +1,7 @@
 import type { Translations } from "../en"
 
 const patterns = {
-  shortDayMonth: "D. MMM",
+  shortDayMonth: "D.\u00a0MMM",
   shortDayMonthYear: "D. MMM YYYY",
   shortWeekdayDayMonth: "ddd, D. MMM",
   weekdayDayMonth: "dddd, D. MMMM",

@@ -1,5 +1,5 @@
 const patterns = {
-  shortDayMonth: "D MMM",
+  shortDayMonth: "D\u00a0MMM",
   shortDayMonthYear: "D MMM YYYY",
   shortWeekdayDayMonth: "ddd D MMM",
   weekdayDayMonth: "dddd D MMMM",
@@ -16,7 +16,7 @@ export const dates = {
   dayFirst: patterns,
   monthFirst: {
     ...patterns,
-    shortDayMonth: "MMM D",
+    shortDayMonth: "MMM\u00a0D",
     shortDayMonthYear: "MMM D, YYYY",
     shortWeekdayDayMonth: "ddd, MMM D",
     weekdayDayMonth: "dddd, MMMM D",

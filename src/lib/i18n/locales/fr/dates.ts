@@ -2,7 +2,7 @@ import type { Translations } from "../en"
 
 // In French, the token Do gives "1er" for the first of the month and a plain number otherwise.
 const patterns = {
-  shortDayMonth: "Do MMM",
+  shortDayMonth: "Do\u00a0MMM",
   shortDayMonthYear: "Do MMM YYYY",
   shortWeekdayDayMonth: "ddd Do MMM",
   weekdayDayMonth: "dddd Do MMMM",
