@@ -4,6 +4,7 @@ import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { PhotoImage } from "@/components/photos/PhotoImage"
 import { GradientFill } from "@/components/ui/GradientFill"
 import { getCardHue } from "@/lib/cardArt/cardDesign"
+import { getCoverSeed } from "@/lib/cardArt/coverSeed"
 import type { DeckContent } from "@/lib/decks/schema"
 
 /** A card's width as a fraction of the cover's height. */
@@ -12,13 +13,14 @@ const CARD_WIDTH_RATIO = 0.42
 type DeckCoverProps = { content: DeckContent; height: number }
 
 /** The first photo. A deck without one, or whose photo has not arrived yet, gets a fan of cards. */
-export function DeckCover({ content: { name, photos }, height }: DeckCoverProps) {
-  const [coverPhoto] = photos
+export function DeckCover({ content, height }: DeckCoverProps) {
+  const [coverPhoto] = content.photos
+  const seed = getCoverSeed(content)
   const cardFan = (
     <View className="size-full items-center justify-center">
-      <GradientFill hue={getCardHue({ name, cardKey: null })} />
+      <GradientFill hue={getCardHue({ name: seed, cardKey: null })} />
       <View className="absolute inset-0 bg-shadow" />
-      <DecorativeCardFan seed={name} cardWidth={height * CARD_WIDTH_RATIO} />
+      <DecorativeCardFan seed={seed} cardWidth={height * CARD_WIDTH_RATIO} />
     </View>
   )
 

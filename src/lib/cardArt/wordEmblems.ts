@@ -49,7 +49,7 @@ export const WORD_EMBLEMS: WordEmblem[] = [
   {
     emblem: moonStar,
     hues: NIGHT_HUES,
-    words: "moon moonlight lunar mond vollmond neumond luna lune",
+    words: "moon moonlight lunar night mond vollmond neumond nacht luna noche lune nuit",
   },
   {
     emblem: DRAWN_EMBLEMS.eightPointedStar,
@@ -75,7 +75,7 @@ export const WORD_EMBLEMS: WordEmblem[] = [
     emblem: wavesHorizontal,
     hues: WATER_HUES,
     words:
-      "river ocean sea tide wave waves lake fluss meer ozean welle rio mar oceano ola lago riviere fleuve mer maree lac",
+      "river ocean sea tide wave waves lake coast fluss meer ozean welle kuste rio mar oceano ola lago costa riviere fleuve mer maree lac",
   },
   { emblem: droplet, hues: WATER_HUES, words: "water waters wasser quelle agua eau" },
   { emblem: cloudRain, hues: WATER_HUES, words: "rain regen lluvia pluie" },
@@ -105,7 +105,12 @@ export const WORD_EMBLEMS: WordEmblem[] = [
     hues: EARTH_HUES,
     words: "seed sprout growth samen wachstum semilla crecimiento graine croissance",
   },
-  { emblem: leaf, hues: EARTH_HUES, words: "leaf autumn blatt herbst hoja otono feuille automne" },
+  {
+    emblem: leaf,
+    hues: EARTH_HUES,
+    words:
+      "leaf autumn nature plants botanical blatt herbst natur pflanzen hoja otono naturaleza plantas feuille automne plantes",
+  },
   { emblem: rose, hues: FIRE_HUES, words: "rose flower blossom bloom blume blute rosa flor fleur" },
   { emblem: earth, hues: EARTH_HUES, words: "earth world erde welt tierra mundo terre monde" },
   {
