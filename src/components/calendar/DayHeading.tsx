@@ -2,7 +2,7 @@ import dayjs from "dayjs"
 
 import { MoonCaption } from "@/components/readings/MoonCaption"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import { capitalizeText } from "@/lib/cardPicker/labels"
+import { capitalizeText } from "@/lib/text/capitalize"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 type DayHeadingProps = { date: string }

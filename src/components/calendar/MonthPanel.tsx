@@ -9,7 +9,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { addMonths, getMonthOfDate } from "@/lib/calendar/monthGrid"
 import { useReadingCountsByDate } from "@/lib/calendar/queries"
-import { capitalizeText } from "@/lib/cardPicker/labels"
+import { capitalizeText } from "@/lib/text/capitalize"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { MonthGrid } from "./MonthGrid"

@@ -7,7 +7,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { addMonths } from "@/lib/calendar/monthGrid"
 import { useReadingCountsByMonth } from "@/lib/calendar/queries"
-import { capitalizeText } from "@/lib/cardPicker/labels"
+import { capitalizeText } from "@/lib/text/capitalize"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { PeriodStepper } from "./PeriodStepper"

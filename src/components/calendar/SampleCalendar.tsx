@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Text } from "@/components/ui/Text"
-import { capitalizeText } from "@/lib/cardPicker/labels"
+import { capitalizeText } from "@/lib/text/capitalize"
 import { formatIsoDate } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { useNow } from "@/lib/time/useNow"

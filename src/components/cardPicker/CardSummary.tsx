@@ -4,11 +4,12 @@ import { View } from "react-native"
 import { CardFace } from "@/components/cards/CardFace"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
-import { capitalizeText, formatKeywords } from "@/lib/cardPicker/labels"
+import { formatKeywords } from "@/lib/cardPicker/labels"
 import { getDeckName, type DeckReference } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import type { SlotCard } from "@/lib/editor/schema"
 import { useLanguage } from "@/lib/i18n/useLanguage"
+import { capitalizeText } from "@/lib/text/capitalize"
 
 type CardSummaryProps = { card: SlotCard; readingDeck: DeckReference }
 

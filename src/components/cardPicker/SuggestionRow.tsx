@@ -3,15 +3,11 @@ import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import { Text } from "@/components/ui/Text"
-import {
-  capitalizeText,
-  formatCardLabel,
-  formatDrawCount,
-  formatKeywords,
-} from "@/lib/cardPicker/labels"
+import { formatCardLabel, formatDrawCount, formatKeywords } from "@/lib/cardPicker/labels"
 import type { CardChoice } from "@/lib/cards/parseCardEntry"
 import { useLanguage } from "@/lib/i18n/useLanguage"
 import { joinLabels } from "@/lib/readings/labels"
+import { capitalizeText } from "@/lib/text/capitalize"
 
 import { CardChoiceRow, ROW_FACE_WIDTH } from "./CardChoiceRow"
 

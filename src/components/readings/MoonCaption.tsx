@@ -3,9 +3,9 @@ import { View } from "react-native"
 
 import { MoonIcon } from "@/components/moon/MoonIcon"
 import { Text } from "@/components/ui/Text"
-import { capitalizeText } from "@/lib/cardPicker/labels"
 import { getMoonPhase } from "@/lib/moon/moonPhase"
 import { joinLabels } from "@/lib/readings/labels"
+import { capitalizeText } from "@/lib/text/capitalize"
 
 type MoonCaptionProps = { date: Date; dateLabel: string }
 

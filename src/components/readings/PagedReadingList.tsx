@@ -4,10 +4,10 @@ import { View, type ScrollViewProps } from "react-native"
 
 import { ErrorState } from "@/components/ui/ErrorState"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import { capitalizeText } from "@/lib/cardPicker/labels"
 import { buildListItems, type ReadingListItem } from "@/lib/readings/listItems"
 import type { ReadingPagesQuery } from "@/lib/readings/queries"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
+import { capitalizeText } from "@/lib/text/capitalize"
 import { useListContentStyle } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 

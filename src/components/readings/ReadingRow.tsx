@@ -6,10 +6,10 @@ import { CardFan } from "@/components/cards/CardFan"
 import { RecordStateTags } from "@/components/journal/RecordStateTags"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import { capitalizeText } from "@/lib/cardPicker/labels"
 import { findSearchExcerpt } from "@/lib/readings/excerpt"
 import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
 import type { Reading } from "@/lib/readings/schema"
+import { capitalizeText } from "@/lib/text/capitalize"
 
 import { HighlightedText } from "./HighlightedText"
 

@@ -22,10 +22,6 @@ export function formatKeywords(card: LabelledCard, language: Language, maxCount?
   return keywords.slice(0, maxCount).join(", ")
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1)
-}
-
 export function formatDrawCount(count: number, t: TFunction): string {
   if (count === 0) return ""
   const text = count === 2 ? t("cardPicker.drawnTwice") : t("cardPicker.drawCount", { count })
