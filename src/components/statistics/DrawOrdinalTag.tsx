@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import { Tag } from "@/components/ui/Tag"
+import { Text } from "@/components/ui/Text"
 import type { DrawOrdinal } from "@/lib/statistics/schema"
 
 type DrawOrdinalTagProps = { drawOrdinal: DrawOrdinal | undefined }
@@ -11,7 +12,14 @@ export function DrawOrdinalTag({ drawOrdinal }: DrawOrdinalTagProps) {
   if (!drawOrdinal) return null
 
   const { ordinal, isFirstInJournal } = drawOrdinal
-  if (isFirstInJournal) return <Tag label={t("statistics.tags.firstInJournal")} />
-  if (ordinal === 1) return <Tag tone="muted" label={t("statistics.tags.firstInWindow")} />
-  return <Tag label={t("statistics.tags.repeated", { count: ordinal, ordinal: true })} />
+  if (ordinal > 1) {
+    return <Tag label={t("statistics.tags.repeated", { count: ordinal, ordinal: true })} />
+  }
+
+  // Most cards of a spread are first draws, so only a repeat is highlighted.
+  return (
+    <Text variant="caption" tone="muted" className="-mt-1 w-full font-body">
+      {t(isFirstInJournal ? "statistics.tags.firstInJournal" : "statistics.tags.firstInWindow")}
+    </Text>
+  )
 }
