@@ -40,7 +40,7 @@ export const statistics = {
       year: "Readings by year",
     },
     week: "week of {{date}}",
-    peak: "Tallest bar: {{description}}",
+    peak: "Busiest: {{description}}",
   },
   empty: {
     title: "Patterns take a little time",

@@ -15,15 +15,15 @@ export const statistics: Translations["statistics"] = {
   twice: "dos veces",
   percent: "{{percent}} %",
   highlight: {
-    recurring: "Sigue volviendo",
-    alsoRecurring: "También sigue volviendo",
+    recurring: "Vuelve a menudo",
+    alsoRecurring: "También se repite",
     topCard: "La más frecuente",
     inSystem: "{{frequency}} en {{groupDrawCount, number}} cartas de {{system}}.",
     inDeck: "{{frequency}} en {{groupDrawCount, number}} cartas de «{{deck}}».",
-    inReadings: "Salió {{frequency}} en {{readingCount, number}} lecturas.",
+    inReadings: "Ha salido {{frequency}} en {{readingCount, number}} lecturas.",
     expected: "Por azar la verías más o menos {{frequency}}.",
     expectedBelowOne: "Por azar la verías menos de una vez.",
-    notSignificant: "Alguna carta tiene que ir primero, así que puede ser casualidad.",
+    notSignificant: "Alguna carta tiene que ir en cabeza, así que puede ser casualidad.",
     noComparison: "Para compararlo con el azar hay que saber cuántas cartas tiene la baraja.",
   },
   mostDrawn: "Las que más salen",
@@ -44,7 +44,7 @@ export const statistics: Translations["statistics"] = {
       year: "Lecturas por año",
     },
     week: "semana del {{date}}",
-    peak: "Barra más alta: {{description}}",
+    peak: "Mayor actividad: {{description}}",
   },
   empty: {
     title: "Los patrones llevan su tiempo",
@@ -61,8 +61,8 @@ export const statistics: Translations["statistics"] = {
   },
   history: {
     drawn: {
-      allTime: "Salió {{frequency}}.",
-      thirtyDays: "Salió {{frequency}} en los últimos 30 días.",
+      allTime: "Ha salido {{frequency}}.",
+      thirtyDays: "Ha salido {{frequency}} en los últimos 30 días.",
     },
     notDrawn: {
       allTime: "Aún no hay lecturas que contar para esta carta.",

@@ -2,7 +2,7 @@ import type { Translations } from "../en"
 
 export const followUp: Translations["followUp"] = {
   title: "Y revenir",
-  due: "Le moment d’y revenir",
+  due: "Il est temps d’y revenir",
   question: "Que s’est-il passé ?",
   placeholder: "Comment les choses ont-elles tourné ? Que vois-tu maintenant ?",
   interpretation: "Ce que tu avais écrit",
