@@ -53,7 +53,8 @@ export function TabNavigator() {
             tone={focused ? "accent" : "muted"}
             numberOfLines={1}
             allowFontScaling={false}
-            className="text-[11px] leading-[15px]"
+            // The negative margin cancels the item's padding, which truncates long labels at 320 pt.
+            className="-mx-[5px] max-w-none self-stretch text-center text-[11px] leading-[15px]"
           >
             {t(`tabs.${route.name}`)}
           </Text>

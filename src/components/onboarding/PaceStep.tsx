@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text"
 import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
 import { PACES, type Pace } from "@/lib/profile/schema"
 import { useProfile } from "@/lib/profile/store"
+import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { PaceWeekdays } from "./PaceWeekdays"
 import { StepLayout } from "./StepLayout"
@@ -18,6 +19,8 @@ export function PaceStep({ navigation }: StepProps) {
   const profile = useProfile()
   const saveProfile = useSaveProfile()
   const [selectedPace, setSelectedPace] = useState(profile.pace)
+  // On a short screen, the weekdays would push the default pace out of the viewport.
+  const hasWeekdays = !useIsShortScreen()
 
   function completeStep(pace: Pace) {
     saveProfile({ pace }, () => navigation.navigate("ReminderTime"))
@@ -40,10 +43,10 @@ export function PaceStep({ navigation }: StepProps) {
             <Text variant="heading" className="pr-6">
               {t(`profile.paces.${pace}`)}
             </Text>
-            <Text variant="bodySmall" tone="muted" className="pb-3">
+            <Text variant="bodySmall" tone="muted">
               {t(`profile.paceDays.${pace}`)}
             </Text>
-            <PaceWeekdays pace={pace} isSelected={pace === selectedPace} />
+            {hasWeekdays && <PaceWeekdays pace={pace} isSelected={pace === selectedPace} />}
           </RadioCard>
         ))}
       </View>

@@ -25,7 +25,7 @@ export function PaceWeekdays({ pace, isSelected }: PaceWeekdaysProps) {
   const reminderVariant = isSelected ? VARIANTS.selected : VARIANTS.unselected
 
   return (
-    <View className="max-w-80 flex-row justify-between">
+    <View className="max-w-80 flex-row justify-between pt-3">
       {listWeekdays(firstWeekday).map(weekday => {
         const hasReminder = REMINDER_WEEKDAYS[pace].includes(weekday)
         const { frame, tone } = hasReminder ? reminderVariant : VARIANTS.noReminder

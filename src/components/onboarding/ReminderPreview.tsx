@@ -1,4 +1,3 @@
-import Bell from "lucide-react-native/icons/bell"
 import Pencil from "lucide-react-native/icons/pencil"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -10,6 +9,7 @@ import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import type { Pace } from "@/lib/profile/schema"
 import { parseReminderTime } from "@/lib/reminders/reminderTime"
+import { useIsShortScreen } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 type ReminderPreviewProps = {
@@ -24,6 +24,7 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
   const { t } = useTranslation()
   const { formatTime } = useDateFormatter()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const isShortScreen = useIsShortScreen()
 
   return (
     <HeroPanel className="grow gap-2 p-3.5">
@@ -50,17 +51,8 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
           </Text>
         </View>
       </Pressable>
-      <View className="flex-row items-center gap-3 rounded-control bg-on-hero/10 p-3.5">
-        <Icon icon={Bell} tone="gold" size={22} />
-        <View className="flex-1">
-          <Text variant="labelStrong" tone="onHero">
-            {t("reminders.notificationTitle")}
-          </Text>
-          <Text variant="bodySmall" tone="onHeroMuted">
-            {t("reminders.notificationBody")}
-          </Text>
-        </View>
-      </View>
+      {/* On a short screen, it would push the time presets out of the viewport. */}
+      {!isShortScreen && <NotificationPreview />}
       <ReminderTimePicker
         isOpen={isPickerOpen}
         value={time}

@@ -12,17 +12,17 @@ export const billing: Translations["billing"] = {
   },
   paywall: {
     productName: "Duskleaf Premium",
-    title: "Mantén despierta cada página",
+    title: "Cada página, despierta",
     benefits: {
       unlimited: "Lecturas y barajas sin límite",
-      history: "Todo tu diario, desde el primer día",
+      history: "Tu diario, desde el primer día",
       calendar: "El calendario, día a día",
       statistics: "Patrones de meses y años",
       typeFilter: "Búsqueda por tipo de lectura",
     },
     plan: "Plan",
     planCaptions: {
-      monthly: "Se cobra cada mes",
+      monthly: "al mes",
       yearly: "{{price}} al mes",
     },
     trial: {

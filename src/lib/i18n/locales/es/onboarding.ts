@@ -3,7 +3,7 @@ import type { Translations } from "../en"
 export const onboarding: Translations["onboarding"] = {
   progress: "Paso {{step}} de {{stepCount}}",
   welcome: {
-    title: "Te damos la bienvenida a Duskleaf",
+    title: "Te presentamos Duskleaf",
     body: "Un diario privado para las cartas que sacas.",
   },
   PenName: {

@@ -12,17 +12,17 @@ export const billing: Translations["billing"] = {
   },
   paywall: {
     productName: "Duskleaf Premium",
-    title: "Garde chaque page en éveil",
+    title: "Chaque page en éveil",
     benefits: {
       unlimited: "Tirages et jeux illimités",
-      history: "Tout ton journal, depuis le premier jour",
+      history: "Ton journal depuis le début",
       calendar: "Le calendrier, jour après jour",
       statistics: "Les tendances, au fil des ans",
       typeFilter: "La recherche par type de tirage",
     },
     plan: "Formule",
     planCaptions: {
-      monthly: "Facturé chaque mois",
+      monthly: "par mois",
       yearly: "{{price}} par mois",
     },
     trial: {

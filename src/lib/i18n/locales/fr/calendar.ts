@@ -16,7 +16,7 @@ export const calendar: Translations["calendar"] = {
   futureDay: "Ce jour est encore à venir.",
   newReading: "Nouveau tirage à cette date",
   locked: {
-    title: "Tes tirages, jour après jour",
-    body: "Avec Premium, retrouve chaque tirage à sa date, avec les phases de la lune.",
+    title: "Jour après jour",
+    body: "Avec Premium, retrouve chaque tirage à sa date, au fil des lunes.",
   },
 }

@@ -27,8 +27,8 @@ export const exporting: Translations["exporting"] = {
     attribution: "Extrait du journal tenu par {{penName}}",
   },
   pdf: {
-    title: "Ton journal devient livre",
-    body: "Tes cartes, tes mots et tes photos, mis en page pour les imprimer ou les garder.",
+    title: "Ton journal en livre",
+    body: "Tes cartes, tes mots et tes photos, à imprimer ou à garder.",
     emptyBody: "Dès que tu auras noté un tirage, tu pourras en faire un livre ici.",
     create: "Créer un PDF",
     shareReading: "Partager en PDF",

@@ -25,7 +25,7 @@ export const journal: Translations["journal"] = {
     action: "Voir tous les tirages",
   },
   empty: {
-    title: "Tes tirages se retrouvent ici",
+    title: "Tous tes tirages, réunis au même endroit",
     body: "Notes-en un, puis retrouve-le par un mot, une carte ou un jeu.",
     action: "Noter un tirage",
   },
