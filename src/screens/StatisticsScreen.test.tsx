@@ -75,6 +75,7 @@ it("has a text alternative for each chart", async () => {
 })
 
 it("opens the Paywall for a longer range on the free tier", async () => {
+  await insertPastReadings(device.database, [0])
   await renderStatistics()
 
   await pressRadio("Year, with Premium")

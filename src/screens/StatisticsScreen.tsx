@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text"
 import { useFeatureAccess } from "@/lib/billing/gates"
 import type { DeckFilter } from "@/lib/readings/filters"
 import { joinLabels } from "@/lib/readings/labels"
+import { useLatestReadings } from "@/lib/readings/queries"
 import { useStatistics } from "@/lib/statistics/queries"
 import { FREE_RANGE } from "@/lib/statistics/ranges"
 
@@ -22,27 +23,30 @@ export function StatisticsScreen() {
   const [deck, setDeck] = useState<DeckFilter | null>(null)
   const range = hasLongStatisticsRanges ? selectedRange : FREE_RANGE
   const { data: statistics, isSuccess, isError, refetch } = useStatistics({ range, deck })
+  const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
 
   return (
     <ScrollScreen header={<TabHeader title={t("tabs.Statistics")} />} className="pt-0">
-      <View className="-mb-1">
-        <RangeChips
-          value={range}
-          onChange={setSelectedRange}
-          hasLongRanges={hasLongStatisticsRanges}
-        />
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <DeckFilterChip value={deck} onChange={setDeck} />
-          {isSuccess && statistics.readingCount > 0 && (
-            <Text variant="caption" tone="muted">
-              {joinLabels([
-                t("statistics.readingCount", { count: statistics.readingCount }),
-                t("statistics.cardCount", { count: statistics.drawCount }),
-              ])}
-            </Text>
-          )}
+      {(deck !== null || !isJournalEmpty) && (
+        <View className="-mb-1">
+          <RangeChips
+            value={range}
+            onChange={setSelectedRange}
+            hasLongRanges={hasLongStatisticsRanges}
+          />
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <DeckFilterChip value={deck} onChange={setDeck} />
+            {isSuccess && statistics.readingCount > 0 && (
+              <Text variant="caption" tone="muted">
+                {joinLabels([
+                  t("statistics.readingCount", { count: statistics.readingCount }),
+                  t("statistics.cardCount", { count: statistics.drawCount }),
+                ])}
+              </Text>
+            )}
+          </View>
         </View>
-      </View>
+      )}
       {isError && <ErrorState onRetry={refetch} />}
       {isSuccess && <StatisticsOverview statistics={statistics} />}
     </ScrollScreen>

@@ -26,7 +26,7 @@ export function ReversedChart({ reversedCount, drawCount }: ReversedChartProps) 
     <Surface className="flex-row items-center gap-4">
       <View className="flex-1 gap-1">
         <Text variant="subheading" isHeading>
-          {t("reading.reversed")}
+          {t("statistics.reversedTitle")}
         </Text>
         <Text variant="bodySmall" tone="muted">
           {t("statistics.reversedShare", { reversedCount, count: drawCount })}

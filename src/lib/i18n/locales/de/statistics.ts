@@ -33,6 +33,7 @@ export const statistics: Translations["statistics"] = {
     caption: "Der Strich zeigt den Anteil am ganzen Deck.",
     description: "{{suit}}, {{share}} deiner Tarotkarten, {{deckShare}} eines ganzen Decks",
   },
+  reversedTitle: "Umgekehrt",
   reversedShare_one: "{{reversedCount, number}} von {{count, number}} Karte",
   reversedShare_other: "{{reversedCount, number}} von {{count, number}} Karten",
   decks: { title: "Verwendete Decks", remaining: "Anderes oder kein Deck" },

@@ -29,6 +29,7 @@ export const statistics = {
     caption: "Each mark is that suit’s share of a full deck.",
     description: "{{suit}}, {{share}} of your tarot cards, {{deckShare}} of a full deck",
   },
+  reversedTitle: "Reversed",
   reversedShare_one: "{{reversedCount, number}} of {{count, number}} card",
   reversedShare_other: "{{reversedCount, number}} of {{count, number}} cards",
   decks: { title: "Decks used", remaining: "Other or no deck" },

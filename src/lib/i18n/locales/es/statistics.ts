@@ -33,6 +33,7 @@ export const statistics: Translations["statistics"] = {
     caption: "Cada marca indica su parte en una baraja completa.",
     description: "{{suit}}, {{share}} de tus cartas de tarot, {{deckShare}} de una baraja completa",
   },
+  reversedTitle: "Invertidas",
   reversedShare_one: "{{reversedCount, number}} de {{count, number}} carta",
   reversedShare_other: "{{reversedCount, number}} de {{count, number}} cartas",
   decks: { title: "Barajas usadas", remaining: "Otra baraja o ninguna" },

@@ -33,6 +33,7 @@ export const statistics: Translations["statistics"] = {
     caption: "Chaque repère indique sa part dans un jeu complet.",
     description: "{{suit}}, {{share}} de tes cartes de tarot, {{deckShare}} d’un jeu complet",
   },
+  reversedTitle: "Renversées",
   reversedShare_one: "{{reversedCount, number}} sur {{count, number}} carte",
   reversedShare_other: "{{reversedCount, number}} sur {{count, number}} cartes",
   decks: { title: "Jeux utilisés", remaining: "Autre jeu ou aucun" },
