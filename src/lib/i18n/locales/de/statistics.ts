@@ -24,7 +24,8 @@ export const statistics: Translations["statistics"] = {
     expected: "Rein zufällig käme sie etwa {{frequency}}.",
     expectedBelowOne: "Rein zufällig käme sie weniger als einmal.",
     notSignificant: "Irgendeine Karte liegt immer vorn, das muss also nichts heißen.",
-    noComparison: "Für den Vergleich mit dem Zufall muss die Größe des Decks bekannt sein.",
+    noComparison:
+      "Für einen Vergleich mit dem Zufall fehlt bei manchen Legungen die Größe des Decks.",
   },
   mostDrawn: "Am meisten gezogen",
   noRepeats: "Noch keine Karte doppelt",

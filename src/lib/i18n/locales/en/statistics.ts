@@ -20,7 +20,8 @@ export const statistics = {
     expected: "By chance you would see it about {{frequency}}.",
     expectedBelowOne: "By chance you would see it less than once.",
     notSignificant: "Some card has to lead, so this may be coincidence.",
-    noComparison: "Comparing that with chance takes a deck of known size.",
+    noComparison:
+      "The deck’s size isn’t known for every draw, so there is no comparison with chance.",
   },
   mostDrawn: "Most drawn",
   noRepeats: "No card twice yet",

@@ -24,7 +24,7 @@ export const statistics: Translations["statistics"] = {
     expected: "Por azar la verías más o menos {{frequency}}.",
     expectedBelowOne: "Por azar la verías menos de una vez.",
     notSignificant: "Alguna carta tiene que ir en cabeza, así que puede ser casualidad.",
-    noComparison: "Para compararlo con el azar hay que saber cuántas cartas tiene la baraja.",
+    noComparison: "Para compararlo con el azar falta el tamaño de la baraja en alguna lectura.",
   },
   mostDrawn: "Las que más salen",
   noRepeats: "Aún no se repite ninguna",

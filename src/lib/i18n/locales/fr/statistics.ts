@@ -24,7 +24,7 @@ export const statistics: Translations["statistics"] = {
     expected: "Par pur hasard, elle sortirait environ {{frequency}}.",
     expectedBelowOne: "Par pur hasard, elle sortirait moins d’une fois.",
     notSignificant: "Il faut bien une carte en tête : c’est peut-être une coïncidence.",
-    noComparison: "Pour comparer au hasard, il faut connaître la taille du jeu.",
+    noComparison: "Pour comparer au hasard, il manque la taille du jeu dans certains tirages.",
   },
   mostDrawn: "Les plus tirées",
   noRepeats: "Aucune n’est encore revenue",
