@@ -39,7 +39,7 @@ export function StatisticsScreen() {
             {isSuccess && statistics.readingCount > 0 && (
               <Text variant="caption" tone="muted">
                 {joinLabels([
-                  t("statistics.readingCount", { count: statistics.readingCount }),
+                  t("common.counts.readingCount", { count: statistics.readingCount }),
                   t("statistics.cardCount", { count: statistics.drawCount }),
                 ])}
               </Text>

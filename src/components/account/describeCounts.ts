@@ -8,6 +8,6 @@ type Counts = Partial<Record<(typeof COUNT_KEYS)[number], number>>
 export function describeCounts(counts: Counts, t: TFunction): string {
   return COUNT_KEYS.flatMap(key => {
     const count = counts[key]
-    return count ? t(`account.counts.${key}`, { count }) : []
-  }).join(t("account.counts.separator"))
+    return count ? t(`common.counts.${key}`, { count }) : []
+  }).join(t("common.counts.separator"))
 }

@@ -39,7 +39,7 @@ export function DayCell({
   const labels = [
     date === currentDate && t("dates.today"),
     dateLabel,
-    readingCount > 0 && t("calendar.readingCount", { count: readingCount }),
+    readingCount > 0 && t("common.counts.readingCount", { count: readingCount }),
     moonEvent && t(`moon.${moonEvent}`),
   ]
 

@@ -37,7 +37,7 @@ export function MonthPicker({ value, onChange }: MonthPickerProps) {
         {Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
           const month = addMonths(`${year}-01`, index)
           const count = readingCounts[month] ?? 0
-          const countLabel = t("calendar.readingCount", { count })
+          const countLabel = t("common.counts.readingCount", { count })
           return (
             <View key={index} className="w-1/3 p-1">
               <Surface

@@ -24,7 +24,7 @@ export function ContentCountsPanel({ counts }: ContentCountsPanelProps) {
             key={key}
             accessible
             role="group"
-            aria-label={t(`account.counts.${key}`, { count: counts[key] })}
+            aria-label={t(`common.counts.${key}`, { count: counts[key] })}
             className="min-w-18 grow items-center"
           >
             <Text variant="title" tone="onHero">

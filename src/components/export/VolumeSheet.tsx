@@ -32,7 +32,7 @@ export function VolumeSheet({ volumes, onSelect, onClose }: VolumeSheetProps) {
             key={`${volume.year}-${volume.partNumber}`}
             icon={volume.year === null ? LibraryBig : Book}
             label={getVolumeLabel(volume, t)}
-            value={t("account.counts.readingCount", { count: volume.recordRowIds.length })}
+            value={t("common.counts.readingCount", { count: volume.recordRowIds.length })}
             onPress={() => onSelect(volume)}
           />
         ))}

@@ -52,7 +52,7 @@ it("reports a failed postponement", async () => {
   await pressButton("Later")
   await pressRadio(/^Tomorrow/)
 
-  expect(await screen.findByText("That couldn’t be saved. Please try again.")).toBeOnTheScreen()
+  expect(await screen.findByText("That didn’t work. Please try again.")).toBeOnTheScreen()
 })
 
 it("shows an anniversary only once no follow-up is due", async () => {

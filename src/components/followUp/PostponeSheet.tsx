@@ -44,7 +44,7 @@ export function PostponeSheet({ reading, ...sheetProps }: PostponeSheetProps) {
   function selectDate(followUpDate: string | null) {
     mutate(
       { readingId: reading.id, followUpDate },
-      { onError: () => showToast(t("followUp.postpone.error"), "error") },
+      { onError: () => showToast(t("common.actionFailed"), "error") },
     )
   }
 

@@ -33,7 +33,7 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
   function describeBucket(bucket: DateCount): string {
     const date = formatPeriod(bucket)
     const period = unit === "week" ? t("statistics.timeline.week", { date }) : date
-    return `${period}, ${t("statistics.readingCount", { count: bucket.readingCount })}`
+    return `${period}, ${t("common.counts.readingCount", { count: bucket.readingCount })}`
   }
 
   return (

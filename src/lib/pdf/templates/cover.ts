@@ -25,7 +25,7 @@ export function renderCover(
     html: renderCardSvg(card, { width: CARD_WIDTH, getColor }),
   }))
   const period = volume.year === null ? formatYearRange(contents) : getVolumeLabel(volume, t)
-  const readingCount = t("account.counts.readingCount", { count: contents.length })
+  const readingCount = t("common.counts.readingCount", { count: contents.length })
 
   return markup`<section class="cover">
     ${renderBackground(context)}

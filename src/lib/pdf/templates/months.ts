@@ -32,7 +32,7 @@ function renderMonthHeader(
   context: TemplateContext,
 ): Markup {
   const firstDay = dayjs(month).locale(context.language)
-  const readingCount = context.t("account.counts.readingCount", { count: contents.length })
+  const readingCount = context.t("common.counts.readingCount", { count: contents.length })
   const readingDays = new Set(contents.map(content => getRecordedTime(content).date()))
   const days = Array.from({ length: firstDay.daysInMonth() }, (_, index) => index + 1)
 

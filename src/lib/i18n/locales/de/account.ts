@@ -58,17 +58,6 @@ export const account: Translations["account"] = {
     hours_one: "Das waren viele Codes. Bitte versuch es in einer Stunde wieder.",
     hours_other: "Das waren viele Codes. Bitte versuch es in {{count}} Stunden wieder.",
   },
-  counts: {
-    separator: " und ",
-    readingCount_one: "{{count, number}} Legung",
-    readingCount_other: "{{count, number}} Legungen",
-    deckCount_one: "{{count, number}} Deck",
-    deckCount_other: "{{count, number}} Decks",
-    changeCount_one: "{{count, number}} Änderung",
-    changeCount_other: "{{count, number}} Änderungen",
-    photoCount_one: "{{count, number}} Foto",
-    photoCount_other: "{{count, number}} Fotos",
-  },
   adoption: {
     title: "{{records}} aus der Zeit ohne Anmeldung hinzufügen?",
     body: "Füge nur hinzu, was dir gehört. Alles andere bleibt auf diesem Handy und erscheint wieder, wenn du dich abmeldest.",

@@ -10,8 +10,6 @@ export const calendar: Translations["calendar"] = {
     year: "Nächstes Jahr",
   },
   chooseMonth: "Zu einem Monat springen",
-  readingCount_one: "{{count}} Legung",
-  readingCount_other: "{{count}} Legungen",
   emptyDay: "Keine Legung an diesem Tag.",
   futureDay: "Dieser Tag liegt noch vor dir.",
   newReading: "Neue Legung an diesem Tag",

@@ -24,4 +24,15 @@ export const common: Translations["common"] = {
   errorBody: "Dein Tagebuch ist sicher. Bitte versuch es noch einmal.",
   reversedCard: "{{name}}, umgekehrt",
   actionFailed: "Das hat nicht geklappt. Bitte versuch es noch einmal.",
+  counts: {
+    separator: " und ",
+    readingCount_one: "{{count, number}} Legung",
+    readingCount_other: "{{count, number}} Legungen",
+    deckCount_one: "{{count, number}} Deck",
+    deckCount_other: "{{count, number}} Decks",
+    changeCount_one: "{{count, number}} Änderung",
+    changeCount_other: "{{count, number}} Änderungen",
+    photoCount_one: "{{count, number}} Foto",
+    photoCount_other: "{{count, number}} Fotos",
+  },
 }

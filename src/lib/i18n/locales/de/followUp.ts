@@ -13,7 +13,6 @@ export const followUp: Translations["followUp"] = {
     action: "Später",
     tomorrow: "Morgen",
     dormant: "dann ruht diese Legung schon",
-    error: "Das ließ sich nicht speichern. Bitte versuch es noch einmal.",
   },
   anniversary: {
     overline: "An diesem Tag",

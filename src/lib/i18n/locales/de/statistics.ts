@@ -6,8 +6,6 @@ export const statistics: Translations["statistics"] = {
   range: "Zeitraum",
   ranges: { thirtyDays: "30 Tage", threeMonths: "3 Monate", year: "Jahr", allTime: "Gesamt" },
   lockedRange: "{{range}}, mit Premium",
-  readingCount_one: "{{count, number}} Legung",
-  readingCount_other: "{{count, number}} Legungen",
   cardCount_one: "{{count, number}} Karte",
   cardCount_other: "{{count, number}} Karten",
   frequency_one: "einmal",

@@ -54,17 +54,6 @@ export const account = {
     hours_one: "That’s a lot of codes. Please try again in an hour.",
     hours_other: "That’s a lot of codes. Please try again in {{count}} hours.",
   },
-  counts: {
-    separator: " and ",
-    readingCount_one: "{{count, number}} reading",
-    readingCount_other: "{{count, number}} readings",
-    deckCount_one: "{{count, number}} deck",
-    deckCount_other: "{{count, number}} decks",
-    changeCount_one: "{{count, number}} change",
-    changeCount_other: "{{count, number}} changes",
-    photoCount_one: "{{count, number}} photo",
-    photoCount_other: "{{count, number}} photos",
-  },
   adoption: {
     title: "Add {{records}} written while signed out?",
     body: "Add only what is yours. Anything you leave out stays on this phone and shows again when you sign out.",

@@ -8,8 +8,6 @@ export const calendar = {
     year: "Next year",
   },
   chooseMonth: "Go to a month",
-  readingCount_one: "{{count}} reading",
-  readingCount_other: "{{count}} readings",
   emptyDay: "No readings on this day.",
   futureDay: "This day is still to come.",
   newReading: "New reading on this day",

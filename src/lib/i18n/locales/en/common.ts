@@ -22,4 +22,15 @@ export const common = {
   errorBody: "Your journal is safe. Please try again.",
   reversedCard: "{{name}}, reversed",
   actionFailed: "That didn’t work. Please try again.",
+  counts: {
+    separator: " and ",
+    readingCount_one: "{{count, number}} reading",
+    readingCount_other: "{{count, number}} readings",
+    deckCount_one: "{{count, number}} deck",
+    deckCount_other: "{{count, number}} decks",
+    changeCount_one: "{{count, number}} change",
+    changeCount_other: "{{count, number}} changes",
+    photoCount_one: "{{count, number}} photo",
+    photoCount_other: "{{count, number}} photos",
+  },
 }

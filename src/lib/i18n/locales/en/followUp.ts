@@ -11,7 +11,6 @@ export const followUp = {
     action: "Later",
     tomorrow: "Tomorrow",
     dormant: "this reading will be resting by then",
-    error: "That couldn’t be saved. Please try again.",
   },
   anniversary: {
     overline: "On this day",

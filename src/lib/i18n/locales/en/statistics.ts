@@ -2,8 +2,6 @@ export const statistics = {
   range: "Period",
   ranges: { thirtyDays: "30 days", threeMonths: "3 months", year: "Year", allTime: "All time" },
   lockedRange: "{{range}}, with Premium",
-  readingCount_one: "{{count, number}} reading",
-  readingCount_other: "{{count, number}} readings",
   cardCount_one: "{{count, number}} card",
   cardCount_other: "{{count, number}} cards",
   frequency_one: "once",

@@ -57,17 +57,6 @@ export const account: Translations["account"] = {
     hours_one: "Son muchos códigos. Inténtalo de nuevo en una hora.",
     hours_other: "Son muchos códigos. Inténtalo de nuevo en {{count}} horas.",
   },
-  counts: {
-    separator: " y ",
-    readingCount_one: "{{count, number}} lectura",
-    readingCount_other: "{{count, number}} lecturas",
-    deckCount_one: "{{count, number}} baraja",
-    deckCount_other: "{{count, number}} barajas",
-    changeCount_one: "{{count, number}} cambio",
-    changeCount_other: "{{count, number}} cambios",
-    photoCount_one: "{{count, number}} foto",
-    photoCount_other: "{{count, number}} fotos",
-  },
   adoption: {
     title: "¿Añadir {{records}} de cuando no había sesión iniciada?",
     body: "Añade solo lo que sea tuyo. Lo demás se queda en este teléfono y vuelve a verse al cerrar sesión.",

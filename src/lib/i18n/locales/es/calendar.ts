@@ -10,8 +10,6 @@ export const calendar: Translations["calendar"] = {
     year: "Año siguiente",
   },
   chooseMonth: "Ir a un mes",
-  readingCount_one: "{{count}} lectura",
-  readingCount_other: "{{count}} lecturas",
   emptyDay: "No hay lecturas este día.",
   futureDay: "Este día aún está por llegar.",
   newReading: "Nueva lectura en este día",

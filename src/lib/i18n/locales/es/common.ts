@@ -24,4 +24,15 @@ export const common: Translations["common"] = {
   errorBody: "Tu diario está a salvo. Inténtalo de nuevo.",
   reversedCard: "{{name}}, invertida",
   actionFailed: "No ha funcionado. Inténtalo de nuevo.",
+  counts: {
+    separator: " y ",
+    readingCount_one: "{{count, number}} lectura",
+    readingCount_other: "{{count, number}} lecturas",
+    deckCount_one: "{{count, number}} baraja",
+    deckCount_other: "{{count, number}} barajas",
+    changeCount_one: "{{count, number}} cambio",
+    changeCount_other: "{{count, number}} cambios",
+    photoCount_one: "{{count, number}} foto",
+    photoCount_other: "{{count, number}} fotos",
+  },
 }

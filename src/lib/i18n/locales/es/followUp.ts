@@ -13,7 +13,6 @@ export const followUp: Translations["followUp"] = {
     action: "Más tarde",
     tomorrow: "Mañana",
     dormant: "para entonces esta lectura descansará",
-    error: "No se ha podido guardar. Inténtalo de nuevo.",
   },
   anniversary: {
     overline: "Un día como hoy",

@@ -6,8 +6,6 @@ export const statistics: Translations["statistics"] = {
   range: "Periodo",
   ranges: { thirtyDays: "30 días", threeMonths: "3 meses", year: "Año", allTime: "Todo" },
   lockedRange: "{{range}}, con Premium",
-  readingCount_one: "{{count, number}} lectura",
-  readingCount_other: "{{count, number}} lecturas",
   cardCount_one: "{{count, number}} carta",
   cardCount_other: "{{count, number}} cartas",
   frequency_one: "una vez",

@@ -56,17 +56,6 @@ export const account: Translations["account"] = {
     hours_one: "Cela fait beaucoup de codes. Réessaie dans une heure.",
     hours_other: "Cela fait beaucoup de codes. Réessaie dans {{count}} heures.",
   },
-  counts: {
-    separator: " et ",
-    readingCount_one: "{{count, number}} tirage",
-    readingCount_other: "{{count, number}} tirages",
-    deckCount_one: "{{count, number}} jeu",
-    deckCount_other: "{{count, number}} jeux",
-    changeCount_one: "{{count, number}} modification",
-    changeCount_other: "{{count, number}} modifications",
-    photoCount_one: "{{count, number}} photo",
-    photoCount_other: "{{count, number}} photos",
-  },
   adoption: {
     title: "Ajouter {{records}} datant d’avant cette connexion ?",
     body: "N’ajoute que ce qui t’appartient. Le reste demeure sur ce téléphone et réapparaît quand tu te déconnectes.",

@@ -10,8 +10,6 @@ export const calendar: Translations["calendar"] = {
     year: "Année suivante",
   },
   chooseMonth: "Aller à un mois",
-  readingCount_one: "{{count}} tirage",
-  readingCount_other: "{{count}} tirages",
   emptyDay: "Aucun tirage ce jour-là.",
   futureDay: "Ce jour est encore à venir.",
   newReading: "Nouveau tirage à cette date",

@@ -24,4 +24,15 @@ export const common: Translations["common"] = {
   errorBody: "Ton journal est à l’abri. Réessaie.",
   reversedCard: "{{name}}, renversée",
   actionFailed: "Cela n’a pas fonctionné. Réessaie.",
+  counts: {
+    separator: " et ",
+    readingCount_one: "{{count, number}} tirage",
+    readingCount_other: "{{count, number}} tirages",
+    deckCount_one: "{{count, number}} jeu",
+    deckCount_other: "{{count, number}} jeux",
+    changeCount_one: "{{count, number}} modification",
+    changeCount_other: "{{count, number}} modifications",
+    photoCount_one: "{{count, number}} photo",
+    photoCount_other: "{{count, number}} photos",
+  },
 }

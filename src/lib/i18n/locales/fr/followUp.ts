@@ -13,7 +13,6 @@ export const followUp: Translations["followUp"] = {
     action: "Plus tard",
     tomorrow: "Demain",
     dormant: "ce tirage sera alors en sommeil",
-    error: "L’enregistrement a échoué. Réessaie.",
   },
   anniversary: {
     overline: "Ce jour-là",

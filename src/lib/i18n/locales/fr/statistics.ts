@@ -6,8 +6,6 @@ export const statistics: Translations["statistics"] = {
   range: "Période",
   ranges: { thirtyDays: "30 jours", threeMonths: "3 mois", year: "Année", allTime: "Tout" },
   lockedRange: "{{range}}, avec Premium",
-  readingCount_one: "{{count, number}} tirage",
-  readingCount_other: "{{count, number}} tirages",
   cardCount_one: "{{count, number}} carte",
   cardCount_other: "{{count, number}} cartes",
   frequency_one: "une fois",
