@@ -65,7 +65,9 @@ test("the import's introduction", async ({ openApp, page, t }) => {
 test("the review of a spreadsheet", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
   await openFile(app, t, LOG)
-  await expect(page.getByText(t("importing.readingCount", { count: 4 }))).toBeVisible()
+  await expect(
+    page.getByRole("heading", { name: t("importing.readingCount", { count: 4 }) }),
+  ).toBeVisible()
   await app.captureScreen("import-review-readings")
 
   await page.getByRole("tab", { name: t("importing.tabs.skippedRows") }).click()
