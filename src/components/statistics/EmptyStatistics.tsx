@@ -18,7 +18,7 @@ export function EmptyStatistics({ missingReadingCount }: EmptyStatisticsProps) {
       illustration={<DecorativeCardFan cardWidth={isShortScreen ? 44 : 80} />}
       title={t("statistics.empty.title")}
       body={t("statistics.empty.body", { count: missingReadingCount })}
-      className="gap-3 py-0"
+      className="gap-4 py-0"
       action={{
         icon: Plus,
         label: t("reading.new"),

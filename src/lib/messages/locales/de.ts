@@ -34,7 +34,7 @@ export const de: Messages = {
     soup: "Wenn es nichts Hilfreiches zu sagen gibt, gibt es immer noch Suppe.",
     coat: "Schau nach, wessen Traurigkeit du trägst. An der Garderobe wird leicht vertauscht.",
     answer: "Wenn dich wieder jemand fragt, wie es dir geht, gib die längere Antwort.",
-    cast: "Der Gips stellt nur ruhig. Das Zusammenwachsen besorgt der Knochen selbst.",
+    cast: "Der Gips stellt nur ruhig. Der Knochen wächst von selbst zusammen.",
     watering: "Mehr Zimmerpflanzen ertrinken als verdursten. Fühl die Erde, bevor du hilfst.",
     bag: "Gib die schwere Tasche ab. Andere sind genauso gern nützlich wie du.",
     basics: "Wasser, Essen, Tageslicht, Schlaf. Prüf das, bevor du an deinem Leben zweifelst.",

@@ -9,7 +9,7 @@ export const statistics: Translations["statistics"] = {
   cardCount_one: "{{count, number}} Karte",
   cardCount_other: "{{count, number}} Karten",
   frequency_one: "einmal",
-  frequency_other: "{{count, number}}-mal",
+  frequency_other: "{{count, number}}\u00a0Mal",
   twice: "zweimal",
   percent: "{{percent}} %",
   highlight: {
