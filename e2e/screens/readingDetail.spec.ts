@@ -79,3 +79,17 @@ test("a dormant reading with photos, just after Save", async ({ openApp, page, t
   await scrollToTop(page.getByRole("heading", { name: t("reading.photos") }))
   await app.captureScreen("reading-photos")
 })
+
+test("a reading that was deleted from its card's history", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  await page.getByRole("button", { name: "bring to the clinic" }).click()
+  await page.getByRole("button", { name: /^Page of Cups/ }).click()
+  await page.getByRole("button", { name: "bring to the clinic" }).click()
+  await page.getByRole("button", { name: t("common.delete") }).click()
+  await page.getByRole("button", { name: t("reading.deletion.confirm") }).click()
+  await expect(page.getByText(t("statistics.history.keywords"))).toBeVisible()
+  await page.getByRole("button", { name: t("common.back"), exact: true }).click()
+
+  await expect(page.getByText(t("reading.notFound.title"))).toBeVisible()
+  await app.captureScreen("reading-not-found")
+})
