@@ -11,7 +11,7 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { PaywallHero } from "./PaywallHero"
 
 /** In points. From this offset the content passes under the status bar and the close button. */
-const OPAQUE_HEADER_OFFSET = 24
+const OPAQUE_HEADER_OFFSET = 8
 
 type PaywallLayoutProps = {
   onClose: () => void

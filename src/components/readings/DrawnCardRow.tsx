@@ -25,7 +25,7 @@ export function DrawnCardRow({ card, hasNumber, tag }: DrawnCardRowProps) {
     <Pressable
       role="button"
       onPress={card.openHistory}
-      className="flex-row items-center gap-3.5 py-1.5 active:opacity-60"
+      className="flex-row items-center gap-3.5 py-2 active:opacity-60"
     >
       <CardFace name={card.name} cardKey={card.cardKey} reversed={card.reversed} width={36} />
       {/* The tag wraps below the name when both do not fit in one row. */}
