@@ -12,6 +12,8 @@ import { parseReminderTime } from "@/lib/reminders/reminderTime"
 import { useIsShortScreen } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
+import { NotificationPreview } from "./NotificationPreview"
+
 type ReminderPreviewProps = {
   pace: Pace
   /** "HH:mm". */
