@@ -4,10 +4,10 @@ import { sql } from "kysely"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
 import type { JournalScope } from "@/lib/journal/scope"
+import { loadReadings } from "@/lib/readings/loadReadings"
 import type { Reading } from "@/lib/readings/schema"
 import { findReading, saveReading } from "@/lib/readings/storage"
 import { selectCountedReadings, type ReadingsQuery } from "@/lib/readings/visibility"
-import { parseRecordRow } from "@/lib/records/rows"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
 import type { FollowUpPrompt } from "./schema"
@@ -61,10 +61,6 @@ function selectAnniversaries(query: ReadingsQuery, now: Date): ReadingsQuery {
 }
 
 async function findFirstReading(query: ReadingsQuery): Promise<Reading | null> {
-  const row = await query
-    .innerJoin("records", "records.rowId", "readings.recordRowId")
-    .selectAll("records")
-    .limit(1)
-    .executeTakeFirst()
-  return row ? parseRecordRow<Reading>(row) : null
+  const [reading] = await loadReadings(query.limit(1))
+  return reading ?? null
 }

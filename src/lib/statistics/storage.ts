@@ -56,7 +56,8 @@ function countReadingsByLocalDate(
   if (deck) {
     query = query.where(
       sql<boolean>`(${matchesDeck(deck, scope)} or readings.recordRowId in (
-        select recordRowId from drawnCards where drawnCards.deckId = ${deck.deckId}
+        select recordRowId from drawnCards
+        where drawnCards.deckId = ${deck.deckId} and drawnCards.deckNameText is null
       ))`,
     )
   }
