@@ -87,7 +87,7 @@ export interface OutputFile {
 }
 
 export interface DocumentService {
-  /** Returns null when the user cancels. */
+  /** Returns a copy that no other app can change, or null when the user cancels. */
   pickFile(): Promise<InputFile | null>
   createFile(fileName: string): Promise<OutputFile>
   /** Returns the URI of the PDF file. */

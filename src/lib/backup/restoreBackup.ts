@@ -12,7 +12,7 @@ import { planRestore } from "./planRestore"
 import type { BackupRecord } from "./schema"
 import { listAbsentPhotoIds, loadStoredIds } from "./storage"
 import type { ValidatedBackup } from "./validateBackup"
-import { readZipEntry } from "./zip/readZipEntry"
+import { unpackZipEntry } from "./zip/unpackZipEntry"
 
 /** The counts are of what the restore added. */
 export type RestoreSummary = ContentCounts & {
@@ -44,7 +44,8 @@ export async function restoreBackup(
         await reportPhotoProgress(index / absentIds.length)
         const entry = backup.photoEntriesById.get(photoId)
         if (!entry) continue
-        await photoFiles.writeBytes(photoId, await readZipEntry(backup.file, entry))
+        // validateBackup has verified the CRC, and the file is the app's private copy.
+        await photoFiles.writeBytes(photoId, await unpackZipEntry(backup.file, entry))
         writtenPhotoIds.push(photoId)
       }
       await reportProgress(1)

@@ -1,4 +1,4 @@
-import { UnzipInflate, UnzipPassThrough, ZipPassThrough } from "fflate"
+import { UnzipInflate, UnzipPassThrough } from "fflate"
 
 import type { ProgressReporter } from "@/lib/export/progress"
 import type { InputFile } from "@/lib/services"
@@ -14,11 +14,13 @@ const DECODERS = [
   { Decoder: UnzipInflate, chunkLength: 32 * 1024 },
 ]
 
-/** Unpacks exactly `entry.byteCount` bytes, which the caller must bound, and verifies their CRC. */
-export async function readZipEntry(
+type UnpackObserver = { onChunk?: (chunk: Uint8Array) => void; reportProgress?: ProgressReporter }
+
+/** Unpacks exactly `entry.byteCount` bytes, which the caller must bound. It checks no CRC. */
+export async function unpackZipEntry(
   file: InputFile,
   entry: ZipEntry,
-  reportProgress?: ProgressReporter,
+  { onChunk, reportProgress }: UnpackObserver = {},
 ): Promise<Uint8Array> {
   if (entry.isEncrypted) throw new BackupError("encrypted_archive")
   const method = DECODERS.find(({ Decoder }) => Decoder.compression === entry.compressionMethod)
@@ -26,9 +28,6 @@ export async function readZipEntry(
 
   const output = new Uint8Array(entry.byteCount)
   let outputLength = 0
-  // fflate exposes its CRC-32 only as a property of an entry that is being written.
-  const checksumStream = new ZipPassThrough(entry.name)
-  checksumStream.ondata = () => {}
   const decoder = new method.Decoder()
   decoder.ondata = (error, chunk) => {
     if (error || outputLength + chunk.length > output.length) {
@@ -36,7 +35,7 @@ export async function readZipEntry(
     }
     output.set(chunk, outputLength)
     outputLength += chunk.length
-    checksumStream.push(chunk)
+    onChunk?.(chunk)
   }
 
   const dataOffset = await findDataOffset(file, entry)
@@ -47,9 +46,7 @@ export async function readZipEntry(
     await reportProgress?.(endOffset / entry.compressedByteCount)
   }
 
-  checksumStream.push(new Uint8Array(), true)
-  const isIntact = outputLength === output.length && checksumStream.crc >>> 0 === entry.crc
-  if (!isIntact) throw new BackupError("corrupt_archive")
+  if (outputLength !== output.length) throw new BackupError("corrupt_archive")
   return output
 }
 
