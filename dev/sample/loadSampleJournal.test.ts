@@ -70,7 +70,7 @@ describe("the sample journal", () => {
   it.each([
     ["2027-01-08", 2],
     ["2026-01-08", 1],
-  ])("has a reading count on %s of %i", (localDate, expected) => {
+  ])("on %s, has %i readings", (localDate, expected) => {
     const dates = readings.map(reading => formatIsoDate(getRecordedTime(reading.content)))
 
     expect(dates.filter(date => date === localDate)).toHaveLength(expected)

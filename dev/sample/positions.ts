@@ -1,21 +1,11 @@
-import type { ReadingType } from "@/lib/readings/schema"
+import { getTypePositions } from "@/lib/editor/positions"
+import { i18n } from "@/lib/i18n/i18n"
+import { READING_TYPES, type ReadingType } from "@/lib/readings/schema"
 
-const POSITIONS_BY_TYPE: Partial<Record<ReadingType, string[]>> = {
-  three: ["Past", "Present", "Future"],
-  celtic_cross: [
-    "The situation",
-    "The challenge",
-    "The root",
-    "What is passing",
-    "What I am aiming for",
-    "What comes next",
-    "Me",
-    "The people around me",
-    "Hopes and fears",
-    "Where it leads",
-  ],
-}
+const POSITIONS_BY_TYPE = new Map(
+  READING_TYPES.map(type => [type, getTypePositions(type, i18n.getFixedT("en"))]),
+)
 
 export function getDefaultPosition(type: ReadingType, cardIndex: number): string | null {
-  return POSITIONS_BY_TYPE[type]?.[cardIndex] ?? null
+  return POSITIONS_BY_TYPE.get(type)?.[cardIndex] ?? null
 }
