@@ -3,6 +3,7 @@ import { Platform } from "react-native"
 
 import { i18n } from "@/lib/i18n/i18n"
 import type { Pace } from "@/lib/profile/schema"
+import { REMINDER_WEEKDAYS } from "@/lib/reminders/weekdays"
 import type { ReminderService } from "@/lib/services"
 
 import type { NotificationPermission } from "./notificationPermission"
@@ -10,9 +11,6 @@ import type { NotificationPermission } from "./notificationPermission"
 type ReminderTrigger = Notifications.DailyTriggerInput | Notifications.WeeklyTriggerInput
 
 const CHANNEL_ID = "reminders"
-
-// expo-notifications numbers weekdays from Sunday = 1.
-const WEEKDAYS_BY_PACE = { several_weekly: [2, 4, 6], weekly: [1] }
 
 export function createReminderService(permission: NotificationPermission): ReminderService {
   let lastUpdate = Promise.resolve()
@@ -43,7 +41,12 @@ function buildTriggers(pace: Pace, time: string): ReminderTrigger[] {
   const [hour, minute] = time.split(":")
   const trigger = { channelId: CHANNEL_ID, hour: Number(hour), minute: Number(minute) }
   if (pace === "daily") return [{ ...trigger, type: DAILY }]
-  return WEEKDAYS_BY_PACE[pace].map(weekday => ({ ...trigger, type: WEEKLY, weekday }))
+  // expo-notifications numbers weekdays from Sunday = 1.
+  return REMINDER_WEEKDAYS[pace].map(weekday => ({
+    ...trigger,
+    type: WEEKLY,
+    weekday: weekday + 1,
+  }))
 }
 
 async function scheduleReminders(triggers: ReminderTrigger[]): Promise<void> {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next"
-import { Keyboard } from "react-native"
 
 import { PenNameField } from "@/components/profile/PenNameField"
 import { useSaveProfile } from "@/components/profile/useSaveProfile"
 import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
 import { useProfileForm } from "@/lib/profile/useProfileForm"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
 import { StepLayout } from "./StepLayout"
 import type { StepProps } from "./steps"
@@ -16,7 +16,7 @@ export function PenNameStep({ navigation }: StepProps) {
   const form = useProfileForm({ penName: "", archetype: DEFAULT_PREFERENCES.archetype })
 
   function completeStep(penName: string) {
-    Keyboard.dismiss()
+    dismissKeyboard()
     saveProfile({ penName }, () => navigation.navigate("Archetype"))
   }
 
