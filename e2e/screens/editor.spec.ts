@@ -124,6 +124,7 @@ test("a long interpretation", async ({ openApp, page, t }) => {
   const editor = new EditorDriver(page, t)
   await editor.openNewReading()
   await editor.interpretation.fill("The same card again, and this time I listened. ".repeat(40))
+  await editor.getButton(t("editor.hideKeyboard")).waitFor()
   await page.keyboard.type("At last.")
 
   await expect(page.getByRole("switch", { name: t("editor.formats.bold") })).toBeInViewport()
@@ -175,6 +176,6 @@ test("a photo whose file is missing", async ({ openApp, page, t }) => {
   await app.captureScreen("photo-missing-thumbnail")
 
   await thumbnail.click()
-  await expect(page.getByText(t("photos.missing"))).toBeVisible()
+  await expect(page.getByRole("heading", { name: t("photos.missing") })).toBeVisible()
   await app.captureScreen("photo-missing")
 })

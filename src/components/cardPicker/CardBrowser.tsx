@@ -1,6 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
+
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Chip } from "@/components/ui/Chip"
@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/Text"
 import { listCategories, listCategoryCards, type CardCategory } from "@/lib/cardPicker/categories"
 import { getTermName } from "@/lib/cards/cardNames"
 import type { CardChoice } from "@/lib/cards/parseCardEntry"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
 import { SuggestionList, type SuggestionListProps } from "./SuggestionList"
 

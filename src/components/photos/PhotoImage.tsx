@@ -27,7 +27,7 @@ export function PhotoImage({
 
   return (
     <View
-      aria-hidden
+      aria-hidden={Boolean(uri)}
       className={mergeClassNames(
         "pointer-events-none items-center justify-center overflow-hidden bg-surface-muted",
         className,

@@ -16,7 +16,7 @@ export function FormatToolbar({ controls }: FormatToolbarProps) {
   const { formatState, toggleFormat, setHasFocus } = controls
 
   return (
-    <View className="flex-row justify-between border-t border-border bg-surface px-3">
+    <View className="flex-row justify-between border-t border-border px-3">
       <FormatButtons state={formatState} onToggle={toggleFormat} onFocusChange={setHasFocus} />
       <IconButton
         icon={KeyboardOff}
