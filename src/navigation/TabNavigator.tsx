@@ -6,6 +6,7 @@ import Layers from "lucide-react-native/icons/layers"
 import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import Sparkles from "lucide-react-native/icons/sparkles"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/ui/Icon"
@@ -48,16 +49,18 @@ export function TabNavigator() {
           <Icon icon={TAB_ICONS[route.name]} tone={focused ? "accent" : "muted"} size={24} />
         ),
         tabBarLabel: ({ focused }) => (
-          <Text
-            variant="caption"
-            tone={focused ? "accent" : "muted"}
-            numberOfLines={1}
-            allowFontScaling={false}
-            // The negative margin cancels the item's padding, which truncates long labels at 320 pt.
-            className="-mx-[5px] max-w-none self-stretch text-center text-[11px] leading-[15px]"
-          >
-            {t(`tabs.${route.name}`)}
-          </Text>
+          // The margin cancels the item's padding, which truncates long labels at 320 pt.
+          <View className="-mx-[5px] self-stretch">
+            <Text
+              variant="caption"
+              tone={focused ? "accent" : "muted"}
+              numberOfLines={1}
+              allowFontScaling={false}
+              className="text-center text-[11px] leading-[15px]"
+            >
+              {t(`tabs.${route.name}`)}
+            </Text>
+          </View>
         ),
       })}
     >
