@@ -41,6 +41,14 @@ describe("importReadings", () => {
     ])
   })
 
+  it("stores every row when no quota is left", async () => {
+    for (let index = 0; index < 5; index++) await insertReading(database)
+
+    await importText(LOG, GUEST_SCOPE)
+
+    expect(await listJournal()).toHaveLength(7)
+  })
+
   it("uses no quota", async () => {
     await importText(LOG, GUEST_SCOPE)
 
