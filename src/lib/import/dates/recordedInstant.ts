@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@/lib/time/durations"
 import { createRecordedInstant, type RecordedInstant } from "@/lib/time/localTime"
 
 import type { DateTime } from "./schema"
@@ -5,7 +6,6 @@ import { RowError } from "../RowError"
 
 const MIN_YEAR = 1900
 const MAX_YEAR = 9999
-const MINUTE_MS = 60_000
 const NOON = { hour: 12, minute: 0, second: 0, utcOffsetMinutes: null }
 
 /** The date and time as written, in the UTC fields of the result. Throws for a day that does not exist. */

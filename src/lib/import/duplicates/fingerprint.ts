@@ -1,9 +1,8 @@
 import type { ReadingContent } from "@/lib/readings/schema"
+import { MINUTE_MS } from "@/lib/time/durations"
 
 import { getCardIdentity } from "../cardIdentity"
 import { formatInterpretationCell } from "../exactValues"
-
-const MINUTE_MS = 60_000
 
 /** Equal for readings with the same cards and words at the same wall-clock minute, in any time zone. */
 export function buildFingerprint(content: ReadingContent): string {

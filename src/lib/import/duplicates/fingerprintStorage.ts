@@ -2,12 +2,13 @@ import type { Database } from "@/lib/database/createDatabase"
 import { loadReadingPage, type PageCursor } from "@/lib/readings/paging"
 import { selectOwnedReadings } from "@/lib/readings/visibility"
 import type { OwnerScope } from "@/lib/records/ownership"
+import { HOUR_MS } from "@/lib/time/durations"
 
 import { buildFingerprint } from "./fingerprint"
 import type { ParsedReading } from "../schema"
 
 /** The same wall-clock time lies up to 28 hours apart in two time zones. */
-const MAX_ZONE_DIFFERENCE_MS = 28 * 60 * 60 * 1000
+const MAX_ZONE_DIFFERENCE_MS = 28 * HOUR_MS
 const PAGE_SIZE = 500
 
 /** Covers the stored readings in the period of `readings`, dormant ones included. */
