@@ -2,6 +2,7 @@ import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
 
 import { i18n } from "@/lib/i18n/i18n"
+import { createMutex } from "@/lib/keyValue/mutex"
 import type { Pace } from "@/lib/profile/schema"
 import { REMINDER_WEEKDAYS } from "@/lib/reminders/weekdays"
 import type { ReminderService } from "@/lib/services"
@@ -13,7 +14,7 @@ type ReminderTrigger = Notifications.DailyTriggerInput | Notifications.WeeklyTri
 const CHANNEL_ID = "reminders"
 
 export function createReminderService(permission: NotificationPermission): ReminderService {
-  let lastUpdate = Promise.resolve()
+  const runExclusively = createMutex()
 
   // Updates run in order, so that overlapping calls cannot leave a mix of two schedules.
   function enqueueUpdate(triggers: ReminderTrigger[]): Promise<void> {
@@ -21,8 +22,7 @@ export function createReminderService(permission: NotificationPermission): Remin
       await Notifications.cancelAllScheduledNotificationsAsync()
       if (triggers.length > 0 && (await permission.isGranted())) await scheduleReminders(triggers)
     }
-    lastUpdate = lastUpdate.then(replaceReminders, replaceReminders)
-    return lastUpdate
+    return runExclusively(replaceReminders)
   }
 
   return {

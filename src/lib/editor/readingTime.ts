@@ -1,8 +1,7 @@
 import dayjs from "dayjs"
 
+import { MINUTE_MS } from "@/lib/time/durations"
 import { createRecordedInstant, getRecordedTime, type RecordedInstant } from "@/lib/time/localTime"
-
-const MINUTE_MS = 60_000
 
 /** The current clock time on `localDate` ("YYYY-MM-DD"), and never later than `now`. */
 export function createInitialTime(now: Date, localDate: string | undefined): RecordedInstant {

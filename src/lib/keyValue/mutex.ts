@@ -1,6 +1,6 @@
 type RunExclusively = <Result>(runTask: () => Promise<Result>) => Promise<Result>
 
-/** Key-value storage has no transactions, so a read followed by a write needs a mutex. */
+/** Runs tasks one at a time, in order, for stores that have no transactions. */
 export function createMutex(): RunExclusively {
   let lastTask: Promise<unknown> = Promise.resolve()
 
