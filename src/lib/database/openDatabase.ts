@@ -17,6 +17,8 @@ export async function openDatabase(
     // By default, deleted text stays readable in the file's free pages.
     await sqlConnection.executeQuery("pragma secure_delete = on", [])
     await sqlConnection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIB}`, [])
+    // Keeps the statement journal of a multi-row insert off the disk.
+    await sqlConnection.executeQuery("pragma temp_store = memory", [])
     await migrateDatabase(database, MIGRATIONS)
   } catch (error) {
     await sqlConnection.close()

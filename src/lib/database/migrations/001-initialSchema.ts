@@ -61,11 +61,14 @@ export const initialSchema = [
   ) strict, without rowid`,
   `create index photosById on photos (id)`,
 
+  // Without token positions the index is smaller and faster to write, but a phrase query fails.
+  // The categories ensure that each word of buildMatchQuery is one token.
   `create virtual table readingSearch using fts5 (
     foldedText,
     content = '',
     contentless_delete = 1,
-    tokenize = 'unicode61 remove_diacritics 2',
+    detail = none,
+    tokenize = "unicode61 remove_diacritics 2 categories 'L* M* N*'",
     prefix = '1 2'
   )`,
 
