@@ -1,10 +1,10 @@
 import axios, { isAxiosError, type AxiosError, type AxiosRequestConfig } from "axios"
 
+import { addAdaptiveTimeout } from "./adaptiveTimeout"
 import { ApiError } from "./ApiError"
 import type { paths } from "./generated"
 import type { ApiSchemas } from "./schema"
 
-const DEFAULT_TIMEOUT_MS = 10_000
 const NO_CONTENT_STATUS = 204
 
 export type HttpRequest = Pick<
@@ -20,9 +20,9 @@ export type HttpRequest = Pick<
 export type SendRequest = <Body>(request: HttpRequest) => Promise<Body>
 
 export function createHttpClient(apiUrl: string): SendRequest {
-  const client = axios.create({ baseURL: apiUrl, timeout: DEFAULT_TIMEOUT_MS })
+  const client = axios.create({ baseURL: apiUrl })
 
-  return async ({ responseMediaType, ...config }) => {
+  return addAdaptiveTimeout(async ({ responseMediaType, ...config }) => {
     const response = await client.request(config).catch(error => {
       throw isAxiosError(error) ? convertAxiosError(error) : error
     })
@@ -32,7 +32,7 @@ export function createHttpClient(apiUrl: string): SendRequest {
       : response.status === NO_CONTENT_STATUS
     if (!isApiResponse) throw new ApiError("unexpected_response", { status: response.status })
     return response.data
-  }
+  })
 }
 
 function convertAxiosError({

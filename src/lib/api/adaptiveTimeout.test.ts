@@ -1,0 +1,43 @@
+import { addAdaptiveTimeout } from "./adaptiveTimeout"
+import { ApiError } from "./ApiError"
+import type { HttpRequest, SendRequest } from "./httpClient"
+import { downloadMedia, pullRecords } from "./syncRoutes"
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+/** Each request takes the next of `transferSeconds`, or fails when its timeout is shorter. */
+function createSlowClient(transferSeconds: number[]) {
+  const timeoutSeconds: number[] = []
+  async function sendRequest({ timeout = 0 }: HttpRequest) {
+    const transferMs = transferSeconds[timeoutSeconds.length] * 1000
+    timeoutSeconds.push(timeout / 1000)
+    jest.advanceTimersByTime(Math.min(timeout, transferMs))
+    if (transferMs > timeout) throw new ApiError("network_error")
+  }
+  return { client: addAdaptiveTimeout(sendRequest as SendRequest), timeoutSeconds }
+}
+
+it.each([
+  ["doubles the timeout until a slow page completes", [35, 35, 35, 35], [10, 20, 40, 70]],
+  ["returns to 10 seconds after a fast request", [35, 1, 1], [10, 20, 10]],
+  ["caps the timeout at 5 minutes", Array(7).fill(Infinity), [10, 20, 40, 80, 160, 300, 300]],
+])("%s", async (_rule, transferSeconds, expectedSeconds) => {
+  const { client, timeoutSeconds } = createSlowClient(transferSeconds)
+
+  for (const since of transferSeconds.keys()) {
+    await Promise.allSettled([pullRecords(client, { since })])
+  }
+
+  expect(timeoutSeconds).toEqual(expectedSeconds)
+})
+
+it("raises the timeout of all photos, independently of the pulls between them", async () => {
+  const { client, timeoutSeconds } = createSlowClient([100, 1, 100])
+
+  await expect(downloadMedia(client, "first")).rejects.toThrow("network_error")
+  await pullRecords(client, { since: 0 })
+  await downloadMedia(client, "second")
+
+  expect(timeoutSeconds).toEqual([60, 10, 120])
+})
