@@ -4,7 +4,7 @@ import type { ApiSchemas, TokenResponse } from "@/lib/api/schema"
 
 import { createAccount, type Account } from "./account"
 import { HttpError } from "./HttpError"
-import { authenticateRequest, parseBody, requireAccount, type Routes, type ServerState } from "./state"
+import { isAccountDeleted, parseBody, requireAccount, type Routes, type ServerState } from "./state"
 
 const CODE_LIFETIME_MS = 10 * 60_000
 const MAX_ATTEMPT_COUNT = 5
@@ -50,7 +50,9 @@ export const AUTH_ROUTES: Routes = {
   },
 
   "DELETE /account"(state, request) {
-    state.accountsByEmail.delete(authenticateRequest(state, request).email)
+    const account = state.accountsByAccessToken.get(request.accessToken)
+    if (account && isAccountDeleted(state, account)) return
+    state.accountsByEmail.delete(requireAccount(state, account).email)
   },
 }
 

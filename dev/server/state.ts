@@ -48,6 +48,10 @@ export function authenticateRequest(state: ServerState, request: RouteRequest): 
 
 /** Throws a 401 if `account` is undefined or has been deleted. */
 export function requireAccount(state: ServerState, account: Account | undefined): Account {
-  if (account && state.accountsByEmail.get(account.email) === account) return account
+  if (account && !isAccountDeleted(state, account)) return account
   throw new HttpError(401, "unauthorized")
+}
+
+export function isAccountDeleted(state: ServerState, account: Account): boolean {
+  return state.accountsByEmail.get(account.email) !== account
 }

@@ -3,30 +3,36 @@ import pytest
 from tests.support.factories import build_photo, build_reading, create_id, edit_record, encode_image
 from tests.support.requests import EMAIL, get_error, refresh_tokens, send_id_token
 
-for_each_protected_route = pytest.mark.parametrize(
-    ("method", "path", "body"),
-    [
-        pytest.param("POST", "/sync/push", {"json": {"records": [build_reading()]}}, id="push"),
-        pytest.param("GET", "/sync/pull", {}, id="pull"),
-        pytest.param("PUT", f"/media/{create_id()}", {"content": encode_image()}, id="upload"),
-        pytest.param("GET", f"/media/{create_id()}", {}, id="download"),
-        pytest.param("DELETE", "/account", {}, id="delete account"),
-    ],
-)
+ROUTE_PARAMETERS = ("method", "path", "body")
+DATA_ROUTES = [
+    pytest.param("POST", "/sync/push", {"json": {"records": [build_reading()]}}, id="push"),
+    pytest.param("GET", "/sync/pull", {}, id="pull"),
+    pytest.param("PUT", f"/media/{create_id()}", {"content": encode_image()}, id="upload"),
+    pytest.param("GET", f"/media/{create_id()}", {}, id="download"),
+]
+DELETION_ROUTE = pytest.param("DELETE", "/account", {}, id="delete account")
 
 
-@for_each_protected_route
+@pytest.mark.parametrize(ROUTE_PARAMETERS, [*DATA_ROUTES, DELETION_ROUTE])
 def test_route_requires_access_token(client, method, path, body):
     assert get_error(client.request(method, path, **body)) == (401, "unauthorized")
 
 
-@for_each_protected_route
+@pytest.mark.parametrize(ROUTE_PARAMETERS, DATA_ROUTES)
 def test_deletion_revokes_access_token(client, device, method, path, body):
     device.delete_account()
 
     response = client.request(method, path, headers=device.headers, **body)
 
     assert get_error(response) == (401, "unauthorized")
+
+
+def test_repeated_deletion_succeeds_and_keeps_new_account(device, sign_in):
+    device.delete_account()
+    new_device = sign_in()
+
+    assert device.delete_account().status_code == 204
+    assert new_device.send_pull().status_code == 200
 
 
 def test_deletion_revokes_other_devices_refresh_token(client, sign_in):

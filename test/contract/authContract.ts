@@ -99,6 +99,13 @@ export function describeAuthContract(server: ContractServer): void {
     await expect(refreshTokens(client, { refreshToken })).rejects.toThrow("unauthorized")
   })
 
+  it("accepts a repeated account deletion", async () => {
+    const accountClient = await createAccountClient(server)
+    await requestAccountDeletion(accountClient)
+
+    await expect(requestAccountDeletion(accountClient)).resolves.toBe("")
+  })
+
   it("refuses both tokens of a deleted account", async () => {
     const accountClient = await createAccountClient(server)
     await requestAccountDeletion(accountClient)

@@ -6,7 +6,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from app.account.models import DeletedAccount, User
-from app.errors import AccountDeletedError
 
 
 async def find_or_create_user(
@@ -24,9 +23,8 @@ async def find_or_create_user(
 
 
 async def delete_user(engine: AsyncEngine, user_id: UUID) -> None:
-    """Delete the user and, by cascade, their tokens, identities and records."""
+    """Delete the user, if any, and by cascade their tokens, identities and records."""
     async with engine.begin() as connection:
         result = await connection.execute(delete(User).where(User.id == user_id))
-        if result.rowcount == 0:
-            raise AccountDeletedError
-        await connection.execute(insert(DeletedAccount).values(user_id=user_id))
+        if result.rowcount > 0:
+            await connection.execute(insert(DeletedAccount).values(user_id=user_id))
