@@ -2,12 +2,14 @@ import { randomUUID } from "node:crypto"
 
 import type { SyncRecord } from "@/lib/api/schema"
 
+type RecordEntry = { revision: number; record: SyncRecord }
+
 export type Account = {
   userId: string
   email: string
   latestRevision: number
   /** By record id, in ascending order of revision. */
-  entries: Map<string, { revision: number; record: SyncRecord }>
+  entries: Map<string, RecordEntry>
   /** Holds "<record id> <mutation id>". */
   mutationLog: Set<string>
   mediaFiles: Map<string, Buffer>
@@ -36,6 +38,10 @@ export function storeRecord(account: Account, record: SyncRecord): void {
 
 export function listRecords(account: Account): SyncRecord[] {
   return [...account.entries.values()].map(entry => entry.record)
+}
+
+export function listChanges(account: Account, cursor: number): RecordEntry[] {
+  return [...account.entries.values()].filter(entry => entry.revision > cursor)
 }
 
 export function listMissingMediaKeys(account: Account): string[] {

@@ -5,7 +5,7 @@ import { deckContentSchema } from "@/lib/decks/schema"
 import { profileContentSchema } from "@/lib/profile/schema"
 import { readingContentSchema } from "@/lib/readings/schema"
 
-import { listMissingMediaKeys } from "./account"
+import { listChanges, listMissingMediaKeys } from "./account"
 import { HttpError } from "./HttpError"
 import { mergeRecord } from "./mergeRecord"
 import { authenticateRequest, parseBody, type Routes, type ServerState } from "./state"
@@ -18,26 +18,30 @@ const CONTENT_SCHEMAS = {
   profile: profileContentSchema,
 }
 
+type PushResult = ApiSchemas["PushResponse"]["results"][number]
+
 export const SYNC_ROUTES: Routes = {
   "POST /sync/push"(state, request): ApiSchemas["PushResponse"] {
     const account = authenticateRequest(state, request)
     const { epoch, records } = parseBody<ApiSchemas["PushRequest"]>(request)
     checkEpoch(state, epoch)
-    return {
-      epoch: state.epoch,
-      results: records.map(record => {
-        const errorCode = findRejectionCode(state, record)
-        if (errorCode) return { id: record.id, status: "rejected", errorCode }
-        return { id: record.id, status: "accepted", record: mergeRecord(account, record) }
-      }),
-    }
+    const start = account.latestRevision
+    const results = records.map((record): PushResult => {
+      const errorCode = findRejectionCode(state, record)
+      if (errorCode) return { id: record.id, status: "rejected", errorCode }
+      return { id: record.id, status: "accepted", record: mergeRecord(account, record) }
+    })
+    const pushedIds = new Set(records.map(record => record.id))
+    const hasChangedCopy = listChanges(account, start).some(({ record }) => !pushedIds.has(record.id))
+    const cursorRange = hasChangedCopy ? null : { start, end: account.latestRevision }
+    return { epoch: state.epoch, results, cursorRange }
   },
 
   "GET /sync/pull"(state, request): ApiSchemas["PullResponse"] {
     const account = authenticateRequest(state, request)
     checkEpoch(state, request.url.searchParams.get("epoch"))
     const since = Number(request.url.searchParams.get("since"))
-    const changes = [...account.entries.values()].filter(entry => entry.revision > since)
+    const changes = listChanges(account, since)
     const page = changes.slice(0, PAGE_RECORD_COUNT)
     return {
       epoch: state.epoch,

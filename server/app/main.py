@@ -14,6 +14,9 @@ from app.mailer import Mailer, SmtpMailer
 from app.media.storage import MediaStorage, create_media_storage
 from app.settings import Settings
 
+# At the default of 700, the collector scans the records of one large push many times.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_app(
     settings: Settings,
@@ -28,6 +31,7 @@ def create_app(
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Rescanning the imported modules' objects would take a fifth of a large push.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
         gc.unfreeze()
         await engine.dispose()

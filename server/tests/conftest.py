@@ -66,11 +66,11 @@ def id_token_verifier():
 def create_client(settings, mailer, media_storage, id_token_verifier, clock):
     """Each client has its own app, like another worker on the same database."""
 
-    def create(**client_options):
+    def create_test_client(**client_options):
         app = create_app(settings, mailer, media_storage, id_token_verifier, clock)
         return TestClient(app, **client_options)
 
-    return create
+    return create_test_client
 
 
 @pytest.fixture

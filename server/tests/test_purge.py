@@ -142,7 +142,9 @@ def test_second_purge_deletes_nothing(device, other_user_device, run_purge):
     device.push_records(TOMBSTONE)
     other_user_device.delete_account()
 
-    assert run_purge(after=timedelta(days=365)) == PurgeCounts(1, 2, 1, 1, 1)
+    assert run_purge(after=timedelta(days=365)) == PurgeCounts(
+        tombstone_count=1, code_count=2, refresh_token_count=1, account_count=1, file_count=1
+    )
     assert run_purge(after=timedelta(days=365)) == PurgeCounts(0, 0, 0, 0, 0)
 
 

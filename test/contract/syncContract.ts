@@ -80,6 +80,16 @@ export function describeSyncContract(server: ContractServer): void {
   })
 
   it.each([
+    ["a new record", buildRecord(), { start: 1, end: 2 }],
+    ["a replay", laterEdit, { start: 1, end: 1 }],
+    ["a conflict", earlierEdit, null],
+  ])("reports the cursor range of %s", async (_case, record, expectedRange) => {
+    await pushInOrder(laterEdit)
+
+    expect((await pushRecords(client, { records: [record] })).cursorRange).toEqual(expectedRange)
+  })
+
+  it.each([
     ["limit_exceeded", { question: "?".repeat(501) }],
     ["invalid_record", { occurredAt: "yesterday" }],
   ])("rejects one record of a batch with %s", async (errorCode, content) => {

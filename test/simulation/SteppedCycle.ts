@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises"
+
 import { ApiError } from "@/lib/api/ApiError"
 import type { HttpRequest } from "@/lib/api/httpClient"
 import { runSyncCycle } from "@/lib/sync/cycle"
@@ -31,7 +33,7 @@ export class SteppedCycle {
         () => this.suspension.resolve(),
         error => this.suspension.reject(error),
       )
-    return this.suspension.promise
+    return this.waitUntilSuspended()
   }
 
   /** Delivers the request to the server or, if that has happened, the response to the device. */
@@ -50,7 +52,13 @@ export class SteppedCycle {
     this.suspension = Promise.withResolvers()
     this.exchange?.settleRequest(outcome)
     this.exchange = null
-    return this.suspension.promise
+    return this.waitUntilSuspended()
+  }
+
+  private async waitUntilSuspended(): Promise<void> {
+    await this.suspension.promise
+    // A write can overlap the request. On an in-memory database it needs only microtasks.
+    await setImmediate()
   }
 }
 

@@ -24,8 +24,8 @@ export async function duplicateRequest(simulation: Simulation, { cycle }: Actor)
 
 export async function deliverDelayedRequest(simulation: Simulation, actor: Actor): Promise<void> {
   const { delayedRequests, random } = simulation
-  if (delayedRequests.length > 0)
-    await actor.device.sendRequest(random.pickUniform(delayedRequests))
+  if (delayedRequests.length === 0) return
+  await actor.device.sendRequest(random.pickUniform(delayedRequests))
 }
 
 export async function expireAccessToken(_simulation: Simulation, { cycle }: Actor): Promise<void> {

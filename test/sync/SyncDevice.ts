@@ -62,6 +62,11 @@ export function dropResponse(forwardRequest: () => Promise<unknown>): Promise<ne
   return forwardRequest().then(dropRequest)
 }
 
+/** Answers with `status` and a body that is not the API's. */
+export async function rejectAsProxy(status: number): Promise<never> {
+  throw new ApiError("unexpected_response", { status })
+}
+
 /** The storage and sync code of one phone, with no UI and no scheduler. */
 export class SyncDevice implements Device {
   readonly clock = createAdjustableClock(createFixedClock(NOW))

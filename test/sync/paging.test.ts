@@ -1,10 +1,12 @@
 import { putRecords } from "@/lib/records/storage"
+import { countRecordsInState } from "@/lib/sync/recordStorage"
 import { generateJournal } from "@dev/sample/generateJournal"
 import { NOW } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
-import { createSignedInDevice, createUniqueEmail } from "./SyncDevice"
+import { createSyncedPair, runCycles } from "./scenarios"
+import { createSignedInDevice, createUniqueEmail, dropRequest } from "./SyncDevice"
 
 const READING_COUNT = 700
 
@@ -44,4 +46,53 @@ it("completes a download that was interrupted in the middle of a page", async ()
   await tablet.runCycle()
 
   expect(await tablet.listReadings()).toHaveLength(READING_COUNT)
+})
+
+it("does not pull back the records that it has pushed", async () => {
+  const { phone } = await createLargeJournal()
+  const interceptPull = jest.fn(forwardRequest => forwardRequest())
+  phone.interceptRequests("/sync/pull", interceptPull)
+
+  await phone.runCycle()
+
+  expect(await interceptPull.mock.results[0].value).toMatchObject({ records: [], hasMore: false })
+})
+
+it("pulls another device's change that precedes its own push", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  await tablet.insertReading({ notes: "tablet" })
+  await phone.insertReading({ notes: "phone" })
+
+  await runCycles(tablet, phone)
+
+  expect(await phone.listNotes()).toEqual(["original", "phone", "tablet"])
+})
+
+it("keeps the results of a batch when the next request fails", async () => {
+  const { phone } = await createLargeJournal()
+  const interceptPush = jest
+    .fn(dropRequest)
+    .mockImplementationOnce(forwardRequest => forwardRequest())
+  phone.interceptRequests("/sync/push", interceptPush)
+
+  await expect(phone.runCycle()).rejects.toThrow("network_error")
+
+  const [, firstRequest] = interceptPush.mock.calls[0]
+  const syncedCount = await countRecordsInState(phone.database, phone.session.userId, "synced")
+  expect(syncedCount).toBe(firstRequest.data.records.length)
+})
+
+it("keeps a page when the request for the next one fails", async () => {
+  const { email, phone } = await createLargeJournal()
+  await phone.runCycle()
+  const tablet = await createSignedInDevice(server.url, email)
+  const interceptPull = jest
+    .fn(dropRequest)
+    .mockImplementationOnce(forwardRequest => forwardRequest())
+  tablet.interceptRequests("/sync/pull", interceptPull)
+
+  await expect(tablet.runCycle()).rejects.toThrow("network_error")
+
+  const firstPage = await interceptPull.mock.results[0].value
+  expect(await tablet.listReadings()).toHaveLength(firstPage.records.length)
 })

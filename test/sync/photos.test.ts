@@ -7,7 +7,7 @@ import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
 import { createSyncedPair, downloadAccount, runCycles } from "./scenarios"
-import { dropRequest, type SyncDevice } from "./SyncDevice"
+import { dropRequest, dropResponse, rejectAsProxy, type SyncDevice } from "./SyncDevice"
 
 const server = setUpServer(startRealServer)
 
@@ -28,6 +28,42 @@ it("transfers the other photos when one upload fails", async () => {
 
   expect(await tablet.photoFiles.listFiles()).toHaveLength(5)
   expect(await countPendingPhotos(phone)).toBe(1)
+})
+
+it("counts a photo as backed up when only the upload's response was lost", async () => {
+  const { phone } = await createSyncedPair(server.url)
+  const photo = await storePhoto(phone)
+  await phone.insertReading({ photos: [photo] })
+  phone.interceptRequests(`/media/${photo.id}`, dropResponse)
+  await expect(phone.runCycle()).rejects.toThrow("network_error")
+
+  await phone.runCycle()
+
+  expect(await countPendingPhotos(phone)).toBe(0)
+})
+
+it("leaves a photo pending when a captive portal starts to answer 403", async () => {
+  const { phone } = await createSyncedPair(server.url)
+  const photo = await storePhoto(phone)
+  await phone.insertReading({ photos: [photo] })
+  await phone.runCycle({ shouldDeferPhotos: () => true })
+  phone.interceptRequests(`/media/${photo.id}`, () => rejectAsProxy(403))
+  phone.interceptRequests("/sync/push", () => rejectAsProxy(403))
+
+  await expect(phone.runCycle()).rejects.toThrow("unexpected_response")
+
+  expect(await countPendingPhotos(phone)).toBe(1)
+})
+
+it("completes a cycle without a file that the server cannot find, and retries in the next", async () => {
+  const { phone, tablet } = await createSyncedPair(server.url)
+  const photo = await storePhoto(phone)
+  await phone.insertReading({ photos: [photo] })
+  tablet.interceptNextRequest(`/media/${photo.id}`, () => rejectAsProxy(404))
+
+  await runCycles(phone, tablet, tablet)
+
+  expect(await tablet.photoFiles.readBytes(photo.id)).toEqual(JPEG_BYTES)
 })
 
 it("downloads a photo that reaches the server after its reading", async () => {

@@ -16,10 +16,6 @@ async function insertUnvalidatedReading(device: SyncDevice, content: Partial<Rea
   return reading
 }
 
-function answerWithStatus(status: number): Promise<never> {
-  return Promise.reject(new ApiError("unexpected_response", { status }))
-}
-
 it("refuses only the oversized record of a batch that also has a NUL and a lone surrogate", async () => {
   const { phone, tablet } = await createSyncedPair(server.url)
   await insertUnvalidatedReading(phone, { notes: "n\0ul" })
@@ -40,7 +36,7 @@ it("isolates the record that makes a proxy refuse the whole request", async () =
   const { phone, tablet } = await createSyncedPair(server.url)
   for (const notes of ["a", "b", "blocked", "c"]) await phone.insertReading({ notes })
   phone.interceptRequests("/sync/push", (forwardRequest, { data }) =>
-    JSON.stringify(data).includes("blocked") ? answerWithStatus(413) : forwardRequest(),
+    JSON.stringify(data).includes("blocked") ? rejectAsProxy(413) : forwardRequest(),
   )
 
   await runCycles(phone, tablet)
@@ -48,21 +44,24 @@ it("isolates the record that makes a proxy refuse the whole request", async () =
   expect(await tablet.listNotes()).toEqual(["a", "b", "c", "original"])
 })
 
-it.each([401, 404, 408, 409, 429, 500, 503])("leaves a record pending after a %i", async status => {
-  const { phone } = await createSyncedPair(server.url)
-  const { id } = await phone.insertReading()
-  phone.interceptRequests("/sync/push", () => answerWithStatus(status))
+it.each([400, 401, 403, 404, 408, 409, 429, 500, 503])(
+  "leaves a record pending while a proxy answers every push with %i",
+  async status => {
+    const { phone } = await createSyncedPair(server.url)
+    const { id } = await phone.insertReading()
+    phone.interceptRequests("/sync/push", () => rejectAsProxy(status))
 
-  await expect(phone.runCycle()).rejects.toThrow(ApiError)
+    await expect(phone.runCycle()).rejects.toThrow(ApiError)
 
-  expect((await phone.getReading(id)).syncState).toBe("pending")
-})
+    expect((await phone.getReading(id)).syncState).toBe("pending")
+  },
+)
 
 it("keeps a refused edit through a pull, and uploads it on Retry", async () => {
   const { phone, tablet, reading } = await createSyncedPair(server.url)
   await tablet.editReading(reading, { notes: "tablet" })
   await phone.editReading(reading, { notes: "refused" })
-  phone.interceptNextRequest("/sync/push", () => answerWithStatus(422))
+  phone.interceptNextRequest("/sync/push", () => rejectAsProxy(422))
   await runCycles(tablet, phone)
 
   await retryRefusals(phone, phone.session.userId)

@@ -7,9 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from app.media.references import update_reference_counts
 from app.sync import push_queries
 from app.sync.epoch import check_epoch
-from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
+from app.sync.merge import MergeState, Mutation, get_conflict_copy_id, merge_records
 from app.sync.records import ProfileRecord, SyncRecord, list_media_keys
-from app.sync.schemas import AcceptedResult, PushItem, PushRequest, PushResponse, RejectedResult
+from app.sync.schemas import (
+    AcceptedResult,
+    CursorRange,
+    PushItem,
+    PushRequest,
+    PushResponse,
+    RejectedResult,
+)
 
 
 async def apply_push(
@@ -20,14 +27,23 @@ async def apply_push(
     async with engine.begin() as connection:
         epoch, latest_revision = await push_queries.lock_user(connection, user_id)
         check_epoch(request.epoch, epoch)
-        records = await _merge_and_save(connection, user_id, valid_records, latest_revision, now)
+        merged = await _merge_and_save(connection, user_id, valid_records, latest_revision, now)
     results = [
         item
         if isinstance(item, RejectedResult)
-        else AcceptedResult(id=item.id, status="accepted", record=records[item.id])
+        else AcceptedResult(id=item.id, status="accepted", record=merged.records[item.id])
         for item in items
     ]
-    return PushResponse(epoch=epoch, results=results)
+    cursor_range = _get_cursor_range(valid_records, merged, latest_revision)
+    return PushResponse(epoch=epoch, results=results, cursor_range=cursor_range)
+
+
+def _get_cursor_range(
+    incoming: list[SyncRecord], merged: MergeState, previous_revision: int
+) -> CursorRange | None:
+    if merged.changed_records.keys() - {record.id for record in incoming}:
+        return None
+    return CursorRange(start=previous_revision, end=previous_revision + len(merged.changed_records))
 
 
 def _reject_foreign_profile(item: PushItem, user_id: UUID) -> PushItem:
@@ -42,8 +58,7 @@ async def _merge_and_save(
     incoming: list[SyncRecord],
     latest_revision: int,
     now: datetime,
-) -> dict[UUID, SyncRecord]:
-    """Return the version that is stored afterwards for each id in `incoming`."""
+) -> MergeState:
     record_ids = _list_affected_ids(incoming)
     stored = await push_queries.load_records(connection, user_id, record_ids)
     possible_replays = [
@@ -61,7 +76,7 @@ async def _merge_and_save(
     await push_queries.save_records(connection, user_id, changed, latest_revision, now)
     await push_queries.log_mutations(connection, user_id, merged.mutation_log - mutation_log)
     await update_reference_counts(connection, user_id, _diff_references(stored, changed), now)
-    return merged.records
+    return merged
 
 
 def _list_affected_ids(incoming: list[SyncRecord]) -> set[UUID]:

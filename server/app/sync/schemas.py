@@ -49,9 +49,20 @@ class PushRequest(ApiModel):
     records: list[PushItem] = Field(max_length=MAX_PUSH_RECORD_COUNT)
 
 
+class CursorRange(ApiModel):
+    start: int
+    end: int
+
+
 class PushResponse(ApiModel):
     epoch: str
     results: list[PushResult] = Field(description="One for each pushed record, in the same order.")
+    cursor_range: CursorRange | None = Field(
+        description=(
+            "`results` has every change between these cursors, so a device whose cursor is `start` "
+            "can advance it to `end` without a pull. Null if the push also changed a conflict copy."
+        )
+    )
 
 
 class PullResponse(ApiModel):

@@ -50,7 +50,7 @@ def sign_id_token(provider, key=SIGNING_KEY, key_id="key-1", algorithm="RS256", 
     return jwt.encode(claims | overrides, key, algorithm, headers={"kid": key_id})
 
 
-def sign_in_with(client, provider, **overrides):
+def send_signed_token(client, provider, **overrides):
     return send_id_token(client, provider, sign_id_token(provider, **overrides))
 
 
@@ -58,7 +58,7 @@ def sign_in_with(client, provider, **overrides):
     ("provider", "issuer"), [*ISSUERS.items(), ("google", "accounts.google.com")]
 )
 def test_valid_id_token_returns_tokens(client, provider, issuer):
-    tokens = sign_in_with(client, provider, iss=issuer).json()
+    tokens = send_signed_token(client, provider, iss=issuer).json()
 
     assert tokens.keys() == {"accessToken", "refreshToken", "userId"}
 
@@ -78,7 +78,7 @@ def test_valid_id_token_returns_tokens(client, provider, issuer):
     ],
 )
 def test_invalid_id_token_is_rejected(client, overrides):
-    assert get_error(sign_in_with(client, "google", **overrides)) == (401, "id_token_invalid")
+    assert get_error(send_signed_token(client, "google", **overrides)) == (401, "id_token_invalid")
 
 
 @pytest.mark.parametrize("id_token", [f"test:{EMAIL}", "a.b.c", "é\0.."])
@@ -89,31 +89,34 @@ def test_malformed_id_token_is_rejected(client, id_token):
 def test_unreachable_key_set_returns_503(client, key_set_path):
     key_set_path.unlink()
 
-    assert get_error(sign_in_with(client, "apple")) == (503, "provider_unavailable")
+    assert get_error(send_signed_token(client, "apple")) == (503, "provider_unavailable")
 
 
 @pytest.mark.parametrize("content", ["<html>", "[]", '{"keys": []}'])
 def test_unreadable_key_set_returns_503(client, key_set_path, content):
     key_set_path.write_text(content)
 
-    assert get_error(sign_in_with(client, "apple")) == (503, "provider_unavailable")
+    assert get_error(send_signed_token(client, "apple")) == (503, "provider_unavailable")
 
 
 def test_identity_keeps_its_account_when_email_changes(client):
-    first = sign_in_with(client, "google", email="first@gmail.com").json()
-    second = sign_in_with(client, "google", email="second@gmail.com").json()
+    first = send_signed_token(client, "google", email="first@gmail.com").json()
+    second = send_signed_token(client, "google", email="second@gmail.com").json()
 
     assert first["userId"] == second["userId"]
 
 
 def test_same_subject_at_other_provider_gets_own_account(client):
-    apple, google = sign_in_with(client, "apple").json(), sign_in_with(client, "google").json()
+    apple, google = (
+        send_signed_token(client, "apple").json(),
+        send_signed_token(client, "google").json(),
+    )
 
     assert apple["userId"] != google["userId"]
 
 
 def test_parallel_first_sign_ins_create_one_account(client):
-    responses = run_in_parallel(lambda: sign_in_with(client, "apple"), thread_count=6)
+    responses = run_in_parallel(lambda: send_signed_token(client, "apple"), thread_count=6)
 
     assert len({response.json()["userId"] for response in responses}) == 1
 
@@ -136,12 +139,12 @@ def test_identity_links_only_by_authoritative_email(
 ):
     existing_user_id = sign_in(claims["email"].lower()).user_id
 
-    user_id = sign_in_with(client, provider, **claims).json()["userId"]
+    user_id = send_signed_token(client, provider, **claims).json()["userId"]
 
     assert (user_id == existing_user_id) is expected_is_linked
 
 
 def test_non_authoritative_email_is_not_attached_to_new_account(client, sign_in):
-    user_id = sign_in_with(client, "google", email=EMAIL, email_verified=True).json()["userId"]
+    user_id = send_signed_token(client, "google", email=EMAIL, email_verified=True).json()["userId"]
 
     assert sign_in(EMAIL).user_id != user_id

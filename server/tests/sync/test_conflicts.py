@@ -124,3 +124,14 @@ def test_deleted_copy_has_new_mutation_id(device):
 
     [tombstone] = [record for record in device.pull_records() if record["id"] == COPY["id"]]
     assert tombstone["mutationId"] != COPY["mutationId"]
+
+
+@pytest.mark.parametrize(
+    ("stored", "incoming"),
+    [([WINNER], LOSER), ([LOSER], WINNER), ([WINNER, LOSER], delete_record(LOSER, CREATED))],
+    ids=["copy of incoming", "copy of stored", "deleted copy"],
+)
+def test_push_that_changes_a_copy_has_no_cursor_range(device, stored, incoming):
+    device.push_records(*stored)
+
+    assert device.send_push({"records": [incoming]}).json()["cursorRange"] is None

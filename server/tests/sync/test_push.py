@@ -95,6 +95,15 @@ def test_tombstone_without_content_is_stored(device):
     assert device.pull_records() == [tombstone]
 
 
+def test_cursor_range_spans_the_revisions_of_the_push(device):
+    replayed = build_reading()
+    device.push_records(replayed)
+
+    response = device.send_push({"records": [replayed, build_reading(), build_deck()]})
+
+    assert response.json()["cursorRange"] == {"start": 1, "end": 3}
+
+
 def test_empty_batch_has_no_results(device):
     assert device.push_records() == []
 

@@ -24,6 +24,10 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code
 }
 
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.details.status === status
+}
+
 /** True if the request's content was refused, so that repeating the request cannot succeed. */
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && REFUSAL_STATUSES.has(error.details.status)

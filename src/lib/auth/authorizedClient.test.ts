@@ -2,7 +2,12 @@ import { ApiError } from "@/lib/api/ApiError"
 import { pullRecords } from "@/lib/api/syncRoutes"
 import { startInMemoryServer } from "@dev/server/startInMemoryServer"
 import { setUpServer } from "@test/server/setUpServer"
-import { createSignedInDevice, dropRequest, dropResponse } from "@test/sync/SyncDevice"
+import {
+  createSignedInDevice,
+  dropRequest,
+  dropResponse,
+  rejectAsProxy,
+} from "@test/sync/SyncDevice"
 
 import { createAuthorizedClient } from "./authorizedClient"
 import { findSession } from "./storage"
@@ -30,7 +35,8 @@ it("refreshes once for six concurrent 401 responses", async () => {
 it.each([
   ["a lost request", dropRequest],
   ["a lost response", dropResponse],
-  ["a 403", () => Promise.reject(new ApiError("unexpected_response", { status: 403 }))],
+  ["a proxy's 401", () => rejectAsProxy(401)],
+  ["a proxy's 403", () => rejectAsProxy(403)],
   ["a 503", () => Promise.reject(new ApiError("database_unavailable", { status: 503 }))],
 ])("syncs in the next cycle after %s on the refresh route", async (_fault, intercept) => {
   const device = await createDeviceWithExpiredToken()

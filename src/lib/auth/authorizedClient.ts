@@ -1,4 +1,4 @@
-import { ApiError } from "@/lib/api/ApiError"
+import { ApiError, hasStatus } from "@/lib/api/ApiError"
 import { refreshTokens } from "@/lib/api/authRoutes"
 import type { HttpRequest, SendRequest } from "@/lib/api/httpClient"
 
@@ -26,8 +26,10 @@ export function createAuthorizedClient(
     } catch (error) {
       refreshesByToken.delete(refreshToken)
       if (!(error instanceof ApiError)) throw error
+      // A captive portal can answer 401 too, but not with the API's error code.
+      if (error.code === "unauthorized") throw new ApiError("session_ended")
       // The status is omitted, or the caller would take it for a refusal of its own request.
-      throw new ApiError(isUnauthorized(error) ? "session_ended" : error.code)
+      throw new ApiError(error.code)
     }
   }
 
@@ -37,7 +39,7 @@ export function createAuthorizedClient(
     try {
       return await sendRequest(addAccessToken(request, tokens))
     } catch (error) {
-      if (!isUnauthorized(error)) throw error
+      if (!hasStatus(error, 401)) throw error
       const refresh = refreshesByToken.get(tokens.refreshToken) ?? rotateTokens(tokens.refreshToken)
       refreshesByToken.set(tokens.refreshToken, refresh)
       return sendRequest(addAccessToken(request, await refresh))
@@ -47,8 +49,4 @@ export function createAuthorizedClient(
 
 function addAccessToken(request: HttpRequest, { accessToken }: SessionTokens): HttpRequest {
   return { ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } }
-}
-
-function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.details.status === 401
 }

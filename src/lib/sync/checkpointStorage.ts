@@ -1,5 +1,6 @@
 import type { Selectable } from "kysely"
 
+import type { ApiSchemas } from "@/lib/api/schema"
 import type { Database } from "@/lib/database/createDatabase"
 import type { SyncCheckpointsTable } from "@/lib/database/schema"
 
@@ -25,5 +26,19 @@ export async function updateCheckpoint(
     .insertInto("syncCheckpoints")
     .values({ ownerId, ...changes })
     .onConflict(conflict => conflict.doUpdateSet(changes))
+    .execute()
+}
+
+/** Does nothing unless the cursor is at `start`: a pull must fetch any change that lies between. */
+export async function advanceCursor(
+  database: Database,
+  ownerId: string,
+  { start, end }: ApiSchemas["CursorRange"],
+): Promise<void> {
+  await database
+    .updateTable("syncCheckpoints")
+    .set({ cursor: end })
+    .where("ownerId", "=", ownerId)
+    .where("cursor", "=", start)
     .execute()
 }

@@ -1,7 +1,8 @@
-import { isRefusal } from "@/lib/api/ApiError"
+import { hasStatus } from "@/lib/api/ApiError"
 import { downloadMedia, uploadMedia } from "@/lib/api/syncRoutes"
 import { runInSessionTransaction } from "@/lib/auth/storage"
 
+import { confirmRefusal } from "./confirmRefusal"
 import {
   listUnsyncedPhotos,
   markPhotosPending,
@@ -51,16 +52,22 @@ async function uploadPhoto(context: SyncContext, photoId: string): Promise<void>
     await uploadMedia(context.sendRequest, photoId, bytes)
     await storePhotoState(context, photoId, { syncState: "synced" })
   } catch (error) {
-    if (!isRefusal(error)) throw error
-    await storePhotoState(context, photoId, { syncState: "failed", syncErrorCode: error.code })
+    const syncErrorCode = await confirmRefusal(context.sendRequest, error)
+    await storePhotoState(context, photoId, { syncState: "failed", syncErrorCode })
   }
 }
 
 async function downloadPhoto(context: SyncContext, photoId: string): Promise<void> {
   const { photoFiles, sendRequest } = context
   if ((await photoFiles.getUri(photoId)) === null) {
-    const bytes = await downloadMedia(sendRequest, photoId)
-    await runInSessionTransaction(context, () => photoFiles.writeBytes(photoId, bytes))
+    try {
+      const bytes = await downloadMedia(sendRequest, photoId)
+      await runInSessionTransaction(context, () => photoFiles.writeBytes(photoId, bytes))
+    } catch (error) {
+      // A file that the server's storage has lost would otherwise fail every cycle.
+      if (!hasStatus(error, 404)) throw error
+      return storePhotoState(context, photoId, { syncState: "absent" })
+    }
   }
   await storePhotoState(context, photoId, { syncState: "synced" })
 }

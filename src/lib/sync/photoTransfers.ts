@@ -3,7 +3,7 @@ import { hasErrorCode } from "@/lib/api/ApiError"
 import type { SyncContext } from "./schema"
 
 const CONCURRENT_TRANSFER_COUNT = 3
-// This many requests in a row with no response indicate a lost connection, not a bad photo.
+// This many consecutive failures to reach the API indicate a lost connection, not a bad photo.
 const MAX_CONSECUTIVE_NETWORK_ERROR_COUNT = 9
 
 /** Runs `transferPhoto` for each of `photoIds`, a few at a time, and returns the errors. */
@@ -30,7 +30,9 @@ export async function runPhotoTransfers(
       } catch (error) {
         errors.push(error)
         if (hasErrorCode(error, "session_ended")) return
-        if (hasErrorCode(error, "network_error")) networkErrorCount += 1
+        if (hasErrorCode(error, "network_error") || hasErrorCode(error, "unexpected_response")) {
+          networkErrorCount += 1
+        }
       }
     }
   }

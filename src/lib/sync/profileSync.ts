@@ -15,7 +15,8 @@ export async function pushPendingProfile(context: SyncContext): Promise<void> {
   const profile = await findProfile(keyValueStorage, session.userId)
   if (profile?.syncState !== "pending") return
 
-  const [result] = await sendPushRequest(context, [convertToSyncRecord(profile)])
+  const { results } = await sendPushRequest(context, [convertToSyncRecord(profile)])
+  const [result] = results
   await runProfileWrite(context, async () => {
     const storedProfile = await findProfile(keyValueStorage, session.userId)
     // A profile that was edited during the request stays pending.

@@ -3,6 +3,7 @@ import { pullRecords } from "@/lib/api/syncRoutes"
 import { runInSessionTransaction } from "@/lib/auth/storage"
 import { splitIntoBatches } from "@/lib/database/batches"
 
+import { awaitAllSettled } from "./awaitAllSettled"
 import { getCheckpoint, updateCheckpoint } from "./checkpointStorage"
 import { storePulledProfile } from "./profileSync"
 import { storeReceivedRecords } from "./receivedRecords"
@@ -11,22 +12,35 @@ import type { SyncContext } from "./schema"
 // A Save waits for the open transaction, so a full page is stored in several short ones.
 const TRANSACTION_RECORD_COUNT = 100
 
+type Page = ApiSchemas["PullResponse"]
+
 /** Returns the keys of the photo files that the server lacks. */
 export async function pullChangedRecords(context: SyncContext): Promise<string[]> {
+  const checkpoint = await getCheckpoint(context.database, context.session.userId)
   let completedCount = 0
+  context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
+  let page = await fetchPage(context, checkpoint)
 
-  while (true) {
-    context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
-    const { cursor, epoch } = await getCheckpoint(context.database, context.session.userId)
-    const page = await pullRecords(context.sendRequest, { since: cursor, epoch })
-    await storePage(context, page)
-    if (!page.hasMore) return page.missingMediaKeys
+  while (page.hasMore) {
+    const nextPage = fetchPage(context, page)
+    await awaitAllSettled([storePage(context, page), nextPage])
     completedCount += page.records.length
+    context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
+    page = await nextPage
   }
+  await storePage(context, page)
+  return page.missingMediaKeys
+}
+
+function fetchPage(
+  context: SyncContext,
+  { cursor, epoch }: { cursor: number; epoch: string | null },
+): Promise<Page> {
+  return pullRecords(context.sendRequest, { since: cursor, epoch })
 }
 
 /** The cursor commits with the last record, so an interrupted page is pulled again. */
-async function storePage(context: SyncContext, page: ApiSchemas["PullResponse"]): Promise<void> {
+async function storePage(context: SyncContext, page: Page): Promise<void> {
   const { userId } = context.session
   const { records, cursor, epoch } = page
   const batches = splitIntoBatches(records, TRANSACTION_RECORD_COUNT)

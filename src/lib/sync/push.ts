@@ -1,65 +1,52 @@
-import type { SyncRecord } from "@/lib/api/schema"
 import { runInSessionTransaction } from "@/lib/auth/storage"
-import type { Database } from "@/lib/database/createDatabase"
 import type { JournalRecord } from "@/lib/records/schema"
 
-import { applyIdAliases } from "./idAliases"
-import { sendPushRequest, type PushResult } from "./pushRequest"
-import { storeReceivedRecords } from "./receivedRecords"
-import { convertToSyncRecord } from "./recordConversion"
-import {
-  countRecordsInState,
-  loadPendingBatch,
-  loadStoredVersions,
-  markRecordFailed,
-  markRecordsSynced,
-} from "./recordStorage"
+import { awaitAllSettled } from "./awaitAllSettled"
+import { loadPendingBatch } from "./pendingBatch"
+import { sendPushRequest, type PushOutcome } from "./pushRequest"
+import { storePushResults } from "./pushResults"
+import { countRecordsInState } from "./recordStorage"
 import type { SyncContext } from "./schema"
 
+type PushedBatch = { records: JournalRecord[]; outcome: PushOutcome }
+
 export async function pushPendingRecords(context: SyncContext): Promise<void> {
-  const { database } = context
-  const { userId } = context.session
-  let completedCount = 0
-
+  // A record that is edited during one pass is still pending for the next.
   while (true) {
-    const batch = await loadPendingBatch(database, userId)
-    if (batch.length === 0) return
-    const totalCount = completedCount + (await countRecordsInState(database, userId, "pending"))
-    context.onProgress?.({ phase: "push", completedCount, totalCount })
-
-    const records = await applyIdAliases(database, userId, batch)
-    const results = await sendPushRequest(context, records.map(convertToSyncRecord))
-    await runInSessionTransaction(context, transaction =>
-      storePushResults(transaction, userId, batch, results),
+    const pendingCount = await countRecordsInState(
+      context.database,
+      context.session.userId,
+      "pending",
     )
-    context.onDataChange?.()
-    completedCount += batch.length
+    if (pendingCount === 0) return
+    await runPushPass(context, pendingCount)
   }
 }
 
-async function storePushResults(
-  transaction: Database,
-  ownerId: string,
-  batch: JournalRecord[],
-  results: PushResult[],
-): Promise<void> {
-  const storedVersions = await loadStoredVersions(transaction, batch)
-  const acceptedIds: string[] = []
-  const replacingRecords: SyncRecord[] = []
+/** While one batch is in flight, the previous one's results are stored and the next is loaded. */
+async function runPushPass(context: SyncContext, pendingCount: number): Promise<void> {
+  const { database, session } = context
+  let batch = await loadPendingBatch(database, session.userId, 0)
+  let pushedBatch: PushedBatch | null = null
+  let completedCount = 0
 
-  for (const [index, { id, mutationId }] of batch.entries()) {
-    const result = results[index]
-    if (!result) throw new Error(`The push response has no result at index ${index}`)
-    // A record that was edited during the request stays pending.
-    if (storedVersions.get(id)?.mutationId !== mutationId) continue
+  while (batch) {
+    const totalCount = Math.max(pendingCount, completedCount + batch.records.length)
+    context.onProgress?.({ phase: "push", completedCount, totalCount })
+    completedCount += batch.records.length
 
-    if (result.status === "rejected") {
-      await markRecordFailed(transaction, id, result.errorCode)
-    } else {
-      acceptedIds.push(id)
-      if (result.record.mutationId !== mutationId) replacingRecords.push(result.record)
-    }
+    const request = sendPushRequest(context, batch.syncRecords)
+    const nextBatch = loadPendingBatch(database, session.userId, batch.lastRowId)
+    await awaitAllSettled([pushedBatch && storeBatch(context, pushedBatch), request, nextBatch])
+    pushedBatch = { records: batch.records, outcome: await request }
+    batch = await nextBatch
   }
-  await markRecordsSynced(transaction, acceptedIds)
-  await storeReceivedRecords(transaction, ownerId, replacingRecords)
+  if (pushedBatch) await storeBatch(context, pushedBatch)
+}
+
+async function storeBatch(context: SyncContext, { records, outcome }: PushedBatch): Promise<void> {
+  await runInSessionTransaction(context, transaction =>
+    storePushResults(transaction, context.session.userId, records, outcome),
+  )
+  context.onDataChange?.()
 }

@@ -1,21 +1,24 @@
-import { isRefusal } from "@/lib/api/ApiError"
 import type { ApiSchemas, SyncRecord } from "@/lib/api/schema"
 import { pushRecords } from "@/lib/api/syncRoutes"
 import { runInSessionTransaction } from "@/lib/auth/storage"
 
 import { getCheckpoint, updateCheckpoint } from "./checkpointStorage"
+import { confirmRefusal } from "./confirmRefusal"
 import type { SyncContext } from "./schema"
 
-export type PushResult = ApiSchemas["AcceptedResult"] | { status: "rejected"; errorCode: string }
+export type PushOutcome = Pick<ApiSchemas["PushResponse"], "cursorRange"> & {
+  /** One for each pushed record, in order. */
+  results: (ApiSchemas["AcceptedResult"] | { status: "rejected"; errorCode: string })[]
+}
 
 /**
- * Returns one result for each of `records`, in order. A request that is refused as a whole, as by a
- * proxy's size limit, is bisected so that only the records at fault are rejected.
+ * A request that is refused as a whole, as by a proxy's size limit, is bisected so that only the
+ * records at fault are rejected.
  */
 export async function sendPushRequest(
   context: SyncContext,
   records: SyncRecord[],
-): Promise<PushResult[]> {
+): Promise<PushOutcome> {
   const { userId } = context.session
   const { epoch } = await getCheckpoint(context.database, userId)
   try {
@@ -25,14 +28,20 @@ export async function sendPushRequest(
         updateCheckpoint(transaction, userId, { epoch: response.epoch }),
       )
     }
-    return response.results
+    return response
   } catch (error) {
-    if (!isRefusal(error)) throw error
-    if (records.length === 1) return [{ status: "rejected", errorCode: error.code }]
-    const middleIndex = Math.ceil(records.length / 2)
-    return [
-      ...(await sendPushRequest(context, records.slice(0, middleIndex))),
-      ...(await sendPushRequest(context, records.slice(middleIndex))),
-    ]
+    const errorCode = await confirmRefusal(context.sendRequest, error)
+    if (records.length > 1) return bisectPushRequest(context, records)
+    return { results: [{ status: "rejected", errorCode }], cursorRange: null }
   }
+}
+
+async function bisectPushRequest(
+  context: SyncContext,
+  records: SyncRecord[],
+): Promise<PushOutcome> {
+  const middleIndex = Math.ceil(records.length / 2)
+  const firstHalf = await sendPushRequest(context, records.slice(0, middleIndex))
+  const secondHalf = await sendPushRequest(context, records.slice(middleIndex))
+  return { results: [...firstHalf.results, ...secondHalf.results], cursorRange: null }
 }

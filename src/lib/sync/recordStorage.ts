@@ -1,37 +1,10 @@
-import { sql, type Selectable } from "kysely"
+import type { Selectable } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import type { RecordsTable } from "@/lib/database/schema"
 import type { SyncState } from "@/lib/records/metadata"
-import { parseRecordRow } from "@/lib/records/rows"
-import type { JournalRecord } from "@/lib/records/schema"
-
-const MAX_BATCH_RECORD_COUNT = 500
-// Small enough to be sent within the request timeout on a slow connection.
-const TARGET_BATCH_BYTE_COUNT = 256 * 1024
-const METADATA_BYTE_COUNT = 260
 
 type StoredVersion = Pick<Selectable<RecordsTable>, "mutationId" | "syncState">
-
-/** The next records to push. The batch ends with the record that reaches the target size. */
-export async function loadPendingBatch(
-  database: Database,
-  ownerId: string,
-): Promise<JournalRecord[]> {
-  const byteCount = sql`${METADATA_BYTE_COUNT} + octet_length(ancestorMutationIdsJson)
-    + coalesce(octet_length(contentJson), 0)`
-  const { rows } = await sql<Selectable<RecordsTable>>`
-    with candidates as (
-      select rowId, ${byteCount} as byteCount from records
-      where syncState = 'pending' and ownerId = ${ownerId}
-      order by rowId limit ${sql.lit(MAX_BATCH_RECORD_COUNT)}
-    ), offsets as (
-      select rowId, sum(byteCount) over (order by rowId) - byteCount as byteOffset from candidates
-    )
-    select records.* from offsets join records using (rowId)
-    where byteOffset < ${TARGET_BATCH_BYTE_COUNT}`.execute(database)
-  return rows.map(row => parseRecordRow(row))
-}
 
 export async function countRecordsInState(
   database: Database,
