@@ -6,7 +6,7 @@ import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 
 import { createSyncedPair, runCycles } from "./scenarios"
-import type { SyncDevice } from "./SyncDevice"
+import { rejectAsProxy, type SyncDevice } from "./SyncDevice"
 
 const server = setUpServer(startRealServer)
 
