@@ -1,8 +1,9 @@
+import { DAY_MS } from "@/lib/time/durations"
 import type { RealServer } from "@test/server/startRealServer"
 import { createSignedInDevice } from "@test/sync/SyncDevice"
 
 import { findViolations } from "./invariants"
-import { createSimulation, HOUR_MS, type Actor, type Simulation } from "./state"
+import { createSimulation, type Actor, type Simulation } from "./state"
 import * as systemActions from "./systemActions"
 import * as userActions from "./userActions"
 
@@ -35,7 +36,7 @@ const WEIGHTED_ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) =>
 export async function runSimulations(server: RealServer, seeds: number[]): Promise<string[]> {
   const simulations = await Promise.all(seeds.map(seed => createSimulation(server.url, seed)))
   await runPhase(simulations, runRandomSteps)
-  await server.runCommand("purge", new Date(Date.now() + 31 * 24 * HOUR_MS))
+  await server.runCommand("purge", new Date(Date.now() + 31 * DAY_MS))
   await runPhase(simulations, runRandomSteps)
   const violations = await runPhase(simulations, simulation => finishSimulation(server, simulation))
   return violations.flat()

@@ -3,12 +3,11 @@ import { createDefaultProfile } from "@/lib/profile/defaults"
 import { putProfile } from "@/lib/profile/storage"
 import type { Reading } from "@/lib/readings/schema"
 import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { HOUR_MS } from "@/lib/time/durations"
 import { createSeededRandom, type SeededRandom } from "@dev/sample/seededRandom"
 import { createSyncDevice, createUniqueEmail, type SyncDevice } from "@test/sync/SyncDevice"
 
 import { SteppedCycle } from "./SteppedCycle"
-
-export const HOUR_MS = 3_600_000
 
 const DEVICE_COUNT = 3
 const SINGLE_WRITER_PROBABILITY = 0.3

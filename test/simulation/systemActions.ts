@@ -1,7 +1,8 @@
 import { ApiError } from "@/lib/api/ApiError"
 import { runMaintenance } from "@/lib/maintenance/runMaintenance"
+import { DAY_MS, HOUR_MS } from "@/lib/time/durations"
 
-import { HOUR_MS, type Actor, type Simulation } from "./state"
+import { type Actor, type Simulation } from "./state"
 import { SteppedCycle } from "./SteppedCycle"
 
 export async function advanceCycle(_simulation: Simulation, actor: Actor): Promise<void> {
@@ -40,7 +41,7 @@ export async function restartDevice(simulation: Simulation, actor: Actor): Promi
 }
 
 export async function purgeDevice(_simulation: Simulation, { device }: Actor): Promise<void> {
-  device.clock.advanceTime(31 * 24 * HOUR_MS)
+  device.clock.advanceTime(31 * DAY_MS)
   await runMaintenance(device)
 }
 

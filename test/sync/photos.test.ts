@@ -1,6 +1,7 @@
 import { isConflictCopy } from "@/lib/records/conflictCopy"
 import { findRefusal } from "@/lib/sync/refusals"
 import { loadSyncSummary } from "@/lib/sync/summary"
+import { DAY_MS } from "@/lib/time/durations"
 import { buildPhoto, subtractDaysFromNow } from "@test/factories"
 import { JPEG_BYTES, storePhoto } from "@test/photos"
 import { setUpServer } from "@test/server/setUpServer"
@@ -11,7 +12,7 @@ import { dropRequest, dropResponse, rejectAsProxy, type SyncDevice } from "./Syn
 
 const server = setUpServer(startRealServer)
 
-const purgeAfter31Days = () => server.runCommand("purge", new Date(Date.now() + 31 * 86_400_000))
+const purgeAfter31Days = () => server.runCommand("purge", new Date(Date.now() + 31 * DAY_MS))
 
 async function countPendingPhotos(device: SyncDevice) {
   return (await loadSyncSummary(device, device.session.userId)).pending.photoCount

@@ -3,6 +3,7 @@ import type { Device } from "@/lib/auth/device"
 import type { Session } from "@/lib/auth/schema"
 import { runMaintenance } from "@/lib/maintenance/runMaintenance"
 import type { Connectivity } from "@/lib/services"
+import { HOUR_MS } from "@/lib/time/durations"
 
 import { runSyncCycle } from "./cycle"
 import { createSyncScheduler } from "./scheduler"
@@ -11,7 +12,7 @@ import type { SyncActivity, SyncProgress } from "./schema"
 // Limits how often screens query again during a large transfer.
 const DATA_CHANGE_INTERVAL_MS = 1_000
 // Maintenance lists every photo file, which is too costly for each cycle.
-const MAINTENANCE_INTERVAL_MS = 3_600_000
+const MAINTENANCE_INTERVAL_MS = HOUR_MS
 
 type SyncEngineOptions = {
   device: Device
