@@ -49,13 +49,13 @@ it.each([
   expect((await device.getReading(id)).syncState).toBe("synced")
 })
 
-it("ends the session and discards its tokens when the refresh is refused", async () => {
+it("ends the session and discards its tokens and address when the refresh is refused", async () => {
   const device = await createDeviceWithExpiredToken()
   server.expireSessions()
 
   await expect(device.runCycle()).rejects.toThrow("session_ended")
 
-  expect(await findSession(device.database)).toMatchObject({ status: "expired" })
+  expect(await findSession(device.database)).toMatchObject({ status: "expired", email: null })
   expect(await findTokens(device.secureStorage, device.session.id)).toBeNull()
 })
 

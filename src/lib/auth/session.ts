@@ -63,7 +63,7 @@ export async function deleteAccount(
 export async function expireSession(device: Device, session: Session): Promise<void> {
   await device.database
     .updateTable("session")
-    .set({ status: "expired" })
+    .set({ status: "expired", email: null })
     .where("id", "=", session.id)
     .where("status", "=", "active")
     .execute()
