@@ -1,10 +1,10 @@
 import { v5 as createNameUuid } from "uuid"
 
 import { buildUnsyncedFields, type WriteScope } from "@/lib/records/localWrite"
+import { mapRecordIds } from "@/lib/records/mapRecordIds"
 import { getOwnerId } from "@/lib/records/ownership"
 import type { JournalRecord } from "@/lib/records/schema"
 import { createNextVersion } from "@/lib/records/version"
-import { mapRecordIds } from "@/lib/sync/idAliases"
 
 import type { BackupRecord } from "./schema"
 import type { StoredIds } from "./storage"

@@ -2,6 +2,7 @@ import { v4 as createUuid } from "uuid"
 
 import { splitIntoBatches } from "@/lib/database/batches"
 import type { Database } from "@/lib/database/createDatabase"
+import { mapRecordIds } from "@/lib/records/mapRecordIds"
 import type { JournalRecord } from "@/lib/records/schema"
 
 // Record ids are unique on a device, but on the server only within an account. After a backup is
@@ -60,14 +61,4 @@ function listRecordIds(records: JournalRecord[]): string[] {
       : [id, conflictSourceId],
   )
   return [...new Set(ids)].filter(id => id !== null)
-}
-
-export function mapRecordIds(record: JournalRecord, mapId: (id: string) => string): JournalRecord {
-  const mapReference = (id: string | null): string | null => (id === null ? null : mapId(id))
-  const ids = { id: mapId(record.id), conflictSourceId: mapReference(record.conflictSourceId) }
-  if (record.recordType === "deck" || !record.content) return { ...record, ...ids }
-
-  const deckId = mapReference(record.content.deckId)
-  const cards = record.content.cards.map(card => ({ ...card, deckId: mapReference(card.deckId) }))
-  return { ...record, ...ids, content: { ...record.content, deckId, cards } }
 }
