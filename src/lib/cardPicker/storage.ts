@@ -4,7 +4,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { DeckReference } from "@/lib/decks/deckName"
 import type { JournalScope } from "@/lib/journal/scope"
 import type { DrawnCard } from "@/lib/readings/schema"
-import { selectCountedCards } from "@/lib/readings/visibility"
+import { scanCountedCards, selectCountedCards } from "@/lib/readings/visibility"
 
 import type { CardUsage, LearnedCard } from "./schema"
 
@@ -16,7 +16,7 @@ export async function countCatalogDraws(
   database: Database,
   scope: JournalScope,
 ): Promise<CardUsage["drawCounts"]> {
-  const rows = await selectCountedCards(database, scope)
+  const rows = await scanCountedCards(database, scope)
     .select(({ fn }) => ["cardKey", fn.countAll<number>().as("drawCount")])
     .where("cardKey", "is not", null)
     .$narrowType<{ cardKey: NotNull }>()

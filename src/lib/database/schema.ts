@@ -46,6 +46,8 @@ export type DrawnCardsTable = {
   deckId: string | null
   /** Null for a second deck, whose name a reading does not store. */
   deckNameText: string | null
+  /** The reading's `occurredAt`. */
+  drawnAt: number
 }
 
 /** Derived from `records`: the photos of each record that still has content. */

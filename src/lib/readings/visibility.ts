@@ -8,20 +8,29 @@ import { isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
 
 export type ReadingsQuery = SelectQueryBuilder<Tables, "readings", object>
 export type CardsQuery = SelectQueryBuilder<Tables, "readings" | "drawnCards", object>
+export type CardScanQuery = SelectQueryBuilder<Tables, "drawnCards", object>
 
 /** Every list, search, count and statistic starts from this query. */
 export function selectVisibleReadings(database: Database, scope: JournalScope): ReadingsQuery {
-  return selectOwnedReadings(database, scope).where(isWithinTier(scope))
+  return database.selectFrom("readings").where(isVisible(scope))
 }
 
-/** Omits conflict copies, which repeat the draw of another reading. */
 export function selectCountedReadings(database: Database, scope: JournalScope): ReadingsQuery {
-  return selectVisibleReadings(database, scope).where("readings.isConflictCopy", "=", 0)
+  return database.selectFrom("readings").where(isCounted(scope))
 }
 
 export function selectCountedCards(database: Database, scope: JournalScope): CardsQuery {
   const readings = selectCountedReadings(database, scope)
   return readings.innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
+}
+
+/** The cards of `selectCountedCards` without the join, which dominates a whole-journal aggregate. */
+export function scanCountedCards(database: Database, scope: JournalScope): CardScanQuery {
+  const excludedRowIds = database
+    .selectFrom("readings")
+    .select("recordRowId")
+    .where(({ not }) => not(isCounted(scope)))
+  return database.selectFrom("drawnCards").where("recordRowId", "not in", excludedRowIds)
 }
 
 export async function countDormantReadings(
@@ -54,6 +63,15 @@ export function selectOwnedReadings(database: Database, scope: OwnerScope): Read
 
 function selectDormantReadings(database: Database, scope: JournalScope): ReadingsQuery {
   return selectOwnedReadings(database, scope).where(({ not }) => not(isWithinTier(scope)))
+}
+
+/** A conflict copy is not counted, because it repeats the draw of another reading. */
+function isCounted(scope: JournalScope): RawBuilder<boolean> {
+  return sql`(${isVisible(scope)} and readings.isConflictCopy = 0)`
+}
+
+function isVisible(scope: JournalScope): RawBuilder<boolean> {
+  return sql`(${isInOwnerScope("readings", scope)} and ${isWithinTier(scope)})`
 }
 
 function isWithinTier({ isPremium, now }: JournalScope): RawBuilder<boolean> {

@@ -26,7 +26,8 @@ export function buildReadingRow(reading: StoredReading): ReadingsTable {
 }
 
 export function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
-  const { cards, deckId, deckNameText } = reading.content
+  const { cards, deckId, deckNameText, occurredAt } = reading.content
+  const drawnAt = Date.parse(occurredAt)
   return cards.map(card => ({
     recordRowId: reading.rowId,
     id: card.id,
@@ -36,6 +37,7 @@ export function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
     reversed: card.reversed ? 1 : 0,
     deckId: card.deckId ?? deckId,
     deckNameText: card.deckId === null || card.deckId === deckId ? deckNameText : null,
+    drawnAt,
   }))
 }
 

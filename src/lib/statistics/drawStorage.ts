@@ -4,7 +4,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { DrawnCardsTable } from "@/lib/database/schema"
 import type { DeckReference } from "@/lib/decks/deckName"
 import { listDecks } from "@/lib/decks/storage"
-import type { CardsQuery } from "@/lib/readings/visibility"
+import type { CardScanQuery, CardsQuery } from "@/lib/readings/visibility"
 import type { OwnerScope } from "@/lib/records/ownership"
 
 import { convertToSourceDeck, identifyCard } from "./identity"
@@ -49,13 +49,13 @@ export async function listDraws(query: CardsQuery, decks: SourceDeck[]): Promise
 }
 
 /** One tally for each catalog card, and one for each free-text card and deck reference. */
-export function listTallies(query: CardsQuery, decks: SourceDeck[]): Promise<CardTally[]> {
+export function listTallies(query: CardScanQuery, decks: SourceDeck[]): Promise<CardTally[]> {
   const freeTextKey = sql`concat_ws('/', normalizedName, drawnCards.deckId, drawnCards.deckNameText)`
   return aggregateDraws(query.groupBy(sql`coalesce(cardKey, ${freeTextKey})`), decks)
 }
 
 /** One tally for each card, spelling and deck reference. */
-export function listTalliesByDeck(query: CardsQuery, decks: SourceDeck[]): Promise<CardTally[]> {
+export function listTalliesByDeck(query: CardScanQuery, decks: SourceDeck[]): Promise<CardTally[]> {
   // In the order of the index drawnCardsByCard, so that the whole journal needs no sort.
   const columns = [
     "cardKey",
@@ -66,14 +66,17 @@ export function listTalliesByDeck(query: CardsQuery, decks: SourceDeck[]): Promi
   return aggregateDraws(query.groupBy(columns), decks)
 }
 
-async function aggregateDraws(groupedQuery: CardsQuery, decks: SourceDeck[]): Promise<CardTally[]> {
+async function aggregateDraws(
+  groupedQuery: CardScanQuery,
+  decks: SourceDeck[],
+): Promise<CardTally[]> {
   // With max(), SQLite takes the other columns from the latest draw.
   const rows = await groupedQuery
     .select(CARD_COLUMNS)
     .select(({ fn }) => [
       fn.countAll<number>().as("drawCount"),
       fn.sum<number>("reversed").as("reversedCount"),
-      fn.max("occurredAt").as("lastDrawnAt"),
+      fn.max("drawnAt").as("lastDrawnAt"),
     ])
     .execute()
   return rows.map(row => identifyCard(row, decks))

@@ -40,7 +40,7 @@ export async function loadCardHistory(
     .executeTakeFirstOrThrow()
 
   const rowIds = draws.select("drawnCards.recordRowId")
-  const cards = selectCountedCards(database, scope).where("readings.recordRowId", "in", rowIds)
+  const cards = database.selectFrom("drawnCards").where("recordRowId", "in", rowIds)
   const coOccurringCards = mergeTallies(await listTallies(cards, decks))
     .filter(tally => tally.identity !== card.identity)
     .slice(0, MAX_LISTED_CARD_COUNT)

@@ -4,7 +4,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
 import { matchesDeck, type DeckFilter } from "@/lib/readings/filters"
 import {
-  selectCountedCards,
+  scanCountedCards,
   selectCountedReadings,
   type ReadingsQuery,
 } from "@/lib/readings/visibility"
@@ -26,12 +26,10 @@ export async function loadStatistics(
 ): Promise<Statistics> {
   const rangeStart = getRangeStart(range, scope.now)
   let readings = selectCountedReadings(database, scope)
-  let cards = selectCountedCards(database, scope)
+  let cards = scanCountedCards(database, scope)
   if (rangeStart) {
-    // The hint makes SQLite start from the time index instead of scanning every card.
-    const isInRange = sql<boolean>`likelihood(occurredAt >= ${rangeStart.getTime()}, 0.01)`
-    readings = readings.where(isInRange)
-    cards = cards.where(isInRange)
+    readings = readings.where("occurredAt", ">=", rangeStart.getTime())
+    cards = cards.where("drawnAt", ">=", rangeStart.getTime())
   }
 
   const decks = await listSourceDecks(database, scope)

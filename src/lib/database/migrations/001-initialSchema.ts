@@ -49,10 +49,11 @@ export const initialSchema = [
     reversed integer not null,
     deckId text,
     deckNameText text,
+    drawnAt integer not null,
     primary key (recordRowId, id)
   ) strict, without rowid`,
   `create index drawnCardsByCard on drawnCards
-    (cardKey, normalizedName, deckId, deckNameText, recordRowId, reversed, name)`,
+    (cardKey, normalizedName, deckId, deckNameText, drawnAt desc, reversed, name)`,
 
   `create table photos (
     recordRowId integer not null,
