@@ -1,5 +1,7 @@
+import { StatusBar } from "expo-status-bar"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { ScopedTheme } from "uniwind"
 
 import { PhotoPager } from "@/components/photos/PhotoPager"
 import { Screen } from "@/components/ui/Screen"
@@ -13,8 +15,11 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoV
   const title = t("photos.position", { number: index + 1, total: photos.length })
 
   return (
-    <Screen isPadded={false} header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
-      <PhotoPager photos={photos} initialIndex={initialIndex} onIndexChange={setIndex} />
-    </Screen>
+    <ScopedTheme theme="dark">
+      <StatusBar style="light" />
+      <Screen isPadded={false} header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
+        <PhotoPager photos={photos} initialIndex={initialIndex} onIndexChange={setIndex} />
+      </Screen>
+    </ScopedTheme>
   )
 }
