@@ -1,7 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
