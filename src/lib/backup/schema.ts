@@ -24,8 +24,8 @@ const idSchema = z.uuid().lowercase()
 
 const metadataSchema = z.object({
   id: idSchema,
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
+  updatedAt: z.iso.datetime({ offset: true }),
   mutationId: idSchema,
   ancestorMutationIds: z.array(idSchema),
   conflictSourceId: idSchema.nullable(),
@@ -43,7 +43,7 @@ export const formatSchema = z.object({
 })
 
 export const journalSchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   profile: profileContentSchema,
   // Validated one at a time, so that the work can be cancelled and an error can name the record.
   records: z.array(z.unknown()),

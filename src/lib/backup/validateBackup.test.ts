@@ -182,3 +182,9 @@ it("returns the same records or a refusal, whichever byte is changed", async () 
 
   expect(outcomes).toEqual(new Set(["unchanged", "refused"]))
 })
+
+it("accepts timestamps that another tool rewrote with a numeric UTC offset", async () => {
+  const bytes = editJournalText(archive, text => text.replaceAll('.000Z"', '+00:00"'))
+
+  expect((await validateBytes(bytes)).records).toHaveLength(2)
+})
