@@ -10,7 +10,6 @@ export type ReadingsQuery = SelectQueryBuilder<Tables, "readings", object>
 export type CardsQuery = SelectQueryBuilder<Tables, "readings" | "drawnCards", object>
 export type CardScanQuery = SelectQueryBuilder<Tables, "drawnCards", object>
 
-/** Every list, search, count and statistic starts from this query. */
 export function selectVisibleReadings(database: Database, scope: JournalScope): ReadingsQuery {
   return database.selectFrom("readings").where(isVisible(scope))
 }
@@ -70,6 +69,7 @@ function isCounted(scope: JournalScope): RawBuilder<boolean> {
   return sql`(${isVisible(scope)} and readings.isConflictCopy = 0)`
 }
 
+/** The one predicate behind every list, search, count and statistic. */
 function isVisible(scope: JournalScope): RawBuilder<boolean> {
   return sql`(${isInOwnerScope("readings", scope)} and ${isWithinTier(scope)})`
 }
