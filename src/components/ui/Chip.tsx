@@ -1,10 +1,14 @@
 import type { LucideIcon } from "lucide-react-native"
 import { Pressable, View } from "react-native"
 
+import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { Icon } from "./Icon"
 import { Text } from "./Text"
+
+/** In points, at font scale 1. */
+const MAX_WIDTH = 280
 
 type ChipProps = {
   label: string
@@ -29,6 +33,7 @@ export function Chip({
   "aria-label": accessibleName = label,
 }: ChipProps) {
   const tone = isSelected ? "onPrimary" : "default"
+  const maxWidth = useScaledWidth(MAX_WIDTH)
 
   return (
     <Pressable
@@ -38,9 +43,10 @@ export function Chip({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClassNames(
-        "min-h-11 max-w-70 justify-center py-[3px]",
+        "min-h-11 justify-center py-[3px]",
         isDisabled ? "opacity-45" : "active:opacity-70",
       )}
+      style={{ maxWidth }}
     >
       <View
         className={mergeClassNames(

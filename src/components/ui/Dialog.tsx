@@ -3,11 +3,14 @@ import { ScrollView, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { SCREEN_PADDING } from "@/lib/theme/layout"
+import { SCREEN_PADDING, useScaledWidth } from "@/lib/theme/layout"
 
 import { Backdrop } from "./Backdrop"
 import { Overlay } from "./Overlay"
 import { Text } from "./Text"
+
+/** In points, at font scale 1. */
+const WIDTH = 352
 
 export type DialogProps = {
   isOpen: boolean
@@ -19,6 +22,7 @@ export type DialogProps = {
 
 export function Dialog({ isOpen, onClose, title, body, children }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets()
+  const width = useScaledWidth(WIDTH)
 
   if (!isOpen) return null
 
@@ -30,8 +34,8 @@ export function Dialog({ isOpen, onClose, title, body, children }: DialogProps) 
       >
         <Backdrop onPress={onClose} />
         <View
-          className="w-full max-w-88 shrink self-center overflow-hidden rounded-panel border border-border bg-surface"
-          style={{ marginTop: top + SCREEN_PADDING, marginBottom: bottom + SCREEN_PADDING }}
+          className="shrink self-center overflow-hidden rounded-panel border border-border bg-surface"
+          style={{ width, marginTop: top + SCREEN_PADDING, marginBottom: bottom + SCREEN_PADDING }}
         >
           <ScrollView
             alwaysBounceVertical={false}

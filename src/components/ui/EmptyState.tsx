@@ -2,12 +2,16 @@ import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
+import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import type { Action } from "./action"
 import { Button } from "./Button"
 import { Medallion } from "./Medallion"
 import { Text } from "./Text"
+
+/** In points, at font scale 1. */
+const MAX_TEXT_WIDTH = 320
 
 type EmptyStateProps = {
   title: string
@@ -30,11 +34,13 @@ export function EmptyState({
   children,
   className,
 }: EmptyStateProps) {
+  const maxWidth = useScaledWidth(MAX_TEXT_WIDTH)
+
   return (
     <View className={mergeClassNames("grow items-center justify-center gap-5 py-6", className)}>
       {illustration}
       {icon && <Medallion icon={icon} hue="violet" size={72} />}
-      <View className="w-full max-w-80 gap-2">
+      <View className="w-full gap-2" style={{ maxWidth }}>
         <Text variant="title" isHeading className="text-center">
           {title}
         </Text>

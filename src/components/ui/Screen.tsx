@@ -5,18 +5,29 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useBottomInset } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
+import { useReportBottomBars } from "./toastInset"
+
 type ScreenProps = {
   children?: ReactNode
   /** Fixed above the content, and always padded. */
   header?: ReactNode
   /** False for a list, which scrolls to the screen's edges and takes `useListContentStyle()`. */
   isPadded?: boolean
+  /** The height in points of a footer in `children`, which toasts must not cover. */
+  footerHeight?: number
   className?: string
 }
 
-export function Screen({ children, header, isPadded = true, className }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  isPadded = true,
+  footerHeight = 0,
+  className,
+}: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets()
   const bottomInset = useBottomInset()
+  useReportBottomBars(footerHeight)
 
   return (
     <View

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { FontScaleLimitContext, MAX_BAR_FONT_SCALE } from "./fontScaleLimit"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
@@ -21,35 +22,37 @@ export function ScreenHeader({ title, onBack, onClose, actions, children }: Scre
   const [actionsWidth, setActionsWidth] = useState(0)
 
   return (
-    <View className="min-h-15 flex-row items-center gap-2 py-1.5">
-      {/* As wide as the actions, which centres the title. It shrinks first when the title is long. */}
-      <View className="min-w-8 shrink-[100000] flex-row" style={{ width: actionsWidth }}>
-        {onBack && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t("common.back")}
-            onPress={onBack}
-            className="-ml-3"
-          />
-        )}
-        {onClose && (
-          <IconButton icon={X} label={t("common.close")} onPress={onClose} className="-ml-3" />
-        )}
+    <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+      <View className="min-h-15 flex-row items-center gap-2 py-1.5">
+        {/* As wide as the actions, which centres the title. It shrinks first when the title is long. */}
+        <View className="min-w-8 shrink-[100000] flex-row" style={{ width: actionsWidth }}>
+          {onBack && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t("common.back")}
+              onPress={onBack}
+              className="-ml-3"
+            />
+          )}
+          {onClose && (
+            <IconButton icon={X} label={t("common.close")} onPress={onClose} className="-ml-3" />
+          )}
+        </View>
+        <View className="shrink grow items-center">
+          {title !== undefined && (
+            <Text variant="heading" isHeading numberOfLines={2} className="text-center">
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+        <View
+          className="min-w-8 flex-row items-center justify-end"
+          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
       </View>
-      <View className="shrink grow items-center">
-        {title !== undefined && (
-          <Text variant="heading" isHeading numberOfLines={2} className="text-center">
-            {title}
-          </Text>
-        )}
-        {children}
-      </View>
-      <View
-        className="min-w-8 flex-row items-center justify-end"
-        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
-      >
-        {actions}
-      </View>
-    </View>
+    </FontScaleLimitContext>
   )
 }

@@ -34,14 +34,15 @@ export function ScrollScreen({
   className,
 }: ScrollScreenProps) {
   const bottomInset = useBottomInset()
-  const [footerHeight, setFooterHeight] = useState(0)
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0)
+  const footerHeight = footer ? measuredFooterHeight : 0
 
   return (
-    <Screen header={header} isPadded={false}>
+    <Screen header={header} isPadded={false} footerHeight={footerHeight}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         refreshControl={refreshControl}
-        bottomOffset={CARET_MARGIN + (footer ? footerHeight : 0)}
+        bottomOffset={CARET_MARGIN + footerHeight}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottomInset }}
@@ -54,7 +55,7 @@ export function ScrollScreen({
         <KeyboardStickyView offset={{ opened: bottomInset }} style={{ paddingBottom: bottomInset }}>
           <View
             className={mergeClassNames("gap-2 bg-background px-5 py-3", footerClassName)}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={event => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>

@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { FontScaleLimitContext, MAX_BAR_FONT_SCALE } from "./fontScaleLimit"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 
@@ -15,22 +16,24 @@ export function SheetHeader({ title, caption, onClose }: SheetHeaderProps) {
   const { t } = useTranslation()
 
   return (
-    <View className="flex-row items-center gap-1">
-      <Text variant="heading" isHeading numberOfLines={2} className="flex-1">
-        {title}
-      </Text>
-      {caption !== undefined && (
-        <Text variant="caption" tone="muted" className="max-w-1/3 text-right">
-          {caption}
+    <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+      <View className="flex-row items-center gap-1">
+        <Text variant="heading" isHeading numberOfLines={2} className="flex-1">
+          {title}
         </Text>
-      )}
-      <IconButton
-        icon={X}
-        tone="muted"
-        label={t("common.close")}
-        onPress={onClose}
-        className="-mr-2.5"
-      />
-    </View>
+        {caption !== undefined && (
+          <Text variant="caption" tone="muted" className="max-w-1/3 text-right">
+            {caption}
+          </Text>
+        )}
+        <IconButton
+          icon={X}
+          tone="muted"
+          label={t("common.close")}
+          onPress={onClose}
+          className="-mr-2.5"
+        />
+      </View>
+    </FontScaleLimitContext>
   )
 }

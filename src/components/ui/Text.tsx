@@ -1,7 +1,10 @@
+import { use } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { TONES, type Tone } from "@/lib/theme/tones"
+
+import { FontScaleLimitContext } from "./fontScaleLimit"
 
 const VARIANT_CLASSES = {
   display: "font-display text-[30px] leading-[38px]",
@@ -48,10 +51,12 @@ export function Text({
   className,
   ...textProps
 }: TextProps) {
+  const maxFontScale = use(FontScaleLimitContext) ?? MAX_FONT_SCALES[variant]
+
   return (
     <NativeText
       role={isHeading ? "heading" : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       className={mergeClassNames(VARIANT_CLASSES[variant], TONES[tone].className, className)}
       {...textProps}
     />

@@ -1,31 +1,40 @@
 import { View } from "react-native"
-import { useKeyboardState } from "react-native-keyboard-controller"
-import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 
+import type { ToastVariant } from "./showToast"
+import { useToastInset } from "./toastInset"
 import { ToastMessage } from "./ToastMessage"
 
-/** In points: above the tab bar or a screen's footer. */
-const BOTTOM_OFFSET = 84
+/** In points. */
+const BOTTOM_MARGIN = 12
 
-const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastMessage variant="success" message={text1} />,
-  info: ({ text1 }) => <ToastMessage variant="info" message={text1} />,
-  error: ({ text1 }) => <ToastMessage variant="error" message={text1} />,
+function createRenderer(variant: ToastVariant): ToastConfig[string] {
+  return function renderToast({ text1, isVisible }) {
+    return <ToastMessage variant={variant} message={text1} isVisible={isVisible} />
+  }
+}
+
+const TOAST_CONFIG = {
+  success: createRenderer("success"),
+  info: createRenderer("info"),
+  error: createRenderer("error"),
 }
 
 /** Touches pass through a toast to the screen below it. */
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets()
-  // Toast avoids the keyboard by itself on iOS only.
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height)
+  const bottom = useToastInset()
 
   return (
-    <View className="pointer-events-none absolute inset-0 overflow-hidden">
+    <View
+      className="pointer-events-none absolute inset-x-0 top-0 overflow-hidden"
+      style={{ bottom }}
+    >
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
+        bottomOffset={BOTTOM_MARGIN}
+        // This option works on iOS only. The inset includes the keyboard on both platforms.
+        avoidKeyboard={false}
         swipeable={false}
       />
     </View>

@@ -16,11 +16,16 @@ const VARIANT_ICONS = {
 type ToastMessageProps = {
   message: string | undefined
   variant: ToastVariant
+  /** A hidden toast stays mounted, off screen. */
+  isVisible: boolean
 }
 
-export function ToastMessage({ message, variant }: ToastMessageProps) {
+export function ToastMessage({ message, variant, isVisible }: ToastMessageProps) {
   return (
-    <View className="mx-5 max-w-88 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-lg shadow-shadow">
+    <View
+      aria-hidden={!isVisible}
+      className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-card"
+    >
       <Icon {...VARIANT_ICONS[variant]} />
       <Text variant="label" className="shrink">
         {message}

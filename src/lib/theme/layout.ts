@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { use } from "react"
-import type { ViewStyle } from "react-native"
+import { useWindowDimensions, type ViewStyle } from "react-native"
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context"
 
 /** In points; equal to the class `px-5`. */
@@ -25,6 +25,18 @@ export function useContentWidth(): number {
   const { width } = useSafeAreaFrame()
   const { left, right } = useSafeAreaInsets()
   return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING
+}
+
+/** `width` enlarged by the font scale, up to the content width. For a box that holds text. */
+export function useScaledWidth(width: number): number {
+  const { fontScale } = useWindowDimensions()
+  return Math.min(width * Math.max(1, fontScale), useContentWidth())
+}
+
+/** Whether a row that needs `minWidth` points at font scale 1 must become a column. */
+export function useIsStacked(minWidth: number): boolean {
+  const { fontScale } = useWindowDimensions()
+  return useContentWidth() < minWidth * fontScale
 }
 
 /** The `contentContainerStyle` of a list inside `<Screen isPadded={false}>`. */
