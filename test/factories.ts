@@ -25,6 +25,7 @@ export function buildCard(overrides: Partial<DrawnCard> = {}): DrawnCard {
     reversed: false,
     cardKey: "the_star",
     deckId: null,
+    deckNameText: null,
     ...overrides,
   }
 }

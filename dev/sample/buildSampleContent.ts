@@ -49,6 +49,7 @@ function buildCards(sample: SampleReading, random: SeededRandom): DrawnCard[] {
       reversed: card.reversed ?? false,
       cardKey: "key" in card ? card.key : null,
       deckId: card.deck ? SAMPLE_DECKS[card.deck].id : null,
+      deckNameText: card.deck ? SAMPLE_DECKS[card.deck].content.name : null,
     }
   })
 }

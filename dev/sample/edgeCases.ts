@@ -82,5 +82,6 @@ function buildCards(cardSystem: CardSystem, cardCount: number): DrawnCard[] {
       reversed: false,
       cardKey: key,
       deckId: null,
+      deckNameText: null,
     }))
 }

@@ -47,6 +47,7 @@ export function generateReadingContent(
       position: getDefaultPosition(spread.type, index),
       reversed: deck.content.kind === "tarot" && random.getBoolean(0.25),
       deckId: null,
+      deckNameText: null,
     })),
     photos: [],
   }

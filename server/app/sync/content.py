@@ -11,6 +11,7 @@ from app.sync.interpretation import Interpretation
 MAX_SAFE_INTEGER = 2**53 - 1
 
 Name = Annotated[str, Field(min_length=1, max_length=80), Sanitized]
+DeckName = Annotated[str, Field(max_length=80), Sanitized]
 Label = Annotated[str, Field(max_length=60), Sanitized]
 Notes = Annotated[str, Field(max_length=5000), Sanitized]
 Theme = Annotated[str, Field(min_length=1, max_length=24), Sanitized]
@@ -33,6 +34,7 @@ class DrawnCard(RecordModel):
     reversed: StrictBool
     card_key: Annotated[str, Field(max_length=80), Sanitized] | None
     deck_id: UUID | None
+    deck_name_text: DeckName | None = None
 
 
 def _check_unique_ids(items: list[Photo | DrawnCard]) -> list[Photo | DrawnCard]:
@@ -52,7 +54,7 @@ class ReadingContent(RecordModel):
     type: Literal["single", "three", "celtic_cross", "yes_no", "custom"]
     custom_type_label: Label | None
     deck_id: UUID | None
-    deck_name_text: Annotated[str, Field(max_length=80), Sanitized] | None
+    deck_name_text: DeckName | None
     interpretation: Interpretation
     notes: Notes | None
     follow_up_date: CalendarDate | None

@@ -23,6 +23,7 @@ def build_card(**overrides) -> dict:
         "reversed": False,
         "cardKey": "the_star",
         "deckId": None,
+        "deckNameText": None,
     } | overrides
 
 

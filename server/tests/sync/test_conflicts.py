@@ -80,6 +80,15 @@ def test_loser_with_equal_content_is_not_copied(device, push_concurrent_versions
     assert len(device.pull_records()) == 1
 
 
+def test_card_without_deck_name_equals_card_with_null_name(device, push_concurrent_versions):
+    [card] = BASE["content"]["cards"]
+    cards = [{key: value for key, value in card.items() if key != "deckNameText"}]
+
+    push_concurrent_versions(edit_record(BASE, EARLIER, notes="winner", cards=cards), WINNER)
+
+    assert len(device.pull_records()) == 1
+
+
 def test_replay_of_uncopied_loser_creates_no_copy(device, push_concurrent_versions):
     equal_loser = edit_record(BASE, EARLIER, notes="winner")
     push_concurrent_versions(equal_loser, WINNER)

@@ -53,7 +53,7 @@ export function CardSearch(props: CardSearchProps) {
     setChoices({})
     onAdd(
       selections.map(({ card, position }) => ({
-        card: { ...card, deckId: secondDeck?.id ?? null },
+        card: { ...card, ...createDeckReference(secondDeck) },
         position,
       })),
     )

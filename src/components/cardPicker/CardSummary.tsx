@@ -9,6 +9,7 @@ import { getDeckName, type DeckReference } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import type { SlotCard } from "@/lib/editor/schema"
 import { useLanguage } from "@/lib/i18n/useLanguage"
+import { getCardDeck } from "@/lib/readings/cardDecks"
 import { capitalizeText } from "@/lib/text/capitalize"
 
 type CardSummaryProps = { card: SlotCard; readingDeck: DeckReference }
@@ -16,10 +17,7 @@ type CardSummaryProps = { card: SlotCard; readingDeck: DeckReference }
 export function CardSummary({ card, readingDeck }: CardSummaryProps) {
   const { data: decks = [] } = useDecks()
   const keywords = formatKeywords(card, useLanguage())
-  const deckName = getDeckName(
-    card.deckId ? { deckId: card.deckId, deckNameText: null } : readingDeck,
-    decks,
-  )
+  const deckName = getDeckName(getCardDeck(card, readingDeck), decks)
 
   return (
     <View className="flex-row items-center gap-4">

@@ -31,7 +31,7 @@ export function SlotButton({ slot, index, size, deck, onPress }: SlotButtonProps
   const { card } = slot
   const title = getSlotLabel(slot, index, t)
   const cardLabel = card ? formatCardLabel(card, t) : t("editor.slots.choose")
-  const secondDeckName = card?.deckId && deck ? deck.content.name : null
+  const secondDeckName = card?.deckId ? (deck?.content.name ?? card.deckNameText) : null
 
   return (
     <View style={{ width: size.width }}>

@@ -188,3 +188,11 @@ it("accepts timestamps that another tool rewrote with a numeric UTC offset", asy
 
   expect((await validateBytes(bytes)).records).toHaveLength(2)
 })
+
+it("accepts cards that have no deckNameText field", async () => {
+  const bytes = editJournalText(archive, text => text.replaceAll(',"deckNameText":null}', "}"))
+
+  const { records } = await validateBytes(bytes)
+
+  expect(records[0]?.content).toMatchObject({ cards: [{ name: "The Star", deckNameText: null }] })
+})

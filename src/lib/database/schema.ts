@@ -44,8 +44,8 @@ export type DrawnCardsTable = {
   reversed: number
   /** The card's second deck, or else the reading's deck. */
   deckId: string | null
-  /** Null for a second deck, whose name a reading does not store. */
   deckNameText: string | null
+  isFromSecondDeck: number
   /** The reading's `occurredAt`. */
   drawnAt: number
 }

@@ -1,5 +1,9 @@
+import { sql } from "kysely"
+
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
+import { refreshDeckNames } from "@/lib/readings/cardDecks"
+import { hasSecondDeckCard } from "@/lib/readings/filters"
 import { loadReadings } from "@/lib/readings/loadReadings"
 import type { Reading } from "@/lib/readings/schema"
 import { selectOwnedReadings } from "@/lib/readings/visibility"
@@ -18,7 +22,7 @@ export async function deleteDeck(database: Database, deck: Deck, scope: WriteSco
       ...reading,
       ...createNextVersion(reading, scope.now),
       ...buildUnsyncedFields(reading.ownerId),
-      content: { ...reading.content, deckNameText: deck.content.name },
+      content: refreshDeckNames(reading.content, [deck]),
     }))
     await putRecords(transaction, renamedReadings)
     await deleteRecord(transaction, deck, scope)
@@ -30,8 +34,9 @@ function listReadingsWithOutdatedName(
   deck: Deck,
   scope: WriteScope,
 ): Promise<Reading[]> {
-  const query = selectOwnedReadings(database, scope)
-    .where("readings.deckId", "=", deck.id)
-    .where("readings.deckNameText", "is not", deck.content.name)
+  const isOutdated = sql<boolean>`(deckId = ${deck.id} and deckNameText is not ${deck.content.name})`
+  const query = selectOwnedReadings(database, scope).where(({ or }) =>
+    or([isOutdated, hasSecondDeckCard(isOutdated)]),
+  )
   return loadReadings(query)
 }

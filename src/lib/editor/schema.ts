@@ -11,7 +11,7 @@ import {
 } from "@/lib/readings/schema"
 import type { RecordedInstant } from "@/lib/time/localTime"
 
-export type SlotCard = Pick<DrawnCard, "name" | "cardKey" | "reversed" | "deckId">
+export type SlotCard = Omit<DrawnCard, "id" | "order" | "position">
 
 /** One position of a spread. `position` is "" when it has no label. An empty slot is not saved. */
 export type CardSlot = { id: string; position: string; card: SlotCard | null }

@@ -14,7 +14,8 @@ export function applyDeck(slots: CardSlot[], deck: Deck | undefined): CardSlot[]
   return slots.map(slot => {
     const { card } = slot
     if (!card || (card.deckId !== null && card.deckId !== deck?.id)) return slot
-    return { ...slot, card: { ...card, cardKey: findCardKey(card, cardSystem), deckId: null } }
+    const cardKey = findCardKey(card, cardSystem)
+    return { ...slot, card: { ...card, cardKey, deckId: null, deckNameText: null } }
   })
 }
 

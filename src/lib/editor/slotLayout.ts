@@ -10,10 +10,10 @@ export function createEmptySlot(position = ""): CardSlot {
 
 /** The slots of saved cards, with an empty slot for each of `positions` that was left open. */
 export function buildSlots(cards: DrawnCard[], positions: string[]): CardSlot[] {
-  const slots = cards.map(({ id, position, name, cardKey, reversed, deckId }): CardSlot => ({
+  const slots = cards.map(({ id, order, position, ...card }): CardSlot => ({
     id,
     position: position ?? "",
-    card: { name, cardKey, reversed, deckId },
+    card,
   }))
   positions.forEach((position, index) => {
     const isOpen = slots.length < positions.length && cards.every(card => card.order !== index)

@@ -10,6 +10,7 @@ import {
   serializeExactValues,
 } from "@/lib/import/exactValues"
 import { escapeFormula } from "@/lib/import/formulaEscaping"
+import { refreshDeckNames } from "@/lib/readings/cardDecks"
 import type { ReadingContent } from "@/lib/readings/schema"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
@@ -30,7 +31,7 @@ const COLUMNS: Record<string, (content: ReadingContent, decks: Deck[]) => string
   Notes: content => content.notes,
   "Look back": content => content.followUpDate,
   "What happened": content => content.outcome,
-  "Duskleaf data": serializeExactValues,
+  "Duskleaf data": (content, decks) => serializeExactValues(refreshDeckNames(content, decks)),
 }
 
 /** The start of the file. Append `formatReadingsCsvRows` for each batch of readings. */

@@ -25,21 +25,32 @@ export function applyReadingFilters(
   const { searchText, deck, type, localDate } = filters
   if (type) query = query.where("readings.type", "=", type)
   if (localDate) query = query.where("readings.localDate", "=", localDate)
-  if (deck) query = query.where(matchesDeck(deck, scope))
+  if (deck) query = query.where(matchesDeck("readings", deck, scope))
   if (searchText?.trim()) query = query.where(matchesSearchText(searchText))
   return query
 }
 
-/** A reading belongs to its deck while that exists in `scope`, and otherwise to its stored name. */
-export function matchesDeck({ deckId, name }: DeckFilter, scope: OwnerScope): RawBuilder<boolean> {
+/** A row belongs to its deck while that exists in `scope`, and otherwise to its stored name. */
+export function matchesDeck(
+  table: "readings" | "drawnCards",
+  { deckId, name }: DeckFilter,
+  scope: OwnerScope,
+): RawBuilder<boolean> {
   return sql`case
-    when readings.deckId in (
+    when ${sql.table(table)}.deckId in (
       select id from records
       where recordType = 'deck' and deletedAt is null and ${isInOwnerScope("records", scope)}
     )
-    then readings.deckId = ${deckId}
-    else readings.deckNameText = ${name}
+    then ${sql.table(table)}.deckId = ${deckId}
+    else ${sql.table(table)}.deckNameText = ${name}
   end`
+}
+
+/** Matches a reading that has a card from a second deck whose `drawnCards` row meets `condition`. */
+export function hasSecondDeckCard(condition: RawBuilder<boolean>): RawBuilder<boolean> {
+  return sql`readings.recordRowId in (
+    select recordRowId from drawnCards where isFromSecondDeck = 1 and ${condition}
+  )`
 }
 
 function matchesSearchText(searchText: string): RawBuilder<boolean> {

@@ -1,6 +1,8 @@
 import type { CardSystem } from "@/lib/cards/schema"
+import { getDeckName } from "@/lib/decks/deckName"
 import type { Deck } from "@/lib/decks/schema"
 
+import { getCardDeck, isFromSecondDeck } from "./cardDecks"
 import type { ReadingContent } from "./schema"
 import { numberCards, type NumberedCard } from "./spreadLayout"
 
@@ -13,12 +15,11 @@ export type ResolvedCard = NumberedCard & {
 /** Adds each card's number, and the card system and name of its deck. */
 export function resolveCards(content: ReadingContent, decks: Deck[]): ResolvedCard[] {
   return numberCards(content).map(card => {
-    const deckId = card.deckId ?? content.deckId
-    const deck = decks.find(({ id }) => id === deckId)?.content
+    const { deckId } = getCardDeck(card, content)
     return {
       ...card,
-      cardSystem: deck?.cardSystem ?? null,
-      secondDeckName: deck && deckId !== content.deckId ? deck.name : null,
+      cardSystem: decks.find(({ id }) => id === deckId)?.content.cardSystem ?? null,
+      secondDeckName: isFromSecondDeck(card, content) ? getDeckName(card, decks) : null,
     }
   })
 }

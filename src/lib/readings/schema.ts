@@ -48,6 +48,8 @@ export const drawnCardSchema = z.object({
   cardKey: z.string().nullable(),
   /** Null means the reading's deck. */
   deckId: z.uuid().nullable(),
+  /** The name of the deck `deckId`. A backup or spreadsheet may omit it. */
+  deckNameText: createTextSchema(MAX_DECK_NAME_LENGTH).nullable().default(null),
 })
 
 export const readingContentSchema = z.object({

@@ -1,6 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
-import { findDeck } from "@/lib/decks/storage"
+import { listDecks } from "@/lib/decks/storage"
 import type { JournalScope } from "@/lib/journal/scope"
 import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
 import type { RecordEdit } from "@/lib/records/metadata"
@@ -8,6 +8,7 @@ import type { OwnerScope } from "@/lib/records/ownership"
 import { findLiveRecord } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
+import { refreshDeckNames } from "./cardDecks"
 import { applyReadingFilters, type ReadingFilters } from "./filters"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "./paging"
 import { readingContentSchema, type Reading, type ReadingContent } from "./schema"
@@ -53,12 +54,12 @@ export function saveReading(
 ): Promise<Reading> {
   return runInTransaction(database, async transaction => {
     const content = readingContentSchema.parse(edit.content)
-    const deck = content.deckId ? await findDeck(transaction, content.deckId, scope) : null
+    const decks = await listDecks(transaction, scope)
     const change = {
       ...createNextVersion(edit.baseVersion, scope.now),
       id: edit.id,
       recordType: "reading" as const,
-      content: { ...content, deckNameText: deck?.content.name ?? content.deckNameText },
+      content: refreshDeckNames(content, decks),
     }
     return writeLocalChange(transaction, change, scope)
   })

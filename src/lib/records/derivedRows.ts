@@ -1,4 +1,5 @@
 import type { DrawnCardsTable, ReadingSearchTable, ReadingsTable } from "@/lib/database/schema"
+import { getCardDeck, isFromSecondDeck } from "@/lib/readings/cardDecks"
 import type { Reading } from "@/lib/readings/schema"
 import { listSearchableTexts } from "@/lib/readings/search"
 import { foldText, normalizeName } from "@/lib/text/normalize"
@@ -26,17 +27,17 @@ export function buildReadingRow(reading: StoredReading): ReadingsTable {
 }
 
 export function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
-  const { cards, deckId, deckNameText, occurredAt } = reading.content
-  const drawnAt = Date.parse(occurredAt)
-  return cards.map(card => ({
+  const { content } = reading
+  const drawnAt = Date.parse(content.occurredAt)
+  return content.cards.map(card => ({
     recordRowId: reading.rowId,
     id: card.id,
     name: card.name,
     normalizedName: normalizeName(card.name),
     cardKey: card.cardKey,
     reversed: card.reversed ? 1 : 0,
-    deckId: card.deckId ?? deckId,
-    deckNameText: card.deckId === null || card.deckId === deckId ? deckNameText : null,
+    ...getCardDeck(card, content),
+    isFromSecondDeck: isFromSecondDeck(card, content) ? 1 : 0,
     drawnAt,
   }))
 }

@@ -94,6 +94,17 @@ it("counts a card from a second deck, and its reading, for that deck", async () 
   })
 })
 
+it("counts a card from a deleted second deck under that deck's name", async () => {
+  const oracle = await insertDeck(database, ORACLE)
+  await insertReading(database, { cards: [buildCard(), { ...RIVER, deckId: oracle.id }] })
+  await deleteDeck(database, oracle, PREMIUM_SCOPE)
+
+  expect(await loadAllTime({ deckId: null, name: "Oracle" })).toMatchObject({
+    readingCount: 1,
+    drawCount: 1,
+  })
+})
+
 it("filters by the name of a deleted deck", async () => {
   const deck = await insertDeck(database)
   await insertPastReadings(database, [0, 1], { deckId: deck.id })

@@ -1,8 +1,6 @@
-import { sql } from "kysely"
-
 import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
-import { matchesDeck, type DeckFilter } from "@/lib/readings/filters"
+import { hasSecondDeckCard, matchesDeck, type DeckFilter } from "@/lib/readings/filters"
 import {
   scanCountedCards,
   selectCountedReadings,
@@ -52,11 +50,11 @@ function countReadingsByLocalDate(
   scope: JournalScope,
 ): Promise<DateCount[]> {
   if (deck) {
-    query = query.where(
-      sql<boolean>`(${matchesDeck(deck, scope)} or readings.recordRowId in (
-        select recordRowId from drawnCards
-        where drawnCards.deckId = ${deck.deckId} and drawnCards.deckNameText is null
-      ))`,
+    query = query.where(({ or }) =>
+      or([
+        matchesDeck("readings", deck, scope),
+        hasSecondDeckCard(matchesDeck("drawnCards", deck, scope)),
+      ]),
     )
   }
   return query

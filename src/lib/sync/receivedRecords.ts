@@ -4,7 +4,7 @@ import { putRecords } from "@/lib/records/storage"
 
 import { applyIdAliases, createIdAliases } from "./idAliases"
 import { markNewPhotosAbsent } from "./photoStorage"
-import { buildSyncedFields } from "./recordConversion"
+import { convertFromSyncRecord } from "./recordConversion"
 import { loadStoredVersions } from "./recordStorage"
 
 /**
@@ -18,7 +18,7 @@ export async function storeReceivedRecords(
 ): Promise<void> {
   const receivedRecords = syncRecords
     .filter(record => record.recordType !== "profile")
-    .map(record => ({ ...record, ...buildSyncedFields(ownerId) }))
+    .map(record => convertFromSyncRecord(record, ownerId))
   if (receivedRecords.length === 0) return
 
   await createIdAliases(transaction, ownerId, receivedRecords)

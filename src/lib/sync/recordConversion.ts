@@ -9,6 +9,18 @@ export function convertToSyncRecord(record: JournalRecord | Profile): SyncRecord
   return syncRecord
 }
 
+export function convertFromSyncRecord(
+  syncRecord: Exclude<SyncRecord, { recordType: "profile" }>,
+  ownerId: string,
+): JournalRecord {
+  const record = { ...syncRecord, ...buildSyncedFields(ownerId) }
+  if (record.recordType === "deck") return record
+  if (!record.content) return { ...record, content: null }
+  // The server returns each document as it was stored, so a card may lack `deckNameText`.
+  const cards = record.content.cards.map(card => ({ deckNameText: null, ...card }))
+  return { ...record, content: { ...record.content, cards } }
+}
+
 /** The fields that a record takes when it arrives from the server. */
 export function buildSyncedFields(
   ownerId: string,

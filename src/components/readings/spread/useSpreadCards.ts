@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 
 import type { Deck } from "@/lib/decks/schema"
+import { getCardDeck } from "@/lib/readings/cardDecks"
 import { resolveCards, type ResolvedCard } from "@/lib/readings/resolveCards"
 import type { ReadingContent } from "@/lib/readings/schema"
 import type { RootStackParamList } from "@/navigation/routes"
@@ -11,13 +12,10 @@ export function useSpreadCards(content: ReadingContent, decks: Deck[]): SpreadCa
   const navigation = useNavigation()
 
   return resolveCards(content, decks).map(card => {
-    const deckId = card.deckId ?? content.deckId
-    const isFromSecondDeck = deckId !== content.deckId
     const historyParams: RootStackParamList["CardHistory"] = {
       name: card.name,
       cardKey: card.cardKey,
-      deckId,
-      deckNameText: isFromSecondDeck ? card.secondDeckName : content.deckNameText,
+      ...getCardDeck(card, content),
     }
     return { ...card, openHistory: () => navigation.navigate("CardHistory", historyParams) }
   })

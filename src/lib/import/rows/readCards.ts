@@ -38,7 +38,10 @@ export function readCards(
   const splitCards = rankCells.flatMap(({ value: rank, column }, index) => {
     if (rank === "") return []
     const card = parseSuitAndRank(suitCells[index]?.value ?? "", rank, parseCard)
-    return applyModifiers([{ ...card, position: null, deckId: null }], column.index)
+    return applyModifiers(
+      [{ ...card, position: null, deckId: null, deckNameText: null }],
+      column.index,
+    )
   })
   return applyModifiers([...splitCards, ...listedCards], null)
 }
@@ -48,6 +51,7 @@ function readCardList({ column, value }: FieldCell, parseCard: CardParser): Card
   return splitCardCell(value, parseCard).map(({ position, text }) => ({
     position: position ?? column.label,
     deckId: null,
+    deckNameText: null,
     ...parseCard(text),
   }))
 }

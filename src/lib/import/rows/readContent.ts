@@ -69,9 +69,14 @@ function selectCards(
   if (!exactValues || formatCardsCell(exactValues.cards) !== joinValues(row.cards)) {
     return readCards(row, cardSystem, context)
   }
-  return exactValues.cards.map(card =>
-    context.decks.some(({ id }) => id === card.deckId) ? card : { ...card, deckId: null },
-  )
+  return exactValues.cards.map(card => linkSecondDeck(card, context))
+}
+
+/** Finds the card's second deck by id, then by name. An unknown deck is kept like a deleted one. */
+function linkSecondDeck(card: CardValues, context: RowContext): CardValues {
+  if (context.decks.some(({ id }) => id === card.deckId)) return card
+  if (card.deckNameText === null) return { ...card, deckId: null }
+  return { ...card, deckId: context.findDeck(card.deckNameText).deckId ?? card.deckId }
 }
 
 function selectInterpretation(text: string, exactValues: ExactValues | null): string {

@@ -1,0 +1,86 @@
+import { sql } from "kysely"
+
+import { deleteDeck } from "@/lib/decks/deletion"
+import type { Deck } from "@/lib/decks/schema"
+import { findDraft, putDraft } from "@/lib/drafts/storage"
+import type { Reading } from "@/lib/readings/schema"
+import { findReading, listReadings } from "@/lib/readings/storage"
+import { buildDrawnCardRows, buildReadingRow, buildSearchRow } from "@/lib/records/derivedRows"
+import { createRecordMetadata } from "@/lib/records/localWrite"
+import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { serializeRecord } from "@/lib/records/rows"
+import { findRecord } from "@/lib/records/storage"
+import { buildCard, buildDeckContent, buildReadingContent, GUEST_SCOPE, NOW } from "@test/factories"
+import { openNodeSqliteConnection } from "@test/nodeSqliteConnection"
+
+import { initialSchema } from "./001-initialSchema"
+import { createDatabase, type Database } from "../createDatabase"
+import { migrateDatabase } from "../migrate"
+import { openDatabase } from "../openDatabase"
+
+const DECK: Deck = {
+  ...createRecordMetadata("deck", GUEST_OWNER_ID, NOW),
+  recordType: "deck",
+  content: buildDeckContent({ name: "Tide Oracle" }),
+}
+const READING: Reading = {
+  ...createRecordMetadata("reading", GUEST_OWNER_ID, NOW),
+  recordType: "reading",
+  content: buildReadingContent({
+    notes: 'L’Étoile said "wait"\n\\ 🌙',
+    cards: [buildCard(), buildCard({ order: 1, name: "Otter 🦦", deckId: DECK.id })],
+  }),
+}
+const CARDLESS_READING = { ...READING, id: "cardless", content: buildReadingContent({ cards: [] }) }
+const TOMBSTONE = { ...READING, id: "purged", deletedAt: NOW.toISOString(), content: null }
+const DRAFT_KEY = { ownerId: GUEST_OWNER_ID, recordType: "reading" } as const
+const DRAFT_VALUES = { photos: [], slots: [{ card: null }, { card: { name: "Fern" } }] }
+
+async function insertVersionOneRows(database: Database): Promise<void> {
+  const cards = READING.content.cards.map(({ deckNameText, ...card }) => card)
+  const contentJson = JSON.stringify({ ...READING.content, cards })
+  const otherRows = [DECK, CARDLESS_READING, TOMBSTONE].map(serializeRecord)
+  const recordRows = [{ ...serializeRecord(READING), contentJson }, ...otherRows]
+  const reading = { ...READING, rowId: 1 }
+  await database.insertInto("records").values(recordRows).execute()
+  await database.insertInto("readings").values(buildReadingRow(reading)).execute()
+  await database.insertInto("readingSearch").values(buildSearchRow(reading)).execute()
+  for (const { isFromSecondDeck, ...row } of buildDrawnCardRows(reading)) {
+    await sql`insert into drawnCards values (${sql.join(Object.values(row))})`.execute(database)
+  }
+  await putDraft(database, DRAFT_KEY, { id: "draft", baseVersion: null, values: DRAFT_VALUES })
+}
+
+let database: Database
+
+beforeEach(async () => {
+  const connection = await openNodeSqliteConnection()
+  const versionOneDatabase = createDatabase(connection)
+  await migrateDatabase(versionOneDatabase, [initialSchema])
+  await insertVersionOneRows(versionOneDatabase)
+  database = await openDatabase(async () => connection)
+})
+
+it.each([READING, CARDLESS_READING, TOMBSTONE, DECK])("keeps the record $id", async record => {
+  expect(await findRecord(database, record.id)).toEqual(record)
+})
+
+it("keeps the search index", async () => {
+  const { readings } = await listReadings(database, { searchText: "etoile" }, GUEST_SCOPE)
+
+  expect(readings).toMatchObject([{ id: "reading" }])
+})
+
+it("adds deckNameText to the cards of a draft", async () => {
+  expect((await findDraft(database, DRAFT_KEY))?.values).toEqual({
+    photos: [],
+    slots: [{ card: null }, { card: { name: "Fern", deckNameText: null } }],
+  })
+})
+
+it("stores the second deck's name in a migrated reading when that deck is deleted", async () => {
+  await deleteDeck(database, DECK, GUEST_SCOPE)
+
+  const reading = await findReading(database, READING.id, GUEST_SCOPE)
+  expect(reading?.content.cards.map(card => card.deckNameText)).toEqual([null, "Tide Oracle"])
+})
