@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react"
+import { useEffect, useState, type ReactNode } from "react"
 import { View } from "react-native"
 
+import { IsOverlayBlockedContext } from "@/components/ui/overlayContext"
 import { createSystemUiTracker } from "@/lib/appLock/systemUiTracker"
 import { useAppLock } from "@/lib/appLock/useAppLock"
 import { ServicesContext, useServices } from "@/lib/services"
@@ -13,15 +14,24 @@ type AppLockGateProps = { children: ReactNode }
 /** After the first unlock, `children` stay mounted under the lock, so they keep their state. */
 export function AppLockGate({ children }: AppLockGateProps) {
   const services = useServices()
-  const [{ trackedServices, isSystemUiOpen }] = useState(() => createSystemUiTracker(services))
-  const { lockState, unlockApp } = useAppLock(isSystemUiOpen)
+  const [systemUi] = useState(() => createSystemUiTracker(services))
+  const { lockState, unlockApp } = useAppLock(systemUi.isSystemUiOpen)
+  const isContentHidden = lockState !== "unlocked"
+
+  // Both platforms stack overlays and system screens in the order in which they open, so one that
+  // opened after the lock screen would show journal content above it.
+  useEffect(() => {
+    if (isContentHidden) return systemUi.blockSystemUi()
+  }, [isContentHidden, systemUi])
 
   return (
-    <ServicesContext value={trackedServices}>
-      <View className="flex-1" aria-hidden={lockState !== "unlocked"} collapsable={false}>
-        {lockState !== "lockedAtStart" && children}
-      </View>
-      {lockState !== "unlocked" && (
+    <ServicesContext value={systemUi.trackedServices}>
+      <IsOverlayBlockedContext value={isContentHidden}>
+        <View className="flex-1" aria-hidden={isContentHidden} collapsable={false}>
+          {lockState !== "lockedAtStart" && children}
+        </View>
+      </IsOverlayBlockedContext>
+      {isContentHidden && (
         <LockOverlay>
           {lockState !== "covered" && <UnlockPrompt onUnlock={unlockApp} />}
         </LockOverlay>

@@ -1,7 +1,9 @@
-import type { ReactNode } from "react"
+import { use, useState, type ReactNode } from "react"
 import { Modal, Platform, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { FullWindowOverlay } from "react-native-screens"
+
+import { IsOverlayBlockedContext } from "./overlayContext"
 
 type OverlayProps = {
   onClose: () => void
@@ -11,6 +13,12 @@ type OverlayProps = {
 
 /** A transparent layer above every screen, closed by Android Back and VoiceOver's escape gesture. */
 export function Overlay({ onClose, children, label }: OverlayProps) {
+  const isBlocked = use(IsOverlayBlockedContext)
+  const [isVisible, setIsVisible] = useState(!isBlocked)
+  if (!isBlocked && !isVisible) setIsVisible(true)
+
+  if (!isVisible) return null
+
   // Both containers are outside the app's gesture root.
   const content = (
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>

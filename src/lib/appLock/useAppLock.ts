@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react"
-import { AppState, type AppStateStatus } from "react-native"
+import { AppState, Platform, type AppStateStatus } from "react-native"
 
 import { useServices } from "@/lib/services"
 import { useSettingsStore } from "@/lib/settings/store"
@@ -21,12 +21,11 @@ export function useAppLock(isSystemUiOpen: () => boolean): AppLock {
   const handleAppStateChange = useEffectEvent((appState: AppStateStatus) => {
     const backgroundPeriod = backgroundPeriodRef.current
     if (appState === "background" && isEnabled && lockState === "unlocked") {
-      backgroundPeriodRef.current ??= {
-        startedAt: clock.getNow(),
-        isSystemUiOpen: isSystemUiOpen(),
-      }
+      // Android reports "background" while a system screen is open. iOS does only if the user leaves.
+      const isCausedBySystemUi = Platform.OS !== "ios" && isSystemUiOpen()
+      backgroundPeriodRef.current ??= { startedAt: clock.getNow(), isCausedBySystemUi }
       // The app stays visible behind a share sheet or a permission prompt.
-      if (!isSystemUiOpen()) setLockState("covered")
+      if (!isCausedBySystemUi) setLockState("covered")
     } else if (appState === "active" && backgroundPeriod) {
       backgroundPeriodRef.current = null
       const shouldLock = isEnabled && hasLockTimeoutElapsed(backgroundPeriod, clock.getNow())
