@@ -6,6 +6,7 @@ jest.mock("expo-network")
 
 it.each([
   [{ isConnected: true, isInternetReachable: false }, true],
+  [{ isConnected: false, isInternetReachable: true }, true],
   [{ isConnected: false }, false],
   [{}, true],
 ])("maps the network state %j to %s", async (state, expected) => {
@@ -14,12 +15,12 @@ it.each([
   expect(await connectivity.isOnline()).toBe(expected)
 })
 
-it("reports a lost connection to a subscriber", () => {
+it("reports each change of the connection once", () => {
   const listener = jest.fn()
   connectivity.subscribe(listener)
   const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!
 
-  emitState({ isConnected: false })
+  for (const isConnected of [true, true, false, false, true]) emitState({ isConnected })
 
-  expect(listener).toHaveBeenCalledWith(false)
+  expect(listener.mock.calls).toEqual([[true], [false], [true]])
 })
