@@ -3,6 +3,7 @@ import { createElement } from "react"
 
 import { App } from "@/App"
 import { createPhoneServices } from "@/platform/createPhoneServices"
+import { reloadOnTimeZoneChange } from "@/platform/reloadOnTimeZoneChange"
 
 const services = createPhoneServices({
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
@@ -16,4 +17,5 @@ const services = createPhoneServices({
   },
 })
 
+reloadOnTimeZoneChange()
 registerRootComponent(() => createElement(App, { services }))

@@ -4,6 +4,7 @@ import { deleteDatabaseAsync } from "expo-sqlite"
 import { createElement } from "react"
 
 import { createPhoneServices } from "@/platform/createPhoneServices"
+import { reloadOnTimeZoneChange } from "@/platform/reloadOnTimeZoneChange"
 import { DATABASE_NAME } from "@/platform/sqliteConnection"
 
 import { registerDevMenu } from "./controls/registerDevMenu"
@@ -22,4 +23,5 @@ const environmentPromise = startDevEnvironment(
 )
 
 void environmentPromise.then(registerDevMenu)
+reloadOnTimeZoneChange()
 registerRootComponent(() => createElement(DevApp, { environmentPromise }))
