@@ -93,7 +93,7 @@ export interface DocumentService {
   /** Returns the URI of the PDF file. */
   createPdf(fileName: string, html: string): Promise<string>
   shareFile(uri: string, mimeType: string): Promise<void>
-  /** Deletes every created file and every copy of a picked file, those of earlier runs included. */
+  /** Deletes every created file and every copy of a picked file or photo, also of earlier runs. */
   deleteTemporaryFiles(): Promise<void>
   /** Reads a bundled asset, such as a font, given the value that importing it yields. */
   readAssetBytes(assetModule: number): Promise<Uint8Array>

@@ -7,7 +7,7 @@ import { AndroidDateTimePicker } from "./AndroidDateTimePicker"
 import { billingService } from "./billingService"
 import { connectivity } from "./connectivity"
 import { deviceAuthentication } from "./deviceAuthentication"
-import { createDocumentService } from "./documentService"
+import { documentService } from "./documentService"
 import { imageEncoder } from "./imageEncoder"
 import { IosDateTimePicker } from "./IosDateTimePicker"
 import { createNotificationPermission } from "./notificationPermission"
@@ -46,7 +46,7 @@ export function createPhoneServices(config: PhoneConfig): Services {
     photoPicker,
     imageEncoder,
     photoFiles: photoFileStorage,
-    documents: createDocumentService(),
+    documents: documentService,
     deviceAuthentication,
     oauth: createOAuthService(apiUrl, config.oauthClientIds),
     DateTimePicker: Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,

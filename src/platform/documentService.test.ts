@@ -3,7 +3,7 @@ import { File, Paths } from "expo-file-system"
 import { printToFileAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 
-import { createDocumentService } from "./documentService"
+import { documentService } from "./documentService"
 
 jest.mock("expo-asset", () => ({ Asset: { fromModule: jest.fn() } }))
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }))
@@ -23,13 +23,13 @@ function mockPickedFile(file: File | null) {
 it("returns null when the user cancels the file picker", async () => {
   mockPickedFile(null)
 
-  expect(await createDocumentService().pickFile()).toBeNull()
+  expect(await documentService.pickFile()).toBeNull()
 })
 
 it("reports the name and size of the picked file", async () => {
   mockPickedFile(await writeCacheFile("My log.csv", Uint8Array.of(1, 2, 3, 4)))
 
-  expect(await createDocumentService().pickFile()).toMatchObject({
+  expect(await documentService.pickFile()).toMatchObject({
     name: "My log.csv",
     byteCount: 4,
   })
@@ -41,13 +41,13 @@ it.each([
   [4, 1, []],
 ])("reads the picked file at offset %i with length %i", async (offset, length, expected) => {
   mockPickedFile(await writeCacheFile("log.csv", Uint8Array.of(1, 2, 3, 4)))
-  const file = await createDocumentService().pickFile()
+  const file = await documentService.pickFile()
 
   expect(await file?.readBytes(offset, length)).toEqual(Uint8Array.from(expected))
 })
 
 it("appends chunks in order", async () => {
-  const file = await createDocumentService().createFile("backup.zip")
+  const file = await documentService.createFile("backup.zip")
 
   await file.appendBytes(Uint8Array.of(1, 2))
   await file.appendBytes(Uint8Array.of(3))
@@ -56,7 +56,7 @@ it("appends chunks in order", async () => {
 })
 
 it("deletes a discarded file, also after it was closed", async () => {
-  const file = await createDocumentService().createFile("backup.zip")
+  const file = await documentService.createFile("backup.zip")
   const uri = await file.close()
 
   await file.discard()
@@ -65,18 +65,17 @@ it("deletes a discarded file, also after it was closed", async () => {
 })
 
 it("keeps a file for the rest of the run", async () => {
-  const documents = createDocumentService()
-  const uri = await (await documents.createFile("first.zip")).close()
+  const uri = await (await documentService.createFile("first.zip")).close()
 
-  await documents.createFile("second.zip")
+  await documentService.createFile("second.zip")
 
   expect(new File(uri).exists).toBe(true)
 })
 
 it("deletes the temporary files of an earlier run", async () => {
-  const uri = await (await createDocumentService().createFile("first.zip")).close()
+  const uri = await (await documentService.createFile("first.zip")).close()
 
-  await createDocumentService().deleteTemporaryFiles()
+  await documentService.deleteTemporaryFiles()
 
   expect(new File(uri).exists).toBe(false)
 })
@@ -85,13 +84,13 @@ it("gives a PDF the requested name in place of a random one", async () => {
   const printedFile = await writeCacheFile("7F3A.pdf", Uint8Array.of(7))
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 })
 
-  const file = new File(await createDocumentService().createPdf("Journal 2026.pdf", "<p></p>"))
+  const file = new File(await documentService.createPdf("Journal 2026.pdf", "<p></p>"))
 
   expect({ name: file.name, size: file.size }).toEqual({ name: "Journal 2026.pdf", size: 1 })
 })
 
 it("shares a file with its MIME type", async () => {
-  await createDocumentService().shareFile("file:///backup.zip", "application/zip")
+  await documentService.shareFile("file:///backup.zip", "application/zip")
 
   expect(shareAsync).toHaveBeenCalledWith("file:///backup.zip", { mimeType: "application/zip" })
 })
@@ -101,5 +100,5 @@ it("reads an asset from its local copy", async () => {
   const asset = { downloadAsync: async () => ({ uri: "assets_font", localUri: uri }) }
   jest.mocked(Asset.fromModule).mockReturnValue(asset as Asset)
 
-  expect(await createDocumentService().readAssetBytes(1)).toEqual(Uint8Array.of(5, 6))
+  expect(await documentService.readAssetBytes(1)).toEqual(Uint8Array.of(5, 6))
 })

@@ -1,13 +1,18 @@
+import { File, Paths } from "expo-file-system"
 import * as ImagePicker from "expo-image-picker"
 
 import { photoPicker } from "./photoPicker"
 
 jest.mock("expo-image-picker")
 
+const STORED_URI = expect.stringMatching(/\/documents\/[\w-]+\/photo\.jpg$/)
+
 const vendor = jest.mocked(ImagePicker)
 
-function buildResult(...uris: string[]): ImagePicker.ImagePickerResult {
-  return { canceled: false, assets: uris.map(uri => ({ uri, width: 4032, height: 3024 })) }
+async function createPickerResult(): Promise<ImagePicker.ImagePickerSuccessResult> {
+  const file = new File(Paths.cache, "photo.jpg")
+  await file.write("JPEG")
+  return { canceled: false, assets: [{ uri: file.uri, width: 4032, height: 3024 }] }
 }
 
 function mockCameraPermission(granted: boolean) {
@@ -21,12 +26,12 @@ beforeEach(() => {
   mockCameraPermission(true)
 })
 
-it("returns the camera's photo", async () => {
-  vendor.launchCameraAsync.mockResolvedValue(buildResult("file:///a.jpg"))
+it("returns the camera's photo as a temporary file", async () => {
+  vendor.launchCameraAsync.mockResolvedValue(await createPickerResult())
 
   expect(await photoPicker.pickPhotos("camera", 6)).toEqual({
     status: "granted",
-    uris: ["file:///a.jpg"],
+    uris: [STORED_URI],
   })
 })
 
@@ -50,7 +55,7 @@ it("passes on any other camera error", async () => {
 })
 
 it("limits the gallery selection to maxCount", async () => {
-  vendor.launchImageLibraryAsync.mockResolvedValue(buildResult("file:///a.jpg"))
+  vendor.launchImageLibraryAsync.mockResolvedValue(await createPickerResult())
 
   await photoPicker.pickPhotos("gallery", 2)
 
@@ -65,12 +70,17 @@ it("returns no URI when the user cancels", async () => {
   expect(await photoPicker.pickPhotos("gallery", 6)).toEqual({ status: "granted", uris: [] })
 })
 
-it.each([
-  ["a photo", buildResult("file:///a.jpg"), ["file:///a.jpg"]],
-  ["an error", { code: "ERR_FAILED", message: "Failed" }, []],
-  ["nothing", null, []],
-])("reads a pending result that holds %s", async (_description, result, expectedUris) => {
-  vendor.getPendingResultAsync.mockResolvedValue(result)
+it("returns the photo of a pending result", async () => {
+  vendor.getPendingResultAsync.mockResolvedValue(await createPickerResult())
 
-  expect(await photoPicker.getPendingUris()).toEqual(expectedUris)
+  expect(await photoPicker.getPendingUris()).toEqual([STORED_URI])
 })
+
+it.each([{ code: "ERR_FAILED", message: "Failed" }, null])(
+  "returns no URI for the pending result %j",
+  async result => {
+    vendor.getPendingResultAsync.mockResolvedValue(result)
+
+    expect(await photoPicker.getPendingUris()).toEqual([])
+  },
+)

@@ -1,6 +1,9 @@
+import { File } from "expo-file-system"
 import * as ImagePicker from "expo-image-picker"
 
 import type { PhotoPicker, PhotoPickResult } from "@/lib/services"
+
+import { storeTemporaryFile } from "./temporaryFiles"
 
 // Android 9 and earlier also ask for storage access as the camera opens.
 const PERMISSION_ERROR_CODE = "ERR_USER_REJECTED_PERMISSIONS"
@@ -9,7 +12,7 @@ export const photoPicker: PhotoPicker = {
   pickPhotos: (source, maxCount) => (source === "camera" ? takePhoto() : selectPhotos(maxCount)),
   async getPendingUris() {
     const result = await ImagePicker.getPendingResultAsync()
-    return result && "assets" in result ? getUris(result) : []
+    return result && "assets" in result ? storeAssets(result) : []
   },
 }
 
@@ -18,7 +21,7 @@ async function takePhoto(): Promise<PhotoPickResult> {
   if (!permission.granted) return { status: "denied" }
   try {
     const result = await ImagePicker.launchCameraAsync({ mediaTypes: "images" })
-    return { status: "granted", uris: getUris(result) }
+    return { status: "granted", uris: await storeAssets(result) }
   } catch (error) {
     if (isPermissionError(error)) return { status: "denied" }
     throw error
@@ -33,11 +36,15 @@ async function selectPhotos(maxCount: number): Promise<PhotoPickResult> {
     orderedSelection: true,
     selectionLimit: maxCount,
   })
-  return { status: "granted", uris: getUris(result) }
+  return { status: "granted", uris: await storeAssets(result) }
 }
 
-function getUris(result: ImagePicker.ImagePickerResult): string[] {
-  return result.canceled ? [] : result.assets.map(asset => asset.uri)
+// The picker never deletes its full-size copies, which can include the photo's location.
+async function storeAssets({ assets }: ImagePicker.ImagePickerResult): Promise<string[]> {
+  const files = await Promise.all(
+    (assets ?? []).map(({ uri }) => storeTemporaryFile(new File(uri))),
+  )
+  return files.map(file => file.uri)
 }
 
 function isPermissionError(error: unknown): boolean {
