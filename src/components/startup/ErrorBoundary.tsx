@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react"
 
 import { ErrorState } from "@/components/ui/ErrorState"
-import { Screen } from "@/components/ui/Screen"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { i18n } from "@/lib/i18n/i18n"
 
 type ErrorBoundaryProps = { children: ReactNode }
@@ -17,13 +17,13 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   render() {
     if (!this.state.hasError) return this.props.children
     return (
-      <Screen>
+      <ScrollScreen>
         <ErrorState
           title={i18n.t("startup.crashed.title")}
           body={i18n.t("startup.crashed.body")}
           onRetry={() => this.setState({ hasError: false })}
         />
-      </Screen>
+      </ScrollScreen>
     )
   }
 }

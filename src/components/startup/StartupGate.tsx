@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { DatabaseContext } from "@/lib/journal/context"
 import { useStoredState } from "@/lib/startup/queries"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
@@ -28,13 +29,13 @@ export function StartupGate({ children }: StartupGateProps) {
   if (isLoading) return <Screen />
   if (!database) {
     return (
-      <Screen>
+      <ScrollScreen>
         <ErrorState
           title={t("startup.openFailed.title")}
           body={t("startup.openFailed.body")}
           onRetry={refetch}
         />
-      </Screen>
+      </ScrollScreen>
     )
   }
   return <DatabaseContext value={database}>{children}</DatabaseContext>
