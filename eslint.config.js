@@ -32,6 +32,17 @@ const SQL_IMPORTS = {
   message: "Screens and components read and write through a feature's hooks.",
 }
 
+// Node and Chromium have these, so no test would fail.
+const UNSUPPORTED_BUILT_INS = [
+  ...["toSorted", "toBase64", "fromBase64", "formatToParts"].map(property => ({ property })),
+  ...["DisplayNames", "ListFormat", "Locale", "RelativeTimeFormat", "Segmenter"].map(property => ({
+    object: "Intl",
+    property,
+  })),
+  { object: "Array", property: "fromAsync" },
+  { object: "RegExp", property: "escape" },
+].map(builtIn => ({ ...builtIn, message: "Hermes lacks this on at least one platform." }))
+
 module.exports = defineConfig([
   globalIgnores([
     "**/dist/",
@@ -97,6 +108,7 @@ module.exports = defineConfig([
         "Buffer",
         "__DEV__",
       ],
+      "no-restricted-properties": ["error", ...UNSUPPORTED_BUILT_INS],
       "no-restricted-syntax": [
         "error",
         {
