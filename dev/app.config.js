@@ -1,7 +1,7 @@
 const { expo } = require("../app.json")
 
-// Expo resolves asset paths from the project root, which is dev/ for this entry.
-const appConfig = JSON.parse(JSON.stringify(expo).replaceAll("./assets/", "../assets/"))
+// Expo resolves asset and plugin paths from the project root, which is dev/ for this entry.
+const appConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'))
 
 module.exports = {
   ...appConfig,
