@@ -27,3 +27,9 @@ it("shows an error as an alert", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent("Enter a name.")
 })
+
+it("keeps no padding reset, which would override its padding on a phone", async () => {
+  await render(<TextField label="Name" value="" />)
+
+  expect(screen.getByLabelText("Name").props.className).not.toMatch(/\bp[xy]?-0\b/)
+})

@@ -14,7 +14,11 @@ export function TextInput({ className, ...inputProps }: TextInputProps) {
       selectionHandleColorClassName="accent-accent"
       selectionColorClassName="accent-accent android:accent-selection"
       textAlignVertical={inputProps.multiline ? "top" : "center"}
-      className={mergeClassNames("p-0 font-body text-[16px] text-foreground outline-0", className)}
+      // On a phone `p-0` sets each side, which would override a caller's `px-*` and `py-*`.
+      className={mergeClassNames(
+        "px-0 py-0 font-body text-[16px] text-foreground outline-0",
+        className,
+      )}
       {...inputProps}
     />
   )
