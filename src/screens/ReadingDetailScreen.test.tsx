@@ -31,6 +31,11 @@ async function advanceOneDay(): Promise<void> {
 it.each<[string, Partial<ReadingContent>, string | RegExp]>([
   ["recorded time", { occurredAt: "2027-01-03T23:40:00Z", utcOffsetMinutes: 660 }, /^Mon.*10:40/],
   ["moon phase", { occurredAt: "2027-01-03T12:00:00Z" }, /Waning crescent$/],
+  [
+    "moon phase of the recorded day",
+    { occurredAt: "2027-01-21T11:30:00Z", utcOffsetMinutes: 780 },
+    /Full moon$/,
+  ],
   ["type and deck", { type: "yes_no", deckNameText: "Borrowed" }, "Yes / No · Borrowed"],
   ["custom type label", { type: "custom", customTypeLabel: "Horseshoe" }, "Horseshoe"],
   ["card position", { cards: [buildCard({ position: "Advice" })] }, "Advice"],

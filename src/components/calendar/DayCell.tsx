@@ -32,8 +32,7 @@ export function DayCell({
   onSelect,
 }: DayCellProps) {
   const { t } = useTranslation()
-  const day = dayjs(date)
-  const moonEvent = findMoonEvent(day.toDate())
+  const moonEvent = findMoonEvent(date)
   const { frame, tone, textVariant } =
     VARIANTS[isSelected ? "selected" : classifyDate(date, currentDate)]
   const labels = [
@@ -59,7 +58,7 @@ export function DayCell({
         )}
       >
         <Text variant={textVariant} tone={tone} maxFontSizeMultiplier={1.5}>
-          {day.date()}
+          {dayjs(date).date()}
         </Text>
         {readingCount > 0 && (
           <View

@@ -1,6 +1,4 @@
-import dayjs from "dayjs"
-
-import { MoonCaption } from "@/components/readings/MoonCaption"
+import { MoonCaption } from "@/components/moon/MoonCaption"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { capitalizeText } from "@/lib/text/capitalize"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
@@ -15,7 +13,7 @@ export function DayHeading({ date }: DayHeadingProps) {
       title={capitalizeText(formatDate(date, "weekdayDayMonth"))}
       className="pt-4 pb-3"
     >
-      <MoonCaption date={dayjs(date).toDate()} dateLabel="" />
+      <MoonCaption localDate={date} />
     </SectionHeader>
   )
 }

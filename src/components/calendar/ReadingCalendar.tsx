@@ -9,8 +9,7 @@ import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
 import { useDateSelection } from "@/lib/calendar/useDateSelection"
 import { useFilteredReadings } from "@/lib/readings/queries"
-import { formatIsoDate } from "@/lib/time/localTime"
-import { useNow } from "@/lib/time/useNow"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
 import { DayHeading } from "./DayHeading"
 import { EmptyDay } from "./EmptyDay"
@@ -19,7 +18,7 @@ import { MonthPanel } from "./MonthPanel"
 export function ReadingCalendar() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const currentDate = formatIsoDate(useNow())
+  const currentDate = useCurrentDate()
   const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
   const isFuture = selectedDate > currentDate
   const readingsQuery = useFilteredReadings({ localDate: selectedDate })

@@ -4,9 +4,8 @@ import { View } from "react-native"
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Text } from "@/components/ui/Text"
 import { capitalizeText } from "@/lib/text/capitalize"
-import { formatIsoDate } from "@/lib/time/localTime"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
 
 import { DayHeading } from "./DayHeading"
 import { MonthGrid } from "./MonthGrid"
@@ -16,7 +15,7 @@ const SAMPLE_DAYS = new Set([1, 3, 4, 6, 8, 11, 12, 15, 17, 18, 20, 23, 25, 26, 
 
 export function SampleCalendar() {
   const { formatDate } = useDateFormatter()
-  const currentDate = formatIsoDate(useNow())
+  const currentDate = useCurrentDate()
 
   return (
     <View className="p-4">

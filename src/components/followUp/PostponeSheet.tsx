@@ -9,8 +9,8 @@ import { useUpdateFollowUpDate } from "@/lib/followUp/queries"
 import { joinLabels } from "@/lib/readings/labels"
 import type { Reading } from "@/lib/readings/schema"
 import { formatIsoDate } from "@/lib/time/localTime"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
 
 const DELAYS = [
   { labelKey: "followUp.postpone.tomorrow", dayCount: 1 },
@@ -25,7 +25,7 @@ export function PostponeSheet({ reading, ...sheetProps }: PostponeSheetProps) {
   const { formatDate } = useDateFormatter()
   const { mutate } = useUpdateFollowUpDate()
   const isPremium = useIsPremium()
-  const today = dayjs(useNow()).startOf("day")
+  const today = dayjs(useCurrentDate())
   const freeWindowEnd = getFreeWindowEnd(new Date(reading.content.occurredAt))
 
   const options = DELAYS.map(({ labelKey, dayCount }) => {

@@ -6,13 +6,12 @@ import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { useDailyMessage } from "@/lib/messages/queries"
 import { useProfile } from "@/lib/profile/store"
-import { formatIsoDate } from "@/lib/time/localTime"
-import { useNow } from "@/lib/time/useNow"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
 export function DailyMessagePanel() {
   const { t } = useTranslation()
   const profile = useProfile()
-  const message = useDailyMessage(profile, formatIsoDate(useNow()))
+  const message = useDailyMessage(profile, useCurrentDate())
 
   return (
     <HeroPanel className="min-h-41 items-center gap-2 py-5.5">

@@ -3,10 +3,11 @@ import Settings from "lucide-react-native/icons/settings"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { MoonCaption } from "@/components/readings/MoonCaption"
+import { MoonCaption } from "@/components/moon/MoonCaption"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
+import { formatIsoDate } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { useNow } from "@/lib/time/useNow"
 
@@ -24,7 +25,7 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
 
   return (
     <View className="pt-3">
-      <MoonCaption date={now} dateLabel={formatDate(now, "weekdayDayMonth")} />
+      <MoonCaption localDate={formatIsoDate(now)} dateLabel={formatDate(now, "weekdayDayMonth")} />
       <View className="flex-row items-center gap-2">
         <Text variant="title" isHeading className="flex-1 py-1 text-[26px] leading-[33px]">
           {t(`home.greetings.${greetingKey}`, { penName })}

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { MoonCaption } from "@/components/moon/MoonCaption"
 import { Text } from "@/components/ui/Text"
 import { getReadingTitle, getReadingTypeLabel, joinLabels } from "@/lib/readings/labels"
 import type { ReadingContent } from "@/lib/readings/schema"
-import { getRecordedTime } from "@/lib/time/localTime"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-
-import { MoonCaption } from "./MoonCaption"
 
 /** In characters. A longer title is set smaller, so that the spread stays near the top. */
 const MAX_LARGE_TITLE_LENGTH = 90
@@ -18,13 +17,11 @@ export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
   const { t } = useTranslation()
   const { formatRelativeDateTime } = useDateFormatter()
   const title = getReadingTitle(content, t)
+  const time = getRecordedTime(content)
 
   return (
     <View className="gap-1">
-      <MoonCaption
-        date={new Date(content.occurredAt)}
-        dateLabel={formatRelativeDateTime(getRecordedTime(content))}
-      />
+      <MoonCaption localDate={formatIsoDate(time)} dateLabel={formatRelativeDateTime(time)} />
       <Text
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}
         isHeading

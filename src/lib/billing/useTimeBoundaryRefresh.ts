@@ -2,8 +2,7 @@ import { useQueryClient } from "@tanstack/react-query"
 import { useEffect, useRef } from "react"
 
 import { refreshJournalQueries, useJournalQuery } from "@/lib/journal/queries"
-import { formatIsoDate } from "@/lib/time/localTime"
-import { useNow } from "@/lib/time/useNow"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useOnIntervalExit } from "@/lib/time/useOnIntervalExit"
 
 import { findGateInterval } from "./gateInterval"
@@ -15,7 +14,7 @@ export function useTimeBoundaryRefresh(): void {
   useOnIntervalExit(gateInterval, () => refreshJournalQueries(queryClient))
 
   // The date changes at midnight, and also with the time zone.
-  const currentDate = formatIsoDate(useNow())
+  const currentDate = useCurrentDate()
   const previousDate = useRef(currentDate)
   useEffect(() => {
     if (previousDate.current !== currentDate) refreshJournalQueries(queryClient)

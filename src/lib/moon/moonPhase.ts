@@ -18,16 +18,15 @@ function getQuarter(date: Date): Quarter {
   return QUARTERS[Math.floor(getMoonIllumination(date).phase * QUARTERS.length)] ?? QUARTERS[0]
 }
 
-/** The phase of the local day of `date`. A day in which a quarter starts is named after that. */
-export function getMoonPhase(date: Date): MoonPhaseName {
-  const dayStart = dayjs(date).startOf("day")
+/** `localDate` is "YYYY-MM-DD". A day in which a quarter starts is named after that quarter. */
+export function getMoonPhase(localDate: string): MoonPhaseName {
+  const dayStart = dayjs(localDate)
   const startQuarter = getQuarter(dayStart.toDate())
   const endQuarter = getQuarter(dayStart.add(1, "day").toDate())
   return startQuarter === endQuarter ? startQuarter.span : endQuarter.start
 }
 
-/** The new or full moon that falls on the local day of `date`. */
-export function findMoonEvent(date: Date): MoonEvent | null {
-  const phase = getMoonPhase(date)
+export function findMoonEvent(localDate: string): MoonEvent | null {
+  const phase = getMoonPhase(localDate)
   return phase === "new" || phase === "full" ? phase : null
 }

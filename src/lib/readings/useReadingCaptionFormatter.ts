@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next"
 import { getDeckName } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
 
 import { getReadingTypeLabel, joinLabels } from "./labels"
 import type { ReadingContent } from "./schema"
@@ -14,7 +14,7 @@ export function useReadingCaptionFormatter(): (content: ReadingContent) => strin
   const { t } = useTranslation()
   const { data: decks } = useDecks()
   const { formatRelativeDate, formatRelativeDateTime } = useDateFormatter()
-  const currentDate = formatIsoDate(useNow())
+  const currentDate = useCurrentDate()
 
   return content => {
     const time = getRecordedTime(content)

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next"
 import { useLanguage } from "@/lib/i18n/useLanguage"
 
 import { createDateFormatter, type DateFormatter } from "./dateFormatter"
-import { formatIsoDate } from "./localTime"
-import { useNow } from "./useNow"
+import { useCurrentDate } from "./useCurrentDate"
 
 const MONTH_FIRST_REGIONS = new Set<string | null>(["US", "CA", "PH"])
 
@@ -14,13 +13,13 @@ export function useDateFormatter(): DateFormatter {
   const language = useLanguage()
   const [locale] = useLocales()
   const [calendar] = useCalendars()
-  const now = useNow()
+  const currentDate = useCurrentDate()
 
   return createDateFormatter({
     t,
     language,
     uses24HourClock: calendar.uses24hourClock ?? true,
     isMonthFirst: MONTH_FIRST_REGIONS.has(locale.regionCode),
-    currentDate: formatIsoDate(now),
+    currentDate,
   })
 }

@@ -2,22 +2,12 @@ import { useEffect, useState } from "react"
 
 import { useServices } from "@/lib/services"
 
-import { MINUTE_MS } from "./durations"
+import { subscribeToMinutes } from "./subscribeToMinutes"
 
-/** The current time, refreshed as each minute begins and whenever the clock jumps. */
+/** Renders the caller every minute. For the date alone, use `useCurrentDate`. */
 export function useNow(): Date {
   const { clock } = useServices()
   const [now, setNow] = useState(() => clock.getNow())
-
-  useEffect(() => {
-    const refreshNow = (): void => setNow(clock.getNow())
-    const timeout = setTimeout(refreshNow, MINUTE_MS - (now.getTime() % MINUTE_MS))
-    const unsubscribe = clock.subscribe(refreshNow)
-    return () => {
-      clearTimeout(timeout)
-      unsubscribe()
-    }
-  }, [clock, now])
-
+  useEffect(() => subscribeToMinutes(clock, () => setNow(clock.getNow())), [clock])
   return now
 }

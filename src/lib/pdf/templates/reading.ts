@@ -3,7 +3,7 @@ import { getMoonPhase } from "@/lib/moon/moonPhase"
 import { getReadingTitle, getReadingTypeLabel, joinLabels } from "@/lib/readings/labels"
 import type { ReadingContent } from "@/lib/readings/schema"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/text/richText"
-import { getRecordedTime } from "@/lib/time/localTime"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
 import type { TemplateContext } from "../schema"
 import { markup, type Markup } from "./markup"
@@ -40,7 +40,7 @@ function renderHeading(content: ReadingContent, context: TemplateContext): Marku
   const { formatDate, formatTime } = context.dateFormatter
   const time = getRecordedTime(content)
   const title = getReadingTitle(content, t)
-  const phase = getMoonPhase(new Date(content.occurredAt))
+  const phase = getMoonPhase(formatIsoDate(time))
   const timeLabels = [formatDate(time, "weekday"), formatTime(time), t(`moon.${phase}`)]
 
   return markup`<header class="reading-header">

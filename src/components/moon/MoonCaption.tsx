@@ -1,17 +1,18 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { MoonIcon } from "@/components/moon/MoonIcon"
 import { Text } from "@/components/ui/Text"
 import { getMoonPhase } from "@/lib/moon/moonPhase"
 import { joinLabels } from "@/lib/readings/labels"
 import { capitalizeText } from "@/lib/text/capitalize"
 
-type MoonCaptionProps = { date: Date; dateLabel: string }
+import { MoonIcon } from "./MoonIcon"
 
-export function MoonCaption({ date, dateLabel }: MoonCaptionProps) {
+type MoonCaptionProps = { localDate: string; dateLabel?: string }
+
+export function MoonCaption({ localDate, dateLabel = "" }: MoonCaptionProps) {
   const { t } = useTranslation()
-  const phase = getMoonPhase(date)
+  const phase = getMoonPhase(localDate)
 
   return (
     <View className="flex-row items-center gap-1.5">
