@@ -71,6 +71,7 @@ export const DEV_ACTIONS = {
     ...createFlagToggle("Database", "Fail to open", "isDatabaseOpenFailing"),
     requiresRestart: true,
   },
+  toggleDatabaseReadFailure: createFlagToggle("Database", "Fail to read", "isDatabaseReadFailing"),
   toggleDatabaseWriteFailure: createFlagToggle(
     "Database",
     "Fail to write",

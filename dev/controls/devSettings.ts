@@ -17,6 +17,7 @@ const DEFAULT_FLAGS = {
   isUnlockRejected: false,
   isPasscodeRemoved: false,
   isDatabaseOpenFailing: false,
+  isDatabaseReadFailing: false,
   isDatabaseWriteFailing: false,
   isCardGalleryVisible: false,
 }

@@ -13,7 +13,7 @@ export function injectFaults<Base extends Services>(services: Base): Base {
   const wrappers: Partial<Services> = {
     async openSqlConnection() {
       if (isFlagSet("isDatabaseOpenFailing")) throw new Error("isDatabaseOpenFailing is set")
-      return injectWriteFault(await services.openSqlConnection())
+      return injectStatementFaults(await services.openSqlConnection())
     },
     reminders: {
       ...reminders,
@@ -44,10 +44,13 @@ export function injectFaults<Base extends Services>(services: Base): Base {
   return { ...services, ...wrappers }
 }
 
-function injectWriteFault(connection: SqlConnection): SqlConnection {
+function injectStatementFaults(connection: SqlConnection): SqlConnection {
   return {
     ...connection,
     async executeQuery(statement, parameters) {
+      if (isFlagSet("isDatabaseReadFailing") && statement.startsWith("select")) {
+        throw new Error("isDatabaseReadFailing is set")
+      }
       if (isFlagSet("isDatabaseWriteFailing") && WRITE_STATEMENT_PATTERN.test(statement)) {
         throw new Error("isDatabaseWriteFailing is set")
       }

@@ -37,7 +37,11 @@ export async function seedJournal(
 ): Promise<void> {
   const { services } = environment
   await completeOnboarding(environment)
-  await updateDevSettings({ isDatabaseOpenFailing: false, isDatabaseWriteFailing: false })
+  await updateDevSettings({
+    isDatabaseOpenFailing: false,
+    isDatabaseReadFailing: false,
+    isDatabaseWriteFailing: false,
+  })
   await runWithDatabase(services, database =>
     loadJournal(database, GUEST_OWNER_ID, services.clock.getNow()),
   )
