@@ -8,6 +8,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { findSearchExcerpt } from "@/lib/readings/excerpt"
 import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
+import { useSeedReadingQuery } from "@/lib/readings/queries"
 import type { Reading } from "@/lib/readings/schema"
 import { capitalizeText } from "@/lib/text/capitalize"
 
@@ -18,15 +19,18 @@ type ReadingRowProps = { reading: Reading; caption: string; searchText?: string 
 export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const seedReadingQuery = useSeedReadingQuery()
   const title = getReadingTitle(reading.content, t)
   const searchExcerpt = findSearchExcerpt(reading.content, title, searchText)
   const excerpt = searchExcerpt ?? getReadingSummary(reading.content, t)
 
+  function openReading() {
+    seedReadingQuery(reading)
+    navigation.navigate("ReadingDetail", { readingId: reading.id })
+  }
+
   return (
-    <Surface
-      onPress={() => navigation.navigate("ReadingDetail", { readingId: reading.id })}
-      className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5"
-    >
+    <Surface onPress={openReading} className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5">
       <CardFan cards={reading.content.cards} cardWidth={40} />
       <View className="flex-1 gap-px">
         <Text variant="caption" tone="muted" numberOfLines={1}>

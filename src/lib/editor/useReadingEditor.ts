@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form"
 import { useReadingQuota } from "@/lib/billing/gates"
 import type { DraftSession } from "@/lib/drafts/schema"
 import { useDraft, type DraftControls } from "@/lib/drafts/useDraft"
+import { useSeedReadingQuery } from "@/lib/readings/queries"
 import type { Reading, ReadingContent } from "@/lib/readings/schema"
 import { saveReading } from "@/lib/readings/storage"
 import { useServices } from "@/lib/services"
@@ -29,6 +30,7 @@ export function useReadingEditor(session: DraftSession<ReadingFormValues>): Read
   const navigation = useNavigation<RootScreenProps<"ReadingEditor">["navigation"]>()
   const { clock } = useServices()
   const quota = useReadingQuota()
+  const seedReadingQuery = useSeedReadingQuery()
   const isNew = session.baseVersion === null
   const quotaRenewsAt = isNew && quota?.remainingCount === 0 ? quota.renewsAt : null
 
@@ -46,6 +48,7 @@ export function useReadingEditor(session: DraftSession<ReadingFormValues>): Read
 
   function handleSaved(reading: Reading): void {
     playSuccessHaptic()
+    seedReadingQuery(reading)
     const params = { readingId: reading.id, isOpenedAfterSave: true }
     if (isNew) navigation.replace("ReadingDetail", params)
     else navigation.popTo("ReadingDetail", params)

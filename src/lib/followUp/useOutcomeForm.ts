@@ -4,6 +4,8 @@ import { useForm, type UseFormReturn } from "react-hook-form"
 
 import type { DraftSession } from "@/lib/drafts/schema"
 import { useDraft, type DraftStatus } from "@/lib/drafts/useDraft"
+import { useSeedReadingQuery } from "@/lib/readings/queries"
+import type { Reading } from "@/lib/readings/schema"
 import { saveReading } from "@/lib/readings/storage"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
@@ -18,10 +20,12 @@ type OutcomeForm = {
 
 export function useOutcomeForm(session: DraftSession<OutcomeFormValues>): OutcomeForm {
   const navigation = useNavigation<RootScreenProps<"ReadingEditor">["navigation"]>()
+  const seedReadingQuery = useSeedReadingQuery()
   const form = useForm({ defaultValues: session.values, resolver: zodResolver(outcomeFormSchema) })
 
-  function handleSaved(): void {
+  function handleSaved(reading: Reading): void {
     playSuccessHaptic()
+    seedReadingQuery(reading)
     // With no Reading detail below, popTo() replaces the editor with one.
     navigation.popTo("ReadingDetail", { readingId: session.id, isOpenedAfterSave: true })
   }

@@ -1,6 +1,7 @@
 import {
   partialMatchKey,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
@@ -33,6 +34,17 @@ export function useReadingWithDormancy(
     reading: await findReading(database, id, scope),
     isDormant: await isReadingDormant(database, id, scope),
   }))
+}
+
+/** Call the result just before opening Reading detail, whose first frame then shows `reading`. */
+export function useSeedReadingQuery(): (reading: Reading) => void {
+  const queryClient = useQueryClient()
+  const { buildQueryKey } = useJournalAccess()
+  return reading => {
+    const queryKey = buildQueryKey(["readingWithDormancy", reading.id])
+    queryClient.setQueryData(queryKey, { reading, isDormant: false })
+    void queryClient.invalidateQueries({ queryKey })
+  }
 }
 
 export function useLatestReadings(): UseQueryResult<LatestReadings> {
