@@ -38,8 +38,6 @@ export function Dialog({ isOpen, onClose, title, body, children }: DialogProps) 
           style={{ width, marginTop: top + SCREEN_PADDING, marginBottom: bottom + SCREEN_PADDING }}
         >
           <ScrollView
-            // On a phone, a growing child stretches the dialog to the height of the screen.
-            className="grow-0"
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-4 p-5"
