@@ -1,6 +1,6 @@
 import { UnzipInflate, UnzipPassThrough } from "fflate"
 
-import type { ProgressReporter } from "@/lib/export/progress"
+import { ignoreProgress, type ProgressReporter } from "@/lib/export/progress"
 import type { InputFile } from "@/lib/services"
 
 import { BackupError } from "../BackupError"
@@ -8,42 +8,53 @@ import { LOCAL_HEADER_SIGNATURE, readRange, readUnsignedInteger } from "./byteRa
 import type { ZipEntry } from "./readZipDirectory"
 
 const LOCAL_HEADER_OFFSETS = { nameLength: 26, extraLength: 28, name: 30 }
-const DECODERS = [
-  { Decoder: UnzipPassThrough, chunkLength: 1024 * 1024 },
-  // A chunk can inflate to a thousand times its size before the output is checked.
-  { Decoder: UnzipInflate, chunkLength: 32 * 1024 },
-]
-
-type UnpackObserver = { onChunk?: (chunk: Uint8Array) => void; reportProgress?: ProgressReporter }
+/** A chunk can inflate to a thousand times its size before the output is checked. */
+const CHUNK_LENGTH = 32 * 1024
 
 /** Unpacks exactly `entry.byteCount` bytes, which the caller must bound. It checks no CRC. */
 export async function unpackZipEntry(
   file: InputFile,
   entry: ZipEntry,
-  { onChunk, reportProgress }: UnpackObserver = {},
+  reportProgress = ignoreProgress,
 ): Promise<Uint8Array> {
   if (entry.isEncrypted) throw new BackupError("encrypted_archive")
-  const method = DECODERS.find(({ Decoder }) => Decoder.compression === entry.compressionMethod)
-  if (!method) throw new BackupError("unsupported_compression")
+  switch (entry.compressionMethod) {
+    case UnzipPassThrough.compression:
+      return readStoredEntry(file, entry)
+    case UnzipInflate.compression:
+      return inflateEntry(file, entry, reportProgress)
+    default:
+      throw new BackupError("unsupported_compression")
+  }
+}
 
+async function readStoredEntry(file: InputFile, entry: ZipEntry): Promise<Uint8Array> {
+  if (entry.compressedByteCount !== entry.byteCount) throw new BackupError("corrupt_archive")
+  return readRange(file, await findDataOffset(file, entry), entry.byteCount)
+}
+
+async function inflateEntry(
+  file: InputFile,
+  entry: ZipEntry,
+  reportProgress: ProgressReporter,
+): Promise<Uint8Array> {
   const output = new Uint8Array(entry.byteCount)
   let outputLength = 0
-  const decoder = new method.Decoder()
+  const decoder = new UnzipInflate()
   decoder.ondata = (error, chunk) => {
     if (error || outputLength + chunk.length > output.length) {
       throw new BackupError("corrupt_archive")
     }
     output.set(chunk, outputLength)
     outputLength += chunk.length
-    onChunk?.(chunk)
   }
 
   const dataOffset = await findDataOffset(file, entry)
-  for (let offset = 0; offset < entry.compressedByteCount; offset += method.chunkLength) {
-    const endOffset = Math.min(offset + method.chunkLength, entry.compressedByteCount)
+  for (let offset = 0; offset < entry.compressedByteCount; offset += CHUNK_LENGTH) {
+    const endOffset = Math.min(offset + CHUNK_LENGTH, entry.compressedByteCount)
     const chunk = await readRange(file, dataOffset + offset, endOffset - offset)
     decoder.push(chunk, endOffset === entry.compressedByteCount)
-    await reportProgress?.(endOffset / entry.compressedByteCount)
+    await reportProgress(endOffset / entry.compressedByteCount)
   }
 
   if (outputLength !== output.length) throw new BackupError("corrupt_archive")
