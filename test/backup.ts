@@ -1,3 +1,6 @@
+import { readFileSync } from "node:fs"
+import { join } from "node:path"
+
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 
 import { restoreBackup, type RestoreSummary } from "@/lib/backup/restoreBackup"
@@ -53,7 +56,14 @@ export async function restoreArchive(
 
 /** Zips the archive again with a changed journal.json. */
 export function editJournalText(bytes: Uint8Array, editText: (text: string) => string): Uint8Array {
-  const entries = unzipSync(bytes)
-  const text = editText(strFromU8(entries["journal.json"]!))
-  return zipSync({ ...entries, "journal.json": Uint8Array.from(strToU8(text)) })
+  const text = editText(readEntryText(bytes, "journal.json"))
+  return zipSync({ ...unzipSync(bytes), "journal.json": Uint8Array.from(strToU8(text)) })
+}
+
+export function readEntryText(bytes: Uint8Array, entryName: string): string {
+  return strFromU8(unzipSync(bytes)[entryName]!)
+}
+
+export function readFixture(fileName: string): Uint8Array {
+  return readFileSync(join(__dirname, "fixtures", fileName))
 }

@@ -2,6 +2,7 @@ import FileArchive from "lucide-react-native/icons/file-archive"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
+import { Notice } from "@/components/ui/Notice"
 import { BackupError } from "@/lib/backup/BackupError"
 
 import { TaskLayout } from "./TaskLayout"
@@ -12,15 +13,17 @@ export function RestoreRefusal({ error, onPickFile, onClose }: RestoreRefusalPro
   const { t } = useTranslation()
   const backupError = error instanceof BackupError ? error : null
   const code = backupError?.code ?? "unreadable"
+  const { recordNumber, fieldPath } = backupError?.location ?? {}
 
   return (
     <TaskLayout onClose={onClose}>
       <EmptyState
         icon={FileArchive}
         title={t(`exporting.refusals.${code}.title`)}
-        body={t(`exporting.refusals.${code}.body`, { recordNumber: backupError?.recordNumber })}
+        body={t(`exporting.refusals.${code}.body`, { recordNumber })}
         action={{ label: t("importing.pickAnotherFile"), onPress: onPickFile }}
       />
+      {fieldPath ? <Notice body={t("exporting.restore.refusedField", { fieldPath })} /> : null}
     </TaskLayout>
   )
 }

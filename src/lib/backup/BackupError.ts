@@ -11,12 +11,20 @@ export type BackupErrorCode =
   | "invalid_record"
   | "duplicate_id"
 
-/** The whole backup is refused. `recordNumber` starts at 1. */
+/** A location in journal.json. */
+type JournalLocation = {
+  /** Starts at 1. */
+  recordNumber?: number
+  /** Relative to the record, if there is one: "content.cards[0].name". */
+  fieldPath?: string
+}
+
+/** The whole backup is refused. */
 export class BackupError extends Error {
   constructor(
     readonly code: BackupErrorCode,
-    readonly recordNumber?: number,
+    readonly location?: JournalLocation,
   ) {
-    super(`Backup refused with code "${code}"${recordNumber ? ` at record ${recordNumber}` : ""}`)
+    super(`Backup refused with code "${code}"${location ? ` at ${JSON.stringify(location)}` : ""}`)
   }
 }

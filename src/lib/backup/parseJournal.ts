@@ -1,3 +1,5 @@
+import { z } from "zod"
+
 import type { ProgressReporter } from "@/lib/export/progress"
 
 import { BackupError } from "./BackupError"
@@ -19,8 +21,8 @@ export async function parseJournal(
   if (!format) throw new BackupError("not_a_backup")
   if (format.version > BACKUP_VERSION) throw new BackupError("unsupported_version")
 
-  const { data: journal } = journalSchema.safeParse(json)
-  if (!journal) throw new BackupError("invalid_journal")
+  const { data: journal, error } = journalSchema.safeParse(json)
+  if (error) throw new BackupError("invalid_journal", { fieldPath: getFieldPath(error) })
   return { ...journal, records: await parseRecords(journal.records, reportProgress) }
 }
 
@@ -39,16 +41,26 @@ async function parseRecords(
   const recordsById = new Map<string, BackupRecord>()
   for (const [index, value] of values.entries()) {
     await reportProgress(index / values.length)
-    const { data: record } = backupRecordSchema.safeParse(value)
-    if (!record) throw new BackupError("invalid_record", index + 1)
-
-    const cards = record.recordType === "reading" ? record.content.cards : []
-    if (recordsById.has(record.id) || [cards, record.content.photos].some(hasDuplicateId)) {
-      throw new BackupError("duplicate_id", index + 1)
+    const recordNumber = index + 1
+    const { data: record, error } = backupRecordSchema.safeParse(value)
+    if (error) {
+      throw new BackupError("invalid_record", { recordNumber, fieldPath: getFieldPath(error) })
     }
+
+    const fieldPath = recordsById.has(record.id) ? "id" : findListWithDuplicateId(record)
+    if (fieldPath) throw new BackupError("duplicate_id", { recordNumber, fieldPath })
     recordsById.set(record.id, record)
   }
   return [...recordsById.values()]
+}
+
+function getFieldPath({ issues }: z.ZodError): string {
+  return z.core.toDotPath(issues[0]?.path ?? [])
+}
+
+function findListWithDuplicateId({ recordType, content }: BackupRecord): string | null {
+  if (recordType === "reading" && hasDuplicateId(content.cards)) return "content.cards"
+  return hasDuplicateId(content.photos) ? "content.photos" : null
 }
 
 function hasDuplicateId(items: { id: string }[]): boolean {

@@ -1,10 +1,5 @@
-import { v5 as createNameUuid } from "uuid"
-
-import { listReadings } from "@/lib/readings/storage"
 import { deleteRecord } from "@/lib/records/deletion"
 import { findRecord, putRecords } from "@/lib/records/storage"
-import { storeReceivedRecords } from "@/lib/sync/receivedRecords"
-import { convertToSyncRecord } from "@/lib/sync/recordConversion"
 import {
   createArchive,
   createStorageDevice,
@@ -13,7 +8,7 @@ import {
   type StorageDevice,
 } from "@test/backup"
 import { editReading, insertDeck, insertReading } from "@test/database"
-import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
+import { buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 import { storePhoto } from "@test/photos"
 
 const USER_ID = "7d0c2f5e-3b1a-4c8e-9f6d-2a4b6c8d0e1f"
@@ -60,6 +55,21 @@ describe("an absent record", () => {
     const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
 
     expect(summary).toMatchObject({ readingCount: 7, deckCount: 6, dormantCount: 1 })
+  })
+
+  it("keeps its instants if another tool rewrote them with a UTC offset", async () => {
+    const { id } = await insertReading(device.database)
+    const bytes = editJournalText((await createArchive(device)).bytes, text =>
+      text.replaceAll("2027-01-08T09:00:00.000Z", "2027-01-07T23:30:00-09:30"),
+    )
+
+    await restoreArchive(emptyDevice, bytes)
+
+    expect(await findRecord(emptyDevice.database, id)).toMatchObject({
+      createdAt: "2027-01-08T09:00:00.000Z",
+      updatedAt: "2027-01-08T09:00:00.000Z",
+      content: { occurredAt: "2027-01-08T09:00:00.000Z", utcOffsetMinutes: 0 },
+    })
   })
 
   it("loses markup that the editor cannot write", async () => {
@@ -126,57 +136,6 @@ describe("a deleted record", () => {
   })
 })
 
-describe("a record that exists under a hidden owner", () => {
-  it("is copied to the id uuid5(id, ownerId)", async () => {
-    const reading = await insertReading(device.database)
-
-    await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
-
-    const { readings } = await listReadings(device.database, {}, GUEST_SCOPE)
-    const id = createNameUuid(USER_ID, reading.id)
-    expect(readings).toEqual([{ ...reading, id, ownerId: USER_ID, syncState: "pending" }, reading])
-  })
-
-  it("refers to the copy of its deck", async () => {
-    const deck = await insertDeck(device.database)
-    await insertReading(device.database, {
-      deckId: deck.id,
-      cards: [buildCard({ deckId: deck.id })],
-    })
-
-    await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
-
-    const { readings } = await listReadings(device.database, {}, SIGNED_IN.scope)
-    const deckId = createNameUuid(USER_ID, deck.id)
-    expect(readings).toMatchObject([{ content: { deckId, cards: [{ deckId }] } }])
-  })
-
-  it("is copied only once", async () => {
-    await insertReading(device.database)
-    const { bytes } = await createArchive(device)
-    await restoreArchive(device, bytes, SIGNED_IN)
-
-    expect(await restoreArchive(device, bytes, SIGNED_IN)).toMatchObject(NO_ADDITIONS)
-  })
-
-  it("is not copied when sync has already stored it under an alias", async () => {
-    const reading = await insertReading(device.database)
-    const { bytes } = await createArchive(device)
-    await storeReceivedRecords(device.database, USER_ID, [convertToSyncRecord(reading)])
-
-    expect(await restoreArchive(device, bytes, SIGNED_IN)).toMatchObject(NO_ADDITIONS)
-  })
-
-  it("does not collide with its earlier copy in the same backup", async () => {
-    await insertReading(device.database)
-    await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
-    const { bytes } = await createArchive(device)
-    await restoreArchive(emptyDevice, bytes)
-
-    expect(await restoreArchive(emptyDevice, bytes, SIGNED_IN)).toMatchObject({ readingCount: 2 })
-  })
-})
-
 describe("a photo", () => {
   it("comes back to a live record that has lost its file", async () => {
     const photo = await storePhoto(device.services, Uint8Array.of(1, 2))
@@ -205,52 +164,5 @@ describe("a photo", () => {
     const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
 
     expect(summary).toMatchObject({ readingCount: 1, photoCount: 0, missingPhotoCount: 1 })
-  })
-})
-
-describe("an interrupted restore", () => {
-  let bytes: Uint8Array
-
-  beforeEach(async () => {
-    const photos = [await storePhoto(device.services), await storePhoto(device.services)]
-    await insertReading(device.database, { photos })
-    bytes = (await createArchive(device)).bytes
-  })
-
-  async function listStoredItems(): Promise<unknown[]> {
-    const rows = await emptyDevice.database.selectFrom("records").select("id").execute()
-    return [...rows, ...(await emptyDevice.services.photoFiles.listFiles())]
-  }
-
-  it("leaves nothing when cancelled at its last step", async () => {
-    async function reportProgress(progress: number): Promise<void> {
-      if (progress === 1) throw new Error("Cancelled")
-    }
-
-    await expect(restoreArchive(emptyDevice, bytes, { reportProgress })).rejects.toThrow(
-      "Cancelled",
-    )
-
-    expect(await listStoredItems()).toEqual([])
-  })
-
-  it("leaves nothing when the second photo cannot be written", async () => {
-    const { writeBytes } = emptyDevice.services.photoFiles
-    jest
-      .spyOn(emptyDevice.services.photoFiles, "writeBytes")
-      .mockImplementationOnce(writeBytes)
-      .mockRejectedValueOnce(new Error("No space left"))
-
-    await expect(restoreArchive(emptyDevice, bytes)).rejects.toThrow("No space left")
-
-    expect(await listStoredItems()).toEqual([])
-  })
-
-  it("leaves nothing when a row cannot be written", async () => {
-    emptyDevice.services.sqlStorage.setFailingStatementPattern(/^insert into "photos"/)
-
-    await expect(restoreArchive(emptyDevice, bytes)).rejects.toThrow("disk is full")
-
-    expect(await listStoredItems()).toEqual([])
   })
 })

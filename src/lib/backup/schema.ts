@@ -21,18 +21,25 @@ export function getPhotoEntryName(photoId: string): string {
 
 // The server returns ids in lower case, so an id in upper case would come back as another record.
 const idSchema = z.uuid().lowercase()
+// Another tool may rewrite an instant with a UTC offset. The app stores each in UTC.
+const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text => new Date(text).toISOString())
 
 const metadataSchema = z.object({
   id: idSchema,
-  createdAt: z.iso.datetime({ offset: true }),
-  updatedAt: z.iso.datetime({ offset: true }),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
   mutationId: idSchema,
   ancestorMutationIds: z.array(idSchema),
   conflictSourceId: idSchema.nullable(),
 })
 
 export const backupRecordSchema = z.discriminatedUnion("recordType", [
-  metadataSchema.extend({ recordType: z.literal("reading"), content: readingContentSchema }),
+  metadataSchema.extend({
+    recordType: z.literal("reading"),
+    content: readingContentSchema.extend({ occurredAt: instantSchema }),
+  }),
   metadataSchema.extend({ recordType: z.literal("deck"), content: deckContentSchema }),
 ])
 
@@ -43,7 +50,7 @@ export const formatSchema = z.object({
 })
 
 export const journalSchema = z.object({
-  createdAt: z.iso.datetime({ offset: true }),
+  createdAt: instantSchema,
   profile: profileContentSchema,
   // Validated one at a time, so that the work can be cancelled and an error can name the record.
   records: z.array(z.unknown()),

@@ -4,7 +4,7 @@ import { buildBackupSource } from "@test/backup"
 import { createTestDatabase } from "@test/database"
 import { NOW } from "@test/factories"
 
-import { writeJournalEntry } from "./textEntries"
+import { writeTextEntries } from "./textEntries"
 import { createZipWriter, type ZipWriter } from "./zip/zipWriter"
 
 async function createZip(): Promise<ZipWriter> {
@@ -14,9 +14,12 @@ async function createZip(): Promise<ZipWriter> {
 /** The entry reports `byteCount`, because compressing that much text would take seconds. */
 async function writeJournalOfSize(byteCount: number): Promise<unknown> {
   const zip = await createZip()
-  const entry = { ...zip.openTextEntry("journal.json"), getByteCount: () => byteCount }
+  const openTextEntry = (name: string) => ({
+    ...zip.openTextEntry(name),
+    getByteCount: () => byteCount,
+  })
   const source = buildBackupSource(await createTestDatabase())
-  return writeJournalEntry({ ...zip, openTextEntry: () => entry }, source, ignoreProgress)
+  return writeTextEntries({ ...zip, openTextEntry }, source, ignoreProgress)
 }
 
 it("measures an entry in uncompressed UTF-8 bytes", async () => {

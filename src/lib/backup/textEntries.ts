@@ -1,6 +1,7 @@
 import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/transaction"
 import { listDecks } from "@/lib/decks/storage"
-import type { ProgressReporter } from "@/lib/export/progress"
+import { scaleProgress, type ProgressReporter } from "@/lib/export/progress"
 import { formatReadingsCsvHeader, formatReadingsCsvRows } from "@/lib/export/readingsCsv"
 import type { Language } from "@/lib/i18n/languages"
 import type { ProfileContent } from "@/lib/profile/schema"
@@ -28,8 +29,22 @@ export type BackupSource = {
 
 type JournalSummary = { readingCount: number; deckCount: number; photoIds: string[] }
 
+export function writeTextEntries(
+  zip: ZipWriter,
+  source: BackupSource,
+  reportProgress: ProgressReporter,
+): Promise<JournalSummary> {
+  // Without the transaction, a sync could move a reading between pages, to repeat or skip it.
+  return runInTransaction(source.database, async database => {
+    const snapshot = { ...source, database }
+    const summary = await writeJournalEntry(zip, snapshot, scaleProgress(reportProgress, 0, 0.5))
+    await writeCsvEntry(zip, snapshot, scaleProgress(reportProgress, 0.5, 1))
+    return summary
+  })
+}
+
 /** Writes one JSON document, with each record on its own line. */
-export async function writeJournalEntry(
+async function writeJournalEntry(
   zip: ZipWriter,
   { database, scope, profile }: BackupSource,
   reportProgress: ProgressReporter,
@@ -70,7 +85,7 @@ export async function writeJournalEntry(
   }
 }
 
-export async function writeCsvEntry(
+async function writeCsvEntry(
   zip: ZipWriter,
   { database, scope, language }: BackupSource,
   reportProgress: ProgressReporter,

@@ -1,14 +1,10 @@
-import { strFromU8, unzipSync } from "fflate"
+import { unzipSync } from "fflate"
 
 import { deleteRecord } from "@/lib/records/deletion"
-import { createArchive, createStorageDevice, restoreArchive } from "@test/backup"
+import { createArchive, createStorageDevice, readEntryText, restoreArchive } from "@test/backup"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 import { storePhoto } from "@test/photos"
-
-function readText(bytes: Uint8Array, entryName: string): string {
-  return strFromU8(unzipSync(bytes)[entryName]!)
-}
 
 it("writes the journal, the CSV and each photo once", async () => {
   const device = await createStorageDevice()
@@ -26,7 +22,7 @@ it("writes the journal, the CSV and each photo once", async () => {
 it("states the format, its version and the profile", async () => {
   const { bytes } = await createArchive(await createStorageDevice())
 
-  expect(JSON.parse(readText(bytes, "journal.json"))).toMatchObject({
+  expect(JSON.parse(readEntryText(bytes, "journal.json"))).toMatchObject({
     format: "duskleaf-backup",
     version: 1,
     createdAt: "2027-01-08T09:00:00.000Z",
@@ -48,7 +44,7 @@ it("includes a dormant reading in the CSV", async () => {
 
   const { bytes } = await createArchive(device)
 
-  expect(readText(bytes, "readings.csv")).toContain('"Old?"')
+  expect(readEntryText(bytes, "readings.csv")).toContain('"Old?"')
 })
 
 it("omits a deleted reading", async () => {
@@ -87,7 +83,7 @@ it("writes a formula as text in the CSV", async () => {
 
   const { bytes } = await createArchive(device)
 
-  expect(readText(bytes, "readings.csv")).toContain(`,"'=1+1",`)
+  expect(readEntryText(bytes, "readings.csv")).toContain(`,"'=1+1",`)
 })
 
 it("writes each reading once when one changes its date during the backup", async () => {

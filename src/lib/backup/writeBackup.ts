@@ -1,4 +1,3 @@
-import { runInTransaction } from "@/lib/database/transaction"
 import { scaleProgress, type ProgressReporter } from "@/lib/export/progress"
 import type { ExportedFile } from "@/lib/export/schema"
 import type { DocumentService, PhotoFileStorage } from "@/lib/services"
@@ -6,7 +5,7 @@ import { formatIsoDate } from "@/lib/time/localTime"
 
 import type { ContentCounts } from "./contentCounts"
 import { getPhotoEntryName } from "./schema"
-import { writeCsvEntry, writeJournalEntry, type BackupSource } from "./textEntries"
+import { writeTextEntries, type BackupSource } from "./textEntries"
 import { createZipWriter, type ZipWriter } from "./zip/zipWriter"
 
 export type BackupFile = ExportedFile & ContentCounts
@@ -26,20 +25,8 @@ export async function writeBackup(
   const file = await documents.createFile(name)
   try {
     const zip = createZipWriter(file, source.scope.now)
-    // Without the transaction, a sync could move a reading between pages, to repeat or skip it.
-    const { photoIds, ...recordCounts } = await runInTransaction(
-      source.database,
-      async database => {
-        const snapshot = { ...source, database }
-        const summary = await writeJournalEntry(
-          zip,
-          snapshot,
-          scaleProgress(reportProgress, 0, 0.2),
-        )
-        await writeCsvEntry(zip, snapshot, scaleProgress(reportProgress, 0.2, 0.4))
-        return summary
-      },
-    )
+    const reportTextProgress = scaleProgress(reportProgress, 0, 0.4)
+    const { photoIds, ...recordCounts } = await writeTextEntries(zip, source, reportTextProgress)
     const reportPhotoProgress = scaleProgress(reportProgress, 0.4, 1)
     const photoCount = await writePhotoEntries(zip, photoFiles, photoIds, reportPhotoProgress)
     return {

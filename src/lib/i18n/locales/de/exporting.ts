@@ -66,6 +66,7 @@ export const exporting: Translations["exporting"] = {
     unchangedBody: "Dein Tagebuch enthält alle Legungen und Decks aus dieser Sicherung.",
     profile: "Auch Pseudonym, Archetyp, Rhythmus und Erinnerungszeit sind zurück.",
     failure: "Die Sicherung ließ sich nicht wiederherstellen",
+    refusedField: "Falls du die Datei selbst bearbeitet hast, prüfe „{{fieldPath}}“.",
   },
   refusals: {
     not_a_backup: {

@@ -60,6 +60,7 @@ export const exporting = {
     unchangedBody: "Your journal has every reading and deck in this backup.",
     profile: "Your pen name, archetype, pace and reminder time are back too.",
     failure: "The backup couldn’t be restored",
+    refusedField: "If you edited the file yourself, check “{{fieldPath}}”.",
   },
   refusals: {
     not_a_backup: {

@@ -67,6 +67,7 @@ export const exporting: Translations["exporting"] = {
     unchangedBody: "Tu diario tiene todas las lecturas y barajas de esta copia.",
     profile: "También han vuelto tu seudónimo, tu arquetipo, tu ritmo y la hora del recordatorio.",
     failure: "No se ha podido restaurar la copia",
+    refusedField: "Si has editado tú el archivo, revisa «{{fieldPath}}».",
   },
   refusals: {
     not_a_backup: {

@@ -68,6 +68,7 @@ export const exporting: Translations["exporting"] = {
     profile:
       "Ton nom de plume, ton archétype, ton rythme et l’heure du rappel sont aussi de retour.",
     failure: "La sauvegarde n’a pas pu être restaurée",
+    refusedField: "Si tu as modifié le fichier toi-même, vérifie « {{fieldPath}} ».",
   },
   refusals: {
     not_a_backup: {

@@ -1,0 +1,53 @@
+import { screen } from "@testing-library/react-native"
+
+import { insertReading } from "@test/database"
+import { openDataTransfer, shareResult } from "@test/dataTransfer"
+import { subtractDaysFromNow } from "@test/factories"
+import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
+
+let device: TestDevice
+
+beforeEach(async () => {
+  device = await createTestDevice()
+})
+
+it("cannot be made from an empty journal", async () => {
+  await openDataTransfer(device)
+
+  await screen.findByText(/Once you have written a reading/)
+  expect(screen.getByRole("button", { name: "Make a PDF" })).toBeDisabled()
+})
+
+it("needs no choice for a journal of one year", async () => {
+  await insertReading(device.database)
+  await openDataTransfer(device)
+
+  await pressButton("Make a PDF")
+
+  expect(await shareResult(device)).toMatchObject([
+    { name: "Duskleaf.pdf", mimeType: "application/pdf" },
+  ])
+})
+
+it("is made for a chosen year of dormant readings", async () => {
+  await insertReading(device.database)
+  await insertReading(device.database, { occurredAt: subtractDaysFromNow(100) })
+  await openDataTransfer(device)
+
+  await pressButton("Make a PDF")
+  await pressButton("2026, 1 reading")
+
+  expect(await shareResult(device)).toMatchObject([{ name: "Duskleaf-2026.pdf" }])
+})
+
+it("can be retried after a failure", async () => {
+  await insertReading(device.database)
+  jest.spyOn(device.services.documents, "createPdf").mockRejectedValueOnce(new Error("No space"))
+  await openDataTransfer(device)
+  await pressButton("Make a PDF")
+  await screen.findByText("The PDF couldn’t be made")
+
+  await pressButton("Retry")
+
+  expect(await screen.findByText("Your book is ready")).toBeVisible()
+})
