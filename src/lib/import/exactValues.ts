@@ -14,7 +14,7 @@ import { convertPlainTextToHtml, extractPlainText } from "@/lib/text/richText"
 const exactValuesSchema = readingContentSchema
   .pick({ occurredAt: true, utcOffsetMinutes: true, type: true, customTypeLabel: true })
   .extend({
-    cards: z.array(drawnCardSchema.omit({ id: true, order: true })),
+    cards: z.array(drawnCardSchema.omit({ id: true }).partial({ order: true })),
     interpretation: z.string().optional(),
   })
 
@@ -38,7 +38,7 @@ export function serializeExactValues(content: ReadingContent): string {
     utcOffsetMinutes,
     type,
     customTypeLabel,
-    cards: content.cards.map(({ id, order, ...card }) => card),
+    cards: content.cards.map(({ id, ...card }) => card),
     interpretation: hasFormatting ? interpretation : undefined,
   } satisfies ExactValues)
 }

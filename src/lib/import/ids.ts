@@ -1,5 +1,7 @@
 import { v5 as createNameUuid } from "uuid"
 
+import { normalizeName } from "@/lib/text/normalize"
+
 import type { RowGroup } from "./rows/schema"
 
 // Changing this would make every row of an already imported file look new.
@@ -11,6 +13,11 @@ const cardIds: string[] = []
 export function getCardId(order: number): string {
   cardIds[order] ??= createNameUuid(`card:${order}`, IMPORT_NAMESPACE)
   return cardIds[order]
+}
+
+/** A card's second deck needs an id, even if the user has no deck of that name. */
+export function getUnknownDeckId(deckName: string): string {
+  return createNameUuid(`deck:${normalizeName(deckName)}`, IMPORT_NAMESPACE)
 }
 
 /**

@@ -65,7 +65,7 @@ export function findEmptyReason({
   if (readings.length > 0) return null
 
   const fields = new Set(columnMapping.map(({ field }) => field))
-  if (!fields.has("date")) return "no_date_column"
+  if (!fields.has("date") && !fields.has("day")) return "no_date_column"
   if (skippedRows.some(({ reason }) => reason === "duplicate")) return "only_duplicates"
   return fields.has("cards") || fields.has("rank") ? "only_skipped_rows" : "no_card_column"
 }

@@ -48,6 +48,13 @@ it.each([
   ["19/3/2024 9:05 p. m.", "21:05"],
   ["March 19, 2024 9:05 PM (GMT+1)", "21:05"],
   ["3/19/2024 9:05 PM PDT", "21:05"],
+  ["21:05 19/03/2024", "21:05"],
+  ["21:05 - 19.03.2024", "21:05"],
+  ["9:05 PM, March 19, 2024", "21:05"],
+  ["21h05 le 19 mars 2024", "21:05"],
+  ["21.05 Uhr am 19. März 2024", "21:05"],
+  ["21:05 20240319", "21:05"],
+  ["Tue Mar 19 21:05:00 CET 2024", "21:05"],
 ])("reads the time in %s", (cell, expected) => {
   expect(formatTimes(parseDates([cell]), "MM-DD HH:mm")).toEqual([`03-19 ${expected}`])
 })
@@ -101,6 +108,7 @@ describe("day and month order", () => {
   it.each([
     [["1/2/2024", "7/8/2024"], true],
     [["1/2/2024", "25/2/2024", "2/26/2024"], true],
+    [["08:15 03/04/2024"], true],
     [["5/5/2024", "2024-01-02"], false],
   ])("reports whether %j is ambiguous", (cells, expected) => {
     expect(parseDates(cells).isDateOrderAmbiguous).toBe(expected)

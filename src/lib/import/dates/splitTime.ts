@@ -9,16 +9,16 @@ const SUFFIX = `(?: ?(?:(${MERIDIEM})|uhr|h))?`
 const OFFSET = "(?: ?\\(?(z|utc|gmt)?(?:([+-])(\\d{1,2}):?(\\d\\d)?)?\\)?)?"
 /** An abbreviation such as CST names several zones, so the time is taken as written. */
 const ZONE_ABBREVIATION = "(?: \\(?(?:[a-z]{1,2}[sde]t|mes?z)\\)?)?"
-const TRAILING_TIME = new RegExp(
-  `${HOUR}${MINUTE_AND_SECOND}${SUFFIX}${OFFSET}${ZONE_ABBREVIATION}$`,
+const TIME = new RegExp(
+  `${HOUR}${MINUTE_AND_SECOND}${SUFFIX}${OFFSET}${ZONE_ABBREVIATION}(?=$|[\\s,;])`,
 )
 
-/** Takes a valid time such as "20:15", "8 pm" or "20h15" off the end of `cell`, and folds the rest. */
+/** Takes a valid time such as "20:15", "8 pm" or "20h15" out of `cell`, and folds the rest. */
 export function splitTime(cell: string): { dateText: string; time: TimeOfDay | null } {
   const text = foldText(cell)
-  const match = TRAILING_TIME.exec(text)
+  const match = TIME.exec(text)
   const time = match && buildTime(match)
-  return time ? { dateText: text.slice(0, match.index), time } : { dateText: text, time: null }
+  return { dateText: time ? text.replace(TIME, "").trim() : text, time }
 }
 
 /** Parses a cell that holds only a time. There, "20.15" cannot be a date. */

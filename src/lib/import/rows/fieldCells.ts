@@ -1,3 +1,5 @@
+import { splitCardEntries } from "@/lib/cards/splitCardEntries"
+
 import { describeColumns, type ColumnDescriptor } from "../columns/describeColumns"
 import { parseDateCell } from "../dates/parseDateCell"
 import { parseTimeCell } from "../dates/splitTime"
@@ -36,6 +38,10 @@ export function createFieldCellReader(
 
 export function getValue(cells: FieldCell[] = []): string {
   return cells[0]?.value ?? ""
+}
+
+export function countCards({ cards = [], rank = [] }: FieldCells): number {
+  return [...cards, ...rank].flatMap(({ value }) => splitCardEntries(value)).length
 }
 
 /** One line for each cell that has text, after its label. */

@@ -45,6 +45,26 @@ it("labels text that differs between rows with each position", () => {
   )
 })
 
+it.each([
+  ["Tide Oracle", { cardKey: null, deckId: expect.any(String), deckNameText: "Tide Oracle" }],
+  ["LANTERN", { cardKey: "the_moon", deckId: null, deckNameText: null }],
+  ["", { cardKey: "the_moon", deckId: null, deckNameText: null }],
+])("resolves the card of a later row by its deck %j", (deckName, expected) => {
+  const { readings } = parseReadingsCsv(
+    `Date,Deck,Position,Card\n2024-05-14,Lantern,Focus,sun\n,${deckName},Advice,Moon`,
+  )
+
+  expect(readings).toMatchObject([{ deckNameText: "Lantern", cards: [{ deckId: null }, expected] }])
+})
+
+it("takes the follow-up date from any row of the reading", () => {
+  const { readings } = parseReadingsCsv(
+    "Date,Position,Card,Look back\n2024-05-14,Stay,sun,\n,Go,moon,2024-06-01",
+  )
+
+  expect(readings).toMatchObject([{ followUpDate: "2024-06-01" }])
+})
+
 it("lists every row of a skipped reading", () => {
   expect(parseRows("soon,Move?,Stay,sun", ",,Go,moon").skippedRows).toMatchObject([
     { rowNumber: 2, reason: "invalid_date" },

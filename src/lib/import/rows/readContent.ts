@@ -1,19 +1,16 @@
-import type { CardSystem } from "@/lib/cards/schema"
 import { MAX_CARD_COUNT, readingContentSchema, type ReadingContent } from "@/lib/readings/schema"
 import { convertPlainTextToHtml } from "@/lib/text/richText"
 
-import { getValue, joinValues, type FieldCells } from "./fieldCells"
-import { readCards } from "./readCards"
+import { getValue } from "./fieldCells"
 import { readFollowUpDate, readInstant } from "./readDates"
 import { readSpread, type Spread } from "./readSpread"
 import { readText } from "./readText"
 import type { RowContext, RowGroup } from "./schema"
+import { selectCards } from "./selectCards"
 import {
-  formatCardsCell,
   formatInterpretationCell,
   formatSpreadCell,
   parseExactValues,
-  type CardValues,
   type ExactValues,
 } from "../exactValues"
 import { getCardId } from "../ids"
@@ -34,9 +31,16 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const { fields } = firstRow
   const exactValues = parseExactValues(getValue(fields.exactValues))
   const { occurredAt, utcOffsetMinutes } = readInstant(firstRow, exactValues, context.now)
-  const { deckId, deckNameText, cardSystem } = context.findDeck(getValue(fields.deck))
-  const cards = rows.flatMap(row => selectCards(row.fields, exactValues, cardSystem, context))
-  const interpretation = selectInterpretation(readText(rows, "interpretation"), exactValues)
+  const deck = context.findDeck(getValue(fields.deck))
+  const cardsByRow = rows.map(row => selectCards(row.fields, exactValues, deck, context))
+  const cards = cardsByRow.flat()
+  const rowLabels = rows.map(
+    (row, index) => getValue(row.fields.position) || (cardsByRow[index]?.[0]?.name ?? ""),
+  )
+  const interpretation = selectInterpretation(
+    readText(rows, rowLabels, "interpretation"),
+    exactValues,
+  )
   if (cards.length === 0 && interpretation === "") throw new RowError("no_cards")
   if (cards.length > MAX_CARD_COUNT) throw new RowError("too_many_cards")
 
@@ -44,39 +48,20 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const { data: content, error } = readingContentSchema.safeParse({
     occurredAt,
     utcOffsetMinutes,
-    deckId,
-    deckNameText,
+    deckId: deck.deckId,
+    deckNameText: deck.deckNameText,
     type,
     customTypeLabel,
     question: getValue(fields.question) || null,
     interpretation,
-    notes: readText(rows, "notes") || null,
-    followUpDate: readFollowUpDate(fields, context.dateOrder),
-    outcome: readText(rows, "outcome") || null,
+    notes: readText(rows, rowLabels, "notes") || null,
+    followUpDate: readFollowUpDate(rows, context.dateOrder),
+    outcome: readText(rows, rowLabels, "outcome") || null,
     cards: cards.map((card, order) => ({ id: getCardId(order), order, ...card })),
     photos: [],
   } satisfies ReadingContent)
   if (content) return content
   throw new RowError(SKIP_REASONS_BY_FIELD[String(error.issues[0]?.path[0])] ?? "text_too_long")
-}
-
-function selectCards(
-  row: FieldCells,
-  exactValues: ExactValues | null,
-  cardSystem: CardSystem | null,
-  context: RowContext,
-): CardValues[] {
-  if (!exactValues || formatCardsCell(exactValues.cards) !== joinValues(row.cards)) {
-    return readCards(row, cardSystem, context)
-  }
-  return exactValues.cards.map(card => linkSecondDeck(card, context))
-}
-
-/** Finds the card's second deck by id, then by name. An unknown deck is kept like a deleted one. */
-function linkSecondDeck(card: CardValues, context: RowContext): CardValues {
-  if (context.decks.some(({ id }) => id === card.deckId)) return card
-  if (card.deckNameText === null) return { ...card, deckId: null }
-  return { ...card, deckId: context.findDeck(card.deckNameText).deckId ?? card.deckId }
 }
 
 function selectInterpretation(text: string, exactValues: ExactValues | null): string {

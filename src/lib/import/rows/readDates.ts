@@ -1,7 +1,7 @@
 import { getRecordedTime, type RecordedInstant } from "@/lib/time/localTime"
 
-import { getValue, type FieldCells } from "./fieldCells"
-import type { MappedRow } from "./schema"
+import { getValue } from "./fieldCells"
+import type { MappedRow, RowGroup } from "./schema"
 import { parseDateCell } from "../dates/parseDateCell"
 import { buildRecordedInstant, buildWallClockTime } from "../dates/recordedInstant"
 import { parseTimeCell } from "../dates/splitTime"
@@ -26,9 +26,9 @@ export function readInstant(
   return { occurredAt, utcOffsetMinutes }
 }
 
-export function readFollowUpDate(fields: FieldCells, dateOrder: DateOrder): string | null {
-  const cell = getValue(fields.followUpDate)
-  if (cell === "") return null
+export function readFollowUpDate(rows: RowGroup, dateOrder: DateOrder): string | null {
+  const cell = rows.map(({ fields }) => getValue(fields.followUpDate)).find(Boolean)
+  if (!cell) return null
 
   const date = parseDateCell(cell)?.[dateOrder]
   if (!date) throw new RowError("invalid_date")

@@ -1,11 +1,13 @@
-import { getValue, joinValues, type FieldCell } from "./fieldCells"
+import { joinValues, type FieldCell } from "./fieldCells"
 import type { RowGroup } from "./schema"
+
+type TextField = "interpretation" | "notes" | "outcome"
 
 /**
  * Joins the text of a reading's rows. Text that differs between the rows is about one card, and
- * follows its position. Text of the first row that the others repeat or omit appears once.
+ * follows its row's label. Text of the first row that the others repeat or omit appears once.
  */
-export function readText(rows: RowGroup, field: "interpretation" | "notes" | "outcome"): string {
+export function readText(rows: RowGroup, rowLabels: string[], field: TextField): string {
   const firstCells = rows[0].fields[field] ?? []
   if (rows.length === 1) return joinValues(firstCells)
 
@@ -19,9 +21,9 @@ export function readText(rows: RowGroup, field: "interpretation" | "notes" | "ou
   const isVarying = ({ column }: FieldCell): boolean => varyingIndexes.has(column.index)
 
   const sharedText = joinValues(firstCells.filter(cell => !isVarying(cell)))
-  const cardTexts = rows.map(({ fields }) => {
+  const cardTexts = rows.map(({ fields }, index) => {
     const text = joinValues(fields[field]?.filter(isVarying))
-    return text && `${getValue(fields.position)}: ${text}`
+    return text && rowLabels[index] ? `${rowLabels[index]}: ${text}` : text
   })
   return [sharedText, ...cardTexts].filter(Boolean).join("\n")
 }
