@@ -2,9 +2,11 @@ from enum import StrEnum, auto
 
 
 class ErrorCode(StrEnum):
+    ACCOUNT_DELETED = auto()
     CODE_ATTEMPTS_EXCEEDED = auto()
     CODE_EXPIRED = auto()
     CODE_INVALID = auto()
+    CODE_USED = auto()
     DATABASE_UNAVAILABLE = auto()
     EPOCH_MISMATCH = auto()
     ID_TOKEN_INVALID = auto()
@@ -27,7 +29,9 @@ STATUS_CODES = {
     ErrorCode.CODE_ATTEMPTS_EXCEEDED: 400,
     ErrorCode.CODE_EXPIRED: 400,
     ErrorCode.CODE_INVALID: 400,
+    ErrorCode.CODE_USED: 400,
     ErrorCode.PROVIDER_NOT_CONFIGURED: 400,
+    ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.ID_TOKEN_INVALID: 401,
     ErrorCode.UNAUTHORIZED: 401,
     ErrorCode.MEDIA_QUOTA_EXCEEDED: 403,

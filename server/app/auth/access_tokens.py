@@ -23,6 +23,12 @@ def decode_access_token(settings: Settings, access_token: str, now: datetime) ->
     return user_id
 
 
+def decode_user_id(settings: Settings, access_token: str) -> UUID:
+    """Return the user id that `access_token` was issued for, even if the token has expired."""
+    user_id, _ = _verify_signature(access_token, settings.secret_key.get_secret_value())
+    return user_id
+
+
 # A device repeats its token for 15 minutes, and decoding it takes a fifth of an empty pull.
 @lru_cache(maxsize=10_000)
 def _verify_signature(access_token: str, secret_key: str) -> tuple[UUID, datetime]:

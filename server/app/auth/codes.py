@@ -81,7 +81,7 @@ async def _attempt_code(
         .with_for_update()
     )
     latest_code = result.first()
-    if latest_code is None or latest_code.is_used:
+    if latest_code is None:
         return False
     if context.clock() >= latest_code.created_at + timedelta(minutes=CODE_LIFETIME_MINUTES):
         raise ApiError(ErrorCode.CODE_EXPIRED, f"A code lasts {CODE_LIFETIME_MINUTES} minutes.")
@@ -91,10 +91,12 @@ async def _attempt_code(
         )
 
     is_match = hmac.compare_digest(latest_code.code_hash, _hash_code(context.settings, email, code))
+    if is_match and latest_code.is_used:
+        raise ApiError(ErrorCode.CODE_USED, "code has already been exchanged for tokens.")
     await connection.execute(
         update(SignInCode)
         .filter_by(id=latest_code.id)
-        .values(attempt_count=SignInCode.attempt_count + 1, is_used=is_match)
+        .values(attempt_count=SignInCode.attempt_count + 1, is_used=latest_code.is_used or is_match)
     )
     return is_match
 

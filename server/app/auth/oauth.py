@@ -5,7 +5,7 @@ from sqlalchemy import insert, select
 from app.account.models import User
 from app.account.service import find_or_create_user
 from app.auth.models import OAuthIdentity
-from app.auth.schemas import Provider, TokenResponse
+from app.auth.schemas import OAuthResponse, Provider
 from app.auth.sessions import start_session
 from app.context import AppContext
 from app.database import acquire_advisory_lock
@@ -13,7 +13,7 @@ from app.database import acquire_advisory_lock
 
 async def sign_in_with_id_token(
     context: AppContext, provider: Provider, id_token: str, nonce: str
-) -> TokenResponse:
+) -> OAuthResponse:
     identity = await context.id_token_verifier.verify_id_token(provider, id_token, nonce)
     async with context.engine.begin() as connection:
         await acquire_advisory_lock(connection, f"{provider}:{identity.subject}")
@@ -31,4 +31,6 @@ async def sign_in_with_id_token(
                     provider=provider, subject=identity.subject, user_id=user_id
                 )
             )
-        return await start_session(context, connection, user_id)
+        tokens = await start_session(context, connection, user_id)
+        email = await connection.scalar(select(User.email).filter_by(id=user_id))
+    return OAuthResponse(**tokens.model_dump(), email=email)

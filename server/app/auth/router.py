@@ -11,6 +11,8 @@ from app.auth.schemas import (
     CodeVerificationRequest,
     OAuthCallbackForm,
     OAuthRequest,
+    OAuthResponse,
+    RefreshRequest,
     RefreshTokenRequest,
     TokenResponse,
 )
@@ -40,7 +42,10 @@ async def request_code(context: Context, request: Request, body: CodeRequest) ->
 @router.post(
     "/code/verify",
     responses=describe_errors(
-        ErrorCode.CODE_INVALID, ErrorCode.CODE_EXPIRED, ErrorCode.CODE_ATTEMPTS_EXCEEDED
+        ErrorCode.CODE_INVALID,
+        ErrorCode.CODE_EXPIRED,
+        ErrorCode.CODE_USED,
+        ErrorCode.CODE_ATTEMPTS_EXCEEDED,
     ),
 )
 async def verify_code(context: Context, body: CodeVerificationRequest) -> TokenResponse:
@@ -56,7 +61,7 @@ async def verify_code(context: Context, body: CodeVerificationRequest) -> TokenR
         ErrorCode.PROVIDER_UNAVAILABLE,
     ),
 )
-async def verify_id_token(context: Context, body: OAuthRequest) -> TokenResponse:
+async def verify_id_token(context: Context, body: OAuthRequest) -> OAuthResponse:
     """Exchanges an ID token for tokens, and creates the account on its first sign-in."""
     return await sign_in_with_id_token(context, body.provider, body.id_token, body.nonce)
 
@@ -67,10 +72,12 @@ async def redirect_to_app(context: Context, form: Annotated[OAuthCallbackForm, F
     return f"{context.settings.oauth_app_url}#{urlencode(form.model_dump(exclude_none=True))}"
 
 
-@router.post("/refresh", responses=describe_errors(ErrorCode.UNAUTHORIZED))
-async def refresh_tokens(context: Context, body: RefreshTokenRequest) -> TokenResponse:
+@router.post(
+    "/refresh", responses=describe_errors(ErrorCode.UNAUTHORIZED, ErrorCode.ACCOUNT_DELETED)
+)
+async def refresh_tokens(context: Context, body: RefreshRequest) -> TokenResponse:
     """Rotates the refresh token. The previous one stays valid until its successor is used."""
-    return await refresh_session(context, body.refresh_token)
+    return await refresh_session(context, body.refresh_token, body.access_token)
 
 
 @router.post("/logout", status_code=204)

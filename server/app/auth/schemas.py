@@ -55,7 +55,20 @@ class RefreshTokenRequest(ApiModel):
     refresh_token: str = Field(min_length=1, max_length=256)
 
 
+class RefreshRequest(RefreshTokenRequest):
+    access_token: str | None = Field(
+        default=None,
+        max_length=1024,
+        description="The session's access token, which may have expired. "
+        "It lets a refusal report account_deleted.",
+    )
+
+
 class TokenResponse(ApiModel):
     access_token: str
     refresh_token: str
     user_id: UUID
+
+
+class OAuthResponse(TokenResponse):
+    email: str | None = Field(description="The account's address, if it has one.")

@@ -8,7 +8,7 @@ from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.account.models import User
-from app.auth.access_tokens import encode_access_token
+from app.auth.access_tokens import decode_user_id, encode_access_token
 from app.auth.hashing import compute_hash
 from app.auth.models import RefreshToken
 from app.auth.schemas import TokenResponse
@@ -24,7 +24,9 @@ async def start_session(
     return await _issue_tokens(context, connection, user_id, uuid4(), predecessor_hash=None)
 
 
-async def refresh_session(context: AppContext, refresh_token: str) -> TokenResponse:
+async def refresh_session(
+    context: AppContext, refresh_token: str, access_token: str | None
+) -> TokenResponse:
     """Issue a successor of `refresh_token`, which stays valid until a successor is used."""
     token_hash = compute_hash(refresh_token)
     async with context.engine.begin() as connection:
@@ -36,6 +38,8 @@ async def refresh_session(context: AppContext, refresh_token: str) -> TokenRespo
         )
         token = result.first()
         if token is None:
+            if access_token is not None:
+                await _check_user_exists(connection, decode_user_id(context.settings, access_token))
             raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken is unknown, revoked or expired.")
         await connection.execute(
             delete(RefreshToken).where(
@@ -54,6 +58,11 @@ async def end_session(context: AppContext, refresh_token: str) -> None:
     async with context.engine.begin() as connection:
         await _lock_token_owner(connection, token_hash)
         await connection.execute(delete(RefreshToken).filter_by(session_id=session_id))
+
+
+async def _check_user_exists(connection: AsyncConnection, user_id: UUID) -> None:
+    if await connection.scalar(select(User.id).filter_by(id=user_id)) is None:
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account of accessToken has been deleted.")
 
 
 async def _lock_token_owner(connection: AsyncConnection, token_hash: str) -> None:

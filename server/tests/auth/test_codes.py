@@ -107,6 +107,19 @@ def test_code_is_single_use_under_parallel_requests(client, code):
     assert Counter(status_codes) == {200: 1, 400: 7}
 
 
+def test_repeated_code_is_reported_as_used(client, code):
+    verify_code(client, code)
+
+    assert get_error(verify_code(client, code)) == (400, "code_used")
+
+
+def test_wrong_attempt_does_not_reactivate_used_code(client, code, wrong_code):
+    verify_code(client, code)
+
+    assert get_error(verify_code(client, wrong_code)) == (400, "code_invalid")
+    assert get_error(verify_code(client, code)) == (400, "code_used")
+
+
 def test_new_code_invalidates_previous_code(client, code):
     request_code(client)
 

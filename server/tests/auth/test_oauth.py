@@ -60,7 +60,7 @@ def send_signed_token(client, provider, **overrides):
 def test_valid_id_token_returns_tokens(client, provider, issuer):
     tokens = send_signed_token(client, provider, iss=issuer).json()
 
-    assert tokens.keys() == {"accessToken", "refreshToken", "userId"}
+    assert tokens.keys() == {"accessToken", "refreshToken", "userId", "email"}
 
 
 @pytest.mark.parametrize(
@@ -104,6 +104,16 @@ def test_identity_keeps_its_account_when_email_changes(client):
     second = send_signed_token(client, "google", email="second@gmail.com").json()
 
     assert first["userId"] == second["userId"]
+
+
+def test_response_has_email_of_account(client):
+    send_signed_token(client, "apple", email=EMAIL, email_verified=True)
+
+    assert send_signed_token(client, "apple").json()["email"] == EMAIL
+
+
+def test_response_omits_non_authoritative_email(client):
+    assert send_signed_token(client, "google", email=EMAIL).json()["email"] is None
 
 
 def test_same_subject_at_other_provider_gets_own_account(client):

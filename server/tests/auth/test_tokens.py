@@ -59,6 +59,31 @@ def test_refresh_rejects_unknown_token(client):
     assert get_error(refresh_tokens(client, "unknown")) == (401, "unauthorized")
 
 
+def test_refresh_reports_deleted_account_to_holder_of_expired_access_token(client, device, clock):
+    device.delete_account()
+    clock.advance_time(timedelta(days=40))
+
+    response = refresh_tokens(client, device.refresh_token, accessToken=device.access_token)
+
+    assert get_error(response) == (401, "account_deleted")
+
+
+def test_refresh_does_not_report_revoked_session_as_deleted_account(client, device):
+    log_out(client, device.refresh_token)
+
+    response = refresh_tokens(client, device.refresh_token, accessToken=device.access_token)
+
+    assert get_error(response) == (401, "unauthorized")
+
+
+def test_refresh_reports_no_deletion_for_invalid_access_token(client, device):
+    device.delete_account()
+
+    response = refresh_tokens(client, device.refresh_token, accessToken="invalid")
+
+    assert get_error(response) == (401, "unauthorized")
+
+
 def test_refresh_token_survives_lost_response(client, device):
     rotate_token(client, device.refresh_token)
 

@@ -10,8 +10,9 @@ class Device:
     def __init__(self, client: TestClient, tokens: dict) -> None:
         self._client = client
         self.user_id = tokens["userId"]
+        self.access_token = tokens["accessToken"]
         self.refresh_token = tokens["refreshToken"]
-        self.headers = {"Authorization": f"Bearer {tokens['accessToken']}"}
+        self.headers = {"Authorization": f"Bearer {self.access_token}"}
 
     def send_push(self, body) -> Response:
         # json.dumps escapes unpaired surrogates as JSON.stringify does; httpx cannot encode them.

@@ -21,8 +21,8 @@ def send_id_token(client: TestClient, provider: str, id_token: str, nonce="raw-n
     return client.post("/auth/oauth", json=body)
 
 
-def refresh_tokens(client: TestClient, refresh_token: str) -> Response:
-    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
+def refresh_tokens(client: TestClient, refresh_token: str, **fields) -> Response:
+    return client.post("/auth/refresh", json={"refreshToken": refresh_token, **fields})
 
 
 def get_error(response: Response) -> tuple[int, str]:
