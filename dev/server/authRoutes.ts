@@ -27,18 +27,22 @@ export const AUTH_ROUTES: Routes = {
     sentCode.attemptCount += 1
     if (sentCode.attemptCount > MAX_ATTEMPT_COUNT) throw new HttpError(400, "code_attempts_exceeded")
     if (body.code !== sentCode.code) throw new HttpError(400, "code_invalid")
-    state.codesByEmail.delete(email)
+    if (sentCode.isUsed) throw new HttpError(400, "code_used")
+    sentCode.isUsed = true
     return issueTokens(state, findOrCreateAccount(state, email))
   },
 
   "POST /auth/oauth"(state, request) {
     const email = /^test:(.+)$/.exec(parseBody<ApiSchemas["OAuthRequest"]>(request).idToken)?.[1]
     if (!email) throw new HttpError(401, "id_token_invalid")
-    return issueTokens(state, findOrCreateAccount(state, normalizeEmail(email)))
+    const account = findOrCreateAccount(state, normalizeEmail(email))
+    return { ...issueTokens(state, account), email: account.email }
   },
 
   "POST /auth/refresh"(state, request) {
-    const { refreshToken } = parseBody<ApiSchemas["RefreshTokenRequest"]>(request)
+    const { accessToken, refreshToken } = parseBody<ApiSchemas["RefreshRequest"]>(request)
+    const account = state.accountsByAccessToken.get(accessToken ?? "")
+    if (account && isAccountDeleted(state, account)) throw new HttpError(401, "account_deleted")
     const session = state.sessionsByRefreshToken.get(refreshToken)
     if (session?.previousToken) state.sessionsByRefreshToken.delete(session.previousToken)
     return issueTokens(state, requireAccount(state, session?.account), refreshToken)

@@ -25,8 +25,11 @@ export async function handleRequest(
   response: ServerResponse,
 ): Promise<ServerResponse> {
   if (state.switches.isOffline) return response.destroy()
+  if (request.method === "OPTIONS") return response.writeHead(204, CORS_HEADERS).end()
   try {
-    const result = request.method === "OPTIONS" ? undefined : await runRoute(state, request)
+    const result = await runRoute(state, request).finally(() => {
+      if (state.switches.isDroppingResponses) response.destroy()
+    })
     if (!result) return response.writeHead(204, CORS_HEADERS).end()
     if (Buffer.isBuffer(result)) {
       return response.writeHead(200, { ...CORS_HEADERS, "Content-Type": "image/jpeg" }).end(result)

@@ -2,10 +2,11 @@ import { createInterface } from "node:readline"
 
 import { startInMemoryServer, type InMemoryServer } from "./startInMemoryServer"
 
-const USAGE = "Commands: offline, refuse, delay <milliseconds>, expire"
+const USAGE = "Commands: offline, drop, refuse, delay <milliseconds>, expire"
 
 const COMMANDS: Record<string, (server: InMemoryServer, argument?: string) => void> = {
   offline: ({ switches }) => (switches.isOffline = !switches.isOffline),
+  drop: ({ switches }) => (switches.isDroppingResponses = !switches.isDroppingResponses),
   refuse: ({ switches }) => (switches.isRefusing = !switches.isRefusing),
   delay: ({ switches }, milliseconds) => (switches.delayMs = Number(milliseconds) || 0),
   expire: server => server.expireSessions(),

@@ -35,7 +35,7 @@ export async function startInMemoryServer(options: ServerOptions = {}): Promise<
     switches: state.switches,
     async readSignInCode(email) {
       const sentCode = state.codesByEmail.get(email)
-      if (!sentCode) throw new Error(`No unused code exists for email "${email}"`)
+      if (!sentCode) throw new Error(`No code has been sent to email "${email}"`)
       return sentCode.code
     },
     listRecords(email) {

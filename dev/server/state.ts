@@ -8,6 +8,8 @@ export type ServerSwitches = {
   delayMs: number
   /** Closes each connection without a response. */
   isOffline: boolean
+  /** Handles each request, and then closes its connection without a response. */
+  isDroppingResponses: boolean
   /** Refuses every reading, deck and photo, and rate-limits sign-in codes. */
   isRefusing: boolean
 }
@@ -16,7 +18,7 @@ export type ServerState = {
   epoch: string
   switches: ServerSwitches
   accountsByEmail: Map<string, Account>
-  codesByEmail: Map<string, { code: string; expiresAt: number; attemptCount: number }>
+  codesByEmail: Map<string, { code: string; expiresAt: number; attemptCount: number; isUsed?: true }>
   accountsByAccessToken: Map<string, Account>
   sessionsByRefreshToken: Map<string, { account: Account; previousToken?: string }>
   onCodeSent?: (email: string, code: string) => void
@@ -30,7 +32,7 @@ export type Routes = Record<string, (state: ServerState, request: RouteRequest) 
 export function createServerState(): ServerState {
   return {
     epoch: randomUUID(),
-    switches: { delayMs: 0, isOffline: false, isRefusing: false },
+    switches: { delayMs: 0, isOffline: false, isDroppingResponses: false, isRefusing: false },
     accountsByEmail: new Map(),
     codesByEmail: new Map(),
     accountsByAccessToken: new Map(),

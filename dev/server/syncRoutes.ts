@@ -21,6 +21,8 @@ const CONTENT_SCHEMAS = {
 type PushResult = ApiSchemas["PushResponse"]["results"][number]
 
 export const SYNC_ROUTES: Routes = {
+  "GET /health": (): ApiSchemas["HealthResponse"] => ({ status: "ok" }),
+
   "POST /sync/push"(state, request): ApiSchemas["PushResponse"] {
     const account = authenticateRequest(state, request)
     const { epoch, records } = parseBody<ApiSchemas["PushRequest"]>(request)

@@ -122,7 +122,7 @@ test("deletion signs both phones out, and a fresh sign-in finds an empty account
   await expect(page.getByRole("heading", { name: "Your account has been deleted" })).toBeVisible()
 
   await secondPhone.restart()
-  await expect(secondPhone.page.getByText("Your sign-in has expired")).toBeVisible()
+  await expect(secondPhone.page.getByText("Your account has been deleted")).toBeVisible()
   await signInFromHome(secondPhone, t)
   await expect(secondPhone.page.getByText("Your first page is waiting")).toBeVisible()
 })

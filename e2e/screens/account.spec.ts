@@ -38,16 +38,21 @@ test("sign-in", async ({ openApp, page, t, server, account }) => {
   await expect(page.getByText(t("account.errors.wrongCode"))).toBeVisible()
   await app.captureScreen("sign-in-code-wrong")
 
+  server.switches.isDroppingResponses = true
+  await account.enterSentCode(server, EMAIL)
+  await expect(page.getByText(t("account.errors.offline"))).toBeVisible()
+  await app.captureScreen("sign-in-code-offline")
+
+  server.switches.isDroppingResponses = false
+  await account.getButton(t("common.retry")).click()
+  await expect(page.getByText(t("account.errors.usedCode"))).toBeVisible()
+  await app.captureScreen("sign-in-code-used")
+
   server.expireSignInCodes()
   await app.advanceClock(11 * 60_000)
   await account.enterSentCode(server, EMAIL)
   await expect(page.getByText(t("account.errors.expiredCode"))).toBeVisible()
   await app.captureScreen("sign-in-code-expired")
-
-  server.switches.isOffline = true
-  await account.codeField.fill("407193")
-  await expect(page.getByText(t("account.errors.offline"))).toBeVisible()
-  await app.captureScreen("sign-in-code-offline")
 })
 
 test("account", async ({ openApp, page, t, server, account }) => {
@@ -121,7 +126,21 @@ test("first sync, refusals and deletion", async ({ openApp, page, t, server, acc
   await page.getByRole("checkbox").waitFor()
   await app.captureScreen("account-delete")
 
+  server.switches.isDroppingResponses = true
   await account.getButton(t("account.deleteAccount.confirm")).click()
+  await page.getByText(t("account.deleteAccount.unconfirmed")).waitFor()
+  await app.captureScreen("account-delete-unconfirmed")
+
+  server.switches.isDroppingResponses = false
+  await app.restart()
+  await account.getButton(t("account.remainingJournal.choose")).scrollIntoViewIfNeeded()
+  await app.captureScreen("home-account-deleted")
+
+  await account.getButton(t("account.remainingJournal.choose")).click()
+  await account.getButton(t("account.remainingJournal.keep")).waitFor()
+  await app.captureScreen("account-deleted-choice")
+
+  await account.getButton(t("account.remainingJournal.keep")).click()
   await account.getButton(t("common.done")).waitFor()
   await app.captureScreen("account-deleted")
 })

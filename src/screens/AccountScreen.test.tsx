@@ -4,7 +4,13 @@ import { createDevice } from "@/lib/auth/device"
 import { EMAIL, renderAccount, setUpInMemoryServer, signInAndSync } from "@test/account"
 import { insertReading } from "@test/database"
 import { storePhoto } from "@test/photos"
-import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+import {
+  createTestDevice,
+  pressButton,
+  renderApp,
+  restartApp,
+  type TestDevice,
+} from "@test/renderApp"
 import { startTestSession } from "@test/sync/SyncDevice"
 
 const server = setUpInMemoryServer()
@@ -73,8 +79,51 @@ it("stays signed in when the deletion does not reach the server", async () => {
 
   await pressButton("Delete account")
   await pressButton("Delete my account")
-  await screen.findByText(/can’t connect right now/)
+  await screen.findByText(/can’t tell yet whether your account was deleted/)
   await pressButton("Cancel")
 
   expect(screen.getByText(EMAIL)).toBeOnTheScreen()
 })
+
+it("says that nothing was deleted when the sign-in has expired", async () => {
+  await renderAccount(device)
+  await pressButton("Delete account")
+  server.expireSessions()
+
+  await pressButton("Delete my account")
+
+  expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen()
+})
+
+it("warns before a deletion that the journal has not been downloaded", async () => {
+  await startTestSession(createDevice(device.services, device.database), EMAIL)
+  device.services.connectivity.setOffline(true)
+  await renderApp(device)
+  await pressButton("Settings")
+  await pressButton(/^Offline/)
+
+  await pressButton("Delete account")
+
+  expect(await screen.findByText(/may not have reached this phone yet/)).toBeOnTheScreen()
+})
+
+it.each([
+  [["Keep my journal"], "Which way?"],
+  [["Remove my journal", "Remove for good"], "Your first page is waiting"],
+])(
+  "asks about the journal after a lost deletion response, and follows %j",
+  async (buttonNames, expectedText) => {
+    await renderAccount(device)
+    await pressButton("Delete account")
+    await userEvent.press(screen.getByRole("checkbox"))
+    server.switches.isDroppingResponses = true
+    await pressButton("Delete my account")
+    await screen.findByText(/can’t tell yet whether your account was deleted/)
+    server.switches.isDroppingResponses = false
+
+    await restartApp(device)
+    for (const name of ["Choose", ...buttonNames, "Done"]) await pressButton(name)
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+  },
+)

@@ -73,16 +73,48 @@ it("asks for a new code after five wrong ones", async () => {
   expect(await screen.findByText(/too many tries/)).toBeOnTheScreen()
 })
 
-it("replaces an expired code once the countdown has ended", async () => {
+it("sends another code once the countdown has ended", async () => {
   await renderCodeStep()
-  server.expireSignInCodes()
-  await enterSentCode(server)
-  await screen.findByText(/That code has expired/)
-  expect(screen.getByText("Send a new code in 30 seconds")).toBeOnTheScreen()
 
   await act(async () => device.services.clock.advanceTime(30_000))
   await pressButton("Send a new code")
+
+  expect(await screen.findByText("Send a new code in 30 seconds")).toBeOnTheScreen()
+})
+
+it("offers to replace an expired code without a countdown", async () => {
+  await renderCodeStep()
+  server.expireSignInCodes()
+
+  await enterSentCode(server)
+  await screen.findByText(/That code has expired/)
+
+  expect(screen.getByRole("button", { name: "Send a new code" })).toBeEnabled()
+})
+
+it("replaces a code that a lost response has used up", async () => {
+  await renderCodeStep()
+  server.switches.isDroppingResponses = true
+  await enterSentCode(server)
+  await screen.findByText(/can’t connect right now/)
+  server.switches.isDroppingResponses = false
+
+  await pressButton("Retry")
+  await screen.findByText(/That was the right code, but it’s been used/)
+  await pressButton("Send a new code")
   await screen.findByText("Send a new code in 30 seconds")
+  await enterSentCode(server)
+
+  expect(await findSyncedRow()).toBeOnTheScreen()
+})
+
+it("accepts the mailed code after the response to its request was lost", async () => {
+  await renderSignIn(device)
+  server.switches.isDroppingResponses = true
+  await submitEmail()
+
+  await pressButton("I already have a code")
+  server.switches.isDroppingResponses = false
   await enterSentCode(server)
 
   expect(await findSyncedRow()).toBeOnTheScreen()
@@ -95,7 +127,7 @@ it("keeps the code when the connection fails", async () => {
   await screen.findByText(/can’t connect right now/)
 
   server.switches.isOffline = false
-  await pressButton("Continue")
+  await pressButton("Retry")
 
   expect(await findSyncedRow()).toBeOnTheScreen()
 })
@@ -119,6 +151,15 @@ it.each([
   await screen.findByRole("button", { name: "Sync now", busy: false })
 
   expect(listServerQuestions(server)).toEqual(expectedQuestions)
+})
+
+it("shows the account's address after a sign-in with Google", async () => {
+  await renderSignIn(device)
+
+  await pressButton("Continue with Google")
+  await pressButton("Backed up, Just now")
+
+  expect(await screen.findByText("reader@example.com")).toBeOnTheScreen()
 })
 
 it("tells an Apple user where to revoke the app after deleting the account", async () => {

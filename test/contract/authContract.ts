@@ -53,7 +53,7 @@ export function describeAuthContract(server: ContractServer): void {
     const code = await obtainCode()
     await verifyCode(client, { email, code })
 
-    await expect(verifyCode(client, { email, code })).rejects.toThrow("code_invalid")
+    await expect(verifyCode(client, { email, code })).rejects.toThrow("code_used")
   })
 
   it("refuses the right code after five wrong ones", async () => {
@@ -68,6 +68,12 @@ export function describeAuthContract(server: ContractServer): void {
     const request = { provider: "apple", idToken: "invalid", nonce: "test-nonce" } as const
 
     await expect(verifyIdToken(client, request)).rejects.toThrow("id_token_invalid")
+  })
+
+  it("returns the account's address for an ID token", async () => {
+    const request = { provider: "apple", idToken: `test:${email}`, nonce: "test-nonce" } as const
+
+    expect(await verifyIdToken(client, request)).toMatchObject({ email })
   })
 
   it("answers 401 without an access token", async () => {
@@ -104,6 +110,16 @@ export function describeAuthContract(server: ContractServer): void {
     await requestAccountDeletion(accountClient)
 
     await expect(requestAccountDeletion(accountClient)).resolves.toBe("")
+  })
+
+  it("reports a deleted account on refresh", async () => {
+    const { accessToken, refreshToken } = await signIn()
+    const headers = { Authorization: `Bearer ${accessToken}` }
+    await requestAccountDeletion(request => client({ ...request, headers }))
+
+    await expect(refreshTokens(client, { accessToken, refreshToken })).rejects.toThrow(
+      "account_deleted",
+    )
   })
 
   it("refuses both tokens of a deleted account", async () => {

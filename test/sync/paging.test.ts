@@ -21,6 +21,11 @@ async function createLargeJournal() {
   return { email, phone }
 }
 
+/** Drops every request after the first. */
+function createInterceptorForwardingOnce() {
+  return jest.fn(dropRequest).mockImplementationOnce(forwardRequest => forwardRequest())
+}
+
 it("pushes in requests of about 256 KB", async () => {
   const { phone } = await createLargeJournal()
   const byteCounts: number[] = []
@@ -70,9 +75,7 @@ it("pulls another device's change that precedes its own push", async () => {
 
 it("keeps the results of a batch when the next request fails", async () => {
   const { phone } = await createLargeJournal()
-  const interceptPush = jest
-    .fn(dropRequest)
-    .mockImplementationOnce(forwardRequest => forwardRequest())
+  const interceptPush = createInterceptorForwardingOnce()
   phone.interceptRequests("/sync/push", interceptPush)
 
   await expect(phone.runCycle()).rejects.toThrow("network_error")
@@ -86,13 +89,24 @@ it("keeps a page when the request for the next one fails", async () => {
   const { email, phone } = await createLargeJournal()
   await phone.runCycle()
   const tablet = await createSignedInDevice(server.url, email)
-  const interceptPull = jest
-    .fn(dropRequest)
-    .mockImplementationOnce(forwardRequest => forwardRequest())
+  const interceptPull = createInterceptorForwardingOnce()
   tablet.interceptRequests("/sync/pull", interceptPull)
 
   await expect(tablet.runCycle()).rejects.toThrow("network_error")
 
   const firstPage = await interceptPull.mock.results[0].value
   expect(await tablet.listReadings()).toHaveLength(firstPage.records.length)
+})
+
+it("reports a stored page without waiting for the next one", async () => {
+  const { email, phone } = await createLargeJournal()
+  await phone.runCycle()
+  const tablet = await createSignedInDevice(server.url, email)
+  tablet.interceptRequests("/sync/pull", createInterceptorForwardingOnce())
+  const onProgress = jest.fn()
+
+  await expect(tablet.runCycle({ onProgress })).rejects.toThrow("network_error")
+
+  const [{ completedCount }] = onProgress.mock.lastCall
+  expect(await tablet.listReadings()).toHaveLength(completedCount)
 })

@@ -11,11 +11,13 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 type CodeFieldProps = {
   code: string
   error?: string
+  /** False if `error` is not about the digits, as after a lost connection. */
+  isInvalid: boolean
   onChange: (code: string) => void
 }
 
 /** One text input laid over a box for each digit, so that autofill and paste work. */
-export function CodeField({ code, error, onChange }: CodeFieldProps) {
+export function CodeField({ code, error, isInvalid, onChange }: CodeFieldProps) {
   const { t } = useTranslation()
   const [isFocused, setIsFocused] = useState(false)
 
@@ -28,7 +30,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
               key={index}
               className={mergeClassNames(
                 "min-h-15 flex-1 items-center justify-center rounded-control border bg-surface",
-                error ? "border-danger" : "border-outline",
+                isInvalid ? "border-danger" : "border-outline",
                 isFocused && index === code.length && "border-2 border-accent",
               )}
             >

@@ -1,22 +1,17 @@
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { showToast } from "@/components/ui/showToast"
-import { Text } from "@/components/ui/Text"
 import { isRefusal } from "@/lib/api/ApiError"
-import { useRequestCode, useVerifyCode } from "@/lib/auth/queries"
 import { CODE_LENGTH, type VerifiedIdentity } from "@/lib/auth/schema"
-import { useCountdown } from "@/lib/auth/useCountdown"
 
 import { CodeField } from "./CodeField"
 import { CodeHeading } from "./CodeHeading"
 import { describeAccountError } from "./describeAccountError"
-
-const RESEND_DELAY_SECONDS = 30
+import { ResendCodeButton } from "./ResendCodeButton"
+import { useCodeEntry } from "./useCodeEntry"
 
 type CodeStepProps = {
   email: string
@@ -26,67 +21,43 @@ type CodeStepProps = {
 
 export function CodeStep({ email, onBack, onVerified }: CodeStepProps) {
   const { t } = useTranslation()
-  const [code, setCode] = useState("")
-  const [error, setError] = useState<Error | null>(null)
-  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS)
-  const verification = useVerifyCode()
-  const codeRequest = useRequestCode()
+  const entry = useCodeEntry(email, onVerified)
+  const { code, error, needsNewCode } = entry
 
-  function enterCode(enteredCode: string): void {
-    if (verification.isPending) return
-    setCode(enteredCode)
-    setError(null)
-    if (enteredCode.length < CODE_LENGTH) return
-    verification.mutate({ email, code: enteredCode }, { onSuccess: onVerified, onError: showError })
-  }
-
-  function showError(verificationError: Error): void {
-    setError(verificationError)
-    if (isRefusal(verificationError)) setCode("")
-  }
-
-  function resendCode(): void {
-    codeRequest.mutate(email, {
-      onError: setError,
-      onSuccess() {
-        enterCode("")
-        restartCountdown()
-        showToast(t("account.code.resent"))
-      },
-    })
-  }
+  const footer = needsNewCode ? (
+    <Button
+      label={t("account.code.resend")}
+      isLoading={entry.isResending}
+      onPress={entry.resendCode}
+    />
+  ) : (
+    <Button
+      label={t(error && code ? "common.retry" : "common.continue")}
+      isLoading={entry.isVerifying}
+      isDisabled={code.length < CODE_LENGTH}
+      onPress={() => entry.enterCode(code)}
+    />
+  )
 
   return (
     <ScrollScreen
       className="gap-5"
       header={<ScreenHeader title={t("account.signIn.action")} onBack={onBack} />}
-      footer={
-        <Button
-          label={t("common.continue")}
-          isLoading={verification.isPending}
-          isDisabled={code.length < CODE_LENGTH}
-          onPress={() => enterCode(code)}
-        />
-      }
+      footer={footer}
     >
       <CodeHeading email={email} />
       <CodeField
         code={code}
         error={error ? describeAccountError(error, t) : undefined}
-        onChange={enterCode}
+        isInvalid={isRefusal(error)}
+        onChange={entry.enterCode}
       />
       <View className="items-center">
-        {remainingSeconds > 0 ? (
-          <Text variant="label" tone="muted" className="py-3 text-center tabular-nums">
-            {t("account.code.resendCountdown", { count: remainingSeconds })}
-          </Text>
-        ) : (
-          <Button
-            variant="ghost"
-            size="compact"
-            label={t("account.code.resend")}
-            isLoading={codeRequest.isPending}
-            onPress={resendCode}
+        {!needsNewCode && (
+          <ResendCodeButton
+            delaySeconds={entry.resendDelaySeconds}
+            isLoading={entry.isResending}
+            onPress={entry.resendCode}
           />
         )}
         <Button

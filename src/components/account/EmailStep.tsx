@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { TextField } from "@/components/ui/TextField"
+import { hasErrorCode } from "@/lib/api/ApiError"
 import { useRequestCode } from "@/lib/auth/queries"
 import { emailFormSchema, type VerifiedIdentity } from "@/lib/auth/schema"
 
@@ -40,6 +41,11 @@ export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepPro
       onError: error => form.setError("email", { message: describeAccountError(error, t) }),
     })
   })
+
+  // The mail may have been sent: by a request whose response was lost, or by an earlier one.
+  const mayHaveCode =
+    hasErrorCode(codeRequest.error, "network_error") ||
+    hasErrorCode(codeRequest.error, "rate_limited")
 
   return (
     <ScrollScreen
@@ -74,6 +80,15 @@ export function EmailStep({ initialEmail, onCodeSent, onVerified }: EmailStepPro
               autoCorrect={false}
               enterKeyHint="send"
             />
+            {mayHaveCode && (
+              <Button
+                variant="ghost"
+                size="compact"
+                className="mt-1 self-center"
+                label={t("account.signIn.hasCode")}
+                onPress={form.handleSubmit(({ email }) => onCodeSent(email))}
+              />
+            )}
           </View>
         )}
       />

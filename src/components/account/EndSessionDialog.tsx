@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next"
 import { CheckboxRow } from "@/components/ui/CheckboxRow"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { FieldMessage } from "@/components/ui/FieldMessage"
+import { showToast } from "@/components/ui/showToast"
+import { hasErrorCode, isConnectionError } from "@/lib/api/ApiError"
 import { useEndSession, type SessionEndAction } from "@/lib/auth/queries"
 import type { Session } from "@/lib/auth/schema"
 
-import { describeAccountError } from "./describeAccountError"
 import { RemovalNotice } from "./RemovalNotice"
 
 type EndSessionDialogProps = {
@@ -19,7 +20,15 @@ type EndSessionDialogProps = {
 export function EndSessionDialog({ action, session, onClose }: EndSessionDialogProps) {
   const { t } = useTranslation()
   const [shouldRemoveJournal, setShouldRemoveJournal] = useState(false)
-  const { mutate: endSession, isPending, error } = useEndSession(action, session)
+  const { mutateAsync: endSession, isPending, error } = useEndSession(action, session)
+
+  function confirmAction(): void {
+    endSession({ shouldRemoveJournal }).catch(cause => {
+      // An expired session unmounts this dialog, so that it cannot show `error`.
+      if (hasErrorCode(cause, "session_ended"))
+        showToast(t("account.deleteAccount.expired"), "error")
+    })
+  }
 
   return (
     <ConfirmDialog
@@ -29,7 +38,7 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
       confirmLabel={t(`account.${action}.confirm`)}
       isDestructive={action === "deleteAccount" || shouldRemoveJournal}
       isLoading={isPending}
-      onConfirm={() => endSession({ shouldRemoveJournal })}
+      onConfirm={confirmAction}
       onClose={onClose}
     >
       <CheckboxRow
@@ -38,7 +47,15 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
         onChange={setShouldRemoveJournal}
       />
       <RemovalNotice action={action} shouldRemoveJournal={shouldRemoveJournal} />
-      {error && <FieldMessage error={describeAccountError(error, t)} />}
+      {error && (
+        <FieldMessage
+          error={t(
+            isConnectionError(error)
+              ? "account.deleteAccount.unconfirmed"
+              : "account.errors.unknown",
+          )}
+        />
+      )}
     </ConfirmDialog>
   )
 }

@@ -8,6 +8,8 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
 import { useLatestSession } from "@/lib/auth/store"
 
+import { DeletedAccountState } from "./DeletedAccountState"
+
 const ICONS = { signedOut: MoonStar, expired: KeyRound, accountDeleted: Feather }
 
 type EndedSessionStateProps = { onDone: () => void }
@@ -17,6 +19,7 @@ export function EndedSessionState({ onDone }: EndedSessionStateProps) {
   const navigation = useNavigation()
   const session = useLatestSession()
   if (!session || session.status === "active") return null
+  if (session.status === "deletionDetected") return <DeletedAccountState session={session} />
 
   const { status, method } = session
   const action =

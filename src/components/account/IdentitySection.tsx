@@ -1,3 +1,4 @@
+import KeyRound from "lucide-react-native/icons/key-round"
 import UserRound from "lucide-react-native/icons/user-round"
 import { useTranslation } from "react-i18next"
 
@@ -21,11 +22,10 @@ export function IdentitySection({ session }: IdentitySectionProps) {
 
   return (
     <ListSection title={t("account.signedInAs")} footer={footer}>
-      <ListRow
-        icon={UserRound}
-        label={penName}
-        description={session.email ?? t(`account.methods.${session.method}`)}
-      />
+      <ListRow icon={UserRound} label={penName} description={session.email ?? undefined} />
+      {session.method !== "email" && (
+        <ListRow icon={KeyRound} label={t(`account.methods.${session.method}`)} />
+      )}
     </ListSection>
   )
 }

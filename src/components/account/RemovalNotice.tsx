@@ -3,23 +3,32 @@ import { useTranslation } from "react-i18next"
 import { Notice } from "@/components/ui/Notice"
 import type { SessionEndAction } from "@/lib/auth/queries"
 import { useSyncSummary } from "@/lib/sync/queries"
+import type { SyncSummary } from "@/lib/sync/summary"
 
 import { describeCounts } from "./describeCounts"
 
 type RemovalNoticeProps = { action: SessionEndAction; shouldRemoveJournal: boolean }
 
-/** States what happens to the journal on this device, and how much of it is unsynced. */
+/** States what happens to the journal on this device, and what an unfinished sync would lose. */
 export function RemovalNotice({ action, shouldRemoveJournal }: RemovalNoticeProps) {
   const { t } = useTranslation()
   const { data: summary } = useSyncSummary()
-  const changeCount = summary && summary.pending.recordCount + summary.failed.recordCount
-  const photoCount = summary && summary.pending.photoCount + summary.failed.photoCount
-  const records = describeCounts({ changeCount, photoCount }, t)
+
+  function describeUnsynced({ pending, failed }: SyncSummary): string | undefined {
+    const changeCount = pending.recordCount + failed.recordCount
+    const photoCount = pending.photoCount + failed.photoCount
+    const records = describeCounts({ changeCount, photoCount }, t)
+    return records ? t("account.removal.unsynced", { records }) : undefined
+  }
+
+  if (action === "deleteAccount" && !shouldRemoveJournal && summary?.isDownloadComplete === false) {
+    return <Notice variant="danger" body={t("account.removal.incomplete")} />
+  }
 
   return (
     <Notice
       variant={shouldRemoveJournal ? "danger" : "info"}
-      title={records ? t("account.removal.unsynced", { records }) : undefined}
+      title={action === "signOut" && summary ? describeUnsynced(summary) : undefined}
       body={t(shouldRemoveJournal ? `account.${action}.removal` : "account.removal.declined")}
     />
   )

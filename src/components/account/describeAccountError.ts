@@ -5,6 +5,7 @@ import type { Translations } from "@/lib/i18n/locales/en"
 
 const MESSAGE_KEYS: Partial<Record<ApiErrorCode, keyof Translations["account"]["errors"]>> = {
   code_invalid: "wrongCode",
+  code_used: "usedCode",
   code_expired: "expiredCode",
   code_attempts_exceeded: "tooManyAttempts",
   invalid_request: "invalidEmail",
@@ -13,6 +14,7 @@ const MESSAGE_KEYS: Partial<Record<ApiErrorCode, keyof Translations["account"]["
   provider_not_configured: "providerFailed",
   provider_unavailable: "providerFailed",
   network_error: "offline",
+  unexpected_response: "intercepted",
 }
 
 export function describeAccountError(error: Error, t: TFunction): string {

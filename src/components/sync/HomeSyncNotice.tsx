@@ -1,3 +1,4 @@
+import { DeletedAccountNotice } from "@/components/account/DeletedAccountNotice"
 import { ExpiredSessionNotice } from "@/components/account/ExpiredSessionNotice"
 import { SignInOffer } from "@/components/account/SignInOffer"
 import { useLatestSession } from "@/lib/auth/store"
@@ -12,5 +13,6 @@ export function HomeSyncNotice() {
   if (apiUrl === null) return null
   if (!session) return <SignInOffer />
   if (session.status === "expired") return <ExpiredSessionNotice session={session} />
+  if (session.status === "deletionDetected") return <DeletedAccountNotice />
   return session.status === "active" ? <FirstSyncNotice /> : null
 }

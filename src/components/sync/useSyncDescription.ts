@@ -19,6 +19,7 @@ const ICONS: Record<SyncOverview["kind"], LucideIcon> = {
   pending: CloudUpload,
   offline: CloudOff,
   unreachable: CloudOff,
+  interrupted: CloudSync,
   storageError: CloudAlert,
   refused: CloudAlert,
 }

@@ -10,6 +10,7 @@ type ConfirmDialogProps = DialogProps & {
   onConfirm: () => void
   cancelLabel?: string
   isDestructive?: boolean
+  /** Also keeps the dialog open, because closing it would not cancel the action. */
   isLoading?: boolean
   isConfirmDisabled?: boolean
 }
@@ -27,7 +28,7 @@ export function ConfirmDialog({
   const { t } = useTranslation()
 
   return (
-    <Dialog {...dialogProps}>
+    <Dialog {...dialogProps} onClose={isLoading ? () => {} : dialogProps.onClose}>
       {children}
       <View className="gap-2 pt-1">
         <Button
@@ -40,6 +41,7 @@ export function ConfirmDialog({
         <Button
           label={cancelLabel ?? t("common.cancel")}
           variant="secondary"
+          isDisabled={isLoading}
           onPress={dialogProps.onClose}
         />
       </View>

@@ -28,6 +28,11 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.details.status === status
 }
 
+/** True if no response of the API arrived. The server may still have handled the request. */
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, "network_error") || hasErrorCode(error, "unexpected_response")
+}
+
 /** True if the request's content was refused, so that repeating the request cannot succeed. */
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && REFUSAL_STATUSES.has(error.details.status)

@@ -1,7 +1,7 @@
 import { addAdaptiveTimeout } from "./adaptiveTimeout"
 import { ApiError } from "./ApiError"
 import type { HttpRequest, SendRequest } from "./httpClient"
-import { downloadMedia, pullRecords } from "./syncRoutes"
+import { checkHealth, downloadMedia, pullRecords } from "./syncRoutes"
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
@@ -40,4 +40,12 @@ it("raises the timeout of all photos, independently of the pulls between them", 
   await downloadMedia(client, "second")
 
   expect(timeoutSeconds).toEqual([60, 10, 120])
+})
+
+it("caps the timeout of a request that transfers no journal data at 20 seconds", async () => {
+  const { client, timeoutSeconds } = createSlowClient([Infinity, Infinity, Infinity])
+
+  for (let attempt = 0; attempt < 3; attempt++) await Promise.allSettled([checkHealth(client)])
+
+  expect(timeoutSeconds).toEqual([10, 20, 20])
 })

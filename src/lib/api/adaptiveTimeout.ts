@@ -3,7 +3,8 @@ import type { HttpRequest, SendRequest } from "./httpClient"
 
 const DEFAULT_TIMEOUT_MS = 10_000
 // Long enough for a 1 MB page at 32 kbit/s, the speed of a throttled data plan.
-const MAX_TIMEOUT_MS = 300_000
+const MAX_TRANSFER_TIMEOUT_MS = 300_000
+const MAX_SMALL_REQUEST_TIMEOUT_MS = 20_000
 
 /**
  * Raises a request's timeout to twice the duration of the previous request to the same route.
@@ -15,7 +16,10 @@ export function addAdaptiveTimeout(sendRequest: SendRequest): SendRequest {
 
   return async <Body>(request: HttpRequest) => {
     const route = `${request.method} ${request.url.startsWith("/media/") ? "/media" : request.url}`
-    const adaptedTimeoutMs = Math.min(MAX_TIMEOUT_MS, 2 * (durationsMsByRoute.get(route) ?? 0))
+    const adaptedTimeoutMs = Math.min(
+      getMaxTimeoutMs(request),
+      2 * (durationsMsByRoute.get(route) ?? 0),
+    )
     const timeout = Math.max(request.timeout ?? DEFAULT_TIMEOUT_MS, adaptedTimeoutMs)
     const startTime = performance.now()
 
@@ -33,4 +37,8 @@ export function addAdaptiveTimeout(sendRequest: SendRequest): SendRequest {
       throw error
     }
   }
+}
+
+function getMaxTimeoutMs({ url }: HttpRequest): number {
+  return /^\/(sync|media)\//.test(url) ? MAX_TRANSFER_TIMEOUT_MS : MAX_SMALL_REQUEST_TIMEOUT_MS
 }

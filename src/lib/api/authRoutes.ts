@@ -20,13 +20,13 @@ export function verifyCode(
 export function verifyIdToken(
   sendRequest: SendRequest,
   data: ApiSchemas["OAuthRequest"],
-): Promise<TokenResponse> {
+): Promise<ApiSchemas["OAuthResponse"]> {
   return sendRequest({ ...TOKEN_REQUEST, url: "/auth/oauth", data })
 }
 
 export function refreshTokens(
   sendRequest: SendRequest,
-  data: ApiSchemas["RefreshTokenRequest"],
+  data: ApiSchemas["RefreshRequest"],
 ): Promise<TokenResponse> {
   return sendRequest({ ...TOKEN_REQUEST, url: "/auth/refresh", data })
 }

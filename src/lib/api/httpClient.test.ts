@@ -6,15 +6,17 @@ import { requestAccountDeletion } from "./authRoutes"
 import { createHttpClient, type SendRequest } from "./httpClient"
 import { downloadMedia, pullRecords, uploadMedia } from "./syncRoutes"
 
-let captivePortal: Server
+let server: Server
 
-beforeAll(async () => {
-  captivePortal = createServer((_request, response) =>
-    response.writeHead(200, { "Content-Type": "text/html" }).end("<h1>Hotel Wi-Fi</h1>"),
+afterEach(() => server.close().closeAllConnections())
+
+async function createClientReceiving(mediaType: string, body: string) {
+  server = createServer((_request, response) =>
+    response.writeHead(200, { "Content-Type": mediaType }).end(body),
   )
-  await once(captivePortal.listen(0, "127.0.0.1"), "listening")
-})
-afterAll(() => captivePortal.close().closeAllConnections())
+  await once(server.listen(0, "127.0.0.1"), "listening")
+  return createHttpClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`)
+}
 
 it.each([
   ["a pull", (client: SendRequest) => pullRecords(client, { since: 0 })],
@@ -22,9 +24,13 @@ it.each([
   ["a download", (client: SendRequest) => downloadMedia(client, "key")],
   ["an account deletion", requestAccountDeletion],
 ])("does not take a captive portal's page for the success of %s", async (_route, callRoute) => {
-  const { port } = captivePortal.address() as AddressInfo
+  const client = await createClientReceiving("text/html", "<h1>Hotel Wi-Fi</h1>")
 
-  await expect(callRoute(createHttpClient(`http://127.0.0.1:${port}`))).rejects.toThrow(
-    "unexpected_response",
-  )
+  await expect(callRoute(client)).rejects.toThrow("unexpected_response")
+})
+
+it("rejects a truncated JSON body", async () => {
+  const client = await createClientReceiving("application/json", '{"records":[{"id":')
+
+  await expect(pullRecords(client, { since: 0 })).rejects.toThrow("unexpected_response")
 })

@@ -1,4 +1,9 @@
-import axios, { isAxiosError, type AxiosError, type AxiosRequestConfig } from "axios"
+import axios, {
+  isAxiosError,
+  type AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from "axios"
 
 import { addAdaptiveTimeout } from "./adaptiveTimeout"
 import { ApiError } from "./ApiError"
@@ -26,13 +31,18 @@ export function createHttpClient(apiUrl: string): SendRequest {
     const response = await client.request(config).catch(error => {
       throw isAxiosError(error) ? convertAxiosError(error) : error
     })
-    // A captive portal answers any request with status 200 and its own page.
-    const isApiResponse = responseMediaType
-      ? String(response.headers["content-type"]).startsWith(responseMediaType)
-      : response.status === NO_CONTENT_STATUS
-    if (!isApiResponse) throw new ApiError("unexpected_response", { status: response.status })
+    if (!isApiResponse(response, responseMediaType)) {
+      throw new ApiError("unexpected_response", { status: response.status })
+    }
     return response.data
   })
+}
+
+/** A captive portal answers any request with status 200 and its own page. */
+function isApiResponse({ status, headers, data }: AxiosResponse, mediaType?: string): boolean {
+  if (!mediaType) return status === NO_CONTENT_STATUS
+  // axios returns JSON that it cannot parse, such as a truncated body, as a string.
+  return String(headers["content-type"]).startsWith(mediaType) && typeof data === "object"
 }
 
 function convertAxiosError({

@@ -4,6 +4,10 @@ import type { ApiSchemas } from "./schema"
 
 const MEDIA_TIMEOUT_MS = 60_000
 
+export function checkHealth(sendRequest: SendRequest): Promise<ApiSchemas["HealthResponse"]> {
+  return sendRequest({ method: "GET", url: "/health", responseMediaType: "application/json" })
+}
+
 export function pushRecords(
   sendRequest: SendRequest,
   data: ApiSchemas["PushRequest"],

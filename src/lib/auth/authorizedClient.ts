@@ -4,30 +4,38 @@ import type { HttpRequest, SendRequest } from "@/lib/api/httpClient"
 
 import type { Device } from "./device"
 import type { Session } from "./schema"
+import { invalidateSession, type InvalidSessionStatus } from "./session"
 import { findTokens, updateTokens, type SessionTokens } from "./tokenStorage"
 
 /**
- * Adds the session's access token to each request, and repeats a request once after a 401.
- * Rejects with "session_ended" if the tokens are gone or the server refuses to refresh them.
+ * Adds the session's access token to each request, and repeats a request once after a 401. If the
+ * tokens are gone or the server refuses them, it ends the session and rejects with "session_ended".
  */
-export function createAuthorizedClient(
-  { sendRequest, secureStorage }: Pick<Device, "sendRequest" | "secureStorage">,
-  session: Session,
-): SendRequest {
+export function createAuthorizedClient(device: Device, session: Session): SendRequest {
+  const { sendRequest, secureStorage } = device
   // Requests that were sent with the same tokens share one refresh.
   const refreshesByToken = new Map<string, Promise<SessionTokens>>()
 
-  async function rotateTokens(refreshToken: string): Promise<SessionTokens> {
+  async function rejectAsEnded(status: InvalidSessionStatus): Promise<never> {
+    await invalidateSession(device, session, status)
+    throw new ApiError("session_ended")
+  }
+
+  async function rotateTokens({
+    accessToken,
+    refreshToken,
+  }: SessionTokens): Promise<SessionTokens> {
     try {
-      const response = await refreshTokens(sendRequest, { refreshToken })
+      const response = await refreshTokens(sendRequest, { accessToken, refreshToken })
       const tokens = { ...response, sessionId: session.id }
       await updateTokens(secureStorage, tokens)
       return tokens
     } catch (error) {
       refreshesByToken.delete(refreshToken)
       if (!(error instanceof ApiError)) throw error
-      // A captive portal can answer 401 too, but not with the API's error code.
-      if (error.code === "unauthorized") throw new ApiError("session_ended")
+      // A captive portal can answer 401 too, but not with the API's error codes.
+      if (error.code === "unauthorized") return rejectAsEnded("expired")
+      if (error.code === "account_deleted") return rejectAsEnded("deletionDetected")
       // The status is omitted, or the caller would take it for a refusal of its own request.
       throw new ApiError(error.code)
     }
@@ -35,12 +43,12 @@ export function createAuthorizedClient(
 
   return async request => {
     const tokens = await findTokens(secureStorage, session.id)
-    if (!tokens) throw new ApiError("session_ended")
+    if (!tokens) return rejectAsEnded("expired")
     try {
       return await sendRequest(addAccessToken(request, tokens))
     } catch (error) {
       if (!hasStatus(error, 401)) throw error
-      const refresh = refreshesByToken.get(tokens.refreshToken) ?? rotateTokens(tokens.refreshToken)
+      const refresh = refreshesByToken.get(tokens.refreshToken) ?? rotateTokens(tokens)
       refreshesByToken.set(tokens.refreshToken, refresh)
       return sendRequest(addAccessToken(request, await refresh))
     }

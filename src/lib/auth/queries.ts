@@ -1,24 +1,24 @@
-import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query"
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
 
 import { requestCode, verifyCode, verifyIdToken } from "@/lib/api/authRoutes"
 import type { ApiSchemas } from "@/lib/api/schema"
 import { useLanguage } from "@/lib/i18n/useLanguage"
 import { useDatabase } from "@/lib/journal/context"
-import { useJournalQuery } from "@/lib/journal/queries"
+import { refreshJournalQueries, useJournalQuery } from "@/lib/journal/queries"
 import { getOwnerId } from "@/lib/records/ownership"
 import { useServices, type OAuthProvider } from "@/lib/services"
 
+import { acknowledgeDeletion, deleteAccount } from "./accountDeletion"
 import { findRecordsNeedingConsent } from "./adoption"
 import { createDevice, type Device } from "./device"
 import { countLiveRecords, type RecordCounts } from "./recordCounts"
 import type { Session, VerifiedIdentity } from "./schema"
-import {
-  deleteAccount,
-  signOut,
-  startSession,
-  type SignInRequest,
-  type SignOutOptions,
-} from "./session"
+import { signOut, startSession, type SignInRequest, type SignOutOptions } from "./session"
 import { loadSession } from "./store"
 
 const SESSION_END_ACTIONS = { signOut, deleteAccount }
@@ -52,8 +52,8 @@ export function useVerifyWithProvider(): Mutation<OAuthProvider, VerifiedIdentit
     mutationFn: async provider => {
       const credential = await oauth.requestCredential(provider)
       if (!credential) return null
-      const tokens = await verifyIdToken(sendRequest, { provider, ...credential })
-      return { method: provider, email: null, tokens }
+      const { email, ...tokens } = await verifyIdToken(sendRequest, { provider, ...credential })
+      return { method: provider, email, tokens }
     },
   })
 }
@@ -82,13 +82,22 @@ export function useEndSession(
   )
 }
 
+export function useAcknowledgeDeletion(session: Session): Mutation<SignOutOptions> {
+  return useSessionMutation((device, options) => acknowledgeDeletion(device, session, options))
+}
+
 function useSessionMutation<Input, Result>(
   changeSession: (device: Device, input: Input) => Promise<Result>,
 ): Mutation<Input, Result> {
   const device = useDevice()
+  const queryClient = useQueryClient()
   return useMutation({
     mutationFn: input => changeSession(device, input),
-    onSettled: () => loadSession(device),
+    async onSettled() {
+      await loadSession(device)
+      // The query keys stay the same when a journal is removed after its session has ended.
+      refreshJournalQueries(queryClient)
+    },
   })
 }
 

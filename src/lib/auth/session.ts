@@ -1,12 +1,10 @@
 import { v4 as createUuid } from "uuid"
 
-import { hasErrorCode } from "@/lib/api/ApiError"
-import { requestAccountDeletion, revokeTokens } from "@/lib/api/authRoutes"
+import { revokeTokens } from "@/lib/api/authRoutes"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/transaction"
 
 import { adoptGuestRecords } from "./adoption"
-import { createAuthorizedClient } from "./authorizedClient"
 import type { Device } from "./device"
 import { eraseOwnerData } from "./erasure"
 import type { Session, VerifiedIdentity } from "./schema"
@@ -14,6 +12,7 @@ import { findSession, putSession } from "./storage"
 import { findTokens, putTokens, removeTokens } from "./tokenStorage"
 
 export type SignInRequest = VerifiedIdentity & { hasAdoptionConsent: boolean }
+export type InvalidSessionStatus = "expired" | "deletionDetected"
 export type SignOutOptions = { shouldRemoveJournal: boolean }
 
 /** The device's first sign-in adopts the guest's records without consent. */
@@ -45,25 +44,15 @@ export async function signOut(
   revokeTokens(device.sendRequest, { refreshToken: tokens.refreshToken }).catch(() => {})
 }
 
-export async function deleteAccount(
+/** Ends a session whose tokens are unusable. Does nothing if `session` has already ended. */
+export async function invalidateSession(
   device: Device,
   session: Session,
-  options: SignOutOptions,
+  status: InvalidSessionStatus,
 ): Promise<void> {
-  try {
-    await requestAccountDeletion(createAuthorizedClient(device, session))
-  } catch (error) {
-    if (hasErrorCode(error, "session_ended")) await expireSession(device, session)
-    throw error
-  }
-  await endSession(device, { ...session, status: "accountDeleted" }, options)
-}
-
-/** Does nothing if `session` has already ended. */
-export async function expireSession(device: Device, session: Session): Promise<void> {
   await device.database
     .updateTable("session")
-    .set({ status: "expired", email: null })
+    .set({ status, email: null })
     .where("id", "=", session.id)
     .where("status", "=", "active")
     .execute()
@@ -84,7 +73,7 @@ export async function removeOrphanedTokens({
   await removeTokens(secureStorage).catch(() => {})
 }
 
-async function endSession(
+export async function endSession(
   device: Device,
   endedSession: Session,
   { shouldRemoveJournal }: SignOutOptions,

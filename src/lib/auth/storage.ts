@@ -9,6 +9,15 @@ export async function findSession(database: Database): Promise<Session | null> {
   return (await database.selectFrom("session").selectAll().executeTakeFirst()) ?? null
 }
 
+/** Returns null if a later sign-in has replaced the session. */
+export async function findSessionStatus(
+  database: Database,
+  sessionId: string,
+): Promise<Session["status"] | null> {
+  const session = await findSession(database)
+  return session?.id === sessionId ? session.status : null
+}
+
 export async function putSession(database: Database, session: Session): Promise<void> {
   await runInTransaction(database, async transaction => {
     await transaction.deleteFrom("session").execute()
@@ -22,9 +31,8 @@ export function runInSessionTransaction<Result>(
   callback: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return runInTransaction(database, async transaction => {
-    const storedSession = await findSession(transaction)
-    const isActive = storedSession?.id === session.id && storedSession.status === "active"
-    if (!isActive) throw new ApiError("session_ended")
+    const status = await findSessionStatus(transaction, session.id)
+    if (status !== "active") throw new ApiError("session_ended")
     return callback(transaction)
   })
 }

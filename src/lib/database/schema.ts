@@ -78,7 +78,8 @@ export type SessionTable = {
   userId: string
   method: "email" | "apple" | "google"
   email: string | null
-  status: "active" | "signedOut" | "expired" | "accountDeleted"
+  /** "deletionDetected" lasts until the user chooses to keep or remove the account's journal. */
+  status: "active" | "signedOut" | "expired" | "deletionDetected" | "accountDeleted"
 }
 
 export type SyncCheckpointsTable = {

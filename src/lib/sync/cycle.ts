@@ -2,7 +2,6 @@ import { hasErrorCode } from "@/lib/api/ApiError"
 import { createAuthorizedClient } from "@/lib/auth/authorizedClient"
 import type { Device } from "@/lib/auth/device"
 import type { Session } from "@/lib/auth/schema"
-import { expireSession } from "@/lib/auth/session"
 import { runInSessionTransaction } from "@/lib/auth/storage"
 
 import { INITIAL_CHECKPOINT, updateCheckpoint } from "./checkpointStorage"
@@ -24,7 +23,6 @@ export async function runSyncCycle(
   try {
     await runSyncSteps(context)
   } catch (error) {
-    if (hasErrorCode(error, "session_ended")) await expireSession(device, session)
     if (!hasErrorCode(error, "epoch_mismatch")) throw error
     await resetSyncState(context)
     await runSyncSteps(context)

@@ -1,4 +1,5 @@
 import { ApiError, hasErrorCode } from "@/lib/api/ApiError"
+import { checkHealth } from "@/lib/api/syncRoutes"
 import type { Device } from "@/lib/auth/device"
 import type { Session } from "@/lib/auth/schema"
 import { runMaintenance } from "@/lib/maintenance/runMaintenance"
@@ -13,6 +14,8 @@ import type { SyncActivity, SyncProgress } from "./schema"
 const DATA_CHANGE_INTERVAL_MS = 1_000
 // Maintenance lists every photo file, which is too costly for each cycle.
 const MAINTENANCE_INTERVAL_MS = HOUR_MS
+// Ends the spinner of a manual sync. On a slow connection the cycle can take minutes.
+const MAX_REQUEST_WAIT_MS = 15_000
 
 type SyncEngineOptions = {
   device: Device
@@ -23,7 +26,7 @@ type SyncEngineOptions = {
 }
 
 type SyncEngine = {
-  /** Resolves when a new cycle has exchanged its records or failed. Photos continue afterwards. */
+  /** Resolves when a new cycle has exchanged its records or failed, or after 15 seconds. */
   requestSync(): Promise<void>
   setPaused(isPaused: boolean): void
   stop(): void
@@ -34,9 +37,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { device, session, connectivity, onActivityChange, onDataChange } = options
   const scheduler = createSyncScheduler(runReportedCycle)
   const queuedResolvers: (() => void)[] = []
+  let failure: SyncActivity["failure"] = null
   let hasDataChanged = false
   let maintainedAt = 0
   let isStopped = false
+
+  function reportActivity(changes: Partial<SyncActivity>): void {
+    if (!isStopped) onActivityChange(changes)
+  }
 
   function flushDataChange(): void {
     if (hasDataChanged && !isStopped) onDataChange()
@@ -47,13 +55,13 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const resolvers = queuedResolvers.splice(0)
     const resolveRequests = (): void => resolvers.splice(0).forEach(resolve => resolve())
     const interval = setInterval(flushDataChange, DATA_CHANGE_INTERVAL_MS)
-    const failure = await attemptCycle(progress => {
-      if (!isStopped) onActivityChange({ progress })
+    failure = await attemptCycle(progress => {
+      reportActivity({ progress })
       if (progress.phase === "photoUpload" || progress.phase === "photoDownload") resolveRequests()
     })
     clearInterval(interval)
     flushDataChange()
-    if (!isStopped) onActivityChange({ progress: null, failure })
+    reportActivity({ progress: null, failure })
     resolveRequests()
     return failure === null
   }
@@ -61,8 +69,15 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   async function attemptCycle(
     onProgress: (progress: SyncProgress) => void,
   ): Promise<SyncActivity["failure"]> {
+    let isServerHealthy = false
     try {
       if (!(await connectivity.isOnline())) return "offline"
+      // Retrying a transfer during an outage would raise its timeout, and delay the recovery.
+      if (failure !== null) {
+        await checkHealth(device.sendRequest)
+        isServerHealthy = true
+        if (failure === "offline" || failure === "unreachable") reportActivity({ failure: null })
+      }
       await runSyncCycle(device, session, {
         onProgress,
         onDataChange: () => (hasDataChanged = true),
@@ -72,7 +87,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       return null
     } catch (error) {
       if (hasErrorCode(error, "session_ended")) hasDataChanged = true
-      return error instanceof ApiError ? "unreachable" : "storageError"
+      if (!(error instanceof ApiError)) return "storageError"
+      return isServerHealthy ? "interrupted" : "unreachable"
     }
   }
 
@@ -83,12 +99,19 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     await runMaintenance(device)
   }
 
+  function requestSync(): Promise<void> {
+    return new Promise(resolve => {
+      const timeout = setTimeout(resolve, MAX_REQUEST_WAIT_MS)
+      queuedResolvers.push(() => {
+        clearTimeout(timeout)
+        resolve()
+      })
+      scheduler.requestCycle()
+    })
+  }
+
   return {
-    requestSync: () =>
-      new Promise(resolve => {
-        queuedResolvers.push(resolve)
-        scheduler.requestCycle()
-      }),
+    requestSync,
     setPaused: scheduler.setPaused,
     stop() {
       isStopped = true

@@ -4,7 +4,12 @@ import { getSyncOverview } from "./overview"
 
 const NO_COUNTS = { recordCount: 0, photoCount: 0 }
 const ONE_PHOTO = { recordCount: 0, photoCount: 1 }
-const SUMMARY = { pending: NO_COUNTS, failed: NO_COUNTS, completedAt: NOW }
+const SUMMARY = {
+  pending: NO_COUNTS,
+  failed: NO_COUNTS,
+  isDownloadComplete: true,
+  completedAt: NOW,
+}
 const POLL = { phase: "pull", completedCount: 0, totalCount: null } as const
 
 it.each([

@@ -13,7 +13,7 @@ import {
 import { runPhotoTransfers } from "./photoTransfers"
 import type { SyncContext } from "./schema"
 
-/** Attempts every transfer before it rejects with the first error. */
+/** A failed photo does not stop the others: its error is thrown after them. */
 export async function syncPhotos(context: SyncContext, missingMediaKeys: string[]): Promise<void> {
   const ownerId = context.session.userId
   const photos = await runInSessionTransaction(context, async transaction => {
@@ -33,8 +33,10 @@ export async function syncPhotos(context: SyncContext, missingMediaKeys: string[
   }
 
   const errors = [
-    ...(await runPhotoTransfers(context, "photoUpload", uploadIds, uploadPhoto)),
-    ...(await runPhotoTransfers(context, "photoDownload", downloadIds, downloadPhoto)),
+    ...(await runPhotoTransfers(context, "photoUpload", uploadIds, id => uploadPhoto(context, id))),
+    ...(await runPhotoTransfers(context, "photoDownload", downloadIds, id =>
+      downloadPhoto(context, id),
+    )),
   ]
   if (errors.length > 0) throw errors[0]
 }

@@ -1,42 +1,53 @@
-import { hasErrorCode } from "@/lib/api/ApiError"
+import { hasErrorCode, isConnectionError } from "@/lib/api/ApiError"
+import { checkHealth } from "@/lib/api/syncRoutes"
 
+import { awaitAllSettled } from "./awaitAllSettled"
 import type { SyncContext } from "./schema"
 
-const CONCURRENT_TRANSFER_COUNT = 3
-// This many consecutive failures to reach the API indicate a lost connection, not a bad photo.
-const MAX_CONSECUTIVE_NETWORK_ERROR_COUNT = 9
+const MAX_WORKER_COUNT = 3
+// This many failures in a row indicate a cause that affects every photo, such as a full disk.
+const MAX_CONSECUTIVE_ERROR_COUNT = 9
 
-/** Runs `transferPhoto` for each of `photoIds`, a few at a time, and returns the errors. */
+/**
+ * Runs `transferPhoto` for each of `photoIds`, a few at a time, and returns the errors. Rejects if
+ * the server is unreachable or the session has ended.
+ */
 export async function runPhotoTransfers(
-  context: SyncContext,
+  context: Pick<SyncContext, "sendRequest" | "onProgress" | "shouldDeferPhotos">,
   phase: "photoUpload" | "photoDownload",
   photoIds: string[],
-  transferPhoto: (context: SyncContext, photoId: string) => Promise<void>,
+  transferPhoto: (photoId: string) => Promise<void>,
 ): Promise<unknown[]> {
   const queue = [...photoIds]
   const errors: unknown[] = []
+  let workerCount = MAX_WORKER_COUNT
   let completedCount = 0
-  let networkErrorCount = 0
+  let consecutiveErrorCount = 0
 
   async function runWorker(): Promise<void> {
-    while (networkErrorCount < MAX_CONSECUTIVE_NETWORK_ERROR_COUNT) {
+    while (consecutiveErrorCount < MAX_CONSECUTIVE_ERROR_COUNT) {
       const photoId = queue.shift()
-      if (photoId === undefined || context.shouldDeferPhotos?.()) return
+      if (photoId === undefined || context.shouldDeferPhotos?.()) break
       context.onProgress?.({ phase, completedCount, totalCount: photoIds.length })
       try {
-        await transferPhoto(context, photoId)
+        await transferPhoto(photoId)
         completedCount += 1
-        networkErrorCount = 0
+        consecutiveErrorCount = 0
       } catch (error) {
-        errors.push(error)
-        if (hasErrorCode(error, "session_ended")) return
-        if (hasErrorCode(error, "network_error") || hasErrorCode(error, "unexpected_response")) {
-          networkErrorCount += 1
+        if (hasErrorCode(error, "session_ended")) throw error
+        // Transfers that share a slow connection all time out, so the other workers take over.
+        if (isConnectionError(error) && workerCount > 1) {
+          queue.push(photoId)
+          break
         }
+        if (isConnectionError(error)) await checkHealth(context.sendRequest)
+        errors.push(error)
+        consecutiveErrorCount += 1
       }
     }
+    workerCount -= 1
   }
 
-  await Promise.all(Array.from({ length: CONCURRENT_TRANSFER_COUNT }, runWorker))
+  await awaitAllSettled(Array.from({ length: MAX_WORKER_COUNT }, runWorker))
   return errors
 }

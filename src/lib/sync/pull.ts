@@ -18,14 +18,19 @@ type Page = ApiSchemas["PullResponse"]
 export async function pullChangedRecords(context: SyncContext): Promise<string[]> {
   const checkpoint = await getCheckpoint(context.database, context.session.userId)
   let completedCount = 0
-  context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
-  let page = await fetchPage(context, checkpoint)
 
+  function reportProgress(storedCount: number): void {
+    completedCount += storedCount
+    context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
+  }
+
+  reportProgress(0)
+  let page = await fetchPage(context, checkpoint)
   while (page.hasMore) {
     const nextPage = fetchPage(context, page)
-    await awaitAllSettled([storePage(context, page), nextPage])
-    completedCount += page.records.length
-    context.onProgress?.({ phase: "pull", completedCount, totalCount: null })
+    const recordCount = page.records.length
+    const write = storePage(context, page).then(() => reportProgress(recordCount))
+    await awaitAllSettled([write, nextPage])
     page = await nextPage
   }
   await storePage(context, page)

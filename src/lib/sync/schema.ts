@@ -15,8 +15,8 @@ export type SyncProgress = {
 export type SyncActivity = {
   /** Null between cycles. */
   progress: SyncProgress | null
-  /** Why the latest cycle failed. */
-  failure: "offline" | "unreachable" | "storageError" | null
+  /** Why the latest cycle failed. It was "interrupted" if the server had passed a health check. */
+  failure: "offline" | "unreachable" | "interrupted" | "storageError" | null
 }
 
 export type SyncObserver = {

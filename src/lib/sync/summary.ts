@@ -10,6 +10,8 @@ type UnsyncedCounts = { recordCount: number; photoCount: number }
 export type SyncSummary = {
   pending: UnsyncedCounts
   failed: UnsyncedCounts
+  /** False before the first complete cycle, and while this device lacks the file of a photo. */
+  isDownloadComplete: boolean
   /** The end of the latest complete cycle. */
   completedAt: Date | null
 }
@@ -33,6 +35,7 @@ export async function loadSyncSummary(
   return {
     pending: await countInState("pending"),
     failed: await countInState("failed"),
+    isDownloadComplete: completedAt !== null && photos.every(photo => photo.syncState !== "absent"),
     completedAt: completedAt === null ? null : new Date(completedAt),
   }
 }

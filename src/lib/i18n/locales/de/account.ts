@@ -4,7 +4,6 @@ export const account: Translations["account"] = {
   title: "Konto",
   signedInAs: "Angemeldet als",
   methods: {
-    email: "Mit deiner E-Mail-Adresse",
     apple: "Mit deinem Apple Account",
     google: "Mit deinem Google-Konto",
   },
@@ -28,6 +27,7 @@ export const account: Translations["account"] = {
     emailLabel: "E-Mail-Adresse",
     emailPlaceholder: "name@example.com",
     sendCode: "Code per E-Mail senden",
+    hasCode: "Ich habe schon einen Code",
     done: "Du bist angemeldet",
   },
   code: {
@@ -43,6 +43,8 @@ export const account: Translations["account"] = {
   errors: {
     invalidEmail: "Das sieht nicht nach einer E-Mail-Adresse aus.",
     wrongCode: "Dieser Code stimmt nicht. Sieh in der neuesten E-Mail nach.",
+    usedCode:
+      "Der Code war richtig, ist aber schon verbraucht, vielleicht durch einen Verbindungsabbruch. Lass dir einen neuen senden.",
     expiredCode: "Dieser Code ist abgelaufen. Lass dir einen neuen senden.",
     tooManyAttempts: "Das waren zu viele Versuche für einen Code. Lass dir einen neuen senden.",
     mailUnavailable:
@@ -50,6 +52,8 @@ export const account: Translations["account"] = {
     providerFailed:
       "Die Anmeldung hat nicht geklappt. Versuch es noch einmal oder nutze deine E-Mail-Adresse.",
     offline: "Gerade gibt es keine Verbindung. Prüfe deinen Empfang und versuch es noch einmal.",
+    intercepted:
+      "Wir kommen gerade nicht durch. Melde dich in einem öffentlichen WLAN erst im Browser an und versuch es dann noch einmal.",
     unknown: "Das hat nicht geklappt. Bitte versuch es gleich noch einmal.",
   },
   rateLimited: {
@@ -78,11 +82,24 @@ export const account: Translations["account"] = {
     confirm: "Mein Konto löschen",
     removal:
       "Dein ganzes Tagebuch geht für immer verloren. Exportiere es vorher, wenn du eine Kopie behalten möchtest.",
+    unconfirmed:
+      "Die Verbindung ist abgebrochen. Ob dein Konto gelöscht wurde, wissen wir noch nicht. Von diesem Handy wurde nichts entfernt. Bitte versuch es noch einmal.",
+    expired: "Es wurde nichts gelöscht. Melde dich wieder an, um dein Konto zu löschen.",
   },
   removal: {
     label: "Mein Tagebuch von diesem Handy entfernen",
     unsynced: "Noch nicht gesichert: {{records}}",
     declined: "Dein Tagebuch bleibt auf diesem Handy lesbar.",
+    incomplete:
+      "Manche Legungen oder Fotos sind vielleicht noch nicht auf diesem Handy und gingen verloren. Warte den Abgleich ab, um alles zu behalten.",
+  },
+  remainingJournal: {
+    body: "Dein Tagebuch ist noch auf diesem Handy. Du kannst es behalten oder entfernen.",
+    choose: "Entscheiden",
+    keep: "Tagebuch behalten",
+    remove: "Tagebuch entfernen",
+    confirmTitle: "Dein Tagebuch von diesem Handy entfernen?",
+    confirm: "Endgültig entfernen",
   },
   ended: {
     signedOut: {

@@ -30,9 +30,13 @@ export const sync: Translations["sync"] = {
       title: "Keine Verbindung",
       body: "Dein Konto ist gerade nicht erreichbar. Dein Tagebuch ist auf diesem Handy sicher, und wir versuchen es weiter.",
     },
+    interrupted: {
+      title: "Dauert etwas länger",
+      body: "Der Abgleich wird immer wieder unterbrochen. Dein Tagebuch ist auf diesem Handy sicher, und wir versuchen es weiter.",
+    },
     storageError: {
       title: "Abgleich pausiert",
-      body: "Etwas ließ sich auf diesem Handy nicht speichern. Prüfe den freien Speicher, wir versuchen es weiter.",
+      body: "Etwas ließ sich auf diesem Handy nicht speichern. Prüfe den freien Speicher. Wir versuchen es weiter.",
     },
     refused: {
       title: "Bitte prüfen",

@@ -2,7 +2,6 @@ export const account = {
   title: "Account",
   signedInAs: "Signed in as",
   methods: {
-    email: "With your email address",
     apple: "With your Apple Account",
     google: "With your Google Account",
   },
@@ -26,6 +25,7 @@ export const account = {
     emailLabel: "Email address",
     emailPlaceholder: "name@example.com",
     sendCode: "Email me a code",
+    hasCode: "I already have a code",
     done: "You’re signed in",
   },
   code: {
@@ -41,11 +41,15 @@ export const account = {
   errors: {
     invalidEmail: "That doesn’t look like an email address.",
     wrongCode: "That code isn’t right. Check the latest email and try again.",
+    usedCode:
+      "That was the right code, but it’s been used, perhaps just as the connection dropped. Send yourself a new one.",
     expiredCode: "That code has expired. Send yourself a new one.",
     tooManyAttempts: "That was too many tries for one code. Send yourself a new one.",
     mailUnavailable: "We couldn’t send the email. Check the address, or try again in a moment.",
     providerFailed: "That sign-in didn’t go through. Try again, or use your email address.",
     offline: "We can’t connect right now. Check your connection and try again.",
+    intercepted:
+      "We can’t get through right now. On public Wi-Fi, open your browser to join the network, then try again.",
     unknown: "That didn’t work. Please try again in a moment.",
   },
   rateLimited: {
@@ -74,11 +78,24 @@ export const account = {
     confirm: "Delete my account",
     removal:
       "Your whole journal will be gone for good. Export it first if you’d like to keep a copy.",
+    unconfirmed:
+      "The connection failed, so we can’t tell yet whether your account was deleted. Nothing has been removed from this phone. Please try again.",
+    expired: "Nothing was deleted. Sign in again to delete your account.",
   },
   removal: {
     label: "Remove my journal from this phone",
     unsynced: "Not backed up yet: {{records}}",
     declined: "Your journal stays readable on this phone.",
+    incomplete:
+      "Some readings or photos may not have reached this phone yet, and would be lost. To keep everything, let syncing finish first.",
+  },
+  remainingJournal: {
+    body: "Your journal is still on this phone. You can keep it or remove it.",
+    choose: "Choose",
+    keep: "Keep my journal",
+    remove: "Remove my journal",
+    confirmTitle: "Remove your journal from this phone?",
+    confirm: "Remove for good",
   },
   ended: {
     signedOut: {

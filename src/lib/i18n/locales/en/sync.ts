@@ -28,6 +28,10 @@ export const sync = {
       title: "Can’t connect",
       body: "We can’t reach your account right now. Your journal is safe on this phone, and we’ll keep trying.",
     },
+    interrupted: {
+      title: "Taking a while",
+      body: "Syncing keeps being interrupted. Your journal is safe on this phone, and we’ll keep trying.",
+    },
     storageError: {
       title: "Sync paused",
       body: "Something couldn’t be saved on this phone. Check that it has free space, and we’ll keep trying.",

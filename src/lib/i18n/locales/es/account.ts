@@ -4,7 +4,6 @@ export const account: Translations["account"] = {
   title: "Cuenta",
   signedInAs: "Sesión iniciada como",
   methods: {
-    email: "Con tu correo",
     apple: "Con tu cuenta de Apple",
     google: "Con tu cuenta de Google",
   },
@@ -28,6 +27,7 @@ export const account: Translations["account"] = {
     emailLabel: "Correo electrónico",
     emailPlaceholder: "nombre@example.com",
     sendCode: "Enviarme un código",
+    hasCode: "Ya tengo un código",
     done: "Has iniciado sesión",
   },
   code: {
@@ -43,12 +43,16 @@ export const account: Translations["account"] = {
   errors: {
     invalidEmail: "Eso no parece una dirección de correo.",
     wrongCode: "Ese código no es correcto. Revisa el último correo.",
+    usedCode:
+      "El código era correcto, pero ya se ha usado, quizá justo al cortarse la conexión. Pide uno nuevo.",
     expiredCode: "Ese código ha caducado. Pide uno nuevo.",
     tooManyAttempts: "Demasiados intentos para un código. Pide uno nuevo.",
     mailUnavailable:
       "No hemos podido enviar el correo. Revisa la dirección o inténtalo en un momento.",
     providerFailed: "No se ha podido iniciar sesión. Inténtalo de nuevo o usa tu correo.",
     offline: "No podemos conectar ahora. Revisa tu conexión e inténtalo de nuevo.",
+    intercepted:
+      "Ahora no logramos conectar. Si usas una wifi pública, accede a ella desde el navegador e inténtalo de nuevo.",
     unknown: "No ha funcionado. Inténtalo de nuevo en un momento.",
   },
   rateLimited: {
@@ -77,11 +81,24 @@ export const account: Translations["account"] = {
     confirm: "Eliminar mi cuenta",
     removal:
       "Todo tu diario se perderá para siempre. Expórtalo antes si quieres conservar una copia.",
+    unconfirmed:
+      "La conexión ha fallado y aún no sabemos si tu cuenta se ha eliminado. No se ha quitado nada de este teléfono. Inténtalo de nuevo.",
+    expired: "No se ha eliminado nada. Vuelve a iniciar sesión para eliminar tu cuenta.",
   },
   removal: {
     label: "Quitar mi diario de este teléfono",
     unsynced: "Aún sin guardar en tu cuenta: {{records}}",
     declined: "Tu diario se podrá seguir leyendo en este teléfono.",
+    incomplete:
+      "Puede que algunas lecturas o fotos aún no estén en este teléfono, y se perderían. Para conservarlo todo, espera a que termine la sincronización.",
+  },
+  remainingJournal: {
+    body: "Tu diario sigue en este teléfono. Puedes conservarlo o quitarlo.",
+    choose: "Elegir",
+    keep: "Conservar mi diario",
+    remove: "Quitar mi diario",
+    confirmTitle: "¿Quitar tu diario de este teléfono?",
+    confirm: "Quitar para siempre",
   },
   ended: {
     signedOut: {

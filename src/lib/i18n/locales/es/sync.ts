@@ -30,6 +30,10 @@ export const sync: Translations["sync"] = {
       title: "No se puede conectar",
       body: "Ahora no podemos acceder a tu cuenta. Tu diario está a salvo en este teléfono y seguiremos intentándolo.",
     },
+    interrupted: {
+      title: "Está tardando un poco",
+      body: "La sincronización se interrumpe a ratos. Tu diario está a salvo en este teléfono y seguiremos intentándolo.",
+    },
     storageError: {
       title: "Sincronización en pausa",
       body: "Algo no se ha podido guardar en este teléfono. Comprueba que haya espacio libre; seguiremos intentándolo.",

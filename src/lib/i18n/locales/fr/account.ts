@@ -4,7 +4,6 @@ export const account: Translations["account"] = {
   title: "Compte",
   signedInAs: "Compte connecté",
   methods: {
-    email: "Avec ton adresse e-mail",
     apple: "Avec ton compte Apple",
     google: "Avec ton compte Google",
   },
@@ -28,6 +27,7 @@ export const account: Translations["account"] = {
     emailLabel: "Adresse e-mail",
     emailPlaceholder: "nom@example.com",
     sendCode: "Recevoir un code",
+    hasCode: "J’ai déjà un code",
     done: "Connexion réussie",
   },
   code: {
@@ -43,11 +43,15 @@ export const account: Translations["account"] = {
   errors: {
     invalidEmail: "Cela ne ressemble pas à une adresse e-mail.",
     wrongCode: "Ce code n’est pas le bon. Vérifie le dernier e-mail.",
+    usedCode:
+      "C’était le bon code, mais il a déjà servi, peut-être au moment d’une coupure. Demandes-en un nouveau.",
     expiredCode: "Ce code a expiré. Demandes-en un nouveau.",
     tooManyAttempts: "Trop d’essais pour ce code. Demandes-en un nouveau.",
     mailUnavailable: "L’e-mail n’a pas pu partir. Vérifie l’adresse ou réessaie dans un instant.",
     providerFailed: "La connexion n’a pas abouti. Réessaie ou utilise ton adresse e-mail.",
     offline: "Connexion impossible pour le moment. Vérifie ton réseau et réessaie.",
+    intercepted:
+      "La connexion ne passe pas. Sur un Wi-Fi public, ouvre ton navigateur pour rejoindre le réseau, puis réessaie.",
     unknown: "Cela n’a pas fonctionné. Réessaie dans un instant.",
   },
   rateLimited: {
@@ -76,11 +80,24 @@ export const account: Translations["account"] = {
     confirm: "Supprimer mon compte",
     removal:
       "Tout ton journal sera perdu pour de bon. Exporte-le d’abord si tu veux en garder une copie.",
+    unconfirmed:
+      "La connexion a échoué, et nous ne savons pas encore si ton compte a été supprimé. Rien n’a été retiré de ce téléphone. Réessaie.",
+    expired: "Rien n’a été supprimé. Reconnecte-toi pour supprimer ton compte.",
   },
   removal: {
     label: "Retirer mon journal de ce téléphone",
     unsynced: "En attente de sauvegarde : {{records}}",
     declined: "Ton journal reste lisible sur ce téléphone.",
+    incomplete:
+      "Des tirages ou des photos ne sont peut-être pas encore sur ce téléphone et seraient perdus. Pour tout garder, attends la fin de la synchronisation.",
+  },
+  remainingJournal: {
+    body: "Ton journal est encore sur ce téléphone. Tu peux le garder ou le retirer.",
+    choose: "Choisir",
+    keep: "Garder mon journal",
+    remove: "Retirer mon journal",
+    confirmTitle: "Retirer ton journal de ce téléphone ?",
+    confirm: "Retirer pour de bon",
   },
   ended: {
     signedOut: {

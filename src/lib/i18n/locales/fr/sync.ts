@@ -30,6 +30,10 @@ export const sync: Translations["sync"] = {
       title: "Connexion impossible",
       body: "Ton compte est injoignable pour le moment. Ton journal est à l’abri sur ce téléphone, et nous réessayons.",
     },
+    interrupted: {
+      title: "Cela prend du temps",
+      body: "La synchronisation est souvent interrompue. Ton journal est à l’abri sur ce téléphone, et nous réessayons.",
+    },
     storageError: {
       title: "Synchronisation en pause",
       body: "Un enregistrement a échoué sur ce téléphone. Vérifie l’espace libre ; nous réessayons.",
@@ -60,9 +64,9 @@ export const sync: Translations["sync"] = {
   },
   conflict: {
     title: "Copie en conflit",
-    copyBody: "Il a été modifié sur deux appareils, alors les deux versions ont été gardées.",
+    copyBody: "Après une modification sur deux appareils, les deux versions ont été gardées.",
     orphanBody: "L’autre version a été supprimée. Celle-ci a été gardée pour ne rien perdre.",
-    sourceBody: "Il a été modifié sur deux appareils. L’autre version a été gardée en copie.",
+    sourceBody: "Après une modification sur deux appareils, l’autre version a été gardée en copie.",
     openOther: "Voir l’autre version",
     keep: "Garder la copie",
     delete: "Supprimer la copie",
