@@ -1,7 +1,8 @@
 import type { MinorSuit } from "@/lib/cards/cardKeys"
 
-import { buildRaysPath, buildSparklePath, repeatPath } from "./paths"
-import type { Bounds, Shape } from "./shape"
+import { ART_HALF_HEIGHT, ART_HALF_WIDTH } from "./geometry"
+import { buildRaysPath, buildSparklePath, repeatPath, type Point } from "./paths"
+import type { Shape } from "./shape"
 
 const RAY_COUNT = 64
 const PATTERN_ROW_HEIGHT = 8
@@ -24,28 +25,34 @@ const SPARKLES_PATH = [
   buildSparklePath(1.8, [20, 47]),
 ].join("")
 
-/** Faint rays from the motif to the edge of `bounds`, with a few stars between them. */
-export function buildSunburstShapes({ halfWidth, halfHeight }: Bounds): Shape[] {
-  const raysPath = buildRaysPath(RAY_COUNT, 41.5, index => {
-    const angle = (index / RAY_COUNT) * 2 * Math.PI
-    return Math.min(halfWidth / Math.abs(Math.sin(angle)), halfHeight / Math.abs(Math.cos(angle)))
-  })
+/** Faint rays from a circle of `radius` around `center` to the edge of the art. */
+export function buildRayShape(radius: number, center: Point = [0, 0]): Shape {
+  const [x, y] = center
 
-  return [
-    { path: raysPath, strokeWidth: 0.4, strokeOpacity: 0.26 },
-    { path: SPARKLES_PATH, fillOpacity: 0.9 },
-  ]
+  function getDistanceToEdge(index: number): number {
+    const angle = (index / RAY_COUNT) * 2 * Math.PI
+    const [directionX, directionY] = [Math.sin(angle), -Math.cos(angle)]
+    return Math.min(
+      (ART_HALF_WIDTH - Math.sign(directionX) * x) / Math.abs(directionX),
+      (ART_HALF_HEIGHT - Math.sign(directionY) * y) / Math.abs(directionY),
+    )
+  }
+
+  const path = buildRaysPath(RAY_COUNT, radius, getDistanceToEdge, center)
+  return { path, strokeWidth: 0.4, strokeOpacity: 0.26 }
 }
 
-export function buildSuitPatternShapes(
-  suit: MinorSuit,
-  { halfWidth, halfHeight }: Bounds,
-): Shape[] {
-  const rowPath = PATTERN_TILES[suit].repeat((2 * halfWidth) / PATTERN_TILE_WIDTH)
-  const rowCount = Math.floor((2 * halfHeight) / PATTERN_ROW_HEIGHT)
+export const SUNBURST_SHAPES: Shape[] = [
+  buildRayShape(41.5),
+  { path: SPARKLES_PATH, fillOpacity: 0.9 },
+]
+
+export function buildSuitPatternShapes(suit: MinorSuit): Shape[] {
+  const rowPath = PATTERN_TILES[suit].repeat((2 * ART_HALF_WIDTH) / PATTERN_TILE_WIDTH)
+  const rowCount = Math.floor((2 * ART_HALF_HEIGHT) / PATTERN_ROW_HEIGHT)
   const path = repeatPath(
     rowCount,
-    index => `M${-halfWidth} ${halfHeight - 2 - index * PATTERN_ROW_HEIGHT}${rowPath}`,
+    index => `M${-ART_HALF_WIDTH} ${ART_HALF_HEIGHT - 2 - index * PATTERN_ROW_HEIGHT}${rowPath}`,
   )
 
   return [{ path, strokeWidth: 0.4, strokeOpacity: 0.15 }]

@@ -26,13 +26,13 @@ it("writes only path commands and numbers for every emblem", () => {
 })
 
 it("turns the motif of a reversed card and leaves its frame upright", () => {
-  const [ring, , frame] = buildCardArt({ ...TOWER, reversed: true }, "reduced").paths
+  const [motif, , , frame] = buildCardArt({ ...TOWER, reversed: true }, "reduced").paths
 
-  expect(ring?.transform).toBe("translate(50 82) scale(-1)")
+  expect(motif?.transform).toBe("translate(50 82) scale(-1)")
   expect(frame?.transform).toBe("translate(0 0) scale(1)")
 })
 
 it("adds a marker of two paths to a reversed card", () => {
-  expect(buildCardArt(TOWER, "reduced").paths).toHaveLength(4)
-  expect(buildCardArt({ ...TOWER, reversed: true }, "reduced").paths).toHaveLength(6)
+  expect(buildCardArt(TOWER, "reduced").paths).toHaveLength(5)
+  expect(buildCardArt({ ...TOWER, reversed: true }, "reduced").paths).toHaveLength(7)
 })

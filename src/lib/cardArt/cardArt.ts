@@ -1,6 +1,6 @@
 import type { Hue } from "@/lib/theme/tokens"
 
-import { buildSuitPatternShapes, buildSunburstShapes } from "./backgroundShapes"
+import { buildSuitPatternShapes, SUNBURST_SHAPES } from "./backgroundShapes"
 import { getCardDesign, type FaceCard, type Motif } from "./cardDesign"
 import { getFaceNumeral } from "./cardLabels"
 import { buildCourtShapes, buildRingedEmblemShapes } from "./emblemShapes"
@@ -14,7 +14,8 @@ import { CARD_WIDTH, type FaceDetail } from "./geometry"
 import type { Point } from "./paths"
 import { buildPipShapes } from "./pipShapes"
 import { buildRosetteShapes } from "./rosetteShapes"
-import type { Bounds, Shape } from "./shape"
+import { buildSceneShapes } from "./sceneShapes"
+import type { Shape } from "./shape"
 
 /** The attributes of one SVG path. The app and the PDF draw the same list. */
 export type ArtPath = {
@@ -26,8 +27,6 @@ export type ArtPath = {
   strokeWidth: number
 }
 
-const BACKGROUND_BOUNDS: Bounds = { halfWidth: 42, halfHeight: 54 }
-
 // A small face needs heavier lines and a larger marker to stay legible.
 const DETAIL_STYLES = {
   reduced: { frame: UNLABELLED_FRAME, centerY: 82, lineWeight: 1.7, markerScale: 1.7 },
@@ -37,8 +36,10 @@ const DETAIL_STYLES = {
 
 function buildMotifShapes(motif: Motif): Shape[] {
   switch (motif.kind) {
+    case "scene":
+      return buildSceneShapes(motif.scene)
     case "emblem":
-      return buildRingedEmblemShapes(motif.emblem, motif.ring)
+      return buildRingedEmblemShapes(motif.emblem)
     case "court":
       return buildCourtShapes(motif.emblem, motif.suit)
     case "pips":
@@ -50,12 +51,9 @@ function buildMotifShapes(motif: Motif): Shape[] {
 
 function buildArtShapes(motif: Motif, detail: FaceDetail): Shape[] {
   const motifShapes = buildMotifShapes(motif)
-  if (detail === "reduced") return motifShapes
+  if (detail === "reduced" || motif.kind === "scene") return motifShapes
 
-  const backgroundShapes =
-    "suit" in motif
-      ? buildSuitPatternShapes(motif.suit, BACKGROUND_BOUNDS)
-      : buildSunburstShapes(BACKGROUND_BOUNDS)
+  const backgroundShapes = "suit" in motif ? buildSuitPatternShapes(motif.suit) : SUNBURST_SHAPES
   return [...backgroundShapes, ...motifShapes]
 }
 

@@ -8,10 +8,11 @@ import { findCatalogCard, type MinorCard } from "@/lib/cards/catalog"
 import { normalizeName } from "@/lib/text/normalize"
 import { HUES, type Hue } from "@/lib/theme/tokens"
 
-import { SUIT_EMBLEMS } from "./drawnEmblems"
 import type { Emblem } from "./emblemPath"
 import { LENORMAND_EMBLEMS } from "./lenormandEmblems"
-import { MAJOR_EMBLEMS } from "./majorEmblems"
+import { ACE_SCENES } from "./scenes/aceScenes"
+import { MAJOR_SCENES } from "./scenes/majorScenes"
+import type { Scene } from "./sceneShapes"
 import { findWordEmblem } from "./wordEmblems"
 
 export type FaceCard = { name: string; cardKey: string | null; reversed?: boolean }
@@ -23,7 +24,8 @@ export type RosetteMotif = {
   isPointed: boolean
 }
 export type Motif =
-  | { kind: "emblem"; emblem: Emblem; ring: "rayed" | "scalloped" }
+  | { kind: "scene"; scene: Scene }
+  | { kind: "emblem"; emblem: Emblem }
   | { kind: "court"; emblem: Emblem; suit: MinorSuit }
   | { kind: "pips"; suit: MinorSuit; count: number }
   | RosetteMotif
@@ -57,7 +59,7 @@ function selectItem<Item>(items: readonly [Item, ...Item[]], seed: number): Item
 }
 
 function getMinorMotif({ suit, rank, number }: MinorCard): Motif {
-  if (rank === "ace") return { kind: "emblem", emblem: SUIT_EMBLEMS[suit], ring: "rayed" }
+  if (rank === "ace") return { kind: "scene", scene: ACE_SCENES[suit] }
   const emblem = COURT_EMBLEMS[rank]
   return emblem ? { kind: "court", emblem, suit } : { kind: "pips", suit, count: number }
 }
@@ -77,7 +79,7 @@ function getFreeTextDesign(name: string): CardDesign {
   if (!match) return { hue: selectItem(HUES, hash), motif: getRosetteMotif(hash) }
   return {
     hue: selectItem(match.hues, hash),
-    motif: { kind: "emblem", emblem: match.emblem, ring: "scalloped" },
+    motif: { kind: "emblem", emblem: match.emblem },
   }
 }
 
@@ -87,14 +89,11 @@ export function getCardDesign({ name, cardKey }: FaceCard): CardDesign {
 
   switch (card.suit) {
     case "major":
-      return {
-        hue: "violet",
-        motif: { kind: "emblem", emblem: MAJOR_EMBLEMS[card.key], ring: "rayed" },
-      }
+      return { hue: "violet", motif: { kind: "scene", scene: MAJOR_SCENES[card.key] } }
     case "lenormand":
       return {
         hue: selectItem(LENORMAND_HUES, card.number),
-        motif: { kind: "emblem", emblem: LENORMAND_EMBLEMS[card.key], ring: "scalloped" },
+        motif: { kind: "emblem", emblem: LENORMAND_EMBLEMS[card.key] },
       }
     default:
       return { hue: SUIT_HUES[card.suit], motif: getMinorMotif(card) }

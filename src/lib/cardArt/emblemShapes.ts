@@ -24,26 +24,24 @@ const SCALLOPS_PATH =
   )
 
 const DISC: Shape = { path: DISC_PATH, color: "edge", fillOpacity: 0.55, isOrnament: true }
-const RINGS = {
-  rayed: [
-    DISC,
-    {
-      path: DISC_PATH + buildRaysPath(32, 31, index => (index % 2 ? 34.5 : 38.5)),
-      strokeWidth: 0.7,
-      strokeOpacity: 0.85,
-    },
-    { path: buildDottedRingPath(64, 28), strokeWidth: 0.8, isOrnament: true },
-  ],
-  scalloped: [
-    DISC,
-    {
-      path: DISC_PATH + SCALLOPS_PATH + buildRaysPath(SCALLOP_COUNT, 33, () => 37),
-      strokeWidth: 0.7,
-      strokeOpacity: 0.85,
-    },
-    { path: buildDottedRingPath(SCALLOP_COUNT, 39), strokeWidth: 1.2, isOrnament: true },
-  ],
-} satisfies Record<string, Shape[]>
+const RAYED_RING: Shape[] = [
+  DISC,
+  {
+    path: DISC_PATH + buildRaysPath(32, 31, index => (index % 2 ? 34.5 : 38.5)),
+    strokeWidth: 0.7,
+    strokeOpacity: 0.85,
+  },
+  { path: buildDottedRingPath(64, 28), strokeWidth: 0.8, isOrnament: true },
+]
+const SCALLOPED_RING: Shape[] = [
+  DISC,
+  {
+    path: DISC_PATH + SCALLOPS_PATH + buildRaysPath(SCALLOP_COUNT, 33, () => 37),
+    strokeWidth: 0.7,
+    strokeOpacity: 0.85,
+  },
+  { path: buildDottedRingPath(SCALLOP_COUNT, 39), strokeWidth: 1.2, isOrnament: true },
+]
 
 function buildEmblemShape(emblem: Emblem, size: number, centerY: number): Shape {
   return {
@@ -54,13 +52,13 @@ function buildEmblemShape(emblem: Emblem, size: number, centerY: number): Shape 
   }
 }
 
-export function buildRingedEmblemShapes(emblem: Emblem, ring: keyof typeof RINGS): Shape[] {
-  return [...RINGS[ring], buildEmblemShape(emblem, 33, 0)]
+export function buildRingedEmblemShapes(emblem: Emblem): Shape[] {
+  return [...SCALLOPED_RING, buildEmblemShape(emblem, 33, 0)]
 }
 
 export function buildCourtShapes(emblem: Emblem, suit: MinorSuit): Shape[] {
   return [
-    ...RINGS.rayed.map((shape): Shape => ({ ...shape, offset: [0, COURT_RING_Y], scale: 0.86 })),
+    ...RAYED_RING.map((shape): Shape => ({ ...shape, offset: [0, COURT_RING_Y], scale: 0.86 })),
     buildEmblemShape(emblem, 29, COURT_RING_Y),
     {
       ...buildEmblemShape(SUIT_EMBLEMS[suit], 24, COURT_SUIT_Y),

@@ -3,6 +3,9 @@ export const CARD_WIDTH = 100
 export const CARD_HEIGHT = 164
 export const CARD_RADIUS = 8
 export const CARD_GRADIENT = { cx: 50, cy: 74, r: 92 }
+/** The art fills this area on each side of its centre. */
+export const ART_HALF_WIDTH = 42
+export const ART_HALF_HEIGHT = 54
 
 /** In points. */
 const MIN_UNLABELLED_WIDTH = 56

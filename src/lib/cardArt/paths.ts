@@ -1,9 +1,9 @@
 export type Point = readonly [x: number, y: number]
 
 /** `turns` is the clockwise angle from the top, where 1 is a full turn. */
-export function formatPolarPoint(radius: number, turns: number): string {
+export function formatPolarPoint(radius: number, turns: number, [x, y]: Point = [0, 0]): string {
   const angle = turns * 2 * Math.PI
-  return `${(radius * Math.sin(angle)).toFixed(2)} ${(-radius * Math.cos(angle)).toFixed(2)}`
+  return `${(x + radius * Math.sin(angle)).toFixed(2)} ${(y - radius * Math.cos(angle)).toFixed(2)}`
 }
 
 export function repeatPath(count: number, buildSegment: (index: number) => string): string {
@@ -39,19 +39,28 @@ export function buildSparklePath(radius: number, [x, y]: Point): string {
   )
 }
 
-/** Lines around the origin, from `innerRadius` outwards. */
+/** A polygon whose vertices cycle through `radii`, `repeatCount` times in one turn. */
+export function buildStarPath(repeatCount: number, radii: number[], center: Point): string {
+  const vertices = Array.from({ length: repeatCount }, () => radii)
+    .flat()
+    .map((radius, index, { length }) => formatPolarPoint(radius, index / length, center))
+  return `M${vertices.join("L")}z`
+}
+
+/** Lines around `center`, from `innerRadius` outwards. */
 export function buildRaysPath(
   count: number,
   innerRadius: number,
   getOuterRadius: (index: number) => number,
+  center?: Point,
 ): string {
   return repeatPath(count, index => {
     const turns = index / count
-    return `M${formatPolarPoint(innerRadius, turns)}L${formatPolarPoint(getOuterRadius(index), turns)}`
+    return `M${formatPolarPoint(innerRadius, turns, center)}L${formatPolarPoint(getOuterRadius(index), turns, center)}`
   })
 }
 
 /** Very short rays, which round line caps draw as dots. */
-export function buildDottedRingPath(count: number, radius: number): string {
-  return buildRaysPath(count, radius, () => radius + 0.05)
+export function buildDottedRingPath(count: number, radius: number, center?: Point): string {
+  return buildRaysPath(count, radius, () => radius + 0.05, center)
 }

@@ -15,6 +15,3 @@ export type Shape = {
   /** Omitted from the reduced face. */
   isOrnament?: boolean
 }
-
-/** Half the width and height of the area that a background pattern fills. */
-export type Bounds = { halfWidth: number; halfHeight: number }

@@ -1,0 +1,30 @@
+import { buildRayShape } from "./backgroundShapes"
+import type { Point } from "./paths"
+import type { Shape } from "./shape"
+
+/** Path data in card units, with the origin at the centre of the art, in painting order. */
+export type Scene = {
+  rays: { center: Point; radius: number }
+  /** Opaque, with a thin outline. */
+  landscape: string
+  /** Opaque, with a heavy outline. */
+  subject: string
+  /** Thin, with no fill. */
+  lines: string
+  /** Solid gold. */
+  highlights: string
+}
+
+const BORDER_PATH = "M-42 -54H42M-42 54H42"
+
+export function buildSceneShapes({ rays, landscape, subject, lines, highlights }: Scene): Shape[] {
+  return [
+    { ...buildRayShape(rays.radius, rays.center), isOrnament: true },
+    { path: landscape, color: "edge", fillOpacity: 1, isOrnament: true },
+    { path: landscape + BORDER_PATH, strokeWidth: 0.5, strokeOpacity: 0.75, isOrnament: true },
+    { path: subject, color: "edge", fillOpacity: 1, isOrnament: true },
+    { path: subject, strokeWidth: 0.9, fillOpacity: 0.07 },
+    { path: lines, strokeWidth: 0.55 },
+    { path: highlights, fillOpacity: 1 },
+  ]
+}
