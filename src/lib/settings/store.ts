@@ -2,6 +2,7 @@ import { create } from "zustand"
 
 import type { Language } from "@/lib/i18n/languages"
 import { readJson, writeJson } from "@/lib/keyValue/json"
+import { createMutex } from "@/lib/keyValue/mutex"
 import type { KeyValueStorage } from "@/lib/services"
 
 const STORAGE_KEY = "settings"
@@ -34,16 +35,21 @@ export async function loadSettings(storage: KeyValueStorage): Promise<void> {
   useSettingsStore.setState({ ...DEFAULT_SETTINGS, ...storedSettings })
 }
 
-export async function updateSettings(
+// Updates run in sequence, so that the rollback of one cannot undo another.
+const runExclusively = createMutex()
+
+export function updateSettings(
   storage: KeyValueStorage,
   changes: Partial<Settings>,
 ): Promise<void> {
-  const previousSettings = useSettingsStore.getState()
-  useSettingsStore.setState(changes)
-  try {
-    await writeJson(storage, STORAGE_KEY, useSettingsStore.getState())
-  } catch (error) {
-    useSettingsStore.setState(previousSettings)
-    throw error
-  }
+  return runExclusively(async () => {
+    const previousSettings = useSettingsStore.getState()
+    useSettingsStore.setState(changes)
+    try {
+      await writeJson(storage, STORAGE_KEY, useSettingsStore.getState())
+    } catch (error) {
+      useSettingsStore.setState(previousSettings)
+      throw error
+    }
+  })
 }
