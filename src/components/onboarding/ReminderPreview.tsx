@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native"
 
 import { ReminderTimePicker } from "@/components/profile/ReminderTimePicker"
 import { HeroPanel } from "@/components/ui/HeroPanel"
-import { Icon } from "@/components/ui/Icon"
+import { InlineIcon } from "@/components/ui/InlineIcon"
 import { Text } from "@/components/ui/Text"
 import type { Pace } from "@/lib/profile/schema"
 import { parseReminderTime } from "@/lib/reminders/reminderTime"
@@ -13,6 +13,7 @@ import { useIsShortScreen } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { NotificationPreview } from "./NotificationPreview"
+import { TimeOfDayCard } from "./TimeOfDayCard"
 
 type ReminderPreviewProps = {
   pace: Pace
@@ -26,7 +27,9 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
   const { t } = useTranslation()
   const { formatTime } = useDateFormatter()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  // On a short screen, the card and the notification would push the presets out of the viewport.
   const isShortScreen = useIsShortScreen()
+  const timeOfDay = parseReminderTime(time)
 
   return (
     <HeroPanel className="grow gap-2 p-3.5">
@@ -35,6 +38,11 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
         onPress={() => setIsPickerOpen(true)}
         className="grow items-center justify-center py-2 active:opacity-70"
       >
+        {!isShortScreen && (
+          <View className="pb-4">
+            <TimeOfDayCard time={timeOfDay} />
+          </View>
+        )}
         <Text variant="label" tone="onHeroMuted" className="text-center">
           {t(`profile.paceDays.${pace}`)}
         </Text>
@@ -44,16 +52,15 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
           allowFontScaling={false}
           className="text-[52px] leading-[68px]"
         >
-          {formatTime(parseReminderTime(time))}
+          {formatTime(timeOfDay)}
         </Text>
         <View className="flex-row items-center gap-1.5">
-          <Icon icon={Pencil} tone="gold" size={15} />
-          <Text variant="labelStrong" tone="gold">
+          <InlineIcon icon={Pencil} tone="gold" size={15} />
+          <Text variant="labelStrong" tone="gold" className="shrink">
             {t("onboarding.ReminderTime.change")}
           </Text>
         </View>
       </Pressable>
-      {/* On a short screen, it would push the time presets out of the viewport. */}
       {!isShortScreen && <NotificationPreview />}
       <ReminderTimePicker
         isOpen={isPickerOpen}

@@ -5,6 +5,9 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
+import { useIsStacked } from "@/lib/theme/layout"
+
+const MIN_WIDTH_WITH_ICONS = 330
 
 const PRESETS = [
   { name: "morning", time: "08:00", icon: Sunrise },
@@ -19,6 +22,7 @@ type ReminderTimePresetsProps = {
 
 export function ReminderTimePresets({ value, onChange }: ReminderTimePresetsProps) {
   const { t } = useTranslation()
+  const hasIcons = !useIsStacked(MIN_WIDTH_WITH_ICONS)
 
   return (
     <View
@@ -30,7 +34,7 @@ export function ReminderTimePresets({ value, onChange }: ReminderTimePresetsProp
         <Chip
           key={name}
           role="radio"
-          icon={icon}
+          icon={hasIcons ? icon : undefined}
           label={t(`onboarding.ReminderTime.presets.${name}`)}
           isSelected={time === value}
           onPress={() => onChange(time)}

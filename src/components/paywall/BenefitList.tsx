@@ -6,7 +6,7 @@ import Sparkles from "lucide-react-native/icons/sparkles"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Icon } from "@/components/ui/Icon"
+import { InlineIcon } from "@/components/ui/InlineIcon"
 import { Text } from "@/components/ui/Text"
 
 const BENEFITS = [
@@ -24,7 +24,7 @@ export function BenefitList() {
     <View className="gap-2.5">
       {BENEFITS.map(({ name, icon }) => (
         <View key={name} className="flex-row items-center gap-3">
-          <Icon icon={icon} tone="accent" />
+          <InlineIcon icon={icon} tone="accent" />
           <Text className="flex-1">{t(`billing.paywall.benefits.${name}`)}</Text>
         </View>
       ))}

@@ -4,8 +4,11 @@ import { View } from "react-native"
 import { RadioCard } from "@/components/ui/RadioCard"
 import { Text } from "@/components/ui/Text"
 import type { Plan, Product } from "@/lib/billing/schema"
+import { useIsStacked } from "@/lib/theme/layout"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 const PLAN_ORDER: Plan[] = ["yearly", "monthly"]
+const MIN_ROW_WIDTH = 240
 
 type PlanPickerProps = {
   products: Product[]
@@ -16,12 +19,17 @@ type PlanPickerProps = {
 
 export function PlanPicker({ products, value, isDisabled, onChange }: PlanPickerProps) {
   const { t } = useTranslation()
+  const isStacked = useIsStacked(MIN_ROW_WIDTH)
   const orderedProducts = PLAN_ORDER.flatMap(plan =>
     products.filter(product => product.plan === plan),
   )
 
   return (
-    <View role="radiogroup" aria-label={t("billing.paywall.plan")} className="flex-row gap-2.5">
+    <View
+      role="radiogroup"
+      aria-label={t("billing.paywall.plan")}
+      className={mergeClassNames("gap-2.5", !isStacked && "flex-row")}
+    >
       {orderedProducts.map(({ plan, localizedPrice, localizedMonthlyPrice }) => {
         const name = t(`billing.plans.${plan}`)
         const caption = t(`billing.paywall.planCaptions.${plan}`, { price: localizedMonthlyPrice })
@@ -32,7 +40,7 @@ export function PlanPicker({ products, value, isDisabled, onChange }: PlanPicker
             isSelected={plan === value}
             isDisabled={isDisabled}
             onSelect={() => onChange(plan)}
-            className="flex-1"
+            className={isStacked ? undefined : "flex-1"}
           >
             <Text variant="labelStrong" className="pr-6">
               {name}

@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { Medallion } from "@/components/ui/Medallion"
 import { RadioCard } from "@/components/ui/RadioCard"
 import { Text } from "@/components/ui/Text"
 import { ARCHETYPES, type Archetype } from "@/lib/profile/schema"
-import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+import { useIsStacked } from "@/lib/theme/layout"
 
 import { ARCHETYPE_EMBLEMS } from "./archetypeEmblems"
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.25
+const MIN_TWO_COLUMN_WIDTH = 270
 
 type ArchetypePickerProps = {
   value: Archetype
@@ -18,8 +18,9 @@ type ArchetypePickerProps = {
 
 export function ArchetypePicker({ value, onChange }: ArchetypePickerProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
-  const widthClassName = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "basis-full" : "basis-2/5"
+  const cardClassName = useIsStacked(MIN_TWO_COLUMN_WIDTH)
+    ? "basis-full flex-row items-center gap-3 py-2.5 pr-9"
+    : "shrink grow basis-2/5 gap-1.5 py-2.5"
 
   return (
     <View
@@ -36,15 +37,15 @@ export function ArchetypePicker({ value, onChange }: ArchetypePickerProps) {
             label={`${name}, ${description}`}
             isSelected={archetype === value}
             onSelect={() => onChange(archetype)}
-            className={mergeClassNames("shrink grow py-2.5", widthClassName)}
+            className={cardClassName}
           >
             <Medallion {...ARCHETYPE_EMBLEMS[archetype]} size={40} />
-            <Text variant="subheading" className="pt-1.5">
-              {name}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {description}
-            </Text>
+            <View className="shrink">
+              <Text variant="subheading">{name}</Text>
+              <Text variant="caption" tone="muted">
+                {description}
+              </Text>
+            </View>
           </RadioCard>
         )
       })}

@@ -10,21 +10,24 @@ import { useIsPremium } from "@/lib/billing/store"
 import { useProfile } from "@/lib/profile/store"
 import { joinLabels } from "@/lib/readings/labels"
 import { countCodePoints } from "@/lib/text/length"
+import { useIsStacked } from "@/lib/theme/layout"
 
 /** A longer pen name is set in smaller type, so that it wraps between words. */
 const MAX_TITLE_LENGTH = 9
+const MIN_ROW_WIDTH = 230
 
 export function ProfileSummary() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { penName, archetype } = useProfile()
+  const isStacked = useIsStacked(MIN_ROW_WIDTH)
   const tier = useIsPremium() ? "premium" : "free"
   const isLongName = countCodePoints(penName) > MAX_TITLE_LENGTH
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={isStacked ? "items-start gap-1" : "flex-row items-center gap-3"}>
       <Medallion {...ARCHETYPE_EMBLEMS[archetype]} size={58} />
-      <View className="flex-1">
+      <View className={isStacked ? "self-stretch" : "flex-1"}>
         <Text variant={isLongName ? "heading" : "title"}>{penName}</Text>
         <Text variant="bodySmall" tone="muted">
           {joinLabels([t(`profile.archetypes.${archetype}`), t(`billing.tiers.${tier}`)])}

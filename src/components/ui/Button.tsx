@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import type { Tone } from "@/lib/theme/tones"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 
@@ -73,7 +73,7 @@ export function Button({
             )}
           >
             {isLoading && <Spinner tone={tone} />}
-            {icon && !isLoading && <Icon icon={icon} tone={tone} size={iconSize} />}
+            {icon && !isLoading && <InlineIcon icon={icon} tone={tone} size={iconSize} />}
             <Text variant={textVariant} tone={tone} className="shrink text-center">
               {label}
             </Text>

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native"
 import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 
 /** In points, at font scale 1. */
@@ -54,11 +54,11 @@ export function Chip({
           isSelected ? "border-primary bg-primary" : "border-border bg-surface",
         )}
       >
-        {icon && <Icon icon={icon} tone={tone} size={16} />}
+        {icon && <InlineIcon icon={icon} tone={tone} size={16} />}
         <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
           {label}
         </Text>
-        {trailingIcon && <Icon icon={trailingIcon} tone={tone} size={16} />}
+        {trailingIcon && <InlineIcon icon={trailingIcon} tone={tone} size={16} />}
       </View>
     </Pressable>
   )

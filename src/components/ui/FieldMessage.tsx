@@ -4,7 +4,7 @@ import { View } from "react-native"
 
 import { countCodePoints } from "@/lib/text/length"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 
@@ -36,7 +36,7 @@ export function FieldMessage({ error, value = "", characterLimit = Infinity }: F
           aria-live="polite"
           className="flex-1 flex-row items-center gap-1.5"
         >
-          <Icon icon={CircleAlert} tone="danger" size={15} />
+          <InlineIcon icon={CircleAlert} tone="danger" size={15} />
           <Text variant="caption" tone="danger" className="flex-1">
             {error}
           </Text>

@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { Pressable } from "react-native"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { ListRowContent, type ListRowContentProps } from "./ListRowContent"
 import { Spinner } from "./Spinner"
 
@@ -24,7 +24,7 @@ export function ListRow({
   const content = (
     <ListRowContent {...contentProps}>
       {isLoading && <Spinner />}
-      {hasChevron && !isLoading && <Icon icon={ChevronRight} tone="muted" size={18} />}
+      {hasChevron && !isLoading && <InlineIcon icon={ChevronRight} tone="muted" size={18} />}
     </ListRowContent>
   )
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 
 export type ListRowContentProps = {
@@ -25,7 +25,7 @@ export function ListRowContent({
 }: ListRowContentProps) {
   return (
     <View className="flex-row items-center gap-3 pl-4">
-      {icon && <Icon icon={icon} tone={tone === "danger" ? "danger" : "accent"} />}
+      {icon && <InlineIcon icon={icon} tone={tone === "danger" ? "danger" : "accent"} />}
       <View className="min-h-13.5 flex-1 flex-row items-center gap-2 border-t border-border py-2.5 pr-4">
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">

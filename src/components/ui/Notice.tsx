@@ -9,7 +9,7 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import type { Action } from "./action"
 import { Button } from "./Button"
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
@@ -52,7 +52,7 @@ export function Notice({
       className={mergeClassNames("flex-row rounded-surface pr-1.5 pl-3.5", background, className)}
     >
       <View className="pt-3.5 pr-3">
-        <Icon icon={icon ?? defaultIcon} tone={tone} />
+        <InlineIcon icon={icon ?? defaultIcon} tone={tone} />
       </View>
       {/* The action wraps below the text when both do not fit in one row. */}
       <View className="flex-1 flex-row flex-wrap items-center py-1.5">

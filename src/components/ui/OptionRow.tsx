@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 
 type OptionRowProps = {
@@ -27,7 +27,7 @@ export function OptionRow({ label, description, icon, isSelected, onPress }: Opt
         isSelected && "bg-surface-muted",
       )}
     >
-      {icon && <Icon icon={icon} tone="accent" />}
+      {icon && <InlineIcon icon={icon} tone="accent" />}
       <View className="flex-1">
         <Text>{label}</Text>
         {description !== undefined && (
@@ -36,7 +36,7 @@ export function OptionRow({ label, description, icon, isSelected, onPress }: Opt
           </Text>
         )}
       </View>
-      {isSelected && <Icon icon={Check} tone="accent" />}
+      {isSelected && <InlineIcon icon={Check} tone="accent" />}
     </Pressable>
   )
 }

@@ -5,7 +5,7 @@ import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { IconButton } from "./IconButton"
 import { TextInput, type TextInputProps } from "./TextInput"
 
@@ -32,7 +32,7 @@ export function SearchField({
         className,
       )}
     >
-      <Icon icon={Search} tone="muted" />
+      <InlineIcon icon={Search} tone="muted" />
       <TextInput
         role="searchbox"
         aria-label={label}

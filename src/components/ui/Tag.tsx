@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 
 const TONE_CLASSES = {
@@ -28,7 +28,7 @@ export function Tag({ label, icon, tone = "accent", className }: TagProps) {
         className,
       )}
     >
-      {icon && <Icon icon={icon} tone={tone} size={13} />}
+      {icon && <InlineIcon icon={icon} tone={tone} size={13} />}
       <Text variant="caption" tone={tone} numberOfLines={1} className="shrink">
         {label}
       </Text>

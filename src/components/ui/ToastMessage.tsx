@@ -3,7 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check"
 import Info from "lucide-react-native/icons/info"
 import { View } from "react-native"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import type { ToastVariant } from "./showToast"
 import { Text } from "./Text"
 
@@ -26,7 +26,7 @@ export function ToastMessage({ message, variant, isVisible }: ToastMessageProps)
       aria-hidden={!isVisible}
       className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-card"
     >
-      <Icon {...VARIANT_ICONS[variant]} />
+      <InlineIcon {...VARIANT_ICONS[variant]} />
       <Text variant="label" className="shrink">
         {message}
       </Text>

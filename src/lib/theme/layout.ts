@@ -10,8 +10,15 @@ const MAX_CONTENT_WIDTH = 640
 /** In points. Phones without a home button are taller than this. */
 const MAX_SHORT_SCREEN_HEIGHT = 760
 
+/** The height in points of a screen that shows as much content at font scale 1. */
+export function useEffectiveHeight(): number {
+  const { fontScale } = useWindowDimensions()
+  // About half of a screen is spacing and pictures, which do not scale.
+  return useSafeAreaFrame().height / ((1 + fontScale) / 2)
+}
+
 export function useIsShortScreen(): boolean {
-  return useSafeAreaFrame().height <= MAX_SHORT_SCREEN_HEIGHT
+  return useEffectiveHeight() <= MAX_SHORT_SCREEN_HEIGHT
 }
 
 /** The bottom safe-area inset, or 0 on a tab screen, where the tab bar covers it. */
