@@ -7,9 +7,9 @@ import { useDevSettings } from "@dev/controls/devSettings"
 
 const ACTION_GROUPS = [...Map.groupBy(DEV_ACTION_IDS, actionId => DEV_ACTIONS[actionId].group)]
 
-type ControlPanelProps = { onRunAction: (actionId: DevActionId) => void }
+type ControlPanelProps = { isDisabled: boolean; onRunAction: (actionId: DevActionId) => void }
 
-export function ControlPanel({ onRunAction }: ControlPanelProps) {
+export function ControlPanel({ isDisabled, onRunAction }: ControlPanelProps) {
   const settings = useDevSettings()
 
   return (
@@ -34,6 +34,7 @@ export function ControlPanel({ onRunAction }: ControlPanelProps) {
                   label={label}
                   role={isActive ? "checkbox" : "button"}
                   isSelected={isActive?.(settings)}
+                  isDisabled={isDisabled}
                   onPress={() => onRunAction(actionId)}
                 />
               )

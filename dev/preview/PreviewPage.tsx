@@ -1,5 +1,5 @@
 import { useFonts } from "expo-font"
-import { useEffect, useRef } from "react"
+import { useEffect, useRef, useState } from "react"
 import { StyleSheet, View } from "react-native"
 
 import { FONT_ASSETS } from "@/lib/theme/fonts"
@@ -7,10 +7,12 @@ import type { DevActionId } from "@dev/controls/devActions"
 import { loadDevSettings } from "@dev/controls/devSettings"
 
 import { ControlPanel } from "./ControlPanel"
+import { APP_STARTED_EVENT } from "./previewControls"
 
 /** The iframe gives the app a window of a phone's size, which also confines its dialogs. */
 export function PreviewPage() {
   const frameRef = useRef<HTMLIFrameElement>(null)
+  const [isAppRunning, setIsAppRunning] = useState(false)
   useFonts(FONT_ASSETS)
 
   useEffect(() => {
@@ -19,10 +21,19 @@ export function PreviewPage() {
     return () => window.removeEventListener("storage", loadDevSettings)
   }, [])
 
+  useEffect(() => {
+    const handleAppStart = () => setIsAppRunning(true)
+    window.addEventListener(APP_STARTED_EVENT, handleAppStart)
+    return () => window.removeEventListener(APP_STARTED_EVENT, handleAppStart)
+  }, [])
+
   async function runAction(actionId: DevActionId) {
     const appWindow = frameRef.current?.contentWindow
     const result = await appWindow?.previewControls?.runAction(actionId)
-    if (result?.requiresRestart) appWindow?.location.reload()
+    if (result?.requiresRestart) {
+      setIsAppRunning(false)
+      appWindow?.location.reload()
+    }
   }
 
   return (
@@ -35,7 +46,7 @@ export function PreviewPage() {
           style={{ flex: 1, border: 0 }}
         />
       </View>
-      <ControlPanel onRunAction={runAction} />
+      <ControlPanel isDisabled={!isAppRunning} onRunAction={runAction} />
     </View>
   )
 }

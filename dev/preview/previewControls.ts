@@ -3,6 +3,9 @@ import type { DevActionId } from "@dev/controls/devActions"
 import { runDevAction, type DevActionResult } from "@dev/controls/runDevAction"
 import type { DevEnvironment } from "@dev/devEnvironment"
 
+/** Dispatched on the parent window once `window.previewControls` is defined. */
+export const APP_STARTED_EVENT = "appstarted"
+
 type PreviewControls = {
   runAction(actionId: DevActionId): Promise<DevActionResult>
   advanceClock(milliseconds: number): Promise<void>

@@ -16,7 +16,7 @@ import { createBrowserDocumentService } from "./browserDocumentService"
 import { openBrowserPhotoFileStorage } from "./browserPhotoFileStorage"
 import { browserPhotoPicker } from "./browserPhotoPicker"
 import { canvasImageEncoder } from "./canvasImageEncoder"
-import { createPreviewControls } from "./previewControls"
+import { APP_STARTED_EVENT, createPreviewControls } from "./previewControls"
 import { startSqliteWorker } from "./sqliteWorker"
 
 export async function startPreview(): Promise<DevEnvironment> {
@@ -42,5 +42,6 @@ export async function startPreview(): Promise<DevEnvironment> {
 
   const environment = await startDevEnvironment(browserServices, sqliteWorker.deleteDatabase)
   window.previewControls = createPreviewControls(environment)
+  window.parent.dispatchEvent(new Event(APP_STARTED_EVENT))
   return environment
 }

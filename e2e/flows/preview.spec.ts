@@ -24,7 +24,6 @@ test("the controls of a wide window act on the app in its frame", async ({ page 
   await page.setViewportSize({ width: 1280, height: 900 })
   await page.goto("/")
   const appFrame = page.frameLocator("iframe")
-  await appFrame.getByText(/\w/).first().waitFor()
 
   await page.getByRole("button", { name: "Load the sample journal" }).click()
 
