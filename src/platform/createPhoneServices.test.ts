@@ -3,6 +3,7 @@ import { createPhoneServices } from "./createPhoneServices"
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 )
+jest.mock("@react-native-community/datetimepicker", () => ({}))
 jest.mock("expo-notifications", () => ({}))
 
 it.each([
