@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { DormantBanner } from "@/components/journal/DormantBanner"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { useIsFirstSyncPending } from "@/lib/sync/queries"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { NewReadingAction } from "./NewReadingAction"
@@ -12,6 +13,8 @@ type EmptyHomeProps = { isJournalEmpty: boolean }
 /** Also shown when the journal has readings but all of them are dormant. */
 export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
   const { t } = useTranslation()
+  const isFirstSyncPending = useIsFirstSyncPending()
+  const titleKey = isJournalEmpty ? "home.empty.title" : "home.empty.dormantTitle"
   // After the illustration, the action would be outside a short screen's viewport.
   const isActionFirst = useIsShortScreen()
 
@@ -21,7 +24,7 @@ export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
       <DormantBanner />
       <EmptyState
         illustration={isJournalEmpty && <DecorativeCardFan cardWidth={76} />}
-        title={t(isJournalEmpty ? "home.empty.title" : "home.empty.dormantTitle")}
+        title={t(isFirstSyncPending ? "sync.awaitingReadings" : titleKey)}
         body={t("home.empty.body")}
         className="gap-4 py-0"
       >

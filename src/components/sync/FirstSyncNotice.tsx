@@ -2,15 +2,15 @@ import { View } from "react-native"
 
 import { Notice } from "@/components/ui/Notice"
 import { ProgressBar } from "@/components/ui/ProgressBar"
-import { useSyncSummary } from "@/lib/sync/queries"
+import { useIsFirstSyncPending } from "@/lib/sync/queries"
 
 import { useSyncDescription } from "./useSyncDescription"
 
 /** Explains why the journal may be incomplete, until one cycle has completed on this device. */
 export function FirstSyncNotice() {
-  const { data: summary } = useSyncSummary()
+  const isFirstSyncPending = useIsFirstSyncPending()
   const description = useSyncDescription()
-  if (!description || summary?.completedAt) return null
+  if (!description || !isFirstSyncPending) return null
 
   const { icon, title, body, progress } = description
   return (

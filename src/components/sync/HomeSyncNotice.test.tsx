@@ -46,6 +46,16 @@ it("shows the progress of the first sync", async () => {
   expect(await screen.findByText("Backing up readings and decks: 0 of 3")).toBeOnTheScreen()
 })
 
+it("does not call the journal empty before the first sync has completed", async () => {
+  const device = await createDeviceWithReadings(0)
+  await startTestSession(createDevice(device.services, device.database), EMAIL)
+  device.services.connectivity.setOffline(true)
+
+  await renderApp(device)
+
+  expect(await screen.findByText("Looking for your readings")).toBeOnTheScreen()
+})
+
 it("reports an expired sign-in on foreground, and keeps the journal visible", async () => {
   const device = await createDeviceWithReadings(1)
   await signInAndSync(device)

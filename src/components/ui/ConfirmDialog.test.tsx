@@ -23,3 +23,18 @@ it.each([
 
   expect(events).toEqual(expectedEvents)
 })
+
+it("cannot be cancelled while its action is running", async () => {
+  await render(
+    <ConfirmDialog
+      isOpen
+      isLoading
+      title="Delete your account?"
+      confirmLabel="Delete"
+      onConfirm={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  )
+
+  expect(screen.getByRole("button", { name: "Cancel" })).toBeDisabled()
+})

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 
+import { useUserId } from "@/lib/auth/store"
 import { JOURNAL_KEY, useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
 import { getOwnerId } from "@/lib/records/ownership"
 import { useServices } from "@/lib/services"
@@ -29,6 +30,13 @@ export function useSyncSummary(): UseQueryResult<SyncSummary> {
   return useJournalQuery([SUMMARY_KEY], (database, scope) =>
     loadSyncSummary({ database, keyValueStorage }, getOwnerId(scope)),
   )
+}
+
+/** True until the signed-in account has completed one cycle on this device. */
+export function useIsFirstSyncPending(): boolean {
+  const userId = useUserId()
+  const { data: summary } = useSyncSummary()
+  return userId !== null && summary?.completedAt === null
 }
 
 export function refreshSyncSummary(queryClient: QueryClient): void {

@@ -2,6 +2,7 @@ import type { Translations } from "../en"
 
 export const sync: Translations["sync"] = {
   syncNow: "Jetzt abgleichen",
+  awaitingReadings: "Wir suchen deine Legungen",
   justNow: "Gerade eben",
   minutesAgo_one: "Vor {{count}} Minute",
   minutesAgo_other: "Vor {{count}} Minuten",

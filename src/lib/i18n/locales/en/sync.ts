@@ -1,5 +1,6 @@
 export const sync = {
   syncNow: "Sync now",
+  awaitingReadings: "Looking for your readings",
   justNow: "Just now",
   minutesAgo_one: "{{count}} minute ago",
   minutesAgo_other: "{{count}} minutes ago",

@@ -2,6 +2,7 @@ import type { Translations } from "../en"
 
 export const sync: Translations["sync"] = {
   syncNow: "Sincronizar ahora",
+  awaitingReadings: "Buscando tus lecturas",
   justNow: "Ahora mismo",
   minutesAgo_one: "Hace {{count}} minuto",
   minutesAgo_other: "Hace {{count}} minutos",

@@ -2,6 +2,7 @@ import type { Translations } from "../en"
 
 export const sync: Translations["sync"] = {
   syncNow: "Synchroniser",
+  awaitingReadings: "Nous cherchons tes tirages",
   justNow: "À l’instant",
   minutesAgo_one: "Il y a {{count}} minute",
   minutesAgo_other: "Il y a {{count}} minutes",
