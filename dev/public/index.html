@@ -22,6 +22,12 @@
         field-sizing: content;
         resize: none;
       }
+      /* On a phone, a covered screen keeps its layout. With display: none, FlashList measures each
+         row as 0 high, so it mounts all of them and loses the scroll position. */
+      #root div[aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (width < 900px) {
         * {
           scrollbar-width: none;

@@ -32,3 +32,14 @@ test("a search returns the list to its first result", async ({ page }) => {
 
   await expect(page.getByRole("heading", { name: "January 2027" })).toBeInViewport()
 })
+
+test("the list keeps its position until its tab is pressed again", async ({ page }) => {
+  await scrollToDistantMonth(page)
+  await page.getByRole("button", { name: "Sep 2026" }).first().click()
+
+  await page.getByRole("button", { name: "Back", exact: true }).click()
+  await expect(page.getByRole("heading", { name: DISTANT_MONTH })).toBeVisible()
+
+  await page.getByRole("tab", { name: "Journal" }).click()
+  await expect(page.getByRole("heading", { name: "January 2027" })).toBeInViewport()
+})

@@ -1,3 +1,7 @@
+import { useScrollToTop } from "@react-navigation/native"
+import { useRef } from "react"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
+
 import { HomePrompt } from "@/components/followUp/HomePrompt"
 import { DailyMessagePanel } from "@/components/home/DailyMessagePanel"
 import { EmptyHome } from "@/components/home/EmptyHome"
@@ -14,6 +18,8 @@ import { useLatestReadings } from "@/lib/readings/queries"
 export function HomeScreen() {
   const { data, isPending, isError, refetch } = useLatestReadings()
   const refreshControl = useSyncRefreshControl()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  useScrollToTop(scrollRef)
 
   if (isPending) return <Screen />
 
@@ -29,7 +35,7 @@ export function HomeScreen() {
   const { readings, isJournalEmpty } = data
 
   return (
-    <ScrollScreen refreshControl={refreshControl}>
+    <ScrollScreen scrollRef={scrollRef} refreshControl={refreshControl}>
       <HomeHeader isJournalEmpty={isJournalEmpty} />
       <DailyMessagePanel />
       {readings.length === 0 ? (

@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native"
 import { useEffect, useRef, useState } from "react"
 import { View } from "react-native"
 
@@ -30,6 +31,7 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   const refreshControl = useSyncRefreshControl()
   const listRef = useRef<PagedReadingListRef>(null)
 
+  useScrollToTop(listRef)
   useEffect(() => {
     listRef.current?.scrollToTop()
   }, [searchText, deck, type])
