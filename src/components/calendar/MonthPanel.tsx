@@ -16,10 +16,13 @@ import { MonthGrid } from "./MonthGrid"
 import { MonthPicker } from "./MonthPicker"
 import { MoonLegend } from "./MoonLegend"
 import { PeriodStepper } from "./PeriodStepper"
+import { SwipeStepper } from "./SwipeStepper"
 
 type MonthPanelProps = {
   selectedDate: string
   currentDate: string
+  /** Extends the panel into the screen's padding, and omits the legend. */
+  isCompact: boolean
   onSelectDate: (date: string) => void
   onSelectMonth: (month: string) => void
 }
@@ -27,6 +30,7 @@ type MonthPanelProps = {
 export function MonthPanel({
   selectedDate,
   currentDate,
+  isCompact,
   onSelectDate,
   onSelectMonth,
 }: MonthPanelProps) {
@@ -41,9 +45,13 @@ export function MonthPanel({
     onSelectMonth(nextMonth)
   }
 
+  function stepMonth(step: number) {
+    onSelectMonth(addMonths(month, step))
+  }
+
   return (
-    <Surface className="px-1 pt-1.5 pb-3">
-      <PeriodStepper unit="month" onStep={step => selectMonth(addMonths(month, step))}>
+    <Surface className={isCompact ? "-mx-4 mt-1 px-0 pt-0 pb-1" : "px-1 pt-1.5 pb-3"}>
+      <PeriodStepper unit="month" onStep={stepMonth}>
         <Pressable
           role="button"
           accessibilityHint={t("calendar.chooseMonth")}
@@ -56,13 +64,15 @@ export function MonthPanel({
           <Icon icon={ChevronDown} tone="muted" size={16} />
         </Pressable>
       </PeriodStepper>
-      <MonthGrid
-        selectedDate={selectedDate}
-        currentDate={currentDate}
-        getReadingCount={date => readingCounts[date] ?? 0}
-        onSelectDate={onSelectDate}
-      />
-      <MoonLegend />
+      <SwipeStepper onStep={stepMonth}>
+        <MonthGrid
+          selectedDate={selectedDate}
+          currentDate={currentDate}
+          getReadingCount={date => readingCounts[date] ?? 0}
+          onSelectDate={onSelectDate}
+        />
+      </SwipeStepper>
+      {!isCompact && <MoonLegend />}
       <Sheet
         isOpen={isPickerOpen}
         title={t("calendar.chooseMonth")}

@@ -48,7 +48,13 @@ export function MonthPicker({ value, onChange }: MonthPickerProps) {
               >
                 <Text variant="subheading">{capitalizeText(formatDate(month, "shortMonth"))}</Text>
                 {count > 0 && (
-                  <Text variant="caption" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
+                  <Text
+                    variant="caption"
+                    tone="accent"
+                    maxFontSizeMultiplier={1.4}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                  >
                     {countLabel}
                   </Text>
                 )}

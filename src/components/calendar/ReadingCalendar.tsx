@@ -9,11 +9,16 @@ import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
 import { useDateSelection } from "@/lib/calendar/useDateSelection"
 import { useFilteredReadings } from "@/lib/readings/queries"
+import { useContentWidth } from "@/lib/theme/layout"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
+import { CompactDayHeading } from "./CompactDayHeading"
 import { DayHeading } from "./DayHeading"
 import { EmptyDay } from "./EmptyDay"
 import { MonthPanel } from "./MonthPanel"
+
+/** In points: seven 44 pt cells, and the panel's padding and border. */
+const MIN_PANEL_WIDTH = 318
 
 export function ReadingCalendar() {
   const { t } = useTranslation()
@@ -22,6 +27,8 @@ export function ReadingCalendar() {
   const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
   const isFuture = selectedDate > currentDate
   const readingsQuery = useFilteredReadings({ localDate: selectedDate })
+  // A phone this narrow is also short, so the title gives its space to the day's readings.
+  const isCompact = useContentWidth() < MIN_PANEL_WIDTH
 
   function openEditor() {
     navigation.navigate("ReadingEditor", { localDate: selectedDate })
@@ -41,7 +48,10 @@ export function ReadingCalendar() {
   )
 
   return (
-    <Screen isPadded={false} header={<TabHeader title={t("tabs.Calendar")} actions={actions} />}>
+    <Screen
+      isPadded={false}
+      header={!isCompact && <TabHeader title={t("tabs.Calendar")} actions={actions} />}
+    >
       <PagedReadingList
         query={readingsQuery}
         header={
@@ -49,10 +59,15 @@ export function ReadingCalendar() {
             <MonthPanel
               selectedDate={selectedDate}
               currentDate={currentDate}
+              isCompact={isCompact}
               onSelectDate={selectDate}
               onSelectMonth={selectMonth}
             />
-            <DayHeading date={selectedDate} />
+            {isCompact ? (
+              <CompactDayHeading date={selectedDate} actions={actions} />
+            ) : (
+              <DayHeading date={selectedDate} />
+            )}
           </>
         }
         emptyState={<EmptyDay isFuture={isFuture} onCreateReading={openEditor} />}

@@ -1,6 +1,6 @@
 import { useState } from "react"
 
-import { getMonthOfDate } from "./monthGrid"
+import { addMonths, getMonthOfDate } from "./monthGrid"
 import { useReadingCountsByDate } from "./queries"
 
 type DateSelection = {
@@ -15,8 +15,11 @@ export function useDateSelection(currentDate: string): DateSelection {
   // While null, the selection follows `currentDate` past midnight.
   const [selection, setSelection] = useState<{ month: string; date?: string } | null>(null)
   const month = selection?.month ?? getMonthOfDate(currentDate)
-  const [firstReadingDate = `${month}-01`] = Object.keys(useReadingCountsByDate(month)).sort()
+  const firstReadingDate = Object.keys(useReadingCountsByDate(month)).sort()[0] ?? `${month}-01`
   const defaultDate = month === getMonthOfDate(currentDate) ? currentDate : firstReadingDate
+  // Loaded ahead, so that a step selects its default date at once instead of day 1 first.
+  useReadingCountsByDate(addMonths(month, -1))
+  useReadingCountsByDate(addMonths(month, 1))
 
   return {
     selectedDate: selection?.date ?? defaultDate,
