@@ -87,9 +87,10 @@ test("a reading that was deleted from its card's history", async ({ openApp, pag
   await page.getByRole("button", { name: "bring to the clinic" }).click()
   await page.getByRole("button", { name: t("common.delete") }).click()
   await page.getByRole("button", { name: t("reading.deletion.confirm") }).click()
-  await expect(page.getByText(t("statistics.history.keywords"))).toBeVisible()
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click()
+  await expect(page.getByText(t("statistics.history.notDrawn.thirtyDays"))).toBeVisible()
+  await app.captureScreen("card-history-empty")
 
+  await page.getByRole("button", { name: t("common.back"), exact: true }).click()
   await expect(page.getByText(t("reading.notFound.title"))).toBeVisible()
   await app.captureScreen("reading-not-found")
 })

@@ -30,6 +30,11 @@ async function waitUntilAbsent(text: string): Promise<void> {
   await waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen())
 }
 
+function getFirstPathProps(rowName: RegExp): unknown {
+  const row = screen.getByRole("button", { name: rowName })
+  return row.queryAll(element => element.type === "RNSVGPath")[0]?.props
+}
+
 beforeEach(async () => {
   device = await createTestDevice()
 })
@@ -123,6 +128,16 @@ describe("search", () => {
 
     expect(screen.getByRole("searchbox")).toHaveDisplayValue("why")
     expect(screen.getByText("Why now?").props).toBe(previousProps)
+  })
+
+  it("does not redraw the card face of a reading that stays in the results", async () => {
+    const previousProps = getFirstPathProps(/Why now/)
+
+    await fireEvent.changeText(screen.getByRole("searchbox"), "why")
+    await waitUntilAbsent("Stay or go?")
+
+    expect(previousProps).toHaveProperty("d")
+    expect(getFirstPathProps(/now\?/)).toBe(previousProps)
   })
 })
 

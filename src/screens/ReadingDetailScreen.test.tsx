@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 
 import type { Reading, ReadingContent } from "@/lib/readings/schema"
 import { deleteRecord } from "@/lib/records/deletion"
@@ -40,11 +40,27 @@ it.each<[string, Partial<ReadingContent>, string | RegExp]>([
   ["custom type label", { type: "custom", customTypeLabel: "Horseshoe" }, "Horseshoe"],
   ["card position", { cards: [buildCard({ position: "Advice" })] }, "Advice"],
   ["card orientation", { cards: [buildCard({ reversed: true })] }, "The Star, reversed"],
+  [
+    "card keywords",
+    { cards: [buildCard({ name: "The Moon", cardKey: "the_moon" })] },
+    "Dreams, uncertainty, instinct",
+  ],
   ["notes", { notes: "By the window" }, "By the window"],
 ])("shows the %s", async (_field, content, expectedText) => {
   await openReading(content)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+it("shows the pressed row's reading without waiting for the database", async () => {
+  await insertReading(device.database, { question: "Why now?" })
+  await renderApp(device)
+  const row = await screen.findByRole("button", { name: /Why now/ })
+  device.services.sqlStorage.setFailingStatementPattern(/^select/)
+
+  await fireEvent.press(row)
+
+  expect(screen.getByRole("heading", { name: "Why now?" })).toBeOnTheScreen()
 })
 
 it("shows each photo", async () => {

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
+import History from "lucide-react-native/icons/history"
 import PencilLine from "lucide-react-native/icons/pencil-line"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DetailSection } from "@/components/readings/DetailSection"
 import { Chip } from "@/components/ui/Chip"
+import { Medallion } from "@/components/ui/Medallion"
 import { Text } from "@/components/ui/Text"
 import type { Reading } from "@/lib/readings/schema"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
@@ -21,7 +22,13 @@ export function OutcomeSection({ reading }: OutcomeSectionProps) {
     : t("followUp.hint")
 
   return (
-    <DetailSection title={t("editor.outcome")}>
+    <View className="mt-1.5 gap-2.5 rounded-panel bg-surface-muted px-4 pt-4 pb-3">
+      <View className="flex-row items-center gap-2.5">
+        <Medallion icon={History} hue="violet" size={32} />
+        <Text variant="heading" isHeading className="flex-1">
+          {t("editor.outcome")}
+        </Text>
+      </View>
       {outcome ? <Text selectable>{outcome}</Text> : <Text tone="muted">{hint}</Text>}
       <View className="flex-row">
         <Chip
@@ -32,6 +39,6 @@ export function OutcomeSection({ reading }: OutcomeSectionProps) {
           }
         />
       </View>
-    </DetailSection>
+    </View>
   )
 }

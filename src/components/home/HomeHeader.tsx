@@ -27,7 +27,7 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
     <View className="pt-3">
       <MoonCaption localDate={formatIsoDate(now)} dateLabel={formatDate(now, "weekdayDayMonth")} />
       <View className="flex-row items-center gap-2">
-        <Text variant="title" isHeading className="flex-1 py-1 text-[26px] leading-[33px]">
+        <Text variant="title" isHeading className="min-w-0 flex-1 py-1 text-[26px] leading-[33px]">
           {t(`home.greetings.${greetingKey}`, { penName })}
         </Text>
         <IconButton

@@ -1,25 +1,30 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
-import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
+import { DrawOrdinalTag } from "@/components/statistics/DrawOrdinalTag"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { formatCardLabel } from "@/lib/cardPicker/labels"
+import { formatCardLabel, formatKeywords } from "@/lib/cardPicker/labels"
+import { useLanguage } from "@/lib/i18n/useLanguage"
 import { joinLabels } from "@/lib/readings/labels"
+import type { DrawOrdinal } from "@/lib/statistics/schema"
+import { capitalizeText } from "@/lib/text/capitalize"
 
 import type { SpreadCard } from "./spread/useSpreadCards"
 
-type DrawnCardRowProps = { card: SpreadCard; hasNumber: boolean; tag?: ReactNode }
+type DrawnCardRowProps = { card: SpreadCard; hasNumber: boolean; drawOrdinal?: DrawOrdinal }
 
-export function DrawnCardRow({ card, hasNumber, tag }: DrawnCardRowProps) {
+export function DrawnCardRow({ card, hasNumber, drawOrdinal }: DrawnCardRowProps) {
   const { t } = useTranslation()
+  const language = useLanguage()
   const { number, position } = card
   const numberedPosition = position
     ? joinLabels([String(number), position])
     : t("reading.cardNumber", { number })
   const caption = hasNumber ? numberedPosition : position
+  const details = joinLabels([card.secondDeckName, capitalizeText(formatKeywords(card, language))])
 
   return (
     <Pressable
@@ -27,23 +32,22 @@ export function DrawnCardRow({ card, hasNumber, tag }: DrawnCardRowProps) {
       onPress={card.openHistory}
       className="flex-row items-center gap-3.5 py-2 active:opacity-60"
     >
-      <CardFace name={card.name} cardKey={card.cardKey} reversed={card.reversed} width={36} />
-      {/* The tag wraps below the name when both do not fit in one row. */}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="shrink">
+      <CardFace name={card.name} cardKey={card.cardKey} reversed={card.reversed} width={42} />
+      <View className="flex-1 gap-px">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           {Boolean(caption) && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" className="shrink">
               {caption}
             </Text>
           )}
-          <Text variant="subheading">{formatCardLabel(card, t)}</Text>
-          {card.secondDeckName !== null && (
-            <Text variant="bodySmall" tone="muted">
-              {card.secondDeckName}
-            </Text>
-          )}
+          {drawOrdinal && <DrawOrdinalTag {...drawOrdinal} />}
         </View>
-        {tag}
+        <Text variant="subheading">{formatCardLabel(card, t)}</Text>
+        {details !== "" && (
+          <Text variant="bodySmall" tone="muted">
+            {details}
+          </Text>
+        )}
       </View>
       <Icon icon={ChevronRight} tone="muted" size={18} />
     </Pressable>

@@ -4,7 +4,6 @@ import { View } from "react-native"
 import { OutcomeSection } from "@/components/followUp/OutcomeSection"
 import { PhotoGallery } from "@/components/photos/PhotoGallery"
 import { RichTextView } from "@/components/richText/RichTextView"
-import { DrawOrdinalTag } from "@/components/statistics/DrawOrdinalTag"
 import { Text } from "@/components/ui/Text"
 import { getDeckName } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
@@ -45,7 +44,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
                 key={card.id}
                 card={card}
                 hasNumber={cards.length > 1}
-                tag={<DrawOrdinalTag drawOrdinal={drawOrdinals[card.id]} />}
+                drawOrdinal={drawOrdinals[card.id]}
               />
             ))}
           </View>

@@ -36,7 +36,7 @@ export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProp
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {capitalizeText(caption)}
         </Text>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           <HighlightedText text={title} searchText={searchText} />
         </Text>
         {excerpt !== "" && (

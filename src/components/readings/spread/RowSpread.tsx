@@ -20,7 +20,13 @@ export function RowSpread({ cards, width }: RowSpreadProps) {
         <View key={card.id} className="gap-2" style={{ width: cardWidth }}>
           <SpreadCardFace card={card} width={cardWidth} />
           {Boolean(card.position) && (
-            <Text variant="caption" tone="onHeroMuted" numberOfLines={2} className="text-center">
+            <Text
+              variant="caption"
+              tone="onHeroMuted"
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={2}
+              className="text-center"
+            >
               {card.position}
             </Text>
           )}
