@@ -27,6 +27,7 @@ export default defineConfig<PhoneOptions>({
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
+    { name: "benchmark", testDir: "benchmarks" },
     {
       name: "screenshots-light",
       testDir: "e2e/screens",
