@@ -69,6 +69,36 @@ test("statistics on the free tier", async ({ openApp, page, t }) => {
   await app.captureScreen("card-history-free")
 })
 
+test("statistics of a rarely used deck, and failed reads", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", isPremium: true })
+  const retryButton = page.getByRole("button", { name: t("common.retry") })
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  await page.getByRole("button", { name: t("journal.deckFilter.all") }).click()
+  await page.getByRole("radio", { name: "Night Ferry Lenormand" }).click()
+  await expect(page.getByText(t("statistics.sparseRange.title"))).toBeVisible()
+  await app.captureScreen("statistics-sparse-range")
+
+  await app.runAction("toggleDatabaseReadFailure")
+  await page.getByRole("radio", { name: t("statistics.ranges.year") }).click()
+  await expect(retryButton).toBeVisible()
+  await app.captureScreen("statistics-error")
+
+  await app.runAction("toggleDatabaseReadFailure")
+  const card = page.getByRole("button", { name: `, ${t("statistics.frequency", { count: 1 })}` })
+  await expect(card.first()).toBeVisible()
+  await app.runAction("toggleDatabaseReadFailure")
+  await card.first().click()
+  await expect(retryButton).toBeVisible()
+  await app.captureScreen("card-history-error")
+})
+
+test("statistics of decks of unknown size", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample", actions: ["deleteGuestDecks"] })
+  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
+  await page.getByText(t("statistics.highlight.noComparison")).scrollIntoViewIfNeeded()
+  await app.captureScreen("statistics-unknown-deck-size")
+})
+
 test("statistics of an empty journal", async ({ openApp, page, t }) => {
   const app = await openApp()
   await page.getByRole("tab", { name: t("tabs.Statistics") }).click()

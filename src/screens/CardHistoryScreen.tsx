@@ -3,6 +3,7 @@ import { PagedReadingList } from "@/components/readings/PagedReadingList"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useCardHistory, useCardReadings } from "@/lib/statistics/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
@@ -10,10 +11,18 @@ export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHi
   const card = route.params
   const { data: history, isSuccess, isError, refetch } = useCardHistory(card)
   const readingsQuery = useCardReadings(card)
+  const header = <ScreenHeader onBack={navigation.goBack} />
+
+  if (isError) {
+    return (
+      <ScrollScreen header={header}>
+        <ErrorState onRetry={() => Promise.all([refetch(), readingsQuery.refetch()])} />
+      </ScrollScreen>
+    )
+  }
 
   return (
-    <Screen header={<ScreenHeader onBack={navigation.goBack} />} isPadded={isError}>
-      {isError && <ErrorState onRetry={() => Promise.all([refetch(), readingsQuery.refetch()])} />}
+    <Screen header={header} isPadded={false}>
       {isSuccess && (
         <PagedReadingList
           query={readingsQuery}

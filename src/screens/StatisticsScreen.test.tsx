@@ -1,5 +1,7 @@
-import { screen } from "@testing-library/react-native"
+import { act, screen } from "@testing-library/react-native"
 
+import { putSession } from "@/lib/auth/storage"
+import { loadSession } from "@/lib/auth/store"
 import { insertDeck, insertReading } from "@test/database"
 import { enterCards, openNewReading, submitReading } from "@test/editor"
 import { buildCard } from "@test/factories"
@@ -22,6 +24,18 @@ beforeEach(async () => {
 async function renderStatistics(): Promise<void> {
   await renderApp(device)
   await openTab("Patterns")
+}
+
+async function switchUser(userId: string): Promise<void> {
+  const { services, database } = device
+  await putSession(database, {
+    id: "session",
+    userId,
+    method: "email",
+    email: null,
+    status: "active",
+  })
+  await act(() => loadSession({ ...services, database }))
 }
 
 it("replaces the empty state with charts once the third reading is saved", async () => {
@@ -105,4 +119,38 @@ it("filters by deck", async () => {
   await pressRadio(/Borrowed/)
 
   expect(await screen.findByText("1 reading · 2 cards")).toBeOnTheScreen()
+})
+
+it("offers all time when only the range has too few readings", async () => {
+  device = await createTestDevice({ isPremium: true })
+  await insertPastReadings(device.database, [0, 40, 400])
+  await renderStatistics()
+
+  await pressButton("Show all time")
+
+  expect(await screen.findByText("3 readings · 3 cards")).toBeOnTheScreen()
+})
+
+it("lists the sixth deck after Show all", async () => {
+  for (const deckNameText of ["A", "A", "B", "B", "C", "C", "D", "D", "E", "E", "F"]) {
+    await insertReading(device.database, { deckNameText })
+  }
+  await renderStatistics()
+
+  await pressButton("Show all 6 decks")
+
+  expect(screen.getByLabelText("F, 1 card")).toBeOnTheScreen()
+})
+
+it("does not show one user's deck filter to the next", async () => {
+  await insertReading(device.database, { deckNameText: "Borrowed" }, { userId: "first-user" })
+  await renderStatistics()
+  await switchUser("first-user")
+  await pressButton("All decks")
+  await pressRadio(/Borrowed/)
+
+  await switchUser("second-user")
+
+  await screen.findByText(/^3 more readings/)
+  expect(screen.queryByText("Borrowed")).toBeNull()
 })

@@ -1,54 +1,27 @@
-import { useState } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import { useRef } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
-import { DeckFilterChip } from "@/components/journal/DeckFilterChip"
-import { RangeChips } from "@/components/statistics/RangeChips"
-import { StatisticsOverview } from "@/components/statistics/StatisticsOverview"
-import { ErrorState } from "@/components/ui/ErrorState"
+import { StatisticsBrowser } from "@/components/statistics/StatisticsBrowser"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { TabHeader } from "@/components/ui/TabHeader"
-import { Text } from "@/components/ui/Text"
-import { useFeatureAccess } from "@/lib/billing/gates"
-import type { DeckFilter } from "@/lib/readings/filters"
-import { joinLabels } from "@/lib/readings/labels"
-import { useLatestReadings } from "@/lib/readings/queries"
-import { useStatistics } from "@/lib/statistics/queries"
-import { FREE_RANGE } from "@/lib/statistics/ranges"
+import { useUserId } from "@/lib/auth/store"
 
 export function StatisticsScreen() {
   const { t } = useTranslation()
-  const { hasLongStatisticsRanges } = useFeatureAccess()
-  const [selectedRange, setSelectedRange] = useState(FREE_RANGE)
-  const [deck, setDeck] = useState<DeckFilter | null>(null)
-  const range = hasLongStatisticsRanges ? selectedRange : FREE_RANGE
-  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ range, deck })
-  const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
+  const userId = useUserId()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  useScrollToTop(scrollRef)
 
   return (
-    <ScrollScreen header={<TabHeader title={t("tabs.Statistics")} />} className="pt-0">
-      {(deck !== null || !isJournalEmpty) && (
-        <View className="-mb-1">
-          <RangeChips
-            value={range}
-            onChange={setSelectedRange}
-            hasLongRanges={hasLongStatisticsRanges}
-          />
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <DeckFilterChip value={deck} onChange={setDeck} />
-            {isSuccess && statistics.readingCount > 0 && (
-              <Text variant="caption" tone="muted">
-                {joinLabels([
-                  t("common.counts.readingCount", { count: statistics.readingCount }),
-                  t("statistics.cardCount", { count: statistics.drawCount }),
-                ])}
-              </Text>
-            )}
-          </View>
-        </View>
-      )}
-      {isError && <ErrorState onRetry={refetch} />}
-      {isSuccess && <StatisticsOverview statistics={statistics} />}
+    <ScrollScreen
+      scrollRef={scrollRef}
+      header={<TabHeader title={t("tabs.Statistics")} />}
+      className="pt-0"
+    >
+      {/* A new key clears the deck filter, whose name must not outlive its user. */}
+      <StatisticsBrowser key={userId} />
     </ScrollScreen>
   )
 }

@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import { CardHeroPanel } from "@/components/statistics/CardHeroPanel"
 import { CardTallyList } from "@/components/statistics/CardTallyList"
+import { TimelineChart } from "@/components/statistics/TimelineChart"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { Surface } from "@/components/ui/Surface"
 import { useFeatureAccess } from "@/lib/billing/gates"
@@ -21,7 +22,7 @@ export function CardHistoryHeader({ card, history }: CardHistoryHeaderProps) {
   const { t } = useTranslation()
   const language = useLanguage()
   const range = useFeatureAccess().hasLongStatisticsRanges ? "allTime" : "thirtyDays"
-  const { deck, firstDate, lastDate, coOccurringCards } = history
+  const { deck, firstDate, lastDate, timeline, coOccurringCards } = history
   const catalogCard = findCatalogCard(card.cardKey)
   const keywords = catalogCard && getCardKeywords(catalogCard.key, language)
 
@@ -42,13 +43,14 @@ export function CardHistoryHeader({ card, history }: CardHistoryHeaderProps) {
       )}
       {firstDate !== null && lastDate !== null && (
         <>
-          <View className="flex-row gap-3.5">
+          <View className="flex-row flex-wrap gap-3.5">
             <DrawDateTile
               label={t(`statistics.history.firstDate.${range}`)}
               localDate={firstDate}
             />
             <DrawDateTile label={t("statistics.history.lastDate")} localDate={lastDate} />
           </View>
+          {timeline && <TimelineChart timeline={timeline} />}
           <CardTallyList title={t("statistics.history.coOccurring")} cards={coOccurringCards} />
           <SectionHeader title={t("statistics.history.readings")} className="pt-1.5" />
         </>

@@ -12,7 +12,7 @@ export function DrawDateTile({ label, localDate }: DrawDateTileProps) {
       accessible
       role="group"
       aria-label={`${label}, ${date}`}
-      className="flex-1 gap-0.5 py-3"
+      className="min-w-2/5 grow gap-0.5 py-3"
     >
       <Text variant="caption" tone="muted">
         {label}

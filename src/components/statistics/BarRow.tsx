@@ -20,12 +20,17 @@ export function BarRow({
   fraction,
   markerFraction,
   color = "accent",
-  "aria-label": accessibleName = `${label}, ${valueLabel}`,
+  "aria-label": accessibleName,
 }: BarRowProps) {
   const backgroundColor = useColorToken(color)
 
   return (
-    <View accessible role="img" aria-label={accessibleName} className="gap-1.5">
+    <View
+      accessible
+      role="img"
+      aria-label={accessibleName ?? `${label}, ${valueLabel}`}
+      className="gap-1.5"
+    >
       <View className="flex-row justify-between gap-3">
         <Text variant="label" className="flex-1">
           {label}

@@ -1,10 +1,10 @@
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import type { CardSystem } from "@/lib/cards/schema"
-import { useContentWidth } from "@/lib/theme/layout"
+import { useIsStacked } from "@/lib/theme/layout"
 
 /** In points at the default text size. A narrower panel has no room for text beside the face. */
 const MIN_ROW_WIDTH = 320
@@ -23,8 +23,7 @@ type CardHeroPanelProps = {
 }
 
 export function CardHeroPanel({ overline, description, ...card }: CardHeroPanelProps) {
-  const { fontScale } = useWindowDimensions()
-  const classes = LAYOUT_CLASSES[useContentWidth() / fontScale < MIN_ROW_WIDTH ? "column" : "row"]
+  const classes = LAYOUT_CLASSES[useIsStacked(MIN_ROW_WIDTH) ? "column" : "row"]
 
   return (
     <HeroPanel className={classes.panel}>

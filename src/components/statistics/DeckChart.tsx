@@ -1,19 +1,23 @@
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { Button } from "@/components/ui/Button"
 import type { DeckTally } from "@/lib/statistics/schema"
 import { countDraws } from "@/lib/statistics/tallies"
 
 import { BarRow } from "./BarRow"
 import { ChartPanel } from "./ChartPanel"
 
-const MAX_LISTED_DECK_COUNT = 5
+const COLLAPSED_DECK_COUNT = 5
 
 type DeckChartProps = { deckTallies: DeckTally[]; totalDrawCount: number }
 
 export function DeckChart({ deckTallies, totalDrawCount }: DeckChartProps) {
   const { t } = useTranslation()
-  const listedDecks = deckTallies.slice(0, MAX_LISTED_DECK_COUNT)
-  const remainingCount = totalDrawCount - countDraws(listedDecks)
+  const [isExpanded, setIsExpanded] = useState(false)
+  const listedDecks = isExpanded ? deckTallies : deckTallies.slice(0, COLLAPSED_DECK_COUNT)
+  const hasHiddenDecks = listedDecks.length < deckTallies.length
+  const noDeckDrawCount = totalDrawCount - countDraws(listedDecks)
 
   return (
     <ChartPanel title={t("statistics.decks.title")}>
@@ -25,12 +29,21 @@ export function DeckChart({ deckTallies, totalDrawCount }: DeckChartProps) {
           fraction={drawCount / totalDrawCount}
         />
       ))}
-      {remainingCount > 0 && (
+      {!hasHiddenDecks && noDeckDrawCount > 0 && (
         <BarRow
-          label={t("statistics.decks.remaining")}
-          valueLabel={t("statistics.cardCount", { count: remainingCount })}
-          fraction={remainingCount / totalDrawCount}
+          label={t("statistics.decks.none")}
+          valueLabel={t("statistics.cardCount", { count: noDeckDrawCount })}
+          fraction={noDeckDrawCount / totalDrawCount}
           color="outline"
+        />
+      )}
+      {hasHiddenDecks && (
+        <Button
+          variant="ghost"
+          size="compact"
+          label={t("statistics.decks.expand", { deckCount: deckTallies.length })}
+          onPress={() => setIsExpanded(true)}
+          className="-mt-1 -mb-2.5"
         />
       )}
     </ChartPanel>

@@ -1,16 +1,39 @@
+import Hourglass from "lucide-react-native/icons/hourglass"
 import { useTranslation } from "react-i18next"
 
 import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ErrorState } from "@/components/ui/ErrorState"
+import type { DeckFilter } from "@/lib/readings/filters"
+import { useStatistics } from "@/lib/statistics/queries"
+import { MIN_READING_COUNT } from "@/lib/statistics/schema"
 
-type EmptyStatisticsProps = { missingReadingCount: number }
+type EmptyStatisticsProps = { deck: DeckFilter | null; onSelectAllTime: () => void }
 
-export function EmptyStatistics({ missingReadingCount }: EmptyStatisticsProps) {
+/** For a range with too few readings. Offers the unbounded range if that has enough. */
+export function EmptyStatistics({ deck, onSelectAllTime }: EmptyStatisticsProps) {
   const { t } = useTranslation()
+  const { data, isPending, isError, refetch } = useStatistics({ range: "allTime", deck })
+
+  if (isPending) return null
+  if (isError) return <ErrorState onRetry={refetch} />
+
+  if (data.readingCount >= MIN_READING_COUNT) {
+    return (
+      <EmptyState
+        icon={Hourglass}
+        title={t("statistics.sparseRange.title")}
+        body={t("statistics.sparseRange.body")}
+        action={{ label: t("statistics.sparseRange.action"), onPress: onSelectAllTime }}
+        className="gap-4 py-0"
+      />
+    )
+  }
 
   return (
     <ReadingsEmptyState
       title={t("statistics.empty.title")}
-      body={t("statistics.empty.body", { count: missingReadingCount })}
+      body={t("statistics.empty.body", { count: MIN_READING_COUNT - data.readingCount })}
       actionLabel={t("reading.new")}
     />
   )

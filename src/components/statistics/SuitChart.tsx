@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
+import { CardFace } from "@/components/cards/CardFace"
 import { formatShare } from "@/lib/statistics/labels"
 import type { SuitShare } from "@/lib/statistics/schema"
 
@@ -18,19 +20,23 @@ export function SuitChart({ suitShares }: SuitChartProps) {
   return (
     <ChartPanel title={t("statistics.suits.title")} caption={t("statistics.suits.caption")}>
       {suitShares.map(({ suit, share, deckShare }) => (
-        <BarRow
-          key={suit}
-          label={t(`cards.suits.${suit}`)}
-          valueLabel={formatShare(share, t)}
-          fraction={share / axisShare}
-          markerFraction={deckShare / axisShare}
-          color={`chart-${suit}`}
-          aria-label={t("statistics.suits.description", {
-            suit: t(`cards.suits.${suit}`),
-            share: formatShare(share, t),
-            deckShare: formatShare(deckShare, t),
-          })}
-        />
+        <View key={suit} className="flex-row items-center gap-3">
+          <CardFace name="" cardKey={suit === "major" ? "the_star" : `ace_of_${suit}`} width={26} />
+          <View className="flex-1">
+            <BarRow
+              label={t(`cards.suits.${suit}`)}
+              valueLabel={formatShare(share, t)}
+              fraction={share / axisShare}
+              markerFraction={deckShare / axisShare}
+              color={`chart-${suit}`}
+              aria-label={t("statistics.suits.description", {
+                suit: t(`cards.suits.${suit}`),
+                share: formatShare(share, t),
+                deckShare: formatShare(deckShare, t),
+              })}
+            />
+          </View>
+        </View>
       ))}
     </ChartPanel>
   )

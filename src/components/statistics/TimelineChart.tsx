@@ -3,13 +3,13 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import type { DateCount, Timeline } from "@/lib/statistics/schema"
-import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { ChartPanel } from "./ChartPanel"
+import { TimelineBar } from "./TimelineBar"
 
-/** With more buckets, only the first and the last have a label. */
-const MAX_LABELLED_BUCKET_COUNT = 6
+/** With more buckets, only the first and the last have a date, and only the peak a count. */
+const MAX_LABELLED_BUCKET_COUNTS = { day: 4, week: 4, month: 2, year: 6 }
 
 type TimelineChartProps = { timeline: Timeline }
 
@@ -19,7 +19,7 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
   const peakBucket = buckets.reduce((peak, bucket) =>
     bucket.readingCount >= peak.readingCount ? bucket : peak,
   )
-  const hasAllLabels = buckets.length <= MAX_LABELLED_BUCKET_COUNT
+  const hasAllLabels = buckets.length <= MAX_LABELLED_BUCKET_COUNTS[unit]
   const labelledBuckets = buckets.filter(
     (_, index) => hasAllLabels || index === 0 || index === buckets.length - 1,
   )
@@ -47,17 +47,14 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
         aria-label={nonEmptyBuckets.map(describeBucket).join("; ")}
         className="gap-1.5"
       >
-        <View className="h-24 flex-row">
-          {buckets.map(({ localDate, readingCount }) => (
-            <View key={localDate} className="flex-1 items-center justify-end">
-              <View
-                className={mergeClassNames(
-                  "min-h-1 w-2/3 max-w-8 rounded-[5px]",
-                  readingCount > 0 ? "bg-accent" : "bg-border",
-                )}
-                style={{ height: `${(readingCount / peakBucket.readingCount) * 100}%` }}
-              />
-            </View>
+        <View className="mt-4 h-24 flex-row">
+          {buckets.map(bucket => (
+            <TimelineBar
+              key={bucket.localDate}
+              count={bucket.readingCount}
+              maxCount={peakBucket.readingCount}
+              hasLabel={hasAllLabels || bucket === peakBucket}
+            />
           ))}
         </View>
         <View className="flex-row justify-between">
@@ -66,6 +63,7 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
               key={bucket.localDate}
               variant="caption"
               tone="muted"
+              maxFontSizeMultiplier={1.4}
               className={hasAllLabels ? "flex-1 text-center" : "shrink"}
             >
               {formatPeriod(bucket)}

@@ -4,7 +4,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { DrawnCardsTable } from "@/lib/database/schema"
 import type { DeckReference } from "@/lib/decks/deckName"
 import { listDecks } from "@/lib/decks/storage"
-import type { CardScanQuery, CardsQuery } from "@/lib/readings/visibility"
+import type { CardScanQuery, CardsQuery, ReadingsQuery } from "@/lib/readings/visibility"
 import type { OwnerScope } from "@/lib/records/ownership"
 
 import { convertToSourceDeck, identifyCard } from "./identity"
@@ -30,6 +30,12 @@ export async function listSourceDecks(
   return (await listDecks(database, scope)).map(convertToSourceDeck)
 }
 
+/** Reads by primary key, which beats `scanCountedCards` for a part of the journal. */
+export function selectCardsOfReadings(database: Database, readings: ReadingsQuery): CardScanQuery {
+  const rowIds = readings.select("readings.recordRowId")
+  return database.selectFrom("drawnCards").where("recordRowId", "in", rowIds)
+}
+
 /** Also matches the same name in other decks, so the caller must compare identities. */
 export function matchesCard({ cardKey, normalizedName }: CardLookup): RawBuilder<boolean> {
   return cardKey === null
@@ -50,7 +56,7 @@ export async function listDraws(query: CardsQuery, decks: SourceDeck[]): Promise
 
 /** One tally for each catalog card, and one for each free-text card and deck reference. */
 export function listTallies(query: CardScanQuery, decks: SourceDeck[]): Promise<CardTally[]> {
-  const freeTextKey = sql`concat_ws('/', normalizedName, drawnCards.deckId, drawnCards.deckNameText)`
+  const freeTextKey = sql`json_array(normalizedName, drawnCards.deckId, drawnCards.deckNameText)`
   return aggregateDraws(query.groupBy(sql`coalesce(cardKey, ${freeTextKey})`), decks)
 }
 

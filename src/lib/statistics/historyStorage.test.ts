@@ -26,6 +26,30 @@ it("has the card's counts and its first and last dates", async () => {
   })
 })
 
+it.each([
+  [[0, 1, 2, 4, 4], undefined],
+  [
+    [0, 1, 2, 4, 5, 5],
+    [2, 1, 0, 1, 1, 1],
+  ],
+])("for draws aged %j days, has the timeline %j", async (ages, expectedCounts) => {
+  await insertPastReadings(database, ages)
+  const scope = { ...PREMIUM_SCOPE, now: new Date("2027-01-08T12:00") }
+
+  const { timeline } = await loadCardHistory(database, STAR, scope)
+
+  expect(timeline?.buckets.map(bucket => bucket.readingCount)).toEqual(expectedCounts)
+})
+
+it("separates a free-text name from the catalog key with the same spelling", async () => {
+  const freeTextCard = buildCard({ name: "Strength", cardKey: null })
+  await insertReading(database, {
+    cards: [buildCard(), buildCatalogCard("strength"), freeTextCard],
+  })
+
+  expect((await loadCardHistory(database, STAR, PREMIUM_SCOPE)).coOccurringCards).toHaveLength(2)
+})
+
 it("ranks the other cards of its readings", async () => {
   const [sun, moon] = [buildCatalogCard("the_sun"), buildCatalogCard("the_moon")]
   await insertReading(database, { cards: [buildCard(), moon, sun] })

@@ -10,7 +10,14 @@ import {
 } from "@/lib/readings/visibility"
 import { normalizeName } from "@/lib/text/normalize"
 
-import { listSourceDecks, listTallies, matchesCard, matchesDeckReference } from "./drawStorage"
+import { sumValues } from "./aggregation"
+import {
+  listSourceDecks,
+  listTallies,
+  matchesCard,
+  matchesDeckReference,
+  selectCardsOfReadings,
+} from "./drawStorage"
 import { identifyCard } from "./identity"
 import {
   MAX_LISTED_CARD_COUNT,
@@ -19,7 +26,10 @@ import {
   type IdentifiedCard,
   type SourceDeck,
 } from "./schema"
-import { mergeTallies } from "./tallies"
+import { countDraws, mergeTallies } from "./tallies"
+import { buildTimeline } from "./timeline"
+
+const MIN_TIMELINE_DAY_COUNT = 5
 
 /** `draws` selects exactly the draws of `card`. */
 type CardSelection = { card: IdentifiedCard; draws: CardsQuery; decks: SourceDeck[] }
@@ -30,21 +40,31 @@ export async function loadCardHistory(
   scope: JournalScope,
 ): Promise<CardHistory> {
   const { card, draws, decks } = await loadCardSelection(database, reference, scope)
-  const totals = await draws
+  const days = await draws
     .select(({ fn }) => [
+      "localDate",
+      fn.count<number>("readings.recordRowId").distinct().as("readingCount"),
       fn.countAll<number>().as("drawCount"),
-      fn.agg<number>("total", ["reversed"]).as("reversedCount"),
-      fn.min<string | null>("localDate").as("firstDate"),
-      fn.max<string | null>("localDate").as("lastDate"),
+      fn.sum<number>("reversed").as("reversedCount"),
     ])
-    .executeTakeFirstOrThrow()
+    .groupBy("localDate")
+    .orderBy("localDate")
+    .execute()
 
-  const rowIds = draws.select("drawnCards.recordRowId")
-  const cards = database.selectFrom("drawnCards").where("recordRowId", "in", rowIds)
+  const cards = selectCardsOfReadings(database, draws)
   const coOccurringCards = mergeTallies(await listTallies(cards, decks))
     .filter(tally => tally.identity !== card.identity)
     .slice(0, MAX_LISTED_CARD_COUNT)
-  return { ...totals, deck: card.deck, coOccurringCards }
+
+  return {
+    deck: card.deck,
+    drawCount: countDraws(days),
+    reversedCount: sumValues(days, day => day.reversedCount),
+    firstDate: days.at(0)?.localDate ?? null,
+    lastDate: days.at(-1)?.localDate ?? null,
+    timeline: days.length >= MIN_TIMELINE_DAY_COUNT ? buildTimeline(days, null, scope.now) : null,
+    coOccurringCards,
+  }
 }
 
 export async function listCardReadings(

@@ -68,6 +68,8 @@ export type CardHistory = {
   /** "YYYY-MM-DD", or null if `drawCount` is 0. */
   firstDate: string | null
   lastDate: string | null
+  /** Null if the card was drawn on too few days for a chart. */
+  timeline: Timeline | null
   coOccurringCards: CardTally[]
 }
 

@@ -8,7 +8,7 @@ import {
 } from "@/lib/readings/visibility"
 
 import { sumValues } from "./aggregation"
-import { listSourceDecks, listTalliesByDeck } from "./drawStorage"
+import { listSourceDecks, listTalliesByDeck, selectCardsOfReadings } from "./drawStorage"
 import { resolveSourceDeck } from "./identity"
 import { getRangeStart, type StatisticsRange } from "./ranges"
 import type { DateCount, Statistics } from "./schema"
@@ -27,7 +27,7 @@ export async function loadStatistics(
   let cards = scanCountedCards(database, scope)
   if (rangeStart) {
     readings = readings.where("occurredAt", ">=", rangeStart.getTime())
-    cards = cards.where("drawnAt", ">=", rangeStart.getTime())
+    cards = selectCardsOfReadings(database, readings)
   }
 
   const decks = await listSourceDecks(database, scope)

@@ -2,7 +2,7 @@ import type { Translations } from "../en"
 
 export const followUp: Translations["followUp"] = {
   title: "Rückblick",
-  due: "Zeit zurückzublicken",
+  due: "Zeit, zurückzublicken",
   question: "Was ist passiert?",
   placeholder: "Wie ist es ausgegangen? Was siehst du heute?",
   interpretation: "Was du damals geschrieben hast",

@@ -23,7 +23,7 @@ export const statistics: Translations["statistics"] = {
     expectedBelowOne: "Rein zufällig käme sie weniger als einmal.",
     notSignificant: "Irgendeine Karte liegt immer vorn, das muss also nichts heißen.",
     noComparison:
-      "Für einen Vergleich mit dem Zufall fehlt bei manchen Legungen die Größe des Decks.",
+      "Für den Vergleich mit dem Zufall braucht jede Legung ein Deck aus deiner Sammlung, samt Kartenzahl.",
   },
   mostDrawn: "Am meisten gezogen",
   noRepeats: "Noch keine Karte doppelt",
@@ -35,7 +35,11 @@ export const statistics: Translations["statistics"] = {
   reversedTitle: "Umgekehrt",
   reversedShare_one: "{{reversedCount, number}} von {{count, number}} Karte",
   reversedShare_other: "{{reversedCount, number}} von {{count, number}} Karten",
-  decks: { title: "Verwendete Decks", remaining: "Anderes oder kein Deck" },
+  decks: {
+    title: "Verwendete Decks",
+    none: "Ohne Deck",
+    expand: "Alle {{deckCount}} Decks zeigen",
+  },
   timeline: {
     titles: {
       day: "Legungen pro Tag",
@@ -51,9 +55,13 @@ export const statistics: Translations["statistics"] = {
     body_one: "Noch eine Legung, dann siehst du, welche Karten am häufigsten kommen.",
     body_other: "Noch {{count}} Legungen, dann siehst du, welche Karten am häufigsten kommen.",
   },
+  sparseRange: {
+    title: "Eine ruhige Zeit",
+    body: "Für ein Muster hat dieser Zeitraum zu wenige Legungen, aber dein Tagebuch reicht weiter zurück.",
+    action: "Gesamten Zeitraum zeigen",
+  },
   tags: {
     firstInJournal: "Zum ersten Mal",
-    firstInWindow: "1. Mal in 30 Tagen",
     repeated_ordinal_one: repeated,
     repeated_ordinal_two: repeated,
     repeated_ordinal_few: repeated,
@@ -65,8 +73,8 @@ export const statistics: Translations["statistics"] = {
       thirtyDays: "In den letzten 30 Tagen {{frequency}} gezogen.",
     },
     notDrawn: {
-      allTime: "Für diese Karte zählt noch keine Legung.",
-      thirtyDays: "Für diese Karte zählt in den letzten 30 Tagen keine Legung.",
+      allTime: "Noch keine Legung mit dieser Karte.",
+      thirtyDays: "Keine Legung mit dieser Karte in den letzten 30 Tagen.",
     },
     reversed: "Davon {{frequency}} umgekehrt.",
     keywords: "Stichworte",

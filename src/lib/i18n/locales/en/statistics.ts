@@ -19,7 +19,7 @@ export const statistics = {
     expectedBelowOne: "By chance you would see it less than once.",
     notSignificant: "Some card has to lead, so this may be coincidence.",
     noComparison:
-      "The deck’s size isn’t known for every draw, so there is no comparison with chance.",
+      "To compare that with chance, each reading needs a deck from your collection, with its number of cards.",
   },
   mostDrawn: "Most drawn",
   noRepeats: "No card twice yet",
@@ -31,7 +31,7 @@ export const statistics = {
   reversedTitle: "Reversed",
   reversedShare_one: "{{reversedCount, number}} of {{count, number}} card",
   reversedShare_other: "{{reversedCount, number}} of {{count, number}} cards",
-  decks: { title: "Decks used", remaining: "Other or no deck" },
+  decks: { title: "Decks used", none: "No deck noted", expand: "Show all {{deckCount}} decks" },
   timeline: {
     titles: {
       day: "Readings by day",
@@ -47,9 +47,13 @@ export const statistics = {
     body_one: "One more reading, and you’ll see which cards and suits come up most.",
     body_other: "{{count}} more readings, and you’ll see which cards and suits come up most.",
   },
+  sparseRange: {
+    title: "A quiet stretch",
+    body: "This period has too few readings to show a pattern, but your journal goes further back.",
+    action: "Show all time",
+  },
   tags: {
     firstInJournal: "First time",
-    firstInWindow: "First in 30 days",
     repeated_ordinal_one: "{{count}}st time in 30 days",
     repeated_ordinal_two: "{{count}}nd time in 30 days",
     repeated_ordinal_few: "{{count}}rd time in 30 days",
@@ -61,8 +65,8 @@ export const statistics = {
       thirtyDays: "Drawn {{frequency}} in the last 30 days.",
     },
     notDrawn: {
-      allTime: "No readings to count for this card yet.",
-      thirtyDays: "No readings to count for this card in the last 30 days.",
+      allTime: "No readings with this card yet.",
+      thirtyDays: "No readings with this card in the last 30 days.",
     },
     reversed: "Reversed {{frequency}}.",
     keywords: "Keywords",

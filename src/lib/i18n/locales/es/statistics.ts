@@ -22,19 +22,20 @@ export const statistics: Translations["statistics"] = {
     expected: "Por azar la verías más o menos {{frequency}}.",
     expectedBelowOne: "Por azar la verías menos de una vez.",
     notSignificant: "Alguna carta tiene que ir en cabeza, así que puede ser casualidad.",
-    noComparison: "Para compararlo con el azar falta el tamaño de la baraja en alguna lectura.",
+    noComparison:
+      "Para compararlo con el azar, cada lectura necesita una baraja de tu colección, con su número de cartas.",
   },
   mostDrawn: "Las que más salen",
   noRepeats: "Aún no se repite ninguna",
   suits: {
     title: "Palos",
-    caption: "Cada marca indica su parte en una baraja completa.",
+    caption: "Cada marca es la parte de ese palo en una baraja completa.",
     description: "{{suit}}, {{share}} de tus cartas de tarot, {{deckShare}} de una baraja completa",
   },
   reversedTitle: "Invertidas",
   reversedShare_one: "{{reversedCount, number}} de {{count, number}} carta",
   reversedShare_other: "{{reversedCount, number}} de {{count, number}} cartas",
-  decks: { title: "Barajas usadas", remaining: "Otra baraja o ninguna" },
+  decks: { title: "Barajas usadas", none: "Sin baraja", expand: "Ver las {{deckCount}} barajas" },
   timeline: {
     titles: {
       day: "Lecturas por día",
@@ -50,9 +51,13 @@ export const statistics: Translations["statistics"] = {
     body_one: "Una lectura más y verás qué cartas y palos salen más.",
     body_other: "{{count}} lecturas más y verás qué cartas y palos salen más.",
   },
+  sparseRange: {
+    title: "Una época tranquila",
+    body: "Este periodo tiene pocas lecturas para mostrar un patrón, pero tu diario viene de más atrás.",
+    action: "Ver todo el diario",
+  },
   tags: {
     firstInJournal: "Primera vez",
-    firstInWindow: "1.ª vez en 30 días",
     repeated_ordinal_one: repeated,
     repeated_ordinal_two: repeated,
     repeated_ordinal_few: repeated,
@@ -64,8 +69,8 @@ export const statistics: Translations["statistics"] = {
       thirtyDays: "Ha salido {{frequency}} en los últimos 30 días.",
     },
     notDrawn: {
-      allTime: "Aún no hay lecturas que contar para esta carta.",
-      thirtyDays: "No hay lecturas que contar para esta carta en los últimos 30 días.",
+      allTime: "Aún no hay lecturas con esta carta.",
+      thirtyDays: "No hay lecturas con esta carta en los últimos 30 días.",
     },
     reversed: "Invertida {{frequency}}.",
     keywords: "Palabras clave",

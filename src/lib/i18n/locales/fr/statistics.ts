@@ -22,19 +22,20 @@ export const statistics: Translations["statistics"] = {
     expected: "Par pur hasard, elle sortirait environ {{frequency}}.",
     expectedBelowOne: "Par pur hasard, elle sortirait moins d’une fois.",
     notSignificant: "Il faut bien une carte en tête : c’est peut-être une coïncidence.",
-    noComparison: "Pour comparer au hasard, il manque la taille du jeu dans certains tirages.",
+    noComparison:
+      "Pour comparer au hasard, il faut à chaque tirage un jeu de ta collection, avec son nombre de cartes.",
   },
   mostDrawn: "Les plus tirées",
   noRepeats: "Aucune n’est encore revenue",
   suits: {
     title: "Couleurs",
-    caption: "Chaque repère indique sa part dans un jeu complet.",
+    caption: "Chaque repère indique la part de la couleur dans un jeu complet.",
     description: "{{suit}}, {{share}} de tes cartes de tarot, {{deckShare}} d’un jeu complet",
   },
   reversedTitle: "Renversées",
   reversedShare_one: "{{reversedCount, number}} sur {{count, number}} carte",
   reversedShare_other: "{{reversedCount, number}} sur {{count, number}} cartes",
-  decks: { title: "Jeux utilisés", remaining: "Autre jeu ou aucun" },
+  decks: { title: "Jeux utilisés", none: "Sans jeu", expand: "Voir les {{deckCount}} jeux" },
   timeline: {
     titles: {
       day: "Tirages par jour",
@@ -50,9 +51,13 @@ export const statistics: Translations["statistics"] = {
     body_one: "Encore un tirage, et tu verras quelles cartes sortent le plus.",
     body_other: "Encore {{count}} tirages, et tu verras quelles cartes sortent le plus.",
   },
+  sparseRange: {
+    title: "Une période calme",
+    body: "Cette période compte trop peu de tirages pour une tendance, mais ton journal remonte plus loin.",
+    action: "Voir depuis le début",
+  },
   tags: {
     firstInJournal: "Première fois",
-    firstInWindow: "1re fois en 30 jours",
     repeated_ordinal_one: "{{count}}re fois en 30 jours",
     repeated_ordinal_two: repeated,
     repeated_ordinal_few: repeated,
@@ -64,8 +69,8 @@ export const statistics: Translations["statistics"] = {
       thirtyDays: "Tirée {{frequency}} ces 30 derniers jours.",
     },
     notDrawn: {
-      allTime: "Pas encore de tirage à compter pour cette carte.",
-      thirtyDays: "Aucun tirage à compter pour cette carte ces 30 derniers jours.",
+      allTime: "Pas encore de tirage avec cette carte.",
+      thirtyDays: "Aucun tirage avec cette carte ces 30 derniers jours.",
     },
     reversed: "Renversée {{frequency}}.",
     keywords: "Mots-clés",
