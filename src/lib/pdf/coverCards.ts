@@ -1,6 +1,6 @@
 import type { FaceCard } from "@/lib/cardArt/cardDesign"
+import { getCardIdentity } from "@/lib/readings/cardIdentity"
 import type { ReadingContent } from "@/lib/readings/schema"
-import { normalizeName } from "@/lib/text/normalize"
 
 const COVER_CARD_COUNT = 3
 const FALLBACK_CARD_KEYS = ["the_moon", "the_star", "the_sun"]
@@ -9,7 +9,7 @@ const FALLBACK_CARD_KEYS = ["the_moon", "the_star", "the_sun"]
 export function selectCoverCards(contents: ReadingContent[]): FaceCard[] {
   const drawsByKey = new Map<string, { card: FaceCard; drawCount: number }>()
   for (const { name, cardKey } of contents.flatMap(content => content.cards)) {
-    const key = cardKey ?? normalizeName(name)
+    const key = getCardIdentity({ name, cardKey })
     const drawCount = (drawsByKey.get(key)?.drawCount ?? 0) + 1
     drawsByKey.set(key, { card: { name, cardKey }, drawCount })
   }

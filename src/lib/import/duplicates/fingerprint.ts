@@ -1,7 +1,7 @@
+import { getCardIdentity } from "@/lib/readings/cardIdentity"
 import type { ReadingContent } from "@/lib/readings/schema"
 import { MINUTE_MS } from "@/lib/time/durations"
 
-import { getCardIdentity } from "../cardIdentity"
 import { formatInterpretationCell } from "../exactValues"
 
 /** Equal for readings with the same cards and words at the same wall-clock minute, in any time zone. */

@@ -1,7 +1,7 @@
 import { parseOrientation } from "@/lib/cards/orientation"
+import { getCardIdentity } from "@/lib/readings/cardIdentity"
 
 import type { CardParser } from "./cardParser"
-import { getCardIdentity } from "../cardIdentity"
 import type { CardValues } from "../exactValues"
 import { parseBoolean } from "../parseBoolean"
 import { RowError } from "../RowError"

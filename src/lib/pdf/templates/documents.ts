@@ -25,7 +25,7 @@ export function renderReadingDocument(content: ReadingContent, context: Template
     ${renderMoonRow(context)}
     <p class="overline">${t("exporting.book.attribution", { penName })}</p>
   </header>`
-  const body = renderReading(content, context, header)
+  const body = markup`<main class="standalone">${renderReading(content, context, header)}</main>`
   return renderDocument(getReadingTitle(content, t), body, context)
 }
 

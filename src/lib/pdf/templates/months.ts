@@ -6,18 +6,15 @@ import { getRecordedTime } from "@/lib/time/localTime"
 
 import type { TemplateContext } from "../schema"
 import { markup, type Markup } from "./markup"
-import { renderMoonRow } from "./moon"
 import { renderReading } from "./reading"
 
 /** A month does not start a new page, which would leave a sparse journal mostly blank. */
 export function renderMonths(contents: ReadingContent[], context: TemplateContext): Markup[] {
-  const contentsByMonth = new Map<string, ReadingContent[]>()
-  for (const content of contents) {
-    const month = getRecordedTime(content).format("YYYY-MM")
-    contentsByMonth.set(month, [...(contentsByMonth.get(month) ?? []), content])
-  }
+  const contentsByMonth = Object.groupBy(contents, content =>
+    getRecordedTime(content).format("YYYY-MM"),
+  )
 
-  return [...contentsByMonth].map(([month, monthContents]) => {
+  return Object.entries(contentsByMonth).map(([month, monthContents = []]) => {
     const header = renderMonthHeader(month, monthContents, context)
     const readings = monthContents.map((content, index) =>
       renderReading(content, context, index === 0 ? header : null),
@@ -37,7 +34,6 @@ function renderMonthHeader(
   const days = Array.from({ length: firstDay.daysInMonth() }, (_, index) => index + 1)
 
   return markup`<header class="page-header">
-    ${renderMoonRow(context)}
     <h2>${firstDay.format("MMMM")}</h2>
     <p class="overline">${joinLabels([firstDay.format("YYYY"), readingCount])}</p>
     <div class="days">

@@ -11,7 +11,9 @@ import type { TemplateContext } from "../schema"
 import { markup, type Markup } from "./markup"
 
 /** In CSS pixels. */
-const CARD_WIDTHS = { single: 84, row: 88, grid: 80, celticCross: 58 }
+const CARD_WIDTHS = { single: 76, row: 80, grid: 80, tableau: 56, celticCross: 58 }
+/** A Lenormand Grand Tableau is read by each card's neighbours, so it keeps its rows. */
+const TABLEAU = { cardCount: 36, columnCount: 9 }
 
 /** Returns blocks, between which a page may break. */
 export function renderSpread(content: ReadingContent, context: TemplateContext): Markup[] {
@@ -22,22 +24,25 @@ export function renderSpread(content: ReadingContent, context: TemplateContext):
   if (layout === "celticCross") {
     const slotCards = cards.filter(card => card.number <= CELTIC_CROSS_SLOTS.length)
     const extraCards = cards.filter(card => card.number > CELTIC_CROSS_SLOTS.length)
-    return [
-      renderCelticCross(slotCards, context),
-      ...renderRows(extraCards, CARD_WIDTHS.grid, context),
-    ]
+    return [renderCelticCross(slotCards, context), ...renderRows(extraCards, "grid", context)]
   }
-  if (cards.length > 1) return renderRows(cards, CARD_WIDTHS[layout], context)
+  if (cards.length === TABLEAU.cardCount) return renderRows(cards, "tableau", context)
+  if (cards.length > 1) return renderRows(cards, layout, context)
   return cards.map(
     card =>
       markup`<div class="margin-card">${renderFigure(card, CARD_WIDTHS.single, context)}</div>`,
   )
 }
 
-function renderRows(cards: ResolvedCard[], cardWidth: number, context: TemplateContext): Markup[] {
-  return splitIntoBatches(cards, getGridColumnCount(cards.length)).map(rowCards => {
-    const figures = rowCards.map(card => renderFigure(card, cardWidth, context))
-    return markup`<div class="unbreakable card-row"><div>${figures}</div></div>`
+function renderRows(
+  cards: ResolvedCard[],
+  layout: "row" | "grid" | "tableau",
+  context: TemplateContext,
+): Markup[] {
+  const columnCount = layout === "tableau" ? TABLEAU.columnCount : getGridColumnCount(cards.length)
+  return splitIntoBatches(cards, columnCount).map(rowCards => {
+    const figures = rowCards.map(card => renderFigure(card, CARD_WIDTHS[layout], context))
+    return markup`<div class="unbreakable card-row ${layout}"><div>${figures}</div></div>`
   })
 }
 

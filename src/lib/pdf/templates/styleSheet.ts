@@ -48,11 +48,10 @@ h1 { margin: 12px 0; font: 500 60px/1.12 Fraunces, serif; color: var(--on-hero) 
 
 const MONTH_RULES = `
 .cover + .month { break-before: page }
-.month + .month { margin-top: 48px }
-.page-header { margin-bottom: 24px; padding: 4px 0 12px; border-bottom: 1px solid var(--moon-outline); text-align: center }
-.page-header .moon-row { margin-bottom: 10px }
-h2 { font: 500 42px/1.25 Fraunces, serif; text-transform: capitalize }
-.days { display: flex; justify-content: space-between; margin-top: 14px; font-size: 8.5px; line-height: 17px; color: var(--print-ink-muted) }
+.month + .month { margin-top: 36px }
+.page-header { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; margin-bottom: 18px; padding-bottom: 8px; border-bottom: 1px solid var(--moon-outline) }
+h2 { font: 500 34px/42px Fraunces, serif; text-transform: capitalize }
+.days { display: flex; justify-content: space-between; width: 100%; margin-top: 6px; font-size: 8.5px; line-height: 17px; color: var(--print-ink-muted); text-align: center }
 .days > * { width: 17px; border-radius: 50% }
 .days b { background: var(--gold); color: var(--on-gold) }`
 
@@ -60,10 +59,10 @@ h2 { font: 500 42px/1.25 Fraunces, serif; text-transform: capitalize }
 const READING_RULES = `
 article { break-inside: avoid }
 article::after { content: ""; display: block; clear: both }
-article + article { margin-top: 22px; padding-top: 22px; border-top: 1px solid var(--print-rule) }
+article + article { margin-top: 18px; padding-top: 18px; border-top: 1px solid var(--print-rule) }
 .reading-header { display: flex; gap: 32px; padding-bottom: 2px }
 .date { flex: none; width: 100px; font-size: 10px; line-height: 16px; color: var(--print-ink-muted); text-align: center }
-.date b { display: block; font: 500 44px/50px Fraunces, serif; color: var(--print-accent) }
+.date b { display: block; font: 500 32px/50px Fraunces, serif; color: var(--print-accent) }
 .caption { display: flex; align-items: center; gap: 6px; font-size: 10.5px; line-height: 16px; color: var(--print-ink-muted) }
 h3 { margin: 4px 0 3px; font: 500 21px/27px Fraunces, serif }
 h3.long { font-size: 16px; line-height: 22px }
@@ -80,10 +79,18 @@ h3.long { font-size: 16px; line-height: 22px }
 .photo-row img { width: 100%; border-radius: 4px }`
 
 const SPREAD_RULES = `
-.margin-card { float: left; padding: 12px 8px 0; break-inside: avoid }
+.margin-card { float: left; padding: 12px 12px 0; break-inside: avoid }
 .card-row { padding: 4px 0 }
 .card-row > div { display: flex; gap: 18px }
-figcaption { margin: 7px -8px 0; text-align: center }
+figure > svg { width: 100%; height: auto }
+figcaption { margin: 7px -7px 0; text-align: center }
+.row > div { gap: 36px }
+.row figcaption, .margin-card figcaption { margin: 7px -12px 0 }
+.standalone .row figure { min-width: 132px }
+.tableau { margin: 10px 0 0 }
+.tableau figcaption { margin: 5px -5px 0 }
+.tableau > div { justify-content: space-around; gap: 0 }
+.tableau .card-name { font-size: 10.5px; line-height: 13px }
 .position { font-size: 9.5px; line-height: 13px; color: var(--print-ink-muted) }
 .card-name { font: 500 12px/16px Fraunces, serif }
 .details { font: italic 400 11px/14px Fraunces, serif; color: var(--print-ink-muted) }
