@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test"
+import { strToU8, zipSync } from "fflate"
 
 import type { AppDriver } from "../support/AppDriver"
 import { DataTransferDriver } from "../support/DataTransferDriver"
@@ -90,10 +91,15 @@ test("an empty journal and a refused file", async ({ openApp, page, t }) => {
   const app = await openApp()
   const driver = new DataTransferDriver(app, t)
   await driver.openScreen()
-  await captureState(app, "menu-empty", t("exporting.pdf.emptyBody"))
+  await captureState(app, "menu-empty", t("exporting.emptyJournal.body"))
 
   await driver.pickBackup(Buffer.alloc(100))
   await captureState(app, "restore-refusal", t("exporting.refusals.not_a_backup.title"))
+
+  await driver.getButton(t("common.close")).click()
+  const journal = strToU8('{"format": "duskleaf-backup", "version": 1, "createdAt": "yesterday"}')
+  await driver.pickBackup(Buffer.from(zipSync({ "journal.json": journal })))
+  await captureState(app, "restore-refused-field", "createdAt")
 
   await driver.getButton(t("common.close")).click()
   await suspendFileReads(page, "Blob")

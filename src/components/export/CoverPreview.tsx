@@ -6,21 +6,50 @@ import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import { ORNAMENT_PHASES } from "@/lib/moon/phasePaths"
 import { useProfile } from "@/lib/profile/store"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+
+const SIZES = {
+  small: {
+    panelClassName: "h-47 w-33 p-1.5",
+    frameClassName: "py-3.5",
+    moonSize: 8,
+    textVariant: "heading",
+    cardWidth: 36,
+  },
+  large: {
+    panelClassName: "h-77 w-54 p-2.5",
+    frameClassName: "py-7",
+    moonSize: 13,
+    textVariant: "display",
+    cardWidth: 60,
+  },
+} as const
+
+type CoverPreviewProps = { size: keyof typeof SIZES }
 
 /** A decorative miniature of the PDF's cover. */
-export function CoverPreview() {
+export function CoverPreview({ size }: CoverPreviewProps) {
   const { penName } = useProfile()
+  const { panelClassName, frameClassName, moonSize, textVariant, cardWidth } = SIZES[size]
 
   return (
-    <HeroPanel aria-hidden className="h-47 w-33 rounded-lg border border-border p-1.5">
-      <View className="flex-1 items-center justify-between border border-gold/70 px-1.5 py-3.5">
+    <HeroPanel
+      aria-hidden
+      className={mergeClassNames("rounded-lg border border-border", panelClassName)}
+    >
+      <View
+        className={mergeClassNames(
+          "flex-1 items-center justify-between border border-gold/70 px-1.5",
+          frameClassName,
+        )}
+      >
         <View className="flex-row gap-1">
           {ORNAMENT_PHASES.map(phase => (
-            <MoonIcon key={phase} phase={phase} size={8} />
+            <MoonIcon key={phase} phase={phase} size={moonSize} />
           ))}
         </View>
         <Text
-          variant="heading"
+          variant={textVariant}
           tone="onHero"
           numberOfLines={2}
           allowFontScaling={false}
@@ -28,7 +57,7 @@ export function CoverPreview() {
         >
           {penName}
         </Text>
-        <DecorativeCardFan cardWidth={36} />
+        <DecorativeCardFan cardWidth={cardWidth} />
       </View>
     </HeroPanel>
   )

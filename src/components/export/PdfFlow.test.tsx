@@ -11,11 +11,11 @@ beforeEach(async () => {
   device = await createTestDevice()
 })
 
-it("cannot be made from an empty journal", async () => {
+it("is not offered for an empty journal", async () => {
   await openDataTransfer(device)
 
-  await screen.findByText(/Once you have written a reading/)
-  expect(screen.getByRole("button", { name: "Make a PDF" })).toBeDisabled()
+  await screen.findByText("Bring your readings here")
+  expect(screen.queryByRole("button", { name: "Make a PDF" })).toBeNull()
 })
 
 it("needs no choice for a journal of one year", async () => {

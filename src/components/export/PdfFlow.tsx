@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 
 import type { ExportedFile } from "@/lib/export/schema"
 import type { TaskState } from "@/lib/export/useCancellableTask"
+import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { CoverPreview } from "./CoverPreview"
 import { ExportResult } from "./ExportResult"
@@ -12,7 +13,8 @@ type PdfFlowProps = { task: TaskState<ExportedFile> }
 
 export function PdfFlow({ task }: PdfFlowProps) {
   const { t } = useTranslation()
-  const illustration = <CoverPreview />
+  const isShortScreen = useIsShortScreen()
+  const illustration = <CoverPreview size={isShortScreen ? "small" : "large"} />
 
   if (task.error) return <TaskFailure task={task} title={t("exporting.pdf.failure")} />
   if (!task.result) {

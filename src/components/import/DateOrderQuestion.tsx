@@ -8,6 +8,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import type { AmbiguousDate } from "@/lib/import/dates/schema"
 import type { DateOrder } from "@/lib/import/schema"
+import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { ImportHeader } from "./ImportHeader"
 import { useDateOrderOptions } from "./useDateOrderOptions"
@@ -17,10 +18,11 @@ type DateOrderQuestionProps = { date: AmbiguousDate; onChange: (dateOrder: DateO
 export function DateOrderQuestion({ date, onChange }: DateOrderQuestionProps) {
   const { t } = useTranslation()
   const options = useDateOrderOptions(date)
+  const isShortScreen = useIsShortScreen()
   return (
     <ScrollScreen header={<ImportHeader />}>
       <EmptyState
-        icon={CalendarDays}
+        icon={isShortScreen ? undefined : CalendarDays}
         title={t("importing.dateOrder.question", { date: date.text })}
         body={t("importing.dateOrder.body")}
       >

@@ -6,6 +6,7 @@ import { CardFan } from "@/components/cards/CardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { useIsShortScreen } from "@/lib/theme/layout"
 
 const EXAMPLE_CARDS = [
   { name: "", cardKey: "three_of_cups" },
@@ -20,6 +21,7 @@ const COLUMNS = [
 /** A row of a spreadsheet, and the cards that it becomes. */
 export function ImportIllustration() {
   const { t } = useTranslation()
+  const isShortScreen = useIsShortScreen()
   return (
     <HeroPanel aria-hidden className="w-full max-w-100 items-center gap-2">
       <View className="w-full flex-row rounded-control border border-gold/40">
@@ -36,8 +38,12 @@ export function ImportIllustration() {
           </View>
         ))}
       </View>
-      <Icon icon={ArrowDown} tone="gold" />
-      <CardFan cards={EXAMPLE_CARDS} cardWidth={64} variant="wide" />
+      {!isShortScreen && (
+        <>
+          <Icon icon={ArrowDown} tone="gold" />
+          <CardFan cards={EXAMPLE_CARDS} cardWidth={64} variant="wide" />
+        </>
+      )}
     </HeroPanel>
   )
 }

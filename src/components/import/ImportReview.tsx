@@ -45,6 +45,7 @@ export function ImportReview({
   const { formatDate } = useDateFormatter()
   const emptyReason = findEmptyReason(preview)
   const [tab, setTab] = useState<ReviewTab>(emptyReason ? INITIAL_TABS[emptyReason] : "readings")
+  const [footerHeight, setFooterHeight] = useState(0)
   const pickFileButton = (
     <IconButton
       icon={FolderOpen}
@@ -70,7 +71,11 @@ export function ImportReview({
   }
 
   return (
-    <Screen header={<ImportHeader actions={!emptyReason && pickFileButton} />} isPadded={false}>
+    <Screen
+      header={<ImportHeader actions={!emptyReason && pickFileButton} />}
+      isPadded={false}
+      footerHeight={footerHeight}
+    >
       <FlashList<ParsedReading | SkippedRow>
         data={tab === "columns" ? [] : preview[tab]}
         renderItem={renderItem}
@@ -86,7 +91,11 @@ export function ImportReview({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
       />
-      <ImportReviewFooter readingCount={preview.readings.length} {...actionProps} />
+      <ImportReviewFooter
+        readingCount={preview.readings.length}
+        onHeightChange={setFooterHeight}
+        {...actionProps}
+      />
     </Screen>
   )
 }

@@ -13,7 +13,10 @@ export type ImportActionProps = {
   onPickFile: () => void
 }
 
-type ImportReviewFooterProps = ImportActionProps & { readingCount: number }
+type ImportReviewFooterProps = ImportActionProps & {
+  readingCount: number
+  onHeightChange: (height: number) => void
+}
 
 export function ImportReviewFooter({
   readingCount,
@@ -21,11 +24,16 @@ export function ImportReviewFooter({
   hasFailed,
   onImport,
   onPickFile,
+  onHeightChange,
 }: ImportReviewFooterProps) {
   const { t } = useTranslation()
   const bottomInset = useBottomInset()
   return (
-    <View className="gap-2 px-5 py-3" style={{ marginBottom: bottomInset }}>
+    <View
+      className="gap-2 px-5 py-3"
+      style={{ marginBottom: bottomInset }}
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+    >
       {hasFailed && <Notice variant="danger" body={t("importing.failure")} />}
       {readingCount > 0 ? (
         <Button

@@ -22,6 +22,10 @@ export const exporting: Translations["exporting"] = {
     backup_one: "In dieser Sicherung fehlt {{count, number}} Foto.",
     backup_other: "In dieser Sicherung fehlen {{count, number}} Fotos.",
   },
+  emptyJournal: {
+    title: "Hol deine Legungen her",
+    body: "Aus einer Sicherung oder Tabelle. Mit der ersten kann hier auch ein Buch entstehen.",
+  },
   book: {
     title: "Ein Tagebuch der Legungen",
     attribution: "Aus dem Tagebuch von {{penName}}",
@@ -29,7 +33,6 @@ export const exporting: Translations["exporting"] = {
   pdf: {
     title: "Dein eigenes Buch",
     body: "Deine Karten, Worte und Fotos, zum Drucken oder Aufbewahren.",
-    emptyBody: "Mit deiner ersten Legung kann hier ein Buch entstehen.",
     create: "PDF erstellen",
     shareReading: "Als PDF teilen",
     volumeTitle: "Was kommt ins Buch?",

@@ -4,7 +4,7 @@ export const importing: Translations["importing"] = {
   title: "Importieren",
   entry: {
     label: "Tabelle importieren",
-    description: "Deine Liste aus Excel, Google Tabellen oder Notion",
+    description: "Aus Excel, Google oder Notion",
   },
   pickFile: "Datei wählen",
   pickAnotherFile: "Andere Datei wählen",
@@ -16,7 +16,7 @@ export const importing: Translations["importing"] = {
       "Wähle in Excel „CSV UTF-8“. In Google Tabellen, Numbers oder Notion exportierst du als CSV.",
   },
   example: {
-    date: "14. Mai",
+    date: "14.5.24",
     cards: "3 Kelche, Stern, Stab-Ass",
   },
   loading: "Deine Datei wird geöffnet",
@@ -47,7 +47,7 @@ export const importing: Translations["importing"] = {
     },
     only_skipped_rows: {
       title: "Keine Legungen gefunden",
-      body: "Bei jeder Zeile steht der Grund. Prüfe die Spalten, oder korrigiere die Datei und wähle sie erneut.",
+      body: "Bei jeder Zeile steht der Grund. Prüfe die Spalten oder korrigiere die Datei und wähle sie erneut.",
     },
   },
   dormant: {
@@ -134,7 +134,7 @@ export const importing: Translations["importing"] = {
   },
   refusals: {
     invalid_encoding: {
-      title: "Speichere sie als CSV UTF-8",
+      title: "Speichere die Datei als CSV UTF-8",
       body: "In dieser Form kann Duskleaf die Datei nicht lesen. Wähle in Excel „Speichern unter“ und dann „CSV UTF-8“. In Google Tabellen oder Numbers exportierst du sie als CSV.",
     },
     file_too_large: {
@@ -143,7 +143,7 @@ export const importing: Translations["importing"] = {
     },
     too_many_rows: {
       title: "Diese Datei hat zu viele Zeilen",
-      body: "Duskleaf nimmt bis zu {{maxRowCount, number}} auf einmal. Teile sie auf, etwa nach Jahren, und importiere jeden Teil.",
+      body: "Duskleaf nimmt bis zu {{maxRowCount, number}} auf einmal. Teile die Datei auf, etwa nach Jahren, und importiere jeden Teil.",
     },
     too_many_columns: {
       title: "Diese Datei hat zu viele Spalten",

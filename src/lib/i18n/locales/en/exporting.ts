@@ -18,6 +18,10 @@ export const exporting = {
     backup_one: "{{count, number}} photo is missing from this backup.",
     backup_other: "{{count, number}} photos are missing from this backup.",
   },
+  emptyJournal: {
+    title: "Bring your readings here",
+    body: "Restore a backup or import your old log. With your first reading, you can make a book too.",
+  },
   book: {
     title: "A journal of readings",
     attribution: "From the journal of {{penName}}",
@@ -25,7 +29,6 @@ export const exporting = {
   pdf: {
     title: "Your journal as a book",
     body: "Your cards, words and photos, set out to print or to keep.",
-    emptyBody: "Once you have written a reading, you can make it into a book here.",
     create: "Make a PDF",
     shareReading: "Share as PDF",
     volumeTitle: "What goes in the book?",

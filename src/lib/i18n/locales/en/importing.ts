@@ -2,7 +2,7 @@ export const importing = {
   title: "Import",
   entry: {
     label: "Import a spreadsheet",
-    description: "Your log from Excel, Google Sheets or Notion",
+    description: "From Excel, Sheets or Notion",
   },
   pickFile: "Choose a file",
   pickAnotherFile: "Choose another file",
@@ -13,7 +13,7 @@ export const importing = {
     hintBody: "In Excel, choose “CSV UTF-8”. In Google Sheets, Numbers or Notion, export as CSV.",
   },
   example: {
-    date: "14 May",
+    date: "14/5/24",
     cards: "3oC, star, ace of wands",
   },
   loading: "Opening your file",

@@ -22,6 +22,10 @@ export const exporting: Translations["exporting"] = {
     backup_one: "En esta copia falta {{count, number}} foto.",
     backup_other: "En esta copia faltan {{count, number}} fotos.",
   },
+  emptyJournal: {
+    title: "Trae aquí tus lecturas",
+    body: "Restaura una copia o importa tu registro. Con la primera lectura también podrás crear un libro.",
+  },
   book: {
     title: "Un diario de lecturas",
     attribution: "Del diario de {{penName}}",
@@ -29,7 +33,6 @@ export const exporting: Translations["exporting"] = {
   pdf: {
     title: "Tu diario hecho libro",
     body: "Tus cartas, palabras y fotos, listas para imprimir o conservar.",
-    emptyBody: "Cuando hayas anotado una lectura, aquí podrás convertirla en un libro.",
     create: "Crear un PDF",
     shareReading: "Compartir como PDF",
     volumeTitle: "¿Qué va en el libro?",

@@ -4,7 +4,7 @@ export const importing: Translations["importing"] = {
   title: "Importar",
   entry: {
     label: "Importar una hoja de cálculo",
-    description: "Tu registro de Excel, Google o Notion",
+    description: "De Excel, Google o Notion",
   },
   pickFile: "Elegir un archivo",
   pickAnotherFile: "Elegir otro archivo",
@@ -16,7 +16,7 @@ export const importing: Translations["importing"] = {
       "En Excel, elige «CSV UTF-8». En Hojas de cálculo de Google, Numbers o Notion, exporta como CSV.",
   },
   example: {
-    date: "14 may",
+    date: "14/5/24",
     cards: "3 copas, estrella, as bastos",
   },
   loading: "Abriendo tu archivo",
@@ -46,7 +46,7 @@ export const importing: Translations["importing"] = {
       body: "Las lecturas de este archivo ya están en tu diario.",
     },
     only_skipped_rows: {
-      title: "No se encontraron lecturas",
+      title: "No se han encontrado lecturas",
       body: "Cada fila dice por qué. Revisa las columnas, o corrige el archivo y elígelo de nuevo.",
     },
   },

@@ -22,6 +22,10 @@ export const exporting: Translations["exporting"] = {
     backup_one: "Il manque {{count, number}} photo dans cette sauvegarde.",
     backup_other: "Il manque {{count, number}} photos dans cette sauvegarde.",
   },
+  emptyJournal: {
+    title: "Apporte tes tirages ici",
+    body: "Restaure une sauvegarde ou importe ton carnet. Dès le premier tirage, tu pourras aussi créer un livre.",
+  },
   book: {
     title: "Un journal de tirages",
     attribution: "Extrait du journal tenu par {{penName}}",
@@ -29,7 +33,6 @@ export const exporting: Translations["exporting"] = {
   pdf: {
     title: "Ton journal en livre",
     body: "Tes cartes, tes mots et tes photos, à imprimer ou à garder.",
-    emptyBody: "Dès que tu auras noté un tirage, tu pourras en faire un livre ici.",
     create: "Créer un PDF",
     shareReading: "Partager en PDF",
     volumeTitle: "Que mettre dans le livre ?",
@@ -100,7 +103,7 @@ export const exporting: Translations["exporting"] = {
       body: "Mets Duskleaf à jour, puis restaure-la.",
     },
     size_limit_exceeded: {
-      title: "Ce fichier est trop chargé",
+      title: "Ce fichier est trop volumineux",
       body: "Son texte ou ses photos dépassent tout ce que Duskleaf enregistre. Choisis la sauvegarde d’origine.",
     },
     invalid_journal: {

@@ -4,7 +4,7 @@ export const importing: Translations["importing"] = {
   title: "Importer",
   entry: {
     label: "Importer un tableau",
-    description: "Ton carnet tenu dans Excel, Google Sheets ou Notion",
+    description: "Depuis Excel, Sheets ou Notion",
   },
   pickFile: "Choisir un fichier",
   pickAnotherFile: "Choisir un autre fichier",
@@ -16,7 +16,7 @@ export const importing: Translations["importing"] = {
       "Dans Excel, choisis « CSV UTF-8 ». Dans Google Sheets, Numbers ou Notion, exporte en CSV.",
   },
   example: {
-    date: "14 mai",
+    date: "14/5/24",
     cards: "3 coupes, étoile, as bâton",
   },
   loading: "Ouverture de ton fichier",
@@ -155,7 +155,7 @@ export const importing: Translations["importing"] = {
     },
     no_rows: {
       title: "Aucun tirage dans ce fichier",
-      body: "Il est vide ou n’a que des titres. Si ton tableau a plusieurs feuilles, enregistre celle de tes tirages.",
+      body: "Il est vide ou n’a que des en-têtes. Si ton tableau a plusieurs feuilles, enregistre celle de tes tirages.",
     },
     unreadable: {
       title: "Ce fichier n’a pas pu être ouvert",
