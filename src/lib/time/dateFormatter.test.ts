@@ -35,6 +35,15 @@ it("follows a region that writes the month first and uses a 12-hour clock", () =
 })
 
 it.each([
+  ["00:05", "12:05 a.\u00a0m."],
+  ["12:00", "12:00 p.\u00a0m."],
+])("formats %s on a Spanish 12-hour clock as %s", (time, expected) => {
+  const formatter = createFormatter("es", { uses24HourClock: false })
+
+  expect(formatter.formatTime(`2027-01-03T${time}`)).toBe(expected)
+})
+
+it.each([
   [780, "Sun 3 Jan, 00:30"],
   [-480, "Sat 2 Jan, 03:30"],
 ])("shows a reading with utcOffsetMinutes %d at %s", (utcOffsetMinutes, expected) => {

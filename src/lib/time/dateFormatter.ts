@@ -45,7 +45,10 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
   }
 
   function formatTime(time: Time): string {
-    return dayjs(time).format(uses24HourClock ? "HH:mm" : "h:mm A")
+    const localTime = dayjs(time)
+    if (uses24HourClock) return localTime.format("HH:mm")
+    const meridiem = t(localTime.hour() < 12 ? "dates.meridiem.am" : "dates.meridiem.pm")
+    return `${localTime.format("h:mm")} ${meridiem}`
   }
 
   function formatRelativeDate(time: Time): string {

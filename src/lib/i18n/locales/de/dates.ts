@@ -15,6 +15,7 @@ const patterns = {
 export const dates: Translations["dates"] = {
   today: "Heute",
   yesterday: "Gestern",
+  meridiem: { am: "AM", pm: "PM" },
   dayFirst: patterns,
   monthFirst: patterns,
 }

@@ -13,6 +13,7 @@ const patterns = {
 export const dates = {
   today: "Today",
   yesterday: "Yesterday",
+  meridiem: { am: "AM", pm: "PM" },
   dayFirst: patterns,
   monthFirst: {
     ...patterns,

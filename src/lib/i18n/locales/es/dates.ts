@@ -15,6 +15,7 @@ const patterns = {
 export const dates: Translations["dates"] = {
   today: "Hoy",
   yesterday: "Ayer",
+  meridiem: { am: "a.\u00a0m.", pm: "p.\u00a0m." },
   dayFirst: patterns,
   monthFirst: patterns,
 }

@@ -16,6 +16,7 @@ const patterns = {
 export const dates: Translations["dates"] = {
   today: "Aujourd’hui",
   yesterday: "Hier",
+  meridiem: { am: "AM", pm: "PM" },
   dayFirst: patterns,
   monthFirst: patterns,
 }
