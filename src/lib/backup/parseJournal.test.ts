@@ -34,10 +34,13 @@ it.each([
   await expect(parseText(text)).rejects.toMatchObject({ code })
 })
 
-it("names an invalid field of the profile", async () => {
-  await expect(parseText(journalText.replace("healer", "baker"))).rejects.toMatchObject({
+it.each([
+  ["profile.archetype", "healer", "baker"],
+  ["version", '"version": 1', '"version": "1"'],
+])("names an invalid %s", async (fieldPath, value, invalidValue) => {
+  await expect(parseText(journalText.replace(value, invalidValue))).rejects.toMatchObject({
     code: "invalid_journal",
-    location: { fieldPath: "profile.archetype" },
+    location: { fieldPath },
   })
 })
 

@@ -46,10 +46,12 @@ export const backupRecordSchema = z.discriminatedUnion("recordType", [
 /** The fields that every version of the format has. */
 export const formatSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.int().positive(),
+  // journalSchema reports an invalid version.
+  version: z.number().catch(0),
 })
 
 export const journalSchema = z.object({
+  version: z.int().positive(),
   createdAt: instantSchema,
   profile: profileContentSchema,
   // Validated one at a time, so that the work can be cancelled and an error can name the record.

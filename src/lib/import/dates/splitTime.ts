@@ -5,7 +5,8 @@ import type { TimeOfDay } from "./schema"
 const MERIDIEM = "[ap]\\.? ?m\\b\\.?"
 const HOUR = `(?:^|[\\s,]|(?<=\\d)t)(\\d{1,2})(?=:\\d\\d| ?h(?![a-z])|(?:\\.\\d\\d)? ?(?:${MERIDIEM}|uhr))`
 const MINUTE_AND_SECOND = "(?:(?:[:.]| ?h ?)(\\d\\d))?(?::(\\d\\d)(?:[.,]\\d+)?)?"
-const SUFFIX = `(?: ?(?:(${MERIDIEM})|uhr|h))?`
+/** In "12:30 am 3. Mai", "am" is German for "on". */
+const SUFFIX = `(?: ?(?!am \\d{1,2}\\.)(?:(${MERIDIEM})|uhr|h))?`
 const OFFSET = "(?: ?\\(?(z|utc|gmt)?(?:([+-])(\\d{1,2}):?(\\d\\d)?)?\\)?)?"
 /** An abbreviation such as CST names several zones, so the time is taken as written. */
 const ZONE_ABBREVIATION = "(?: \\(?(?:[a-z]{1,2}[sde]t|mes?z)\\)?)?"
