@@ -9,12 +9,17 @@ import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
 import { useAuthenticateOwner } from "@/lib/appLock/queries"
+import { useScaledWidth } from "@/lib/theme/layout"
+
+/** In points, at font scale 1. */
+const TEXT_WIDTH = 320
 
 type UnlockPromptProps = { onUnlock: () => void }
 
 export function UnlockPrompt({ onUnlock }: UnlockPromptProps) {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
+  const textWidth = useScaledWidth(TEXT_WIDTH)
   const authentication = useAuthenticateOwner(onUnlock)
 
   function requestUnlock() {
@@ -32,7 +37,7 @@ export function UnlockPrompt({ onUnlock }: UnlockPromptProps) {
     >
       <View className="grow items-center justify-center gap-8">
         <DecorativeCardFan cardWidth={80} />
-        <View className="max-w-80 gap-3">
+        <View className="max-w-full gap-3" style={{ width: textWidth }}>
           <Text variant="display" tone="onHero" isHeading className="text-center">
             {t("appLock.title")}
           </Text>
