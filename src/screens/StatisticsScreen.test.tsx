@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native"
 
-import { putSession } from "@/lib/auth/storage"
+import { createDevice } from "@/lib/auth/device"
 import { loadSession } from "@/lib/auth/store"
+import { setUpInMemoryServer, signInAndSync } from "@test/account"
 import { insertDeck, insertReading } from "@test/database"
 import { enterCards, openNewReading, submitReading } from "@test/editor"
 import { buildCard } from "@test/factories"
@@ -14,6 +15,7 @@ import {
   type TestDevice,
 } from "@test/renderApp"
 import { buildCatalogCard, insertPastReadings } from "@test/statistics"
+import { startTestSession } from "@test/sync/SyncDevice"
 
 let device: TestDevice
 
@@ -24,18 +26,6 @@ beforeEach(async () => {
 async function renderStatistics(): Promise<void> {
   await renderApp(device)
   await openTab("Patterns")
-}
-
-async function switchUser(userId: string): Promise<void> {
-  const { services, database } = device
-  await putSession(database, {
-    id: "session",
-    userId,
-    method: "email",
-    email: null,
-    status: "active",
-  })
-  await act(() => loadSession({ ...services, database }))
 }
 
 it("replaces the empty state with charts once the third reading is saved", async () => {
@@ -142,15 +132,22 @@ it("lists the sixth deck after Show all", async () => {
   expect(screen.getByLabelText("F, 1 card")).toBeOnTheScreen()
 })
 
-it("does not show one user's deck filter to the next", async () => {
-  await insertReading(device.database, { deckNameText: "Borrowed" }, { userId: "first-user" })
-  await renderStatistics()
-  await switchUser("first-user")
-  await pressButton("All decks")
-  await pressRadio(/Borrowed/)
+describe("with accounts", () => {
+  const server = setUpInMemoryServer()
 
-  await switchUser("second-user")
+  it("does not show one user's deck filter to the next", async () => {
+    device = await createTestDevice({ apiUrl: server.url })
+    await insertReading(device.database, { deckNameText: "Borrowed" })
+    await signInAndSync(device)
+    await renderStatistics()
+    await pressButton("All decks")
+    await pressRadio(/Borrowed/)
+    const authDevice = createDevice(device.services, device.database)
 
-  await screen.findByText(/^3 more readings/)
-  expect(screen.queryByText("Borrowed")).toBeNull()
+    await startTestSession(authDevice, "other@example.com")
+    await act(() => loadSession(authDevice))
+
+    await screen.findByText(/^3 more readings/)
+    expect(screen.queryByText("Borrowed")).toBeNull()
+  })
 })
