@@ -15,7 +15,7 @@ type ListRowProps = Omit<ListRowContentProps, "children"> & {
 /** A row of a ListSection. With `onPress` it is a button named "label, value, description". */
 export function ListRow({
   onPress,
-  hasChevron = onPress !== undefined,
+  hasChevron = true,
   isLoading = false,
   isDisabled = false,
   ...contentProps
@@ -24,7 +24,9 @@ export function ListRow({
   const content = (
     <ListRowContent {...contentProps}>
       {isLoading && <Spinner />}
-      {hasChevron && !isLoading && <InlineIcon icon={ChevronRight} tone="muted" size={18} />}
+      {onPress && hasChevron && !isLoading && (
+        <InlineIcon icon={ChevronRight} tone="muted" size={18} />
+      )}
     </ListRowContent>
   )
 

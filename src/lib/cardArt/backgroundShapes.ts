@@ -5,6 +5,7 @@ import { buildRaysPath, buildSparklePath, repeatPath, type Point } from "./paths
 import type { Shape } from "./shape"
 
 const RAY_COUNT = 64
+const SKY_CENTER_Y = -10
 const PATTERN_ROW_HEIGHT = 8
 const PATTERN_TILE_WIDTH = 12
 
@@ -16,14 +17,8 @@ const PATTERN_TILES: Record<MinorSuit, string> = {
   pentacles: "a7 7 0 0 1 12 0",
 }
 
-const SPARKLES_PATH = [
-  buildSparklePath(3.6, [-30, -43]),
-  buildSparklePath(1.8, [-20, -49]),
-  buildSparklePath(2.4, [31, -41]),
-  buildSparklePath(2.4, [-31, 40]),
-  buildSparklePath(3.6, [30, 42]),
-  buildSparklePath(1.8, [20, 47]),
-].join("")
+const BORDER_PATH = "M-42 -54H42M-42 54H42"
+const SPARKLES_PATH = buildSparklePath(3.4, [-34, -45]) + buildSparklePath(2.4, [34, -44])
 
 /** Faint rays from a circle of `radius` around `center` to the edge of the art. */
 export function buildRayShape(radius: number, center: Point = [0, 0]): Shape {
@@ -39,13 +34,28 @@ export function buildRayShape(radius: number, center: Point = [0, 0]): Shape {
   }
 
   const path = buildRaysPath(RAY_COUNT, radius, getDistanceToEdge, center)
-  return { path, strokeWidth: 0.4, strokeOpacity: 0.26 }
+  return { path, strokeWidth: 0.4, strokeOpacity: 0.26, isOrnament: true }
 }
 
-export const SUNBURST_SHAPES: Shape[] = [
-  buildRayShape(41.5),
-  { path: SPARKLES_PATH, fillOpacity: 0.9 },
-]
+export function buildLandscapeShapes(path: string): Shape[] {
+  return [
+    { path, color: "edge", fillOpacity: 1, isOrnament: true },
+    { path: path + BORDER_PATH, strokeWidth: 0.5, strokeOpacity: 0.75, isOrnament: true },
+  ]
+}
+
+/** Moves a round motif, which is centred on the origin, into the sky above `landscape`. */
+export function buildSkyShapes(motifShapes: Shape[], landscape: string): Shape[] {
+  return [
+    buildRayShape(41.5, [0, SKY_CENTER_Y]),
+    { path: SPARKLES_PATH, fillOpacity: 1 },
+    ...buildLandscapeShapes(landscape),
+    ...motifShapes.map(({ offset: [x, y] = [0, 0], ...shape }): Shape => ({
+      ...shape,
+      offset: [x, y + SKY_CENTER_Y],
+    })),
+  ]
+}
 
 export function buildSuitPatternShapes(suit: MinorSuit): Shape[] {
   const rowPath = PATTERN_TILES[suit].repeat((2 * ART_HALF_WIDTH) / PATTERN_TILE_WIDTH)

@@ -33,6 +33,6 @@ it("turns the motif of a reversed card and leaves its frame upright", () => {
 })
 
 it("adds a marker of two paths to a reversed card", () => {
-  expect(buildCardArt(TOWER, "reduced").paths).toHaveLength(5)
-  expect(buildCardArt({ ...TOWER, reversed: true }, "reduced").paths).toHaveLength(7)
+  expect(buildCardArt(TOWER, "reduced").paths).toHaveLength(4)
+  expect(buildCardArt({ ...TOWER, reversed: true }, "reduced").paths).toHaveLength(6)
 })

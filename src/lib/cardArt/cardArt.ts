@@ -1,13 +1,14 @@
 import type { Hue } from "@/lib/theme/tokens"
 
-import { buildSuitPatternShapes, SUNBURST_SHAPES } from "./backgroundShapes"
+import { buildSkyShapes, buildSuitPatternShapes } from "./backgroundShapes"
 import { getCardDesign, type FaceCard, type Motif } from "./cardDesign"
 import { getFaceNumeral } from "./cardLabels"
-import { buildCourtShapes, buildRingedEmblemShapes } from "./emblemShapes"
+import { buildCourtSuitShape, buildRingedEmblemShapes } from "./emblemShapes"
 import {
   buildReversedMarkerShapes,
   LABELLED_FRAME,
   NUMERAL_ORNAMENT,
+  REDUCED_FRAME,
   UNLABELLED_FRAME,
 } from "./frameShapes"
 import { CARD_WIDTH, type FaceDetail } from "./geometry"
@@ -29,7 +30,7 @@ export type ArtPath = {
 
 // A small face needs heavier lines and a larger marker to stay legible.
 const DETAIL_STYLES = {
-  reduced: { frame: UNLABELLED_FRAME, centerY: 82, lineWeight: 1.7, markerScale: 1.7 },
+  reduced: { frame: REDUCED_FRAME, centerY: 82, lineWeight: 1.7, markerScale: 1.7 },
   unlabelled: { frame: UNLABELLED_FRAME, centerY: 82, lineWeight: 1.15, markerScale: 1.25 },
   labelled: { frame: LABELLED_FRAME, centerY: 79, lineWeight: 1, markerScale: 0.95 },
 }
@@ -41,7 +42,7 @@ function buildMotifShapes(motif: Motif): Shape[] {
     case "emblem":
       return buildRingedEmblemShapes(motif.emblem)
     case "court":
-      return buildCourtShapes(motif.emblem, motif.suit)
+      return [...buildSceneShapes(motif.scene), buildCourtSuitShape(motif.suit)]
     case "pips":
       return buildPipShapes(motif.suit, motif.count)
     case "rosette":
@@ -51,10 +52,9 @@ function buildMotifShapes(motif: Motif): Shape[] {
 
 function buildArtShapes(motif: Motif, detail: FaceDetail): Shape[] {
   const motifShapes = buildMotifShapes(motif)
-  if (detail === "reduced" || motif.kind === "scene") return motifShapes
-
-  const backgroundShapes = "suit" in motif ? buildSuitPatternShapes(motif.suit) : SUNBURST_SHAPES
-  return [...backgroundShapes, ...motifShapes]
+  if (detail === "reduced") return motifShapes
+  if (motif.kind === "pips") return [...buildSuitPatternShapes(motif.suit), ...motifShapes]
+  return "landscape" in motif ? buildSkyShapes(motifShapes, motif.landscape) : motifShapes
 }
 
 function convertShapes(

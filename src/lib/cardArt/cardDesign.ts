@@ -1,9 +1,4 @@
-import { __iconData as chessKing } from "lucide-react-native/icons/chess-king"
-import { __iconData as chessKnight } from "lucide-react-native/icons/chess-knight"
-import { __iconData as chessPawn } from "lucide-react-native/icons/chess-pawn"
-import { __iconData as chessQueen } from "lucide-react-native/icons/chess-queen"
-
-import type { MinorSuit, Rank } from "@/lib/cards/cardKeys"
+import type { MinorSuit } from "@/lib/cards/cardKeys"
 import { findCatalogCard, type MinorCard } from "@/lib/cards/catalog"
 import { normalizeName } from "@/lib/text/normalize"
 import { HUES, type Hue } from "@/lib/theme/tokens"
@@ -11,6 +6,8 @@ import { HUES, type Hue } from "@/lib/theme/tokens"
 import type { Emblem } from "./emblemPath"
 import { LENORMAND_EMBLEMS } from "./lenormandEmblems"
 import { ACE_SCENES } from "./scenes/aceScenes"
+import { CLOUDS, HILLS, MOUNTAINS } from "./scenes/commonPaths"
+import { COURT_SCENES } from "./scenes/courtScenes"
 import { MAJOR_SCENES } from "./scenes/majorScenes"
 import type { Scene } from "./sceneShapes"
 import { findWordEmblem } from "./wordEmblems"
@@ -22,11 +19,12 @@ export type RosetteMotif = {
   petalCount: number
   ringCount: number
   isPointed: boolean
+  landscape: string
 }
 export type Motif =
   | { kind: "scene"; scene: Scene }
-  | { kind: "emblem"; emblem: Emblem }
-  | { kind: "court"; emblem: Emblem; suit: MinorSuit }
+  | { kind: "emblem"; emblem: Emblem; landscape: string }
+  | { kind: "court"; scene: Scene; suit: MinorSuit }
   | { kind: "pips"; suit: MinorSuit; count: number }
   | RosetteMotif
 export type CardDesign = { hue: Hue; motif: Motif }
@@ -38,12 +36,7 @@ const SUIT_HUES: Record<MinorSuit, Hue> = {
   pentacles: "green",
 }
 const LENORMAND_HUES = ["pink", "teal"] as const
-const COURT_EMBLEMS: Partial<Record<Rank, Emblem>> = {
-  page: chessPawn,
-  knight: chessKnight,
-  queen: chessQueen,
-  king: chessKing,
-}
+const LANDSCAPES = [HILLS, MOUNTAINS, CLOUDS] as const
 
 /** 32-bit FNV-1a. */
 function hashText(text: string): number {
@@ -60,8 +53,8 @@ function selectItem<Item>(items: readonly [Item, ...Item[]], seed: number): Item
 
 function getMinorMotif({ suit, rank, number }: MinorCard): Motif {
   if (rank === "ace") return { kind: "scene", scene: ACE_SCENES[suit] }
-  const emblem = COURT_EMBLEMS[rank]
-  return emblem ? { kind: "court", emblem, suit } : { kind: "pips", suit, count: number }
+  const scene = COURT_SCENES[rank]
+  return scene ? { kind: "court", scene, suit } : { kind: "pips", suit, count: number }
 }
 
 function getRosetteMotif(hash: number): RosetteMotif {
@@ -70,6 +63,7 @@ function getRosetteMotif(hash: number): RosetteMotif {
     petalCount: selectItem([6, 7, 8, 9, 10, 12], hash >>> 8),
     ringCount: selectItem([1, 2, 3], hash >>> 16),
     isPointed: selectItem([true, false], hash >>> 24),
+    landscape: selectItem(LANDSCAPES, hash >>> 4),
   }
 }
 
@@ -79,7 +73,7 @@ function getFreeTextDesign(name: string): CardDesign {
   if (!match) return { hue: selectItem(HUES, hash), motif: getRosetteMotif(hash) }
   return {
     hue: selectItem(match.hues, hash),
-    motif: { kind: "emblem", emblem: match.emblem },
+    motif: { kind: "emblem", emblem: match.emblem, landscape: selectItem(LANDSCAPES, hash >>> 4) },
   }
 }
 
@@ -93,7 +87,11 @@ export function getCardDesign({ name, cardKey }: FaceCard): CardDesign {
     case "lenormand":
       return {
         hue: selectItem(LENORMAND_HUES, card.number),
-        motif: { kind: "emblem", emblem: LENORMAND_EMBLEMS[card.key] },
+        motif: {
+          kind: "emblem",
+          emblem: LENORMAND_EMBLEMS[card.key],
+          landscape: selectItem(LANDSCAPES, card.number),
+        },
       }
     default:
       return { hue: SUIT_HUES[card.suit], motif: getMinorMotif(card) }

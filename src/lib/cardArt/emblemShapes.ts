@@ -12,8 +12,7 @@ import {
 import type { Shape } from "./shape"
 
 const SCALLOP_COUNT = 16
-const COURT_RING_Y = -14
-const COURT_SUIT_Y = 35
+const COURT_SUIT_Y = 34
 
 const DISC_PATH = buildCirclePath(25)
 const SCALLOPS_PATH =
@@ -23,18 +22,8 @@ const SCALLOPS_PATH =
     index => `A6.4 6.4 0 0 1 ${formatPolarPoint(28.5, (index + 1) / SCALLOP_COUNT)}`,
   )
 
-const DISC: Shape = { path: DISC_PATH, color: "edge", fillOpacity: 0.55, isOrnament: true }
-const RAYED_RING: Shape[] = [
-  DISC,
-  {
-    path: DISC_PATH + buildRaysPath(32, 31, index => (index % 2 ? 34.5 : 38.5)),
-    strokeWidth: 0.7,
-    strokeOpacity: 0.85,
-  },
-  { path: buildDottedRingPath(64, 28), strokeWidth: 0.8, isOrnament: true },
-]
 const SCALLOPED_RING: Shape[] = [
-  DISC,
+  { path: DISC_PATH, color: "edge", fillOpacity: 0.55, isOrnament: true },
   {
     path: DISC_PATH + SCALLOPS_PATH + buildRaysPath(SCALLOP_COUNT, 33, () => 37),
     strokeWidth: 0.7,
@@ -56,14 +45,10 @@ export function buildRingedEmblemShapes(emblem: Emblem): Shape[] {
   return [...SCALLOPED_RING, buildEmblemShape(emblem, 33, 0)]
 }
 
-export function buildCourtShapes(emblem: Emblem, suit: MinorSuit): Shape[] {
-  return [
-    ...RAYED_RING.map((shape): Shape => ({ ...shape, offset: [0, COURT_RING_Y], scale: 0.86 })),
-    buildEmblemShape(emblem, 29, COURT_RING_Y),
-    {
-      ...buildEmblemShape(SUIT_EMBLEMS[suit], 24, COURT_SUIT_Y),
-      strokeWidth: 1.1,
-      fillOpacity: 0.2,
-    },
-  ]
+export function buildCourtSuitShape(suit: MinorSuit): Shape {
+  return {
+    ...buildEmblemShape(SUIT_EMBLEMS[suit], 31, COURT_SUIT_Y),
+    strokeWidth: 1,
+    fillOpacity: 0.3,
+  }
 }

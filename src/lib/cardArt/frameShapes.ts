@@ -11,14 +11,17 @@ const INNER_FRAME: Shape = {
   path: "M13 7.5H87a5.5 5.5 0 0 0 5.5 5.5V151a5.5 5.5 0 0 0-5.5 5.5H13a5.5 5.5 0 0 0-5.5-5.5V13a5.5 5.5 0 0 0 5.5-5.5z",
   strokeWidth: 0.4,
   strokeOpacity: 0.55,
-  isOrnament: true,
 }
+
+const SPARKLES_PATH = buildSparklePath(4.5, [50, 17]) + buildSparklePath(4.5, [50, 147])
+
+export const REDUCED_FRAME: Shape[] = [{ ...OUTER_FRAME, path: OUTER_FRAME.path + SPARKLES_PATH }]
 
 export const UNLABELLED_FRAME: Shape[] = [
   OUTER_FRAME,
   INNER_FRAME,
-  { path: buildSparklePath(4.5, [50, 17]) + buildSparklePath(4.5, [50, 147]), fillOpacity: 1 },
-  { path: "M26 17h15M59 17h15M26 147h15M59 147h15", strokeWidth: 0.4, isOrnament: true },
+  { path: SPARKLES_PATH, fillOpacity: 1 },
+  { path: "M26 17h15M59 17h15M26 147h15M59 147h15", strokeWidth: 0.4 },
 ]
 
 export const LABELLED_FRAME: Shape[] = [

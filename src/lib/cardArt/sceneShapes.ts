@@ -1,4 +1,4 @@
-import { buildRayShape } from "./backgroundShapes"
+import { buildLandscapeShapes, buildRayShape } from "./backgroundShapes"
 import type { Point } from "./paths"
 import type { Shape } from "./shape"
 
@@ -15,13 +15,10 @@ export type Scene = {
   highlights: string
 }
 
-const BORDER_PATH = "M-42 -54H42M-42 54H42"
-
 export function buildSceneShapes({ rays, landscape, subject, lines, highlights }: Scene): Shape[] {
   return [
-    { ...buildRayShape(rays.radius, rays.center), isOrnament: true },
-    { path: landscape, color: "edge", fillOpacity: 1, isOrnament: true },
-    { path: landscape + BORDER_PATH, strokeWidth: 0.5, strokeOpacity: 0.75, isOrnament: true },
+    buildRayShape(rays.radius, rays.center),
+    ...buildLandscapeShapes(landscape),
     { path: subject, color: "edge", fillOpacity: 1, isOrnament: true },
     { path: subject, strokeWidth: 0.9, fillOpacity: 0.07 },
     { path: lines, strokeWidth: 0.55 },
