@@ -10,7 +10,7 @@ import pytest
 from app.errors import ApiError
 from app.media.storage import call_storage, create_media_storage
 from app.settings import Settings
-from tests.support.services import require_service
+from tests.support.seaweedfs import ACCESS_KEY_ID, SECRET_ACCESS_KEY, run_seaweedfs
 
 USER_ID, OTHER_USER_ID, KEY = uuid4(), uuid4(), uuid4()
 
@@ -20,14 +20,19 @@ def directory_settings(media_directory):
     return Settings(media_directory=media_directory)
 
 
+@pytest.fixture(scope="module")
+def s3_endpoint_url(tmp_path_factory):
+    with run_seaweedfs(tmp_path_factory.mktemp("seaweedfs")) as endpoint_url:
+        yield endpoint_url
+
+
 @pytest.fixture
-def s3_settings():
-    require_service("TEST_S3_ENDPOINT_URL" in os.environ, "TEST_S3_ENDPOINT_URL is not set")
+def s3_settings(s3_endpoint_url):
     settings = Settings(
         s3_bucket=f"duskleaf-test-{uuid4()}",
-        s3_endpoint_url=os.environ["TEST_S3_ENDPOINT_URL"],
-        s3_access_key_id=os.environ["AWS_ACCESS_KEY_ID"],
-        s3_secret_access_key=os.environ["AWS_SECRET_ACCESS_KEY"],
+        s3_endpoint_url=s3_endpoint_url,
+        s3_access_key_id=ACCESS_KEY_ID,
+        s3_secret_access_key=SECRET_ACCESS_KEY,
     )
     s3 = boto3.resource(
         "s3",

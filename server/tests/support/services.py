@@ -3,6 +3,7 @@
 import os
 import socket
 import time
+from contextlib import ExitStack
 
 import pytest
 
@@ -19,9 +20,16 @@ def require_service(is_available: bool, reason: str) -> None:
     pytest.skip(reason)
 
 
+def find_free_ports(port_count: int) -> list[int]:
+    with ExitStack() as stack:
+        listeners = [
+            stack.enter_context(socket.create_server((HOST, 0))) for _ in range(port_count)
+        ]
+        return [listener.getsockname()[1] for listener in listeners]
+
+
 def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_ports(1)[0]
 
 
 def wait_until_listening(port: int) -> None:
