@@ -71,12 +71,12 @@ def test_unstorable_character_in_auth_request_is_a_client_error(client, path, fi
 
 def test_database_error_traceback_contains_no_journal_text(device, execute_sql):
     reading = build_reading(question="confidential")
-    execute_sql("ALTER TABLE records RENAME content_expires_at TO renamed")
+    execute_sql("ALTER TABLE records RENAME revision TO renamed")
     try:
         with pytest.raises(DBAPIError) as raised:
             device.push_records(reading)
     finally:
-        execute_sql("ALTER TABLE records RENAME renamed TO content_expires_at")
+        execute_sql("ALTER TABLE records RENAME renamed TO revision")
 
     logged_text = "".join(traceback.format_exception(raised.value))
     assert "confidential" not in logged_text

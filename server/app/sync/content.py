@@ -5,16 +5,16 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StrictBool, StrictInt
 
-from app.sync.fields import CalendarDate, RecordModel, Sanitized, Timestamp
+from app.sync.fields import CalendarDate, RecordModel, Timestamp
 from app.sync.interpretation import Interpretation
 
 MAX_SAFE_INTEGER = 2**53 - 1
 
-Name = Annotated[str, Field(min_length=1, max_length=80), Sanitized]
-DeckName = Annotated[str, Field(max_length=80), Sanitized]
-Label = Annotated[str, Field(max_length=60), Sanitized]
-Notes = Annotated[str, Field(max_length=5000), Sanitized]
-Theme = Annotated[str, Field(min_length=1, max_length=24), Sanitized]
+Name = Annotated[str, Field(min_length=1, max_length=80)]
+DeckName = Annotated[str, Field(max_length=80)]
+Label = Annotated[str, Field(max_length=60)]
+Notes = Annotated[str, Field(max_length=5000)]
+Theme = Annotated[str, Field(min_length=1, max_length=24)]
 SortOrder = Annotated[StrictInt, Field(ge=0, le=MAX_SAFE_INTEGER)]
 PixelCount = Annotated[StrictInt, Field(ge=1, le=MAX_SAFE_INTEGER)]
 
@@ -32,7 +32,7 @@ class DrawnCard(RecordModel):
     name: Name
     position: Label | None
     reversed: StrictBool
-    card_key: Annotated[str, Field(max_length=80), Sanitized] | None
+    card_key: Annotated[str, Field(max_length=80)] | None
     deck_id: UUID | None
     deck_name_text: DeckName | None = None
 
@@ -50,7 +50,7 @@ UniqueIds = AfterValidator(_check_unique_ids)
 class ReadingContent(RecordModel):
     occurred_at: Timestamp
     utc_offset_minutes: StrictInt = Field(ge=-14 * 60, le=14 * 60)
-    question: Annotated[str, Field(max_length=500), Sanitized] | None
+    question: Annotated[str, Field(max_length=500)] | None
     type: Literal["single", "three", "celtic_cross", "yes_no", "custom"]
     custom_type_label: Label | None
     deck_id: UUID | None
@@ -76,10 +76,10 @@ class DeckContent(RecordModel):
 
 class ProfileContent(RecordModel):
     id: UUID = Field(description="Seeds the daily message. The record's own id is the user id.")
-    pen_name: Annotated[str, Field(min_length=1, max_length=30), Sanitized]
+    pen_name: Annotated[str, Field(min_length=1, max_length=30)]
     archetype: Literal[
         "seer", "healer", "wanderer", "sage", "creator", "guardian", "mystic", "rebel"
     ]
     pace: Literal["daily", "several_weekly", "weekly"]
     reminder_time: str = Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")
-    locale: Annotated[str, Field(max_length=35), Sanitized]
+    locale: Annotated[str, Field(max_length=35)]

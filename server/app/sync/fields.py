@@ -1,25 +1,19 @@
 """Field types shared by the record schemas."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, BeforeValidator, ConfigDict, WithJsonSchema
+from pydantic import AfterValidator, ConfigDict, WithJsonSchema
 
 from app.schemas import ApiModel
+
+NORMALIZED_TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z")
 
 
 class RecordModel(ApiModel):
     # Ignoring a field from a newer app would erase it there when the stored record returns.
     model_config = ConfigDict(extra="forbid")
-
-
-def remove_invalid_characters(text: str) -> str:
-    """Remove NUL and unpaired surrogates, which PostgreSQL and UTF-8 cannot represent."""
-    return text.encode(errors="ignore").decode().replace("\0", "")
-
-
-def _sanitize_text(value: object) -> object:
-    return remove_invalid_characters(value) if isinstance(value, str) else value
 
 
 def format_timestamp(timestamp: datetime) -> str:
@@ -29,6 +23,9 @@ def format_timestamp(timestamp: datetime) -> str:
 
 def _normalize_timestamp(value: str) -> str:
     timestamp = datetime.fromisoformat(value)
+    # The app sends this form, and formatting it again would take a quarter of the validation time.
+    if NORMALIZED_TIMESTAMP_PATTERN.fullmatch(value):
+        return value
     if timestamp.tzinfo is None:
         raise ValueError("the timestamp has no UTC offset")
     try:
@@ -40,8 +37,6 @@ def _normalize_timestamp(value: str) -> str:
 def _normalize_date(value: str) -> str:
     return date.fromisoformat(value).isoformat()
 
-
-Sanitized = BeforeValidator(_sanitize_text)
 
 CalendarDate = Annotated[
     str, AfterValidator(_normalize_date), WithJsonSchema({"type": "string", "format": "date"})

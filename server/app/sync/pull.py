@@ -10,6 +10,7 @@ from app.media.models import IS_MISSING, MediaFile
 from app.sync.epoch import CURRENT_EPOCH, check_epoch
 from app.sync.models import REVISION_INDEX_CONDITION, StoredRecord
 from app.sync.schemas import PullResponse
+from app.sync.serialization import serialize_with_items
 
 MAX_PAGE_RECORD_COUNT = 500
 MAX_PAGE_BYTES = 1024**2
@@ -74,9 +75,7 @@ async def load_changes_json(
         has_more=page.has_more,
         missing_media_keys=state.missing_media_keys or [],
     )
-    # The documents were validated and serialized when they were pushed.
-    records_json = ",".join(page.documents)
-    return envelope.model_dump_json().replace('"records":[]', f'"records":[{records_json}]')
+    return serialize_with_items(envelope, "records", page.documents)
 
 
 async def _load_page(

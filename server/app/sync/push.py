@@ -8,34 +8,24 @@ from app.media.references import update_reference_counts
 from app.sync import push_queries
 from app.sync.epoch import check_epoch
 from app.sync.merge import MergeState, Mutation, get_conflict_copy_id, merge_records
+from app.sync.mutation_log import find_logged_mutations, log_mutations
+from app.sync.new_records import insert_new_records
+from app.sync.push_response import PushOutcome, serialize_push_response
 from app.sync.records import ProfileRecord, SyncRecord, list_media_keys
-from app.sync.schemas import (
-    AcceptedResult,
-    CursorRange,
-    PushItem,
-    PushRequest,
-    PushResponse,
-    RejectedResult,
-)
+from app.sync.schemas import CursorRange, PushItem, PushRequest, RejectedResult
 
 
 async def apply_push(
     engine: AsyncEngine, user_id: UUID, request: PushRequest, now: datetime
-) -> PushResponse:
+) -> str:
+    """Store the valid records of `request` atomically, and return a serialized PushResponse."""
     items = [_reject_foreign_profile(item, user_id) for item in request.records]
-    valid_records = [item for item in items if not isinstance(item, RejectedResult)]
-    async with engine.begin() as connection:
-        epoch, latest_revision = await push_queries.lock_user(connection, user_id)
-        check_epoch(request.epoch, epoch)
-        merged = await _merge_and_save(connection, user_id, valid_records, latest_revision, now)
-    results = [
-        item
-        if isinstance(item, RejectedResult)
-        else AcceptedResult(id=item.id, status="accepted", record=merged.records[item.id])
-        for item in items
-    ]
-    cursor_range = _get_cursor_range(valid_records, merged, latest_revision)
-    return PushResponse(epoch=epoch, results=results, cursor_range=cursor_range)
+    records = [item for item in items if not isinstance(item, RejectedResult)]
+    outcome = await insert_new_records(engine, user_id, request.epoch, records)
+    if outcome is None:
+        async with engine.begin() as connection:
+            outcome = await _merge_and_save(connection, user_id, request.epoch, records, now)
+    return serialize_push_response(items, outcome)
 
 
 def _get_cursor_range(
@@ -55,16 +45,19 @@ def _reject_foreign_profile(item: PushItem, user_id: UUID) -> PushItem:
 async def _merge_and_save(
     connection: AsyncConnection,
     user_id: UUID,
+    client_epoch: str | None,
     incoming: list[SyncRecord],
-    latest_revision: int,
     now: datetime,
-) -> MergeState:
+) -> PushOutcome:
+    epoch, latest_revision = await push_queries.lock_user(connection, user_id)
+    check_epoch(client_epoch, epoch)
+
     record_ids = _list_affected_ids(incoming)
     stored = await push_queries.load_records(connection, user_id, record_ids)
     possible_replays = [
         Mutation(record.id, record.mutation_id) for record in incoming if record.id in stored
     ]
-    mutation_log = await push_queries.find_logged_mutations(connection, user_id, possible_replays)
+    mutation_log = await find_logged_mutations(connection, user_id, possible_replays)
 
     merged = merge_records(stored, mutation_log, incoming, now)
     # Only a merge reveals the ids of its conflict copies, and an existing copy must be kept.
@@ -73,10 +66,11 @@ async def _merge_and_save(
         merged = merge_records(stored, mutation_log, incoming, now)
 
     changed = list(merged.changed_records.values())
-    await push_queries.save_records(connection, user_id, changed, latest_revision, now)
-    await push_queries.log_mutations(connection, user_id, merged.mutation_log - mutation_log)
+    documents = {record.id: record.model_dump_json() for record in merged.records.values()}
+    await push_queries.save_records(connection, user_id, changed, documents, latest_revision, now)
+    await log_mutations(connection, user_id, merged.mutation_log - mutation_log)
     await update_reference_counts(connection, user_id, _diff_references(stored, changed), now)
-    return merged
+    return PushOutcome(epoch, documents, _get_cursor_range(incoming, merged, latest_revision))
 
 
 def _list_affected_ids(incoming: list[SyncRecord]) -> set[UUID]:

@@ -1,30 +1,17 @@
 """The SQL of a push: one statement per function, whatever the number of records."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    ARRAY,
-    BigInteger,
-    DateTime,
-    Text,
-    Uuid,
-    any_,
-    bindparam,
-    func,
-    select,
-    tuple_,
-    update,
-)
+from sqlalchemy import ARRAY, BigInteger, DateTime, Text, Uuid, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.account.models import User
 from app.errors import AccountDeletedError
 from app.sync.epoch import CURRENT_EPOCH
-from app.sync.merge import Mutation
-from app.sync.models import LoggedMutation, StoredRecord
+from app.sync.models import StoredRecord
 from app.sync.records import SyncRecord, record_adapter
 
 TOMBSTONE_CONTENT_RETENTION = timedelta(days=30)
@@ -35,10 +22,14 @@ LOCK_USER = (
     .where(User.id == bindparam("user_id"))
     .with_for_update(key_share=True)
 )
-SELECT_DOCUMENTS = select(StoredRecord.document).where(
-    StoredRecord.user_id == bindparam("user_id"),
-    StoredRecord.id == any_(bindparam("record_ids", type_=ARRAY(Uuid))),
-)
+# A subquery for each id forces a lookup by the whole primary key. With `id = ANY(...)`, PostgreSQL
+# scans all records of a user who is not in its statistics yet.
+REQUESTED_ID = func.unnest(bindparam("record_ids", type_=ARRAY(Uuid))).alias("requested_id")
+SELECT_DOCUMENTS = select(
+    select(StoredRecord.document)
+    .where(StoredRecord.user_id == bindparam("user_id"), StoredRecord.id == REQUESTED_ID.column)
+    .scalar_subquery()
+).select_from(REQUESTED_ID)
 # One array per column, so that a whole batch is a single execution.
 RECORD_ROWS = select(
     bindparam("owner_id", type_=Uuid),
@@ -82,34 +73,15 @@ async def load_records(
     documents = await connection.scalars(
         SELECT_DOCUMENTS, {"user_id": user_id, "record_ids": list(record_ids)}
     )
-    return {record.id: record for record in map(record_adapter.validate_json, documents)}
-
-
-async def find_logged_mutations(
-    connection: AsyncConnection, user_id: UUID, mutations: Collection[Mutation]
-) -> set[Mutation]:
-    if not mutations:
-        return set()
-    columns = (LoggedMutation.record_id, LoggedMutation.mutation_id)
-    rows = await connection.execute(
-        select(*columns).where(LoggedMutation.user_id == user_id, tuple_(*columns).in_(mutations))
-    )
-    return {Mutation(*row) for row in rows}
-
-
-async def log_mutations(
-    connection: AsyncConnection, user_id: UUID, mutations: Collection[Mutation]
-) -> None:
-    if not mutations:
-        return
-    rows = [{"user_id": user_id, **mutation._asdict()} for mutation in mutations]
-    await connection.execute(insert(LoggedMutation).on_conflict_do_nothing(), rows)
+    records = (record_adapter.validate_json(document) for document in documents.all() if document)
+    return {record.id: record for record in records}
 
 
 async def save_records(
     connection: AsyncConnection,
     user_id: UUID,
     records: Collection[SyncRecord],
+    documents_by_id: Mapping[UUID, str],
     latest_revision: int,
     now: datetime,
 ) -> None:
@@ -121,7 +93,7 @@ async def save_records(
         "owner_id": user_id,
         "ids": [record.id for record in records],
         "revisions": revisions,
-        "documents": [record.model_dump_json() for record in records],
+        "documents": [documents_by_id[record.id] for record in records],
         "content_expiries": [_get_content_expiry(record, now) for record in records],
         "new_latest_revision": revisions[-1],
     }

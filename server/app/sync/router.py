@@ -7,21 +7,28 @@ from app.error_responses import describe_errors
 from app.errors import ErrorCode
 from app.sync.pull import load_changes_json
 from app.sync.push import apply_push
+from app.sync.sanitized_json import SanitizedJsonRoute
 from app.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(
     prefix="/sync",
     tags=["sync"],
+    route_class=SanitizedJsonRoute,
     responses=describe_errors(
         ErrorCode.UNAUTHORIZED, ErrorCode.EPOCH_MISMATCH, ErrorCode.INVALID_REQUEST
     ),
 )
 
 
-@router.post("/push", responses=describe_errors(ErrorCode.PAYLOAD_TOO_LARGE))
-async def push_records(context: Context, user_id: UserId, body: PushRequest) -> PushResponse:
+@router.post(
+    "/push", response_model=PushResponse, responses=describe_errors(ErrorCode.PAYLOAD_TOO_LARGE)
+)
+async def push_records(context: Context, user_id: UserId, body: PushRequest) -> Response:
     """Merges the records in one transaction. An invalid record is rejected on its own."""
-    return await apply_push(context.engine, user_id, body, context.clock())
+    return Response(
+        await apply_push(context.engine, user_id, body, context.clock()),
+        media_type="application/json",
+    )
 
 
 @router.get("/pull", response_model=PullResponse)

@@ -4,7 +4,6 @@ from uuid import UUID
 from pydantic import Field, PlainValidator, ValidationError
 
 from app.schemas import ApiModel
-from app.sync.fields import remove_invalid_characters
 from app.sync.records import SyncRecord, record_adapter
 
 MAX_PUSH_BYTES = 8 * 1024**2
@@ -32,7 +31,7 @@ def _validate_record(value: object) -> SyncRecord | RejectedResult:
         record_id = value.get("id") if isinstance(value, dict) else None
         exceeds_limit = error.errors()[0]["type"] in LIMIT_ERROR_TYPES
         return RejectedResult(
-            id=remove_invalid_characters(record_id) if isinstance(record_id, str) else "",
+            id=record_id if isinstance(record_id, str) else "",
             status="rejected",
             error_code="limit_exceeded" if exceeds_limit else "invalid_record",
         )

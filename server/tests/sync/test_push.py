@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 
 from tests.support.factories import (
     EARLIER,
@@ -109,12 +108,10 @@ def test_empty_batch_has_no_results(device):
 
 
 @pytest.mark.parametrize("record_count", [1, 200])
-def test_statement_count_is_independent_of_batch_size(client, device, record_count):
+def test_statement_count_is_independent_of_batch_size(device, capture_statements, record_count):
     readings = [build_reading() for _ in range(record_count)]
     device.push_records(*(edit_record(reading) for reading in readings))
-    statements = []
-    engine = client.app.state.context.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args))
+    statements = capture_statements()
 
     device.push_records(*(edit_record(reading, photos=[build_photo()]) for reading in readings))
 
@@ -127,7 +124,7 @@ def test_failure_in_last_statement_rolls_back_whole_batch(device, monkeypatch):
 
     monkeypatch.setattr("app.sync.push.update_reference_counts", raise_connection_error)
 
-    response = device.send_push({"records": [build_reading()]})
+    response = device.send_push({"records": [build_reading(photos=[build_photo()])]})
 
     assert response.status_code == 503
     assert device.pull_records() == []

@@ -43,6 +43,7 @@ INVALID_RECORDS = {
     "time is a year": build_reading(occurredAt="2025"),
     "time is a number": build_reading(occurredAt=1740823200),
     "time overflows in UTC": build_reading(occurredAt="0001-01-01T00:00:00+14:00"),
+    "impossible time": build_reading(occurredAt="2025-02-30T10:00:00.000Z"),
     "impossible date": build_reading(followUpDate="2025-02-30"),
     "empty card name": build_reading(cards=[build_card(name="")]),
     "duplicate card id": build_reading(cards=[build_card()] * 2),
