@@ -6,6 +6,7 @@ from app.auth.id_tokens import IdTokenVerifier
 from app.clock import Clock
 from app.mailer import Mailer
 from app.media.storage import MediaStorage
+from app.media.upload_limiter import UploadLimiter
 from app.settings import Settings
 
 
@@ -19,3 +20,4 @@ class AppContext:
     media_storage: MediaStorage
     id_token_verifier: IdTokenVerifier
     clock: Clock
+    upload_limiter: UploadLimiter

@@ -12,6 +12,7 @@ from app.context import AppContext
 from app.database import create_database_engine
 from app.mailer import Mailer, SmtpMailer
 from app.media.storage import MediaStorage, create_media_storage
+from app.media.upload_limiter import UploadLimiter
 from app.settings import Settings
 
 # At the default of 700, the collector scans the records of one large push many times.
@@ -26,6 +27,7 @@ def create_app(
     clock: Clock,
 ) -> FastAPI:
     engine = create_database_engine(settings)
+    upload_limiter = UploadLimiter(settings.database_pool_size)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -38,7 +40,7 @@ def create_app(
 
     app = create_api(lifespan=manage_lifespan)
     app.state.context = AppContext(
-        settings, engine, mailer, media_storage, id_token_verifier, clock
+        settings, engine, mailer, media_storage, id_token_verifier, clock, upload_limiter
     )
     return app
 

@@ -23,6 +23,9 @@ class DirectoryStorage:
             temporary_path.replace(path)
         finally:
             temporary_path.unlink(missing_ok=True)
+        # A device never uploads the file again, so its path must also survive a power failure.
+        _sync_directory(path.parent)
+        _sync_directory(self._root_directory)
 
     def read_file(self, user_id: UUID, key: UUID) -> bytes | None:
         try:
@@ -39,3 +42,11 @@ class DirectoryStorage:
 
     def _get_path(self, user_id: UUID, key: UUID) -> Path:
         return self._root_directory / str(user_id) / f"{key}.jpg"
+
+
+def _sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

@@ -17,7 +17,7 @@ async def store_photo(context: AppContext, user_id: UUID, key: UUID, content: by
     """Store `content` unless `key` already has a file."""
     await to_thread.run_sync(validate_jpeg, content)
     stored_values = {"byte_count": len(content), "updated_at": context.clock()}
-    async with context.engine.begin() as connection:
+    async with context.upload_limiter, context.engine.begin() as connection:
         await _require_user(connection, user_id)
         # The row stays locked during the write, which excludes a second upload and the purge.
         claimed_key = await connection.scalar(
