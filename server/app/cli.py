@@ -2,12 +2,15 @@
 
 import asyncio
 import json
+import sys
 from collections.abc import Awaitable, Callable
 from dataclasses import asdict, dataclass, field
 from pathlib import Path
 from typing import TypeVar
 
 import click
+from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.api import create_api
@@ -15,7 +18,7 @@ from app.clock import Clock, get_system_time
 from app.database import create_database_engine
 from app.media.storage import create_media_storage
 from app.purge import purge_expired_data
-from app.settings import SERVER_DIRECTORY, Settings
+from app.settings import SERVER_DIRECTORY, Settings, SettingsError
 from app.sync.epoch import replace_epoch
 
 ResultT = TypeVar("ResultT")
@@ -75,4 +78,7 @@ def _run_with_engine(
 
 
 if __name__ == "__main__":
-    cli()
+    try:
+        cli()
+    except (SettingsError, ValidationError, DBAPIError) as error:
+        sys.exit(str(error))

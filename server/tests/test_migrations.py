@@ -1,6 +1,9 @@
 from alembic import command
 
 from dev.database import create_alembic_config
+from tests.support.factories import build_reading
+
+INITIAL_REVISION = "e74db4439cc8"
 
 
 def test_migrations_match_models(settings):
@@ -15,3 +18,30 @@ def test_downgrade_and_upgrade_restore_the_schema(settings):
     command.upgrade(config, "head")
 
     command.check(config)
+
+
+def test_record_compressed_under_the_initial_schema_stays_readable(settings, device):
+    config = create_alembic_config(settings)
+    reading = build_reading(notes="moon " * 1000)
+    command.downgrade(config, INITIAL_REVISION)
+    device.push_records(reading)
+
+    command.upgrade(config, "head")
+
+    assert device.pull_records() == [reading]
+
+
+def test_large_document_is_compressed_with_lz4(device, execute_sql):
+    device.push_records(build_reading(notes="moon " * 1000))
+
+    assert execute_sql("SELECT pg_column_compression(document) FROM records").scalar() == "lz4"
+
+
+def test_health_check_fails_before_the_first_migration(settings, create_client):
+    config = create_alembic_config(settings)
+    command.downgrade(config, "base")
+    try:
+        with create_client(raise_server_exceptions=False) as client:
+            assert client.get("/health").status_code == 500
+    finally:
+        command.upgrade(config, "head")

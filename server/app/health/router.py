@@ -6,6 +6,7 @@ from sqlalchemy import select
 from app.dependencies import Context
 from app.error_responses import describe_errors
 from app.schemas import ApiModel
+from app.sync.epoch import CURRENT_EPOCH
 
 router = APIRouter(tags=["health"])
 
@@ -18,5 +19,6 @@ class HealthResponse(ApiModel):
 async def check_health(context: Context) -> HealthResponse:
     """Succeeds when this worker can query the database."""
     async with context.engine.connect() as connection:
-        await connection.execute(select(1))
+        # Reads a table, so that a database without the schema fails.
+        await connection.execute(select(CURRENT_EPOCH))
     return HealthResponse(status="ok")
