@@ -63,8 +63,9 @@ export async function listRecentCards(
   return [...cardsByIdentity.values()]
 }
 
+/** A deck also has the cards that were drawn under its name before it was added. */
 function isDrawnFromDeck({ deckId, deckNameText }: DeckReference): RawBuilder<boolean> {
   return deckId
-    ? sql`drawnCards.deckId = ${deckId}`
+    ? sql`coalesce(drawnCards.deckId = ${deckId}, drawnCards.deckNameText = ${deckNameText})`
     : sql`drawnCards.deckId is null and drawnCards.deckNameText is ${deckNameText}`
 }
