@@ -3,7 +3,7 @@ import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
 import type { RecordEdit } from "@/lib/records/metadata"
 import type { OwnerScope } from "@/lib/records/ownership"
 import { parseRecordRow } from "@/lib/records/rows"
-import { findLiveRecord, selectLiveRecords } from "@/lib/records/storage"
+import { selectLiveRecords } from "@/lib/records/storage"
 import { createNextVersion } from "@/lib/records/version"
 
 import { deckContentSchema, type Deck, type DeckContent } from "./schema"
@@ -12,10 +12,6 @@ import { deckContentSchema, type Deck, type DeckContent } from "./schema"
 export async function listDecks(database: Database, scope: OwnerScope): Promise<Deck[]> {
   const rows = await selectLiveRecords(database, "deck", scope).orderBy("createdAt").execute()
   return rows.map(parseRecordRow<Deck>)
-}
-
-export function findDeck(database: Database, id: string, scope: OwnerScope): Promise<Deck | null> {
-  return findLiveRecord<Deck>(database, { recordType: "deck", id }, scope)
 }
 
 export async function saveDeck(

@@ -4,9 +4,8 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
 import type { RecordVersion } from "@/lib/records/metadata"
 import { getOwnerId } from "@/lib/records/ownership"
-import { parseRecordRow } from "@/lib/records/rows"
 import type { JournalRecord } from "@/lib/records/schema"
-import { selectLiveRecords } from "@/lib/records/storage"
+import { findLiveRecord } from "@/lib/records/storage"
 
 import type { Draft, DraftSession } from "./schema"
 import { findDraft } from "./storage"
@@ -51,11 +50,8 @@ async function createDraft<EditedRecord extends JournalRecord, Values>(
   if (recordId === undefined) {
     return { id: createUuid(), baseVersion: null, values: await buildValues(null, database, scope) }
   }
-  const row = await selectLiveRecords(database, recordType, scope)
-    .where("id", "=", recordId)
-    .executeTakeFirst()
-  if (!row) return null
-  const record = parseRecordRow<EditedRecord>(row)
+  const record = await findLiveRecord<EditedRecord>(database, { recordType, id: recordId }, scope)
+  if (!record) return null
   const values = await buildValues(record, database, scope)
   return { id: recordId, baseVersion: pickVersion(record), values }
 }
