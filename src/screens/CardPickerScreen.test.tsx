@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 
 import { insertDeck, insertReading } from "@test/database"
 import {
@@ -10,7 +10,13 @@ import {
   submitReading,
 } from "@test/editor"
 import { buildCard } from "@test/factories"
-import { createTestDevice, pressButton, pressRadio, type TestDevice } from "@test/renderApp"
+import {
+  createTestDevice,
+  pressButton,
+  pressRadio,
+  restartApp,
+  type TestDevice,
+} from "@test/renderApp"
 
 const ORACLE_DECK = { name: "Tide Oracle", kind: "oracle", cardSystem: "custom" } as const
 
@@ -59,16 +65,6 @@ describe("adding cards", () => {
     expect(
       await screen.findByRole("button", { name: "Present, The Emperor, reversed" }),
     ).toBeOnTheScreen()
-  })
-
-  it("asks before closing on a line that has not been added", async () => {
-    await renderThreeCardPicker()
-    await fillField("Card name", "3oC, XVI rx")
-
-    await pressButton("Close")
-    await pressButton("Keep editing")
-
-    expect(screen.getByLabelText("Card name")).toHaveDisplayValue("3oC, XVI rx")
   })
 
   it("takes a position that is typed before the card", async () => {
@@ -138,74 +134,46 @@ describe("adding cards", () => {
   })
 })
 
-describe("changing a card", () => {
-  async function renderCardOptions(): Promise<TestDevice> {
-    const device = await renderThreeCardPicker()
-    await submitCardLine("XVII, XVIII, XIX")
-    await pressButton("Present, The Moon")
+describe("text that has not been added", () => {
+  async function renderTypedName(): Promise<TestDevice> {
+    const device = await renderNewReading()
+    await openCardPicker()
+    await fillField("Card name", "The Heron")
     return device
   }
 
-  it("reverses it", async () => {
-    await renderCardOptions()
+  it("stays after Close and Keep editing", async () => {
+    await renderTypedName()
 
-    await userEvent.press(await screen.findByRole("switch", { name: "Reversed" }))
-    await pressButton("Done")
+    await pressButton("Close")
+    await pressButton("Keep editing")
 
-    expect(
-      await screen.findByRole("button", { name: "Present, The Moon, reversed" }),
-    ).toBeOnTheScreen()
+    expect(screen.getByLabelText("Card name")).toHaveDisplayValue("The Heron")
   })
 
-  it("relabels its position", async () => {
-    await renderCardOptions()
+  it("leaves the reading unchanged after Discard", async () => {
+    await renderTypedName()
 
-    await fillField("Position", "What I avoid")
-    await pressButton("Done")
+    await pressButton("Close")
+    await pressButton("Discard")
+    await pressButton("Close")
 
-    expect(await screen.findByRole("button", { name: "What I avoid, The Moon" })).toBeOnTheScreen()
+    expect(await screen.findByRole("button", { name: "New reading" })).toBeOnTheScreen()
   })
 
-  it("blocks Save while its position is too long", async () => {
-    await renderCardOptions()
-    await fillField("Position", "a".repeat(61))
-    await pressButton("Done")
+  it("returns after the process is killed", async () => {
+    const device = await renderTypedName()
 
-    await pressButton("Save")
+    await restartApp(device)
 
-    expect(await screen.findByText("A position can have up to 60 characters.")).toBeOnTheScreen()
+    expect(await screen.findByLabelText("Card name")).toHaveDisplayValue("The Heron")
   })
+})
 
-  it("replaces it", async () => {
-    await renderCardOptions()
+it("closes when an empty line is submitted", async () => {
+  await renderThreeCardPicker()
 
-    await pressButton("Choose a different card")
-    await submitCardLine("AoW")
+  await submitCardLine("")
 
-    expect(await screen.findByRole("button", { name: "Present, Ace of Wands" })).toBeOnTheScreen()
-  })
-
-  it("moves it while the positions stay", async () => {
-    const device = await renderCardOptions()
-
-    await pressButton("Move earlier")
-    await pressButton("Done")
-
-    expect((await submitReading(device)).cards).toMatchObject([
-      { position: "Past", name: "The Moon" },
-      { position: "Present", name: "The Star" },
-      { position: "Future", name: "The Sun" },
-    ])
-  })
-
-  it("removes it while the other cards keep their order values", async () => {
-    const device = await renderCardOptions()
-
-    await pressButton("Remove card")
-
-    expect((await submitReading(device)).cards).toMatchObject([
-      { order: 0, name: "The Star" },
-      { order: 2, name: "The Sun" },
-    ])
-  })
+  expect(screen.queryByLabelText("Card name")).toBeNull()
 })

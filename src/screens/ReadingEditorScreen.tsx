@@ -18,7 +18,7 @@ export function ReadingEditorScreen({ route }: RootScreenProps<"ReadingEditor">)
       recordType="reading"
       recordId={readingId}
       buildValues={(reading, database, scope) => {
-        if (!reading) return loadNewFormValues(database, localDate, scope)
+        if (!reading) return loadNewFormValues(database, localDate, scope, t)
         return isOutcomeOnly
           ? buildOutcomeFormValues(reading.content)
           : convertToFormValues(reading.content, t)

@@ -1,5 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Chip } from "@/components/ui/Chip"
@@ -21,6 +22,7 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
   const { t } = useTranslation()
   const categories = listCategories(context, recentCards.length > 0)
   const [selectedCategory, setSelectedCategory] = useState(categories[0])
+  const cards = listCategoryCards(selectedCategory, context, recentCards)
 
   function selectCategory(category: CardCategory) {
     dismissKeyboard()
@@ -34,10 +36,17 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
     return getTermName(category, context.cardSystem, context.language)
   }
 
-  const hint = (
-    <Text variant="caption" tone="muted" className="pb-1 font-body">
-      {t(categories.includes("cups") ? "cardPicker.tarotHint" : "cardPicker.commaHint")}
-    </Text>
+  const header = (
+    <View className="flex-row items-end gap-3 pb-1">
+      <Text variant="caption" tone="muted" className="flex-1 font-body">
+        {t(categories.includes("cups") ? "cardPicker.tarotHint" : "cardPicker.commaHint")}
+      </Text>
+      {cards.length > 0 && (
+        <Text aria-hidden variant="caption" tone="muted">
+          {t("reading.reversed")}
+        </Text>
+      )}
+    </View>
   )
   const emptyState = (
     <EmptyState
@@ -64,9 +73,9 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
       )}
       <SuggestionList
         key={selectedCategory}
-        cards={listCategoryCards(selectedCategory, context, recentCards)}
+        cards={cards}
         context={context}
-        header={hint}
+        header={header}
         footer={categories.length === 0 && recentCards.length === 0 ? emptyState : null}
         {...listProps}
       />

@@ -5,11 +5,17 @@ import { AccessibilityInfo } from "react-native"
 
 import { DiscardDialog } from "@/components/drafts/DiscardDialog"
 import { SheetScreen } from "@/components/ui/SheetScreen"
-import { splitCardEntries } from "@/lib/cards/splitCardEntries"
 import { useDiscardGuard } from "@/lib/drafts/useDiscardGuard"
+import { fitLayout } from "@/lib/editor/fitLayout"
 import { getSlotLabel } from "@/lib/editor/positions"
 import type { ReadingForm } from "@/lib/editor/schema"
-import { assignCards, listEmptyIndexes, setSlots, type CardAssignment } from "@/lib/editor/slots"
+import {
+  assignCards,
+  listEmptyIndexes,
+  listTargetIndexes,
+  setSlots,
+  type CardAssignment,
+} from "@/lib/editor/slots"
 import { playImpactHaptic } from "@/lib/theme/haptics"
 
 import { CardOptions } from "./CardOptions"
@@ -23,21 +29,39 @@ type CardPickerProps = {
 
 export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
   const { t } = useTranslation()
-  const [slots, readingDeck] = useWatch({ control: form.control, name: ["slots", "deck"] })
+  const [type, slots, readingDeck] = useWatch({
+    control: form.control,
+    name: ["type", "slots", "deck"],
+  })
   const [slotIndex, setSlotIndex] = useState(initialIndex)
   const slot = slots[slotIndex]
   const [isSearching, setIsSearching] = useState(!slot?.card)
-  const [input, setInput] = useState("")
-  const { discardGuard, leaveScreen } = useDiscardGuard(splitCardEntries(input).length > 1)
+  const [input, setInput] = useState(() => form.getValues("cardLine")?.text ?? "")
   const total = Math.max(slots.length, slotIndex + 1)
   const title =
     isSearching && !slot?.position ? t("editor.slots.choose") : getSlotLabel(slot, slotIndex, t)
 
+  function changeInput(text: string) {
+    setInput(text)
+    form.setValue("cardLine", text.trim() === "" ? null : { slotIndex, text })
+  }
+
+  const { discardGuard, leaveScreen } = useDiscardGuard(input.trim() !== "", () => changeInput(""))
+
+  function listSlotLabels(cardCount: number) {
+    const layout = fitLayout({ type, slots }, cardCount, t)
+    return listTargetIndexes(layout.slots, slotIndex, cardCount).map(index =>
+      getSlotLabel(layout.slots[index], index, t),
+    )
+  }
+
   function addCards(assignments: CardAssignment[]) {
-    const nextSlots = assignCards(slots, slotIndex, assignments)
+    const layout = fitLayout({ type, slots }, assignments.length, t)
+    const nextSlots = assignCards(layout.slots, slotIndex, assignments)
     const [nextIndex] = listEmptyIndexes(nextSlots, slotIndex)
     playImpactHaptic()
-    setInput("")
+    changeInput("")
+    form.setValue("type", layout.type)
     setSlots(form, nextSlots)
     if (nextIndex === undefined || slot?.card) return leaveScreen(onClose)
     setSlotIndex(nextIndex)
@@ -57,9 +81,11 @@ export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
           readingDeck={readingDeck}
           slots={slots}
           slotIndex={slotIndex}
+          listSlotLabels={listSlotLabels}
           input={input}
-          onInputChange={setInput}
+          onInputChange={changeInput}
           onAdd={addCards}
+          onClose={onClose}
         />
       ) : (
         <CardOptions

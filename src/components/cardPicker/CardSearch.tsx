@@ -12,9 +12,8 @@ import type { CardChoice } from "@/lib/cards/parseCardEntry"
 import type { DeckReference } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import { createDeckReference } from "@/lib/editor/deckReference"
-import { getSlotLabel } from "@/lib/editor/positions"
 import type { CardSlot } from "@/lib/editor/schema"
-import { listTargetIndexes, type CardAssignment } from "@/lib/editor/slots"
+import type { CardAssignment } from "@/lib/editor/slots"
 import { MAX_CARD_COUNT } from "@/lib/readings/schema"
 
 import { AddAsWrittenRow } from "./AddAsWrittenRow"
@@ -27,13 +26,17 @@ type CardSearchProps = {
   readingDeck: DeckReference
   slots: CardSlot[]
   slotIndex: number
+  /** The labels of the slots that a line of `cardCount` cards would fill. */
+  listSlotLabels: (cardCount: number) => string[]
   input: string
   onInputChange: (input: string) => void
   onAdd: (assignments: CardAssignment[]) => void
+  onClose: () => void
 }
 
 export function CardSearch(props: CardSearchProps) {
-  const { readingDeck, slots, slotIndex, input, onInputChange, onAdd } = props
+  const { readingDeck, slots, slotIndex, listSlotLabels, input, onInputChange, onAdd, onClose } =
+    props
   const { t } = useTranslation()
   const [choices, setChoices] = useState<EntryChoices>({})
   const [deckId, setDeckId] = useState(slots[slotIndex]?.card?.deckId ?? null)
@@ -66,6 +69,7 @@ export function CardSearch(props: CardSearchProps) {
   function submitLine() {
     const selections = getLineSelections(entries, choices)
     if (selections) addSelections(selections)
+    else if (input.trim() === "") onClose()
   }
 
   const listProps = {
@@ -85,13 +89,10 @@ export function CardSearch(props: CardSearchProps) {
     if (entries.length === 1 && firstEntry.position === null) {
       return <SuggestionList cards={firstEntry.candidates} footer={footer} {...listProps} />
     }
-    const slotLabels = listTargetIndexes(slots, slotIndex, entries.length).map(index =>
-      getSlotLabel(slots[index], index, t),
-    )
     return (
       <LinePreview
         entries={entries}
-        slotLabels={slotLabels}
+        slotLabels={listSlotLabels(entries.length)}
         choices={choices}
         footer={footer}
         onChoicesChange={setChoices}

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next"
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
-import type { DiscardGuard } from "@/lib/drafts/useDiscardGuard"
 
-export function DiscardDialog(guard: DiscardGuard) {
+type DiscardDialogProps = { isOpen: boolean; onConfirm: () => void; onClose: () => void }
+
+export function DiscardDialog(props: DiscardDialogProps) {
   const { t } = useTranslation()
 
   return (
@@ -13,7 +14,7 @@ export function DiscardDialog(guard: DiscardGuard) {
       body={t("editor.draft.discard.body")}
       confirmLabel={t("common.discard")}
       cancelLabel={t("common.keepEditing")}
-      {...guard}
+      {...props}
     />
   )
 }

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
-import { showToast } from "@/components/ui/showToast"
 import { useDeleteDraft } from "@/lib/drafts/queries"
 import type { DraftKey } from "@/lib/drafts/schema"
+
+import { showDiscardError } from "./showDiscardError"
 
 type DraftConflictPromptProps = {
   draftKey: DraftKey
@@ -18,10 +19,7 @@ export function DraftConflictPrompt({ draftKey, onResume, onDiscarded }: DraftCo
   const deletion = useDeleteDraft()
 
   function discardDraft() {
-    deletion.mutate(draftKey, {
-      onSuccess: () => onDiscarded(),
-      onError: () => showToast(t("common.errorTitle"), "error"),
-    })
+    deletion.mutate(draftKey, { onSuccess: () => onDiscarded(), onError: showDiscardError })
   }
 
   return (

@@ -7,6 +7,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import type { DraftStatus } from "@/lib/drafts/useDraft"
 
 import { DiscardDialog } from "./DiscardDialog"
+import { showDiscardError } from "./showDiscardError"
 
 type EditorHeaderProps = {
   title: string
@@ -41,7 +42,10 @@ export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
           className="mb-2"
         />
       )}
-      <DiscardDialog {...discardGuard} />
+      <DiscardDialog
+        {...discardGuard}
+        onConfirm={() => discardGuard.onConfirm().catch(showDiscardError)}
+      />
     </>
   )
 }

@@ -29,6 +29,17 @@ it("stores a typed deck as free text", async () => {
   })
 })
 
+it("asks before it drops a typed deck name", async () => {
+  await renderNewReading()
+  await pressButton("Choose a deck")
+  await fillField("Deck name", "My sister’s deck")
+
+  await pressButton("Cancel")
+  await pressButton("Keep editing")
+
+  expect(screen.getByLabelText("Deck name")).toHaveDisplayValue("My sister’s deck")
+})
+
 it("identifies the cards again when the deck changes", async () => {
   const device = await createTestDevice()
   await insertDeck(device.database)

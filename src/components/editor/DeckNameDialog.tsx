@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { z } from "zod"
 
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
+import { DiscardDialog } from "@/components/drafts/DiscardDialog"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { MAX_DECK_NAME_LENGTH } from "@/lib/decks/schema"
 import { createTextSchema } from "@/lib/text/schema"
@@ -18,11 +20,24 @@ type DeckNameDialogProps = {
 
 export function DeckNameDialog({ initialName, onConfirm, onClose }: DeckNameDialogProps) {
   const { t } = useTranslation()
-  const { control, handleSubmit } = useForm({
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  const { control, getValues, handleSubmit } = useForm({
     defaultValues: { name: initialName },
     resolver: zodResolver(deckNameSchema),
   })
   const submitName = handleSubmit(({ name }) => onConfirm(name))
+
+  function requestClose() {
+    const name = getValues("name").trim()
+    if (name === "" || name === initialName) onClose()
+    else setIsConfirmingDiscard(true)
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardDialog isOpen onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+    )
+  }
 
   return (
     <ConfirmDialog
@@ -30,7 +45,7 @@ export function DeckNameDialog({ initialName, onConfirm, onClose }: DeckNameDial
       title={t("editor.deck.nameTitle")}
       confirmLabel={t("common.done")}
       onConfirm={submitName}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <ControlledTextField
         control={control}

@@ -1,6 +1,7 @@
 import { useRef } from "react"
 import type { FieldErrors } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
@@ -8,12 +9,12 @@ import { EditorHeader } from "@/components/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
 import { FormatToolbar } from "@/components/richText/FormatToolbar"
 import { useRichTextControls } from "@/components/richText/useRichTextControls"
-import { ChipRow } from "@/components/ui/ChipRow"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { DraftSession } from "@/lib/drafts/schema"
 import type { ReadingFormValues } from "@/lib/editor/schema"
 import { useReadingEditor } from "@/lib/editor/useReadingEditor"
 import { MAX_QUESTION_LENGTH } from "@/lib/readings/schema"
+import { useIsStacked } from "@/lib/theme/layout"
 
 import { DeckChip } from "./DeckChip"
 import { InterpretationField } from "./InterpretationField"
@@ -24,6 +25,9 @@ import { TimeChip } from "./TimeChip"
 import { TimeNotice } from "./TimeNotice"
 import { TypeField } from "./TypeField"
 
+/** In points, at font scale 1. */
+const MIN_CHIP_ROW_WIDTH = 280
+
 type ReadingEditorProps = { session: DraftSession<ReadingFormValues> }
 
 /** Subscribes to no form value. Each field does, so a keystroke renders only its own field. */
@@ -32,6 +36,7 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
   const { form, draft, quotaRenewsAt, saveValues } = useReadingEditor(session)
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const richTextControls = useRichTextControls()
+  const isStacked = useIsStacked(MIN_CHIP_ROW_WIDTH)
   const title = session.baseVersion ? t("editor.editTitle") : t("reading.new")
 
   // The form focuses an invalid text field, which scrolls to it. These two fields take no focus.
@@ -39,8 +44,9 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
     if (errors.time || errors.slots) scrollRef.current?.scrollTo({ y: 0 })
   }
 
-  function submitForm() {
-    void form.handleSubmit(saveValues, revealErrors)()
+  async function submitForm() {
+    await richTextControls.commitComposition()
+    await form.handleSubmit(saveValues, revealErrors)()
   }
 
   return (
@@ -53,10 +59,12 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
     >
       {session.isRestored && <RestoredDraftNotice />}
       {quotaRenewsAt && <QuotaNotice renewsAt={quotaRenewsAt} />}
-      <ChipRow>
+      <View className={isStacked ? "items-start" : "flex-row gap-2"}>
         <TimeChip form={form} />
-        <DeckChip form={form} />
-      </ChipRow>
+        <View className="shrink">
+          <DeckChip form={form} />
+        </View>
+      </View>
       <TimeNotice form={form} />
       <ControlledTextField
         control={form.control}

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native"
 import { insertReading } from "@test/database"
 import { enterCards, fillField, renderNewReading, submitReading } from "@test/editor"
 import { buildCard } from "@test/factories"
-import { createTestDevice, pressRadio } from "@test/renderApp"
+import { createTestDevice, pressButton, pressRadio } from "@test/renderApp"
 
 it.each([
   ["Three cards", 3, "Future"],
@@ -21,6 +21,17 @@ it.each([
     expect(slots.at(-1)).toHaveAccessibleName(`${expectedLabel}, Choose a card`)
   },
 )
+
+it("changes to “Three cards” when three cards are entered for a single one", async () => {
+  const device = await renderNewReading()
+
+  await enterCards("XVII, XVIII, XIX")
+
+  expect(await submitReading(device)).toMatchObject({
+    type: "three",
+    cards: [{ position: "Past" }, { position: "Present" }, { position: "Future" }],
+  })
+})
 
 it("stores the label of a custom spread", async () => {
   const device = await renderNewReading()
@@ -55,7 +66,8 @@ it("offers an earlier custom spread with its positions", async () => {
   })
   await renderNewReading(device)
 
-  await pressRadio("Crossroads")
+  await pressButton("My spreads")
+  await pressRadio(/^Crossroads/)
   await enterCards("XVIII, XIX")
 
   expect(await submitReading(device)).toMatchObject({

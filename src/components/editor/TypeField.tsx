@@ -1,60 +1,75 @@
-import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { Chip } from "@/components/ui/Chip"
-import { ChipRow } from "@/components/ui/ChipRow"
-import { findLayoutOption, listLayoutOptions, type LayoutOption } from "@/lib/editor/layoutOptions"
+import { getTypePositions } from "@/lib/editor/positions"
 import { useCustomSpreads } from "@/lib/editor/queries"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { applyPositions } from "@/lib/editor/slotLayout"
 import { setSlots } from "@/lib/editor/slots"
-import { MAX_LABEL_LENGTH } from "@/lib/readings/schema"
+import { MAX_LABEL_LENGTH, READING_TYPES, type ReadingType } from "@/lib/readings/schema"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
+
+import { SavedSpreadChip } from "./SavedSpreadChip"
 
 type TypeFieldProps = { form: ReadingForm }
 
 export function TypeField({ form }: TypeFieldProps) {
   const { t } = useTranslation()
   const { data: spreads = [] } = useCustomSpreads()
-  const [selectedType, label] = useWatch({
+  const [selectedType, customTypeLabel] = useWatch({
     control: form.control,
     name: ["type", "customTypeLabel"],
   })
-  const options = listLayoutOptions(spreads, t)
-  const selectedOption = findLayoutOption(options, selectedType, label)
-  const [initialValues] = useState({ type: selectedType, label })
-  const initialOption = findLayoutOption(options, initialValues.type, initialValues.label)
-  // The row scrolls, so the option that the editor opened with comes first, where it is visible.
-  const orderedOptions = [...options].sort(
-    (left, right) => Number(right === initialOption) - Number(left === initialOption),
-  )
 
-  function selectOption({ type, spreadLabel, positions }: LayoutOption) {
-    const typedLabel = selectedOption?.spreadLabel ? "" : label
-    playSelectionHaptic()
+  function findSpread(type: ReadingType, label: string) {
+    return spreads.find(spread => type === "custom" && spread.label === label)
+  }
+
+  function getPositions(type: ReadingType, label: string) {
+    return findSpread(type, label)?.positions ?? getTypePositions(type, t)
+  }
+
+  function applyLayout(type: ReadingType, label: string) {
+    const previousPositions = getPositions(selectedType, customTypeLabel)
     form.setValue("type", type)
-    form.setValue("customTypeLabel", spreadLabel ?? typedLabel)
+    form.setValue("customTypeLabel", label)
     setSlots(
       form,
-      applyPositions(form.getValues("slots"), selectedOption?.positions ?? [], positions),
+      applyPositions(form.getValues("slots"), previousPositions, getPositions(type, label)),
     )
+  }
+
+  const selectedSpread = findSpread(selectedType, customTypeLabel)
+
+  function selectType(type: ReadingType) {
+    playSelectionHaptic()
+    applyLayout(type, selectedSpread ? "" : customTypeLabel)
   }
 
   return (
     <>
-      <ChipRow role="radiogroup" aria-label={t("editor.type")}>
-        {orderedOptions.map(option => (
+      <View role="radiogroup" aria-label={t("editor.type")} className="flex-row flex-wrap gap-x-2">
+        {READING_TYPES.map(type => (
           <Chip
-            key={`${option.type}:${option.spreadLabel ?? ""}`}
+            key={type}
             role="radio"
-            label={option.spreadLabel ?? t(`reading.types.${option.type}`)}
-            isSelected={option === selectedOption}
-            onPress={() => selectOption(option)}
+            label={type === "custom" ? t("editor.spreads.custom") : t(`reading.types.${type}`)}
+            aria-label={t(`reading.types.${type}`)}
+            isSelected={type === selectedType && !selectedSpread}
+            onPress={() => selectType(type)}
           />
         ))}
-      </ChipRow>
+        {spreads.length > 0 && (
+          <SavedSpreadChip
+            spreads={spreads}
+            selectedLabel={selectedSpread?.label}
+            onSelect={label => applyLayout("custom", label)}
+          />
+        )}
+      </View>
       {selectedType === "custom" && (
         <ControlledTextField
           control={form.control}

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
+import { Platform } from "react-native"
+import { KeyboardController } from "react-native-keyboard-controller"
 
 import { insertReading } from "@test/database"
 import {
@@ -46,3 +48,16 @@ it("ignores the empty value that the input reports while it loads", async () => 
 
   expect((await submitReading(device)).interpretation).toBe("<p>Kept</p>")
 })
+
+if (Platform.OS === "ios") {
+  it("saves marked text, which the input reports only when the keyboard closes", async () => {
+    const device = await renderNewReading()
+    await typeInterpretation("<p>Un caf</p>")
+    jest.mocked(KeyboardController.dismiss).mockImplementationOnce(async () => {
+      const { onChangeHtml } = screen.getByLabelText("Interpretation").props
+      onChangeHtml({ nativeEvent: { value: "<html><p>Un café</p></html>" } })
+    })
+
+    expect((await submitReading(device)).interpretation).toBe("<p>Un café</p>")
+  })
+}

@@ -1,5 +1,7 @@
 import { useDeferredValue, useRef, useState, type RefObject } from "react"
+import { Platform } from "react-native"
 import type { EnrichedTextInputInstance, OnChangeStateEvent } from "react-native-enriched-html"
+import { KeyboardController } from "react-native-keyboard-controller"
 
 import type { FormatCommand } from "./FormatButtons"
 
@@ -11,6 +13,8 @@ export type RichTextControls = {
   setHasFocus: (hasFocus: boolean) => void
   setFormatState: (formatState: OnChangeStateEvent) => void
   toggleFormat: (command: FormatCommand) => void
+  /** Resolves once the input has reported all of its text. */
+  commitComposition: () => Promise<void>
 }
 
 /** The state that a RichTextField shares with its FormatToolbar, which is outside the scroll view. */
@@ -27,5 +31,19 @@ export function useRichTextControls(): RichTextControls {
     inputRef.current?.[command]()
   }
 
-  return { inputRef, hasFocus, formatState, setHasFocus, setFormatState, toggleFormat }
+  // On iOS the input reports no change while it has marked text, such as an IME composition or a
+  // pending accent. Losing the focus commits that text.
+  async function commitComposition(): Promise<void> {
+    if (hasFocus && Platform.OS === "ios") await KeyboardController.dismiss({ animated: false })
+  }
+
+  return {
+    inputRef,
+    hasFocus,
+    formatState,
+    setHasFocus,
+    setFormatState,
+    toggleFormat,
+    commitComposition,
+  }
 }

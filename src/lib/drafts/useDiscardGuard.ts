@@ -3,7 +3,12 @@ import { useEffect, useState } from "react"
 
 import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 
-export type DiscardGuard = { isOpen: boolean; onConfirm: () => void; onClose: () => void }
+export type DiscardGuard = {
+  isOpen: boolean
+  /** Leaves the screen at once, and rejects if `onDiscard` does. */
+  onConfirm: () => Promise<void>
+  onClose: () => void
+}
 
 type DiscardControls = {
   discardGuard: DiscardGuard
@@ -12,7 +17,10 @@ type DiscardControls = {
 }
 
 /** Intercepts Close, Android Back and the iOS swipe while `hasChanges` is true. */
-export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): DiscardControls {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  onDiscard?: () => void | Promise<void>,
+): DiscardControls {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null)
@@ -26,11 +34,11 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): Di
     exit?.navigate()
   }, [exit])
 
-  function confirmDiscard(): void {
+  async function confirmDiscard(): Promise<void> {
     if (!blockedAction) return
     setBlockedAction(null)
-    onDiscard?.()
     setExit({ navigate: () => navigation.dispatch(blockedAction) })
+    await onDiscard?.()
   }
 
   return {

@@ -35,8 +35,8 @@ export type DraftStatus = {
 
 export type DraftControls<Content> = DraftStatus & {
   saveContent: (content: Content) => void
-  /** Deletes the draft and goes back without a confirmation. */
-  discardDraft: () => void
+  /** Deletes the draft and goes back without a confirmation. Rejects if the deletion fails. */
+  discardDraft: () => Promise<void>
   runWithStoredDraft: (task: () => Promise<void>) => Promise<void>
 }
 
@@ -60,16 +60,19 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
     }),
   )
 
-  function dropDraft(): void {
+  function deleteStoredDraft(): Promise<void> {
     setPaused(true)
-    deletion.mutate(key)
+    return deletion.mutateAsync(key)
   }
 
-  const { discardGuard, leaveScreen } = useDiscardGuard(hasChanges || isTaskRunning, dropDraft)
+  const { discardGuard, leaveScreen } = useDiscardGuard(
+    hasChanges || isTaskRunning,
+    deleteStoredDraft,
+  )
 
-  function discardDraft(): void {
-    dropDraft()
+  function discardDraft(): Promise<void> {
     leaveScreen(navigation.goBack)
+    return deleteStoredDraft()
   }
 
   function saveContent(content: Content): void {

@@ -4,24 +4,30 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
 import type { ReadingContent } from "@/lib/readings/schema"
 
-import { getTypePositions } from "./positions"
+import { getCardPositions, getTypePositions } from "./positions"
 import { createInitialTime } from "./readingTime"
 import type { ReadingFormValues } from "./schema"
 import { buildSlots, createEmptySlot } from "./slotLayout"
-import { findDefaultDeck } from "./storage"
+import { findDefaultDeck, findRepeatedSpread } from "./storage"
 
 export async function loadNewFormValues(
   database: Database,
   localDate: string | undefined,
   scope: JournalScope,
+  t: TFunction,
 ): Promise<ReadingFormValues> {
+  const spread = await findRepeatedSpread(database, scope)
+  const type = spread?.type ?? "single"
+  const positions =
+    spread?.type === "custom" ? getCardPositions(spread.cards) : getTypePositions(type, t)
   return {
     time: createInitialTime(scope.now, localDate),
     deck: await findDefaultDeck(database, scope),
     question: "",
-    type: "single",
-    customTypeLabel: "",
-    slots: [createEmptySlot()],
+    type,
+    customTypeLabel: spread?.customTypeLabel ?? "",
+    slots: positions.map(position => createEmptySlot(position)),
+    cardLine: null,
     interpretation: "",
     notes: "",
     followUpDate: null,
@@ -38,6 +44,7 @@ export function convertToFormValues(content: ReadingContent, t: TFunction): Read
     type: content.type,
     customTypeLabel: content.customTypeLabel ?? "",
     slots: buildSlots(content.cards, getTypePositions(content.type, t)),
+    cardLine: null,
     interpretation: content.interpretation,
     notes: content.notes ?? "",
     followUpDate: content.followUpDate,

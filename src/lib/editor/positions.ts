@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-import type { ReadingType } from "@/lib/readings/schema"
+import type { DrawnCard, ReadingType } from "@/lib/readings/schema"
 
 import type { CardSlot } from "./schema"
 
@@ -23,6 +23,11 @@ export function getTypePositions(type: ReadingType, t: TFunction): string[] {
   if (type !== "three" && type !== "celtic_cross") return [""]
   const keys = type === "three" ? THREE_CARD_POSITIONS : CELTIC_CROSS_POSITIONS
   return keys.map(key => t(`editor.positions.${key}`))
+}
+
+/** One label for each slot of a spread that repeats the layout of `cards`. */
+export function getCardPositions(cards: DrawnCard[]): string[] {
+  return cards.length > 0 ? cards.map(card => card.position ?? "") : [""]
 }
 
 export function getSlotLabel(slot: CardSlot | undefined, index: number, t: TFunction): string {

@@ -2,7 +2,8 @@ import type { UseQueryResult } from "@tanstack/react-query"
 
 import { useJournalQuery } from "@/lib/journal/queries"
 
-import { listCustomSpreads, type CustomSpread } from "./storage"
+import type { CustomSpread } from "./schema"
+import { listCustomSpreads } from "./storage"
 
 export function useCustomSpreads(): UseQueryResult<CustomSpread[]> {
   return useJournalQuery(["customSpreads"], listCustomSpreads)

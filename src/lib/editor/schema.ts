@@ -16,6 +16,8 @@ export type SlotCard = Omit<DrawnCard, "id" | "order" | "position">
 /** One position of a spread. `position` is "" when it has no label. An empty slot is not saved. */
 export type CardSlot = { id: string; position: string; card: SlotCard | null }
 
+export type CustomSpread = { label: string; positions: string[] }
+
 export type ReadingFormValues = {
   time: RecordedInstant
   deck: DeckReference
@@ -23,6 +25,8 @@ export type ReadingFormValues = {
   type: ReadingType
   customTypeLabel: string
   slots: CardSlot[]
+  /** Text in the card picker that has not been added yet. It is kept in the draft only. */
+  cardLine?: { slotIndex: number; text: string } | null
   interpretation: string
   notes: string
   followUpDate: string | null

@@ -2,15 +2,17 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { DeckReference } from "@/lib/decks/deckName"
 import { listDecks } from "@/lib/decks/storage"
 import type { JournalScope } from "@/lib/journal/scope"
-import type { Reading } from "@/lib/readings/schema"
+import type { Reading, ReadingContent } from "@/lib/readings/schema"
+import { listReadings } from "@/lib/readings/storage"
 import { selectVisibleReadings } from "@/lib/readings/visibility"
 import { parseRecordRow } from "@/lib/records/rows"
 
 import { createDeckReference, filterOwnedDecks, resolveDeckName } from "./deckReference"
+import { getCardPositions } from "./positions"
+import type { CustomSpread } from "./schema"
 
 const MAX_CUSTOM_SPREAD_COUNT = 30
-
-export type CustomSpread = { label: string; positions: string[] }
+const MIN_REPEAT_COUNT = 3
 
 /** The deck of the latest visible reading that has one, and otherwise the only owned deck. */
 export async function findDefaultDeck(
@@ -30,6 +32,20 @@ export async function findDefaultDeck(
 
   const onlyDeck = ownedDecks.length === 1 ? ownedDecks[0] : undefined
   return createDeckReference(ownedDecks.find(deck => deck.id === lastUsed?.deckId) ?? onlyDeck)
+}
+
+/** The latest reading, if the last `MIN_REPEAT_COUNT` readings all have its type and label. */
+export async function findRepeatedSpread(
+  database: Database,
+  scope: JournalScope,
+): Promise<ReadingContent | undefined> {
+  const { readings } = await listReadings(database, { pageSize: MIN_REPEAT_COUNT }, scope)
+  const latest = readings[0]?.content
+  const repeats = readings.filter(
+    ({ content }) =>
+      content.type === latest?.type && content.customTypeLabel === latest.customTypeLabel,
+  )
+  return repeats.length === MIN_REPEAT_COUNT ? latest : undefined
 }
 
 /** Each label with the positions of its latest reading, most recently used first. */
@@ -54,7 +70,6 @@ export async function listCustomSpreads(
 
   return rows.map(row => {
     const { customTypeLabel, cards } = parseRecordRow<Reading>(row).content
-    const positions = cards.map(card => card.position ?? "")
-    return { label: customTypeLabel ?? "", positions: positions.length > 0 ? positions : [""] }
+    return { label: customTypeLabel ?? "", positions: getCardPositions(cards) }
   })
 }

@@ -61,6 +61,12 @@ export function useReadingEditor(session: DraftSession<ReadingFormValues>): Read
     return () => useEditorStore.setState({ form: null })
   }, [form])
 
+  const restoredSlotIndex = session.values.cardLine?.slotIndex
+  useEffect(() => {
+    if (restoredSlotIndex !== undefined)
+      navigation.navigate("CardPicker", { slotIndex: restoredSlotIndex })
+  }, [navigation, restoredSlotIndex])
+
   function saveValues(values: ReadingFormValues): void {
     dismissKeyboard()
     if (quotaRenewsAt) navigation.navigate("Paywall")

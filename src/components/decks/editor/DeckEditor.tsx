@@ -8,6 +8,7 @@ import { DeckCover } from "@/components/decks/DeckCover"
 import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { EditorHeader } from "@/components/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/drafts/RestoredDraftNotice"
+import { showDiscardError } from "@/components/drafts/showDiscardError"
 import { DeleteRecordDialog } from "@/components/journal/DeleteRecordDialog"
 import { RecordSyncNotices } from "@/components/sync/RecordSyncNotices"
 import { Button } from "@/components/ui/Button"
@@ -95,7 +96,7 @@ export function DeckEditor({ session, onSaved }: DeckEditorProps) {
         <DeleteRecordDialog
           record={storedDeck}
           onClose={() => setIsDeleteDialogOpen(false)}
-          onDeleted={draft.discardDraft}
+          onDeleted={() => draft.discardDraft().catch(showDiscardError)}
         />
       )}
     </ScrollScreen>

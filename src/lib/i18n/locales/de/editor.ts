@@ -8,6 +8,8 @@ export const editor: Translations["editor"] = {
         "Das ließ sich nicht speichern. Alles, was du geschrieben hast, ist noch da. Bitte versuch es noch einmal.",
       writeFailed:
         "Deine Änderungen werden beim Schreiben nicht festgehalten. Vielleicht ist der Speicher voll.",
+      discardFailed:
+        "Die Änderungen ließen sich nicht verwerfen. Vielleicht siehst du sie noch einmal.",
     },
     discard: {
       title: "Änderungen verwerfen?",
@@ -37,6 +39,12 @@ export const editor: Translations["editor"] = {
   question: "Frage",
   questionPlaceholder: "Was hast du gefragt?",
   type: "Art der Legung",
+  spreads: {
+    custom: "Eigenes",
+    title: "Meine Legemuster",
+    cardCount_one: "{{count}} Karte",
+    cardCount_other: "{{count}} Karten",
+  },
   customTypeLabel: "Name des Legemusters",
   customTypePlaceholder: "Benennen und wiederverwenden",
   interpretationPlaceholder: "Was sagen dir die Karten?",

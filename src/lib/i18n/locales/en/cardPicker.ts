@@ -7,7 +7,7 @@ export const cardPicker = {
     lenormand: "All cards",
   },
   tarotHint: "Several at once? Try “3oC, tower rx, HP”.",
-  commaHint: "Several at once? Put commas between them.",
+  commaHint: "Several at once? Use commas.",
   emptyDeck: {
     title: "Type the card’s name",
     body: "Duskleaf remembers this deck’s cards and suggests them next time.",

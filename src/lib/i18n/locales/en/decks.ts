@@ -36,7 +36,7 @@ export const decks = {
     photos: "Photos",
     coverHint: "The first photo is the cover.",
     themes: "Themes",
-    themePlaceholder: "Such as nature or shadow work",
+    themePlaceholder: "Such as nature",
     addTheme: "Add theme",
     removeTheme: "Remove {{theme}}",
     themeLimits: "Up to {{maxCount}} themes, each up to {{maxLength}} characters.",

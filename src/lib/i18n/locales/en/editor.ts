@@ -5,6 +5,7 @@ export const editor = {
       saveFailed:
         "That couldn’t be saved. Everything you wrote is still here, so please try again.",
       writeFailed: "Your changes aren’t being kept as you type. This phone may be out of space.",
+      discardFailed: "Those changes couldn’t be discarded, so you may see them again.",
     },
     discard: {
       title: "Discard your changes?",
@@ -34,6 +35,12 @@ export const editor = {
   question: "Question",
   questionPlaceholder: "What did you ask?",
   type: "Reading type",
+  spreads: {
+    custom: "Custom",
+    title: "My spreads",
+    cardCount_one: "{{count}} card",
+    cardCount_other: "{{count}} cards",
+  },
   customTypeLabel: "Name of the spread",
   customTypePlaceholder: "Name it to use it again",
   interpretationPlaceholder: "What do the cards say to you?",

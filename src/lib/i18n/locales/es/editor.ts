@@ -8,6 +8,7 @@ export const editor: Translations["editor"] = {
         "No se ha podido guardar. Todo lo que has escrito sigue aquí; inténtalo de nuevo.",
       writeFailed:
         "Tus cambios no se conservan mientras escribes. Puede que al teléfono le falte espacio.",
+      discardFailed: "No se han podido descartar los cambios, así que quizá vuelvas a verlos.",
     },
     discard: {
       title: "¿Descartar los cambios?",
@@ -37,6 +38,12 @@ export const editor: Translations["editor"] = {
   question: "Pregunta",
   questionPlaceholder: "¿Qué has preguntado?",
   type: "Tipo de lectura",
+  spreads: {
+    custom: "Propia",
+    title: "Mis tiradas",
+    cardCount_one: "{{count}} carta",
+    cardCount_other: "{{count}} cartas",
+  },
   customTypeLabel: "Nombre de la tirada",
   customTypePlaceholder: "Ponle nombre para repetirla",
   interpretationPlaceholder: "¿Qué te dicen las cartas?",

@@ -7,6 +7,7 @@ export const editor: Translations["editor"] = {
       saveFailed: "L’enregistrement a échoué. Tout ce que tu as écrit est encore là, réessaie.",
       writeFailed:
         "Tes modifications ne sont pas conservées pendant que tu écris. Ce téléphone manque peut-être de place.",
+      discardFailed: "Ces modifications n’ont pas pu être abandonnées. Tu les reverras peut-être.",
     },
     discard: {
       title: "Abandonner tes modifications ?",
@@ -36,6 +37,12 @@ export const editor: Translations["editor"] = {
   question: "Question",
   questionPlaceholder: "Ta question ?",
   type: "Type de tirage",
+  spreads: {
+    custom: "Libre",
+    title: "Mes dispositions",
+    cardCount_one: "{{count}} carte",
+    cardCount_other: "{{count}} cartes",
+  },
   customTypeLabel: "Nom de la disposition",
   customTypePlaceholder: "Nomme-la pour la réutiliser",
   interpretationPlaceholder: "Que te disent les cartes ?",
