@@ -15,8 +15,8 @@ async def find_or_create_user(
     result = await connection.execute(
         insert(User)
         .values(email=email, created_at=now)
-        # DO NOTHING would not return the existing row.
-        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
+        # DO NOTHING would not return the existing row. Setting a key column would wait for uploads.
+        .on_conflict_do_update(index_elements=[User.email], set_={"created_at": User.created_at})
         .returning(User.id)
     )
     return result.scalar_one()
