@@ -14,8 +14,10 @@ it("completes every photo on a connection that carries one transfer at a time", 
   await runPhotoTransfers(HEALTHY_CONTEXT, "photoUpload", ["a", "b", "c", "d"], async photoId => {
     activeCount += 1
     await setImmediate()
+    const isConcurrent = activeCount > 1
+    await setImmediate()
     activeCount -= 1
-    if (activeCount > 0) await dropRequest()
+    if (isConcurrent) await dropRequest()
     completedIds.push(photoId)
   })
 

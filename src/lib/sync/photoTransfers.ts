@@ -24,26 +24,33 @@ export async function runPhotoTransfers(
   let completedCount = 0
   let consecutiveErrorCount = 0
 
+  /** Resolves to whether the transfer lost its connection. */
+  async function attemptTransfer(photoId: string): Promise<boolean> {
+    const isConcurrent = workerCount > 1
+    context.onProgress?.({ phase, completedCount, totalCount: photoIds.length })
+    try {
+      await transferPhoto(photoId)
+      completedCount += 1
+      consecutiveErrorCount = 0
+      return false
+    } catch (error) {
+      if (hasErrorCode(error, "session_ended")) throw error
+      if (isConcurrent && isConnectionError(error)) queue.push(photoId)
+      else errors.push(error)
+      consecutiveErrorCount += 1
+      return isConnectionError(error)
+    }
+  }
+
   async function runWorker(): Promise<void> {
     while (consecutiveErrorCount < MAX_CONSECUTIVE_ERROR_COUNT) {
       const photoId = queue.shift()
       if (photoId === undefined || context.shouldDeferPhotos?.()) break
-      context.onProgress?.({ phase, completedCount, totalCount: photoIds.length })
-      try {
-        await transferPhoto(photoId)
-        completedCount += 1
-        consecutiveErrorCount = 0
-      } catch (error) {
-        if (hasErrorCode(error, "session_ended")) throw error
-        // Transfers that share a slow connection all time out, so the other workers take over.
-        if (isConnectionError(error) && workerCount > 1) {
-          queue.push(photoId)
-          break
-        }
-        if (isConnectionError(error)) await checkHealth(context.sendRequest)
-        errors.push(error)
-        consecutiveErrorCount += 1
-      }
+      const hasLostConnection = await attemptTransfer(photoId)
+      if (!hasLostConnection) continue
+      // Transfers that share a slow connection all time out, so the other workers take over.
+      if (workerCount > 1) break
+      await checkHealth(context.sendRequest)
     }
     workerCount -= 1
   }
