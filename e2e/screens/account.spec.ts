@@ -145,6 +145,18 @@ test("first sync, refusals and deletion", async ({ openApp, page, t, server, acc
   await app.captureScreen("account-deleted")
 })
 
+test("a new phone", async ({ openApp, page, t, server, account }) => {
+  const app = await openApp({ apiUrl: server.url })
+  await account.getButton(t("account.signIn.hasAccount")).waitFor()
+  await app.captureScreen("home-new-phone")
+
+  await page.route("**/sync/pull?*", () => {})
+  await account.getButton(t("account.signIn.hasAccount")).click()
+  await account.getButton(t("account.signIn.google")).click()
+  await page.getByText(t("sync.awaitingReadings")).waitFor()
+  await app.captureScreen("home-first-download")
+})
+
 test("a refused conflict copy", async ({ openApp, page, t, account }) => {
   const app = await openApp({ journal: "edgeCases" })
   await page.getByRole("button", { name: t("sync.conflict.title") }).click()

@@ -37,6 +37,14 @@ it("says that accounts are not available in a build without a server", async () 
   expect(await screen.findByText("Accounts are not available")).toBeOnTheScreen()
 })
 
+it("opens from the empty Home of a new phone", async () => {
+  await renderApp(device)
+
+  await pressButton("I already have an account")
+
+  expect(await screen.findByLabelText("Email address")).toBeOnTheScreen()
+})
+
 it.each([
   ["a malformed address", "reader@", {}, /doesn’t look like an email address/],
   ["a rate limit", EMAIL, { isRefusing: true }, /try again in 12 minutes/],

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 
+import { ExistingAccountButton } from "@/components/account/ExistingAccountButton"
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { DormantBanner } from "@/components/journal/DormantBanner"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -29,6 +30,7 @@ export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
         className="gap-4 py-0"
       >
         {!isActionFirst && <NewReadingAction />}
+        {isJournalEmpty && <ExistingAccountButton />}
       </EmptyState>
     </>
   )

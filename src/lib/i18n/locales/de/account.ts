@@ -27,6 +27,7 @@ export const account: Translations["account"] = {
     emailLabel: "E-Mail-Adresse",
     emailPlaceholder: "name@example.com",
     sendCode: "Code per E-Mail senden",
+    hasAccount: "Ich habe schon ein Konto",
     hasCode: "Ich habe schon einen Code",
     done: "Du bist angemeldet",
   },

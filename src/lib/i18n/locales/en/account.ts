@@ -25,6 +25,7 @@ export const account = {
     emailLabel: "Email address",
     emailPlaceholder: "name@example.com",
     sendCode: "Email me a code",
+    hasAccount: "I already have an account",
     hasCode: "I already have a code",
     done: "You’re signed in",
   },

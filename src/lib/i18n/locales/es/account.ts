@@ -27,6 +27,7 @@ export const account: Translations["account"] = {
     emailLabel: "Correo electrónico",
     emailPlaceholder: "nombre@example.com",
     sendCode: "Enviarme un código",
+    hasAccount: "Ya tengo una cuenta",
     hasCode: "Ya tengo un código",
     done: "Has iniciado sesión",
   },

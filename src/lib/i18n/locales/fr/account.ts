@@ -27,6 +27,7 @@ export const account: Translations["account"] = {
     emailLabel: "Adresse e-mail",
     emailPlaceholder: "nom@example.com",
     sendCode: "Recevoir un code",
+    hasAccount: "J’ai déjà un compte",
     hasCode: "J’ai déjà un code",
     done: "Connexion réussie",
   },
