@@ -34,7 +34,8 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
     <ConfirmDialog
       isOpen
       title={t(`account.${action}.title`)}
-      body={t(`account.${action}.body`)}
+      // With both the body and an error, the buttons would not fit on a small screen.
+      body={error ? undefined : t(`account.${action}.body`)}
       confirmLabel={t(`account.${action}.confirm`)}
       isDestructive={action === "deleteAccount" || shouldRemoveJournal}
       isLoading={isPending}
