@@ -25,12 +25,13 @@ test("scrolling loads further pages and keeps only nearby rows mounted", async (
   expect(await page.getByRole("button", { name: /2026 ·/ }).count()).toBeLessThan(30)
 })
 
-test("a search returns the list to its first result", async ({ page }) => {
+test("a search returns the list to its first result and keeps the focus", async ({ page }) => {
   await scrollToDistantMonth(page)
 
   await page.getByRole("searchbox").fill("the")
 
   await expect(page.getByRole("heading", { name: "January 2027" })).toBeInViewport()
+  await expect(page.getByRole("searchbox")).toBeFocused()
 })
 
 test("the list keeps its position until its tab is pressed again", async ({ page }) => {

@@ -33,7 +33,8 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
 
   useScrollToTop(listRef)
   useEffect(() => {
-    listRef.current?.scrollToTop()
+    // An animation would render every row on the way.
+    listRef.current?.scrollToTop({ animated: false })
   }, [searchText, deck, type])
 
   return (

@@ -3,11 +3,13 @@ import type { ReactElement, Ref } from "react"
 import { View, type ScrollViewProps } from "react-native"
 
 import { ErrorState } from "@/components/ui/ErrorState"
+import { FlashListCell } from "@/components/ui/FlashListCell"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { buildListItems, type ReadingListItem } from "@/lib/readings/listItems"
 import type { ReadingPagesQuery } from "@/lib/readings/queries"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
 import { capitalizeText } from "@/lib/text/capitalize"
+import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { useListContentStyle } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
@@ -64,6 +66,7 @@ export function PagedReadingList({
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
+      CellRendererComponent={FlashListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={isError ? <ErrorState onRetry={refetch} /> : data && emptyState}
       onEndReached={() => fetchNextPage({ cancelRefetch: false })}
@@ -71,7 +74,7 @@ export function PagedReadingList({
       // The default keeps the rows in view still, which hides a new first row above them.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={dismissKeyboard}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, { flexGrow: 1 }]}
     />
