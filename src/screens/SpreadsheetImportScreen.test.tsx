@@ -67,7 +67,7 @@ it("removes the readings and returns to the review on Undo", async () => {
 it("reports a failed import and offers it again", async () => {
   const device = await createTestDevice()
   await openFile(device, LOG)
-  device.services.sqlStorage.setFailingStatementPattern(/insert into "drawnCards"/)
+  device.services.sqlStorage.setFailingStatementPattern(/into "drawnCards"/)
 
   await pressButton("Import 1 reading")
 

@@ -46,7 +46,7 @@ it("leaves nothing when the second photo cannot be written", async () => {
 })
 
 it("leaves nothing when a row cannot be written", async () => {
-  emptyDevice.services.sqlStorage.setFailingStatementPattern(/^insert into "photos"/)
+  emptyDevice.services.sqlStorage.setFailingStatementPattern(/into "photos"/)
 
   await expect(restoreArchive(emptyDevice, bytes)).rejects.toThrow("disk is full")
 

@@ -45,6 +45,7 @@ async function insertRows<Table extends keyof Tables>(
   rows: InsertObject<Tables, Table>[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(rows)) {
-    await database.insertInto(table).values(batch).execute()
+    // A failure rolls back the whole transaction, so OR FAIL spares SQLite a statement journal.
+    await database.insertInto(table).orFail().values(batch).execute()
   }
 }
