@@ -24,7 +24,7 @@ export const exporting: Translations["exporting"] = {
   },
   emptyJournal: {
     title: "Hol deine Legungen her",
-    body: "Aus einer Sicherung oder Tabelle. Mit der ersten kann hier auch ein Buch entstehen.",
+    body: "Übernimm sie aus einer Sicherung oder Tabelle. Danach kann hier auch ein Buch entstehen.",
   },
   book: {
     title: "Ein Tagebuch der Legungen",
