@@ -20,7 +20,7 @@ export function SignInHero() {
   }
 
   return (
-    <HeroPanel className="grow items-center justify-center gap-4">
+    <HeroPanel className="max-h-140 grow items-center justify-center gap-4">
       <DecorativeCardFan cardWidth={76} />
       <View className="gap-1.5">
         <Text variant="title" tone="onHero" isHeading className="text-center">
