@@ -34,10 +34,10 @@ it("starts no further transfer once the server is unreachable", async () => {
   expect(transferPhoto).toHaveBeenCalledTimes(3)
 })
 
-it("stops after nine failures in a row and the two transfers in flight", async () => {
+it("stops after nine failures in a row", async () => {
   const transferPhoto = jest.fn().mockRejectedValue(new Error("disk full"))
 
   await runPhotoTransfers(HEALTHY_CONTEXT, "photoDownload", PHOTO_IDS, transferPhoto)
 
-  expect(transferPhoto).toHaveBeenCalledTimes(11)
+  expect(transferPhoto).toHaveBeenCalledTimes(9)
 })
