@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { FlashListCell } from "@/components/ui/FlashListCell"
 import type { SuggestionContext } from "@/lib/cardPicker/schema"
 import { getDrawCount } from "@/lib/cardPicker/suggestions"
 import type { CardChoice } from "@/lib/cards/parseCardEntry"
@@ -41,6 +42,7 @@ export function SuggestionList({
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        CellRendererComponent={FlashListCell}
         renderItem={({ item: card }) => (
           <SuggestionRow
             card={card}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { useWindowDimensions, View } from "react-native"
 
 import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
+import { FlashListCell } from "@/components/ui/FlashListCell"
 import type { Deck } from "@/lib/decks/schema"
 import { SCREEN_PADDING, useContentWidth, useListContentStyle } from "@/lib/theme/layout"
 
@@ -31,6 +32,7 @@ export function DeckGrid({ decks, emptyState }: DeckGridProps) {
       data={decks}
       numColumns={columnCount}
       keyExtractor={deck => deck.id}
+      CellRendererComponent={FlashListCell}
       renderItem={({ item }) => (
         <View className="grow" style={{ padding: TILE_MARGIN }}>
           <DeckTile deck={item} coverHeight={coverHeight} />

@@ -4,6 +4,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { FlashListCell } from "@/components/ui/FlashListCell"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { findEmptyReason, type ImportChoices, type ImportPreview } from "@/lib/import/preview"
@@ -78,6 +79,7 @@ export function ImportReview({
     >
       <FlashList<ParsedReading | SkippedRow>
         data={tab === "columns" ? [] : preview[tab]}
+        CellRendererComponent={FlashListCell}
         renderItem={renderItem}
         keyExtractor={item => String(item.rowNumber)}
         getItemType={() => tab}
