@@ -1,4 +1,7 @@
+import { useTranslation } from "react-i18next"
+
 import { CardHistoryHeader } from "@/components/cardHistory/CardHistoryHeader"
+import { NoReadingsPanel } from "@/components/readings/NoReadingsPanel"
 import { PagedReadingList } from "@/components/readings/PagedReadingList"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
@@ -8,6 +11,7 @@ import { useCardHistory, useCardReadings } from "@/lib/statistics/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHistory">) {
+  const { t } = useTranslation()
   const card = route.params
   const { data: history, isSuccess, isError, refetch } = useCardHistory(card)
   const readingsQuery = useCardReadings(card)
@@ -27,6 +31,12 @@ export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHi
         <PagedReadingList
           query={readingsQuery}
           header={<CardHistoryHeader card={card} history={history} />}
+          emptyState={
+            <NoReadingsPanel
+              message={t("statistics.history.empty")}
+              onCreateReading={() => navigation.navigate("ReadingEditor")}
+            />
+          }
         />
       )}
     </Screen>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
+import { NoReadingsPanel } from "@/components/readings/NoReadingsPanel"
 import { PagedReadingList } from "@/components/readings/PagedReadingList"
 import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
@@ -14,7 +15,6 @@ import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
 import { CompactDayHeading } from "./CompactDayHeading"
 import { DayHeading } from "./DayHeading"
-import { EmptyDay } from "./EmptyDay"
 import { MonthPanel } from "./MonthPanel"
 
 /** In points: seven 44 pt cells, and the panel's padding and border. */
@@ -70,7 +70,12 @@ export function ReadingCalendar() {
             )}
           </>
         }
-        emptyState={<EmptyDay isFuture={isFuture} onCreateReading={openEditor} />}
+        emptyState={
+          <NoReadingsPanel
+            message={t(isFuture ? "calendar.futureDay" : "calendar.emptyDay")}
+            onCreateReading={isFuture ? undefined : openEditor}
+          />
+        }
       />
     </Screen>
   )

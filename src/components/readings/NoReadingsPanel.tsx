@@ -5,20 +5,17 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
 
-type EmptyDayProps = {
-  isFuture: boolean
-  onCreateReading: () => void
-}
+type NoReadingsPanelProps = { message: string; onCreateReading?: () => void }
 
-export function EmptyDay({ isFuture, onCreateReading }: EmptyDayProps) {
+export function NoReadingsPanel({ message, onCreateReading }: NoReadingsPanelProps) {
   const { t } = useTranslation()
 
   return (
     <View className="items-center gap-3 rounded-surface border border-dashed border-outline p-5">
       <Text tone="muted" className="text-center">
-        {t(isFuture ? "calendar.futureDay" : "calendar.emptyDay")}
+        {message}
       </Text>
-      {!isFuture && (
+      {onCreateReading && (
         <Button size="compact" icon={Plus} label={t("reading.new")} onPress={onCreateReading} />
       )}
     </View>

@@ -80,6 +80,7 @@ export const statistics: Translations["statistics"] = {
     keywords: "Stichworte",
     firstDate: { allTime: "Erstmals", thirtyDays: "Erstmals in 30 Tagen" },
     lastDate: "Zuletzt",
+    empty: "Wenn du sie das nächste Mal ziehst, steht die Legung hier.",
     coOccurring: "Am häufigsten gezogen mit",
     readings: "Legungen",
   },

@@ -49,7 +49,7 @@ export const statistics = {
   },
   sparseRange: {
     title: "A quiet stretch",
-    body: "This period has too few readings to show a pattern, but your journal goes further back.",
+    body: "This period has too few readings for a pattern. Try looking further back.",
     action: "Show all time",
   },
   tags: {
@@ -72,6 +72,7 @@ export const statistics = {
     keywords: "Keywords",
     firstDate: { allTime: "First drawn", thirtyDays: "First in 30 days" },
     lastDate: "Last drawn",
+    empty: "Next time you draw it, the reading will appear here.",
     coOccurring: "Most often drawn with",
     readings: "Readings",
   },

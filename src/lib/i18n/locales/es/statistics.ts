@@ -76,6 +76,7 @@ export const statistics: Translations["statistics"] = {
     keywords: "Palabras clave",
     firstDate: { allTime: "Primera vez", thirtyDays: "Primera en 30 días" },
     lastDate: "Última vez",
+    empty: "La próxima vez que salga, la lectura aparecerá aquí.",
     coOccurring: "Sale más a menudo con",
     readings: "Lecturas",
   },

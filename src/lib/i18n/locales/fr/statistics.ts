@@ -76,6 +76,7 @@ export const statistics: Translations["statistics"] = {
     keywords: "Mots-clés",
     firstDate: { allTime: "Première fois", thirtyDays: "Première en 30 jours" },
     lastDate: "Dernière fois",
+    empty: "La prochaine fois qu’elle sortira, le tirage apparaîtra ici.",
     coOccurring: "Le plus souvent tirée avec",
     readings: "Tirages",
   },
