@@ -1,4 +1,4 @@
-"""The SQL of a push: one statement per function, whatever the number of records."""
+"""The SQL of a merge: one statement per function, whatever the number of records."""
 
 from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
@@ -16,7 +16,6 @@ from app.sync.records import SyncRecord, record_adapter
 
 TOMBSTONE_CONTENT_RETENTION = timedelta(days=30)
 
-# The statements that every push runs are built once, at import.
 LOCK_USER = (
     select(CURRENT_EPOCH, User.latest_revision)
     .where(User.id == bindparam("user_id"))
