@@ -4,7 +4,8 @@ import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, ConfigDict, WithJsonSchema
+from pydantic import AfterValidator, ConfigDict, WithJsonSchema, with_config
+from typing_extensions import TypedDict
 
 from app.schemas import ApiModel
 
@@ -14,6 +15,12 @@ NORMALIZED_TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3
 class RecordModel(ApiModel):
     # Ignoring a field from a newer app would erase it there when the stored record returns.
     model_config = ConfigDict(extra="forbid")
+
+
+# Dictionaries validate and serialize faster than models, and the server rarely reads content.
+@with_config(RecordModel.model_config)
+class RecordContent(TypedDict):
+    pass
 
 
 def format_timestamp(timestamp: datetime) -> str:
