@@ -50,7 +50,7 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
           variant="display"
           tone="onHero"
           allowFontScaling={false}
-          className="text-[52px] leading-[68px]"
+          className="text-[44px] leading-[60px]"
         >
           {formatTime(timeOfDay)}
         </Text>

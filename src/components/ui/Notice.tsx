@@ -9,8 +9,8 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import type { Action } from "./action"
 import { Button } from "./Button"
-import { InlineIcon } from "./InlineIcon"
 import { IconButton } from "./IconButton"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 

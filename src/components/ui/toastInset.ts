@@ -15,7 +15,7 @@ export function useReportBottomBars(footerHeight: number): void {
   const navigation = use(NavigationContext)
 
   useEffect(() => {
-    const reportHeights = () => useBottomBarStore.setState({ tabBarHeight, footerHeight })
+    const reportHeights = (): void => useBottomBarStore.setState({ tabBarHeight, footerHeight })
     if (navigation?.isFocused()) reportHeights()
     return navigation?.addListener("focus", reportHeights)
   }, [navigation, tabBarHeight, footerHeight])

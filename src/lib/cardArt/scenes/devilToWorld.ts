@@ -5,7 +5,7 @@ import { buildCircles, buildSparkles, buildWaves, copyPath, mirrorPath } from ".
 
 const WREATH_SEGMENT_COUNT = 18
 const WREATH = repeatPath(WREATH_SEGMENT_COUNT, index => {
-  const formatPoint = (radius: number, offset: number) =>
+  const formatPoint = (radius: number, offset: number): string =>
     formatPolarPoint(radius, (index + offset) / WREATH_SEGMENT_COUNT)
   const base = formatPoint(30, 0)
   return (

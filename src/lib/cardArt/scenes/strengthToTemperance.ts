@@ -15,7 +15,7 @@ const MANE_POINT_COUNT = 14
 const MANE =
   `M${formatPolarPoint(24, 0, MANE_CENTER)}` +
   repeatPath(MANE_POINT_COUNT, index => {
-    const formatPoint = (radius: number, offset: number) =>
+    const formatPoint = (radius: number, offset: number): string =>
       formatPolarPoint(radius, (index + offset) / MANE_POINT_COUNT, MANE_CENTER)
     return `Q${formatPoint(29, 0.05)} ${formatPoint(32, 0.5)}Q${formatPoint(29, 0.95)} ${formatPoint(24, 1)}`
   })

@@ -4,7 +4,7 @@ export const profile: Translations["profile"] = {
   defaultPenName: "Zugvogel",
   editTitle: "Profil",
   penName: "Pseudonym",
-  penNamePlaceholder: "Ein Name, der zu dir passt",
+  penNamePlaceholder: "Dein Wunschname",
   archetype: "Archetyp",
   archetypes: {
     seer: "Weitblick",

@@ -27,7 +27,7 @@ export const settings: Translations["settings"] = {
     body: "Alle Legungen, Decks, Fotos und Entwürfe auf diesem Handy werden gelöscht, auch ruhende Legungen. Das lässt sich nicht rückgängig machen.",
     accountNotice:
       "Was schon gesichert ist, bleibt im Konto. Noch nicht gesicherte Änderungen gehen verloren.",
-    exportFirst: "Erst eine Kopie exportieren",
+    exportFirst: "Erst exportieren",
     confirm: "Alles löschen",
     done: "Dein Tagebuch wurde gelöscht.",
     failed: "Dein Tagebuch wurde nicht vollständig gelöscht. Bitte versuch es noch einmal.",

@@ -3,7 +3,7 @@ import type { Translations } from "../en"
 export const billing: Translations["billing"] = {
   quota: {
     unused: "{{remainingCount}} de {{limit}} lecturas disponibles",
-    renewing: "{{remainingCount}} de {{limit}} disponibles, más el {{date}}",
+    renewing: "{{remainingCount}} de {{limit}} disponibles, otra el {{date}}",
     hint: "Muestra lo que ofrece Premium",
   },
   plans: {

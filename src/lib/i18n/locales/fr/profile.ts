@@ -29,7 +29,7 @@ export const profile: Translations["profile"] = {
   pace: "Rythme",
   paces: {
     daily: "Chaque jour",
-    several_weekly: "Quelques fois par semaine",
+    several_weekly: "Trois fois par semaine",
     weekly: "Chaque semaine",
   },
   paceDays: {
