@@ -5,6 +5,7 @@ import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import type { Action } from "./action"
@@ -13,6 +14,9 @@ import { IconButton } from "./IconButton"
 import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
+
+/** In points, at font scale 1. */
+const MIN_TEXT_WIDTH = 192
 
 const VARIANTS = {
   info: { background: "bg-surface-muted", tone: "accent", defaultIcon: Info, role: undefined },
@@ -45,6 +49,7 @@ export function Notice({
 }: NoticeProps) {
   const { t } = useTranslation()
   const { background, tone, defaultIcon, role } = VARIANTS[variant]
+  const minTextWidth = useScaledWidth(MIN_TEXT_WIDTH)
   useVoiceOverAnnouncement(role === "alert" ? (title ?? body) : undefined)
 
   return (
@@ -60,10 +65,8 @@ export function Notice({
           accessible
           role={role}
           aria-live="polite"
-          className={mergeClassNames(
-            "shrink grow gap-0.5 py-2",
-            onDismiss ? "basis-full" : "basis-48 pr-3",
-          )}
+          className={mergeClassNames("shrink grow gap-0.5 py-2", !onDismiss && "pr-3")}
+          style={{ flexBasis: onDismiss ? "100%" : minTextWidth }}
         >
           {title !== undefined && <Text variant="labelStrong">{title}</Text>}
           {body !== undefined && (
