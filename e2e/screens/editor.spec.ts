@@ -23,6 +23,8 @@ test("a reading from start to finish", async ({ openApp, page, t }) => {
     editor.getButton(t("photos.sources.gallery")),
     [20, 200].map(buildPhotoFile),
   )
+  // The chips below the photos move until the import ends.
+  await expect(editor.getButton(t("photos.remove", { number: 2 }))).toBeEnabled()
   await editor.getButton(t("reading.notes")).click()
   await page.getByRole("textbox", { name: t("reading.notes") }).fill("Drawn before breakfast.")
   await editor.getButton(t("editor.followUp.add")).click()
@@ -133,6 +135,17 @@ test("a long interpretation", async ({ openApp, page, t }) => {
 
   await expect(page.getByRole("switch", { name: t("editor.formats.bold") })).toBeInViewport()
   await app.captureScreen("editor-long-interpretation")
+})
+
+test("an interpretation with several paragraphs", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.interpretation.pressSequentially("The same card again.\nThis time I listened.")
+  await editor.getButton(t("common.save")).click()
+
+  await expect(editor.getButton(t("common.edit"))).toBeVisible()
+  await app.captureScreen("reading-paragraphs")
 })
 
 test("another draft is unfinished", async ({ openApp, page, t }) => {

@@ -14,7 +14,6 @@ import type { DraftSession } from "@/lib/drafts/schema"
 import type { ReadingFormValues } from "@/lib/editor/schema"
 import { useReadingEditor } from "@/lib/editor/useReadingEditor"
 import { MAX_QUESTION_LENGTH } from "@/lib/readings/schema"
-import { useIsStacked } from "@/lib/theme/layout"
 
 import { DeckChip } from "./DeckChip"
 import { InterpretationField } from "./InterpretationField"
@@ -25,9 +24,6 @@ import { TimeChip } from "./TimeChip"
 import { TimeNotice } from "./TimeNotice"
 import { TypeField } from "./TypeField"
 
-/** In points, at font scale 1. */
-const MIN_CHIP_ROW_WIDTH = 280
-
 type ReadingEditorProps = { session: DraftSession<ReadingFormValues> }
 
 /** Subscribes to no form value. Each field does, so a keystroke renders only its own field. */
@@ -36,7 +32,6 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
   const { form, draft, quotaRenewsAt, saveValues } = useReadingEditor(session)
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const richTextControls = useRichTextControls()
-  const isStacked = useIsStacked(MIN_CHIP_ROW_WIDTH)
   const title = session.baseVersion ? t("editor.editTitle") : t("reading.new")
 
   // The form focuses an invalid text field, which scrolls to it. These two fields take no focus.
@@ -59,11 +54,9 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
     >
       {session.isRestored && <RestoredDraftNotice />}
       {quotaRenewsAt && <QuotaNotice renewsAt={quotaRenewsAt} />}
-      <View className={isStacked ? "items-start" : "flex-row gap-2"}>
+      <View className="flex-row flex-wrap gap-x-2">
         <TimeChip form={form} />
-        <View className="shrink">
-          <DeckChip form={form} />
-        </View>
+        <DeckChip form={form} />
       </View>
       <TimeNotice form={form} />
       <ControlledTextField

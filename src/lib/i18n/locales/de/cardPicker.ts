@@ -16,7 +16,7 @@ export const cardPicker: Translations["cardPicker"] = {
   },
   drawnTwice: "zweimal gezogen",
   drawCount_one: "einmal gezogen",
-  drawCount_other: "{{count}}-mal gezogen",
+  drawCount_other: "{{count}} Mal gezogen",
   alreadyPlaced: "Schon in dieser Legung",
   addAsWritten: "„{{name}}“ so übernehmen",
   addAsOneCard: "„{{name}}“ als eine Karte übernehmen",
