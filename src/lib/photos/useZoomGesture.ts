@@ -1,5 +1,6 @@
 import type { ViewStyle } from "react-native"
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -24,7 +25,7 @@ type ZoomGestureOptions = {
 }
 
 type ZoomGesture = {
-  gesture: ReturnType<typeof useSimultaneousGestures>
+  gesture: ReturnType<typeof useCompetingGestures>
   style: AnimatedStyle<ViewStyle>
 }
 
@@ -60,10 +61,14 @@ export function useZoomGesture({
     },
   })
 
+  // A tap has no distance limit, and iOS counts each finger of a pinch as one, so an active pinch
+  // or pan must cancel `doubleTap`.
+  const gesture = useCompetingGestures(useSimultaneousGestures(pinch, pan), doubleTap)
+
   const style = useAnimatedStyle(() => {
     const { x, y, scale } = transform.get()
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] }
   })
 
-  return { gesture: useSimultaneousGestures(pinch, pan, doubleTap), style }
+  return { gesture, style }
 }
