@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query"
 import { render, screen, waitFor } from "@testing-library/react-native"
+import type { ReactElement } from "react"
 
 import { Text } from "@/components/ui/Text"
 import { DatabaseContext } from "@/lib/journal/context"
@@ -11,23 +12,59 @@ import { createTestDevice } from "@test/renderApp"
 
 import { PhotoImage } from "./PhotoImage"
 
-it("replaces the placeholder once the file has arrived and the journal is refreshed", async () => {
+const PHOTO_ID = buildPhoto().id
+
+async function renderPhoto(photo: ReactElement): Promise<{ storeFile: () => Promise<void> }> {
   const { services, database } = await createTestDevice()
   const queryClient = createQueryClient()
-  const { id } = buildPhoto()
   await render(
     <ServicesContext value={services}>
       <DatabaseContext value={database}>
-        <QueryClientProvider client={queryClient}>
-          <PhotoImage photoId={id} className="size-20" placeholder={<Text>Absent</Text>} />
-        </QueryClientProvider>
+        <QueryClientProvider client={queryClient}>{photo}</QueryClientProvider>
       </DatabaseContext>
     </ServicesContext>,
   )
+
+  return {
+    async storeFile() {
+      await services.photoFiles.writeBytes(PHOTO_ID, Uint8Array.of(0xff, 0xd8))
+      refreshJournalQueries(queryClient)
+    },
+  }
+}
+
+it("replaces the placeholder once the file has arrived and the journal is refreshed", async () => {
+  const { storeFile } = await renderPhoto(
+    <PhotoImage photoId={PHOTO_ID} className="size-20" placeholder={<Text>Absent</Text>} />,
+  )
   const placeholder = await screen.findByText("Absent", { includeHiddenElements: true })
 
-  await services.photoFiles.writeBytes(id, Uint8Array.of(0xff, 0xd8))
-  refreshJournalQueries(queryClient)
+  await storeFile()
 
   await waitFor(() => expect(placeholder).not.toBeOnTheScreen())
 })
+
+it.each([
+  { isZoomable: false, expected: true },
+  { isZoomable: true, expected: false },
+])(
+  "sets allowDownscaling to $expected for isZoomable $isZoomable",
+  async ({ isZoomable, expected }) => {
+    const { storeFile } = await renderPhoto(
+      <PhotoImage
+        photoId={PHOTO_ID}
+        className="size-20"
+        isZoomable={isZoomable}
+        placeholder={<Text>Absent</Text>}
+      />,
+    )
+    await screen.findByText("Absent", { includeHiddenElements: true })
+
+    await storeFile()
+
+    await waitFor(() => {
+      const [image] = screen.container.queryAll(({ props }) => props.recyclingKey === PHOTO_ID)
+      expect(image).toHaveProp("allowDownscaling", expected)
+    })
+  },
+)

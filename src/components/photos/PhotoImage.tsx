@@ -12,6 +12,8 @@ type PhotoImageProps = {
   /** Sets the size and the corners. */
   className: string
   contentFit?: "cover" | "contain"
+  /** Keeps the full resolution. Otherwise the photo is decoded at the size of the view. */
+  isZoomable?: boolean
   /** Replaces the icon that is shown while the file is absent. */
   placeholder?: ReactNode
 }
@@ -21,6 +23,7 @@ export function PhotoImage({
   photoId,
   className,
   contentFit = "cover",
+  isZoomable = false,
   placeholder,
 }: PhotoImageProps) {
   const { data: uri, isPending } = usePhotoUri(photoId)
@@ -38,6 +41,7 @@ export function PhotoImage({
           source={{ uri }}
           recyclingKey={photoId}
           contentFit={contentFit}
+          allowDownscaling={!isZoomable}
           // A disk cache would keep a copy of the photo after its file is deleted.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

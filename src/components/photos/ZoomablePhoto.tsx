@@ -30,6 +30,7 @@ export function ZoomablePhoto({ photo, viewport, isZoomed, onZoomChange }: Zooma
           <PhotoImage
             photoId={photo.id}
             contentFit="contain"
+            isZoomable
             className="flex-1 bg-transparent"
             placeholder={
               <EmptyState icon={ImageOff} title={t("photos.missing")} className="px-5" />
