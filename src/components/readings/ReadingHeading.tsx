@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { MoonCaption } from "@/components/moon/MoonCaption"
 import { Text } from "@/components/ui/Text"
-import { getReadingTitle, getReadingTypeLabel, joinLabels } from "@/lib/readings/labels"
+import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
 import type { ReadingContent } from "@/lib/readings/schema"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
@@ -30,7 +30,7 @@ export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
         {title}
       </Text>
       <Text variant="bodySmall" tone="muted">
-        {joinLabels([getReadingTypeLabel(content, t), deckName])}
+        {getReadingSubtitle(content, deckName, t)}
       </Text>
     </View>
   )

@@ -1,7 +1,7 @@
 import { i18n } from "@/lib/i18n/i18n"
 import { buildCard, buildReadingContent } from "@test/factories"
 
-import { getReadingSummary, getReadingTitle } from "./labels"
+import { getReadingSubtitle, getReadingSummary, getReadingTitle } from "./labels"
 import type { DrawnCard, ReadingContent } from "./schema"
 
 function buildCards(...names: string[]): DrawnCard[] {
@@ -16,6 +16,13 @@ it.each<[string, Partial<ReadingContent>]>([
   ["Horseshoe", { cards: [], type: "custom", customTypeLabel: "Horseshoe" }],
 ])("derives the title %j", (expectedTitle, fields) => {
   expect(getReadingTitle(buildReadingContent(fields), i18n.t)).toBe(expectedTitle)
+})
+
+it.each<[string, Partial<ReadingContent>]>([
+  ["Yes / No · Thoth", { type: "yes_no" }],
+  ["Thoth", { cards: [], type: "yes_no" }],
+])("derives the subtitle %j", (expectedSubtitle, fields) => {
+  expect(getReadingSubtitle(buildReadingContent(fields), "Thoth", i18n.t)).toBe(expectedSubtitle)
 })
 
 it.each<[string, Partial<ReadingContent>]>([

@@ -22,6 +22,16 @@ export function getReadingTitle(content: ReadingContent, t: TFunction): string {
   return content.question || summarizeCards(content.cards, t) || getReadingTypeLabel(content, t)
 }
 
+/** The type, unless the title already names it, followed by the deck. */
+export function getReadingSubtitle(
+  content: ReadingContent,
+  deckName: string | null,
+  t: TFunction,
+): string {
+  const typeLabel = getReadingTypeLabel(content, t)
+  return joinLabels([typeLabel !== getReadingTitle(content, t) && typeLabel, deckName])
+}
+
 /** The cards, unless the title already names them, followed by the first line of text. */
 export function getReadingSummary(content: ReadingContent, t: TFunction): string {
   const text = extractPlainText(content.interpretation) || content.notes || ""

@@ -1,6 +1,6 @@
 import { getDeckName } from "@/lib/decks/deckName"
 import { getMoonPhase } from "@/lib/moon/moonPhase"
-import { getReadingTitle, getReadingTypeLabel, joinLabels } from "@/lib/readings/labels"
+import { getReadingSubtitle, getReadingTitle, joinLabels } from "@/lib/readings/labels"
 import type { ReadingContent } from "@/lib/readings/schema"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/text/richText"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
@@ -48,7 +48,7 @@ function renderHeading(content: ReadingContent, context: TemplateContext): Marku
     <div>
       <p class="caption">${renderMoon(phase, context)}${joinLabels(timeLabels)}</p>
       <h3 dir="auto" class="${title.length > MAX_LARGE_TITLE_LENGTH && "long"}">${title}</h3>
-      <p class="caption">${joinLabels([getReadingTypeLabel(content, t), getDeckName(content, decks)])}</p>
+      <p class="caption">${getReadingSubtitle(content, getDeckName(content, decks), t)}</p>
     </div>
   </header>`
 }
