@@ -1,5 +1,6 @@
 import { useFonts } from "expo-font"
 import AppWindow from "lucide-react-native/icons/app-window"
+import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
@@ -9,5 +10,9 @@ type PreviewMessageProps = { title: string; body: string }
 export function PreviewMessage({ title, body }: PreviewMessageProps) {
   useFonts(FONT_ASSETS)
 
-  return <EmptyState icon={AppWindow} title={title} body={body} className="bg-background px-5" />
+  return (
+    <SafeAreaProvider>
+      <EmptyState icon={AppWindow} title={title} body={body} className="bg-background px-5" />
+    </SafeAreaProvider>
+  )
 }

@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font"
 import { useEffect, useRef, useState } from "react"
 import { StyleSheet, View } from "react-native"
+import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { FONT_ASSETS } from "@/lib/theme/fonts"
 import type { DevActionId } from "@dev/controls/devActions"
@@ -37,17 +38,19 @@ export function PreviewPage() {
   }
 
   return (
-    <View className="bg-surface-muted" style={styles.page}>
-      <View className="bg-background" style={styles.phone}>
-        <iframe
-          ref={frameRef}
-          title="Duskleaf"
-          src={window.location.pathname}
-          style={{ flex: 1, border: 0 }}
-        />
+    <SafeAreaProvider>
+      <View className="bg-surface-muted" style={styles.page}>
+        <View className="bg-background" style={styles.phone}>
+          <iframe
+            ref={frameRef}
+            title="Duskleaf"
+            src={window.location.pathname}
+            style={{ flex: 1, border: 0 }}
+          />
+        </View>
+        <ControlPanel isDisabled={!isAppRunning} onRunAction={runAction} />
       </View>
-      <ControlPanel isDisabled={!isAppRunning} onRunAction={runAction} />
-    </View>
+    </SafeAreaProvider>
   )
 }
 
