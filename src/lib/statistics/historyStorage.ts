@@ -1,13 +1,9 @@
-import { sql } from "kysely"
+import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/journal/scope"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
-import {
-  selectCountedCards,
-  selectVisibleReadings,
-  type CardsQuery,
-} from "@/lib/readings/visibility"
+import { selectCountedCards, selectCountedReadings } from "@/lib/readings/visibility"
 import { normalizeName } from "@/lib/text/normalize"
 
 import { sumValues } from "./aggregation"
@@ -31,15 +27,16 @@ import { buildTimeline } from "./timeline"
 
 const MIN_TIMELINE_DAY_COUNT = 5
 
-/** `draws` selects exactly the draws of `card`. */
-type CardSelection = { card: IdentifiedCard; draws: CardsQuery; decks: SourceDeck[] }
+/** `isDraw` matches exactly the `drawnCards` rows of `card`. */
+type CardSelection = { card: IdentifiedCard; isDraw: Expression<SqlBool>; decks: SourceDeck[] }
 
 export async function loadCardHistory(
   database: Database,
   reference: CardReference,
   scope: JournalScope,
 ): Promise<CardHistory> {
-  const { card, draws, decks } = await loadCardSelection(database, reference, scope)
+  const { card, isDraw, decks } = await loadCardSelection(database, reference, scope)
+  const draws = selectCountedCards(database, scope).where(isDraw)
   const days = await draws
     .select(({ fn }) => [
       "localDate",
@@ -72,10 +69,10 @@ export async function listCardReadings(
   request: PageRequest & { card: CardReference },
   scope: JournalScope,
 ): Promise<ReadingPage> {
-  const { draws } = await loadCardSelection(database, request.card, scope)
-  const rowIds = draws.select("drawnCards.recordRowId")
+  const { isDraw } = await loadCardSelection(database, request.card, scope)
+  const rowIds = database.selectFrom("drawnCards").select("recordRowId").where(isDraw)
   // The unary plus makes SQLite walk the time index and stop at a full page.
-  const query = selectVisibleReadings(database, scope).where(
+  const query = selectCountedReadings(database, scope).where(
     sql<number>`+readings.recordRowId`,
     "in",
     rowIds,
@@ -90,12 +87,13 @@ async function loadCardSelection(
 ): Promise<CardSelection> {
   const decks = await listSourceDecks(database, scope)
   const card = identifyCard({ ...reference, normalizedName: normalizeName(reference.name) }, decks)
-  const candidates = selectCountedCards(database, scope).where(matchesCard(card))
-  if (card.cardKey !== null) return { card, decks, draws: candidates }
+  if (card.cardKey !== null) return { card, decks, isDraw: matchesCard(card) }
 
   // A deck has several references once it has been renamed, or used as a second deck.
+  const candidates = selectCountedCards(database, scope).where(matchesCard(card))
   const conditions = (await listTallies(candidates, decks))
     .filter(tally => tally.identity === card.identity)
     .map(matchesDeckReference)
-  return { card, decks, draws: candidates.where(({ or }) => or(conditions)) }
+  const { and, or } = expressionBuilder()
+  return { card, decks, isDraw: and([matchesCard(card), or(conditions)]) }
 }
