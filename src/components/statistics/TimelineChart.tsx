@@ -39,7 +39,11 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
   return (
     <ChartPanel
       title={t(`statistics.timeline.titles.${unit}`)}
-      caption={t("statistics.timeline.peak", { description: describeBucket(peakBucket) })}
+      caption={
+        peakBucket.readingCount > 1
+          ? t("statistics.timeline.peak", { description: describeBucket(peakBucket) })
+          : undefined
+      }
     >
       <View
         accessible
