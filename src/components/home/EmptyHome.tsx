@@ -24,7 +24,7 @@ export function EmptyHome({ isJournalEmpty }: EmptyHomeProps) {
       {isActionFirst && <NewReadingAction />}
       <DormantBanner />
       <EmptyState
-        illustration={isJournalEmpty && <DecorativeCardFan cardWidth={62} />}
+        illustration={isJournalEmpty && !isFirstSyncPending && <DecorativeCardFan cardWidth={62} />}
         title={t(isFirstSyncPending ? "sync.awaitingReadings" : titleKey)}
         body={t("home.empty.body")}
         className="gap-4 py-0"

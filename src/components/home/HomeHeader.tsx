@@ -7,11 +7,16 @@ import { MoonCaption } from "@/components/moon/MoonCaption"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
+import { countCodePoints } from "@/lib/text/length"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { formatIsoDate } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { useNow } from "@/lib/time/useNow"
 
 import { getDayPeriod } from "./dayPeriod"
+
+/** A longer pen name is set in smaller type, so that it wraps between words. */
+const MAX_LARGE_NAME_LENGTH = 14
 
 type HomeHeaderProps = { isJournalEmpty: boolean }
 
@@ -22,12 +27,20 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
   const { formatDate } = useDateFormatter()
   const now = useNow()
   const greetingKey = isJournalEmpty ? "welcome" : getDayPeriod(now)
+  const sizeClassName =
+    countCodePoints(penName) > MAX_LARGE_NAME_LENGTH
+      ? "text-[21px] leading-[27px]"
+      : "text-[26px] leading-[33px]"
 
   return (
     <View className="pt-3">
       <MoonCaption localDate={formatIsoDate(now)} dateLabel={formatDate(now, "weekdayDayMonth")} />
       <View className="flex-row items-center gap-2">
-        <Text variant="title" isHeading className="min-w-0 flex-1 py-1 text-[26px] leading-[33px]">
+        <Text
+          variant="title"
+          isHeading
+          className={mergeClassNames("min-w-0 flex-1 py-1", sizeClassName)}
+        >
           {t(`home.greetings.${greetingKey}`, { penName })}
         </Text>
         <IconButton

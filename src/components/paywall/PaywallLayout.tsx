@@ -5,7 +5,9 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { MAX_BAR_FONT_SCALE } from "@/components/ui/fontScaleLimit"
 import { IconButton } from "@/components/ui/IconButton"
+import { Text } from "@/components/ui/Text"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { PaywallHero } from "./PaywallHero"
@@ -28,7 +30,7 @@ export function PaywallLayout({ onClose, children }: PaywallLayoutProps) {
       <StatusBar style="light" />
       <View
         className={mergeClassNames(
-          "absolute inset-x-0 top-0 z-10",
+          "absolute inset-x-0 top-0 z-10 flex-row items-center",
           isHeaderOpaque && "bg-hero-edge",
         )}
         style={{ paddingTop: top }}
@@ -40,6 +42,17 @@ export function PaywallLayout({ onClose, children }: PaywallLayoutProps) {
           onPress={onClose}
           className="mx-2 my-1"
         />
+        {isHeaderOpaque && (
+          <Text
+            aria-hidden
+            variant="overline"
+            tone="gold"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="mr-15 flex-1 text-center"
+          >
+            {t("billing.paywall.productName")}
+          </Text>
+        )}
       </View>
       <ScrollView
         bounces={false}

@@ -79,7 +79,7 @@ export const account: Translations["account"] = {
   deleteAccount: {
     action: "Konto löschen",
     title: "Dein Konto löschen?",
-    body: "Dein Konto mit seinen Legungen und Decks wird sofort gelöscht, die Fotos innerhalb von 30 Tagen. Das ist endgültig.\n\nEin Abo endet dadurch nicht: Kündige es in deinem App-Store.",
+    body: "Konto, Legungen und Decks werden sofort und endgültig gelöscht, Fotos innerhalb von 30 Tagen. Ein Abo musst du selbst im Store kündigen.",
     confirm: "Mein Konto löschen",
     removal:
       "Dein ganzes Tagebuch geht für immer verloren. Exportiere es vorher, wenn du eine Kopie behalten möchtest.",

@@ -75,7 +75,7 @@ export const account = {
   deleteAccount: {
     action: "Delete account",
     title: "Delete your account?",
-    body: "Your account and its readings and decks are erased at once, and its photos within 30 days. This can’t be undone.\n\nIt doesn’t cancel a subscription: do that in your app store.",
+    body: "Your account, readings and decks are erased at once, and your photos within 30 days. This can’t be undone. It doesn’t cancel a subscription: do that in your app store.",
     confirm: "Delete my account",
     removal:
       "Your whole journal will be gone for good. Export it first if you’d like to keep a copy.",

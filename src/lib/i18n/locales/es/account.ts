@@ -78,7 +78,7 @@ export const account: Translations["account"] = {
   deleteAccount: {
     action: "Eliminar cuenta",
     title: "¿Eliminar tu cuenta?",
-    body: "Tu cuenta, con sus lecturas y barajas, se borra de inmediato, y sus fotos en un plazo de 30 días. No se puede deshacer.\n\nEsto no cancela una suscripción: hazlo en tu tienda de apps.",
+    body: "Tu cuenta, lecturas y barajas se borran ya y para siempre; las fotos, en un plazo de 30 días. Si tienes suscripción, cancélala en tu tienda de apps.",
     confirm: "Eliminar mi cuenta",
     removal:
       "Todo tu diario se perderá para siempre. Expórtalo antes si quieres conservar una copia.",

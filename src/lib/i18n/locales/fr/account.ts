@@ -77,7 +77,7 @@ export const account: Translations["account"] = {
   deleteAccount: {
     action: "Supprimer le compte",
     title: "Supprimer ton compte ?",
-    body: "Ton compte, ses tirages et ses jeux sont effacés aussitôt, et ses photos sous 30 jours. C’est définitif.\n\nCela ne résilie pas un abonnement : fais-le dans ta boutique d’applications.",
+    body: "Compte, tirages et jeux sont effacés aussitôt et pour de bon, les photos sous 30 jours. Un abonnement se résilie à part, dans ta boutique.",
     confirm: "Supprimer mon compte",
     removal:
       "Tout ton journal sera perdu pour de bon. Exporte-le d’abord si tu veux en garder une copie.",
