@@ -39,7 +39,7 @@ export const MINOR_CARDS = MINOR_SUITS.flatMap(suit =>
     number: index + 1,
   })),
 )
-export const LENORMAND_CARDS = LENORMAND_KEYS.map((key, index): LenormandCard => ({
+const LENORMAND_CARDS = LENORMAND_KEYS.map((key, index): LenormandCard => ({
   key,
   suit: "lenormand",
   number: index + 1,

@@ -1,7 +1,7 @@
 import type { DateOrder } from "../schema"
 
 /** `month` is one-based. `year` is null where the text gives none. */
-export type CalendarDate = { year: number | null; month: number; day: number }
+type CalendarDate = { year: number | null; month: number; day: number }
 
 export type TimeOfDay = {
   hour: number
