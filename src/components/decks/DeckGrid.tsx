@@ -1,11 +1,16 @@
 import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
 import { FlashListCell } from "@/components/ui/FlashListCell"
 import type { Deck } from "@/lib/decks/schema"
-import { SCREEN_PADDING, useContentWidth, useListContentStyle } from "@/lib/theme/layout"
+import {
+  SCREEN_PADDING,
+  useContentWidth,
+  useListContentStyle,
+  useScaledWidth,
+} from "@/lib/theme/layout"
 
 import { DeckTile } from "./DeckTile"
 
@@ -19,12 +24,9 @@ type DeckGridProps = { decks: Deck[]; emptyState: ReactElement }
 export function DeckGrid({ decks, emptyState }: DeckGridProps) {
   const contentStyle = useListContentStyle()
   const refreshControl = useSyncRefreshControl()
-  const { fontScale } = useWindowDimensions()
+  const minColumnWidth = useScaledWidth(MIN_COLUMN_WIDTH)
   const gridWidth = useContentWidth() + 2 * TILE_MARGIN
-  const columnCount = Math.max(
-    1,
-    Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
-  )
+  const columnCount = Math.max(1, Math.floor(gridWidth / minColumnWidth))
   const coverHeight = Math.min(MAX_COVER_HEIGHT, gridWidth / columnCount)
 
   return (
