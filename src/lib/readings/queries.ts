@@ -21,6 +21,8 @@ import type { Reading } from "./schema"
 import { findReading, listReadings, loadLatestReadings, type LatestReadings } from "./storage"
 import { countDormantReadings, isReadingDormant } from "./visibility"
 
+const READING_KEY = "readingWithDormancy"
+
 /** `searchText` is the text that produced `readings`, which lags behind the search field. */
 type ReadingResults = { readings: Reading[]; searchText?: string }
 type ResultPage = ReadingPage & ReadingResults
@@ -30,7 +32,7 @@ export type ReadingPagesQuery = UseInfiniteQueryResult<ReadingResults>
 export function useReadingWithDormancy(
   id: string,
 ): UseQueryResult<{ reading: Reading | null; isDormant: boolean }> {
-  return useJournalQuery(["readingWithDormancy", id], async (database, scope) => ({
+  return useJournalQuery([READING_KEY, id], async (database, scope) => ({
     reading: await findReading(database, id, scope),
     isDormant: await isReadingDormant(database, id, scope),
   }))
@@ -41,7 +43,7 @@ export function useSeedReadingQuery(): (reading: Reading) => void {
   const queryClient = useQueryClient()
   const { buildQueryKey } = useJournalAccess()
   return reading => {
-    const queryKey = buildQueryKey(["readingWithDormancy", reading.id])
+    const queryKey = buildQueryKey([READING_KEY, reading.id])
     queryClient.setQueryData(queryKey, { reading, isDormant: false })
     void queryClient.invalidateQueries({ queryKey })
   }
