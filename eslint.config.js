@@ -1,9 +1,37 @@
+const { readdirSync } = require("node:fs")
+const path = require("node:path")
+
 const { defineConfig, globalIgnores } = require("eslint/config")
 const expoConfig = require("eslint-config-expo/flat")
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"]
 
+// In src/lib and in src/components, a directory imports only those listed before it.
+const DIRECTORY_ORDER = [
+  ...["utils", "i18n", "theme", "database", "api", "services.ts", "ui", "time"],
+  ...["cards", "records", "photos", "settings", "profile", "billing"],
+  ...["decks", "spreads", "readings", "editor", "journal", "statistics", "reminders"],
+  ...["account", "dataTransfer", "startup", "home", "onboarding"],
+]
+
+function listOrderZones(root) {
+  return readdirSync(path.join(__dirname, root))
+    .filter(name => !name.startsWith("."))
+    .map(name => {
+      const index = DIRECTORY_ORDER.indexOf(name)
+      if (index === -1) throw new Error(`${root}/${name} is missing from DIRECTORY_ORDER`)
+      return {
+        target: `${root}/${name}`,
+        from: root,
+        except: DIRECTORY_ORDER.slice(0, index + 1).map(allowedName => `./${allowedName}`),
+        message: `${root}/${name} imports only the directories before it in DIRECTORY_ORDER.`,
+      }
+    })
+}
+
 const IMPORT_ZONES = [
+  ...listOrderZones("src/lib"),
+  ...listOrderZones("src/components"),
   { target: "src/lib", from: ["src/components", "src/screens"] },
   { target: "src/components", from: "src/screens" },
   {
@@ -11,8 +39,7 @@ const IMPORT_ZONES = [
     from: "src/navigation",
     except: ["./routes.ts"],
   },
-  { target: "src/components/ui", from: "src/components", except: ["./ui"] },
-  { target: "src/components/ui", from: "src/lib", except: ["./theme", "./i18n", "./text"] },
+  { target: "src/components/ui", from: "src/lib", except: ["./theme", "./i18n", "./utils"] },
   {
     target: ["src/*.tsx", "src/!(platform)/**"],
     from: "src/platform",
@@ -22,10 +49,15 @@ const IMPORT_ZONES = [
 ]
 
 const BARREL_IMPORTS = [
+  "es-toolkit",
   "lucide-react-native",
   "@expo-google-fonts/inter",
   "@expo-google-fonts/fraunces",
-].map(name => ({ name, allowTypeImports: true, message: "Import a single icon or font weight." }))
+].map(name => ({
+  name,
+  allowTypeImports: true,
+  message: "Import a single function, icon or font weight.",
+}))
 const AXIOS_IMPORT = { name: "axios", message: "Only src/lib/api imports axios." }
 const SQL_IMPORTS = {
   group: ["kysely", "expo-sqlite", "@/lib/database/*", "@/lib/**/storage", "@/lib/**/*Storage"],

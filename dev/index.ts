@@ -7,9 +7,9 @@ import { createPhoneServices } from "@/platform/createPhoneServices"
 import { reloadOnTimeZoneChange } from "@/platform/reloadOnTimeZoneChange"
 import { DATABASE_NAME } from "@/platform/sqliteConnection"
 
+import { DevApp } from "./controls/DevApp"
+import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "./controls/devEnvironment"
 import { registerDevMenu } from "./controls/registerDevMenu"
-import { DevApp } from "./DevApp"
-import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "./devEnvironment"
 
 const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? "localhost"}`)
 

@@ -8,14 +8,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
-import { AppLockGate } from "@/components/appLock/AppLockGate"
+import { AppLockGate } from "@/components/settings/appLock/AppLockGate"
 import { BackgroundTasks } from "@/components/startup/BackgroundTasks"
 import { ErrorBoundary } from "@/components/startup/ErrorBoundary"
 import { StartupGate } from "@/components/startup/StartupGate"
 import { ToastHost } from "@/components/ui/ToastHost"
 import { ServicesContext, type Services } from "@/lib/services"
 import { useApplySettings } from "@/lib/settings/useApplySettings"
-import { createQueryClient } from "@/lib/startup/createQueryClient"
+import { createQueryClient } from "@/lib/startup/queries"
 import { RootNavigator } from "@/navigation/RootNavigator"
 
 type AppProps = { services: Services }

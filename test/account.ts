@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
-import { createDevice } from "@/lib/auth/device"
-import { runSyncCycle } from "@/lib/sync/cycle"
+import { createDevice } from "@/lib/account/device"
+import { runSyncCycle } from "@/lib/account/sync/cycle"
 import { startInMemoryServer, type InMemoryServer } from "@dev/server/startInMemoryServer"
 
 import { fillField } from "./editor"

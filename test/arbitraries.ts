@@ -1,8 +1,8 @@
 import * as fc from "fast-check"
 
-import { CATALOG_CARDS } from "@/lib/cards/catalog"
-import { READING_TYPES, readingContentSchema } from "@/lib/readings/schema"
-import { escapeHtml } from "@/lib/text/richText"
+import { CATALOG_CARDS } from "@/lib/cards/catalog/catalogCards"
+import { READING_TYPES, readingContentSchema } from "@/lib/records/schemas/reading"
+import { escapeHtml } from "@/lib/utils/richText"
 
 import { buildCard, buildReadingContent, NOW } from "./factories"
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
 
-import type { ReadingContent } from "@/lib/readings/schema"
-import { listReadings } from "@/lib/readings/storage"
+import { listReadings } from "@/lib/journal/storage"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 
 import { PREMIUM_SCOPE } from "./factories"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "./renderApp"

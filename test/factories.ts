@@ -1,9 +1,9 @@
 import { v4 as createUuid } from "uuid"
 
-import type { DeckContent } from "@/lib/decks/schema"
-import type { JournalScope } from "@/lib/journal/scope"
-import type { Photo } from "@/lib/photos/schema"
-import type { DrawnCard, ReadingContent } from "@/lib/readings/schema"
+import type { DeckContent } from "@/lib/records/schemas/deck"
+import type { Photo } from "@/lib/records/schemas/fields"
+import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
+import type { JournalScope } from "@/lib/records/scope"
 import { DAY_MS } from "@/lib/time/durations"
 import { buildEmptyContent } from "@dev/sample/buildEmptyContent"
 

@@ -1,4 +1,4 @@
-import type { Photo } from "@/lib/photos/schema"
+import type { Photo } from "@/lib/records/schemas/fields"
 import type { Services } from "@/lib/services"
 
 import { buildPhoto } from "./factories"

@@ -1,8 +1,9 @@
-import type { CardKey } from "@/lib/cards/cardKeys"
-import { getCardName } from "@/lib/cards/cardNames"
+import type { CardKey } from "@/lib/cards/catalog/cardKeys"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import type { Database } from "@/lib/database/createDatabase"
-import type { DrawnCard, Reading, ReadingContent } from "@/lib/readings/schema"
+import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
 import { putRecords } from "@/lib/records/storage"
+import type { Reading } from "@/lib/records/types"
 
 import { insertReading } from "./database"
 import { buildCard, subtractDaysFromNow } from "./factories"

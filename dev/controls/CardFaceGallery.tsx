@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
-import { CATALOG_CARDS } from "@/lib/cards/catalog"
+import { CATALOG_CARDS } from "@/lib/cards/catalog/catalogCards"
 
 const CARD_WIDTH = 112
 

@@ -1,9 +1,9 @@
-import type { BillingErrorCode } from "@/lib/billing/BillingError"
+import type { BillingErrorCode } from "@/lib/billing/checkout"
 import { storeEntitlement } from "@/lib/billing/store"
 import { HOUR_MS } from "@/lib/time/durations"
-import type { DevEnvironment } from "@dev/devEnvironment"
 import type { SubscriptionState } from "@dev/fakes/createFakeBillingService"
 
+import type { DevEnvironment } from "./createDevServices"
 import { updateDevSettings, useDevSettings, type DevFlag, type DevSettings } from "./devSettings"
 
 export type DevAction = {

@@ -18,6 +18,11 @@ import { injectFaults } from "./injectFaults"
 
 export type DevServices = Services & { billing: FakeBillingService }
 
+export type DevEnvironment = {
+  services: DevServices
+  deleteDatabase: () => Promise<void>
+}
+
 /** Adds the fake store and the test logins, and makes every service follow the dev settings. */
 export function createDevServices(baseServices: Omit<Services, "billing" | "oauth">): DevServices {
   const { fixedTime, entitlement, apiUrl = baseServices.apiUrl } = useDevSettings.getState()

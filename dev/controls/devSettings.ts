@@ -1,11 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { create } from "zustand"
 
-import type { BillingErrorCode } from "@/lib/billing/BillingError"
-import type { Entitlement } from "@/lib/billing/schema"
-import { readJson, writeJson } from "@/lib/keyValue/json"
+import type { BillingErrorCode } from "@/lib/billing/checkout"
+import type { Entitlement } from "@/lib/services"
+import { readJson, writeJson } from "@/lib/utils/keyValueStorage"
 
-import type { DevActionId } from "./devActions"
 import { DEV_SETTINGS_KEY } from "./devSettingsKey"
 
 const DEFAULT_FLAGS = {
@@ -28,7 +27,7 @@ export type DevSettings = Record<DevFlag, boolean> & {
   clockOffsetMs: number
   billingFailure: BillingErrorCode | null
   /** Actions that run once, before the app next starts. */
-  startupActionIds: DevActionId[]
+  startupActionIds: string[]
   entitlement?: Entitlement
   /** Stops the clock at this ISO 8601 instant. */
   fixedTime?: string

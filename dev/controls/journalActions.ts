@@ -4,13 +4,13 @@ import type { Database } from "@/lib/database/createDatabase"
 import { openDatabase } from "@/lib/database/openDatabase"
 import { listDecks } from "@/lib/decks/storage"
 import { loadProfile, updateProfile } from "@/lib/profile/store"
-import { deleteRecord } from "@/lib/records/deletion"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { deleteRecord } from "@/lib/records/localWrite"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import { loadSettings, updateSettings, useSettingsStore } from "@/lib/settings/store"
-import type { DevEnvironment } from "@dev/devEnvironment"
 import { generateJournal } from "@dev/sample/generateJournal"
 
+import type { DevEnvironment } from "./createDevServices"
 import { DEFAULT_DEV_SETTINGS, updateDevSettings } from "./devSettings"
 
 // The id is fixed because it selects the daily message.

@@ -1,8 +1,7 @@
 import { reloadAppAsync } from "expo"
 import { registerDevMenuItems } from "expo-dev-client"
 
-import type { DevEnvironment } from "@dev/devEnvironment"
-
+import type { DevEnvironment } from "./createDevServices"
 import { DEV_ACTION_IDS, DEV_ACTIONS } from "./devActions"
 import { useDevSettings } from "./devSettings"
 import { runDevAction } from "./runDevAction"

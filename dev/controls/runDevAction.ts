@@ -1,5 +1,4 @@
-import type { DevEnvironment } from "@dev/devEnvironment"
-
+import type { DevEnvironment } from "./createDevServices"
 import { DEV_ACTIONS, type DevActionId } from "./devActions"
 import { updateDevSettings, useDevSettings } from "./devSettings"
 
@@ -19,5 +18,11 @@ export async function runStartupActions(environment: DevEnvironment): Promise<vo
   const { startupActionIds } = useDevSettings.getState()
   // The queue is cleared first, so that a failing action does not break every later start.
   await updateDevSettings({ startupActionIds: [] })
-  for (const actionId of startupActionIds) await DEV_ACTIONS[actionId].run(environment)
+  for (const actionId of startupActionIds.filter(isDevActionId)) {
+    await DEV_ACTIONS[actionId].run(environment)
+  }
+}
+
+function isDevActionId(id: string): id is DevActionId {
+  return id in DEV_ACTIONS
 }

@@ -1,8 +1,7 @@
 import dayjs from "dayjs"
 
-import { BillingError, type BillingErrorCode } from "@/lib/billing/BillingError"
-import type { Entitlement, Plan } from "@/lib/billing/schema"
-import type { BillingService, Clock } from "@/lib/services"
+import { BillingError, type BillingErrorCode } from "@/lib/billing/checkout"
+import type { BillingService, Clock, Entitlement, Plan } from "@/lib/services"
 
 export type SubscriptionState = Entitlement["state"]
 

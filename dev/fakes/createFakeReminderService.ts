@@ -1,4 +1,4 @@
-import type { Pace } from "@/lib/profile/schema"
+import type { Pace } from "@/lib/records/schemas/profile"
 import type { ReminderService, SystemSettings } from "@/lib/services"
 
 type ScheduledReminder = { pace: Pace; time: string }

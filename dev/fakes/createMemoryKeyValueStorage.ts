@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@/lib/services"
+import type { KeyValueStorage } from "@/lib/utils/keyValueStorage"
 
 export function createMemoryKeyValueStorage(): KeyValueStorage {
   const items = new Map<string, string>()

@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native"
 
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
-import { useLanguage } from "@/lib/i18n/useLanguage"
+import { useLanguage } from "@/lib/i18n/i18n"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { formatIsoDate } from "@/lib/time/localTime"
 

@@ -1,7 +1,6 @@
 import { Suspense } from "react"
 
-import { DevApp, type DevAppProps } from "@dev/DevApp"
-
+import { DevApp, type DevAppProps } from "../controls/DevApp"
 import { PreviewMessage } from "./PreviewMessage"
 import { useSqliteWorkerStatus } from "./sqliteWorker"
 

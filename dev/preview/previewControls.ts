@@ -1,7 +1,8 @@
 import { advanceClock } from "@dev/controls/actionFactories"
 import type { DevActionId } from "@dev/controls/devActions"
 import { runDevAction, type DevActionResult } from "@dev/controls/runDevAction"
-import type { DevEnvironment } from "@dev/devEnvironment"
+
+import type { DevEnvironment } from "../controls/createDevServices"
 
 /** Dispatched on the parent window once `window.previewControls` is defined. */
 export const APP_STARTED_EVENT = "appstarted"

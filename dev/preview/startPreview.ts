@@ -2,15 +2,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { connectivity } from "@/platform/connectivity"
 import { systemClock } from "@/platform/systemClock"
-import {
-  DEV_LEGAL_URLS,
-  getDevApiUrl,
-  startDevEnvironment,
-  type DevEnvironment,
-} from "@dev/devEnvironment"
 import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
 import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
 
+import type { DevEnvironment } from "../controls/createDevServices"
+import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "../controls/devEnvironment"
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker"
 import { createBrowserDocumentService } from "./browserDocumentService"
 import { openBrowserPhotoFileStorage } from "./browserPhotoFileStorage"

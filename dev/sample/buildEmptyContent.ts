@@ -1,4 +1,4 @@
-import type { ReadingContent } from "@/lib/readings/schema"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { createRecordedInstant } from "@/lib/time/localTime"
 
 export function buildEmptyContent(occurredAt: Date): ReadingContent {

@@ -1,12 +1,12 @@
 import dayjs from "dayjs"
 
-import { getCardName } from "@/lib/cards/cardNames"
-import type { DrawnCard, ReadingContent } from "@/lib/readings/schema"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
+import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
 import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
 
+import { SAMPLE_DECKS } from "./content/sampleDecks"
+import type { SampleReading } from "./content/types"
 import { getDefaultPosition } from "./positions"
-import type { SampleReading } from "./readings/schema"
-import { SAMPLE_DECKS } from "./sampleDecks"
 import type { SeededRandom } from "./seededRandom"
 
 export function buildSampleContent(

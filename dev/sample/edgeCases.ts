@@ -1,8 +1,8 @@
 import { v4 as createUuid } from "uuid"
 
-import { getCardName } from "@/lib/cards/cardNames"
-import { listCatalogCards } from "@/lib/cards/catalog"
-import type { CardSystem } from "@/lib/cards/schema"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import { buildNewDeckContent } from "@/lib/decks/form"
 import {
   MAX_DECK_NAME_LENGTH,
@@ -10,7 +10,7 @@ import {
   MAX_THEME_COUNT,
   MAX_THEME_LENGTH,
   type DeckContent,
-} from "@/lib/decks/schema"
+} from "@/lib/records/schemas/deck"
 import {
   MAX_CARD_NAME_LENGTH,
   MAX_INTERPRETATION_LENGTH,
@@ -19,7 +19,7 @@ import {
   MAX_QUESTION_LENGTH,
   type DrawnCard,
   type ReadingContent,
-} from "@/lib/readings/schema"
+} from "@/lib/records/schemas/reading"
 
 const FILLER_TEXT = "Whatever the lighthouse keeper’s granddaughter remembered about the equinox. "
 

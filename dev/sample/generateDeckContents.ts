@@ -1,4 +1,4 @@
-import type { DeckContent } from "@/lib/decks/schema"
+import type { DeckContent } from "@/lib/records/schemas/deck"
 
 import { generateParagraph } from "./generateText"
 import type { SeededRandom } from "./seededRandom"

@@ -1,6 +1,6 @@
-import { deckContentSchema } from "@/lib/decks/schema"
-import { readingContentSchema } from "@/lib/readings/schema"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { deckContentSchema } from "@/lib/records/schemas/deck"
+import { readingContentSchema } from "@/lib/records/schemas/reading"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { NOW } from "@test/factories"
 
 import { generateJournal } from "./generateJournal"

@@ -1,9 +1,7 @@
 import dayjs from "dayjs"
 
-import type { Deck } from "@/lib/decks/schema"
-import type { Reading } from "@/lib/readings/schema"
 import { createRecordMetadata } from "@/lib/records/localWrite"
-import type { RecordMetadata } from "@/lib/records/metadata"
+import type { Deck, Reading, RecordMetadata } from "@/lib/records/types"
 
 import { generateDeckContents } from "./generateDeckContents"
 import { generateReadingContent } from "./generateReadingContent"

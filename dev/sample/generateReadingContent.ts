@@ -1,9 +1,10 @@
 import dayjs from "dayjs"
 
-import { getCardName } from "@/lib/cards/cardNames"
-import { listCatalogCards } from "@/lib/cards/catalog"
-import type { Deck, DeckContent } from "@/lib/decks/schema"
-import type { DrawnCard, ReadingContent, ReadingType } from "@/lib/readings/schema"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
+import type { DeckContent } from "@/lib/records/schemas/deck"
+import type { DrawnCard, ReadingContent, ReadingType } from "@/lib/records/schemas/reading"
+import type { Deck } from "@/lib/records/types"
 import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
 
 import { generateInterpretation, generateParagraph, generateQuestion } from "./generateText"

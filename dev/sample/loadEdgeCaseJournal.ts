@@ -1,11 +1,9 @@
 import dayjs from "dayjs"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { Deck } from "@/lib/decks/schema"
-import type { Reading } from "@/lib/readings/schema"
 import { createRecordMetadata } from "@/lib/records/localWrite"
-import type { RecordMetadata } from "@/lib/records/metadata"
 import { putRecords } from "@/lib/records/storage"
+import type { Deck, Reading, RecordMetadata } from "@/lib/records/types"
 
 import { buildEmptyContent } from "./buildEmptyContent"
 import { EDGE_CASE_READINGS, LONGEST_DECK } from "./edgeCases"
@@ -14,7 +12,7 @@ import { createSeededRandom } from "./seededRandom"
 // A fixed seed gives each record the same id on every load.
 const ID_SEED = 0xed6e
 
-/** Stores the edge cases, and a conflict copy of one of them that the server has refused. */
+/** Stores the edge cases, and a conflict copy of one of them that the server has rejected. */
 export async function loadEdgeCaseJournal(
   database: Database,
   ownerId: string,

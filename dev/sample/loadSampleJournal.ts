@@ -1,15 +1,14 @@
 import dayjs from "dayjs"
 
-import { getFreeWindowStart } from "@/lib/billing/freeWindow"
 import type { Database } from "@/lib/database/createDatabase"
-import type { Deck } from "@/lib/decks/schema"
-import type { Reading } from "@/lib/readings/schema"
 import { createRecordMetadata } from "@/lib/records/localWrite"
 import { findRecord, putRecords } from "@/lib/records/storage"
+import type { Deck, Reading } from "@/lib/records/types"
+import { getFreeWindowStart } from "@/lib/records/visibility"
 
 import { buildSampleContent } from "./buildSampleContent"
-import { SAMPLE_READINGS } from "./readings"
-import { SAMPLE_DECKS } from "./sampleDecks"
+import { SAMPLE_READINGS } from "./content"
+import { SAMPLE_DECKS } from "./content/sampleDecks"
 import { createSeededRandom } from "./seededRandom"
 
 // A fixed seed gives each reading the same id on every load.

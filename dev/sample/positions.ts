@@ -1,6 +1,6 @@
 import { getTypePositions } from "@/lib/editor/positions"
 import { i18n } from "@/lib/i18n/i18n"
-import { READING_TYPES, type ReadingType } from "@/lib/readings/schema"
+import { READING_TYPES, type ReadingType } from "@/lib/records/schemas/reading"
 
 const POSITIONS_BY_TYPE = new Map(
   READING_TYPES.map(type => [type, getTypePositions(type, i18n.getFixedT("en"))]),

@@ -11,7 +11,7 @@ export const TOPICS = splitWords(`
   application anniversary commute workshop manuscript audition mortgage inheritance birthday
   misunderstanding appointment exhibition partnership sabbatical presentation negotiation recital
   proposal rota thesis funeral marathon handover portfolio referral scholarship fundraiser
-  resignation adoption apprenticeship appraisal committee graduation pilgrimage retirement
+  resignation guestMerge apprenticeship appraisal committee graduation pilgrimage retirement
 `)
 
 export const QUALITIES = splitWords(`

@@ -1,4 +1,4 @@
-import type { ApiSchemas } from "@/lib/api/schema"
+import type { ApiSchemas } from "@/lib/api/types"
 
 export class HttpError extends Error {
   constructor(

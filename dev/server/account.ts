@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 
-import type { SyncRecord } from "@/lib/api/schema"
+import type { SyncRecord } from "@/lib/api/types"
 
 type RecordEntry = { revision: number; record: SyncRecord }
 

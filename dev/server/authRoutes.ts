@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto"
 
-import type { ApiSchemas, TokenResponse } from "@/lib/api/schema"
+import type { ApiSchemas, TokenResponse } from "@/lib/api/types"
 
 import { createAccount, type Account } from "./account"
 import { HttpError } from "./HttpError"
@@ -11,7 +11,7 @@ const MAX_ATTEMPT_COUNT = 5
 
 export const AUTH_ROUTES: Routes = {
   "POST /auth/code/request"(state, request) {
-    if (state.switches.isRefusing) throw new HttpError(429, "rate_limited", { "Retry-After": "720" })
+    if (state.switches.isRejecting) throw new HttpError(429, "rate_limited", { "Retry-After": "720" })
     const email = normalizeEmail(parseBody<ApiSchemas["CodeRequest"]>(request).email)
     const code = String(randomInt(100_000, 1_000_000))
     state.codesByEmail.set(email, { code, expiresAt: Date.now() + CODE_LIFETIME_MS, attemptCount: 0 })

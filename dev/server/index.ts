@@ -7,7 +7,7 @@ const USAGE = "Commands: offline, drop, refuse, delay <milliseconds>, expire"
 const COMMANDS: Record<string, (server: InMemoryServer, argument?: string) => void> = {
   offline: ({ switches }) => (switches.isOffline = !switches.isOffline),
   drop: ({ switches }) => (switches.isDroppingResponses = !switches.isDroppingResponses),
-  refuse: ({ switches }) => (switches.isRefusing = !switches.isRefusing),
+  refuse: ({ switches }) => (switches.isRejecting = !switches.isRejecting),
   delay: ({ switches }, milliseconds) => (switches.delayMs = Number(milliseconds) || 0),
   expire: server => server.expireSessions(),
 }

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util"
 
 import { v5 as deriveUuid } from "uuid"
 
-import type { SyncRecord } from "@/lib/api/schema"
+import type { SyncRecord } from "@/lib/api/types"
 
 import { storeRecord, type Account } from "./account"
 

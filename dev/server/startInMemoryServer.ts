@@ -2,7 +2,7 @@ import { once } from "node:events"
 import { createServer } from "node:http"
 import type { AddressInfo } from "node:net"
 
-import type { SyncRecord } from "@/lib/api/schema"
+import type { SyncRecord } from "@/lib/api/types"
 
 import { listRecords } from "./account"
 import { handleRequest } from "./handleRequest"

@@ -10,8 +10,8 @@ export type ServerSwitches = {
   isOffline: boolean
   /** Handles each request, and then closes its connection without a response. */
   isDroppingResponses: boolean
-  /** Refuses every reading, deck and photo, and rate-limits sign-in codes. */
-  isRefusing: boolean
+  /** Rejects every reading, deck and photo, and rate-limits sign-in codes. */
+  isRejecting: boolean
 }
 
 export type ServerState = {
@@ -32,7 +32,7 @@ export type Routes = Record<string, (state: ServerState, request: RouteRequest) 
 export function createServerState(): ServerState {
   return {
     epoch: randomUUID(),
-    switches: { delayMs: 0, isOffline: false, isDroppingResponses: false, isRefusing: false },
+    switches: { delayMs: 0, isOffline: false, isDroppingResponses: false, isRejecting: false },
     accountsByEmail: new Map(),
     codesByEmail: new Map(),
     accountsByAccessToken: new Map(),

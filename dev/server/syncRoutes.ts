@@ -1,9 +1,9 @@
 import path from "node:path"
 
-import type { ApiSchemas, SyncRecord } from "@/lib/api/schema"
-import { deckContentSchema } from "@/lib/decks/schema"
-import { profileContentSchema } from "@/lib/profile/schema"
-import { readingContentSchema } from "@/lib/readings/schema"
+import type { ApiSchemas, SyncRecord } from "@/lib/api/types"
+import { deckContentSchema } from "@/lib/records/schemas/deck"
+import { profileContentSchema } from "@/lib/records/schemas/profile"
+import { readingContentSchema } from "@/lib/records/schemas/reading"
 
 import { listChanges, listMissingMediaKeys } from "./account"
 import { HttpError } from "./HttpError"
@@ -57,7 +57,7 @@ export const SYNC_ROUTES: Routes = {
   "PUT /media/{key}"(state, request) {
     const { mediaFiles } = authenticateRequest(state, request)
     const key = path.basename(request.url.pathname)
-    if (state.switches.isRefusing) throw new HttpError(403, "media_quota_exceeded")
+    if (state.switches.isRejecting) throw new HttpError(403, "media_quota_exceeded")
     if (request.body.toString("hex", 0, 2) !== JPEG_SIGNATURE) throw new HttpError(422, "media_invalid")
     if (!mediaFiles.has(key)) mediaFiles.set(key, request.body)
   },
@@ -78,7 +78,7 @@ function findRejectionCode(
   state: ServerState,
   { recordType, deletedAt, content }: SyncRecord,
 ): ApiSchemas["RejectedResult"]["errorCode"] | null {
-  if (state.switches.isRefusing && recordType !== "profile") return "invalid_record"
+  if (state.switches.isRejecting && recordType !== "profile") return "invalid_record"
   if (deletedAt && !content) return null
   const issue = CONTENT_SCHEMAS[recordType].safeParse(content).error?.issues[0]
   if (!issue) return null

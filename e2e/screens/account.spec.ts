@@ -24,12 +24,12 @@ test("sign-in", async ({ openApp, page, t, server, account }) => {
   await account.getButton(t("account.signIn.apple")).waitFor()
   await app.captureScreen("sign-in")
 
-  server.switches.isRefusing = true
+  server.switches.isRejecting = true
   await account.submitEmail(EMAIL)
   await expect(page.getByRole("alert")).toBeInViewport()
   await app.captureScreen("sign-in-rate-limited")
 
-  server.switches.isRefusing = false
+  server.switches.isRejecting = false
   await account.submitEmail(EMAIL)
   await account.codeField.fill("000")
   await app.captureScreen("sign-in-code")
@@ -82,11 +82,11 @@ test("account", async ({ openApp, page, t, server, account }) => {
   await app.runAction("loadEdgeCaseJournal")
   await account.getButton(t("account.signIn.action")).click()
   await account.getButton(t("account.signIn.google")).click()
-  await account.getButton(t("account.adoption.confirm")).waitFor()
-  await app.captureScreen("sign-in-adoption")
+  await account.getButton(t("account.guestMerge.confirm")).waitFor()
+  await app.captureScreen("sign-in-guestMerge")
 })
 
-test("first sync, refusals and deletion", async ({ openApp, page, t, server, account }) => {
+test("first sync, rejections and deletion", async ({ openApp, page, t, server, account }) => {
   const app = await openApp({ apiUrl: server.url, journal: "sample", actions: ["toggleOffline"] })
   await account.getButton(t("account.signIn.action")).click()
   await account.getButton(t("account.signIn.apple")).click()
@@ -114,13 +114,13 @@ test("first sync, refusals and deletion", async ({ openApp, page, t, server, acc
   await account.getButton(t("account.signOut.action")).waitFor()
   await app.captureScreen("account-syncing")
 
-  server.switches.isRefusing = true
+  server.switches.isRejecting = true
   await page.unrouteAll()
   await app.restart()
   await account.openSettings()
-  await account.getSyncRow("refused").click()
+  await account.getSyncRow("rejected").click()
   await account.getButton(t("common.retry")).waitFor()
-  await app.captureScreen("account-refused")
+  await app.captureScreen("account-rejected")
 
   await account.getButton(t("account.deleteAccount.action")).click()
   await page.getByRole("checkbox").waitFor()
@@ -157,7 +157,7 @@ test("a new phone", async ({ openApp, page, t, server, account }) => {
   await app.captureScreen("home-first-download")
 })
 
-test("a refused conflict copy", async ({ openApp, page, t, account }) => {
+test("a rejected conflict copy", async ({ openApp, page, t, account }) => {
   const app = await openApp({ journal: "edgeCases" })
   await page.getByRole("button", { name: t("sync.conflict.title") }).click()
   await account.getButton(t("sync.conflict.openOther")).waitFor()

@@ -31,7 +31,7 @@ test("PDF", async ({ openApp, page, t }) => {
   await captureState(app, "menu", t("exporting.pdf.body"))
 
   await driver.getButton(t("exporting.pdf.create")).click()
-  await captureState(app, "pdf-volumes", t("exporting.pdf.volumeTitle"))
+  await captureState(app, "pdf-parts", t("exporting.pdf.partTitle"))
 
   await driver.getButton(t("exporting.pdf.wholeJournal")).click()
   await captureState(app, "pdf-ready", t("exporting.pdf.readyTitle"))
@@ -87,19 +87,19 @@ test("backup and restore", async ({ openApp, openSecondPhone, page, t }) => {
   await captureState(secondPhone, "restore-result", t("exporting.restore.resultTitle"))
 })
 
-test("an empty journal and a refused file", async ({ openApp, page, t }) => {
+test("an empty journal and a rejected file", async ({ openApp, page, t }) => {
   const app = await openApp()
   const driver = new DataTransferDriver(app, t)
   await driver.openScreen()
   await captureState(app, "menu-empty", t("exporting.emptyJournal.body"))
 
   await driver.pickBackup(Buffer.alloc(100))
-  await captureState(app, "restore-refusal", t("exporting.refusals.not_a_backup.title"))
+  await captureState(app, "restore-rejection", t("exporting.rejections.not_a_backup.title"))
 
   await driver.getButton(t("common.close")).click()
   const journal = strToU8('{"format": "duskleaf-backup", "version": 1, "createdAt": "yesterday"}')
   await driver.pickBackup(Buffer.from(zipSync({ "journal.json": journal })))
-  await captureState(app, "restore-refused-field", "createdAt")
+  await captureState(app, "restore-rejected-field", "createdAt")
 
   await driver.getButton(t("common.close")).click()
   await suspendFileReads(page, "Blob")

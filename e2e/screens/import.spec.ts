@@ -5,7 +5,7 @@ import type { TFunction } from "i18next"
 import type { AppDriver } from "../support/AppDriver"
 import { expect, test } from "../support/fixtures"
 
-const LOG = `My tarot log
+const CSV_TEXT = `My tarot log
 
 Date,Question,Deck,Cards,Mood,Notes
 14/01/2024,What is this winter for?,Lantern Tarot,"hermit, 4oS, star",quiet,Slept ten hours
@@ -22,7 +22,7 @@ const LOGS_WITHOUT_READINGS = [
   ["no_card_column", "When,Animal\n2024-01-14,Otter\n"],
   ["only_skipped_rows", "Date,Card\nlast spring,The Sun\n14 May,The Moon\n"],
 ] as const
-const REFUSED_FILES = [
+const REJECTED_FILES = [
   ["invalid_encoding", Buffer.from("Datum;Karte\n14.04.2023;Mäßigkeit", "latin1")],
   ["file_too_large", Buffer.alloc(26 * 1024 * 1024, " ")],
   ["too_many_rows", "2024-01-14,Sun\n".repeat(50_001)],
@@ -64,7 +64,7 @@ test("the import's introduction", async ({ openApp, page, t }) => {
 
 test("the review of a spreadsheet", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
-  await openFile(app, t, LOG)
+  await openFile(app, t, CSV_TEXT)
   await expect(
     page.getByRole("heading", { name: t("importing.readingCount", { count: 4 }) }),
   ).toBeVisible()
@@ -85,7 +85,7 @@ test("the review of a spreadsheet", async ({ openApp, page, t }) => {
 test("an import on the free tier that fails once", async ({ openApp, page, t }) => {
   const app = await openApp()
   const importButton = page.getByRole("button", { name: t("importing.submit", { count: 4 }) })
-  await openFile(app, t, LOG)
+  await openFile(app, t, CSV_TEXT)
   await expect(page.getByText(t("importing.dormant.preview", { count: 3 }))).toBeVisible()
   await app.captureScreen("import-review-free")
 
@@ -138,7 +138,7 @@ test("a spreadsheet that was imported before", async ({ openApp, page, t }) => {
 test("a spreadsheet being parsed", async ({ openApp, page, t }) => {
   const app = await openApp()
   await blockDatabaseAtProgress(app, 0)
-  await openFile(app, t, LOG)
+  await openFile(app, t, CSV_TEXT)
 
   await expect(page.getByText(t("importing.loading"))).toBeVisible()
   await app.captureScreen("import-loading")
@@ -154,12 +154,12 @@ test("an import in progress", async ({ openApp, page, t }) => {
   await app.captureScreen("import-progress")
 })
 
-for (const [code, content] of REFUSED_FILES) {
-  test(`a file refused with ${code}`, async ({ openApp, page, t }) => {
+for (const [code, content] of REJECTED_FILES) {
+  test(`a file rejected with ${code}`, async ({ openApp, page, t }) => {
     const app = await openApp()
     await openFile(app, t, content)
 
-    await expect(page.getByText(t(`importing.refusals.${code}.title`))).toBeVisible()
-    await app.captureScreen(`import-refusal-${code.replaceAll("_", "-")}`)
+    await expect(page.getByText(t(`importing.rejections.${code}.title`))).toBeVisible()
+    await app.captureScreen(`import-rejection-${code.replaceAll("_", "-")}`)
   })
 }

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
-import type { SyncOverview } from "@/lib/sync/overview"
+import type { SyncOverview } from "@/lib/account/sync/overview"
 
 import { ScreenDriver } from "./ScreenDriver"
 

@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
-import type { ReadingType } from "@/lib/readings/schema"
+import type { ReadingType } from "@/lib/records/schemas/reading"
 
 import { ScreenDriver } from "./ScreenDriver"
 

@@ -11,7 +11,7 @@ export function recordConsoleProblems(context: BrowserContext, problems: string[
   })
 }
 
-// Chromium itself logs every refused or unreachable request, also one that the app handles.
+// Chromium itself logs every rejected or unreachable request, also one that the app handles.
 function isFailedApiRequest(message: ConsoleMessage): boolean {
   const pageOrigin = URL.parse(message.page()?.url() ?? "")?.origin
   const requestOrigin = URL.parse(message.location().url)?.origin

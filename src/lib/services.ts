@@ -1,8 +1,8 @@
 import { createContext, use, type ComponentType } from "react"
 
-import type { Entitlement, Plan, Product } from "./billing/schema"
+import type { ApiSchemas } from "./api/types"
 import type { SqlConnection } from "./database/createDatabase"
-import type { Pace } from "./profile/schema"
+import type { KeyValueStorage } from "./utils/keyValueStorage"
 
 type Unsubscribe = () => void
 
@@ -17,10 +17,22 @@ export interface Connectivity {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe
 }
 
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>
-  setItem(key: string, value: string): Promise<void>
-  removeItem(key: string): Promise<void>
+export type Plan = "monthly" | "yearly"
+
+export type Entitlement = {
+  isPremium: boolean
+  plan: Plan | null
+  state: "none" | "trial" | "active" | "grace" | "expired"
+  /** An ISO 8601 instant. */
+  expiresAt: string | null
+  trialUsed: boolean
+}
+
+export type Product = {
+  plan: Plan
+  localizedPrice: string
+  localizedMonthlyPrice: string
+  isTrialEligible: boolean
 }
 
 /** Every method rejects with a `BillingError` on failure. */
@@ -34,7 +46,7 @@ export interface BillingService {
 export interface ReminderService {
   requestPermission(): Promise<boolean>
   /** Replaces all scheduled reminders. `time` is a wall-clock "HH:mm". */
-  schedule(pace: Pace, time: string): Promise<void>
+  schedule(pace: ApiSchemas["ProfileContent"]["pace"], time: string): Promise<void>
   cancelAll(): Promise<void>
 }
 

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { useDraftRestoration } from "@/lib/drafts/useDraftRestoration"
+import { useDraftRestoration } from "@/lib/records/drafts/useDraftRestoration"
 import { CalendarScreen } from "@/screens/CalendarScreen"
 import { DecksScreen } from "@/screens/DecksScreen"
 import { HomeScreen } from "@/screens/HomeScreen"

@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
-import type { DeckStatus } from "@/lib/decks/schema"
-import type { Photo } from "@/lib/photos/schema"
+import type { DeckStatus } from "@/lib/records/schemas/deck"
+import type { Photo } from "@/lib/records/schemas/fields"
 
 export type TabParamList = {
   Home: undefined

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native"
 import { useUniwind } from "uniwind"
 
-import { useColorToken } from "@/lib/theme/useColorToken"
+import { useColorToken } from "@/lib/theme/colorTokens"
 
 export function useNavigationTheme(): Theme {
   const { theme } = useUniwind()

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
-import { useLanguage } from "@/lib/i18n/useLanguage"
+import { useLanguage } from "@/lib/i18n/i18n"
 import type { DateTimePickerProps } from "@/lib/services"
-import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
-import { useColorToken } from "@/lib/theme/useColorToken"
+import { useColorToken } from "@/lib/theme/colorTokens"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { clampDate } from "./clampDate"
 

@@ -1,4 +1,4 @@
-import { BillingError } from "@/lib/billing/BillingError"
+import { BillingError } from "@/lib/billing/checkout"
 import type { BillingService } from "@/lib/services"
 
 /** The app has no store integration. An adapter for the App Store and Google Play replaces this. */

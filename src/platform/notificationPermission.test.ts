@@ -32,7 +32,7 @@ it.each([
   },
 )
 
-it("reports denial after a refusal that Android would let the app repeat", async () => {
+it("reports denial after a rejection that Android would let the app repeat", async () => {
   mockResponse({ status: "denied", canAskAgain: true })
   const permission = createNotificationPermission()
 

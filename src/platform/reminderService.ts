@@ -2,10 +2,10 @@ import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
 
 import { i18n } from "@/lib/i18n/i18n"
-import { createMutex } from "@/lib/keyValue/mutex"
-import type { Pace } from "@/lib/profile/schema"
-import { REMINDER_WEEKDAYS } from "@/lib/reminders/weekdays"
+import type { Pace } from "@/lib/records/schemas/profile"
+import { REMINDER_WEEKDAYS } from "@/lib/reminders/schedule"
 import type { ReminderService } from "@/lib/services"
+import { createMutex } from "@/lib/utils/concurrency"
 
 import type { NotificationPermission } from "./notificationPermission"
 

@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store"
 
-import type { KeyValueStorage } from "@/lib/services"
+import type { KeyValueStorage } from "@/lib/utils/keyValueStorage"
 
 // A token refresh can finish after the screen locks, and a backup must not carry a token elsewhere.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }

@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native"
 
-import { createDevice } from "@/lib/auth/device"
+import { createDevice } from "@/lib/account/device"
 import { EMAIL, renderAccount, setUpInMemoryServer, signInAndSync } from "@test/account"
 import { insertReading } from "@test/database"
 import { storePhoto } from "@test/photos"

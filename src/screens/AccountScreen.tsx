@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next"
 import { AccountActions } from "@/components/account/AccountActions"
 import { EndedSessionState } from "@/components/account/EndedSessionState"
 import { IdentitySection } from "@/components/account/IdentitySection"
-import { RefusedRecordList } from "@/components/sync/RefusedRecordList"
-import { SyncPanel } from "@/components/sync/SyncPanel"
+import { RejectedRecordList } from "@/components/account/sync/RejectedRecordList"
+import { SyncPanel } from "@/components/account/sync/SyncPanel"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { useActiveSession } from "@/lib/auth/store"
+import { useActiveSession } from "@/lib/account/store"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function AccountScreen({ navigation }: RootScreenProps<"Account">) {
@@ -24,7 +24,7 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">) {
       {session ? (
         <>
           <SyncPanel userId={session.userId} />
-          <RefusedRecordList />
+          <RejectedRecordList />
           <IdentitySection session={session} />
           <AccountActions session={session} />
         </>

@@ -1,5 +1,5 @@
-import { LockedCalendar } from "@/components/calendar/LockedCalendar"
-import { ReadingCalendar } from "@/components/calendar/ReadingCalendar"
+import { LockedCalendar } from "@/components/journal/calendar/LockedCalendar"
+import { ReadingCalendar } from "@/components/journal/calendar/ReadingCalendar"
 import { useFeatureAccess } from "@/lib/billing/gates"
 
 export function CalendarScreen() {

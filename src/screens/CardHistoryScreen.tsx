@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next"
 
-import { CardHistoryHeader } from "@/components/cardHistory/CardHistoryHeader"
 import { NoReadingsPanel } from "@/components/readings/NoReadingsPanel"
 import { PagedReadingList } from "@/components/readings/PagedReadingList"
+import { CardHistoryHeader } from "@/components/statistics/cardHistory/CardHistoryHeader"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"

@@ -1,4 +1,4 @@
-import { CardPicker } from "@/components/cardPicker/CardPicker"
+import { CardPicker } from "@/components/editor/cardPicker/CardPicker"
 import { useEditorStore } from "@/lib/editor/store"
 import type { RootScreenProps } from "@/navigation/routes"
 

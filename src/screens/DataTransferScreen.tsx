@@ -2,23 +2,27 @@ import Archive from "lucide-react-native/icons/archive"
 import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import { useTranslation } from "react-i18next"
 
-import { BackupFlow } from "@/components/export/BackupFlow"
-import { PdfFlow } from "@/components/export/PdfFlow"
-import { PdfOffer } from "@/components/export/PdfOffer"
-import { RestoreFlow } from "@/components/export/RestoreFlow"
-import { SpreadsheetImportRow } from "@/components/import/SpreadsheetImportRow"
+import { BackupFlow } from "@/components/dataTransfer/backup/BackupFlow"
+import { RestoreFlow } from "@/components/dataTransfer/backup/RestoreFlow"
+import { PdfFlow } from "@/components/dataTransfer/pdf/PdfFlow"
+import { PdfOffer } from "@/components/dataTransfer/pdf/PdfOffer"
+import { SpreadsheetImportRow } from "@/components/dataTransfer/spreadsheet/SpreadsheetImportRow"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { showToast } from "@/components/ui/showToast"
-import { usePickBackupFile, useValidateBackup, useWriteBackup } from "@/lib/backup/queries"
-import { useCreateVolumePdf } from "@/lib/pdf/queries"
+import {
+  usePickBackupFile,
+  useValidateBackup,
+  useWriteBackup,
+} from "@/lib/dataTransfer/backup/queries"
+import { useCreatePartPdf } from "@/lib/dataTransfer/pdf/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer">) {
   const { t } = useTranslation()
-  const pdfTask = useCreateVolumePdf()
+  const pdfTask = useCreatePartPdf()
   const backupTask = useWriteBackup()
   const validation = useValidateBackup()
   const { mutate: pickFile, isPending: isPicking } = usePickBackupFile()
@@ -26,7 +30,7 @@ export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer
   function pickBackup() {
     pickFile(undefined, {
       onSuccess: file => file && validation.start(file),
-      onError: () => showToast(t("exporting.refusals.unreadable.title"), "error"),
+      onError: () => showToast(t("exporting.rejections.unreadable.title"), "error"),
     })
   }
 

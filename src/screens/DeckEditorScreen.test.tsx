@@ -1,7 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native"
 
-import type { DeckContent } from "@/lib/decks/schema"
 import { listDecks } from "@/lib/decks/storage"
+import type { DeckContent } from "@/lib/records/schemas/deck"
 import { findRecord, putRecords } from "@/lib/records/storage"
 import { insertDeck, insertDecks, insertReading } from "@test/database"
 import { fillField } from "@test/editor"

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next"
 
 import { DeckEditor } from "@/components/decks/editor/DeckEditor"
-import { DraftGate } from "@/components/drafts/DraftGate"
+import { DraftGate } from "@/components/records/drafts/DraftGate"
 import { showToast } from "@/components/ui/showToast"
 import { buildDeckFormValues, buildNewDeckContent, type DeckFormValues } from "@/lib/decks/form"
-import type { Deck } from "@/lib/decks/schema"
+import type { Deck } from "@/lib/records/types"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import type { DeckContent } from "@/lib/decks/schema"
+import type { DeckContent } from "@/lib/records/schemas/deck"
 import { insertDeck } from "@test/database"
 import { createTestDevice, openTab, pressButton, renderApp } from "@test/renderApp"
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
 
-import type { RecordMetadata } from "@/lib/records/metadata"
 import { putRecords } from "@/lib/records/storage"
+import type { RecordMetadata } from "@/lib/records/types"
 import { changeAppState } from "@test/appState"
 import { insertReading } from "@test/database"
 import { subtractDaysFromNow } from "@test/factories"

@@ -7,7 +7,7 @@ import { JournalBrowser } from "@/components/journal/JournalBrowser"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
-import { useUserId } from "@/lib/auth/store"
+import { useUserId } from "@/lib/account/store"
 
 export function JournalScreen() {
   const { t } = useTranslation()

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from "@testing-library/react-native"
 import { BackHandler } from "react-native"
 
 import { findProfile } from "@/lib/profile/storage"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import {
   createTestDevice,
   pressButton,

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 
-import { BenefitList } from "@/components/paywall/BenefitList"
-import { CheckoutSection } from "@/components/paywall/CheckoutSection"
-import { PaywallLayout } from "@/components/paywall/PaywallLayout"
+import { BenefitList } from "@/components/billing/BenefitList"
+import { CheckoutSection } from "@/components/billing/CheckoutSection"
+import { PaywallLayout } from "@/components/billing/PaywallLayout"
 import { showToast } from "@/components/ui/showToast"
 import { useIsPremium } from "@/lib/billing/store"
 import { playSuccessHaptic } from "@/lib/theme/haptics"

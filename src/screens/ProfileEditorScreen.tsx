@@ -2,15 +2,15 @@ import { useController, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { EditorHeader } from "@/components/drafts/EditorHeader"
 import { ArchetypePicker } from "@/components/profile/ArchetypePicker"
 import { PenNameField } from "@/components/profile/PenNameField"
+import { EditorHeader } from "@/components/records/drafts/EditorHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Text } from "@/components/ui/Text"
-import { useDiscardGuard } from "@/lib/drafts/useDiscardGuard"
 import { useUpdateProfile } from "@/lib/profile/queries"
 import { useProfile } from "@/lib/profile/store"
 import { useProfileForm } from "@/lib/profile/useProfileForm"
+import { useDiscardGuard } from "@/lib/records/drafts/useDiscardGuard"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function ProfileEditorScreen({ navigation }: RootScreenProps<"ProfileEditor">) {

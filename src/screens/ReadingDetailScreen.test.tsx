@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native"
 
-import type { Reading, ReadingContent } from "@/lib/readings/schema"
-import { deleteRecord } from "@/lib/records/deletion"
+import { deleteRecord } from "@/lib/records/localWrite"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { findRecord } from "@/lib/records/storage"
+import type { Reading } from "@/lib/records/types"
 import { DAY_MS } from "@/lib/time/durations"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"

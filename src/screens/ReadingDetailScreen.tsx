@@ -1,11 +1,12 @@
 import { useState } from "react"
 
-import { DeleteRecordDialog } from "@/components/journal/DeleteRecordDialog"
+import { SharePdfButton } from "@/components/dataTransfer/pdf/SharePdfButton"
 import { DormantReadingNotice } from "@/components/readings/DormantReadingNotice"
 import { ReadingActions } from "@/components/readings/ReadingActions"
 import { ReadingDetail } from "@/components/readings/ReadingDetail"
 import { UnavailableReading } from "@/components/readings/UnavailableReading"
-import { RecordSyncNotices } from "@/components/sync/RecordSyncNotices"
+import { DeleteRecordDialog } from "@/components/records/DeleteRecordDialog"
+import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -28,7 +29,13 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
 
   const { reading, isDormant } = data
   const openDeleteDialog = () => setIsDeleteDialogOpen(true)
-  const actions = <ReadingActions reading={reading} onDelete={openDeleteDialog} />
+  const actions = (
+    <ReadingActions
+      reading={reading}
+      shareButton={<SharePdfButton content={reading.content} />}
+      onDelete={openDeleteDialog}
+    />
+  )
 
   return (
     <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}>

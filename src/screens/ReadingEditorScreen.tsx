@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next"
 
-import { DraftGate } from "@/components/drafts/DraftGate"
 import { ReadingEditor } from "@/components/editor/ReadingEditor"
-import { OutcomeEditor } from "@/components/followUp/OutcomeEditor"
+import { OutcomeEditor } from "@/components/readings/followUp/OutcomeEditor"
+import { DraftGate } from "@/components/records/drafts/DraftGate"
 import { convertToFormValues, loadNewFormValues } from "@/lib/editor/formValues"
 import type { ReadingFormValues } from "@/lib/editor/schema"
-import { buildOutcomeFormValues, type OutcomeFormValues } from "@/lib/followUp/schema"
-import type { Reading } from "@/lib/readings/schema"
+import { buildOutcomeFormValues, type OutcomeFormValues } from "@/lib/readings/followUp/schema"
+import type { Reading } from "@/lib/records/types"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function ReadingEditorScreen({ route }: RootScreenProps<"ReadingEditor">) {

@@ -47,7 +47,7 @@ it("opens from the empty Home of a new phone", async () => {
 
 it.each([
   ["a malformed address", "reader@", {}, /doesn’t look like an email address/],
-  ["a rate limit", EMAIL, { isRefusing: true }, /try again in 12 minutes/],
+  ["a rate limit", EMAIL, { isRejecting: true }, /try again in 12 minutes/],
   ["no connection", EMAIL, { isOffline: true }, /can’t connect right now/],
 ])("explains %s beside the address", async (_cause, email, switches, expectedMessage) => {
   Object.assign(server.switches, switches)

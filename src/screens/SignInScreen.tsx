@@ -1,27 +1,28 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { AdoptionDialog } from "@/components/account/AdoptionDialog"
 import { CodeStep } from "@/components/account/CodeStep"
 import { describeAccountError } from "@/components/account/describeAccountError"
 import { EmailStep } from "@/components/account/EmailStep"
+import { GuestMergeDialog } from "@/components/account/GuestMergeDialog"
 import { showToast } from "@/components/ui/showToast"
-import { useRecordsNeedingConsent, useStartSession } from "@/lib/auth/queries"
-import type { VerifiedIdentity } from "@/lib/auth/schema"
+import { useUnconfirmedGuestRecords, useStartSession } from "@/lib/account/queries"
+import type { VerifiedIdentity } from "@/lib/account/schema"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   const { t } = useTranslation()
   const [{ email, isCodeSent }, setStep] = useState({ email: "", isCodeSent: false })
-  const [identityAwaitingConsent, setIdentityAwaitingConsent] = useState<VerifiedIdentity>()
-  const { data: guestCounts } = useRecordsNeedingConsent()
+  const [identityAwaitingConfirmation, setIdentityAwaitingConfirmation] =
+    useState<VerifiedIdentity>()
+  const { data: guestCounts } = useUnconfirmedGuestRecords()
   const { mutate: startSession } = useStartSession()
 
-  function completeSignIn(identity: VerifiedIdentity, hasAdoptionConsent: boolean): void {
-    setIdentityAwaitingConsent(undefined)
+  function completeSignIn(identity: VerifiedIdentity, isGuestMergeConfirmed: boolean): void {
+    setIdentityAwaitingConfirmation(undefined)
     startSession(
-      { ...identity, hasAdoptionConsent },
+      { ...identity, isGuestMergeConfirmed },
       {
         onError: error => showToast(describeAccountError(error, t), "error"),
         onSuccess() {
@@ -34,7 +35,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   }
 
   function handleVerified(identity: VerifiedIdentity): void {
-    if (guestCounts) setIdentityAwaitingConsent(identity)
+    if (guestCounts) setIdentityAwaitingConfirmation(identity)
     else completeSignIn(identity, false)
   }
 
@@ -53,10 +54,10 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
           onVerified={handleVerified}
         />
       )}
-      {identityAwaitingConsent && guestCounts && (
-        <AdoptionDialog
+      {identityAwaitingConfirmation && guestCounts && (
+        <GuestMergeDialog
           counts={guestCounts}
-          onAnswer={hasConsent => completeSignIn(identityAwaitingConsent, hasConsent)}
+          onAnswer={isConfirmed => completeSignIn(identityAwaitingConfirmation, isConfirmed)}
         />
       )}
     </>

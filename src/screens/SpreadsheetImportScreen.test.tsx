@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
-import { listReadings } from "@/lib/readings/storage"
+import { listReadings } from "@/lib/journal/storage"
 import { insertDeck, insertReading } from "@test/database"
 import { PREMIUM_SCOPE } from "@test/factories"
 import {
@@ -12,7 +12,7 @@ import {
   type TestDevice,
 } from "@test/renderApp"
 
-const LOG = 'Date,Question,Cards\n2024-05-14,Stay or go?,"6oS, hermit rx"\n2024-05-15,,'
+const CSV_TEXT = 'Date,Question,Cards\n2024-05-14,Stay or go?,"6oS, hermit rx"\n2024-05-15,,'
 
 async function openFile(device: TestDevice, content: string | Uint8Array): Promise<void> {
   await renderApp(device)
@@ -24,19 +24,19 @@ async function openFile(device: TestDevice, content: string | Uint8Array): Promi
 }
 
 it("previews the readings with their cards resolved", async () => {
-  await openFile(await createTestDevice(), LOG)
+  await openFile(await createTestDevice(), CSV_TEXT)
 
   expect(await screen.findByText("Six of Swords, The Hermit (reversed)")).toBeOnTheScreen()
 })
 
 it("says on the free tier how many readings will be dormant", async () => {
-  await openFile(await createTestDevice(), `${LOG}\n2027-01-07,,sun`)
+  await openFile(await createTestDevice(), `${CSV_TEXT}\n2027-01-07,,sun`)
 
   expect(await screen.findByText("1 reading will be resting")).toBeOnTheScreen()
 })
 
 it("lists a skipped row with its number and reason", async () => {
-  await openFile(await createTestDevice(), LOG)
+  await openFile(await createTestDevice(), CSV_TEXT)
 
   await openTab("Skipped")
 
@@ -45,7 +45,7 @@ it("lists a skipped row with its number and reason", async () => {
 })
 
 it("shows the imported readings in the journal", async () => {
-  await openFile(await createTestDevice({ isPremium: true }), LOG)
+  await openFile(await createTestDevice({ isPremium: true }), CSV_TEXT)
 
   await pressButton("Import 1 reading")
   await pressButton("Open the journal")
@@ -55,7 +55,7 @@ it("shows the imported readings in the journal", async () => {
 
 it("removes the readings and returns to the review on Undo", async () => {
   const device = await createTestDevice()
-  await openFile(device, LOG)
+  await openFile(device, CSV_TEXT)
   await pressButton("Import 1 reading")
 
   await pressButton("Undo import")
@@ -66,7 +66,7 @@ it("removes the readings and returns to the review on Undo", async () => {
 
 it("reports a failed import and offers it again", async () => {
   const device = await createTestDevice()
-  await openFile(device, LOG)
+  await openFile(device, CSV_TEXT)
   device.services.sqlStorage.setFailingStatementPattern(/into "drawnCards"/)
 
   await pressButton("Import 1 reading")
@@ -126,14 +126,14 @@ it.each([
   ["Save it as CSV UTF-8", Uint8Array.of(0x4d, 0xfc)],
   ["This file is too large", new Uint8Array(26 * 1024 * 1024)],
   ["No readings in this file", "Date,Cards\n"],
-])("refuses a file with the message %j", async (title, content) => {
+])("rejects a file with the message %j", async (title, content) => {
   await openFile(await createTestDevice(), content)
 
   expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen()
 })
 
 it("keeps the review when picking another file is cancelled", async () => {
-  await openFile(await createTestDevice(), LOG)
+  await openFile(await createTestDevice(), CSV_TEXT)
 
   await pressButton("Choose another file")
 

@@ -1,9 +1,9 @@
 import { useState } from "react"
 
-import { ImportFlow } from "@/components/import/ImportFlow"
-import { ImportIntroduction } from "@/components/import/ImportIntroduction"
-import { ImportRefusal } from "@/components/import/ImportRefusal"
-import { usePickSpreadsheet, type Spreadsheet } from "@/lib/import/queries"
+import { ImportFlow } from "@/components/dataTransfer/spreadsheet/ImportFlow"
+import { ImportIntroduction } from "@/components/dataTransfer/spreadsheet/ImportIntroduction"
+import { ImportRejection } from "@/components/dataTransfer/spreadsheet/ImportRejection"
+import { usePickSpreadsheet, type Spreadsheet } from "@/lib/dataTransfer/spreadsheet/queries"
 
 export function SpreadsheetImportScreen() {
   const [spreadsheet, setSpreadsheet] = useState<Spreadsheet | null>(null)
@@ -15,7 +15,7 @@ export function SpreadsheetImportScreen() {
     })
   }
 
-  if (error) return <ImportRefusal error={error} onPickFile={pickFile} />
+  if (error) return <ImportRejection error={error} onPickFile={pickFile} />
   if (!spreadsheet) return <ImportIntroduction isPicking={isPending} onPickFile={pickFile} />
   return (
     <ImportFlow

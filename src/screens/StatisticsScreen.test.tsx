@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
-import { createDevice } from "@/lib/auth/device"
-import { loadSession } from "@/lib/auth/store"
+import { createDevice } from "@/lib/account/device"
+import { loadSession } from "@/lib/account/store"
 import { setUpInMemoryServer, signInAndSync } from "@test/account"
 import { insertDeck, insertReading } from "@test/database"
 import { enterCards, openNewReading, submitReading } from "@test/editor"

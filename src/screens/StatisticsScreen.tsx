@@ -6,7 +6,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { StatisticsBrowser } from "@/components/statistics/StatisticsBrowser"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { TabHeader } from "@/components/ui/TabHeader"
-import { useUserId } from "@/lib/auth/store"
+import { useUserId } from "@/lib/account/store"
 
 export function StatisticsScreen() {
   const { t } = useTranslation()

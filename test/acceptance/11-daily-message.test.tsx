@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 
-import { getMessagePool } from "@/lib/messages/catalog"
+import { getMessagePool } from "@/lib/profile/messages/catalog"
 import { loadProfile, updateProfile } from "@/lib/profile/store"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { createTestDevice, renderApp, restartApp, type TestDevice } from "@test/renderApp"
 
 const HEALER_MESSAGES = getMessagePool("healer", "en").map(message => message.text)

@@ -6,8 +6,9 @@ import {
   verifyCode,
   verifyIdToken,
 } from "@/lib/api/authRoutes"
-import { createHttpClient, type SendRequest } from "@/lib/api/httpClient"
+import { createHttpClient } from "@/lib/api/httpClient"
 import { pullRecords } from "@/lib/api/syncRoutes"
+import type { SendRequest } from "@/lib/api/types"
 import { createUniqueEmail } from "@test/sync/SyncDevice"
 
 import { createAccountClient, type ContractServer } from "./support"
@@ -40,7 +41,7 @@ export function describeAuthContract(server: ContractServer): void {
     expect(tokens.userId).toBe(userId)
   })
 
-  it("refuses a wrong code", async () => {
+  it("rejects a wrong code", async () => {
     const code = getWrongCode(await obtainCode())
 
     await expect(verifyCode(client, { email, code })).rejects.toMatchObject({
@@ -49,14 +50,14 @@ export function describeAuthContract(server: ContractServer): void {
     })
   })
 
-  it("refuses a used code", async () => {
+  it("rejects a used code", async () => {
     const code = await obtainCode()
     await verifyCode(client, { email, code })
 
     await expect(verifyCode(client, { email, code })).rejects.toThrow("code_used")
   })
 
-  it("refuses the right code after five wrong ones", async () => {
+  it("rejects the right code after five wrong ones", async () => {
     const code = await obtainCode()
     const wrongRequest = { email, code: getWrongCode(code) }
     await Promise.allSettled(Array.from({ length: 5 }, () => verifyCode(client, wrongRequest)))
@@ -64,7 +65,7 @@ export function describeAuthContract(server: ContractServer): void {
     await expect(verifyCode(client, { email, code })).rejects.toThrow("code_attempts_exceeded")
   })
 
-  it("refuses an invalid ID token", async () => {
+  it("rejects an invalid ID token", async () => {
     const request = { provider: "apple", idToken: "invalid", nonce: "test-nonce" } as const
 
     await expect(verifyIdToken(client, request)).rejects.toThrow("id_token_invalid")
@@ -90,7 +91,7 @@ export function describeAuthContract(server: ContractServer): void {
     expect(await refreshTokens(client, { refreshToken })).toMatchObject({ userId })
   })
 
-  it("refuses a refresh token once its successor is used", async () => {
+  it("rejects a refresh token once its successor is used", async () => {
     const { refreshToken } = await signIn()
     const successor = await refreshTokens(client, { refreshToken })
     await refreshTokens(client, { refreshToken: successor.refreshToken })
@@ -98,7 +99,7 @@ export function describeAuthContract(server: ContractServer): void {
     await expect(refreshTokens(client, { refreshToken })).rejects.toThrow("unauthorized")
   })
 
-  it("refuses a refresh token after logout", async () => {
+  it("rejects a refresh token after logout", async () => {
     const { refreshToken } = await signIn()
     await revokeTokens(client, { refreshToken })
 
@@ -122,7 +123,7 @@ export function describeAuthContract(server: ContractServer): void {
     )
   })
 
-  it("refuses both tokens of a deleted account", async () => {
+  it("rejects both tokens of a deleted account", async () => {
     const accountClient = await createAccountClient(server)
     await requestAccountDeletion(accountClient)
 

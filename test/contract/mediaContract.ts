@@ -1,5 +1,5 @@
-import type { SendRequest } from "@/lib/api/httpClient"
 import { downloadMedia, pullRecords, pushRecords, uploadMedia } from "@/lib/api/syncRoutes"
+import type { SendRequest } from "@/lib/api/types"
 import { buildPhoto } from "@test/factories"
 import { JPEG_BYTES } from "@test/photos"
 
@@ -28,7 +28,7 @@ export function describeMediaContract(server: ContractServer): void {
     expect((await pullRecords(client, { since: 0 })).missingMediaKeys).toEqual([missingPhoto.id])
   })
 
-  it("refuses a file that is not a JPEG", async () => {
+  it("rejects a file that is not a JPEG", async () => {
     await expect(uploadMedia(client, photo.id, Uint8Array.of(1, 2, 3))).rejects.toMatchObject({
       code: "media_invalid",
       details: { status: 422 },

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto"
 
-import type { SendRequest } from "@/lib/api/httpClient"
-import type { ApiSchemas } from "@/lib/api/schema"
-import { createAuthorizedClient } from "@/lib/auth/authorizedClient"
-import type { ReadingContent } from "@/lib/readings/schema"
+import { createAuthorizedClient } from "@/lib/account/authorizedClient"
+import type { ApiSchemas, SendRequest } from "@/lib/api/types"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { createNextVersion } from "@/lib/records/version"
 import { buildReadingContent, NOW } from "@test/factories"
 import type { RealServer } from "@test/server/startRealServer"

@@ -1,6 +1,5 @@
-import type { SendRequest } from "@/lib/api/httpClient"
-import type { SyncRecord } from "@/lib/api/schema"
 import { pullRecords, pushRecords } from "@/lib/api/syncRoutes"
+import type { SendRequest, SyncRecord } from "@/lib/api/types"
 import { NOW } from "@test/factories"
 
 import { buildEdit, buildRecord, createAccountClient, type ContractServer } from "./support"
@@ -112,7 +111,7 @@ export function describeSyncContract(server: ContractServer): void {
   it.each([
     ["push", () => pushRecords(client, { epoch: "outdated", records: [original] })],
     ["pull", () => pullRecords(client, { epoch: "outdated", since: 0 })],
-  ])("refuses a %s with an outdated epoch", async (_route, sendRequest) => {
+  ])("rejects a %s with an outdated epoch", async (_route, sendRequest) => {
     await expect(sendRequest()).rejects.toMatchObject({
       code: "epoch_mismatch",
       details: { status: 409 },

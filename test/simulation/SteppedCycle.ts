@@ -1,8 +1,8 @@
 import { setImmediate } from "node:timers/promises"
 
+import { runSyncCycle } from "@/lib/account/sync/cycle"
 import { ApiError } from "@/lib/api/ApiError"
-import type { HttpRequest } from "@/lib/api/httpClient"
-import { runSyncCycle } from "@/lib/sync/cycle"
+import type { HttpRequest } from "@/lib/api/types"
 import type { SyncDevice } from "@test/sync/SyncDevice"
 
 type Exchange = {

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from "@/lib/database/batches"
+import { splitIntoBatches } from "@/lib/database/operations"
 import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"
 

@@ -1,8 +1,8 @@
+import { runMaintenance } from "@/lib/account/maintenance"
 import { ApiError } from "@/lib/api/ApiError"
-import { runMaintenance } from "@/lib/maintenance/runMaintenance"
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations"
 
-import { type Actor, type Simulation } from "./state"
+import type { Actor, Simulation } from "./state"
 import { SteppedCycle } from "./SteppedCycle"
 
 export async function advanceCycle(_simulation: Simulation, actor: Actor): Promise<void> {

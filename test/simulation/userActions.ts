@@ -1,5 +1,5 @@
-import { ARCHETYPES } from "@/lib/profile/schema"
 import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
+import { ARCHETYPES } from "@/lib/records/schemas/profile"
 
 import type { Actor, Simulation } from "./state"
 
@@ -40,7 +40,7 @@ export async function editProfile({ random }: Simulation, actor: Actor): Promise
 }
 
 export async function signIn({ email }: Simulation, actor: Actor): Promise<void> {
-  if (!actor.isSignedIn) await actor.device.signIn(email, { hasAdoptionConsent: true })
+  if (!actor.isSignedIn) await actor.device.signIn(email, { isGuestMergeConfirmed: true })
   actor.isSignedIn = true
 }
 

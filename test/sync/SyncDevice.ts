@@ -1,20 +1,22 @@
 import { randomUUID } from "node:crypto"
 
+import type { Device } from "@/lib/account/device"
+import type { Session } from "@/lib/account/schema"
+import { signOut, startSession } from "@/lib/account/session"
+import { findSession } from "@/lib/account/storage"
+import { runSyncCycle } from "@/lib/account/sync/cycle"
+import type { SyncObserver } from "@/lib/account/sync/types"
 import { ApiError } from "@/lib/api/ApiError"
 import { verifyIdToken } from "@/lib/api/authRoutes"
-import { createHttpClient, type HttpRequest, type SendRequest } from "@/lib/api/httpClient"
-import type { Device } from "@/lib/auth/device"
-import type { Session } from "@/lib/auth/schema"
-import { signOut, startSession } from "@/lib/auth/session"
-import { findSession } from "@/lib/auth/storage"
+import { createHttpClient } from "@/lib/api/httpClient"
+import type { HttpRequest, SendRequest } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
-import type { Reading, ReadingContent } from "@/lib/readings/schema"
-import { listReadings } from "@/lib/readings/storage"
-import { deleteRecord } from "@/lib/records/deletion"
+import { listReadings } from "@/lib/journal/storage"
+import { deleteRecord } from "@/lib/records/localWrite"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { JournalScope } from "@/lib/records/scope"
 import { findRecord } from "@/lib/records/storage"
-import { runSyncCycle } from "@/lib/sync/cycle"
-import type { SyncObserver } from "@/lib/sync/schema"
+import type { Reading } from "@/lib/records/types"
 import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
 import { createFakeDocumentService } from "@dev/fakes/createFakeDocumentService"
 import { createFixedClock } from "@dev/fakes/createFixedClock"
@@ -47,11 +49,11 @@ export async function createSignedInDevice(apiUrl: string, email: string): Promi
 export async function startTestSession(
   device: Device,
   email: string,
-  hasAdoptionConsent = false,
+  isGuestMergeConfirmed = false,
 ): Promise<Session> {
   const credential = { idToken: `test:${email}`, nonce: "test-nonce" }
   const tokens = await verifyIdToken(device.sendRequest, { provider: "google", ...credential })
-  return startSession(device, { method: "google", email, tokens, hasAdoptionConsent })
+  return startSession(device, { method: "google", email, tokens, isGuestMergeConfirmed })
 }
 
 export async function dropRequest(): Promise<never> {
@@ -102,8 +104,8 @@ export class SyncDevice implements Device {
     })
   }
 
-  async signIn(email: string, { hasAdoptionConsent = false } = {}): Promise<void> {
-    this.session = await startTestSession(this, email, hasAdoptionConsent)
+  async signIn(email: string, { isGuestMergeConfirmed = false } = {}): Promise<void> {
+    this.session = await startTestSession(this, email, isGuestMergeConfirmed)
   }
 
   signOut({ shouldRemoveJournal = false } = {}): Promise<void> {

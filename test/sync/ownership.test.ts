@@ -1,9 +1,9 @@
-import { deleteAccount } from "@/lib/auth/accountDeletion"
-import { countLiveRecords } from "@/lib/auth/recordCounts"
-import { invalidateSession } from "@/lib/auth/session"
-import { findSession } from "@/lib/auth/storage"
-import { findLatestDraft, putDraft } from "@/lib/drafts/storage"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { deleteAccount } from "@/lib/account/accountDeletion"
+import { countLiveRecords } from "@/lib/account/recordCounts"
+import { invalidateSession } from "@/lib/account/session"
+import { findSession } from "@/lib/account/storage"
+import { findLatestDraft, putDraft } from "@/lib/records/drafts/storage"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { insertDraft } from "@test/database"
 import { storePhoto } from "@test/photos"
 import { setUpServer } from "@test/server/setUpServer"
@@ -31,7 +31,7 @@ it.each([
   await putDraft(phone.database, { ownerId: GUEST_OWNER_ID, recordType: "reading" }, draft)
 
   const nextEmail = createUniqueEmail()
-  await phone.signIn(nextEmail, { hasAdoptionConsent: true })
+  await phone.signIn(nextEmail, { isGuestMergeConfirmed: true })
   await phone.runCycle()
 
   expect(await phone.listNotes()).toEqual([])
@@ -61,7 +61,7 @@ it("keeps both sets when a guest joins an account that has data", async () => {
   expect(await phone.listNotes()).toEqual(["guest", "original"])
 })
 
-it("adopts nothing at a later sign-in without consent", async () => {
+it("merges nothing at a later sign-in without confirmation", async () => {
   const { email, phone } = await createSyncedPair(server.url)
   await phone.signOut()
   await phone.insertReading()

@@ -1,5 +1,5 @@
+import { countRecordsInState } from "@/lib/account/sync/recordStorage"
 import { putRecords } from "@/lib/records/storage"
-import { countRecordsInState } from "@/lib/sync/recordStorage"
 import { generateJournal } from "@dev/sample/generateJournal"
 import { NOW } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"

@@ -1,6 +1,6 @@
-import { isConflictCopy } from "@/lib/records/conflictCopy"
-import { findRefusal } from "@/lib/sync/refusals"
-import { loadSyncSummary } from "@/lib/sync/summary"
+import { findRejection } from "@/lib/account/sync/rejections"
+import { loadSyncSummary } from "@/lib/account/sync/summary"
+import { isConflictCopy } from "@/lib/records/version"
 import { DAY_MS } from "@/lib/time/durations"
 import { buildPhoto, subtractDaysFromNow } from "@test/factories"
 import { JPEG_BYTES, storePhoto } from "@test/photos"
@@ -101,13 +101,13 @@ it("does not wait for a file that no device holds", async () => {
   expect([await countPendingPhotos(phone), await countPendingPhotos(tablet)]).toEqual([0, 0])
 })
 
-it("stores the reason for a refused photo", async () => {
+it("stores the reason for a rejected photo", async () => {
   const { phone } = await createSyncedPair(server.url)
   const reading = await phone.insertReading({ photos: [await storePhoto(phone, Uint8Array.of(1))] })
 
   await phone.runCycle()
 
-  expect(await findRefusal(phone.database, reading)).toEqual({
+  expect(await findRejection(phone.database, reading)).toEqual({
     subject: "photo",
     errorCode: "media_invalid",
   })

@@ -1,6 +1,6 @@
 import { createDefaultProfile } from "@/lib/profile/defaults"
 import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { NOW } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"
 import { startRealServer } from "@test/server/startRealServer"

@@ -1,4 +1,4 @@
-import type { ReadingContent } from "@/lib/readings/schema"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 
 import { createSignedInDevice, createUniqueEmail, type SyncDevice } from "./SyncDevice"
 

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
-import type { SessionEndAction } from "@/lib/auth/queries"
-import type { Session } from "@/lib/auth/schema"
+import type { SessionEndAction } from "@/lib/account/queries"
+import type { Session } from "@/lib/account/schema"
 
 import { EndSessionDialog } from "./EndSessionDialog"
 

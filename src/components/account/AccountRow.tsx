@@ -3,10 +3,11 @@ import CloudOff from "lucide-react-native/icons/cloud-off"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import { useTranslation } from "react-i18next"
 
-import { SyncRow } from "@/components/sync/SyncRow"
 import { ListRow } from "@/components/ui/ListRow"
-import { useLatestSession } from "@/lib/auth/store"
+import { useLatestSession } from "@/lib/account/store"
 import { useServices } from "@/lib/services"
+
+import { SyncRow } from "./sync/SyncRow"
 
 /** The account's row in Settings. */
 export function AccountRow() {

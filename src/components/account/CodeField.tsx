@@ -5,7 +5,7 @@ import { View } from "react-native"
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { Text } from "@/components/ui/Text"
 import { TextInput } from "@/components/ui/TextInput"
-import { CODE_LENGTH } from "@/lib/auth/schema"
+import { CODE_LENGTH } from "@/lib/account/schema"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 type CodeFieldProps = {

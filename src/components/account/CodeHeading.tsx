@@ -2,7 +2,7 @@ import MailOpen from "lucide-react-native/icons/mail-open"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Medallion } from "@/components/ui/Medallion"
+import { IconBadge } from "@/components/ui/IconBadge"
 import { Text } from "@/components/ui/Text"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
@@ -16,7 +16,7 @@ export function CodeHeading({ email }: CodeHeadingProps) {
     <View className="items-center gap-1">
       {!isShortScreen && (
         <View className="py-3.5">
-          <Medallion icon={MailOpen} hue="violet" size={64} />
+          <IconBadge icon={MailOpen} hue="violet" size={64} />
         </View>
       )}
       <Text variant="title" isHeading className="pb-1 text-center">

@@ -4,8 +4,8 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { isRefusal } from "@/lib/api/ApiError"
-import { CODE_LENGTH, type VerifiedIdentity } from "@/lib/auth/schema"
+import { CODE_LENGTH, type VerifiedIdentity } from "@/lib/account/schema"
+import { isRejection } from "@/lib/api/ApiError"
 
 import { CodeField } from "./CodeField"
 import { CodeHeading } from "./CodeHeading"
@@ -49,7 +49,7 @@ export function CodeStep({ email, onBack, onVerified }: CodeStepProps) {
       <CodeField
         code={code}
         error={error ? describeAccountError(error, t) : undefined}
-        isInvalid={isRefusal(error)}
+        isInvalid={isRejection(error)}
         onChange={entry.enterCode}
       />
       <View className="items-center">

@@ -2,12 +2,12 @@ import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { showSaveError } from "@/components/settings/showSaveError"
 import { Button } from "@/components/ui/Button"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { EmptyState } from "@/components/ui/EmptyState"
-import { useAcknowledgeDeletion } from "@/lib/auth/queries"
-import type { Session } from "@/lib/auth/schema"
+import { showSaveError } from "@/components/ui/showToast"
+import { useAcknowledgeDeletion } from "@/lib/account/queries"
+import type { Session } from "@/lib/account/schema"
 
 type DeletedAccountStateProps = { session: Session }
 

@@ -5,9 +5,9 @@ import { CheckboxRow } from "@/components/ui/CheckboxRow"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { showToast } from "@/components/ui/showToast"
+import { useEndSession, type SessionEndAction } from "@/lib/account/queries"
+import type { Session } from "@/lib/account/schema"
 import { hasErrorCode, isConnectionError } from "@/lib/api/ApiError"
-import { useEndSession, type SessionEndAction } from "@/lib/auth/queries"
-import type { Session } from "@/lib/auth/schema"
 
 import { RemovalNotice } from "./RemovalNotice"
 

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
-import { useLatestSession } from "@/lib/auth/store"
+import { useLatestSession } from "@/lib/account/store"
 
 import { DeletedAccountState } from "./DeletedAccountState"
 

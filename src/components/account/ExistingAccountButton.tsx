@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
-import { useLatestSession } from "@/lib/auth/store"
+import { useLatestSession } from "@/lib/account/store"
 import { useServices } from "@/lib/services"
 
 /** Leads from an empty journal to the sign-in, as on a new phone. */

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native"
 import KeyRound from "lucide-react-native/icons/key-round"
 import { useTranslation } from "react-i18next"
 
-import { showSaveError } from "@/components/settings/showSaveError"
 import { Notice } from "@/components/ui/Notice"
-import { useEndSession } from "@/lib/auth/queries"
-import type { Session } from "@/lib/auth/schema"
+import { showSaveError } from "@/components/ui/showToast"
+import { useEndSession } from "@/lib/account/queries"
+import type { Session } from "@/lib/account/schema"
 
 type ExpiredSessionNoticeProps = { session: Session }
 

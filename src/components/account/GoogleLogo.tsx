@@ -1,6 +1,6 @@
 import Svg, { Path } from "react-native-svg"
 
-import { useColorToken } from "@/lib/theme/useColorToken"
+import { useColorToken } from "@/lib/theme/colorTokens"
 
 export function GoogleLogo() {
   return (

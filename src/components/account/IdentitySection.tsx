@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
-import { useOtherOwnerCounts } from "@/lib/auth/queries"
-import type { Session } from "@/lib/auth/schema"
+import { useOtherOwnerCounts } from "@/lib/account/queries"
+import type { Session } from "@/lib/account/schema"
 import { useProfile } from "@/lib/profile/store"
 
 import { describeCounts } from "./describeCounts"

@@ -3,8 +3,8 @@ import { View } from "react-native"
 
 import { Notice } from "@/components/ui/Notice"
 import { Text } from "@/components/ui/Text"
-import { useVerifyWithProvider } from "@/lib/auth/queries"
-import type { VerifiedIdentity } from "@/lib/auth/schema"
+import { useVerifyWithProvider } from "@/lib/account/queries"
+import type { VerifiedIdentity } from "@/lib/account/schema"
 import { useServices, type OAuthProvider } from "@/lib/services"
 
 import { describeAccountError } from "./describeAccountError"

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
-import type { SessionEndAction } from "@/lib/auth/queries"
-import { useSyncSummary } from "@/lib/sync/queries"
-import type { SyncSummary } from "@/lib/sync/summary"
+import type { SessionEndAction } from "@/lib/account/queries"
+import { useSyncSummary } from "@/lib/account/sync/queries"
+import type { SyncSummary } from "@/lib/account/sync/summary"
 
 import { describeCounts } from "./describeCounts"
 

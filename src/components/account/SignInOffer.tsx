@@ -2,11 +2,10 @@ import { useNavigation } from "@react-navigation/native"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import { useTranslation } from "react-i18next"
 
-import { showSaveError } from "@/components/settings/showSaveError"
 import { Notice } from "@/components/ui/Notice"
+import { showSaveError } from "@/components/ui/showToast"
 import { useLatestReadings } from "@/lib/readings/queries"
-import { useUpdateSettings } from "@/lib/settings/queries"
-import { useSettingsStore } from "@/lib/settings/store"
+import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
 
 const MIN_READING_COUNT = 3
 

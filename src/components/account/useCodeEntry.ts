@@ -2,10 +2,10 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { showToast } from "@/components/ui/showToast"
-import { hasErrorCode, isRefusal } from "@/lib/api/ApiError"
-import { useRequestCode, useVerifyCode } from "@/lib/auth/queries"
-import { CODE_LENGTH, type VerifiedIdentity } from "@/lib/auth/schema"
-import { useCountdown } from "@/lib/auth/useCountdown"
+import { useRequestCode, useVerifyCode } from "@/lib/account/queries"
+import { CODE_LENGTH, type VerifiedIdentity } from "@/lib/account/schema"
+import { useCountdown } from "@/lib/account/useCountdown"
+import { hasErrorCode, isRejection } from "@/lib/api/ApiError"
 
 const RESEND_DELAY_SECONDS = 30
 const UNUSABLE_CODE_ERRORS = ["code_used", "code_expired", "code_attempts_exceeded"] as const
@@ -41,12 +41,12 @@ export function useCodeEntry(
     if (enteredCode.length < CODE_LENGTH) return
     verification.mutate(
       { email, code: enteredCode },
-      { onSuccess: onVerified, onError: clearRefusedCode },
+      { onSuccess: onVerified, onError: clearRejectedCode },
     )
   }
 
-  function clearRefusedCode(error: Error): void {
-    if (!isRefusal(error)) return
+  function clearRejectedCode(error: Error): void {
+    if (!isRejection(error)) return
     setCode("")
     setNeedsNewCode(UNUSABLE_CODE_ERRORS.some(errorCode => hasErrorCode(error, errorCode)))
   }

@@ -2,9 +2,9 @@ import { useId } from "react"
 import { View } from "react-native"
 import Svg, { Defs, Path, RadialGradient, Rect, Stop } from "react-native-svg"
 
-import { buildCardArt } from "@/lib/cardArt/cardArt"
-import type { FaceCard } from "@/lib/cardArt/cardDesign"
-import { buildCardLabels } from "@/lib/cardArt/cardLabels"
+import { buildCardArt } from "@/lib/cards/art/cardArt"
+import type { FaceCard } from "@/lib/cards/art/cardDesign"
+import { buildCardLabels } from "@/lib/cards/art/cardLabels"
 import {
   CARD_GRADIENT,
   CARD_HEIGHT,
@@ -13,9 +13,9 @@ import {
   getCardHeight,
   getCardRadius,
   getFaceDetail,
-} from "@/lib/cardArt/geometry"
-import type { CardSystem } from "@/lib/cards/schema"
-import { useColorToken } from "@/lib/theme/useColorToken"
+} from "@/lib/cards/art/drawing/geometry"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { useColorToken } from "@/lib/theme/colorTokens"
 
 import { CardFaceLabel } from "./CardFaceLabel"
 

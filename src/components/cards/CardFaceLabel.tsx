@@ -1,7 +1,7 @@
 import { Text } from "react-native"
 
-import type { CardLabel } from "@/lib/cardArt/cardLabels"
-import { useColorToken } from "@/lib/theme/useColorToken"
+import type { CardLabel } from "@/lib/cards/art/cardLabels"
+import { useColorToken } from "@/lib/theme/colorTokens"
 
 const LINE_HEIGHT_RATIO = 1.4
 

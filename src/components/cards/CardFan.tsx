@@ -1,7 +1,7 @@
 import { View } from "react-native"
 
-import type { FaceCard } from "@/lib/cardArt/cardDesign"
-import { getCardHeight } from "@/lib/cardArt/geometry"
+import type { FaceCard } from "@/lib/cards/art/cardDesign"
+import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
 
 import { CardFace } from "./CardFace"
 import { EmptyCardSlot } from "./EmptyCardSlot"

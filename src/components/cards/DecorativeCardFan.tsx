@@ -1,4 +1,4 @@
-import type { FaceCard } from "@/lib/cardArt/cardDesign"
+import type { FaceCard } from "@/lib/cards/art/cardDesign"
 
 import { CardFan } from "./CardFan"
 

@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
-import { getCardHeight, getCardRadius } from "@/lib/cardArt/geometry"
+import { getCardHeight, getCardRadius } from "@/lib/cards/art/drawing/geometry"
 
 type EmptyCardSlotProps = {
   width: number

@@ -3,9 +3,9 @@ import { View } from "react-native"
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { PhotoImage } from "@/components/photos/PhotoImage"
 import { GradientFill } from "@/components/ui/GradientFill"
-import { getCardHue } from "@/lib/cardArt/cardDesign"
-import { getCoverSeed } from "@/lib/cardArt/coverSeed"
-import type { DeckContent } from "@/lib/decks/schema"
+import { getCardHue } from "@/lib/cards/art/cardDesign"
+import { getCoverSeed } from "@/lib/decks/coverSeed"
+import type { DeckContent } from "@/lib/records/schemas/deck"
 
 /** A card's width as a fraction of the cover's height. */
 const CARD_WIDTH_RATIO = 0.42

@@ -2,9 +2,9 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { useSyncRefreshControl } from "@/components/sync/useSyncRefreshControl"
+import { useSyncRefreshControl } from "@/components/records/useSyncRefreshControl"
 import { FlashListCell } from "@/components/ui/FlashListCell"
-import type { Deck } from "@/lib/decks/schema"
+import type { Deck } from "@/lib/records/types"
 import {
   SCREEN_PADDING,
   useContentWidth,

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { RecordStateTags } from "@/components/journal/RecordStateTags"
+import { RecordStateTags } from "@/components/records/RecordStateTags"
 import { Surface } from "@/components/ui/Surface"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
-import type { Deck } from "@/lib/decks/schema"
+import type { Deck } from "@/lib/records/types"
 
 import { DeckCover } from "./DeckCover"
 

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next"
 
 import { CardFan } from "@/components/cards/CardFan"
 import { EmptyState } from "@/components/ui/EmptyState"
-import type { CardKey } from "@/lib/cards/cardKeys"
-import type { DeckStatus } from "@/lib/decks/schema"
+import type { CardKey } from "@/lib/cards/catalog/cardKeys"
+import type { DeckStatus } from "@/lib/records/schemas/deck"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 const ILLUSTRATION_CARD_KEYS: Record<DeckStatus, CardKey[]> = {

@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
-import { getDeckName, type DeckReference } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
 import { createDeckReference, filterOwnedDecks, resolveDeckName } from "@/lib/editor/deckReference"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { applyDeck } from "@/lib/editor/slotDecks"
 import { setSlots } from "@/lib/editor/slots"
+import { getDeckName, type DeckReference } from "@/lib/records/deckIdentity"
 
 import { DeckNameDialog } from "./DeckNameDialog"
 

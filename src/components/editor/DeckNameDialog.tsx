@@ -4,11 +4,11 @@ import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { z } from "zod"
 
-import { ControlledTextField } from "@/components/drafts/ControlledTextField"
-import { DiscardDialog } from "@/components/drafts/DiscardDialog"
+import { DiscardDialog } from "@/components/records/drafts/DiscardDialog"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
-import { MAX_DECK_NAME_LENGTH } from "@/lib/decks/schema"
-import { createTextSchema } from "@/lib/text/schema"
+import { ControlledTextField } from "@/components/ui/ControlledTextField"
+import { MAX_DECK_NAME_LENGTH } from "@/lib/records/schemas/deck"
+import { createTextSchema } from "@/lib/records/schemas/fields"
 
 const deckNameSchema = z.object({ name: createTextSchema(MAX_DECK_NAME_LENGTH) })
 

@@ -11,8 +11,8 @@ import { OptionSheet } from "@/components/ui/OptionSheet"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { useServices } from "@/lib/services"
 import { formatIsoDate } from "@/lib/time/localTime"
+import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
 
 const PRESETS = [
   { name: "inOneWeek", weekCount: 1 },

@@ -1,11 +1,11 @@
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { RichTextField } from "@/components/richText/RichTextField"
-import type { RichTextControls } from "@/components/richText/useRichTextControls"
+import { RichTextField } from "@/components/ui/richText/RichTextField"
+import type { RichTextControls } from "@/components/ui/richText/useRichTextControls"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { translateIssue } from "@/lib/i18n/translateIssue"
-import { MAX_INTERPRETATION_LENGTH } from "@/lib/readings/schema"
+import { MAX_INTERPRETATION_LENGTH } from "@/lib/records/schemas/reading"
 
 type InterpretationFieldProps = { form: ReadingForm; controls: RichTextControls }
 

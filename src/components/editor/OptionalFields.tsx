@@ -3,16 +3,16 @@ import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { PhotoField } from "@/components/photos/PhotoField"
 import { Chip } from "@/components/ui/Chip"
+import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import type { ReadingForm, ReadingFormValues } from "@/lib/editor/schema"
 import type { PhotoFieldOptions } from "@/lib/photos/usePhotoField"
 import {
   MAX_NOTES_LENGTH,
   MAX_OUTCOME_LENGTH,
   MAX_READING_PHOTO_COUNT,
-} from "@/lib/readings/schema"
+} from "@/lib/records/schemas/reading"
 
 import { FollowUpChip } from "./FollowUpChip"
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
 import type { CustomSpread } from "@/lib/editor/schema"
-import { joinLabels } from "@/lib/readings/labels"
+import { joinLabels } from "@/lib/utils/text"
 
 const MAX_LISTED_POSITION_COUNT = 5
 

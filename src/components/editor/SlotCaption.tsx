@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
-import { formatCardLabel } from "@/lib/cardPicker/labels"
+import { formatCardLabel } from "@/lib/editor/cardPicker/labels"
 import type { CardSlot } from "@/lib/editor/schema"
-import { joinLabels } from "@/lib/readings/labels"
+import { joinLabels } from "@/lib/utils/text"
 
 import type { SlotSize } from "./useSlotSize"
 

@@ -30,7 +30,7 @@ it("dates a new reading now", async () => {
   expect((await submitReading(device)).occurredAt).toBe("2027-01-08T09:00:00.000Z")
 })
 
-it("refuses a time in the future", async () => {
+it("rejects a time in the future", async () => {
   const device = await renderNewReading()
   await enterCards("The Sun")
   await pickTime(new Date("2027-01-08T09:01:00Z"))

@@ -12,8 +12,8 @@ import {
 import type { ReadingForm } from "@/lib/editor/schema"
 import { useServices } from "@/lib/services"
 import { getRecordedTime } from "@/lib/time/localTime"
+import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
 
 type TimeChipProps = { form: ReadingForm }
 

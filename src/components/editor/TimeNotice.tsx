@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next"
 
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { Notice } from "@/components/ui/Notice"
-import { getFreeWindowStart } from "@/lib/billing/freeWindow"
 import { useIsPremium } from "@/lib/billing/store"
 import type { ReadingForm } from "@/lib/editor/schema"
 import { translateIssue } from "@/lib/i18n/translateIssue"
-import { useNow } from "@/lib/time/useNow"
+import { getFreeWindowStart } from "@/lib/records/visibility"
+import { useNow } from "@/lib/time/useCurrentDate"
 
 type TimeNoticeProps = { form: ReadingForm }
 

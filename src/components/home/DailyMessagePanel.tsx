@@ -4,7 +4,7 @@ import { ARCHETYPE_EMBLEMS } from "@/components/profile/archetypeEmblems"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { useDailyMessage } from "@/lib/messages/queries"
+import { useDailyMessage } from "@/lib/profile/messages/queries"
 import { useProfile } from "@/lib/profile/store"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 

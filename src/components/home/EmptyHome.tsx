@@ -4,7 +4,7 @@ import { ExistingAccountButton } from "@/components/account/ExistingAccountButto
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { DormantBanner } from "@/components/journal/DormantBanner"
 import { EmptyState } from "@/components/ui/EmptyState"
-import { useIsFirstSyncPending } from "@/lib/sync/queries"
+import { useIsFirstSyncPending } from "@/lib/account/sync/queries"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { NewReadingAction } from "./NewReadingAction"

@@ -3,15 +3,15 @@ import Settings from "lucide-react-native/icons/settings"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { MoonCaption } from "@/components/moon/MoonCaption"
+import { MoonCaption } from "@/components/time/MoonCaption"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
-import { countCodePoints } from "@/lib/text/length"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { formatIsoDate } from "@/lib/time/localTime"
+import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
+import { countCodePoints } from "@/lib/utils/text"
 
 import { getDayPeriod } from "./dayPeriod"
 

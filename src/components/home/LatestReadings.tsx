@@ -4,7 +4,7 @@ import { View } from "react-native"
 
 import { ReadingList } from "@/components/readings/ReadingList"
 import { SectionHeader } from "@/components/ui/SectionHeader"
-import type { Reading } from "@/lib/readings/schema"
+import type { Reading } from "@/lib/records/types"
 
 type LatestReadingsProps = { readings: Reading[] }
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
-import type { DeckFilter } from "@/lib/readings/filters"
-import { useDeckFilters } from "@/lib/readings/queries"
+import type { DeckFilter } from "@/lib/journal/filters"
+import { useDeckFilters } from "@/lib/journal/queries"
 
 type DeckFilterChipProps = {
   value: DeckFilter | null

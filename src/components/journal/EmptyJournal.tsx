@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
-import { useIsFirstSyncPending } from "@/lib/sync/queries"
+import { useIsFirstSyncPending } from "@/lib/account/sync/queries"
 
 export function EmptyJournal() {
   const { t } = useTranslation()

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
-import { READING_TYPES, type ReadingType } from "@/lib/readings/schema"
+import { READING_TYPES, type ReadingType } from "@/lib/records/schemas/reading"
 
 type TypeFilterChipProps = {
   value: ReadingType | null

@@ -2,13 +2,12 @@ import dayjs from "dayjs"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
-import { listWeekdays } from "@/lib/calendar/monthGrid"
-import { useFirstWeekday } from "@/lib/calendar/useFirstWeekday"
-import type { Pace } from "@/lib/profile/schema"
-import { REMINDER_WEEKDAYS } from "@/lib/reminders/weekdays"
+import { listWeekdays } from "@/lib/journal/calendar/monthGrid"
+import type { Pace } from "@/lib/records/schemas/profile"
+import { REMINDER_WEEKDAYS } from "@/lib/reminders/schedule"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-import { useDateFormatter } from "@/lib/time/useDateFormatter"
-import { useNow } from "@/lib/time/useNow"
+import { useNow } from "@/lib/time/useCurrentDate"
+import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
 
 const VARIANTS = {
   selected: { frame: "border-primary bg-primary", tone: "onPrimary" },

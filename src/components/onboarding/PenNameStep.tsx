@@ -4,7 +4,7 @@ import { PenNameField } from "@/components/profile/PenNameField"
 import { useSaveProfile } from "@/components/profile/useSaveProfile"
 import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
 import { useProfileForm } from "@/lib/profile/useProfileForm"
-import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { StepLayout } from "./StepLayout"
 import type { StepProps } from "./steps"

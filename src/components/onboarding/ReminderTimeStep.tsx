@@ -2,10 +2,10 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useSaveProfile } from "@/components/profile/useSaveProfile"
-import { showSaveError } from "@/components/settings/showSaveError"
+import { showSaveError } from "@/components/ui/showToast"
 import { useProfile } from "@/lib/profile/store"
 import { useSetRemindersOn } from "@/lib/reminders/queries"
-import { useUpdateSettings } from "@/lib/settings/queries"
+import { useUpdateSettings } from "@/lib/settings/store"
 
 import { ReminderPreview } from "./ReminderPreview"
 import { ReminderTimePresets } from "./ReminderTimePresets"

@@ -1,6 +1,6 @@
 import { CardFace } from "@/components/cards/CardFace"
 import { CardFlip } from "@/components/cards/CardFlip"
-import type { MajorKey } from "@/lib/cards/cardKeys"
+import type { MajorKey } from "@/lib/cards/catalog/cardKeys"
 import { useContentWidth } from "@/lib/theme/layout"
 
 function getCardKey(hour: number): MajorKey {

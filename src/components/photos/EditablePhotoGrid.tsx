@@ -4,11 +4,10 @@ import { Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Spinner } from "@/components/ui/Spinner"
-import type { Photo } from "@/lib/photos/schema"
+import type { Photo } from "@/lib/records/schemas/fields"
 import { useContentWidth } from "@/lib/theme/layout"
 
-import { PhotoThumbnail } from "./PhotoThumbnail"
-import { useThumbnailWidth } from "./useThumbnailWidth"
+import { PhotoThumbnail, useThumbnailWidth } from "./PhotoThumbnail"
 
 /** In points. Below it, the remove button would reach the centre of a thumbnail. */
 const MIN_THREE_COLUMN_WIDTH = 320

@@ -1,9 +1,8 @@
 import { View } from "react-native"
 
-import type { Photo } from "@/lib/photos/schema"
+import type { Photo } from "@/lib/records/schemas/fields"
 
-import { PhotoThumbnail } from "./PhotoThumbnail"
-import { useThumbnailWidth } from "./useThumbnailWidth"
+import { PhotoThumbnail, useThumbnailWidth } from "./PhotoThumbnail"
 
 type PhotoGalleryProps = { photos: Photo[] }
 

@@ -2,11 +2,11 @@ import { QueryClientProvider } from "@tanstack/react-query"
 import { render, screen, waitFor } from "@testing-library/react-native"
 import type { ReactElement } from "react"
 
+import { JournalProvider } from "@/components/startup/JournalProvider"
 import { Text } from "@/components/ui/Text"
-import { DatabaseContext } from "@/lib/journal/context"
-import { refreshJournalQueries } from "@/lib/journal/queries"
+import { refreshJournalQueries } from "@/lib/records/queries"
 import { ServicesContext } from "@/lib/services"
-import { createQueryClient } from "@/lib/startup/createQueryClient"
+import { createQueryClient } from "@/lib/startup/queries"
 import { buildPhoto } from "@test/factories"
 import { createTestDevice } from "@test/renderApp"
 
@@ -19,9 +19,9 @@ async function renderPhoto(photo: ReactElement): Promise<{ storeFile: () => Prom
   const queryClient = createQueryClient()
   await render(
     <ServicesContext value={services}>
-      <DatabaseContext value={database}>
+      <JournalProvider database={database}>
         <QueryClientProvider client={queryClient}>{photo}</QueryClientProvider>
-      </DatabaseContext>
+      </JournalProvider>
     </ServicesContext>,
   )
 

@@ -2,8 +2,8 @@ import { useState } from "react"
 import { View } from "react-native"
 import { FlatList } from "react-native-gesture-handler"
 
-import type { Photo } from "@/lib/photos/schema"
 import type { Size } from "@/lib/photos/zoom"
+import type { Photo } from "@/lib/records/schemas/fields"
 
 import { ZoomablePhoto } from "./ZoomablePhoto"
 

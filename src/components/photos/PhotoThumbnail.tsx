@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { Pressable } from "react-native"
 
-import type { Photo } from "@/lib/photos/schema"
 import type { Size } from "@/lib/photos/zoom"
+import type { Photo } from "@/lib/records/schemas/fields"
+import { useContentWidth } from "@/lib/theme/layout"
 
 import { PhotoImage } from "./PhotoImage"
 
@@ -13,6 +14,9 @@ type PhotoThumbnailProps = {
   photos: Photo[]
   size: Size
 }
+
+/** In points; equal to the class `gap-2`. */
+const THUMBNAIL_GAP = 8
 
 export function PhotoThumbnail({ photo, photos, size }: PhotoThumbnailProps) {
   const { t } = useTranslation()
@@ -30,4 +34,8 @@ export function PhotoThumbnail({ photo, photos, size }: PhotoThumbnailProps) {
       <PhotoImage photoId={photo.id} className="flex-1 rounded-control" />
     </Pressable>
   )
+}
+
+export function useThumbnailWidth(columnCount: number): number {
+  return Math.floor((useContentWidth() - (columnCount - 1) * THUMBNAIL_GAP) / columnCount)
 }

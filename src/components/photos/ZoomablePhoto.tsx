@@ -5,9 +5,9 @@ import { GestureDetector } from "react-native-gesture-handler"
 import Animated from "react-native-reanimated"
 
 import { EmptyState } from "@/components/ui/EmptyState"
-import type { Photo } from "@/lib/photos/schema"
 import { useZoomGesture } from "@/lib/photos/useZoomGesture"
 import { getZoomBounds, type Size } from "@/lib/photos/zoom"
+import type { Photo } from "@/lib/records/schemas/fields"
 
 import { PhotoImage } from "./PhotoImage"
 

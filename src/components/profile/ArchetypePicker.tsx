@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { Medallion } from "@/components/ui/Medallion"
+import { IconBadge } from "@/components/ui/IconBadge"
 import { RadioCard } from "@/components/ui/RadioCard"
 import { Text } from "@/components/ui/Text"
-import { ARCHETYPES, type Archetype } from "@/lib/profile/schema"
+import { ARCHETYPES, type Archetype } from "@/lib/records/schemas/profile"
 import { useIsStacked } from "@/lib/theme/layout"
 
 import { ARCHETYPE_EMBLEMS } from "./archetypeEmblems"
@@ -39,7 +39,7 @@ export function ArchetypePicker({ value, onChange }: ArchetypePickerProps) {
             onSelect={() => onChange(archetype)}
             className={cardClassName}
           >
-            <Medallion {...ARCHETYPE_EMBLEMS[archetype]} size={40} />
+            <IconBadge {...ARCHETYPE_EMBLEMS[archetype]} size={40} />
             <View className="shrink">
               <Text variant="subheading">{name}</Text>
               <Text variant="caption" tone="muted">

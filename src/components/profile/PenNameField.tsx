@@ -1,9 +1,9 @@
 import type { Control } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { ControlledTextField } from "@/components/drafts/ControlledTextField"
-import { MAX_PEN_NAME_LENGTH } from "@/lib/profile/schema"
+import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import type { ProfileFormValues } from "@/lib/profile/useProfileForm"
+import { MAX_PEN_NAME_LENGTH } from "@/lib/records/schemas/profile"
 
 type PenNameFieldProps = {
   control: Control<ProfileFormValues>

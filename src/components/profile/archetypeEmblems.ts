@@ -8,7 +8,7 @@ import HeartHandshake from "lucide-react-native/icons/heart-handshake"
 import MoonStar from "lucide-react-native/icons/moon-star"
 import Shield from "lucide-react-native/icons/shield"
 
-import type { Archetype } from "@/lib/profile/schema"
+import type { Archetype } from "@/lib/records/schemas/profile"
 import type { Hue } from "@/lib/theme/tokens"
 
 export const ARCHETYPE_EMBLEMS: Record<Archetype, { icon: LucideIcon; hue: Hue }> = {

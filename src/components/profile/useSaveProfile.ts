@@ -1,6 +1,6 @@
-import { showSaveError } from "@/components/settings/showSaveError"
+import { showSaveError } from "@/components/ui/showToast"
 import { useUpdateProfile } from "@/lib/profile/queries"
-import type { ProfileContent } from "@/lib/profile/schema"
+import type { ProfileContent } from "@/lib/records/schemas/profile"
 
 type SaveProfile = (changes: Partial<ProfileContent>, onSuccess?: () => void) => void
 

@@ -3,16 +3,15 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
-import { DrawOrdinalTag } from "@/components/statistics/DrawOrdinalTag"
+import type { SpreadCard } from "@/components/spreads/useSpreadCards"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
-import { formatCardLabel, formatKeywords } from "@/lib/cardPicker/labels"
-import { useLanguage } from "@/lib/i18n/useLanguage"
-import { joinLabels } from "@/lib/readings/labels"
-import type { DrawOrdinal } from "@/lib/statistics/schema"
-import { capitalizeText } from "@/lib/text/capitalize"
+import { formatCardLabel, formatKeywords } from "@/lib/editor/cardPicker/labels"
+import { useLanguage } from "@/lib/i18n/i18n"
+import type { DrawOrdinal } from "@/lib/statistics/types"
+import { capitalizeText, joinLabels } from "@/lib/utils/text"
 
-import type { SpreadCard } from "./spread/useSpreadCards"
+import { DrawOrdinalTag } from "./DrawOrdinalTag"
 
 type DrawnCardRowProps = { card: SpreadCard; hasNumber: boolean; drawOrdinal?: DrawOrdinal }
 

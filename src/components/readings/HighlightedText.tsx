@@ -1,6 +1,6 @@
 import { Text as NativeText } from "react-native"
 
-import { splitBySearchMatches } from "@/lib/readings/excerpt"
+import { splitBySearchMatches } from "@/lib/journal/excerpt"
 
 type HighlightedTextProps = { text: string; searchText: string }
 

@@ -8,10 +8,10 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { buildListItems, type ReadingListItem } from "@/lib/readings/listItems"
 import type { ReadingPagesQuery } from "@/lib/readings/queries"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
-import { capitalizeText } from "@/lib/text/capitalize"
-import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { useListContentStyle } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
+import { capitalizeText } from "@/lib/utils/text"
 
 import { ReadingRow } from "./ReadingRow"
 

@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native"
 import Pencil from "lucide-react-native/icons/pencil"
 import Trash from "lucide-react-native/icons/trash"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { SharePdfButton } from "@/components/export/SharePdfButton"
 import { IconButton } from "@/components/ui/IconButton"
-import type { Reading } from "@/lib/readings/schema"
+import type { Reading } from "@/lib/records/types"
 
-type ReadingActionsProps = { reading: Reading; onDelete: () => void }
+type ReadingActionsProps = { reading: Reading; shareButton: ReactNode; onDelete: () => void }
 
-export function ReadingActions({ reading, onDelete }: ReadingActionsProps) {
+export function ReadingActions({ reading, shareButton, onDelete }: ReadingActionsProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
 
   return (
     <View className="-mr-2.5 flex-row">
-      <SharePdfButton content={reading.content} />
+      {shareButton}
       <IconButton
         icon={Pencil}
         label={t("common.edit")}

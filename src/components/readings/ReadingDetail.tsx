@@ -1,21 +1,21 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { OutcomeSection } from "@/components/followUp/OutcomeSection"
 import { PhotoGallery } from "@/components/photos/PhotoGallery"
-import { RichTextView } from "@/components/richText/RichTextView"
+import { SpreadPanel } from "@/components/spreads/SpreadPanel"
+import { useSpreadCards } from "@/components/spreads/useSpreadCards"
+import { DetailSection } from "@/components/ui/DetailSection"
+import { RichTextView } from "@/components/ui/richText/RichTextView"
 import { Text } from "@/components/ui/Text"
-import { getDeckName } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
-import type { Reading } from "@/lib/readings/schema"
-import { getSpreadLayout } from "@/lib/readings/spreadLayout"
+import { getDeckName } from "@/lib/records/deckIdentity"
+import type { Reading } from "@/lib/records/types"
+import { getSpreadLayout } from "@/lib/spreads/spreadLayout"
 import { useDrawOrdinals } from "@/lib/statistics/queries"
 
-import { DetailSection } from "./DetailSection"
 import { DrawnCardRow } from "./DrawnCardRow"
+import { OutcomeSection } from "./OutcomeSection"
 import { ReadingHeading } from "./ReadingHeading"
-import { SpreadPanel } from "./spread/SpreadPanel"
-import { useSpreadCards } from "./spread/useSpreadCards"
 
 type ReadingDetailProps = { reading: Reading }
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { MoonCaption } from "@/components/moon/MoonCaption"
+import { MoonCaption } from "@/components/time/MoonCaption"
 import { Text } from "@/components/ui/Text"
 import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
-import type { ReadingContent } from "@/lib/readings/schema"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 

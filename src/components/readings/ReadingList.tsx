@@ -1,7 +1,7 @@
 import { View } from "react-native"
 
-import type { Reading } from "@/lib/readings/schema"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
+import type { Reading } from "@/lib/records/types"
 
 import { ReadingRow } from "./ReadingRow"
 

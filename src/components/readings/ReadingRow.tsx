@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardFan } from "@/components/cards/CardFan"
-import { RecordStateTags } from "@/components/journal/RecordStateTags"
+import { RecordStateTags } from "@/components/records/RecordStateTags"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import { findSearchExcerpt } from "@/lib/readings/excerpt"
+import { findSearchExcerpt } from "@/lib/journal/excerpt"
 import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
 import { useSeedReadingQuery } from "@/lib/readings/queries"
-import type { Reading } from "@/lib/readings/schema"
-import { capitalizeText } from "@/lib/text/capitalize"
+import type { Reading } from "@/lib/records/types"
+import { capitalizeText } from "@/lib/utils/text"
 
 import { HighlightedText } from "./HighlightedText"
 

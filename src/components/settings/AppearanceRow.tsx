@@ -4,11 +4,10 @@ import Sun from "lucide-react-native/icons/sun"
 import SunMoon from "lucide-react-native/icons/sun-moon"
 import { useTranslation } from "react-i18next"
 
-import { useUpdateSettings } from "@/lib/settings/queries"
-import { APPEARANCES, useSettingsStore } from "@/lib/settings/store"
+import { showSaveError } from "@/components/ui/showToast"
+import { APPEARANCES, useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
 
 import { SelectRow } from "./SelectRow"
-import { showSaveError } from "./showSaveError"
 
 const APPEARANCE_ICONS = { system: Smartphone, light: Sun, dark: Moon }
 

@@ -2,13 +2,12 @@ import { useLocales } from "expo-localization"
 import Languages from "lucide-react-native/icons/languages"
 import { useTranslation } from "react-i18next"
 
+import { showSaveError } from "@/components/ui/showToast"
 import { LANGUAGES, resolveLanguage, type Language } from "@/lib/i18n/languages"
 import { useUpdateProfileLocale } from "@/lib/profile/queries"
-import { useUpdateSettings } from "@/lib/settings/queries"
-import { useSettingsStore } from "@/lib/settings/store"
+import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
 
 import { SelectRow } from "./SelectRow"
-import { showSaveError } from "./showSaveError"
 
 // Not translated, so that a user can find their language from any other.
 const LANGUAGE_NAMES: Record<Language, string> = {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next"
 
 import { showToast } from "@/components/ui/showToast"
-import { useEntitlementMonitor } from "@/lib/billing/useEntitlementMonitor"
+import { useSyncEngine } from "@/lib/account/sync/useSyncEngine"
+import { useEntitlementMonitor } from "@/lib/billing/queries"
 import { useTimeBoundaryRefresh } from "@/lib/billing/useTimeBoundaryRefresh"
-import { useMaintenance } from "@/lib/maintenance/useMaintenance"
 import { useReminderScheduler } from "@/lib/reminders/useReminderScheduler"
-import { useSyncEngine } from "@/lib/sync/useSyncEngine"
+import { useMaintenance } from "@/lib/startup/useMaintenance"
 
 /** Runs the work that belongs to no screen. */
 export function BackgroundTasks() {

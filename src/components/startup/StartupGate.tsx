@@ -6,9 +6,10 @@ import { useTranslation } from "react-i18next"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { DatabaseContext } from "@/lib/journal/context"
 import { useStoredState } from "@/lib/startup/queries"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
+
+import { JournalProvider } from "./JournalProvider"
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -38,5 +39,5 @@ export function StartupGate({ children }: StartupGateProps) {
       </ScrollScreen>
     )
   }
-  return <DatabaseContext value={database}>{children}</DatabaseContext>
+  return <JournalProvider database={database}>{children}</JournalProvider>
 }

@@ -1,8 +1,8 @@
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
+import { useColorToken } from "@/lib/theme/colorTokens"
 import type { ColorToken } from "@/lib/theme/tokens"
-import { useColorToken } from "@/lib/theme/useColorToken"
 
 /** `fraction` and `markerFraction` are parts of the row's width, from 0 to 1. */
 type BarRowProps = {

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { CardFace } from "@/components/cards/CardFace"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
-import type { CardSystem } from "@/lib/cards/schema"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { useIsStacked } from "@/lib/theme/layout"
 
 /** In points at the default text size. A narrower panel has no room for text beside the face. */

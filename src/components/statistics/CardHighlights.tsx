@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next"
 
 import { describeRecurrence, describeTopCard } from "@/lib/statistics/labels"
-import type { Statistics } from "@/lib/statistics/schema"
+import type { Statistics } from "@/lib/statistics/types"
 
-import { CardTallyList } from "./CardTallyList"
+import { CardDrawCountList } from "./CardDrawCountList"
 import { HighlightPanel } from "./HighlightPanel"
 
 type CardHighlightsProps = { statistics: Statistics }
@@ -21,7 +21,7 @@ export function CardHighlights({ statistics }: CardHighlightsProps) {
           overline={t("statistics.highlight.recurring")}
           description={describeRecurrence(recurrence, t)}
         />
-        <CardTallyList
+        <CardDrawCountList
           title={t("statistics.highlight.alsoRecurring")}
           cards={otherRecurrences.map(({ card }) => card)}
         />

@@ -2,21 +2,21 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
-import type { DeckTally } from "@/lib/statistics/schema"
-import { countDraws } from "@/lib/statistics/tallies"
+import { countDraws } from "@/lib/statistics/drawCounts"
+import type { DeckDrawCounts } from "@/lib/statistics/types"
 
 import { BarRow } from "./BarRow"
 import { ChartPanel } from "./ChartPanel"
 
 const COLLAPSED_DECK_COUNT = 5
 
-type DeckChartProps = { deckTallies: DeckTally[]; totalDrawCount: number }
+type DeckChartProps = { deckDrawCounts: DeckDrawCounts[]; totalDrawCount: number }
 
-export function DeckChart({ deckTallies, totalDrawCount }: DeckChartProps) {
+export function DeckChart({ deckDrawCounts, totalDrawCount }: DeckChartProps) {
   const { t } = useTranslation()
   const [isExpanded, setIsExpanded] = useState(false)
-  const listedDecks = isExpanded ? deckTallies : deckTallies.slice(0, COLLAPSED_DECK_COUNT)
-  const hasHiddenDecks = listedDecks.length < deckTallies.length
+  const listedDecks = isExpanded ? deckDrawCounts : deckDrawCounts.slice(0, COLLAPSED_DECK_COUNT)
+  const hasHiddenDecks = listedDecks.length < deckDrawCounts.length
   const noDeckDrawCount = totalDrawCount - countDraws(listedDecks)
 
   return (
@@ -41,7 +41,7 @@ export function DeckChart({ deckTallies, totalDrawCount }: DeckChartProps) {
         <Button
           variant="ghost"
           size="compact"
-          label={t("statistics.decks.expand", { deckCount: deckTallies.length })}
+          label={t("statistics.decks.expand", { deckCount: deckDrawCounts.length })}
           onPress={() => setIsExpanded(true)}
           className="-mt-1 -mb-2.5"
         />

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next"
 import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
-import type { DeckFilter } from "@/lib/readings/filters"
+import type { DeckFilter } from "@/lib/journal/filters"
 import { useStatistics } from "@/lib/statistics/queries"
-import { MIN_READING_COUNT } from "@/lib/statistics/schema"
+import { MIN_READING_COUNT } from "@/lib/statistics/types"
 
 type EmptyStatisticsProps = { deck: DeckFilter | null; onSelectAllTime: () => void }
 

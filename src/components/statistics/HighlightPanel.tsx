@@ -1,8 +1,8 @@
 import { Pressable } from "react-native"
 
-import { useLanguage } from "@/lib/i18n/useLanguage"
+import { useLanguage } from "@/lib/i18n/i18n"
 import { getDisplayName } from "@/lib/statistics/labels"
-import type { IdentifiedCard } from "@/lib/statistics/schema"
+import type { IdentifiedCard } from "@/lib/statistics/types"
 
 import { CardHeroPanel } from "./CardHeroPanel"
 import { useOpenCardHistory } from "./useOpenCardHistory"

@@ -5,7 +5,7 @@ import Svg, { Circle } from "react-native-svg"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { formatShare } from "@/lib/statistics/labels"
-import { useColorToken } from "@/lib/theme/useColorToken"
+import { useColorToken } from "@/lib/theme/colorTokens"
 
 const SIZE = 76
 const STROKE_WIDTH = 8

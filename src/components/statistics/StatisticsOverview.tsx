@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next"
 
-import type { Statistics } from "@/lib/statistics/schema"
+import type { Statistics } from "@/lib/statistics/types"
 
+import { CardDrawCountList } from "./CardDrawCountList"
 import { CardHighlights } from "./CardHighlights"
-import { CardTallyList } from "./CardTallyList"
 import { DeckChart } from "./DeckChart"
 import { ReversedChart } from "./ReversedChart"
 import { SuitChart } from "./SuitChart"
@@ -13,20 +13,20 @@ type StatisticsOverviewProps = { statistics: Statistics }
 
 export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
   const { t } = useTranslation()
-  const { drawCount, reversedCount, suitShares, deckTallies } = statistics
+  const { drawCount, reversedCount, suitShares, deckDrawCounts } = statistics
   const hasRepeats = statistics.mostDrawnCards.some(card => card.drawCount > 1)
-  const hasSeveralDecks = deckTallies.some(deck => deck.drawCount < drawCount)
+  const hasSeveralDecks = deckDrawCounts.some(deck => deck.drawCount < drawCount)
 
   return (
     <>
       <CardHighlights statistics={statistics} />
-      <CardTallyList
+      <CardDrawCountList
         title={hasRepeats ? t("statistics.mostDrawn") : t("statistics.noRepeats")}
         cards={statistics.mostDrawnCards}
       />
       {suitShares.length > 0 && <SuitChart suitShares={suitShares} />}
       {reversedCount > 0 && <ReversedChart reversedCount={reversedCount} drawCount={drawCount} />}
-      {hasSeveralDecks && <DeckChart deckTallies={deckTallies} totalDrawCount={drawCount} />}
+      {hasSeveralDecks && <DeckChart deckDrawCounts={deckDrawCounts} totalDrawCount={drawCount} />}
       <TimelineChart timeline={statistics.timeline} />
     </>
   )

@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import { formatShare } from "@/lib/statistics/labels"
-import type { SuitShare } from "@/lib/statistics/schema"
+import type { SuitShare } from "@/lib/statistics/types"
 
 import { BarRow } from "./BarRow"
 import { ChartPanel } from "./ChartPanel"

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
-import type { DateCount, Timeline } from "@/lib/statistics/schema"
+import type { DateCount, Timeline } from "@/lib/statistics/types"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { ChartPanel } from "./ChartPanel"

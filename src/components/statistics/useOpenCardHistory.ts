@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 
-import { useLanguage } from "@/lib/i18n/useLanguage"
+import { useLanguage } from "@/lib/i18n/i18n"
 import { getDisplayName } from "@/lib/statistics/labels"
-import type { IdentifiedCard } from "@/lib/statistics/schema"
+import type { IdentifiedCard } from "@/lib/statistics/types"
 import type { RootStackParamList } from "@/navigation/routes"
 
 export function useOpenCardHistory(): (card: IdentifiedCard) => void {

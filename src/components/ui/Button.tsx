@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import type { Tone } from "@/lib/theme/tones"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 
@@ -30,6 +30,13 @@ type ButtonProps = {
   isDisabled?: boolean
   className?: string
   "aria-label"?: string
+}
+
+/** A button that the receiving component styles and positions. */
+export type Action = {
+  label: string
+  onPress: () => void
+  icon?: LucideIcon
 }
 
 export function Button({

@@ -5,9 +5,8 @@ import { View } from "react-native"
 import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import type { Action } from "./action"
-import { Button } from "./Button"
-import { Medallion } from "./Medallion"
+import { Button, type Action } from "./Button"
+import { IconBadge } from "./IconBadge"
 import { Text } from "./Text"
 
 /** In points, at font scale 1. */
@@ -17,7 +16,7 @@ type EmptyStateProps = {
   title: string
   body?: string
   illustration?: ReactNode
-  /** Drawn in a medallion, for a state that has no `illustration`. */
+  /** Drawn in a badge, for a state that has no `illustration`. */
   icon?: LucideIcon
   /** Shown as the screen's primary button. Other buttons go in `children`. */
   action?: Action
@@ -39,7 +38,7 @@ export function EmptyState({
   return (
     <View className={mergeClassNames("grow items-center justify-center gap-5 py-6", className)}>
       {illustration}
-      {icon && <Medallion icon={icon} hue="violet" size={72} />}
+      {icon && <IconBadge icon={icon} hue="violet" size={72} />}
       <View className="w-full gap-2" style={{ maxWidth }}>
         <Text variant="title" isHeading className="text-center">
           {title}

@@ -2,9 +2,9 @@ import CircleAlert from "lucide-react-native/icons/circle-alert"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { countCodePoints } from "@/lib/text/length"
+import { countCodePoints } from "@/lib/utils/text"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 

@@ -2,8 +2,8 @@ import { useId } from "react"
 import { View } from "react-native"
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg"
 
+import { useColorToken } from "@/lib/theme/colorTokens"
 import type { Hue } from "@/lib/theme/tokens"
-import { useColorToken } from "@/lib/theme/useColorToken"
 
 type GradientFillProps = {
   hue: Hue | "hero"

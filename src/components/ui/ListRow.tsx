@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { Pressable } from "react-native"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import { ListRowContent, type ListRowContentProps } from "./ListRowContent"
 import { Spinner } from "./Spinner"
 

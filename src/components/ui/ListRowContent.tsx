@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import { Text } from "./Text"
 
 export type ListRowContentProps = {

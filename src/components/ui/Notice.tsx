@@ -8,10 +8,9 @@ import { View } from "react-native"
 import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import type { Action } from "./action"
-import { Button } from "./Button"
+import { Button, type Action } from "./Button"
+import { InlineIcon } from "./Icon"
 import { IconButton } from "./IconButton"
-import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 

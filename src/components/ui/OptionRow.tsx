@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import { Text } from "./Text"
 
 type OptionRowProps = {

@@ -1,15 +1,16 @@
-import { use, useState, type ReactNode } from "react"
+import { createContext, use, useState, type ReactNode } from "react"
 import { Modal, Platform, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { FullWindowOverlay } from "react-native-screens"
-
-import { IsOverlayBlockedContext } from "./overlayContext"
 
 type OverlayProps = {
   onClose: () => void
   children: ReactNode
   label?: string
 }
+
+/** While this is true, an Overlay that is not on screen yet waits, and an open one stays open. */
+export const IsOverlayBlockedContext = createContext(false)
 
 /** A transparent layer above every screen, closed by Android Back and VoiceOver's escape gesture. */
 export function Overlay({ onClose, children, label }: OverlayProps) {

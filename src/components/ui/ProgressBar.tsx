@@ -1,7 +1,7 @@
 import { View } from "react-native"
 
+import { useColorToken } from "@/lib/theme/colorTokens"
 import type { ColorToken } from "@/lib/theme/tokens"
-import { useColorToken } from "@/lib/theme/useColorToken"
 
 type ProgressBarProps = {
   /** From 0 to 1. */

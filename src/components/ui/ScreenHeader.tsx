@@ -4,9 +4,8 @@ import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { FontScaleLimitContext, MAX_BAR_FONT_SCALE } from "./fontScaleLimit"
 import { IconButton } from "./IconButton"
-import { Text } from "./Text"
+import { FontScaleLimitContext, MAX_BAR_FONT_SCALE, Text } from "./Text"
 
 type ScreenHeaderProps = {
   title?: string

@@ -5,8 +5,8 @@ import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
+import { InlineIcon } from "./Icon"
 import { IconButton } from "./IconButton"
-import { InlineIcon } from "./InlineIcon"
 import { TextInput, type TextInputProps } from "./TextInput"
 
 type SearchFieldProps = Omit<TextInputProps, "value" | "onChangeText"> & {

@@ -3,8 +3,7 @@ import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import type { Action } from "./action"
-import { Button } from "./Button"
+import { Button, type Action } from "./Button"
 import { Text } from "./Text"
 
 type SectionHeaderProps = {

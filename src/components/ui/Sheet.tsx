@@ -3,15 +3,13 @@ import { useEffect, type ReactNode } from "react"
 import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { dismissKeyboard } from "@/lib/theme/dismissKeyboard"
 import { SCREEN_PADDING, useContentWidth } from "@/lib/theme/layout"
 import { SPRING_CONFIG } from "@/lib/theme/motion"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { Overlay } from "./Overlay"
-import { SheetBackdrop } from "./SheetBackdrop"
-import { SheetBackground } from "./SheetBackground"
-import { SheetHandle } from "./SheetHandle"
 import { SheetHeader } from "./SheetHeader"
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts"
 
 export type SheetProps = {
   isOpen: boolean

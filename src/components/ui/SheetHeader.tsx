@@ -2,9 +2,8 @@ import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { FontScaleLimitContext, MAX_BAR_FONT_SCALE } from "./fontScaleLimit"
 import { IconButton } from "./IconButton"
-import { Text } from "./Text"
+import { FontScaleLimitContext, MAX_BAR_FONT_SCALE, Text } from "./Text"
 
 type SheetHeaderProps = {
   title: string

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { Backdrop } from "./Backdrop"
-import { SheetHandle } from "./SheetHandle"
 import { SheetHeader } from "./SheetHeader"
+import { SheetHandle } from "./SheetParts"
 
 /** In points: the part of the previous screen that stays visible. */
 const TOP_MARGIN = 56

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next"
 import { ActivityIndicator } from "react-native"
 
+import { useColorToken } from "@/lib/theme/colorTokens"
 import { TONES, type Tone } from "@/lib/theme/tones"
-import { useColorToken } from "@/lib/theme/useColorToken"
 
 type SpinnerProps = {
   label?: string

@@ -1,8 +1,8 @@
 import { View } from "react-native"
 import Svg, { Path } from "react-native-svg"
 
+import { useColorToken } from "@/lib/theme/colorTokens"
 import { STAR_FIELD_SIZE, STAR_LAYERS } from "@/lib/theme/starField"
-import { useColorToken } from "@/lib/theme/useColorToken"
 
 export function StarField() {
   const color = useColorToken("gold")

@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import { Text } from "./Text"
 
 const TONE_CLASSES = {

@@ -1,10 +1,8 @@
-import { use } from "react"
+import { createContext, use } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { TONES, type Tone } from "@/lib/theme/tones"
-
-import { FontScaleLimitContext } from "./fontScaleLimit"
 
 const VARIANT_CLASSES = {
   display: "font-display text-[30px] leading-[38px]",
@@ -43,6 +41,12 @@ type TextProps = NativeTextProps & {
   tone?: Tone
   isHeading?: boolean
 }
+
+/** For bars that do not scroll, which must leave room for the content and the keyboard. */
+export const MAX_BAR_FONT_SCALE = 1.3
+
+/** Limits the font scale of every Text below the provider. */
+export const FontScaleLimitContext = createContext<number | undefined>(undefined)
 
 export function Text({
   variant = "body",

@@ -3,7 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check"
 import Info from "lucide-react-native/icons/info"
 import { View } from "react-native"
 
-import { InlineIcon } from "./InlineIcon"
+import { InlineIcon } from "./Icon"
 import type { ToastVariant } from "./showToast"
 import { Text } from "./Text"
 

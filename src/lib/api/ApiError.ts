@@ -1,4 +1,4 @@
-import type { ApiSchemas } from "./schema"
+import type { ApiSchemas } from "./types"
 
 /**
  * The server's codes, and three of the client's own: no response arrived, the response was not the
@@ -9,7 +9,7 @@ export type ApiErrorCode =
 
 type ResponseDetails = { status?: number; retryAfterSeconds?: number }
 
-const REFUSAL_STATUSES = new Set<number | undefined>([400, 403, 413, 415, 422])
+const REJECTION_STATUSES = new Set<number | undefined>([400, 403, 413, 415, 422])
 
 export class ApiError extends Error {
   constructor(
@@ -33,7 +33,7 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, "network_error") || hasErrorCode(error, "unexpected_response")
 }
 
-/** True if the request's content was refused, so that repeating the request cannot succeed. */
-export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && REFUSAL_STATUSES.has(error.details.status)
+/** True if the request's content was rejected, so that repeating the request cannot succeed. */
+export function isRejection(error: unknown): error is ApiError {
+  return error instanceof ApiError && REJECTION_STATUSES.has(error.details.status)
 }

@@ -1,7 +1,7 @@
 import { addAdaptiveTimeout } from "./adaptiveTimeout"
 import { ApiError } from "./ApiError"
-import type { HttpRequest, SendRequest } from "./httpClient"
 import { checkHealth, downloadMedia, pullRecords } from "./syncRoutes"
+import type { HttpRequest, SendRequest } from "./types"
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())

@@ -1,5 +1,5 @@
 import { hasErrorCode } from "./ApiError"
-import type { HttpRequest, SendRequest } from "./httpClient"
+import type { HttpRequest, SendRequest } from "./types"
 
 const DEFAULT_TIMEOUT_MS = 10_000
 // Long enough for a 1 MB page at 32 kbit/s, the speed of a throttled data plan.

@@ -1,5 +1,4 @@
-import type { SendRequest } from "./httpClient"
-import type { ApiSchemas, TokenResponse } from "./schema"
+import type { ApiSchemas, SendRequest, TokenResponse } from "./types"
 
 const TOKEN_REQUEST = { method: "POST", responseMediaType: "application/json" } as const
 

@@ -3,8 +3,9 @@ import { createServer, type Server } from "node:http"
 import type { AddressInfo } from "node:net"
 
 import { requestAccountDeletion } from "./authRoutes"
-import { createHttpClient, type SendRequest } from "./httpClient"
+import { createHttpClient } from "./httpClient"
 import { downloadMedia, pullRecords, uploadMedia } from "./syncRoutes"
+import type { SendRequest } from "./types"
 
 let server: Server
 

@@ -1,28 +1,10 @@
-import axios, {
-  isAxiosError,
-  type AxiosError,
-  type AxiosRequestConfig,
-  type AxiosResponse,
-} from "axios"
+import axios, { isAxiosError, type AxiosError, type AxiosResponse } from "axios"
 
 import { addAdaptiveTimeout } from "./adaptiveTimeout"
 import { ApiError } from "./ApiError"
-import type { paths } from "./generated"
-import type { ApiSchemas } from "./schema"
+import type { ApiSchemas, SendRequest } from "./types"
 
 const NO_CONTENT_STATUS = 204
-
-export type HttpRequest = Pick<
-  AxiosRequestConfig,
-  "method" | "params" | "data" | "headers" | "timeout" | "responseType"
-> & {
-  url: keyof paths | `/media/${string}`
-  /** The media type of the response's body. Omitted for a route that answers 204. */
-  responseMediaType?: "application/json" | "image/jpeg"
-}
-
-/** Resolves to the response's body, and rejects with an `ApiError`. */
-export type SendRequest = <Body>(request: HttpRequest) => Promise<Body>
 
 export function createHttpClient(apiUrl: string): SendRequest {
   const client = axios.create({ baseURL: apiUrl })

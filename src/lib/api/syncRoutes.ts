@@ -1,6 +1,5 @@
 import type { paths } from "./generated"
-import type { SendRequest } from "./httpClient"
-import type { ApiSchemas } from "./schema"
+import type { ApiSchemas, SendRequest } from "./types"
 
 const MEDIA_TIMEOUT_MS = 60_000
 

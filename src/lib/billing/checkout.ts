@@ -1,14 +1,20 @@
-import type { Services } from "@/lib/services"
+import type { Plan, Services } from "@/lib/services"
 
-import { BillingError, type BillingErrorCode } from "./BillingError"
 import { isPremiumStatus } from "./entitlementCache"
-import type { Plan } from "./schema"
 import { storeEntitlement } from "./store"
 
 export type CheckoutRequest = { type: "purchase"; plan: Plan } | { type: "restore" }
 
 /** "deferred" is a purchase that the store has yet to confirm, such as one awaiting approval. */
 export type CheckoutResult = "premium" | "deferred" | "nothingToRestore" | BillingErrorCode
+
+export type BillingErrorCode = "cancelled" | "unavailable"
+
+export class BillingError extends Error {
+  constructor(readonly code: BillingErrorCode) {
+    super(`Billing request failed with code "${code}"`)
+  }
+}
 
 export async function runCheckout(
   services: Pick<Services, "billing" | "keyValueStorage" | "clock">,

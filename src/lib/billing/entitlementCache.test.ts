@@ -1,3 +1,4 @@
+import type { Entitlement } from "@/lib/services"
 import { NOW } from "@test/factories"
 
 import {
@@ -6,7 +7,6 @@ import {
   isPremiumStatus,
   type EntitlementCache,
 } from "./entitlementCache"
-import type { Entitlement } from "./schema"
 
 function buildCache(overrides: Partial<Entitlement> = {}): EntitlementCache {
   return {

@@ -1,7 +1,6 @@
+import type { Entitlement } from "@/lib/services"
 import { HOUR_MS, MINUTE_MS } from "@/lib/time/durations"
 import type { TimeInterval } from "@/lib/time/useOnIntervalExit"
-
-import type { Entitlement } from "./schema"
 
 const CACHE_LIFETIME_MS = 72 * HOUR_MS
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS

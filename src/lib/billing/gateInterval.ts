@@ -1,9 +1,8 @@
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
-import { selectVisibleReadings } from "@/lib/readings/visibility"
+import type { JournalScope } from "@/lib/records/scope"
+import { getFreeWindowEnd, selectVisibleReadings } from "@/lib/records/visibility"
 import type { TimeInterval } from "@/lib/time/useOnIntervalExit"
 
-import { getFreeWindowEnd } from "./freeWindow"
 import { findReadingQuota } from "./storage"
 
 /** The time from `scope.now` until a quota slot reopens or a reading becomes dormant. */

@@ -1,7 +1,5 @@
-import { useDecks } from "@/lib/decks/queries"
-import { useJournalQuery } from "@/lib/journal/queries"
+import { useJournalQuery } from "@/lib/records/queries"
 
-import { getDeckAccess, type DeckAccess } from "./deckLimit"
 import type { ReadingQuota } from "./quota"
 import { findReadingQuota } from "./storage"
 import { useIsPremium } from "./store"
@@ -20,9 +18,4 @@ export function useFeatureAccess(): FeatureAccess {
 /** Null on the premium tier, and until the quota has loaded. */
 export function useReadingQuota(): ReadingQuota | null {
   return useJournalQuery(["readingQuota"], findReadingQuota).data ?? null
-}
-
-export function useDeckAccess(): DeckAccess {
-  const { data: decks } = useDecks()
-  return getDeckAccess(decks?.length ?? 0, useIsPremium())
 }

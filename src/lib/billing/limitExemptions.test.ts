@@ -1,10 +1,10 @@
-import { adoptGuestRecords } from "@/lib/auth/adoption"
+import { mergeGuestRecords } from "@/lib/account/guestMerge"
+import { storeReceivedRecords } from "@/lib/account/sync/receivedRecords"
+import { convertToSyncRecord } from "@/lib/account/sync/recordConversion"
 import type { Database } from "@/lib/database/createDatabase"
 import { listDecks } from "@/lib/decks/storage"
-import { listReadings } from "@/lib/readings/storage"
-import type { JournalRecord } from "@/lib/records/schema"
-import { storeReceivedRecords } from "@/lib/sync/receivedRecords"
-import { convertToSyncRecord } from "@/lib/sync/recordConversion"
+import { listReadings } from "@/lib/journal/storage"
+import type { JournalRecord } from "@/lib/records/types"
 import { createTestDatabase, insertDeck, insertReading } from "@test/database"
 import { GUEST_SCOPE } from "@test/factories"
 
@@ -23,7 +23,7 @@ async function insertRecordsUpToLimits(
 
 async function mergeGuestRecords(database: Database): Promise<void> {
   await insertRecordsUpToLimits(database)
-  await adoptGuestRecords(database, USER_SCOPE.userId)
+  await mergeGuestRecords(database, USER_SCOPE.userId)
 }
 
 async function pullRemoteRecords(database: Database): Promise<void> {

@@ -5,11 +5,12 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 
-import { useServices } from "@/lib/services"
+import { useServices, type Product } from "@/lib/services"
+import { useOnIntervalExit } from "@/lib/time/useOnIntervalExit"
+import { useOnForeground } from "@/lib/utils/useOnForeground"
 
 import { runCheckout, type CheckoutRequest, type CheckoutResult } from "./checkout"
-import type { Product } from "./schema"
-import { refreshEntitlement } from "./store"
+import { refreshEntitlement, useEntitlementStore } from "./store"
 
 export function useProducts(): UseQueryResult<Product[]> {
   const { billing } = useServices()
@@ -24,4 +25,11 @@ export function useCheckout(): UseMutationResult<CheckoutResult, Error, Checkout
 export function useRefreshEntitlement(): UseMutationResult<void, Error, void> {
   const services = useServices()
   return useMutation({ mutationFn: () => refreshEntitlement(services) })
+}
+
+export function useEntitlementMonitor(): void {
+  const statusInterval = useEntitlementStore(state => state.statusInterval)
+  const { mutate: refreshEntitlement } = useRefreshEntitlement()
+  useOnForeground(refreshEntitlement)
+  useOnIntervalExit(statusInterval, refreshEntitlement)
 }

@@ -3,7 +3,7 @@ import * as fc from "fast-check"
 import { DAY_MS } from "@/lib/time/durations"
 import { NOW, subtractDaysFromNow } from "@test/factories"
 
-import { calculateReadingQuota } from "./quota"
+import { calculateReadingQuota, getDeckAccess } from "./quota"
 
 const WINDOW_MS = 30 * DAY_MS
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 500 }
@@ -76,4 +76,16 @@ it("increases remainingCount at renewsAt and no earlier", async () => {
   })
 
   await fc.assert(property, PROPERTY_OPTIONS)
+})
+
+it.each([
+  [4, { canAddDeck: true, canAcquireDeck: true }],
+  [5, { canAddDeck: false, canAcquireDeck: true }],
+  [6, { canAddDeck: false, canAcquireDeck: false }],
+])("with %i decks on the free tier, returns %j", (deckCount, expected) => {
+  expect(getDeckAccess(deckCount, false)).toEqual(expected)
+})
+
+it("has no limit on the premium tier", () => {
+  expect(getDeckAccess(100, true)).toEqual({ canAddDeck: true, canAcquireDeck: true })
 })

@@ -1,4 +1,4 @@
-import { getFreeWindowEnd, getFreeWindowStart } from "./freeWindow"
+import { getFreeWindowEnd, getFreeWindowStart } from "@/lib/records/visibility"
 
 export const FREE_READING_LIMIT = 5
 
@@ -7,6 +7,10 @@ export type ReadingQuota = {
   /** When `remainingCount` next increases. Null while no quota is used. */
   renewsAt: Date | null
 }
+
+const FREE_DECK_LIMIT = 5
+
+export type DeckAccess = { canAddDeck: boolean; canAcquireDeck: boolean }
 
 export function calculateReadingQuota(eventTimes: Date[], now: Date): ReadingQuota {
   const windowStart = getFreeWindowStart(now)
@@ -19,5 +23,13 @@ export function calculateReadingQuota(eventTimes: Date[], now: Date): ReadingQuo
   return {
     remainingCount: FREE_READING_LIMIT - countedEvents.length,
     renewsAt: oldestEvent ? getFreeWindowEnd(oldestEvent) : null,
+  }
+}
+
+/** `deckCount` includes wished decks, so acquiring one does not change it. */
+export function getDeckAccess(deckCount: number, isPremium: boolean): DeckAccess {
+  return {
+    canAddDeck: isPremium || deckCount < FREE_DECK_LIMIT,
+    canAcquireDeck: isPremium || deckCount <= FREE_DECK_LIMIT,
   }
 }

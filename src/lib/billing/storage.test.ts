@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid"
 
-import { deleteRecord } from "@/lib/records/deletion"
+import { deleteRecord } from "@/lib/records/localWrite"
 import { putRecords } from "@/lib/records/storage"
 import { createTestDatabase, editReading, insertDeck, insertReading } from "@test/database"
 import { GUEST_SCOPE, PREMIUM_SCOPE, subtractDaysFromNow } from "@test/factories"

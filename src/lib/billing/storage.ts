@@ -1,8 +1,7 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
-import { isInOwnerScope, type OwnerScope } from "@/lib/records/ownership"
+import { isInOwnerScope, type JournalScope, type OwnerScope } from "@/lib/records/scope"
 
 import { calculateReadingQuota, FREE_READING_LIMIT, type ReadingQuota } from "./quota"
 

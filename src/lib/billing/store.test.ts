@@ -1,6 +1,6 @@
+import type { Entitlement } from "@/lib/services"
 import { createTestServices } from "@test/createTestServices"
 
-import type { Entitlement } from "./schema"
 import { loadEntitlement, refreshEntitlement, storeEntitlement, useEntitlementStore } from "./store"
 
 it("keeps the cached status when a read fails", async () => {

@@ -1,8 +1,8 @@
 import { create } from "zustand"
 
-import { readJson, writeJson } from "@/lib/keyValue/json"
-import type { Services } from "@/lib/services"
+import type { Entitlement, Services } from "@/lib/services"
 import type { TimeInterval } from "@/lib/time/useOnIntervalExit"
+import { readJson, writeJson } from "@/lib/utils/keyValueStorage"
 
 import {
   getStatusInterval,
@@ -11,7 +11,6 @@ import {
   type EntitlementCache,
   type SubscriptionStatus,
 } from "./entitlementCache"
-import type { Entitlement } from "./schema"
 
 const STORAGE_KEY = "entitlement"
 

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from "@tanstack/react-query"
 import { act, renderHook, screen, waitFor } from "@testing-library/react-native"
 
-import { DatabaseContext } from "@/lib/journal/context"
-import { useJournalQuery } from "@/lib/journal/queries"
+import { JournalProvider } from "@/components/startup/JournalProvider"
+import { useJournalQuery } from "@/lib/records/queries"
 import { ServicesContext } from "@/lib/services"
-import { createQueryClient } from "@/lib/startup/createQueryClient"
+import { createQueryClient } from "@/lib/startup/queries"
 import { insertReading } from "@test/database"
 import { subtractDaysFromNow } from "@test/factories"
 import { createTestDevice, openTab, renderApp } from "@test/renderApp"
@@ -58,7 +58,7 @@ it("runs the journal queries again at midnight", async () => {
     wrapper: ({ children }) => (
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
-          <DatabaseContext value={database}>{children}</DatabaseContext>
+          <JournalProvider database={database}>{children}</JournalProvider>
         </QueryClientProvider>
       </ServicesContext>
     ),

@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query"
 import { useEffect, useRef } from "react"
 
-import { refreshJournalQueries, useJournalQuery } from "@/lib/journal/queries"
+import { refreshJournalQueries, useJournalQuery } from "@/lib/records/queries"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useOnIntervalExit } from "@/lib/time/useOnIntervalExit"
 

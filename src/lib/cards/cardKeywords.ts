@@ -1,12 +1,12 @@
 import type { Language } from "@/lib/i18n/languages"
 
-import type { CardKey } from "./cardKeys"
-import { getCatalogCard } from "./catalog"
+import type { CardKey } from "./catalog/cardKeys"
+import { getCatalogCard } from "./catalog/catalogCards"
 import { de } from "./keywords/de"
 import { en } from "./keywords/en"
 import { es } from "./keywords/es"
 import { fr } from "./keywords/fr"
-import type { KeywordTable } from "./keywords/schema"
+import type { KeywordTable } from "./keywords/types"
 
 const KEYWORD_TABLES: Record<Language, KeywordTable> = { en, de, es, fr }
 

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from "@/lib/i18n/languages"
 
 import { findCardMeaning } from "./cardMeanings"
-import { CATALOG_CARDS, listCatalogCards } from "./catalog"
+import { CATALOG_CARDS, listCatalogCards } from "./catalog/catalogCards"
 
 function listTexts(language: Language): { meanings: string[]; questions: string[] } {
   const uprightResults = CATALOG_CARDS.flatMap(

@@ -1,6 +1,6 @@
 import type { Language } from "@/lib/i18n/languages"
 
-import { findCatalogCard } from "./catalog"
+import { findCatalogCard } from "./catalog/catalogCards"
 import { de } from "./meanings/de"
 import { en } from "./meanings/en"
 import { es } from "./meanings/es"

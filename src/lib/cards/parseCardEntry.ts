@@ -1,10 +1,9 @@
 import type { Language } from "@/lib/i18n/languages"
 
-import type { CardKey } from "./cardKeys"
-import { getCardName } from "./cardNames"
+import type { CardKey, CardSystem } from "./catalog/cardKeys"
 import { matchCardName } from "./matching/matchCardName"
 import { splitOrientation } from "./orientation"
-import type { CardSystem } from "./schema"
+import { getCardName } from "./vocabulary/cardNames"
 
 export type CardChoice = { name: string; cardKey: CardKey | null; reversed: boolean }
 

@@ -1,8 +1,8 @@
 import { LANGUAGES } from "@/lib/i18n/languages"
 
-import { getCardName } from "./cardNames"
-import { listCatalogCards } from "./catalog"
+import { listCatalogCards } from "./catalog/catalogCards"
 import { resolveCardName } from "./resolveCardName"
+import { getCardName } from "./vocabulary/cardNames"
 
 it.each([
   ["7oS", "seven_of_swords"],

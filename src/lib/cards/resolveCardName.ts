@@ -1,7 +1,6 @@
-import type { CardKey } from "./cardKeys"
+import type { CardKey, CardSystem } from "./catalog/cardKeys"
 import { matchCardName } from "./matching/matchCardName"
 import { splitOrientation } from "./orientation"
-import type { CardSystem } from "./schema"
 
 /**
  * Finds the catalog cards that `input` can mean: none for free text, several where it is ambiguous.

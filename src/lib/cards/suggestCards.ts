@@ -1,13 +1,12 @@
 import { LANGUAGES, type Language } from "@/lib/i18n/languages"
 
-import type { CardKey } from "./cardKeys"
-import { findThothTitle, getCardName } from "./cardNames"
-import { getCardNumber, listCatalogCards, type CatalogCard } from "./catalog"
+import type { CardKey, CardSystem } from "./catalog/cardKeys"
+import { getCardNumber, listCatalogCards, type CatalogCard } from "./catalog/catalogCards"
 import { matchCardName } from "./matching/matchCardName"
 import { removeStopWords, splitNameWords } from "./matching/nameWords"
 import { splitOrientation } from "./orientation"
 import type { CardChoice } from "./parseCardEntry"
-import type { CardSystem } from "./schema"
+import { findThothTitle, getCardName } from "./vocabulary/cardNames"
 
 type SearchEntry = { cardKey: CardKey; leadingWord: string; words: string[] }
 

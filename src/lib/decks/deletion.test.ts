@@ -1,4 +1,5 @@
-import { findReading, listReadings } from "@/lib/readings/storage"
+import { listReadings } from "@/lib/journal/storage"
+import { findReading } from "@/lib/readings/storage"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE } from "@test/factories"
 

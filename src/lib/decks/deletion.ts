@@ -1,18 +1,14 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { runInTransaction } from "@/lib/database/transaction"
-import { refreshDeckNames } from "@/lib/readings/cardDecks"
-import { hasSecondDeckCard } from "@/lib/readings/filters"
-import { loadReadings } from "@/lib/readings/loadReadings"
-import type { Reading } from "@/lib/readings/schema"
-import { selectOwnedReadings } from "@/lib/readings/visibility"
-import { deleteRecord } from "@/lib/records/deletion"
-import { buildUnsyncedFields, type WriteScope } from "@/lib/records/localWrite"
+import { runInTransaction } from "@/lib/database/operations"
+import { hasSecondDeckCard, refreshDeckNames } from "@/lib/records/deckIdentity"
+import { buildUnsyncedFields, deleteRecord } from "@/lib/records/localWrite"
+import type { WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
+import type { Deck, Reading } from "@/lib/records/types"
 import { createNextVersion } from "@/lib/records/version"
-
-import type { Deck } from "./schema"
+import { loadReadings, selectOwnedReadings } from "@/lib/records/visibility"
 
 /** Readings that were saved before the deck was renamed take its last name. */
 export async function deleteDeck(database: Database, deck: Deck, scope: WriteScope): Promise<void> {

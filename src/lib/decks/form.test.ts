@@ -1,7 +1,7 @@
+import type { DeckContent } from "@/lib/records/schemas/deck"
 import { buildDeckContent } from "@test/factories"
 
 import { buildDeckFormValues, deckFormSchema, type DeckFormValues } from "./form"
-import type { DeckContent } from "./schema"
 
 const CUSTOM_DECK = { kind: "oracle", cardSystem: "custom" } as const
 

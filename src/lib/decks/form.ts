@@ -1,10 +1,14 @@
 import { z } from "zod"
 
-import { MAJOR_CARD_COUNT } from "@/lib/cards/catalog"
-import type { CardSystem } from "@/lib/cards/schema"
-import { normalizeName } from "@/lib/text/normalize"
-
-import { deckContentSchema, type DeckContent, type DeckKind, type DeckStatus } from "./schema"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { MAJOR_CARD_COUNT } from "@/lib/cards/catalog/catalogCards"
+import {
+  deckContentSchema,
+  type DeckContent,
+  type DeckKind,
+  type DeckStatus,
+} from "@/lib/records/schemas/deck"
+import { normalizeName } from "@/lib/utils/text"
 
 /** The first card system of each kind is its default. */
 export const KIND_CARD_SYSTEMS = {

@@ -1,9 +1,11 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 
-import { useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
+import { getDeckAccess, type DeckAccess } from "@/lib/billing/quota"
+import { useIsPremium } from "@/lib/billing/store"
+import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
+import type { Deck } from "@/lib/records/types"
 
 import { deleteDeck } from "./deletion"
-import type { Deck } from "./schema"
 import { listDecks } from "./storage"
 
 export function useDecks(): UseQueryResult<Deck[]> {
@@ -12,4 +14,9 @@ export function useDecks(): UseQueryResult<Deck[]> {
 
 export function useDeleteDeck(): UseMutationResult<void, Error, Deck> {
   return useJournalMutation(deleteDeck)
+}
+
+export function useDeckAccess(): DeckAccess {
+  const { data: decks } = useDecks()
+  return getDeckAccess(decks?.length ?? 0, useIsPremium())
 }

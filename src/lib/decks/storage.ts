@@ -1,12 +1,11 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
-import type { RecordEdit } from "@/lib/records/metadata"
-import type { OwnerScope } from "@/lib/records/ownership"
+import { writeLocalChange } from "@/lib/records/localWrite"
 import { parseRecordRow } from "@/lib/records/rows"
+import { deckContentSchema, type DeckContent } from "@/lib/records/schemas/deck"
+import type { OwnerScope, WriteScope } from "@/lib/records/scope"
 import { selectLiveRecords } from "@/lib/records/storage"
+import type { Deck, RecordEdit } from "@/lib/records/types"
 import { createNextVersion } from "@/lib/records/version"
-
-import { deckContentSchema, type Deck, type DeckContent } from "./schema"
 
 /** Owned and wished decks, oldest first. */
 export async function listDecks(database: Database, scope: OwnerScope): Promise<Deck[]> {

@@ -2,13 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
-import { useDeckAccess } from "@/lib/billing/gates"
-import { getEditedRecordId, type DraftSession } from "@/lib/drafts/schema"
-import { useDraft, type DraftControls } from "@/lib/drafts/useDraft"
+import { getEditedRecordId, type DraftSession } from "@/lib/records/drafts/types"
+import { useDraft, type DraftControls } from "@/lib/records/drafts/useDraft"
+import type { DeckContent } from "@/lib/records/schemas/deck"
+import type { Deck } from "@/lib/records/types"
 
 import { deckFormSchema, type DeckFormValues } from "./form"
-import { useDecks } from "./queries"
-import type { Deck, DeckContent } from "./schema"
+import { useDeckAccess, useDecks } from "./queries"
 import { saveAndKeepDeck } from "./storage"
 
 export type DeckForm = UseFormReturn<DeckFormValues, unknown, DeckContent>

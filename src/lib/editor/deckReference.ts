@@ -1,6 +1,6 @@
-import type { DeckReference } from "@/lib/decks/deckName"
-import type { Deck } from "@/lib/decks/schema"
-import { normalizeName } from "@/lib/text/normalize"
+import type { DeckReference } from "@/lib/records/deckIdentity"
+import type { Deck } from "@/lib/records/types"
+import { normalizeName } from "@/lib/utils/text"
 
 export function filterOwnedDecks(decks: Deck[]): Deck[] {
   return decks.filter(deck => deck.content.status === "owned")

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-import type { ReadingType } from "@/lib/readings/schema"
+import type { ReadingType } from "@/lib/records/schemas/reading"
 
 import { getTypePositions } from "./positions"
 import type { ReadingFormValues } from "./schema"

@@ -1,5 +1,5 @@
 import { i18n } from "@/lib/i18n/i18n"
-import type { ReadingContent } from "@/lib/readings/schema"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { createTestDatabase, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE } from "@test/factories"
 

@@ -1,8 +1,8 @@
 import type { TFunction } from "i18next"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
-import type { ReadingContent } from "@/lib/readings/schema"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { JournalScope } from "@/lib/records/scope"
 
 import { getCardPositions, getTypePositions } from "./positions"
 import { createInitialTime } from "./readingTime"

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-import type { DrawnCard, ReadingType } from "@/lib/readings/schema"
+import type { DrawnCard, ReadingType } from "@/lib/records/schemas/reading"
 
 import type { CardSlot } from "./schema"
 

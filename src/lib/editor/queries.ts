@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 
-import { useJournalQuery } from "@/lib/journal/queries"
+import { useJournalQuery } from "@/lib/records/queries"
 
 import type { CustomSpread } from "./schema"
 import { listCustomSpreads } from "./storage"

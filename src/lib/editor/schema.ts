@@ -1,14 +1,14 @@
 import type { UseFormReturn } from "react-hook-form"
 import { z } from "zod"
 
-import type { DeckReference } from "@/lib/decks/deckName"
-import type { Photo } from "@/lib/photos/schema"
+import type { DeckReference } from "@/lib/records/deckIdentity"
+import type { Photo } from "@/lib/records/schemas/fields"
 import {
   drawnCardSchema,
   readingContentSchema,
   type DrawnCard,
   type ReadingType,
-} from "@/lib/readings/schema"
+} from "@/lib/records/schemas/reading"
 import type { RecordedInstant } from "@/lib/time/localTime"
 
 export type SlotCard = Omit<DrawnCard, "id" | "order" | "position">

@@ -1,7 +1,7 @@
-import { listCatalogCards } from "@/lib/cards/catalog"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 import { resolveCardName } from "@/lib/cards/resolveCardName"
-import type { CardSystem } from "@/lib/cards/schema"
-import type { Deck } from "@/lib/decks/schema"
+import type { Deck } from "@/lib/records/types"
 
 import type { CardSlot, SlotCard } from "./schema"
 

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid"
 
-import type { DrawnCard } from "@/lib/readings/schema"
+import type { DrawnCard } from "@/lib/records/schemas/reading"
 
 import type { CardSlot } from "./schema"
 

@@ -1,11 +1,12 @@
 import type { Database } from "@/lib/database/createDatabase"
-import type { DeckReference } from "@/lib/decks/deckName"
 import { listDecks } from "@/lib/decks/storage"
-import type { JournalScope } from "@/lib/journal/scope"
-import type { Reading, ReadingContent } from "@/lib/readings/schema"
-import { listReadings } from "@/lib/readings/storage"
-import { selectVisibleReadings } from "@/lib/readings/visibility"
+import { loadReadingPage } from "@/lib/readings/paging"
+import type { DeckReference } from "@/lib/records/deckIdentity"
 import { parseRecordRow } from "@/lib/records/rows"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { JournalScope } from "@/lib/records/scope"
+import type { Reading } from "@/lib/records/types"
+import { selectVisibleReadings } from "@/lib/records/visibility"
 
 import { createDeckReference, filterOwnedDecks, resolveDeckName } from "./deckReference"
 import { getCardPositions } from "./positions"
@@ -39,7 +40,9 @@ export async function findRepeatedSpread(
   database: Database,
   scope: JournalScope,
 ): Promise<ReadingContent | undefined> {
-  const { readings } = await listReadings(database, { pageSize: MIN_REPEAT_COUNT }, scope)
+  const { readings } = await loadReadingPage(selectVisibleReadings(database, scope), {
+    pageSize: MIN_REPEAT_COUNT,
+  })
   const latest = readings[0]?.content
   const repeats = readings.filter(
     ({ content }) =>

@@ -1,11 +1,10 @@
+import "./i18n"
+
 import { renderHook } from "@testing-library/react-native"
 import { useCalendars, Weekday, type Calendar } from "expo-localization"
 
-import "./i18n"
-
-import { useFirstWeekday } from "@/lib/calendar/useFirstWeekday"
 import { ServicesContext } from "@/lib/services"
-import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
 import { createTestServices } from "@test/createTestServices"
 
 jest.mock("expo-localization", () => ({

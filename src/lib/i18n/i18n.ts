@@ -4,10 +4,11 @@ import "@formatjs/intl-pluralrules/locale-data/de.js"
 import "@formatjs/intl-pluralrules/locale-data/en.js"
 import "@formatjs/intl-pluralrules/locale-data/es.js"
 import "@formatjs/intl-pluralrules/locale-data/fr.js"
-import { createInstance } from "i18next"
-import { initReactI18next } from "react-i18next"
 
-import { DEFAULT_LANGUAGE } from "./languages"
+import { createInstance } from "i18next"
+import { initReactI18next, useTranslation } from "react-i18next"
+
+import { DEFAULT_LANGUAGE, isLanguage, type Language } from "./languages"
 import { de } from "./locales/de"
 import { en, type Translations } from "./locales/en"
 import { es } from "./locales/es"
@@ -34,3 +35,8 @@ void i18n.use(initReactI18next).init({
   // React renders strings as text. Code that builds HTML escapes the translated string itself.
   interpolation: { escapeValue: false },
 })
+
+export function useLanguage(): Language {
+  const { i18n } = useTranslation()
+  return isLanguage(i18n.language) ? i18n.language : DEFAULT_LANGUAGE
+}

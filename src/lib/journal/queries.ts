@@ -1,69 +1,19 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-  type QueryKey,
-  type UseMutationResult,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from "@tanstack/react-query"
+import type { UseQueryResult } from "@tanstack/react-query"
 
-import { useUserId } from "@/lib/auth/store"
-import { useIsPremium } from "@/lib/billing/store"
-import type { Database } from "@/lib/database/createDatabase"
-import { useServices } from "@/lib/services"
+import { useReadingPages, type ReadingPagesQuery } from "@/lib/readings/queries"
+import { useJournalQuery } from "@/lib/records/queries"
 
-import { useDatabase } from "./context"
-import type { JournalScope } from "./scope"
+import { listDeckFilters } from "./deckFilters"
+import type { DeckFilter, ReadingFilters } from "./filters"
+import { listReadings } from "./storage"
 
-/** The prefix of every query that reads the journal, and the key of every mutation that writes it. */
-export const JOURNAL_KEY = ["journal"] as const
-
-type JournalAccess = {
-  database: Database
-  getScope: () => JournalScope
-  buildQueryKey: (key: QueryKey) => QueryKey
-}
-
-export function useJournalAccess(): JournalAccess {
-  const database = useDatabase()
-  const { clock } = useServices()
-  const userId = useUserId()
-  const isPremium = useIsPremium()
-  return {
-    database,
-    getScope: () => ({ userId, isPremium, now: clock.getNow() }),
-    // A cached result is never shown to another user or on another tier.
-    buildQueryKey: key => [...JOURNAL_KEY, { userId, isPremium }, ...key],
-  }
-}
-
-export function useJournalQuery<Result>(
-  key: QueryKey,
-  readResult: (database: Database, scope: JournalScope) => Promise<Result>,
-  options?: Pick<UseQueryOptions<Result>, "enabled" | "placeholderData">,
-): UseQueryResult<Result> {
-  const { database, getScope, buildQueryKey } = useJournalAccess()
-  return useQuery({
-    queryKey: buildQueryKey(key),
-    queryFn: () => readResult(database, getScope()),
-    ...options,
+export function useFilteredReadings(filters: ReadingFilters): ReadingPagesQuery {
+  return useReadingPages(["readings", filters], async (database, request, scope) => {
+    const page = await listReadings(database, { ...filters, ...request }, scope)
+    return { ...page, searchText: filters.searchText }
   })
 }
 
-export function useJournalMutation<Input, Result>(
-  writeInput: (database: Database, input: Input, scope: JournalScope) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  const { database, getScope } = useJournalAccess()
-  const queryClient = useQueryClient()
-  return useMutation({
-    mutationKey: JOURNAL_KEY,
-    mutationFn: input => writeInput(database, input, getScope()),
-    onSettled: () => refreshJournalQueries(queryClient),
-  })
-}
-
-export function refreshJournalQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: JOURNAL_KEY })
+export function useDeckFilters(): UseQueryResult<DeckFilter[]> {
+  return useJournalQuery(["deckFilters"], listDeckFilters)
 }

@@ -1,8 +1,7 @@
 import { v4 as createUuid } from "uuid"
 
+import type { Photo } from "@/lib/records/schemas/fields"
 import type { Services } from "@/lib/services"
-
-import type { Photo } from "./schema"
 
 /** In pixels. */
 const MAX_PHOTO_EDGE = 1600

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 
-import { useJournalQuery } from "@/lib/journal/queries"
+import { useJournalQuery } from "@/lib/records/queries"
 import { useServices } from "@/lib/services"
 
 /** Null while the file is absent. It is a journal query, so a download by sync refreshes it. */

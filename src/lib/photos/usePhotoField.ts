@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react"
 
+import type { Photo } from "@/lib/records/schemas/fields"
 import { useServices, type PhotoSource } from "@/lib/services"
 
 import { importPhoto } from "./importPhoto"
-import type { Photo } from "./schema"
 
 export type PhotoErrorCode = `${PhotoSource}Denied` | "pickerFailed" | "importFailed"
 

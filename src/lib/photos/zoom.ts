@@ -43,10 +43,10 @@ export function zoomTransform(
 ): Transform {
   "worklet"
   const scale = Math.min(Math.max(transform.scale * scaleChange, 1), MAX_SCALE)
-  const growth = scale / transform.scale - 1
+  const relativeScaleChange = scale / transform.scale - 1
   const change = {
-    x: (bounds.viewport.width / 2 + transform.x - focalPoint.x) * growth,
-    y: (bounds.viewport.height / 2 + transform.y - focalPoint.y) * growth,
+    x: (bounds.viewport.width / 2 + transform.x - focalPoint.x) * relativeScaleChange,
+    y: (bounds.viewport.height / 2 + transform.y - focalPoint.y) * relativeScaleChange,
   }
   return panTransform({ ...transform, scale }, change, bounds)
 }

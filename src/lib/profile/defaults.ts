@@ -2,8 +2,7 @@ import { v4 as createUuid } from "uuid"
 
 import { i18n } from "@/lib/i18n/i18n"
 import { createRecordMetadata } from "@/lib/records/localWrite"
-
-import type { Profile } from "./schema"
+import type { Profile } from "@/lib/records/types"
 
 export const DEFAULT_PREFERENCES = {
   archetype: "wanderer",

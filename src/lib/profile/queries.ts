@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 
-import { JOURNAL_KEY } from "@/lib/journal/queries"
+import { JOURNAL_KEY } from "@/lib/records/queries"
+import type { ProfileContent } from "@/lib/records/schemas/profile"
 import { useServices } from "@/lib/services"
 
-import type { ProfileContent } from "./schema"
 import { updateProfile, updateProfileLocale } from "./store"
 
 export function useUpdateProfile(): UseMutationResult<void, Error, Partial<ProfileContent>> {

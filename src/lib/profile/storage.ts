@@ -1,10 +1,9 @@
-import { readJson, writeJson } from "@/lib/keyValue/json"
-import { createMutex } from "@/lib/keyValue/mutex"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { profileContentSchema, type ProfileContent } from "@/lib/records/schemas/profile"
+import type { Profile } from "@/lib/records/types"
 import { createNextVersion } from "@/lib/records/version"
-import type { KeyValueStorage } from "@/lib/services"
-
-import { profileContentSchema, type Profile, type ProfileContent } from "./schema"
+import { createMutex } from "@/lib/utils/concurrency"
+import { readJson, writeJson, type KeyValueStorage } from "@/lib/utils/keyValueStorage"
 
 /** The user and sync both write profiles. Each runs its read and its write inside this mutex. */
 export const runWithProfileLock = createMutex()

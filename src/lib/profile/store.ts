@@ -1,11 +1,12 @@
 import { create } from "zustand"
 import { useShallow } from "zustand/shallow"
 
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
+import type { ProfileContent } from "@/lib/records/schemas/profile"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
+import type { Profile } from "@/lib/records/types"
 import type { Services } from "@/lib/services"
 
 import { createDefaultProfile } from "./defaults"
-import type { Profile, ProfileContent } from "./schema"
 import { findProfile, putProfile, runWithProfileLock, saveProfileChanges } from "./storage"
 
 type ProfileServices = Pick<Services, "keyValueStorage" | "clock">

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import type { z } from "zod"
 
-import { profileContentSchema } from "./schema"
+import { profileContentSchema } from "@/lib/records/schemas/profile"
 
 const profileFormSchema = profileContentSchema.pick({ penName: true, archetype: true })
 

@@ -1,8 +1,8 @@
 import { i18n } from "@/lib/i18n/i18n"
+import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
 import { buildCard, buildReadingContent } from "@test/factories"
 
 import { getReadingSubtitle, getReadingSummary, getReadingTitle } from "./labels"
-import type { DrawnCard, ReadingContent } from "./schema"
 
 function buildCards(...names: string[]): DrawnCard[] {
   return names.map(name => buildCard({ name }))

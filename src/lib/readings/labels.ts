@@ -1,15 +1,10 @@
 import type { TFunction } from "i18next"
 
-import { extractPlainText } from "@/lib/text/richText"
-
-import type { DrawnCard, ReadingContent } from "./schema"
+import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
+import { extractPlainText } from "@/lib/utils/richText"
+import { joinLabels } from "@/lib/utils/text"
 
 const MAX_LISTED_CARD_COUNT = 3
-
-/** Joins the parts that have text with a middle dot. */
-export function joinLabels(labels: (string | null | false)[]): string {
-  return labels.filter(Boolean).join(" · ")
-}
 
 export function getReadingTypeLabel(
   { type, customTypeLabel }: Pick<ReadingContent, "type" | "customTypeLabel">,

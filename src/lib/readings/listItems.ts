@@ -1,6 +1,5 @@
+import type { Reading } from "@/lib/records/types"
 import { getRecordedTime } from "@/lib/time/localTime"
-
-import type { Reading } from "./schema"
 
 export type ReadingListItem =
   /** `month` is "YYYY-MM". */

@@ -1,9 +1,8 @@
 import { sql } from "kysely"
 
 import { parseRecordRow } from "@/lib/records/rows"
-
-import type { Reading } from "./schema"
-import type { ReadingsQuery } from "./visibility"
+import type { Reading } from "@/lib/records/types"
+import type { ReadingsQuery } from "@/lib/records/visibility"
 
 const DEFAULT_PAGE_SIZE = 30
 

@@ -10,16 +10,14 @@ import {
 } from "@tanstack/react-query"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { useJournalAccess, useJournalMutation, useJournalQuery } from "@/lib/journal/queries"
-import type { JournalScope } from "@/lib/journal/scope"
-import { deleteRecord } from "@/lib/records/deletion"
+import { deleteRecord } from "@/lib/records/localWrite"
+import { useJournalAccess, useJournalMutation, useJournalQuery } from "@/lib/records/queries"
+import type { JournalScope } from "@/lib/records/scope"
+import type { Reading } from "@/lib/records/types"
+import { countDormantReadings, isReadingDormant } from "@/lib/records/visibility"
 
-import { listDeckFilters } from "./deckFilters"
-import type { DeckFilter, ReadingFilters } from "./filters"
 import type { PageCursor, PageRequest, ReadingPage } from "./paging"
-import type { Reading } from "./schema"
-import { findReading, listReadings, loadLatestReadings, type LatestReadings } from "./storage"
-import { countDormantReadings, isReadingDormant } from "./visibility"
+import { findReading, loadLatestReadings, type LatestReadings } from "./storage"
 
 const READING_KEY = "readingWithDormancy"
 
@@ -70,17 +68,6 @@ export function useReadingPages(
         ? previousData
         : undefined,
   })
-}
-
-export function useFilteredReadings(filters: ReadingFilters): ReadingPagesQuery {
-  return useReadingPages(["readings", filters], async (database, request, scope) => {
-    const page = await listReadings(database, { ...filters, ...request }, scope)
-    return { ...page, searchText: filters.searchText }
-  })
-}
-
-export function useDeckFilters(): UseQueryResult<DeckFilter[]> {
-  return useJournalQuery(["deckFilters"], listDeckFilters)
 }
 
 export function useDormantCount(): UseQueryResult<number> {

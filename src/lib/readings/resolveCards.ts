@@ -1,10 +1,8 @@
-import type { CardSystem } from "@/lib/cards/schema"
-import { getDeckName } from "@/lib/decks/deckName"
-import type { Deck } from "@/lib/decks/schema"
-
-import { getCardDeck, isFromSecondDeck } from "./cardDecks"
-import type { ReadingContent } from "./schema"
-import { numberCards, type NumberedCard } from "./spreadLayout"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { getCardDeck, getDeckName, isFromSecondDeck } from "@/lib/records/deckIdentity"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { Deck } from "@/lib/records/types"
+import { numberCards, type NumberedCard } from "@/lib/spreads/spreadLayout"
 
 export type ResolvedCard = NumberedCard & {
   cardSystem: CardSystem | null

@@ -1,38 +1,29 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { runInTransaction } from "@/lib/database/transaction"
+import { runInTransaction } from "@/lib/database/operations"
 import { listDecks } from "@/lib/decks/storage"
-import type { JournalScope } from "@/lib/journal/scope"
-import { writeLocalChange, type WriteScope } from "@/lib/records/localWrite"
-import type { RecordEdit } from "@/lib/records/metadata"
-import type { OwnerScope } from "@/lib/records/ownership"
+import { refreshDeckNames } from "@/lib/records/deckIdentity"
+import { writeLocalChange } from "@/lib/records/localWrite"
+import { readingContentSchema, type ReadingContent } from "@/lib/records/schemas/reading"
+import type { JournalScope, OwnerScope, WriteScope } from "@/lib/records/scope"
 import { findLiveRecord } from "@/lib/records/storage"
+import type { Reading, RecordEdit } from "@/lib/records/types"
 import { createNextVersion } from "@/lib/records/version"
+import { selectVisibleReadings, countDormantReadings } from "@/lib/records/visibility"
 
-import { refreshDeckNames } from "./cardDecks"
-import { applyReadingFilters, type ReadingFilters } from "./filters"
-import { loadReadingPage, type PageRequest, type ReadingPage } from "./paging"
-import { readingContentSchema, type Reading, type ReadingContent } from "./schema"
-import { countDormantReadings, selectVisibleReadings } from "./visibility"
+import { loadReadingPage } from "./paging"
 
 const LATEST_READING_COUNT = 3
 
 /** `isJournalEmpty` is false if `readings` is empty only because every reading is dormant. */
 export type LatestReadings = { readings: Reading[]; isJournalEmpty: boolean }
 
-export function listReadings(
-  database: Database,
-  request: ReadingFilters & PageRequest,
-  scope: JournalScope,
-): Promise<ReadingPage> {
-  const query = applyReadingFilters(selectVisibleReadings(database, scope), request, scope)
-  return loadReadingPage(query, request)
-}
-
 export async function loadLatestReadings(
   database: Database,
   scope: JournalScope,
 ): Promise<LatestReadings> {
-  const { readings } = await listReadings(database, { pageSize: LATEST_READING_COUNT }, scope)
+  const { readings } = await loadReadingPage(selectVisibleReadings(database, scope), {
+    pageSize: LATEST_READING_COUNT,
+  })
   const isJournalEmpty =
     readings.length === 0 && (await countDormantReadings(database, scope)) === 0
   return { readings, isJournalEmpty }

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next"
 
-import { getDeckName } from "@/lib/decks/deckName"
 import { useDecks } from "@/lib/decks/queries"
+import { getDeckName } from "@/lib/records/deckIdentity"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { joinLabels } from "@/lib/utils/text"
 
-import { getReadingTypeLabel, joinLabels } from "./labels"
-import type { ReadingContent } from "./schema"
+import { getReadingTypeLabel } from "./labels"
 
 /** Call once for a list, so that its rows need no query or timer of their own. */
 export function useReadingCaptionFormatter(): (content: ReadingContent) => string {

@@ -1,11 +1,12 @@
-import type { DrawnCardsTable, ReadingSearchTable, ReadingsTable } from "@/lib/database/schema"
-import { getCardDeck, isFromSecondDeck } from "@/lib/readings/cardDecks"
-import type { Reading } from "@/lib/readings/schema"
-import { listSearchableTexts } from "@/lib/readings/search"
-import { foldText, normalizeName } from "@/lib/text/normalize"
+import type { DrawnCardsTable, ReadingSearchTable, ReadingsTable } from "@/lib/database/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { extractPlainText } from "@/lib/utils/richText"
+import { foldText, normalizeName } from "@/lib/utils/text"
 
-import { isConflictCopy } from "./conflictCopy"
+import { getCardDeck, isFromSecondDeck } from "./deckIdentity"
+import type { ReadingContent } from "./schemas/reading"
+import type { Reading } from "./types"
+import { isConflictCopy } from "./version"
 
 export type StoredReading = Reading & { rowId: number }
 
@@ -47,4 +48,15 @@ export function buildSearchRow(reading: StoredReading): ReadingSearchTable {
     rowid: reading.rowId,
     foldedText: foldText(listSearchableTexts(reading.content).join("\n")),
   }
+}
+
+/** The texts that a search covers, in the order in which a reading shows them. */
+export function listSearchableTexts(content: ReadingContent): string[] {
+  return [
+    content.question ?? "",
+    content.cards.map(card => card.name).join(", "),
+    extractPlainText(content.interpretation),
+    content.notes ?? "",
+    content.outcome ?? "",
+  ]
 }

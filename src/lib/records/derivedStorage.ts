@@ -1,8 +1,5 @@
-import type { InsertObject } from "kysely"
-
-import { splitIntoBatches } from "@/lib/database/batches"
 import type { Database } from "@/lib/database/createDatabase"
-import type { Tables } from "@/lib/database/schema"
+import { insertRows } from "@/lib/database/operations"
 
 import {
   buildDrawnCardRows,
@@ -10,7 +7,7 @@ import {
   buildSearchRow,
   type StoredReading,
 } from "./derivedRows"
-import type { JournalRecord } from "./schema"
+import type { JournalRecord } from "./types"
 
 export type StoredRecord = JournalRecord & { rowId: number }
 
@@ -37,15 +34,4 @@ export async function deleteDerivedRows(database: Database, rowIds: number[]): P
 
 function isLiveReading(record: StoredRecord): record is StoredReading {
   return record.recordType === "reading" && record.deletedAt === null && record.content !== null
-}
-
-async function insertRows<Table extends keyof Tables>(
-  database: Database,
-  table: Table,
-  rows: InsertObject<Tables, Table>[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    // A failure rolls back the whole transaction, so OR FAIL spares SQLite a statement journal.
-    await database.insertInto(table).orFail().values(batch).execute()
-  }
 }

@@ -1,13 +1,10 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { runInTransaction } from "@/lib/database/transaction"
+import { runInTransaction } from "@/lib/database/operations"
 
-import type { RecordMetadata, RecordVersion } from "./metadata"
-import { getOwnerId, GUEST_OWNER_ID, type OwnerScope } from "./ownership"
-import type { RecordBody } from "./schema"
+import { getOwnerId, GUEST_OWNER_ID, type OwnerScope, type WriteScope } from "./scope"
 import { findRecord, putRecords } from "./storage"
+import type { JournalRecord, RecordBody, RecordMetadata, RecordVersion } from "./types"
 import { createNextVersion } from "./version"
-
-export type WriteScope = OwnerScope & { now: Date }
 
 type RecordChange = { id: string } & RecordVersion & RecordBody
 type LocalFields = Pick<RecordMetadata, "ownerId" | "syncState" | "syncErrorCode">
@@ -38,4 +35,15 @@ export function writeLocalChange<Change extends RecordChange>(
     await putRecords(transaction, [record])
     return record
   })
+}
+
+/** `baseRecord` is the version that was on screen when the confirmation opened. */
+export async function deleteRecord(
+  database: Database,
+  baseRecord: JournalRecord,
+  scope: WriteScope,
+): Promise<void> {
+  const version = createNextVersion(baseRecord, scope.now)
+  const tombstone = { ...baseRecord, ...version, deletedAt: scope.now.toISOString() }
+  await writeLocalChange(database, tombstone, scope)
 }

@@ -1,4 +1,4 @@
-import type { JournalRecord } from "./schema"
+import type { JournalRecord } from "./types"
 
 /** Applies `mapId` to the id of `record` and to the record ids that it references. */
 export function mapRecordIds(record: JournalRecord, mapId: (id: string) => string): JournalRecord {

@@ -1,8 +1,8 @@
 import type { Insertable, Selectable } from "kysely"
 
-import type { RecordsTable } from "@/lib/database/schema"
+import type { RecordsTable } from "@/lib/database/types"
 
-import type { JournalRecord } from "./schema"
+import type { JournalRecord } from "./types"
 
 export function serializeRecord(record: JournalRecord): Insertable<RecordsTable> {
   return {

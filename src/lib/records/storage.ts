@@ -1,14 +1,13 @@
 import type { Selectable, SelectQueryBuilder } from "kysely"
 
-import { splitIntoBatches } from "@/lib/database/batches"
 import type { Database } from "@/lib/database/createDatabase"
-import type { RecordsTable, Tables } from "@/lib/database/schema"
-import { runInTransaction } from "@/lib/database/transaction"
+import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
+import type { RecordsTable, Tables } from "@/lib/database/types"
 
 import { deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
-import { isInOwnerScope, type OwnerScope } from "./ownership"
 import { parseRecordRow, serializeRecord } from "./rows"
-import type { JournalRecord, RecordType } from "./schema"
+import { isInOwnerScope, type OwnerScope } from "./scope"
+import type { JournalRecord, RecordType } from "./types"
 
 export function selectLiveRecords(
   database: Database,

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid"
 
-import type { RecordVersion } from "./metadata"
+import type { RecordMetadata, RecordVersion } from "./types"
 
 /** `baseVersion` is the version that the user saw when the edit began, or null for a new record. */
 export function createNextVersion(baseVersion: RecordVersion | null, now: Date): RecordVersion {
@@ -24,4 +24,12 @@ export function createNextVersion(baseVersion: RecordVersion | null, now: Date):
     ancestorMutationIds: [...baseVersion.ancestorMutationIds, baseVersion.mutationId],
     conflictSourceId: baseVersion.conflictSourceId,
   }
+}
+
+/**
+ * A copy that the user has kept has its own id as `conflictSourceId`. That makes it an ordinary
+ * record, except that it is still no quota event.
+ */
+export function isConflictCopy(record: Pick<RecordMetadata, "id" | "conflictSourceId">): boolean {
+  return record.conflictSourceId !== null && record.conflictSourceId !== record.id
 }

@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query"
 import { useEffect } from "react"
 
-import { useLanguage } from "@/lib/i18n/useLanguage"
-import type { ProfileContent } from "@/lib/profile/schema"
+import { useLanguage } from "@/lib/i18n/i18n"
 import { useProfile } from "@/lib/profile/store"
+import type { ProfileContent } from "@/lib/records/schemas/profile"
 import { useServices } from "@/lib/services"
 import { useSettingsStore } from "@/lib/settings/store"
-import { useOnForeground } from "@/lib/startup/useOnForeground"
+import { useOnForeground } from "@/lib/utils/useOnForeground"
 
 import { useIsNotificationPermissionDenied } from "./queries"
 

@@ -1,9 +1,10 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 import { create } from "zustand"
 
 import type { Language } from "@/lib/i18n/languages"
-import { readJson, writeJson } from "@/lib/keyValue/json"
-import { createMutex } from "@/lib/keyValue/mutex"
-import type { KeyValueStorage } from "@/lib/services"
+import { useServices } from "@/lib/services"
+import { createMutex } from "@/lib/utils/concurrency"
+import { readJson, writeJson, type KeyValueStorage } from "@/lib/utils/keyValueStorage"
 
 const STORAGE_KEY = "settings"
 
@@ -52,4 +53,9 @@ export function updateSettings(
       throw error
     }
   })
+}
+
+export function useUpdateSettings(): UseMutationResult<void, Error, Partial<Settings>> {
+  const { keyValueStorage } = useServices()
+  return useMutation({ mutationFn: changes => updateSettings(keyValueStorage, changes) })
 }

@@ -1,5 +1,5 @@
-import { removeOrphanedTokens } from "@/lib/auth/session"
-import { loadSession } from "@/lib/auth/store"
+import { removeOrphanedTokens } from "@/lib/account/session"
+import { loadSession } from "@/lib/account/store"
 import { loadEntitlement } from "@/lib/billing/store"
 import type { Database } from "@/lib/database/createDatabase"
 import { openDatabase } from "@/lib/database/openDatabase"

@@ -1,14 +1,14 @@
 import { sql, type RawBuilder } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { DrawnCardsTable } from "@/lib/database/schema"
-import type { DeckReference } from "@/lib/decks/deckName"
+import type { DrawnCardsTable } from "@/lib/database/types"
 import { listDecks } from "@/lib/decks/storage"
-import type { CardScanQuery, CardsQuery, ReadingsQuery } from "@/lib/readings/visibility"
-import type { OwnerScope } from "@/lib/records/ownership"
+import type { DeckReference } from "@/lib/records/deckIdentity"
+import type { OwnerScope } from "@/lib/records/scope"
+import type { CardScanQuery, CardsQuery, ReadingsQuery } from "@/lib/records/visibility"
 
 import { convertToSourceDeck, identifyCard } from "./identity"
-import type { CardTally, IdentifiedCard, SourceDeck } from "./schema"
+import type { CardDrawCounts, IdentifiedCard, SourceDeck } from "./types"
 
 type CardLookup = Pick<DrawnCardsTable, "cardKey" | "normalizedName">
 
@@ -54,14 +54,20 @@ export async function listDraws(query: CardsQuery, decks: SourceDeck[]): Promise
   return rows.map(row => identifyCard(row, decks))
 }
 
-/** One tally for each catalog card, and one for each free-text card and deck reference. */
-export function listTallies(query: CardScanQuery, decks: SourceDeck[]): Promise<CardTally[]> {
+/** One entry for each catalog card, and one for each free-text card and deck reference. */
+export function listDrawCounts(
+  query: CardScanQuery,
+  decks: SourceDeck[],
+): Promise<CardDrawCounts[]> {
   const freeTextKey = sql`json_array(normalizedName, drawnCards.deckId, drawnCards.deckNameText)`
   return aggregateDraws(query.groupBy(sql`coalesce(cardKey, ${freeTextKey})`), decks)
 }
 
-/** One tally for each card, spelling and deck reference. */
-export function listTalliesByDeck(query: CardScanQuery, decks: SourceDeck[]): Promise<CardTally[]> {
+/** One entry for each card, spelling and deck reference. */
+export function listDrawCountsByDeck(
+  query: CardScanQuery,
+  decks: SourceDeck[],
+): Promise<CardDrawCounts[]> {
   // In the order of the index drawnCardsByCard, so that the whole journal needs no sort.
   const columns = [
     "cardKey",
@@ -75,7 +81,7 @@ export function listTalliesByDeck(query: CardScanQuery, decks: SourceDeck[]): Pr
 async function aggregateDraws(
   groupedQuery: CardScanQuery,
   decks: SourceDeck[],
-): Promise<CardTally[]> {
+): Promise<CardDrawCounts[]> {
   // With max(), SQLite takes the other columns from the latest draw.
   const rows = await groupedQuery
     .select(CARD_COLUMNS)

@@ -1,8 +1,10 @@
-import { listCatalogCards } from "@/lib/cards/catalog"
+import { groupBy } from "es-toolkit/array/groupBy"
+import { sumBy } from "es-toolkit/math/sumBy"
 
-import { groupItems, sumValues } from "./aggregation"
-import type { CardTally } from "./schema"
-import { countDraws, mergeTallies } from "./tallies"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+
+import { countDraws, mergeDrawCounts } from "./drawCounts"
+import type { CardDrawCounts } from "./types"
 
 /** The draws from a card system of one size, or from one custom deck. */
 export type CardGroup = {
@@ -11,36 +13,36 @@ export type CardGroup = {
   drawCount: number
   /** The cards that are known to be among the group's `size`. */
   identities: Set<string>
-  /** One tally for each of `identities` that was drawn. */
-  cards: CardTally[]
+  /** One entry for each of `identities` that was drawn. */
+  cards: CardDrawCounts[]
 }
 
 /** A deck of unknown size is in no group. */
-export function buildCardGroups(tallies: CardTally[]): CardGroup[] {
-  return groupItems(tallies, getGroupKey).flatMap(groupTallies => {
-    const { cardSystem, size } = groupTallies[0].deck
-    if (cardSystem === null || size === null) return []
+export function buildCardGroups(drawCounts: CardDrawCounts[]): CardGroup[] {
+  return Object.values(groupBy(drawCounts, getGroupKey)).flatMap(groupDrawCounts => {
+    const { cardSystem, size } = groupDrawCounts[0]?.deck ?? {}
+    if (!cardSystem || !size) return []
 
     const identities = new Set(
       cardSystem === "custom"
-        ? groupTallies.map(tally => tally.identity)
+        ? groupDrawCounts.map(counts => counts.identity)
         : listCatalogCards(cardSystem, size).map(card => card.key),
     )
-    const cards = mergeTallies(groupTallies).filter(card => identities.has(card.identity))
-    return { size, drawCount: countDraws(groupTallies), identities, cards }
+    const cards = mergeDrawCounts(groupDrawCounts).filter(card => identities.has(card.identity))
+    return { size, drawCount: countDraws(groupDrawCounts), identities, cards }
   })
 }
 
 /** Sums over the groups that contain `card`. Null if some of its draws are outside them. */
-export function computeExpectedCount(card: CardTally, groups: CardGroup[]): number | null {
+export function computeExpectedCount(card: CardDrawCounts, groups: CardGroup[]): number | null {
   const containingGroups = groups.filter(group => group.identities.has(card.identity))
-  const groupedTallies = containingGroups
+  const groupedDrawCounts = containingGroups
     .flatMap(group => group.cards)
-    .filter(tally => tally.identity === card.identity)
-  if (countDraws(groupedTallies) < card.drawCount) return null
-  return sumValues(containingGroups, group => group.drawCount / group.size)
+    .filter(counts => counts.identity === card.identity)
+  if (countDraws(groupedDrawCounts) < card.drawCount) return null
+  return sumBy(containingGroups, group => group.drawCount / group.size)
 }
 
-function getGroupKey({ deck }: CardTally): string {
+function getGroupKey({ deck }: CardDrawCounts): string {
   return deck.cardSystem === "custom" ? deck.key : `${deck.cardSystem}/${deck.size}`
 }

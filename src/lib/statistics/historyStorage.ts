@@ -1,29 +1,29 @@
+import { sumBy } from "es-toolkit/math/sumBy"
 import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
-import { selectCountedCards, selectCountedReadings } from "@/lib/readings/visibility"
-import { normalizeName } from "@/lib/text/normalize"
+import type { JournalScope } from "@/lib/records/scope"
+import { selectCountedCards, selectCountedReadings } from "@/lib/records/visibility"
+import { normalizeName } from "@/lib/utils/text"
 
-import { sumValues } from "./aggregation"
+import { countDraws, mergeDrawCounts } from "./drawCounts"
 import {
   listSourceDecks,
-  listTallies,
+  listDrawCounts,
   matchesCard,
   matchesDeckReference,
   selectCardsOfReadings,
 } from "./drawStorage"
 import { identifyCard } from "./identity"
+import { buildTimeline } from "./timeline"
 import {
   MAX_LISTED_CARD_COUNT,
   type CardHistory,
   type CardReference,
   type IdentifiedCard,
   type SourceDeck,
-} from "./schema"
-import { countDraws, mergeTallies } from "./tallies"
-import { buildTimeline } from "./timeline"
+} from "./types"
 
 const MIN_TIMELINE_DAY_COUNT = 5
 
@@ -49,14 +49,14 @@ export async function loadCardHistory(
     .execute()
 
   const cards = selectCardsOfReadings(database, draws)
-  const coOccurringCards = mergeTallies(await listTallies(cards, decks))
-    .filter(tally => tally.identity !== card.identity)
+  const coOccurringCards = mergeDrawCounts(await listDrawCounts(cards, decks))
+    .filter(counts => counts.identity !== card.identity)
     .slice(0, MAX_LISTED_CARD_COUNT)
 
   return {
     deck: card.deck,
     drawCount: countDraws(days),
-    reversedCount: sumValues(days, day => day.reversedCount),
+    reversedCount: sumBy(days, day => day.reversedCount),
     firstDate: days.at(0)?.localDate ?? null,
     lastDate: days.at(-1)?.localDate ?? null,
     timeline: days.length >= MIN_TIMELINE_DAY_COUNT ? buildTimeline(days, null, scope.now) : null,
@@ -91,8 +91,8 @@ async function loadCardSelection(
 
   // A deck has several references once it has been renamed, or used as a second deck.
   const candidates = selectCountedCards(database, scope).where(matchesCard(card))
-  const conditions = (await listTallies(candidates, decks))
-    .filter(tally => tally.identity === card.identity)
+  const conditions = (await listDrawCounts(candidates, decks))
+    .filter(counts => counts.identity === card.identity)
     .map(matchesDeckReference)
   const { and, or } = expressionBuilder()
   return { card, decks, isDraw: and([matchesCard(card), or(conditions)]) }

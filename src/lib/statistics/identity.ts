@@ -1,8 +1,8 @@
-import { listCatalogCards } from "@/lib/cards/catalog"
-import type { DeckReference } from "@/lib/decks/deckName"
-import type { Deck } from "@/lib/decks/schema"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+import type { DeckReference } from "@/lib/records/deckIdentity"
+import type { Deck } from "@/lib/records/types"
 
-import type { CardReference, IdentifiedCard, SourceDeck } from "./schema"
+import type { CardReference, IdentifiedCard, SourceDeck } from "./types"
 
 export function convertToSourceDeck({ id, content }: Pick<Deck, "id" | "content">): SourceDeck {
   const { name, cardSystem, cardCount } = content

@@ -1,10 +1,10 @@
 import type { TFunction } from "i18next"
 
-import { getCardName } from "@/lib/cards/cardNames"
-import { findCatalogCard } from "@/lib/cards/catalog"
+import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import type { Language } from "@/lib/i18n/languages"
 
-import type { CardHistory, IdentifiedCard, Recurrence, Statistics } from "./schema"
+import type { CardHistory, IdentifiedCard, Recurrence, Statistics } from "./types"
 
 /** A catalog card may have been written in several languages, so it takes the app's. */
 export function getDisplayName(card: IdentifiedCard, language: Language): string {

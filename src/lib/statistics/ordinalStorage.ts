@@ -1,13 +1,12 @@
 import { sql } from "kysely"
 
-import { getFreeWindowStart } from "@/lib/billing/freeWindow"
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
-import { selectCountedCards } from "@/lib/readings/visibility"
+import type { JournalScope } from "@/lib/records/scope"
+import { getFreeWindowStart, selectCountedCards } from "@/lib/records/visibility"
 
-import { listDraws, listSourceDecks, listTallies, matchesCard, type Draw } from "./drawStorage"
-import type { CardTally, DrawOrdinal } from "./schema"
-import { countDraws } from "./tallies"
+import { countDraws } from "./drawCounts"
+import { listDraws, listSourceDecks, listDrawCounts, matchesCard, type Draw } from "./drawStorage"
+import type { CardDrawCounts, DrawOrdinal } from "./types"
 
 /** Keyed by the id of the drawn card. Empty for a dormant reading and for a conflict copy. */
 export async function loadDrawOrdinals(
@@ -26,25 +25,25 @@ export async function loadDrawOrdinals(
   const cardsInWindow = cards
     .where("occurredAt", ">=", windowStart)
     .where(sql<boolean>`(occurredAt, readings.recordRowId) <= (${occurredAt}, ${recordRowId})`)
-  const windowTallies = await listTallies(cardsInWindow, decks)
+  const windowDrawCounts = await listDrawCounts(cardsInWindow, decks)
 
-  const firstDraws = draws.filter(draw => countCardDraws(draw, windowTallies) === 1)
+  const firstDraws = draws.filter(draw => countCardDraws(draw, windowDrawCounts) === 1)
   const earlierCards = cards
     .where(({ or }) => or(firstDraws.map(matchesCard)))
     .where("occurredAt", "<", windowStart)
-  const earlierTallies = await listTallies(earlierCards, decks)
+  const earlierDrawCounts = await listDrawCounts(earlierCards, decks)
 
   return Object.fromEntries(
     draws.map(draw => {
-      const ordinal = countCardDraws(draw, windowTallies)
+      const ordinal = countCardDraws(draw, windowDrawCounts)
       // The free tier cannot rule out an earlier draw in a dormant reading.
       const isFirstInJournal =
-        scope.isPremium && ordinal === 1 && countCardDraws(draw, earlierTallies) === 0
+        scope.isPremium && ordinal === 1 && countCardDraws(draw, earlierDrawCounts) === 0
       return [draw.id, { ordinal, isFirstInJournal }]
     }),
   )
 }
 
-function countCardDraws({ identity }: Draw, tallies: CardTally[]): number {
-  return countDraws(tallies.filter(tally => tally.identity === identity))
+function countCardDraws({ identity }: Draw, drawCounts: CardDrawCounts[]): number {
+  return countDraws(drawCounts.filter(counts => counts.identity === identity))
 }

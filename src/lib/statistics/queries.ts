@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native"
 import { partialMatchKey, type UseQueryResult } from "@tanstack/react-query"
 
-import { useJournalAccess, useJournalQuery } from "@/lib/journal/queries"
 import { useReadingPages, type ReadingPagesQuery } from "@/lib/readings/queries"
+import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
 import { listCardReadings, loadCardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
-import type { CardHistory, CardReference, DrawOrdinal, Statistics } from "./schema"
 import { loadStatistics, type StatisticsFilters } from "./storage"
+import type { CardHistory, CardReference, DrawOrdinal, Statistics } from "./types"
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {

@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 
-import { getFreeWindowStart } from "@/lib/billing/freeWindow"
+import { getFreeWindowStart } from "@/lib/records/visibility"
 
 export const STATISTICS_RANGES = ["thirtyDays", "threeMonths", "year", "allTime"] as const
 export type StatisticsRange = (typeof STATISTICS_RANGES)[number]

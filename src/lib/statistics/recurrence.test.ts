@@ -1,16 +1,20 @@
-import { listCatalogCards } from "@/lib/cards/catalog"
-import type { CardSystem } from "@/lib/cards/schema"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 import { createSeededRandom, type SeededRandom } from "@dev/sample/seededRandom"
 
 import { buildCardGroups } from "./groups"
 import { findRecurrences } from "./recurrence"
-import type { CardTally } from "./schema"
+import type { CardDrawCounts } from "./types"
 
 const JOURNAL_COUNT = 1_000
 const SPREAD_SIZES = [1, 1, 1, 3, 3, 10]
 
 /** One draw of each of the deck's cards. */
-function buildDeck(cardSystem: CardSystem, size: number, key: string = cardSystem): CardTally[] {
+function buildDeck(
+  cardSystem: CardSystem,
+  size: number,
+  key: string = cardSystem,
+): CardDrawCounts[] {
   const catalogCards = listCatalogCards(cardSystem, size)
   return Array.from({ length: size }, (_, index) => ({
     identity: catalogCards[index]?.key ?? `${key}/${index}`,
@@ -26,19 +30,23 @@ function buildDeck(cardSystem: CardSystem, size: number, key: string = cardSyste
 }
 
 /** The deck's first card `repeatCount` times, then distinct cards up to `drawCount`. */
-function repeatFirstCard(deck: CardTally[], repeatCount: number, drawCount: number): CardTally[] {
+function repeatFirstCard(
+  deck: CardDrawCounts[],
+  repeatCount: number,
+  drawCount: number,
+): CardDrawCounts[] {
   return [{ ...deck[0]!, drawCount: repeatCount }, ...deck.slice(1, 1 + drawCount - repeatCount)]
 }
 
-function listRecurringCards(tallies: CardTally[]): string[] {
-  return findRecurrences(buildCardGroups(tallies)).map(({ card }) => card.identity)
+function listRecurringCards(drawCounts: CardDrawCounts[]): string[] {
+  return findRecurrences(buildCardGroups(drawCounts)).map(({ card }) => card.identity)
 }
 
 function drawUniformly(
-  decks: CardTally[][],
+  decks: CardDrawCounts[][],
   readingCount: number,
   random: SeededRandom,
-): CardTally[] {
+): CardDrawCounts[] {
   return Array.from({ length: readingCount }).flatMap(() =>
     random.pickDistinct(random.pickUniform(decks), random.pickUniform(SPREAD_SIZES)),
   )
@@ -91,9 +99,9 @@ it("corrects for the size of every group tested", () => {
 
 it("pools decks of the same card system and size", () => {
   const secondDeck = buildDeck("rider_waite", 78, "second")
-  const tallies = [...repeatFirstCard(TAROT, 2, 15), ...repeatFirstCard(secondDeck, 2, 15)]
+  const drawCounts = [...repeatFirstCard(TAROT, 2, 15), ...repeatFirstCard(secondDeck, 2, 15)]
 
-  expect(listRecurringCards(tallies)).toEqual(["the_fool"])
+  expect(listRecurringCards(drawCounts)).toEqual(["the_fool"])
 })
 
 it("counts a tarot deck's free-text cards as draws, and does not test them", () => {
@@ -103,7 +111,7 @@ it("counts a tarot deck's free-text cards as draws, and does not test them", () 
 })
 
 it("lists a card once when it is significant in two groups", () => {
-  const tallies = [...repeatFirstCard(TAROT, 6, 10), ...repeatFirstCard(THOTH, 6, 10)]
+  const drawCounts = [...repeatFirstCard(TAROT, 6, 10), ...repeatFirstCard(THOTH, 6, 10)]
 
-  expect(listRecurringCards(tallies)).toEqual(["the_fool"])
+  expect(listRecurringCards(drawCounts)).toEqual(["the_fool"])
 })

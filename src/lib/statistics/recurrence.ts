@@ -1,7 +1,9 @@
-import { groupItems, sumValues } from "./aggregation"
+import { uniqBy } from "es-toolkit/array/uniqBy"
+import { sumBy } from "es-toolkit/math/sumBy"
+
 import { computeBinomialTail } from "./binomial"
 import type { CardGroup } from "./groups"
-import type { Recurrence } from "./schema"
+import type { Recurrence } from "./types"
 
 const SIGNIFICANCE_LEVEL = 0.05
 /** Two draws can be significant in a very short journal, but they are only one repetition. */
@@ -12,7 +14,7 @@ const MIN_DRAW_COUNT = 3
  * every group, drawn or not. Returns each significant card once, the most significant first.
  */
 export function findRecurrences(groups: CardGroup[]): Recurrence[] {
-  const testCount = sumValues(groups, group => group.size)
+  const testCount = sumBy(groups, group => group.size)
   const recurrences = groups
     .flatMap(({ cards, drawCount, size }) =>
       cards
@@ -26,5 +28,5 @@ export function findRecurrences(groups: CardGroup[]): Recurrence[] {
     )
     .filter(({ adjustedPValue }) => adjustedPValue < SIGNIFICANCE_LEVEL)
     .sort((left, right) => left.adjustedPValue - right.adjustedPValue)
-  return groupItems(recurrences, ({ card }) => card.identity).map(([first]) => first)
+  return uniqBy(recurrences, ({ card }) => card.identity)
 }

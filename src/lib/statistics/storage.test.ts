@@ -1,6 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteDeck } from "@/lib/decks/deletion"
-import type { DeckFilter } from "@/lib/readings/filters"
+import type { DeckFilter } from "@/lib/journal/filters"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
 import { buildCatalogCard, insertConflictCopy, insertPastReadings } from "@test/statistics"
@@ -90,7 +90,7 @@ it("counts a card from a second deck, and its reading, for that deck", async () 
   expect(await loadAllTime({ deckId: oracle.id, name: "Oracle" })).toMatchObject({
     readingCount: 1,
     mostDrawnCards: [{ name: "The River" }],
-    deckTallies: [{ name: "Oracle", drawCount: 1 }],
+    deckDrawCounts: [{ name: "Oracle", drawCount: 1 }],
   })
 })
 

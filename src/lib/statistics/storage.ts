@@ -1,19 +1,21 @@
+import { sumBy } from "es-toolkit/math/sumBy"
+
 import type { Database } from "@/lib/database/createDatabase"
-import type { JournalScope } from "@/lib/journal/scope"
-import { hasSecondDeckCard, matchesDeck, type DeckFilter } from "@/lib/readings/filters"
+import { matchesDeck, type DeckFilter } from "@/lib/journal/filters"
+import { hasSecondDeckCard } from "@/lib/records/deckIdentity"
+import type { JournalScope } from "@/lib/records/scope"
 import {
   scanCountedCards,
   selectCountedReadings,
   type ReadingsQuery,
-} from "@/lib/readings/visibility"
+} from "@/lib/records/visibility"
 
-import { sumValues } from "./aggregation"
-import { listSourceDecks, listTalliesByDeck, selectCardsOfReadings } from "./drawStorage"
+import { listSourceDecks, listDrawCountsByDeck, selectCardsOfReadings } from "./drawStorage"
 import { resolveSourceDeck } from "./identity"
 import { getRangeStart, type StatisticsRange } from "./ranges"
-import type { DateCount, Statistics } from "./schema"
 import { summarizeDraws } from "./summary"
 import { buildTimeline } from "./timeline"
+import type { DateCount, Statistics } from "./types"
 
 export type StatisticsFilters = { range: StatisticsRange; deck: DeckFilter | null }
 
@@ -31,14 +33,14 @@ export async function loadStatistics(
   }
 
   const decks = await listSourceDecks(database, scope)
-  const tallies = await listTalliesByDeck(cards, decks)
+  const drawCounts = await listDrawCountsByDeck(cards, decks)
   const dateCounts = await countReadingsByLocalDate(readings, deck, scope)
   const deckKey =
     deck && resolveSourceDeck({ deckId: deck.deckId, deckNameText: deck.name }, decks).key
 
   return {
-    ...summarizeDraws(deck ? tallies.filter(tally => tally.deck.key === deckKey) : tallies),
-    readingCount: sumValues(dateCounts, day => day.readingCount),
+    ...summarizeDraws(deck ? drawCounts.filter(counts => counts.deck.key === deckKey) : drawCounts),
+    readingCount: sumBy(dateCounts, day => day.readingCount),
     timeline: buildTimeline(dateCounts, rangeStart, scope.now),
   }
 }

@@ -1,25 +1,30 @@
-import { MINOR_SUITS } from "@/lib/cards/cardKeys"
-import { findCatalogCard, MAJOR_CARD_COUNT, MAJOR_CARDS, MINOR_CARDS } from "@/lib/cards/catalog"
+import { MINOR_SUITS } from "@/lib/cards/catalog/cardKeys"
+import {
+  findCatalogCard,
+  MAJOR_CARD_COUNT,
+  MAJOR_CARDS,
+  MINOR_CARDS,
+} from "@/lib/cards/catalog/catalogCards"
 
-import type { CardTally, SuitShare } from "./schema"
-import { countDraws } from "./tallies"
+import { countDraws } from "./drawCounts"
+import type { CardDrawCounts, SuitShare } from "./types"
 
 const TAROT_SUITS = ["major", ...MINOR_SUITS] as const
 const TAROT_CARDS = [...MAJOR_CARDS, ...MINOR_CARDS]
 
 /** Omits majors-only decks, which cannot yield another suit. Empty without any other tarot draw. */
-export function computeSuitShares(tallies: CardTally[]): SuitShare[] {
-  const eligibleTallies = tallies.filter(tally => tally.deck.size !== MAJOR_CARD_COUNT)
-  const suitTallies = TAROT_SUITS.map(suit => ({
+export function computeSuitShares(drawCounts: CardDrawCounts[]): SuitShare[] {
+  const eligibleDrawCounts = drawCounts.filter(counts => counts.deck.size !== MAJOR_CARD_COUNT)
+  const suitDrawCounts = TAROT_SUITS.map(suit => ({
     suit,
     drawCount: countDraws(
-      eligibleTallies.filter(tally => findCatalogCard(tally.cardKey)?.suit === suit),
+      eligibleDrawCounts.filter(counts => findCatalogCard(counts.cardKey)?.suit === suit),
     ),
   }))
-  const totalCount = countDraws(suitTallies)
+  const totalCount = countDraws(suitDrawCounts)
   if (totalCount === 0) return []
 
-  return suitTallies.map(({ suit, drawCount }) => ({
+  return suitDrawCounts.map(({ suit, drawCount }) => ({
     suit,
     share: drawCount / totalCount,
     deckShare: TAROT_CARDS.filter(card => card.suit === suit).length / TAROT_CARDS.length,

@@ -1,21 +1,22 @@
-import { sumValues } from "./aggregation"
+import { sumBy } from "es-toolkit/math/sumBy"
+
+import { countDraws, countDrawsByDeck, mergeDrawCounts } from "./drawCounts"
 import { buildCardGroups, computeExpectedCount } from "./groups"
 import { findRecurrences } from "./recurrence"
-import { MAX_LISTED_CARD_COUNT, type CardTally, type DrawSummary } from "./schema"
 import { computeSuitShares } from "./suits"
-import { countDraws, countDrawsByDeck, mergeTallies } from "./tallies"
+import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DrawSummary } from "./types"
 
-export function summarizeDraws(tallies: CardTally[]): DrawSummary {
-  const groups = buildCardGroups(tallies)
-  const mostDrawnCards = mergeTallies(tallies).slice(0, MAX_LISTED_CARD_COUNT)
+export function summarizeDraws(drawCounts: CardDrawCounts[]): DrawSummary {
+  const groups = buildCardGroups(drawCounts)
+  const mostDrawnCards = mergeDrawCounts(drawCounts).slice(0, MAX_LISTED_CARD_COUNT)
   const [topCard] = mostDrawnCards
   return {
-    drawCount: countDraws(tallies),
-    reversedCount: sumValues(tallies, tally => tally.reversedCount),
+    drawCount: countDraws(drawCounts),
+    reversedCount: sumBy(drawCounts, counts => counts.reversedCount),
     mostDrawnCards,
     topCardExpectedCount: topCard ? computeExpectedCount(topCard, groups) : null,
     recurrences: findRecurrences(groups).slice(0, MAX_LISTED_CARD_COUNT),
-    suitShares: computeSuitShares(tallies),
-    deckTallies: countDrawsByDeck(tallies),
+    suitShares: computeSuitShares(drawCounts),
+    deckDrawCounts: countDrawsByDeck(drawCounts),
   }
 }

@@ -1,9 +1,9 @@
 import dayjs from "dayjs"
+import { sumBy } from "es-toolkit/math/sumBy"
 
 import { formatIsoDate } from "@/lib/time/localTime"
 
-import { sumValues } from "./aggregation"
-import type { DateCount, Timeline } from "./schema"
+import type { DateCount, Timeline } from "./types"
 
 /** A span takes the first unit whose `maxDayCount` covers it, and otherwise years. */
 const UNIT_LIMITS = [
@@ -31,7 +31,7 @@ export function buildTimeline(counts: DateCount[], rangeStart: Date | null, now:
     const startDate = formatIsoDate(firstDay.add(index, unit))
     const endDate = formatIsoDate(firstDay.add(index + 1, unit))
     const days = counts.filter(({ localDate }) => localDate >= startDate && localDate < endDate)
-    return { localDate: startDate, readingCount: sumValues(days, day => day.readingCount) }
+    return { localDate: startDate, readingCount: sumBy(days, day => day.readingCount) }
   })
   return { unit, buckets }
 }

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react"
+import { useEffect, useState, useSyncExternalStore } from "react"
 
 import { useServices } from "@/lib/services"
 
@@ -12,4 +12,12 @@ export function useCurrentDate(): string {
     listener => subscribeToMinutes(clock, listener),
     () => formatIsoDate(clock.getNow()),
   )
+}
+
+/** Renders the caller every minute. For the date alone, use `useCurrentDate`. */
+export function useNow(): Date {
+  const { clock } = useServices()
+  const [now, setNow] = useState(() => clock.getNow())
+  useEffect(() => subscribeToMinutes(clock, () => setNow(clock.getNow())), [clock])
+  return now
 }

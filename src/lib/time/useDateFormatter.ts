@@ -1,7 +1,7 @@
-import { useCalendars, useLocales } from "expo-localization"
+import { useCalendars, useLocales, Weekday } from "expo-localization"
 import { useTranslation } from "react-i18next"
 
-import { useLanguage } from "@/lib/i18n/useLanguage"
+import { useLanguage } from "@/lib/i18n/i18n"
 
 import { createDateFormatter, type DateFormatter } from "./dateFormatter"
 import { useCurrentDate } from "./useCurrentDate"
@@ -22,4 +22,10 @@ export function useDateFormatter(): DateFormatter {
     isMonthFirst: MONTH_FIRST_REGIONS.has(locale.regionCode),
     currentDate,
   })
+}
+
+/** The device's first day of the week, numbered from Sunday = 0. */
+export function useFirstWeekday(): number {
+  const [calendar] = useCalendars()
+  return (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY
 }

@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
-import { ControlledTextField } from "@/components/drafts/ControlledTextField"
+import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { ListSection } from "@/components/ui/ListSection"
 import { SwitchRow } from "@/components/ui/SwitchRow"
 import type { DeckForm } from "@/lib/decks/useDeckForm"

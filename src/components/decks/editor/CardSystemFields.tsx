@@ -5,8 +5,8 @@ import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { KIND_CARD_SYSTEMS } from "@/lib/decks/form"
-import { DECK_KINDS, type DeckKind } from "@/lib/decks/schema"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
+import { DECK_KINDS, type DeckKind } from "@/lib/records/schemas/deck"
 
 import { FieldGroup } from "./FieldGroup"
 

@@ -2,9 +2,9 @@ import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { PhotoField } from "@/components/photos/PhotoField"
-import { MAX_DECK_PHOTO_COUNT } from "@/lib/decks/schema"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
 import type { PhotoFieldOptions } from "@/lib/photos/usePhotoField"
+import { MAX_DECK_PHOTO_COUNT } from "@/lib/records/schemas/deck"
 
 import { FieldGroup } from "./FieldGroup"
 

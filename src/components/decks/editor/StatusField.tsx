@@ -2,8 +2,8 @@ import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
-import { DECK_STATUSES } from "@/lib/decks/schema"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
+import { DECK_STATUSES } from "@/lib/records/schemas/deck"
 
 type StatusFieldProps = { form: DeckForm }
 

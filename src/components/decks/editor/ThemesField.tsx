@@ -4,11 +4,11 @@ import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { ControlledTextField } from "@/components/drafts/ControlledTextField"
 import { Chip } from "@/components/ui/Chip"
+import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { mergeThemes } from "@/lib/decks/form"
-import { MAX_THEME_COUNT, MAX_THEME_LENGTH } from "@/lib/decks/schema"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
+import { MAX_THEME_COUNT, MAX_THEME_LENGTH } from "@/lib/records/schemas/deck"
 
 import { FieldGroup } from "./FieldGroup"
 

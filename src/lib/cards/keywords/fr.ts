@@ -1,4 +1,4 @@
-import type { KeywordTable } from "./schema"
+import type { KeywordTable } from "./types"
 
 export const fr: KeywordTable = {
   upright: {

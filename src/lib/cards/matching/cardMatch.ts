@@ -1,4 +1,4 @@
-import type { CardKey } from "../cardKeys"
+import type { CardKey } from "../catalog/cardKeys"
 
 export type CardMatch = {
   /** Several keys mean that the input is ambiguous. */

@@ -1,3 +1,4 @@
+import { LENORMAND_KEYS, type CardSystem } from "../catalog/cardKeys"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchMajorCard, matchMajorContraction } from "./matchMajorCard"
 import { matchMinorCard } from "./matchMinorCard"
@@ -5,8 +6,6 @@ import { matchNamedCard } from "./matchNamedCard"
 import { matchThothTitle } from "./matchThothTitle"
 import { splitNameWords } from "./nameWords"
 import { createTermIndex } from "./termIndex"
-import { LENORMAND_KEYS } from "../cardKeys"
-import type { CardSystem } from "../schema"
 
 const MAX_WORD_COUNT = 12
 const TRAILING_REMARK = /[([][^()[\]]*[)\]]$/

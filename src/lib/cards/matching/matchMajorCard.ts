@@ -1,9 +1,8 @@
+import { MAJOR_KEYS, type CardSystem, type MajorKey } from "../catalog/cardKeys"
+import { getCardNumber, MAJOR_CARD_COUNT, MAJOR_CARDS } from "../catalog/catalogCards"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchNamedCard } from "./matchNamedCard"
 import { createTermIndex } from "./termIndex"
-import { MAJOR_KEYS, type MajorKey } from "../cardKeys"
-import { getCardNumber, MAJOR_CARD_COUNT, MAJOR_CARDS } from "../catalog"
-import type { CardSystem } from "../schema"
 
 /** Words that only say that a major card follows: "m-fool", "trump 16", "Arcano XIII". */
 const MAJOR_MARKERS = new Set(
@@ -11,7 +10,7 @@ const MAJOR_MARKERS = new Set(
     " ",
   ),
 )
-const CONTRACTION = /^[a-z][b-df-hj-np-tv-xz]{2,}$/
+const VOWELLESS_NAME_PATTERN = /^[a-z][b-df-hj-np-tv-xz]{2,}$/
 
 const majorIndex = createTermIndex(MAJOR_KEYS)
 
@@ -27,7 +26,7 @@ export function matchMajorCard(words: string[], cardSystem: CardSystem | null): 
 /** Matches an English name written without its vowels: "twr", "hrmt", "emprs". */
 export function matchMajorContraction(words: string[]): CardMatch | null {
   const [word = ""] = words
-  if (words.length > 1 || !CONTRACTION.test(word)) return null
+  if (words.length > 1 || !VOWELLESS_NAME_PATTERN.test(word)) return null
   const pattern = new RegExp(`^${[...word].join(".*")}`)
   return createMatch(MAJOR_KEYS.filter(cardKey => pattern.test(cardKey.replace("the_", ""))))
 }

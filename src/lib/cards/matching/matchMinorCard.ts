@@ -1,10 +1,16 @@
+import {
+  MINOR_SUITS,
+  RANKS,
+  type CardSystem,
+  type MinorKey,
+  type MinorSuit,
+  type Rank,
+} from "../catalog/cardKeys"
+import { parseNumeral } from "../catalog/romanNumerals"
+import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { removeStopWords } from "./nameWords"
 import { createTermIndex, type TermIndex } from "./termIndex"
-import { MINOR_SUITS, RANKS, type MinorKey, type MinorSuit, type Rank } from "../cardKeys"
-import { parseNumeral } from "../romanNumerals"
-import type { CardSystem } from "../schema"
-import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 
 const MIN_PREFIX_LENGTH = 2
 const MIN_TYPO_LENGTH = 5

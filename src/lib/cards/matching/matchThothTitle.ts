@@ -1,12 +1,11 @@
 import { LANGUAGES } from "@/lib/i18n/languages"
 
+import type { CardSystem, MinorKey } from "../catalog/cardKeys"
+import { MINOR_CARDS } from "../catalog/catalogCards"
+import { findThothTitle } from "../vocabulary/cardNames"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchMinorCard } from "./matchMinorCard"
 import { removeStopWords, splitNameWords } from "./nameWords"
-import type { MinorKey } from "../cardKeys"
-import { findThothTitle } from "../cardNames"
-import { MINOR_CARDS } from "../catalog"
-import type { CardSystem } from "../schema"
 
 let cardKeyByTitle: Map<string, MinorKey> | undefined
 

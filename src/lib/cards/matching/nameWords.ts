@@ -1,4 +1,4 @@
-import { foldText } from "@/lib/text/normalize"
+import { foldText } from "@/lib/utils/text"
 
 const LETTER_OR_DIGIT_RUNS = /\p{L}+|\p{N}+/gu
 

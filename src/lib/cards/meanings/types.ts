@@ -1,4 +1,4 @@
-import type { LenormandKey, MajorKey, MinorKey, MinorSuit, Rank } from "../cardKeys"
+import type { LenormandKey, MajorKey, MinorKey, MinorSuit, Rank } from "../catalog/cardKeys"
 
 /** `question` must fit both orientations. */
 type TarotTexts = { upright: string; reversed: string; question: string }

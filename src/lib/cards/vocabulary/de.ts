@@ -1,4 +1,4 @@
-import type { Vocabulary } from "./schema"
+import type { Vocabulary } from "./types"
 
 export const de: Vocabulary = {
   names: {

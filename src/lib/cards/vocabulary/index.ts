@@ -4,6 +4,6 @@ import { de } from "./de"
 import { en } from "./en"
 import { es } from "./es"
 import { fr } from "./fr"
-import type { Vocabulary } from "./schema"
+import type { Vocabulary } from "./types"
 
 export const VOCABULARIES: Record<Language, Vocabulary> = { en, de, es, fr }

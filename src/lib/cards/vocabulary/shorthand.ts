@@ -1,4 +1,4 @@
-import type { Term } from "./schema"
+import type { Term } from "./types"
 
 /** Initials, contractions and frequent misspellings that neither the prefix rule nor the typo rule covers. */
 export const SHORTHAND: Partial<Record<Term, string[]>> = {

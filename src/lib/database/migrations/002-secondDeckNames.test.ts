@@ -1,22 +1,22 @@
 import { sql } from "kysely"
 
 import { deleteDeck } from "@/lib/decks/deletion"
-import type { Deck } from "@/lib/decks/schema"
-import { findDraft, putDraft } from "@/lib/drafts/storage"
-import type { Reading } from "@/lib/readings/schema"
-import { findReading, listReadings } from "@/lib/readings/storage"
+import { listReadings } from "@/lib/journal/storage"
+import { findReading } from "@/lib/readings/storage"
 import { buildDrawnCardRows, buildReadingRow, buildSearchRow } from "@/lib/records/derivedRows"
+import { findDraft, putDraft } from "@/lib/records/drafts/storage"
 import { createRecordMetadata } from "@/lib/records/localWrite"
-import { GUEST_OWNER_ID } from "@/lib/records/ownership"
 import { serializeRecord } from "@/lib/records/rows"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { findRecord } from "@/lib/records/storage"
+import type { Deck, Reading } from "@/lib/records/types"
 import { buildCard, buildDeckContent, buildReadingContent, GUEST_SCOPE, NOW } from "@test/factories"
 import { openNodeSqliteConnection } from "@test/nodeSqliteConnection"
 
-import { initialSchema } from "./001-initialSchema"
 import { createDatabase, type Database } from "../createDatabase"
 import { migrateDatabase } from "../migrate"
 import { openDatabase } from "../openDatabase"
+import { initialSchema } from "./001-initialSchema"
 
 const DECK: Deck = {
   ...createRecordMetadata("deck", GUEST_OWNER_ID, NOW),

@@ -63,7 +63,7 @@ export const account: Translations["account"] = {
     hours_one: "Das waren viele Codes. Bitte versuch es in einer Stunde wieder.",
     hours_other: "Das waren viele Codes. Bitte versuch es in {{count}} Stunden wieder.",
   },
-  adoption: {
+  guestMerge: {
     title: "{{records}} aus der Zeit ohne Anmeldung hinzufügen?",
     body: "Füge nur hinzu, was dir gehört. Alles andere bleibt auf diesem Handy und erscheint wieder, wenn du dich abmeldest.",
     confirm: "Zum Konto hinzufügen",

@@ -35,7 +35,7 @@ export const exporting: Translations["exporting"] = {
     body: "Deine Karten, Worte und Fotos, zum Drucken oder Aufbewahren.",
     create: "PDF erstellen",
     shareReading: "Als PDF teilen",
-    volumeTitle: "Was kommt ins Buch?",
+    partTitle: "Was kommt ins Buch?",
     wholeJournal: "Ganzes Tagebuch",
     yearPart: "{{year}}, Teil {{partNumber}}",
     largeJournal: "Dein Tagebuch passt nicht mehr in einen Band, darum gibt es jedes Jahr einzeln.",
@@ -69,9 +69,9 @@ export const exporting: Translations["exporting"] = {
     unchangedBody: "Dein Tagebuch enthält alle Legungen und Decks aus dieser Sicherung.",
     profile: "Auch Pseudonym, Archetyp, Rhythmus und Erinnerungszeit sind zurück.",
     failure: "Die Sicherung ließ sich nicht wiederherstellen",
-    refusedField: "Falls du die Datei selbst bearbeitet hast, prüfe „{{fieldPath}}“.",
+    rejectedField: "Falls du die Datei selbst bearbeitet hast, prüfe „{{fieldPath}}“.",
   },
-  refusals: {
+  rejections: {
     not_a_backup: {
       title: "Das ist keine Sicherung von Duskleaf",
       body: "Wähle die ZIP-Datei, deren Name mit „Duskleaf-backup“ beginnt. Falls du sie entpackt hast, packe den ganzen Ordner wieder als ZIP.",

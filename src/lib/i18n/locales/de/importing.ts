@@ -132,7 +132,7 @@ export const importing: Translations["importing"] = {
     undone: "Import rückgängig gemacht",
     undoFailure: "Der Import ließ sich nicht rückgängig machen. Versuch es noch einmal.",
   },
-  refusals: {
+  rejections: {
     invalid_encoding: {
       title: "Speichere die Datei als CSV UTF-8",
       body: "In dieser Form kann Duskleaf die Datei nicht lesen. Wähle in Excel „Speichern unter“ und dann „CSV UTF-8“. In Google Tabellen oder Numbers exportierst du sie als CSV.",

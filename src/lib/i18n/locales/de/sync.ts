@@ -39,7 +39,7 @@ export const sync: Translations["sync"] = {
       title: "Abgleich pausiert",
       body: "Etwas ließ sich auf diesem Handy nicht speichern. Prüfe den freien Speicher. Wir versuchen es weiter.",
     },
-    refused: {
+    rejected: {
       title: "Bitte prüfen",
       body: "Ein Teil deines Tagebuchs ist nur auf diesem Handy. Alles andere ist sicher in deinem Konto.",
     },
@@ -50,7 +50,7 @@ export const sync: Translations["sync"] = {
     photoUpload: "Fotos werden gesichert: {{completedCount, number}} von {{totalCount, number}}",
     photoDownload: "Fotos werden geladen: {{completedCount, number}} von {{totalCount, number}}",
   },
-  refusal: {
+  rejection: {
     title: "Nicht gesichert",
     record: {
       tooLarge: "Das ist zu lang für dein Konto. Kürze es, dann wird es gesichert.",

@@ -59,7 +59,7 @@ export const account = {
     hours_one: "That’s a lot of codes. Please try again in an hour.",
     hours_other: "That’s a lot of codes. Please try again in {{count}} hours.",
   },
-  adoption: {
+  guestMerge: {
     title: "Add {{records}} written while signed out?",
     body: "Add only what is yours. Anything you leave out stays on this phone and shows again when you sign out.",
     confirm: "Add to my account",

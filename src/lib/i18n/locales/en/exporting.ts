@@ -31,7 +31,7 @@ export const exporting = {
     body: "Your cards, words and photos, set out to print or to keep.",
     create: "Make a PDF",
     shareReading: "Share as PDF",
-    volumeTitle: "What goes in the book?",
+    partTitle: "What goes in the book?",
     wholeJournal: "Whole journal",
     yearPart: "{{year}}, part {{partNumber}}",
     largeJournal: "Your journal has outgrown a single book, so it comes year by year.",
@@ -63,9 +63,9 @@ export const exporting = {
     unchangedBody: "Your journal has every reading and deck in this backup.",
     profile: "Your pen name, archetype, pace and reminder time are back too.",
     failure: "The backup couldn’t be restored",
-    refusedField: "If you edited the file yourself, check “{{fieldPath}}”.",
+    rejectedField: "If you edited the file yourself, check “{{fieldPath}}”.",
   },
-  refusals: {
+  rejections: {
     not_a_backup: {
       title: "This isn’t a Duskleaf backup",
       body: "Choose the ZIP file whose name starts with “Duskleaf-backup”. If you unzipped it, zip the whole folder again.",

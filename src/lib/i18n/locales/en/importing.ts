@@ -129,7 +129,7 @@ export const importing = {
     undone: "Import undone",
     undoFailure: "The import couldn’t be undone. Please try again.",
   },
-  refusals: {
+  rejections: {
     invalid_encoding: {
       title: "Save it as CSV UTF-8",
       body: "This file is in a form that Duskleaf can’t read. In Excel, choose “Save As”, then “CSV UTF-8”. In Google Sheets or Numbers, export it as CSV.",

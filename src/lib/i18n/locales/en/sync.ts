@@ -37,7 +37,7 @@ export const sync = {
       title: "Sync paused",
       body: "Something couldn’t be saved on this phone. Check that it has free space, and we’ll keep trying.",
     },
-    refused: {
+    rejected: {
       title: "Needs a look",
       body: "Part of your journal is only on this phone. Everything else is safe in your account.",
     },
@@ -48,7 +48,7 @@ export const sync = {
     photoUpload: "Backing up photos: {{completedCount, number}} of {{totalCount, number}}",
     photoDownload: "Fetching photos: {{completedCount, number}} of {{totalCount, number}}",
   },
-  refusal: {
+  rejection: {
     title: "Not backed up",
     record: {
       tooLarge: "This is too long for your account. Shorten it and it will be backed up.",

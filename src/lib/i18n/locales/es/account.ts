@@ -62,7 +62,7 @@ export const account: Translations["account"] = {
     hours_one: "Son muchos códigos. Inténtalo de nuevo en una hora.",
     hours_other: "Son muchos códigos. Inténtalo de nuevo en {{count}} horas.",
   },
-  adoption: {
+  guestMerge: {
     title: "¿Añadir {{records}} de cuando no había sesión iniciada?",
     body: "Añade solo lo que sea tuyo. Lo demás se queda en este teléfono y vuelve a verse al cerrar sesión.",
     confirm: "Añadir a mi cuenta",

@@ -35,7 +35,7 @@ export const exporting: Translations["exporting"] = {
     body: "Tus cartas, palabras y fotos, listas para imprimir o conservar.",
     create: "Crear un PDF",
     shareReading: "Compartir como PDF",
-    volumeTitle: "¿Qué va en el libro?",
+    partTitle: "¿Qué va en el libro?",
     wholeJournal: "Todo el diario",
     yearPart: "{{year}}, parte {{partNumber}}",
     largeJournal: "Tu diario ya no cabe en un solo libro, así que va año por año.",
@@ -70,9 +70,9 @@ export const exporting: Translations["exporting"] = {
     unchangedBody: "Tu diario tiene todas las lecturas y barajas de esta copia.",
     profile: "También han vuelto tu seudónimo, tu arquetipo, tu ritmo y la hora del recordatorio.",
     failure: "No se ha podido restaurar la copia",
-    refusedField: "Si has editado tú el archivo, revisa «{{fieldPath}}».",
+    rejectedField: "Si has editado tú el archivo, revisa «{{fieldPath}}».",
   },
-  refusals: {
+  rejections: {
     not_a_backup: {
       title: "No es una copia de Duskleaf",
       body: "Elige el archivo ZIP cuyo nombre empieza por «Duskleaf-backup». Si lo descomprimiste, vuelve a comprimir la carpeta entera.",

@@ -133,7 +133,7 @@ export const importing: Translations["importing"] = {
     undone: "Importación deshecha",
     undoFailure: "No se ha podido deshacer la importación. Inténtalo de nuevo.",
   },
-  refusals: {
+  rejections: {
     invalid_encoding: {
       title: "Guárdalo como CSV UTF-8",
       body: "Duskleaf no puede leer el archivo en este formato. En Excel, elige «Guardar como» y luego «CSV UTF-8». En Hojas de cálculo de Google o Numbers, expórtalo como CSV.",

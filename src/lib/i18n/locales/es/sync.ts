@@ -39,7 +39,7 @@ export const sync: Translations["sync"] = {
       title: "Sincronización en pausa",
       body: "Algo no se ha podido guardar en este teléfono. Comprueba que haya espacio libre; seguiremos intentándolo.",
     },
-    refused: {
+    rejected: {
       title: "Hay algo que revisar",
       body: "Parte de tu diario solo está en este teléfono. Todo lo demás está a salvo en tu cuenta.",
     },
@@ -50,7 +50,7 @@ export const sync: Translations["sync"] = {
     photoUpload: "Guardando fotos: {{completedCount, number}} de {{totalCount, number}}",
     photoDownload: "Descargando fotos: {{completedCount, number}} de {{totalCount, number}}",
   },
-  refusal: {
+  rejection: {
     title: "Sin guardar en tu cuenta",
     record: {
       tooLarge: "Es demasiado largo para tu cuenta. Acórtalo y se guardará.",

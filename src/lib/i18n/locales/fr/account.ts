@@ -61,7 +61,7 @@ export const account: Translations["account"] = {
     hours_one: "Cela fait beaucoup de codes. Réessaie dans une heure.",
     hours_other: "Cela fait beaucoup de codes. Réessaie dans {{count}} heures.",
   },
-  adoption: {
+  guestMerge: {
     title: "Ajouter {{records}} datant d’avant cette connexion ?",
     body: "N’ajoute que ce qui t’appartient. Le reste demeure sur ce téléphone et réapparaît quand tu te déconnectes.",
     confirm: "Ajouter à mon compte",

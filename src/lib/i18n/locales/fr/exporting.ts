@@ -35,7 +35,7 @@ export const exporting: Translations["exporting"] = {
     body: "Tes cartes, tes mots et tes photos, à imprimer ou à garder.",
     create: "Créer un PDF",
     shareReading: "Partager en PDF",
-    volumeTitle: "Que mettre dans le livre ?",
+    partTitle: "Que mettre dans le livre ?",
     wholeJournal: "Tout le journal",
     yearPart: "{{year}}, partie {{partNumber}}",
     largeJournal: "Ton journal ne tient plus dans un seul livre : le voici année par année.",
@@ -71,9 +71,9 @@ export const exporting: Translations["exporting"] = {
     profile:
       "Ton nom de plume, ton archétype, ton rythme et l’heure du rappel sont aussi de retour.",
     failure: "La sauvegarde n’a pas pu être restaurée",
-    refusedField: "Si tu as modifié le fichier toi-même, vérifie « {{fieldPath}} ».",
+    rejectedField: "Si tu as modifié le fichier toi-même, vérifie « {{fieldPath}} ».",
   },
-  refusals: {
+  rejections: {
     not_a_backup: {
       title: "Ce n’est pas une sauvegarde Duskleaf",
       body: "Choisis le fichier ZIP dont le nom commence par « Duskleaf-backup ». Si tu l’as décompressé, compresse à nouveau tout le dossier.",

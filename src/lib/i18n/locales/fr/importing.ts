@@ -132,7 +132,7 @@ export const importing: Translations["importing"] = {
     undone: "Import annulé",
     undoFailure: "L’import n’a pas pu être annulé. Réessaie.",
   },
-  refusals: {
+  rejections: {
     invalid_encoding: {
       title: "Enregistre-le en CSV UTF-8",
       body: "Duskleaf ne peut pas lire ce fichier sous cette forme. Dans Excel, choisis « Enregistrer sous », puis « CSV UTF-8 ». Dans Google Sheets ou Numbers, exporte-le en CSV.",

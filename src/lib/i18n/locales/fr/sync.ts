@@ -39,7 +39,7 @@ export const sync: Translations["sync"] = {
       title: "Synchronisation en pause",
       body: "Un enregistrement a échoué sur ce téléphone. Vérifie l’espace libre ; nous réessayons.",
     },
-    refused: {
+    rejected: {
       title: "À vérifier",
       body: "Une partie de ton journal n’est que sur ce téléphone. Tout le reste est à l’abri dans ton compte.",
     },
@@ -50,7 +50,7 @@ export const sync: Translations["sync"] = {
     photoUpload: "Sauvegarde des photos : {{completedCount, number}} sur {{totalCount, number}}",
     photoDownload: "Réception des photos : {{completedCount, number}} sur {{totalCount, number}}",
   },
-  refusal: {
+  rejection: {
     title: "Non sauvegardé",
     record: {
       tooLarge: "C’est trop long pour ton compte. Raccourcis le texte pour le sauvegarder.",

@@ -1,0 +1,77 @@
+import type { DeckContent } from "@/lib/records/schemas/deck"
+
+type SampleDeck = { id: string; daysAgo: number; content: Omit<DeckContent, "photos"> }
+export type SampleDeckKey = keyof typeof SAMPLE_DECKS
+
+export const SAMPLE_DECKS = {
+  saltmarsh: {
+    id: "9bacec1c-ed23-41fb-9974-7530d3688f0b",
+    daysAgo: 425,
+    content: {
+      name: "Saltmarsh Tarot",
+      kind: "tarot",
+      status: "owned",
+      cardSystem: "rider_waite",
+      cardCount: null,
+      themes: ["everyday", "coast", "linocut"],
+      notes:
+        "From Noor, the month after Dad died. The Six of Pentacles has a tooth mark (Pilchard), so I shuffle with my eyes shut.",
+    },
+  },
+  kitchenDrawer: {
+    id: "93a01eba-8867-4b58-8ab1-7d1145fded17",
+    daysAgo: 310,
+    content: {
+      name: "Kitchen Drawer Oracle",
+      kind: "oracle",
+      status: "owned",
+      cardSystem: "custom",
+      cardCount: 44,
+      themes: ["gentle", "home"],
+      notes:
+        "Forty-four things that everybody has in that one drawer, in gouache. I lost the booklet in the first week and read better without it.",
+    },
+  },
+  nightFerry: {
+    id: "75f8118f-b115-4bfd-80b2-382aac2a7670",
+    daysAgo: 215,
+    content: {
+      name: "Night Ferry Lenormand",
+      kind: "oracle",
+      status: "owned",
+      cardSystem: "lenormand",
+      cardCount: null,
+      themes: ["practical", "pocket"],
+      notes:
+        "Lives in its tin in the glovebox. Read in pairs: noun first, then adjective. Do not ask it about feelings.",
+    },
+  },
+  colporteurs: {
+    id: "8cb8f9a8-1781-4f91-983e-cec668ece562",
+    daysAgo: 155,
+    content: {
+      name: "Tarot des Colporteurs",
+      kind: "tarot",
+      status: "owned",
+      cardSystem: "marseille",
+      cardCount: null,
+      themes: ["woodcut", "study"],
+      notes:
+        "Four euros at the flea market in Dieppe, all 78 present. Smells of somebody else’s wardrobe. Still learning the pips.",
+    },
+  },
+  glasshouse: {
+    id: "6309d1c9-1a83-434f-9510-f8fd5d9c412e",
+    daysAgo: 2,
+    content: {
+      name: "The Glasshouse Thoth",
+      kind: "tarot",
+      status: "wished",
+      cardSystem: "thoth",
+      cardCount: null,
+      themes: ["botanical", "gilded"],
+      notes:
+        "My reward for sending the course application, whatever they answer. Second printing has the better card stock.",
+    },
+  },
+} satisfies Record<string, SampleDeck>

@@ -1,0 +1,141 @@
+import type { SampleReading } from "./types"
+
+export const THREE_MONTHS_AGO_READINGS: SampleReading[] = [
+  {
+    daysAgo: 88,
+    time: "20:00",
+    deck: "saltmarsh",
+    type: "three",
+    question: "How do we get through clearing the shed?",
+    cards: [
+      { key: "five_of_cups", position: "Situation" },
+      { key: "temperance", position: "Action" },
+      { key: "six_of_pentacles", position: "Result" },
+    ],
+    interpretation: [
+      "<p>A little at a time, and <b>give things to people who would use them</b>. That feels different from getting rid of them.</p>",
+      "<ul><li>Lathe: the repair café</li><li>Jars of screws: Idris</li><li>The small plane: me</li></ul>",
+    ],
+    followUpAfterDays: 28,
+    outcome:
+      "Four visits. The repair café has put his name on the lathe, on a strip of masking tape.",
+  },
+  {
+    daysAgo: 85,
+    time: "04:10",
+    deck: "saltmarsh",
+    type: "single",
+    question: "Why four o’clock, every night?",
+    cards: [{ key: "the_moon" }],
+    interpretation: [
+      "<p>Everything is the wrong size in this light. Wrote the worries down so that I can measure them again after breakfast.</p>",
+    ],
+    notes: "8 am: two of the nine were real.",
+  },
+  {
+    daysAgo: 82,
+    time: "12:55",
+    deck: "nightFerry",
+    type: "custom",
+    customTypeLabel: "Line of three",
+    question: "What should we know about the couple who viewed the house?",
+    cards: [{ key: "lenormand_stork" }, { key: "lenormand_child" }, { key: "lenormand_anchor" }],
+    interpretation: [
+      "<p>A move, a child, staying put. Theirs is the lower offer, but she asked what kind of apple the tree was.</p>",
+    ],
+    outcome: "Mum took their offer. She says it was the apple question.",
+  },
+  {
+    daysAgo: 79,
+    time: "07:15",
+    deck: "kitchenDrawer",
+    type: "single",
+    cards: [{ name: "Tape Measure" }],
+    interpretation: [
+      "<p>Caught myself adding up my hours at Mum’s against Bryony’s. She lives three hours away and has twins. Put it back in the drawer.</p>",
+    ],
+  },
+  {
+    daysAgo: 76,
+    time: "21:35",
+    deck: "saltmarsh",
+    type: "three",
+    question: "What was that row with Bryony about?",
+    cards: [
+      { key: "six_of_cups", reversed: true },
+      { key: "five_of_wands" },
+      { key: "two_of_cups" },
+    ],
+    interpretation: [
+      "<p>Officially, a barometer. Neither of us even likes it. He tapped it every morning, and we both want to be the one who <i>remembers that properly</i>.</p>",
+      "<p>Nobody in the Five is actually hitting anyone.</p>",
+    ],
+    followUpAfterDays: 7,
+    outcome: "Posted it to her. She sends me the pressure most mornings now.",
+  },
+  {
+    daysAgo: 73,
+    time: "17:40",
+    deck: "colporteurs",
+    type: "three",
+    question: "Who is looking at whom?",
+    cards: [
+      { key: "the_hermit", position: "Left" },
+      { key: "strength", position: "Centre" },
+      { key: "the_fool", position: "Right" },
+    ],
+    interpretation: [
+      "<p>Practising the gazes. The Hermit holds his lamp up to the past. Strength has her back to him and watches the Fool leave the table altogether. Two to one for getting on with it.</p>",
+    ],
+  },
+  {
+    daysAgo: 70,
+    time: "18:10",
+    deck: "saltmarsh",
+    type: "yes_no",
+    question: "Can I skip choir tonight?",
+    cards: [{ key: "three_of_cups" }],
+    interpretation: ["<p>Three women singing in a circle. <b>Fine.</b></p>"],
+    outcome: "Went. Felt better by the second verse, as I do every single time.",
+  },
+  {
+    daysAgo: 67,
+    time: "20:25",
+    deck: "saltmarsh",
+    type: "custom",
+    customTypeLabel: "Two paths",
+    question: "Stay full time, or ask for four days?",
+    cards: [
+      { key: "two_of_pentacles", position: "Me now" },
+      { key: "ten_of_wands", position: "If I stay" },
+      { key: "four_of_pentacles", position: "What that protects" },
+      { key: "the_moon", position: "If I ask" },
+      { key: "the_empress", position: "What that feeds" },
+    ],
+    interpretation: [
+      "<p>One road I can see all the way down, and it is a man carrying sticks. The other I can’t see at all.</p>",
+      "<p>Did the sums instead of dreading them. It comes to the car upgrade and most of the takeaways. <b>I can afford it.</b> What I’m short of is an excuse, now that nobody is ill.</p>",
+    ],
+    notes: "Noor says that wanting to is the excuse.",
+  },
+  {
+    daysAgo: 65,
+    time: "07:05",
+    deck: "saltmarsh",
+    type: "single",
+    cards: [{ key: "seven_of_pentacles" }],
+    interpretation: [
+      "<p>Leaning on the hoe counts as gardening. Left the email to Helen in drafts for one more day, then sent it at lunch anyway.</p>",
+    ],
+  },
+  {
+    daysAgo: 63,
+    time: "22:10",
+    deck: "kitchenDrawer",
+    type: "single",
+    question: "What did I miss today?",
+    cards: [{ name: "Odd Button" }],
+    interpretation: ["<p>No idea. Writing it down in case it belongs to something later.</p>"],
+    notes: "Pilchard sat on the rest of the deck, so no clarifier.",
+  },
+]

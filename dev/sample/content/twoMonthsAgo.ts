@@ -1,0 +1,136 @@
+import type { SampleReading } from "./types"
+
+export const TWO_MONTHS_AGO_READINGS: SampleReading[] = [
+  {
+    daysAgo: 60,
+    time: "07:10",
+    deck: "saltmarsh",
+    type: "single",
+    question: "Meeting Helen at ten. Who do I need to be?",
+    cards: [{ key: "queen_of_swords" }],
+    interpretation: [
+      "<p>One sentence, then stop talking.</p>",
+      "<blockquote><p>I would like to go down to four days from next month.</p></blockquote>",
+    ],
+    followUpAfterDays: 7,
+    outcome: "She said yes before I reached my reasons. I had eleven.",
+  },
+  {
+    daysAgo: 57,
+    time: "18:20",
+    deck: "nightFerry",
+    type: "custom",
+    customTypeLabel: "Line of three",
+    question: "Where is Mum’s wedding certificate?",
+    cards: [{ key: "lenormand_ring" }, { key: "lenormand_book" }, { key: "lenormand_tower" }],
+    interpretation: [
+      "<p>Ring, Book, Tower. Inside a book, somewhere high up? Or at the register office, which is also a sensible idea.</p>",
+    ],
+    outcome: "It was in the freezer manual, in a bottom drawer. Half marks.",
+  },
+  {
+    daysAgo: 54,
+    time: "21:50",
+    deck: "saltmarsh",
+    type: "custom",
+    customTypeLabel: "Dream spread",
+    question: "The dream about the extra room, again",
+    cards: [
+      { key: "the_moon", position: "The image" },
+      { key: "four_of_cups", position: "The feeling" },
+      { key: "ace_of_pentacles", position: "The message" },
+      { key: "two_of_wands", position: "By daylight" },
+    ],
+    interpretation: [
+      "<p>Same as always: a door behind the coats, and a whole dusty room that I have been paying for without knowing.</p>",
+      "<p>I took it for a dream about Mum’s house. But it is <i>my</i> flat, and the Ace is an offer. Some part of me has never been moved into.</p>",
+    ],
+  },
+  {
+    daysAgo: 51,
+    time: "08:30",
+    deck: "kitchenDrawer",
+    type: "single",
+    question: "Moving day. One thing to hold on to?",
+    cards: [{ name: "Ball of String" }],
+    interpretation: [
+      "<p>It stays one piece however far you unroll it. She is going two miles.</p>",
+    ],
+    notes: "Van at 9.30. Kettle travels in my car.",
+  },
+  {
+    daysAgo: 50,
+    time: "22:30",
+    deck: "saltmarsh",
+    type: "three",
+    question: "How is Mum really taking it?",
+    cards: [{ key: "ten_of_pentacles" }, { key: "six_of_swords" }, { key: "three_of_cups" }],
+    interpretation: [
+      "<p>Forty-one years, a boat, and then company. It hardly needs reading.</p>",
+      "<p>In the Six I always assume that I’m the one with the pole. Tonight I felt more like the small one under the blanket.</p>",
+    ],
+    followUpAfterDays: 28,
+    outcome:
+      "She could not come to the phone because Maureen from number 12 was there with sherry.",
+  },
+  {
+    daysAgo: 46,
+    time: "16:00",
+    deck: "colporteurs",
+    type: "custom",
+    customTypeLabel: "Study pair",
+    question: "What changes between a four and a five?",
+    cards: [{ key: "four_of_pentacles" }, { key: "five_of_pentacles" }],
+    interpretation: [
+      "<p>Picked these out on purpose. With no beggars in the snow, the Five is only a Four with <b>something new in the middle</b>, and the leaves have bent to make room. Much less tragic.</p>",
+    ],
+  },
+  {
+    daysAgo: 43,
+    time: "07:00",
+    deck: "saltmarsh",
+    type: "single",
+    cards: [{ key: "knight_of_wands", reversed: true }],
+    interpretation: [],
+    notes: "No time. Late. Possibly that is the reading.",
+  },
+  {
+    daysAgo: 40,
+    time: "19:05",
+    deck: "saltmarsh",
+    type: "yes_no",
+    question: "Is it too soon for Idris to meet Mum?",
+    cards: [{ key: "four_of_wands" }],
+    interpretation: [
+      "<p>Garlands, people waving. <b>Not too soon.</b> She needs shelves put up and he owns a spirit level, so everyone has somewhere to look.</p>",
+    ],
+    outcome: "She gave him the good biscuits and told him about my recorder exam.",
+  },
+  {
+    daysAgo: 37,
+    time: "20:15",
+    deck: "kitchenDrawer",
+    type: "three",
+    question: "Why am I flat, now that it’s all done?",
+    cards: [
+      { name: "Rubber Band", position: "What happened" },
+      { name: "Dead Battery", position: "Where I am" },
+      { name: "Birthday Candles", position: "What would help" },
+    ],
+    interpretation: [
+      "<p>Stretched for months, and it doesn’t spring back the same afternoon. I explain this to people about their hamstrings <i>daily</i>.</p>",
+      "<p>Nobody marked the end of it. Booked the Turkish place for Mum, Bryony and me.</p>",
+    ],
+  },
+  {
+    daysAgo: 34,
+    time: "09:25",
+    deck: "saltmarsh",
+    type: "single",
+    question: "Mr A’s last session. What do I take from it?",
+    cards: [{ key: "the_world" }],
+    interpretation: [
+      "<p>He did up his own shirt buttons, all seven, and made me time him. Eight months of work. The hands are the cases that I think about on the way home.</p>",
+    ],
+  },
+]

@@ -1,0 +1,26 @@
+import { View } from "react-native"
+
+import { Notice } from "@/components/ui/Notice"
+import { ProgressBar } from "@/components/ui/ProgressBar"
+import { useIsFirstSyncPending } from "@/lib/account/sync/queries"
+
+import { useSyncDescription } from "./useSyncDescription"
+
+/** Explains why the journal may be incomplete, until one cycle has completed on this device. */
+export function FirstSyncNotice() {
+  const isFirstSyncPending = useIsFirstSyncPending()
+  const description = useSyncDescription()
+  if (!description || !isFirstSyncPending) return null
+
+  const { icon, title, body, progress } = description
+  return (
+    <View className="rounded-surface bg-surface-muted">
+      <Notice icon={icon} title={title} body={body} />
+      {progress !== undefined && (
+        <View className="px-3.5 pb-3.5">
+          <ProgressBar progress={progress} label={title} />
+        </View>
+      )}
+    </View>
+  )
+}

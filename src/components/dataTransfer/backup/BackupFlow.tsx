@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next"
+
+import type { BackupFile } from "@/lib/dataTransfer/backup/writeBackup"
+import { BackupError } from "@/lib/dataTransfer/BackupError"
+import type { TaskState } from "@/lib/utils/useCancellableTask"
+
+import { ExportResult } from "../ExportResult"
+import { TaskFailure } from "../TaskFailure"
+import { TaskProgress } from "../TaskProgress"
+import { ContentCountsPanel } from "./ContentCountsPanel"
+
+type BackupFlowProps = { task: TaskState<BackupFile> }
+
+export function BackupFlow({ task }: BackupFlowProps) {
+  const { t } = useTranslation()
+
+  if (task.error) {
+    const body = task.error instanceof BackupError ? t("exporting.backup.tooLarge") : undefined
+    return <TaskFailure task={task} title={t("exporting.backup.failure")} body={body} />
+  }
+  if (!task.result) return <TaskProgress task={task} title={t("exporting.backup.progress")} />
+  return (
+    <ExportResult
+      file={task.result}
+      title={t("exporting.backup.readyTitle")}
+      body={t("exporting.backup.readyBody")}
+      illustration={<ContentCountsPanel counts={task.result} />}
+      onClose={task.reset}
+    />
+  )
+}

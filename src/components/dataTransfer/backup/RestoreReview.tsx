@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/ui/Button"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { countRecords } from "@/lib/dataTransfer/backup/contentCounts"
+import type { ValidatedBackup } from "@/lib/dataTransfer/backup/validateBackup"
+import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+import { TaskLayout } from "../TaskLayout"
+import { ContentCountsPanel } from "./ContentCountsPanel"
+
+type RestoreReviewProps = { backup: ValidatedBackup; onConfirm: () => void; onClose: () => void }
+
+export function RestoreReview({ backup, onConfirm, onClose }: RestoreReviewProps) {
+  const { t } = useTranslation()
+  const { formatDate } = useDateFormatter()
+  const date = formatDate(backup.createdAt, "dayMonthYear")
+  const counts = { ...countRecords(backup.records), photoCount: backup.photoEntriesById.size }
+  const footer = <Button label={t("exporting.restore.confirm")} onPress={onConfirm} />
+
+  return (
+    <TaskLayout onClose={onClose} footer={footer}>
+      <EmptyState
+        illustration={<ContentCountsPanel counts={counts} />}
+        title={t("exporting.restore.reviewTitle", { date })}
+        body={t("exporting.restore.reviewBody")}
+        className="py-1"
+      />
+    </TaskLayout>
+  )
+}

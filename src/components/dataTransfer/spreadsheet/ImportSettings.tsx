@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { ListSection } from "@/components/ui/ListSection"
+import { assignColumnField } from "@/lib/dataTransfer/spreadsheet/columns/assignColumnField"
+import type { ColumnField } from "@/lib/dataTransfer/spreadsheet/format/types"
+import type { ImportChoices, ImportPreview } from "@/lib/dataTransfer/spreadsheet/preview"
+import { useDecks } from "@/lib/decks/queries"
+
+import { ChoiceRow } from "./ChoiceRow"
+import { ColumnRow } from "./ColumnRow"
+import { DateOrderRow } from "./DateOrderRow"
+
+type ImportSettingsProps = {
+  preview: ImportPreview
+  choices: ImportChoices
+  onChange: (choices: ImportChoices) => void
+}
+
+export function ImportSettings({ preview, choices, onChange }: ImportSettingsProps) {
+  const { t } = useTranslation()
+  const { data: decks = [] } = useDecks()
+  const columns = choices.columnMapping ?? preview.columnMapping
+  const deckOptions = decks.map(({ id, content }) => ({ value: id, label: content.name }))
+
+  function changeField(columnIndex: number, field: ColumnField) {
+    onChange({
+      ...choices,
+      columnMapping: assignColumnField(columns, columnIndex, field),
+      // The chosen order was that of the previous date column.
+      dateOrder: field === "date" ? undefined : choices.dateOrder,
+    })
+  }
+
+  return (
+    <View className="gap-3.5">
+      <ListSection title={t("importing.columns.title")} footer={t("importing.columns.footer")}>
+        {columns.map(column => (
+          <ColumnRow
+            key={column.index}
+            column={column}
+            onChange={field => changeField(column.index, field)}
+          />
+        ))}
+      </ListSection>
+      {preview.ambiguousDate && (
+        <ListSection>
+          <DateOrderRow
+            date={preview.ambiguousDate}
+            value={choices.dateOrder}
+            onChange={dateOrder => onChange({ ...choices, dateOrder })}
+          />
+        </ListSection>
+      )}
+      {decks.length > 0 && (
+        <ListSection footer={t("importing.defaultDeck.footer")}>
+          <ChoiceRow
+            label={t("importing.defaultDeck.label")}
+            sheetTitle={t("importing.defaultDeck.label")}
+            options={[{ value: null, label: t("importing.defaultDeck.none") }, ...deckOptions]}
+            value={choices.defaultDeckId ?? null}
+            onChange={defaultDeckId => onChange({ ...choices, defaultDeckId })}
+          />
+        </ListSection>
+      )}
+    </View>
+  )
+}

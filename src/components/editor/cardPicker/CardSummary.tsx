@@ -1,0 +1,35 @@
+import Layers from "lucide-react-native/icons/layers"
+import { View } from "react-native"
+
+import { CardFace } from "@/components/cards/CardFace"
+import { Tag } from "@/components/ui/Tag"
+import { Text } from "@/components/ui/Text"
+import { useDecks } from "@/lib/decks/queries"
+import { formatKeywords } from "@/lib/editor/cardPicker/labels"
+import type { SlotCard } from "@/lib/editor/schema"
+import { useLanguage } from "@/lib/i18n/i18n"
+import { getCardDeck, getDeckName, type DeckReference } from "@/lib/records/deckIdentity"
+import { capitalizeText } from "@/lib/utils/text"
+
+type CardSummaryProps = { card: SlotCard; readingDeck: DeckReference }
+
+export function CardSummary({ card, readingDeck }: CardSummaryProps) {
+  const { data: decks = [] } = useDecks()
+  const keywords = formatKeywords(card, useLanguage())
+  const deckName = getDeckName(getCardDeck(card, readingDeck), decks)
+
+  return (
+    <View className="flex-row items-center gap-4">
+      <CardFace {...card} width={72} />
+      <View className="flex-1 items-start gap-1.5">
+        <Text variant="title">{card.name}</Text>
+        {keywords !== "" && (
+          <Text variant="bodySmall" tone="muted">
+            {capitalizeText(keywords)}
+          </Text>
+        )}
+        {deckName ? <Tag icon={Layers} tone="muted" label={deckName} /> : null}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next"
+
+import { EditorHeader } from "@/components/records/drafts/EditorHeader"
+import { RestoredDraftNotice } from "@/components/records/drafts/RestoredDraftNotice"
+import { ControlledTextField } from "@/components/ui/ControlledTextField"
+import { DetailSection } from "@/components/ui/DetailSection"
+import { RichTextView } from "@/components/ui/richText/RichTextView"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import type { OutcomeFormValues } from "@/lib/readings/followUp/schema"
+import { useOutcomeForm } from "@/lib/readings/followUp/useOutcomeForm"
+import type { DraftSession } from "@/lib/records/drafts/types"
+import { MAX_OUTCOME_LENGTH } from "@/lib/records/schemas/reading"
+
+import { ReadingRecap } from "./ReadingRecap"
+
+type OutcomeEditorProps = { session: DraftSession<OutcomeFormValues> }
+
+export function OutcomeEditor({ session }: OutcomeEditorProps) {
+  const { t } = useTranslation()
+  const { form, draft, submitForm } = useOutcomeForm(session)
+  const { baseContent } = session.values
+
+  return (
+    <ScrollScreen
+      header={<EditorHeader title={t("followUp.title")} draft={draft} onSave={submitForm} />}
+    >
+      {session.isRestored && <RestoredDraftNotice />}
+      <ReadingRecap content={baseContent} />
+      <ControlledTextField
+        control={form.control}
+        name="outcome"
+        multiline
+        autoFocus
+        label={t("followUp.question")}
+        placeholder={t("followUp.placeholder")}
+        characterLimit={MAX_OUTCOME_LENGTH}
+      />
+      {baseContent.interpretation !== "" && (
+        <DetailSection title={t("followUp.interpretation")}>
+          <RichTextView html={baseContent.interpretation} />
+        </DetailSection>
+      )}
+    </ScrollScreen>
+  )
+}

@@ -1,0 +1,61 @@
+import { screen, waitFor } from "@testing-library/react-native"
+
+import { EMAIL, listServerQuestions, setUpInMemoryServer, signInAndSync } from "@test/account"
+import { editReading, insertReading } from "@test/database"
+import { createTestDevice, pressButton, renderApp } from "@test/renderApp"
+import { downloadAccount } from "@test/sync/scenarios"
+
+const server = setUpInMemoryServer()
+
+async function renderConflictCopy() {
+  const device = await createTestDevice({ apiUrl: server.url })
+  const reading = await insertReading(device.database)
+  await signInAndSync(device)
+  const tablet = await downloadAccount(server.url, EMAIL)
+  await tablet.editReading(reading, { question: "From the tablet" })
+  await tablet.runCycle()
+  await editReading(device.database, reading, { question: "From the phone" })
+  await renderApp(device)
+  await pressButton(/Conflict copy/)
+}
+
+it("links a conflict copy to the other version", async () => {
+  await renderConflictCopy()
+
+  await pressButton("See the other version")
+
+  expect(await screen.findByRole("heading", { name: "From the tablet" })).toBeOnTheScreen()
+})
+
+it("removes the mark from a kept copy", async () => {
+  await renderConflictCopy()
+
+  await pressButton("Keep this copy")
+
+  await waitFor(() => expect(screen.queryByText("Conflict copy")).toBeNull())
+  expect(screen.getByRole("heading", { name: "From the phone" })).toBeOnTheScreen()
+})
+
+it("deletes only the copy", async () => {
+  await renderConflictCopy()
+
+  await pressButton("Delete this copy")
+  await pressButton("Delete reading")
+
+  await waitFor(() => expect(listServerQuestions(server)).toEqual(["From the tablet"]))
+})
+
+it("shows why a reading was rejected, and uploads it on Retry", async () => {
+  const device = await createTestDevice({ apiUrl: server.url })
+  await insertReading(device.database, { question: "Rejected at first" })
+  server.switches.isRejecting = true
+  await signInAndSync(device)
+  server.switches.isRejecting = false
+  await renderApp(device)
+  await pressButton(/Rejected at first/)
+  await screen.findByText(/Your account didn’t accept this/)
+
+  await pressButton("Retry")
+
+  await waitFor(() => expect(listServerQuestions(server)).toEqual(["Rejected at first"]))
+})

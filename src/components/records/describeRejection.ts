@@ -1,0 +1,10 @@
+import type { TFunction } from "i18next"
+
+import type { Rejection } from "@/lib/account/sync/rejections"
+
+const SIZE_ERROR_CODES = new Set<string | null>(["limit_exceeded", "payload_too_large"])
+
+export function describeRejection({ subject, errorCode }: Rejection, t: TFunction): string {
+  if (errorCode === "media_quota_exceeded") return t("sync.rejection.photo.overQuota")
+  return t(`sync.rejection.${subject}.${SIZE_ERROR_CODES.has(errorCode) ? "tooLarge" : "invalid"}`)
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native"
+import { useTranslation } from "react-i18next"
+
+import { Button } from "@/components/ui/Button"
+import { Notice } from "@/components/ui/Notice"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import type { DraftStatus } from "@/lib/records/drafts/useDraft"
+
+import { DiscardDialog, showDiscardError } from "./DiscardDialog"
+
+type EditorHeaderProps = {
+  title: string
+  draft: DraftStatus
+  onSave: () => void
+}
+
+/** Close, Save and a failed write, all of which stay visible while the form scrolls. */
+export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { isTaskRunning, hasSaveFailed, hasWriteFailed, discardGuard } = draft
+
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        onClose={navigation.goBack}
+        actions={
+          <Button
+            size="compact"
+            label={t("common.save")}
+            isDisabled={isTaskRunning}
+            onPress={onSave}
+          />
+        }
+      />
+      {(hasSaveFailed || hasWriteFailed) && (
+        <Notice
+          variant="danger"
+          body={t(`editor.draft.errors.${hasSaveFailed ? "saveFailed" : "writeFailed"}`)}
+          className="mb-2"
+        />
+      )}
+      <DiscardDialog
+        {...discardGuard}
+        onConfirm={() => discardGuard.onConfirm().catch(showDiscardError)}
+      />
+    </>
+  )
+}

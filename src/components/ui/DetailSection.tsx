@@ -1,0 +1,15 @@
+import type { ReactNode } from "react"
+import { View } from "react-native"
+
+import { SectionHeader } from "./SectionHeader"
+
+type DetailSectionProps = { title: string; children: ReactNode }
+
+export function DetailSection({ title, children }: DetailSectionProps) {
+  return (
+    <View className="gap-2 pt-1.5">
+      <SectionHeader title={title} />
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,19 @@
+import { z } from "zod"
+
+import type { TokenResponse } from "@/lib/api/types"
+import type { SessionTable } from "@/lib/database/types"
+
+export const CODE_LENGTH = 6
+
+export const emailFormSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.email({ pattern: z.regexes.unicodeEmail })),
+})
+
+export type Session = SessionTable
+
+/** An identity that the server has verified, and for which no session has started yet. */
+export type VerifiedIdentity = Pick<Session, "method" | "email"> & { tokens: TokenResponse }

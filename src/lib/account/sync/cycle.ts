@@ -1,0 +1,52 @@
+import { hasErrorCode } from "@/lib/api/ApiError"
+
+import { createAuthorizedClient } from "../authorizedClient"
+import type { Device } from "../device"
+import type { Session } from "../schema"
+import { runInSessionTransaction } from "../storage"
+import { INITIAL_CHECKPOINT, updateCheckpoint } from "./checkpointStorage"
+import { syncPhotos } from "./photoSync"
+import { mergeGuestProfile, markProfilePending, pushPendingProfile } from "./profileSync"
+import { pullChangedRecords } from "./pull"
+import { pushPendingRecords } from "./push"
+import { markRecordsPending } from "./recordStorage"
+import type { SyncContext, SyncObserver } from "./types"
+
+/** A cycle that rejects loses nothing: the next one resumes from what this one committed. */
+export async function runSyncCycle(
+  device: Device,
+  session: Session,
+  observer: SyncObserver = {},
+): Promise<void> {
+  const sendRequest = createAuthorizedClient(device, session)
+  const context = { ...device, ...observer, session, sendRequest }
+  try {
+    await runSyncSteps(context)
+  } catch (error) {
+    if (!hasErrorCode(error, "epoch_mismatch")) throw error
+    await resetSyncState(context)
+    await runSyncSteps(context)
+  }
+}
+
+async function runSyncSteps(context: SyncContext): Promise<void> {
+  await pushPendingRecords(context)
+  const missingMediaKeys = await pullChangedRecords(context)
+  await mergeGuestProfile(context)
+  await pushPendingProfile(context)
+  await syncPhotos(context, missingMediaKeys)
+  const completedAt = context.clock.getNow().getTime()
+  await runInSessionTransaction(context, transaction =>
+    updateCheckpoint(transaction, context.session.userId, { completedAt }),
+  )
+}
+
+/** The server was restored from a backup, so it may lack anything that it had accepted. */
+function resetSyncState(context: SyncContext): Promise<void> {
+  const filter = { ownerId: context.session.userId, syncState: "synced" } as const
+  return runInSessionTransaction(context, async transaction => {
+    await markRecordsPending(transaction, filter)
+    await markProfilePending(context.keyValueStorage, filter)
+    await updateCheckpoint(transaction, filter.ownerId, INITIAL_CHECKPOINT)
+  })
+}

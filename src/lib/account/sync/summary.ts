@@ -1,0 +1,41 @@
+import { findProfile } from "@/lib/profile/storage"
+
+import type { Device } from "../device"
+import { getCheckpoint } from "./checkpointStorage"
+import { listUnsyncedPhotos } from "./photoStorage"
+import { countRecordsInState } from "./recordStorage"
+
+type UnsyncedCounts = { recordCount: number; photoCount: number }
+
+export type SyncSummary = {
+  pending: UnsyncedCounts
+  failed: UnsyncedCounts
+  /** False before the first complete cycle, and while this device lacks the file of a photo. */
+  isDownloadComplete: boolean
+  /** The end of the latest complete cycle. */
+  completedAt: Date | null
+}
+
+export async function loadSyncSummary(
+  { database, keyValueStorage }: Pick<Device, "database" | "keyValueStorage">,
+  ownerId: string,
+): Promise<SyncSummary> {
+  const profile = await findProfile(keyValueStorage, ownerId)
+  const photos = await listUnsyncedPhotos(database, ownerId)
+  const { completedAt } = await getCheckpoint(database, ownerId)
+
+  async function countInState(syncState: "pending" | "failed"): Promise<UnsyncedCounts> {
+    const profileCount = profile?.syncState === syncState ? 1 : 0
+    return {
+      recordCount: profileCount + (await countRecordsInState(database, ownerId, syncState)),
+      photoCount: photos.filter(photo => photo.syncState === syncState).length,
+    }
+  }
+
+  return {
+    pending: await countInState("pending"),
+    failed: await countInState("failed"),
+    isDownloadComplete: completedAt !== null && photos.every(photo => photo.syncState !== "absent"),
+    completedAt: completedAt === null ? null : new Date(completedAt),
+  }
+}

@@ -1,9 +1,0 @@
-import type { DeckContent } from "@/lib/decks/schema"
-
-import { findWordEmblem } from "./wordEmblems"
-
-/** The card name that a deck's cover is drawn from. A theme supplies the emblem if `name` has none. */
-export function getCoverSeed({ name, themes }: Pick<DeckContent, "name" | "themes">): string {
-  const theme = findWordEmblem(name) ? undefined : themes.find(findWordEmblem)
-  return theme ? `${name} ${theme}` : name
-}

@@ -1,0 +1,37 @@
+import { CATALOG_CARDS } from "../catalog/catalogCards"
+import { buildCardArt } from "./cardArt"
+import { WORD_EMBLEMS } from "./wordEmblems"
+
+const CARDS = CATALOG_CARDS.map(({ key }) => ({ name: "", cardKey: key }))
+const TOWER = { name: "The Tower", cardKey: "the_tower" }
+
+it.each(["reduced", "unlabelled"] as const)("draws 114 distinct %s catalog faces", detail => {
+  const faces = CARDS.map(card => JSON.stringify(buildCardArt(card, detail).paths))
+
+  expect(new Set(faces).size).toBe(114)
+})
+
+it("draws a reduced face with at most 5 paths", () => {
+  const pathCounts = CARDS.map(card => buildCardArt(card, "reduced").paths.length)
+
+  expect(Math.max(...pathCounts)).toBe(5)
+})
+
+it("writes only path commands and numbers for every emblem", () => {
+  const wordCards = WORD_EMBLEMS.map(({ words }) => ({ name: words, cardKey: null }))
+  const paths = [...CARDS, ...wordCards].flatMap(card => buildCardArt(card, "labelled").paths)
+
+  expect(paths.filter(({ d }) => !/^m[mlhvcsqtaz\d\s.,-]+$/i.test(d))).toEqual([])
+})
+
+it("turns the motif of a reversed card and leaves its frame upright", () => {
+  const [motif, , , frame] = buildCardArt({ ...TOWER, reversed: true }, "reduced").paths
+
+  expect(motif?.transform).toBe("translate(50 82) scale(-1)")
+  expect(frame?.transform).toBe("translate(0 0) scale(1)")
+})
+
+it("adds a marker of two paths to a reversed card", () => {
+  expect(buildCardArt(TOWER, "reduced").paths).toHaveLength(4)
+  expect(buildCardArt({ ...TOWER, reversed: true }, "reduced").paths).toHaveLength(6)
+})

@@ -1,0 +1,30 @@
+import type { LucideIconData, LucideIconNode } from "lucide-react-native"
+
+import { buildCirclePath, buildRectanglePath } from "./drawing/paths"
+
+export const EMBLEM_GRID_SIZE = 24
+
+/** A lucide icon, or SVG path data on the same grid. */
+export type Emblem = LucideIconData | string
+
+function convertElementToPath([tag, attributes]: LucideIconNode): string {
+  const { d, cx, cy, r, x, y, width, height, rx = 0, x1, y1, x2, y2 } = attributes
+  switch (tag) {
+    case "path":
+      // An initial relative "m" must start from the origin, not from the previous element's end.
+      return `M0 0${d}`
+    case "circle":
+      return buildCirclePath(Number(r), [Number(cx), Number(cy)])
+    case "rect":
+      return buildRectanglePath([Number(x), Number(y)], Number(width), Number(height), Number(rx))
+    case "line":
+      return `M${x1} ${y1}L${x2} ${y2}`
+    default:
+      throw new Error(`Unsupported SVG element in emblem: ${tag}`)
+  }
+}
+
+/** Merges an emblem's elements into one path, because each SVG node is a native view. */
+export function getEmblemPath(emblem: Emblem): string {
+  return typeof emblem === "string" ? emblem : emblem.node.map(convertElementToPath).join("")
+}

@@ -1,0 +1,65 @@
+import { findRecord } from "@/lib/records/storage"
+import { ignoreProgress } from "@/lib/utils/progress"
+import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
+import { createStorageDevice, readEntryText, readFixture, restoreArchive } from "@test/backup"
+import { NOW } from "@test/factories"
+import { JPEG_BYTES } from "@test/photos"
+
+import { parseReadingsCsv } from "../spreadsheet/parseReadingsCsv"
+import { validateBackup } from "./validateBackup"
+
+// Never regenerate this fixture: it stands for the backups that users already have.
+const ARCHIVE = readFixture("backup-version-1.zip")
+
+describe("a backup from before cards stored a deck name", () => {
+  it("restores every field of every record", async () => {
+    const { records }: { records: { id: string }[] } = JSON.parse(
+      readEntryText(ARCHIVE, "journal.json"),
+    )
+    const device = await createStorageDevice()
+
+    await restoreArchive(device, ARCHIVE)
+
+    const storedRecords = await Promise.all(
+      records.map(({ id }) => findRecord(device.database, id)),
+    )
+    expect(storedRecords).toHaveLength(7)
+    expect(storedRecords).toMatchObject(records)
+  })
+
+  it("restores its photos", async () => {
+    const device = await createStorageDevice()
+    const { photoFiles } = device.services
+
+    await restoreArchive(device, ARCHIVE)
+
+    const files = await photoFiles.listFiles()
+    const contents = await Promise.all(files.map(({ photoId }) => photoFiles.readBytes(photoId)))
+    expect(contents).toEqual([JPEG_BYTES, JPEG_BYTES])
+  })
+
+  it("has a valid profile", async () => {
+    const backup = await validateBackup(
+      createMemoryInputFile("backup.zip", ARCHIVE),
+      ignoreProgress,
+    )
+
+    expect(backup.profile).toMatchObject({
+      penName: "Wren",
+      archetype: "healer",
+      pace: "daily",
+      reminderTime: "21:30",
+    })
+  })
+
+  it("has a CSV that imports with its exact values", () => {
+    const { readings } = parseReadingsCsv(readEntryText(ARCHIVE, "readings.csv"), { now: NOW })
+
+    expect(readings).toMatchObject([
+      { utcOffsetMinutes: -480, notes: "From the tablet" },
+      { utcOffsetMinutes: -480, notes: "From the phone" },
+      { interpretation: "<p>Rest <b>first</b> &amp; wait.</p><ul><li>Call Noor</li></ul>" },
+      { occurredAt: "2025-12-31T11:30:00.000Z", type: "celtic_cross" },
+    ])
+  })
+})

@@ -1,0 +1,60 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query"
+import { shallow as isShallowEqual } from "zustand/shallow"
+
+import { useLanguage } from "@/lib/i18n/i18n"
+import { isProfileEdited, updateProfile, useProfile } from "@/lib/profile/store"
+import { useJournalAccess, useJournalMutation } from "@/lib/records/queries"
+import { useServices, type InputFile } from "@/lib/services"
+import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/useCancellableTask"
+
+import { restoreBackup, type RestoreSummary } from "./restoreBackup"
+import { validateBackup, type ValidatedBackup } from "./validateBackup"
+import { writeBackup, type BackupFile } from "./writeBackup"
+
+export type RestoreOutcome = RestoreSummary & { isProfileRestored: boolean }
+
+export function useWriteBackup(): Task<void, BackupFile> {
+  const services = useServices()
+  const { database, getScope } = useJournalAccess()
+  const profile = useProfile()
+  const language = useLanguage()
+  const mutation = useMutation({
+    mutationFn: ({ reportProgress }: TaskRequest<void>) =>
+      writeBackup(services, { database, scope: getScope(), profile, language }, reportProgress),
+  })
+  return useCancellableTask(mutation)
+}
+
+/** The result is null when the user cancels. */
+export function usePickBackupFile(): UseMutationResult<InputFile | null, Error, void> {
+  const { documents } = useServices()
+  return useMutation({ mutationFn: () => documents.pickFile() })
+}
+
+export function useValidateBackup(): Task<InputFile, ValidatedBackup> {
+  const mutation = useMutation({
+    mutationFn: ({ input, reportProgress }: TaskRequest<InputFile>) =>
+      validateBackup(input, reportProgress),
+  })
+  return useCancellableTask(mutation)
+}
+
+export function useRestoreBackup(): Task<ValidatedBackup, RestoreOutcome> {
+  const services = useServices()
+  const profile = useProfile()
+
+  async function restoreProfile(backup: ValidatedBackup): Promise<boolean> {
+    const { id, locale, ...choices } = backup.profile
+    if (isProfileEdited() || isShallowEqual(profile, { ...profile, ...choices })) return false
+    await updateProfile(services, choices)
+    return true
+  }
+
+  const mutation = useJournalMutation(
+    async (database, { input, reportProgress }: TaskRequest<ValidatedBackup>, scope) => {
+      const summary = await restoreBackup({ ...services, database }, input, scope, reportProgress)
+      return { ...summary, isProfileRestored: await restoreProfile(input) }
+    },
+  )
+  return useCancellableTask(mutation)
+}

@@ -1,0 +1,79 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
+import { deleteUnreferencedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
+import type { JournalScope } from "@/lib/records/scope"
+import { putRecords } from "@/lib/records/storage"
+import { countDormantReadings } from "@/lib/records/visibility"
+import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
+
+import { countRecords, listPhotoIds, type ContentCounts } from "./contentCounts"
+import { planRestore } from "./planRestore"
+import type { BackupRecord } from "./schema"
+import { listAbsentPhotoIds, loadStoredIds } from "./storage"
+import type { ValidatedBackup } from "./validateBackup"
+import { unpackZipEntry } from "./zip/unpackZipEntry"
+
+/** The counts are of what the restore added. */
+export type RestoreSummary = ContentCounts & {
+  dormantCount: number
+  /** The photos that neither the archive nor this device has a file for. */
+  missingPhotoCount: number
+}
+
+/** Adds what the journal lacks: all of it, or nothing after a failure or a cancellation. */
+export async function restoreBackup(
+  { database, photoFiles }: JournalStorage,
+  backup: ValidatedBackup,
+  scope: JournalScope,
+  reportProgress: ProgressReporter,
+): Promise<RestoreSummary> {
+  const reportRecordProgress = scaleProgress(reportProgress, 0, 0.4)
+  const reportPhotoProgress = scaleProgress(reportProgress, 0.4, 1)
+  const writtenPhotoIds: string[] = []
+  try {
+    // The commit comes last. If the process is killed earlier, maintenance removes the files.
+    return await runInTransaction(database, async transaction => {
+      const counts = await restoreRecords(transaction, backup.records, scope, reportRecordProgress)
+      const absentIds = await listAbsentPhotoIds(
+        transaction,
+        photoFiles,
+        listPhotoIds(backup.records),
+      )
+      for (const [index, photoId] of absentIds.entries()) {
+        await reportPhotoProgress(index / absentIds.length)
+        const entry = backup.photoEntriesById.get(photoId)
+        if (!entry) continue
+        // validateBackup has verified the CRC, and the file is the app's private copy.
+        await photoFiles.writeBytes(photoId, await unpackZipEntry(backup.file, entry))
+        writtenPhotoIds.push(photoId)
+      }
+      await reportProgress(1)
+
+      const photoCount = writtenPhotoIds.length
+      return { ...counts, photoCount, missingPhotoCount: absentIds.length - photoCount }
+    })
+  } catch (error) {
+    await deleteUnreferencedPhotos({ database, photoFiles }, writtenPhotoIds)
+    throw error
+  }
+}
+
+async function restoreRecords(
+  transaction: Database,
+  backupRecords: BackupRecord[],
+  scope: JournalScope,
+  reportProgress: ProgressReporter,
+): Promise<Pick<RestoreSummary, "readingCount" | "deckCount" | "dormantCount">> {
+  const records = planRestore(backupRecords, await loadStoredIds(transaction, scope), scope)
+  const previousDormantCount = await countDormantReadings(transaction, scope)
+
+  // Oldest first, because insertion order sorts the records that have the same time.
+  const batches = splitIntoBatches([...records].reverse())
+  for (const [index, batch] of batches.entries()) {
+    await reportProgress(index / batches.length)
+    await putRecords(transaction, batch)
+  }
+
+  const dormantCount = (await countDormantReadings(transaction, scope)) - previousDormantCount
+  return { ...countRecords(records), dormantCount }
+}

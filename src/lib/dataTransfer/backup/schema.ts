@@ -1,0 +1,65 @@
+import { z } from "zod"
+
+import { deckContentSchema } from "@/lib/records/schemas/deck"
+import { profileContentSchema } from "@/lib/records/schemas/profile"
+import { readingContentSchema } from "@/lib/records/schemas/reading"
+
+export const BACKUP_FORMAT = "duskleaf-backup"
+export const BACKUP_VERSION = 1
+
+export const JOURNAL_ENTRY_NAME = "journal.json"
+export const CSV_ENTRY_NAME = "readings.csv"
+
+/** A restore parses the journal as one string. The writer enforces the same limit. */
+export const MAX_JOURNAL_BYTE_COUNT = 128_000_000
+/** Twice the size of the largest photo's uncompressed pixels. */
+export const MAX_PHOTO_BYTE_COUNT = 16_000_000
+
+export function getPhotoEntryName(photoId: string): string {
+  return `photos/${photoId}.jpg`
+}
+
+// The server returns ids in lower case, so an id in upper case would come back as another record.
+const idSchema = z.uuid().lowercase()
+// Another tool may rewrite an instant with a UTC offset. The app stores each in UTC.
+const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text => new Date(text).toISOString())
+
+const metadataSchema = z.object({
+  id: idSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  mutationId: idSchema,
+  ancestorMutationIds: z.array(idSchema),
+  conflictSourceId: idSchema.nullable(),
+})
+
+export const backupRecordSchema = z.discriminatedUnion("recordType", [
+  metadataSchema.extend({
+    recordType: z.literal("reading"),
+    content: readingContentSchema.extend({ occurredAt: instantSchema }),
+  }),
+  metadataSchema.extend({ recordType: z.literal("deck"), content: deckContentSchema }),
+])
+
+/** The fields that every version of the format has. */
+export const formatSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  // journalSchema reports an invalid version.
+  version: z.number().catch(0),
+})
+
+export const journalSchema = z.object({
+  version: z.int().positive(),
+  createdAt: instantSchema,
+  profile: profileContentSchema,
+  // Validated one at a time, so that the work can be cancelled and an error can name the record.
+  records: z.array(z.unknown()),
+})
+
+export type BackupRecord = z.infer<typeof backupRecordSchema>
+export type BackupJournal = Omit<z.infer<typeof journalSchema>, "records"> & {
+  /** Newest first within each record type. */
+  records: BackupRecord[]
+}

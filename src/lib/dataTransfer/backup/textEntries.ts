@@ -1,0 +1,108 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/operations"
+import { listDecks } from "@/lib/decks/storage"
+import type { Language } from "@/lib/i18n/languages"
+import type { ProfileContent } from "@/lib/records/schemas/profile"
+import type { WriteScope } from "@/lib/records/scope"
+import type { JournalRecord } from "@/lib/records/types"
+import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
+
+import { BackupError } from "../BackupError"
+import { formatReadingsCsvHeader, formatReadingsCsvRows } from "../spreadsheet/readingsCsv"
+import { listPhotoIds } from "./contentCounts"
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  CSV_ENTRY_NAME,
+  JOURNAL_ENTRY_NAME,
+  MAX_JOURNAL_BYTE_COUNT,
+} from "./schema"
+import { visitReadingPages } from "./visitReadingPages"
+import type { ZipWriter } from "./zip/zipWriter"
+
+export type BackupSource = {
+  database: Database
+  scope: WriteScope
+  profile: ProfileContent
+  language: Language
+}
+
+type JournalSummary = { readingCount: number; deckCount: number; photoIds: string[] }
+
+export function writeTextEntries(
+  zip: ZipWriter,
+  source: BackupSource,
+  reportProgress: ProgressReporter,
+): Promise<JournalSummary> {
+  // Without the transaction, a sync could move a reading between pages, to repeat or skip it.
+  return runInTransaction(source.database, async database => {
+    const snapshot = { ...source, database }
+    const summary = await writeJournalEntry(zip, snapshot, scaleProgress(reportProgress, 0, 0.5))
+    await writeCsvEntry(zip, snapshot, scaleProgress(reportProgress, 0.5, 1))
+    return summary
+  })
+}
+
+/** Writes one JSON document, with each record on its own line. */
+async function writeJournalEntry(
+  zip: ZipWriter,
+  { database, scope, profile }: BackupSource,
+  reportProgress: ProgressReporter,
+): Promise<JournalSummary> {
+  const entry = zip.openTextEntry(JOURNAL_ENTRY_NAME)
+  const photoIds = new Set<string>()
+  let recordCount = 0
+
+  async function appendText(text: string): Promise<void> {
+    await entry.appendText(text)
+    if (entry.getByteCount() > MAX_JOURNAL_BYTE_COUNT) throw new BackupError("size_limit_exceeded")
+  }
+
+  async function appendRecords(records: JournalRecord[]): Promise<void> {
+    if (records.length === 0) return
+    const separator = recordCount === 0 ? "\n" : ",\n"
+    await appendText(separator + records.map(serializeBackupRecord).join(",\n"))
+    recordCount += records.length
+    for (const photoId of listPhotoIds(records)) photoIds.add(photoId)
+  }
+
+  await appendText(`{
+"format": "${BACKUP_FORMAT}",
+"version": ${BACKUP_VERSION},
+"createdAt": "${scope.now.toISOString()}",
+"profile": ${JSON.stringify(profile)},
+"records": [`)
+  const decks = await listDecks(database, scope)
+  await visitReadingPages(database, scope, appendRecords, reportProgress)
+  await appendRecords([...decks].reverse())
+  await appendText("\n]\n}\n")
+  await entry.close()
+
+  return {
+    readingCount: recordCount - decks.length,
+    deckCount: decks.length,
+    photoIds: [...photoIds],
+  }
+}
+
+async function writeCsvEntry(
+  zip: ZipWriter,
+  { database, scope, language }: BackupSource,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  const entry = zip.openTextEntry(CSV_ENTRY_NAME)
+  const decks = await listDecks(database, scope)
+  await entry.appendText(formatReadingsCsvHeader(language))
+  await visitReadingPages(
+    database,
+    scope,
+    readings => entry.appendText(formatReadingsCsvRows(readings, decks, language)),
+    reportProgress,
+  )
+  await entry.close()
+}
+
+function serializeBackupRecord(record: JournalRecord): string {
+  const { ownerId, syncState, syncErrorCode, deletedAt, ...backupRecord } = record
+  return JSON.stringify(backupRecord)
+}

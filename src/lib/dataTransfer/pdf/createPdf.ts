@@ -1,0 +1,59 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { listDecks } from "@/lib/decks/storage"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { OwnerScope } from "@/lib/records/scope"
+import type { Services } from "@/lib/services"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
+
+import type { ExportedFile } from "../exportedFile"
+import { embedFonts, embedPhotos } from "./embeddedAssets"
+import { loadPartContents } from "./storage"
+import { renderReadingDocument, renderPartDocument } from "./templates/documents"
+import type { PdfOptions, TemplateContext, PdfPart } from "./templates/types"
+
+export type PdfRequest = {
+  services: Pick<Services, "documents" | "photoFiles" | "imageEncoder">
+  database: Database
+  scope: OwnerScope
+  options: PdfOptions
+  reportProgress: ProgressReporter
+}
+
+export function createReadingPdf(
+  content: ReadingContent,
+  request: PdfRequest,
+): Promise<ExportedFile> {
+  const name = `Duskleaf-${formatIsoDate(getRecordedTime(content))}.pdf`
+  return printDocument(name, [content], request, context => renderReadingDocument(content, context))
+}
+
+export async function createPartPdf(part: PdfPart, request: PdfRequest): Promise<ExportedFile> {
+  const contents = await loadPartContents(request.database, part, request.scope)
+  const name = `${["Duskleaf", part.year, part.partNumber].filter(Boolean).join("-")}.pdf`
+  return printDocument(name, contents, request, context =>
+    renderPartDocument(part, contents, context),
+  )
+}
+
+async function printDocument(
+  name: string,
+  contents: ReadingContent[],
+  { services, database, scope, options, reportProgress }: PdfRequest,
+  renderHtml: (context: TemplateContext) => string,
+): Promise<ExportedFile> {
+  const photoIds = [...new Set(contents.flatMap(({ photos }) => photos.map(photo => photo.id)))]
+  const photosById = await embedPhotos(services, photoIds, scaleProgress(reportProgress, 0, 0.6))
+  const fonts = await embedFonts(services.documents)
+  const decks = await listDecks(database, scope)
+  await reportProgress(0.6)
+
+  const html = renderHtml({ ...options, decks, fonts, photosById })
+  await reportProgress(0.8)
+
+  const uri = await services.documents.createPdf(name, html)
+  await reportProgress(1)
+
+  const missingPhotoCount = photoIds.length - photosById.size
+  return { uri, name, mimeType: "application/pdf", missingPhotoCount }
+}

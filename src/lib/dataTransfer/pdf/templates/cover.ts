@@ -1,0 +1,77 @@
+import type { TFunction } from "i18next"
+
+import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { STAR_FIELD_SIZE, STAR_LAYERS } from "@/lib/theme/starField"
+import { getRecordedTime } from "@/lib/time/localTime"
+import { joinLabels } from "@/lib/utils/text"
+
+import { selectCoverCards } from "./coverCards"
+import { markup, type Markup } from "./markup"
+import { renderMoonRow } from "./moon"
+import type { TemplateContext, PdfPart } from "./types"
+
+/** In CSS pixels. */
+const CARD_WIDTH = 150
+/** The printable area of A4 is 174 by 261 mm. The spare 3 mm keep rounding from adding a page. */
+const VIEW_BOX = { width: 174, height: 258 }
+
+export function renderCover(
+  part: PdfPart,
+  contents: ReadingContent[],
+  context: TemplateContext,
+): Markup {
+  const { t, getColor, penName } = context
+  const faces = selectCoverCards(contents).map(card => ({
+    html: renderCardSvg(card, { width: CARD_WIDTH, getColor }),
+  }))
+  const period = part.year === null ? formatYearRange(contents) : getPartLabel(part, t)
+  const readingCount = t("common.counts.readingCount", { count: contents.length })
+
+  return markup`<section class="cover">
+    ${renderBackground(context)}
+    <div class="cover-content">
+      ${renderMoonRow(context)}
+      <div>
+        <p class="overline">${t("exporting.book.title")}</p>
+        <h1>${penName}</h1>
+        <p class="period">${period}</p>
+      </div>
+      <div class="card-fan">${faces}</div>
+      <p class="overline">${joinLabels([readingCount, "Duskleaf"])}</p>
+    </div>
+  </section>`
+}
+
+function formatYearRange(contents: ReadingContent[]): string {
+  const years = [...new Set(contents.map(content => getRecordedTime(content).year()))]
+  return years.length > 1 ? `${years[0]} – ${years.at(-1)}` : years.join("")
+}
+
+function renderBackground({ getColor }: TemplateContext): Markup {
+  const { width, height } = VIEW_BOX
+  const stars = STAR_LAYERS.map(
+    ({ d, strokeOpacity, strokeWidth }) =>
+      markup`<path d="${d}" stroke-opacity="${strokeOpacity * 2}" stroke-width="${strokeWidth / 2}"/>`,
+  )
+  const renderFrame = (inset: number, strokeWidth: number): Markup =>
+    markup`<rect x="${inset}" y="${inset}" width="${width - 2 * inset}" height="${height - 2 * inset}"
+      fill="none" stroke-width="${strokeWidth}"/>`
+
+  return markup`<svg class="cover-background" viewBox="0 0 ${width} ${height}">
+    <radialGradient id="cover-gradient" cy="0.6" r="0.7">
+      <stop offset="0" stop-color="${getColor("hero-center")}"/>
+      <stop offset="1" stop-color="${getColor("hero-edge")}"/>
+    </radialGradient>
+    <rect width="${width}" height="${height}" rx="3" fill="url(#cover-gradient)"/>
+    <g stroke="${getColor("gold")}" stroke-linecap="round">
+      <svg viewBox="0 0 ${STAR_FIELD_SIZE} ${STAR_FIELD_SIZE}" preserveAspectRatio="xMidYMid slice">${stars}</svg>
+      ${renderFrame(6, 0.4)}${renderFrame(7.6, 0.15)}
+    </g>
+  </svg>`
+}
+
+export function getPartLabel({ year, partNumber }: PdfPart, t: TFunction): string {
+  if (year === null) return t("exporting.pdf.wholeJournal")
+  return partNumber === null ? year : t("exporting.pdf.yearPart", { year, partNumber })
+}

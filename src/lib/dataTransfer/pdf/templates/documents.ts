@@ -1,0 +1,44 @@
+import { getReadingTitle } from "@/lib/readings/labels"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { joinLabels } from "@/lib/utils/text"
+
+import { renderCover } from "./cover"
+import { markup, type Markup } from "./markup"
+import { renderMonths } from "./months"
+import { renderMoonRow } from "./moon"
+import { renderReading } from "./reading"
+import { renderStyleSheet } from "./styleSheet"
+import type { TemplateContext, PdfPart } from "./types"
+
+export function renderPartDocument(
+  part: PdfPart,
+  contents: ReadingContent[],
+  context: TemplateContext,
+): string {
+  const title = joinLabels([context.t("exporting.book.title"), context.penName])
+  const body = markup`${renderCover(part, contents, context)}${renderMonths(contents, context)}`
+  return renderDocument(title, body, context)
+}
+
+export function renderReadingDocument(content: ReadingContent, context: TemplateContext): string {
+  const { t, penName } = context
+  const header = markup`<header class="page-header">
+    ${renderMoonRow(context)}
+    <p class="overline">${t("exporting.book.attribution", { penName })}</p>
+  </header>`
+  const body = markup`<main class="standalone">${renderReading(content, context, header)}</main>`
+  return renderDocument(getReadingTitle(content, t), body, context)
+}
+
+function renderDocument(title: string, body: Markup, context: TemplateContext): string {
+  return markup`<!doctype html>
+<html lang="${context.language}">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>${title}</title>
+    ${renderStyleSheet(context)}
+  </head>
+  <body>${body}</body>
+</html>`.html
+}

@@ -1,0 +1,60 @@
+import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
+import { getDeckName } from "@/lib/records/deckIdentity"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { getMoonPhase } from "@/lib/time/moonPhase"
+import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/utils/richText"
+import { joinLabels } from "@/lib/utils/text"
+
+import { markup, type Markup } from "./markup"
+import { renderMoon } from "./moon"
+import { renderPhotos } from "./photos"
+import { renderSpread } from "./spread"
+import type { TemplateContext } from "./types"
+
+/** In characters. A longer title is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 120
+
+/** No page break separates `pageHeader`, the heading and the first block of the spread. */
+export function renderReading(
+  content: ReadingContent,
+  context: TemplateContext,
+  pageHeader: Markup | null,
+): Markup {
+  const { t } = context
+  const [firstSpreadBlock, ...otherSpreadBlocks] = renderSpread(content, context)
+  // A pulled record is stored as the server sent it, so its markup is sanitized here too.
+  const interpretation = { html: sanitizeRichText(content.interpretation) }
+
+  return markup`<article>
+    <div class="unbreakable">${pageHeader}${renderHeading(content, context)}${firstSpreadBlock}</div>
+    ${otherSpreadBlocks}
+    ${interpretation.html && markup`<div class="text">${interpretation}</div>`}
+    ${content.notes && renderLabelledText(t("reading.notes"), content.notes)}
+    ${content.outcome && renderLabelledText(t("editor.outcome"), content.outcome)}
+    ${renderPhotos(content.photos, context)}
+  </article>`
+}
+
+function renderHeading(content: ReadingContent, context: TemplateContext): Markup {
+  const { t, decks } = context
+  const { formatDate, formatTime } = context.dateFormatter
+  const time = getRecordedTime(content)
+  const title = getReadingTitle(content, t)
+  const phase = getMoonPhase(formatIsoDate(time))
+  const timeLabels = [formatDate(time, "weekday"), formatTime(time), t(`moon.${phase}`)]
+
+  return markup`<header class="reading-header">
+    <p class="date"><b>${time.date()}</b>${formatDate(time, "monthYear")}</p>
+    <div>
+      <p class="caption">${renderMoon(phase, context)}${joinLabels(timeLabels)}</p>
+      <h3 dir="auto" class="${title.length > MAX_LARGE_TITLE_LENGTH && "long"}">${title}</h3>
+      <p class="caption">${getReadingSubtitle(content, getDeckName(content, decks), t)}</p>
+    </div>
+  </header>`
+}
+
+function renderLabelledText(label: string, text: string): Markup {
+  const paragraphs = { html: convertPlainTextToHtml(text) }
+  return markup`<div class="text labelled"><h4 class="overline">${label}</h4>${paragraphs}</div>`
+}

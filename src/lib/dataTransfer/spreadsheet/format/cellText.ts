@@ -1,0 +1,42 @@
+import { normalizeName } from "@/lib/utils/text"
+
+import type { ColumnField } from "./types"
+
+/** What people and programs write for "nothing", and spreadsheet errors. */
+const EMPTY_VALUE_PATTERN = /^(?:[-–—]+|#?n\/a|#[a-z/0]+[!?]|na|nan|null|none|\\n)$/i
+/** A cell format can turn 9 into "9.00" or "9E+00". */
+const FORMATTED_NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i
+/** Notion exports a linked page as its title, followed by its address in brackets. */
+const NOTION_LINKS = / \((?:https:[^\s()]+|[^\s()]+\.(?:md|csv))\)/g
+const NUMERIC_FIELDS: ColumnField[] = ["day", "month", "year", "rank", "reversed", "upright"]
+const FREE_TEXT_FIELDS: ColumnField[] = ["question", "interpretation", "notes", "outcome"]
+
+const TRUE_VALUE =
+  /^(?:t|true|y|yes|1|x|checked|j|ja|wahr|s|si|verdadero|o|oui|v|vrai|[✓✔✅☑]\ufe0f?)$/
+const FALSE_VALUE = /^(?:f|false|n|no|0|unchecked|nein|falsch|falso|non|faux|[☐❌])$/
+
+/** A spreadsheet runs a cell that starts with = + - or @. The apostrophe is the escape character. */
+const ESCAPED_START = /^[=+\-@\t\r']/
+
+/** Removes what the exporting program added to a cell. Free text is returned unchanged. */
+export function cleanCell(cell: string, field: ColumnField): string {
+  if (FREE_TEXT_FIELDS.includes(field)) return cell
+  if (EMPTY_VALUE_PATTERN.test(cell)) return ""
+  const isFormattedNumber = NUMERIC_FIELDS.includes(field) && FORMATTED_NUMBER.test(cell)
+  return isFormattedNumber ? String(Number(cell.replace(",", "."))) : cell.replace(NOTION_LINKS, "")
+}
+
+/** Parses a yes or a no in any of the app's languages. Returns null for other text, "" included. */
+export function parseBoolean(text: string): boolean | null {
+  const value = normalizeName(text)
+  if (TRUE_VALUE.test(value)) return true
+  return FALSE_VALUE.test(value) ? false : null
+}
+
+export function escapeFormula(cell: string): string {
+  return ESCAPED_START.test(cell) ? `'${cell}` : cell
+}
+
+export function unescapeFormula(cell: string): string {
+  return cell.startsWith("'") && ESCAPED_START.test(cell.slice(1)) ? cell.slice(1) : cell
+}

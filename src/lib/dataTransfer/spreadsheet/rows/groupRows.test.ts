@@ -1,0 +1,73 @@
+import { formatCardsCell } from "../format/roundTripFields"
+import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
+
+const FIRST_ROW = "2024-05-14,Move?,Stay,sun"
+
+function parseRows(...rows: string[]): ParseResult {
+  return parseReadingsCsv(["Date,Question,Position,Card,Notes", ...rows].join("\n"))
+}
+
+it.each([
+  ["repeats the date and question", "2024-05-14,Move?,Go,moon rx"],
+  ["repeats only the date", "2024-05-14,,Go,moon rx"],
+  ["has merged cells", ",,Go,moon rx"],
+])("adds the card of a row that %s to the reading", (_description, row) => {
+  expect(parseRows(FIRST_ROW, row).readings.map(({ cards }) => formatCardsCell(cards))).toEqual([
+    "Stay: The Sun\nGo: The Moon (reversed)",
+  ])
+})
+
+it.each([
+  ["another date", "2024-05-15,Move?,Go,moon"],
+  ["another question", "2024-05-14,Travel?,Go,moon"],
+  ["the first position again", "2024-05-14,Move?,Stay,moon"],
+  ["no position", "2024-05-14,Move?,,moon"],
+  ["several cards", "2024-05-14,Move?,Near/Far,moon + star"],
+])("starts a new reading at a row with %s", (_description, row) => {
+  expect(parseRows(FIRST_ROW, row).readings).toHaveLength(2)
+})
+
+it("takes a card number that restarts at 1 as the position", () => {
+  const { readings } = parseReadingsCsv(
+    "Date,Card #,Card\n2024-05-14,1,sun\n2024-05-14,2,moon\n2024-05-15,1,star",
+  )
+
+  expect(readings.map(({ cards }) => cards.length)).toEqual([2, 1])
+})
+
+it("keeps text that every row repeats once", () => {
+  expect(parseRows(`${FIRST_ROW},Rain`, ",,Go,moon,Rain").readings[0]?.notes).toBe("Rain")
+})
+
+it("labels text that differs between rows with each position", () => {
+  expect(parseRows(`${FIRST_ROW},Warm`, ",,Go,moon,Foggy").readings[0]?.notes).toBe(
+    "Stay: Warm\nGo: Foggy",
+  )
+})
+
+it.each([
+  ["Tide Oracle", { cardKey: null, deckId: expect.any(String), deckNameText: "Tide Oracle" }],
+  ["LANTERN", { cardKey: "the_moon", deckId: null, deckNameText: null }],
+  ["", { cardKey: "the_moon", deckId: null, deckNameText: null }],
+])("resolves the card of a later row by its deck %j", (deckName, expected) => {
+  const { readings } = parseReadingsCsv(
+    `Date,Deck,Position,Card\n2024-05-14,Lantern,Focus,sun\n,${deckName},Advice,Moon`,
+  )
+
+  expect(readings).toMatchObject([{ deckNameText: "Lantern", cards: [{ deckId: null }, expected] }])
+})
+
+it("takes the follow-up date from any row of the reading", () => {
+  const { readings } = parseReadingsCsv(
+    "Date,Position,Card,Look back\n2024-05-14,Stay,sun,\n,Go,moon,2024-06-01",
+  )
+
+  expect(readings).toMatchObject([{ followUpDate: "2024-06-01" }])
+})
+
+it("lists every row of a skipped reading", () => {
+  expect(parseRows("soon,Move?,Stay,sun", ",,Go,moon").skippedRows).toMatchObject([
+    { rowNumber: 2, reason: "invalid_date" },
+    { rowNumber: 3, reason: "invalid_date" },
+  ])
+})

@@ -1,0 +1,40 @@
+import { chunk } from "es-toolkit/array/chunk"
+import { sql, type InsertObject } from "kysely"
+
+import type { Database } from "./createDatabase"
+import type { Tables } from "./types"
+
+// Keeps a multi-row statement far below SQLite's limit of 32,766 parameters.
+const BATCH_SIZE = 500
+
+/** Joins the caller's transaction if `database` is one, and starts a transaction otherwise. */
+export function runInTransaction<Result>(
+  database: Database,
+  callback: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.isTransaction ? callback(database) : database.transaction().execute(callback)
+}
+
+export function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return chunk(items, BATCH_SIZE)
+}
+
+/**
+ * Removes deleted text from the search index and the write-ahead log, which `secure_delete` does
+ * not cover. `database` must not be a transaction.
+ */
+export async function compactDatabase(database: Database): Promise<void> {
+  await sql`insert into readingSearch (readingSearch) values ('optimize')`.execute(database)
+  await sql`pragma wal_checkpoint(truncate)`.execute(database)
+}
+
+export async function insertRows<Table extends keyof Tables>(
+  database: Database,
+  table: Table,
+  rows: InsertObject<Tables, Table>[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(rows)) {
+    // A failure rolls back the whole transaction, so OR FAIL spares SQLite a statement journal.
+    await database.insertInto(table).orFail().values(batch).execute()
+  }
+}

@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native"
+import { useRef, useState } from "react"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/operations"
+
+import { useJournalMutation } from "../queries"
+import type { JournalScope } from "../scope"
+import type { RecordEdit } from "../types"
+import { useDeleteDraft } from "./queries"
+import { deleteDraft } from "./storage"
+import type { DraftSession, DraftValues } from "./types"
+import { useDiscardGuard, type DiscardGuard } from "./useDiscardGuard"
+import { useDraftWriter, type DraftForm } from "./useDraftWriter"
+
+type DraftOptions<Values extends DraftValues, Content, SavedRecord> = {
+  session: DraftSession<Values>
+  form: DraftForm<Values>
+  saveRecord: (
+    database: Database,
+    edit: RecordEdit<Content>,
+    scope: JournalScope,
+  ) => Promise<SavedRecord>
+  /** Called once the discard guard is off. It must leave the editor. */
+  onSaved: (record: SavedRecord) => void
+}
+
+export type DraftStatus = {
+  /** True while `runWithStoredDraft` runs, when a save would miss the task's result. */
+  isTaskRunning: boolean
+  hasSaveFailed: boolean
+  hasWriteFailed: boolean
+  discardGuard: DiscardGuard
+}
+
+export type DraftControls<Content> = DraftStatus & {
+  saveContent: (content: Content) => void
+  /** Deletes the draft and goes back without a confirmation. Rejects if the deletion fails. */
+  discardDraft: () => Promise<void>
+  runWithStoredDraft: (task: () => Promise<void>) => Promise<void>
+}
+
+/** Keeps `form` in storage until it is saved or discarded. */
+export function useDraft<Values extends DraftValues, Content, SavedRecord>(
+  options: DraftOptions<Values, Content, SavedRecord>,
+): DraftControls<Content> {
+  const { session, form, saveRecord, onSaved } = options
+  const { key, id, baseVersion } = session
+  const navigation = useNavigation()
+  const { hasChanges, hasWriteFailed, writeDraft, setPaused } = useDraftWriter(session, form)
+  const [isTaskRunning, setIsTaskRunning] = useState(false)
+  // A second tap can arrive before the mutation's state has rendered.
+  const hasSaveStartedRef = useRef(false)
+
+  const deletion = useDeleteDraft()
+  const { mutate, isError } = useJournalMutation((database, content: Content, scope) =>
+    runInTransaction(database, async transaction => {
+      await deleteDraft(transaction, key)
+      return saveRecord(transaction, { id, baseVersion, content }, scope)
+    }),
+  )
+
+  function deleteStoredDraft(): Promise<void> {
+    setPaused(true)
+    return deletion.mutateAsync(key)
+  }
+
+  const { discardGuard, leaveScreen } = useDiscardGuard(
+    hasChanges || isTaskRunning,
+    deleteStoredDraft,
+  )
+
+  function discardDraft(): Promise<void> {
+    leaveScreen(navigation.goBack)
+    return deleteStoredDraft()
+  }
+
+  function saveContent(content: Content): void {
+    if (hasSaveStartedRef.current) return
+    hasSaveStartedRef.current = true
+    setPaused(true)
+    mutate(content, {
+      onSuccess: record => leaveScreen(() => onSaved(record)),
+      onError: () => {
+        hasSaveStartedRef.current = false
+        setPaused(false)
+        void writeDraft()
+      },
+    })
+  }
+
+  async function runWithStoredDraft(task: () => Promise<void>): Promise<void> {
+    setIsTaskRunning(true)
+    await writeDraft({ isForced: true })
+    await task().finally(() => setIsTaskRunning(false))
+    await writeDraft()
+  }
+
+  return {
+    isTaskRunning,
+    hasSaveFailed: isError,
+    hasWriteFailed,
+    discardGuard,
+    saveContent,
+    discardDraft,
+    runWithStoredDraft,
+  }
+}

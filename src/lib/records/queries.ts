@@ -1,0 +1,65 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { useServices } from "@/lib/services"
+
+import { useJournal } from "./context"
+import type { JournalScope } from "./scope"
+
+/** The prefix of every query that reads the journal, and the key of every mutation that writes it. */
+export const JOURNAL_KEY = ["journal"] as const
+
+type JournalAccess = {
+  database: Database
+  getScope: () => JournalScope
+  buildQueryKey: (key: QueryKey) => QueryKey
+}
+
+export function useJournalAccess(): JournalAccess {
+  const { database, userId, isPremium } = useJournal()
+  const { clock } = useServices()
+  return {
+    database,
+    getScope: () => ({ userId, isPremium, now: clock.getNow() }),
+    // A cached result is never shown to another user or on another tier.
+    buildQueryKey: key => [...JOURNAL_KEY, { userId, isPremium }, ...key],
+  }
+}
+
+export function useJournalQuery<Result>(
+  key: QueryKey,
+  readResult: (database: Database, scope: JournalScope) => Promise<Result>,
+  options?: Pick<UseQueryOptions<Result>, "enabled" | "placeholderData">,
+): UseQueryResult<Result> {
+  const { database, getScope, buildQueryKey } = useJournalAccess()
+  return useQuery({
+    queryKey: buildQueryKey(key),
+    queryFn: () => readResult(database, getScope()),
+    ...options,
+  })
+}
+
+export function useJournalMutation<Input, Result>(
+  writeInput: (database: Database, input: Input, scope: JournalScope) => Promise<Result>,
+): UseMutationResult<Result, Error, Input> {
+  const { database, getScope } = useJournalAccess()
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationKey: JOURNAL_KEY,
+    mutationFn: input => writeInput(database, input, getScope()),
+    onSettled: () => refreshJournalQueries(queryClient),
+  })
+}
+
+export function refreshJournalQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: JOURNAL_KEY })
+}

@@ -1,0 +1,72 @@
+import { z } from "zod"
+
+import { countVisibleCodePoints, sanitizeRichText } from "@/lib/utils/richText"
+import { removeUnstorableCharacters } from "@/lib/utils/text"
+
+import { MAX_DECK_NAME_LENGTH } from "./deck"
+import { createRequiredTextSchema, createTextSchema, photoSchema } from "./fields"
+
+export const READING_TYPES = ["single", "three", "celtic_cross", "yes_no", "custom"] as const
+
+export const MAX_QUESTION_LENGTH = 500
+export const MAX_INTERPRETATION_LENGTH = 10_000
+export const MAX_NOTES_LENGTH = 5_000
+export const MAX_OUTCOME_LENGTH = 5_000
+export const MAX_CARD_NAME_LENGTH = 80
+export const MAX_LABEL_LENGTH = 60
+export const MAX_CARD_COUNT = 100
+export const MAX_READING_PHOTO_COUNT = 6
+const MAX_INTERPRETATION_BYTE_COUNT = 200_000
+const MAX_UTC_OFFSET_MINUTES = 14 * 60
+
+/** Such `html` is within both limits, so it need not be parsed or encoded to be measured. */
+function isShortHtml(html: string): boolean {
+  return html.length <= MAX_INTERPRETATION_LENGTH
+}
+
+const interpretationSchema = z
+  .string()
+  .overwrite(html => sanitizeRichText(removeUnstorableCharacters(html)))
+  .refine(
+    html => isShortHtml(html) || countVisibleCodePoints(html) <= MAX_INTERPRETATION_LENGTH,
+    "tooLong",
+  )
+  .refine(
+    html =>
+      isShortHtml(html) || new TextEncoder().encode(html).length <= MAX_INTERPRETATION_BYTE_COUNT,
+    "tooMuchFormatting",
+  )
+
+export const drawnCardSchema = z.object({
+  id: z.uuid(),
+  order: z.int().nonnegative(),
+  name: createRequiredTextSchema(MAX_CARD_NAME_LENGTH),
+  position: createTextSchema(MAX_LABEL_LENGTH).nullable(),
+  reversed: z.boolean(),
+  /** Null for a free-text card. A newer app version may sync a key that this catalog lacks. */
+  cardKey: z.string().nullable(),
+  /** Null means the reading's deck. */
+  deckId: z.uuid().nullable(),
+  /** The name of the deck `deckId`. A backup or spreadsheet may omit it. */
+  deckNameText: createTextSchema(MAX_DECK_NAME_LENGTH).nullable().default(null),
+})
+
+export const readingContentSchema = z.object({
+  occurredAt: z.iso.datetime({ offset: true }),
+  utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
+  question: createTextSchema(MAX_QUESTION_LENGTH).nullable(),
+  type: z.enum(READING_TYPES),
+  customTypeLabel: createTextSchema(MAX_LABEL_LENGTH).nullable(),
+  deckId: z.uuid().nullable(),
+  deckNameText: createTextSchema(MAX_DECK_NAME_LENGTH).nullable(),
+  interpretation: interpretationSchema,
+  notes: createTextSchema(MAX_NOTES_LENGTH).nullable(),
+  followUpDate: z.iso.date().nullable(),
+  outcome: createTextSchema(MAX_OUTCOME_LENGTH).nullable(),
+  cards: z.array(drawnCardSchema).max(MAX_CARD_COUNT, "tooMany"),
+  photos: z.array(photoSchema).max(MAX_READING_PHOTO_COUNT, "tooMany"),
+})
+
+export type ReadingType = (typeof READING_TYPES)[number]
+export type DrawnCard = z.infer<typeof drawnCardSchema>
+export type ReadingContent = z.infer<typeof readingContentSchema>

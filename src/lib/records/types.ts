@@ -1,0 +1,49 @@
+import type { RecordsTable } from "@/lib/database/types"
+
+import type { DeckContent } from "./schemas/deck"
+import type { ProfileContent } from "./schemas/profile"
+import type { ReadingContent } from "./schemas/reading"
+
+/** The fields that identify one version of a record. They travel with it to the server. */
+export type RecordVersion = {
+  createdAt: string
+  updatedAt: string
+  deletedAt: string | null
+  mutationId: string
+  ancestorMutationIds: string[]
+  conflictSourceId: string | null
+}
+
+export type SyncState = RecordsTable["syncState"]
+
+export type RecordMetadata = RecordVersion & {
+  id: string
+  ownerId: string
+  syncState: SyncState
+  syncErrorCode: string | null
+}
+
+export type RecordEdit<Content> = {
+  /** Chosen when the editor opens, so that saving twice writes one record. */
+  id: string
+  /** The version that the editor opened, or null for a new record. */
+  baseVersion: RecordVersion | null
+  content: Content
+}
+
+/** `content` is null once a tombstone has been purged. */
+export type RecordBody =
+  | { recordType: "reading"; content: ReadingContent | null }
+  | { recordType: "deck"; content: DeckContent | null }
+
+export type RecordType = RecordBody["recordType"]
+export type JournalRecord = RecordMetadata & RecordBody
+
+export type Reading = RecordMetadata & { recordType: "reading"; content: ReadingContent }
+
+export type Deck = RecordMetadata & { recordType: "deck"; content: DeckContent }
+
+/** The record id is the owner id, so each owner has one profile. */
+export type Profile = RecordMetadata & { recordType: "profile"; content: ProfileContent }
+
+export type LiveRecord = Reading | Deck

@@ -1,0 +1,31 @@
+import { groupBy } from "es-toolkit/array/groupBy"
+import { sumBy } from "es-toolkit/math/sumBy"
+
+import type { CardDrawCounts, DeckDrawCounts } from "./types"
+
+export function countDraws(drawCounts: readonly { drawCount: number }[]): number {
+  return sumBy(drawCounts, counts => counts.drawCount)
+}
+
+/** One entry for each card, most drawn first. Among equals, the latest drawn comes first. */
+export function mergeDrawCounts(drawCounts: CardDrawCounts[]): CardDrawCounts[] {
+  return Object.values(groupBy(drawCounts, counts => counts.identity))
+    .map(group => ({
+      ...group.reduce((latest, counts) =>
+        counts.lastDrawnAt > latest.lastDrawnAt ? counts : latest,
+      ),
+      drawCount: countDraws(group),
+      reversedCount: sumBy(group, counts => counts.reversedCount),
+    }))
+    .sort((left, right) => right.drawCount - left.drawCount || right.lastDrawnAt - left.lastDrawnAt)
+}
+
+/** The decks that have a name, most used first. */
+export function countDrawsByDeck(drawCounts: CardDrawCounts[]): DeckDrawCounts[] {
+  return Object.entries(groupBy(drawCounts, counts => counts.deck.key))
+    .flatMap(([key, group]) => {
+      const name = group[0]?.deck.name
+      return name ? { key, name, drawCount: countDraws(group) } : []
+    })
+    .sort((left, right) => right.drawCount - left.drawCount)
+}

@@ -1,0 +1,76 @@
+import type { CardSystem, MinorSuit } from "@/lib/cards/catalog/cardKeys"
+import type { DeckReference } from "@/lib/records/deckIdentity"
+import type { DrawnCard } from "@/lib/records/schemas/reading"
+
+/** With fewer readings in its range, the Statistics screen shows an empty state. */
+export const MIN_READING_COUNT = 3
+export const MAX_LISTED_CARD_COUNT = 10
+
+/** A card and the deck that it was drawn from. */
+export type CardReference = DeckReference & Pick<DrawnCard, "name" | "cardKey">
+
+/** `cardSystem` is null for a deck outside the collection. `size` is null when unknown. */
+export type SourceDeck = {
+  key: string
+  name: string | null
+  cardSystem: CardSystem | null
+  size: number | null
+}
+
+/** Two draws are of the same card if they have the same `identity`. */
+export type IdentifiedCard = CardReference & { identity: string; deck: SourceDeck }
+
+/** The name and the deck are those of the latest draw. */
+export type CardDrawCounts = IdentifiedCard & {
+  drawCount: number
+  reversedCount: number
+  /** In milliseconds since the Unix epoch. */
+  lastDrawnAt: number
+}
+
+/** The counts, including those of `card`, cover only the group in which the card was tested. */
+export type Recurrence = {
+  card: CardDrawCounts
+  groupDrawCount: number
+  expectedCount: number
+  adjustedPValue: number
+}
+
+/** `share` is the suit's fraction of the draws, and `deckShare` its fraction of a full deck. */
+export type SuitShare = { suit: "major" | MinorSuit; share: number; deckShare: number }
+
+export type DeckDrawCounts = { key: string; name: string; drawCount: number }
+
+/** `localDate` is "YYYY-MM-DD". */
+export type DateCount = { localDate: string; readingCount: number }
+
+/** A bucket's `localDate` is its first day. */
+export type Timeline = { unit: "day" | "week" | "month" | "year"; buckets: DateCount[] }
+
+export type DrawSummary = {
+  drawCount: number
+  reversedCount: number
+  mostDrawnCards: CardDrawCounts[]
+  /** For the first of `mostDrawnCards`. Null if any of its draws has no known probability. */
+  topCardExpectedCount: number | null
+  recurrences: Recurrence[]
+  suitShares: SuitShare[]
+  deckDrawCounts: DeckDrawCounts[]
+}
+
+export type Statistics = DrawSummary & { readingCount: number; timeline: Timeline }
+
+export type CardHistory = {
+  deck: SourceDeck
+  drawCount: number
+  reversedCount: number
+  /** "YYYY-MM-DD", or null if `drawCount` is 0. */
+  firstDate: string | null
+  lastDate: string | null
+  /** Null if the card was drawn on too few days for a chart. */
+  timeline: Timeline | null
+  coOccurringCards: CardDrawCounts[]
+}
+
+/** `ordinal` counts the card's draws in the 30 days that end with a reading. */
+export type DrawOrdinal = { ordinal: number; isFirstInJournal: boolean }

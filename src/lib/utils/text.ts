@@ -1,0 +1,52 @@
+const COMBINING_MARKS = /\p{M}/gu
+const WORDS = /[\p{L}\p{N}]+/gu
+// With the u flag, the surrogate range matches unpaired surrogates only.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu
+
+const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
+
+/** Folds case and accents, so that "L'Étoile" and "l'etoile" compare as equal. */
+export function foldText(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(COMBINING_MARKS, "")
+    .replaceAll("ß", "ss")
+    .replaceAll("œ", "oe")
+    .replaceAll("ς", "σ")
+}
+
+export function splitFoldedWords(text: string): string[] {
+  return foldText(text).match(WORDS) ?? []
+}
+
+/** The identity of a free-text name. A name without letters or digits, such as an emoji, is kept. */
+export function normalizeName(name: string): string {
+  return splitFoldedWords(name).join(" ") || name.trim()
+}
+
+/** Removes NUL and unpaired surrogates, which PostgreSQL cannot store. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, "")
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
+/** Counts Unicode code points, as the server does. `text.length` counts UTF-16 code units. */
+export function countCodePoints(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0)
+}
+
+/** Joins the parts that have text with a middle dot. */
+export function joinLabels(labels: (string | null | false)[]): string {
+  return labels.filter(Boolean).join(" · ")
+}
+
+/** The start of `text` on one line. */
+export function createExcerpt(text: string, maxLength: number): string {
+  // The cut may split a surrogate pair.
+  const excerpt = removeUnstorableCharacters(text.slice(0, maxLength)).replace(/\s+/g, " ")
+  return text.length > maxLength ? `${excerpt.trimEnd()}…` : excerpt
+}
