@@ -11,11 +11,11 @@ from typing import TypeVar
 import click
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.api import create_api
 from app.clock import Clock, get_system_time
-from app.database import create_database_engine
+from app.database import create_database_engine, create_session
 from app.media.storage import create_media_storage
 from app.purge import purge_expired_data
 from app.settings import SERVER_DIRECTORY, Settings, SettingsError
@@ -39,8 +39,9 @@ cli = click.Group(help="Maintain a Duskleaf server.")
 def run_purge(context: CommandContext) -> None:
     """Delete expired data. Safe to repeat or interrupt."""
     media_storage = create_media_storage(context.settings)
-    counts = _run_with_engine(
-        context.settings, lambda engine: purge_expired_data(engine, media_storage, context.clock())
+    counts = _run_with_session(
+        context.settings,
+        lambda session: purge_expired_data(session, media_storage, context.clock()),
     )
     click.echo(json.dumps(asdict(counts)))
 
@@ -49,7 +50,7 @@ def run_purge(context: CommandContext) -> None:
 @pass_command_context
 def change_epoch(context: CommandContext) -> None:
     """Make every device resend its journal, after a restore."""
-    click.echo(_run_with_engine(context.settings, replace_epoch))
+    click.echo(_run_with_session(context.settings, replace_epoch))
 
 
 @cli.command()
@@ -64,13 +65,14 @@ def export_openapi(output_path: Path) -> None:
     output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n", encoding="utf-8")
 
 
-def _run_with_engine(
-    settings: Settings, operation: Callable[[AsyncEngine], Awaitable[ResultT]]
+def _run_with_session(
+    settings: Settings, operation: Callable[[AsyncSession], Awaitable[ResultT]]
 ) -> ResultT:
     async def run_operation() -> ResultT:
         engine = create_database_engine(settings)
         try:
-            return await operation(engine)
+            async with create_session(engine) as session:
+                return await operation(session)
         finally:
             await engine.dispose()
 

@@ -1,12 +1,16 @@
+from collections.abc import Iterable
 from datetime import datetime
+from typing import TypeVar
 
-from sqlalchemy import DateTime, MetaData, Text, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy import ARRAY, DateTime, Label, MetaData, Text, func, literal, select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, registry
 
 from app.settings import Settings
 
 CONNECTION_TIMEOUT_SECONDS = 8
+
+ValueT = TypeVar("ValueT")
 
 
 class Base(DeclarativeBase):
@@ -36,8 +40,16 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
     )
 
 
-async def acquire_advisory_lock(connection: AsyncConnection, lock_name: str) -> None:
+def create_session(engine: AsyncEngine) -> AsyncSession:
+    # An expired attribute would be reloaded on access, which is not possible without an await.
+    return AsyncSession(engine, expire_on_commit=False)
+
+
+async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
     """Serialize transactions on `lock_name`, for work that has no row to lock yet."""
-    await connection.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0)))
-    )
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+
+
+def unnest_values(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]) -> Label[ValueT]:
+    """Select `values` as rows with the name and type of `column`, from one array parameter."""
+    return func.unnest(literal(list(values), ARRAY(column.type))).label(column.key)

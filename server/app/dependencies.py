@@ -1,13 +1,16 @@
 """Dependencies are coroutines because FastAPI would run plain functions in a thread."""
 
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.access_tokens import decode_access_token
 from app.context import AppContext
+from app.database import create_session
 from app.errors import ApiError, ErrorCode
 
 
@@ -20,12 +23,19 @@ Context = Annotated[AppContext, Depends(get_context)]
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_user_id(request: Request, credentials: Credentials) -> UUID:
+async def get_user_id(context: Context, credentials: Credentials) -> UUID:
     """Return the token's user id. Each service checks that the account still exists."""
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token.")
-    context = await get_context(request)
     return decode_access_token(context.settings, credentials.credentials, context.clock())
 
 
+async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session. Closing it rolls back whatever a service has not committed."""
+    async with create_session(context.engine) as session:
+        yield session
+
+
 UserId = Annotated[UUID, Depends(get_user_id)]
+# The "function" scope releases the connection before the response is sent to a slow client.
+Session = Annotated[AsyncSession, Depends(open_session, scope="function")]

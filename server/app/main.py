@@ -1,4 +1,3 @@
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -15,9 +14,6 @@ from app.media.storage import MediaStorage, create_media_storage
 from app.media.upload_limiter import UploadLimiter
 from app.settings import Settings
 
-# At the default of 700, the collector scans the records of one large push many times.
-GC_ALLOCATION_THRESHOLD = 50_000
-
 
 def create_app(
     settings: Settings,
@@ -31,11 +27,7 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        # Rescanning the imported modules' objects would take a fifth of a large push.
-        gc.freeze()
-        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
-        gc.unfreeze()
         await engine.dispose()
 
     app = create_api(lifespan=manage_lifespan)

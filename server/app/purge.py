@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.purge import purge_deleted_accounts
 from app.auth.purge import purge_expired_codes, purge_expired_refresh_tokens
@@ -20,13 +20,13 @@ class PurgeCounts:
 
 
 async def purge_expired_data(
-    engine: AsyncEngine, media_storage: MediaStorage, now: datetime
+    session: AsyncSession, media_storage: MediaStorage, now: datetime
 ) -> PurgeCounts:
     # The steps that need media_storage run last, so that its outage does not delay the others.
     return PurgeCounts(
-        tombstone_count=await purge_tombstone_content(engine, now),
-        code_count=await purge_expired_codes(engine, now),
-        refresh_token_count=await purge_expired_refresh_tokens(engine, now),
-        account_count=await purge_deleted_accounts(engine, media_storage),
-        file_count=await purge_unreferenced_files(engine, media_storage, now),
+        tombstone_count=await purge_tombstone_content(session, now),
+        code_count=await purge_expired_codes(session, now),
+        refresh_token_count=await purge_expired_refresh_tokens(session, now),
+        account_count=await purge_deleted_accounts(session, media_storage),
+        file_count=await purge_unreferenced_files(session, media_storage, now),
     )

@@ -5,6 +5,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 
+from app.database import create_session
 from app.main import create_app
 from app.media.directory_storage import DirectoryStorage
 from app.purge import purge_expired_data
@@ -88,11 +89,12 @@ def execute_sql(client):
 
 @pytest.fixture
 def run_purge(client, media_storage, clock):
-    engine = client.app.state.context.engine
+    async def purge_at(now):
+        async with create_session(client.app.state.context.engine) as session:
+            return await purge_expired_data(session, media_storage, now)
+
     # The clock itself stays unchanged, so that the access tokens stay valid.
-    return lambda after: client.portal.call(
-        purge_expired_data, engine, media_storage, clock() + after
-    )
+    return lambda after: client.portal.call(purge_at, clock() + after)
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from app.account.service import find_or_create_user
+from app.database import create_session
 from tests.support.factories import build_photo, build_reading, create_id, edit_record, encode_image
 from tests.support.requests import EMAIL, get_error, refresh_tokens, send_id_token
 
@@ -72,9 +73,9 @@ def test_sign_in_does_not_wait_for_key_share_lock_of_upload(client, device, cloc
     engine = client.app.state.context.engine
 
     async def find_locked_user():
-        async with engine.begin() as upload_connection, engine.begin() as connection:
+        async with engine.begin() as upload_connection, create_session(engine) as session:
             await upload_connection.execute(text("SELECT 1 FROM users FOR KEY SHARE"))
-            await connection.execute(text("SET LOCAL lock_timeout = '1s'"))
-            return await find_or_create_user(connection, EMAIL, clock())
+            await session.execute(text("SET LOCAL lock_timeout = '1s'"))
+            return await find_or_create_user(session, EMAIL, clock())
 
     assert str(client.portal.call(find_locked_user)) == device.user_id

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from app.account.service import delete_user
-from app.dependencies import Context, UserId
+from app.dependencies import Session, UserId
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
 
@@ -9,9 +9,9 @@ router = APIRouter(tags=["account"])
 
 
 @router.delete("/account", status_code=204, responses=describe_errors(ErrorCode.UNAUTHORIZED))
-async def delete_account(context: Context, user_id: UserId) -> None:
+async def delete_account(session: Session, user_id: UserId) -> None:
     """Deletes the account, its tokens and its records at once. The next purge deletes its files.
 
     A repeated request also succeeds, so that the app can retry after a lost response.
     """
-    await delete_user(context.engine, user_id)
+    await delete_user(session, user_id)

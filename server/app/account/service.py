@@ -3,16 +3,14 @@ from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import DeletedAccount, User
 
 
-async def find_or_create_user(
-    connection: AsyncConnection, email: str | None, now: datetime
-) -> UUID:
+async def find_or_create_user(session: AsyncSession, email: str | None, now: datetime) -> UUID:
     """Return the id of the user with `email`. An `email` of None always creates a user."""
-    result = await connection.execute(
+    result = await session.execute(
         insert(User)
         .values(email=email, created_at=now)
         # DO NOTHING would not return the existing row. Setting a key column would wait for uploads.
@@ -22,9 +20,8 @@ async def find_or_create_user(
     return result.scalar_one()
 
 
-async def delete_user(engine: AsyncEngine, user_id: UUID) -> None:
+async def delete_user(session: AsyncSession, user_id: UUID) -> None:
     """Delete the user, if any, and by cascade their tokens, identities and records."""
-    async with engine.begin() as connection:
-        result = await connection.execute(delete(User).where(User.id == user_id))
-        if result.rowcount > 0:
-            await connection.execute(insert(DeletedAccount).values(user_id=user_id))
+    if await session.scalar(delete(User).filter_by(id=user_id).returning(User.id)):
+        session.add(DeletedAccount(user_id=user_id))
+    await session.commit()

@@ -1,5 +1,4 @@
 from datetime import UTC, datetime, timedelta
-from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -29,8 +28,6 @@ def decode_user_id(settings: Settings, access_token: str) -> UUID:
     return user_id
 
 
-# A device repeats its token for 15 minutes, and decoding it takes a fifth of an empty pull.
-@lru_cache(maxsize=10_000)
 def _verify_signature(access_token: str, secret_key: str) -> tuple[UUID, datetime]:
     """Return the token's user id and expiry. The caller checks the expiry."""
     try:

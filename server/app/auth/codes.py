@@ -4,8 +4,8 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, insert, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.service import find_or_create_user
 from app.auth.code_mail import build_code_mail
@@ -13,7 +13,7 @@ from app.auth.hashing import compute_keyed_hash
 from app.auth.models import SignInCode
 from app.auth.rate_limits import check_code_rate_limits, get_client_network
 from app.auth.schemas import Language, TokenResponse
-from app.auth.sessions import start_session
+from app.auth.sessions import start_auth_session
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
 from app.settings import Settings
@@ -22,55 +22,56 @@ CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
 
 
-async def send_code(context: AppContext, email: str, language: Language, client_host: str) -> None:
+async def send_code(
+    session: AsyncSession, context: AppContext, email: str, language: Language, client_host: str
+) -> None:
     """Mail a new code. A failed send keeps the previous code valid and counts against no limit."""
     code = f"{secrets.randbelow(1_000_000):06d}"
+    sign_in_code = await _reserve_code(session, context, email, client_host)
     # No transaction spans the send: a slow mail server would exhaust the connection pool.
-    code_id = await _reserve_code(context, email, client_host)
+    await session.commit()
     try:
         await context.mailer.send_mail(
             build_code_mail(email, language, code, CODE_LIFETIME_MINUTES)
         )
     except ApiError:
-        async with context.engine.begin() as connection:
-            await connection.execute(delete(SignInCode).filter_by(id=code_id))
+        await session.delete(sign_in_code)
+        await session.commit()
         raise
-    async with context.engine.begin() as connection:
-        await connection.execute(
-            update(SignInCode)
-            .filter_by(id=code_id)
-            .values(code_hash=_hash_code(context.settings, email, code))
+    sign_in_code.code_hash = _hash_code(context.settings, email, code)
+    await session.commit()
+
+
+async def sign_in_with_code(
+    session: AsyncSession, context: AppContext, email: str, code: str
+) -> TokenResponse:
+    if not await _attempt_code(session, context, email, code):
+        # A rollback would erase the failed attempt.
+        await session.commit()
+        raise ApiError(
+            ErrorCode.CODE_INVALID, "code does not match the latest code for this email."
         )
+    user_id = await find_or_create_user(session, email, context.clock())
+    tokens = start_auth_session(session, context, user_id)
+    await session.commit()
+    return tokens
 
 
-async def sign_in_with_code(context: AppContext, email: str, code: str) -> TokenResponse:
-    async with context.engine.begin() as connection:
-        if await _attempt_code(context, connection, email, code):
-            user_id = await find_or_create_user(connection, email, context.clock())
-            return await start_session(context, connection, user_id)
-    # Raised after the commit, because a rollback would erase the attempt.
-    raise ApiError(ErrorCode.CODE_INVALID, "code does not match the latest code for this email.")
-
-
-async def _reserve_code(context: AppContext, email: str, client_host: str) -> int:
+async def _reserve_code(
+    session: AsyncSession, context: AppContext, email: str, client_host: str
+) -> SignInCode:
     now = context.clock()
     email_hash = _hash_email(context.settings, email)
     ip_hash = compute_keyed_hash(context.settings, "ip", get_client_network(client_host))
-    async with context.engine.begin() as connection:
-        await check_code_rate_limits(connection, context.settings, email_hash, ip_hash, now)
-        result = await connection.execute(
-            insert(SignInCode)
-            .values(email_hash=email_hash, ip_hash=ip_hash, created_at=now)
-            .returning(SignInCode.id)
-        )
-        return result.scalar_one()
+    await check_code_rate_limits(session, context.settings, email_hash, ip_hash, now)
+    sign_in_code = SignInCode(email_hash=email_hash, ip_hash=ip_hash, created_at=now)
+    session.add(sign_in_code)
+    return sign_in_code
 
 
-async def _attempt_code(
-    context: AppContext, connection: AsyncConnection, email: str, code: str
-) -> bool:
+async def _attempt_code(session: AsyncSession, context: AppContext, email: str, code: str) -> bool:
     """Count one attempt on the latest code of `email`, and return whether `code` matches it."""
-    result = await connection.execute(
+    latest_code = await session.scalar(
         select(SignInCode)
         .where(
             SignInCode.email_hash == _hash_email(context.settings, email),
@@ -80,8 +81,7 @@ async def _attempt_code(
         .limit(1)
         .with_for_update()
     )
-    latest_code = result.first()
-    if latest_code is None:
+    if latest_code is None or latest_code.code_hash is None:
         return False
     if context.clock() >= latest_code.created_at + timedelta(minutes=CODE_LIFETIME_MINUTES):
         raise ApiError(ErrorCode.CODE_EXPIRED, f"A code lasts {CODE_LIFETIME_MINUTES} minutes.")
@@ -93,11 +93,8 @@ async def _attempt_code(
     is_match = hmac.compare_digest(latest_code.code_hash, _hash_code(context.settings, email, code))
     if is_match and latest_code.is_used:
         raise ApiError(ErrorCode.CODE_USED, "code has already been exchanged for tokens.")
-    await connection.execute(
-        update(SignInCode)
-        .filter_by(id=latest_code.id)
-        .values(attempt_count=SignInCode.attempt_count + 1, is_used=latest_code.is_used or is_match)
-    )
+    latest_code.attempt_count += 1
+    latest_code.is_used = latest_code.is_used or is_match
     return is_match
 
 

@@ -1,20 +1,28 @@
 from datetime import datetime
 
 from sqlalchemy import delete
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.models import RefreshToken, SignInCode
 from app.auth.rate_limits import DAILY_WINDOW
 
 
-async def purge_expired_codes(engine: AsyncEngine, now: datetime) -> int:
+async def purge_expired_codes(session: AsyncSession, now: datetime) -> int:
     """Delete the codes that no rate limit counts any longer."""
-    statement = delete(SignInCode).where(SignInCode.created_at <= now - DAILY_WINDOW)
-    async with engine.begin() as connection:
-        return (await connection.execute(statement)).rowcount
+    code_ids = await session.scalars(
+        delete(SignInCode)
+        .where(SignInCode.created_at <= now - DAILY_WINDOW)
+        .returning(SignInCode.id)
+    )
+    await session.commit()
+    return len(code_ids.all())
 
 
-async def purge_expired_refresh_tokens(engine: AsyncEngine, now: datetime) -> int:
-    statement = delete(RefreshToken).where(RefreshToken.expires_at <= now)
-    async with engine.begin() as connection:
-        return (await connection.execute(statement)).rowcount
+async def purge_expired_refresh_tokens(session: AsyncSession, now: datetime) -> int:
+    token_hashes = await session.scalars(
+        delete(RefreshToken)
+        .where(RefreshToken.expires_at <= now)
+        .returning(RefreshToken.token_hash)
+    )
+    await session.commit()
+    return len(token_hashes.all())

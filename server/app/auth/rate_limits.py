@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.models import SignInCode
 from app.database import acquire_advisory_lock
@@ -24,18 +24,18 @@ def get_client_network(client_host: str) -> str:
 
 
 async def check_code_rate_limits(
-    connection: AsyncConnection, settings: Settings, email_hash: str, ip_hash: str, now: datetime
+    session: AsyncSession, settings: Settings, email_hash: str, ip_hash: str, now: datetime
 ) -> None:
     """Raise if a limit is reached. Parallel requests wait until this transaction ends."""
-    await acquire_advisory_lock(connection, email_hash)
-    await acquire_advisory_lock(connection, ip_hash)
+    await acquire_advisory_lock(session, email_hash)
+    await acquire_advisory_lock(session, ip_hash)
     limits = [
         (SignInCode.email_hash == email_hash, DAILY_WINDOW, settings.daily_codes_per_email),
         (SignInCode.email_hash == email_hash, HOURLY_WINDOW, settings.hourly_codes_per_email),
         (SignInCode.ip_hash == ip_hash, HOURLY_WINDOW, settings.hourly_codes_per_ip),
     ]
     for condition, window, max_count in limits:
-        blocking_request_time = await connection.scalar(
+        blocking_request_time = await session.scalar(
             select(SignInCode.created_at)
             .where(condition, SignInCode.created_at > now - window)
             .order_by(SignInCode.created_at.desc())

@@ -16,8 +16,8 @@ from app.auth.schemas import (
     RefreshTokenRequest,
     TokenResponse,
 )
-from app.auth.sessions import end_session, refresh_session
-from app.dependencies import Context
+from app.auth.sessions import end_auth_session, refresh_auth_session
+from app.dependencies import Context, Session
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
 
@@ -33,10 +33,12 @@ router = APIRouter(
     status_code=204,
     responses=describe_errors(ErrorCode.RATE_LIMITED, ErrorCode.MAIL_UNAVAILABLE),
 )
-async def request_code(context: Context, request: Request, body: CodeRequest) -> None:
+async def request_code(
+    session: Session, context: Context, request: Request, body: CodeRequest
+) -> None:
     """Mails a six-digit code, which replaces the previous one. A 429 has a Retry-After header."""
     client_host = request.client.host if request.client else ""
-    await send_code(context, body.email, body.language or "en", client_host)
+    await send_code(session, context, body.email, body.language or "en", client_host)
 
 
 @router.post(
@@ -48,9 +50,11 @@ async def request_code(context: Context, request: Request, body: CodeRequest) ->
         ErrorCode.CODE_ATTEMPTS_EXCEEDED,
     ),
 )
-async def verify_code(context: Context, body: CodeVerificationRequest) -> TokenResponse:
+async def verify_code(
+    session: Session, context: Context, body: CodeVerificationRequest
+) -> TokenResponse:
     """Exchanges a code for tokens, and creates the account on its first sign-in."""
-    return await sign_in_with_code(context, body.email, body.code)
+    return await sign_in_with_code(session, context, body.email, body.code)
 
 
 @router.post(
@@ -61,9 +65,9 @@ async def verify_code(context: Context, body: CodeVerificationRequest) -> TokenR
         ErrorCode.PROVIDER_UNAVAILABLE,
     ),
 )
-async def verify_id_token(context: Context, body: OAuthRequest) -> OAuthResponse:
+async def verify_id_token(session: Session, context: Context, body: OAuthRequest) -> OAuthResponse:
     """Exchanges an ID token for tokens, and creates the account on its first sign-in."""
-    return await sign_in_with_id_token(context, body.provider, body.id_token, body.nonce)
+    return await sign_in_with_id_token(session, context, body.provider, body.id_token, body.nonce)
 
 
 @router.post("/oauth/callback", status_code=303, response_class=RedirectResponse)
@@ -75,12 +79,12 @@ async def redirect_to_app(context: Context, form: Annotated[OAuthCallbackForm, F
 @router.post(
     "/refresh", responses=describe_errors(ErrorCode.UNAUTHORIZED, ErrorCode.ACCOUNT_DELETED)
 )
-async def refresh_tokens(context: Context, body: RefreshRequest) -> TokenResponse:
+async def refresh_tokens(session: Session, context: Context, body: RefreshRequest) -> TokenResponse:
     """Rotates the refresh token. The previous one stays valid until its successor is used."""
-    return await refresh_session(context, body.refresh_token, body.access_token)
+    return await refresh_auth_session(session, context, body.refresh_token, body.access_token)
 
 
 @router.post("/logout", status_code=204)
-async def revoke_session(context: Context, body: RefreshTokenRequest) -> None:
+async def revoke_session(session: Session, body: RefreshTokenRequest) -> None:
     """Revokes this device's refresh tokens. An unknown token also succeeds."""
-    await end_session(context, body.refresh_token)
+    await end_auth_session(session, body.refresh_token)

@@ -1,11 +1,11 @@
-"""A session is the chain of refresh tokens that descends from one sign-in."""
+"""An auth session is the chain of refresh tokens that descends from one sign-in."""
 
 import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
 from app.auth.access_tokens import decode_user_id, encode_access_token
@@ -18,73 +18,68 @@ from app.errors import ApiError, ErrorCode
 REFRESH_TOKEN_LIFETIME = timedelta(days=365)
 
 
-async def start_session(
-    context: AppContext, connection: AsyncConnection, user_id: UUID
-) -> TokenResponse:
-    return await _issue_tokens(context, connection, user_id, uuid4(), predecessor_hash=None)
+def start_auth_session(session: AsyncSession, context: AppContext, user_id: UUID) -> TokenResponse:
+    """Issue the first tokens of a sign-in. The caller commits."""
+    return _issue_tokens(session, context, user_id, uuid4(), predecessor_hash=None)
 
 
-async def refresh_session(
-    context: AppContext, refresh_token: str, access_token: str | None
+async def refresh_auth_session(
+    session: AsyncSession, context: AppContext, refresh_token: str, access_token: str | None
 ) -> TokenResponse:
     """Issue a successor of `refresh_token`, which stays valid until a successor is used."""
     token_hash = compute_hash(refresh_token)
-    async with context.engine.begin() as connection:
-        await _lock_token_owner(connection, token_hash)
-        result = await connection.execute(
-            select(RefreshToken.user_id, RefreshToken.session_id).where(
-                RefreshToken.token_hash == token_hash, RefreshToken.expires_at > context.clock()
-            )
+    await _lock_token_owner(session, token_hash)
+    token = await session.get(RefreshToken, token_hash)
+    if token is None or token.expires_at <= context.clock():
+        if access_token is not None:
+            await _check_user_exists(session, decode_user_id(context.settings, access_token))
+        raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken is unknown, revoked or expired.")
+    await session.execute(
+        delete(RefreshToken).where(
+            RefreshToken.session_id == token.session_id,
+            RefreshToken.token_hash != token_hash,
+            # A late duplicate of this request must not revoke the successor that the app holds.
+            RefreshToken.predecessor_hash.is_distinct_from(token_hash),
         )
-        token = result.first()
-        if token is None:
-            if access_token is not None:
-                await _check_user_exists(connection, decode_user_id(context.settings, access_token))
-            raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken is unknown, revoked or expired.")
-        await connection.execute(
-            delete(RefreshToken).where(
-                RefreshToken.session_id == token.session_id,
-                RefreshToken.token_hash != token_hash,
-                # A late duplicate of this request must not revoke the successor that the app holds.
-                RefreshToken.predecessor_hash.is_distinct_from(token_hash),
-            )
-        )
-        return await _issue_tokens(context, connection, token.user_id, token.session_id, token_hash)
+    )
+    tokens = _issue_tokens(session, context, token.user_id, token.session_id, token_hash)
+    await session.commit()
+    return tokens
 
 
-async def end_session(context: AppContext, refresh_token: str) -> None:
+async def end_auth_session(session: AsyncSession, refresh_token: str) -> None:
     token_hash = compute_hash(refresh_token)
-    session_id = select(RefreshToken.session_id).filter_by(token_hash=token_hash).scalar_subquery()
-    async with context.engine.begin() as connection:
-        await _lock_token_owner(connection, token_hash)
-        await connection.execute(delete(RefreshToken).filter_by(session_id=session_id))
+    await _lock_token_owner(session, token_hash)
+    if token := await session.get(RefreshToken, token_hash):
+        await session.execute(delete(RefreshToken).filter_by(session_id=token.session_id))
+    await session.commit()
 
 
-async def _check_user_exists(connection: AsyncConnection, user_id: UUID) -> None:
-    if await connection.scalar(select(User.id).filter_by(id=user_id)) is None:
+async def _check_user_exists(session: AsyncSession, user_id: UUID) -> None:
+    if await session.scalar(select(User.id).filter_by(id=user_id)) is None:
         raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account of accessToken has been deleted.")
 
 
-async def _lock_token_owner(connection: AsyncConnection, token_hash: str) -> None:
+async def _lock_token_owner(session: AsyncSession, token_hash: str) -> None:
     """Prevent a refresh from adding a token while a logout or account deletion revokes them."""
     user_id = select(RefreshToken.user_id).filter_by(token_hash=token_hash).scalar_subquery()
-    await connection.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    await session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
 
 
-async def _issue_tokens(
+def _issue_tokens(
+    session: AsyncSession,
     context: AppContext,
-    connection: AsyncConnection,
     user_id: UUID,
-    session_id: UUID,
+    auth_session_id: UUID,
     predecessor_hash: str | None,
 ) -> TokenResponse:
     now = context.clock()
     refresh_token = secrets.token_urlsafe(32)
-    await connection.execute(
-        insert(RefreshToken).values(
+    session.add(
+        RefreshToken(
             token_hash=compute_hash(refresh_token),
             user_id=user_id,
-            session_id=session_id,
+            session_id=auth_session_id,
             predecessor_hash=predecessor_hash,
             expires_at=now + REFRESH_TOKEN_LIFETIME,
         )

@@ -1,12 +1,11 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
-from app.dependencies import Context
+from app.dependencies import Session
 from app.error_responses import describe_errors
 from app.schemas import ApiModel
-from app.sync.epoch import CURRENT_EPOCH
+from app.sync.epoch import load_epoch
 
 router = APIRouter(tags=["health"])
 
@@ -16,9 +15,8 @@ class HealthResponse(ApiModel):
 
 
 @router.get("/health", responses=describe_errors())
-async def check_health(context: Context) -> HealthResponse:
+async def check_health(session: Session) -> HealthResponse:
     """Succeeds when this worker can query the database."""
-    async with context.engine.connect() as connection:
-        # Reads a table, so that a database without the schema fails.
-        await connection.execute(select(CURRENT_EPOCH))
+    # Reads a table, so that a database without the schema fails.
+    await load_epoch(session)
     return HealthResponse(status="ok")

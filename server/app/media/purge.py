@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import and_, delete, select, update
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.media.models import IS_UNREFERENCED, MediaFile
 from app.media.storage import MediaStorage, call_storage
@@ -10,24 +10,20 @@ UNREFERENCED_FILE_RETENTION = timedelta(days=30)
 
 
 async def purge_unreferenced_files(
-    engine: AsyncEngine, media_storage: MediaStorage, now: datetime
+    session: AsyncSession, media_storage: MediaStorage, now: datetime
 ) -> int:
     is_expired = and_(IS_UNREFERENCED, MediaFile.updated_at <= now - UNREFERENCED_FILE_RETENTION)
-    async with engine.connect() as connection:
-        files = await connection.execute(select(MediaFile.user_id, MediaFile.key).where(is_expired))
+    files = await session.execute(select(MediaFile.user_id, MediaFile.key).where(is_expired))
 
     deleted_count = 0
     for user_id, key in files:
         # A push can reference the file again at any time, so each step repeats the condition.
         is_still_expired = and_(MediaFile.user_id == user_id, MediaFile.key == key, is_expired)
         # Committed first: after an interruption, no row may claim a file that is gone.
-        async with engine.begin() as connection:
-            await connection.execute(
-                update(MediaFile).where(is_still_expired).values(byte_count=None)
-            )
-        async with engine.begin() as connection:
-            result = await connection.execute(delete(MediaFile).where(is_still_expired))
-            if result.rowcount > 0:
-                await call_storage(media_storage.delete_file, user_id, key)
-                deleted_count += 1
+        await session.execute(update(MediaFile).where(is_still_expired).values(byte_count=None))
+        await session.commit()
+        if await session.scalar(delete(MediaFile).where(is_still_expired).returning(MediaFile.key)):
+            await call_storage(media_storage.delete_file, user_id, key)
+            deleted_count += 1
+        await session.commit()
     return deleted_count

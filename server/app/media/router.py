@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from app.dependencies import Context, UserId
+from app.dependencies import Context, Session, UserId
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
 from app.media.service import load_photo, store_photo
@@ -24,9 +24,11 @@ router = APIRouter(prefix="/media", tags=["media"])
         ErrorCode.MEDIA_INVALID,
     ),
 )
-async def upload_photo(context: Context, user_id: UserId, key: UUID, request: Request) -> None:
+async def upload_photo(
+    session: Session, context: Context, user_id: UserId, key: UUID, request: Request
+) -> None:
     """Stores a JPEG. Files are immutable: a second upload succeeds and changes nothing."""
-    await store_photo(context, user_id, key, await request.body())
+    await store_photo(session, context, user_id, key, await request.body())
 
 
 @router.get(
@@ -37,9 +39,11 @@ async def upload_photo(context: Context, user_id: UserId, key: UUID, request: Re
         **describe_errors(*COMMON_ERRORS, ErrorCode.NOT_FOUND),
     },
 )
-async def download_photo(context: Context, user_id: UserId, key: UUID) -> Response:
+async def download_photo(
+    session: Session, context: Context, user_id: UserId, key: UUID
+) -> Response:
     return Response(
-        await load_photo(context, user_id, key),
+        await load_photo(session, context, user_id, key),
         media_type="image/jpeg",
         # The URL does not identify the user, so a cached response could reach the next account.
         headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},

@@ -3,7 +3,7 @@ from uuid import UUID
 from anyio import to_thread
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
 from app.context import AppContext
@@ -13,14 +13,16 @@ from app.media.models import MediaFile
 from app.media.storage import call_storage
 
 
-async def store_photo(context: AppContext, user_id: UUID, key: UUID, content: bytes) -> None:
+async def store_photo(
+    session: AsyncSession, context: AppContext, user_id: UUID, key: UUID, content: bytes
+) -> None:
     """Store `content` unless `key` already has a file."""
     await to_thread.run_sync(validate_jpeg, content)
     stored_values = {"byte_count": len(content), "updated_at": context.clock()}
-    async with context.upload_limiter, context.engine.begin() as connection:
-        await _require_user(connection, user_id)
+    async with context.upload_limiter:
+        await _require_user(session, user_id)
         # The row stays locked during the write, which excludes a second upload and the purge.
-        claimed_key = await connection.scalar(
+        claimed_key = await session.scalar(
             insert(MediaFile)
             .values(user_id=user_id, key=key, **stored_values)
             .on_conflict_do_update(
@@ -31,29 +33,31 @@ async def store_photo(context: AppContext, user_id: UUID, key: UUID, content: by
             .returning(MediaFile.key)
         )
         if claimed_key is not None:
-            await _check_quota(connection, user_id, context.settings.media_quota_bytes)
+            await _check_quota(session, user_id, context.settings.media_quota_bytes)
             await call_storage(context.media_storage.write_file, user_id, key, content)
+        await session.commit()
 
 
-async def load_photo(context: AppContext, user_id: UUID, key: UUID) -> bytes:
-    async with context.engine.connect() as connection:
-        await _require_user(connection, user_id)
+async def load_photo(session: AsyncSession, context: AppContext, user_id: UUID, key: UUID) -> bytes:
+    await _require_user(session, user_id)
+    # No transaction spans the read: a slow storage would exhaust the connection pool.
+    await session.rollback()
     content = await call_storage(context.media_storage.read_file, user_id, key)
     if content is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"No file is stored for key {key}.")
     return content
 
 
-async def _require_user(connection: AsyncConnection, user_id: UUID) -> None:
+async def _require_user(session: AsyncSession, user_id: UUID) -> None:
     # FOR KEY SHARE delays an account deletion until the transaction ends, but not a push.
     statement = select(User.id).filter_by(id=user_id).with_for_update(read=True, key_share=True)
-    if await connection.scalar(statement) is None:
+    if await session.scalar(statement) is None:
         raise AccountDeletedError
 
 
-async def _check_quota(connection: AsyncConnection, user_id: UUID, quota_bytes: int) -> None:
+async def _check_quota(session: AsyncSession, user_id: UUID, quota_bytes: int) -> None:
     """Other uploads in progress are not counted, so the total can pass the quota by their size."""
-    is_over_quota = await connection.scalar(
+    is_over_quota = await session.scalar(
         select(func.sum(MediaFile.byte_count) > quota_bytes).where(MediaFile.user_id == user_id)
     )
     if is_over_quota:

@@ -1,12 +1,14 @@
 from uuid import uuid4
 
 from sqlalchemy import select, update
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import ApiError, ErrorCode
 from app.sync.models import SyncEpoch
 
-CURRENT_EPOCH = select(SyncEpoch.value).label("epoch")
+
+async def load_epoch(session: AsyncSession) -> str:
+    return (await session.scalars(select(SyncEpoch.value))).one()
 
 
 def check_epoch(client_epoch: str | None, current_epoch: str) -> None:
@@ -14,9 +16,9 @@ def check_epoch(client_epoch: str | None, current_epoch: str) -> None:
         raise ApiError(ErrorCode.EPOCH_MISMATCH, "epoch is outdated: the database was restored.")
 
 
-async def replace_epoch(engine: AsyncEngine) -> str:
+async def replace_epoch(session: AsyncSession) -> str:
     # Random, because a counter would repeat a value when the same backup is restored twice.
     epoch = str(uuid4())
-    async with engine.begin() as connection:
-        await connection.execute(update(SyncEpoch).values(value=epoch))
+    await session.execute(update(SyncEpoch).values(value=epoch))
+    await session.commit()
     return epoch

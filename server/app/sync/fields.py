@@ -1,15 +1,11 @@
 """Field types shared by the record schemas."""
 
-import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, ConfigDict, WithJsonSchema, with_config
-from typing_extensions import TypedDict
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, WithJsonSchema
 
 from app.schemas import ApiModel
-
-NORMALIZED_TIMESTAMP_PATTERN = re.compile(r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z")
 
 
 class RecordModel(ApiModel):
@@ -17,10 +13,11 @@ class RecordModel(ApiModel):
     model_config = ConfigDict(extra="forbid")
 
 
-# Dictionaries validate and serialize faster than models, and the server rarely reads content.
-@with_config(RecordModel.model_config)
-class RecordContent(TypedDict):
-    pass
+def _remove_unstorable_characters(value: object) -> object:
+    """Remove NUL, which PostgreSQL rejects, and unpaired surrogates, which UTF-8 cannot encode."""
+    if not isinstance(value, str):
+        return value
+    return value.replace("\0", "").encode(errors="ignore").decode()
 
 
 def format_timestamp(timestamp: datetime) -> str:
@@ -30,9 +27,6 @@ def format_timestamp(timestamp: datetime) -> str:
 
 def _normalize_timestamp(value: str) -> str:
     timestamp = datetime.fromisoformat(value)
-    # The app sends this form, and formatting it again would take a quarter of the validation time.
-    if NORMALIZED_TIMESTAMP_PATTERN.fullmatch(value):
-        return value
     if timestamp.tzinfo is None:
         raise ValueError("the timestamp has no UTC offset")
     try:
@@ -45,6 +39,8 @@ def _normalize_date(value: str) -> str:
     return date.fromisoformat(value).isoformat()
 
 
+# Every free-text field needs this, after its length constraints.
+Sanitized = BeforeValidator(_remove_unstorable_characters)
 CalendarDate = Annotated[
     str, AfterValidator(_normalize_date), WithJsonSchema({"type": "string", "format": "date"})
 ]

@@ -11,6 +11,8 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticKnownError
 
+from app.sync.fields import Sanitized
+
 MAX_MARKUP_BYTES = 200_000
 MAX_VISIBLE_LENGTH = 10_000
 ALLOWED_TAGS = ("p", "br", "b", "i", "u", "s", "ul", "ol", "li", "blockquote")
@@ -38,5 +40,6 @@ Interpretation = Annotated[
             f"points. Tags: {' '.join(ALLOWED_TAGS)}. No attributes."
         )
     ),
+    Sanitized,
     AfterValidator(_validate_markup),
 ]

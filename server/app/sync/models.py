@@ -7,16 +7,12 @@ from sqlalchemy.orm import Mapped, mapped_column
 from app.account.models import UserForeignKey
 from app.database import Base
 
-# Always true. It restricts the revision index to the queries that repeat it: for a user who is not
-# in its statistics yet, PostgreSQL would otherwise scan that index to look up a record by id.
-REVISION_INDEX_CONDITION = text("revision > 0")
-
 
 class StoredRecord(Base):
     __tablename__ = "records"
     __table_args__ = (
-        PrimaryKeyConstraint("user_id", "id"),
-        Index(None, "user_id", "revision", postgresql_where=REVISION_INDEX_CONDITION),
+        PrimaryKeyConstraint("id", "user_id"),
+        Index(None, "user_id", "revision"),
         Index(None, "content_expires_at", postgresql_where=text("content_expires_at IS NOT NULL")),
     )
 

@@ -2,14 +2,14 @@ from datetime import datetime
 
 from sqlalchemy import Text, cast, select, tuple_, update
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.sync.models import StoredRecord
 
 BATCH_SIZE = 1000
 
 
-async def purge_tombstone_content(engine: AsyncEngine, now: datetime) -> int:
+async def purge_tombstone_content(session: AsyncSession, now: datetime) -> int:
     """Erase expired content. Revisions stay unchanged, because each device erases its own copy."""
     expired_keys = (
         select(StoredRecord.user_id, StoredRecord.id)
@@ -23,12 +23,11 @@ async def purge_tombstone_content(engine: AsyncEngine, now: datetime) -> int:
         update(StoredRecord)
         .where(tuple_(StoredRecord.user_id, StoredRecord.id).in_(expired_keys))
         .values(document=cast(erased_document, Text), content_expires_at=None)
+        .returning(StoredRecord.id)
     )
 
     erased_count = 0
-    while True:
-        async with engine.begin() as connection:
-            result = await connection.execute(erase_batch)
-        if result.rowcount == 0:
-            return erased_count
-        erased_count += result.rowcount
+    while erased_ids := (await session.scalars(erase_batch)).all():
+        await session.commit()
+        erased_count += len(erased_ids)
+    return erased_count

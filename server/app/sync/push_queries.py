@@ -1,102 +1,72 @@
-"""The SQL of a merge: one statement per function, whatever the number of records."""
-
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, DateTime, Text, Uuid, bindparam, func, select, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
+from app.database import unnest_values
 from app.errors import AccountDeletedError
-from app.sync.epoch import CURRENT_EPOCH
 from app.sync.models import StoredRecord
 from app.sync.records import SyncRecord, record_adapter
 
 TOMBSTONE_CONTENT_RETENTION = timedelta(days=30)
 
-LOCK_USER = (
-    select(CURRENT_EPOCH, User.latest_revision)
-    .where(User.id == bindparam("user_id"))
-    .with_for_update(key_share=True)
-)
-# A subquery for each id forces a lookup by the whole primary key. With `id = ANY(...)`, PostgreSQL
-# scans all records of a user who is not in its statistics yet.
-REQUESTED_ID = func.unnest(bindparam("record_ids", type_=ARRAY(Uuid))).alias("requested_id")
-SELECT_DOCUMENTS = select(
-    select(StoredRecord.document)
-    .where(StoredRecord.user_id == bindparam("user_id"), StoredRecord.id == REQUESTED_ID.column)
-    .scalar_subquery()
-).select_from(REQUESTED_ID)
-# One array per column, so that a whole batch is a single execution.
-RECORD_ROWS = select(
-    bindparam("owner_id", type_=Uuid),
-    func.unnest(bindparam("ids", type_=ARRAY(Uuid))),
-    func.unnest(bindparam("revisions", type_=ARRAY(BigInteger))),
-    func.unnest(bindparam("documents", type_=ARRAY(Text))),
-    func.unnest(bindparam("content_expiries", type_=ARRAY(DateTime(timezone=True)))),
-)
-INSERT_RECORDS = insert(StoredRecord).from_select(
-    ["user_id", "id", "revision", "document", "content_expires_at"], RECORD_ROWS
-)
-UPDATE_LATEST_REVISION = (
-    update(User)
-    .where(User.id == bindparam("owner_id"))
-    .values(latest_revision=bindparam("new_latest_revision"))
-)
-SAVE_RECORDS = INSERT_RECORDS.on_conflict_do_update(
-    index_elements=[StoredRecord.user_id, StoredRecord.id],
-    set_={
-        "revision": INSERT_RECORDS.excluded.revision,
-        "document": INSERT_RECORDS.excluded.document,
-        "content_expires_at": INSERT_RECORDS.excluded.content_expires_at,
-    },
-).add_cte(UPDATE_LATEST_REVISION.cte())
 
-
-async def lock_user(connection: AsyncConnection, user_id: UUID) -> tuple[str, int]:
-    """Return the epoch and the user's latest revision.
-
-    The lock makes revisions commit in ascending order, so a pull's cursor never skips one.
-    """
-    row = (await connection.execute(LOCK_USER, {"user_id": user_id})).first()
-    if row is None:
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the row, so that revisions commit in ascending order and no cursor skips one."""
+    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
         raise AccountDeletedError
-    return row.epoch, row.latest_revision
+    return user
 
 
 async def load_records(
-    connection: AsyncConnection, user_id: UUID, record_ids: Collection[UUID]
+    session: AsyncSession, user_id: UUID, record_ids: Collection[UUID]
 ) -> dict[UUID, SyncRecord]:
-    documents = await connection.scalars(
-        SELECT_DOCUMENTS, {"user_id": user_id, "record_ids": list(record_ids)}
+    # Filters by id first. Given both conditions at once, PostgreSQL scans all records of a user
+    # whom the table statistics omit, because it estimates that there are none.
+    matches = (
+        select(StoredRecord.user_id, StoredRecord.document)
+        .where(StoredRecord.id == any_(literal(list(record_ids), ARRAY(Uuid))))
+        .cte()
+        .prefix_with("MATERIALIZED")
     )
-    records = (record_adapter.validate_json(document) for document in documents.all() if document)
+    documents = await session.scalars(select(matches.c.document).filter_by(user_id=user_id))
+    records = (record_adapter.validate_json(document) for document in documents)
     return {record.id: record for record in records}
 
 
 async def save_records(
-    connection: AsyncConnection,
-    user_id: UUID,
-    records: Collection[SyncRecord],
-    documents_by_id: Mapping[UUID, str],
-    latest_revision: int,
-    now: datetime,
+    session: AsyncSession, user: User, records: Collection[SyncRecord], now: datetime
 ) -> None:
-    """Write `records` with the revisions that follow `latest_revision`."""
+    """Upsert `records` with the next revisions of `user`."""
     if not records:
         return
-    revisions = [latest_revision + 1 + index for index in range(len(records))]
-    parameters = {
-        "owner_id": user_id,
-        "ids": [record.id for record in records],
-        "revisions": revisions,
-        "documents": [documents_by_id[record.id] for record in records],
-        "content_expiries": [_get_content_expiry(record, now) for record in records],
-        "new_latest_revision": revisions[-1],
-    }
-    await connection.execute(SAVE_RECORDS, parameters)
+    first_revision = user.latest_revision + 1
+    rows = select(
+        literal(user.id).label("user_id"),
+        unnest_values(StoredRecord.id, [record.id for record in records]),
+        unnest_values(StoredRecord.revision, range(first_revision, first_revision + len(records))),
+        unnest_values(StoredRecord.document, [record.model_dump_json() for record in records]),
+        unnest_values(
+            StoredRecord.content_expires_at,
+            [_get_content_expiry(record, now) for record in records],
+        ),
+    )
+    statement = insert(StoredRecord).from_select(rows.selected_columns.keys(), rows)
+    upsert = statement.on_conflict_do_update(
+        index_elements=[StoredRecord.id, StoredRecord.user_id],
+        set_={
+            "revision": statement.excluded.revision,
+            "document": statement.excluded.document,
+            "content_expires_at": statement.excluded.content_expires_at,
+        },
+    )
+    await session.execute(upsert)
+    user.latest_revision += len(records)
 
 
 def _get_content_expiry(record: SyncRecord, now: datetime) -> datetime | None:

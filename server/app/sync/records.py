@@ -53,4 +53,4 @@ def list_media_keys(record: SyncRecord) -> list[UUID]:
     """Return the keys of the files that `record` references. A tombstone references none."""
     if record.record_type == "profile" or record.deleted_at or record.content is None:
         return []
-    return [photo["id"] for photo in record.content["photos"]]
+    return [photo.id for photo in record.content.photos]

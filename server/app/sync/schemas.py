@@ -1,14 +1,24 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, PlainValidator, ValidationError
+import orjson
+from pydantic import Field, PlainValidator
 
 from app.schemas import ApiModel
-from app.sync.records import SyncRecord, record_adapter
+from app.sync.fields import Sanitized
+from app.sync.records import SyncRecord
 
 MAX_PUSH_BYTES = 8 * 1024**2
 MAX_PUSH_RECORD_COUNT = 500
-LIMIT_ERROR_TYPES = {"string_too_long", "too_long"}
+
+# apply_push validates each record, so that an invalid one does not fail the whole request.
+UnvalidatedRecord = Annotated[
+    object, PlainValidator(lambda value: value, json_schema_input_type=SyncRecord)
+]
+# The JSON text of a stored SyncRecord, which orjson embeds in a response without parsing it.
+RecordDocument = Annotated[
+    object, PlainValidator(orjson.Fragment, json_schema_input_type=SyncRecord)
+]
 
 
 class AcceptedResult(ApiModel):
@@ -18,34 +28,19 @@ class AcceptedResult(ApiModel):
 
 
 class RejectedResult(ApiModel):
-    id: str = Field(description="As pushed. Empty if the record had no string id.")
+    id: Annotated[str, Sanitized] = Field(
+        description="As pushed. Empty if the record had no string id."
+    )
     status: Literal["rejected"]
     error_code: Literal["invalid_record", "limit_exceeded"]
 
 
-def _validate_record(value: object) -> SyncRecord | RejectedResult:
-    """Convert an invalid record to its result, so that it does not fail the whole request."""
-    try:
-        return record_adapter.validate_python(value)
-    except ValidationError as error:
-        record_id = value.get("id") if isinstance(value, dict) else None
-        exceeds_limit = error.errors()[0]["type"] in LIMIT_ERROR_TYPES
-        return RejectedResult(
-            id=record_id if isinstance(record_id, str) else "",
-            status="rejected",
-            error_code="limit_exceeded" if exceeds_limit else "invalid_record",
-        )
-
-
-PushItem = Annotated[
-    SyncRecord | RejectedResult, PlainValidator(_validate_record, json_schema_input_type=SyncRecord)
-]
 PushResult = Annotated[AcceptedResult | RejectedResult, Field(discriminator="status")]
 
 
 class PushRequest(ApiModel):
     epoch: str | None = Field(default=None, description="Null until a response supplies one.")
-    records: list[PushItem] = Field(max_length=MAX_PUSH_RECORD_COUNT)
+    records: list[UnvalidatedRecord] = Field(max_length=MAX_PUSH_RECORD_COUNT)
 
 
 class CursorRange(ApiModel):
@@ -66,7 +61,7 @@ class PushResponse(ApiModel):
 
 class PullResponse(ApiModel):
     epoch: str
-    records: list[SyncRecord]
+    records: list[RecordDocument]
     cursor: int = Field(description="The `since` of the next pull.")
     has_more: bool
     missing_media_keys: list[UUID] = Field(description="Referenced files that await an upload.")

@@ -144,3 +144,15 @@ def test_push_that_changes_a_copy_has_no_cursor_range(device, stored, incoming):
     device.push_records(*stored)
 
     assert device.send_push({"records": [incoming]}).json()["cursorRange"] is None
+
+
+def test_first_versions_with_one_id_conflict(device, push_concurrent_versions):
+    push_concurrent_versions(BASE, build_reading(notes="other") | {"id": BASE["id"]})
+
+    assert device.pull_live_notes() == {"original", "other"}
+
+
+def test_first_versions_with_one_id_conflict_within_a_batch(device):
+    device.push_records(BASE, build_reading(notes="other") | {"id": BASE["id"]})
+
+    assert device.pull_live_notes() == {"original", "other"}

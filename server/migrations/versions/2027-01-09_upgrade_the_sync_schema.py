@@ -1,0 +1,31 @@
+"""Upgrade the sync schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "9d3f62c1b7a4"
+down_revision = "5b1c7e90a3d2"
+
+
+def upgrade() -> None:
+    # Existing rows keep their compression method and stay readable.
+    op.execute("ALTER TABLE records ALTER document SET COMPRESSION default")
+    # A typical reading is just above the default target of 2 KB, where compression saves little.
+    op.execute("ALTER TABLE records SET (toast_tuple_target = 4080)")
+    op.drop_constraint("records_pkey", "records")
+    op.create_primary_key("records_pkey", "records", ["id", "user_id"])
+    op.drop_index("records_user_id_revision_idx")
+    op.create_index("records_user_id_revision_idx", "records", ["user_id", "revision"])
+
+
+def downgrade() -> None:
+    op.execute("ALTER TABLE records RESET (toast_tuple_target)")
+    op.drop_index("records_user_id_revision_idx")
+    op.create_index(
+        "records_user_id_revision_idx",
+        "records",
+        ["user_id", "revision"],
+        postgresql_where=sa.text("revision > 0"),
+    )
+    op.drop_constraint("records_pkey", "records")
+    op.create_primary_key("records_pkey", "records", ["user_id", "id"])
