@@ -15,7 +15,7 @@ def run_production_server() -> None:
         create_production_app()
     except (SettingsError, ValidationError) as error:
         sys.exit(str(error))
-    run_workers("app.main:create_production_app", Settings(), log_level="info")
+    run_workers("app.main:create_production_app", Settings())
 
 
 if __name__ == "__main__":

@@ -9,6 +9,7 @@ from app.error_responses import register_error_handler
 from app.health.router import router as health_router
 from app.media.jpeg import MAX_JPEG_BYTES
 from app.media.router import router as media_router
+from app.request_log import RequestLogMiddleware
 from app.sync.router import router as sync_router
 from app.sync.schemas import MAX_PUSH_BYTES
 
@@ -30,5 +31,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         BodyLimitMiddleware,
         max_bytes_by_path_prefix={"/sync/push": MAX_PUSH_BYTES, "/media/": MAX_JPEG_BYTES},
     )
+    api.add_middleware(RequestLogMiddleware)
     register_error_handler(api)
     return api

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import logging
 import sys
 from collections.abc import Awaitable, Callable
 from dataclasses import asdict, dataclass, field
@@ -10,18 +11,21 @@ from typing import TypeVar
 
 import click
 from pydantic import ValidationError
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.api import create_api
 from app.clock import Clock, get_system_time
 from app.database import create_database_engine, create_session
+from app.logs import configure_logging
 from app.media.storage import create_media_storage
 from app.purge import purge_expired_data
 from app.settings import SERVER_DIRECTORY, Settings, SettingsError
 from app.sync.epoch import replace_epoch
 
 ResultT = TypeVar("ResultT")
+
+# __name__ is "__main__" under `python -m`.
+logger = logging.getLogger("app.cli")
 
 
 @dataclass(frozen=True)
@@ -76,11 +80,17 @@ def _run_with_session(
         finally:
             await engine.dispose()
 
-    return asyncio.run(run_operation())
+    configure_logging(settings.log_level)
+    try:
+        return asyncio.run(run_operation())
+    except Exception:
+        # Python's own traceback would print the exception's text, which can quote a record.
+        logger.exception("command failed")
+        sys.exit(1)
 
 
 if __name__ == "__main__":
     try:
         cli()
-    except (SettingsError, ValidationError, DBAPIError) as error:
+    except (SettingsError, ValidationError) as error:
         sys.exit(str(error))

@@ -15,6 +15,7 @@ from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
 from app.errors import STATUS_CODES, ApiError, ErrorCode
+from app.logs import describe_exception
 from app.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -45,23 +46,23 @@ def describe_errors(*error_codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
 
 
 def register_error_handler(app: FastAPI) -> None:
-    expected_errors = (
-        ApiError,
-        RequestValidationError,
-        HTTPException,
-        ClientDisconnect,
-        *CONNECTION_ERRORS,
-    )
-    # Starlette re-raises after the handler for Exception, so that the server logs the traceback.
-    for error_class in (*expected_errors, Exception):
-        app.add_exception_handler(error_class, _handle_error)
+    """Replace FastAPI's own handlers. RequestLogMiddleware handles every other exception."""
+
+    async def handle_error(_request: Request, error: Exception) -> JSONResponse:
+        return build_error_response(error)
+
+    for error_class in (ApiError, RequestValidationError, HTTPException):
+        app.add_exception_handler(error_class, handle_error)
 
 
-async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
+def build_error_response(error: Exception) -> JSONResponse:
+    """Convert `error` to a response, and log it if the status is 500 or 503."""
     api_error = _convert_to_api_error(error)
     status_code = STATUS_CODES[api_error.error_code]
-    if status_code == 503:
-        logger.error("%s: %r", api_error.error_code, error.__cause__ or error)
+    if status_code == 500:
+        logger.error("%s", api_error.error_code, exc_info=error)
+    elif status_code == 503:
+        logger.error("%s: %s", api_error.error_code, describe_exception(error.__cause__ or error))
     body = ErrorResponse(error_code=api_error.error_code, message=str(api_error))
     return JSONResponse(body.model_dump(), status_code, api_error.headers)
 

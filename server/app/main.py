@@ -9,6 +9,7 @@ from app.auth.jwks_verifier import JwksIdTokenVerifier
 from app.clock import Clock, get_system_time
 from app.context import AppContext
 from app.database import create_database_engine
+from app.logs import configure_logging
 from app.mailer import Mailer, SmtpMailer
 from app.media.storage import MediaStorage, create_media_storage
 from app.media.upload_limiter import UploadLimiter
@@ -22,6 +23,7 @@ def create_app(
     id_token_verifier: IdTokenVerifier,
     clock: Clock,
 ) -> FastAPI:
+    configure_logging(settings.log_level)
     engine = create_database_engine(settings)
     upload_limiter = UploadLimiter(settings.database_pool_size)
 

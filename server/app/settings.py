@@ -6,6 +6,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
+LogLevel = Literal["INFO", "WARNING", "ERROR"]
+
 
 class SettingsError(Exception):
     """A required setting is missing, or two settings conflict."""
@@ -25,6 +27,7 @@ class Settings(BaseSettings):
     port: PositiveInt = 8000
     web_concurrency: PositiveInt = 1
     forwarded_allow_ips: str = "127.0.0.1"
+    log_level: LogLevel = "INFO"
 
     database_url: str = Field(default="postgresql:///duskleaf", pattern=r"^postgres(ql)?://")
     database_pool_size: PositiveInt = 10

@@ -19,7 +19,7 @@ def run_dev_server() -> None:
             f"create databases ({error})."
         )
     print(f"Server: http://{settings.host}:{settings.port}", flush=True)
-    run_workers("dev.main:create_dev_app", settings, log_level="warning")
+    run_workers("dev.main:create_dev_app", settings)
 
 
 if __name__ == "__main__":

@@ -4,6 +4,7 @@ from starlette.types import ASGIApp
 from app.clock import get_system_time
 from app.main import create_app
 from app.media.directory_storage import DirectoryStorage
+from app.request_log import REQUEST_ID_HEADER
 from dev.fake_id_token_verifier import FakeIdTokenVerifier
 from dev.outbox_mailer import OutboxMailer
 from dev.settings import DevSettings
@@ -24,5 +25,5 @@ def create_dev_app() -> ASGIApp:
         allow_origins=["*"],
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After"],
+        expose_headers=["Retry-After", REQUEST_ID_HEADER],
     )

@@ -3,7 +3,7 @@ from pathlib import Path
 from pydantic import SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from app.settings import Settings
+from app.settings import LogLevel, Settings
 
 DEV_DIRECTORY = Path(__file__).parent
 
@@ -13,6 +13,7 @@ class DevSettings(Settings):
 
     model_config = SettingsConfigDict(env_file=None)
 
+    log_level: LogLevel = "WARNING"
     secret_key: SecretStr = SecretStr("a-public-secret-key-for-development-only")
     media_directory: Path = DEV_DIRECTORY / "media"
     outbox_directory: Path = DEV_DIRECTORY / "outbox"

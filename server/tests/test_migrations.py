@@ -102,5 +102,5 @@ def test_existing_account_syncs_after_upgrade(alembic_config, create_client, set
 
 
 def test_health_check_fails_before_the_first_migration(create_client):
-    with create_client(raise_server_exceptions=False) as client:
+    with create_client() as client:
         assert client.get("/health").status_code == 500

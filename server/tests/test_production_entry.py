@@ -1,9 +1,12 @@
-import logging
 import os
 import re
 import subprocess
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
 
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import ValidationError
@@ -14,7 +17,12 @@ from tests.support.device import Device
 from tests.support.factories import build_reading
 from tests.support.mailpit import run_mailpit
 from tests.support.requests import EMAIL, get_error, request_code, send_id_token, verify_code
-from tests.support.services import HOST, STARTUP_TIMEOUT_SECONDS
+from tests.support.services import (
+    HOST,
+    STARTUP_TIMEOUT_SECONDS,
+    find_free_port,
+    wait_until_listening,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -85,17 +93,43 @@ def test_provider_without_client_id_is_refused():
     assert get_error(response) == (400, "provider_not_configured")
 
 
-@pytest.mark.usefixtures("client")
-def test_sign_in_by_smtp_and_push_log_no_secret(tmp_path, monkeypatch, caplog):
-    caplog.set_level(logging.DEBUG)
-    with run_mailpit(tmp_path, "starttls") as mailpit:
-        for name, value in mailpit.get_smtp_settings().items():
-            monkeypatch.setenv(name.upper(), str(value))
-        with TestClient(create_production_app()) as client:
-            request_code(client)
-            [code] = re.findall(r"\d{6}", mailpit.fetch_latest_message()["Text"])
-            tokens = verify_code(client, code).json()
-            Device(client, tokens).push_records(build_reading(notes="confidential"))
+@contextmanager
+def run_production_entry(log_path: Path, settings: dict) -> Iterator[httpx2.Client]:
+    port = find_free_port()
+    environment = os.environ | {name.upper(): str(value) for name, value in settings.items()}
+    with (
+        log_path.open("w") as log_file,
+        subprocess.Popen(
+            [sys.executable, "-m", "app"],
+            cwd=SERVER_DIRECTORY,
+            env=environment | {"PORT": str(port)},
+            stdout=log_file,
+            stderr=log_file,
+        ) as process,
+        httpx2.Client(base_url=f"http://{HOST}:{port}", trust_env=False) as client,
+    ):
+        try:
+            wait_until_listening(port)
+            yield client
+        finally:
+            process.terminate()
 
-    for secret in (code, tokens["accessToken"], tokens["refreshToken"], "confidential"):
-        assert secret not in caplog.text
+
+@pytest.mark.usefixtures("client")
+def test_output_of_sign_in_and_sync_contains_no_input_value(tmp_path):
+    log_path = tmp_path / "server.log"
+    with (
+        run_mailpit(tmp_path, "starttls") as mailpit,
+        run_production_entry(log_path, mailpit.get_smtp_settings()) as client,
+    ):
+        request_code(client)
+        [code] = re.findall(r"\d{6}", mailpit.fetch_latest_message()["Text"])
+        device = Device(client, verify_code(client, code).json())
+        device.push_records(build_reading(notes="confidential"), build_reading(type="confidential"))
+        device.send_pull(since="confidential")
+        client.get("/confidential")
+
+    output = log_path.read_text()
+    assert "POST /sync/push 200" in output
+    for value in (EMAIL, code, device.access_token, device.refresh_token, "confidential"):
+        assert value not in output
