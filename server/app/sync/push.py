@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.account.models import User
 from app.media.references import update_reference_counts
 from app.sync.epoch import check_epoch, load_epoch
-from app.sync.merge import MergeState, Mutation, get_conflict_copy_id, merge_records
+from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
 from app.sync.mutation_log import find_logged_mutations, log_mutations
 from app.sync.push_queries import load_records, lock_user, save_records
 from app.sync.records import SyncRecord, list_media_keys, record_adapter
@@ -27,16 +27,16 @@ async def apply_push(
 
     items = [_validate_record(value, user_id) for value in request.records]
     incoming = [item for item in items if not isinstance(item, RejectedResult)]
-    merged = await _merge_and_save_records(session, user, incoming, now)
+    documents, changed_ids = await _merge_and_save_records(session, user, incoming, now)
     await session.commit()
 
     results = [
         item
         if isinstance(item, RejectedResult)
-        else AcceptedResult(id=item.id, status="accepted", record=merged.records[item.id])
+        else AcceptedResult(id=item.id, status="accepted", record=documents[item.id])
         for item in items
     ]
-    cursor_range = _get_cursor_range(incoming, merged, user.latest_revision)
+    cursor_range = _get_cursor_range(incoming, changed_ids, user.latest_revision)
     return PushResponse(epoch=epoch, results=results, cursor_range=cursor_range)
 
 
@@ -58,7 +58,8 @@ def _validate_record(value: object, user_id: UUID) -> SyncRecord | RejectedResul
 
 async def _merge_and_save_records(
     session: AsyncSession, user: User, incoming: list[SyncRecord], now: datetime
-) -> MergeState:
+) -> tuple[dict[UUID, str], set[UUID]]:
+    """Return the current JSON of each affected record by id, and the ids that changed."""
     record_ids = _list_affected_ids(incoming)
     stored = await load_records(session, user.id, record_ids)
     possible_replays = [
@@ -73,18 +74,19 @@ async def _merge_and_save_records(
         merged = merge_records(stored, mutation_log, incoming, now)
 
     changed = list(merged.changed_records.values())
-    await save_records(session, user, changed, now)
+    documents = {record.id: record.model_dump_json() for record in merged.records.values()}
+    await save_records(session, user, changed, documents, now)
     await log_mutations(session, user.id, merged.mutation_log - mutation_log)
     await update_reference_counts(session, user.id, _diff_references(stored, changed), now)
-    return merged
+    return documents, set(merged.changed_records)
 
 
 def _get_cursor_range(
-    incoming: list[SyncRecord], merged: MergeState, latest_revision: int
+    incoming: list[SyncRecord], changed_ids: set[UUID], latest_revision: int
 ) -> CursorRange | None:
-    if merged.changed_records.keys() - {record.id for record in incoming}:
+    if changed_ids - {record.id for record in incoming}:
         return None
-    return CursorRange(start=latest_revision - len(merged.changed_records), end=latest_revision)
+    return CursorRange(start=latest_revision - len(changed_ids), end=latest_revision)
 
 
 def _list_affected_ids(incoming: list[SyncRecord]) -> set[UUID]:

@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -40,9 +40,13 @@ async def load_records(
 
 
 async def save_records(
-    session: AsyncSession, user: User, records: Collection[SyncRecord], now: datetime
+    session: AsyncSession,
+    user: User,
+    records: Collection[SyncRecord],
+    documents: Mapping[UUID, str],
+    now: datetime,
 ) -> None:
-    """Upsert `records` with the next revisions of `user`."""
+    """Upsert `records` with the next revisions of `user`. `documents` has their JSON by id."""
     if not records:
         return
     first_revision = user.latest_revision + 1
@@ -50,7 +54,7 @@ async def save_records(
         literal(user.id).label("user_id"),
         unnest_values(StoredRecord.id, [record.id for record in records]),
         unnest_values(StoredRecord.revision, range(first_revision, first_revision + len(records))),
-        unnest_values(StoredRecord.document, [record.model_dump_json() for record in records]),
+        unnest_values(StoredRecord.document, [documents[record.id] for record in records]),
         unnest_values(
             StoredRecord.content_expires_at,
             [_get_content_expiry(record, now) for record in records],

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Response
 from app.dependencies import Context, Session, UserId
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
+from app.schemas import ApiModel
 from app.sync.content import MAX_SAFE_INTEGER
 from app.sync.pull import load_changes
 from app.sync.push import apply_push
@@ -20,12 +21,24 @@ router = APIRouter(
 )
 
 
-@router.post("/push", responses=describe_errors(ErrorCode.PAYLOAD_TOO_LARGE))
+class DocumentResponse(Response):
+    """Serializes a model with RecordDocument fields, which FastAPI's serializer cannot embed."""
+
+    media_type = "application/json"
+
+    def render(self, content: ApiModel) -> bytes:
+        # `default` converts asyncpg's UUID subclass.
+        return orjson.dumps(content.model_dump(), default=str)
+
+
+@router.post(
+    "/push", response_model=PushResponse, responses=describe_errors(ErrorCode.PAYLOAD_TOO_LARGE)
+)
 async def push_records(
     session: Session, context: Context, user_id: UserId, body: PushRequest
-) -> PushResponse:
+) -> DocumentResponse:
     """Merges the records in one transaction. An invalid record is rejected on its own."""
-    return await apply_push(session, user_id, body, context.clock())
+    return DocumentResponse(await apply_push(session, user_id, body, context.clock()))
 
 
 @router.get("/pull", response_model=PullResponse)
@@ -36,12 +49,7 @@ async def pull_records(
         int, Query(ge=0, le=MAX_SAFE_INTEGER, description="The previous cursor, or 0 at first.")
     ] = 0,
     epoch: str | None = None,
-) -> Response:
+) -> DocumentResponse:
     """Returns one page of the records that changed after the cursor, oldest change first."""
     page = await load_changes(session, user_id, since, epoch)
-    # FastAPI's serializer cannot embed a RecordDocument. `default` covers asyncpg's UUID subclass.
-    return Response(
-        orjson.dumps(page.model_dump(), default=str),
-        media_type="application/json",
-        headers={"Cache-Control": "no-store"},
-    )
+    return DocumentResponse(page, headers={"Cache-Control": "no-store"})

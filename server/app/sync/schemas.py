@@ -24,7 +24,9 @@ RecordDocument = Annotated[
 class AcceptedResult(ApiModel):
     id: UUID
     status: Literal["accepted"]
-    record: SyncRecord = Field(description="The stored version, which may not be the pushed one.")
+    record: RecordDocument = Field(
+        description="The stored version, which may not be the pushed one."
+    )
 
 
 class RejectedResult(ApiModel):
