@@ -41,4 +41,4 @@ class BodyLimitMiddleware:
 def _check_body_size(byte_count: int, max_bytes: int) -> None:
     if byte_count > max_bytes:
         # FastAPI reports any other exception type raised while it reads a body as a parse error.
-        raise HTTPException(413, f"The request body exceeds {max_bytes} bytes.")
+        raise HTTPException(413, f"request body exceeds {max_bytes} bytes")

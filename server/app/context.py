@@ -12,7 +12,7 @@ from app.settings import Settings
 
 @dataclass(frozen=True)
 class AppContext:
-    """The collaborators that services use."""
+    """The dependencies that all requests of a worker share."""
 
     settings: Settings
     engine: AsyncEngine

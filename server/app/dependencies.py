@@ -26,7 +26,7 @@ Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(
 async def get_user_id(context: Context, credentials: Credentials) -> UUID:
     """Return the token's user id. Each service checks that the account still exists."""
     if credentials is None:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token.")
+        raise ApiError(ErrorCode.UNAUTHORIZED, "Authorization header has no bearer token")
     return decode_access_token(context.settings, credentials.credentials, context.clock())
 
 

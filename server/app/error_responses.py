@@ -1,4 +1,4 @@
-"""Gives every failure the same JSON body, and describes that body in OpenAPI."""
+"""Converts every exception to an ErrorResponse, and describes that model in OpenAPI."""
 
 import logging
 from collections import defaultdict
@@ -25,7 +25,7 @@ HTTP_ERROR_CODES = {
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
-# The other collaborators convert their own OSError, so only the database driver's arrives here.
+# The mailer, storage and verifier raise ApiError, so an OSError comes from the database driver.
 CONNECTION_ERRORS = (OSError, PoolTimeoutError, CannotConnectNowError, TooManyConnectionsError)
 
 
@@ -78,8 +78,8 @@ def _convert_to_api_error(error: Exception) -> ApiError:
         error_code = HTTP_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return ApiError(error_code, error.detail, dict(error.headers or {}))
     if isinstance(error, ClientDisconnect):
-        return ApiError(ErrorCode.INVALID_REQUEST, "The request body is incomplete.")
+        return ApiError(ErrorCode.INVALID_REQUEST, "client disconnected during the request body")
     is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
     if is_disconnect or isinstance(error, CONNECTION_ERRORS):
-        return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")
-    return ApiError(ErrorCode.INTERNAL_ERROR, "The server failed to handle the request.")
+        return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "database connection failed")
+    return ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception in the request handler")

@@ -51,7 +51,7 @@ STATUS_CODES = {
 
 
 class ApiError(Exception):
-    """A failure that the client receives. `message` must not contain request content."""
+    """An error response. `message` may be logged, so it must not contain a request's values."""
 
     def __init__(
         self, error_code: ErrorCode, message: str, headers: dict[str, str] | None = None
@@ -63,4 +63,4 @@ class ApiError(Exception):
 
 class AccountDeletedError(ApiError):
     def __init__(self) -> None:
-        super().__init__(ErrorCode.UNAUTHORIZED, "The access token's account no longer exists.")
+        super().__init__(ErrorCode.UNAUTHORIZED, "account of the access token does not exist")

@@ -35,7 +35,7 @@ class SmtpMailer:
         try:
             await asyncio.to_thread(self._send_message, self._build_message(mail))
         except OSError as error:  # Includes SMTPException and SSLError.
-            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail could not be sent.") from error
+            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()

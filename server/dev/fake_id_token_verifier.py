@@ -13,6 +13,6 @@ class FakeIdTokenVerifier:
     ) -> VerifiedIdentity:
         match = re.fullmatch(r"test:([\w.@+-]{1,254})", id_token)
         if match is None:
-            raise ApiError(ErrorCode.ID_TOKEN_INVALID, "idToken must have the form test:<subject>.")
+            raise ApiError(ErrorCode.ID_TOKEN_INVALID, "idToken must have the form test:<subject>")
         subject = match[1].lower()
         return VerifiedIdentity(subject, email=subject if "@" in subject else None)

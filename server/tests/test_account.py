@@ -60,7 +60,7 @@ def test_sign_in_after_deletion_finds_new_empty_account(device, sign_in):
     "table",
     ["users", "oauth_identities", "refresh_tokens", "records", "mutation_log", "media_files"],
 )
-def test_deletion_removes_rows_at_once(client, device, execute_sql, table):
+def test_deletion_removes_rows_immediately(client, device, execute_sql, table):
     send_id_token(client, "apple", f"test:{EMAIL}").raise_for_status()
     device.push_records(edit_record(build_reading(photos=[build_photo()])))
 

@@ -30,7 +30,7 @@ def test_other_routes_refuse_more_than_64_kilobytes(client):
     [({}, 9), ({"Content-Length": str(100 * MEGABYTE)}, 0)],
     ids=["chunked", "declared length"],
 )
-def test_oversized_body_is_refused_while_it_streams(client, headers, expected_chunk_count):
+def test_oversized_body_is_rejected_while_it_streams(client, headers, expected_chunk_count):
     chunk_count = 0
 
     async def generate_chunks():

@@ -35,7 +35,7 @@ def test_mail_is_delivered_over_tls(tmp_path, tls_mode):
     ],
     ids=["no TLS", "untrusted certificate", "wrong password"],
 )
-def test_insecure_or_refused_connection_fails(tmp_path, tls_mode, overrides, expected_cause):
+def test_insecure_or_rejected_connection_fails(tmp_path, tls_mode, overrides, expected_cause):
     with run_mailpit(tmp_path, tls_mode) as mailpit, pytest.raises(ApiError) as raised:
         send_mail(mailpit.get_smtp_settings() | overrides)
 

@@ -86,7 +86,7 @@ def test_production_entry_does_not_import_dev_package():
     assert output == b"False\n"
 
 
-def test_provider_without_client_id_is_refused():
+def test_provider_without_client_id_is_rejected():
     with TestClient(create_production_app()) as client:
         response = send_id_token(client, "google", f"test:{EMAIL}")
 

@@ -8,8 +8,8 @@ from app.cli import cli
 from app.errors import ApiError
 from app.purge import PurgeCounts
 from tests.support.factories import (
-    CREATED,
-    EARLIER,
+    CREATION_TIME,
+    EARLIER_TIME,
     build_photo,
     build_reading,
     delete_record,
@@ -77,11 +77,11 @@ def test_replay_after_purge_does_not_restore_record(device, run_purge):
     assert device.pull_live_notes() == set()
 
 
-def test_offline_edit_after_purge_survives_and_requests_its_file(device, run_purge):
+def test_offline_edit_after_purge_is_stored_and_its_file_reported_missing(device, run_purge):
     device.push_records(TOMBSTONE)
     run_purge(after=timedelta(days=45))
 
-    device.push_records(edit_record(READING, CREATED, notes="offline"))
+    device.push_records(edit_record(READING, CREATION_TIME, notes="offline"))
 
     assert device.pull_live_notes() == {"offline"}
     assert device.pull_page()["missingMediaKeys"] == [KEY]
@@ -103,7 +103,7 @@ def test_file_retention_starts_when_last_reference_is_removed(sign_in, clock, ru
 
 
 def test_file_shared_with_conflict_copy_is_kept(device, run_purge):
-    device.push_records(TOMBSTONE, edit_record(READING, EARLIER, notes="copy"))
+    device.push_records(TOMBSTONE, edit_record(READING, EARLIER_TIME, notes="copy"))
 
     run_purge(after=timedelta(days=31))
 

@@ -10,7 +10,7 @@ router = APIRouter(tags=["account"])
 
 @router.delete("/account", status_code=204, responses=describe_errors(ErrorCode.UNAUTHORIZED))
 async def delete_account(session: Session, user_id: UserId) -> None:
-    """Deletes the account, its tokens and its records at once. The next purge deletes its files.
+    """Deletes the account, its tokens and its records. The next purge deletes its files.
 
     A repeated request also succeeds, so that the app can retry after a lost response.
     """

@@ -16,19 +16,19 @@ def encode_access_token(settings: Settings, user_id: UUID, now: datetime) -> str
 
 
 def decode_access_token(settings: Settings, access_token: str, now: datetime) -> UUID:
-    user_id, expires_at = _verify_signature(access_token, settings.secret_key.get_secret_value())
+    user_id, expires_at = _decode_claims(access_token, settings.secret_key.get_secret_value())
     if expires_at <= now:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The access token has expired.")
+        raise ApiError(ErrorCode.UNAUTHORIZED, "access token expired")
     return user_id
 
 
 def decode_user_id(settings: Settings, access_token: str) -> UUID:
     """Return the user id that `access_token` was issued for, even if the token has expired."""
-    user_id, _ = _verify_signature(access_token, settings.secret_key.get_secret_value())
+    user_id, _ = _decode_claims(access_token, settings.secret_key.get_secret_value())
     return user_id
 
 
-def _verify_signature(access_token: str, secret_key: str) -> tuple[UUID, datetime]:
+def _decode_claims(access_token: str, secret_key: str) -> tuple[UUID, datetime]:
     """Return the token's user id and expiry. The caller checks the expiry."""
     try:
         claims = jwt.decode(
@@ -38,5 +38,5 @@ def _verify_signature(access_token: str, secret_key: str) -> tuple[UUID, datetim
             options={"require": ["sub", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The access token is invalid.") from error
+        raise ApiError(ErrorCode.UNAUTHORIZED, "access token failed verification") from error
     return UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC)

@@ -48,9 +48,7 @@ async def sign_in_with_code(
     if not await _attempt_code(session, context, email, code):
         # A rollback would erase the failed attempt.
         await session.commit()
-        raise ApiError(
-            ErrorCode.CODE_INVALID, "code does not match the latest code for this email."
-        )
+        raise ApiError(ErrorCode.CODE_INVALID, "code does not match the latest code for email")
     user_id = await find_or_create_user(session, email, context.clock())
     tokens = start_auth_session(session, context, user_id)
     await session.commit()
@@ -84,15 +82,17 @@ async def _attempt_code(session: AsyncSession, context: AppContext, email: str, 
     if latest_code is None or latest_code.code_hash is None:
         return False
     if context.clock() >= latest_code.created_at + timedelta(minutes=CODE_LIFETIME_MINUTES):
-        raise ApiError(ErrorCode.CODE_EXPIRED, f"A code lasts {CODE_LIFETIME_MINUTES} minutes.")
+        raise ApiError(
+            ErrorCode.CODE_EXPIRED, f"code expired after {CODE_LIFETIME_MINUTES} minutes"
+        )
     if latest_code.attempt_count >= MAX_ATTEMPT_COUNT:
         raise ApiError(
-            ErrorCode.CODE_ATTEMPTS_EXCEEDED, f"A code allows {MAX_ATTEMPT_COUNT} attempts."
+            ErrorCode.CODE_ATTEMPTS_EXCEEDED, f"code locked after {MAX_ATTEMPT_COUNT} attempts"
         )
 
     is_match = hmac.compare_digest(latest_code.code_hash, _hash_code(context.settings, email, code))
     if is_match and latest_code.is_used:
-        raise ApiError(ErrorCode.CODE_USED, "code has already been exchanged for tokens.")
+        raise ApiError(ErrorCode.CODE_USED, "code has already been exchanged for tokens")
     latest_code.attempt_count += 1
     latest_code.is_used = latest_code.is_used or is_match
     return is_match

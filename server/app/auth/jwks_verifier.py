@@ -36,7 +36,9 @@ class JwksIdTokenVerifier:
         self, provider: Provider, id_token: str, nonce: str
     ) -> VerifiedIdentity:
         if not self._client_ids[provider]:
-            raise ApiError(ErrorCode.PROVIDER_NOT_CONFIGURED, f"{provider} has no client id.")
+            raise ApiError(
+                ErrorCode.PROVIDER_NOT_CONFIGURED, f"{provider.upper()}_CLIENT_ID is not set"
+            )
         try:
             claims = jwt.decode(
                 id_token,
@@ -48,15 +50,15 @@ class JwksIdTokenVerifier:
                 options={"require": ["sub", "exp", "nonce"]},
             )
         except (jwt.InvalidTokenError, jwt.PyJWKClientError) as error:
-            raise ApiError(ErrorCode.ID_TOKEN_INVALID, "idToken failed verification.") from error
+            raise ApiError(ErrorCode.ID_TOKEN_INVALID, "idToken failed verification") from error
         if claims["nonce"] != compute_hash(nonce):
-            raise ApiError(ErrorCode.ID_TOKEN_INVALID, "nonce does not match idToken.")
+            raise ApiError(ErrorCode.ID_TOKEN_INVALID, "nonce does not match idToken")
         return VerifiedIdentity(claims["sub"], _get_authoritative_email(provider, claims))
 
     def _fetch_signing_key(self, provider: Provider, id_token: str) -> jwt.PyJWK:
         client = self._jwks_clients[provider]
-        message = f"The key set of {provider} is unreachable or unreadable."
-        # An unreadable key set and an unknown key id raise the same type, so load the set first.
+        message = f"failed to fetch or parse the JWKS of {provider}"
+        # An invalid JWKS and an unknown key id both raise PyJWKClientError, so load it first.
         try:
             client.get_signing_keys()
         except (jwt.PyJWTError, OSError, ValueError) as error:

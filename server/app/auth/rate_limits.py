@@ -35,17 +35,17 @@ async def check_code_rate_limits(
         (SignInCode.ip_hash == ip_hash, HOURLY_WINDOW, settings.hourly_codes_per_ip),
     ]
     for condition, window, max_count in limits:
-        blocking_request_time = await session.scalar(
+        oldest_counted_at = await session.scalar(
             select(SignInCode.created_at)
             .where(condition, SignInCode.created_at > now - window)
             .order_by(SignInCode.created_at.desc())
             .offset(max_count - 1)
             .limit(1)
         )
-        if blocking_request_time is not None:
-            retry_seconds = math.ceil((blocking_request_time + window - now).total_seconds())
+        if oldest_counted_at is not None:
+            retry_seconds = math.ceil((oldest_counted_at + window - now).total_seconds())
             raise ApiError(
                 ErrorCode.RATE_LIMITED,
-                f"The limit of {max_count} codes is reached. Retry in {retry_seconds} seconds.",
+                f"limit of {max_count} codes reached; retry in {retry_seconds} seconds",
                 headers={"Retry-After": str(retry_seconds)},
             )

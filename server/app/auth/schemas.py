@@ -25,7 +25,7 @@ Email = Annotated[
 
 class CodeRequest(ApiModel):
     email: Email
-    language: Language | None = Field(default=None, description="Of the mail. English if omitted.")
+    language: Language | None = Field(default=None, description="The mail's language. Default: en.")
 
 
 class CodeVerificationRequest(ApiModel):
@@ -60,7 +60,7 @@ class RefreshRequest(RefreshTokenRequest):
         default=None,
         max_length=1024,
         description="The session's access token, which may have expired. "
-        "It lets a refusal report account_deleted.",
+        "Required for a 401 to report account_deleted.",
     )
 
 

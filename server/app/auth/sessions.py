@@ -33,7 +33,7 @@ async def refresh_auth_session(
     if token is None or token.expires_at <= context.clock():
         if access_token is not None:
             await _check_user_exists(session, decode_user_id(context.settings, access_token))
-        raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken is unknown, revoked or expired.")
+        raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken is unknown, revoked or expired")
     await session.execute(
         delete(RefreshToken).where(
             RefreshToken.session_id == token.session_id,
@@ -57,7 +57,7 @@ async def end_auth_session(session: AsyncSession, refresh_token: str) -> None:
 
 async def _check_user_exists(session: AsyncSession, user_id: UUID) -> None:
     if await session.scalar(select(User.id).filter_by(id=user_id)) is None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account of accessToken has been deleted.")
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "account of accessToken was deleted")
 
 
 async def _lock_token_owner(session: AsyncSession, token_hash: str) -> None:

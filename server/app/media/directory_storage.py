@@ -23,9 +23,9 @@ class DirectoryStorage:
             temporary_path.replace(path)
         finally:
             temporary_path.unlink(missing_ok=True)
-        # A device never uploads the file again, so its path must also survive a power failure.
-        _sync_directory(path.parent)
-        _sync_directory(self._root_directory)
+        # A device never uploads the file again, so the directory entries must be durable too.
+        _fsync_directory(path.parent)
+        _fsync_directory(self._root_directory)
 
     def read_file(self, user_id: UUID, key: UUID) -> bytes | None:
         try:
@@ -44,7 +44,7 @@ class DirectoryStorage:
         return self._root_directory / str(user_id) / f"{key}.jpg"
 
 
-def _sync_directory(directory: Path) -> None:
+def _fsync_directory(directory: Path) -> None:
     descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)

@@ -5,7 +5,7 @@ from PIL.JpegImagePlugin import JpegImageFile
 from app.errors import ApiError, ErrorCode
 
 MAX_JPEG_BYTES = 5 * 1024**2
-# Bounds the decoder's memory. The app's photos have at most 1600 pixels an edge.
+# Bounds the decoder's memory. The app limits width and height to 1600 pixels.
 MAX_EDGE_PIXELS = 4096
 
 
@@ -14,10 +14,10 @@ def validate_jpeg(content: bytes) -> None:
     try:
         with JpegImageFile(BytesIO(content)) as image:
             if max(image.size) > MAX_EDGE_PIXELS:
-                message = f"The image's width or height exceeds {MAX_EDGE_PIXELS} pixels."
+                message = f"image width or height exceeds {MAX_EDGE_PIXELS} pixels"
                 raise ApiError(ErrorCode.MEDIA_INVALID, message)
             # Decoding at the smallest scale still reads all data, so it detects truncation.
             image.draft("L", (1, 1))
             image.load()
     except (OSError, SyntaxError, ValueError) as error:
-        raise ApiError(ErrorCode.MEDIA_INVALID, "The body is not a complete JPEG.") from error
+        raise ApiError(ErrorCode.MEDIA_INVALID, "request body is not a complete JPEG") from error

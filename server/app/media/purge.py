@@ -19,7 +19,7 @@ async def purge_unreferenced_files(
     for user_id, key in files:
         # A push can reference the file again at any time, so each step repeats the condition.
         is_still_expired = and_(MediaFile.user_id == user_id, MediaFile.key == key, is_expired)
-        # Committed first: after an interruption, no row may claim a file that is gone.
+        # Committed first: after an interruption, a deleted file must have no byte_count.
         await session.execute(update(MediaFile).where(is_still_expired).values(byte_count=None))
         await session.commit()
         if await session.scalar(delete(MediaFile).where(is_still_expired).returning(MediaFile.key)):

@@ -44,7 +44,7 @@ async def load_photo(session: AsyncSession, context: AppContext, user_id: UUID, 
     await session.rollback()
     content = await call_storage(context.media_storage.read_file, user_id, key)
     if content is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"No file is stored for key {key}.")
+        raise ApiError(ErrorCode.NOT_FOUND, "no file is stored for key")
     return content
 
 
@@ -56,10 +56,10 @@ async def _require_user(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def _check_quota(session: AsyncSession, user_id: UUID, quota_bytes: int) -> None:
-    """Other uploads in progress are not counted, so the total can pass the quota by their size."""
+    """Concurrent uploads are not counted, so the total can exceed `quota_bytes` by their size."""
     is_over_quota = await session.scalar(
         select(func.sum(MediaFile.byte_count) > quota_bytes).where(MediaFile.user_id == user_id)
     )
     if is_over_quota:
-        message = f"The account's files would exceed {quota_bytes} bytes."
+        message = f"upload exceeds the account's quota of {quota_bytes} bytes"
         raise ApiError(ErrorCode.MEDIA_QUOTA_EXCEEDED, message)

@@ -45,4 +45,4 @@ async def call_storage(method: Callable[[*ArgumentsT], ResultT], *args: *Argumen
         # AnyIO's thread pool is separate from asyncio's, which a stalled mail server can fill.
         return await to_thread.run_sync(method, *args)
     except (OSError, BotoCoreError, ClientError) as error:
-        raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, "The media storage failed.") from error
+        raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, "media storage operation failed") from error

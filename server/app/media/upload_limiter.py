@@ -19,7 +19,7 @@ class UploadLimiter:
             async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
                 await self._semaphore.acquire()
         except TimeoutError:
-            message = f"The upload waited {QUEUE_TIMEOUT_SECONDS} seconds for earlier ones."
+            message = f"upload queue timed out after {QUEUE_TIMEOUT_SECONDS} seconds"
             raise ApiError(ErrorCode.STORAGE_UNAVAILABLE, message) from None
 
     async def __aexit__(self, *_exception_info: object) -> None:

@@ -13,7 +13,7 @@ async def load_epoch(session: AsyncSession) -> str:
 
 def check_epoch(client_epoch: str | None, current_epoch: str) -> None:
     if client_epoch is not None and client_epoch != current_epoch:
-        raise ApiError(ErrorCode.EPOCH_MISMATCH, "epoch is outdated: the database was restored.")
+        raise ApiError(ErrorCode.EPOCH_MISMATCH, "epoch is outdated after a database restore")
 
 
 async def replace_epoch(session: AsyncSession) -> str:

@@ -9,7 +9,7 @@ from app.schemas import ApiModel
 
 
 class RecordModel(ApiModel):
-    # Ignoring a field from a newer app would erase it there when the stored record returns.
+    # An ignored field would be missing from the response, which overwrites the device's row.
     model_config = ConfigDict(extra="forbid")
 
 
@@ -28,11 +28,11 @@ def format_timestamp(timestamp: datetime) -> str:
 def _normalize_timestamp(value: str) -> str:
     timestamp = datetime.fromisoformat(value)
     if timestamp.tzinfo is None:
-        raise ValueError("the timestamp has no UTC offset")
+        raise ValueError("timestamp has no UTC offset")
     try:
         return format_timestamp(timestamp)
     except OverflowError as error:
-        raise ValueError("the timestamp's year in UTC is outside 1 to 9999") from error
+        raise ValueError("timestamp year in UTC is outside 1 to 9999") from error
 
 
 def _normalize_date(value: str) -> str:

@@ -23,7 +23,7 @@ def _validate_markup(markup: str) -> str:
     if len(markup.encode()) > MAX_MARKUP_BYTES:
         raise PydanticKnownError("string_too_long", {"max_length": MAX_MARKUP_BYTES})
     escaped_text = ALLOWED_TAG_PATTERN.sub("", markup)
-    # Any other tag, an attribute or a comment leaves its "<" behind.
+    # A remaining "<" starts a disallowed tag, a tag with attributes or a comment.
     if "<" in escaped_text:
         raise ValueError(f"only the tags {ALLOWED_TAGS} are allowed, without attributes")
     visible_text = html.unescape(escaped_text).replace("\n", "")

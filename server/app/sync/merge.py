@@ -1,7 +1,7 @@
 """The conflict rules of a push, as a pure function.
 
-Saved text is lost only when someone who had seen it replaces or deletes it. Clocks decide which of
-two concurrent versions keeps the record's id; the other one becomes a conflict copy.
+Saved text is lost only when a descendant version replaces or deletes it. `updated_at` decides which
+of two concurrent versions keeps the record's id; the other one becomes a conflict copy.
 """
 
 from collections.abc import Iterable, Mapping, Set

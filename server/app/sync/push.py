@@ -68,7 +68,7 @@ async def _merge_and_save_records(
     mutation_log = await find_logged_mutations(session, user.id, possible_replays)
 
     merged = merge_records(stored, mutation_log, incoming, now)
-    # Only a merge reveals the ids of its conflict copies, and an existing copy must be kept.
+    # Conflict copy ids are known only after a merge, and a stored copy must not be overwritten.
     if copy_ids := merged.changed_records.keys() - record_ids:
         stored |= await load_records(session, user.id, copy_ids)
         merged = merge_records(stored, mutation_log, incoming, now)

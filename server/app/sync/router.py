@@ -46,7 +46,7 @@ async def pull_records(
     session: Session,
     user_id: UserId,
     since: Annotated[
-        int, Query(ge=0, le=MAX_SAFE_INTEGER, description="The previous cursor, or 0 at first.")
+        int, Query(ge=0, le=MAX_SAFE_INTEGER, description="The `cursor` of the previous pull.")
     ] = 0,
     epoch: str | None = None,
 ) -> DocumentResponse:

@@ -31,7 +31,7 @@ class AcceptedResult(ApiModel):
 
 class RejectedResult(ApiModel):
     id: Annotated[str, Sanitized] = Field(
-        description="As pushed. Empty if the record had no string id."
+        description="The pushed id, or empty if it was not a string."
     )
     status: Literal["rejected"]
     error_code: Literal["invalid_record", "limit_exceeded"]

@@ -146,14 +146,14 @@ def test_sixth_attempt_fails_with_correct_code(client, code, wrong_code):
     assert get_error(verify_code(client, code)) == (400, "code_attempts_exceeded")
 
 
-def test_parallel_guesses_share_five_attempts(client, wrong_code):
+def test_parallel_requests_share_the_attempt_limit(client, wrong_code):
     responses = run_in_parallel(lambda: verify_code(client, wrong_code), thread_count=20)
 
     error_codes = Counter(response.json()["errorCode"] for response in responses)
     assert error_codes == {"code_invalid": 5, "code_attempts_exceeded": 15}
 
 
-def test_database_holds_neither_code_nor_email(execute_sql, code):
+def test_database_stores_neither_code_nor_email(execute_sql, code):
     stored_values = execute_sql("SELECT * FROM sign_in_codes").one()
 
     assert {code, EMAIL}.isdisjoint(stored_values)

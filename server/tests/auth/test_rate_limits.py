@@ -11,13 +11,13 @@ def request_codes(client, request_count):
         request_code(client).raise_for_status()
 
 
-def test_sixth_code_in_an_hour_is_refused(client):
+def test_sixth_code_in_an_hour_is_rejected(client):
     request_codes(client, 5)
 
     assert get_error(request_code(client)) == (429, "rate_limited")
 
 
-def test_refusal_reports_seconds_until_next_code(client, clock):
+def test_retry_after_has_seconds_until_next_code(client, clock):
     request_codes(client, 1)
     clock.advance_time(timedelta(minutes=50))
     request_codes(client, 4)
@@ -25,7 +25,7 @@ def test_refusal_reports_seconds_until_next_code(client, clock):
     assert request_code(client).headers["Retry-After"] == "600"
 
 
-def test_sixteenth_code_in_a_day_is_refused(client, clock):
+def test_sixteenth_code_in_a_day_is_rejected(client, clock):
     for _ in range(3):
         request_codes(client, 5)
         clock.advance_time(timedelta(hours=1))
@@ -39,7 +39,7 @@ def test_email_limit_does_not_affect_other_email(client):
     assert request_code(client, OTHER_EMAIL).status_code == 204
 
 
-def test_sixty_first_code_from_one_ip_address_is_refused(client):
+def test_sixty_first_code_from_one_ip_address_is_rejected(client):
     for index in range(60):
         request_code(client, f"reader{index}@example.com").raise_for_status()
 

@@ -19,14 +19,14 @@ def log_out(client, refresh_token):
     ("age", "expected_status"),
     [(timedelta(minutes=14, seconds=59), 200), (timedelta(minutes=15), 401)],
 )
-def test_access_token_lasts_fifteen_minutes(device, clock, age, expected_status):
+def test_access_token_expires_after_fifteen_minutes(device, clock, age, expected_status):
     clock.advance_time(age)
 
     assert device.send_pull().status_code == expected_status
 
 
 @pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])
-def test_access_token_needs_the_servers_signature(device, clock, key, algorithm):
+def test_access_token_requires_valid_signature(device, clock, key, algorithm):
     claims = {"sub": device.user_id, "exp": clock() + timedelta(minutes=5)}
     device.headers = {"Authorization": f"Bearer {jwt.encode(claims, key, algorithm)}"}
 
@@ -58,7 +58,7 @@ def test_refresh_rejects_unknown_token(client):
     assert get_error(refresh_tokens(client, "unknown")) == (401, "unauthorized")
 
 
-def test_refresh_reports_deleted_account_to_holder_of_expired_access_token(client, device, clock):
+def test_refresh_reports_deleted_account_for_expired_access_token(client, device, clock):
     device.delete_account()
     clock.advance_time(timedelta(days=40))
 
@@ -83,13 +83,13 @@ def test_refresh_reports_no_deletion_for_invalid_access_token(client, device):
     assert get_error(response) == (401, "unauthorized")
 
 
-def test_refresh_token_survives_lost_response(client, device):
+def test_refresh_token_stays_valid_after_lost_response(client, device):
     rotate_token(client, device.refresh_token)
 
     assert refresh_tokens(client, device.refresh_token).status_code == 200
 
 
-def test_successor_survives_late_duplicate_request(client, device):
+def test_successor_stays_valid_after_late_duplicate_request(client, device):
     successor = rotate_token(client, device.refresh_token)
     rotate_token(client, device.refresh_token)
 

@@ -66,7 +66,7 @@ def test_files_are_namespaced_by_user(storage):
     assert storage.read_file(OTHER_USER_ID, KEY) is None
 
 
-def test_delete_file_is_repeatable(storage):
+def test_delete_file_is_idempotent(storage):
     storage.write_file(USER_ID, KEY, b"photo")
 
     storage.delete_file(USER_ID, KEY)
@@ -97,5 +97,5 @@ def test_delete_user_files_continues_past_one_listing_page(storage):
 def test_wrong_credentials_are_not_reported_as_missing_file(s3_settings):
     storage = create_media_storage(s3_settings.model_copy(update={"s3_access_key_id": "wrong"}))
 
-    with pytest.raises(ApiError, match="storage failed"):
+    with pytest.raises(ApiError, match="storage operation failed"):
         asyncio.run(call_storage(storage.read_file, USER_ID, KEY))

@@ -5,9 +5,9 @@ from uuid import uuid4
 
 from PIL import Image
 
-EARLIER = "2025-03-01T09:00:00.000Z"
-CREATED = "2025-03-01T10:00:00.000Z"
-LATER = "2025-03-01T12:00:00.000Z"
+EARLIER_TIME = "2025-03-01T09:00:00.000Z"
+CREATION_TIME = "2025-03-01T10:00:00.000Z"
+LATER_TIME = "2025-03-01T12:00:00.000Z"
 
 
 def create_id() -> str:
@@ -33,7 +33,7 @@ def build_photo(**overrides) -> dict:
 
 def build_reading(**content_overrides) -> dict:
     content = {
-        "occurredAt": CREATED,
+        "occurredAt": CREATION_TIME,
         "utcOffsetMinutes": 60,
         "question": "What needs my attention?",
         "type": "single",
@@ -76,7 +76,7 @@ def build_profile(user_id: str, **content_overrides) -> dict:
     return _build_record("profile", content | content_overrides) | {"id": user_id}
 
 
-def edit_record(base_record: dict, updated_at: str = LATER, **content_overrides) -> dict:
+def edit_record(base_record: dict, updated_at: str = LATER_TIME, **content_overrides) -> dict:
     return base_record | {
         "mutationId": create_id(),
         "ancestorMutationIds": [*base_record["ancestorMutationIds"], base_record["mutationId"]],
@@ -85,7 +85,7 @@ def edit_record(base_record: dict, updated_at: str = LATER, **content_overrides)
     }
 
 
-def delete_record(base_record: dict, deleted_at: str = LATER) -> dict:
+def delete_record(base_record: dict, deleted_at: str = LATER_TIME) -> dict:
     return edit_record(base_record, deleted_at) | {"deletedAt": deleted_at}
 
 
@@ -101,8 +101,8 @@ def _build_record(record_type: str, content: dict) -> dict:
         "recordType": record_type,
         "mutationId": create_id(),
         "ancestorMutationIds": [],
-        "createdAt": CREATED,
-        "updatedAt": CREATED,
+        "createdAt": CREATION_TIME,
+        "updatedAt": CREATION_TIME,
         "deletedAt": None,
         "conflictSourceId": None,
         "content": content,

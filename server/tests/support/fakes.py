@@ -26,7 +26,7 @@ class FakeMailer:
     async def send_mail(self, mail: Mail) -> None:
         self.latest_mails[mail.recipient] = mail
         if self.is_failing:
-            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "is_failing is set.")
+            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "is_failing is set")
 
     def get_code(self, email: str) -> str:
         return extract_code(self.latest_mails[email])

@@ -39,4 +39,4 @@ def wait_until_listening(port: int) -> None:
             if connection.connect_ex((HOST, port)) == 0:
                 return
         time.sleep(0.05)
-    raise TimeoutError(f"Nothing listens on port {port} after {STARTUP_TIMEOUT_SECONDS} seconds")
+    raise TimeoutError(f"port {port} is not listening after {STARTUP_TIMEOUT_SECONDS} seconds")

@@ -3,9 +3,9 @@ from uuid import UUID, uuid5
 import pytest
 
 from tests.support.factories import (
-    CREATED,
-    EARLIER,
-    LATER,
+    CREATION_TIME,
+    EARLIER_TIME,
+    LATER_TIME,
     build_profile,
     build_reading,
     delete_record,
@@ -13,8 +13,8 @@ from tests.support.factories import (
 )
 
 BASE = build_reading()
-LOSER = edit_record(BASE, EARLIER, notes="loser")
-WINNER = edit_record(BASE, LATER, notes="winner")
+LOSER = edit_record(BASE, EARLIER_TIME, notes="loser")
+WINNER = edit_record(BASE, LATER_TIME, notes="winner")
 COPY = LOSER | {
     "id": str(uuid5(UUID(BASE["id"]), LOSER["mutationId"])),
     "conflictSourceId": BASE["id"],
@@ -40,7 +40,7 @@ def test_later_version_wins_and_loser_becomes_conflict_copy(device, push_concurr
     }
 
 
-@pytest.mark.parametrize("updated_at", [EARLIER, LATER, "2025-03-01T13:00:00+02:00"])
+@pytest.mark.parametrize("updated_at", [EARLIER_TIME, LATER_TIME, "2025-03-01T13:00:00+02:00"])
 def test_version_that_is_not_later_receives_stored_version(device, updated_at):
     device.push_records(WINNER)
 
@@ -49,9 +49,9 @@ def test_version_that_is_not_later_receives_stored_version(device, updated_at):
     assert result["record"]["content"]["notes"] == "winner"
 
 
-@pytest.mark.parametrize("deleted_at", [EARLIER, LATER])
-def test_edit_survives_concurrent_deletion(device, push_concurrent_versions, deleted_at):
-    edited = edit_record(BASE, CREATED, notes="edited")
+@pytest.mark.parametrize("deleted_at", [EARLIER_TIME, LATER_TIME])
+def test_edit_is_kept_after_concurrent_deletion(device, push_concurrent_versions, deleted_at):
+    edited = edit_record(BASE, CREATION_TIME, notes="edited")
 
     push_concurrent_versions(edited, delete_record(BASE, deleted_at))
 
@@ -59,7 +59,7 @@ def test_edit_survives_concurrent_deletion(device, push_concurrent_versions, del
 
 
 def test_losing_tombstone_is_not_copied(device, push_concurrent_versions):
-    push_concurrent_versions(delete_record(BASE, EARLIER), WINNER)
+    push_concurrent_versions(delete_record(BASE, EARLIER_TIME), WINNER)
 
     assert len(device.pull_records()) == 1
 
@@ -68,14 +68,15 @@ def test_losing_profile_is_not_copied(device, push_concurrent_versions):
     profile = build_profile(device.user_id)
 
     push_concurrent_versions(
-        edit_record(profile, EARLIER, penName="Ash"), edit_record(profile, LATER, penName="Rowan")
+        edit_record(profile, EARLIER_TIME, penName="Ash"),
+        edit_record(profile, LATER_TIME, penName="Rowan"),
     )
 
     assert [record["content"]["penName"] for record in device.pull_records()] == ["Rowan"]
 
 
 def test_loser_with_equal_content_is_not_copied(device, push_concurrent_versions):
-    push_concurrent_versions(edit_record(BASE, EARLIER, notes="winner"), WINNER)
+    push_concurrent_versions(edit_record(BASE, EARLIER_TIME, notes="winner"), WINNER)
 
     assert len(device.pull_records()) == 1
 
@@ -84,13 +85,13 @@ def test_card_without_deck_name_equals_card_with_null_name(device, push_concurre
     [card] = BASE["content"]["cards"]
     cards = [{key: value for key, value in card.items() if key != "deckNameText"}]
 
-    push_concurrent_versions(edit_record(BASE, EARLIER, notes="winner", cards=cards), WINNER)
+    push_concurrent_versions(edit_record(BASE, EARLIER_TIME, notes="winner", cards=cards), WINNER)
 
     assert len(device.pull_records()) == 1
 
 
 def test_replay_of_uncopied_loser_creates_no_copy(device, push_concurrent_versions):
-    equal_loser = edit_record(BASE, EARLIER, notes="winner")
+    equal_loser = edit_record(BASE, EARLIER_TIME, notes="winner")
     push_concurrent_versions(equal_loser, WINNER)
     device.push_records(edit_record(WINNER, notes="edited winner"))
 
@@ -110,17 +111,17 @@ def test_existing_copy_is_not_overwritten(device, push_concurrent_versions):
 def test_unedited_copy_is_deleted_when_its_author_replaces_it(device, push_concurrent_versions):
     push_concurrent_versions(LOSER, WINNER)
 
-    device.push_records(edit_record(LOSER, CREATED, notes="edited loser"))
+    device.push_records(edit_record(LOSER, CREATION_TIME, notes="edited loser"))
 
     assert device.pull_live_notes() == {"winner", "edited loser"}
 
 
-def test_edited_copy_survives_when_its_author_replaces_it(device, push_concurrent_versions):
+def test_edited_copy_is_kept_when_its_author_replaces_it(device, push_concurrent_versions):
     device.push_records(LOSER, WINNER)
 
     push_concurrent_versions(
-        edit_record(COPY, CREATED, notes="edited copy"),
-        edit_record(LOSER, CREATED, notes="edited loser"),
+        edit_record(COPY, CREATION_TIME, notes="edited copy"),
+        edit_record(LOSER, CREATION_TIME, notes="edited loser"),
     )
 
     assert device.pull_live_notes() == {"winner", "edited copy", "edited loser"}
@@ -129,7 +130,7 @@ def test_edited_copy_survives_when_its_author_replaces_it(device, push_concurren
 def test_deleted_copy_has_new_mutation_id(device):
     device.push_records(LOSER, WINNER)
 
-    device.push_records(edit_record(LOSER, CREATED, notes="edited loser"))
+    device.push_records(edit_record(LOSER, CREATION_TIME, notes="edited loser"))
 
     [tombstone] = [record for record in device.pull_records() if record["id"] == COPY["id"]]
     assert tombstone["mutationId"] != COPY["mutationId"]
@@ -137,7 +138,7 @@ def test_deleted_copy_has_new_mutation_id(device):
 
 @pytest.mark.parametrize(
     ("stored", "incoming"),
-    [([WINNER], LOSER), ([LOSER], WINNER), ([WINNER, LOSER], delete_record(LOSER, CREATED))],
+    [([WINNER], LOSER), ([LOSER], WINNER), ([WINNER, LOSER], delete_record(LOSER, CREATION_TIME))],
     ids=["copy of incoming", "copy of stored", "deleted copy"],
 )
 def test_push_that_changes_a_copy_has_no_cursor_range(device, stored, incoming):

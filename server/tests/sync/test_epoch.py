@@ -19,7 +19,7 @@ def test_pull_accepts_epoch_from_push(device):
     assert device.send_pull(epoch=epoch).status_code == 200
 
 
-def test_pull_refuses_old_epoch(device, old_epoch):
+def test_pull_rejects_old_epoch(device, old_epoch):
     assert get_error(device.send_pull(epoch=old_epoch)) == (409, "epoch_mismatch")
 
 

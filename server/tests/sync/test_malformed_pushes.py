@@ -5,7 +5,7 @@ from hypothesis import HealthCheck, given, seed, settings
 from hypothesis import strategies as st
 
 from tests.support.factories import (
-    LATER,
+    LATER_TIME,
     build_deck,
     build_photo,
     build_reading,
@@ -35,7 +35,7 @@ json_values = scalars | st.recursive(
 
 VALID_RECORDS = [
     edit_record(build_reading(photos=[build_photo()])),
-    build_deck(photos=[build_photo()]) | {"deletedAt": LATER},
+    build_deck(photos=[build_photo()]) | {"deletedAt": LATER_TIME},
 ]
 
 
@@ -91,5 +91,5 @@ def test_arbitrary_body_causes_no_server_error_and_no_write(device, body):
         pytest.param(b'{"records": [' + b"9" * 10_000 + b"]}", id="huge integer"),
     ],
 )
-def test_unparsable_body_is_refused(device, content):
+def test_unparsable_body_is_rejected(device, content):
     assert get_error(device.send_raw_push(content)) == (422, "invalid_request")

@@ -59,11 +59,11 @@ def test_largest_valid_record_fits_in_a_page(device):
 
 
 @pytest.mark.parametrize("since", ["-1", "1.5", "2025-03-01", 2**63])
-def test_invalid_cursor_is_refused(device, since):
+def test_invalid_cursor_is_rejected(device, since):
     assert get_error(device.send_pull(since=since)) == (422, "invalid_request")
 
 
-def test_reader_sees_every_record_of_concurrent_writers(device):
+def test_pulls_return_every_record_of_concurrent_writers(device):
     readings = [build_reading() for _ in range(300)]
     pulled_ids, cursor, is_complete = [], 0, False
 
@@ -78,7 +78,7 @@ def test_reader_sees_every_record_of_concurrent_writers(device):
     assert sorted(pulled_ids) == sorted(reading["id"] for reading in readings)
 
 
-def test_concurrent_edits_of_one_record_all_survive(device):
+def test_concurrent_edits_of_one_record_are_all_stored(device):
     reading = build_reading()
     edits = [edit_record(reading, notes=notes) for notes in "abcdefgh"]
 

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.factories import (
-    EARLIER,
-    LATER,
+    EARLIER_TIME,
+    LATER_TIME,
     build_deck,
     build_photo,
     build_profile,
@@ -20,7 +20,7 @@ def test_new_records_are_stored_unchanged(device):
     assert device.pull_records() == records
 
 
-def test_accepted_result_carries_stored_record(device):
+def test_accepted_result_contains_stored_record(device):
     reading = build_reading()
 
     results = device.push_records(reading)
@@ -28,8 +28,8 @@ def test_accepted_result_carries_stored_record(device):
     assert results == [{"id": reading["id"], "status": "accepted", "record": reading}]
 
 
-@pytest.mark.parametrize("updated_at", [EARLIER, LATER])
-def test_descendant_replaces_stored_version_whatever_the_clock(device, updated_at):
+@pytest.mark.parametrize("updated_at", [EARLIER_TIME, LATER_TIME])
+def test_descendant_replaces_stored_version_regardless_of_updated_at(device, updated_at):
     reading = build_reading()
     device.push_records(reading)
     edited = edit_record(edit_record(reading), updated_at, notes="edited")
@@ -39,7 +39,7 @@ def test_descendant_replaces_stored_version_whatever_the_clock(device, updated_a
     assert device.pull_records() == [edited | {"ancestorMutationIds": []}]
 
 
-def test_replay_takes_no_revision(device):
+def test_replay_does_not_increment_revision(device):
     reading = build_reading()
     device.push_records(reading)
 
@@ -51,7 +51,7 @@ def test_replay_takes_no_revision(device):
 def test_replay_of_replaced_version_returns_current_version(device):
     reading = build_reading()
     device.push_records(reading)
-    device.push_records(edit_record(reading, EARLIER, notes="edited"))
+    device.push_records(edit_record(reading, EARLIER_TIME, notes="edited"))
 
     [result] = device.push_records(reading)
 
@@ -61,7 +61,7 @@ def test_replay_of_replaced_version_returns_current_version(device):
 
 def test_ancestor_that_arrives_after_its_descendant_is_a_replay(device):
     reading = build_reading()
-    device.push_records(edit_record(reading, EARLIER, notes="edited"))
+    device.push_records(edit_record(reading, EARLIER_TIME, notes="edited"))
 
     device.push_records(reading)
 
@@ -87,7 +87,7 @@ def test_versions_of_one_record_in_one_batch_apply_in_order(device):
 
 
 def test_tombstone_without_content_is_stored(device):
-    tombstone = build_reading() | {"deletedAt": LATER, "content": None}
+    tombstone = build_reading() | {"deletedAt": LATER_TIME, "content": None}
 
     device.push_records(tombstone)
 

@@ -13,30 +13,36 @@ from tests.support.factories import (
 from tests.support.requests import get_error
 
 # Outside the Basic Multilingual Plane: one code point, two UTF-16 units, four bytes.
-MOON = "\N{CRESCENT MOON}"
+ASTRAL_CHARACTER = "\N{CRESCENT MOON}"
 
 LIMITS = {
-    "question": (500, lambda size: build_reading(question=MOON * size)),
-    "notes": (5000, lambda size: build_reading(notes=MOON * size)),
-    "outcome": (5000, lambda size: build_reading(outcome=MOON * size)),
-    "type label": (60, lambda size: build_reading(customTypeLabel=MOON * size)),
-    "deck name text": (80, lambda size: build_reading(deckNameText=MOON * size)),
-    "visible text": (10_000, lambda size: build_reading(interpretation=f"<p>{MOON * size}\n</p>")),
+    "question": (500, lambda size: build_reading(question=ASTRAL_CHARACTER * size)),
+    "notes": (5000, lambda size: build_reading(notes=ASTRAL_CHARACTER * size)),
+    "outcome": (5000, lambda size: build_reading(outcome=ASTRAL_CHARACTER * size)),
+    "type label": (60, lambda size: build_reading(customTypeLabel=ASTRAL_CHARACTER * size)),
+    "deck name text": (80, lambda size: build_reading(deckNameText=ASTRAL_CHARACTER * size)),
+    "visible text": (
+        10_000,
+        lambda size: build_reading(interpretation=f"<p>{ASTRAL_CHARACTER * size}\n</p>"),
+    ),
     "entities": (10_000, lambda size: build_reading(interpretation="<b>&amp;</b>" * size)),
     "markup": (50_000, lambda size: build_reading(interpretation="<br>" * size)),
-    "card name": (80, lambda size: build_reading(cards=[build_card(name=MOON * size)])),
-    "position": (60, lambda size: build_reading(cards=[build_card(position=MOON * size)])),
+    "card name": (80, lambda size: build_reading(cards=[build_card(name=ASTRAL_CHARACTER * size)])),
+    "position": (
+        60,
+        lambda size: build_reading(cards=[build_card(position=ASTRAL_CHARACTER * size)]),
+    ),
     "cards": (100, lambda size: build_reading(cards=[build_card() for _ in range(size)])),
     "photos": (6, lambda size: build_reading(photos=[build_photo() for _ in range(size)])),
-    "deck name": (80, lambda size: build_deck(name=MOON * size)),
-    "deck notes": (5000, lambda size: build_deck(notes=MOON * size)),
+    "deck name": (80, lambda size: build_deck(name=ASTRAL_CHARACTER * size)),
+    "deck notes": (5000, lambda size: build_deck(notes=ASTRAL_CHARACTER * size)),
     "deck photos": (4, lambda size: build_deck(photos=[build_photo() for _ in range(size)])),
-    "theme": (24, lambda size: build_deck(themes=[MOON * size])),
+    "theme": (24, lambda size: build_deck(themes=[ASTRAL_CHARACTER * size])),
     "themes": (10, lambda size: build_deck(themes=["moon"] * size)),
 }
 
 INVALID_RECORDS = {
-    "id is no UUID": build_reading() | {"id": "1"},
+    "id is not a UUID": build_reading() | {"id": "1"},
     "unknown record type": build_reading() | {"recordType": "spread"},
     "content of other type": build_reading() | {"recordType": "deck"},
     "live record without content": build_reading() | {"content": None},
@@ -74,7 +80,7 @@ def test_limit_is_exact(device, limit, build_record):
 
 
 @pytest.mark.parametrize("record", INVALID_RECORDS.values(), ids=list(INVALID_RECORDS))
-def test_invalid_record_is_rejected_alone(device, record):
+def test_invalid_record_is_rejected_without_failing_the_batch(device, record):
     valid_record = build_reading()
 
     result, _ = device.push_records(record, valid_record)
@@ -88,8 +94,10 @@ def test_invalid_record_is_rejected_alone(device, record):
     ("text", "expected_text"),
     [
         pytest.param("Ho\0pe", "Hope", id="NUL"),
-        pytest.param(f"\ud83c{MOON}", MOON, id="high surrogate before pair"),
-        pytest.param(f"{MOON}\udf19", MOON, id="low surrogate after pair"),
+        pytest.param(
+            f"\ud83c{ASTRAL_CHARACTER}", ASTRAL_CHARACTER, id="high surrogate before pair"
+        ),
+        pytest.param(f"{ASTRAL_CHARACTER}\udf19", ASTRAL_CHARACTER, id="low surrogate after pair"),
         pytest.param("\ud83c\0\udf19", "", id="NUL inside pair"),
     ],
 )
@@ -160,7 +168,7 @@ def test_timestamp_is_returned_in_utc_with_milliseconds(device):
     assert device.pull_records()[0]["content"]["occurredAt"] == "2025-02-28T11:30:00.000Z"
 
 
-def test_batch_of_501_records_is_refused_whole(device):
+def test_batch_of_501_records_stores_nothing(device):
     response = device.send_push({"records": [build_reading() for _ in range(501)]})
 
     assert get_error(response) == (422, "invalid_request")
