@@ -1,4 +1,5 @@
 import os
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -23,6 +24,8 @@ def isolate_environment():
     """Hide the developer's settings, and point DATABASE_URL at a new database on its server."""
     server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://"))
     database_url = server_url.set(database=f"duskleaf_test_{uuid4().hex}")
+    # Commits need not wait for the disk.
+    database_url = database_url.update_query_dict({"synchronous_commit": "off"})
     with pytest.MonkeyPatch.context() as monkeypatch:
         monkeypatch.setitem(Settings.model_config, "env_file", None)
         for field_name in DevSettings.model_fields:
@@ -74,12 +77,29 @@ def create_client(settings, mailer, media_storage, id_token_verifier, clock):
     return create_test_client
 
 
-@pytest.fixture
-def client(create_client):
-    with create_client() as client:
+@pytest.fixture(scope="session")
+def shared_client(tmp_path_factory):
+    """Build the routes and the connection pool once, which costs more than a typical test."""
+    media_storage = DirectoryStorage(tmp_path_factory.mktemp("media"))
+    app = create_app(DevSettings(), FakeMailer(), media_storage, FakeIdTokenVerifier(), FakeClock())
+    with TestClient(app) as client:
         yield client
-        for table in ("users", "sign_in_codes", "deleted_accounts"):
-            client.portal.call(_execute_sql, client, f"DELETE FROM {table}")
+
+
+@pytest.fixture
+def client(shared_client, settings, mailer, media_storage, id_token_verifier, clock):
+    """Give the shared app this test's dependencies, and empty the database afterwards."""
+    shared_client.app.state.context = replace(
+        shared_client.app.state.context,
+        settings=settings,
+        mailer=mailer,
+        media_storage=media_storage,
+        id_token_verifier=id_token_verifier,
+        clock=clock,
+    )
+    yield shared_client
+    for table in ("users", "sign_in_codes", "deleted_accounts"):
+        shared_client.portal.call(_execute_sql, shared_client, f"DELETE FROM {table}")
 
 
 @pytest.fixture
@@ -99,7 +119,7 @@ def run_purge(client, media_storage, clock):
 
 @pytest.fixture
 def sign_in(client, mailer):
-    def sign_in_device(email=EMAIL):
+    def sign_in_device(email=EMAIL, client=client):
         request_code(client, email).raise_for_status()
         response = verify_code(client, mailer.get_code(email), email)
         return Device(client, response.raise_for_status().json())

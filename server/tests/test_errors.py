@@ -18,12 +18,13 @@ def test_unreachable_database_returns_503(create_client, settings):
         assert get_error(client.get("/health")) == (503, "database_unavailable")
 
 
-def test_worker_recovers_from_closed_database_connection(create_client, execute_sql):
+def test_worker_recovers_from_closed_database_connection(create_client, settings, execute_sql):
+    settings.database_url += "&application_name=disconnected_worker"
     with create_client() as client:
         client.get("/health")
         execute_sql(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE "
-            "datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND application_name = 'disconnected_worker'"
         )
 
         assert [client.get("/health").status_code for _ in range(2)] == [503, 200]

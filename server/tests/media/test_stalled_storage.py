@@ -15,6 +15,12 @@ def settings():
     return DevSettings(database_pool_size=2)
 
 
+@pytest.fixture
+def device(create_client, sign_in):
+    with create_client() as client:
+        yield sign_in(client=client)
+
+
 @pytest.fixture(autouse=True)
 def stall_two_uploads(device, media_storage, monkeypatch):
     write_started, test_finished = Event(), Event()

@@ -13,6 +13,7 @@ from app.settings import Settings
 from tests.support.seaweedfs import ACCESS_KEY_ID, SECRET_ACCESS_KEY, run_seaweedfs
 
 USER_ID, OTHER_USER_ID, KEY = uuid4(), uuid4(), uuid4()
+LISTING_PAGE_SIZE = 2
 
 
 @pytest.fixture
@@ -21,35 +22,36 @@ def directory_settings(media_directory):
 
 
 @pytest.fixture(scope="module")
-def s3_endpoint_url(tmp_path_factory):
+def s3_settings(tmp_path_factory):
     with run_seaweedfs(tmp_path_factory.mktemp("seaweedfs")) as endpoint_url:
-        yield endpoint_url
+        session = boto3.Session(ACCESS_KEY_ID, SECRET_ACCESS_KEY, region_name="us-east-1")
+        session.client("s3", endpoint_url=endpoint_url).create_bucket(Bucket="photos")
+        yield Settings(
+            s3_bucket="photos",
+            s3_endpoint_url=endpoint_url,
+            s3_access_key_id=ACCESS_KEY_ID,
+            s3_secret_access_key=SECRET_ACCESS_KEY,
+        )
 
 
-@pytest.fixture
-def s3_settings(s3_endpoint_url):
-    settings = Settings(
-        s3_bucket=f"duskleaf-test-{uuid4()}",
-        s3_endpoint_url=s3_endpoint_url,
-        s3_access_key_id=ACCESS_KEY_ID,
-        s3_secret_access_key=SECRET_ACCESS_KEY,
+@pytest.fixture(scope="module", autouse=True)
+def limit_listing_page_size():
+    session = boto3.Session()
+    session.events.register(
+        "provide-client-params.s3.ListObjectsV2",
+        lambda params, **_kwargs: params.update(MaxKeys=LISTING_PAGE_SIZE),
     )
-    s3 = boto3.resource(
-        "s3",
-        endpoint_url=settings.s3_endpoint_url,
-        region_name=settings.s3_region,
-        aws_access_key_id=settings.s3_access_key_id,
-        aws_secret_access_key=settings.s3_secret_access_key.get_secret_value(),
-    )
-    bucket = s3.create_bucket(Bucket=settings.s3_bucket)
-    yield settings
-    bucket.objects.delete()
-    bucket.delete()
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(boto3, "DEFAULT_SESSION", session)
+        yield
 
 
 @pytest.fixture(params=["directory_settings", "s3_settings"])
 def storage(request):
-    return create_media_storage(request.getfixturevalue(request.param))
+    storage = create_media_storage(request.getfixturevalue(request.param))
+    yield storage
+    for user_id in (USER_ID, OTHER_USER_ID):
+        storage.delete_user_files(user_id)
 
 
 def test_read_file_returns_written_content(storage):
@@ -84,7 +86,7 @@ def test_delete_user_files_keeps_other_users_files(storage):
 
 
 def test_delete_user_files_continues_past_one_listing_page(storage):
-    keys = sorted(uuid4() for _ in range(1001))
+    keys = sorted(uuid4() for _ in range(LISTING_PAGE_SIZE + 1))
     for key in keys:
         storage.write_file(USER_ID, key, b"photo")
 
