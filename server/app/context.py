@@ -8,6 +8,7 @@ from app.mailer import Mailer
 from app.media.storage import MediaStorage
 from app.media.upload_limiter import UploadLimiter
 from app.settings import Settings
+from app.sync.schema_versions import SERVER_SCHEMA_VERSION
 
 
 @dataclass(frozen=True)
@@ -21,3 +22,4 @@ class AppContext:
     id_token_verifier: IdTokenVerifier
     clock: Clock
     upload_limiter: UploadLimiter
+    schema_version: int = SERVER_SCHEMA_VERSION

@@ -21,8 +21,10 @@ class ErrorCode(StrEnum):
     PROVIDER_NOT_CONFIGURED = auto()
     PROVIDER_UNAVAILABLE = auto()
     RATE_LIMITED = auto()
+    SERVER_OUTDATED = auto()
     STORAGE_UNAVAILABLE = auto()
     UNAUTHORIZED = auto()
+    UPDATE_REQUIRED = auto()
 
 
 STATUS_CODES = {
@@ -41,11 +43,13 @@ STATUS_CODES = {
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.INVALID_REQUEST: 422,
     ErrorCode.MEDIA_INVALID: 422,
+    ErrorCode.UPDATE_REQUIRED: 426,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.DATABASE_UNAVAILABLE: 503,
     ErrorCode.MAIL_UNAVAILABLE: 503,
     ErrorCode.PROVIDER_UNAVAILABLE: 503,
+    ErrorCode.SERVER_OUTDATED: 503,
     ErrorCode.STORAGE_UNAVAILABLE: 503,
 }
 

@@ -17,6 +17,8 @@ class User(Base):
     email: Mapped[str | None] = mapped_column(unique=True)
     latest_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime]
+    # The highest schema version that has pushed to this account.
+    schema_version: Mapped[int] = mapped_column(server_default="1")
 
 
 class DeletedAccount(Base):

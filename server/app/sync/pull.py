@@ -5,10 +5,12 @@ from sqlalchemy import Row, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
+from app.context import AppContext
 from app.errors import AccountDeletedError
 from app.media.models import IS_MISSING, MediaFile
 from app.sync.epoch import check_epoch
 from app.sync.models import StoredRecord, SyncEpoch
+from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import PullResponse
 
 MAX_PAGE_RECORD_COUNT = 500
@@ -17,10 +19,15 @@ MAX_PAGE_BYTES = 1024**2
 
 
 async def load_changes(
-    session: AsyncSession, user_id: UUID, since: int, client_epoch: str | None
+    session: AsyncSession,
+    context: AppContext,
+    user_id: UUID,
+    since: int,
+    client_epoch: str | None,
+    schema_version: int,
 ) -> PullResponse:
     """Return the first page of the records whose revision is above `since`."""
-    # The account's state and the page must come from one snapshot.
+    # One snapshot, so that the page has no record that was written after the checks below.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     missing_keys = select(func.array_agg(MediaFile.key)).where(
         MediaFile.user_id == user_id, IS_MISSING
@@ -28,6 +35,7 @@ async def load_changes(
     result = await session.execute(
         select(
             User.latest_revision,
+            User.schema_version,
             select(SyncEpoch.value).label("epoch"),
             missing_keys.label("missing_media_keys"),
         ).where(User.id == user_id)
@@ -35,6 +43,11 @@ async def load_changes(
     account = result.first()
     if account is None:
         raise AccountDeletedError
+    check_schema_versions(
+        request_version=schema_version,
+        account_version=account.schema_version,
+        server_version=context.schema_version,
+    )
     check_epoch(client_epoch, account.epoch)
 
     rows = await _load_page(session, user_id, since) if since < account.latest_revision else []

@@ -6,28 +6,36 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
+from app.context import AppContext
 from app.media.references import update_reference_counts
 from app.sync.epoch import check_epoch, load_epoch
 from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
 from app.sync.mutation_log import find_logged_mutations, log_mutations
 from app.sync.push_queries import load_records, lock_user, save_records
 from app.sync.records import SyncRecord, list_media_keys, record_adapter
+from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import AcceptedResult, CursorRange, PushRequest, PushResponse, RejectedResult
 
 LIMIT_ERROR_TYPES = {"string_too_long", "too_long"}
 
 
 async def apply_push(
-    session: AsyncSession, user_id: UUID, request: PushRequest, now: datetime
+    session: AsyncSession, context: AppContext, user_id: UUID, request: PushRequest
 ) -> PushResponse:
     """Merge the valid records of `request` in one transaction."""
     user = await lock_user(session, user_id)
+    check_schema_versions(
+        request_version=request.schema_version,
+        account_version=user.schema_version,
+        server_version=context.schema_version,
+    )
     epoch = await load_epoch(session)
     check_epoch(request.epoch, epoch)
 
     items = [_validate_record(value, user_id) for value in request.records]
     incoming = [item for item in items if not isinstance(item, RejectedResult)]
-    documents, changed_ids = await _merge_and_save_records(session, user, incoming, now)
+    documents, changed_ids = await _merge_and_save_records(session, user, incoming, context.clock())
+    user.schema_version = request.schema_version
     await session.commit()
 
     results = [

@@ -10,15 +10,18 @@ from app.schemas import ApiModel
 from app.sync.content import MAX_SAFE_INTEGER
 from app.sync.pull import load_changes
 from app.sync.push import apply_push
+from app.sync.schema_versions import FIRST_SCHEMA_VERSION
 from app.sync.schemas import PullResponse, PushRequest, PushResponse
 
-router = APIRouter(
-    prefix="/sync",
-    tags=["sync"],
-    responses=describe_errors(
-        ErrorCode.UNAUTHORIZED, ErrorCode.EPOCH_MISMATCH, ErrorCode.INVALID_REQUEST
-    ),
+COMMON_ERRORS = (
+    ErrorCode.UNAUTHORIZED,
+    ErrorCode.EPOCH_MISMATCH,
+    ErrorCode.INVALID_REQUEST,
+    ErrorCode.UPDATE_REQUIRED,
+    ErrorCode.SERVER_OUTDATED,
 )
+
+router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 class DocumentResponse(Response):
@@ -32,24 +35,33 @@ class DocumentResponse(Response):
 
 
 @router.post(
-    "/push", response_model=PushResponse, responses=describe_errors(ErrorCode.PAYLOAD_TOO_LARGE)
+    "/push",
+    response_model=PushResponse,
+    responses=describe_errors(*COMMON_ERRORS, ErrorCode.PAYLOAD_TOO_LARGE),
 )
 async def push_records(
     session: Session, context: Context, user_id: UserId, body: PushRequest
 ) -> DocumentResponse:
     """Merges the records in one transaction. An invalid record is rejected on its own."""
-    return DocumentResponse(await apply_push(session, user_id, body, context.clock()))
+    return DocumentResponse(await apply_push(session, context, user_id, body))
 
 
-@router.get("/pull", response_model=PullResponse)
+@router.get("/pull", response_model=PullResponse, responses=describe_errors(*COMMON_ERRORS))
 async def pull_records(
     session: Session,
+    context: Context,
     user_id: UserId,
     since: Annotated[
         int, Query(ge=0, le=MAX_SAFE_INTEGER, description="The `cursor` of the previous pull.")
     ] = 0,
     epoch: str | None = None,
+    schema_version: Annotated[
+        int,
+        Query(
+            alias="schemaVersion", ge=FIRST_SCHEMA_VERSION, description="The app's schema version."
+        ),
+    ] = FIRST_SCHEMA_VERSION,
 ) -> DocumentResponse:
     """Returns one page of the records that changed after the cursor, oldest change first."""
-    page = await load_changes(session, user_id, since, epoch)
+    page = await load_changes(session, context, user_id, since, epoch, schema_version)
     return DocumentResponse(page, headers={"Cache-Control": "no-store"})

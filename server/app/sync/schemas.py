@@ -2,11 +2,12 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 import orjson
-from pydantic import Field, PlainValidator
+from pydantic import Field, PlainValidator, StrictInt
 
 from app.schemas import ApiModel
 from app.sync.fields import Sanitized
 from app.sync.records import SyncRecord
+from app.sync.schema_versions import FIRST_SCHEMA_VERSION
 
 MAX_PUSH_BYTES = 8 * 1024**2
 MAX_PUSH_RECORD_COUNT = 500
@@ -41,6 +42,12 @@ PushResult = Annotated[AcceptedResult | RejectedResult, Field(discriminator="sta
 
 
 class PushRequest(ApiModel):
+    # With a literal default in OpenAPI, the generated TypeScript type would require the field.
+    schema_version: StrictInt = Field(
+        default_factory=lambda: FIRST_SCHEMA_VERSION,
+        ge=FIRST_SCHEMA_VERSION,
+        description="The app's schema version. Default: 1.",
+    )
     epoch: str | None = Field(default=None, description="Null until a response supplies one.")
     records: list[UnvalidatedRecord] = Field(max_length=MAX_PUSH_RECORD_COUNT)
 

@@ -8,6 +8,9 @@ down_revision = "5b1c7e90a3d2"
 
 
 def upgrade() -> None:
+    op.add_column(
+        "users", sa.Column("schema_version", sa.Integer(), server_default="1", nullable=False)
+    )
     # Existing rows keep their compression method and stay readable.
     op.execute("ALTER TABLE records ALTER document SET COMPRESSION default")
     # A typical reading is just above the default target of 2 KB, where compression saves little.
@@ -29,3 +32,4 @@ def downgrade() -> None:
     )
     op.drop_constraint("records_pkey", "records")
     op.create_primary_key("records_pkey", "records", ["user_id", "id"])
+    op.drop_column("users", "schema_version")

@@ -22,17 +22,17 @@ class Device:
         headers = self.headers | {"Content-Type": "application/json"}
         return self._client.post("/sync/push", content=content, headers=headers)
 
-    def push_records(self, *records) -> list[dict]:
-        return self.send_push({"records": records}).raise_for_status().json()["results"]
+    def push_records(self, *records, **fields) -> list[dict]:
+        return self.send_push({"records": records, **fields}).raise_for_status().json()["results"]
 
     def send_pull(self, **params) -> Response:
         return self._client.get("/sync/pull", params=params, headers=self.headers)
 
-    def pull_page(self, since: int = 0) -> dict:
-        return self.send_pull(since=since).raise_for_status().json()
+    def pull_page(self, since: int = 0, **params) -> dict:
+        return self.send_pull(since=since, **params).raise_for_status().json()
 
-    def pull_records(self) -> list[dict]:
-        return self.pull_page()["records"]
+    def pull_records(self, **params) -> list[dict]:
+        return self.pull_page(**params)["records"]
 
     def pull_live_notes(self) -> set[str]:
         records = self.pull_records()
