@@ -1,4 +1,5 @@
 import os
+import shutil
 from dataclasses import replace
 from uuid import uuid4
 
@@ -17,6 +18,7 @@ from dev.settings import DevSettings
 from tests.support.device import Device
 from tests.support.fakes import FakeClock, FakeMailer
 from tests.support.requests import EMAIL, OTHER_EMAIL, request_code, verify_code
+from tests.support.seaweedfs import run_seaweedfs
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -34,6 +36,19 @@ def isolate_environment():
         prepare_database(Settings())
         yield
         drop_database(Settings())
+
+
+@pytest.fixture(scope="session")
+def s3_endpoint_url(tmp_path_factory):
+    with run_seaweedfs(tmp_path_factory.mktemp("seaweedfs")) as endpoint_url:
+        yield endpoint_url
+
+
+@pytest.fixture(scope="session", autouse=True)
+def start_seaweedfs_early(request):
+    """SeaweedFS delays writes for 15 seconds after startup. The other tests run meanwhile."""
+    if shutil.which("weed") and any("s3_settings" in item.name for item in request.session.items):
+        request.getfixturevalue("s3_endpoint_url")
 
 
 @pytest.fixture

@@ -39,19 +39,12 @@ def run_seaweedfs(data_directory: Path) -> Iterator[str]:
         # Relative, because the path of a Unix socket has at most about 100 bytes.
         "-s3.localSocket=s3.sock",
         "-filer.localSocket=filer.sock",
-        # Skips the leader election.
-        "-master.peers=none",
         "-master.telemetry=false",
         "-master.volumeSizeLimitMB=64",
         "-volume.max=32",
     ]
-    environment = {
-        "AWS_ACCESS_KEY_ID": ACCESS_KEY_ID,
-        "AWS_SECRET_ACCESS_KEY": SECRET_ACCESS_KEY,
-        # Creating a second volume blocks writes until 15 seconds after startup.
-        "WEED_MASTER_VOLUME_GROWTH_COPY_1": "1",
-    }
-    with subprocess.Popen(command, cwd=data_directory, env=os.environ | environment) as process:
+    credentials = {"AWS_ACCESS_KEY_ID": ACCESS_KEY_ID, "AWS_SECRET_ACCESS_KEY": SECRET_ACCESS_KEY}
+    with subprocess.Popen(command, cwd=data_directory, env=os.environ | credentials) as process:
         try:
             wait_until_listening(s3_port)
             yield f"http://{HOST}:{s3_port}"

@@ -10,7 +10,7 @@ import pytest
 from app.errors import ApiError
 from app.media.storage import call_storage, create_media_storage
 from app.settings import Settings
-from tests.support.seaweedfs import ACCESS_KEY_ID, SECRET_ACCESS_KEY, run_seaweedfs
+from tests.support.seaweedfs import ACCESS_KEY_ID, SECRET_ACCESS_KEY
 
 USER_ID, OTHER_USER_ID, KEY = uuid4(), uuid4(), uuid4()
 LISTING_PAGE_SIZE = 2
@@ -22,16 +22,15 @@ def directory_settings(media_directory):
 
 
 @pytest.fixture(scope="module")
-def s3_settings(tmp_path_factory):
-    with run_seaweedfs(tmp_path_factory.mktemp("seaweedfs")) as endpoint_url:
-        session = boto3.Session(ACCESS_KEY_ID, SECRET_ACCESS_KEY, region_name="us-east-1")
-        session.client("s3", endpoint_url=endpoint_url).create_bucket(Bucket="photos")
-        yield Settings(
-            s3_bucket="photos",
-            s3_endpoint_url=endpoint_url,
-            s3_access_key_id=ACCESS_KEY_ID,
-            s3_secret_access_key=SECRET_ACCESS_KEY,
-        )
+def s3_settings(s3_endpoint_url):
+    session = boto3.Session(ACCESS_KEY_ID, SECRET_ACCESS_KEY, region_name="us-east-1")
+    session.client("s3", endpoint_url=s3_endpoint_url).create_bucket(Bucket="photos")
+    return Settings(
+        s3_bucket="photos",
+        s3_endpoint_url=s3_endpoint_url,
+        s3_access_key_id=ACCESS_KEY_ID,
+        s3_secret_access_key=SECRET_ACCESS_KEY,
+    )
 
 
 @pytest.fixture(scope="module", autouse=True)
