@@ -4,12 +4,12 @@ import { join } from "node:path"
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { openDatabase } from "@/lib/database/openDatabase"
 import { restoreBackup, type RestoreSummary } from "@/lib/dataTransfer/backup/restoreBackup"
 import type { BackupSource } from "@/lib/dataTransfer/backup/textEntries"
 import { validateBackup } from "@/lib/dataTransfer/backup/validateBackup"
 import { writeBackup, type BackupFile } from "@/lib/dataTransfer/backup/writeBackup"
 import type { ProfileContent } from "@/lib/records/schemas/profile"
+import { openDatabase } from "@/lib/startup/openDatabase"
 import { ignoreProgress } from "@/lib/utils/progress"
 import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
 

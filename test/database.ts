@@ -1,7 +1,6 @@
 import { v4 as createUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { openDatabase } from "@/lib/database/openDatabase"
 import { saveDeck } from "@/lib/decks/storage"
 import { saveReading } from "@/lib/readings/storage"
 import { putDraft } from "@/lib/records/drafts/storage"
@@ -10,6 +9,7 @@ import type { Photo } from "@/lib/records/schemas/fields"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { WriteScope } from "@/lib/records/scope"
 import type { Deck, Reading } from "@/lib/records/types"
+import { openDatabase } from "@/lib/startup/openDatabase"
 
 import { buildDeckContent, buildReadingContent, GUEST_SCOPE } from "./factories"
 import { openNodeSqliteConnection } from "./nodeSqliteConnection"

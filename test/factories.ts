@@ -1,11 +1,15 @@
 import { v4 as createUuid } from "uuid"
 
-import type { DeckContent } from "@/lib/records/schemas/deck"
+import { applyDeckDefaults, type DeckContent } from "@/lib/records/schemas/deck"
 import type { Photo } from "@/lib/records/schemas/fields"
-import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
+import {
+  applyCardDefaults,
+  buildEmptyContent,
+  type DrawnCard,
+  type ReadingContent,
+} from "@/lib/records/schemas/reading"
 import type { JournalScope } from "@/lib/records/scope"
 import { DAY_MS } from "@/lib/time/durations"
-import { buildEmptyContent } from "@dev/sample/buildEmptyContent"
 
 export const NOW = new Date("2027-01-08T09:00:00.000Z")
 export const GUEST_SCOPE: JournalScope = { userId: null, isPremium: false, now: NOW }
@@ -17,7 +21,7 @@ export function subtractDaysFromNow(dayCount: number): string {
 }
 
 export function buildCard(overrides: Partial<DrawnCard> = {}): DrawnCard {
-  return {
+  return applyCardDefaults({
     id: createUuid(),
     order: 0,
     name: "The Star",
@@ -27,7 +31,7 @@ export function buildCard(overrides: Partial<DrawnCard> = {}): DrawnCard {
     deckId: null,
     deckNameText: null,
     ...overrides,
-  }
+  })
 }
 
 export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
@@ -39,7 +43,7 @@ export function buildReadingContent(overrides: Partial<ReadingContent> = {}): Re
 }
 
 export function buildDeckContent(overrides: Partial<DeckContent> = {}): DeckContent {
-  return {
+  return applyDeckDefaults({
     name: "Lantern Tarot",
     kind: "tarot",
     status: "owned",
@@ -49,5 +53,5 @@ export function buildDeckContent(overrides: Partial<DeckContent> = {}): DeckCont
     notes: null,
     photos: [],
     ...overrides,
-  }
+  })
 }

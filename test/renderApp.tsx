@@ -3,8 +3,8 @@ import { render, screen, userEvent, waitFor } from "@testing-library/react-nativ
 import { App } from "@/App"
 import { storeEntitlement } from "@/lib/billing/store"
 import type { Database } from "@/lib/database/createDatabase"
-import { openDatabase } from "@/lib/database/openDatabase"
 import { loadSettings, updateSettings } from "@/lib/settings/store"
+import { openDatabase } from "@/lib/startup/openDatabase"
 
 import { createTestServices, type TestServices } from "./createTestServices"
 

@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { openDatabase } from "@/lib/database/openDatabase"
 import { listDecks } from "@/lib/decks/storage"
 import { loadProfile, updateProfile } from "@/lib/profile/store"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import { loadSettings, updateSettings, useSettingsStore } from "@/lib/settings/store"
+import { openDatabase } from "@/lib/startup/openDatabase"
 import { generateJournal } from "@dev/sample/generateJournal"
 
 import type { DevEnvironment } from "./createDevServices"

@@ -2,10 +2,10 @@ import dayjs from "dayjs"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { createRecordMetadata } from "@/lib/records/localWrite"
+import { buildEmptyContent } from "@/lib/records/schemas/reading"
 import { putRecords } from "@/lib/records/storage"
 import type { Deck, Reading, RecordMetadata } from "@/lib/records/types"
 
-import { buildEmptyContent } from "./buildEmptyContent"
 import { EDGE_CASE_READINGS, LONGEST_DECK } from "./edgeCases"
 import { createSeededRandom } from "./seededRandom"
 

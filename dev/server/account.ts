@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto"
 
+import { convertFromSyncRecord } from "@/lib/account/sync/recordConversion"
 import type { SyncRecord } from "@/lib/api/types"
+import { listPhotoIds } from "@/lib/records/recordTypes"
 
 type RecordEntry = { revision: number; record: SyncRecord }
 
@@ -45,8 +47,8 @@ export function listChanges(account: Account, cursor: number): RecordEntry[] {
 }
 
 export function listMissingMediaKeys(account: Account): string[] {
-  const photos = listRecords(account).flatMap(({ recordType, deletedAt, content }) =>
-    recordType === "profile" || deletedAt || !content ? [] : content.photos,
+  const liveRecords = listRecords(account).flatMap(record =>
+    record.recordType === "profile" || record.deletedAt ? [] : convertFromSyncRecord(record, account.userId),
   )
-  return [...new Set(photos.map(photo => photo.id))].filter(key => !account.mediaFiles.has(key))
+  return listPhotoIds(liveRecords).filter(key => !account.mediaFiles.has(key))
 }

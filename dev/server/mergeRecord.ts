@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import { isDeepStrictEqual } from "node:util"
 
 import { v5 as deriveUuid } from "uuid"
@@ -26,9 +25,7 @@ export function mergeRecord(account: Account, incoming: SyncRecord): SyncRecord 
   for (const ancestorId of ancestorMutationIds) {
     account.mutationLog.add(`${id} ${ancestorId}`)
     const copy = account.entries.get(deriveUuid(ancestorId, id))?.record
-    if (copy?.mutationId === ancestorId) {
-      storeRecord(account, { ...copy, mutationId: randomUUID(), deletedAt: incoming.updatedAt })
-    }
+    if (copy?.mutationId === ancestorId) storeRecord(account, createTombstone(copy))
   }
   return account.entries.get(id)?.record ?? incoming
 }
@@ -38,4 +35,10 @@ function storeConflictCopy(account: Account, loser: SyncRecord, winner: SyncReco
   const id = deriveUuid(loser.mutationId, loser.id)
   if (account.entries.has(id) || isDeepStrictEqual(loser.content, winner.content)) return
   storeRecord(account, { ...loser, id, conflictSourceId: loser.id })
+}
+
+function createTombstone(copy: SyncRecord): SyncRecord {
+  const deletedAt = new Date().toISOString()
+  const updatedAt = deletedAt > copy.updatedAt ? deletedAt : copy.updatedAt
+  return { ...copy, mutationId: deriveUuid("tombstone", copy.id), updatedAt, deletedAt }
 }

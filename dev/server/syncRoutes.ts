@@ -1,9 +1,8 @@
 import path from "node:path"
 
 import type { ApiSchemas, SyncRecord } from "@/lib/api/types"
-import { deckContentSchema } from "@/lib/records/schemas/deck"
+import { RECORD_TYPES } from "@/lib/records/recordTypes"
 import { profileContentSchema } from "@/lib/records/schemas/profile"
-import { readingContentSchema } from "@/lib/records/schemas/reading"
 
 import { listChanges, listMissingMediaKeys } from "./account"
 import { HttpError } from "./HttpError"
@@ -12,11 +11,6 @@ import { authenticateRequest, parseBody, type Routes, type ServerState } from ".
 
 const PAGE_RECORD_COUNT = 500
 const JPEG_SIGNATURE = "ffd8"
-const CONTENT_SCHEMAS = {
-  reading: readingContentSchema,
-  deck: deckContentSchema,
-  profile: profileContentSchema,
-}
 
 type PushResult = ApiSchemas["PushResponse"]["results"][number]
 
@@ -80,7 +74,8 @@ function findRejectionCode(
 ): ApiSchemas["RejectedResult"]["errorCode"] | null {
   if (state.switches.isRejecting && recordType !== "profile") return "invalid_record"
   if (deletedAt && !content) return null
-  const issue = CONTENT_SCHEMAS[recordType].safeParse(content).error?.issues[0]
+  const schema = recordType === "profile" ? profileContentSchema : RECORD_TYPES[recordType].schema
+  const issue = schema.safeParse(content).error?.issues[0]
   if (!issue) return null
   return ["tooLong", "tooMany"].includes(issue.message) ? "limit_exceeded" : "invalid_record"
 }

@@ -40,6 +40,11 @@ export type RootStackParamList = {
   SpreadsheetImport: undefined
 }
 
+/** The arguments of `navigate` for any route of the root stack. */
+export type RootRoute = {
+  [Name in keyof RootStackParamList]: [name: Name, params: RootStackParamList[Name]]
+}[keyof RootStackParamList]
+
 export type RootScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
   Route

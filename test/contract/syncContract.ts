@@ -1,7 +1,10 @@
+import { v5 as deriveUuid } from "uuid"
+
 import { pullRecords, pushRecords } from "@/lib/api/syncRoutes"
 import type { SendRequest, SyncRecord } from "@/lib/api/types"
 import { NOW } from "@test/factories"
 
+import { buildCard } from "../factories"
 import { buildEdit, buildRecord, createAccountClient, type ContractServer } from "./support"
 
 export function describeSyncContract(server: ContractServer): void {
@@ -69,6 +72,35 @@ export function describeSyncContract(server: ContractServer): void {
     expect(await listLiveNotes()).toEqual(expectedNotes)
   })
 
+  describe("the tombstone of a superseded copy", () => {
+    async function pullTombstone() {
+      await pushInOrder(earlierEdit, laterEdit, buildEdit(earlierEdit, "latest", 3_000))
+      const { records } = await pullRecords(client, { since: 0 })
+      return records.find(record => record.deletedAt)
+    }
+
+    it("has a mutationId that is derived from its id", async () => {
+      const tombstone = await pullTombstone()
+
+      expect(tombstone.mutationId).toBe(deriveUuid("tombstone", tombstone.id))
+    })
+
+    it("has the server's time as deletedAt", async () => {
+      const startTime = Date.now()
+
+      const tombstone = await pullTombstone()
+
+      expect(Date.parse(tombstone.deletedAt)).toBeGreaterThanOrEqual(startTime)
+      expect(Date.parse(tombstone.deletedAt)).toBeLessThanOrEqual(Date.now())
+    })
+
+    it("has the later of deletedAt and the copy's updatedAt as updatedAt", async () => {
+      const { updatedAt, deletedAt } = await pullTombstone()
+
+      expect(updatedAt).toBe([deletedAt, earlierEdit.updatedAt].sort().at(-1))
+    })
+  })
+
   it("answers a losing push with the stored record", async () => {
     await pushInOrder(laterEdit)
 
@@ -90,7 +122,9 @@ export function describeSyncContract(server: ContractServer): void {
 
   it.each([
     ["limit_exceeded", { question: "?".repeat(501) }],
+    ["limit_exceeded", { cards: [buildCard({ cardKey: "k".repeat(81) })] }],
     ["invalid_record", { occurredAt: "yesterday" }],
+    ["invalid_record", { cards: Array(2).fill(buildCard()) }],
   ])("rejects one record of a batch with %s", async (errorCode, content) => {
     const { results } = await pushRecords(client, { records: [buildRecord(content), original] })
 

@@ -2,13 +2,19 @@ import { useNavigation } from "@react-navigation/native"
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack"
 
 import type { LiveRecord } from "@/lib/records/types"
-import type { RootStackParamList } from "@/navigation/routes"
+import type { RootRoute, RootStackParamList } from "@/navigation/routes"
 
 export function useOpenRecord(action: "push" | "replace"): (record: LiveRecord) => void {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>()
 
-  return ({ id, recordType }) =>
-    recordType === "reading"
-      ? navigation[action]("ReadingDetail", { readingId: id })
-      : navigation[action]("DeckEditor", { deckId: id })
+  return record => navigation[action](...getRecordRoute(record))
+}
+
+function getRecordRoute(record: LiveRecord): RootRoute {
+  switch (record.recordType) {
+    case "reading":
+      return ["ReadingDetail", { readingId: record.id }]
+    case "deck":
+      return ["DeckEditor", { deckId: record.id }]
+  }
 }

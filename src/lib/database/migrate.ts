@@ -1,9 +1,15 @@
 import { sql } from "kysely"
 
 import type { Database } from "./createDatabase"
+import { initialSchema } from "./migrations/001-initialSchema"
+import { secondDeckNames } from "./migrations/002-secondDeckNames"
+import { searchMergeThreshold } from "./migrations/003-searchMergeThreshold"
 
 /** The SQL statements that raise the schema version by one. */
 export type Migration = string[]
+
+// Append only: a migration's index is stored in every released database.
+export const MIGRATIONS: Migration[] = [initialSchema, secondDeckNames, searchMergeThreshold]
 
 export async function migrateDatabase(database: Database, migrations: Migration[]): Promise<void> {
   await database.transaction().execute(async transaction => {

@@ -34,7 +34,7 @@ export async function insertRows<Table extends keyof Tables>(
   rows: InsertObject<Tables, Table>[],
 ): Promise<void> {
   for (const batch of splitIntoBatches(rows)) {
-    // A failure rolls back the whole transaction, so OR FAIL spares SQLite a statement journal.
+    // OR FAIL avoids a statement journal. A failure rolls back the whole transaction anyway.
     await database.insertInto(table).orFail().values(batch).execute()
   }
 }

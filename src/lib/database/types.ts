@@ -2,7 +2,7 @@ import type { Generated } from "kysely"
 
 // Times are milliseconds since the Unix epoch. Dates are "YYYY-MM-DD". Booleans are 0 or 1.
 
-/** The source of truth: one row for each reading or deck, tombstones included. */
+/** The source of truth: one row for each record, tombstones included. */
 export type RecordsTable = {
   rowId: Generated<number>
   id: string
@@ -105,12 +105,15 @@ type RecordIdAliasesTable = {
   aliasId: string
 }
 
-export type Tables = {
-  records: RecordsTable
+export type DerivedTables = {
   readings: ReadingsTable
   drawnCards: DrawnCardsTable
   photos: PhotosTable
   readingSearch: ReadingSearchTable
+}
+
+export type Tables = DerivedTables & {
+  records: RecordsTable
   drafts: DraftsTable
   session: SessionTable
   syncCheckpoints: SyncCheckpointsTable

@@ -3,6 +3,7 @@ import { z } from "zod"
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { MAJOR_CARD_COUNT } from "@/lib/cards/catalog/catalogCards"
 import {
+  applyDeckDefaults,
   deckContentSchema,
   type DeckContent,
   type DeckKind,
@@ -26,7 +27,7 @@ const deckFieldsSchema = deckContentSchema.extend({
   notes: shape.notes.unwrap(),
 })
 
-export type DeckFormValues = z.infer<typeof deckFieldsSchema>
+export type DeckFormValues = z.output<typeof deckFieldsSchema>
 
 export const deckFormSchema = deckFieldsSchema
   .superRefine((values, context) => {
@@ -42,7 +43,7 @@ export const deckFormSchema = deckFieldsSchema
   .transform(buildDeckContent)
 
 export function buildNewDeckContent(status: DeckStatus): DeckContent {
-  return {
+  return applyDeckDefaults({
     name: "",
     kind: "tarot",
     status,
@@ -51,7 +52,7 @@ export function buildNewDeckContent(status: DeckStatus): DeckContent {
     themes: [],
     notes: null,
     photos: [],
-  }
+  })
 }
 
 export function buildDeckFormValues(content: DeckContent): DeckFormValues {
@@ -75,17 +76,14 @@ export function mergeThemes({ themes, themeInput }: DeckFormValues): string[] {
 }
 
 function buildDeckContent(values: DeckFormValues): DeckContent {
-  const { name, kind, status, cardSystem, notes, photos } = values
+  const { isMajorsOnly, themeInput, ...fields } = values
   return {
+    ...fields,
     // The field wraps long names, so pasted text can contain line breaks.
-    name: name.replace(/\s+/g, " "),
-    kind,
-    status,
-    cardSystem,
+    name: values.name.replace(/\s+/g, " "),
     cardCount: getCardCount(values),
     themes: mergeThemes(values),
-    notes: notes || null,
-    photos,
+    notes: values.notes || null,
   }
 }
 

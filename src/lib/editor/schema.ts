@@ -2,12 +2,11 @@ import type { UseFormReturn } from "react-hook-form"
 import { z } from "zod"
 
 import type { DeckReference } from "@/lib/records/deckIdentity"
-import type { Photo } from "@/lib/records/schemas/fields"
 import {
+  type ReadingContent,
   drawnCardSchema,
   readingContentSchema,
   type DrawnCard,
-  type ReadingType,
 } from "@/lib/records/schemas/reading"
 import type { RecordedInstant } from "@/lib/time/localTime"
 
@@ -18,20 +17,19 @@ export type CardSlot = { id: string; position: string; card: SlotCard | null }
 
 export type CustomSpread = { label: string; positions: string[] }
 
-export type ReadingFormValues = {
+/** The fields that the form holds in another shape. It carries every other field unchanged. */
+type ConvertedField = keyof RecordedInstant | keyof DeckReference | "cards"
+
+export type ReadingFormValues = Omit<ReadingContent, ConvertedField> & {
   time: RecordedInstant
   deck: DeckReference
   question: string
-  type: ReadingType
   customTypeLabel: string
   slots: CardSlot[]
   /** Text in the card picker that has not been added yet. It is kept in the draft only. */
   cardLine?: { slotIndex: number; text: string } | null
-  interpretation: string
   notes: string
-  followUpDate: string | null
   outcome: string
-  photos: Photo[]
 }
 
 export type ReadingForm = UseFormReturn<ReadingFormValues>
@@ -45,14 +43,15 @@ export function createReadingFormSchema(
   latestTime: number,
 ): z.ZodType<ReadingFormValues, ReadingFormValues> {
   const { shape } = readingContentSchema
+  const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cards, ...unconvertedFields } = shape
   return z
     .object({
-      time: readingContentSchema
-        .pick({ occurredAt: true, utcOffsetMinutes: true })
-        .refine(({ occurredAt }) => Date.parse(occurredAt) <= latestTime, "futureDate"),
-      deck: readingContentSchema.pick({ deckId: true, deckNameText: true }),
+      ...unconvertedFields,
+      time: z
+        .object({ occurredAt, utcOffsetMinutes })
+        .refine(time => Date.parse(time.occurredAt) <= latestTime, "futureDate"),
+      deck: z.object({ deckId, deckNameText }),
       question: shape.question.unwrap(),
-      type: shape.type,
       customTypeLabel: z.string(),
       slots: z
         .custom<CardSlot[]>()
@@ -60,11 +59,8 @@ export function createReadingFormSchema(
           slots => slots.every(slot => !slot.card || isValidPosition(slot.position)),
           "positionTooLong",
         ),
-      interpretation: shape.interpretation,
       notes: shape.notes.unwrap(),
-      followUpDate: shape.followUpDate,
       outcome: shape.outcome.unwrap(),
-      photos: shape.photos,
     })
     .refine(
       // For any other type the label's field is hidden and its value is not saved.

@@ -2,12 +2,11 @@ import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import { listDecks } from "@/lib/decks/storage"
 import { refreshDeckNames } from "@/lib/records/deckIdentity"
-import { writeLocalChange } from "@/lib/records/localWrite"
-import { readingContentSchema, type ReadingContent } from "@/lib/records/schemas/reading"
+import { saveRecord } from "@/lib/records/localWrite"
+import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope, OwnerScope, WriteScope } from "@/lib/records/scope"
 import { findLiveRecord } from "@/lib/records/storage"
 import type { Reading, RecordEdit } from "@/lib/records/types"
-import { createNextVersion } from "@/lib/records/version"
 import { selectVisibleReadings, countDormantReadings } from "@/lib/records/visibility"
 
 import { loadReadingPage } from "./paging"
@@ -44,14 +43,7 @@ export function saveReading(
   scope: WriteScope,
 ): Promise<Reading> {
   return runInTransaction(database, async transaction => {
-    const content = readingContentSchema.parse(edit.content)
-    const decks = await listDecks(transaction, scope)
-    const change = {
-      ...createNextVersion(edit.baseVersion, scope.now),
-      id: edit.id,
-      recordType: "reading" as const,
-      content: refreshDeckNames(content, decks),
-    }
-    return writeLocalChange(transaction, change, scope)
+    const content = refreshDeckNames(edit.content, await listDecks(transaction, scope))
+    return saveRecord(transaction, "reading", { ...edit, content }, scope)
   })
 }

@@ -1,4 +1,9 @@
-import type { DrawnCardsTable, ReadingSearchTable, ReadingsTable } from "@/lib/database/types"
+import type {
+  DerivedTables,
+  DrawnCardsTable,
+  ReadingSearchTable,
+  ReadingsTable,
+} from "@/lib/database/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { extractPlainText } from "@/lib/utils/richText"
 import { foldText, normalizeName } from "@/lib/utils/text"
@@ -8,9 +13,20 @@ import type { ReadingContent } from "./schemas/reading"
 import type { Reading } from "./types"
 import { isConflictCopy } from "./version"
 
-export type StoredReading = Reading & { rowId: number }
+type StoredReading = Reading & { rowId: number }
 
-export function buildReadingRow(reading: StoredReading): ReadingsTable {
+export type DerivedRows = { [Table in keyof DerivedTables]?: DerivedTables[Table][] }
+
+export function buildReadingRows(reading: Reading, rowId: number): DerivedRows {
+  const storedReading = { ...reading, rowId }
+  return {
+    readings: [buildReadingRow(storedReading)],
+    drawnCards: buildDrawnCardRows(storedReading),
+    readingSearch: [buildSearchRow(storedReading)],
+  }
+}
+
+function buildReadingRow(reading: StoredReading): ReadingsTable {
   const { content } = reading
   return {
     recordRowId: reading.rowId,
@@ -27,7 +43,7 @@ export function buildReadingRow(reading: StoredReading): ReadingsTable {
   }
 }
 
-export function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
+function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
   const { content } = reading
   const drawnAt = Date.parse(content.occurredAt)
   return content.cards.map(card => ({
@@ -43,7 +59,7 @@ export function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
   }))
 }
 
-export function buildSearchRow(reading: StoredReading): ReadingSearchTable {
+function buildSearchRow(reading: StoredReading): ReadingSearchTable {
   return {
     rowid: reading.rowId,
     foldedText: foldText(listSearchableTexts(reading.content).join("\n")),

@@ -1,9 +1,19 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 
+import { RECORD_TYPES } from "./recordTypes"
 import { getOwnerId, GUEST_OWNER_ID, type OwnerScope, type WriteScope } from "./scope"
 import { findRecord, putRecords } from "./storage"
-import type { JournalRecord, RecordBody, RecordMetadata, RecordVersion } from "./types"
+import type {
+  ContentByType,
+  LiveRecord,
+  RecordEdit,
+  RecordType,
+  JournalRecord,
+  RecordBody,
+  RecordMetadata,
+  RecordVersion,
+} from "./types"
 import { createNextVersion } from "./version"
 
 type RecordChange = { id: string } & RecordVersion & RecordBody
@@ -46,4 +56,17 @@ export async function deleteRecord(
   const version = createNextVersion(baseRecord, scope.now)
   const tombstone = { ...baseRecord, ...version, deletedAt: scope.now.toISOString() }
   await writeLocalChange(database, tombstone, scope)
+}
+
+/** Validates `edit.content`, and stores it as the version that follows `edit.baseVersion`. */
+export async function saveRecord<Type extends RecordType>(
+  database: Database,
+  recordType: Type,
+  edit: RecordEdit<ContentByType[Type]>,
+  scope: WriteScope,
+): Promise<LiveRecord<Type>> {
+  const content = RECORD_TYPES[recordType].schema.parse(edit.content)
+  const version = createNextVersion(edit.baseVersion, scope.now)
+  const change = { ...version, id: edit.id, recordType, content } as RecordChange
+  return (await writeLocalChange(database, change, scope)) as LiveRecord<Type>
 }

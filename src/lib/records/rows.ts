@@ -1,8 +1,35 @@
-import type { Insertable, Selectable } from "kysely"
+import type { Insertable, Selectable, SelectQueryBuilder } from "kysely"
 
-import type { RecordsTable } from "@/lib/database/types"
+import type { Database } from "@/lib/database/createDatabase"
+import type { RecordsTable, Tables } from "@/lib/database/types"
 
-import type { JournalRecord } from "./types"
+import { applyRecordDefaults } from "./recordTypes"
+import { isInOwnerScope, type OwnerScope } from "./scope"
+import type { JournalRecord, RecordType } from "./types"
+
+/** The caller's query determines `Result`. Content is validated when written, not when read. */
+export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
+  row: Selectable<RecordsTable>,
+): Result {
+  const record = {
+    id: row.id,
+    recordType: row.recordType,
+    ownerId: row.ownerId,
+    createdAt: new Date(row.createdAt).toISOString(),
+    updatedAt: new Date(row.updatedAt).toISOString(),
+    deletedAt: row.deletedAt === null ? null : new Date(row.deletedAt).toISOString(),
+    mutationId: row.mutationId,
+    ancestorMutationIds: JSON.parse(row.ancestorMutationIdsJson),
+    conflictSourceId: row.conflictSourceId,
+    syncState: row.syncState,
+    syncErrorCode: row.syncErrorCode,
+    content:
+      row.contentJson === null
+        ? null
+        : applyRecordDefaults(row.recordType, JSON.parse(row.contentJson)),
+  }
+  return record as Result
+}
 
 export function serializeRecord(record: JournalRecord): Insertable<RecordsTable> {
   return {
@@ -21,23 +48,15 @@ export function serializeRecord(record: JournalRecord): Insertable<RecordsTable>
   }
 }
 
-/** The caller's query determines `Result`. Content is validated when written, not when read. */
-export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
-  row: Selectable<RecordsTable>,
-): Result {
-  const record: JournalRecord = {
-    id: row.id,
-    recordType: row.recordType,
-    ownerId: row.ownerId,
-    createdAt: new Date(row.createdAt).toISOString(),
-    updatedAt: new Date(row.updatedAt).toISOString(),
-    deletedAt: row.deletedAt === null ? null : new Date(row.deletedAt).toISOString(),
-    mutationId: row.mutationId,
-    ancestorMutationIds: JSON.parse(row.ancestorMutationIdsJson),
-    conflictSourceId: row.conflictSourceId,
-    syncState: row.syncState,
-    syncErrorCode: row.syncErrorCode,
-    content: row.contentJson === null ? null : JSON.parse(row.contentJson),
-  }
-  return record as Result
+export function selectLiveRecords(
+  database: Database,
+  recordType: RecordType,
+  scope: OwnerScope,
+): SelectQueryBuilder<Tables, "records", Selectable<RecordsTable>> {
+  return database
+    .selectFrom("records")
+    .selectAll()
+    .where("recordType", "=", recordType)
+    .where("deletedAt", "is", null)
+    .where(isInOwnerScope("records", scope))
 }

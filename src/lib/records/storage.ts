@@ -1,26 +1,10 @@
-import type { Selectable, SelectQueryBuilder } from "kysely"
-
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
-import type { RecordsTable, Tables } from "@/lib/database/types"
 
 import { deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
-import { parseRecordRow, serializeRecord } from "./rows"
-import { isInOwnerScope, type OwnerScope } from "./scope"
-import type { JournalRecord, RecordType } from "./types"
-
-export function selectLiveRecords(
-  database: Database,
-  recordType: RecordType,
-  scope: OwnerScope,
-): SelectQueryBuilder<Tables, "records", Selectable<RecordsTable>> {
-  return database
-    .selectFrom("records")
-    .selectAll()
-    .where("recordType", "=", recordType)
-    .where("deletedAt", "is", null)
-    .where(isInOwnerScope("records", scope))
-}
+import { parseRecordRow, selectLiveRecords, serializeRecord } from "./rows"
+import type { OwnerScope } from "./scope"
+import type { JournalRecord } from "./types"
 
 export async function findLiveRecord<Result extends JournalRecord>(
   database: Database,

@@ -31,19 +31,24 @@ export type RecordEdit<Content> = {
   content: Content
 }
 
-/** `content` is null once a tombstone has been purged. */
-export type RecordBody =
-  | { recordType: "reading"; content: ReadingContent | null }
-  | { recordType: "deck"; content: DeckContent | null }
+export type ContentByType = { reading: ReadingContent; deck: DeckContent }
 
-export type RecordType = RecordBody["recordType"]
+export type RecordType = keyof ContentByType
+
+/** `content` is null once a tombstone has been purged. */
+export type RecordBody<Type extends RecordType = RecordType> = {
+  [Key in Type]: { recordType: Key; content: ContentByType[Key] | null }
+}[Type]
+
 export type JournalRecord = RecordMetadata & RecordBody
 
-export type Reading = RecordMetadata & { recordType: "reading"; content: ReadingContent }
+/** A record that has content. */
+export type LiveRecord<Type extends RecordType = RecordType> = {
+  [Key in Type]: RecordMetadata & { recordType: Key; content: ContentByType[Key] }
+}[Type]
 
-export type Deck = RecordMetadata & { recordType: "deck"; content: DeckContent }
+export type Reading = LiveRecord<"reading">
+export type Deck = LiveRecord<"deck">
 
 /** The record id is the owner id, so each owner has one profile. */
 export type Profile = RecordMetadata & { recordType: "profile"; content: ProfileContent }
-
-export type LiveRecord = Reading | Deck

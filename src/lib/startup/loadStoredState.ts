@@ -2,9 +2,10 @@ import { removeOrphanedTokens } from "@/lib/account/session"
 import { loadSession } from "@/lib/account/store"
 import { loadEntitlement } from "@/lib/billing/store"
 import type { Database } from "@/lib/database/createDatabase"
-import { openDatabase } from "@/lib/database/openDatabase"
 import type { Services } from "@/lib/services"
 import { loadSettings } from "@/lib/settings/store"
+
+import { openDatabase } from "./openDatabase"
 
 /** Fills every store from the device and opens the database. It needs no network. */
 export async function loadStoredState(services: Services): Promise<Database> {

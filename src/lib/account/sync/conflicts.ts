@@ -1,8 +1,7 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { writeLocalChange } from "@/lib/records/localWrite"
-import { parseRecordRow } from "@/lib/records/rows"
+import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { OwnerScope, WriteScope } from "@/lib/records/scope"
-import { selectLiveRecords } from "@/lib/records/storage"
 import type { LiveRecord } from "@/lib/records/types"
 import { createNextVersion, isConflictCopy } from "@/lib/records/version"
 

@@ -2,7 +2,7 @@ import { v4 as createUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { splitIntoBatches } from "@/lib/database/operations"
-import { mapRecordIds } from "@/lib/records/mapRecordIds"
+import { listRecordIds, mapRecordIds } from "@/lib/records/recordTypes"
 import type { JournalRecord } from "@/lib/records/types"
 
 // Record ids are unique on a device, but on the server only within an account. After a backup is
@@ -51,14 +51,4 @@ export async function applyIdAliases(
   const rows = await aliases.where("id", "in", listRecordIds(records)).execute()
   const aliasesById = new Map(rows.map(row => [row.id, row.aliasId]))
   return records.map(record => mapRecordIds(record, id => aliasesById.get(id) ?? id))
-}
-
-/** The ids of `records` and of the records that they reference. */
-function listRecordIds(records: JournalRecord[]): string[] {
-  const ids = records.flatMap(({ id, conflictSourceId, recordType, content }) =>
-    recordType === "reading" && content
-      ? [id, conflictSourceId, content.deckId, ...content.cards.map(card => card.deckId)]
-      : [id, conflictSourceId],
-  )
-  return [...new Set(ids)].filter(id => id !== null)
 }

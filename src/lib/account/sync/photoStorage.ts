@@ -3,6 +3,7 @@ import { sql } from "kysely"
 import type { Database } from "@/lib/database/createDatabase"
 import { splitIntoBatches } from "@/lib/database/operations"
 import type { PhotoSyncStatesTable } from "@/lib/database/types"
+import { listPhotoIds } from "@/lib/records/recordTypes"
 import type { JournalRecord } from "@/lib/records/types"
 
 export type PhotoState = Pick<PhotoSyncStatesTable, "syncState"> & { syncErrorCode?: string }
@@ -71,7 +72,7 @@ export async function markNewPhotosAbsent(
   ownerId: string,
   records: JournalRecord[],
 ): Promise<void> {
-  const photoIds = records.flatMap(({ content }) => content?.photos.map(photo => photo.id) ?? [])
+  const photoIds = listPhotoIds(records)
   const referencedPhotos = await database
     .selectFrom("photos")
     .innerJoin("records", "records.rowId", "photos.recordRowId")

@@ -8,7 +8,7 @@ import { convertFromSyncRecord } from "./recordConversion"
 import { loadStoredVersions } from "./recordStorage"
 
 /**
- * Stores the server's readings and decks. A row that has an unsynced change is skipped: the result
+ * Stores the server's records, except the profile. A row that has an unsynced change is skipped: the result
  * of its push brings the server's version.
  */
 export async function storeReceivedRecords(

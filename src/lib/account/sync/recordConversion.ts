@@ -1,4 +1,5 @@
 import type { SyncRecord } from "@/lib/api/types"
+import { applyRecordDefaults } from "@/lib/records/recordTypes"
 import type { JournalRecord, Profile, RecordMetadata } from "@/lib/records/types"
 
 /** Omits the local fields, because the server rejects a record that has an unknown field. */
@@ -11,12 +12,10 @@ export function convertFromSyncRecord(
   syncRecord: Exclude<SyncRecord, { recordType: "profile" }>,
   ownerId: string,
 ): JournalRecord {
-  const record = { ...syncRecord, ...buildSyncedFields(ownerId) }
-  if (record.recordType === "deck") return record
-  if (!record.content) return { ...record, content: null }
-  // The server returns each document as it was stored, so a card may lack `deckNameText`.
-  const cards = record.content.cards.map(card => ({ deckNameText: null, ...card }))
-  return { ...record, content: { ...record.content, cards } }
+  // The server returns each document as it was stored, which may be in an earlier schema version.
+  const content =
+    syncRecord.content && applyRecordDefaults(syncRecord.recordType, syncRecord.content)
+  return { ...syncRecord, ...buildSyncedFields(ownerId), content } as JournalRecord
 }
 
 /** The fields that a record takes when it arrives from the server. */

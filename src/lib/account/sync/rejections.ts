@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import type { Tables } from "@/lib/database/types"
+import { listPhotoIds } from "@/lib/records/recordTypes"
 import { parseRecordRow } from "@/lib/records/rows"
 import { getOwnerId, type JournalScope } from "@/lib/records/scope"
 import type { LiveRecord } from "@/lib/records/types"
@@ -22,7 +23,7 @@ export async function findRejection(
   record: LiveRecord,
 ): Promise<Rejection | null> {
   if (record.syncState === "failed") return { subject: "record", errorCode: record.syncErrorCode }
-  const photoIds = record.content.photos.map(photo => photo.id)
+  const photoIds = listPhotoIds([record])
   const photo = await selectFailedPhotos(database, record.ownerId)
     .select("syncErrorCode")
     .where("photoId", "in", photoIds)
@@ -46,7 +47,7 @@ export async function listRejectedRecords(
     .where("ownerId", "=", ownerId)
     .where("deletedAt", "is", null)
     .where(({ eb }) => eb("syncState", "=", "failed").or("rowId", "in", failedPhotoRowIds))
-    .where(({ eb }) => eb("recordType", "=", "deck").or("rowId", "in", visibleRowIds))
+    .where(({ eb }) => eb("recordType", "!=", "reading").or("rowId", "in", visibleRowIds))
     .orderBy("updatedAt", "desc")
     .limit(MAX_LISTED_REJECTION_COUNT)
     .execute()

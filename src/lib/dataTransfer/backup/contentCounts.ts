@@ -6,9 +6,3 @@ export function countRecords(records: RecordBody[]): Omit<ContentCounts, "photoC
   const deckCount = records.filter(record => record.recordType === "deck").length
   return { readingCount: records.length - deckCount, deckCount }
 }
-
-/** Each id once: a conflict copy shares the photos of its source. */
-export function listPhotoIds(records: RecordBody[]): string[] {
-  const photos = records.flatMap(record => record.content?.photos ?? [])
-  return [...new Set(photos.map(photo => photo.id))]
-}

@@ -44,11 +44,12 @@ async function parseRecords(
     const recordNumber = index + 1
     const { data: record, error } = backupRecordSchema.safeParse(value)
     if (error) {
-      throw new BackupError("invalid_record", { recordNumber, fieldPath: getFieldPath(error) })
+      const code = error.issues[0]?.message === "duplicateId" ? "duplicate_id" : "invalid_record"
+      throw new BackupError(code, { recordNumber, fieldPath: getFieldPath(error) })
     }
-
-    const fieldPath = recordsById.has(record.id) ? "id" : findListWithDuplicateId(record)
-    if (fieldPath) throw new BackupError("duplicate_id", { recordNumber, fieldPath })
+    if (recordsById.has(record.id)) {
+      throw new BackupError("duplicate_id", { recordNumber, fieldPath: "id" })
+    }
     recordsById.set(record.id, record)
   }
   return [...recordsById.values()]
@@ -56,13 +57,4 @@ async function parseRecords(
 
 function getFieldPath({ issues }: z.ZodError): string {
   return z.core.toDotPath(issues[0]?.path ?? [])
-}
-
-function findListWithDuplicateId({ recordType, content }: BackupRecord): string | null {
-  if (recordType === "reading" && hasDuplicateId(content.cards)) return "content.cards"
-  return hasDuplicateId(content.photos) ? "content.photos" : null
-}
-
-function hasDuplicateId(items: { id: string }[]): boolean {
-  return new Set(items.map(item => item.id.toLowerCase())).size < items.length
 }

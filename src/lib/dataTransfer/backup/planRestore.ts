@@ -1,7 +1,7 @@
 import { v5 as createNameUuid } from "uuid"
 
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
-import { mapRecordIds } from "@/lib/records/mapRecordIds"
+import { mapRecordIds } from "@/lib/records/recordTypes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import type { JournalRecord } from "@/lib/records/types"
 import { createNextVersion } from "@/lib/records/version"

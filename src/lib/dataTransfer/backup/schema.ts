@@ -1,8 +1,9 @@
 import { z } from "zod"
 
-import { deckContentSchema } from "@/lib/records/schemas/deck"
+import { RECORD_TYPES } from "@/lib/records/recordTypes"
+import { instantSchema } from "@/lib/records/schemas/fields"
 import { profileContentSchema } from "@/lib/records/schemas/profile"
-import { readingContentSchema } from "@/lib/records/schemas/reading"
+import type { ContentByType, RecordType } from "@/lib/records/types"
 
 export const BACKUP_FORMAT = "duskleaf-backup"
 export const BACKUP_VERSION = 1
@@ -21,10 +22,6 @@ export function getPhotoEntryName(photoId: string): string {
 
 // The server returns ids in lower case, so an id in upper case would come back as another record.
 const idSchema = z.uuid().lowercase()
-// Another tool may rewrite an instant with a UTC offset. The app stores each in UTC.
-const instantSchema = z.iso
-  .datetime({ offset: true })
-  .transform(text => new Date(text).toISOString())
 
 const metadataSchema = z.object({
   id: idSchema,
@@ -35,12 +32,16 @@ const metadataSchema = z.object({
   conflictSourceId: idSchema.nullable(),
 })
 
+type RecordSchema<Type extends RecordType> = z.ZodObject<
+  typeof metadataSchema.shape & {
+    recordType: z.ZodLiteral<Type>
+    content: z.ZodType<ContentByType[Type]>
+  }
+>
+
 export const backupRecordSchema = z.discriminatedUnion("recordType", [
-  metadataSchema.extend({
-    recordType: z.literal("reading"),
-    content: readingContentSchema.extend({ occurredAt: instantSchema }),
-  }),
-  metadataSchema.extend({ recordType: z.literal("deck"), content: deckContentSchema }),
+  createRecordSchema("reading"),
+  createRecordSchema("deck"),
 ])
 
 /** The fields that every version of the format has. */
@@ -62,4 +63,9 @@ export type BackupRecord = z.infer<typeof backupRecordSchema>
 export type BackupJournal = Omit<z.infer<typeof journalSchema>, "records"> & {
   /** Newest first within each record type. */
   records: BackupRecord[]
+}
+
+function createRecordSchema<Type extends RecordType>(recordType: Type): RecordSchema<Type> {
+  const content = RECORD_TYPES[recordType].schema
+  return z.object({ ...metadataSchema.shape, recordType: z.literal(recordType), content })
 }

@@ -2,15 +2,18 @@ import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import { listDecks } from "@/lib/decks/storage"
 import type { Language } from "@/lib/i18n/languages"
+import { listPhotoIds, RECORD_TYPE_NAMES } from "@/lib/records/recordTypes"
+import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { ProfileContent } from "@/lib/records/schemas/profile"
 import type { WriteScope } from "@/lib/records/scope"
-import type { JournalRecord } from "@/lib/records/types"
+import type { LiveRecord } from "@/lib/records/types"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { BackupError } from "../BackupError"
 import { formatReadingsCsvHeader, formatReadingsCsvRows } from "../spreadsheet/readingsCsv"
-import { listPhotoIds } from "./contentCounts"
+import { countRecords } from "./contentCounts"
 import {
+  type BackupRecord,
   BACKUP_FORMAT,
   BACKUP_VERSION,
   CSV_ENTRY_NAME,
@@ -58,7 +61,7 @@ async function writeJournalEntry(
     if (entry.getByteCount() > MAX_JOURNAL_BYTE_COUNT) throw new BackupError("size_limit_exceeded")
   }
 
-  async function appendRecords(records: JournalRecord[]): Promise<void> {
+  async function appendRecords(records: LiveRecord[]): Promise<void> {
     if (records.length === 0) return
     const separator = recordCount === 0 ? "\n" : ",\n"
     await appendText(separator + records.map(serializeBackupRecord).join(",\n"))
@@ -72,17 +75,26 @@ async function writeJournalEntry(
 "createdAt": "${scope.now.toISOString()}",
 "profile": ${JSON.stringify(profile)},
 "records": [`)
-  const decks = await listDecks(database, scope)
   await visitReadingPages(database, scope, appendRecords, reportProgress)
-  await appendRecords([...decks].reverse())
+  const readingCount = recordCount
+  const otherRecords = await listRecordsExceptReadings(database, scope)
+  await appendRecords(otherRecords)
   await appendText("\n]\n}\n")
   await entry.close()
 
-  return {
-    readingCount: recordCount - decks.length,
-    deckCount: decks.length,
-    photoIds: [...photoIds],
+  return { ...countRecords(otherRecords), readingCount, photoIds: [...photoIds] }
+}
+
+async function listRecordsExceptReadings(
+  database: Database,
+  scope: WriteScope,
+): Promise<LiveRecord[]> {
+  const records: LiveRecord[][] = []
+  for (const recordType of RECORD_TYPE_NAMES.filter(name => name !== "reading")) {
+    const rows = await selectLiveRecords(database, recordType, scope).orderBy("createdAt").execute()
+    records.push(rows.reverse().map(parseRecordRow<LiveRecord>))
   }
+  return records.flat()
 }
 
 async function writeCsvEntry(
@@ -102,7 +114,7 @@ async function writeCsvEntry(
   await entry.close()
 }
 
-function serializeBackupRecord(record: JournalRecord): string {
+function serializeBackupRecord(record: LiveRecord): string {
   const { ownerId, syncState, syncErrorCode, deletedAt, ...backupRecord } = record
-  return JSON.stringify(backupRecord)
+  return JSON.stringify(backupRecord satisfies BackupRecord)
 }

@@ -1,10 +1,10 @@
 import { sumBy } from "es-toolkit/math/sumBy"
 
+import { listPhotoIds } from "@/lib/records/recordTypes"
 import type { InputFile } from "@/lib/services"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { BackupError } from "../BackupError"
-import { listPhotoIds } from "./contentCounts"
 import { parseJournal } from "./parseJournal"
 import {
   getPhotoEntryName,

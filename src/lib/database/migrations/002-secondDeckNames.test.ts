@@ -10,12 +10,12 @@ import { serializeRecord } from "@/lib/records/rows"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { findRecord } from "@/lib/records/storage"
 import type { Deck, Reading } from "@/lib/records/types"
+import { openDatabase } from "@/lib/startup/openDatabase"
 import { buildCard, buildDeckContent, buildReadingContent, GUEST_SCOPE, NOW } from "@test/factories"
 import { openNodeSqliteConnection } from "@test/nodeSqliteConnection"
 
 import { createDatabase, type Database } from "../createDatabase"
 import { migrateDatabase } from "../migrate"
-import { openDatabase } from "../openDatabase"
 import { initialSchema } from "./001-initialSchema"
 
 const DECK: Deck = {

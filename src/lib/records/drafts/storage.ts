@@ -2,7 +2,7 @@ import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 
-import type { RecordType } from "../types"
+import { applyRecordDefaults } from "../recordTypes"
 import type { Draft, DraftKey, DraftValues } from "./types"
 
 export async function findDraft<Values>(
@@ -14,13 +14,16 @@ export async function findDraft<Values>(
     .select("draftJson")
     .where(({ and }) => and(key))
     .executeTakeFirst()
-  return row ? JSON.parse(row.draftJson) : null
+  if (!row) return null
+
+  const draft = JSON.parse(row.draftJson)
+  return { ...draft, values: applyRecordDefaults(key.recordType, draft.values) }
 }
 
 export async function findLatestDraft(
   database: Database,
   ownerId: string,
-): Promise<{ recordType: RecordType; draft: Draft<unknown> } | null> {
+): Promise<{ recordType: DraftKey["recordType"]; draft: Draft<unknown> } | null> {
   const row = await database
     .selectFrom("drafts")
     .select(["recordType", "draftJson"])

@@ -2,7 +2,13 @@ import { z } from "zod"
 
 import { CARD_SYSTEMS } from "@/lib/cards/catalog/cardKeys"
 
-import { createRequiredTextSchema, createTextSchema, photoSchema } from "./fields"
+import { createDefaultsApplier } from "./defaults"
+import {
+  createIdListSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  photoSchema,
+} from "./fields"
 
 export const DECK_KINDS = ["tarot", "oracle"] as const
 export const DECK_STATUSES = ["owned", "wished"] as const
@@ -26,9 +32,11 @@ export const deckContentSchema = z.object({
     .nullable(),
   themes: z.array(createRequiredTextSchema(MAX_THEME_LENGTH)).max(MAX_THEME_COUNT, "tooMany"),
   notes: createTextSchema(MAX_DECK_NOTES_LENGTH).nullable(),
-  photos: z.array(photoSchema).max(MAX_DECK_PHOTO_COUNT, "tooMany"),
+  photos: createIdListSchema(photoSchema, MAX_DECK_PHOTO_COUNT),
 })
 
 export type DeckKind = (typeof DECK_KINDS)[number]
 export type DeckStatus = (typeof DECK_STATUSES)[number]
 export type DeckContent = z.infer<typeof deckContentSchema>
+
+export const applyDeckDefaults = createDefaultsApplier(deckContentSchema)

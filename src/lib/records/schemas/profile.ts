@@ -14,6 +14,7 @@ export const ARCHETYPES = [
 ] as const
 export const PACES = ["daily", "several_weekly", "weekly"] as const
 export const MAX_PEN_NAME_LENGTH = 30
+const MAX_LOCALE_LENGTH = 35
 
 /** The part of a profile that all of an account's devices share. */
 export const profileContentSchema = z.object({
@@ -22,7 +23,7 @@ export const profileContentSchema = z.object({
   archetype: z.enum(ARCHETYPES),
   pace: z.enum(PACES),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
-  locale: z.string(),
+  locale: z.string().max(MAX_LOCALE_LENGTH),
 })
 
 export type Archetype = (typeof ARCHETYPES)[number]

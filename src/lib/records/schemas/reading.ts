@@ -1,10 +1,18 @@
 import { z } from "zod"
 
+import { createRecordedInstant } from "@/lib/time/localTime"
 import { countVisibleCodePoints, sanitizeRichText } from "@/lib/utils/richText"
 import { removeUnstorableCharacters } from "@/lib/utils/text"
 
 import { MAX_DECK_NAME_LENGTH } from "./deck"
-import { createRequiredTextSchema, createTextSchema, photoSchema } from "./fields"
+import { createDefaultsApplier } from "./defaults"
+import {
+  createIdListSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  instantSchema,
+  photoSchema,
+} from "./fields"
 
 export const READING_TYPES = ["single", "three", "celtic_cross", "yes_no", "custom"] as const
 
@@ -16,6 +24,7 @@ export const MAX_CARD_NAME_LENGTH = 80
 export const MAX_LABEL_LENGTH = 60
 export const MAX_CARD_COUNT = 100
 export const MAX_READING_PHOTO_COUNT = 6
+const MAX_CARD_KEY_LENGTH = 80
 const MAX_INTERPRETATION_BYTE_COUNT = 200_000
 const MAX_UTC_OFFSET_MINUTES = 14 * 60
 
@@ -44,7 +53,7 @@ export const drawnCardSchema = z.object({
   position: createTextSchema(MAX_LABEL_LENGTH).nullable(),
   reversed: z.boolean(),
   /** Null for a free-text card. A newer app version may sync a key that this catalog lacks. */
-  cardKey: z.string().nullable(),
+  cardKey: z.string().max(MAX_CARD_KEY_LENGTH, "tooLong").nullable(),
   /** Null means the reading's deck. */
   deckId: z.uuid().nullable(),
   /** The name of the deck `deckId`. A backup or spreadsheet may omit it. */
@@ -52,7 +61,7 @@ export const drawnCardSchema = z.object({
 })
 
 export const readingContentSchema = z.object({
-  occurredAt: z.iso.datetime({ offset: true }),
+  occurredAt: instantSchema,
   utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
   question: createTextSchema(MAX_QUESTION_LENGTH).nullable(),
   type: z.enum(READING_TYPES),
@@ -63,10 +72,30 @@ export const readingContentSchema = z.object({
   notes: createTextSchema(MAX_NOTES_LENGTH).nullable(),
   followUpDate: z.iso.date().nullable(),
   outcome: createTextSchema(MAX_OUTCOME_LENGTH).nullable(),
-  cards: z.array(drawnCardSchema).max(MAX_CARD_COUNT, "tooMany"),
-  photos: z.array(photoSchema).max(MAX_READING_PHOTO_COUNT, "tooMany"),
+  cards: createIdListSchema(drawnCardSchema, MAX_CARD_COUNT),
+  photos: createIdListSchema(photoSchema, MAX_READING_PHOTO_COUNT),
 })
 
 export type ReadingType = (typeof READING_TYPES)[number]
 export type DrawnCard = z.infer<typeof drawnCardSchema>
 export type ReadingContent = z.infer<typeof readingContentSchema>
+
+export const applyCardDefaults = createDefaultsApplier(drawnCardSchema)
+export const applyReadingDefaults = createDefaultsApplier(readingContentSchema)
+
+export function buildEmptyContent(occurredAt: Date): ReadingContent {
+  return applyReadingDefaults({
+    ...createRecordedInstant(occurredAt),
+    question: null,
+    type: "single",
+    customTypeLabel: null,
+    deckId: null,
+    deckNameText: null,
+    interpretation: "",
+    notes: null,
+    followUpDate: null,
+    outcome: null,
+    cards: [],
+    photos: [],
+  })
+}

@@ -1,11 +1,6 @@
-import { createDatabase, type Database, type SqlConnection } from "./createDatabase"
-import { migrateDatabase, type Migration } from "./migrate"
-import { initialSchema } from "./migrations/001-initialSchema"
-import { secondDeckNames } from "./migrations/002-secondDeckNames"
-import { searchMergeThreshold } from "./migrations/003-searchMergeThreshold"
+import { createDatabase, type Database, type SqlConnection } from "@/lib/database/createDatabase"
+import { migrateDatabase, MIGRATIONS } from "@/lib/database/migrate"
 
-// Append only: a migration's index is stored in every released database.
-const MIGRATIONS: Migration[] = [initialSchema, secondDeckNames, searchMergeThreshold]
 /** The default of 2,000 KiB is smaller than the `readings` table of a large journal. */
 const PAGE_CACHE_KIB = 16_000
 /** Commits of many records are a quarter faster than with the default of 4,096. */
