@@ -4,14 +4,21 @@ import type { Database } from "@/lib/database/createDatabase"
 import { saveDeck } from "@/lib/decks/storage"
 import { saveReading } from "@/lib/readings/storage"
 import { putDraft } from "@/lib/records/drafts/storage"
+import { saveRecord } from "@/lib/records/localWrite"
 import type { DeckContent } from "@/lib/records/schemas/deck"
+import type { DeckCardContent } from "@/lib/records/schemas/deckCard"
 import type { Photo } from "@/lib/records/schemas/fields"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { WriteScope } from "@/lib/records/scope"
-import type { Deck, Reading } from "@/lib/records/types"
+import type { DeckCard, Deck, Reading } from "@/lib/records/types"
 import { openDatabase } from "@/lib/startup/openDatabase"
 
-import { buildDeckContent, buildReadingContent, GUEST_SCOPE } from "./factories"
+import {
+  buildDeckCardContent,
+  buildDeckContent,
+  buildReadingContent,
+  GUEST_SCOPE,
+} from "./factories"
 import { openNodeSqliteConnection } from "./nodeSqliteConnection"
 
 export function createTestDatabase(): Promise<Database> {
@@ -66,4 +73,13 @@ export function insertDraft(
 ): Promise<void> {
   const draft = { id: createUuid(), baseVersion: null, values: { photos } }
   return putDraft(database, { ownerId, recordType: "reading" }, draft)
+}
+
+export function insertDeckCard(
+  database: Database,
+  content: Partial<DeckCardContent> = {},
+  scope: Partial<WriteScope> = {},
+): Promise<DeckCard> {
+  const edit = { id: createUuid(), baseVersion: null, content: buildDeckCardContent(content) }
+  return saveRecord(database, "deckCard", edit, { ...GUEST_SCOPE, ...scope })
 }

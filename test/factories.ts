@@ -1,6 +1,7 @@
 import { v4 as createUuid } from "uuid"
 
 import { applyDeckDefaults, type DeckContent } from "@/lib/records/schemas/deck"
+import { applyDeckCardDefaults, type DeckCardContent } from "@/lib/records/schemas/deckCard"
 import type { Photo } from "@/lib/records/schemas/fields"
 import {
   applyCardDefaults,
@@ -54,4 +55,8 @@ export function buildDeckContent(overrides: Partial<DeckContent> = {}): DeckCont
     photos: [],
     ...overrides,
   })
+}
+
+export function buildDeckCardContent(overrides: Partial<DeckCardContent> = {}): DeckCardContent {
+  return applyDeckCardDefaults({ name: "Otter", cardKey: null, deckId: null, ...overrides })
 }

@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { listDecks } from "@/lib/decks/storage"
 import { loadProfile, updateProfile } from "@/lib/profile/store"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"

@@ -1,7 +1,12 @@
 import dayjs from "dayjs"
 
 import { getCardName } from "@/lib/cards/vocabulary/cardNames"
-import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
+import {
+  applyCardDefaults,
+  applyReadingDefaults,
+  type DrawnCard,
+  type ReadingContent,
+} from "@/lib/records/schemas/reading"
 import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
 
 import { SAMPLE_DECKS } from "./content/sampleDecks"
@@ -19,7 +24,7 @@ export function buildSampleContent(
     .subtract(sample.yearsAgo ?? 0, "year")
     .subtract(sample.daysAgo, "day")
   const time = dayjs(`${formatIsoDate(day)}T${sample.time}`)
-  return {
+  return applyReadingDefaults({
     // Early in the day, sample.time of today's readings is later than now.
     ...createRecordedInstant(time.isAfter(now) ? now : time.toDate()),
     question: sample.question ?? null,
@@ -27,6 +32,7 @@ export function buildSampleContent(
     customTypeLabel: sample.customTypeLabel ?? null,
     deckId: deck.id,
     deckNameText: deck.content.name,
+    cardSystem: deck.content.cardSystem,
     interpretation: sample.interpretation.join(""),
     notes: sample.notes ?? null,
     followUpDate: sample.followUpAfterDays
@@ -35,13 +41,13 @@ export function buildSampleContent(
     outcome: sample.outcome ?? null,
     cards: buildCards(sample, random),
     photos: [],
-  }
+  })
 }
 
 function buildCards(sample: SampleReading, random: SeededRandom): DrawnCard[] {
   return sample.cards.map((card, index) => {
     const { cardSystem } = SAMPLE_DECKS[card.deck ?? sample.deck].content
-    return {
+    return applyCardDefaults({
       id: random.createUuid(),
       order: index,
       name: "key" in card ? getCardName(card.key, cardSystem, "en") : card.name,
@@ -50,6 +56,7 @@ function buildCards(sample: SampleReading, random: SeededRandom): DrawnCard[] {
       cardKey: "key" in card ? card.key : null,
       deckId: card.deck ? SAMPLE_DECKS[card.deck].id : null,
       deckNameText: card.deck ? SAMPLE_DECKS[card.deck].content.name : null,
-    }
+      cardSystem: card.deck ? cardSystem : null,
+    })
   })
 }

@@ -12,6 +12,7 @@ import {
   type DeckContent,
 } from "@/lib/records/schemas/deck"
 import {
+  applyCardDefaults,
   MAX_CARD_NAME_LENGTH,
   MAX_INTERPRETATION_LENGTH,
   MAX_LABEL_LENGTH,
@@ -74,14 +75,16 @@ function buildText(length: number, prefix = ""): string {
 function buildCards(cardSystem: CardSystem, cardCount: number): DrawnCard[] {
   return listCatalogCards(cardSystem)
     .slice(0, cardCount)
-    .map(({ key }, order) => ({
-      id: createUuid(),
-      order,
-      name: getCardName(key, cardSystem, "en"),
-      position: null,
-      reversed: false,
-      cardKey: key,
-      deckId: null,
-      deckNameText: null,
-    }))
+    .map(({ key }, order) =>
+      applyCardDefaults({
+        id: createUuid(),
+        order,
+        name: getCardName(key, cardSystem, "en"),
+        position: null,
+        reversed: false,
+        cardKey: key,
+        deckId: null,
+        deckNameText: null,
+      }),
+    )
 }

@@ -1,4 +1,4 @@
-import type { DeckContent } from "@/lib/records/schemas/deck"
+import { applyDeckDefaults, type DeckContent } from "@/lib/records/schemas/deck"
 
 import { generateParagraph } from "./generateText"
 import type { SeededRandom } from "./seededRandom"
@@ -19,13 +19,13 @@ const DECK_VARIANTS: DeckVariant[] = [
 export function generateDeckContents(deckCount: number, random: SeededRandom): DeckContent[] {
   return random.pickDistinct(TOWN_NAMES, deckCount).map((townName, index) => {
     const { nameSuffix, ...variant } = DECK_VARIANTS[index] ?? random.pickZipf(DECK_VARIANTS)
-    return {
+    return applyDeckDefaults({
       ...variant,
       name: `${townName} ${nameSuffix}`,
       status: "owned",
       themes: random.pickDistinct(QUALITIES, random.getInteger(1, 3)),
       notes: generateParagraph(random),
       photos: [],
-    }
+    })
   })
 }

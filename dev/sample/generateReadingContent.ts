@@ -3,7 +3,12 @@ import dayjs from "dayjs"
 import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import type { DeckContent } from "@/lib/records/schemas/deck"
-import type { DrawnCard, ReadingContent, ReadingType } from "@/lib/records/schemas/reading"
+import {
+  applyReadingDefaults,
+  type DrawnCard,
+  type ReadingContent,
+  type ReadingType,
+} from "@/lib/records/schemas/reading"
 import type { Deck } from "@/lib/records/types"
 import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
 
@@ -31,13 +36,14 @@ export function generateReadingContent(
   random: SeededRandom,
 ): ReadingContent {
   const spread = random.pickZipf(SPREADS)
-  return {
+  return applyReadingDefaults({
     ...createRecordedInstant(occurredAt),
     question: random.getBoolean(0.85) ? generateQuestion(random) : null,
     type: spread.type,
     customTypeLabel: spread.customTypeLabel ?? null,
     deckId: deck.id,
     deckNameText: deck.content.name,
+    cardSystem: deck.content.cardSystem,
     interpretation: generateInterpretation(random),
     notes: random.getBoolean(0.5) ? generateParagraph(random) : null,
     ...generateFollowUp(occurredAt, random),
@@ -51,7 +57,7 @@ export function generateReadingContent(
       deckNameText: null,
     })),
     photos: [],
-  }
+  })
 }
 
 function generateFollowUp(

@@ -1,5 +1,5 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { listDecks } from "@/lib/decks/storage"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import { deckContentSchema } from "@/lib/records/schemas/deck"
 import { READING_TYPES, readingContentSchema } from "@/lib/records/schemas/reading"

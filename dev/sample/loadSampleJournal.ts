@@ -31,7 +31,7 @@ function buildDecks(ownerId: string, now: Date): Deck[] {
   return Object.values(SAMPLE_DECKS).map(({ id, daysAgo, content }) => ({
     ...createRecordMetadata(id, ownerId, dayjs(now).subtract(daysAgo, "day").toDate()),
     recordType: "deck",
-    content: { ...content, photos: [] },
+    content,
   }))
 }
 

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { CardReference } from "@/lib/records/cardIdentity"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Photo } from "@/lib/records/schemas/fields"
 
@@ -23,13 +24,7 @@ export type RootStackParamList = {
   /** A dormant reading is shown only with `isOpenedAfterSave`. */
   ReadingDetail: { readingId: string; isOpenedAfterSave?: boolean }
   PhotoViewer: { photos: Photo[]; initialIndex: number }
-  /** `deckId` and `deckNameText` identify the deck that the card was drawn from. */
-  CardHistory: {
-    name: string
-    cardKey: string | null
-    deckId: string | null
-    deckNameText: string | null
-  }
+  CardHistory: CardReference
   DeckEditor: { deckId?: string; status?: DeckStatus } | undefined
   Paywall: undefined
   Settings: undefined

@@ -7,14 +7,16 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { resolveCard } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 import { useCardHistory, useCardReadings } from "@/lib/statistics/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHistory">) {
   const { t } = useTranslation()
-  const card = route.params
-  const { data: history, isSuccess, isError, refetch } = useCardHistory(card)
-  const readingsQuery = useCardReadings(card)
+  const card = resolveCard(useCollection(), route.params)
+  const { data: history, isSuccess, isError, refetch } = useCardHistory(route.params)
+  const readingsQuery = useCardReadings(route.params)
   const header = <ScreenHeader onBack={navigation.goBack} />
 
   if (isError) {

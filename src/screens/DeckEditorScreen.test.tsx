@@ -1,6 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native"
 
-import { listDecks } from "@/lib/decks/storage"
+import { listDecks } from "@/lib/records/collectionStorage"
 import type { DeckContent } from "@/lib/records/schemas/deck"
 import { findRecord, putRecords } from "@/lib/records/storage"
 import { insertDeck, insertDecks, insertReading } from "@test/database"

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native"
 import { Linking, Platform } from "react-native"
 
-import { listDecks } from "@/lib/decks/storage"
 import { findProfile } from "@/lib/profile/storage"
 import { isProfileEdited, updateProfile } from "@/lib/profile/store"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { insertDeck, insertReading } from "@test/database"
 import { GUEST_SCOPE } from "@test/factories"
 import {

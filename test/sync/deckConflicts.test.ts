@@ -1,5 +1,6 @@
 import { findConflictingRecord } from "@/lib/account/sync/conflicts"
-import { listDecks, saveAndKeepDeck } from "@/lib/decks/storage"
+import { saveAndKeepDeck } from "@/lib/decks/storage"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { isConflictCopy } from "@/lib/records/version"
 import { editDeck, insertDeck } from "@test/database"

@@ -1,4 +1,4 @@
-import { listDecks } from "@/lib/decks/storage"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
 import { putRecords } from "@/lib/records/storage"
 import { insertDeck } from "@test/database"

@@ -1,13 +1,13 @@
-import type { DeckContent } from "@/lib/records/schemas/deck"
+import { applyDeckDefaults, type DeckContent } from "@/lib/records/schemas/deck"
 
-type SampleDeck = { id: string; daysAgo: number; content: Omit<DeckContent, "photos"> }
+type SampleDeck = { id: string; daysAgo: number; content: DeckContent }
 export type SampleDeckKey = keyof typeof SAMPLE_DECKS
 
 export const SAMPLE_DECKS = {
   saltmarsh: {
     id: "9bacec1c-ed23-41fb-9974-7530d3688f0b",
     daysAgo: 425,
-    content: {
+    content: applyDeckDefaults({
       name: "Saltmarsh Tarot",
       kind: "tarot",
       status: "owned",
@@ -16,12 +16,13 @@ export const SAMPLE_DECKS = {
       themes: ["everyday", "coast", "linocut"],
       notes:
         "From Noor, the month after Dad died. The Six of Pentacles has a tooth mark (Pilchard), so I shuffle with my eyes shut.",
-    },
+      photos: [],
+    }),
   },
   kitchenDrawer: {
     id: "93a01eba-8867-4b58-8ab1-7d1145fded17",
     daysAgo: 310,
-    content: {
+    content: applyDeckDefaults({
       name: "Kitchen Drawer Oracle",
       kind: "oracle",
       status: "owned",
@@ -30,12 +31,13 @@ export const SAMPLE_DECKS = {
       themes: ["gentle", "home"],
       notes:
         "Forty-four things that everybody has in that one drawer, in gouache. I lost the booklet in the first week and read better without it.",
-    },
+      photos: [],
+    }),
   },
   nightFerry: {
     id: "75f8118f-b115-4bfd-80b2-382aac2a7670",
     daysAgo: 215,
-    content: {
+    content: applyDeckDefaults({
       name: "Night Ferry Lenormand",
       kind: "oracle",
       status: "owned",
@@ -44,12 +46,13 @@ export const SAMPLE_DECKS = {
       themes: ["practical", "pocket"],
       notes:
         "Lives in its tin in the glovebox. Read in pairs: noun first, then adjective. Do not ask it about feelings.",
-    },
+      photos: [],
+    }),
   },
   colporteurs: {
     id: "8cb8f9a8-1781-4f91-983e-cec668ece562",
     daysAgo: 155,
-    content: {
+    content: applyDeckDefaults({
       name: "Tarot des Colporteurs",
       kind: "tarot",
       status: "owned",
@@ -58,12 +61,13 @@ export const SAMPLE_DECKS = {
       themes: ["woodcut", "study"],
       notes:
         "Four euros at the flea market in Dieppe, all 78 present. Smells of somebody else’s wardrobe. Still learning the pips.",
-    },
+      photos: [],
+    }),
   },
   glasshouse: {
     id: "6309d1c9-1a83-434f-9510-f8fd5d9c412e",
     daysAgo: 2,
-    content: {
+    content: applyDeckDefaults({
       name: "The Glasshouse Thoth",
       kind: "tarot",
       status: "wished",
@@ -72,6 +76,7 @@ export const SAMPLE_DECKS = {
       themes: ["botanical", "gilded"],
       notes:
         "My reward for sending the course application, whatever they answer. Second printing has the better card stock.",
-    },
+      photos: [],
+    }),
   },
 } satisfies Record<string, SampleDeck>

@@ -12,7 +12,8 @@ import { createDeckReference, filterOwnedDecks, resolveDeckName } from "@/lib/ed
 import type { ReadingForm } from "@/lib/editor/schema"
 import { applyDeck } from "@/lib/editor/slotDecks"
 import { setSlots } from "@/lib/editor/slots"
-import { getDeckName, type DeckReference } from "@/lib/records/deckIdentity"
+import { useCollection } from "@/lib/records/context"
+import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
 
 import { DeckNameDialog } from "./DeckNameDialog"
 
@@ -24,7 +25,7 @@ export function DeckChip({ form }: DeckChipProps) {
   const reference = useWatch({ control: form.control, name: "deck" })
   const [overlay, setOverlay] = useState<"list" | "name" | null>(null)
   const ownedDecks = filterOwnedDecks(decks)
-  const deckName = getDeckName(reference, decks)
+  const deckName = resolveDeck(useCollection(), reference).deckNameText
   const freeTextName = reference.deckId ? null : deckName
 
   function selectDeck(nextReference: DeckReference) {

@@ -4,37 +4,34 @@ import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
-import type { DeckFilter } from "@/lib/journal/filters"
 import { useDeckFilters } from "@/lib/journal/queries"
+import type { ResolvedDeck, DeckReference } from "@/lib/records/deckIdentity"
 
 type DeckFilterChipProps = {
-  value: DeckFilter | null
-  onChange: (value: DeckFilter | null) => void
+  value: ResolvedDeck | null
+  onChange: (value: DeckReference | null) => void
 }
 
 export function DeckFilterChip({ value, onChange }: DeckFilterChipProps) {
   const { t } = useTranslation()
   const { data: filters = [] } = useDeckFilters()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const selectedKey = value && getFilterKey(value)
+  const selectedKey = value?.deckKey ?? null
   const options = filters.map(filter => ({
-    value: getFilterKey(filter),
-    label: filter.name,
-    description: filter.deckId ? undefined : t("journal.deckFilter.notInCollection"),
+    value: filter.deckKey,
+    label: filter.deckNameText ?? "",
+    description: filter.isInCollection ? undefined : t("journal.deckFilter.notInCollection"),
   }))
 
-  function findFilter(key: string | null): DeckFilter | null {
-    return filters.find(filter => getFilterKey(filter) === key) ?? null
+  function findFilter(key: string | null): DeckReference | null {
+    return filters.find(filter => filter.deckKey === key) ?? null
   }
-
-  // The selected deck may have been renamed or deleted since it was chosen.
-  const selectedFilter = findFilter(selectedKey) ?? value
 
   return (
     <>
       <Chip
         icon={Layers}
-        label={selectedFilter?.name ?? t("journal.deckFilter.all")}
+        label={value?.deckNameText ?? t("journal.deckFilter.all")}
         isSelected={value !== null}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -48,8 +45,4 @@ export function DeckFilterChip({ value, onChange }: DeckFilterChipProps) {
       />
     </>
   )
-}
-
-function getFilterKey({ deckId, name }: DeckFilter): string {
-  return deckId ?? `name:${name}`
 }

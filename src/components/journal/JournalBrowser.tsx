@@ -6,8 +6,7 @@ import { PagedReadingList, type PagedReadingListRef } from "@/components/reading
 import { useSyncRefreshControl } from "@/components/records/useSyncRefreshControl"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { useFeatureAccess } from "@/lib/billing/gates"
-import type { DeckFilter } from "@/lib/journal/filters"
-import { useFilteredReadings } from "@/lib/journal/queries"
+import { useDeckSelection, useFilteredReadings } from "@/lib/journal/queries"
 import { useLatestReadings } from "@/lib/readings/queries"
 import type { ReadingType } from "@/lib/records/schemas/reading"
 
@@ -22,11 +21,12 @@ type JournalBrowserProps = { onClearFilters: () => void }
 
 export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   const [searchText, setSearchText] = useState("")
-  const [deck, setDeck] = useState<DeckFilter | null>(null)
+  const [deck, setDeck] = useDeckSelection()
   const [selectedType, setSelectedType] = useState<ReadingType | null>(null)
   const { hasTypeFilter } = useFeatureAccess()
   const type = hasTypeFilter ? selectedType : null
-  const query = useFilteredReadings({ searchText, deck, type })
+  const deckKey = deck?.deckKey
+  const query = useFilteredReadings({ searchText, deckKey, type })
   const hasFilters = Boolean(query.data?.searchText) || deck !== null || type !== null
   const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
   const refreshControl = useSyncRefreshControl()
@@ -36,7 +36,7 @@ export function JournalBrowser({ onClearFilters }: JournalBrowserProps) {
   useEffect(() => {
     // An animation would render every row on the way.
     listRef.current?.scrollToTop({ animated: false })
-  }, [searchText, deck, type])
+  }, [searchText, deckKey, type])
 
   return (
     <>

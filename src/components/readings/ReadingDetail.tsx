@@ -7,8 +7,8 @@ import { useSpreadCards } from "@/components/spreads/useSpreadCards"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { RichTextView } from "@/components/ui/richText/RichTextView"
 import { Text } from "@/components/ui/Text"
-import { useDecks } from "@/lib/decks/queries"
-import { getDeckName } from "@/lib/records/deckIdentity"
+import { resolveReading } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
 import { getSpreadLayout } from "@/lib/spreads/spreadLayout"
 import { useDrawOrdinals } from "@/lib/statistics/queries"
@@ -21,14 +21,13 @@ type ReadingDetailProps = { reading: Reading }
 
 export function ReadingDetail({ reading }: ReadingDetailProps) {
   const { t } = useTranslation()
-  const { content } = reading
-  const { data: decks = [] } = useDecks()
-  const cards = useSpreadCards(content, decks)
+  const content = resolveReading(useCollection(), reading.content)
+  const cards = useSpreadCards(content)
   const drawOrdinals = useDrawOrdinals(reading.id)
 
   return (
     <>
-      <ReadingHeading content={content} deckName={getDeckName(content, decks)} />
+      <ReadingHeading content={content} deckName={content.deckNameText} />
       {cards.length > 0 && <SpreadPanel layout={getSpreadLayout(content)} cards={cards} />}
       {content.interpretation !== "" && (
         <DetailSection title={t("reading.interpretation")}>

@@ -9,6 +9,8 @@ import { Text } from "@/components/ui/Text"
 import { findSearchExcerpt } from "@/lib/journal/excerpt"
 import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
 import { useSeedReadingQuery } from "@/lib/readings/queries"
+import { resolveReading } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
 import { capitalizeText } from "@/lib/utils/text"
 
@@ -20,9 +22,10 @@ export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProp
   const { t } = useTranslation()
   const navigation = useNavigation()
   const seedReadingQuery = useSeedReadingQuery()
-  const title = getReadingTitle(reading.content, t)
-  const searchExcerpt = findSearchExcerpt(reading.content, title, searchText)
-  const excerpt = searchExcerpt ?? getReadingSummary(reading.content, t)
+  const content = resolveReading(useCollection(), reading.content)
+  const title = getReadingTitle(content, t)
+  const searchExcerpt = findSearchExcerpt(content, title, searchText)
+  const excerpt = searchExcerpt ?? getReadingSummary(content, t)
 
   function openReading() {
     seedReadingQuery(reading)
@@ -31,7 +34,7 @@ export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProp
 
   return (
     <Surface onPress={openReading} className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5">
-      <CardFan cards={reading.content.cards} cardWidth={40} />
+      <CardFan cards={content.cards} cardWidth={40} />
       <View className="flex-1 gap-px">
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {capitalizeText(caption)}

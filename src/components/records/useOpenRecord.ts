@@ -16,5 +16,9 @@ function getRecordRoute(record: LiveRecord): RootRoute {
       return ["ReadingDetail", { readingId: record.id }]
     case "deck":
       return ["DeckEditor", { deckId: record.id }]
+    case "deckCard":
+      return ["CardHistory", { ...record.content, cardSystem: null }]
+    case "spread":
+      return ["ReadingEditor", undefined]
   }
 }

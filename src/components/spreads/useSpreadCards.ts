@@ -1,22 +1,15 @@
 import { useNavigation } from "@react-navigation/native"
 
-import { resolveCards, type ResolvedCard } from "@/lib/readings/resolveCards"
-import { getCardDeck } from "@/lib/records/deckIdentity"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
-import type { Deck } from "@/lib/records/types"
-import type { RootStackParamList } from "@/navigation/routes"
+import type { ResolvedReading } from "@/lib/records/collection"
+import { numberCards, type NumberedCard } from "@/lib/spreads/spreadLayout"
 
-export type SpreadCard = ResolvedCard & { openHistory: () => void }
+export type SpreadCard = NumberedCard & { openHistory: () => void }
 
-export function useSpreadCards(content: ReadingContent, decks: Deck[]): SpreadCard[] {
+export function useSpreadCards(content: ResolvedReading): SpreadCard[] {
   const navigation = useNavigation()
 
-  return resolveCards(content, decks).map(card => {
-    const historyParams: RootStackParamList["CardHistory"] = {
-      name: card.name,
-      cardKey: card.cardKey,
-      ...getCardDeck(card, content),
-    }
-    return { ...card, openHistory: () => navigation.navigate("CardHistory", historyParams) }
-  })
+  return numberCards(content).map(card => ({
+    ...card,
+    openHistory: () => navigation.navigate("CardHistory", card),
+  }))
 }

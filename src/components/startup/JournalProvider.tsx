@@ -3,7 +3,9 @@ import type { ReactNode } from "react"
 import { useUserId } from "@/lib/account/store"
 import { useIsPremium } from "@/lib/billing/store"
 import type { Database } from "@/lib/database/createDatabase"
-import { JournalContext } from "@/lib/records/context"
+import { createCollection } from "@/lib/records/collection"
+import { CollectionContext, JournalContext } from "@/lib/records/context"
+import { useCollectionRecords } from "@/lib/records/queries"
 
 type JournalProviderProps = { database: Database; children: ReactNode }
 
@@ -11,5 +13,15 @@ export function JournalProvider({ database, children }: JournalProviderProps) {
   const userId = useUserId()
   const isPremium = useIsPremium()
 
-  return <JournalContext value={{ database, userId, isPremium }}>{children}</JournalContext>
+  return (
+    <JournalContext value={{ database, userId, isPremium }}>
+      <CollectionProvider>{children}</CollectionProvider>
+    </JournalContext>
+  )
+}
+
+function CollectionProvider({ children }: { children: ReactNode }) {
+  const { data: records } = useCollectionRecords()
+
+  return <CollectionContext value={createCollection(records)}>{children}</CollectionContext>
 }

@@ -5,7 +5,8 @@ import { CardFace } from "@/components/cards/CardFace"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { Text } from "@/components/ui/Text"
 import { useLanguage } from "@/lib/i18n/i18n"
-import { formatFrequency, getDisplayName } from "@/lib/statistics/labels"
+import { getDisplayName } from "@/lib/records/collection"
+import { formatFrequency } from "@/lib/statistics/labels"
 import type { CardDrawCounts } from "@/lib/statistics/types"
 
 import { useOpenCardHistory } from "./useOpenCardHistory"
@@ -25,12 +26,7 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
     return (
       <View key={card.identity}>
         <View aria-hidden className="items-center gap-1.5">
-          <CardFace
-            name={name}
-            cardKey={card.cardKey}
-            cardSystem={card.deck.cardSystem}
-            width={84}
-          />
+          <CardFace name={name} cardKey={card.cardKey} cardSystem={card.cardSystem} width={84} />
           <Text variant="caption" tone="muted">
             {frequency}
           </Text>

@@ -4,16 +4,15 @@ import { useTranslation } from "react-i18next"
 import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
-import type { DeckFilter } from "@/lib/journal/filters"
 import { useStatistics } from "@/lib/statistics/queries"
 import { MIN_READING_COUNT } from "@/lib/statistics/types"
 
-type EmptyStatisticsProps = { deck: DeckFilter | null; onSelectAllTime: () => void }
+type EmptyStatisticsProps = { deckKey: string | null; onSelectAllTime: () => void }
 
 /** For a range with too few readings. Offers the unbounded range if that has enough. */
-export function EmptyStatistics({ deck, onSelectAllTime }: EmptyStatisticsProps) {
+export function EmptyStatistics({ deckKey, onSelectAllTime }: EmptyStatisticsProps) {
   const { t } = useTranslation()
-  const { data, isPending, isError, refetch } = useStatistics({ range: "allTime", deck })
+  const { data, isPending, isError, refetch } = useStatistics({ range: "allTime", deckKey })
 
   if (isPending) return null
   if (isError) return <ErrorState onRetry={refetch} />

@@ -1,13 +1,12 @@
 import { Pressable } from "react-native"
 
 import { useLanguage } from "@/lib/i18n/i18n"
-import { getDisplayName } from "@/lib/statistics/labels"
-import type { IdentifiedCard } from "@/lib/statistics/types"
+import { getDisplayName, type ResolvedCard } from "@/lib/records/collection"
 
 import { CardHeroPanel } from "./CardHeroPanel"
 import { useOpenCardHistory } from "./useOpenCardHistory"
 
-type HighlightPanelProps = { card: IdentifiedCard; overline: string; description: string }
+type HighlightPanelProps = { card: ResolvedCard; overline: string; description: string }
 
 export function HighlightPanel({ card, overline, description }: HighlightPanelProps) {
   const language = useLanguage()
@@ -18,7 +17,7 @@ export function HighlightPanel({ card, overline, description }: HighlightPanelPr
       <CardHeroPanel
         name={getDisplayName(card, language)}
         cardKey={card.cardKey}
-        cardSystem={card.deck.cardSystem}
+        cardSystem={card.cardSystem}
         overline={overline}
         description={description}
       />

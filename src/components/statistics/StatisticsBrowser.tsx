@@ -6,7 +6,7 @@ import { DeckFilterChip } from "@/components/journal/DeckFilterChip"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Text } from "@/components/ui/Text"
 import { useFeatureAccess } from "@/lib/billing/gates"
-import type { DeckFilter } from "@/lib/journal/filters"
+import { useDeckSelection } from "@/lib/journal/queries"
 import { useLatestReadings } from "@/lib/readings/queries"
 import { useStatistics } from "@/lib/statistics/queries"
 import { FREE_RANGE } from "@/lib/statistics/ranges"
@@ -21,9 +21,10 @@ export function StatisticsBrowser() {
   const { t } = useTranslation()
   const { hasLongStatisticsRanges } = useFeatureAccess()
   const [selectedRange, setSelectedRange] = useState(FREE_RANGE)
-  const [deck, setDeck] = useState<DeckFilter | null>(null)
+  const [deck, setDeck] = useDeckSelection()
+  const deckKey = deck?.deckKey ?? null
   const range = hasLongStatisticsRanges ? selectedRange : FREE_RANGE
-  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ range, deck })
+  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ range, deckKey })
   const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
 
   return (
@@ -53,7 +54,7 @@ export function StatisticsBrowser() {
         (statistics.readingCount >= MIN_READING_COUNT ? (
           <StatisticsOverview statistics={statistics} />
         ) : (
-          <EmptyStatistics deck={deck} onSelectAllTime={() => setSelectedRange("allTime")} />
+          <EmptyStatistics deckKey={deckKey} onSelectAllTime={() => setSelectedRange("allTime")} />
         ))}
     </>
   )

@@ -1,18 +1,18 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 
 import { useLanguage } from "@/lib/i18n/i18n"
-import { getDisplayName } from "@/lib/statistics/labels"
-import type { IdentifiedCard } from "@/lib/statistics/types"
+import { getDisplayName, type ResolvedCard } from "@/lib/records/collection"
 import type { RootStackParamList } from "@/navigation/routes"
 
-export function useOpenCardHistory(): (card: IdentifiedCard) => void {
+export function useOpenCardHistory(): (card: ResolvedCard) => void {
   const navigation = useNavigation()
   const language = useLanguage()
 
   return card => {
-    const { cardKey, deckId, deckNameText } = card
-    const name = getDisplayName(card, language)
-    const params: RootStackParamList["CardHistory"] = { name, cardKey, deckId, deckNameText }
+    const params: RootStackParamList["CardHistory"] = {
+      ...card,
+      name: getDisplayName(card, language),
+    }
     // From one card's history, navigate() would replace that screen instead of adding one.
     navigation.dispatch(StackActions.push("CardHistory", params))
   }

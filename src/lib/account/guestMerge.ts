@@ -1,7 +1,10 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { parseRecordRow } from "@/lib/records/rows"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
+import { putRecords } from "@/lib/records/storage"
 
 import { countLiveRecords, type RecordCounts } from "./recordCounts"
 import { findSession } from "./storage"
@@ -18,16 +21,13 @@ export async function findUnconfirmedGuestRecords(
 }
 
 export async function mergeGuestRecords(transaction: Database, userId: string): Promise<void> {
-  await transaction
-    .updateTable("records")
-    .set({ ownerId: userId, syncState: "pending" })
+  const rows = await transaction
+    .selectFrom("records")
+    .selectAll()
     .where("ownerId", "=", GUEST_OWNER_ID)
     .execute()
-  await transaction
-    .updateTable("readings")
-    .set({ ownerId: userId })
-    .where("ownerId", "=", GUEST_OWNER_ID)
-    .execute()
+  const records = rows.map(row => ({ ...parseRecordRow(row), ...buildUnsyncedFields(userId) }))
+  await putRecords(transaction, records)
   // A draft stays with the guest if the user already has one, or if it edits another account's record.
   await sql`
     update or ignore drafts set ownerId = ${userId}

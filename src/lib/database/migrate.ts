@@ -4,14 +4,25 @@ import type { Database } from "./createDatabase"
 import { initialSchema } from "./migrations/001-initialSchema"
 import { secondDeckNames } from "./migrations/002-secondDeckNames"
 import { searchMergeThreshold } from "./migrations/003-searchMergeThreshold"
+import { ownDecksAndSpreads } from "./migrations/004-ownDecksAndSpreads"
 
 /** The SQL statements that raise the schema version by one. */
 export type Migration = string[]
 
 // Append only: a migration's index is stored in every released database.
-export const MIGRATIONS: Migration[] = [initialSchema, secondDeckNames, searchMergeThreshold]
+export const MIGRATIONS: Migration[] = [
+  initialSchema,
+  secondDeckNames,
+  searchMergeThreshold,
+  ownDecksAndSpreads,
+]
 
-export async function migrateDatabase(database: Database, migrations: Migration[]): Promise<void> {
+/** `upgradeData` runs after the last statement, in the same transaction. */
+export async function migrateDatabase(
+  database: Database,
+  migrations: Migration[],
+  upgradeData?: (transaction: Database, previousVersion: number) => Promise<void>,
+): Promise<void> {
   await database.transaction().execute(async transaction => {
     const version = await getSchemaVersion(transaction)
     if (version === migrations.length) return
@@ -21,6 +32,7 @@ export async function migrateDatabase(database: Database, migrations: Migration[
     for (const statement of migrations.slice(version).flat()) {
       await sql.raw(statement).execute(transaction)
     }
+    await upgradeData?.(transaction, version)
     await sql`pragma user_version = ${sql.lit(migrations.length)}`.execute(transaction)
   })
 }

@@ -1,5 +1,5 @@
 import { chunk } from "es-toolkit/array/chunk"
-import { sql, type InsertObject } from "kysely"
+import { type RawBuilder, sql, type InsertObject } from "kysely"
 
 import type { Database } from "./createDatabase"
 import type { Tables } from "./types"
@@ -37,4 +37,11 @@ export async function insertRows<Table extends keyof Tables>(
     // OR FAIL avoids a statement journal. A failure rolls back the whole transaction anyway.
     await database.insertInto(table).orFail().values(batch).execute()
   }
+}
+
+/** A subquery for the right side of `in`. It takes one parameter, however long `values` is. */
+export function selectJsonValues<Value extends string | number>(
+  values: Value[],
+): RawBuilder<Value> {
+  return sql`(select value from json_each(${JSON.stringify(values)}))`
 }

@@ -6,7 +6,7 @@ import type { Generated } from "kysely"
 export type RecordsTable = {
   rowId: Generated<number>
   id: string
-  recordType: "reading" | "deck"
+  recordType: "reading" | "deck" | "deckCard" | "spread"
   ownerId: string
   createdAt: number
   updatedAt: number
@@ -27,27 +27,43 @@ export type ReadingsTable = {
   localDate: string
   type: string
   customTypeLabel: string | null
-  deckId: string | null
-  deckNameText: string | null
   followUpDate: string | null
   hasOutcome: number
   isConflictCopy: number
 }
 
-/** Derived from `records`: the cards of each live reading. */
-export type DrawnCardsTable = {
+/** A deck as a record stores it, and the deck that this resolves to. */
+type DeckColumns = {
+  deckId: string | null
+  deckNameText: string | null
+  cardSystem: "rider_waite" | "thoth" | "marseille" | "lenormand" | "custom" | null
+  deckKey: string
+}
+
+/** Derived from `records`: each deck that a live reading or card entry belongs to. */
+export type DeckReferencesTable = DeckColumns & { recordRowId: number; isSecondDeck: number }
+
+/** Derived from `records`: the cards of each live reading, as stored, and what each resolves to. */
+export type DrawnCardsTable = DeckColumns & {
   recordRowId: number
   id: string
   name: string
-  normalizedName: string
   cardKey: string | null
+  isFreeText: number
+  identity: string
   reversed: number
-  /** The card's second deck, or else the reading's deck. */
-  deckId: string | null
-  deckNameText: string | null
-  isFromSecondDeck: number
   /** The reading's `occurredAt`. */
   drawnAt: number
+}
+
+/** Derived from `records`: the card that each live entry belongs to. */
+type DeckCardsTable = {
+  recordRowId: number
+  ownerId: string
+  updatedAt: number
+  deckKey: string
+  identity: string
+  photoId: string | null
 }
 
 /** Derived from `records`: the photos of each record that still has content. */
@@ -64,7 +80,7 @@ export type ReadingSearchTable = {
 
 type DraftsTable = {
   ownerId: string
-  recordType: RecordsTable["recordType"]
+  recordType: "reading" | "deck"
   /** The record that the draft edits. */
   recordId: string | null
   draftJson: string
@@ -108,6 +124,8 @@ type RecordIdAliasesTable = {
 export type DerivedTables = {
   readings: ReadingsTable
   drawnCards: DrawnCardsTable
+  deckCards: DeckCardsTable
+  deckReferences: DeckReferencesTable
   photos: PhotosTable
   readingSearch: ReadingSearchTable
 }

@@ -19,7 +19,7 @@ export const KIND_CARD_SYSTEMS = {
 
 const { shape } = deckContentSchema
 
-const deckFieldsSchema = deckContentSchema.extend({
+const deckFieldsSchema = deckContentSchema.required().extend({
   isMajorsOnly: z.boolean(),
   cardCount: z.string().trim(),
   /** Themes that are typed but not yet added. Save includes them. */

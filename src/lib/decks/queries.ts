@@ -2,11 +2,11 @@ import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 
 import { getDeckAccess, type DeckAccess } from "@/lib/billing/quota"
 import { useIsPremium } from "@/lib/billing/store"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { Deck } from "@/lib/records/types"
 
 import { deleteDeck } from "./deletion"
-import { listDecks } from "./storage"
 
 export function useDecks(): UseQueryResult<Deck[]> {
   return useJournalQuery(["decks"], listDecks)

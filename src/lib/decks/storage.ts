@@ -1,22 +1,36 @@
 import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/operations"
 import { saveRecord } from "@/lib/records/localWrite"
-import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
-import type { DeckContent } from "@/lib/records/schemas/deck"
-import type { OwnerScope, WriteScope } from "@/lib/records/scope"
+import {
+  listFormerNames,
+  MAX_FORMER_NAME_COUNT,
+  type DeckContent,
+} from "@/lib/records/schemas/deck"
+import type { WriteScope } from "@/lib/records/scope"
+import { findLiveRecord } from "@/lib/records/storage"
 import type { Deck, RecordEdit } from "@/lib/records/types"
 
-/** Owned and wished decks, oldest first. */
-export async function listDecks(database: Database, scope: OwnerScope): Promise<Deck[]> {
-  const rows = await selectLiveRecords(database, "deck", scope).orderBy("createdAt").execute()
-  return rows.map(parseRecordRow<Deck>)
-}
-
+/** A renamed deck keeps its earlier name, which readings may store without its id. */
 export function saveDeck(
   database: Database,
   edit: RecordEdit<DeckContent>,
   scope: WriteScope,
 ): Promise<Deck> {
-  return saveRecord(database, "deck", edit, scope)
+  return runInTransaction(database, async transaction => {
+    const storedDeck = await findLiveRecord<Deck>(
+      transaction,
+      { recordType: "deck", id: edit.id },
+      scope,
+    )
+    const names = [...(storedDeck ? [storedDeck.content.name] : []), ...edit.content.formerNames]
+    const formerNames = listFormerNames(edit.content.name, names).slice(0, MAX_FORMER_NAME_COUNT)
+    return saveRecord(
+      transaction,
+      "deck",
+      { ...edit, content: { ...edit.content, formerNames } },
+      scope,
+    )
+  })
 }
 
 /** Like `saveDeck`, but a conflict copy becomes an ordinary deck: see `isConflictCopy`. */

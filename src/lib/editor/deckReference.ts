@@ -1,4 +1,9 @@
-import type { DeckReference } from "@/lib/records/deckIdentity"
+import {
+  convertToResolvedDeck,
+  NO_DECK,
+  pickDeckReference,
+  type DeckReference,
+} from "@/lib/records/deckIdentity"
 import type { Deck } from "@/lib/records/types"
 import { normalizeName } from "@/lib/utils/text"
 
@@ -7,11 +12,11 @@ export function filterOwnedDecks(decks: Deck[]): Deck[] {
 }
 
 export function createDeckReference(deck: Deck | undefined): DeckReference {
-  return { deckId: deck?.id ?? null, deckNameText: deck?.content.name ?? null }
+  return deck ? pickDeckReference(convertToResolvedDeck(deck)) : NO_DECK
 }
 
 /** Links a typed `name` to the deck that has it, and keeps any other name as free text. */
 export function resolveDeckName(name: string, decks: Deck[]): DeckReference {
   const deck = decks.find(({ content }) => normalizeName(content.name) === normalizeName(name))
-  return deck ? createDeckReference(deck) : { deckId: null, deckNameText: name || null }
+  return deck ? createDeckReference(deck) : { ...NO_DECK, deckNameText: name || null }
 }

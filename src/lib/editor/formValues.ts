@@ -31,11 +31,12 @@ export async function loadNewFormValues(
 }
 
 export function convertToFormValues(content: ReadingContent, t: TFunction): ReadingFormValues {
-  const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cards, ...fields } = content
+  const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cardSystem, cards, ...fields } =
+    content
   return {
     ...fields,
     time: { occurredAt, utcOffsetMinutes },
-    deck: { deckId, deckNameText },
+    deck: { deckId, deckNameText, cardSystem },
     question: content.question ?? "",
     customTypeLabel: content.customTypeLabel ?? "",
     slots: buildSlots(cards, getTypePositions(content.type, t)),

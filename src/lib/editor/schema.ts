@@ -43,14 +43,22 @@ export function createReadingFormSchema(
   latestTime: number,
 ): z.ZodType<ReadingFormValues, ReadingFormValues> {
   const { shape } = readingContentSchema
-  const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cards, ...unconvertedFields } = shape
+  const {
+    occurredAt,
+    utcOffsetMinutes,
+    deckId,
+    deckNameText,
+    cardSystem,
+    cards,
+    ...unconvertedFields
+  } = readingContentSchema.required().shape
   return z
     .object({
       ...unconvertedFields,
       time: z
         .object({ occurredAt, utcOffsetMinutes })
         .refine(time => Date.parse(time.occurredAt) <= latestTime, "futureDate"),
-      deck: z.object({ deckId, deckNameText }),
+      deck: z.object({ deckId, deckNameText, cardSystem }),
       question: shape.question.unwrap(),
       customTypeLabel: z.string(),
       slots: z

@@ -1,6 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { listDecks } from "@/lib/decks/storage"
 import { loadReadingPage } from "@/lib/readings/paging"
+import { listDecks } from "@/lib/records/collectionStorage"
 import type { DeckReference } from "@/lib/records/deckIdentity"
 import { parseRecordRow } from "@/lib/records/rows"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
@@ -22,10 +22,12 @@ export async function findDefaultDeck(
 ): Promise<DeckReference> {
   const ownedDecks = filterOwnedDecks(await listDecks(database, scope))
   const lastUsed = await selectVisibleReadings(database, scope)
+    .innerJoin("deckReferences", "deckReferences.recordRowId", "readings.recordRowId")
     .select(["deckId", "deckNameText"])
+    .where("isSecondDeck", "=", 0)
     .where("deckNameText", "is not", null)
     .orderBy("occurredAt", "desc")
-    .orderBy("recordRowId", "desc")
+    .orderBy("readings.recordRowId", "desc")
     .limit(1)
     .executeTakeFirst()
   if (lastUsed?.deckNameText && !lastUsed.deckId)

@@ -10,6 +10,6 @@ export function listReadings(
   request: ReadingFilters & PageRequest,
   scope: JournalScope,
 ): Promise<ReadingPage> {
-  const query = applyReadingFilters(selectVisibleReadings(database, scope), request, scope)
+  const query = applyReadingFilters(selectVisibleReadings(database, scope), request)
   return loadReadingPage(query, request)
 }

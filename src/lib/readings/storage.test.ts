@@ -76,9 +76,11 @@ it("filters by a free-text deck name", async () => {
   await insertReading(database, { question: "borrowed", deckNameText: "Mia's deck" })
   await insertReading(database, { question: "no deck" })
 
-  const deck = { deckId: null, name: "Mia's deck" }
+  const deckKey = "name:mia s deck"
 
-  expect(listQuestions(await listReadings(database, { deck }, GUEST_SCOPE))).toEqual(["borrowed"])
+  expect(listQuestions(await listReadings(database, { deckKey }, GUEST_SCOPE))).toEqual([
+    "borrowed",
+  ])
 })
 
 it("separates two decks that have the same name", async () => {
@@ -88,9 +90,9 @@ it("separates two decks that have the same name", async () => {
   await insertReading(database, { question: "pocket", deckId: pocketDeck.id })
   await insertReading(database, { question: "large", deckId: largeDeck.id })
 
-  const deck = { deckId: pocketDeck.id, name: "Twin" }
+  const deckKey = pocketDeck.id
 
-  expect(listQuestions(await listReadings(database, { deck }, GUEST_SCOPE))).toEqual(["pocket"])
+  expect(listQuestions(await listReadings(database, { deckKey }, GUEST_SCOPE))).toEqual(["pocket"])
 })
 
 it("stores the deck's name with the reading", async () => {
@@ -129,7 +131,7 @@ it("filters by the stored name of a deck that belongs to another owner", async (
   await insertReading(database, { question: "merged", deckId: deck.id })
   await mergeGuestRecords(database, "user-b")
 
-  const filters = { deck: { deckId: null, name: "Moss" } }
+  const filters = { deckKey: "name:moss" }
   const page = await listReadings(database, filters, { ...GUEST_SCOPE, userId: "user-b" })
 
   expect(listQuestions(page)).toEqual(["merged"])

@@ -1,7 +1,7 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
-import { listDecks } from "@/lib/decks/storage"
-import { refreshDeckNames } from "@/lib/records/deckIdentity"
+import { refreshReferences } from "@/lib/records/collection"
+import { loadCollection } from "@/lib/records/collectionStorage"
 import { saveRecord } from "@/lib/records/localWrite"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope, OwnerScope, WriteScope } from "@/lib/records/scope"
@@ -43,7 +43,7 @@ export function saveReading(
   scope: WriteScope,
 ): Promise<Reading> {
   return runInTransaction(database, async transaction => {
-    const content = refreshDeckNames(edit.content, await listDecks(transaction, scope))
+    const content = refreshReferences(await loadCollection(transaction, scope), edit.content)
     return saveRecord(transaction, "reading", { ...edit, content }, scope)
   })
 }

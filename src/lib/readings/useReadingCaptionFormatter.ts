@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
-import { useDecks } from "@/lib/decks/queries"
-import { getDeckName } from "@/lib/records/deckIdentity"
+import { useCollection } from "@/lib/records/context"
+import { resolveDeck } from "@/lib/records/deckIdentity"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
@@ -13,7 +13,7 @@ import { getReadingTypeLabel } from "./labels"
 /** Call once for a list, so that its rows need no query or timer of their own. */
 export function useReadingCaptionFormatter(): (content: ReadingContent) => string {
   const { t } = useTranslation()
-  const { data: decks } = useDecks()
+  const collection = useCollection()
   const { formatRelativeDate, formatRelativeDateTime } = useDateFormatter()
   const currentDate = useCurrentDate()
 
@@ -21,7 +21,8 @@ export function useReadingCaptionFormatter(): (content: ReadingContent) => strin
     const time = getRecordedTime(content)
     const isToday = formatIsoDate(time) === currentDate
     // The row's one card face already shows the type.
-    const deckName = content.type === "single" ? getDeckName(content, decks ?? []) : null
+    const deckName =
+      content.type === "single" ? resolveDeck(collection, content).deckNameText : null
     return joinLabels([
       isToday ? formatRelativeDateTime(time) : formatRelativeDate(time),
       deckName || getReadingTypeLabel(content, t),

@@ -1,7 +1,112 @@
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
+import { matchCardName } from "@/lib/cards/matching/matchCardName"
 import { normalizeName } from "@/lib/utils/text"
 
+import { resolveDeck, type DeckIndex, type DeckReference, type ResolvedDeck } from "./deckIdentity"
+import type { DeckCardContent } from "./schemas/deckCard"
 import type { DrawnCard } from "./schemas/reading"
 
+// No stored text contains NUL.
+const KEY_SEPARATOR = "\0"
+
+/** A card and the deck that it was drawn from. */
+export type CardReference = DeckReference & Pick<DrawnCard, "name" | "cardKey" | "isFreeText">
+
+/** A reference with the card's current name, and the `cardKey` that fits its deck. */
+export type IdentifiedCard = CardReference &
+  ResolvedDeck & {
+    /** The `cardKey` of a catalog card. For any other card, its deck and its normalized name. */
+    identity: string
+    /** True if `name` is one that the user gave the card in this deck. */
+    isRenamed: boolean
+  }
+
+export type CardIndex = DeckIndex & {
+  /** Each renamed card under the `getDeckCardKey` of every card that was renamed to it. */
+  renamedCardsByKey: Map<string, IdentifiedCard>
+}
+
+/** `renamedEntries` are newest first. Entries that share a name are one card, named by the newest. */
+export function createCardIndex(
+  deckIndex: DeckIndex,
+  renamedEntries: DeckCardContent[],
+): CardIndex {
+  const renamedCardsByKey = new Map<string, IdentifiedCard>()
+  for (const entry of renamedEntries) {
+    const aliases = listAliases(deckIndex, entry)
+    const card = { ...identifyEntry(deckIndex, entry), name: entry.name, isRenamed: true }
+    const keys = [card, ...aliases].map(getDeckCardKey)
+    const newerCard = keys
+      .map(key => renamedCardsByKey.get(key))
+      .find(other => other && (card.cardKey === null || other.cardKey === card.cardKey))
+    for (const key of keys) {
+      if (!renamedCardsByKey.has(key)) renamedCardsByKey.set(key, newerCard ?? card)
+    }
+  }
+  return { ...deckIndex, renamedCardsByKey }
+}
+
+export function identifyCard(index: CardIndex, reference: CardReference): IdentifiedCard {
+  return applyRename(index, identifyStoredCard(index, reference))
+}
+
+export function identifyDeckCard(index: CardIndex, entry: DeckCardContent): IdentifiedCard {
+  return applyRename(index, identifyEntry(index, entry))
+}
+
+/** Equal for two equal cards of one deck. */
 export function getCardIdentity({ cardKey, name }: Pick<DrawnCard, "cardKey" | "name">): string {
   return cardKey ?? normalizeName(name)
+}
+
+/** Identifies a card together with its deck. A catalog card has a name and a photo in each deck. */
+export function getDeckCardKey(card: Pick<IdentifiedCard, "deckKey" | "identity">): string {
+  return card.deckKey + KEY_SEPARATOR + card.identity
+}
+
+export function getIdentityOfKey(deckCardKey: string): string {
+  return deckCardKey.slice(deckCardKey.indexOf(KEY_SEPARATOR) + 1)
+}
+
+function applyRename(index: CardIndex, card: IdentifiedCard): IdentifiedCard {
+  return index.renamedCardsByKey.get(getDeckCardKey(card)) ?? card
+}
+
+function identifyStoredCard(index: DeckIndex, reference: CardReference): IdentifiedCard {
+  const { name, isFreeText } = reference
+  const deck = resolveDeck(index, reference)
+  const cardKey = isFreeText ? null : findCardKey(reference, deck.cardSystem)
+  const identity = cardKey ?? `${deck.deckKey}/${normalizeName(name)}`
+  return { ...deck, name, cardKey, isFreeText, identity, isRenamed: false }
+}
+
+/** After its deck's system was corrected, only a former name of `entry` may name the catalog card. */
+function identifyEntry(index: DeckIndex, entry: DeckCardContent): IdentifiedCard {
+  const card = identifyStoredCard(index, { ...entry, cardSystem: null })
+  const formerCards = entry.formerNames.map(name => identifyStoredCard(index, { ...card, name }))
+  return [card, ...formerCards].find(({ cardKey }) => cardKey !== null) ?? card
+}
+
+/** A card for each name of `entry`. A catalog name is omitted, so that a free-text card keeps it. */
+function listAliases(index: DeckIndex, entry: DeckCardContent): IdentifiedCard[] {
+  return [entry.name, ...entry.formerNames]
+    .map(name => identifyStoredCard(index, { ...entry, name, cardKey: null, cardSystem: null }))
+    .filter(alias => alias.cardKey === null)
+}
+
+function findCardKey(reference: CardReference, cardSystem: CardSystem | null): string | null {
+  if (cardSystem === null || isKeyOfSystem(reference.cardKey, cardSystem)) return reference.cardKey
+
+  const { cardKeys, isFullName } = matchCardName(reference.name, cardSystem)
+  // The picker expands shorthand, so stored shorthand names a card only if the system was wrong.
+  const hasSystemChanged = reference.cardSystem !== null && reference.cardSystem !== cardSystem
+  const [cardKey = null, ...otherKeys] = isFullName || hasSystemChanged ? cardKeys : []
+  return otherKeys.length === 0 ? cardKey : null
+}
+
+/** A key that this version's catalog lacks counts as a tarot key. */
+function isKeyOfSystem(cardKey: string | null, cardSystem: CardSystem): boolean {
+  if (cardKey === null || cardSystem === "custom") return false
+  return (findCatalogCard(cardKey)?.suit === "lenormand") === (cardSystem === "lenormand")
 }

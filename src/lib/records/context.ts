@@ -2,6 +2,7 @@ import { createContext, use } from "react"
 
 import type { Database } from "@/lib/database/createDatabase"
 
+import { createCollection, type Collection } from "./collection"
 import type { JournalScope } from "./scope"
 
 export type Journal = Omit<JournalScope, "now"> & { database: Database }
@@ -16,4 +17,11 @@ export function useJournal(): Journal {
 
 export function useDatabase(): Database {
   return useJournal().database
+}
+
+export const CollectionContext = createContext(createCollection())
+
+/** The decks, card names and card photos of the owner whose journal is shown. */
+export function useCollection(): Collection {
+  return use(CollectionContext)
 }

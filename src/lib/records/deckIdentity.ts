@@ -1,38 +1,105 @@
-import { sql, type RawBuilder } from "kysely"
+import { memoize } from "es-toolkit/function/memoize"
 
+import { normalizeName } from "@/lib/utils/text"
+
+import type { DeckContent } from "./schemas/deck"
 import type { ReadingContent } from "./schemas/reading"
 import type { Deck } from "./types"
 
-export type DeckReference = { deckId: string | null; deckNameText: string | null }
+/** The `deckKey` of a reference that names no deck. */
+export const NO_DECK_KEY = ""
 
-/** The deck's current name while it exists, and the stored name afterwards. */
-export function getDeckName(reference: DeckReference, decks: Deck[]): string | null {
-  const deck = decks.find(({ id }) => id === reference.deckId)
-  return deck?.content.name ?? reference.deckNameText
+/** How a reading, a drawn card or a card's entry names its deck. */
+export type DeckReference = Pick<ReadingContent, "deckId" | "deckNameText" | "cardSystem">
+
+export const NO_DECK: DeckReference = { deckId: null, deckNameText: null, cardSystem: null }
+
+/** A reference with its deck's current values, or with the stored ones for any other deck. */
+export type ResolvedDeck = DeckReference &
+  Pick<DeckContent, "cardCount" | "suitNames"> & {
+    /** Equal for two references to one deck. For a deck in the collection it is the deck's id. */
+    deckKey: string
+    isInCollection: boolean
+  }
+
+export type DeckIndex = {
+  /** Each deck under its id, and under the key of each name that belongs to it. */
+  decksByKey: Map<string, Deck>
+  getNameKey: (name: string) => string
 }
 
-export function isFromSecondDeck(card: DeckReference, readingDeck: DeckReference): boolean {
-  return card.deckId !== null && card.deckId !== readingDeck.deckId
+/**
+ * `decks` are oldest first. A name belongs to the deck that has it before one that had it, then to
+ * an owned deck before a wished one, then to the older deck.
+ */
+export function createDeckIndex(decks: Deck[]): DeckIndex {
+  const getNameKey = memoize((name: string) => `name:${normalizeName(name)}`)
+  const rankedDecks = [
+    ...decks.filter(deck => deck.content.status === "owned"),
+    ...decks.filter(deck => deck.content.status !== "owned"),
+  ]
+  const entries = [
+    ...decks.map(deck => [deck.id, deck] as const),
+    ...rankedDecks.map(deck => [getNameKey(deck.content.name), deck] as const),
+    ...rankedDecks.flatMap(deck =>
+      deck.content.formerNames.map(name => [getNameKey(name), deck] as const),
+    ),
+  ]
+  // A Map keeps the last entry of each key.
+  return { decksByKey: new Map(entries.reverse()), getNameKey }
+}
+
+/** The `deckId` decides while that deck exists, and the name otherwise. */
+export function findDeck(
+  { decksByKey, getNameKey }: DeckIndex,
+  { deckId, deckNameText }: Omit<DeckReference, "cardSystem">,
+): Deck | undefined {
+  const linkedDeck = deckId ? decksByKey.get(deckId) : undefined
+  return linkedDeck ?? (deckNameText ? decksByKey.get(getNameKey(deckNameText)) : undefined)
+}
+
+export function resolveDeck(index: DeckIndex, reference: DeckReference): ResolvedDeck {
+  const deck = findDeck(index, reference)
+  if (deck) return convertToResolvedDeck(deck)
+
+  return {
+    ...pickDeckReference(reference),
+    deckKey: reference.deckNameText
+      ? index.getNameKey(reference.deckNameText)
+      : (reference.deckId ?? NO_DECK_KEY),
+    isInCollection: false,
+    cardCount: null,
+    suitNames: null,
+  }
+}
+
+export function convertToResolvedDeck({ id, content }: Pick<Deck, "id" | "content">): ResolvedDeck {
+  const { name, cardSystem, cardCount, suitNames } = content
+  return {
+    deckId: id,
+    deckNameText: name,
+    cardSystem,
+    deckKey: id,
+    isInCollection: true,
+    cardCount,
+    suitNames,
+  }
+}
+
+export function pickDeckReference({
+  deckId,
+  deckNameText,
+  cardSystem,
+}: DeckReference): DeckReference {
+  return { deckId, deckNameText, cardSystem }
+}
+
+/** True if `card` names a deck of its own, and so does not follow the reading's. */
+export function hasOwnDeck(card: DeckReference, readingDeck: DeckReference): boolean {
+  return card.deckId ? card.deckId !== readingDeck.deckId : Boolean(card.deckNameText)
 }
 
 /** The deck that `card` was drawn from. */
 export function getCardDeck(card: DeckReference, readingDeck: DeckReference): DeckReference {
-  const { deckId, deckNameText } = isFromSecondDeck(card, readingDeck) ? card : readingDeck
-  return { deckId, deckNameText }
-}
-
-/** Replaces each stored deck name whose deck is in `decks` with that deck's current name. */
-export function refreshDeckNames(content: ReadingContent, decks: Deck[]): ReadingContent {
-  return {
-    ...content,
-    deckNameText: getDeckName(content, decks),
-    cards: content.cards.map(card => ({ ...card, deckNameText: getDeckName(card, decks) })),
-  }
-}
-
-/** Matches a reading that has a card from a second deck whose `drawnCards` row meets `condition`. */
-export function hasSecondDeckCard(condition: RawBuilder<boolean>): RawBuilder<boolean> {
-  return sql`readings.recordRowId in (
-    select recordRowId from drawnCards where isFromSecondDeck = 1 and ${condition}
-  )`
+  return pickDeckReference(hasOwnDeck(card, readingDeck) ? card : readingDeck)
 }

@@ -1,68 +1,57 @@
+import { uniqBy } from "es-toolkit/array/uniqBy"
+
 import type {
+  DeckReferencesTable,
   DerivedTables,
   DrawnCardsTable,
-  ReadingSearchTable,
   ReadingsTable,
 } from "@/lib/database/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { extractPlainText } from "@/lib/utils/richText"
-import { foldText, normalizeName } from "@/lib/utils/text"
+import { foldText } from "@/lib/utils/text"
 
-import { getCardDeck, isFromSecondDeck } from "./deckIdentity"
+import { identifyCard, identifyDeckCard } from "./cardIdentity"
+import type { Collection } from "./collection"
+import { getCardDeck, pickDeckReference, resolveDeck, type DeckReference } from "./deckIdentity"
 import type { ReadingContent } from "./schemas/reading"
-import type { Reading } from "./types"
+import type { DeckCard, Reading } from "./types"
 import { isConflictCopy } from "./version"
-
-type StoredReading = Reading & { rowId: number }
 
 export type DerivedRows = { [Table in keyof DerivedTables]?: DerivedTables[Table][] }
 
-export function buildReadingRows(reading: Reading, rowId: number): DerivedRows {
-  const storedReading = { ...reading, rowId }
+export function buildReadingRows(
+  reading: Reading,
+  recordRowId: number,
+  collection: Collection,
+): DerivedRows {
+  const { content } = reading
+  const drawnCards = buildDrawnCardRows(content, recordRowId, collection)
   return {
-    readings: [buildReadingRow(storedReading)],
-    drawnCards: buildDrawnCardRows(storedReading),
-    readingSearch: [buildSearchRow(storedReading)],
+    readings: [buildReadingRow(reading, recordRowId)],
+    drawnCards,
+    deckReferences: buildDeckReferenceRows([content, ...drawnCards], recordRowId, collection),
+    readingSearch: [
+      { rowid: recordRowId, foldedText: foldText(listSearchableTexts(content).join("\n")) },
+    ],
   }
 }
 
-function buildReadingRow(reading: StoredReading): ReadingsTable {
-  const { content } = reading
+export function buildDeckCardRows(
+  { ownerId, updatedAt, content }: DeckCard,
+  recordRowId: number,
+  collection: Collection,
+): DerivedRows {
+  const { deckKey, identity } = identifyDeckCard(collection, content)
+  const photoId = content.photo?.id ?? null
   return {
-    recordRowId: reading.rowId,
-    ownerId: reading.ownerId,
-    occurredAt: Date.parse(content.occurredAt),
-    localDate: formatIsoDate(getRecordedTime(content)),
-    type: content.type,
-    customTypeLabel: content.customTypeLabel,
-    deckId: content.deckId,
-    deckNameText: content.deckNameText,
-    followUpDate: content.followUpDate,
-    hasOutcome: content.outcome ? 1 : 0,
-    isConflictCopy: isConflictCopy(reading) ? 1 : 0,
-  }
-}
-
-function buildDrawnCardRows(reading: StoredReading): DrawnCardsTable[] {
-  const { content } = reading
-  const drawnAt = Date.parse(content.occurredAt)
-  return content.cards.map(card => ({
-    recordRowId: reading.rowId,
-    id: card.id,
-    name: card.name,
-    normalizedName: normalizeName(card.name),
-    cardKey: card.cardKey,
-    reversed: card.reversed ? 1 : 0,
-    ...getCardDeck(card, content),
-    isFromSecondDeck: isFromSecondDeck(card, content) ? 1 : 0,
-    drawnAt,
-  }))
-}
-
-function buildSearchRow(reading: StoredReading): ReadingSearchTable {
-  return {
-    rowid: reading.rowId,
-    foldedText: foldText(listSearchableTexts(reading.content).join("\n")),
+    deckCards: [
+      { recordRowId, ownerId, updatedAt: Date.parse(updatedAt), deckKey, identity, photoId },
+    ],
+    deckReferences: buildDeckReferenceRows(
+      [{ ...content, cardSystem: null }],
+      recordRowId,
+      collection,
+    ),
   }
 }
 
@@ -75,4 +64,57 @@ export function listSearchableTexts(content: ReadingContent): string[] {
     content.notes ?? "",
     content.outcome ?? "",
   ]
+}
+
+function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
+  const { content } = reading
+  return {
+    recordRowId,
+    ownerId: reading.ownerId,
+    occurredAt: Date.parse(content.occurredAt),
+    localDate: formatIsoDate(getRecordedTime(content)),
+    type: content.type,
+    customTypeLabel: content.customTypeLabel,
+    followUpDate: content.followUpDate,
+    hasOutcome: content.outcome ? 1 : 0,
+    isConflictCopy: isConflictCopy(reading) ? 1 : 0,
+  }
+}
+
+function buildDrawnCardRows(
+  content: ReadingContent,
+  recordRowId: number,
+  collection: Collection,
+): DrawnCardsTable[] {
+  const drawnAt = Date.parse(content.occurredAt)
+  return content.cards.map(card => {
+    const { id, name, cardKey, isFreeText } = card
+    const reference = { name, cardKey, isFreeText, ...getCardDeck(card, content) }
+    const { deckKey, identity } = identifyCard(collection, reference)
+    return {
+      ...reference,
+      recordRowId,
+      id,
+      deckKey,
+      identity,
+      isFreeText: isFreeText ? 1 : 0,
+      reversed: card.reversed ? 1 : 0,
+      drawnAt,
+    }
+  })
+}
+
+/** The first of `references` is the record's own deck. */
+function buildDeckReferenceRows(
+  references: DeckReference[],
+  recordRowId: number,
+  collection: Collection,
+): DeckReferencesTable[] {
+  const rows = references.map((reference, index) => ({
+    ...pickDeckReference(reference),
+    recordRowId,
+    deckKey: resolveDeck(collection, reference).deckKey,
+    isSecondDeck: index === 0 ? 0 : 1,
+  }))
+  return uniqBy(rows, row => row.deckKey)
 }

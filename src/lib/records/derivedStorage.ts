@@ -1,11 +1,15 @@
+import { groupBy } from "es-toolkit/array/groupBy"
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { insertRows } from "@/lib/database/operations"
+import { splitIntoBatches, insertRows } from "@/lib/database/operations"
 import type { DerivedTables } from "@/lib/database/types"
 
+import type { Collection } from "./collection"
+import { loadCollection } from "./collectionStorage"
 import type { DerivedRows } from "./derivedRows"
 import { listPhotoIds, RECORD_TYPES } from "./recordTypes"
+import { parseRecordRow } from "./rows"
 import type { JournalRecord, LiveRecord, RecordType } from "./types"
 
 export type StoredRecord = JournalRecord & { rowId: number }
@@ -16,17 +20,55 @@ type DerivedTable = keyof DerivedTables
 const ROW_ID_COLUMNS: { [Table in DerivedTable]: keyof DerivedTables[Table] } = {
   readings: "recordRowId",
   drawnCards: "recordRowId",
+  deckCards: "recordRowId",
+  deckReferences: "recordRowId",
   photos: "recordRowId",
   readingSearch: "rowid",
 }
 const DERIVED_TABLES = Object.keys(ROW_ID_COLUMNS) as DerivedTable[]
 
+/** `records` must already be stored, because their owner's collection may include some of them. */
 export async function insertDerivedRows(
   database: Database,
   records: StoredRecord[],
 ): Promise<void> {
+  for (const [userId, ownRecords] of Object.entries(groupBy(records, record => record.ownerId))) {
+    await insertOwnerRows(database, ownRecords, await loadCollection(database, { userId }))
+  }
+}
+
+export async function rebuildDerivedRows(database: Database, rowIds: number[]): Promise<void> {
+  for (const batch of splitIntoBatches(rowIds)) {
+    const rows = await database
+      .selectFrom("records")
+      .selectAll()
+      .where("rowId", "in", batch)
+      .execute()
+    const records = rows.map(row => ({ ...parseRecordRow(row), rowId: row.rowId }))
+    await deleteDerivedRows(database, batch)
+    await insertDerivedRows(database, records)
+  }
+}
+
+export async function rebuildAllDerivedRows(database: Database): Promise<void> {
+  const rows = await database.selectFrom("records").select("rowId").execute()
+  const rowIds = rows.map(row => row.rowId)
+  await rebuildDerivedRows(database, rowIds)
+}
+
+export async function deleteDerivedRows(database: Database, rowIds: number[]): Promise<void> {
+  for (const table of DERIVED_TABLES) {
+    await database.deleteFrom(table).where(sql.ref(ROW_ID_COLUMNS[table]), "in", rowIds).execute()
+  }
+}
+
+async function insertOwnerRows(
+  database: Database,
+  records: StoredRecord[],
+  collection: Collection,
+): Promise<void> {
   const rowsByRecord = records.map(record => ({
-    ...(isLiveRecord(record) ? buildDerivedRows(record, record.rowId) : {}),
+    ...(isLiveRecord(record) ? buildDerivedRows(record, record.rowId, collection) : {}),
     // A tombstone keeps its photos until its content is purged.
     photos: listPhotoIds([record]).map(id => ({ recordRowId: record.rowId, id })),
   }))
@@ -36,17 +78,12 @@ export async function insertDerivedRows(
   }
 }
 
-export async function deleteDerivedRows(database: Database, rowIds: number[]): Promise<void> {
-  for (const table of DERIVED_TABLES) {
-    await database.deleteFrom(table).where(sql.ref(ROW_ID_COLUMNS[table]), "in", rowIds).execute()
-  }
-}
-
 function buildDerivedRows<Type extends RecordType>(
   record: LiveRecord<Type>,
   rowId: number,
+  collection: Collection,
 ): DerivedRows {
-  return RECORD_TYPES[record.recordType].buildDerivedRows(record, rowId)
+  return RECORD_TYPES[record.recordType].buildDerivedRows(record, rowId, collection)
 }
 
 function isLiveRecord(record: StoredRecord): record is StoredRecord & LiveRecord {

@@ -12,6 +12,8 @@ import {
 import type { Database } from "@/lib/database/createDatabase"
 import { useServices } from "@/lib/services"
 
+import type { CollectionRecords } from "./collection"
+import { loadCollectionRecords } from "./collectionStorage"
 import { useJournal } from "./context"
 import type { JournalScope } from "./scope"
 
@@ -62,4 +64,8 @@ export function useJournalMutation<Input, Result>(
 
 export function refreshJournalQueries(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: JOURNAL_KEY })
+}
+
+export function useCollectionRecords(): UseQueryResult<CollectionRecords> {
+  return useJournalQuery(["collectionRecords"], loadCollectionRecords)
 }

@@ -1,11 +1,17 @@
 import { uniq } from "es-toolkit/array/uniq"
 import type { z } from "zod"
 
-import { buildReadingRows, type DerivedRows } from "./derivedRows"
+import type { Collection } from "./collection"
+import { buildDeckCardRows, buildReadingRows, type DerivedRows } from "./derivedRows"
 import { applyDeckDefaults, deckContentSchema } from "./schemas/deck"
+import { applyDeckCardDefaults, deckCardContentSchema } from "./schemas/deckCard"
 import type { Photo } from "./schemas/fields"
 import { applyReadingDefaults, readingContentSchema } from "./schemas/reading"
+import { applySpreadDefaults, spreadContentSchema } from "./schemas/spread"
 import type { ContentByType, JournalRecord, LiveRecord, RecordBody, RecordType } from "./types"
+
+/** Rises with each release that adds a field or a record type. Sync sends it with each request. */
+export const SCHEMA_VERSION = 2
 
 type MapId = (id: string) => string
 
@@ -16,7 +22,11 @@ type RecordTypeDefinition<Type extends RecordType, Content = ContentByType[Type]
   listPhotos(content: Content): Photo[]
   /** Applies `mapId` to each record id that `content` references. */
   mapReferences(content: Content, mapId: MapId): Content
-  buildDerivedRows(record: LiveRecord<Type>, recordRowId: number): DerivedRows
+  buildDerivedRows(
+    record: LiveRecord<Type>,
+    recordRowId: number,
+    collection: Collection,
+  ): DerivedRows
 }
 
 export const RECORD_TYPES: { [Type in RecordType]: RecordTypeDefinition<Type> } = {
@@ -34,6 +44,20 @@ export const RECORD_TYPES: { [Type in RecordType]: RecordTypeDefinition<Type> } 
     schema: deckContentSchema,
     applyDefaults: applyDeckDefaults,
     listPhotos: content => content.photos,
+    mapReferences: content => content,
+    buildDerivedRows: () => ({}),
+  },
+  deckCard: {
+    schema: deckCardContentSchema,
+    applyDefaults: applyDeckCardDefaults,
+    listPhotos: content => (content.photo ? [content.photo] : []),
+    mapReferences: mapDeckId,
+    buildDerivedRows: buildDeckCardRows,
+  },
+  spread: {
+    schema: spreadContentSchema,
+    applyDefaults: applySpreadDefaults,
+    listPhotos: () => [],
     mapReferences: content => content,
     buildDerivedRows: () => ({}),
   },

@@ -17,7 +17,7 @@ export function getOwnerId(scope: OwnerScope): string {
 
 /** A signed-in user sees only their own rows. While signed out, every row is visible. */
 export function isInOwnerScope(
-  table: "records" | "readings",
+  table: "records" | "readings" | "deckCards",
   scope: OwnerScope,
 ): RawBuilder<boolean> {
   return scope.userId === null ? sql`true` : sql`${sql.table(table)}.ownerId = ${scope.userId}`

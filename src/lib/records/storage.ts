@@ -1,7 +1,8 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
 
-import { deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
+import { runWithIdentityUpdate } from "./collectionChange"
+import { type StoredRecord, deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
 import { parseRecordRow, selectLiveRecords, serializeRecord } from "./rows"
 import type { OwnerScope } from "./scope"
 import type { JournalRecord } from "./types"
@@ -42,6 +43,13 @@ export async function removeRecords(database: Database, ids: string[]): Promise<
 }
 
 async function putBatch(database: Database, records: JournalRecord[]): Promise<void> {
+  const storedRecords = await runWithIdentityUpdate(database, records, () =>
+    replaceRows(database, records),
+  )
+  await insertDerivedRows(database, storedRecords)
+}
+
+async function replaceRows(database: Database, records: JournalRecord[]): Promise<StoredRecord[]> {
   const nextRowId = await getNextRowId(database)
   const previousRowIds = await removeBatch(
     database,
@@ -56,7 +64,7 @@ async function putBatch(database: Database, records: JournalRecord[]): Promise<v
     .insertInto("records")
     .values(storedRecords.map(record => ({ ...serializeRecord(record), rowId: record.rowId })))
     .execute()
-  await insertDerivedRows(database, storedRecords)
+  return storedRecords
 }
 
 /** Returns the rowId of each removed record, by record id. */

@@ -1,8 +1,10 @@
 import type { RecordsTable } from "@/lib/database/types"
 
 import type { DeckContent } from "./schemas/deck"
+import type { DeckCardContent } from "./schemas/deckCard"
 import type { ProfileContent } from "./schemas/profile"
 import type { ReadingContent } from "./schemas/reading"
+import type { SpreadContent } from "./schemas/spread"
 
 /** The fields that identify one version of a record. They travel with it to the server. */
 export type RecordVersion = {
@@ -31,7 +33,12 @@ export type RecordEdit<Content> = {
   content: Content
 }
 
-export type ContentByType = { reading: ReadingContent; deck: DeckContent }
+export type ContentByType = {
+  reading: ReadingContent
+  deck: DeckContent
+  deckCard: DeckCardContent
+  spread: SpreadContent
+}
 
 export type RecordType = keyof ContentByType
 
@@ -49,6 +56,8 @@ export type LiveRecord<Type extends RecordType = RecordType> = {
 
 export type Reading = LiveRecord<"reading">
 export type Deck = LiveRecord<"deck">
+export type DeckCard = LiveRecord<"deckCard">
+export type Spread = LiveRecord<"spread">
 
 /** The record id is the owner id, so each owner has one profile. */
 export type Profile = RecordMetadata & { recordType: "profile"; content: ProfileContent }

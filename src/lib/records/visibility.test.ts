@@ -29,7 +29,7 @@ it("omits a dormant reading from its deck's readings", async () => {
   const deck = await insertDeck(database, { name: "Moss" })
   await insertReading(database, { deckId: deck.id, occurredAt: subtractDaysFromNow(31) })
 
-  const filters = { deck: { deckId: deck.id, name: "Moss" } }
+  const filters = { deckKey: deck.id }
   expect((await listReadings(database, filters, GUEST_SCOPE)).readings).toEqual([])
 })
 

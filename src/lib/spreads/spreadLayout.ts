@@ -1,13 +1,13 @@
-import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedDrawnCard, ResolvedReading } from "@/lib/records/collection"
 
 const MAX_ROW_CARD_COUNT = 3
 const MAX_GRID_COLUMN_COUNT = 5
 
 export type SpreadLayout = "row" | "celticCross" | "grid"
 /** `number` starts at 1 and ties a card in the spread to its row in the card list. */
-export type NumberedCard = DrawnCard & { number: number }
+export type NumberedCard = ResolvedDrawnCard & { number: number }
 
-type Spread = Pick<ReadingContent, "type" | "cards">
+type Spread = Pick<ResolvedReading, "type" | "cards">
 
 /** A single card is a row of one. */
 export function getSpreadLayout({ type, cards }: Spread): SpreadLayout {

@@ -1,5 +1,6 @@
 import { createDatabase, type Database, type SqlConnection } from "@/lib/database/createDatabase"
 import { migrateDatabase, MIGRATIONS } from "@/lib/database/migrate"
+import { rebuildAllDerivedRows } from "@/lib/records/derivedStorage"
 
 /** The default of 2,000 KiB is smaller than the `readings` table of a large journal. */
 const PAGE_CACHE_KIB = 16_000
@@ -19,7 +20,7 @@ export async function openDatabase(
     await sqlConnection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIB}`, [])
     // Keeps the statement journal of a multi-row insert off the disk.
     await sqlConnection.executeQuery("pragma temp_store = memory", [])
-    await migrateDatabase(database, MIGRATIONS)
+    await migrateDatabase(database, MIGRATIONS, rebuildAllDerivedRows)
   } catch (error) {
     await sqlConnection.close()
     throw error

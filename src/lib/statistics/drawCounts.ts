@@ -22,9 +22,9 @@ export function mergeDrawCounts(drawCounts: CardDrawCounts[]): CardDrawCounts[] 
 
 /** The decks that have a name, most used first. */
 export function countDrawsByDeck(drawCounts: CardDrawCounts[]): DeckDrawCounts[] {
-  return Object.entries(groupBy(drawCounts, counts => counts.deck.key))
+  return Object.entries(groupBy(drawCounts, counts => counts.deckKey))
     .flatMap(([key, group]) => {
-      const name = group[0]?.deck.name
+      const name = group[0]?.deckNameText
       return name ? { key, name, drawCount: countDraws(group) } : []
     })
     .sort((left, right) => right.drawCount - left.drawCount)

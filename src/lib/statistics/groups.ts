@@ -1,7 +1,7 @@
 import { groupBy } from "es-toolkit/array/groupBy"
 import { sumBy } from "es-toolkit/math/sumBy"
 
-import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+import { MAJOR_CARD_COUNT, listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 
 import { countDraws, mergeDrawCounts } from "./drawCounts"
 import type { CardDrawCounts } from "./types"
@@ -20,8 +20,11 @@ export type CardGroup = {
 /** A deck of unknown size is in no group. */
 export function buildCardGroups(drawCounts: CardDrawCounts[]): CardGroup[] {
   return Object.values(groupBy(drawCounts, getGroupKey)).flatMap(groupDrawCounts => {
-    const { cardSystem, size } = groupDrawCounts[0]?.deck ?? {}
-    if (!cardSystem || !size) return []
+    const { cardSystem, cardCount = null } = groupDrawCounts[0] ?? {}
+    if (!cardSystem) return []
+    const size =
+      cardSystem === "custom" ? cardCount : listCatalogCards(cardSystem, cardCount).length
+    if (size === null) return []
 
     const identities = new Set(
       cardSystem === "custom"
@@ -43,6 +46,6 @@ export function computeExpectedCount(card: CardDrawCounts, groups: CardGroup[]):
   return sumBy(containingGroups, group => group.drawCount / group.size)
 }
 
-function getGroupKey({ deck }: CardDrawCounts): string {
-  return deck.cardSystem === "custom" ? deck.key : `${deck.cardSystem}/${deck.size}`
+function getGroupKey({ deckKey, cardSystem, cardCount }: CardDrawCounts): string {
+  return cardSystem === "custom" ? deckKey : `${cardSystem}/${cardCount === MAJOR_CARD_COUNT}`
 }

@@ -1,42 +1,29 @@
 import { sumBy } from "es-toolkit/math/sumBy"
-import { expressionBuilder, sql, type Expression, type SqlBool } from "kysely"
+import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
+import type { CardReference } from "@/lib/records/cardIdentity"
+import { resolveCard } from "@/lib/records/collection"
+import { loadCollection } from "@/lib/records/collectionStorage"
 import type { JournalScope } from "@/lib/records/scope"
 import { selectCountedCards, selectCountedReadings } from "@/lib/records/visibility"
-import { normalizeName } from "@/lib/utils/text"
 
 import { countDraws, mergeDrawCounts } from "./drawCounts"
-import {
-  listSourceDecks,
-  listDrawCounts,
-  matchesCard,
-  matchesDeckReference,
-  selectCardsOfReadings,
-} from "./drawStorage"
-import { identifyCard } from "./identity"
+import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { buildTimeline } from "./timeline"
-import {
-  MAX_LISTED_CARD_COUNT,
-  type CardHistory,
-  type CardReference,
-  type IdentifiedCard,
-  type SourceDeck,
-} from "./types"
+import { MAX_LISTED_CARD_COUNT, type CardHistory } from "./types"
 
 const MIN_TIMELINE_DAY_COUNT = 5
-
-/** `isDraw` matches exactly the `drawnCards` rows of `card`. */
-type CardSelection = { card: IdentifiedCard; isDraw: Expression<SqlBool>; decks: SourceDeck[] }
 
 export async function loadCardHistory(
   database: Database,
   reference: CardReference,
   scope: JournalScope,
 ): Promise<CardHistory> {
-  const { card, isDraw, decks } = await loadCardSelection(database, reference, scope)
-  const draws = selectCountedCards(database, scope).where(isDraw)
+  const collection = await loadCollection(database, scope)
+  const card = resolveCard(collection, reference)
+  const draws = selectCountedCards(database, scope).where("identity", "=", card.identity)
   const days = await draws
     .select(({ fn }) => [
       "localDate",
@@ -49,12 +36,11 @@ export async function loadCardHistory(
     .execute()
 
   const cards = selectCardsOfReadings(database, draws)
-  const coOccurringCards = mergeDrawCounts(await listDrawCounts(cards, decks))
+  const coOccurringCards = mergeDrawCounts(await listDrawCounts(cards, ["identity"], collection))
     .filter(counts => counts.identity !== card.identity)
     .slice(0, MAX_LISTED_CARD_COUNT)
 
   return {
-    deck: card.deck,
     drawCount: countDraws(days),
     reversedCount: sumBy(days, day => day.reversedCount),
     firstDate: days.at(0)?.localDate ?? null,
@@ -69,8 +55,11 @@ export async function listCardReadings(
   request: PageRequest & { card: CardReference },
   scope: JournalScope,
 ): Promise<ReadingPage> {
-  const { isDraw } = await loadCardSelection(database, request.card, scope)
-  const rowIds = database.selectFrom("drawnCards").select("recordRowId").where(isDraw)
+  const { identity } = resolveCard(await loadCollection(database, scope), request.card)
+  const rowIds = database
+    .selectFrom("drawnCards")
+    .select("recordRowId")
+    .where("identity", "=", identity)
   // The unary plus makes SQLite walk the time index and stop at a full page.
   const query = selectCountedReadings(database, scope).where(
     sql<number>`+readings.recordRowId`,
@@ -78,22 +67,4 @@ export async function listCardReadings(
     rowIds,
   )
   return loadReadingPage(query, request)
-}
-
-async function loadCardSelection(
-  database: Database,
-  reference: CardReference,
-  scope: JournalScope,
-): Promise<CardSelection> {
-  const decks = await listSourceDecks(database, scope)
-  const card = identifyCard({ ...reference, normalizedName: normalizeName(reference.name) }, decks)
-  if (card.cardKey !== null) return { card, decks, isDraw: matchesCard(card) }
-
-  // A deck has several references once it has been renamed, or used as a second deck.
-  const candidates = selectCountedCards(database, scope).where(matchesCard(card))
-  const conditions = (await listDrawCounts(candidates, decks))
-    .filter(counts => counts.identity === card.identity)
-    .map(matchesDeckReference)
-  const { and, or } = expressionBuilder()
-  return { card, decks, isDraw: and([matchesCard(card), or(conditions)]) }
 }

@@ -1,16 +1,6 @@
 import type { TFunction } from "i18next"
 
-import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
-import { getCardName } from "@/lib/cards/vocabulary/cardNames"
-import type { Language } from "@/lib/i18n/languages"
-
-import type { CardHistory, IdentifiedCard, Recurrence, Statistics } from "./types"
-
-/** A catalog card may have been written in several languages, so it takes the app's. */
-export function getDisplayName(card: IdentifiedCard, language: Language): string {
-  const catalogCard = findCatalogCard(card.cardKey)
-  return catalogCard ? getCardName(catalogCard.key, card.deck.cardSystem, language) : card.name
-}
+import type { CardHistory, Recurrence, Statistics } from "./types"
 
 /** "once", "twice" or "3 times". */
 export function formatFrequency(count: number, t: TFunction): string {
@@ -24,11 +14,11 @@ export function formatShare(share: number, t: TFunction): string {
 
 export function describeRecurrence(recurrence: Recurrence, t: TFunction): string {
   const { card, groupDrawCount, expectedCount } = recurrence
-  const { cardSystem, name } = card.deck
+  const { cardSystem, deckNameText } = card
   const counts = { frequency: formatFrequency(card.drawCount, t), groupDrawCount }
   const observation =
     cardSystem === null || cardSystem === "custom"
-      ? t("statistics.highlight.inDeck", { ...counts, deck: name })
+      ? t("statistics.highlight.inDeck", { ...counts, deck: deckNameText })
       : t("statistics.highlight.inSystem", { ...counts, system: t(`cards.systems.${cardSystem}`) })
   return `${observation} ${describeExpectedCount(expectedCount, t)}`
 }

@@ -2,11 +2,9 @@ import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import type { JournalScope } from "@/lib/records/scope"
-import { getFreeWindowStart, selectCountedCards } from "@/lib/records/visibility"
+import { type CardsQuery, getFreeWindowStart, selectCountedCards } from "@/lib/records/visibility"
 
-import { countDraws } from "./drawCounts"
-import { listDraws, listSourceDecks, listDrawCounts, matchesCard, type Draw } from "./drawStorage"
-import type { CardDrawCounts, DrawOrdinal } from "./types"
+import type { DrawOrdinal } from "./types"
 
 /** Keyed by the id of the drawn card. Empty for a dormant reading and for a conflict copy. */
 export async function loadDrawOrdinals(
@@ -14,10 +12,12 @@ export async function loadDrawOrdinals(
   readingId: string,
   scope: JournalScope,
 ): Promise<Record<string, DrawOrdinal>> {
-  const decks = await listSourceDecks(database, scope)
   const cards = selectCountedCards(database, scope)
   const rowId = database.selectFrom("records").select("rowId").where("records.id", "=", readingId)
-  const draws = await listDraws(cards.where("readings.recordRowId", "=", rowId), decks)
+  const draws = await cards
+    .select(["id", "identity", "occurredAt", "readings.recordRowId"])
+    .where("readings.recordRowId", "=", rowId)
+    .execute()
   if (!draws[0]) return {}
 
   const { occurredAt, recordRowId } = draws[0]
@@ -25,25 +25,33 @@ export async function loadDrawOrdinals(
   const cardsInWindow = cards
     .where("occurredAt", ">=", windowStart)
     .where(sql<boolean>`(occurredAt, readings.recordRowId) <= (${occurredAt}, ${recordRowId})`)
-  const windowDrawCounts = await listDrawCounts(cardsInWindow, decks)
+  const windowDrawCounts = await countDrawsByIdentity(cardsInWindow)
 
-  const firstDraws = draws.filter(draw => countCardDraws(draw, windowDrawCounts) === 1)
+  const firstDraws = draws.filter(draw => windowDrawCounts.get(draw.identity) === 1)
   const earlierCards = cards
-    .where(({ or }) => or(firstDraws.map(matchesCard)))
+    .where(
+      "identity",
+      "in",
+      firstDraws.map(draw => draw.identity),
+    )
     .where("occurredAt", "<", windowStart)
-  const earlierDrawCounts = await listDrawCounts(earlierCards, decks)
+  const earlierDrawCounts = await countDrawsByIdentity(earlierCards)
 
   return Object.fromEntries(
     draws.map(draw => {
-      const ordinal = countCardDraws(draw, windowDrawCounts)
+      const ordinal = windowDrawCounts.get(draw.identity) ?? 0
       // The free tier cannot rule out an earlier draw in a dormant reading.
       const isFirstInJournal =
-        scope.isPremium && ordinal === 1 && countCardDraws(draw, earlierDrawCounts) === 0
+        scope.isPremium && ordinal === 1 && !earlierDrawCounts.has(draw.identity)
       return [draw.id, { ordinal, isFirstInJournal }]
     }),
   )
 }
 
-function countCardDraws({ identity }: Draw, drawCounts: CardDrawCounts[]): number {
-  return countDraws(drawCounts.filter(counts => counts.identity === identity))
+async function countDrawsByIdentity(query: CardsQuery): Promise<Map<string, number>> {
+  const rows = await query
+    .select(({ fn }) => ["identity", fn.countAll<number>().as("drawCount")])
+    .groupBy("identity")
+    .execute()
+  return new Map(rows.map(row => [row.identity, row.drawCount]))
 }

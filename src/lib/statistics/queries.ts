@@ -2,12 +2,13 @@ import { useIsFocused } from "@react-navigation/native"
 import { partialMatchKey, type UseQueryResult } from "@tanstack/react-query"
 
 import { useReadingPages, type ReadingPagesQuery } from "@/lib/readings/queries"
+import type { CardReference } from "@/lib/records/cardIdentity"
 import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
 import { listCardReadings, loadCardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
 import { loadStatistics, type StatisticsFilters } from "./storage"
-import type { CardHistory, CardReference, DrawOrdinal, Statistics } from "./types"
+import type { CardHistory, DrawOrdinal, Statistics } from "./types"
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {

@@ -1,6 +1,5 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteDeck } from "@/lib/decks/deletion"
-import type { DeckFilter } from "@/lib/journal/filters"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
 import { buildCatalogCard, insertConflictCopy, insertPastReadings } from "@test/statistics"
@@ -16,8 +15,8 @@ beforeEach(async () => {
   database = await createTestDatabase()
 })
 
-function loadAllTime(deck: DeckFilter | null = null, scope = PREMIUM_SCOPE) {
-  return loadStatistics(database, { range: "allTime", deck }, scope)
+function loadAllTime(deckKey: string | null = null, scope = PREMIUM_SCOPE) {
+  return loadStatistics(database, { range: "allTime", deckKey }, scope)
 }
 
 it.each([
@@ -28,7 +27,7 @@ it.each([
 ] as const)("counts the readings and draws of the range %s", async (range, expectedCount) => {
   await insertPastReadings(database, [0, 30, 31, 100, 400])
 
-  expect(await loadStatistics(database, { range, deck: null }, PREMIUM_SCOPE)).toMatchObject({
+  expect(await loadStatistics(database, { range, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
     readingCount: expectedCount,
     drawCount: expectedCount,
   })
@@ -69,8 +68,8 @@ it("identifies a free-text card by its deck and normalized name", async () => {
   await insertReading(database, { deckNameText: "Borrowed", cards: [RIVER] })
 
   expect((await loadAllTime()).mostDrawnCards).toMatchObject([
-    { name: "The River", deck: { name: "Renamed" }, drawCount: 2 },
-    { name: "The River", deck: { name: "Borrowed" }, drawCount: 1 },
+    { name: "The River", deckNameText: "Renamed", drawCount: 2 },
+    { name: "The River", deckNameText: "Borrowed", drawCount: 1 },
   ])
 })
 
@@ -87,7 +86,7 @@ it("counts a card from a second deck, and its reading, for that deck", async () 
   await insertReading(database, { deckId: (await insertDeck(database)).id, cards })
   await insertReading(database)
 
-  expect(await loadAllTime({ deckId: oracle.id, name: "Oracle" })).toMatchObject({
+  expect(await loadAllTime(oracle.id)).toMatchObject({
     readingCount: 1,
     mostDrawnCards: [{ name: "The River" }],
     deckDrawCounts: [{ name: "Oracle", drawCount: 1 }],
@@ -99,7 +98,7 @@ it("counts a card from a deleted second deck under that deck's name", async () =
   await insertReading(database, { cards: [buildCard(), { ...RIVER, deckId: oracle.id }] })
   await deleteDeck(database, oracle, PREMIUM_SCOPE)
 
-  expect(await loadAllTime({ deckId: null, name: "Oracle" })).toMatchObject({
+  expect(await loadAllTime("name:oracle")).toMatchObject({
     readingCount: 1,
     drawCount: 1,
   })
@@ -111,7 +110,7 @@ it("filters by the name of a deleted deck", async () => {
   await insertReading(database)
   await deleteDeck(database, deck, PREMIUM_SCOPE)
 
-  expect(await loadAllTime({ deckId: null, name: "Lantern Tarot" })).toMatchObject({
+  expect(await loadAllTime("name:lantern tarot")).toMatchObject({
     readingCount: 2,
     drawCount: 2,
   })

@@ -1,27 +1,22 @@
 import { sumBy } from "es-toolkit/math/sumBy"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { matchesDeck, type DeckFilter } from "@/lib/journal/filters"
-import { hasSecondDeckCard } from "@/lib/records/deckIdentity"
+import { loadCollection } from "@/lib/records/collectionStorage"
+import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
-import {
-  scanCountedCards,
-  selectCountedReadings,
-  type ReadingsQuery,
-} from "@/lib/records/visibility"
+import { scanCountedCards, selectCountedReadings } from "@/lib/records/visibility"
 
-import { listSourceDecks, listDrawCountsByDeck, selectCardsOfReadings } from "./drawStorage"
-import { resolveSourceDeck } from "./identity"
+import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { getRangeStart, type StatisticsRange } from "./ranges"
 import { summarizeDraws } from "./summary"
 import { buildTimeline } from "./timeline"
-import type { DateCount, Statistics } from "./types"
+import type { Statistics } from "./types"
 
-export type StatisticsFilters = { range: StatisticsRange; deck: DeckFilter | null }
+export type StatisticsFilters = { range: StatisticsRange; deckKey: string | null }
 
 export async function loadStatistics(
   database: Database,
-  { range, deck }: StatisticsFilters,
+  { range, deckKey }: StatisticsFilters,
   scope: JournalScope,
 ): Promise<Statistics> {
   const rangeStart = getRangeStart(range, scope.now)
@@ -32,35 +27,20 @@ export async function loadStatistics(
     cards = selectCardsOfReadings(database, readings)
   }
 
-  const decks = await listSourceDecks(database, scope)
-  const drawCounts = await listDrawCountsByDeck(cards, decks)
-  const dateCounts = await countReadingsByLocalDate(readings, deck, scope)
-  const deckKey =
-    deck && resolveSourceDeck({ deckId: deck.deckId, deckNameText: deck.name }, decks).key
-
-  return {
-    ...summarizeDraws(deck ? drawCounts.filter(counts => counts.deck.key === deckKey) : drawCounts),
-    readingCount: sumBy(dateCounts, day => day.readingCount),
-    timeline: buildTimeline(dateCounts, rangeStart, scope.now),
+  if (deckKey) {
+    readings = readings.where(isReadingOfDeck(deckKey))
+    cards = cards.where("deckKey", "=", deckKey)
   }
-}
-
-/** A reading also counts for `deck` if that is the second deck of one of its cards. */
-function countReadingsByLocalDate(
-  query: ReadingsQuery,
-  deck: DeckFilter | null,
-  scope: JournalScope,
-): Promise<DateCount[]> {
-  if (deck) {
-    query = query.where(({ or }) =>
-      or([
-        matchesDeck("readings", deck, scope),
-        hasSecondDeckCard(matchesDeck("drawnCards", deck, scope)),
-      ]),
-    )
-  }
-  return query
+  const collection = await loadCollection(database, scope)
+  const drawCounts = await listDrawCounts(cards, ["identity", "deckKey"], collection)
+  const dateCounts = await readings
     .select(({ fn }) => ["localDate", fn.countAll<number>().as("readingCount")])
     .groupBy("localDate")
     .execute()
+
+  return {
+    ...summarizeDraws(drawCounts),
+    readingCount: sumBy(dateCounts, day => day.readingCount),
+    timeline: buildTimeline(dateCounts, rangeStart, scope.now),
+  }
 }

@@ -14,7 +14,7 @@ const TAROT_CARDS = [...MAJOR_CARDS, ...MINOR_CARDS]
 
 /** Omits majors-only decks, which cannot yield another suit. Empty without any other tarot draw. */
 export function computeSuitShares(drawCounts: CardDrawCounts[]): SuitShare[] {
-  const eligibleDrawCounts = drawCounts.filter(counts => counts.deck.size !== MAJOR_CARD_COUNT)
+  const eligibleDrawCounts = drawCounts.filter(counts => counts.cardCount !== MAJOR_CARD_COUNT)
   const suitDrawCounts = TAROT_SUITS.map(suit => ({
     suit,
     drawCount: countDraws(

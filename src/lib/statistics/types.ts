@@ -1,27 +1,12 @@
-import type { CardSystem, MinorSuit } from "@/lib/cards/catalog/cardKeys"
-import type { DeckReference } from "@/lib/records/deckIdentity"
-import type { DrawnCard } from "@/lib/records/schemas/reading"
+import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
+import type { ResolvedCard } from "@/lib/records/collection"
 
 /** With fewer readings in its range, the Statistics screen shows an empty state. */
 export const MIN_READING_COUNT = 3
 export const MAX_LISTED_CARD_COUNT = 10
 
-/** A card and the deck that it was drawn from. */
-export type CardReference = DeckReference & Pick<DrawnCard, "name" | "cardKey">
-
-/** `cardSystem` is null for a deck outside the collection. `size` is null when unknown. */
-export type SourceDeck = {
-  key: string
-  name: string | null
-  cardSystem: CardSystem | null
-  size: number | null
-}
-
-/** Two draws are of the same card if they have the same `identity`. */
-export type IdentifiedCard = CardReference & { identity: string; deck: SourceDeck }
-
 /** The name and the deck are those of the latest draw. */
-export type CardDrawCounts = IdentifiedCard & {
+export type CardDrawCounts = ResolvedCard & {
   drawCount: number
   reversedCount: number
   /** In milliseconds since the Unix epoch. */
@@ -61,7 +46,6 @@ export type DrawSummary = {
 export type Statistics = DrawSummary & { readingCount: number; timeline: Timeline }
 
 export type CardHistory = {
-  deck: SourceDeck
   drawCount: number
   reversedCount: number
   /** "YYYY-MM-DD", or null if `drawCount` is 0. */

@@ -1,6 +1,8 @@
 import { groupBy } from "es-toolkit/array/groupBy"
 import BookOpen from "lucide-react-native/icons/book-open"
 import Layers from "lucide-react-native/icons/layers"
+import LayoutGrid from "lucide-react-native/icons/layout-grid"
+import RectangleVertical from "lucide-react-native/icons/rectangle-vertical"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -13,7 +15,7 @@ import { useRejectedRecords } from "@/lib/account/sync/queries"
 import { getReadingTitle } from "@/lib/readings/labels"
 import type { LiveRecord } from "@/lib/records/types"
 
-const ICONS = { reading: BookOpen, deck: Layers }
+const ICONS = { reading: BookOpen, deck: Layers, deckCard: RectangleVertical, spread: LayoutGrid }
 
 export function RejectedRecordList() {
   const { t } = useTranslation()
@@ -25,7 +27,7 @@ export function RejectedRecordList() {
   )
 
   function getTitle({ recordType, content }: LiveRecord): string {
-    return recordType === "deck" ? content.name : getReadingTitle(content, t)
+    return recordType === "reading" ? getReadingTitle(content, t) : content.name
   }
 
   return Object.entries(recordsByReason).map(([reason, records]) => (

@@ -60,7 +60,7 @@ export function CardSearch(props: CardSearchProps) {
     setChoices({})
     onAdd(
       selections.map(({ card, position }) => ({
-        card: { ...card, ...createDeckReference(secondDeck) },
+        card: { ...card, ...createDeckReference(secondDeck), isFreeText: false, note: null },
         position,
       })),
     )

@@ -4,19 +4,19 @@ import { View } from "react-native"
 import { CardFace } from "@/components/cards/CardFace"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
-import { useDecks } from "@/lib/decks/queries"
 import { formatKeywords } from "@/lib/editor/cardPicker/labels"
 import type { SlotCard } from "@/lib/editor/schema"
 import { useLanguage } from "@/lib/i18n/i18n"
-import { getCardDeck, getDeckName, type DeckReference } from "@/lib/records/deckIdentity"
+import { useCollection } from "@/lib/records/context"
+import { resolveDeck, getCardDeck, type DeckReference } from "@/lib/records/deckIdentity"
 import { capitalizeText } from "@/lib/utils/text"
 
 type CardSummaryProps = { card: SlotCard; readingDeck: DeckReference }
 
 export function CardSummary({ card, readingDeck }: CardSummaryProps) {
-  const { data: decks = [] } = useDecks()
+  const collection = useCollection()
   const keywords = formatKeywords(card, useLanguage())
-  const deckName = getDeckName(getCardDeck(card, readingDeck), decks)
+  const deckName = resolveDeck(collection, getCardDeck(card, readingDeck)).deckNameText
 
   return (
     <View className="flex-row items-center gap-4">

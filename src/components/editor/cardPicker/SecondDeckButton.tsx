@@ -6,7 +6,8 @@ import { IconButton } from "@/components/ui/IconButton"
 import { OptionSheet } from "@/components/ui/OptionSheet"
 import { useDecks } from "@/lib/decks/queries"
 import { filterOwnedDecks } from "@/lib/editor/deckReference"
-import { getDeckName, type DeckReference } from "@/lib/records/deckIdentity"
+import { useCollection } from "@/lib/records/context"
+import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
 
 type SecondDeckButtonProps = {
   readingDeck: DeckReference
@@ -17,6 +18,7 @@ type SecondDeckButtonProps = {
 
 export function SecondDeckButton({ readingDeck, deckId, onChange }: SecondDeckButtonProps) {
   const { t } = useTranslation()
+  const collection = useCollection()
   const { data: decks = [] } = useDecks()
   const [isOpen, setIsOpen] = useState(false)
   const otherDecks = filterOwnedDecks(decks).filter(deck => deck.id !== readingDeck.deckId)
@@ -36,7 +38,10 @@ export function SecondDeckButton({ readingDeck, deckId, onChange }: SecondDeckBu
         onClose={() => setIsOpen(false)}
         title={t("cardPicker.otherDeck")}
         options={[
-          { value: null, label: getDeckName(readingDeck, decks) ?? t("editor.deck.none") },
+          {
+            value: null,
+            label: resolveDeck(collection, readingDeck).deckNameText ?? t("editor.deck.none"),
+          },
           ...otherDecks.map(deck => ({ value: deck.id, label: deck.content.name })),
         ]}
         value={deckId}

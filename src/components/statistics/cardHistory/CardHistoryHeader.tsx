@@ -7,8 +7,9 @@ import { useFeatureAccess } from "@/lib/billing/gates"
 import { getCardKeywords } from "@/lib/cards/cardKeywords"
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
 import { useLanguage } from "@/lib/i18n/i18n"
+import type { ResolvedCard } from "@/lib/records/collection"
 import { describeCardHistory } from "@/lib/statistics/labels"
-import type { CardHistory, CardReference } from "@/lib/statistics/types"
+import type { CardHistory } from "@/lib/statistics/types"
 
 import { CardDrawCountList } from "../CardDrawCountList"
 import { CardHeroPanel } from "../CardHeroPanel"
@@ -16,13 +17,13 @@ import { TimelineChart } from "../TimelineChart"
 import { DrawDateTile } from "./DrawDateTile"
 import { KeywordList } from "./KeywordList"
 
-type CardHistoryHeaderProps = { card: CardReference; history: CardHistory }
+type CardHistoryHeaderProps = { card: ResolvedCard; history: CardHistory }
 
 export function CardHistoryHeader({ card, history }: CardHistoryHeaderProps) {
   const { t } = useTranslation()
   const language = useLanguage()
   const range = useFeatureAccess().hasLongStatisticsRanges ? "allTime" : "thirtyDays"
-  const { deck, firstDate, lastDate, timeline, coOccurringCards } = history
+  const { firstDate, lastDate, timeline, coOccurringCards } = history
   const catalogCard = findCatalogCard(card.cardKey)
   const keywords = catalogCard && getCardKeywords(catalogCard.key, language)
 
@@ -31,8 +32,8 @@ export function CardHistoryHeader({ card, history }: CardHistoryHeaderProps) {
       <CardHeroPanel
         name={card.name}
         cardKey={card.cardKey}
-        cardSystem={deck.cardSystem}
-        overline={catalogCard ? t(`cards.suits.${catalogCard.suit}`) : deck.name}
+        cardSystem={card.cardSystem}
+        overline={catalogCard ? t(`cards.suits.${catalogCard.suit}`) : card.deckNameText}
         description={describeCardHistory(history, range, t)}
       />
       {keywords && (

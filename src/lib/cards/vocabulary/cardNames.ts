@@ -1,6 +1,6 @@
 import type { Language } from "@/lib/i18n/languages"
 
-import type { CardKey, CardSystem } from "../catalog/cardKeys"
+import type { MinorSuit, CardKey, CardSystem } from "../catalog/cardKeys"
 import { getCatalogCard, type MinorCard } from "../catalog/catalogCards"
 import { VOCABULARIES } from "./"
 import type { Term } from "./types"
@@ -12,6 +12,7 @@ export function getCardName(
   cardKey: CardKey,
   cardSystem: CardSystem | null,
   language: Language,
+  suitNames: Record<MinorSuit, string | null> | null = null,
 ): string {
   const card = getCatalogCard(cardKey)
   if (card.suit === "major" || card.suit === "lenormand") {
@@ -19,7 +20,7 @@ export function getCardName(
   }
   return VOCABULARIES[language].formatMinorName(
     getTermName(card.rank, cardSystem, language),
-    getTermName(card.suit, cardSystem, language),
+    suitNames?.[card.suit] ?? getTermName(card.suit, cardSystem, language),
   )
 }
 

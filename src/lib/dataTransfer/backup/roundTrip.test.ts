@@ -1,7 +1,7 @@
 import * as fc from "fast-check"
 
-import { listDecks } from "@/lib/decks/storage"
 import { listReadings } from "@/lib/journal/storage"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { DECK_STATUSES } from "@/lib/records/schemas/deck"
 import { putRecords } from "@/lib/records/storage"
 import { generateJournal } from "@dev/sample/generateJournal"

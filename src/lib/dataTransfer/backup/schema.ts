@@ -6,7 +6,7 @@ import { profileContentSchema } from "@/lib/records/schemas/profile"
 import type { ContentByType, RecordType } from "@/lib/records/types"
 
 export const BACKUP_FORMAT = "duskleaf-backup"
-export const BACKUP_VERSION = 1
+export const BACKUP_VERSION = 2
 
 export const JOURNAL_ENTRY_NAME = "journal.json"
 export const CSV_ENTRY_NAME = "readings.csv"
@@ -42,6 +42,8 @@ type RecordSchema<Type extends RecordType> = z.ZodObject<
 export const backupRecordSchema = z.discriminatedUnion("recordType", [
   createRecordSchema("reading"),
   createRecordSchema("deck"),
+  createRecordSchema("deckCard"),
+  createRecordSchema("spread"),
 ])
 
 /** The fields that every version of the format has. */

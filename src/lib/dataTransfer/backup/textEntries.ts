@@ -1,7 +1,7 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
-import { listDecks } from "@/lib/decks/storage"
 import type { Language } from "@/lib/i18n/languages"
+import { loadCollection } from "@/lib/records/collectionStorage"
 import { listPhotoIds, RECORD_TYPE_NAMES } from "@/lib/records/recordTypes"
 import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { ProfileContent } from "@/lib/records/schemas/profile"
@@ -103,12 +103,12 @@ async function writeCsvEntry(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const entry = zip.openTextEntry(CSV_ENTRY_NAME)
-  const decks = await listDecks(database, scope)
+  const collection = await loadCollection(database, scope)
   await entry.appendText(formatReadingsCsvHeader(language))
   await visitReadingPages(
     database,
     scope,
-    readings => entry.appendText(formatReadingsCsvRows(readings, decks, language)),
+    readings => entry.appendText(formatReadingsCsvRows(readings, collection, language)),
     reportProgress,
   )
   await entry.close()

@@ -1,5 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { listDecks } from "@/lib/decks/storage"
+import { createCollection, resolveReading, type Collection } from "@/lib/records/collection"
+import { loadCollectionRecords } from "@/lib/records/collectionStorage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { OwnerScope } from "@/lib/records/scope"
 import type { Services } from "@/lib/services"
@@ -20,16 +21,19 @@ export type PdfRequest = {
   reportProgress: ProgressReporter
 }
 
-export function createReadingPdf(
-  content: ReadingContent,
+export async function createReadingPdf(
+  storedContent: ReadingContent,
   request: PdfRequest,
 ): Promise<ExportedFile> {
+  const content = resolveReading(await loadPdfCollection(request), storedContent)
   const name = `Duskleaf-${formatIsoDate(getRecordedTime(content))}.pdf`
   return printDocument(name, [content], request, context => renderReadingDocument(content, context))
 }
 
 export async function createPartPdf(part: PdfPart, request: PdfRequest): Promise<ExportedFile> {
-  const contents = await loadPartContents(request.database, part, request.scope)
+  const collection = await loadPdfCollection(request)
+  const storedContents = await loadPartContents(request.database, part, request.scope)
+  const contents = storedContents.map(content => resolveReading(collection, content))
   const name = `${["Duskleaf", part.year, part.partNumber].filter(Boolean).join("-")}.pdf`
   return printDocument(name, contents, request, context =>
     renderPartDocument(part, contents, context),
@@ -39,16 +43,15 @@ export async function createPartPdf(part: PdfPart, request: PdfRequest): Promise
 async function printDocument(
   name: string,
   contents: ReadingContent[],
-  { services, database, scope, options, reportProgress }: PdfRequest,
+  { services, options, reportProgress }: PdfRequest,
   renderHtml: (context: TemplateContext) => string,
 ): Promise<ExportedFile> {
   const photoIds = [...new Set(contents.flatMap(({ photos }) => photos.map(photo => photo.id)))]
   const photosById = await embedPhotos(services, photoIds, scaleProgress(reportProgress, 0, 0.6))
   const fonts = await embedFonts(services.documents)
-  const decks = await listDecks(database, scope)
   await reportProgress(0.6)
 
-  const html = renderHtml({ ...options, decks, fonts, photosById })
+  const html = renderHtml({ ...options, fonts, photosById })
   await reportProgress(0.8)
 
   const uri = await services.documents.createPdf(name, html)
@@ -56,4 +59,8 @@ async function printDocument(
 
   const missingPhotoCount = photoIds.length - photosById.size
   return { uri, name, mimeType: "application/pdf", missingPhotoCount }
+}
+
+async function loadPdfCollection({ database, scope }: PdfRequest): Promise<Collection> {
+  return createCollection(await loadCollectionRecords(database, scope))
 }

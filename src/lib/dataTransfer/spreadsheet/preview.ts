@@ -1,7 +1,7 @@
 import { chunk } from "es-toolkit/array/chunk"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { listDecks } from "@/lib/decks/storage"
+import { listDecks } from "@/lib/records/collectionStorage"
 import type { JournalScope } from "@/lib/records/scope"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 import { ignoreProgress, type ProgressReporter } from "@/lib/utils/progress"

@@ -2,6 +2,7 @@ import * as fc from "fast-check"
 import Papa from "papaparse"
 
 import { LANGUAGES, type Language } from "@/lib/i18n/languages"
+import { createCollection } from "@/lib/records/collection"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { Deck } from "@/lib/records/types"
 import { readingContentArbitrary } from "@test/arbitraries"
@@ -18,7 +19,10 @@ function formatCsv(
   language: Language = "en",
 ): string {
   const readings = contents.map(content => ({ content }))
-  return formatReadingsCsvHeader(language) + formatReadingsCsvRows(readings, decks, language)
+  return (
+    formatReadingsCsvHeader(language) +
+    formatReadingsCsvRows(readings, createCollection({ decks }), language)
+  )
 }
 
 it("writes a reading as readable cells, at the time that its clock showed", () => {

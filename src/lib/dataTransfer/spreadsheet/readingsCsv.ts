@@ -1,9 +1,9 @@
 import Papa from "papaparse"
 
 import type { Language } from "@/lib/i18n/languages"
-import { getDeckName, refreshDeckNames } from "@/lib/records/deckIdentity"
+import { refreshReferences, type Collection } from "@/lib/records/collection"
+import { resolveDeck } from "@/lib/records/deckIdentity"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
-import type { Deck } from "@/lib/records/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
 import { escapeFormula } from "./format/cellText"
@@ -20,19 +20,21 @@ const LINE_END = "\r\n"
 /** Excel expects a semicolon where the comma is the decimal separator. */
 const DELIMITERS: Record<Language, string> = { en: ",", de: ";", es: ";", fr: ";" }
 
-const COLUMNS: Record<string, (content: ReadingContent, decks: Deck[]) => string | null> = {
-  Date: content => formatIsoDate(getRecordedTime(content)),
-  Time: content => getRecordedTime(content).format("HH:mm"),
-  Question: content => content.question,
-  Spread: formatSpreadCell,
-  Deck: getDeckName,
-  Cards: content => formatCardsCell(content.cards),
-  Interpretation: content => formatInterpretationCell(content.interpretation),
-  Notes: content => content.notes,
-  "Look back": content => content.followUpDate,
-  "What happened": content => content.outcome,
-  "Duskleaf data": (content, decks) => serializeRoundTripFields(refreshDeckNames(content, decks)),
-}
+const COLUMNS: Record<string, (content: ReadingContent, collection: Collection) => string | null> =
+  {
+    Date: content => formatIsoDate(getRecordedTime(content)),
+    Time: content => getRecordedTime(content).format("HH:mm"),
+    Question: content => content.question,
+    Spread: formatSpreadCell,
+    Deck: (content, collection) => resolveDeck(collection, content).deckNameText,
+    Cards: content => formatCardsCell(content.cards),
+    Interpretation: content => formatInterpretationCell(content.interpretation),
+    Notes: content => content.notes,
+    "Look back": content => content.followUpDate,
+    "What happened": content => content.outcome,
+    "Duskleaf data": (content, collection) =>
+      serializeRoundTripFields(refreshReferences(collection, content)),
+  }
 
 /** The start of the file. Append `formatReadingsCsvRows` for each batch of readings. */
 export function formatReadingsCsvHeader(language: Language): string {
@@ -41,12 +43,12 @@ export function formatReadingsCsvHeader(language: Language): string {
 
 export function formatReadingsCsvRows(
   readings: { content: ReadingContent }[],
-  decks: Deck[],
+  collection: Collection,
   language: Language,
 ): string {
   return readings
     .map(({ content }) =>
-      Object.values(COLUMNS).map(formatCell => formatCell(content, decks) ?? ""),
+      Object.values(COLUMNS).map(formatCell => formatCell(content, collection) ?? ""),
     )
     .map(cells => formatRow(cells, language))
     .join("")

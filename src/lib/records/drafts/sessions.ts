@@ -6,10 +6,10 @@ import { getOwnerId, type JournalScope } from "../scope"
 import { findLiveRecord } from "../storage"
 import type { JournalRecord, RecordVersion } from "../types"
 import { findDraft } from "./storage"
-import type { Draft, DraftSession } from "./types"
+import type { DraftKey, Draft, DraftSession } from "./types"
 
 export type DraftRequest<EditedRecord extends JournalRecord, Values> = {
-  recordType: EditedRecord["recordType"]
+  recordType: EditedRecord["recordType"] & DraftKey["recordType"]
   /** Undefined for a new record. */
   recordId: string | undefined
   buildValues: (

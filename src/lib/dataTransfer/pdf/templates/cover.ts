@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next"
 
 import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedReading } from "@/lib/records/collection"
 import { STAR_FIELD_SIZE, STAR_LAYERS } from "@/lib/theme/starField"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { joinLabels } from "@/lib/utils/text"
@@ -18,7 +18,7 @@ const VIEW_BOX = { width: 174, height: 258 }
 
 export function renderCover(
   part: PdfPart,
-  contents: ReadingContent[],
+  contents: ResolvedReading[],
   context: TemplateContext,
 ): Markup {
   const { t, getColor, penName } = context
@@ -43,7 +43,7 @@ export function renderCover(
   </section>`
 }
 
-function formatYearRange(contents: ReadingContent[]): string {
+function formatYearRange(contents: ResolvedReading[]): string {
   const years = [...new Set(contents.map(content => getRecordedTime(content).year()))]
   return years.length > 1 ? `${years[0]} – ${years.at(-1)}` : years.join("")
 }

@@ -1,10 +1,11 @@
+import { createCollection, resolveReading } from "@/lib/records/collection"
 import { buildCard, buildReadingContent } from "@test/factories"
 
 import { selectCoverCards } from "./coverCards"
 
 function selectCoverKeys(...cardKeys: string[]): (string | null)[] {
   const content = buildReadingContent({ cards: cardKeys.map(cardKey => buildCard({ cardKey })) })
-  return selectCoverCards([content]).map(card => card.cardKey)
+  return selectCoverCards([resolveReading(createCollection(), content)]).map(card => card.cardKey)
 }
 
 it("selects the three most drawn cards", () => {

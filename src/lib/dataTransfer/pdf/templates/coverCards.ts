@@ -1,15 +1,13 @@
 import type { FaceCard } from "@/lib/cards/art/cardDesign"
-import { getCardIdentity } from "@/lib/records/cardIdentity"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedReading } from "@/lib/records/collection"
 
 const COVER_CARD_COUNT = 3
 const FALLBACK_CARD_KEYS = ["the_moon", "the_star", "the_sun"]
 
 /** The most drawn cards, upright, in descending order of draws. */
-export function selectCoverCards(contents: ReadingContent[]): FaceCard[] {
+export function selectCoverCards(contents: ResolvedReading[]): FaceCard[] {
   const drawsByKey = new Map<string, { card: FaceCard; drawCount: number }>()
-  for (const { name, cardKey } of contents.flatMap(content => content.cards)) {
-    const key = getCardIdentity({ name, cardKey })
+  for (const { name, cardKey, identity: key } of contents.flatMap(content => content.cards)) {
     const drawCount = (drawsByKey.get(key)?.drawCount ?? 0) + 1
     drawsByKey.set(key, { card: { name, cardKey }, drawCount })
   }

@@ -1,5 +1,5 @@
 import { getReadingTitle } from "@/lib/readings/labels"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedReading } from "@/lib/records/collection"
 import { joinLabels } from "@/lib/utils/text"
 
 import { renderCover } from "./cover"
@@ -12,7 +12,7 @@ import type { TemplateContext, PdfPart } from "./types"
 
 export function renderPartDocument(
   part: PdfPart,
-  contents: ReadingContent[],
+  contents: ResolvedReading[],
   context: TemplateContext,
 ): string {
   const title = joinLabels([context.t("exporting.book.title"), context.penName])
@@ -20,7 +20,7 @@ export function renderPartDocument(
   return renderDocument(title, body, context)
 }
 
-export function renderReadingDocument(content: ReadingContent, context: TemplateContext): string {
+export function renderReadingDocument(content: ResolvedReading, context: TemplateContext): string {
   const { t, penName } = context
   const header = markup`<header class="page-header">
     ${renderMoonRow(context)}

@@ -1,6 +1,6 @@
 import dayjs from "dayjs"
 
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedReading } from "@/lib/records/collection"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { joinLabels } from "@/lib/utils/text"
 
@@ -9,7 +9,7 @@ import { renderReading } from "./reading"
 import type { TemplateContext } from "./types"
 
 /** A month does not start a new page, which would leave a sparse journal mostly blank. */
-export function renderMonths(contents: ReadingContent[], context: TemplateContext): Markup[] {
+export function renderMonths(contents: ResolvedReading[], context: TemplateContext): Markup[] {
   const contentsByMonth = Object.groupBy(contents, content =>
     getRecordedTime(content).format("YYYY-MM"),
   )
@@ -25,7 +25,7 @@ export function renderMonths(contents: ReadingContent[], context: TemplateContex
 
 function renderMonthHeader(
   month: string,
-  contents: ReadingContent[],
+  contents: ResolvedReading[],
   context: TemplateContext,
 ): Markup {
   const firstDay = dayjs(month).locale(context.language)

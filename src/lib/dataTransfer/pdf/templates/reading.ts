@@ -1,6 +1,5 @@
 import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
-import { getDeckName } from "@/lib/records/deckIdentity"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedReading } from "@/lib/records/collection"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { getMoonPhase } from "@/lib/time/moonPhase"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/utils/richText"
@@ -17,7 +16,7 @@ const MAX_LARGE_TITLE_LENGTH = 120
 
 /** No page break separates `pageHeader`, the heading and the first block of the spread. */
 export function renderReading(
-  content: ReadingContent,
+  content: ResolvedReading,
   context: TemplateContext,
   pageHeader: Markup | null,
 ): Markup {
@@ -36,8 +35,8 @@ export function renderReading(
   </article>`
 }
 
-function renderHeading(content: ReadingContent, context: TemplateContext): Markup {
-  const { t, decks } = context
+function renderHeading(content: ResolvedReading, context: TemplateContext): Markup {
+  const { t } = context
   const { formatDate, formatTime } = context.dateFormatter
   const time = getRecordedTime(content)
   const title = getReadingTitle(content, t)
@@ -49,7 +48,7 @@ function renderHeading(content: ReadingContent, context: TemplateContext): Marku
     <div>
       <p class="caption">${renderMoon(phase, context)}${joinLabels(timeLabels)}</p>
       <h3 dir="auto" class="${title.length > MAX_LARGE_TITLE_LENGTH && "long"}">${title}</h3>
-      <p class="caption">${getReadingSubtitle(content, getDeckName(content, decks), t)}</p>
+      <p class="caption">${getReadingSubtitle(content, content.deckNameText, t)}</p>
     </div>
   </header>`
 }

@@ -2,10 +2,14 @@ import { chunk } from "es-toolkit/array/chunk"
 
 import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
 import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
-import { resolveCards, type ResolvedCard } from "@/lib/readings/resolveCards"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { ResolvedReading } from "@/lib/records/collection"
 import { CELTIC_CROSS_SLOTS, getCelticCrossSize } from "@/lib/spreads/celticCross"
-import { getGridColumnCount, getSpreadLayout } from "@/lib/spreads/spreadLayout"
+import {
+  numberCards,
+  type NumberedCard,
+  getGridColumnCount,
+  getSpreadLayout,
+} from "@/lib/spreads/spreadLayout"
 import { joinLabels } from "@/lib/utils/text"
 
 import { markup, type Markup } from "./markup"
@@ -17,8 +21,8 @@ const CARD_WIDTHS = { single: 76, row: 80, grid: 80, tableau: 56, celticCross: 5
 const TABLEAU = { cardCount: 36, columnCount: 9 }
 
 /** Returns blocks, between which a page may break. */
-export function renderSpread(content: ReadingContent, context: TemplateContext): Markup[] {
-  const cards = resolveCards(content, context.decks)
+export function renderSpread(content: ResolvedReading, context: TemplateContext): Markup[] {
+  const cards = numberCards(content)
   const layout = getSpreadLayout(content)
   if (cards.length === 0) return []
 
@@ -36,7 +40,7 @@ export function renderSpread(content: ReadingContent, context: TemplateContext):
 }
 
 function renderRows(
-  cards: ResolvedCard[],
+  cards: NumberedCard[],
   layout: "row" | "grid" | "tableau",
   context: TemplateContext,
 ): Markup[] {
@@ -47,7 +51,7 @@ function renderRows(
   })
 }
 
-function renderCelticCross(cards: ResolvedCard[], context: TemplateContext): Markup {
+function renderCelticCross(cards: NumberedCard[], context: TemplateContext): Markup {
   const cardWidth = CARD_WIDTHS.celticCross
   const { width, height } = getCelticCrossSize(cardWidth)
   const slots = CELTIC_CROSS_SLOTS.map(({ x, y, isCrossing }, index) => {
@@ -68,18 +72,18 @@ function renderCelticCross(cards: ResolvedCard[], context: TemplateContext): Mar
   </div>`
 }
 
-function renderFigure(card: ResolvedCard, width: number, context: TemplateContext): Markup {
+function renderFigure(card: NumberedCard, width: number, context: TemplateContext): Markup {
   return markup`<figure style="width: ${width}px">
     ${renderFace(card, width, context)}${renderCaption(card, context)}
   </figure>`
 }
 
 /** The name is in the caption, where it is larger and never shortened. */
-function renderFace(card: ResolvedCard, width: number, { getColor }: TemplateContext): Markup {
+function renderFace(card: NumberedCard, width: number, { getColor }: TemplateContext): Markup {
   return { html: renderCardSvg(card, { width, getColor, isLabelHidden: true }) }
 }
 
-function renderCaption(card: ResolvedCard, { t }: TemplateContext): Markup {
+function renderCaption(card: NumberedCard, { t }: TemplateContext): Markup {
   const details = joinLabels([card.reversed && t("reading.reversed"), card.secondDeckName])
   return markup`<figcaption>
     ${card.position && markup`<p class="position">${card.position}</p>`}

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next"
 
 import type { Language } from "@/lib/i18n/languages"
-import type { Deck } from "@/lib/records/types"
 import type { ColorToken } from "@/lib/theme/tokens"
 import type { DateFormatter } from "@/lib/time/dateFormatter"
 
@@ -17,7 +16,6 @@ export type PdfOptions = {
 }
 
 export type TemplateContext = PdfOptions & {
-  decks: Deck[]
   fonts: EmbeddedFont[]
   photosById: Map<string, EmbeddedPhoto>
 }

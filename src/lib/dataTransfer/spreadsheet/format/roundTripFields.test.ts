@@ -1,3 +1,4 @@
+import { createCollection } from "@/lib/records/collection"
 import { buildReadingContent, NOW } from "@test/factories"
 
 import { parseReadingsCsv } from "../parseReadingsCsv"
@@ -7,7 +8,8 @@ const content = buildReadingContent({
   occurredAt: "2026-05-14T12:00:00.000Z",
   interpretation: "<p><b>Rest</b></p>",
 })
-const CSV = formatReadingsCsvHeader("en") + formatReadingsCsvRows([{ content }], [], "en")
+const CSV =
+  formatReadingsCsvHeader("en") + formatReadingsCsvRows([{ content }], createCollection(), "en")
 
 it.each([
   ['"The Star"', '"moon rx"', { cards: [{ name: "The Moon", reversed: true }] }],

@@ -19,7 +19,7 @@ const roundTripFieldsSchema = readingContentSchema
   })
 
 export type CsvRoundTripFields = z.infer<typeof roundTripFieldsSchema>
-export type CardValues = CsvRoundTripFields["cards"][number]
+export type CardValues = z.input<typeof roundTripFieldsSchema>["cards"][number]
 
 const SPREAD_NAMES: Record<ReadingType, string> = {
   single: "Single card",

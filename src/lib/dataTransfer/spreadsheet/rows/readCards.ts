@@ -10,6 +10,8 @@ import type { FieldCell, FieldCells } from "./fieldCells"
 import { splitCardCell } from "./splitCardCell"
 import type { RowContext } from "./types"
 
+const DEFAULT_CARD_VALUES = { deckId: null, deckNameText: null }
+
 /** Above any valid list. A longer cell is rejected without being parsed. */
 const MAX_CARD_LIST_LENGTH = 40_000
 
@@ -38,10 +40,7 @@ export function readCards(
   const splitCards = rankCells.flatMap(({ value: rank, column }, index) => {
     if (rank === "") return []
     const card = parseSuitAndRank(suitCells[index]?.value ?? "", rank, parseCard)
-    return applyModifiers(
-      [{ ...card, position: null, deckId: null, deckNameText: null }],
-      column.index,
-    )
+    return applyModifiers([{ ...card, ...DEFAULT_CARD_VALUES, position: null }], column.index)
   })
   return applyModifiers([...splitCards, ...listedCards], null)
 }
@@ -50,8 +49,7 @@ function readCardList({ column, value }: FieldCell, parseCard: CardParser): Card
   if (value.length > MAX_CARD_LIST_LENGTH) throw new RowError("text_too_long")
   return splitCardCell(value, parseCard).map(({ position, text }) => ({
     position: position ?? column.label,
-    deckId: null,
-    deckNameText: null,
+    ...DEFAULT_CARD_VALUES,
     ...parseCard(text),
   }))
 }

@@ -1,3 +1,5 @@
+import type { z } from "zod"
+
 import {
   MAX_CARD_COUNT,
   readingContentSchema,
@@ -67,7 +69,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
     outcome: readText(rows, rowLabels, "outcome") || null,
     cards: cards.map((card, order) => ({ id: getCardId(order), order, ...card })),
     photos: [],
-  } satisfies ReadingContent)
+  } satisfies z.input<typeof readingContentSchema>)
   if (content) return content
   throw new RowError(SKIP_REASONS_BY_FIELD[String(error.issues[0]?.path[0])] ?? "text_too_long")
 }

@@ -39,6 +39,6 @@ function isSecondDeckName(deckName: string, { deckNameText }: RowDeck): boolean 
 /** Finds the card's second deck by id, then by name. An unknown deck is kept like a deleted one. */
 function linkSecondDeck(card: CardValues, context: RowContext): CardValues {
   if (context.decks.some(({ id }) => id === card.deckId)) return card
-  if (card.deckNameText === null) return { ...card, deckId: null }
+  if (!card.deckNameText) return { ...card, deckId: null }
   return { ...card, deckId: context.findDeck(card.deckNameText).deckId ?? card.deckId }
 }

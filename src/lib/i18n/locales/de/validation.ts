@@ -7,6 +7,7 @@ export const validation: Translations["validation"] = {
   tooMuchFormatting: "Hier ist zu viel formatiert. Entferne etwas davon, um zu speichern.",
   outOfRange: "Gib eine Zahl von 1 bis 999 ein.",
   invalid: "Bitte prüfe das und versuch es noch einmal.",
+  invalidUrl: "Gib eine Webadresse ein, die mit https:// beginnt.",
   emptyReading: "Füge eine Karte hinzu oder schreibe eine Deutung, um zu speichern.",
   futureDate: "Wähle einen Zeitpunkt, der nicht in der Zukunft liegt.",
   cardNameTooLong: "Der Name einer Karte darf bis zu 80 Zeichen haben.",

@@ -5,6 +5,7 @@ export const validation = {
   tooMuchFormatting: "This has too much formatting. Remove some to save.",
   outOfRange: "Enter a number from 1 to 999.",
   invalid: "Please check this and try again.",
+  invalidUrl: "Enter a web address that starts with https://.",
   emptyReading: "Add a card or write an interpretation to save.",
   futureDate: "Choose a time that isn’t in the future.",
   cardNameTooLong: "A card’s name can have up to 80 characters.",

@@ -7,6 +7,7 @@ export const validation: Translations["validation"] = {
   tooMuchFormatting: "Tiene demasiado formato. Quita un poco para guardar.",
   outOfRange: "Escribe un número del 1 al 999.",
   invalid: "Revisa esto e inténtalo de nuevo.",
+  invalidUrl: "Escribe una dirección web que empiece por https://.",
   emptyReading: "Añade una carta o escribe una interpretación para guardar.",
   futureDate: "Elige un momento que no esté en el futuro.",
   cardNameTooLong: "El nombre de una carta puede tener hasta 80 caracteres.",

@@ -7,6 +7,7 @@ export const validation: Translations["validation"] = {
   tooMuchFormatting: "Il y a trop de mise en forme. Retires-en pour enregistrer.",
   outOfRange: "Saisis un nombre de 1 à 999.",
   invalid: "Vérifie ceci et réessaie.",
+  invalidUrl: "Saisis une adresse web qui commence par https://.",
   emptyReading: "Ajoute une carte ou écris une interprétation pour enregistrer.",
   futureDate: "Choisis un moment qui n’est pas dans le futur.",
   cardNameTooLong: "Le nom d’une carte peut compter jusqu’à 80 caractères.",

@@ -1,0 +1,48 @@
+export const ownDecksAndSpreads = [
+  `create index recordsWithFormerNames on records (recordType, updatedAt, id)
+    where recordType = 'deckCard' and json_array_length(contentJson, '$.formerNames') > 0`,
+
+  `drop index readingsByTime`,
+  `alter table readings drop column deckId`,
+  `alter table readings drop column deckNameText`,
+  `create index readingsByTime on readings (occurredAt, recordRowId, ownerId, type)`,
+
+  `create table deckReferences (
+    recordRowId integer not null,
+    deckKey text not null,
+    deckId text,
+    deckNameText text,
+    cardSystem text,
+    isSecondDeck integer not null,
+    primary key (recordRowId, deckKey)
+  ) strict, without rowid`,
+  `create index deckReferencesByDeck on deckReferences (deckKey)`,
+
+  `drop table drawnCards`,
+  `create table drawnCards (
+    recordRowId integer not null,
+    id text not null,
+    name text not null,
+    cardKey text,
+    isFreeText integer not null,
+    deckId text,
+    deckNameText text,
+    cardSystem text,
+    deckKey text not null,
+    identity text not null,
+    reversed integer not null,
+    drawnAt integer not null,
+    primary key (recordRowId, id)
+  ) strict, without rowid`,
+  `create index drawnCardsByCard on drawnCards (identity, deckKey, drawnAt desc, reversed)`,
+
+  `create table deckCards (
+    recordRowId integer primary key,
+    ownerId text not null,
+    updatedAt integer not null,
+    deckKey text not null,
+    identity text not null,
+    photoId text
+  ) strict`,
+  `create index deckCardsByCard on deckCards (identity)`,
+]

@@ -1,0 +1,102 @@
+import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
+import type { Language } from "@/lib/i18n/languages"
+
+import {
+  createCardIndex,
+  getDeckCardKey,
+  identifyCard,
+  type CardIndex,
+  type CardReference,
+  type IdentifiedCard,
+} from "./cardIdentity"
+import {
+  createDeckIndex,
+  getCardDeck,
+  hasOwnDeck,
+  NO_DECK,
+  pickDeckReference,
+  resolveDeck,
+  type DeckReference,
+} from "./deckIdentity"
+import type { DeckCardContent } from "./schemas/deckCard"
+import type { DrawnCard, ReadingContent } from "./schemas/reading"
+import type { Deck } from "./types"
+
+export type CollectionRecords = {
+  /** Oldest first. */
+  decks: Deck[]
+  /** The entries that have former names, newest first. */
+  renamedEntries: DeckCardContent[]
+  /** Oldest first. */
+  cardPhotos: { deckKey: string; identity: string; photoId: string }[]
+}
+
+/** One owner's decks, card names and card photos, indexed for resolving references. */
+export type Collection = CardIndex & { decks: Deck[]; photoIdsByKey: Map<string, string> }
+
+/** `photoId` is the user's photo of the card in its deck. */
+export type ResolvedCard = IdentifiedCard & { photoId: string | null }
+
+/** `secondDeckName` is null unless the card comes from a deck other than the reading's. */
+export type ResolvedDrawnCard = DrawnCard & ResolvedCard & { secondDeckName: string | null }
+
+/** A reading as it is shown, with the current names of its decks and cards. It is never stored. */
+export type ResolvedReading = Omit<ReadingContent, "cards"> & {
+  deckKey: string
+  cards: ResolvedDrawnCard[]
+}
+
+export function createCollection(records: Partial<CollectionRecords> = {}): Collection {
+  const { decks = [], renamedEntries = [], cardPhotos = [] } = records
+  return {
+    ...createCardIndex(createDeckIndex(decks), renamedEntries),
+    decks,
+    photoIdsByKey: new Map(cardPhotos.map(photo => [getDeckCardKey(photo), photo.photoId])),
+  }
+}
+
+export function resolveCard(collection: Collection, reference: CardReference): ResolvedCard {
+  const card = identifyCard(collection, reference)
+  return { ...card, photoId: collection.photoIdsByKey.get(getDeckCardKey(card)) ?? null }
+}
+
+export function resolveDrawnCard(
+  collection: Collection,
+  card: CardReference,
+  readingDeck: DeckReference,
+): ResolvedCard {
+  return resolveCard(collection, { ...card, ...getCardDeck(card, readingDeck) })
+}
+
+export function resolveReading(collection: Collection, content: ReadingContent): ResolvedReading {
+  const deck = resolveDeck(collection, content)
+  const cards = content.cards.map(storedCard => {
+    const card = resolveDrawnCard(collection, storedCard, content)
+    return {
+      ...storedCard,
+      ...card,
+      secondDeckName: card.deckKey === deck.deckKey ? null : card.deckNameText,
+    }
+  })
+  return { ...content, ...pickDeckReference(deck), deckKey: deck.deckKey, cards }
+}
+
+/** Stores in `content` what it needs to resolve to the same cards after its decks are deleted. */
+export function refreshReferences(collection: Collection, content: ReadingContent): ReadingContent {
+  const cards = content.cards.map(storedCard => {
+    const card = resolveDrawnCard(collection, storedCard, content)
+    const deck = hasOwnDeck(storedCard, content) ? pickDeckReference(card) : NO_DECK
+    return { ...storedCard, ...deck, cardKey: card.cardKey }
+  })
+  return { ...content, ...pickDeckReference(resolveDeck(collection, content)), cards }
+}
+
+/** The name of a card outside any one reading. A catalog card takes the app's language. */
+export function getDisplayName(card: IdentifiedCard, language: Language): string {
+  const catalogCard = findCatalogCard(card.cardKey)
+  // Only the stored name shows what a deck of unknown system calls the card.
+  const isSystemUnknown = card.cardSystem === null && card.deckNameText !== null
+  if (!catalogCard || card.isRenamed || isSystemUnknown) return card.name
+  return getCardName(catalogCard.key, card.cardSystem, language, card.suitNames)
+}

@@ -1,0 +1,29 @@
+import { sql, type RawBuilder } from "kysely"
+
+import type { DrawnCardsTable } from "@/lib/database/types"
+
+import { resolveCard, type Collection, type ResolvedCard } from "./collection"
+
+/** The columns of `drawnCards` that `resolveCardRow` needs. */
+export const CARD_REFERENCE_COLUMNS = [
+  "name",
+  "cardKey",
+  "isFreeText",
+  "deckId",
+  "deckNameText",
+  "cardSystem",
+] as const
+
+type CardReferenceRow = Pick<DrawnCardsTable, (typeof CARD_REFERENCE_COLUMNS)[number]>
+
+export function resolveCardRow<Row extends CardReferenceRow>(
+  collection: Collection,
+  row: Row,
+): Omit<Row, keyof CardReferenceRow> & ResolvedCard {
+  return { ...row, ...resolveCard(collection, { ...row, isFreeText: row.isFreeText === 1 }) }
+}
+
+/** A reading belongs to its own deck and to the second deck of any of its cards. */
+export function isReadingOfDeck(deckKey: string): RawBuilder<boolean> {
+  return sql`readings.recordRowId in (select recordRowId from deckReferences where deckKey = ${deckKey})`
+}
