@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
@@ -14,7 +14,7 @@ from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import PullResponse
 
 MAX_PAGE_RECORD_COUNT = 500
-# The field limits keep one record below this size, so a page has at least one record.
+# A larger record, which the field limits keep below 1.5 MB, is a page of its own.
 MAX_PAGE_BYTES = 1024**2
 
 
@@ -62,19 +62,22 @@ async def load_changes(
 
 
 async def _load_page(session: AsyncSession, user_id: UUID, since: int) -> Sequence[Row[int, str]]:
-    cumulative_bytes = func.sum(func.octet_length(StoredRecord.document)).over(
-        order_by=StoredRecord.revision
-    )
+    revision, document = StoredRecord.revision, StoredRecord.document
     candidates = (
-        select(StoredRecord.revision, StoredRecord.document, cumulative_bytes.label("byte_count"))
-        .where(StoredRecord.user_id == user_id, StoredRecord.revision > since)
-        .order_by(StoredRecord.revision)
+        select(
+            revision,
+            document,
+            func.row_number().over(order_by=revision).label("row_number"),
+            func.sum(func.octet_length(document)).over(order_by=revision).label("cumulative_bytes"),
+        )
+        .where(StoredRecord.user_id == user_id, revision > since)
+        .order_by(revision)
         .limit(MAX_PAGE_RECORD_COUNT)
         .subquery()
     )
     result = await session.execute(
         select(candidates.c.revision, candidates.c.document)
-        .where(candidates.c.byte_count <= MAX_PAGE_BYTES)
+        .where(or_(candidates.c.row_number == 1, candidates.c.cumulative_bytes <= MAX_PAGE_BYTES))
         .order_by(candidates.c.revision)
     )
     return result.all()

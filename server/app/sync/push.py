@@ -12,7 +12,7 @@ from app.sync.epoch import check_epoch, load_epoch
 from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
 from app.sync.mutation_log import find_logged_mutations, log_mutations
 from app.sync.push_queries import load_records, lock_user, save_records
-from app.sync.records import SyncRecord, list_media_keys, record_adapter
+from app.sync.records import SyncRecord, list_media_keys, record_adapter, serialize_record
 from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import AcceptedResult, CursorRange, PushRequest, PushResponse, RejectedResult
 
@@ -32,7 +32,7 @@ async def apply_push(
     epoch = await load_epoch(session)
     check_epoch(request.epoch, epoch)
 
-    items = [_validate_record(value, user_id) for value in request.records]
+    items = [_validate_record(value, user_id, request.schema_version) for value in request.records]
     incoming = [item for item in items if not isinstance(item, RejectedResult)]
     documents, changed_ids = await _merge_and_save_records(session, user, incoming, context.clock())
     user.schema_version = request.schema_version
@@ -48,9 +48,11 @@ async def apply_push(
     return PushResponse(epoch=epoch, results=results, cursor_range=cursor_range)
 
 
-def _validate_record(value: object, user_id: UUID) -> SyncRecord | RejectedResult:
+def _validate_record(
+    value: object, user_id: UUID, schema_version: int
+) -> SyncRecord | RejectedResult:
     try:
-        record = record_adapter.validate_python(value)
+        record = record_adapter.validate_python(value, context={"schema_version": schema_version})
     except ValidationError as error:
         record_id = value.get("id") if isinstance(value, dict) else None
         exceeds_limit = error.errors()[0]["type"] in LIMIT_ERROR_TYPES
@@ -82,7 +84,7 @@ async def _merge_and_save_records(
         merged = merge_records(stored, mutation_log, incoming, now)
 
     changed = list(merged.changed_records.values())
-    documents = {record.id: record.model_dump_json() for record in merged.records.values()}
+    documents = {record.id: serialize_record(record) for record in merged.records.values()}
     await save_records(session, user, changed, documents, now)
     await log_mutations(session, user.id, merged.mutation_log - mutation_log)
     await update_reference_counts(session, user.id, _diff_references(stored, changed), now)

@@ -1,11 +1,18 @@
-from typing import Annotated, Generic, Literal, Self, TypeVar
+from typing import Annotated, Generic, Literal, Self, TypeVar, assert_never
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter, model_validator
 from typing_extensions import TypeAliasType
 
-from app.sync.content import DeckContent, ProfileContent, ReadingContent
+from app.sync.content import (
+    DeckCardContent,
+    DeckContent,
+    ProfileContent,
+    ReadingContent,
+    SpreadContent,
+)
 from app.sync.fields import RecordModel, Timestamp
+from app.sync.schema_versions import SinceVersion2
 
 ContentT = TypeVar("ContentT")
 
@@ -42,15 +49,38 @@ class ProfileRecord(BaseRecord[ProfileContent]):
     record_type: Literal["profile"]
 
 
+class DeckCardRecord(BaseRecord[DeckCardContent]):
+    record_type: Annotated[Literal["deckCard"], SinceVersion2]
+
+
+class SpreadRecord(BaseRecord[SpreadContent]):
+    record_type: Annotated[Literal["spread"], SinceVersion2]
+
+
 SyncRecord = TypeAliasType(
     "SyncRecord",
-    Annotated[ReadingRecord | DeckRecord | ProfileRecord, Field(discriminator="record_type")],
+    Annotated[
+        ReadingRecord | DeckRecord | ProfileRecord | DeckCardRecord | SpreadRecord,
+        Field(discriminator="record_type"),
+    ],
 )
 record_adapter: TypeAdapter[SyncRecord] = TypeAdapter(SyncRecord)
 
 
 def list_media_keys(record: SyncRecord) -> list[UUID]:
     """Return the keys of the files that `record` references. A tombstone references none."""
-    if record.record_type == "profile" or record.deleted_at or record.content is None:
-        return []
-    return [photo.id for photo in record.content.photos]
+    content = None if record.deleted_at else record.content
+    match content:
+        case ReadingContent() | DeckContent():
+            return [photo.id for photo in content.photos]
+        case DeckCardContent():
+            return [content.photo.id] if content.photo else []
+        case ProfileContent() | SpreadContent() | None:
+            return []
+        case _:
+            assert_never(content)
+
+
+def serialize_record(record: SyncRecord) -> str:
+    """Return only the fields that were pushed, so that an older app receives no newer field."""
+    return record.model_dump_json(exclude_unset=True)

@@ -76,6 +76,31 @@ def build_profile(user_id: str, **content_overrides) -> dict:
     return _build_record("profile", content | content_overrides) | {"id": user_id}
 
 
+def build_deck_card(**content_overrides) -> dict:
+    content = {
+        "deckId": create_id(),
+        "cardKey": None,
+        "name": "The Heron",
+        "formerNames": [],
+        "meaning": None,
+        "photo": None,
+    }
+    return _build_record("deckCard", content | content_overrides)
+
+
+def build_position(**overrides) -> dict:
+    return {"label": "Past", "x": -1.25, "y": 0, "scale": 1, "isSideways": False} | overrides
+
+
+def build_spread(**content_overrides) -> dict:
+    content = {"name": "New moon", "layout": [build_position()], "notes": None}
+    return _build_record("spread", content | content_overrides)
+
+
+def build_suit_names(name: str | None) -> dict:
+    return dict.fromkeys(("wands", "cups", "swords", "pentacles"), name)
+
+
 def edit_record(base_record: dict, updated_at: str = LATER_TIME, **content_overrides) -> dict:
     return base_record | {
         "mutationId": create_id(),

@@ -7,8 +7,10 @@ from hypothesis import strategies as st
 from tests.support.factories import (
     LATER_TIME,
     build_deck,
+    build_deck_card,
     build_photo,
     build_reading,
+    build_spread,
     create_id,
     edit_record,
 )
@@ -36,6 +38,8 @@ json_values = scalars | st.recursive(
 VALID_RECORDS = [
     edit_record(build_reading(photos=[build_photo()])),
     build_deck(photos=[build_photo()]) | {"deletedAt": LATER_TIME},
+    build_deck_card(photo=build_photo()),
+    build_spread(),
 ]
 
 
@@ -66,11 +70,11 @@ def corrupt_record(draw):
 def test_exactly_the_accepted_records_are_stored(device, execute_sql, malformed_records, value):
     cursor = execute_sql("SELECT latest_revision FROM users").scalar_one()
 
-    results = device.push_records(*malformed_records, value, build_reading())
+    results = device.push_records(*malformed_records, value, build_reading(), schemaVersion=2)
 
     assert results[-1]["status"] == "accepted"
     accepted = [result["record"] for result in results if result["status"] == "accepted"]
-    assert device.pull_page(cursor)["records"] == accepted
+    assert device.pull_page(cursor, schemaVersion=2)["records"] == accepted
 
 
 @seed(2)

@@ -5,9 +5,13 @@ import pytest
 from tests.support.factories import (
     build_card,
     build_deck,
+    build_deck_card,
     build_photo,
+    build_position,
     build_profile,
     build_reading,
+    build_spread,
+    build_suit_names,
     create_id,
 )
 from tests.support.requests import get_error
@@ -39,11 +43,28 @@ LIMITS = {
     "deck photos": (4, lambda size: build_deck(photos=[build_photo() for _ in range(size)])),
     "theme": (24, lambda size: build_deck(themes=[ASTRAL_CHARACTER * size])),
     "themes": (10, lambda size: build_deck(themes=["moon"] * size)),
+    "tag": (40, lambda size: build_reading(tags=["a" * size])),
+    "tags": (20, lambda size: build_reading(tags=["a"] * size)),
+    "querent": (60, lambda size: build_reading(querent="a" * size)),
+    "layout": (100, lambda size: build_reading(layout=[build_position()] * size)),
+    "layout label": (60, lambda size: build_spread(layout=[build_position(label="a" * size)])),
+    "card note": (1000, lambda size: build_reading(cards=[build_card(note="a" * size)])),
+    "author": (80, lambda size: build_deck(author="a" * size)),
+    "url": (2000, lambda size: build_deck(url="HTTPS://example.com/".ljust(size, "a"))),
+    "price": (24, lambda size: build_deck(priceText="a" * size)),
+    "suit name": (24, lambda size: build_deck(suitNames=build_suit_names("a" * size))),
+    "former name": (80, lambda size: build_deck(formerNames=["a" * size])),
+    "former names": (20, lambda size: build_deck(formerNames=["a"] * size)),
+    "deck card name": (80, lambda size: build_deck_card(name="a" * size)),
+    "deck card key": (80, lambda size: build_deck_card(cardKey="a" * size)),
+    "meaning": (5000, lambda size: build_deck_card(meaning="a" * size)),
+    "spread name": (60, lambda size: build_spread(name="a" * size)),
+    "spread notes": (5000, lambda size: build_spread(notes="a" * size)),
 }
 
 INVALID_RECORDS = {
     "id is not a UUID": build_reading() | {"id": "1"},
-    "unknown record type": build_reading() | {"recordType": "spread"},
+    "unknown record type": build_reading() | {"recordType": "ritual"},
     "content of other type": build_reading() | {"recordType": "deck"},
     "live record without content": build_reading() | {"content": None},
     "unknown field": build_reading(mood="calm"),
@@ -57,23 +78,37 @@ INVALID_RECORDS = {
     "duplicate card id": build_reading(cards=[build_card()] * 2),
     "duplicate photo id": build_deck(photos=[build_photo()] * 2),
     "profile of other user": build_profile(create_id()),
+    "unknown answer": build_reading(answer="maybe"),
+    "empty layout": build_reading(layout=[]),
+    "coordinate out of range": build_spread(layout=[build_position(x=100.5)]),
+    "coordinate is NaN": build_spread(layout=[build_position(y=float("nan"))]),
+    "scale out of range": build_spread(layout=[build_position(scale=0.4)]),
+    "URL with other scheme": build_deck(url="javascript:alert('https://')"),
+    "empty suit name": build_deck(suitNames=build_suit_names("")),
 }
 
 
 def build_records_with_text(user_id: str, text: str) -> list[dict]:
     """Build a record of each type, with `text` in every free-text field."""
-    card = build_card(name=text, position=text, cardKey=text, deckNameText=text)
+    card = build_card(name=text, position=text, cardKey=text, deckNameText=text, note=text)
     reading_fields = ("question", "customTypeLabel", "deckNameText", "interpretation", "outcome")
     return [
         build_reading(**dict.fromkeys(reading_fields, text), notes=text, cards=[card]),
+        build_reading(tags=[text], querent=text),
         build_deck(name=text, themes=[text], notes=text),
+        build_deck(author=text, url=f"https://{text}", priceText=text),
+        build_deck(suitNames=build_suit_names(text), formerNames=[text]),
+        build_deck_card(cardKey=text, name=text, formerNames=[text], meaning=text),
+        build_spread(name=text, layout=[build_position(label=text)], notes=text),
         build_profile(user_id, penName=text, locale=text),
     ]
 
 
 @pytest.mark.parametrize(("limit", "build_record"), LIMITS.values(), ids=list(LIMITS))
 def test_limit_is_exact(device, limit, build_record):
-    at_limit, above_limit = device.push_records(build_record(limit), build_record(limit + 1))
+    at_limit, above_limit = device.push_records(
+        build_record(limit), build_record(limit + 1), schemaVersion=2
+    )
 
     assert at_limit["status"] == "accepted"
     assert above_limit["errorCode"] == "limit_exceeded"
@@ -83,10 +118,10 @@ def test_limit_is_exact(device, limit, build_record):
 def test_invalid_record_is_rejected_without_failing_the_batch(device, record):
     valid_record = build_reading()
 
-    result, _ = device.push_records(record, valid_record)
+    result, _ = device.push_records(record, valid_record, schemaVersion=2)
 
     assert result == {"id": record["id"], "status": "rejected", "errorCode": "invalid_record"}
-    assert device.pull_records() == [valid_record]
+    assert device.pull_records(schemaVersion=2) == [valid_record]
 
 
 @pytest.mark.parametrize("field", ["notes", "interpretation"])
@@ -110,9 +145,11 @@ def test_nul_and_unpaired_surrogates_are_removed(device, field, text, expected_t
 def test_every_text_field_is_sanitized(device):
     records = build_records_with_text(device.user_id, "a\0\ud83c")
 
-    device.push_records(*records)
+    device.push_records(*records, schemaVersion=2)
 
-    assert device.pull_records() == json.loads(json.dumps(records).replace(r"\u0000\ud83c", ""))
+    assert device.pull_records(schemaVersion=2) == json.loads(
+        json.dumps(records).replace(r"\u0000\ud83c", "")
+    )
 
 
 def test_id_of_rejected_record_is_sanitized(device):
