@@ -39,10 +39,10 @@ it("spreads the readings over the five years before now", () => {
   expect([...years]).toEqual(["2022", "2023", "2024", "2025", "2026", "2027"])
 })
 
-it("generates about 1.5 KB of content a reading", () => {
+it("generates about 1.7 KB of content a reading", () => {
   const meanLength = JSON.stringify(readingContents).length / readingContents.length
 
-  expect(Math.abs(meanLength - 1500)).toBeLessThan(150)
+  expect(Math.abs(meanLength - 1700)).toBeLessThan(150)
 })
 
 it("uses more than 2,000 distinct words", () => {

@@ -125,18 +125,20 @@ class DeckContent(RecordModel):
 
 
 class DeckCardContent(RecordModel):
-    deck_id: UUID | None
-    card_key: CardKey | None
     name: Name
-    former_names: FormerNames
-    meaning: Notes | None
-    photo: Photo | None
+    card_key: CardKey | None
+    is_free_text: StrictBool = Field(default_factory=bool)
+    deck_id: UUID | None
+    deck_name_text: DeckName | None = None
+    former_names: FormerNames = Field(default_factory=list)
+    meaning: Notes | None = None
+    photo: Photo | None = None
 
 
 class SpreadContent(RecordModel):
     name: Annotated[str, Field(min_length=1, max_length=60), Sanitized]
     layout: Layout
-    notes: Notes | None
+    notes: Notes | None = None
 
 
 class ProfileContent(RecordModel):

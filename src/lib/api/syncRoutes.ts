@@ -1,6 +1,8 @@
 import type { paths } from "./generated"
 import type { ApiSchemas, SendRequest } from "./types"
 
+/** Rises with each release that adds a field or a record type. */
+export const SCHEMA_VERSION = 2
 const MEDIA_TIMEOUT_MS = 60_000
 
 export function checkHealth(sendRequest: SendRequest): Promise<ApiSchemas["HealthResponse"]> {
@@ -14,7 +16,7 @@ export function pushRecords(
   return sendRequest({
     method: "POST",
     url: "/sync/push",
-    data,
+    data: { schemaVersion: SCHEMA_VERSION, ...data },
     responseMediaType: "application/json",
   })
 }
@@ -26,7 +28,7 @@ export function pullRecords(
   return sendRequest({
     method: "GET",
     url: "/sync/pull",
-    params,
+    params: { schemaVersion: SCHEMA_VERSION, ...params },
     responseMediaType: "application/json",
   })
 }

@@ -10,9 +10,6 @@ import { applyReadingDefaults, readingContentSchema } from "./schemas/reading"
 import { applySpreadDefaults, spreadContentSchema } from "./schemas/spread"
 import type { ContentByType, JournalRecord, LiveRecord, RecordBody, RecordType } from "./types"
 
-/** Rises with each release that adds a field or a record type. Sync sends it with each request. */
-export const SCHEMA_VERSION = 2
-
 type MapId = (id: string) => string
 
 type RecordTypeDefinition<Type extends RecordType, Content = ContentByType[Type]> = {

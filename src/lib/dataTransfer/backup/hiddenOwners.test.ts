@@ -37,16 +37,18 @@ describe("a record that exists under a hidden owner", () => {
 
   it("refers to the copy of its deck", async () => {
     const deck = await insertDeck(device.database)
+    const secondDeck = await insertDeck(device.database, { name: "Tide" })
     await insertReading(device.database, {
       deckId: deck.id,
-      cards: [buildCard({ deckId: deck.id })],
+      cards: [buildCard({ deckId: secondDeck.id })],
     })
 
     await restoreArchive(device, (await createArchive(device)).bytes, SIGNED_IN)
 
     const { readings } = await listReadings(device.database, {}, SIGNED_IN.scope)
     const deckId = createNameUuid(USER_ID, deck.id)
-    expect(readings).toMatchObject([{ content: { deckId, cards: [{ deckId }] } }])
+    const cards = [{ deckId: createNameUuid(USER_ID, secondDeck.id) }]
+    expect(readings).toMatchObject([{ content: { deckId, cards } }])
   })
 
   it("is copied only once", async () => {

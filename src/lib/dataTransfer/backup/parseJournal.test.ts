@@ -28,7 +28,7 @@ function parseText(text: string): Promise<BackupJournal> {
 
 it.each([
   ["{}", "not_a_backup"],
-  ['{"format": "duskleaf-backup", "version": 2}', "unsupported_version"],
+  ['{"format": "duskleaf-backup", "version": 3}', "unsupported_version"],
   ['{"format": "duskleaf-backup", "vers', "invalid_journal"],
 ])("rejects %s with %s", async (text, code) => {
   await expect(parseText(text)).rejects.toMatchObject({ code })
@@ -36,7 +36,7 @@ it.each([
 
 it.each([
   ["profile.archetype", "healer", "baker"],
-  ["version", '"version": 1', '"version": "1"'],
+  ["version", '"version": 2', '"version": "2"'],
 ])("names an invalid %s", async (fieldPath, value, invalidValue) => {
   await expect(parseText(journalText.replace(value, invalidValue))).rejects.toMatchObject({
     code: "invalid_journal",

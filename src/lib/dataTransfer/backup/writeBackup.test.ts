@@ -24,7 +24,7 @@ it("states the format, its version and the profile", async () => {
 
   expect(JSON.parse(readEntryText(bytes, "journal.json"))).toMatchObject({
     format: "duskleaf-backup",
-    version: 1,
+    version: 2,
     createdAt: "2027-01-08T09:00:00.000Z",
     profile: { penName: "Wren" },
     records: [],

@@ -26,7 +26,7 @@ export const MAX_URL_LENGTH = 2_000
 export const MAX_PRICE_LENGTH = 24
 export const MAX_SUIT_NAME_LENGTH = 24
 export const MAX_FORMER_NAME_COUNT = 20
-const HTTP_URL_PATTERN = /^https?:\/\/[^\s/]\S*$/
+const HTTP_URL_PATTERN = /^https?:\/\/[^\s/]\S*$/i
 
 const nameSchema = createRequiredTextSchema(MAX_DECK_NAME_LENGTH)
 const suitNameSchema = createRequiredTextSchema(MAX_SUIT_NAME_LENGTH).nullable()
