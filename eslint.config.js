@@ -172,6 +172,8 @@ module.exports = defineConfig([
   },
   {
     files: ["**/*.js"],
-    languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } },
+    languageOptions: {
+      globals: { __dirname: "readonly", __filename: "readonly", jest: "readonly" },
+    },
   },
 ])

@@ -1,6 +1,6 @@
 import { startInMemoryServer } from "@dev/server/startInMemoryServer"
 import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { describeAuthContract } from "./authContract"
 import { describeMediaContract } from "./mediaContract"
@@ -8,10 +8,10 @@ import type { ContractServer } from "./support"
 import { describeSyncContract } from "./syncContract"
 
 describe.each([
-  ["the real server", startRealServer],
-  ["the in-memory server", startInMemoryServer],
-])("%s", (_name, startServer) => {
-  const server = setUpServer<ContractServer>(startServer)
+  ["the real server", getSharedServer],
+  ["the in-memory server", () => setUpServer(startInMemoryServer)],
+])("%s", (_name, getServer) => {
+  const server: ContractServer = getServer()
 
   describe("sign-in", () => describeAuthContract(server))
   describe("sync", () => describeSyncContract(server))

@@ -8,7 +8,7 @@ import { buildReadingContent, NOW } from "@test/factories"
 import type { RealServer } from "@test/server/startRealServer"
 import { createSignedInDevice, createUniqueEmail } from "@test/sync/SyncDevice"
 
-export type ContractServer = Pick<RealServer, "url" | "readSignInCode" | "stop">
+export type ContractServer = Pick<RealServer, "url" | "readSignInCode">
 
 type ReadingRecord = ApiSchemas["ReadingRecord"] & { content: ReadingContent }
 

@@ -20,6 +20,7 @@ const RAISED_CODE_LIMIT = "1000000"
 export type RealServer = {
   url: string
   databaseUrl: string
+  outboxDirectory: string
   processId: number | undefined
   /** Returns the latest code sent to `email`. */
   readSignInCode(email: string): Promise<string>
@@ -65,6 +66,7 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
   return {
     url,
     databaseUrl: env.DATABASE_URL,
+    outboxDirectory: env.OUTBOX_DIRECTORY,
     processId: server.pid,
     readSignInCode: email => readSignInCode(env.OUTBOX_DIRECTORY, email),
     runCommand: (command, now = new Date()) => runCli("--now", now.toISOString(), command),
@@ -110,7 +112,7 @@ function isResponding(url: string): Promise<boolean> {
   })
 }
 
-async function readSignInCode(outboxDirectory: string, email: string): Promise<string> {
+export async function readSignInCode(outboxDirectory: string, email: string): Promise<string> {
   const mail = await readFile(path.join(outboxDirectory, `${email.toLowerCase()}.txt`), "utf8")
   const code = /^\d{6}$/m.exec(mail)?.[0]
   if (!code) throw new Error(`The latest mail to ${email} contains no code`)

@@ -4,13 +4,12 @@ import { listDecks } from "@/lib/records/collectionStorage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { isConflictCopy } from "@/lib/records/version"
 import { editDeck, insertDeck } from "@test/database"
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { createSyncedPair, runCycles } from "./scenarios"
 import type { SyncDevice } from "./SyncDevice"
 
-const server = setUpServer(startRealServer)
+const server = getSharedServer()
 
 async function listDeviceDecks(device: SyncDevice) {
   return listDecks(device.database, await device.getScope())

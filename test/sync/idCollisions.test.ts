@@ -2,13 +2,12 @@ import { listDecks } from "@/lib/records/collectionStorage"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
 import { putRecords } from "@/lib/records/storage"
 import { insertDeck } from "@test/database"
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { downloadAccount, runCycles } from "./scenarios"
 import { createSignedInDevice, createUniqueEmail } from "./SyncDevice"
 
-const server = setUpServer(startRealServer)
+const server = getSharedServer()
 
 /** The shared device holds a restored backup under a second account, then signs in to the first. */
 async function createIdCollision() {

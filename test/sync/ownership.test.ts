@@ -6,13 +6,12 @@ import { findLatestDraft, putDraft } from "@/lib/records/drafts/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { insertDraft } from "@test/database"
 import { storePhoto } from "@test/photos"
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { createSyncedPair, downloadAccount, runCycles } from "./scenarios"
 import { createSyncDevice, createUniqueEmail, dropRequest, type SyncDevice } from "./SyncDevice"
 
-const server = setUpServer(startRealServer)
+const server = getSharedServer()
 
 it.each([
   ["sign-out", (device: SyncDevice) => device.signOut()],

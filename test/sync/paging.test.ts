@@ -2,15 +2,14 @@ import { countRecordsInState } from "@/lib/account/sync/recordStorage"
 import { putRecords } from "@/lib/records/storage"
 import { generateJournal } from "@dev/sample/generateJournal"
 import { NOW } from "@test/factories"
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { createSyncedPair, runCycles } from "./scenarios"
 import { createSignedInDevice, createUniqueEmail, dropRequest } from "./SyncDevice"
 
 const READING_COUNT = 700
 
-const server = setUpServer(startRealServer)
+const server = getSharedServer()
 
 async function createLargeJournal() {
   const email = createUniqueEmail()

@@ -2,13 +2,12 @@ import { createDefaultProfile } from "@/lib/profile/defaults"
 import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { NOW } from "@test/factories"
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { downloadAccount, runCycles } from "./scenarios"
 import { createSyncDevice, createUniqueEmail, dropRequest, type SyncDevice } from "./SyncDevice"
 
-const server = setUpServer(startRealServer)
+const server = getSharedServer()
 
 async function signInAsGuestNamed(penName: string, email: string) {
   const device = await createSyncDevice(server.url)

@@ -2,13 +2,12 @@ import { retryRejections } from "@/lib/account/sync/rejections"
 import { ApiError } from "@/lib/api/ApiError"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { putRecords } from "@/lib/records/storage"
-import { setUpServer } from "@test/server/setUpServer"
-import { startRealServer } from "@test/server/startRealServer"
+import { getSharedServer } from "@test/server/sharedServer"
 
 import { createSyncedPair, runCycles } from "./scenarios"
 import { rejectAsProxy, type SyncDevice } from "./SyncDevice"
 
-const server = setUpServer(startRealServer)
+const server = getSharedServer()
 
 async function insertUnvalidatedReading(device: SyncDevice, content: Partial<ReadingContent>) {
   const reading = await device.insertReading()
