@@ -34,7 +34,7 @@ export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) 
       style={{ width: cardWidth * width, height: getCardHeight(cardWidth) * 1.14 }}
     >
       {visibleCards.length === 0 && <EmptyCardSlot width={cardWidth} hasIcon={false} />}
-      {visibleCards.map(({ name, cardKey, reversed }, index) => {
+      {visibleCards.map((card, index) => {
         const position = CARD_POSITIONS[visibleCards.length]?.[index] ?? 0
         const transform = [
           { translateX: position * offset * cardWidth },
@@ -47,13 +47,7 @@ export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) 
             className="absolute"
             style={{ transform, zIndex: position === 0 ? 1 : 0 }}
           >
-            <CardFace
-              name={name}
-              cardKey={cardKey}
-              reversed={reversed}
-              width={cardWidth}
-              isLabelHidden
-            />
+            <CardFace {...card} width={cardWidth} isLabelHidden />
           </View>
         )
       })}

@@ -57,7 +57,13 @@ export function createCollection(records: Partial<CollectionRecords> = {}): Coll
 }
 
 export function resolveCard(collection: Collection, reference: CardReference): ResolvedCard {
-  const card = identifyCard(collection, reference)
+  return attachPhotoId(collection, identifyCard(collection, reference))
+}
+
+export function attachPhotoId<Card extends IdentifiedCard>(
+  collection: Collection,
+  card: Card,
+): Card & ResolvedCard {
   return { ...card, photoId: collection.photoIdsByKey.get(getDeckCardKey(card)) ?? null }
 }
 

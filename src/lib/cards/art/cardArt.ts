@@ -28,6 +28,8 @@ export type ArtPath = {
   strokeWidth: number
 }
 
+export type CardArt = { hue: Hue; paths: ArtPath[] }
+
 // A small face needs heavier lines and a larger marker to stay legible.
 const DETAIL_STYLES = {
   reduced: { frame: REDUCED_FRAME, centerY: 82, lineWeight: 1.7, markerScale: 1.7 },
@@ -88,9 +90,9 @@ function convertShapes(
 }
 
 /** Everything on a face except its gradient and its text, in painting order. */
-export function buildCardArt(card: FaceCard, detail: FaceDetail): { hue: Hue; paths: ArtPath[] } {
+export function buildCardArt(card: FaceCard, detail: FaceDetail): CardArt {
   const { hue, motif } = getCardDesign(card)
-  const { frame, centerY, markerScale } = DETAIL_STYLES[detail]
+  const { frame, centerY } = DETAIL_STYLES[detail]
   const hasNumeralOrnament = detail === "labelled" && getFaceNumeral(card, null) === null
 
   return {
@@ -103,7 +105,20 @@ export function buildCardArt(card: FaceCard, detail: FaceDetail): { hue: Hue; pa
         card.reversed,
       ),
       ...convertShapes(hasNumeralOrnament ? [...frame, NUMERAL_ORNAMENT] : frame, detail),
-      ...convertShapes(card.reversed ? buildReversedMarkerShapes(markerScale) : [], detail),
+      ...buildMarkerPaths(card, detail),
     ],
   }
+}
+
+/** The paths that are drawn over a card's photo. */
+export function buildPhotoOverlayArt(
+  card: Pick<FaceCard, "reversed">,
+  detail: FaceDetail,
+): CardArt {
+  return { hue: "violet", paths: buildMarkerPaths(card, detail) }
+}
+
+function buildMarkerPaths({ reversed }: Pick<FaceCard, "reversed">, detail: FaceDetail): ArtPath[] {
+  if (!reversed) return []
+  return convertShapes(buildReversedMarkerShapes(DETAIL_STYLES[detail].markerScale), detail)
 }

@@ -12,7 +12,13 @@ import { COURT_SCENES } from "./scenes/courtScenes"
 import { MAJOR_SCENES } from "./scenes/majorScenes"
 import { findWordEmblem } from "./wordEmblems"
 
-export type FaceCard = { name: string; cardKey: string | null; reversed?: boolean }
+export type FaceCard = {
+  name: string
+  cardKey: string | null
+  reversed?: boolean
+  /** The user's photo of the card, which replaces the generated art. */
+  photoId?: string | null
+}
 
 export type RosetteMotif = {
   kind: "rosette"

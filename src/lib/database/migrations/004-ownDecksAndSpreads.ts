@@ -35,6 +35,7 @@ export const ownDecksAndSpreads = [
     primary key (recordRowId, id)
   ) strict, without rowid`,
   `create index drawnCardsByCard on drawnCards (identity, deckKey, drawnAt desc, reversed)`,
+  `create index drawnCardsByDeck on drawnCards (deckKey, identity, drawnAt desc)`,
 
   `create table deckCards (
     recordRowId integer primary key,

@@ -54,4 +54,9 @@ export const decks: Translations["decks"] = {
     confirm: "Deck löschen",
     success: "Deck gelöscht",
   },
+  meaning: {
+    own: "Meine Bedeutung",
+    upright: "Bedeutung",
+    reversed: "Umgekehrte Bedeutung",
+  },
 }

@@ -51,4 +51,9 @@ export const decks = {
     confirm: "Delete deck",
     success: "Deck deleted",
   },
+  meaning: {
+    own: "My meaning",
+    upright: "Meaning",
+    reversed: "Meaning when reversed",
+  },
 }

@@ -53,4 +53,9 @@ export const decks: Translations["decks"] = {
     confirm: "Eliminar baraja",
     success: "Baraja eliminada",
   },
+  meaning: {
+    own: "Mi significado",
+    upright: "Significado",
+    reversed: "Significado invertido",
+  },
 }

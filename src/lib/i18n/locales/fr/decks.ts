@@ -54,4 +54,9 @@ export const decks: Translations["decks"] = {
     confirm: "Supprimer le jeu",
     success: "Jeu supprimé",
   },
+  meaning: {
+    own: "Ma signification",
+    upright: "Signification",
+    reversed: "Signification renversée",
+  },
 }
