@@ -3,7 +3,13 @@ import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
 import { matchCardName } from "@/lib/cards/matching/matchCardName"
 import { normalizeName } from "@/lib/utils/text"
 
-import { resolveDeck, type DeckIndex, type DeckReference, type ResolvedDeck } from "./deckIdentity"
+import {
+  pickDeckReference,
+  resolveDeck,
+  type DeckIndex,
+  type DeckReference,
+  type ResolvedDeck,
+} from "./deckIdentity"
 import type { DeckCardContent } from "./schemas/deckCard"
 import type { DrawnCard } from "./schemas/reading"
 
@@ -55,6 +61,11 @@ export function identifyDeckCard(index: CardIndex, entry: DeckCardContent): Iden
   return applyRename(index, identifyEntry(index, entry))
 }
 
+export function pickCardReference(card: CardReference): CardReference {
+  const { name, cardKey, isFreeText } = card
+  return { ...pickDeckReference(card), name, cardKey, isFreeText }
+}
+
 /** Equal for two equal cards of one deck. */
 export function getCardIdentity({ cardKey, name }: Pick<DrawnCard, "cardKey" | "name">): string {
   return cardKey ?? normalizeName(name)
@@ -70,7 +81,9 @@ export function getIdentityOfKey(deckCardKey: string): string {
 }
 
 function applyRename(index: CardIndex, card: IdentifiedCard): IdentifiedCard {
-  return index.renamedCardsByKey.get(getDeckCardKey(card)) ?? card
+  const renamedCard = index.renamedCardsByKey.get(getDeckCardKey(card))
+  // An entry does not store the system of a typed or deleted deck.
+  return renamedCard ? { ...renamedCard, ...pickDeckReference(card) } : card
 }
 
 function identifyStoredCard(index: DeckIndex, reference: CardReference): IdentifiedCard {
@@ -83,7 +96,9 @@ function identifyStoredCard(index: DeckIndex, reference: CardReference): Identif
 
 /** After its deck's system was corrected, only a former name of `entry` may name the catalog card. */
 function identifyEntry(index: DeckIndex, entry: DeckCardContent): IdentifiedCard {
-  const card = identifyStoredCard(index, { ...entry, cardSystem: null })
+  // Beside a cardKey, isFreeText describes the names only: a free-text card was merged into this one.
+  const isFreeText = entry.isFreeText && entry.cardKey === null
+  const card = identifyStoredCard(index, { ...entry, isFreeText, cardSystem: null })
   const formerCards = entry.formerNames.map(name => identifyStoredCard(index, { ...card, name }))
   return [card, ...formerCards].find(({ cardKey }) => cardKey !== null) ?? card
 }

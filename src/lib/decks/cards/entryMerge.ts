@@ -1,0 +1,127 @@
+import { chunk } from "es-toolkit/array/chunk"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { uniqBy } from "es-toolkit/array/uniqBy"
+import { isEqual } from "es-toolkit/predicate/isEqual"
+import { v4 as createUuid } from "uuid"
+
+import { identifyDeckCard, type IdentifiedCard } from "@/lib/records/cardIdentity"
+import type { Collection } from "@/lib/records/collection"
+import { NO_DECK, NO_DECK_KEY } from "@/lib/records/deckIdentity"
+import { buildUnsyncedFields, createRecordMetadata } from "@/lib/records/localWrite"
+import { listFormerNames, MAX_FORMER_NAME_COUNT } from "@/lib/records/schemas/deck"
+import { deckCardContentSchema, type DeckCardContent } from "@/lib/records/schemas/deckCard"
+import type { Photo } from "@/lib/records/schemas/fields"
+import { getOwnerId, type WriteScope } from "@/lib/records/scope"
+import type { DeckCard, JournalRecord } from "@/lib/records/types"
+import { createNextVersion, isConflictCopy } from "@/lib/records/version"
+
+import { listDistinctMeanings, packMeanings } from "./meanings"
+
+/** An omitted field keeps what the stored entries have. */
+export type CardChanges = {
+  /** Added to the stored former names. */
+  formerNames?: string[]
+  meanings?: string[]
+  photo?: Photo | null
+}
+
+type CardEdit = CardChanges & {
+  /** The card after the edit. */
+  card: IdentifiedCard
+  /** The stored entries of the card, and of a card that merges with it, in all decks, newest first. */
+  entries: DeckCard[]
+}
+
+/**
+ * The records that store `edit` and merge the card's entries: one entry in each deck, or several if
+ * one cannot hold the meanings or the former names. A catalog card's meaning goes to no deck.
+ */
+export function buildEditRecords(
+  collection: Collection,
+  { card, entries, meanings = listDistinctMeanings(entries), ...deckChanges }: CardEdit,
+  scope: WriteScope,
+): JournalRecord[] {
+  const identifyEntry = (entry: DeckCard): IdentifiedCard =>
+    identifyDeckCard(collection, entry.content)
+  const meaningCard = card.cardKey === null ? card : { ...card, ...NO_DECK, deckKey: NO_DECK_KEY }
+  const deckCards = uniqBy([card, ...entries.map(identifyEntry), meaningCard], item => item.deckKey)
+
+  return deckCards.flatMap(deckCard => {
+    const deckEntries = entries.filter(entry => identifyEntry(entry).deckKey === deckCard.deckKey)
+    const contents = buildContents(deckCard, deckEntries, {
+      ...(deckCard === card && deckChanges),
+      meanings: deckCard.deckKey === meaningCard.deckKey ? meanings : [],
+    })
+    return replaceEntries(deckEntries, contents, scope)
+  })
+}
+
+/** `fields` are validated, and completed with the schema's defaults. */
+export function createEntry(fields: Partial<DeckCardContent>, scope: WriteScope): DeckCard {
+  return {
+    ...createRecordMetadata(createUuid(), getOwnerId(scope), scope.now),
+    recordType: "deckCard",
+    content: deckCardContentSchema.parse(fields),
+  }
+}
+
+function buildContents(
+  card: IdentifiedCard,
+  entries: DeckCard[],
+  changes: CardChanges,
+): DeckCardContent[] {
+  const storedContents = entries.map(entry => entry.content)
+  const latestPhoto = storedContents.find(content => content.photo)?.photo ?? null
+  const { formerNames = [], meanings = [], photo = latestPhoto } = changes
+  // Two devices may have given the card different names, and readings may hold either.
+  const storedNames = storedContents
+    .filter(content => content.formerNames.length > 0)
+    .flatMap(content => [...content.formerNames, content.name])
+  const aliases = listAliases(card.name, [...formerNames, ...storedNames])
+  const nameChunks = chunk(aliases, MAX_FORMER_NAME_COUNT)
+  const texts = packMeanings(meanings)
+  // A catalog card is in its deck without an entry.
+  const minEntryCount = card.cardKey === null || photo ? 1 : 0
+  const entryCount = Math.max(minEntryCount, nameChunks.length, texts.length)
+
+  return Array.from({ length: entryCount }, (_, index) =>
+    deckCardContentSchema.parse({
+      ...card,
+      isFreeText: [card, ...storedContents].some(item => item.isFreeText),
+      formerNames: nameChunks[index],
+      meaning: texts[index],
+      photo: index === 0 ? photo : null,
+    }),
+  )
+}
+
+/** A change of case or accents keeps one former name, because that marks the card as renamed. */
+function listAliases(name: string, formerNames: string[]): string[] {
+  const aliases = listFormerNames(name, formerNames)
+  return aliases.length > 0 ? aliases : formerNames.slice(0, 1)
+}
+
+/** Writes `contents` over `entries`. Unchanged entries are omitted, and surplus ones are deleted. */
+function replaceEntries(
+  entries: DeckCard[],
+  contents: DeckCardContent[],
+  scope: WriteScope,
+): JournalRecord[] {
+  const rankedEntries = sortBy(entries, [entry => Number(isConflictCopy(entry))])
+  const changedEntries = contents.flatMap((content, index) => {
+    const entry = rankedEntries[index]
+    if (!entry) return createEntry(content, scope)
+    return isEqual(entry.content, content) ? [] : { ...buildNextVersion(entry, scope), content }
+  })
+  // Their content has moved to the other entries, so the tombstones have nothing to restore.
+  const tombstones = rankedEntries.slice(contents.length).map(entry => ({
+    ...buildNextVersion(entry, scope),
+    deletedAt: scope.now.toISOString(),
+    content: null,
+  }))
+  return [...changedEntries, ...tombstones]
+}
+
+function buildNextVersion(entry: DeckCard, { now }: WriteScope): DeckCard {
+  return { ...entry, ...createNextVersion(entry, now), ...buildUnsyncedFields(entry.ownerId) }
+}
