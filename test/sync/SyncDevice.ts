@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 
 import type { Device } from "@/lib/account/device"
-import type { Session } from "@/lib/account/schema"
+import { getJournalUserId, type Session } from "@/lib/account/schema"
 import { signOut, startSession } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
 import { runSyncCycle } from "@/lib/account/sync/cycle"
@@ -117,8 +117,7 @@ export class SyncDevice implements Device {
   }
 
   async getScope(): Promise<JournalScope> {
-    const session = await findSession(this.database)
-    const userId = session?.status === "active" ? session.userId : null
+    const userId = getJournalUserId(await findSession(this.database))
     return { userId, isPremium: true, now: this.clock.getNow() }
   }
 

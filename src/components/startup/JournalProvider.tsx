@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 
-import { useUserId } from "@/lib/account/store"
+import { getJournalUserId } from "@/lib/account/schema"
+import { useLatestSession } from "@/lib/account/store"
 import { useIsPremium } from "@/lib/billing/store"
 import type { Database } from "@/lib/database/createDatabase"
 import { createCollection } from "@/lib/records/collection"
@@ -10,7 +11,7 @@ import { useCollectionRecords } from "@/lib/records/queries"
 type JournalProviderProps = { database: Database; children: ReactNode }
 
 export function JournalProvider({ database, children }: JournalProviderProps) {
-  const userId = useUserId()
+  const userId = getJournalUserId(useLatestSession())
   const isPremium = useIsPremium()
 
   return (

@@ -17,3 +17,8 @@ export type Session = SessionTable
 
 /** An identity that the server has verified, and for which no session has started yet. */
 export type VerifiedIdentity = Pick<Session, "method" | "email"> & { tokens: TokenResponse }
+
+/** The account whose journal is shown, or null for the guest's. An expiry does not hide a journal. */
+export function getJournalUserId(session: Session | null): string | null {
+  return session && session.status !== "signedOut" ? session.userId : null
+}

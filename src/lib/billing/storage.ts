@@ -18,7 +18,10 @@ export async function findReadingQuota(
   return calculateReadingQuota(eventTimes, scope.now)
 }
 
-/** Tombstones are quota events, so that deleting a reading returns no quota. */
+/**
+ * Tombstones are quota events, so that deleting a reading returns no quota. If `scope.userId` is
+ * null, every owner's events count, so that signing out returns none either.
+ */
 export async function listLatestQuotaEvents(
   database: Database,
   scope: OwnerScope,
@@ -32,7 +35,7 @@ export async function listLatestQuotaEvents(
     .distinct()
     .where("recordType", "=", "reading")
     .where("conflictSourceId", "is", null)
-    .where(isInOwnerScope("records", scope))
+    .$if(scope.userId !== null, query => query.where(isInOwnerScope("records", scope)))
     .orderBy("createdAt", "desc")
     .limit(FREE_READING_LIMIT)
     .execute()

@@ -48,10 +48,10 @@ it("syncs a deleted photo again when an editor saves a version that references i
   const photo = await storePhoto(services)
   const openedVersion = await insertReading(database, { photos: [photo] }, { userId: "user" })
   await setPhotoStates(database, "user", [photo.id], { syncState: "synced" })
-  await editReading(database, openedVersion, { photos: [] })
+  await editReading(database, openedVersion, { photos: [] }, { userId: "user" })
   await deleteOrphanedPhotos({ ...services, database }, NEXT_WEEK)
 
-  await editReading(database, openedVersion, { notes: "Edited" })
+  await editReading(database, openedVersion, { notes: "Edited" }, { userId: "user" })
 
   expect(await listUnsyncedPhotos(database, "user")).toMatchObject([{ id: photo.id }])
 })

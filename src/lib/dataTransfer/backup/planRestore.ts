@@ -26,8 +26,7 @@ export function planRestore(
       const tombstone = storedIds.tombstonesById.get(record.id)
       // Keeping the version lets the server recognise a record that it already has.
       if (!tombstone) return record
-      const version = createNextVersion(tombstone, scope.now)
-      return { ...record, ...version, ...buildUnsyncedFields(tombstone.ownerId) }
+      return { ...record, ...createNextVersion(tombstone, scope.now) }
     })
 }
 
@@ -41,7 +40,7 @@ function assignReplacementIds(
   const replacementIds = new Map<string, string>()
   for (const { id } of records.filter(record => hiddenIds.has(record.id))) {
     let replacementId = aliasesById.get(id) ?? id
-    // A backup made while signed out can contain both a record and its earlier replacement.
+    // A backup can contain both a record and its earlier replacement.
     while (reservedIds.has(replacementId)) replacementId = createNameUuid(ownerId, replacementId)
     reservedIds.add(replacementId)
     replacementIds.set(id, replacementId)

@@ -118,12 +118,12 @@ describe("a live record", () => {
 describe("a deleted record", () => {
   it("comes back as its owner's local write over the tombstone", async () => {
     const reading = await insertReading(device.database, { notes: "Keep" }, { userId: USER_ID })
-    const { bytes } = await createArchive(device)
-    await deleteRecord(device.database, reading, GUEST_SCOPE)
+    const { bytes } = await createArchive(device, SIGNED_IN)
+    await deleteRecord(device.database, reading, SIGNED_IN.scope)
     const tombstone = (await findRecord(device.database, reading.id))!
     await putRecords(device.database, [{ ...tombstone, syncState: "synced", content: null }])
 
-    await restoreArchive(device, bytes)
+    await restoreArchive(device, bytes, SIGNED_IN)
 
     expect(await findRecord(device.database, reading.id)).toMatchObject({
       deletedAt: null,

@@ -7,8 +7,8 @@ import {
 } from "@tanstack/react-query"
 import { v4 as createUuid } from "uuid"
 
-import { useUserId } from "@/lib/account/store"
 import { useLanguage } from "@/lib/i18n/i18n"
+import { useJournal } from "@/lib/records/context"
 import { useJournalAccess, useJournalMutation } from "@/lib/records/queries"
 import { useServices } from "@/lib/services"
 import { createProgressReporter } from "@/lib/utils/progress"
@@ -45,7 +45,7 @@ export function useImportPreview(
   onProgress: (progress: number) => void,
 ): UseQueryResult<ImportPreview> {
   const { database, getScope } = useJournalAccess()
-  const userId = useUserId()
+  const { userId } = useJournal()
   const language = useLanguage()
   return useQuery({
     // Not under JOURNAL_KEY: each sync would parse the file again. The import itself checks for duplicates.

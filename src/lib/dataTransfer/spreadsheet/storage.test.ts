@@ -58,7 +58,10 @@ describe("importReadings", () => {
   it("queues an account's readings for sync", async () => {
     await importText(CSV_TEXT, FIRST_USER_SCOPE)
 
-    expect((await listJournal())[0]).toMatchObject({ ownerId: "first-user", syncState: "pending" })
+    expect((await listJournal(FIRST_USER_SCOPE))[0]).toMatchObject({
+      ownerId: "first-user",
+      syncState: "pending",
+    })
   })
 
   it("stores nothing if a later batch fails", async () => {
@@ -111,6 +114,14 @@ describe("a repeated import", () => {
 
     expect(await listJournal(FIRST_USER_SCOPE)).toHaveLength(2)
     expect(await listJournal(SECOND_USER_SCOPE)).toHaveLength(2)
+  })
+
+  it("imports for the guest what a signed-out account has already imported", async () => {
+    await importText(CSV_TEXT, FIRST_USER_SCOPE)
+
+    await importText(CSV_TEXT)
+
+    expect(await listJournal()).toHaveLength(2)
   })
 })
 

@@ -3,7 +3,7 @@ import { v5 as createNameUuid } from "uuid"
 import type { Database } from "@/lib/database/createDatabase"
 import { splitIntoBatches } from "@/lib/database/operations"
 import { parseRecordRow } from "@/lib/records/rows"
-import type { OwnerScope } from "@/lib/records/scope"
+import { getOwnerId, type OwnerScope } from "@/lib/records/scope"
 import type { JournalRecord } from "@/lib/records/types"
 
 import type { ParsedReading } from "../format/types"
@@ -26,7 +26,7 @@ export async function findImportTargets(
   readings: ParsedReading[],
   scope: OwnerScope,
 ): Promise<ImportTarget[]> {
-  const targets = await findTargets(database, readings, scope)
+  const targets = await findTargets(database, readings, getOwnerId(scope))
   const liveIds = new Set(
     targets.filter(({ storedRecord }) => storedRecord?.deletedAt === null).map(({ id }) => id),
   )
@@ -49,16 +49,15 @@ export async function findImportTargets(
 async function findTargets(
   database: Database,
   readings: ParsedReading[],
-  { userId }: OwnerScope,
+  ownerId: string,
 ): Promise<ImportTarget[]> {
   const records = await findRecords(
     database,
     readings.map(({ id }) => id),
   )
   const targets = readings.map(reading => {
-    const ownerId = records.get(reading.id)?.ownerId
-    const isHidden = userId !== null && ownerId !== undefined && ownerId !== userId
-    return { reading, id: isHidden ? createNameUuid(userId, reading.id) : reading.id }
+    const isHidden = (records.get(reading.id)?.ownerId ?? ownerId) !== ownerId
+    return { reading, id: isHidden ? createNameUuid(ownerId, reading.id) : reading.id }
   })
   const derivedIds = targets.filter(({ reading, id }) => id !== reading.id).map(({ id }) => id)
   const derivedRecords = await findRecords(database, derivedIds)
