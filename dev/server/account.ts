@@ -10,6 +10,8 @@ export type Account = {
   userId: string
   email: string
   latestRevision: number
+  /** Appended to the server's epoch. */
+  epochSuffix: string
   /** By record id, in ascending order of revision. */
   entries: Map<string, RecordEntry>
   /** Holds "<record id> <mutation id>". */
@@ -22,9 +24,19 @@ export function createAccount(email: string): Account {
     userId: randomUUID(),
     email,
     latestRevision: 0,
+    epochSuffix: "",
     entries: new Map(),
     mutationLog: new Set(),
     mediaFiles: new Map(),
+  }
+}
+
+export function copyAccount(account: Account): Account {
+  return {
+    ...account,
+    entries: new Map(account.entries),
+    mutationLog: new Set(account.mutationLog),
+    mediaFiles: new Map(account.mediaFiles),
   }
 }
 

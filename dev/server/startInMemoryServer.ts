@@ -6,7 +6,7 @@ import type { SyncRecord } from "@/lib/api/types"
 
 import { listRecords } from "./account"
 import { handleRequest } from "./handleRequest"
-import { createServerState, type ServerState, type ServerSwitches } from "./state"
+import { createBackup, createServerState, type ServerState, type ServerSwitches } from "./state"
 
 type ServerOptions = Pick<ServerState, "onCodeSent"> & { host?: string; port?: number }
 
@@ -16,6 +16,8 @@ export type InMemoryServer = {
   switches: ServerSwitches
   readSignInCode(email: string): Promise<string>
   listRecords(email: string): SyncRecord[]
+  /** Backs up the database, and returns a function that restores it. */
+  createBackup(): () => void
   expireSignInCodes(): void
   expireAccessTokens(): void
   /** Expires the refresh tokens as well as the access tokens. */
@@ -42,6 +44,7 @@ export async function startInMemoryServer(options: ServerOptions = {}): Promise<
       const account = state.accountsByEmail.get(email)
       return account ? listRecords(account) : []
     },
+    createBackup: () => createBackup(state),
     expireSignInCodes: () => state.codesByEmail.forEach(sentCode => (sentCode.expiresAt = 0)),
     expireAccessTokens: () => state.accountsByAccessToken.clear(),
     expireSessions() {

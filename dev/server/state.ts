@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto"
 import type { URL } from "node:url"
 
-import type { Account } from "./account"
+import { copyAccount, type Account } from "./account"
 import { HttpError } from "./HttpError"
 
 export type ServerSwitches = {
@@ -18,6 +18,8 @@ export type ServerState = {
   epoch: string
   switches: ServerSwitches
   accountsByEmail: Map<string, Account>
+  /** The deletion markers, which a restore keeps. */
+  deletedUserIds: Set<string>
   codesByEmail: Map<string, { code: string; expiresAt: number; attemptCount: number; isUsed?: true }>
   accountsByAccessToken: Map<string, Account>
   sessionsByRefreshToken: Map<string, { account: Account; previousToken?: string }>
@@ -34,6 +36,7 @@ export function createServerState(): ServerState {
     epoch: randomUUID(),
     switches: { delayMs: 0, isOffline: false, isDroppingResponses: false, isRejecting: false },
     accountsByEmail: new Map(),
+    deletedUserIds: new Set(),
     codesByEmail: new Map(),
     accountsByAccessToken: new Map(),
     sessionsByRefreshToken: new Map(),
@@ -48,12 +51,31 @@ export function authenticateRequest(state: ServerState, request: RouteRequest): 
   return requireAccount(state, state.accountsByAccessToken.get(request.accessToken))
 }
 
-/** Throws a 401 if `account` is undefined or has been deleted. */
+/** Throws a 401 if `account` is undefined, deleted, or absent from a restored backup. */
 export function requireAccount(state: ServerState, account: Account | undefined): Account {
-  if (account && !isAccountDeleted(state, account)) return account
+  if (account && state.accountsByEmail.get(account.email) === account) return account
   throw new HttpError(401, "unauthorized")
 }
 
 export function isAccountDeleted(state: ServerState, account: Account): boolean {
-  return state.accountsByEmail.get(account.email) !== account
+  return state.deletedUserIds.has(account.userId)
+}
+
+/** Copies what the real server keeps in its database, and returns a function that restores it. */
+export function createBackup(state: ServerState): () => void {
+  const sessions = [...state.sessionsByRefreshToken]
+  const backups = [...state.accountsByEmail.values()].map(account => ({
+    account,
+    copy: copyAccount(account),
+  }))
+  return () => {
+    state.epoch = randomUUID()
+    state.sessionsByRefreshToken = new Map(sessions)
+    state.accountsByEmail.clear()
+    for (const { account, copy } of backups) {
+      if (isAccountDeleted(state, account)) continue
+      // Tokens reference the account object, so it is restored in place.
+      state.accountsByEmail.set(account.email, Object.assign(account, copyAccount(copy)))
+    }
+  }
 }

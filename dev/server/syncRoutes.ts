@@ -1,10 +1,11 @@
+import { randomUUID } from "node:crypto"
 import path from "node:path"
 
 import type { ApiSchemas, SyncRecord } from "@/lib/api/types"
 import { RECORD_TYPES } from "@/lib/records/recordTypes"
 import { profileContentSchema } from "@/lib/records/schemas/profile"
 
-import { listChanges, listMissingMediaKeys } from "./account"
+import { listChanges, listMissingMediaKeys, type Account } from "./account"
 import { HttpError } from "./HttpError"
 import { mergeRecord } from "./mergeRecord"
 import { authenticateRequest, parseBody, type Routes, type ServerState } from "./state"
@@ -19,8 +20,8 @@ export const SYNC_ROUTES: Routes = {
 
   "POST /sync/push"(state, request): ApiSchemas["PushResponse"] {
     const account = authenticateRequest(state, request)
-    const { epoch, records } = parseBody<ApiSchemas["PushRequest"]>(request)
-    checkEpoch(state, epoch)
+    const { records, ...checkpoint } = parseBody<ApiSchemas["PushRequest"]>(request)
+    const epoch = checkEpochAndCursor(state, account, checkpoint)
     const start = account.latestRevision
     const results = records.map((record): PushResult => {
       const errorCode = findRejectionCode(state, record)
@@ -30,17 +31,18 @@ export const SYNC_ROUTES: Routes = {
     const pushedIds = new Set(records.map(record => record.id))
     const hasChangedCopy = listChanges(account, start).some(({ record }) => !pushedIds.has(record.id))
     const cursorRange = hasChangedCopy ? null : { start, end: account.latestRevision }
-    return { epoch: state.epoch, results, cursorRange }
+    return { epoch, results, cursorRange }
   },
 
   "GET /sync/pull"(state, request): ApiSchemas["PullResponse"] {
     const account = authenticateRequest(state, request)
-    checkEpoch(state, request.url.searchParams.get("epoch"))
-    const since = Number(request.url.searchParams.get("since"))
+    const query = request.url.searchParams
+    const since = Number(query.get("since"))
+    const epoch = checkEpochAndCursor(state, account, { epoch: query.get("epoch"), cursor: since })
     const changes = listChanges(account, since)
     const page = changes.slice(0, PAGE_RECORD_COUNT)
     return {
-      epoch: state.epoch,
+      epoch,
       records: page.map(entry => entry.record),
       cursor: page.at(-1)?.revision ?? since,
       hasMore: changes.length > page.length,
@@ -64,8 +66,17 @@ export const SYNC_ROUTES: Routes = {
   },
 }
 
-function checkEpoch(state: ServerState, epoch?: string | null): void {
-  if (epoch && epoch !== state.epoch) throw new HttpError(409, "epoch_mismatch")
+/** Returns the account's epoch, or throws a 409 if the device has synced with a lost history. */
+function checkEpochAndCursor(
+  state: ServerState,
+  account: Account,
+  { epoch, cursor }: Pick<ApiSchemas["PushRequest"], "epoch" | "cursor">,
+): string {
+  const accountEpoch = state.epoch + account.epochSuffix
+  if (epoch && epoch !== accountEpoch) throw new HttpError(409, "epoch_mismatch")
+  if ((cursor ?? 0) <= account.latestRevision) return accountEpoch
+  if (epoch) account.epochSuffix = `:${randomUUID()}`
+  throw new HttpError(409, "epoch_mismatch")
 }
 
 function findRejectionCode(

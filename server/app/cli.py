@@ -19,8 +19,8 @@ from app.database import create_database_engine, create_session
 from app.logs import configure_logging
 from app.media.storage import create_media_storage
 from app.purge import purge_expired_data
+from app.restore import start_epoch
 from app.settings import SERVER_DIRECTORY, Settings, SettingsError
-from app.sync.epoch import replace_epoch
 
 ResultT = TypeVar("ResultT")
 
@@ -53,8 +53,11 @@ def run_purge(context: CommandContext) -> None:
 @cli.command()
 @pass_command_context
 def change_epoch(context: CommandContext) -> None:
-    """Make every device resend its journal, after a restore."""
-    click.echo(_run_with_session(context.settings, replace_epoch))
+    """Repeat the account deletions and make every device resend its journal."""
+    media_storage = create_media_storage(context.settings)
+    click.echo(
+        _run_with_session(context.settings, lambda session: start_epoch(session, media_storage))
+    )
 
 
 @cli.command()

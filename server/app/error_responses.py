@@ -25,6 +25,11 @@ HTTP_ERROR_CODES = {
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
+COMMON_ERROR_CODES = (
+    ErrorCode.INTERNAL_ERROR,
+    ErrorCode.DATABASE_UNAVAILABLE,
+    ErrorCode.STORAGE_UNAVAILABLE,
+)
 # The mailer, storage and verifier raise ApiError, so an OSError comes from the database driver.
 CONNECTION_ERRORS = (OSError, PoolTimeoutError, CannotConnectNowError, TooManyConnectionsError)
 
@@ -37,7 +42,7 @@ class ErrorResponse(ApiModel):
 def describe_errors(*error_codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     """Build a route's `responses` from its own `error_codes` and those of every route."""
     codes_by_status = defaultdict(list)
-    for error_code in (*error_codes, ErrorCode.INTERNAL_ERROR, ErrorCode.DATABASE_UNAVAILABLE):
+    for error_code in (*error_codes, *COMMON_ERROR_CODES):
         codes_by_status[STATUS_CODES[error_code]].append(error_code)
     return {
         status_code: {"model": ErrorResponse, "description": ", ".join(codes)}

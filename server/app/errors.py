@@ -63,8 +63,3 @@ class ApiError(Exception):
         super().__init__(message)
         self.error_code = error_code
         self.headers = headers
-
-
-class AccountDeletedError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(ErrorCode.UNAUTHORIZED, "account of the access token does not exist")

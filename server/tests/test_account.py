@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import text
 
@@ -36,6 +38,15 @@ def test_repeated_deletion_succeeds_and_keeps_new_account(device, sign_in):
 
     assert device.delete_account().status_code == 204
     assert new_device.send_pull().status_code == 200
+
+
+def test_repeated_deletion_writes_the_marker_that_failed(device, media_storage, monkeypatch):
+    monkeypatch.setattr(media_storage, "write_deletion_marker", Mock(side_effect=TimeoutError))
+    assert get_error(device.delete_account()) == (503, "storage_unavailable")
+    monkeypatch.undo()
+
+    assert device.delete_account().status_code == 204
+    assert media_storage.has_deletion_marker(device.user_id)
 
 
 def test_deletion_revokes_other_devices_refresh_token(client, sign_in):

@@ -1,15 +1,14 @@
 import asyncio
 import json
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import asyncpg
 import pytest
 from alembic import command
-from sqlalchemy import make_url
 
 from app.auth.access_tokens import encode_access_token
-from dev.database import create_alembic_config, drop_database, prepare_database
-from dev.settings import DevSettings
+from dev.database import create_alembic_config
+from tests.support.database import use_separate_database
 from tests.support.device import Device
 from tests.support.factories import build_reading, create_id, edit_record
 
@@ -21,12 +20,8 @@ READING = build_reading(notes="moon " * 1000)
 
 @pytest.fixture(scope="module")
 def settings():
-    """Use a separate database, because these tests change the schema."""
-    url = make_url(DevSettings().database_url).set(database=f"duskleaf_test_{uuid4().hex}")
-    settings = DevSettings(database_url=url.render_as_string(hide_password=False))
-    prepare_database(settings)
-    yield settings
-    drop_database(settings)
+    with use_separate_database() as settings:
+        yield settings
 
 
 @pytest.fixture(autouse=True)

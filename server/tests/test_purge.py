@@ -120,12 +120,15 @@ def test_restored_record_keeps_content_and_file(device, run_purge):
     assert device.download_photo(KEY).status_code == 200
 
 
-def test_deleted_accounts_files_are_deleted(device, run_purge, media_directory):
+def test_only_the_marker_remains_of_a_deleted_account(device, run_purge, media_directory):
     device.delete_account()
 
     run_purge(after=SECOND)
 
-    assert list(media_directory.iterdir()) == []
+    assert [path.name for path in media_directory.rglob("*")] == [
+        "deleted-accounts",
+        device.user_id,
+    ]
 
 
 @pytest.mark.parametrize(("age_hours", "expected_count"), [(23, 0), (24, 1)])

@@ -95,6 +95,16 @@ def test_delete_user_files_continues_past_one_listing_page(storage):
     assert storage.read_file(USER_ID, keys[-1]) is None
 
 
+def test_deletion_marker_outlives_the_users_files(storage):
+    storage.write_deletion_marker(USER_ID)
+
+    storage.delete_user_files(USER_ID)
+
+    assert storage.list_deletion_markers() == [USER_ID]
+    assert storage.has_deletion_marker(USER_ID)
+    assert not storage.has_deletion_marker(OTHER_USER_ID)
+
+
 def test_wrong_credentials_are_not_reported_as_missing_file(s3_settings):
     storage = create_media_storage(s3_settings.model_copy(update={"s3_access_key_id": "wrong"}))
 

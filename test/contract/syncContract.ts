@@ -143,12 +143,24 @@ export function describeSyncContract(server: ContractServer): void {
   })
 
   it.each([
-    ["push", () => pushRecords(client, { epoch: "outdated", records: [original] })],
-    ["pull", () => pullRecords(client, { epoch: "outdated", since: 0 })],
-  ])("rejects a %s with an outdated epoch", async (_route, sendRequest) => {
+    ["a push with an outdated epoch", () => pushRecords(client, { epoch: "old", records: [] })],
+    ["a pull with an outdated epoch", () => pullRecords(client, { epoch: "old", since: 0 })],
+    [
+      "a push with an unknown cursor",
+      () => pushRecords(client, { cursor: 1, records: [original] }),
+    ],
+    ["a pull with an unknown cursor", () => pullRecords(client, { since: 1 })],
+  ])("rejects %s", async (_case, sendRequest) => {
     await expect(sendRequest()).rejects.toMatchObject({
       code: "epoch_mismatch",
       details: { status: 409 },
     })
+  })
+
+  it("changes the account's epoch after an unknown cursor", async () => {
+    const { epoch } = await pullRecords(client, { since: 0 })
+    await Promise.allSettled([pullRecords(client, { epoch, since: 1 })])
+
+    await expect(pullRecords(client, { epoch, since: 0 })).rejects.toThrow("epoch_mismatch")
   })
 }

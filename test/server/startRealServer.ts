@@ -1,5 +1,5 @@
 // Loaded by tsx, Jest and Playwright, so it uses neither `import.meta` nor a path alias.
-import { type ChildProcess, execFile, spawn } from "node:child_process"
+import { type ChildProcess, execFile, execFileSync, spawn } from "node:child_process"
 import { randomBytes } from "node:crypto"
 import { once } from "node:events"
 import { mkdtemp, readFile, rm } from "node:fs/promises"
@@ -26,6 +26,8 @@ export type RealServer = {
   readSignInCode(email: string): Promise<string>
   /** Runs an operator command as of `now`, and returns its output. */
   runCommand(command: "purge" | "change-epoch", now?: Date): Promise<string>
+  /** Backs up the database, and returns a function that restores it. */
+  createBackup(): () => void
   /** Stops the server and deletes its database and files. */
   stop(): Promise<void>
 }
@@ -70,6 +72,7 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
     processId: server.pid,
     readSignInCode: email => readSignInCode(env.OUTBOX_DIRECTORY, email),
     runCommand: (command, now = new Date()) => runCli("--now", now.toISOString(), command),
+    createBackup: () => createBackup(env.DATABASE_URL),
     async stop() {
       server.kill()
       await exitPromise
@@ -83,6 +86,12 @@ function createDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? "postgresql:///")
   url.pathname = `/duskleaf_test_${randomBytes(8).toString("hex")}`
   return url.href
+}
+
+function createBackup(databaseUrl: string): () => void {
+  const input = execFileSync("pg_dump", ["--format=custom", databaseUrl], { maxBuffer: Infinity })
+  const restoreArguments = ["--clean", "--single-transaction", `--dbname=${databaseUrl}`]
+  return () => void execFileSync("pg_restore", restoreArguments, { input })
 }
 
 async function findFreePort(): Promise<number> {

@@ -19,6 +19,8 @@ class User(Base):
     created_at: Mapped[datetime]
     # The highest schema version that has pushed to this account.
     schema_version: Mapped[int] = mapped_column(server_default="1")
+    # Appended to the server's epoch, so that one account's cursors can be invalidated.
+    epoch_suffix: Mapped[str] = mapped_column(server_default="")
 
 
 class DeletedAccount(Base):

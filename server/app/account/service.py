@@ -1,11 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.account.models import DeletedAccount, User
+from app.account.models import User
 
 
 async def find_or_create_user(session: AsyncSession, email: str | None, now: datetime) -> UUID:
@@ -18,10 +17,3 @@ async def find_or_create_user(session: AsyncSession, email: str | None, now: dat
         .returning(User.id)
     )
     return result.scalar_one()
-
-
-async def delete_user(session: AsyncSession, user_id: UUID) -> None:
-    """Delete the user, if any, and by cascade their tokens, identities and records."""
-    if await session.scalar(delete(User).filter_by(id=user_id).returning(User.id)):
-        session.add(DeletedAccount(user_id=user_id))
-    await session.commit()

@@ -16,6 +16,7 @@ from app.auth.schemas import Language, TokenResponse
 from app.auth.sessions import start_auth_session
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
+from app.restore import recover_from_restore
 from app.settings import Settings
 
 CODE_LIFETIME_MINUTES = 10
@@ -45,6 +46,7 @@ async def send_code(
 async def sign_in_with_code(
     session: AsyncSession, context: AppContext, email: str, code: str
 ) -> TokenResponse:
+    await recover_from_restore(session, context.media_storage)
     if not await _attempt_code(session, context, email, code):
         # A rollback would erase the failed attempt.
         await session.commit()

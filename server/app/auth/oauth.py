@@ -10,12 +10,14 @@ from app.auth.schemas import OAuthResponse, Provider
 from app.auth.sessions import start_auth_session
 from app.context import AppContext
 from app.database import acquire_advisory_lock
+from app.restore import recover_from_restore
 
 
 async def sign_in_with_id_token(
     session: AsyncSession, context: AppContext, provider: Provider, id_token: str, nonce: str
 ) -> OAuthResponse:
     identity = await context.id_token_verifier.verify_id_token(provider, id_token, nonce)
+    await recover_from_restore(session, context.media_storage)
     await acquire_advisory_lock(session, f"{provider}:{identity.subject}")
     user_id = await session.scalar(
         select(User.id)

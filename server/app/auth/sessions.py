@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.account.deletion import confirm_deletion
 from app.account.models import User
 from app.auth.access_tokens import decode_user_id, encode_access_token
 from app.auth.hashing import compute_hash
@@ -14,6 +15,7 @@ from app.auth.models import RefreshToken
 from app.auth.schemas import TokenResponse
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
+from app.restore import recover_from_restore
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=365)
 
@@ -27,12 +29,13 @@ async def refresh_auth_session(
     session: AsyncSession, context: AppContext, refresh_token: str, access_token: str | None
 ) -> TokenResponse:
     """Issue a successor of `refresh_token`, which stays valid until a successor is used."""
+    await recover_from_restore(session, context.media_storage)
     token_hash = compute_hash(refresh_token)
     await _lock_token_owner(session, token_hash)
     token = await session.get(RefreshToken, token_hash)
     if token is None or token.expires_at <= context.clock():
         if access_token is not None:
-            await _check_user_exists(session, decode_user_id(context.settings, access_token))
+            await _check_not_deleted(session, context, access_token)
         raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken is unknown, revoked or expired")
     await session.execute(
         delete(RefreshToken).where(
@@ -55,8 +58,9 @@ async def end_auth_session(session: AsyncSession, refresh_token: str) -> None:
     await session.commit()
 
 
-async def _check_user_exists(session: AsyncSession, user_id: UUID) -> None:
-    if await session.scalar(select(User.id).filter_by(id=user_id)) is None:
+async def _check_not_deleted(session: AsyncSession, context: AppContext, access_token: str) -> None:
+    user_id = decode_user_id(context.settings, access_token)
+    if await confirm_deletion(session, context.media_storage, user_id):
         raise ApiError(ErrorCode.ACCOUNT_DELETED, "account of accessToken was deleted")
 
 

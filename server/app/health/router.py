@@ -2,10 +2,10 @@ from typing import Literal
 
 from fastapi import APIRouter
 
-from app.dependencies import Session
+from app.dependencies import Context, Session
 from app.error_responses import describe_errors
+from app.restore import recover_from_restore
 from app.schemas import ApiModel
-from app.sync.epoch import load_epoch
 
 router = APIRouter(tags=["health"])
 
@@ -15,8 +15,8 @@ class HealthResponse(ApiModel):
 
 
 @router.get("/health", responses=describe_errors())
-async def check_health(session: Session) -> HealthResponse:
+async def check_health(session: Session, context: Context) -> HealthResponse:
     """Succeeds when this worker can query the database."""
     # Reads a table, so that a database without the schema fails.
-    await load_epoch(session)
+    await recover_from_restore(session, context.media_storage)
     return HealthResponse(status="ok")

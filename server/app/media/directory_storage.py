@@ -4,6 +4,8 @@ from contextlib import suppress
 from pathlib import Path
 from uuid import UUID, uuid4
 
+from app.media.paths import MARKER_DIRECTORY, get_marker_path, get_photo_path, parse_file_id
+
 
 class DirectoryStorage:
     """MediaStorage in a local directory, for a server on a single machine."""
@@ -12,36 +14,54 @@ class DirectoryStorage:
         self._root_directory = root_directory
 
     def write_file(self, user_id: UUID, key: UUID, content: bytes) -> None:
-        path = self._get_path(user_id, key)
-        path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
-        temporary_path = path.with_name(f"{uuid4()}.tmp")
-        try:
-            with temporary_path.open("wb") as file:
-                file.write(content)
-                file.flush()
-                os.fsync(file.fileno())
-            temporary_path.replace(path)
-        finally:
-            temporary_path.unlink(missing_ok=True)
-        # A device never uploads the file again, so the directory entries must be durable too.
-        _fsync_directory(path.parent)
-        _fsync_directory(self._root_directory)
+        _write_durably(self._resolve_path(get_photo_path(user_id, key)), content)
 
     def read_file(self, user_id: UUID, key: UUID) -> bytes | None:
         try:
-            return self._get_path(user_id, key).read_bytes()
+            return self._resolve_path(get_photo_path(user_id, key)).read_bytes()
         except FileNotFoundError:
             return None
 
     def delete_file(self, user_id: UUID, key: UUID) -> None:
-        self._get_path(user_id, key).unlink(missing_ok=True)
+        self._resolve_path(get_photo_path(user_id, key)).unlink(missing_ok=True)
 
     def delete_user_files(self, user_id: UUID) -> None:
         with suppress(FileNotFoundError):
-            shutil.rmtree(self._root_directory / str(user_id))
+            shutil.rmtree(self._resolve_path(str(user_id)))
 
-    def _get_path(self, user_id: UUID, key: UUID) -> Path:
-        return self._root_directory / str(user_id) / f"{key}.jpg"
+    def write_deletion_marker(self, user_id: UUID) -> None:
+        _write_durably(self._resolve_path(get_marker_path(user_id)), b"")
+
+    def has_deletion_marker(self, user_id: UUID) -> bool:
+        return self._resolve_path(get_marker_path(user_id)).exists()
+
+    def list_deletion_markers(self) -> list[UUID]:
+        paths = self._list_directory(MARKER_DIRECTORY)
+        return [user_id for path in paths if (user_id := parse_file_id(path.name))]
+
+    def _list_directory(self, relative_path: str) -> list[Path]:
+        try:
+            return list(self._resolve_path(relative_path).iterdir())
+        except FileNotFoundError:
+            return []
+
+    def _resolve_path(self, relative_path: str) -> Path:
+        return self._root_directory / relative_path
+
+
+def _write_durably(path: Path, content: bytes) -> None:
+    path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
+    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    try:
+        with temporary_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    finally:
+        temporary_path.unlink(missing_ok=True)
+    _fsync_directory(path.parent)
+    _fsync_directory(path.parent.parent)
 
 
 def _fsync_directory(directory: Path) -> None:

@@ -8,7 +8,7 @@ from app.errors import ErrorCode
 from app.media.service import load_photo, store_photo
 
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
-COMMON_ERRORS = (ErrorCode.UNAUTHORIZED, ErrorCode.INVALID_REQUEST, ErrorCode.STORAGE_UNAVAILABLE)
+COMMON_ERRORS = (ErrorCode.UNAUTHORIZED, ErrorCode.INVALID_REQUEST)
 
 router = APIRouter(prefix="/media", tags=["media"])
 

@@ -1,8 +1,10 @@
+from typing import TypedDict
 from uuid import UUID
 
 import boto3
 from botocore.config import Config
 
+from app.media.paths import MARKER_DIRECTORY, get_marker_path, get_photo_path, parse_file_id
 from app.settings import Settings
 
 CLIENT_CONFIG = Config(
@@ -12,6 +14,11 @@ CLIENT_CONFIG = Config(
     # One connection for each thread of AnyIO's default pool.
     max_pool_connections=40,
 )
+
+
+class StoredObject(TypedDict):
+    Key: str
+    Size: int
 
 
 class S3Storage:
@@ -31,13 +38,13 @@ class S3Storage:
     def write_file(self, user_id: UUID, key: UUID, content: bytes) -> None:
         self._client.put_object(
             Bucket=self._bucket,
-            Key=_get_object_key(user_id, key),
+            Key=get_photo_path(user_id, key),
             Body=content,
             ContentType="image/jpeg",
         )
 
     def read_file(self, user_id: UUID, key: UUID) -> bytes | None:
-        object_key = _get_object_key(user_id, key)
+        object_key = get_photo_path(user_id, key)
         try:
             response = self._client.get_object(Bucket=self._bucket, Key=object_key)
         except self._client.exceptions.NoSuchKey:
@@ -46,15 +53,29 @@ class S3Storage:
         return content
 
     def delete_file(self, user_id: UUID, key: UUID) -> None:
-        self._client.delete_object(Bucket=self._bucket, Key=_get_object_key(user_id, key))
+        self._client.delete_object(Bucket=self._bucket, Key=get_photo_path(user_id, key))
 
     def delete_user_files(self, user_id: UUID) -> None:
+        # delete_objects would report a failed key in a 200 response instead of raising.
+        for stored_object in self._list_objects(f"{user_id}/"):
+            self._client.delete_object(Bucket=self._bucket, Key=stored_object["Key"])
+
+    def write_deletion_marker(self, user_id: UUID) -> None:
+        self._client.put_object(Bucket=self._bucket, Key=get_marker_path(user_id), Body=b"")
+
+    def has_deletion_marker(self, user_id: UUID) -> bool:
+        # head_object would not distinguish a missing key from a missing bucket.
+        return bool(self._list_objects(get_marker_path(user_id)))
+
+    def list_deletion_markers(self) -> list[UUID]:
+        markers = self._list_objects(f"{MARKER_DIRECTORY}/")
+        return [user_id for marker in markers if (user_id := _parse_object_id(marker))]
+
+    def _list_objects(self, prefix: str) -> list[StoredObject]:
         paginator = self._client.get_paginator("list_objects_v2")
-        for page in paginator.paginate(Bucket=self._bucket, Prefix=f"{user_id}/"):
-            # delete_objects would report a failed key in a 200 response instead of raising.
-            for stored_object in page.get("Contents", []):
-                self._client.delete_object(Bucket=self._bucket, Key=stored_object["Key"])
+        pages = paginator.paginate(Bucket=self._bucket, Prefix=prefix)
+        return [stored_object for page in pages for stored_object in page.get("Contents", [])]
 
 
-def _get_object_key(user_id: UUID, key: UUID) -> str:
-    return f"{user_id}/{key}.jpg"
+def _parse_object_id(stored_object: StoredObject) -> UUID | None:
+    return parse_file_id(stored_object["Key"].rpartition("/")[2])

@@ -5,9 +5,9 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.account.models import User
+from app.account.access import load_account
 from app.context import AppContext
-from app.errors import AccountDeletedError, ApiError, ErrorCode
+from app.errors import ApiError, ErrorCode
 from app.media.jpeg import validate_jpeg
 from app.media.models import MediaFile
 from app.media.storage import call_storage
@@ -20,7 +20,8 @@ async def store_photo(
     await to_thread.run_sync(validate_jpeg, content)
     stored_values = {"byte_count": len(content), "updated_at": context.clock()}
     async with context.upload_limiter:
-        await _require_user(session, user_id)
+        # The lock delays an account deletion until the transaction ends, but not a push.
+        await load_account(session, context, user_id, "key_share")
         # The row stays locked during the write, which excludes a second upload and the purge.
         claimed_key = await session.scalar(
             insert(MediaFile)
@@ -39,20 +40,13 @@ async def store_photo(
 
 
 async def load_photo(session: AsyncSession, context: AppContext, user_id: UUID, key: UUID) -> bytes:
-    await _require_user(session, user_id)
+    await load_account(session, context, user_id)
     # No transaction spans the read: a slow storage would exhaust the connection pool.
     await session.rollback()
     content = await call_storage(context.media_storage.read_file, user_id, key)
     if content is None:
         raise ApiError(ErrorCode.NOT_FOUND, "no file is stored for key")
     return content
-
-
-async def _require_user(session: AsyncSession, user_id: UUID) -> None:
-    # FOR KEY SHARE delays an account deletion until the transaction ends, but not a push.
-    statement = select(User.id).filter_by(id=user_id).with_for_update(read=True, key_share=True)
-    if await session.scalar(statement) is None:
-        raise AccountDeletedError
 
 
 async def _check_quota(session: AsyncSession, user_id: UUID, quota_bytes: int) -> None:

@@ -15,7 +15,7 @@ ResultT = TypeVar("ResultT")
 
 
 class MediaStorage(Protocol):
-    """Photo files, namespaced by user. Every method blocks: use `call_storage`."""
+    """Each user's photos, and the deletion markers. Every method blocks: use `call_storage`."""
 
     def write_file(self, user_id: UUID, key: UUID, content: bytes) -> None:
         """Store `content` atomically: a reader never sees part of a file."""
@@ -28,6 +28,14 @@ class MediaStorage(Protocol):
 
     def delete_user_files(self, user_id: UUID) -> None:
         """Delete all files of `user_id`, if there are any."""
+
+    def write_deletion_marker(self, user_id: UUID) -> None:
+        """Store an empty file named `user_id`, which is never deleted."""
+
+    def has_deletion_marker(self, user_id: UUID) -> bool: ...
+
+    def list_deletion_markers(self) -> list[UUID]:
+        """Return the ids of all deleted users."""
 
 
 def create_media_storage(settings: Settings) -> MediaStorage:

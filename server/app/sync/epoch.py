@@ -1,24 +1,25 @@
 from uuid import uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.account.access import Account
+from app.account.models import User
 from app.errors import ApiError, ErrorCode
-from app.sync.models import SyncEpoch
 
 
-async def load_epoch(session: AsyncSession) -> str:
-    return (await session.scalars(select(SyncEpoch.value))).one()
-
-
-def check_epoch(client_epoch: str | None, current_epoch: str) -> None:
-    if client_epoch is not None and client_epoch != current_epoch:
+async def check_epoch_and_cursor(
+    session: AsyncSession, account: Account, client_epoch: str | None, cursor: int
+) -> None:
+    """Raise EPOCH_MISMATCH if the device has synced with a history that the database lost."""
+    if client_epoch not in (None, account.epoch):
         raise ApiError(ErrorCode.EPOCH_MISMATCH, "epoch is outdated after a database restore")
-
-
-async def replace_epoch(session: AsyncSession) -> str:
-    # Random, because a counter would repeat a value when the same backup is restored twice.
-    epoch = str(uuid4())
-    await session.execute(update(SyncEpoch).values(value=epoch))
-    await session.commit()
-    return epoch
+    if cursor <= account.latest_revision:
+        return
+    if client_epoch is not None:
+        # Once this device has resent its journal, the cursors of the others would look valid.
+        await session.execute(
+            update(User).filter_by(id=account.user_id).values(epoch_suffix=f":{uuid4()}")
+        )
+        await session.commit()
+    raise ApiError(ErrorCode.EPOCH_MISMATCH, "cursor is above the account's latest revision")

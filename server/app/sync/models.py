@@ -41,3 +41,14 @@ class SyncEpoch(Base):
     __tablename__ = "sync_epoch"
 
     value: Mapped[str] = mapped_column(primary_key=True)
+
+
+class DatabaseFingerprint(Base):
+    """At most one row, which identifies the database that the current epoch was created in."""
+
+    __tablename__ = "database_fingerprint"
+    # PostgreSQL empties an unlogged table in WAL recovery, which follows every physical restore
+    # of a running cluster, a failover and a crash. Each of them can lose commits.
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
+
+    value: Mapped[str] = mapped_column(primary_key=True)

@@ -5,13 +5,13 @@ from uuid import UUID
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.account.models import User
+from app.account.access import Account, load_account
 from app.context import AppContext
 from app.media.references import update_reference_counts
-from app.sync.epoch import check_epoch, load_epoch
+from app.sync.epoch import check_epoch_and_cursor
 from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
 from app.sync.mutation_log import find_logged_mutations, log_mutations
-from app.sync.push_queries import load_records, lock_user, save_records
+from app.sync.push_queries import load_records, save_records, update_account
 from app.sync.records import SyncRecord, list_media_keys, record_adapter, serialize_record
 from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import AcceptedResult, CursorRange, PushRequest, PushResponse, RejectedResult
@@ -23,19 +23,24 @@ async def apply_push(
     session: AsyncSession, context: AppContext, user_id: UUID, request: PushRequest
 ) -> PushResponse:
     """Merge the valid records of `request` in one transaction."""
-    user = await lock_user(session, user_id)
+    # The lock makes revisions commit in ascending order, so that no cursor skips one.
+    account = await load_account(session, context, user_id, "no_key_update")
     check_schema_versions(
         request_version=request.schema_version,
-        account_version=user.schema_version,
+        account_version=account.schema_version,
         server_version=context.schema_version,
     )
-    epoch = await load_epoch(session)
-    check_epoch(request.epoch, epoch)
+    await check_epoch_and_cursor(session, account, request.epoch, request.cursor or 0)
 
     items = [_validate_record(value, user_id, request.schema_version) for value in request.records]
     incoming = [item for item in items if not isinstance(item, RejectedResult)]
-    documents, changed_ids = await _merge_and_save_records(session, user, incoming, context.clock())
-    user.schema_version = request.schema_version
+    documents, changed_ids = await _merge_and_save_records(
+        session, account, incoming, context.clock()
+    )
+    latest_revision = account.latest_revision + len(changed_ids)
+    await update_account(
+        session, user_id, latest_revision=latest_revision, schema_version=request.schema_version
+    )
     await session.commit()
 
     results = [
@@ -44,8 +49,8 @@ async def apply_push(
         else AcceptedResult(id=item.id, status="accepted", record=documents[item.id])
         for item in items
     ]
-    cursor_range = _get_cursor_range(incoming, changed_ids, user.latest_revision)
-    return PushResponse(epoch=epoch, results=results, cursor_range=cursor_range)
+    cursor_range = _get_cursor_range(incoming, changed_ids, latest_revision)
+    return PushResponse(epoch=account.epoch, results=results, cursor_range=cursor_range)
 
 
 def _validate_record(
@@ -67,27 +72,27 @@ def _validate_record(
 
 
 async def _merge_and_save_records(
-    session: AsyncSession, user: User, incoming: list[SyncRecord], now: datetime
+    session: AsyncSession, account: Account, incoming: list[SyncRecord], now: datetime
 ) -> tuple[dict[UUID, str], set[UUID]]:
     """Return the current JSON of each affected record by id, and the ids that changed."""
     record_ids = _list_affected_ids(incoming)
-    stored = await load_records(session, user.id, record_ids)
+    stored = await load_records(session, account.user_id, record_ids)
     possible_replays = [
         Mutation(record.id, record.mutation_id) for record in incoming if record.id in stored
     ]
-    mutation_log = await find_logged_mutations(session, user.id, possible_replays)
+    mutation_log = await find_logged_mutations(session, account.user_id, possible_replays)
 
     merged = merge_records(stored, mutation_log, incoming, now)
     # Conflict copy ids are known only after a merge, and a stored copy must not be overwritten.
     if copy_ids := merged.changed_records.keys() - record_ids:
-        stored |= await load_records(session, user.id, copy_ids)
+        stored |= await load_records(session, account.user_id, copy_ids)
         merged = merge_records(stored, mutation_log, incoming, now)
 
     changed = list(merged.changed_records.values())
     documents = {record.id: serialize_record(record) for record in merged.records.values()}
-    await save_records(session, user, changed, documents, now)
-    await log_mutations(session, user.id, merged.mutation_log - mutation_log)
-    await update_reference_counts(session, user.id, _diff_references(stored, changed), now)
+    await save_records(session, account, changed, documents, now)
+    await log_mutations(session, account.user_id, merged.mutation_log - mutation_log)
+    await update_reference_counts(session, account.user_id, _diff_references(stored, changed), now)
     return documents, set(merged.changed_records)
 
 

@@ -2,25 +2,17 @@ from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.account.access import Account
 from app.account.models import User
 from app.database import unnest_values
-from app.errors import AccountDeletedError
 from app.sync.models import StoredRecord
 from app.sync.records import SyncRecord, record_adapter
 
 TOMBSTONE_CONTENT_RETENTION = timedelta(days=30)
-
-
-async def lock_user(session: AsyncSession, user_id: UUID) -> User:
-    """Lock the row, so that revisions commit in ascending order and no cursor skips one."""
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
-    if user is None:
-        raise AccountDeletedError
-    return user
 
 
 async def load_records(
@@ -41,17 +33,17 @@ async def load_records(
 
 async def save_records(
     session: AsyncSession,
-    user: User,
+    account: Account,
     records: Collection[SyncRecord],
     documents: Mapping[UUID, str],
     now: datetime,
 ) -> None:
-    """Upsert `records` with the next revisions of `user`. `documents` has their JSON by id."""
+    """Upsert `records` with the next revisions of `account`. `documents` has their JSON by id."""
     if not records:
         return
-    first_revision = user.latest_revision + 1
+    first_revision = account.latest_revision + 1
     rows = select(
-        literal(user.id).label("user_id"),
+        literal(account.user_id).label("user_id"),
         unnest_values(StoredRecord.id, [record.id for record in records]),
         unnest_values(StoredRecord.revision, range(first_revision, first_revision + len(records))),
         unnest_values(StoredRecord.document, [documents[record.id] for record in records]),
@@ -70,7 +62,16 @@ async def save_records(
         },
     )
     await session.execute(upsert)
-    user.latest_revision += len(records)
+
+
+async def update_account(
+    session: AsyncSession, user_id: UUID, *, latest_revision: int, schema_version: int
+) -> None:
+    await session.execute(
+        update(User)
+        .filter_by(id=user_id)
+        .values(latest_revision=latest_revision, schema_version=schema_version)
+    )
 
 
 def _get_content_expiry(record: SyncRecord, now: datetime) -> datetime | None:

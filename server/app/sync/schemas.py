@@ -49,6 +49,9 @@ class PushRequest(ApiModel):
         description="The app's schema version. Default: 1.",
     )
     epoch: str | None = Field(default=None, description="Null until a response supplies one.")
+    cursor: Annotated[StrictInt, Field(ge=0)] | None = Field(
+        default=None, description="The device's cursor. A 409 if the account has no such revision."
+    )
     records: list[UnvalidatedRecord] = Field(max_length=MAX_PUSH_RECORD_COUNT)
 
 

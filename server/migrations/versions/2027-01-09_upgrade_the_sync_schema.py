@@ -11,6 +11,14 @@ def upgrade() -> None:
     op.add_column(
         "users", sa.Column("schema_version", sa.Integer(), server_default="1", nullable=False)
     )
+    op.add_column("users", sa.Column("epoch_suffix", sa.Text(), server_default="", nullable=False))
+    # Left empty, so that the epoch changes once: this database may itself be a restored dump.
+    op.create_table(
+        "database_fingerprint",
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("value", name=op.f("database_fingerprint_pkey")),
+        prefixes=["UNLOGGED"],
+    )
     # Existing rows keep their compression method and stay readable.
     op.execute("ALTER TABLE records ALTER document SET COMPRESSION default")
     # A typical reading is just above the default target of 2 KB, where compression saves little.
@@ -32,4 +40,6 @@ def downgrade() -> None:
     )
     op.drop_constraint("records_pkey", "records")
     op.create_primary_key("records_pkey", "records", ["user_id", "id"])
+    op.drop_table("database_fingerprint")
+    op.drop_column("users", "epoch_suffix")
     op.drop_column("users", "schema_version")

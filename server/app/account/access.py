@@ -1,0 +1,50 @@
+"""The query that starts every authenticated request."""
+
+from dataclasses import dataclass
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.account.models import User
+from app.context import AppContext
+from app.errors import ApiError, ErrorCode
+from app.restore import SELECT_EPOCH, recover_from_restore
+
+LockMode = Literal["none", "key_share", "no_key_update"]
+
+SELECT_ACCOUNT = select(
+    User.id,
+    User.latest_revision,
+    User.schema_version,
+    (SELECT_EPOCH.scalar_subquery() + User.epoch_suffix).label("epoch"),
+).where(User.id == bindparam("user_id"))
+STATEMENTS_BY_LOCK_MODE = {
+    "none": SELECT_ACCOUNT,
+    "key_share": SELECT_ACCOUNT.with_for_update(read=True, key_share=True),
+    "no_key_update": SELECT_ACCOUNT.with_for_update(key_share=True),
+}
+
+
+@dataclass(frozen=True)
+class Account:
+    user_id: UUID
+    latest_revision: int
+    schema_version: int
+    epoch: str
+
+
+async def load_account(
+    session: AsyncSession, context: AppContext, user_id: UUID, lock_mode: LockMode = "none"
+) -> Account:
+    """Return the account, or raise UNAUTHORIZED. Must be the first query of its transaction."""
+    statement, parameters = STATEMENTS_BY_LOCK_MODE[lock_mode], {"user_id": user_id}
+    row = (await session.execute(statement, parameters)).first()
+    if row is not None and row.epoch is None:
+        await session.rollback()
+        await recover_from_restore(session, context.media_storage)
+        row = (await session.execute(statement, parameters)).first()
+    if row is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "account of the access token does not exist")
+    return Account(*row)
