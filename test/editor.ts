@@ -4,7 +4,7 @@ import { listReadings } from "@/lib/journal/storage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 
 import { PREMIUM_SCOPE } from "./factories"
-import { createTestDevice, pressButton, renderApp, type TestDevice } from "./renderApp"
+import { createTestDevice, pressButton, pressRadio, renderApp, type TestDevice } from "./renderApp"
 
 /** From Home. */
 export async function openNewReading(): Promise<void> {
@@ -37,6 +37,21 @@ export async function openCardPicker(): Promise<void> {
   const [slot] = await screen.findAllByRole("button", { name: /, Choose a card$/ })
   await userEvent.press(slot!)
   await screen.findByText(/^Several at once/)
+}
+
+/** `name` is a reading type, a preset or a saved spread. */
+export async function chooseSpread(name: string | RegExp): Promise<void> {
+  await pressRadio(name)
+}
+
+/** `name` is the accessible name of a filled position, such as "Past, The Star". */
+export async function openCardOptions(name: string | RegExp): Promise<void> {
+  await pressButton(name)
+}
+
+/** Opens the card picker for a position that it adds to the spread. */
+export async function openNewPosition(): Promise<void> {
+  await pressButton("Add a card")
 }
 
 export async function submitCardLine(line: string): Promise<void> {

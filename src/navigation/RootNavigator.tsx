@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { useSettingsStore } from "@/lib/settings/store"
 import { AccountScreen } from "@/screens/AccountScreen"
 import { CardHistoryScreen } from "@/screens/CardHistoryScreen"
-import { CardPickerScreen } from "@/screens/CardPickerScreen"
 import { DataTransferScreen } from "@/screens/DataTransferScreen"
 import { DeckEditorScreen } from "@/screens/DeckEditorScreen"
 import { OnboardingScreen } from "@/screens/OnboardingScreen"
@@ -12,11 +11,11 @@ import { PaywallScreen } from "@/screens/PaywallScreen"
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
 import { ProfileEditorScreen } from "@/screens/ProfileEditorScreen"
 import { ReadingDetailScreen } from "@/screens/ReadingDetailScreen"
-import { ReadingEditorScreen } from "@/screens/ReadingEditorScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
 import { SignInScreen } from "@/screens/SignInScreen"
 import { SpreadsheetImportScreen } from "@/screens/SpreadsheetImportScreen"
 
+import { EditorNavigator } from "./EditorNavigator"
 import type { RootStackParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
 import { useNavigationTheme } from "./useNavigationTheme"
@@ -33,12 +32,7 @@ export function RootNavigator() {
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ReadingEditor" component={ReadingEditorScreen} />
-            <Stack.Screen
-              name="CardPicker"
-              component={CardPickerScreen}
-              options={{ presentation: "transparentModal", animation: "fade" }}
-            />
+            <Stack.Screen name="ReadingEditor" component={EditorNavigator} />
             <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
             <Stack.Screen
               name="PhotoViewer"

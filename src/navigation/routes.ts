@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { NewReadingOptions } from "@/lib/editor/formValues"
+import type { CardTarget } from "@/lib/editor/pickerState"
 import type { CardReference } from "@/lib/records/cardIdentity"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Photo } from "@/lib/records/schemas/fields"
@@ -14,13 +16,20 @@ export type TabParamList = {
   Decks: { status: DeckStatus } | undefined
 }
 
+/** The routes inside ReadingEditor, which share its form. */
+export type EditorStackParamList = {
+  ReadingForm: undefined
+  CardPicker: CardTarget
+  CardOptions: { cardId: string }
+}
+
+type ReadingEditorParams = NewReadingOptions & { readingId?: string; isOutcomeOnly?: boolean }
+
 export type RootStackParamList = {
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  /** `localDate` ("YYYY-MM-DD") presets the day of a new reading. */
-  ReadingEditor: { readingId?: string; localDate?: string; isOutcomeOnly?: boolean } | undefined
-  /** A `slotIndex` equal to the slot count appends a card. */
-  CardPicker: { slotIndex: number }
+  ReadingEditor:
+    (ReadingEditorParams & Partial<NavigatorScreenParams<EditorStackParamList>>) | undefined
   /** A dormant reading is shown only with `isOpenedAfterSave`. */
   ReadingDetail: { readingId: string; isOpenedAfterSave?: boolean }
   PhotoViewer: { photos: Photo[]; initialIndex: number }
@@ -49,6 +58,13 @@ export type TabScreenProps<Route extends keyof TabParamList> = CompositeScreenPr
   BottomTabScreenProps<TabParamList, Route>,
   RootScreenProps<"Tabs">
 >
+
+export type EditorScreenProps<Route extends keyof EditorStackParamList> = CompositeScreenProps<
+  NativeStackScreenProps<EditorStackParamList, Route>,
+  RootScreenProps<"ReadingEditor">
+>
+
+export type EditorNavigation = EditorScreenProps<keyof EditorStackParamList>["navigation"]
 
 declare global {
   namespace ReactNavigation {

@@ -2,9 +2,11 @@ import { screen } from "@testing-library/react-native"
 
 import { insertDeck, insertReading } from "@test/database"
 import {
+  chooseSpread,
   enterCards,
   fillField,
   openCardPicker,
+  openNewPosition,
   renderNewReading,
   submitCardLine,
   submitReading,
@@ -22,7 +24,7 @@ const ORACLE_DECK = { name: "Tide Oracle", kind: "oracle", cardSystem: "custom" 
 
 async function renderThreeCardPicker(): Promise<TestDevice> {
   const device = await renderNewReading()
-  await pressRadio("Three cards")
+  await chooseSpread("Three cards")
   await openCardPicker()
   return device
 }
@@ -104,7 +106,7 @@ describe("adding cards", () => {
     await renderNewReading(device)
     await enterCards("Strength")
 
-    await pressButton("Add a card")
+    await openNewPosition()
     await pressButton("Take from another deck")
     await pressRadio("Tide Oracle")
     await submitCardLine("Strength")

@@ -1,6 +1,7 @@
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { ReadingEditor } from "@/components/editor/ReadingEditor"
+import { ReadingEditorProvider } from "@/components/editor/ReadingEditorProvider"
 import { OutcomeEditor } from "@/components/readings/followUp/OutcomeEditor"
 import { DraftGate } from "@/components/records/drafts/DraftGate"
 import { convertToFormValues, loadNewFormValues } from "@/lib/editor/formValues"
@@ -9,16 +10,21 @@ import { buildOutcomeFormValues, type OutcomeFormValues } from "@/lib/readings/f
 import type { Reading } from "@/lib/records/types"
 import type { RootScreenProps } from "@/navigation/routes"
 
-export function ReadingEditorScreen({ route }: RootScreenProps<"ReadingEditor">) {
+type ReadingEditorScreenProps = Pick<RootScreenProps<"ReadingEditor">, "route"> & {
+  /** The editor's stack, whose routes share the form. */
+  children: ReactNode
+}
+
+export function ReadingEditorScreen({ route, children }: ReadingEditorScreenProps) {
   const { t } = useTranslation()
-  const { readingId, localDate, isOutcomeOnly } = route.params ?? {}
+  const { readingId, isOutcomeOnly, ...options } = route.params ?? {}
 
   return (
     <DraftGate<Reading, ReadingFormValues | OutcomeFormValues>
       recordType="reading"
       recordId={readingId}
       buildValues={(reading, database, scope) => {
-        if (!reading) return loadNewFormValues(database, localDate, scope, t)
+        if (!reading) return loadNewFormValues(database, options, scope, t)
         return isOutcomeOnly
           ? buildOutcomeFormValues(reading.content)
           : convertToFormValues(reading.content, t)
@@ -29,7 +35,7 @@ export function ReadingEditorScreen({ route }: RootScreenProps<"ReadingEditor">)
         "baseContent" in values ? (
           <OutcomeEditor session={{ ...session, values }} />
         ) : (
-          <ReadingEditor session={{ ...session, values }} />
+          <ReadingEditorProvider session={{ ...session, values }}>{children}</ReadingEditorProvider>
         )
       }
     </DraftGate>

@@ -8,19 +8,16 @@ import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
 import { useDecks } from "@/lib/decks/queries"
+import { useReadingForm } from "@/lib/editor/context"
 import { createDeckReference, filterOwnedDecks, resolveDeckName } from "@/lib/editor/deckReference"
-import type { ReadingForm } from "@/lib/editor/schema"
-import { applyDeck } from "@/lib/editor/slotDecks"
-import { setSlots } from "@/lib/editor/slots"
 import { useCollection } from "@/lib/records/context"
 import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
 
 import { DeckNameDialog } from "./DeckNameDialog"
 
-type DeckChipProps = { form: ReadingForm }
-
-export function DeckChip({ form }: DeckChipProps) {
+export function DeckChip() {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const { data: decks = [] } = useDecks()
   const reference = useWatch({ control: form.control, name: "deck" })
   const [overlay, setOverlay] = useState<"list" | "name" | null>(null)
@@ -29,10 +26,8 @@ export function DeckChip({ form }: DeckChipProps) {
   const freeTextName = reference.deckId ? null : deckName
 
   function selectDeck(nextReference: DeckReference) {
-    const deck = decks.find(({ id }) => id === nextReference.deckId)
     setOverlay(null)
     form.setValue("deck", nextReference)
-    setSlots(form, applyDeck(form.getValues("slots"), deck))
   }
 
   return (

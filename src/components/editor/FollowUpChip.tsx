@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
-import type { ReadingForm } from "@/lib/editor/schema"
+import { useReadingForm } from "@/lib/editor/context"
 import { useServices } from "@/lib/services"
 import { formatIsoDate } from "@/lib/time/localTime"
 import { useNow } from "@/lib/time/useCurrentDate"
@@ -19,10 +19,9 @@ const PRESETS = [
   { name: "inFourWeeks", weekCount: 4 },
 ] as const
 
-type FollowUpChipProps = { form: ReadingForm }
-
-export function FollowUpChip({ form }: FollowUpChipProps) {
+export function FollowUpChip() {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const { DateTimePicker } = useServices()
   const { formatDate, formatRelativeDate } = useDateFormatter()
   const today = dayjs(useNow()).startOf("day")

@@ -3,19 +3,20 @@ import { useTranslation } from "react-i18next"
 
 import { RichTextField } from "@/components/ui/richText/RichTextField"
 import type { RichTextControls } from "@/components/ui/richText/useRichTextControls"
-import type { ReadingForm } from "@/lib/editor/schema"
+import { useReadingForm } from "@/lib/editor/context"
 import { translateIssue } from "@/lib/i18n/translateIssue"
 import { MAX_INTERPRETATION_LENGTH } from "@/lib/records/schemas/reading"
 
-type InterpretationFieldProps = { form: ReadingForm; controls: RichTextControls }
+type InterpretationFieldProps = { controls: RichTextControls }
 
-export function InterpretationField({ form, controls }: InterpretationFieldProps) {
+export function InterpretationField({ controls }: InterpretationFieldProps) {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const { field, fieldState } = useController({
     control: form.control,
     name: "interpretation",
-    // The error for a reading without a card or an interpretation is reported on `slots`.
-    rules: { deps: "slots" },
+    // The error for a reading without a card or an interpretation is reported on `cards`.
+    rules: { deps: "cards" },
   })
   const { ref, value, onChange } = field
 

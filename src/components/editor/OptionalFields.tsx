@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next"
 import { PhotoField } from "@/components/photos/PhotoField"
 import { Chip } from "@/components/ui/Chip"
 import { ControlledTextField } from "@/components/ui/ControlledTextField"
-import type { ReadingForm, ReadingFormValues } from "@/lib/editor/schema"
+import { useReadingForm } from "@/lib/editor/context"
+import type { ReadingFormValues } from "@/lib/editor/schema"
 import type { PhotoFieldOptions } from "@/lib/photos/usePhotoField"
 import {
   MAX_NOTES_LENGTH,
@@ -17,12 +18,12 @@ import {
 import { FollowUpChip } from "./FollowUpChip"
 
 type OptionalFieldsProps = Pick<PhotoFieldOptions, "runWithStoredDraft"> & {
-  form: ReadingForm
   initialValues: ReadingFormValues
 }
 
-export function OptionalFields({ form, initialValues, runWithStoredDraft }: OptionalFieldsProps) {
+export function OptionalFields({ initialValues, runWithStoredDraft }: OptionalFieldsProps) {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const photos = useWatch({ control: form.control, name: "photos" })
   const [areNotesVisible, setAreNotesVisible] = useState(initialValues.notes !== "")
 
@@ -60,7 +61,7 @@ export function OptionalFields({ form, initialValues, runWithStoredDraft }: Opti
             onPress={() => setAreNotesVisible(true)}
           />
         )}
-        {initialValues.outcome === "" && <FollowUpChip form={form} />}
+        {initialValues.outcome === "" && <FollowUpChip />}
       </PhotoField>
     </>
   )

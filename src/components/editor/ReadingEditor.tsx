@@ -12,7 +12,6 @@ import { useRichTextControls } from "@/components/ui/richText/useRichTextControl
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { ReadingFormValues } from "@/lib/editor/schema"
 import { useReadingEditor } from "@/lib/editor/useReadingEditor"
-import type { DraftSession } from "@/lib/records/drafts/types"
 import { MAX_QUESTION_LENGTH } from "@/lib/records/schemas/reading"
 
 import { DeckChip } from "./DeckChip"
@@ -24,19 +23,17 @@ import { TimeChip } from "./TimeChip"
 import { TimeNotice } from "./TimeNotice"
 import { TypeField } from "./TypeField"
 
-type ReadingEditorProps = { session: DraftSession<ReadingFormValues> }
-
 /** Subscribes to no form value. Each field does, so a keystroke renders only its own field. */
-export function ReadingEditor({ session }: ReadingEditorProps) {
+export function ReadingEditor() {
   const { t } = useTranslation()
-  const { form, draft, quotaRenewsAt, saveValues } = useReadingEditor(session)
+  const { session, form, draft, quotaRenewsAt, saveValues } = useReadingEditor()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const richTextControls = useRichTextControls()
   const title = session.baseVersion ? t("editor.editTitle") : t("reading.new")
 
   // The form focuses an invalid text field, which scrolls to it. These two fields take no focus.
   function revealErrors(errors: FieldErrors<ReadingFormValues>) {
-    if (errors.time || errors.slots) scrollRef.current?.scrollTo({ y: 0 })
+    if (errors.time || errors.cards || errors.typedLabels) scrollRef.current?.scrollTo({ y: 0 })
   }
 
   async function submitForm() {
@@ -55,10 +52,10 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
       {session.isRestored && <RestoredDraftNotice />}
       {quotaRenewsAt && <QuotaNotice renewsAt={quotaRenewsAt} />}
       <View className="flex-row flex-wrap gap-x-2">
-        <TimeChip form={form} />
-        <DeckChip form={form} />
+        <TimeChip />
+        <DeckChip />
       </View>
-      <TimeNotice form={form} />
+      <TimeNotice />
       <ControlledTextField
         control={form.control}
         name="question"
@@ -70,11 +67,10 @@ export function ReadingEditor({ session }: ReadingEditorProps) {
         placeholder={t("editor.questionPlaceholder")}
         characterLimit={MAX_QUESTION_LENGTH}
       />
-      <TypeField form={form} />
-      <SlotsField form={form} />
-      <InterpretationField form={form} controls={richTextControls} />
+      <TypeField />
+      <SlotsField />
+      <InterpretationField controls={richTextControls} />
       <OptionalFields
-        form={form}
         initialValues={session.values}
         runWithStoredDraft={draft.runWithStoredDraft}
       />

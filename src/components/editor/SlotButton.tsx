@@ -5,11 +5,9 @@ import { CardFace } from "@/components/cards/CardFace"
 import { CardFlip } from "@/components/cards/CardFlip"
 import { EmptyCardSlot } from "@/components/cards/EmptyCardSlot"
 import { formatCardLabel } from "@/lib/editor/cardPicker/labels"
-import { getSlotLabel } from "@/lib/editor/positions"
-import type { CardSlot } from "@/lib/editor/schema"
 import type { Deck } from "@/lib/records/types"
 
-import { SlotCaption } from "./SlotCaption"
+import { SlotCaption, type CardSlot } from "./SlotCaption"
 import type { SlotSize } from "./useSlotSize"
 
 const VARIANT_CLASSES = {
@@ -28,8 +26,7 @@ type SlotButtonProps = {
 
 export function SlotButton({ slot, index, size, deck, onPress }: SlotButtonProps) {
   const { t } = useTranslation()
-  const { card } = slot
-  const title = getSlotLabel(slot, index, t)
+  const { card, title } = slot
   const cardLabel = card ? formatCardLabel(card, t) : t("editor.slots.choose")
   const secondDeckName = card?.deckId ? (deck?.content.name ?? card.deckNameText) : null
 

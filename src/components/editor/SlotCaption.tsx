@@ -3,10 +3,12 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { formatCardLabel } from "@/lib/editor/cardPicker/labels"
-import type { CardSlot } from "@/lib/editor/schema"
+import type { FormCard } from "@/lib/editor/schema"
 import { joinLabels } from "@/lib/utils/text"
 
 import type { SlotSize } from "./useSlotSize"
+
+export type CardSlot = { title: string; position: string; card: FormCard | undefined }
 
 type SlotCaptionProps = {
   slot: CardSlot

@@ -4,21 +4,20 @@ import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
+import { useReadingForm } from "@/lib/editor/context"
 import {
   convertFromPickerDate,
   convertToPickerDate,
   getMaximumPickerDate,
 } from "@/lib/editor/readingTime"
-import type { ReadingForm } from "@/lib/editor/schema"
 import { useServices } from "@/lib/services"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
-type TimeChipProps = { form: ReadingForm }
-
-export function TimeChip({ form }: TimeChipProps) {
+export function TimeChip() {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const { DateTimePicker } = useServices()
   const { formatRelativeDateTime } = useDateFormatter()
   const now = useNow()

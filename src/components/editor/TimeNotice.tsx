@@ -5,15 +5,14 @@ import { useTranslation } from "react-i18next"
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { Notice } from "@/components/ui/Notice"
 import { useIsPremium } from "@/lib/billing/store"
-import type { ReadingForm } from "@/lib/editor/schema"
+import { useReadingForm } from "@/lib/editor/context"
 import { translateIssue } from "@/lib/i18n/translateIssue"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 import { useNow } from "@/lib/time/useCurrentDate"
 
-type TimeNoticeProps = { form: ReadingForm }
-
-export function TimeNotice({ form }: TimeNoticeProps) {
+export function TimeNotice() {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const { field, fieldState } = useController({ control: form.control, name: "time" })
   const isPremium = useIsPremium()
   const now = useNow()

@@ -4,20 +4,19 @@ import { View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
 import { ControlledTextField } from "@/components/ui/ControlledTextField"
-import { getTypePositions } from "@/lib/editor/positions"
+import { updateSpread, useReadingForm } from "@/lib/editor/context"
 import { useCustomSpreads } from "@/lib/editor/queries"
-import type { ReadingForm } from "@/lib/editor/schema"
-import { applyPositions } from "@/lib/editor/slotLayout"
-import { setSlots } from "@/lib/editor/slots"
+import { applySpread, applyType } from "@/lib/editor/spreadChange"
 import { MAX_LABEL_LENGTH, READING_TYPES, type ReadingType } from "@/lib/records/schemas/reading"
+import { applyLabels } from "@/lib/spreads/readingLayout"
+import { createGrid } from "@/lib/spreads/shapes"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
 
 import { SavedSpreadChip } from "./SavedSpreadChip"
 
-type TypeFieldProps = { form: ReadingForm }
-
-export function TypeField({ form }: TypeFieldProps) {
+export function TypeField() {
   const { t } = useTranslation()
+  const form = useReadingForm()
   const { data: spreads = [] } = useCustomSpreads()
   const [selectedType, customTypeLabel] = useWatch({
     control: form.control,
@@ -28,25 +27,17 @@ export function TypeField({ form }: TypeFieldProps) {
     return spreads.find(spread => type === "custom" && spread.label === label)
   }
 
-  function getPositions(type: ReadingType, label: string) {
-    return findSpread(type, label)?.positions ?? getTypePositions(type, t)
-  }
-
   function applyLayout(type: ReadingType, label: string) {
-    const previousPositions = getPositions(selectedType, customTypeLabel)
-    form.setValue("type", type)
-    form.setValue("customTypeLabel", label)
-    setSlots(
-      form,
-      applyPositions(form.getValues("slots"), previousPositions, getPositions(type, label)),
-    )
+    const labels = findSpread(type, label)?.positions ?? []
+    const layout = applyLabels(createGrid(Math.max(1, labels.length)), labels)
+    updateSpread(form, values => applySpread(values, { type, customTypeLabel: label, layout }))
   }
 
   const selectedSpread = findSpread(selectedType, customTypeLabel)
 
   function selectType(type: ReadingType) {
     playSelectionHaptic()
-    applyLayout(type, selectedSpread ? "" : customTypeLabel)
+    updateSpread(form, values => applyType(values, type, t))
   }
 
   return (

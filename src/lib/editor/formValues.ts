@@ -1,64 +1,106 @@
+import { sortBy } from "es-toolkit/array/sortBy"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import type { TFunction } from "i18next"
 
 import type { Database } from "@/lib/database/createDatabase"
+import { listDecks } from "@/lib/records/collectionStorage"
 import { buildEmptyContent, type ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope } from "@/lib/records/scope"
+import {
+  arrangeCards,
+  createTypeLayout,
+  extractSpread,
+  type ReadingSpread,
+} from "@/lib/spreads/readingLayout"
 
-import { getCardPositions, getTypePositions } from "./positions"
+import { createDeckReference } from "./deckReference"
+import { FIRST_EXTRA_ORDER, findCard, getPositionLabel } from "./positions"
 import { createInitialTime } from "./readingTime"
-import type { ReadingFormValues } from "./schema"
-import { buildSlots, createEmptySlot } from "./slotLayout"
+import type { ReadingFormValues, SpreadValues } from "./schema"
 import { findDefaultDeck, findRepeatedSpread } from "./storage"
+
+/** What a new reading starts with, instead of the defaults. `localDate` is "YYYY-MM-DD". */
+export type NewReadingOptions = { localDate?: string; deckId?: string; spread?: ReadingSpread }
 
 export async function loadNewFormValues(
   database: Database,
-  localDate: string | undefined,
+  { localDate, deckId, spread }: NewReadingOptions,
   scope: JournalScope,
   t: TFunction,
 ): Promise<ReadingFormValues> {
-  const spread = await findRepeatedSpread(database, scope)
-  const type = spread?.type ?? "single"
-  const positions =
-    spread?.type === "custom" ? getCardPositions(spread.cards) : getTypePositions(type, t)
+  const repeatedReading = await findRepeatedSpread(database, scope)
+  const deck = deckId && (await listDecks(database, scope)).find(({ id }) => id === deckId)
   return {
     ...convertToFormValues(buildEmptyContent(scope.now), t),
+    ...(repeatedReading && getDefaultSpread(repeatedReading, t)),
+    ...spread,
     time: createInitialTime(scope.now, localDate),
-    deck: await findDefaultDeck(database, scope),
-    type,
-    customTypeLabel: spread?.customTypeLabel ?? "",
-    slots: positions.map(position => createEmptySlot(position)),
+    deck: deck ? createDeckReference(deck) : await findDefaultDeck(database, scope),
   }
+}
+
+/** A built-in type starts with its own labels, not with those typed into the last reading. */
+function getDefaultSpread(content: ReadingContent, t: TFunction): ReadingSpread {
+  const { type } = content
+  if (type === "custom") return extractSpread(content, t)
+  return { type, customTypeLabel: "", layout: createTypeLayout(type, t) }
 }
 
 export function convertToFormValues(content: ReadingContent, t: TFunction): ReadingFormValues {
-  const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cardSystem, cards, ...fields } =
-    content
+  const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cardSystem, ...fields } = content
   return {
     ...fields,
+    ...convertToSpreadValues(content, t),
     time: { occurredAt, utcOffsetMinutes },
     deck: { deckId, deckNameText, cardSystem },
     question: content.question ?? "",
-    customTypeLabel: content.customTypeLabel ?? "",
-    slots: buildSlots(cards, getTypePositions(content.type, t)),
-    cardLine: null,
     notes: content.notes ?? "",
     outcome: content.outcome ?? "",
+    pickerState: null,
   }
 }
 
-export function convertToContent(values: ReadingFormValues): ReadingContent {
-  const { time, deck, slots, cardLine, ...fields } = values
-  return {
+export function convertToContent(values: ReadingFormValues, t: TFunction): ReadingContent {
+  const { time, deck, typedLabels, pickerState, ...fields } = values
+  const content = {
     ...fields,
     ...time,
     ...deck,
+    ...convertFromSpreadValues(values),
     question: values.question || null,
     customTypeLabel: (values.type === "custom" && values.customTypeLabel) || null,
-    // `order` is the slot's index, so a partly filled spread keeps its shape.
-    cards: slots.flatMap(({ id, position, card }, order) =>
-      card ? [{ ...card, id, order, position: position.trim() || null }] : [],
-    ),
     notes: values.notes || null,
     outcome: values.outcome || null,
+  }
+  const contentWithoutLayout = { ...content, layout: null }
+  const isLayoutDerivable = isEqual(arrangeCards(contentWithoutLayout, t).layout, content.layout)
+  return isLayoutDerivable ? contentWithoutLayout : content
+}
+
+function convertToSpreadValues(content: ReadingContent, t: TFunction): SpreadValues {
+  const { layout, cards, ...spread } = arrangeCards(content, t)
+  const typedLabels: SpreadValues["typedLabels"] = {}
+  const formCards = cards.map(({ position, ...card }, index) => {
+    const isExtra = card.order >= (position ? layout.length : FIRST_EXTRA_ORDER)
+    const order = isExtra ? FIRST_EXTRA_ORDER + index : card.order
+    if (position !== (layout[order]?.label ?? null)) typedLabels[order] = position ?? ""
+    return { ...card, order }
+  })
+  return { ...spread, layout, cards: sortBy(formCards, ["order"]), typedLabels }
+}
+
+/** Each card stores its label as `position`. Only the layout can store that of an empty position. */
+function convertFromSpreadValues(values: SpreadValues): Pick<ReadingContent, "layout" | "cards"> {
+  const getLabel = (order: number): string | null => getPositionLabel(values, order).trim() || null
+  let lastOrder = values.layout.length - 1
+  return {
+    layout: values.layout.map((position, order) =>
+      findCard(values, order) ? position : { ...position, label: getLabel(order) },
+    ),
+    cards: values.cards.map(card => {
+      const order = card.order < FIRST_EXTRA_ORDER ? card.order : lastOrder + 1
+      lastOrder = Math.max(lastOrder, order)
+      return { ...card, order, position: getLabel(card.order) }
+    }),
   }
 }

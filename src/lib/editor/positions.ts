@@ -1,35 +1,75 @@
+import { union } from "es-toolkit/array/union"
+import { range } from "es-toolkit/math/range"
 import type { TFunction } from "i18next"
 
-import type { DrawnCard, ReadingType } from "@/lib/records/schemas/reading"
+import { MAX_CARD_COUNT } from "@/lib/records/schemas/reading"
+import { normalizeName } from "@/lib/utils/text"
 
-import type { CardSlot } from "./schema"
+import type { FormCard, SpreadValues } from "./schema"
 
-const THREE_CARD_POSITIONS = ["past", "present", "future"] as const
-const CELTIC_CROSS_POSITIONS = [
-  "situation",
-  "challenge",
-  "root",
-  "recentPast",
-  "goal",
-  "nearFuture",
-  "self",
-  "environment",
-  "hopesAndFears",
-  "result",
-] as const
+/**
+ * In the form, a card that was added as an extra card has at least this `order`, so that no layout
+ * reaches it. A card that a smaller spread left over keeps its `order`, and returns to it.
+ */
+export const FIRST_EXTRA_ORDER = MAX_CARD_COUNT
 
-/** One label for each slot that `type` lays out. */
-export function getTypePositions(type: ReadingType, t: TFunction): string[] {
-  if (type !== "three" && type !== "celtic_cross") return [""]
-  const keys = type === "three" ? THREE_CARD_POSITIONS : CELTIC_CROSS_POSITIONS
-  return keys.map(key => t(`editor.positions.${key}`))
+export function findCard(values: SpreadValues, order: number): FormCard | undefined {
+  return values.cards.find(card => card.order === order)
 }
 
-/** One label for each slot of a spread that repeats the layout of `cards`. */
-export function getCardPositions(cards: DrawnCard[]): string[] {
-  return cards.length > 0 ? cards.map(card => card.position ?? "") : [""]
+/** "" for a position without a label. */
+export function getPositionLabel(values: SpreadValues, order: number): string {
+  return values.typedLabels[order] ?? values.layout[order]?.label ?? ""
 }
 
-export function getSlotLabel(slot: CardSlot | undefined, index: number, t: TFunction): string {
-  return slot?.position || t("editor.slots.number", { number: index + 1 })
+/** The label, or else "Card 3" or "Extra card". */
+export function getPositionTitle(values: SpreadValues, order: number, t: TFunction): string {
+  const label = getPositionLabel(values, order).trim()
+  if (label !== "") return label
+  return order < values.layout.length
+    ? t("reading.cardNumber", { number: order + 1 })
+    : t("editor.extraCards.title")
+}
+
+/** The `order` of every position, followed by that of every extra card. */
+export function listOrders({ layout, cards }: SpreadValues): number[] {
+  return union(
+    range(layout.length),
+    cards.map(card => card.order),
+  )
+}
+
+/** The empty positions after `order`, followed by those before it. */
+export function listEmptyOrders(values: SpreadValues, order = -1): number[] {
+  const emptyOrders = range(values.layout.length).filter(index => !findCard(values, index))
+  return [
+    ...emptyOrders.filter(index => index > order),
+    ...emptyOrders.filter(index => index < order),
+  ]
+}
+
+/** The position whose label is `label`, or else the only one whose label ends with its words. */
+export function findOrderByLabel(values: SpreadValues, label: string): number | undefined {
+  const name = normalizeName(label)
+  const names = values.layout.map((_position, order) =>
+    normalizeName(getPositionLabel(values, order)),
+  )
+  if (name !== "" && names.includes(name)) return names.indexOf(name)
+  const orders = names.flatMap((other, order) => (other.endsWith(` ${name}`) ? [order] : []))
+  return orders.length === 1 ? orders[0] : undefined
+}
+
+/** The `order` at which `placeCards` adds a position to the layout. */
+export function getNewPositionOrder(values: SpreadValues): number {
+  return findUnusedOrder(values, values.layout.length)
+}
+
+/** The `order` at which `placeCards` adds an extra card. */
+export function getNewExtraOrder({ cards }: SpreadValues): number {
+  return Math.max(FIRST_EXTRA_ORDER, ...cards.map(card => card.order + 1))
+}
+
+/** The lowest `order` from `minOrder` upwards that no card has. */
+export function findUnusedOrder(values: SpreadValues, minOrder: number): number {
+  return findCard(values, minOrder) ? findUnusedOrder(values, minOrder + 1) : minOrder
 }

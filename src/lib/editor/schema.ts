@@ -8,29 +8,36 @@ import {
   readingContentSchema,
   type DrawnCard,
 } from "@/lib/records/schemas/reading"
+import type { ReadingSpread } from "@/lib/spreads/readingLayout"
 import type { RecordedInstant } from "@/lib/time/localTime"
 
-export type SlotCard = Omit<DrawnCard, "id" | "order" | "position">
+import type { PickerState } from "./pickerState"
 
-/** One position of a spread. `position` is "" when it has no label. An empty slot is not saved. */
-export type CardSlot = { id: string; position: string; card: SlotCard | null }
+/** A card's label is not part of it, because the label stays when the card moves. */
+export type FormCard = Omit<DrawnCard, "position">
 
 export type CustomSpread = { label: string; positions: string[] }
 
-/** The fields that the form holds in another shape. It carries every other field unchanged. */
-type ConvertedField = keyof RecordedInstant | keyof DeckReference | "cards"
-
-export type ReadingFormValues = Omit<ReadingContent, ConvertedField> & {
-  time: RecordedInstant
-  deck: DeckReference
-  question: string
-  customTypeLabel: string
-  slots: CardSlot[]
-  /** Text in the card picker that has not been added yet. It is kept in the draft only. */
-  cardLine?: { slotIndex: number; text: string } | null
-  notes: string
-  outcome: string
+/** The spread and its cards. A change of spread replaces only the fields of `ReadingSpread`. */
+export type SpreadValues = ReadingSpread & {
+  /** Sorted by `order`, which is distinct. */
+  cards: FormCard[]
+  /** By `order`: the labels that the user typed, which override those of `layout`. */
+  typedLabels: Record<number, string>
 }
+
+/** The fields that the form holds in another shape. It carries every other field unchanged. */
+type ConvertedField = keyof RecordedInstant | keyof DeckReference | keyof SpreadValues
+
+export type ReadingFormValues = Omit<ReadingContent, ConvertedField> &
+  SpreadValues & {
+    time: RecordedInstant
+    deck: DeckReference
+    question: string
+    notes: string
+    outcome: string
+    pickerState?: PickerState | null
+  }
 
 export type ReadingForm = UseFormReturn<ReadingFormValues>
 
@@ -61,12 +68,11 @@ export function createReadingFormSchema(
       deck: z.object({ deckId, deckNameText, cardSystem }),
       question: shape.question.unwrap(),
       customTypeLabel: z.string(),
-      slots: z
-        .custom<CardSlot[]>()
-        .refine(
-          slots => slots.every(slot => !slot.card || isValidPosition(slot.position)),
-          "positionTooLong",
-        ),
+      layout: shape.layout.unwrap().unwrap(),
+      cards: z.custom<FormCard[]>(),
+      typedLabels: z
+        .custom<SpreadValues["typedLabels"]>()
+        .refine(labels => Object.values(labels).every(isValidPosition), "positionTooLong"),
       notes: shape.notes.unwrap(),
       outcome: shape.outcome.unwrap(),
     })
@@ -76,8 +82,8 @@ export function createReadingFormSchema(
         values.type !== "custom" || shape.customTypeLabel.safeParse(values.customTypeLabel).success,
       { path: ["customTypeLabel"], message: "tooLong" },
     )
-    .refine(values => values.interpretation !== "" || values.slots.some(slot => slot.card), {
-      path: ["slots"],
+    .refine(values => values.interpretation !== "" || values.cards.length > 0, {
+      path: ["cards"],
       message: "emptyReading",
     })
 }

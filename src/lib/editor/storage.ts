@@ -9,7 +9,6 @@ import type { Reading } from "@/lib/records/types"
 import { selectVisibleReadings } from "@/lib/records/visibility"
 
 import { createDeckReference, filterOwnedDecks, resolveDeckName } from "./deckReference"
-import { getCardPositions } from "./positions"
 import type { CustomSpread } from "./schema"
 
 const MAX_CUSTOM_SPREAD_COUNT = 30
@@ -75,6 +74,6 @@ export async function listCustomSpreads(
 
   return rows.map(row => {
     const { customTypeLabel, cards } = parseRecordRow<Reading>(row).content
-    return { label: customTypeLabel ?? "", positions: getCardPositions(cards) }
+    return { label: customTypeLabel ?? "", positions: cards.map(card => card.position ?? "") }
   })
 }

@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
-import { useEffect } from "react"
+import { createContext, use, useEffect } from "react"
 import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
 
 import { useReadingQuota } from "@/lib/billing/gates"
 import { useSeedReadingQuery } from "@/lib/readings/queries"
@@ -17,9 +18,9 @@ import type { RootScreenProps } from "@/navigation/routes"
 
 import { convertToContent } from "./formValues"
 import { createReadingFormSchema, type ReadingForm, type ReadingFormValues } from "./schema"
-import { useEditorStore } from "./store"
 
 type ReadingEditor = {
+  session: DraftSession<ReadingFormValues>
   form: ReadingForm
   draft: DraftControls<ReadingContent>
   /** When the free quota next allows this reading to be saved. Null if it does so now. */
@@ -27,8 +28,17 @@ type ReadingEditor = {
   saveValues: (values: ReadingFormValues) => void
 }
 
-export function useReadingEditor(session: DraftSession<ReadingFormValues>): ReadingEditor {
+export const ReadingEditorContext = createContext<ReadingEditor | null>(null)
+
+export function useReadingEditor(): ReadingEditor {
+  const editor = use(ReadingEditorContext)
+  if (!editor) throw new Error("useReadingEditor requires a ReadingEditorContext provider")
+  return editor
+}
+
+export function useCreateReadingEditor(session: DraftSession<ReadingFormValues>): ReadingEditor {
   const navigation = useNavigation<RootScreenProps<"ReadingEditor">["navigation"]>()
+  const { t } = useTranslation()
   const { clock } = useServices()
   const quota = useReadingQuota()
   const seedReadingQuery = useSeedReadingQuery()
@@ -57,22 +67,18 @@ export function useReadingEditor(session: DraftSession<ReadingFormValues>): Read
 
   const draft = useDraft({ session, form, saveRecord: saveReading, onSaved: handleSaved })
 
+  const restoredTarget = session.values.pickerState?.target
   useEffect(() => {
-    useEditorStore.setState({ form })
-    return () => useEditorStore.setState({ form: null })
-  }, [form])
-
-  const restoredSlotIndex = session.values.cardLine?.slotIndex
-  useEffect(() => {
-    if (restoredSlotIndex !== undefined)
-      navigation.navigate("CardPicker", { slotIndex: restoredSlotIndex })
-  }, [navigation, restoredSlotIndex])
+    if (!restoredTarget) return
+    const params = { screen: "CardPicker", params: restoredTarget } as const
+    navigation.navigate("ReadingEditor", params, { merge: true })
+  }, [navigation, restoredTarget])
 
   function saveValues(values: ReadingFormValues): void {
     dismissKeyboard()
     if (quotaRenewsAt) navigation.navigate("Paywall")
-    else draft.saveContent(convertToContent(values))
+    else draft.saveContent(convertToContent(values, t))
   }
 
-  return { form, draft, quotaRenewsAt, saveValues }
+  return { session, form, draft, quotaRenewsAt, saveValues }
 }

@@ -5,99 +5,82 @@ import { AccessibilityInfo } from "react-native"
 
 import { DiscardDialog } from "@/components/records/drafts/DiscardDialog"
 import { SheetScreen } from "@/components/ui/SheetScreen"
-import { fitLayout } from "@/lib/editor/fitLayout"
-import { getSlotLabel } from "@/lib/editor/positions"
-import type { ReadingForm } from "@/lib/editor/schema"
+import { updateSpread, useReadingForm, useSpreadValues } from "@/lib/editor/context"
+import type { CardTarget } from "@/lib/editor/pickerState"
+import { listTargetOrders, placeCards, type CardAssignment } from "@/lib/editor/placement"
 import {
-  assignCards,
-  listEmptyIndexes,
-  listTargetIndexes,
-  setSlots,
-  type CardAssignment,
-} from "@/lib/editor/slots"
+  findCard,
+  FIRST_EXTRA_ORDER,
+  getPositionLabel,
+  getPositionTitle,
+  listEmptyOrders,
+} from "@/lib/editor/positions"
 import { useDiscardGuard } from "@/lib/records/drafts/useDiscardGuard"
 import { playImpactHaptic } from "@/lib/theme/haptics"
 
-import { CardOptions } from "./CardOptions"
 import { CardSearch } from "./CardSearch"
 
-type CardPickerProps = {
-  form: ReadingForm
-  initialIndex: number
-  onClose: () => void
-}
+type CardPickerProps = { initialTarget: CardTarget; onClose: () => void }
 
-export function CardPicker({ form, initialIndex, onClose }: CardPickerProps) {
+export function CardPicker({ initialTarget, onClose }: CardPickerProps) {
   const { t } = useTranslation()
-  const [type, slots, readingDeck] = useWatch({
-    control: form.control,
-    name: ["type", "slots", "deck"],
-  })
-  const [slotIndex, setSlotIndex] = useState(initialIndex)
-  const slot = slots[slotIndex]
-  const [isSearching, setIsSearching] = useState(!slot?.card)
-  const [input, setInput] = useState(() => form.getValues("cardLine")?.text ?? "")
-  const total = Math.max(slots.length, slotIndex + 1)
-  const title =
-    isSearching && !slot?.position ? t("editor.slots.choose") : getSlotLabel(slot, slotIndex, t)
+  const form = useReadingForm()
+  const values = useSpreadValues()
+  const readingDeck = useWatch({ control: form.control, name: "deck" })
+  const [target, setTarget] = useState(initialTarget)
+  const [input, setInput] = useState(() => form.getValues("pickerState")?.text ?? "")
+  const { order, label = null } = target
+  const total = order < FIRST_EXTRA_ORDER ? Math.max(values.layout.length, order + 1) : 1
 
   function changeInput(text: string) {
     setInput(text)
-    form.setValue("cardLine", text.trim() === "" ? null : { slotIndex, text })
+    form.setValue("pickerState", text.trim() === "" ? null : { target, text })
   }
 
   const { discardGuard, leaveScreen } = useDiscardGuard(input.trim() !== "", () => changeInput(""))
 
-  function listSlotLabels(cardCount: number) {
-    const layout = fitLayout({ type, slots }, cardCount, t)
-    return listTargetIndexes(layout.slots, slotIndex, cardCount).map(index =>
-      getSlotLabel(layout.slots[index], index, t),
+  function listPositionTitles(assignments: CardAssignment[]) {
+    const nextValues = placeCards(values, order, assignments, t)
+    return listTargetOrders(values, order, assignments).map(
+      targetOrder => label ?? getPositionTitle(nextValues, targetOrder, t),
     )
   }
 
   function addCards(assignments: CardAssignment[]) {
-    const layout = fitLayout({ type, slots }, assignments.length, t)
-    const nextSlots = assignCards(layout.slots, slotIndex, assignments)
-    const [nextIndex] = listEmptyIndexes(nextSlots, slotIndex)
+    const labelled = assignments.map(({ card, position }) => ({
+      card,
+      position: position ?? label,
+    }))
+    const nextValues = updateSpread(form, current => placeCards(current, order, labelled, t))
+    const [nextOrder] = [order, ...listEmptyOrders(nextValues, order)].filter(
+      other => !findCard(nextValues, other),
+    )
+    const wasEmptyPosition = order < values.layout.length && !findCard(values, order)
     playImpactHaptic()
     changeInput("")
-    form.setValue("type", layout.type)
-    setSlots(form, nextSlots)
-    if (nextIndex === undefined || slot?.card) return leaveScreen(onClose)
-    setSlotIndex(nextIndex)
+    if (nextOrder === undefined || !wasEmptyPosition) return leaveScreen(onClose)
+    setTarget({ order: nextOrder })
     AccessibilityInfo.announceForAccessibility(
-      t("cardPicker.progress", { number: nextIndex + 1, total }),
+      t("cardPicker.progress", { number: nextOrder + 1, total }),
     )
   }
 
   return (
     <SheetScreen
-      title={title}
-      caption={total > 1 ? t("cardPicker.progress", { number: slotIndex + 1, total }) : undefined}
+      title={label ?? (getPositionLabel(values, order) || t("editor.slots.choose"))}
+      caption={total > 1 ? t("cardPicker.progress", { number: order + 1, total }) : undefined}
       onClose={onClose}
     >
-      {isSearching ? (
-        <CardSearch
-          readingDeck={readingDeck}
-          slots={slots}
-          slotIndex={slotIndex}
-          listSlotLabels={listSlotLabels}
-          input={input}
-          onInputChange={changeInput}
-          onAdd={addCards}
-          onClose={onClose}
-        />
-      ) : (
-        <CardOptions
-          slots={slots}
-          slotIndex={slotIndex}
-          readingDeck={readingDeck}
-          onChange={nextSlots => setSlots(form, nextSlots)}
-          onIndexChange={setSlotIndex}
-          onReplace={() => setIsSearching(true)}
-          onClose={onClose}
-        />
-      )}
+      <CardSearch
+        readingDeck={readingDeck}
+        cards={values.cards}
+        order={order}
+        listPositionTitles={listPositionTitles}
+        input={input}
+        onInputChange={changeInput}
+        onAdd={addCards}
+        onClose={onClose}
+      />
       <DiscardDialog {...discardGuard} />
     </SheetScreen>
   )

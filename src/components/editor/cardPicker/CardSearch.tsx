@@ -15,8 +15,8 @@ import {
 import { useDeckCards } from "@/lib/editor/cardPicker/queries"
 import type { CardSelection } from "@/lib/editor/cardPicker/types"
 import { createDeckReference } from "@/lib/editor/deckReference"
-import type { CardSlot } from "@/lib/editor/schema"
-import type { CardAssignment } from "@/lib/editor/slots"
+import type { CardAssignment } from "@/lib/editor/placement"
+import type { FormCard } from "@/lib/editor/schema"
 import type { DeckReference } from "@/lib/records/deckIdentity"
 import { MAX_CARD_COUNT } from "@/lib/records/schemas/reading"
 
@@ -28,10 +28,10 @@ import { SuggestionList } from "./SuggestionList"
 
 type CardSearchProps = {
   readingDeck: DeckReference
-  slots: CardSlot[]
-  slotIndex: number
-  /** The labels of the slots that a line of `cardCount` cards would fill. */
-  listSlotLabels: (cardCount: number) => string[]
+  cards: FormCard[]
+  order: number
+  /** The titles of the positions that `assignments` would fill. */
+  listPositionTitles: (assignments: CardAssignment[]) => string[]
   input: string
   onInputChange: (input: string) => void
   onAdd: (assignments: CardAssignment[]) => void
@@ -39,12 +39,12 @@ type CardSearchProps = {
 }
 
 export function CardSearch(props: CardSearchProps) {
-  const { readingDeck, slots, slotIndex, listSlotLabels, input, onInputChange, onAdd, onClose } =
+  const { readingDeck, cards, order, listPositionTitles, input, onInputChange, onAdd, onClose } =
     props
   const { t } = useTranslation()
   const [choices, setChoices] = useState<EntryChoices>({})
-  const [deckId, setDeckId] = useState(slots[slotIndex]?.card?.deckId ?? null)
-  const otherCards = slots.flatMap(({ card }, index) => (card && index !== slotIndex ? [card] : []))
+  const [deckId, setDeckId] = useState(cards.find(card => card.order === order)?.deckId ?? null)
+  const otherCards = cards.filter(card => card.order !== order)
   const secondDeck = useDecks().data?.find(({ id }) => id === deckId)
   const { context, recentCards, isPending } = useDeckCards(
     secondDeck ? createDeckReference(secondDeck) : readingDeck,
@@ -56,14 +56,13 @@ export function CardSearch(props: CardSearchProps) {
   )
   const [firstEntry] = entries
 
+  function createAssignment({ card, position }: CardSelection): CardAssignment {
+    return { card: { ...card, ...createDeckReference(secondDeck), isFreeText: false }, position }
+  }
+
   function addSelections(selections: CardSelection[]) {
     setChoices({})
-    onAdd(
-      selections.map(({ card, position }) => ({
-        card: { ...card, ...createDeckReference(secondDeck), isFreeText: false, note: null },
-        position,
-      })),
-    )
+    onAdd(selections.map(createAssignment))
   }
 
   function addCard(card: CardChoice) {
@@ -96,7 +95,14 @@ export function CardSearch(props: CardSearchProps) {
     return (
       <LinePreview
         entries={entries}
-        slotLabels={listSlotLabels(entries.length)}
+        slotLabels={listPositionTitles(
+          entries.map(entry =>
+            createAssignment({
+              card: choices[entry.key] ?? entry.candidates[0] ?? entry.freeTextCard,
+              position: entry.position,
+            }),
+          ),
+        )}
         choices={choices}
         footer={footer}
         onChoicesChange={setChoices}

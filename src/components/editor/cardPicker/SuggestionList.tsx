@@ -6,7 +6,7 @@ import { FlashListCell } from "@/components/ui/FlashListCell"
 import type { CardChoice } from "@/lib/cards/parseCardEntry"
 import { getDrawCount } from "@/lib/editor/cardPicker/suggestions"
 import type { SuggestionContext } from "@/lib/editor/cardPicker/types"
-import type { SlotCard } from "@/lib/editor/schema"
+import type { FormCard } from "@/lib/editor/schema"
 import { useListContentStyle } from "@/lib/theme/layout"
 
 import { SuggestionRow } from "./SuggestionRow"
@@ -15,7 +15,7 @@ export type SuggestionListProps = {
   cards: CardChoice[]
   context: SuggestionContext
   /** The reading's cards from the same deck. */
-  placedCards: SlotCard[]
+  placedCards: FormCard[]
   header?: ReactElement
   footer: ReactElement | null
   onSelect: (card: CardChoice) => void

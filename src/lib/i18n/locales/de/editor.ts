@@ -62,6 +62,9 @@ export const editor: Translations["editor"] = {
     choose: "Karte wählen",
     add: "Karte hinzufügen",
   },
+  extraCards: {
+    title: "Zusatzkarte",
+  },
   positions: {
     past: "Vergangenheit",
     present: "Gegenwart",

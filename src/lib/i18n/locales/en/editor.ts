@@ -58,6 +58,9 @@ export const editor = {
     choose: "Choose a card",
     add: "Add a card",
   },
+  extraCards: {
+    title: "Extra card",
+  },
   positions: {
     past: "Past",
     present: "Present",

@@ -61,6 +61,9 @@ export const editor: Translations["editor"] = {
     choose: "Elegir carta",
     add: "Añadir una carta",
   },
+  extraCards: {
+    title: "Carta extra",
+  },
   positions: {
     past: "Pasado",
     present: "Presente",

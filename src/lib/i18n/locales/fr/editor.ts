@@ -60,6 +60,9 @@ export const editor: Translations["editor"] = {
     choose: "Choisir une carte",
     add: "Ajouter une carte",
   },
+  extraCards: {
+    title: "Carte en plus",
+  },
   positions: {
     past: "Passé",
     present: "Présent",

@@ -3,6 +3,7 @@ import { screen, userEvent } from "@testing-library/react-native"
 import {
   enterCards,
   fillField,
+  openCardOptions,
   renderNewReading,
   submitCardLine,
   submitReading,
@@ -12,7 +13,7 @@ import { pressButton, type TestDevice } from "@test/renderApp"
 async function renderCardOptions(): Promise<TestDevice> {
   const device = await renderNewReading()
   await enterCards("XVII, XVIII, XIX")
-  await pressButton("Present, The Moon")
+  await openCardOptions("Present, The Moon")
   return device
 }
 

@@ -5,13 +5,13 @@ import { CardFace } from "@/components/cards/CardFace"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
 import { formatKeywords } from "@/lib/editor/cardPicker/labels"
-import type { SlotCard } from "@/lib/editor/schema"
+import type { FormCard } from "@/lib/editor/schema"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { useCollection } from "@/lib/records/context"
 import { resolveDeck, getCardDeck, type DeckReference } from "@/lib/records/deckIdentity"
 import { capitalizeText } from "@/lib/utils/text"
 
-type CardSummaryProps = { card: SlotCard; readingDeck: DeckReference }
+type CardSummaryProps = { card: FormCard; readingDeck: DeckReference }
 
 export function CardSummary({ card, readingDeck }: CardSummaryProps) {
   const collection = useCollection()

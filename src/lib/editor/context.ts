@@ -1,0 +1,46 @@
+import { createContext, use } from "react"
+import { useWatch } from "react-hook-form"
+
+import type { ReadingForm, SpreadValues } from "./schema"
+
+const SPREAD_FIELDS = ["type", "customTypeLabel", "layout", "typedLabels", "cards"] as const
+
+/** Provided to every route of the editor's stack. */
+export const ReadingFormContext = createContext<ReadingForm | null>(null)
+
+export function useReadingForm(): ReadingForm {
+  const form = use(ReadingFormContext)
+  if (!form) throw new Error("useReadingForm requires a ReadingFormContext provider")
+  return form
+}
+
+/**
+ * For display only: every `note` is null, so that typing a note does not render the caller.
+ * `updateSpread` passes its callback the complete values.
+ */
+export function useSpreadValues(): SpreadValues {
+  return useWatch({
+    control: useReadingForm().control,
+    name: SPREAD_FIELDS,
+    compute: ([type, customTypeLabel, layout, typedLabels, cards]): SpreadValues => ({
+      type,
+      customTypeLabel,
+      layout,
+      typedLabels,
+      cards: cards.map(card => ({ ...card, note: null })),
+    }),
+  })
+}
+
+/** Applies `getNextValues` to the form's current values, and returns the result. */
+export function updateSpread(
+  form: ReadingForm,
+  getNextValues: (values: SpreadValues) => SpreadValues,
+): SpreadValues {
+  const values = form.getValues()
+  const nextValues = getNextValues(values)
+  for (const name of SPREAD_FIELDS.filter(name => nextValues[name] !== values[name])) {
+    form.setValue(name, nextValues[name], { shouldValidate: form.getFieldState(name).invalid })
+  }
+  return nextValues
+}

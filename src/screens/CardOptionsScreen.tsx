@@ -1,0 +1,12 @@
+import { CardOptions } from "@/components/editor/spread/CardOptions"
+import type { EditorScreenProps } from "@/navigation/routes"
+
+export function CardOptionsScreen({ navigation, route }: EditorScreenProps<"CardOptions">) {
+  return (
+    <CardOptions
+      cardId={route.params.cardId}
+      onReplace={order => navigation.replace("CardPicker", { order })}
+      onClose={() => navigation.popTo("ReadingForm")}
+    />
+  )
+}
