@@ -11,15 +11,24 @@ const JPEG_TRAILER = [0xff, 0xd9]
 export function createFakeImageEncoder(): FakeImageEncoder {
   const unreadableUris = new Set<string>()
 
+  function assertReadable(uri: string): void {
+    if (unreadableUris.has(uri)) throw new Error(`Cannot decode the image at uri "${uri}"`)
+  }
+
+  function encodeUri(uri: string): Uint8Array {
+    assertReadable(uri)
+    return Uint8Array.from([...JPEG_HEADER, ...new TextEncoder().encode(uri), ...JPEG_TRAILER])
+  }
+
   return {
     async encodeJpeg(uri, maxEdge) {
-      if (unreadableUris.has(uri)) throw new Error(`Cannot decode the image at uri "${uri}"`)
-      return {
-        bytes: Uint8Array.from([...JPEG_HEADER, ...new TextEncoder().encode(uri), ...JPEG_TRAILER]),
-        width: maxEdge,
-        height: Math.round((maxEdge * 3) / 4),
-      }
+      return { bytes: encodeUri(uri), width: maxEdge, height: Math.round((maxEdge * 3) / 4) }
     },
+    async measureImage(uri) {
+      assertReadable(uri)
+      return { width: 2048, height: 1536 }
+    },
+    cropJpeg: async (uri, _region, { width, height }) => ({ bytes: encodeUri(uri), width, height }),
     markUnreadable(uri) {
       unreadableUris.add(uri)
     },

@@ -66,11 +66,26 @@ export interface PhotoPicker {
   getPendingUris(): Promise<string[]>
 }
 
-type JpegImage = { bytes: Uint8Array; width: number; height: number }
+export type ImageSize = { width: number; height: number }
+export type JpegImage = ImageSize & { bytes: Uint8Array }
+
+/**
+ * An upright rectangle over an image that is turned clockwise by `rotation` radians. `x` and `y`
+ * are the offset of the rectangle's centre from the image's, in the pixels of `measureImage`.
+ */
+export type CropRegion = ImageSize & { x: number; y: number; rotation: number }
 
 export interface ImageEncoder {
   /** Always re-encodes, which removes metadata, and never upscales. `maxEdge` is in pixels. */
   encodeJpeg(uri: string, maxEdge: number): Promise<JpegImage>
+  /** The size at which `cropJpeg` decodes the image, with its EXIF orientation applied. */
+  measureImage(uri: string): Promise<ImageSize>
+  /** `output.quality` is from 0 to 1. */
+  cropJpeg(
+    uri: string,
+    region: CropRegion,
+    output: ImageSize & { quality: number },
+  ): Promise<JpegImage>
 }
 
 type PhotoFile = { photoId: string; modifiedAt: Date }

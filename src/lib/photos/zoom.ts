@@ -1,6 +1,6 @@
 const MAX_SCALE = 5
 
-type Point = { x: number; y: number }
+export type Point = { x: number; y: number }
 export type Size = { width: number; height: number }
 
 /** `x` and `y` are the offset in points of the image's centre from the viewport's centre. */

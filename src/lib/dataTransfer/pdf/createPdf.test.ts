@@ -4,7 +4,7 @@ import { i18n } from "@/lib/i18n/i18n"
 import { createDateFormatter } from "@/lib/time/dateFormatter"
 import { ignoreProgress } from "@/lib/utils/progress"
 import { createStorageDevice, type StorageDevice } from "@test/backup"
-import { insertDeck, insertReading } from "@test/database"
+import { insertDeck, insertDeckCard, insertReading } from "@test/database"
 import { buildCard, buildPhoto, buildReadingContent, GUEST_SCOPE } from "@test/factories"
 import { storePhoto } from "@test/photos"
 
@@ -52,6 +52,26 @@ it("references photos and fonts only as data URIs, because iOS prints no file UR
 
   const references = getHtml().match(/(?<=src="|href="|url\()[^#,")]+/g)
   expect(new Set(references)).toEqual(new Set(["data:font/ttf;base64", "data:image/jpeg;base64"]))
+})
+
+it("embeds a card's photo once for all of its faces", async () => {
+  const photo = await storePhoto(device.services)
+  await insertDeckCard(device.database, { cardKey: "the_star", photo })
+  await insertReading(device.database)
+  await insertReading(device.database)
+
+  await printPart()
+
+  // The third face is on the cover.
+  expect([listTexts("image").length, listTexts("use").length]).toEqual([1, 3])
+})
+
+it("prints the generated face of a card whose photo file is absent", async () => {
+  await insertDeckCard(device.database, { cardKey: "the_star", photo: buildPhoto() })
+
+  const { missingPhotoCount } = await createReadingPdf(buildReadingContent(), request)
+
+  expect([missingPhotoCount, listTexts("use").length]).toEqual([1, 0])
 })
 
 it("keeps markup in every field as text", async () => {

@@ -1,5 +1,13 @@
+import { compact } from "es-toolkit/array/compact"
+import { uniq } from "es-toolkit/array/uniq"
+
 import type { Database } from "@/lib/database/createDatabase"
-import { createCollection, resolveReading, type Collection } from "@/lib/records/collection"
+import {
+  createCollection,
+  resolveReading,
+  type Collection,
+  type ResolvedReading,
+} from "@/lib/records/collection"
 import { loadCollectionRecords } from "@/lib/records/collectionStorage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { OwnerScope } from "@/lib/records/scope"
@@ -21,46 +29,66 @@ export type PdfRequest = {
   reportProgress: ProgressReporter
 }
 
-export async function createReadingPdf(
-  storedContent: ReadingContent,
+type ContentResolver = (content: ReadingContent) => ResolvedReading
+
+export function createReadingPdf(
+  content: ReadingContent,
   request: PdfRequest,
 ): Promise<ExportedFile> {
-  const content = resolveReading(await loadPdfCollection(request), storedContent)
   const name = `Duskleaf-${formatIsoDate(getRecordedTime(content))}.pdf`
-  return printDocument(name, [content], request, context => renderReadingDocument(content, context))
+  return printDocument(name, [content], request, (resolveContent, context) =>
+    renderReadingDocument(resolveContent(content), context),
+  )
 }
 
 export async function createPartPdf(part: PdfPart, request: PdfRequest): Promise<ExportedFile> {
-  const collection = await loadPdfCollection(request)
-  const storedContents = await loadPartContents(request.database, part, request.scope)
-  const contents = storedContents.map(content => resolveReading(collection, content))
+  const contents = await loadPartContents(request.database, part, request.scope)
   const name = `${["Duskleaf", part.year, part.partNumber].filter(Boolean).join("-")}.pdf`
-  return printDocument(name, contents, request, context =>
-    renderPartDocument(part, contents, context),
+  return printDocument(name, contents, request, (resolveContent, context) =>
+    renderPartDocument(part, contents.map(resolveContent), context),
   )
 }
 
 async function printDocument(
   name: string,
   contents: ReadingContent[],
-  { services, options, reportProgress }: PdfRequest,
-  renderHtml: (context: TemplateContext) => string,
+  { services, database, scope, options, reportProgress }: PdfRequest,
+  renderHtml: (resolveContent: ContentResolver, context: TemplateContext) => string,
 ): Promise<ExportedFile> {
-  const photoIds = [...new Set(contents.flatMap(({ photos }) => photos.map(photo => photo.id)))]
-  const photosById = await embedPhotos(services, photoIds, scaleProgress(reportProgress, 0, 0.6))
+  const records = await loadCollectionRecords(database, scope)
+  const photoIds = uniq(contents.flatMap(({ photos }) => photos.map(photo => photo.id)))
+  const cardPhotoIds = listCardPhotoIds(createCollection(records), contents)
+  const photosById = await embedPhotos(
+    services,
+    "reading",
+    photoIds,
+    scaleProgress(reportProgress, 0, 0.4),
+  )
+  const cardPhotosById = await embedPhotos(
+    services,
+    "card",
+    cardPhotoIds,
+    scaleProgress(reportProgress, 0.4, 0.6),
+  )
   const fonts = await embedFonts(services.documents)
   await reportProgress(0.6)
 
-  const html = renderHtml({ ...options, fonts, photosById })
+  // A card whose photo could not be embedded gets its generated face.
+  const cardPhotos = records.cardPhotos.filter(({ photoId }) => cardPhotosById.has(photoId))
+  const collection = createCollection({ ...records, cardPhotos })
+  const context = { ...options, fonts, photosById, cardPhotosById }
+  const html = renderHtml(content => resolveReading(collection, content), context)
   await reportProgress(0.8)
 
   const uri = await services.documents.createPdf(name, html)
   await reportProgress(1)
 
-  const missingPhotoCount = photoIds.length - photosById.size
+  const embeddedCount = photosById.size + cardPhotosById.size
+  const missingPhotoCount = photoIds.length + cardPhotoIds.length - embeddedCount
   return { uri, name, mimeType: "application/pdf", missingPhotoCount }
 }
 
-async function loadPdfCollection({ database, scope }: PdfRequest): Promise<Collection> {
-  return createCollection(await loadCollectionRecords(database, scope))
+function listCardPhotoIds(collection: Collection, contents: ReadingContent[]): string[] {
+  const cards = contents.flatMap(content => resolveReading(collection, content).cards)
+  return uniq(compact(cards.map(card => card.photoId)))
 }

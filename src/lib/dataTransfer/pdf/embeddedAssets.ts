@@ -21,9 +21,10 @@ const FONTS = [
 ]
 
 /** In pixels. The HTML holds every photo in memory, so many photos get the smaller edge. */
-const LARGE_PHOTO_EDGE = 1200
-const SMALL_PHOTO_EDGE = 720
-const MAX_LARGE_PHOTO_COUNT = 40
+const PHOTO_EDGES = {
+  reading: { largeEdge: 1200, smallEdge: 720, maxLargeCount: 40 },
+  card: { largeEdge: 600, smallEdge: 280, maxLargeCount: 150 },
+}
 
 type PhotoServices = Pick<Services, "photoFiles" | "imageEncoder">
 
@@ -39,10 +40,12 @@ export function embedFonts(documents: DocumentService): Promise<EmbeddedFont[]> 
 /** Omits a photo whose file is absent or cannot be decoded. */
 export async function embedPhotos(
   { photoFiles, imageEncoder }: PhotoServices,
+  kind: keyof typeof PHOTO_EDGES,
   photoIds: string[],
   reportProgress: ProgressReporter,
 ): Promise<Map<string, EmbeddedPhoto>> {
-  const maxEdge = photoIds.length <= MAX_LARGE_PHOTO_COUNT ? LARGE_PHOTO_EDGE : SMALL_PHOTO_EDGE
+  const { largeEdge, smallEdge, maxLargeCount } = PHOTO_EDGES[kind]
+  const maxEdge = photoIds.length <= maxLargeCount ? largeEdge : smallEdge
   const photosById = new Map<string, EmbeddedPhoto>()
   for (const [index, photoId] of photoIds.entries()) {
     await reportProgress(index / photoIds.length)

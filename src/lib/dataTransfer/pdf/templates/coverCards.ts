@@ -7,9 +7,11 @@ const FALLBACK_CARD_KEYS = ["the_moon", "the_star", "the_sun"]
 /** The most drawn cards, upright, in descending order of draws. */
 export function selectCoverCards(contents: ResolvedReading[]): FaceCard[] {
   const drawsByKey = new Map<string, { card: FaceCard; drawCount: number }>()
-  for (const { name, cardKey, identity: key } of contents.flatMap(content => content.cards)) {
+  for (const { name, cardKey, photoId, identity: key } of contents.flatMap(
+    content => content.cards,
+  )) {
     const drawCount = (drawsByKey.get(key)?.drawCount ?? 0) + 1
-    drawsByKey.set(key, { card: { name, cardKey }, drawCount })
+    drawsByKey.set(key, { card: { name, cardKey, photoId }, drawCount })
   }
   const drawnCards = [...drawsByKey.values()]
     .sort((left, right) => right.drawCount - left.drawCount)

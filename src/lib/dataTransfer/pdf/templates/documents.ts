@@ -1,3 +1,4 @@
+import { renderCardPhotoDefinitions } from "@/lib/cards/art/renderCardSvg"
 import { getReadingTitle } from "@/lib/readings/labels"
 import type { ResolvedReading } from "@/lib/records/collection"
 import { joinLabels } from "@/lib/utils/text"
@@ -31,6 +32,7 @@ export function renderReadingDocument(content: ResolvedReading, context: Templat
 }
 
 function renderDocument(title: string, body: Markup, context: TemplateContext): string {
+  const cardPhotos = { html: renderCardPhotoDefinitions(context.cardPhotosById) }
   return markup`<!doctype html>
 <html lang="${context.language}">
   <head>
@@ -39,6 +41,6 @@ function renderDocument(title: string, body: Markup, context: TemplateContext): 
     <title>${title}</title>
     ${renderStyleSheet(context)}
   </head>
-  <body>${body}</body>
+  <body>${cardPhotos}${body}</body>
 </html>`.html
 }

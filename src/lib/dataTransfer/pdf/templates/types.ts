@@ -18,6 +18,7 @@ export type PdfOptions = {
 export type TemplateContext = PdfOptions & {
   fonts: EmbeddedFont[]
   photosById: Map<string, EmbeddedPhoto>
+  cardPhotosById: Map<string, EmbeddedPhoto>
 }
 
 /** The readings of one PDF. */
