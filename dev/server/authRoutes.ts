@@ -56,7 +56,9 @@ export const AUTH_ROUTES: Routes = {
   "DELETE /account"(state, request) {
     const account = state.accountsByAccessToken.get(request.accessToken)
     if (account && isAccountDeleted(state, account)) return
-    state.accountsByEmail.delete(requireAccount(state, account).email)
+    const { email, userId } = requireAccount(state, account)
+    state.accountsByEmail.delete(email)
+    state.deletedUserIds.add(userId)
   },
 }
 
