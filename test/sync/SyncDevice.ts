@@ -9,6 +9,7 @@ import type { SyncObserver } from "@/lib/account/sync/types"
 import { ApiError } from "@/lib/api/ApiError"
 import { verifyIdToken } from "@/lib/api/authRoutes"
 import { createHttpClient } from "@/lib/api/httpClient"
+import { SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import type { HttpRequest, SendRequest } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
 import { listReadings } from "@/lib/journal/storage"
@@ -69,6 +70,12 @@ export async function rejectAsProxy(status: number): Promise<never> {
   throw new ApiError("unexpected_response", { status })
 }
 
+function replaceSchemaVersion(request: HttpRequest, schemaVersion: number): HttpRequest {
+  if (!request.url.startsWith("/sync/")) return request
+  const key = request.method === "GET" ? "params" : "data"
+  return { ...request, [key]: { ...request[key], schemaVersion } }
+}
+
 /** The storage and sync code of one phone, with no UI and no scheduler. */
 export class SyncDevice implements Device {
   readonly clock = createAdjustableClock(createFixedClock(NOW))
@@ -79,13 +86,17 @@ export class SyncDevice implements Device {
   readonly sendRequest: SendRequest
   /** The latest session as it was at sign-in. */
   session!: Session
+  /** Replaces the version in each push and pull, to imitate an older or a newer app. */
+  schemaVersion = SCHEMA_VERSION
   private readonly interceptors = new Map<string, Interceptor>()
 
   constructor(
     readonly database: Database,
     apiUrl: string,
   ) {
-    const sendRequest = createHttpClient(apiUrl)
+    const httpClient = createHttpClient(apiUrl)
+    const sendRequest: SendRequest = request =>
+      httpClient(replaceSchemaVersion(request, this.schemaVersion))
     this.sendRequest = async <Body>(request: HttpRequest) => {
       const intercept = this.interceptors.get(request.url)
       if (!intercept) return sendRequest<Body>(request)

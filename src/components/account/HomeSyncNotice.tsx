@@ -4,7 +4,7 @@ import { useServices } from "@/lib/services"
 import { DeletedAccountNotice } from "./DeletedAccountNotice"
 import { ExpiredSessionNotice } from "./ExpiredSessionNotice"
 import { SignInOffer } from "./SignInOffer"
-import { FirstSyncNotice } from "./sync/FirstSyncNotice"
+import { SyncNotice } from "./sync/SyncNotice"
 
 export function HomeSyncNotice() {
   const { apiUrl } = useServices()
@@ -14,5 +14,5 @@ export function HomeSyncNotice() {
   if (!session) return <SignInOffer />
   if (session.status === "expired") return <ExpiredSessionNotice session={session} />
   if (session.status === "deletionDetected") return <DeletedAccountNotice />
-  return session.status === "active" ? <FirstSyncNotice /> : null
+  return session.status === "active" ? <SyncNotice /> : null
 }

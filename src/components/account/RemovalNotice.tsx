@@ -21,7 +21,8 @@ export function RemovalNotice({ action, shouldRemoveJournal }: RemovalNoticeProp
     return records ? t("account.removal.unsynced", { records }) : undefined
   }
 
-  if (action === "deleteAccount" && !shouldRemoveJournal && summary?.isDownloadComplete === false) {
+  const isDownloadIncomplete = summary && (!summary.completedAt || summary.absentPhotoCount > 0)
+  if (action === "deleteAccount" && !shouldRemoveJournal && isDownloadIncomplete) {
     return <Notice variant="danger" body={t("account.removal.incomplete")} />
   }
 

@@ -32,6 +32,16 @@ it.each([
   expect(timeoutSeconds).toEqual(expectedSeconds)
 })
 
+it("returns to 10 seconds 2 minutes after a slow request", async () => {
+  const { client, timeoutSeconds } = createSlowClient([9, 1])
+  await pullRecords(client, { since: 0 })
+
+  jest.advanceTimersByTime(120_000)
+  await pullRecords(client, { since: 0 })
+
+  expect(timeoutSeconds).toEqual([10, 10])
+})
+
 it("raises the timeout of all photos, independently of the pulls between them", async () => {
   const { client, timeoutSeconds } = createSlowClient([100, 1, 100])
 

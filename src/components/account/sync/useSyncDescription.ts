@@ -1,10 +1,13 @@
 import dayjs from "dayjs"
 import type { LucideIcon } from "lucide-react-native"
+import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
 import CloudAlert from "lucide-react-native/icons/cloud-alert"
 import CloudCheck from "lucide-react-native/icons/cloud-check"
+import CloudCog from "lucide-react-native/icons/cloud-cog"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import CloudSync from "lucide-react-native/icons/cloud-sync"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import Images from "lucide-react-native/icons/images"
 import { useTranslation } from "react-i18next"
 
 import type { SyncOverview } from "@/lib/account/sync/overview"
@@ -20,6 +23,9 @@ const ICONS: Record<SyncOverview["kind"], LucideIcon> = {
   offline: CloudOff,
   unreachable: CloudOff,
   interrupted: CloudSync,
+  updateRequired: CircleArrowUp,
+  serverOutdated: CloudCog,
+  awaitingPhotos: Images,
   storageError: CloudAlert,
   rejected: CloudAlert,
 }
@@ -66,6 +72,8 @@ export function useSyncDescription(): SyncDescription | null {
         return state.progress ? describeProgress(state.progress) : {}
       case "rejected":
         return { value: t("sync.failedCount", { count: state.failedCount }) }
+      case "awaitingPhotos":
+        return { value: t("common.counts.photoCount", { count: state.absentPhotoCount }) }
       default:
         if (state.pendingCount === 0) return {}
         return { value: t("sync.pendingCount", { count: state.pendingCount }) }

@@ -10,7 +10,10 @@ import { mergeGuestProfile, markProfilePending, pushPendingProfile } from "./pro
 import { pullChangedRecords } from "./pull"
 import { pushPendingRecords } from "./push"
 import { markRecordsPending } from "./recordStorage"
+import { repeatWhilePending } from "./repeatWhilePending"
 import type { SyncContext, SyncObserver } from "./types"
+
+const EXCHANGE_INTERVAL_MS = 15_000
 
 /** A cycle that rejects loses nothing: the next one resumes from what this one committed. */
 export async function runSyncCycle(
@@ -30,15 +33,24 @@ export async function runSyncCycle(
 }
 
 async function runSyncSteps(context: SyncContext): Promise<void> {
-  await pushPendingRecords(context)
-  const missingMediaKeys = await pullChangedRecords(context)
-  await mergeGuestProfile(context)
-  await pushPendingProfile(context)
-  await syncPhotos(context, missingMediaKeys)
+  const missingMediaKeys = await exchangeRecords(context)
+  // A photo transfer can take or stall for minutes, which must not delay the records.
+  await repeatWhilePending(syncPhotos(context, missingMediaKeys), EXCHANGE_INTERVAL_MS, () =>
+    exchangeRecords({ ...context, onProgress: undefined }),
+  )
   const completedAt = context.clock.getNow().getTime()
   await runInSessionTransaction(context, transaction =>
     updateCheckpoint(transaction, context.session.userId, { completedAt }),
   )
+}
+
+/** Returns the keys of the photo files that the server lacks. */
+async function exchangeRecords(context: SyncContext): Promise<string[]> {
+  await pushPendingRecords(context)
+  const missingMediaKeys = await pullChangedRecords(context)
+  await mergeGuestProfile(context)
+  await pushPendingProfile(context)
+  return missingMediaKeys
 }
 
 /** The server was restored from a backup, so it may lack anything that it had accepted. */

@@ -1,3 +1,4 @@
+import { ApiError } from "@/lib/api/ApiError"
 import type { HttpRequest, SendRequest } from "@/lib/api/types"
 import { createSyncDevice, dropRequest } from "@test/sync/SyncDevice"
 
@@ -50,6 +51,20 @@ it("reports a failure after a passed health check as an interruption", async () 
   await engine.requestSync()
 
   expect(failures).toEqual(["unreachable", null, "interrupted"])
+})
+
+it.each([
+  ["update_required", "updateRequired"],
+  ["server_outdated", "serverOutdated"],
+] as const)("reports the error code %s as %s on every retry", async (errorCode, expected) => {
+  const { engine, failures } = await createEngine(async ({ url }) =>
+    url === "/health" ? { status: "ok" } : Promise.reject(new ApiError(errorCode)),
+  )
+
+  await engine.requestSync()
+  await engine.requestSync()
+
+  expect(failures).toEqual([expected, expected])
 })
 
 it("resolves a request after 15 seconds while its cycle is still running", async () => {

@@ -88,6 +88,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     } catch (error) {
       if (hasErrorCode(error, "session_ended")) hasDataChanged = true
       if (!(error instanceof ApiError)) return "storageError"
+      if (error.code === "update_required") return "updateRequired"
+      if (error.code === "server_outdated") return "serverOutdated"
       return isServerHealthy ? "interrupted" : "unreachable"
     }
   }

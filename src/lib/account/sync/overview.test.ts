@@ -7,7 +7,7 @@ const ONE_PHOTO = { recordCount: 0, photoCount: 1 }
 const SUMMARY = {
   pending: NO_COUNTS,
   failed: NO_COUNTS,
-  isDownloadComplete: true,
+  absentPhotoCount: 0,
   completedAt: NOW,
 }
 const POLL = { phase: "pull", completedCount: 0, totalCount: null } as const
@@ -15,6 +15,7 @@ const POLL = { phase: "pull", completedCount: 0, totalCount: null } as const
 it.each([
   ["synced", "during a routine poll", {}, { progress: POLL }],
   ["pending", "while a photo awaits upload", { pending: ONE_PHOTO }, {}],
+  ["awaitingPhotos", "while a photo of another device is absent", { absentPhotoCount: 1 }, {}],
   ["rejected", "after a photo is rejected", { failed: ONE_PHOTO }, {}],
   ["syncing", "before the first complete cycle", { completedAt: null }, {}],
   ["syncing", "during a large download", {}, { progress: { ...POLL, completedCount: 500 } }],

@@ -1,15 +1,16 @@
 import type { SyncSummary } from "./summary"
 import type { SyncActivity, SyncProgress } from "./types"
 
-/** The one thing that the user most needs to know about sync. */
+/** The sync state that has the highest priority for display. */
 export type SyncOverview =
   | { kind: "syncing"; progress: SyncProgress | null }
   | { kind: NonNullable<SyncActivity["failure"]> | "pending"; pendingCount: number }
   | { kind: "rejected"; failedCount: number }
+  | { kind: "awaitingPhotos"; absentPhotoCount: number }
   | { kind: "synced"; completedAt: Date }
 
 export function getSyncOverview(
-  { pending, failed, completedAt }: SyncSummary,
+  { pending, failed, absentPhotoCount, completedAt }: SyncSummary,
   { progress, failure }: SyncActivity,
 ): SyncOverview {
   const pendingCount = pending.recordCount + pending.photoCount
@@ -22,5 +23,7 @@ export function getSyncOverview(
   if (failure) return { kind: failure, pendingCount }
   if (failedCount > 0) return { kind: "rejected", failedCount }
   if (pendingCount > 0) return { kind: "pending", pendingCount }
-  return completedAt ? { kind: "synced", completedAt } : { kind: "syncing", progress }
+  if (!completedAt) return { kind: "syncing", progress }
+  if (absentPhotoCount > 0) return { kind: "awaitingPhotos", absentPhotoCount }
+  return { kind: "synced", completedAt }
 }

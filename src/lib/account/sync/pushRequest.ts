@@ -1,4 +1,4 @@
-import { isRejection, type ApiErrorCode } from "@/lib/api/ApiError"
+import { ApiError, hasErrorCode, isRejection, type ApiErrorCode } from "@/lib/api/ApiError"
 import { pushRecords } from "@/lib/api/syncRoutes"
 import type { ApiSchemas, SendRequest, SyncRecord } from "@/lib/api/types"
 
@@ -20,9 +20,9 @@ export async function sendPushRequest(
   records: SyncRecord[],
 ): Promise<PushOutcome> {
   const { userId } = context.session
-  const { epoch } = await getCheckpoint(context.database, userId)
+  const { epoch, cursor } = await getCheckpoint(context.database, userId)
   try {
-    const response = await pushRecords(context.sendRequest, { epoch, records })
+    const response = await pushRecords(context.sendRequest, { epoch, cursor, records })
     if (epoch === null) {
       await runInSessionTransaction(context, transaction =>
         updateCheckpoint(transaction, userId, { epoch: response.epoch }),
@@ -52,7 +52,20 @@ export async function getRejectionCodeOrThrow(
   error: unknown,
 ): Promise<ApiErrorCode> {
   if (!isRejection(error)) throw error
-  // A proxy or captive portal that blocks all traffic also rejects a push that has no content.
-  if (error.code === "unexpected_response") await pushRecords(sendRequest, { records: [] })
+  if (error.code === "unexpected_response" || error.code === "invalid_request") {
+    await checkEmptyPush(sendRequest)
+  }
   return error.code
+}
+
+/**
+ * Rejects if the cause is not the content: a proxy that blocks all traffic, or a server that
+ * predates the `schemaVersion` field, also rejects a push without records.
+ */
+async function checkEmptyPush(sendRequest: SendRequest): Promise<void> {
+  try {
+    await pushRecords(sendRequest, { records: [] })
+  } catch (error) {
+    throw hasErrorCode(error, "invalid_request") ? new ApiError("server_outdated") : error
+  }
 }

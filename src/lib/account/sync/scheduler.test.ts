@@ -14,24 +14,24 @@ function startScheduler(results: boolean[], durationMs = 0) {
   return { scheduler, startSeconds }
 }
 
-it("runs a cycle every 60 seconds", async () => {
-  const { startSeconds } = startScheduler([])
+it("runs a cycle every 30 seconds, counted from the start of the previous one", async () => {
+  const { startSeconds } = startScheduler([], 5_000)
 
-  await jest.advanceTimersByTimeAsync(120_000)
+  await jest.advanceTimersByTimeAsync(60_000)
 
-  expect(startSeconds).toEqual([0, 60, 120])
+  expect(startSeconds).toEqual([0, 30, 60])
 })
 
 it.each([
-  [1, [0, 1, 3, 7, 15, 31, 61, 91]],
-  [0, [0, 0.5, 1.5, 3.5, 7.5, 15.5, 30.5, 45.5]],
+  [1, [0, 1, 3, 7, 15, 31, 51, 71]],
+  [0, [0, 0.5, 1.5, 3.5, 7.5, 15.5, 25.5, 35.5, 65.5]],
 ])(
-  "backs off exponentially up to 30 seconds with a jitter of %i",
+  "backs off exponentially up to 20 seconds with a jitter of %i",
   async (jitter, expectedSeconds) => {
     jest.spyOn(Math, "random").mockReturnValue(jitter)
     const { startSeconds } = startScheduler(Array(7).fill(false))
 
-    await jest.advanceTimersByTimeAsync(100_000)
+    await jest.advanceTimersByTimeAsync(90_000)
 
     expect(startSeconds).toEqual(expectedSeconds)
   },

@@ -1,6 +1,7 @@
-const POLL_INTERVAL_MS = 60_000
+// docs/sync.md derives the time to recover from an outage from these values.
+const POLL_INTERVAL_MS = 30_000
 const INITIAL_BACKOFF_MS = 1_000
-const MAX_BACKOFF_MS = 30_000
+const MAX_BACKOFF_MS = 20_000
 
 export type SyncScheduler = {
   /** Starts a cycle, or queues one if a cycle is running. */
@@ -26,14 +27,18 @@ export function createSyncScheduler(runCycle: () => Promise<boolean>): SyncSched
   }
 
   async function runQueuedCycles(): Promise<void> {
+    let startTime = 0
     isRunning = true
     while (isQueued) {
       isQueued = false
+      startTime = performance.now()
       const hasSucceeded = await runCycle().catch(() => false)
       failureCount = hasSucceeded ? 0 : failureCount + 1
     }
     isRunning = false
-    if (!isPaused) timeout = setTimeout(requestCycle, getCycleDelay(failureCount))
+    // The interval includes the cycle, so that a request's timeout and the backoff do not add up.
+    const delayMs = startTime + getCycleIntervalMs(failureCount) - performance.now()
+    if (!isPaused) timeout = setTimeout(requestCycle, Math.max(0, delayMs))
   }
 
   function setPaused(shouldPause: boolean): void {
@@ -50,9 +55,9 @@ export function createSyncScheduler(runCycle: () => Promise<boolean>): SyncSched
   return { requestCycle, isCycleQueued: () => isQueued, setPaused, stop }
 }
 
-/** In milliseconds. The jitter keeps devices from retrying together after an outage. */
-function getCycleDelay(failureCount: number): number {
+/** The jitter keeps devices from retrying together after an outage. */
+function getCycleIntervalMs(failureCount: number): number {
   if (failureCount === 0) return POLL_INTERVAL_MS
-  const maxDelay = Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** (failureCount - 1))
-  return (maxDelay * (1 + Math.random())) / 2
+  const maxIntervalMs = Math.min(MAX_BACKOFF_MS, INITIAL_BACKOFF_MS * 2 ** (failureCount - 1))
+  return (maxIntervalMs * (1 + Math.random())) / 2
 }

@@ -10,8 +10,8 @@ type UnsyncedCounts = { recordCount: number; photoCount: number }
 export type SyncSummary = {
   pending: UnsyncedCounts
   failed: UnsyncedCounts
-  /** False before the first complete cycle, and while this device lacks the file of a photo. */
-  isDownloadComplete: boolean
+  /** The photos whose file this device lacks. The server may lack it too. */
+  absentPhotoCount: number
   /** The end of the latest complete cycle. */
   completedAt: Date | null
 }
@@ -35,7 +35,7 @@ export async function loadSyncSummary(
   return {
     pending: await countInState("pending"),
     failed: await countInState("failed"),
-    isDownloadComplete: completedAt !== null && photos.every(photo => photo.syncState !== "absent"),
+    absentPhotoCount: photos.filter(photo => photo.syncState === "absent").length,
     completedAt: completedAt === null ? null : new Date(completedAt),
   }
 }

@@ -12,7 +12,14 @@ export type SyncActivity = {
   /** Null between cycles. */
   progress: SyncProgress | null
   /** Why the latest cycle failed. It was "interrupted" if the server had passed a health check. */
-  failure: "offline" | "unreachable" | "interrupted" | "storageError" | null
+  failure:
+    | "offline"
+    | "unreachable"
+    | "interrupted"
+    | "updateRequired"
+    | "serverOutdated"
+    | "storageError"
+    | null
 }
 
 export type SyncObserver = {

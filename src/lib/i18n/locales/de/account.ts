@@ -109,7 +109,7 @@ export const account: Translations["account"] = {
     },
     expired: {
       title: "Deine Anmeldung ist abgelaufen",
-      body: "Dein Tagebuch ist auf diesem Handy sicher. Melde dich wieder an, um es weiter zu sichern.",
+      body: "Dein Tagebuch bleibt auf diesem Handy. Melde dich wieder an, um es weiter zu sichern.",
     },
     accountDeleted: {
       title: "Dein Konto wurde gelöscht",

@@ -25,15 +25,15 @@ export const sync: Translations["sync"] = {
     },
     offline: {
       title: "Offline",
-      body: "Dein Tagebuch ist auf diesem Handy sicher und wird abgeglichen, sobald du online bist.",
+      body: "Dein Tagebuch bleibt auf diesem Handy und wird abgeglichen, sobald du online bist.",
     },
     unreachable: {
       title: "Keine Verbindung",
-      body: "Dein Konto ist gerade nicht erreichbar. Dein Tagebuch ist auf diesem Handy sicher, und wir versuchen es weiter.",
+      body: "Dein Konto ist gerade nicht erreichbar. Dein Tagebuch bleibt auf diesem Handy, und wir versuchen es weiter.",
     },
     interrupted: {
       title: "Dauert etwas länger",
-      body: "Der Abgleich wird immer wieder unterbrochen. Dein Tagebuch ist auf diesem Handy sicher, und wir versuchen es weiter.",
+      body: "Der Abgleich wird immer wieder unterbrochen. Dein Tagebuch bleibt auf diesem Handy, und wir versuchen es weiter.",
     },
     storageError: {
       title: "Abgleich pausiert",
@@ -41,7 +41,19 @@ export const sync: Translations["sync"] = {
     },
     rejected: {
       title: "Bitte prüfen",
-      body: "Ein Teil deines Tagebuchs ist nur auf diesem Handy. Alles andere ist sicher in deinem Konto.",
+      body: "Ein Teil deines Tagebuchs ist nur auf diesem Handy, weil dein Konto ihn nicht angenommen hat.",
+    },
+    awaitingPhotos: {
+      title: "Fotos fehlen noch",
+      body: "Manche Fotos sind vielleicht nur auf dem Gerät, auf dem du sie hinzugefügt hast. Öffne Duskleaf dort mit Internet.",
+    },
+    updateRequired: {
+      title: "Update nötig",
+      body: "Dein Konto nutzt eine neuere Version von Duskleaf. Schreib ruhig weiter: Deine Änderungen warten auf diesem Handy, bis du die App im Store aktualisierst.",
+    },
+    serverOutdated: {
+      title: "Pause auf unserer Seite",
+      body: "Der Abgleich ist für diese Version von Duskleaf noch nicht bereit. Deine Änderungen warten auf diesem Handy, und wir versuchen es weiter.",
     },
   },
   progress: {
@@ -55,7 +67,7 @@ export const sync: Translations["sync"] = {
     record: {
       tooLarge: "Das ist zu lang für dein Konto. Kürze es, dann wird es gesichert.",
       invalid:
-        "Dein Konto hat das nicht angenommen. Auf diesem Handy ist es sicher: Bearbeite es oder versuch es noch einmal.",
+        "Dein Konto hat das nicht angenommen. Es bleibt auf diesem Handy: Bearbeite es oder versuch es noch einmal.",
     },
     photo: {
       tooLarge: "Ein Foto ist zu groß für dein Konto. Es bleibt auf diesem Handy.",

@@ -105,7 +105,7 @@ export const account = {
     },
     expired: {
       title: "Your sign-in has expired",
-      body: "Your journal is safe on this phone. Sign in again to keep backing it up.",
+      body: "Your journal is kept on this phone. Sign in again to keep backing it up.",
     },
     accountDeleted: {
       title: "Your account has been deleted",

@@ -23,15 +23,15 @@ export const sync = {
     },
     offline: {
       title: "Offline",
-      body: "Your journal is safe on this phone, and will sync when you’re back online.",
+      body: "Your journal is kept on this phone, and will sync when you’re back online.",
     },
     unreachable: {
       title: "Can’t connect",
-      body: "We can’t reach your account right now. Your journal is safe on this phone, and we’ll keep trying.",
+      body: "We can’t reach your account right now. Your journal is kept on this phone, and we’ll keep trying.",
     },
     interrupted: {
       title: "Taking a while",
-      body: "Syncing keeps being interrupted. Your journal is safe on this phone, and we’ll keep trying.",
+      body: "Syncing keeps being interrupted. Your journal is kept on this phone, and we’ll keep trying.",
     },
     storageError: {
       title: "Sync paused",
@@ -39,7 +39,19 @@ export const sync = {
     },
     rejected: {
       title: "Needs a look",
-      body: "Part of your journal is only on this phone. Everything else is safe in your account.",
+      body: "Part of your journal is only on this phone, because your account didn’t accept it.",
+    },
+    awaitingPhotos: {
+      title: "Waiting for photos",
+      body: "Some photos may still be only on the device that added them. Open Duskleaf there while it’s online.",
+    },
+    updateRequired: {
+      title: "Update Duskleaf to sync",
+      body: "Your account now uses a newer version. Keep writing: your changes wait on this phone, and will sync once you update in your app store.",
+    },
+    serverOutdated: {
+      title: "Paused on our side",
+      body: "Syncing isn’t ready for this version of Duskleaf yet. Your changes wait on this phone, and we’ll keep trying.",
     },
   },
   progress: {
@@ -52,7 +64,7 @@ export const sync = {
     title: "Not backed up",
     record: {
       tooLarge: "This is too long for your account. Shorten it and it will be backed up.",
-      invalid: "Your account didn’t accept this. It’s safe on this phone: edit it, or try again.",
+      invalid: "Your account didn’t accept this. It stays on this phone: edit it, or try again.",
     },
     photo: {
       tooLarge: "A photo is too large for your account. It stays on this phone.",

@@ -108,7 +108,7 @@ export const account: Translations["account"] = {
     },
     expired: {
       title: "Tu sesión ha caducado",
-      body: "Tu diario está a salvo en este teléfono. Vuelve a iniciar sesión para seguir guardándolo.",
+      body: "Tu diario sigue en este teléfono. Vuelve a iniciar sesión para seguir guardándolo.",
     },
     accountDeleted: {
       title: "Tu cuenta se ha eliminado",

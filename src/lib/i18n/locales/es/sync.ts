@@ -25,15 +25,15 @@ export const sync: Translations["sync"] = {
     },
     offline: {
       title: "Sin conexión",
-      body: "Tu diario está a salvo en este teléfono y se sincronizará cuando vuelva la conexión.",
+      body: "Tu diario sigue en este teléfono y se sincronizará cuando vuelva la conexión.",
     },
     unreachable: {
       title: "No se puede conectar",
-      body: "Ahora no podemos acceder a tu cuenta. Tu diario está a salvo en este teléfono y seguiremos intentándolo.",
+      body: "Ahora no podemos acceder a tu cuenta. Tu diario sigue en este teléfono y seguiremos intentándolo.",
     },
     interrupted: {
       title: "Está tardando un poco",
-      body: "La sincronización se interrumpe a ratos. Tu diario está a salvo en este teléfono y seguiremos intentándolo.",
+      body: "La sincronización se interrumpe a ratos. Tu diario sigue en este teléfono y seguiremos intentándolo.",
     },
     storageError: {
       title: "Sincronización en pausa",
@@ -41,7 +41,19 @@ export const sync: Translations["sync"] = {
     },
     rejected: {
       title: "Hay algo que revisar",
-      body: "Parte de tu diario solo está en este teléfono. Todo lo demás está a salvo en tu cuenta.",
+      body: "Parte de tu diario solo está en este teléfono, porque tu cuenta no la ha aceptado.",
+    },
+    awaitingPhotos: {
+      title: "Esperando fotos",
+      body: "Puede que algunas fotos solo estén en el dispositivo donde las añadiste. Abre Duskleaf allí con conexión.",
+    },
+    updateRequired: {
+      title: "Actualiza Duskleaf",
+      body: "Tu cuenta ya usa una versión más reciente. Sigue escribiendo: tus cambios esperan en este teléfono hasta que actualices la app en tu tienda.",
+    },
+    serverOutdated: {
+      title: "En pausa por nuestra parte",
+      body: "La sincronización aún no está lista para esta versión de Duskleaf. Tus cambios esperan en este teléfono y seguiremos intentándolo.",
     },
   },
   progress: {
@@ -54,8 +66,7 @@ export const sync: Translations["sync"] = {
     title: "Sin guardar en tu cuenta",
     record: {
       tooLarge: "Es demasiado largo para tu cuenta. Acórtalo y se guardará.",
-      invalid:
-        "Tu cuenta no lo ha aceptado. Está a salvo en este teléfono: edítalo o inténtalo de nuevo.",
+      invalid: "Tu cuenta no lo ha aceptado. Sigue en este teléfono: edítalo o inténtalo de nuevo.",
     },
     photo: {
       tooLarge: "Una foto es demasiado grande para tu cuenta. Se queda en este teléfono.",

@@ -107,7 +107,7 @@ export const account: Translations["account"] = {
     },
     expired: {
       title: "Ta connexion a expiré",
-      body: "Ton journal est à l’abri sur ce téléphone. Reconnecte-toi pour continuer à le sauvegarder.",
+      body: "Ton journal reste sur ce téléphone. Reconnecte-toi pour continuer à le sauvegarder.",
     },
     accountDeleted: {
       title: "Ton compte a été supprimé",

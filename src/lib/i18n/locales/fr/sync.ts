@@ -25,15 +25,15 @@ export const sync: Translations["sync"] = {
     },
     offline: {
       title: "Hors ligne",
-      body: "Ton journal est à l’abri sur ce téléphone et se synchronisera au retour du réseau.",
+      body: "Ton journal reste sur ce téléphone et se synchronisera au retour du réseau.",
     },
     unreachable: {
       title: "Connexion impossible",
-      body: "Ton compte est injoignable pour le moment. Ton journal est à l’abri sur ce téléphone, et nous réessayons.",
+      body: "Ton compte est injoignable pour le moment. Ton journal reste sur ce téléphone, et nous réessayons.",
     },
     interrupted: {
       title: "Cela prend du temps",
-      body: "La synchronisation est souvent interrompue. Ton journal est à l’abri sur ce téléphone, et nous réessayons.",
+      body: "La synchronisation est souvent interrompue. Ton journal reste sur ce téléphone, et nous réessayons.",
     },
     storageError: {
       title: "Synchronisation en pause",
@@ -41,7 +41,19 @@ export const sync: Translations["sync"] = {
     },
     rejected: {
       title: "À vérifier",
-      body: "Une partie de ton journal n’est que sur ce téléphone. Tout le reste est à l’abri dans ton compte.",
+      body: "Une partie de ton journal n’est que sur ce téléphone, car ton compte ne l’a pas acceptée.",
+    },
+    awaitingPhotos: {
+      title: "Photos en attente",
+      body: "Des photos ne sont peut-être que sur l’appareil où tu les as ajoutées. Ouvres-y Duskleaf avec une connexion.",
+    },
+    updateRequired: {
+      title: "Mets Duskleaf à jour",
+      body: "Ton compte utilise une version plus récente. Continue à écrire : tes modifications attendent sur ce téléphone que tu fasses la mise à jour dans ta boutique.",
+    },
+    serverOutdated: {
+      title: "En pause de notre côté",
+      body: "La synchronisation n’est pas encore prête pour cette version de Duskleaf. Tes modifications attendent sur ce téléphone, et nous réessayons.",
     },
   },
   progress: {

@@ -6,11 +6,11 @@ import { useIsFirstSyncPending } from "@/lib/account/sync/queries"
 
 import { useSyncDescription } from "./useSyncDescription"
 
-/** Explains why the journal may be incomplete, until one cycle has completed on this device. */
-export function FirstSyncNotice() {
+/** Shown until one cycle has completed on this device, and while sync needs an app update. */
+export function SyncNotice() {
   const isFirstSyncPending = useIsFirstSyncPending()
   const description = useSyncDescription()
-  if (!description || !isFirstSyncPending) return null
+  if (!description || !(isFirstSyncPending || description.kind === "updateRequired")) return null
 
   const { icon, title, body, progress } = description
   return (
