@@ -41,13 +41,15 @@ cli = click.Group(help="Maintain a Duskleaf server.")
 @cli.command("purge")
 @pass_command_context
 def run_purge(context: CommandContext) -> None:
-    """Delete expired data. Safe to repeat or interrupt."""
+    """Delete expired data and detect lost photos. Safe to repeat or interrupt."""
     media_storage = create_media_storage(context.settings)
     counts = _run_with_session(
         context.settings,
         lambda session: purge_expired_data(session, media_storage, context.clock()),
     )
     click.echo(json.dumps(asdict(counts)))
+    if counts.failure_count:
+        sys.exit(1)
 
 
 @cli.command()

@@ -12,6 +12,7 @@ from dev.settings import DevSettings
 
 def create_dev_app() -> ASGIApp:
     settings = DevSettings()
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
     app = create_app(
         settings,
         OutboxMailer(settings.outbox_directory),

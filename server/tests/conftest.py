@@ -68,7 +68,9 @@ def mailer():
 
 @pytest.fixture
 def media_directory(tmp_path):
-    return tmp_path / "media"
+    directory = tmp_path / "media"
+    directory.mkdir()
+    return directory
 
 
 @pytest.fixture

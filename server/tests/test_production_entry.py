@@ -63,6 +63,13 @@ def test_entry_exits_instead_of_restarting_misconfigured_workers():
     assert "secret_key" in result.stderr
 
 
+def test_missing_media_directory_prevents_startup(media_directory):
+    media_directory.rmdir()
+
+    with pytest.raises(SettingsError, match="MEDIA_DIRECTORY"):
+        create_production_app()
+
+
 def test_two_media_storages_prevent_startup(monkeypatch):
     monkeypatch.setenv("S3_BUCKET", "photos")
 

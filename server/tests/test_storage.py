@@ -11,9 +11,19 @@ from app.errors import ApiError
 from app.media.storage import call_storage, create_media_storage
 from app.settings import Settings
 from tests.support.seaweedfs import ACCESS_KEY_ID, SECRET_ACCESS_KEY
+from tests.support.services import HOST, find_free_port
 
 USER_ID, OTHER_USER_ID, KEY = uuid4(), uuid4(), uuid4()
 LISTING_PAGE_SIZE = 2
+
+
+def build_s3_settings(endpoint_url):
+    return Settings(
+        s3_bucket="photos",
+        s3_endpoint_url=endpoint_url,
+        s3_access_key_id=ACCESS_KEY_ID,
+        s3_secret_access_key=SECRET_ACCESS_KEY,
+    )
 
 
 @pytest.fixture
@@ -25,12 +35,7 @@ def directory_settings(media_directory):
 def s3_settings(s3_endpoint_url):
     session = boto3.Session(ACCESS_KEY_ID, SECRET_ACCESS_KEY, region_name="us-east-1")
     session.client("s3", endpoint_url=s3_endpoint_url).create_bucket(Bucket="photos")
-    return Settings(
-        s3_bucket="photos",
-        s3_endpoint_url=s3_endpoint_url,
-        s3_access_key_id=ACCESS_KEY_ID,
-        s3_secret_access_key=SECRET_ACCESS_KEY,
-    )
+    return build_s3_settings(s3_endpoint_url)
 
 
 @pytest.fixture(scope="module", autouse=True)
@@ -65,6 +70,13 @@ def test_files_are_namespaced_by_user(storage):
     storage.write_file(USER_ID, KEY, b"photo")
 
     assert storage.read_file(OTHER_USER_ID, KEY) is None
+
+
+def test_list_file_sizes_returns_only_the_users_files(storage):
+    storage.write_file(USER_ID, KEY, b"photo")
+    storage.write_file(OTHER_USER_ID, uuid4(), b"other photo")
+
+    assert storage.list_file_sizes(USER_ID) == {KEY: 5}
 
 
 def test_delete_file_is_idempotent(storage):
@@ -110,3 +122,20 @@ def test_wrong_credentials_are_not_reported_as_missing_file(s3_settings):
 
     with pytest.raises(ApiError, match="storage operation failed"):
         asyncio.run(call_storage(storage.read_file, USER_ID, KEY))
+
+
+def test_https_upload_has_a_plain_body(monkeypatch):
+    requests = []
+
+    def intercept_request(request, **_kwargs):
+        requests.append(request)
+        raise InterruptedError
+
+    monkeypatch.setattr(boto3, "DEFAULT_SESSION", boto3.Session())
+    boto3.DEFAULT_SESSION.events.register("before-send.s3", intercept_request)
+    storage = create_media_storage(build_s3_settings(f"https://{HOST}:{find_free_port()}"))
+
+    with pytest.raises(InterruptedError):
+        storage.write_file(USER_ID, KEY, b"photo")
+
+    assert requests[0].body.read() == b"photo"

@@ -1,6 +1,5 @@
 import os
 import shutil
-from contextlib import suppress
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -22,12 +21,19 @@ class DirectoryStorage:
         except FileNotFoundError:
             return None
 
+    def list_file_sizes(self, user_id: UUID) -> dict[UUID, int]:
+        paths = self._list_directory(str(user_id))
+        return {key: path.stat().st_size for path in paths if (key := parse_file_id(path.name))}
+
     def delete_file(self, user_id: UUID, key: UUID) -> None:
         self._resolve_path(get_photo_path(user_id, key)).unlink(missing_ok=True)
 
     def delete_user_files(self, user_id: UUID) -> None:
-        with suppress(FileNotFoundError):
-            shutil.rmtree(self._resolve_path(str(user_id)))
+        directory = self._resolve_path(str(user_id))
+        shutil.rmtree(directory, ignore_errors=True)
+        if directory.exists():
+            # Raises the error of the first file that remains.
+            shutil.rmtree(directory)
 
     def write_deletion_marker(self, user_id: UUID) -> None:
         _write_durably(self._resolve_path(get_marker_path(user_id)), b"")
@@ -46,11 +52,14 @@ class DirectoryStorage:
             return []
 
     def _resolve_path(self, relative_path: str) -> Path:
+        # Callers treat FileNotFoundError as an absent file, but an unmounted volume is a failure.
+        if not self._root_directory.is_dir():
+            raise NotADirectoryError("MEDIA_DIRECTORY does not exist")
         return self._root_directory / relative_path
 
 
 def _write_durably(path: Path, content: bytes) -> None:
-    path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
+    path.parent.mkdir(mode=0o700, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
         with temporary_path.open("wb") as file:

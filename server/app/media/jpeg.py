@@ -10,7 +10,7 @@ MAX_EDGE_PIXELS = 4096
 
 
 def validate_jpeg(content: bytes) -> None:
-    """Raise unless `content` is a complete JPEG. A stored file can never be replaced."""
+    """Raise unless `content` is a complete JPEG."""
     try:
         with JpegImageFile(BytesIO(content)) as image:
             if max(image.size) > MAX_EDGE_PIXELS:
@@ -21,3 +21,11 @@ def validate_jpeg(content: bytes) -> None:
             image.load()
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(ErrorCode.MEDIA_INVALID, "request body is not a complete JPEG") from error
+
+
+def is_valid_jpeg(content: bytes) -> bool:
+    try:
+        validate_jpeg(content)
+    except ApiError:
+        return False
+    return True

@@ -27,7 +27,7 @@ router = APIRouter(prefix="/media", tags=["media"])
 async def upload_photo(
     session: Session, context: Context, user_id: UserId, key: UUID, request: Request
 ) -> None:
-    """Stores a JPEG. Files are immutable: a second upload succeeds and changes nothing."""
+    """Stores a JPEG. A second upload succeeds, but replaces only a lost or truncated file."""
     await store_photo(session, context, user_id, key, await request.body())
 
 

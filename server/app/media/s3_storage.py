@@ -3,6 +3,7 @@ from uuid import UUID
 
 import boto3
 from botocore.config import Config
+from botocore.exceptions import ClientError
 
 from app.media.paths import MARKER_DIRECTORY, get_marker_path, get_photo_path, parse_file_id
 from app.settings import Settings
@@ -13,6 +14,9 @@ CLIENT_CONFIG = Config(
     retries={"mode": "standard", "total_max_attempts": 2},
     # One connection for each thread of AnyIO's default pool.
     max_pool_connections=40,
+    # By default, an upload over HTTPS is aws-chunked, which some S3-compatible stores reject.
+    request_checksum_calculation="when_required",
+    response_checksum_validation="when_required",
 )
 
 
@@ -52,13 +56,23 @@ class S3Storage:
         content: bytes = response["Body"].read()
         return content
 
+    def list_file_sizes(self, user_id: UUID) -> dict[UUID, int]:
+        photos = self._list_objects(f"{user_id}/")
+        return {key: photo["Size"] for photo in photos if (key := _parse_object_id(photo))}
+
     def delete_file(self, user_id: UUID, key: UUID) -> None:
         self._client.delete_object(Bucket=self._bucket, Key=get_photo_path(user_id, key))
 
     def delete_user_files(self, user_id: UUID) -> None:
+        errors = []
         # delete_objects would report a failed key in a 200 response instead of raising.
         for stored_object in self._list_objects(f"{user_id}/"):
-            self._client.delete_object(Bucket=self._bucket, Key=stored_object["Key"])
+            try:
+                self._client.delete_object(Bucket=self._bucket, Key=stored_object["Key"])
+            except ClientError as error:
+                errors.append(error)
+        if errors:
+            raise errors[0]
 
     def write_deletion_marker(self, user_id: UUID) -> None:
         self._client.put_object(Bucket=self._bucket, Key=get_marker_path(user_id), Body=b"")

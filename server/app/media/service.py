@@ -10,43 +10,48 @@ from app.context import AppContext
 from app.errors import ApiError, ErrorCode
 from app.media.jpeg import validate_jpeg
 from app.media.models import MediaFile
+from app.media.repair import read_intact_file, save_byte_count
 from app.media.storage import call_storage
 
 
 async def store_photo(
     session: AsyncSession, context: AppContext, user_id: UUID, key: UUID, content: bytes
 ) -> None:
-    """Store `content` unless `key` already has a file."""
+    """Store `content` unless `key` already has an intact file."""
     await to_thread.run_sync(validate_jpeg, content)
-    stored_values = {"byte_count": len(content), "updated_at": context.clock()}
+    storage, now = context.media_storage, context.clock()
     async with context.upload_limiter:
         # The lock delays an account deletion until the transaction ends, but not a push.
         await load_account(session, context, user_id, "key_share")
         # The row stays locked during the write, which excludes a second upload and the purge.
-        claimed_key = await session.scalar(
+        byte_count = await session.scalar(
             insert(MediaFile)
-            .values(user_id=user_id, key=key, **stored_values)
+            .values(user_id=user_id, key=key, updated_at=now)
             .on_conflict_do_update(
-                index_elements=[MediaFile.user_id, MediaFile.key],
-                set_=stored_values,
-                where=MediaFile.byte_count.is_(None),
+                index_elements=[MediaFile.user_id, MediaFile.key], set_={"updated_at": now}
             )
-            .returning(MediaFile.key)
+            .returning(MediaFile.byte_count)
         )
-        if claimed_key is not None:
+        if byte_count is None or not await read_intact_file(storage, user_id, key, byte_count):
+            await save_byte_count(session, user_id, key, content, now)
             await _check_quota(session, user_id, context.settings.media_quota_bytes)
-            await call_storage(context.media_storage.write_file, user_id, key, content)
+            await call_storage(storage.write_file, user_id, key, content)
         await session.commit()
 
 
 async def load_photo(session: AsyncSession, context: AppContext, user_id: UUID, key: UUID) -> bytes:
     await load_account(session, context, user_id)
+    byte_count = await session.scalar(
+        select(MediaFile.byte_count).filter_by(user_id=user_id, key=key)
+    )
     # No transaction spans the read: a slow storage would exhaust the connection pool.
     await session.rollback()
-    content = await call_storage(context.media_storage.read_file, user_id, key)
-    if content is None:
-        raise ApiError(ErrorCode.NOT_FOUND, "no file is stored for key")
-    return content
+    if content := await read_intact_file(context.media_storage, user_id, key, byte_count):
+        return content
+    if byte_count is not None:
+        await save_byte_count(session, user_id, key, None, context.clock())
+        await session.commit()
+    raise ApiError(ErrorCode.NOT_FOUND, "no file is stored for key")
 
 
 async def _check_quota(session: AsyncSession, user_id: UUID, quota_bytes: int) -> None:

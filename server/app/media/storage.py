@@ -23,11 +23,14 @@ class MediaStorage(Protocol):
     def read_file(self, user_id: UUID, key: UUID) -> bytes | None:
         """Return the file's content, or None if it does not exist."""
 
+    def list_file_sizes(self, user_id: UUID) -> dict[UUID, int]:
+        """Return the byte count of each file of `user_id`, by key."""
+
     def delete_file(self, user_id: UUID, key: UUID) -> None:
         """Delete the file if it exists."""
 
     def delete_user_files(self, user_id: UUID) -> None:
-        """Delete all files of `user_id`, if there are any."""
+        """Delete all files of `user_id`, and then raise if any deletion failed."""
 
     def write_deletion_marker(self, user_id: UUID) -> None:
         """Store an empty file named `user_id`, which is never deleted."""
@@ -42,6 +45,8 @@ def create_media_storage(settings: Settings) -> MediaStorage:
     if bool(settings.media_directory) == bool(settings.s3_bucket):
         raise SettingsError("Exactly one of MEDIA_DIRECTORY and S3_BUCKET must be set.")
     if settings.media_directory:
+        if not settings.media_directory.is_dir():
+            raise SettingsError(f"MEDIA_DIRECTORY is not a directory: {settings.media_directory}")
         return DirectoryStorage(settings.media_directory)
     settings.require_fields("s3_access_key_id", "s3_secret_access_key")
     return S3Storage(settings)

@@ -76,9 +76,9 @@ def test_repeated_upload_succeeds_at_full_quota(device, settings):
     assert device.upload_photo(KEY, JPEG).status_code == 204
 
 
-def test_storage_failure_returns_503_and_key_stays_missing(device, media_directory):
+def test_missing_media_directory_returns_503_and_key_stays_missing(device, media_directory):
     device.push_records(build_reading(photos=[PHOTO]))
-    media_directory.write_text("A file in place of the directory makes every write fail.")
+    media_directory.rmdir()
 
     assert get_error(device.upload_photo(KEY, JPEG)) == (503, "storage_unavailable")
     assert device.pull_page()["missingMediaKeys"] == [KEY]
