@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native"
 import { BackHandler } from "react-native"
 
+import { listChosenFields } from "@/lib/profile/choices"
 import { findProfile } from "@/lib/profile/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import {
@@ -64,6 +65,17 @@ it("stores the defaults when every step is skipped", async () => {
     pace: "weekly",
     reminderTime: "08:00",
   })
+})
+
+it("counts no skipped step as a choice, even one that was answered first", async () => {
+  const { services } = await skipToStep(3)
+  await pressRadio(/Daily/)
+  for (const name of ["Continue", "Back", "Skip"]) await pressButton(name)
+  await screen.findByLabelText("Step 4 of 4")
+
+  const profile = await findProfile(services.keyValueStorage, GUEST_OWNER_ID)
+
+  expect(listChosenFields(profile!)).toEqual([])
 })
 
 it("requests permission and schedules when the time is confirmed", async () => {

@@ -1,9 +1,20 @@
-import { screen, userEvent } from "@testing-library/react-native"
+import { act, screen, userEvent } from "@testing-library/react-native"
 
-import { createTestDevice, pressButton, pressRadio, renderApp } from "@test/renderApp"
+import { createDefaultProfile } from "@/lib/profile/defaults"
+import { findProfile } from "@/lib/profile/storage"
+import { updateProfile } from "@/lib/profile/store"
+import { writeJson } from "@/lib/utils/keyValueStorage"
+import { NOW } from "@test/factories"
+import {
+  createTestDevice,
+  pressButton,
+  pressRadio,
+  renderApp,
+  type TestDevice,
+} from "@test/renderApp"
 
-async function enterPenName(penName: string) {
-  const device = await createTestDevice()
+async function enterPenName(penName: string, preparedDevice?: TestDevice) {
+  const device = preparedDevice ?? (await createTestDevice())
   await renderApp(device)
   await pressButton("Settings")
   await pressButton("Edit profile")
@@ -19,6 +30,29 @@ it("shows the saved profile in Settings", async () => {
 
   expect(await screen.findByText("Mystic · Free plan")).toBeOnTheScreen()
   expect(screen.getByText("Juniper")).toBeOnTheScreen()
+})
+
+it("keeps a field that changed elsewhere while the editor was open", async () => {
+  const services = await enterPenName("Juniper")
+  await act(() => updateProfile(services, { archetype: "sage" }))
+
+  await pressButton("Save")
+
+  expect(await screen.findByText("Sage · Free plan")).toBeOnTheScreen()
+})
+
+it("shows the default for an unknown archetype, and keeps the stored value after an edit", async () => {
+  const device = await createTestDevice()
+  const { keyValueStorage } = device.services
+  const profile = createDefaultProfile("guest", NOW)
+  const content = { ...profile.content, archetype: "alchemist" }
+  await writeJson(keyValueStorage, "profile.guest", { ...profile, content })
+  await enterPenName("Juniper", device)
+
+  await pressButton("Save")
+
+  expect(await screen.findByText("Wanderer · Free plan")).toBeOnTheScreen()
+  expect((await findProfile(keyValueStorage, "guest"))?.content.archetype).toBe("alchemist")
 })
 
 it("accepts a pen name of 30 supplementary code points", async () => {

@@ -1,3 +1,4 @@
+import { pickBy } from "es-toolkit/object/pickBy"
 import { useController, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -18,13 +19,15 @@ export function ProfileEditorScreen({ navigation }: RootScreenProps<"ProfileEdit
   const { penName, archetype } = useProfile()
   const { mutate: updateProfile, isPending, isError } = useUpdateProfile()
   const { control, handleSubmit } = useProfileForm({ penName, archetype })
-  const { isDirty } = useFormState({ control })
+  const { isDirty, dirtyFields } = useFormState({ control })
   const { field: archetypeField } = useController({ control, name: "archetype" })
   const { discardGuard, leaveScreen } = useDiscardGuard(isDirty)
 
-  const submitForm = handleSubmit(values =>
-    updateProfile(values, { onSuccess: () => leaveScreen(navigation.goBack) }),
-  )
+  const submitForm = handleSubmit(values => {
+    // An unchanged field is omitted, because another device may have changed it.
+    const changes = pickBy(values, (_value, field) => Boolean(dirtyFields[field]))
+    updateProfile(changes, { onSuccess: () => leaveScreen(navigation.goBack) })
+  })
   const draftStatus = {
     discardGuard,
     isTaskRunning: isPending,

@@ -32,11 +32,11 @@ export async function deleteOpenReading(simulation: Simulation, actor: Actor): P
 }
 
 export async function editProfile({ random }: Simulation, actor: Actor): Promise<void> {
-  const { keyValueStorage, session, clock } = actor.device
+  const { keyValueStorage, session } = actor.device
   const profile = actor.isSignedIn && (await findProfile(keyValueStorage, session.userId))
   if (!profile) return
   const changes = { archetype: random.pickUniform(ARCHETYPES) }
-  await saveProfileChanges(keyValueStorage, profile, changes, clock.getNow())
+  await saveProfileChanges(keyValueStorage, profile, changes)
 }
 
 export async function signIn({ email }: Simulation, actor: Actor): Promise<void> {

@@ -1,10 +1,8 @@
 import { useState } from "react"
 
 import { ArchetypePicker } from "@/components/profile/ArchetypePicker"
-import { useSaveProfile } from "@/components/profile/useSaveProfile"
-import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
+import { useSaveProfile, useSkipChoice } from "@/components/profile/useSaveProfile"
 import { useProfile } from "@/lib/profile/store"
-import type { Archetype } from "@/lib/records/schemas/profile"
 
 import { StepLayout } from "./StepLayout"
 import type { StepProps } from "./steps"
@@ -13,16 +11,17 @@ export function ArchetypeStep({ navigation }: StepProps) {
   const profile = useProfile()
   const saveProfile = useSaveProfile()
   const [selectedArchetype, setSelectedArchetype] = useState(profile.archetype)
+  const skipStep = useSkipChoice("archetype", openNextStep)
 
-  function completeStep(archetype: Archetype) {
-    saveProfile({ archetype }, () => navigation.navigate("Pace"))
+  function openNextStep() {
+    navigation.navigate("Pace")
   }
 
   return (
     <StepLayout
       step="Archetype"
-      onContinue={() => completeStep(selectedArchetype)}
-      onSkip={() => completeStep(DEFAULT_PREFERENCES.archetype)}
+      onContinue={() => saveProfile({ archetype: selectedArchetype }, openNextStep)}
+      onSkip={skipStep}
     >
       <ArchetypePicker value={selectedArchetype} onChange={setSelectedArchetype} />
     </StepLayout>

@@ -2,12 +2,11 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { useSaveProfile } from "@/components/profile/useSaveProfile"
+import { useSaveProfile, useSkipChoice } from "@/components/profile/useSaveProfile"
 import { RadioCard } from "@/components/ui/RadioCard"
 import { Text } from "@/components/ui/Text"
-import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
 import { useProfile } from "@/lib/profile/store"
-import { PACES, type Pace } from "@/lib/records/schemas/profile"
+import { PACES } from "@/lib/records/schemas/profile"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { PaceWeekdays } from "./PaceWeekdays"
@@ -21,16 +20,17 @@ export function PaceStep({ navigation }: StepProps) {
   const [selectedPace, setSelectedPace] = useState(profile.pace)
   // On a short screen, the weekdays would push the default pace out of the viewport.
   const hasWeekdays = !useIsShortScreen()
+  const skipStep = useSkipChoice("pace", openNextStep)
 
-  function completeStep(pace: Pace) {
-    saveProfile({ pace }, () => navigation.navigate("ReminderTime"))
+  function openNextStep() {
+    navigation.navigate("ReminderTime")
   }
 
   return (
     <StepLayout
       step="Pace"
-      onContinue={() => completeStep(selectedPace)}
-      onSkip={() => completeStep(DEFAULT_PREFERENCES.pace)}
+      onContinue={() => saveProfile({ pace: selectedPace }, openNextStep)}
+      onSkip={skipStep}
     >
       <View role="radiogroup" aria-label={t("profile.pace")} className="gap-2.5">
         {PACES.map(pace => (

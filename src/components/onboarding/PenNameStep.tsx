@@ -1,7 +1,5 @@
-import { useTranslation } from "react-i18next"
-
 import { PenNameField } from "@/components/profile/PenNameField"
-import { useSaveProfile } from "@/components/profile/useSaveProfile"
+import { useSaveProfile, useSkipChoice } from "@/components/profile/useSaveProfile"
 import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
 import { useProfileForm } from "@/lib/profile/useProfileForm"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
@@ -11,23 +9,23 @@ import type { StepProps } from "./steps"
 import { WelcomePanel } from "./WelcomePanel"
 
 export function PenNameStep({ navigation }: StepProps) {
-  const { t } = useTranslation()
   const saveProfile = useSaveProfile()
   const form = useProfileForm({ penName: "", archetype: DEFAULT_PREFERENCES.archetype })
+  const skipStep = useSkipChoice("penName", openNextStep)
 
-  function completeStep(penName: string) {
+  function openNextStep() {
     dismissKeyboard()
-    saveProfile({ penName }, () => navigation.navigate("Archetype"))
+    navigation.navigate("Archetype")
   }
 
-  const submitForm = form.handleSubmit(values => completeStep(values.penName))
+  const submitForm = form.handleSubmit(({ penName }) => saveProfile({ penName }, openNextStep))
 
   return (
     <StepLayout
       step="PenName"
       illustration={<WelcomePanel />}
       onContinue={submitForm}
-      onSkip={() => completeStep(t("profile.defaultPenName"))}
+      onSkip={skipStep}
     >
       <PenNameField control={form.control} onSubmit={submitForm} />
     </StepLayout>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { showSaveError } from "@/components/ui/showToast"
 import { LANGUAGES, resolveLanguage, type Language } from "@/lib/i18n/languages"
-import { useUpdateProfileLocale } from "@/lib/profile/queries"
+import { useUpdateProfile } from "@/lib/profile/queries"
 import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
 
 import { SelectRow } from "./SelectRow"
@@ -21,14 +21,14 @@ export function LanguageRow() {
   const { t } = useTranslation()
   const selectedLanguage = useSettingsStore(settings => settings.language)
   const { mutate: updateSettings } = useUpdateSettings()
-  const { mutate: updateProfileLocale } = useUpdateProfileLocale()
+  const { mutate: updateProfile } = useUpdateProfile()
   const deviceLocales = useLocales()
 
   // Only a selection writes the profile. An effect on the active language would make two devices
   // of one account overwrite each other's locale.
   function selectLanguage(language: Language | "system") {
     const locale = resolveLanguage(language, deviceLocales)
-    const saveLocale = () => updateProfileLocale(locale, { onError: showSaveError })
+    const saveLocale = () => updateProfile({ locale }, { onError: showSaveError })
     updateSettings({ language }, { onSuccess: saveLocale, onError: showSaveError })
   }
 

@@ -3,6 +3,8 @@ import { v4 as createUuid } from "uuid"
 import { revokeTokens } from "@/lib/api/authRoutes"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
+import { transferProfile } from "@/lib/profile/storage"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 
 import type { Device } from "./device"
 import { eraseOwnerData } from "./erasure"
@@ -23,11 +25,12 @@ export async function startSession(
   const { userId } = tokens
   const session: Session = { id: createUuid(), userId, method, email, status: "active" }
   await putTokens(device.secureStorage, { ...tokens, sessionId: session.id })
+  const isMerging = isGuestMergeConfirmed || (await findSession(device.database)) === null
   await runInTransaction(device.database, async transaction => {
-    const isFirstSignIn = (await findSession(transaction)) === null
     await putSession(transaction, session)
-    if (isFirstSignIn || isGuestMergeConfirmed) await mergeGuestRecords(transaction, userId)
+    if (isMerging) await mergeGuestRecords(transaction, userId)
   })
+  if (isMerging) await transferProfile(device.keyValueStorage, GUEST_OWNER_ID, userId)
   return session
 }
 

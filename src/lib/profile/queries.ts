@@ -4,7 +4,8 @@ import { JOURNAL_KEY } from "@/lib/records/queries"
 import type { ProfileContent } from "@/lib/records/schemas/profile"
 import { useServices } from "@/lib/services"
 
-import { updateProfile, updateProfileLocale } from "./store"
+import { updateProfile, skipProfileChoice } from "./store"
+import type { ChoiceField } from "./types"
 
 export function useUpdateProfile(): UseMutationResult<void, Error, Partial<ProfileContent>> {
   const services = useServices()
@@ -14,10 +15,7 @@ export function useUpdateProfile(): UseMutationResult<void, Error, Partial<Profi
   })
 }
 
-export function useUpdateProfileLocale(): UseMutationResult<void, Error, string> {
+export function useSkipProfileChoice(): UseMutationResult<void, Error, ChoiceField> {
   const services = useServices()
-  return useMutation({
-    mutationKey: JOURNAL_KEY,
-    mutationFn: locale => updateProfileLocale(services, locale),
-  })
+  return useMutation({ mutationFn: field => skipProfileChoice(services, field) })
 }

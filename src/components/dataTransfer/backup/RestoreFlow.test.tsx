@@ -80,13 +80,13 @@ it("replaces a profile that was never edited", async () => {
   expect(profile?.content).toMatchObject({ penName: "Wren", archetype: "healer", pace: "daily" })
 })
 
-it("keeps a profile in which the user chose a default", async () => {
+it("keeps a default value that the user chose, and restores the other fields", async () => {
   await updateProfile(device.services, { archetype: "wanderer" })
 
   await restoreFromScreen()
 
   const profile = await findProfile(device.services.keyValueStorage, "guest")
-  expect(profile?.content).toMatchObject({ penName: "Traveler", archetype: "wanderer" })
+  expect(profile?.content).toMatchObject({ penName: "Wren", archetype: "wanderer" })
 })
 
 it("names the cause of a rejection and accepts another file", async () => {

@@ -6,7 +6,7 @@ import type { Session } from "../schema"
 import { runInSessionTransaction } from "../storage"
 import { INITIAL_CHECKPOINT, updateCheckpoint } from "./checkpointStorage"
 import { syncPhotos } from "./photoSync"
-import { mergeGuestProfile, markProfilePending, pushPendingProfile } from "./profileSync"
+import { pushUnsyncedProfile, setProfileSyncState } from "./profileSync"
 import { pullChangedRecords } from "./pull"
 import { pushPendingRecords } from "./push"
 import { markRecordsPending } from "./recordStorage"
@@ -48,17 +48,16 @@ async function runSyncSteps(context: SyncContext): Promise<void> {
 async function exchangeRecords(context: SyncContext): Promise<string[]> {
   await pushPendingRecords(context)
   const missingMediaKeys = await pullChangedRecords(context)
-  await mergeGuestProfile(context)
-  await pushPendingProfile(context)
+  await pushUnsyncedProfile(context)
   return missingMediaKeys
 }
 
 /** The server was restored from a backup, so it may lack anything that it had accepted. */
 function resetSyncState(context: SyncContext): Promise<void> {
-  const filter = { ownerId: context.session.userId, syncState: "synced" } as const
+  const ownerId = context.session.userId
   return runInSessionTransaction(context, async transaction => {
-    await markRecordsPending(transaction, filter)
-    await markProfilePending(context.keyValueStorage, filter)
-    await updateCheckpoint(transaction, filter.ownerId, INITIAL_CHECKPOINT)
+    await markRecordsPending(transaction, { ownerId, syncState: "synced" })
+    await setProfileSyncState(context.keyValueStorage, ownerId, ["synced", "pending"], "local")
+    await updateCheckpoint(transaction, ownerId, INITIAL_CHECKPOINT)
   })
 }

@@ -1,8 +1,12 @@
+import { pick } from "es-toolkit/object/pick"
+
 import type { SyncRecord } from "@/lib/api/types"
-import { findProfile, putProfile, removeProfile, runWithProfileLock } from "@/lib/profile/storage"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
-import { GUEST_OWNER_ID } from "@/lib/records/scope"
-import type { SyncState } from "@/lib/records/types"
+import { listChosenFields, pickMissingChoices } from "@/lib/profile/choices"
+import { findProfile, putProfile, runWithProfileLock } from "@/lib/profile/storage"
+import { listProfileFields, type StoredProfile } from "@/lib/profile/types"
+import type { ProfileContent } from "@/lib/records/schemas/profile"
+import type { Profile, SyncState } from "@/lib/records/types"
+import { createNextVersion } from "@/lib/records/version"
 import type { KeyValueStorage } from "@/lib/utils/keyValueStorage"
 
 import { runInSessionTransaction } from "../storage"
@@ -10,79 +14,79 @@ import { sendPushRequest } from "./pushRequest"
 import { buildSyncedFields, convertToSyncRecord } from "./recordConversion"
 import type { SyncContext } from "./types"
 
-export async function pushPendingProfile(context: SyncContext): Promise<void> {
+/** Runs after a complete pull. It repeats if another device or the user changes the profile meanwhile. */
+export async function pushUnsyncedProfile(context: SyncContext): Promise<void> {
   const { keyValueStorage, session } = context
-  const profile = await findProfile(keyValueStorage, session.userId)
-  if (profile?.syncState !== "pending") return
+  while (true) {
+    const profile = await findProfile(keyValueStorage, session.userId)
+    if (profile?.syncState !== "pending" && profile?.syncState !== "local") return
 
-  const { results } = await sendPushRequest(context, [convertToSyncRecord(profile)])
-  const [result] = results
-  await runProfileWrite(context, async () => {
-    const storedProfile = await findProfile(keyValueStorage, session.userId)
-    // A profile that was edited during the request stays pending.
-    if (!result || storedProfile?.mutationId !== profile.mutationId) return
-    if (result.status === "accepted") return putReceivedProfile(context, result.record)
-    const syncErrorCode = result.errorCode
-    await putProfile(keyValueStorage, { ...profile, syncState: "failed", syncErrorCode })
-  })
-  context.onDataChange?.()
+    const { chosenFields, changedFields, ...record } = profile
+    const [result] = (await sendPushRequest(context, [convertToSyncRecord(record)])).results
+    if (!result) throw new Error("The push response has no result for the profile")
+    await runInSessionTransaction(context, () =>
+      result.status === "accepted"
+        ? storeReceivedProfile(context, [result.record])
+        : setProfileSyncState(keyValueStorage, session.userId, [record.syncState], "failed"),
+    )
+    context.onDataChange?.()
+  }
 }
 
-export async function storePulledProfile(
+export async function storeReceivedProfile(
   context: SyncContext,
   records: SyncRecord[],
 ): Promise<void> {
-  const record = records.find(({ recordType }) => recordType === "profile")
-  if (!record) return
+  const { keyValueStorage, session } = context
+  const record = records.find(record => record.recordType === "profile")
+  if (!record?.content) return
+  const received = { ...record, ...buildSyncedFields(session.userId), content: record.content }
   await runWithProfileLock(async () => {
-    const storedProfile = await findProfile(context.keyValueStorage, context.session.userId)
-    if (storedProfile && storedProfile.syncState !== "synced") return
-    await putReceivedProfile(context, record)
-    await removeProfile(context.keyValueStorage, GUEST_OWNER_ID)
+    const local = await findProfile(keyValueStorage, session.userId)
+    await putProfile(keyValueStorage, mergeProfiles(local, received))
   })
 }
 
-/**
- * Runs after a complete pull. If the account has no profile, it takes the guest's. The guest's is
- * then removed, so that the next account on this device starts from the defaults.
- */
-export function mergeGuestProfile(context: SyncContext): Promise<void> {
-  const { keyValueStorage } = context
-  const { userId } = context.session
-  return runProfileWrite(context, async () => {
-    const guestProfile = await findProfile(keyValueStorage, GUEST_OWNER_ID)
-    if (!guestProfile) return
-    if (!(await findProfile(keyValueStorage, userId))) {
-      const profile = { ...guestProfile, ...buildUnsyncedFields(userId), id: userId }
-      await putProfile(keyValueStorage, profile)
-    }
-    await removeProfile(keyValueStorage, GUEST_OWNER_ID)
-  })
-}
-
-/** Queues the owner's profile for another push if it is in `syncState`. */
-export function markProfilePending(
+/** Does nothing unless the owner's profile is in one of `previousStates`. */
+export function setProfileSyncState(
   storage: KeyValueStorage,
-  { ownerId, syncState }: { ownerId: string; syncState: SyncState },
+  ownerId: string,
+  previousStates: SyncState[],
+  syncState: SyncState,
 ): Promise<void> {
   return runWithProfileLock(async () => {
     const profile = await findProfile(storage, ownerId)
-    if (profile?.syncState !== syncState) return
-    await putProfile(storage, { ...profile, ...buildUnsyncedFields(ownerId) })
+    if (!profile || !previousStates.includes(profile.syncState)) return
+    await putProfile(storage, { ...profile, syncState })
   })
 }
 
-async function putReceivedProfile(context: SyncContext, record: SyncRecord): Promise<void> {
-  if (record.recordType !== "profile" || !record.content) return
-  const profile = {
-    ...record,
-    ...buildSyncedFields(context.session.userId),
-    content: record.content,
+/** Applies this device's changes to `received`. The result is pending if any of them is new. */
+function mergeProfiles(local: StoredProfile | null, received: Profile): StoredProfile {
+  const synced = { ...received, chosenFields: local?.chosenFields ?? [], changedFields: [] }
+  if (!local) return synced
+
+  const changes = pickLocalChanges(local, received)
+  const changedFields = listProfileFields(changes).filter(
+    field => changes[field] !== received.content[field],
+  )
+  if (changedFields.length === 0) return synced
+  return {
+    ...synced,
+    ...createNextVersion(received, new Date(local.updatedAt)),
+    syncState: "pending",
+    content: { ...received.content, ...changes },
+    changedFields,
   }
-  await putProfile(context.keyValueStorage, profile)
 }
 
-/** The transaction keeps the session from ending during `writeProfile`. */
-function runProfileWrite(context: SyncContext, writeProfile: () => Promise<void>): Promise<void> {
-  return runInSessionTransaction(context, () => runWithProfileLock(writeProfile))
+function pickLocalChanges(local: StoredProfile, received: Profile): Partial<ProfileContent> {
+  const edits = pick(local.content, local.changedFields)
+  if (local.syncState !== "local") return edits
+  // The local version is the later one only after a server restore.
+  const choices =
+    local.updatedAt > received.updatedAt
+      ? pick(local.content, listChosenFields(local))
+      : pickMissingChoices(received, local)
+  return { ...choices, ...edits }
 }

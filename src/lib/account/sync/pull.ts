@@ -6,7 +6,7 @@ import { awaitAllSettled } from "@/lib/utils/concurrency"
 
 import { runInSessionTransaction } from "../storage"
 import { getCheckpoint, updateCheckpoint } from "./checkpointStorage"
-import { storePulledProfile } from "./profileSync"
+import { storeReceivedProfile } from "./profileSync"
 import { storeReceivedRecords } from "./receivedRecords"
 import type { SyncContext } from "./types"
 
@@ -55,7 +55,7 @@ async function storePage(context: SyncContext, page: Page): Promise<void> {
     const checkpoint = batch === batches.at(-1) ? { epoch, cursor } : { epoch }
     await runInSessionTransaction(context, async transaction => {
       await storeReceivedRecords(transaction, userId, batch)
-      await storePulledProfile(context, batch)
+      await storeReceivedProfile(context, batch)
       await updateCheckpoint(transaction, userId, checkpoint)
     })
     context.onDataChange?.()

@@ -9,7 +9,7 @@ import type { LiveRecord } from "@/lib/records/types"
 import { selectVisibleReadings } from "@/lib/records/visibility"
 
 import type { Device } from "../device"
-import { markProfilePending } from "./profileSync"
+import { setProfileSyncState } from "./profileSync"
 import { markRecordsPending } from "./recordStorage"
 
 const MAX_LISTED_REJECTION_COUNT = 20
@@ -67,7 +67,7 @@ export async function retryRejections(
 ): Promise<void> {
   const filter = { ownerId, syncState: "failed" } as const
   await markRecordsPending(database, filter)
-  await markProfilePending(keyValueStorage, filter)
+  await setProfileSyncState(keyValueStorage, ownerId, ["failed"], "pending")
   await database
     .deleteFrom("photoSyncStates")
     .where(({ and }) => and(filter))

@@ -21,11 +21,13 @@ export async function loadSyncSummary(
   ownerId: string,
 ): Promise<SyncSummary> {
   const profile = await findProfile(keyValueStorage, ownerId)
+  const isEditedBeforeMerge = profile?.syncState === "local" && profile.changedFields.length > 0
+  const profileState = isEditedBeforeMerge ? "pending" : profile?.syncState
   const photos = await listUnsyncedPhotos(database, ownerId)
   const { completedAt } = await getCheckpoint(database, ownerId)
 
   async function countInState(syncState: "pending" | "failed"): Promise<UnsyncedCounts> {
-    const profileCount = profile?.syncState === syncState ? 1 : 0
+    const profileCount = profileState === syncState ? 1 : 0
     return {
       recordCount: profileCount + (await countRecordsInState(database, ownerId, syncState)),
       photoCount: photos.filter(photo => photo.syncState === syncState).length,

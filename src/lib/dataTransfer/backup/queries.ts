@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
-import { shallow as isShallowEqual } from "zustand/shallow"
 
 import { useLanguage } from "@/lib/i18n/i18n"
-import { isProfileEdited, updateProfile, useProfile } from "@/lib/profile/store"
+import { restoreProfileChoices, useProfile } from "@/lib/profile/store"
 import { useJournalAccess, useJournalMutation } from "@/lib/records/queries"
 import { useServices, type InputFile } from "@/lib/services"
 import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/useCancellableTask"
@@ -41,19 +40,10 @@ export function useValidateBackup(): Task<InputFile, ValidatedBackup> {
 
 export function useRestoreBackup(): Task<ValidatedBackup, RestoreOutcome> {
   const services = useServices()
-  const profile = useProfile()
-
-  async function restoreProfile(backup: ValidatedBackup): Promise<boolean> {
-    const { id, locale, ...choices } = backup.profile
-    if (isProfileEdited() || isShallowEqual(profile, { ...profile, ...choices })) return false
-    await updateProfile(services, choices)
-    return true
-  }
-
   const mutation = useJournalMutation(
     async (database, { input, reportProgress }: TaskRequest<ValidatedBackup>, scope) => {
       const summary = await restoreBackup({ ...services, database }, input, scope, reportProgress)
-      return { ...summary, isProfileRestored: await restoreProfile(input) }
+      return { ...summary, isProfileRestored: await restoreProfileChoices(services, input.profile) }
     },
   )
   return useCancellableTask(mutation)
