@@ -159,7 +159,7 @@ test("a new phone", async ({ openApp, page, t, server, account }) => {
 
 test("a rejected conflict copy", async ({ openApp, page, t, account }) => {
   const app = await openApp({ journal: "edgeCases" })
-  await page.getByRole("button", { name: t("sync.conflict.title") }).click()
-  await account.getButton(t("sync.conflict.openOther")).waitFor()
+  await page.getByRole("button", { name: t("conflicts.title") }).click()
+  await account.getButton(t("conflicts.compare")).waitFor()
   await app.captureScreen("reading-conflict-copy")
 })

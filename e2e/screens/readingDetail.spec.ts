@@ -49,7 +49,7 @@ test("a reading without cards, its deletion and its dormancy", async ({ openApp,
   await app.captureScreen("reading-delete")
 
   await app.runAction("toggleDatabaseWriteFailure")
-  await page.getByRole("button", { name: t("reading.deletion.confirm") }).click()
+  await page.getByRole("button", { name: t("deletion.confirmation.actions.reading") }).click()
   await expect(page.getByText(t("common.actionFailed"))).toBeVisible()
   await app.captureScreen("reading-delete-failed")
 
@@ -86,7 +86,7 @@ test("a reading that was deleted from its card's history", async ({ openApp, pag
   await page.getByRole("button", { name: /^Page of Cups/ }).click()
   await page.getByRole("button", { name: "bring to the clinic" }).click()
   await page.getByRole("button", { name: t("common.delete") }).click()
-  await page.getByRole("button", { name: t("reading.deletion.confirm") }).click()
+  await page.getByRole("button", { name: t("deletion.confirmation.actions.reading") }).click()
   await expect(page.getByText(t("statistics.history.notDrawn.thirtyDays"))).toBeVisible()
   await app.captureScreen("card-history-empty")
 

@@ -11,6 +11,7 @@ import { PaywallScreen } from "@/screens/PaywallScreen"
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
 import { ProfileEditorScreen } from "@/screens/ProfileEditorScreen"
 import { ReadingDetailScreen } from "@/screens/ReadingDetailScreen"
+import { RecentlyDeletedScreen } from "@/screens/RecentlyDeletedScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
 import { SignInScreen } from "@/screens/SignInScreen"
 import { SpreadsheetImportScreen } from "@/screens/SpreadsheetImportScreen"
@@ -51,6 +52,7 @@ export function RootNavigator() {
             <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
             <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
             <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
           </>

@@ -40,6 +40,7 @@ export type RootStackParamList = {
   ProfileEditor: undefined
   SignIn: undefined
   Account: undefined
+  RecentlyDeleted: undefined
   DataTransfer: undefined
   SpreadsheetImport: undefined
 }

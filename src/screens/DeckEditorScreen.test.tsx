@@ -122,7 +122,7 @@ describe("a new deck", () => {
 
     await pressButton("Close")
 
-    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen()
+    expect(await screen.findByText("Finish this later?")).toBeOnTheScreen()
   })
 
   it("opens the Paywall on Save if the limit was reached while the draft was stored", async () => {

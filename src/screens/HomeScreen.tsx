@@ -4,6 +4,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 
 import { HomeSyncNotice } from "@/components/account/HomeSyncNotice"
 import { DailyMessagePanel } from "@/components/home/DailyMessagePanel"
+import { DraftList } from "@/components/home/DraftList"
 import { EmptyHome } from "@/components/home/EmptyHome"
 import { HomeHeader } from "@/components/home/HomeHeader"
 import { LatestReadings } from "@/components/home/LatestReadings"
@@ -40,12 +41,14 @@ export function HomeScreen() {
       <DailyMessagePanel />
       {readings.length === 0 ? (
         <>
+          <DraftList />
           <HomeSyncNotice />
           <EmptyHome isJournalEmpty={isJournalEmpty} />
         </>
       ) : (
         <>
           <NewReadingAction />
+          <DraftList />
           <HomeSyncNotice />
           <HomePrompt />
           <LatestReadings readings={readings} />

@@ -6,6 +6,7 @@ import { ReadingActions } from "@/components/readings/ReadingActions"
 import { ReadingDetail } from "@/components/readings/ReadingDetail"
 import { UnavailableReading } from "@/components/readings/UnavailableReading"
 import { DeleteRecordDialog } from "@/components/records/DeleteRecordDialog"
+import { KeptCopyState } from "@/components/records/KeptCopyState"
 import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -22,7 +23,12 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
     return (
       <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
         {isError && <ErrorState onRetry={refetch} />}
-        {!isError && data && <UnavailableReading isDormant={data.isDormant} />}
+        {!isError && data?.reading && <UnavailableReading isDormant />}
+        {!isError && data?.reading === null && (
+          <KeptCopyState recordType="reading" id={readingId}>
+            <UnavailableReading isDormant={false} />
+          </KeptCopyState>
+        )}
       </ScrollScreen>
     )
   }

@@ -1,5 +1,6 @@
 import Constants from "expo-constants"
 import Download from "lucide-react-native/icons/download"
+import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -40,6 +41,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
           icon={Download}
           label={t("settings.dataTransfer")}
           onPress={() => navigation.navigate("DataTransfer")}
+        />
+        <ListRow
+          icon={Trash}
+          label={t("deletion.list.title")}
+          onPress={() => navigation.navigate("RecentlyDeleted")}
         />
       </ListSection>
       {isGuest && <EraseJournalSection />}

@@ -1,6 +1,6 @@
 import { runMaintenance } from "@/lib/account/maintenance"
-import { keepConflictCopy } from "@/lib/account/sync/conflicts"
 import { findReadingQuota } from "@/lib/billing/storage"
+import { keepConflictCopy } from "@/lib/records/conflicts/storage"
 import { isConflictCopy } from "@/lib/records/version"
 import { subtractDaysFromNow } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"
@@ -88,7 +88,7 @@ describe("a kept conflict copy", () => {
     await phone.editReading(reading, { notes: "phone" })
     await runCycles(tablet, phone)
     const copy = (await phone.listReadings()).find(isConflictCopy)!
-    await keepConflictCopy(phone.database, copy, await phone.getScope())
+    await keepConflictCopy(phone.database, copy)
     await runCycles(phone, tablet)
     return tablet
   }

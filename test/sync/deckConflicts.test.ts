@@ -1,6 +1,6 @@
-import { findConflictingRecord } from "@/lib/account/sync/conflicts"
 import { saveAndKeepDeck } from "@/lib/decks/storage"
 import { listDecks } from "@/lib/records/collectionStorage"
+import { findConflictingRecord } from "@/lib/records/conflicts/storage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { isConflictCopy } from "@/lib/records/version"
 import { editDeck, insertDeck } from "@test/database"

@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next"
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { Notice } from "@/components/ui/Notice"
-import { showToast } from "@/components/ui/showToast"
-import { useDeleteDeck } from "@/lib/decks/queries"
-import { useDeleteReading } from "@/lib/readings/queries"
-import type { Deck, Reading } from "@/lib/records/types"
+import { useConflictingRecord } from "@/lib/records/conflicts/queries"
+import type { LiveRecord } from "@/lib/records/types"
+import { isConflictCopy } from "@/lib/records/version"
 
-const KEY_PREFIXES = { reading: "reading.deletion", deck: "decks.deletion" } as const
+import { useDeleteWithUndo } from "./useDeleteWithUndo"
 
 type DeleteRecordDialogProps = {
-  record: Reading | Deck
+  record: LiveRecord
   onClose: () => void
   onDeleted: () => void
 }
@@ -22,32 +21,26 @@ export function DeleteRecordDialog({ record, onClose, onDeleted }: DeleteRecordD
   // A pull may replace `record` while the dialog is open. Basing the deletion on the version that
   // the user saw lets the server keep the other device's edit.
   const [baseRecord] = useState(record)
-  const readingDeletion = useDeleteReading()
-  const deckDeletion = useDeleteDeck()
-  const { isPending, isError } = baseRecord.recordType === "deck" ? deckDeletion : readingDeletion
-  const keyPrefix = KEY_PREFIXES[baseRecord.recordType]
+  const { mutate: deleteRecords, isPending, isError } = useDeleteWithUndo()
+  const { data: otherRecord } = useConflictingRecord(baseRecord)
+  const subject = isConflictCopy(baseRecord) && otherRecord ? "copy" : baseRecord.recordType
 
   function handleSuccess() {
-    showToast(t(`${keyPrefix}.success`))
     onClose()
     onDeleted()
-  }
-
-  function deleteBaseRecord() {
-    if (baseRecord.recordType === "deck")
-      deckDeletion.mutate(baseRecord, { onSuccess: handleSuccess })
-    else readingDeletion.mutate(baseRecord, { onSuccess: handleSuccess })
   }
 
   return (
     <ConfirmDialog
       isOpen
       isDestructive
-      title={t(`${keyPrefix}.title`)}
-      body={t(`${keyPrefix}.body`)}
-      confirmLabel={t(`${keyPrefix}.confirm`)}
+      title={t(`deletion.confirmation.titles.${subject}`)}
+      body={t("deletion.confirmation.body", {
+        effect: t(`deletion.confirmation.effects.${subject}`),
+      })}
+      confirmLabel={t(`deletion.confirmation.actions.${subject}`)}
       isLoading={isPending}
-      onConfirm={deleteBaseRecord}
+      onConfirm={() => deleteRecords([baseRecord], { onSuccess: handleSuccess })}
       onClose={onClose}
     >
       {isError && <Notice variant="danger" body={t("common.actionFailed")} />}

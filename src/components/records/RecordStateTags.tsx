@@ -17,7 +17,7 @@ export function RecordStateTags({ record }: RecordStateTagsProps) {
 
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
-      {isConflictCopy(record) && <Tag icon={Copy} label={t("sync.conflict.title")} />}
+      {isConflictCopy(record) && <Tag icon={Copy} label={t("conflicts.title")} />}
       {hasSyncFailed && <Tag icon={CloudAlert} tone="danger" label={t("sync.rejection.title")} />}
     </View>
   )

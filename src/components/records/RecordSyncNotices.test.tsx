@@ -22,15 +22,34 @@ async function renderConflictCopy() {
 it("links a conflict copy to the other version", async () => {
   await renderConflictCopy()
 
+  await pressButton("Compare the versions")
   await pressButton("See the other version")
 
   expect(await screen.findByRole("heading", { name: "From the tablet" })).toBeOnTheScreen()
 })
 
+it("shows the differing field of both versions", async () => {
+  await renderConflictCopy()
+  await screen.findByText(/What differs: Question$/)
+
+  await pressButton("Compare the versions")
+
+  expect(await screen.findByText("From the tablet")).toBeOnTheScreen()
+})
+
+it("replaces the source with the copy after Use this version", async () => {
+  await renderConflictCopy()
+
+  await pressButton("Use this version")
+
+  await waitFor(() => expect(listServerQuestions(server)).toEqual(["From the phone"]))
+  expect(await screen.findByRole("heading", { name: "From the phone" })).toBeOnTheScreen()
+})
+
 it("removes the mark from a kept copy", async () => {
   await renderConflictCopy()
 
-  await pressButton("Keep this copy")
+  await pressButton("Keep both")
 
   await waitFor(() => expect(screen.queryByText("Conflict copy")).toBeNull())
   expect(screen.getByRole("heading", { name: "From the phone" })).toBeOnTheScreen()
@@ -39,8 +58,9 @@ it("removes the mark from a kept copy", async () => {
 it("deletes only the copy", async () => {
   await renderConflictCopy()
 
-  await pressButton("Delete this copy")
-  await pressButton("Delete reading")
+  await pressButton("Delete")
+  await screen.findByText(/^The other version stays/)
+  await pressButton("Delete copy")
 
   await waitFor(() => expect(listServerQuestions(server)).toEqual(["From the tablet"]))
 })

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import type { Action } from "@/components/ui/Button"
-import { showToast } from "@/components/ui/showToast"
+import { showActionError } from "@/components/ui/showToast"
 import { useRetryRejections } from "@/lib/account/sync/queries"
 
 export function useRetryAction(ownerId: string): Action {
@@ -10,7 +10,6 @@ export function useRetryAction(ownerId: string): Action {
 
   return {
     label: t("common.retry"),
-    onPress: () =>
-      retryRejections(ownerId, { onError: () => showToast(t("common.actionFailed"), "error") }),
+    onPress: () => retryRejections(ownerId, { onError: showActionError }),
   }
 }

@@ -1,4 +1,4 @@
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 
 import type { ToastVariant } from "./showToast"
@@ -9,8 +9,15 @@ import { ToastMessage } from "./ToastMessage"
 const BOTTOM_MARGIN = 12
 
 function createRenderer(variant: ToastVariant): ToastConfig[string] {
-  return function renderToast({ text1, isVisible }) {
-    return <ToastMessage variant={variant} message={text1} isVisible={isVisible} />
+  return function renderToast({ text1, isVisible, props }) {
+    return (
+      <ToastMessage
+        variant={variant}
+        message={text1}
+        action={props?.action}
+        isVisible={isVisible}
+      />
+    )
   }
 }
 
@@ -20,15 +27,13 @@ const TOAST_CONFIG = {
   error: createRenderer("error"),
 }
 
-/** Touches pass through a toast to the screen below it. */
+const styles = StyleSheet.create({ host: { pointerEvents: "box-none" } })
+
 export function ToastHost() {
   const bottom = useToastInset()
 
   return (
-    <View
-      className="pointer-events-none absolute inset-x-0 top-0 overflow-hidden"
-      style={{ bottom }}
-    >
+    <View className="absolute inset-x-0 top-0 overflow-hidden" style={[styles.host, { bottom }]}>
       <Toast
         config={TOAST_CONFIG}
         position="bottom"

@@ -1,8 +1,10 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Info from "lucide-react-native/icons/info"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
+import Toast from "react-native-toast-message"
 
+import { Button, type Action } from "./Button"
 import { InlineIcon } from "./Icon"
 import type { ToastVariant } from "./showToast"
 import { Text } from "./Text"
@@ -16,20 +18,39 @@ const VARIANT_ICONS = {
 type ToastMessageProps = {
   message: string | undefined
   variant: ToastVariant
+  action?: Action
   /** A hidden toast stays mounted, off screen. */
   isVisible: boolean
 }
 
-export function ToastMessage({ message, variant, isVisible }: ToastMessageProps) {
+const styles = StyleSheet.create({ passive: { pointerEvents: "none" } })
+
+/** Touches pass through a toast without an `action` to the screen below it. */
+export function ToastMessage({ message, variant, action, isVisible }: ToastMessageProps) {
+  function runAction() {
+    Toast.hide()
+    action?.onPress()
+  }
+
   return (
     <View
       aria-hidden={!isVisible}
+      style={!(action && isVisible) && styles.passive}
       className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-card"
     >
       <InlineIcon {...VARIANT_ICONS[variant]} />
       <Text variant="label" className="shrink">
         {message}
       </Text>
+      {action && (
+        <Button
+          variant="ghost"
+          size="compact"
+          className="-my-3 -mr-2"
+          label={action.label}
+          onPress={runAction}
+        />
+      )}
     </View>
   )
 }

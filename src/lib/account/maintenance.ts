@@ -1,13 +1,10 @@
-import dayjs from "dayjs"
-
 import type { Database } from "@/lib/database/createDatabase"
 import { compactDatabase, runInTransaction } from "@/lib/database/operations"
+import { RETENTION_MS } from "@/lib/journal/recentlyDeleted/storage"
 import { deleteOrphanedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
 import { parseRecordRow } from "@/lib/records/rows"
 import { putRecords } from "@/lib/records/storage"
 import type { Clock } from "@/lib/services"
-
-const RETENTION_HOURS = 30 * 24
 
 export async function runMaintenance(services: JournalStorage & { clock: Clock }): Promise<void> {
   const now = services.clock.getNow()
@@ -17,12 +14,11 @@ export async function runMaintenance(services: JournalStorage & { clock: Clock }
 
 /** Erases the content of each expired tombstone. Its version and its quota event remain. */
 export async function purgeDeletedRecords(database: Database, now: Date): Promise<void> {
-  const cutoff = dayjs(now).subtract(RETENTION_HOURS, "hour")
   const purgedCount = await runInTransaction(database, async transaction => {
     const rows = await transaction
       .selectFrom("records")
       .selectAll()
-      .where("deletedAt", "<=", cutoff.valueOf())
+      .where("deletedAt", "<=", now.getTime() - RETENTION_MS)
       .where("contentJson", "is not", null)
       .execute()
     const tombstones = rows.map(row => parseRecordRow({ ...row, contentJson: null }))

@@ -4,6 +4,7 @@ import type { Database } from "./createDatabase"
 import { initialSchema } from "./migrations/001-initialSchema"
 import { secondDeckNames } from "./migrations/002-secondDeckNames"
 import { searchMergeThreshold } from "./migrations/003-searchMergeThreshold"
+import { draftsByRecord } from "./migrations/004-draftsByRecord"
 import { ownDecksAndSpreads } from "./migrations/004-ownDecksAndSpreads"
 
 /** The SQL statements that raise the schema version by one. */
@@ -14,7 +15,7 @@ export const MIGRATIONS: Migration[] = [
   initialSchema,
   secondDeckNames,
   searchMergeThreshold,
-  ownDecksAndSpreads,
+  [...ownDecksAndSpreads, ...draftsByRecord],
 ]
 
 /** `upgradeData` runs after the last statement, in the same transaction. */

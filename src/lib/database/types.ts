@@ -80,9 +80,9 @@ export type ReadingSearchTable = {
 
 type DraftsTable = {
   ownerId: string
-  recordType: "reading" | "deck"
-  /** The record that the draft edits. */
-  recordId: string | null
+  recordType: RecordsTable["recordType"]
+  /** The record that the draft edits or creates. */
+  recordId: string
   draftJson: string
   photoIdsJson: string
 }

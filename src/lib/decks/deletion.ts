@@ -1,36 +1,72 @@
+import { partition } from "es-toolkit/array/partition"
 import { isEqual } from "es-toolkit/predicate/isEqual"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
-import { refreshReferences } from "@/lib/records/collection"
+import { getDeckCardKey, identifyDeckCard } from "@/lib/records/cardIdentity"
+import { refreshReferences, resolveReading, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
-import { buildUnsyncedFields, deleteRecord } from "@/lib/records/localWrite"
+import { buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
+import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
-import type { WriteScope } from "@/lib/records/scope"
+import type { OwnerScope, WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
-import type { Deck } from "@/lib/records/types"
-import { createNextVersion } from "@/lib/records/version"
+import type { Deck, DeckCard } from "@/lib/records/types"
 import { loadReadings, selectOwnedReadings } from "@/lib/records/visibility"
 
-/** A reading that was saved before the deck was renamed or corrected takes its last values. */
-export async function deleteDeck(database: Database, deck: Deck, scope: WriteScope): Promise<void> {
-  await runInTransaction(database, async transaction => {
+/**
+ * Also deletes the deck's card entries that no reading uses, with the deck's `deletedAt`. The other
+ * entries and the readings take the deck's last name and card keys. Returns the deleted ids.
+ */
+export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): Promise<string[]> {
+  return runInTransaction(database, async transaction => {
     const collection = await loadCollection(transaction, scope)
     const query = selectOwnedReadings(transaction, scope).where(isReadingOfDeck(deck.id))
-    const updatedReadings = (await loadReadings(query)).flatMap(reading => {
-      const content = refreshReferences(collection, reading.content)
-      if (!isOutdated(reading.content, content)) return []
-      return {
-        ...reading,
-        ...createNextVersion(reading, scope.now),
-        ...buildUnsyncedFields(reading.ownerId),
-        content,
-      }
-    })
-    await putRecords(transaction, updatedReadings)
+    const readings = await loadReadings(query)
+    const drawnCardKeys = new Set(
+      readings.flatMap(({ content }) =>
+        resolveReading(collection, content).cards.map(getDeckCardKey),
+      ),
+    )
+    const [usedEntries, unusedEntries] = partition(
+      await listEntries(transaction, deck, scope),
+      entry => drawnCardKeys.has(getDeckCardKey(identifyDeckCard(collection, entry.content))),
+    )
+
+    await putRecords(transaction, [
+      ...readings.flatMap(reading => {
+        const content = refreshReferences(collection, reading.content)
+        return isOutdated(reading.content, content) ? buildMinorChange({ ...reading, content }) : []
+      }),
+      ...usedEntries.flatMap(entry => {
+        const refreshedEntry = refreshEntry(collection, entry)
+        return isEqual(entry, refreshedEntry) ? [] : buildMinorChange(refreshedEntry)
+      }),
+      ...unusedEntries.map(entry => ({
+        ...buildMinorChange(refreshEntry(collection, entry)),
+        deletedAt: scope.now.toISOString(),
+      })),
+    ])
     await deleteRecord(transaction, deck, scope)
+    return [deck, ...unusedEntries].map(record => record.id)
   })
+}
+
+async function listEntries(database: Database, deck: Deck, scope: OwnerScope): Promise<DeckCard[]> {
+  const rowIds = database
+    .selectFrom("deckCards")
+    .select("recordRowId")
+    .where("deckKey", "=", deck.id)
+  const rows = await selectLiveRecords(database, "deckCard", scope)
+    .where("rowId", "in", rowIds)
+    .execute()
+  return rows.map(parseRecordRow<DeckCard>)
+}
+
+function refreshEntry(collection: Collection, entry: DeckCard): DeckCard {
+  const { deckId, deckNameText, cardKey } = identifyDeckCard(collection, entry.content)
+  return { ...entry, content: { ...entry.content, deckId, deckNameText, cardKey } }
 }
 
 /** A missing `deckId` or `cardSystem` changes nothing that is shown, so it causes no rewrite. */

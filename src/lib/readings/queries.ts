@@ -5,13 +5,11 @@ import {
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { deleteRecord } from "@/lib/records/localWrite"
-import { useJournalAccess, useJournalMutation, useJournalQuery } from "@/lib/records/queries"
+import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 import type { JournalScope } from "@/lib/records/scope"
 import type { Reading } from "@/lib/records/types"
 import { countDormantReadings, isReadingDormant } from "@/lib/records/visibility"
@@ -72,10 +70,6 @@ export function useReadingPages(
 
 export function useDormantCount(): UseQueryResult<number> {
   return useJournalQuery(["dormantCount"], countDormantReadings)
-}
-
-export function useDeleteReading(): UseMutationResult<void, Error, Reading> {
-  return useJournalMutation<Reading, void>(deleteRecord)
 }
 
 function mergePages({ pages }: InfiniteData<ResultPage>): ReadingResults {

@@ -3,7 +3,7 @@ import { runInTransaction } from "@/lib/database/operations"
 
 import { RECORD_TYPES } from "./recordTypes"
 import { getOwnerId, GUEST_OWNER_ID, type OwnerScope, type WriteScope } from "./scope"
-import { findRecord, putRecords } from "./storage"
+import { findLiveRecord, findRecord, putRecords } from "./storage"
 import type {
   ContentByType,
   LiveRecord,
@@ -14,7 +14,7 @@ import type {
   RecordMetadata,
   RecordVersion,
 } from "./types"
-import { createNextVersion } from "./version"
+import { createMinorVersion, createNextVersion } from "./version"
 
 type RecordChange = { id: string } & RecordVersion & RecordBody
 type LocalFields = Pick<RecordMetadata, "ownerId" | "syncState" | "syncErrorCode">
@@ -69,4 +69,27 @@ export async function saveRecord<Type extends RecordType>(
   const version = createNextVersion(edit.baseVersion, scope.now)
   const change = { ...version, id: edit.id, recordType, content } as RecordChange
   return (await writeLocalChange(database, change, scope)) as LiveRecord<Type>
+}
+
+/**
+ * Applies `changes` that write no text, such as `followUpDate` or `isFavorite`, to the stored
+ * version of `record`. They never displace a concurrent edit: see `createMinorVersion`.
+ */
+export function saveMinorChange<Type extends RecordType>(
+  database: Database,
+  record: { recordType: Type; id: string },
+  changes: Partial<ContentByType[Type]>,
+  scope: OwnerScope,
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const stored = await findLiveRecord<LiveRecord>(transaction, record, scope)
+    if (!stored) return
+    const content = RECORD_TYPES[record.recordType].schema.parse({ ...stored.content, ...changes })
+    await putRecords(transaction, [buildMinorChange({ ...stored, content } as LiveRecord)])
+  })
+}
+
+/** `record` as its next minor version, not deleted and queued for sync. */
+export function buildMinorChange<Changed extends JournalRecord>(record: Changed): Changed {
+  return { ...record, ...createMinorVersion(record), ...buildUnsyncedFields(record.ownerId) }
 }

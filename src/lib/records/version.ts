@@ -1,4 +1,4 @@
-import { v4 as createUuid } from "uuid"
+import { v4 as createUuid, v5 as deriveUuid } from "uuid"
 
 import type { RecordMetadata, RecordVersion } from "./types"
 
@@ -24,6 +24,22 @@ export function createNextVersion(baseVersion: RecordVersion | null, now: Date):
     ancestorMutationIds: [...baseVersion.ancestorMutationIds, baseVersion.mutationId],
     conflictSourceId: baseVersion.conflictSourceId,
   }
+}
+
+/**
+ * The next version for a change that writes no text, such as postponing or starring. Its `updatedAt`
+ * is 1 ms after the base's, so that a concurrent edit keeps the record's id.
+ */
+export function createMinorVersion(baseVersion: RecordVersion): RecordVersion {
+  return createNextVersion(baseVersion, new Date(baseVersion.updatedAt))
+}
+
+/** The id is derived as on the server, so that one version never gets two copies. */
+export function buildConflictCopy<Source extends RecordVersion & { id: string }>(
+  source: Source,
+): Source {
+  const id = deriveUuid(source.mutationId, source.id)
+  return { ...source, id, conflictSourceId: source.id, ancestorMutationIds: [] }
 }
 
 /**

@@ -86,7 +86,7 @@ it("asks before it discards unsaved text", async () => {
 
   await pressButton("Close")
 
-  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen()
+  expect(await screen.findByText("Finish this later?")).toBeOnTheScreen()
 })
 
 it("keeps the text after a failed save", async () => {

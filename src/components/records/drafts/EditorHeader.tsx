@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
 import { Notice } from "@/components/ui/Notice"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { showToast } from "@/components/ui/showToast"
 import type { DraftStatus } from "@/lib/records/drafts/useDraft"
 
 import { DiscardDialog, showDiscardError } from "./DiscardDialog"
@@ -18,7 +19,11 @@ type EditorHeaderProps = {
 export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { isTaskRunning, hasSaveFailed, hasWriteFailed, discardGuard } = draft
+  const { isTaskRunning, hasSaveFailed, hasWriteFailed, discardGuard, keepForLater } = draft
+
+  async function keepDraft() {
+    if (await keepForLater?.()) showToast(t("drafts.close.kept"))
+  }
 
   return (
     <>
@@ -37,12 +42,13 @@ export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
       {(hasSaveFailed || hasWriteFailed) && (
         <Notice
           variant="danger"
-          body={t(`editor.draft.errors.${hasSaveFailed ? "saveFailed" : "writeFailed"}`)}
+          body={t(`drafts.errors.${hasSaveFailed ? "saveFailed" : "writeFailed"}`)}
           className="mb-2"
         />
       )}
       <DiscardDialog
         {...discardGuard}
+        onKeep={keepForLater && keepDraft}
         onConfirm={() => discardGuard.onConfirm().catch(showDiscardError)}
       />
     </>

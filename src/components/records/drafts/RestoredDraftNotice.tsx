@@ -11,10 +11,6 @@ export function RestoredDraftNotice() {
   if (isDismissed) return null
 
   return (
-    <Notice
-      icon={NotebookPen}
-      body={t("editor.draft.restored")}
-      onDismiss={() => setIsDismissed(true)}
-    />
+    <Notice icon={NotebookPen} body={t("drafts.restored")} onDismiss={() => setIsDismissed(true)} />
   )
 }

@@ -11,7 +11,6 @@ import type { LiveRecord } from "@/lib/records/types"
 import { useServices } from "@/lib/services"
 
 import { useUserId } from "../store"
-import { findConflictingRecord, keepConflictCopy } from "./conflicts"
 import { getSyncOverview, type SyncOverview } from "./overview"
 import {
   findRejection,
@@ -73,15 +72,4 @@ export function useRetryRejections(): UseMutationResult<void, Error, string> {
   return useJournalMutation((database, ownerId) =>
     retryRejections({ database, keyValueStorage }, ownerId),
   )
-}
-
-export function useConflictingRecord(record: LiveRecord): UseQueryResult<LiveRecord | null> {
-  return useJournalQuery(
-    ["conflictingRecord", record.id, record.conflictSourceId],
-    (database, scope) => findConflictingRecord(database, record, scope),
-  )
-}
-
-export function useKeepConflictCopy(): UseMutationResult<void, Error, LiveRecord> {
-  return useJournalMutation(keepConflictCopy)
 }

@@ -1,31 +1,33 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from "@tanstack/react-query"
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query"
 import { useId } from "react"
 
-import { useDatabase } from "../context"
-import { useJournalAccess } from "../queries"
+import { useJournalAccess, useJournalQuery } from "../queries"
+import { getOwnerId } from "../scope"
 import type { JournalRecord } from "../types"
-import { loadDraftSessions, type DraftRequest, type DraftSessions } from "./sessions"
-import { deleteDraft } from "./storage"
-import type { DraftKey } from "./types"
+import { loadDraftSession, type DraftRequest } from "./sessions"
+import { listDrafts } from "./storage"
+import type { DraftSession, StoredDraft } from "./types"
+
+const DRAFTS_KEY = ["drafts"]
 
 /** Not a journal query: a pull, a purchase or a sign-out must not reload an open editor. */
-export function useDraftSessions<EditedRecord extends JournalRecord, Values>(
+export function useDraftSession<EditedRecord extends JournalRecord, Values>(
   request: DraftRequest<EditedRecord, Values>,
-): UseQueryResult<DraftSessions<Values>> {
+): UseQueryResult<DraftSession<Values> | null> {
   const { database, getScope } = useJournalAccess()
   const editorId = useId()
   return useQuery({
-    queryKey: ["draftSessions", editorId],
-    queryFn: () => loadDraftSessions(database, request, getScope()),
+    queryKey: ["draftSession", editorId],
+    queryFn: () => loadDraftSession(database, request, getScope()),
   })
 }
 
-export function useDeleteDraft(): UseMutationResult<void, Error, DraftKey> {
-  const database = useDatabase()
-  return useMutation({ mutationFn: key => deleteDraft(database, key) })
+export function useDrafts(): UseQueryResult<StoredDraft[]> {
+  return useJournalQuery(DRAFTS_KEY, (database, scope) => listDrafts(database, getOwnerId(scope)))
+}
+
+export function useRefreshDrafts(): () => void {
+  const queryClient = useQueryClient()
+  const { buildQueryKey } = useJournalAccess()
+  return () => void queryClient.invalidateQueries({ queryKey: buildQueryKey(DRAFTS_KEY) })
 }

@@ -6,12 +6,14 @@ import { getOwnerId, type JournalScope } from "../scope"
 import { findLiveRecord } from "../storage"
 import type { JournalRecord, RecordVersion } from "../types"
 import { findDraft } from "./storage"
-import type { DraftKey, Draft, DraftSession } from "./types"
+import type { Draft, DraftSession } from "./types"
 
 export type DraftRequest<EditedRecord extends JournalRecord, Values> = {
-  recordType: EditedRecord["recordType"] & DraftKey["recordType"]
-  /** Undefined for a new record. */
+  recordType: EditedRecord["recordType"]
+  /** The id of a record or of a stored draft. Undefined starts a new record. */
   recordId: string | undefined
+  /** Also resumes a draft by its values, for a subject that may have no record yet, such as a card. */
+  isSameSubject?: (values: Values) => boolean
   buildValues: (
     record: EditedRecord | null,
     database: Database,
@@ -19,25 +21,21 @@ export type DraftRequest<EditedRecord extends JournalRecord, Values> = {
   ) => Values | Promise<Values>
 }
 
-export type DraftSessions<Values> = {
-  /** Null when the requested record does not exist. */
-  requested: DraftSession<Values> | null
-  /** The owner's stored draft, which may belong to another record. */
-  stored: DraftSession<Values> | null
-}
-
-export async function loadDraftSessions<EditedRecord extends JournalRecord, Values>(
+/** Null if the requested record has no draft and does not exist. */
+export async function loadDraftSession<EditedRecord extends JournalRecord, Values>(
   database: Database,
   request: DraftRequest<EditedRecord, Values>,
   scope: JournalScope,
-): Promise<DraftSessions<Values>> {
-  const key = { ownerId: getOwnerId(scope), recordType: request.recordType }
-  const requestedDraft = await createDraft(database, request, scope)
-  const storedDraft = await findDraft<Values>(database, key)
-  return {
-    requested: requestedDraft && { ...requestedDraft, key, isRestored: false },
-    stored: storedDraft && { ...storedDraft, key, isRestored: true },
-  }
+): Promise<DraftSession<Values> | null> {
+  const { recordType, recordId, isSameSubject } = request
+  const key = { ownerId: getOwnerId(scope), recordType }
+  const storedDraft = await findDraft<Values>(
+    database,
+    key,
+    draft => draft.id === recordId || Boolean(isSameSubject?.(draft.values)),
+  )
+  const draft = storedDraft ?? (await createDraft(database, request, scope))
+  return draft && { ...draft, key, isRestored: storedDraft !== null }
 }
 
 async function createDraft<EditedRecord extends JournalRecord, Values>(
@@ -51,7 +49,7 @@ async function createDraft<EditedRecord extends JournalRecord, Values>(
   const record = await findLiveRecord<EditedRecord>(database, { recordType, id: recordId }, scope)
   if (!record) return null
   const values = await buildValues(record, database, scope)
-  return { id: recordId, baseVersion: pickVersion(record), values }
+  return { id: recordId, baseVersion: pickVersion(record), baseContent: record.content!, values }
 }
 
 function pickVersion(record: RecordVersion): RecordVersion {

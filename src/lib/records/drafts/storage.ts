@@ -3,35 +3,44 @@ import { sql } from "kysely"
 import type { Database } from "@/lib/database/createDatabase"
 
 import { applyRecordDefaults } from "../recordTypes"
-import type { Draft, DraftKey, DraftValues } from "./types"
+import type { Draft, DraftKey, DraftValues, StoredDraft } from "./types"
 
-export async function findDraft<Values>(
-  database: Database,
-  key: DraftKey,
-): Promise<Draft<Values> | null> {
-  const row = await database
-    .selectFrom("drafts")
-    .select("draftJson")
-    .where(({ and }) => and(key))
-    .executeTakeFirst()
-  if (!row) return null
-
-  const draft = JSON.parse(row.draftJson)
-  return { ...draft, values: applyRecordDefaults(key.recordType, draft.values) }
-}
-
-export async function findLatestDraft(
-  database: Database,
-  ownerId: string,
-): Promise<{ recordType: DraftKey["recordType"]; draft: Draft<unknown> } | null> {
-  const row = await database
+/** The draft written last comes first. */
+export async function listDrafts(database: Database, ownerId: string): Promise<StoredDraft[]> {
+  const rows = await database
     .selectFrom("drafts")
     .select(["recordType", "draftJson"])
     .where("ownerId", "=", ownerId)
     // REPLACE inserts a new row, so the draft written last has the highest rowid.
     .orderBy(sql`rowid`, "desc")
-    .executeTakeFirst()
-  return row ? { recordType: row.recordType, draft: JSON.parse(row.draftJson) } : null
+    .execute()
+  return rows.map(({ recordType, draftJson }) => {
+    const draft = JSON.parse(draftJson)
+    return {
+      recordType,
+      draft: { ...draft, values: applyRecordDefaults(recordType, draft.values) },
+    }
+  })
+}
+
+/** The latest draft of `key` for which `isMatch` is true. */
+export async function findDraft<Values>(
+  database: Database,
+  key: DraftKey,
+  isMatch: (draft: Draft<Values>) => boolean = () => true,
+): Promise<Draft<Values> | null> {
+  const drafts = (await listDrafts(database, key.ownerId))
+    .filter(({ recordType }) => recordType === key.recordType)
+    .map(({ draft }) => draft as Draft<Values>)
+  return drafts.find(isMatch) ?? null
+}
+
+/** Ignores kept drafts, so the result is from an editor that was never closed. */
+export async function findLatestDraft(
+  database: Database,
+  ownerId: string,
+): Promise<StoredDraft | null> {
+  return (await listDrafts(database, ownerId)).find(({ draft }) => !draft.isKept) ?? null
 }
 
 export async function putDraft(
@@ -39,7 +48,7 @@ export async function putDraft(
   key: DraftKey,
   draft: Draft<DraftValues>,
 ): Promise<void> {
-  const photoIds = draft.values.photos.map(photo => photo.id)
+  const photoIds = draft.values.photos?.map(photo => photo.id) ?? []
   await database
     .replaceInto("drafts")
     .values({
@@ -51,7 +60,10 @@ export async function putDraft(
     .execute()
 }
 
-export async function deleteDraft(database: Database, key: DraftKey): Promise<void> {
+export async function deleteDraft(
+  database: Database,
+  key: { ownerId: string; recordId: string },
+): Promise<void> {
   await database
     .deleteFrom("drafts")
     .where(({ and }) => and(key))

@@ -1,15 +1,23 @@
-import type { Tables } from "@/lib/database/types"
+import type { FieldValues } from "react-hook-form"
 
 import type { Photo } from "../schemas/fields"
-import type { RecordEdit } from "../types"
+import type { RecordEdit, RecordType } from "../types"
 
 /** A form's values, which must survive a round trip through JSON. */
-export type DraftValues = { photos: Photo[] }
+export type DraftValues = FieldValues & { photos?: Photo[] }
 
-export type Draft<Values> = Omit<RecordEdit<unknown>, "content"> & { values: Values }
+export type Draft<Values = DraftValues> = Omit<RecordEdit<unknown>, "content"> & {
+  values: Values
+  /** The content of `baseVersion`. */
+  baseContent?: object
+  /** True if the user closed the editor with "Keep for later". */
+  isKept?: boolean
+}
 
-/** Each owner has at most one draft of each record type. */
-export type DraftKey = { ownerId: string; recordType: Tables["drafts"]["recordType"] }
+/** Selects an owner's drafts of one type. The owner has at most one draft of each record. */
+export type DraftKey = { ownerId: string; recordType: RecordType }
+
+export type StoredDraft = { recordType: RecordType; draft: Draft }
 
 /** What an editor opened with. It does not change while the editor is open. */
 export type DraftSession<Values> = Draft<Values> & { key: DraftKey; isRestored: boolean }

@@ -14,6 +14,8 @@ type DiscardControls = {
   discardGuard: DiscardGuard
   /** Turns the guard off, and calls `navigate` once that has rendered. */
   leaveScreen: (navigate: () => void) => void
+  /** Performs the intercepted navigation without calling `onDiscard`. */
+  resumeNavigation: () => void
 }
 
 /** Intercepts Close, Android Back and the iOS swipe while `hasChanges` is true. */
@@ -34,10 +36,14 @@ export function useDiscardGuard(
     exit?.navigate()
   }, [exit])
 
-  async function confirmDiscard(): Promise<void> {
-    if (!blockedAction) return
+  function resumeNavigation(): void {
     setBlockedAction(null)
-    setExit({ navigate: () => navigation.dispatch(blockedAction) })
+    if (blockedAction)
+      setExit(exit => exit ?? { navigate: () => navigation.dispatch(blockedAction) })
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    resumeNavigation()
     await onDiscard?.()
   }
 
@@ -48,5 +54,6 @@ export function useDiscardGuard(
       onClose: () => setBlockedAction(null),
     },
     leaveScreen: navigate => setExit({ navigate }),
+    resumeNavigation,
   }
 }

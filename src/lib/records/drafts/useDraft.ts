@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native"
-import { useRef, useState } from "react"
+import { useEffect, useEffectEvent, useRef, useState } from "react"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 
+import { useDatabase } from "../context"
 import { useJournalMutation } from "../queries"
 import type { JournalScope } from "../scope"
 import type { RecordEdit } from "../types"
-import { useDeleteDraft } from "./queries"
+import { useRefreshDrafts } from "./queries"
+import { rebaseDraft } from "./rebaseDraft"
 import { deleteDraft } from "./storage"
 import type { DraftSession, DraftValues } from "./types"
 import { useDiscardGuard, type DiscardGuard } from "./useDiscardGuard"
@@ -31,6 +33,8 @@ export type DraftStatus = {
   hasSaveFailed: boolean
   hasWriteFailed: boolean
   discardGuard: DiscardGuard
+  /** Answers `discardGuard` by leaving with the draft stored. Resolves to false if that failed. */
+  keepForLater?: () => Promise<boolean>
 }
 
 export type DraftControls<Content> = DraftStatus & {
@@ -45,27 +49,34 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
   options: DraftOptions<Values, Content, SavedRecord>,
 ): DraftControls<Content> {
   const { session, form, saveRecord, onSaved } = options
-  const { key, id, baseVersion } = session
+  const rowKey = { ownerId: session.key.ownerId, recordId: session.id }
+  const database = useDatabase()
+  const refreshDrafts = useRefreshDrafts()
   const navigation = useNavigation()
-  const { hasChanges, hasWriteFailed, writeDraft, setPaused } = useDraftWriter(session, form)
+  const { hasChanges, hasWriteFailed, writeDraft, keepDraft, setPaused } = useDraftWriter(
+    session,
+    form,
+  )
   const [isTaskRunning, setIsTaskRunning] = useState(false)
   // A second tap can arrive before the mutation's state has rendered.
   const hasSaveStartedRef = useRef(false)
 
-  const deletion = useDeleteDraft()
   const { mutate, isError } = useJournalMutation((database, content: Content, scope) =>
     runInTransaction(database, async transaction => {
-      await deleteDraft(transaction, key)
-      return saveRecord(transaction, { id, baseVersion, content }, scope)
+      await deleteDraft(transaction, rowKey)
+      return saveRecord(transaction, await rebaseDraft(transaction, session, content, scope), scope)
     }),
   )
 
+  const handleUnmount = useEffectEvent(refreshDrafts)
+  useEffect(() => () => handleUnmount(), [])
+
   function deleteStoredDraft(): Promise<void> {
     setPaused(true)
-    return deletion.mutateAsync(key)
+    return deleteDraft(database, rowKey).finally(refreshDrafts)
   }
 
-  const { discardGuard, leaveScreen } = useDiscardGuard(
+  const { discardGuard, leaveScreen, resumeNavigation } = useDiscardGuard(
     hasChanges || isTaskRunning,
     deleteStoredDraft,
   )
@@ -73,6 +84,15 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
   function discardDraft(): Promise<void> {
     leaveScreen(navigation.goBack)
     return deleteStoredDraft()
+  }
+
+  async function keepForLater(): Promise<boolean> {
+    discardGuard.onClose()
+    const isStored = await keepDraft()
+    if (!isStored) return false
+    refreshDrafts()
+    resumeNavigation()
+    return true
   }
 
   function saveContent(content: Content): void {
@@ -101,6 +121,7 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
     hasSaveFailed: isError,
     hasWriteFailed,
     discardGuard,
+    keepForLater,
     saveContent,
     discardDraft,
     runWithStoredDraft,

@@ -17,6 +17,8 @@ type DraftWriter = {
   hasWriteFailed: boolean
   /** Stores a changed form and deletes the draft of an unchanged one, unless `isForced` is true. */
   writeDraft: (options?: { isForced: boolean }) => Promise<void>
+  /** Stores the draft as kept and stops writing. Resolves to false if the write failed. */
+  keepDraft: () => Promise<boolean>
   /** Pause before deleting the draft: an input can still report a change as it loses focus. */
   setPaused: (isPaused: boolean) => void
 }
@@ -31,24 +33,42 @@ export function useDraftWriter<Values extends DraftValues>(
   const [hasWriteFailed, setHasWriteFailed] = useState(false)
   const [enqueueWrite] = useState(createCoalescingQueue)
   const isPausedRef = useRef(false)
+  const { key, id, baseVersion, baseContent, isRestored } = session
+
+  function setPaused(isPaused: boolean): void {
+    isPausedRef.current = isPaused
+  }
+
+  async function trackWrite(write: Promise<void>): Promise<boolean> {
+    const isStored = await write.then(
+      () => true,
+      () => false,
+    )
+    setHasWriteFailed(!isStored)
+    return isStored
+  }
 
   function writeDraft(options?: { isForced: boolean }): Promise<void> {
-    const { key, id, baseVersion, isRestored } = session
     const values = getValues()
     const isChanged = isRestored || JSON.stringify(values) !== JSON.stringify(session.values)
     setHasChanges(isChanged)
 
     return enqueueWrite(async () => {
       if (isPausedRef.current) return
-      const write =
+      await trackWrite(
         isChanged || options?.isForced
-          ? putDraft(database, key, { id, baseVersion, values })
-          : deleteDraft(database, key)
-      await write.then(
-        () => setHasWriteFailed(false),
-        () => setHasWriteFailed(true),
+          ? putDraft(database, key, { id, baseVersion, baseContent, values })
+          : deleteDraft(database, { ownerId: key.ownerId, recordId: id }),
       )
     })
+  }
+
+  async function keepDraft(): Promise<boolean> {
+    setPaused(true)
+    const draft = { id, baseVersion, baseContent, values: getValues(), isKept: true }
+    const isStored = await trackWrite(putDraft(database, key, draft))
+    setPaused(isStored)
+    return isStored
   }
 
   const handleChange = useEffectEvent(() => void writeDraft())
@@ -58,9 +78,5 @@ export function useDraftWriter<Values extends DraftValues>(
     [subscribe],
   )
 
-  function setPaused(isPaused: boolean): void {
-    isPausedRef.current = isPaused
-  }
-
-  return { hasChanges, hasWriteFailed, writeDraft, setPaused }
+  return { hasChanges, hasWriteFailed, writeDraft, keepDraft, setPaused }
 }

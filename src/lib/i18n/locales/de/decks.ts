@@ -48,12 +48,6 @@ export const decks: Translations["decks"] = {
     markAcquired: "Als erworben markieren",
     saved: "Deck gespeichert",
   },
-  deletion: {
-    title: "Dieses Deck löschen?",
-    body: "Deine Legungen bleiben und behalten den Namen des Decks. Das lässt sich nicht rückgängig machen.",
-    confirm: "Deck löschen",
-    success: "Deck gelöscht",
-  },
   meaning: {
     own: "Meine Bedeutung",
     upright: "Bedeutung",

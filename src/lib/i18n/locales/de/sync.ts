@@ -76,15 +76,4 @@ export const sync: Translations["sync"] = {
       overQuota: "In deinem Konto ist kein Platz für weitere Fotos. Neue bleiben auf diesem Handy.",
     },
   },
-  conflict: {
-    title: "Konfliktkopie",
-    copyBody: "Das wurde auf zwei Geräten geändert, darum sind beide Fassungen erhalten.",
-    orphanBody:
-      "Die andere Fassung wurde gelöscht. Diese ist erhalten, damit nichts verloren geht.",
-    sourceBody: "Das wurde auf zwei Geräten geändert. Die andere Fassung ist als Kopie erhalten.",
-    openOther: "Andere Fassung ansehen",
-    keep: "Kopie behalten",
-    delete: "Kopie löschen",
-    kept: "Bleibt in deinem Tagebuch",
-  },
 }

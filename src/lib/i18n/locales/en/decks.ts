@@ -45,12 +45,6 @@ export const decks = {
     markAcquired: "Mark as acquired",
     saved: "Deck saved",
   },
-  deletion: {
-    title: "Delete this deck?",
-    body: "Your readings stay, and keep the deck’s name. This can’t be undone.",
-    confirm: "Delete deck",
-    success: "Deck deleted",
-  },
   meaning: {
     own: "My meaning",
     upright: "Meaning",

@@ -72,14 +72,4 @@ export const sync = {
       overQuota: "Your account has no room for more photos. New ones stay on this phone.",
     },
   },
-  conflict: {
-    title: "Conflict copy",
-    copyBody: "This was changed on two devices, so both versions were kept.",
-    orphanBody: "The other version was deleted. This one was kept so that nothing is lost.",
-    sourceBody: "This was changed on two devices. The other version was kept as a copy.",
-    openOther: "See the other version",
-    keep: "Keep this copy",
-    delete: "Delete this copy",
-    kept: "Kept in your journal",
-  },
 }

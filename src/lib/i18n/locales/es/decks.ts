@@ -47,12 +47,6 @@ export const decks: Translations["decks"] = {
     markAcquired: "Marcar como adquirida",
     saved: "Baraja guardada",
   },
-  deletion: {
-    title: "¿Eliminar esta baraja?",
-    body: "Tus lecturas se quedan y conservan el nombre de la baraja. No se puede deshacer.",
-    confirm: "Eliminar baraja",
-    success: "Baraja eliminada",
-  },
   meaning: {
     own: "Mi significado",
     upright: "Significado",

@@ -6,8 +6,11 @@ import { calendar } from "./calendar"
 import { cardPicker } from "./cardPicker"
 import { cards } from "./cards"
 import { common } from "./common"
+import { conflicts } from "./conflicts"
 import { dates } from "./dates"
 import { decks } from "./decks"
+import { deletion } from "./deletion"
+import { drafts } from "./drafts"
 import { editor } from "./editor"
 import { exporting } from "./exporting"
 import { followUp } from "./followUp"
@@ -35,8 +38,11 @@ export const es: Translations = {
   cardPicker,
   cards,
   common,
+  conflicts,
   dates,
   decks,
+  deletion,
+  drafts,
   editor,
   exporting,
   followUp,

@@ -74,14 +74,4 @@ export const sync: Translations["sync"] = {
       overQuota: "En tu cuenta no caben más fotos. Las nuevas se quedan en este teléfono.",
     },
   },
-  conflict: {
-    title: "Copia en conflicto",
-    copyBody: "Se cambió en dos dispositivos, así que se conservan las dos versiones.",
-    orphanBody: "La otra versión se eliminó. Esta se conserva para que no se pierda nada.",
-    sourceBody: "Se cambió en dos dispositivos. La otra versión se conserva como copia.",
-    openOther: "Ver la otra versión",
-    keep: "Conservar la copia",
-    delete: "Eliminar la copia",
-    kept: "Se queda en tu diario",
-  },
 }

@@ -48,12 +48,6 @@ export const decks: Translations["decks"] = {
     markAcquired: "Marquer comme acquis",
     saved: "Jeu enregistré",
   },
-  deletion: {
-    title: "Supprimer ce jeu ?",
-    body: "Tes tirages restent et gardent le nom du jeu. C’est définitif.",
-    confirm: "Supprimer le jeu",
-    success: "Jeu supprimé",
-  },
   meaning: {
     own: "Ma signification",
     upright: "Signification",

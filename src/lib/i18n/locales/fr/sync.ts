@@ -75,14 +75,4 @@ export const sync: Translations["sync"] = {
         "Ton compte n’a plus de place pour des photos. Les nouvelles restent sur ce téléphone.",
     },
   },
-  conflict: {
-    title: "Copie en conflit",
-    copyBody: "Après une modification sur deux appareils, les deux versions ont été gardées.",
-    orphanBody: "L’autre version a été supprimée. Celle-ci a été gardée pour ne rien perdre.",
-    sourceBody: "Après une modification sur deux appareils, l’autre version a été gardée en copie.",
-    openOther: "Voir l’autre version",
-    keep: "Garder la copie",
-    delete: "Supprimer la copie",
-    kept: "Gardée dans ton journal",
-  },
 }

@@ -1,0 +1,32 @@
+import { resolveDrawnCard, type Collection, type ResolvedCard } from "@/lib/records/collection"
+import { type DeckReference, NO_DECK } from "@/lib/records/deckIdentity"
+import type { Draft } from "@/lib/records/drafts/types"
+import {
+  applyCardDefaults,
+  type DrawnCard,
+  type ReadingContent,
+} from "@/lib/records/schemas/reading"
+
+/** The values of any editor that identify its draft. */
+type IdentifyingValues = {
+  name?: string
+  question?: string
+  deck?: DeckReference
+  cards?: DrawnCard[]
+  /** The reading of an outcome draft. */
+  baseContent?: ReadingContent
+}
+
+/** `title` is "" if nothing in the draft can name it yet. */
+type DraftSummary = { title: string; cards: (DrawnCard & ResolvedCard)[] }
+
+export function summarizeDraft(draft: Draft, collection: Collection): DraftSummary {
+  const values = draft.values as IdentifyingValues
+  const { name, question, deck, baseContent } = values
+  const readingDeck = { ...NO_DECK, ...(baseContent ?? deck) }
+  const cards = ((baseContent ?? values).cards ?? [])
+    .map(applyCardDefaults)
+    .map(card => ({ ...card, ...resolveDrawnCard(collection, card, readingDeck) }))
+  const title = (name ?? question ?? baseContent?.question)?.trim()
+  return { title: title || cards.map(card => card.name).join(", "), cards }
+}

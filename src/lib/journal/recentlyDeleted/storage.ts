@@ -1,0 +1,146 @@
+import { groupBy } from "es-toolkit/array/groupBy"
+
+import type { Database } from "@/lib/database/createDatabase"
+import { compactDatabase, runInTransaction, selectJsonValues } from "@/lib/database/operations"
+import { deleteDeck } from "@/lib/decks/deletion"
+import { deleteUnreferencedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
+import { parseDraftPhotoIds } from "@/lib/records/drafts/storage"
+import { buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
+import { listPhotoIds } from "@/lib/records/recordTypes"
+import { parseRecordRow } from "@/lib/records/rows"
+import { isInOwnerScope, type JournalScope, type WriteScope } from "@/lib/records/scope"
+import { putRecords } from "@/lib/records/storage"
+import type { LiveRecord } from "@/lib/records/types"
+import { getFreeWindowStart } from "@/lib/records/visibility"
+import { DAY_MS } from "@/lib/time/durations"
+import { normalizeName } from "@/lib/utils/text"
+
+/** How long a tombstone keeps its content. */
+export const RETENTION_MS = 30 * DAY_MS
+
+/** A tombstone that still has its content. */
+export type DeletedRecord = LiveRecord & { deletedAt: string }
+
+/** What one action deleted. */
+export type Deletion = {
+  record: DeletedRecord
+  /** The id of `record` and of each record that was deleted with it. */
+  recordIds: string[]
+  isDormant: boolean
+  remainingDayCount: number
+}
+
+/** `records` are the versions that were on screen. Returns the ids that `restoreRecords` takes. */
+export function deleteRecords(
+  database: Database,
+  records: LiveRecord[],
+  scope: WriteScope,
+): Promise<string[]> {
+  return runInTransaction(database, async transaction => {
+    const deletedIds: string[] = []
+    for (const record of records) {
+      if (record.recordType === "deck") {
+        deletedIds.push(...(await deleteDeck(transaction, record, scope)))
+      } else {
+        await deleteRecord(transaction, record, scope)
+        deletedIds.push(record.id)
+      }
+    }
+    return deletedIds
+  })
+}
+
+/** The latest deletion comes first. */
+export async function listDeletions(database: Database, scope: JournalScope): Promise<Deletion[]> {
+  const records = await listDeletedRecords(database, scope)
+  const deckKeys = new Set(
+    records.filter(record => record.recordType === "deck").map(deck => deck.deletedAt + deck.id),
+  )
+  const groups = Object.values(groupBy(records, record => getDeletionKey(record, deckKeys)))
+  return groups.map(group => buildDeletion(group, scope))
+}
+
+/** A restored reading keeps its `createdAt`, so it is no new quota event. */
+export function restoreRecords(
+  database: Database,
+  ids: string[],
+  scope: WriteScope,
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const records = await listDeletedRecords(transaction, scope, ids)
+    await putRecords(transaction, records.map(buildMinorChange))
+  })
+}
+
+/** Replaces tombstones with versions that have no content. Sync erases the other copies. */
+export async function eraseRecords(
+  storage: JournalStorage,
+  ids: string[],
+  scope: WriteScope,
+): Promise<void> {
+  const photoIds = await runInTransaction(storage.database, async transaction => {
+    const records = await listDeletedRecords(transaction, scope, ids)
+    await putRecords(
+      transaction,
+      records.map(record => ({
+        ...buildMinorChange(record),
+        deletedAt: record.deletedAt,
+        content: null,
+      })),
+    )
+    const drafts = await transaction
+      .deleteFrom("drafts")
+      .where("recordId", "in", selectJsonValues(records.map(record => record.id)))
+      .returning("photoIdsJson")
+      .execute()
+    return [...listPhotoIds(records), ...drafts.flatMap(parseDraftPhotoIds)]
+  })
+  await deleteUnreferencedPhotos(storage, photoIds)
+  await compactDatabase(storage.database)
+}
+
+async function listDeletedRecords(
+  database: Database,
+  scope: WriteScope,
+  ids?: string[],
+): Promise<DeletedRecord[]> {
+  const query = database
+    .selectFrom("records")
+    .selectAll()
+    .where("deletedAt", ">", scope.now.getTime() - RETENTION_MS)
+    .where("contentJson", "is not", null)
+    .where(isInOwnerScope("records", scope))
+    .orderBy("deletedAt", "desc")
+  const rows = await (ids ? query.where("id", "in", selectJsonValues(ids)) : query).execute()
+  return rows.map(parseRecordRow<DeletedRecord>)
+}
+
+function buildDeletion(records: DeletedRecord[], { isPremium, now }: JournalScope): Deletion {
+  const record = records.find(({ recordType }) => recordType === "deck") ?? records[0]!
+  const elapsedMs = Math.max(0, now.getTime() - Date.parse(record.deletedAt))
+  return {
+    record,
+    recordIds: records.map(({ id }) => id),
+    isDormant:
+      !isPremium &&
+      record.recordType === "reading" &&
+      new Date(record.content.occurredAt) < getFreeWindowStart(now),
+    remainingDayCount: Math.ceil((RETENTION_MS - elapsedMs) / DAY_MS),
+  }
+}
+
+/** Equal for records that one action deleted. `deckKeys` has the key of each deleted deck. */
+function getDeletionKey(record: DeletedRecord, deckKeys: Set<string>): string {
+  const { recordType, id, deletedAt, content } = record
+  switch (recordType) {
+    case "reading":
+    case "deck":
+      return deletedAt + id
+    case "spread":
+      return `${deletedAt} ${normalizeName(content.name)}`
+    case "deckCard": {
+      const deckKey = deletedAt + content.deckId
+      return deckKeys.has(deckKey) ? deckKey : `${deckKey} ${normalizeName(content.name)}`
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import type { Database } from "@/lib/database/createDatabase"
+import { runInTransaction } from "@/lib/database/operations"
+
+import { buildMinorChange, deleteRecord, saveRecord } from "../localWrite"
+import { parseRecordRow, selectLiveRecords } from "../rows"
+import type { OwnerScope, WriteScope } from "../scope"
+import { putRecords } from "../storage"
+import type { LiveRecord } from "../types"
+import { isConflictCopy } from "../version"
+
+export type ConflictKey = Pick<LiveRecord, "recordType" | "id" | "conflictSourceId">
+
+/** A conflict copy and its source, in either order. */
+export type VersionChoice = { chosen: LiveRecord; other: LiveRecord }
+
+/** The source of a conflict copy, or a conflict copy of any other record. */
+export async function findConflictingRecord(
+  database: Database,
+  record: ConflictKey,
+  scope: OwnerScope,
+): Promise<LiveRecord | null> {
+  const row = await selectLiveRecords(database, record.recordType, scope)
+    .where("id", "!=", record.id)
+    .where(({ eb }) =>
+      isConflictCopy(record)
+        ? eb("id", "=", record.conflictSourceId)
+        : eb("conflictSourceId", "=", record.id),
+    )
+    .executeTakeFirst()
+  return row ? parseRecordRow<LiveRecord>(row) : null
+}
+
+export function keepConflictCopy(database: Database, copy: LiveRecord): Promise<void> {
+  return putRecords(database, [{ ...buildMinorChange(copy), conflictSourceId: copy.id }])
+}
+
+/**
+ * The source keeps its id, which other records reference, and takes the content of `chosen`. The
+ * copy is deleted with the content of `other`. Returns the copy's id, so that it can be restored.
+ */
+export function chooseVersion(
+  database: Database,
+  { chosen, other }: VersionChoice,
+  scope: WriteScope,
+): Promise<string> {
+  return runInTransaction(database, async transaction => {
+    const isCopyChosen = chosen.conflictSourceId === other.id
+    const copy = isCopyChosen ? chosen : other
+    if (isCopyChosen) {
+      const edit = { id: other.id, baseVersion: other, content: chosen.content }
+      await saveRecord(transaction, other.recordType, edit, scope)
+    }
+    await deleteRecord(transaction, { ...copy, content: other.content } as LiveRecord, scope)
+    return copy.id
+  })
+}
