@@ -10,8 +10,8 @@ from app.health.router import router as health_router
 from app.media.jpeg import MAX_JPEG_BYTES
 from app.media.router import router as media_router
 from app.request_log import RequestLogMiddleware
-from app.sync.router import router as sync_router
-from app.sync.schemas import MAX_PUSH_BYTES
+from app.sync.limits import MAX_PUSH_BYTES
+from app.sync.router import pull_router, push_router
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -25,7 +25,14 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
-    for router in (sync_router, media_router, auth_router, account_router, health_router):
+    for router in (
+        pull_router,
+        push_router,
+        media_router,
+        auth_router,
+        account_router,
+        health_router,
+    ):
         api.include_router(router)
     api.add_middleware(
         BodyLimitMiddleware,

@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+import asyncio
+from dataclasses import dataclass, field
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -22,4 +23,5 @@ class AppContext:
     id_token_verifier: IdTokenVerifier
     clock: Clock
     upload_limiter: UploadLimiter
+    large_push_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     schema_version: int = SERVER_SCHEMA_VERSION

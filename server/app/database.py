@@ -1,8 +1,7 @@
-from collections.abc import Iterable
 from datetime import datetime
 from typing import TypeVar
 
-from sqlalchemy import ARRAY, DateTime, Label, MetaData, Text, func, literal, select
+from sqlalchemy import ARRAY, DateTime, Label, MetaData, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, registry
 
@@ -50,6 +49,7 @@ async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
 
 
-def unnest_values(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]) -> Label[ValueT]:
-    """Select `values` as rows with the name and type of `column`, from one array parameter."""
-    return func.unnest(literal(list(values), ARRAY(column.type))).label(column.key)
+def unnest_parameter(column: InstrumentedAttribute[ValueT], parameter_name: str) -> Label[ValueT]:
+    """Select the elements of an array parameter as rows with the name and type of `column`."""
+    array = bindparam(parameter_name, type_=ARRAY(column.type, dimensions=1))
+    return func.unnest(array).label(column.key)

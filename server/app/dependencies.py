@@ -19,8 +19,9 @@ async def get_context(request: Request) -> AppContext:
     return context
 
 
+bearer_scheme = HTTPBearer(auto_error=False)
 Context = Annotated[AppContext, Depends(get_context)]
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_user_id(context: Context, credentials: Credentials) -> UUID:

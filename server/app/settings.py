@@ -48,6 +48,7 @@ class Settings(BaseSettings):
     s3_access_key_id: str = ""
     s3_secret_access_key: SecretStr = SecretStr("")
     media_quota_bytes: PositiveInt = 20 * 1024**3
+    record_quota_bytes: PositiveInt = 512 * 1024**2
 
     apple_client_id: str = ""
     google_client_id: str = ""

@@ -30,7 +30,7 @@ def test_other_routes_refuse_more_than_64_kilobytes(client):
     [({}, 9), ({"Content-Length": str(100 * MEGABYTE)}, 0)],
     ids=["chunked", "declared length"],
 )
-def test_oversized_body_is_rejected_while_it_streams(client, headers, expected_chunk_count):
+def test_oversized_body_is_rejected_while_it_streams(client, device, headers, expected_chunk_count):
     chunk_count = 0
 
     async def generate_chunks():
@@ -43,7 +43,9 @@ def test_oversized_body_is_rejected_while_it_streams(client, headers, expected_c
     async def stream_push():
         async with httpx2.AsyncClient(transport=httpx2.ASGITransport(client.app)) as async_client:
             url = client.base_url.join("/sync/push")
-            return await async_client.post(url, content=generate_chunks(), headers=headers)
+            return await async_client.post(
+                url, content=generate_chunks(), headers=device.headers | headers
+            )
 
     assert get_error(client.portal.call(stream_push)) == (413, "payload_too_large")
     assert chunk_count == expected_chunk_count

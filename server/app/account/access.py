@@ -18,6 +18,7 @@ SELECT_ACCOUNT = select(
     User.id,
     User.latest_revision,
     User.schema_version,
+    User.record_byte_count,
     (SELECT_EPOCH.scalar_subquery() + User.epoch_suffix).label("epoch"),
 ).where(User.id == bindparam("user_id"))
 STATEMENTS_BY_LOCK_MODE = {
@@ -32,6 +33,7 @@ class Account:
     user_id: UUID
     latest_revision: int
     schema_version: int
+    record_byte_count: int
     epoch: str
 
 

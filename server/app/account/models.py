@@ -21,6 +21,8 @@ class User(Base):
     schema_version: Mapped[int] = mapped_column(server_default="1")
     # Appended to the server's epoch, so that one account's cursors can be invalidated.
     epoch_suffix: Mapped[str] = mapped_column(server_default="")
+    # An upper bound of the records' storage: each push adds to it, and a recount corrects it.
+    record_byte_count: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class DeletedAccount(Base):

@@ -1,4 +1,5 @@
 from io import BytesIO
+from threading import Lock
 
 from PIL.JpegImagePlugin import JpegImageFile
 
@@ -8,11 +9,14 @@ MAX_JPEG_BYTES = 5 * 1024**2
 # Bounds the decoder's memory. The app limits width and height to 1600 pixels.
 MAX_EDGE_PIXELS = 4096
 
+# A small progressive JPEG can take 130 MB to decode, so a worker decodes one file at a time.
+decoder_lock = Lock()
+
 
 def validate_jpeg(content: bytes) -> None:
     """Raise unless `content` is a complete JPEG."""
     try:
-        with JpegImageFile(BytesIO(content)) as image:
+        with decoder_lock, JpegImageFile(BytesIO(content)) as image:
             if max(image.size) > MAX_EDGE_PIXELS:
                 message = f"image width or height exceeds {MAX_EDGE_PIXELS} pixels"
                 raise ApiError(ErrorCode.MEDIA_INVALID, message)

@@ -4,7 +4,7 @@ Saved text is lost only when a descendant version replaces or deletes it. `updat
 of two concurrent versions keeps the record's id; the other one becomes a conflict copy.
 """
 
-from collections.abc import Iterable, Mapping, Set
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import NamedTuple
@@ -25,6 +25,13 @@ class MergeState:
     mutation_log: set[Mutation]
     changed_records: dict[UUID, SyncRecord] = field(default_factory=dict)
 
+    def is_replay(self, record: SyncRecord) -> bool:
+        stored = self.records.get(record.id)
+        return stored is not None and (
+            record.mutation_id == stored.mutation_id
+            or Mutation(record.id, record.mutation_id) in self.mutation_log
+        )
+
     def log_mutation(self, record: SyncRecord) -> None:
         self.mutation_log.add(Mutation(record.id, record.mutation_id))
 
@@ -41,17 +48,14 @@ def get_conflict_copy_id(record_id: UUID, mutation_id: UUID) -> UUID:
 
 
 def merge_records(
-    stored_records: Mapping[UUID, SyncRecord],
-    mutation_log: Set[Mutation],
-    incoming_records: Iterable[SyncRecord],
-    now: datetime,
+    initial_state: MergeState, incoming_records: Iterable[SyncRecord], now: datetime
 ) -> MergeState:
     """Return the state after applying `incoming_records` in order. No argument is modified."""
-    state = MergeState(dict(stored_records), set(mutation_log))
+    state = MergeState(dict(initial_state.records), set(initial_state.mutation_log))
     for incoming in incoming_records:
-        stored = state.records.get(incoming.id)
-        if stored is not None and _is_replay(state, stored, incoming):
+        if state.is_replay(incoming):
             continue
+        stored = state.records.get(incoming.id)
         if stored is None or stored.mutation_id in incoming.ancestor_mutation_ids:
             state.store_record(incoming)
         elif incoming.updated_at > stored.updated_at:
@@ -62,13 +66,6 @@ def merge_records(
             _store_conflict_copy(state, loser=incoming, winner=stored)
         _supersede_ancestors(state, incoming, now)
     return state
-
-
-def _is_replay(state: MergeState, stored: SyncRecord, incoming: SyncRecord) -> bool:
-    return (
-        incoming.mutation_id == stored.mutation_id
-        or Mutation(incoming.id, incoming.mutation_id) in state.mutation_log
-    )
 
 
 def _store_conflict_copy(state: MergeState, loser: SyncRecord, winner: SyncRecord) -> None:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, or_, select
+from sqlalchemy import Row, Select, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.access import Account, load_account
@@ -15,9 +15,37 @@ from app.sync.schemas import PullResponse
 MAX_PAGE_RECORD_COUNT = 500
 # A larger record, which the field limits keep below 1.5 MB, is a page of its own.
 MAX_PAGE_BYTES = 1024**2
+# About 2 MB. As devices upload these files, later pulls list the others.
+MAX_MISSING_KEY_COUNT = 50_000
 
-SELECT_MISSING_KEYS = select(MediaFile.key).where(
-    MediaFile.user_id == bindparam("user_id"), IS_MISSING
+
+def _build_page_query() -> Select[int, str]:
+    revision, document = StoredRecord.revision, StoredRecord.document
+    candidates = (
+        select(
+            revision,
+            document,
+            func.row_number().over(order_by=revision).label("row_number"),
+            func.sum(func.octet_length(document)).over(order_by=revision).label("cumulative_bytes"),
+        )
+        .where(StoredRecord.user_id == bindparam("user_id"))
+        .where(revision > bindparam("since"), revision <= bindparam("until"))
+        .order_by(revision)
+        .limit(MAX_PAGE_RECORD_COUNT)
+        .subquery()
+    )
+    return (
+        select(candidates.c.revision, candidates.c.document)
+        .where(or_(candidates.c.row_number == 1, candidates.c.cumulative_bytes <= MAX_PAGE_BYTES))
+        .order_by(candidates.c.revision)
+    )
+
+
+SELECT_PAGE = _build_page_query()
+SELECT_MISSING_KEYS = (
+    select(MediaFile.key)
+    .where(MediaFile.user_id == bindparam("user_id"), IS_MISSING)
+    .limit(MAX_MISSING_KEY_COUNT)
 )
 
 
@@ -53,24 +81,6 @@ async def load_changes(
 async def _load_page(
     session: AsyncSession, account: Account, since: int
 ) -> Sequence[Row[int, str]]:
-    revision, document = StoredRecord.revision, StoredRecord.document
-    candidates = (
-        select(
-            revision,
-            document,
-            func.row_number().over(order_by=revision).label("row_number"),
-            func.sum(func.octet_length(document)).over(order_by=revision).label("cumulative_bytes"),
-        )
-        .where(StoredRecord.user_id == account.user_id, revision > since)
-        # Excludes the records that were written after the schema version check.
-        .where(revision <= account.latest_revision)
-        .order_by(revision)
-        .limit(MAX_PAGE_RECORD_COUNT)
-        .subquery()
-    )
-    result = await session.execute(
-        select(candidates.c.revision, candidates.c.document)
-        .where(or_(candidates.c.row_number == 1, candidates.c.cumulative_bytes <= MAX_PAGE_BYTES))
-        .order_by(candidates.c.revision)
-    )
-    return result.all()
+    # The upper bound excludes the records that were written after the schema version check.
+    parameters = {"user_id": account.user_id, "since": since, "until": account.latest_revision}
+    return (await session.execute(SELECT_PAGE, parameters)).all()

@@ -1,22 +1,25 @@
 from collections import Counter
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.access import Account, load_account
 from app.context import AppContext
 from app.media.references import update_reference_counts
 from app.sync.epoch import check_epoch_and_cursor
-from app.sync.merge import Mutation, get_conflict_copy_id, merge_records
+from app.sync.limits import MAX_ANCESTOR_COUNT, MAX_RESPONSE_LENGTH, check_push_limit
+from app.sync.merge import MergeState, Mutation, get_conflict_copy_id, merge_records
 from app.sync.mutation_log import find_logged_mutations, log_mutations
-from app.sync.push_queries import load_records, save_records, update_account
-from app.sync.records import SyncRecord, list_media_keys, record_adapter, serialize_record
+from app.sync.push_queries import load_records, save_records
+from app.sync.quota import count_stored_bytes, count_written_bytes, is_within_quota
+from app.sync.records import SyncRecord, list_media_keys, serialize_record
 from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import AcceptedResult, CursorRange, PushRequest, PushResponse, RejectedResult
+from app.sync.validation import validate_record
 
-LIMIT_ERROR_TYPES = {"string_too_long", "too_long"}
+PushItem = SyncRecord | RejectedResult
 
 
 async def apply_push(
@@ -31,16 +34,25 @@ async def apply_push(
         server_version=context.schema_version,
     )
     await check_epoch_and_cursor(session, account, request.epoch, request.cursor or 0)
+    account = replace(account, schema_version=request.schema_version)
 
-    items = [_validate_record(value, user_id, request.schema_version) for value in request.records]
-    incoming = [item for item in items if not isinstance(item, RejectedResult)]
+    items = [
+        validate_record(value, account.user_id, request.schema_version) for value in request.records
+    ]
+    incoming = _list_valid_records(items)
+    stored = await _load_merge_state(session, account.user_id, incoming)
+    quota_bytes = context.settings.record_quota_bytes
+    if account.record_byte_count >= quota_bytes:
+        used_bytes = await count_stored_bytes(session, account.user_id)
+        account = replace(account, record_byte_count=used_bytes)
+        items = [_apply_quota(item, stored, used_bytes, quota_bytes) for item in items]
+        incoming = _list_valid_records(items)
+
     documents, changed_ids = await _merge_and_save_records(
-        session, account, incoming, context.clock()
+        session, account, stored, incoming, context.clock()
     )
-    latest_revision = account.latest_revision + len(changed_ids)
-    await update_account(
-        session, user_id, latest_revision=latest_revision, schema_version=request.schema_version
-    )
+    response_length = sum(len(documents[record.id]) for record in incoming)
+    check_push_limit(response_length, MAX_RESPONSE_LENGTH, "characters in its response")
     await session.commit()
 
     results = [
@@ -49,68 +61,78 @@ async def apply_push(
         else AcceptedResult(id=item.id, status="accepted", record=documents[item.id])
         for item in items
     ]
-    cursor_range = _get_cursor_range(incoming, changed_ids, latest_revision)
+    cursor_range = _get_cursor_range(incoming, changed_ids, account.latest_revision)
     return PushResponse(epoch=account.epoch, results=results, cursor_range=cursor_range)
 
 
-def _validate_record(
-    value: object, user_id: UUID, schema_version: int
-) -> SyncRecord | RejectedResult:
-    try:
-        record = record_adapter.validate_python(value, context={"schema_version": schema_version})
-    except ValidationError as error:
-        record_id = value.get("id") if isinstance(value, dict) else None
-        exceeds_limit = error.errors()[0]["type"] in LIMIT_ERROR_TYPES
-        return RejectedResult(
-            id=record_id if isinstance(record_id, str) else "",
-            status="rejected",
-            error_code="limit_exceeded" if exceeds_limit else "invalid_record",
-        )
-    if record.record_type == "profile" and record.id != user_id:
-        return RejectedResult(id=str(record.id), status="rejected", error_code="invalid_record")
-    return record
+def _list_valid_records(items: list[PushItem]) -> list[SyncRecord]:
+    return [item for item in items if not isinstance(item, RejectedResult)]
+
+
+def _apply_quota(item: PushItem, stored: MergeState, used_bytes: int, quota_bytes: int) -> PushItem:
+    if (
+        isinstance(item, RejectedResult)
+        or stored.is_replay(item)
+        or is_within_quota(item, used_bytes, quota_bytes)
+    ):
+        return item
+    return RejectedResult(id=str(item.id), status="rejected", error_code="record_quota_exceeded")
+
+
+async def _load_merge_state(
+    session: AsyncSession, user_id: UUID, incoming: list[SyncRecord]
+) -> MergeState:
+    ancestor_count = sum(len(record.ancestor_mutation_ids) for record in incoming)
+    check_push_limit(ancestor_count, MAX_ANCESTOR_COUNT, "ancestorMutationIds")
+    ancestor_copy_ids = [
+        get_conflict_copy_id(record.id, ancestor_id)
+        for record in incoming
+        for ancestor_id in record.ancestor_mutation_ids
+    ]
+    records = await load_records(
+        session, user_id, [record.id for record in incoming] + ancestor_copy_ids
+    )
+    possible_replays = [
+        Mutation(record.id, record.mutation_id) for record in incoming if record.id in records
+    ]
+    return MergeState(records, await find_logged_mutations(session, user_id, possible_replays))
 
 
 async def _merge_and_save_records(
-    session: AsyncSession, account: Account, incoming: list[SyncRecord], now: datetime
+    session: AsyncSession,
+    account: Account,
+    stored: MergeState,
+    incoming: list[SyncRecord],
+    now: datetime,
 ) -> tuple[dict[UUID, str], set[UUID]]:
     """Return the current JSON of each affected record by id, and the ids that changed."""
-    record_ids = _list_affected_ids(incoming)
-    stored = await load_records(session, account.user_id, record_ids)
-    possible_replays = [
-        Mutation(record.id, record.mutation_id) for record in incoming if record.id in stored
-    ]
-    mutation_log = await find_logged_mutations(session, account.user_id, possible_replays)
-
-    merged = merge_records(stored, mutation_log, incoming, now)
+    merged = merge_records(stored, incoming, now)
     # Conflict copy ids are known only after a merge, and a stored copy must not be overwritten.
-    if copy_ids := merged.changed_records.keys() - record_ids:
-        stored |= await load_records(session, account.user_id, copy_ids)
-        merged = merge_records(stored, mutation_log, incoming, now)
+    if copy_ids := merged.changed_records.keys() - {record.id for record in incoming}:
+        stored.records |= await load_records(session, account.user_id, copy_ids)
+        merged = merge_records(stored, incoming, now)
 
     changed = list(merged.changed_records.values())
     documents = {record.id: serialize_record(record) for record in merged.records.values()}
-    await save_records(session, account, changed, documents, now)
-    await log_mutations(session, account.user_id, merged.mutation_log - mutation_log)
-    await update_reference_counts(session, account.user_id, _diff_references(stored, changed), now)
+    changed_documents = [documents[record.id] for record in changed]
+    mutations = merged.mutation_log - stored.mutation_log
+    used_bytes = account.record_byte_count + count_written_bytes(changed_documents, len(mutations))
+    await save_records(
+        session, replace(account, record_byte_count=used_bytes), changed, changed_documents, now
+    )
+    await log_mutations(session, account.user_id, mutations)
+    await update_reference_counts(
+        session, account.user_id, _diff_references(stored.records, changed), now
+    )
     return documents, set(merged.changed_records)
 
 
 def _get_cursor_range(
-    incoming: list[SyncRecord], changed_ids: set[UUID], latest_revision: int
+    incoming: list[SyncRecord], changed_ids: set[UUID], previous_revision: int
 ) -> CursorRange | None:
     if changed_ids - {record.id for record in incoming}:
         return None
-    return CursorRange(start=latest_revision - len(changed_ids), end=latest_revision)
-
-
-def _list_affected_ids(incoming: list[SyncRecord]) -> set[UUID]:
-    ancestor_copy_ids = {
-        get_conflict_copy_id(record.id, ancestor_id)
-        for record in incoming
-        for ancestor_id in record.ancestor_mutation_ids
-    }
-    return {record.id for record in incoming} | ancestor_copy_ids
+    return CursorRange(start=previous_revision, end=previous_revision + len(changed_ids))
 
 
 def _diff_references(stored: dict[UUID, SyncRecord], changed: list[SyncRecord]) -> Counter[UUID]:

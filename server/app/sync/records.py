@@ -12,6 +12,7 @@ from app.sync.content import (
     SpreadContent,
 )
 from app.sync.fields import RecordModel, Timestamp
+from app.sync.limits import MAX_ANCESTOR_COUNT
 from app.sync.schema_versions import SinceVersion2
 
 ContentT = TypeVar("ContentT")
@@ -21,7 +22,7 @@ class BaseRecord(RecordModel, Generic[ContentT]):
     id: UUID
     mutation_id: UUID
     ancestor_mutation_ids: list[UUID] = Field(
-        max_length=10_000,
+        max_length=MAX_ANCESTOR_COUNT,
         description="The versions that the author replaced. Empty in a response.",
     )
     created_at: Timestamp

@@ -10,6 +10,7 @@ from app.schemas import ApiModel
 from app.sync.content import MAX_SAFE_INTEGER
 from app.sync.pull import load_changes
 from app.sync.push import apply_push
+from app.sync.push_route import PushRoute
 from app.sync.schema_versions import FIRST_SCHEMA_VERSION
 from app.sync.schemas import PullResponse, PushRequest, PushResponse
 
@@ -21,7 +22,8 @@ COMMON_ERRORS = (
     ErrorCode.SERVER_OUTDATED,
 )
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+push_router = APIRouter(prefix="/sync", tags=["sync"], route_class=PushRoute)
+pull_router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 class DocumentResponse(Response):
@@ -34,7 +36,7 @@ class DocumentResponse(Response):
         return orjson.dumps(content.model_dump(), default=str)
 
 
-@router.post(
+@push_router.post(
     "/push",
     response_model=PushResponse,
     responses=describe_errors(*COMMON_ERRORS, ErrorCode.PAYLOAD_TOO_LARGE),
@@ -46,7 +48,7 @@ async def push_records(
     return DocumentResponse(await apply_push(session, context, user_id, body))
 
 
-@router.get("/pull", response_model=PullResponse, responses=describe_errors(*COMMON_ERRORS))
+@pull_router.get("/pull", response_model=PullResponse, responses=describe_errors(*COMMON_ERRORS))
 async def pull_records(
     session: Session,
     context: Context,

@@ -6,11 +6,9 @@ from pydantic import Field, PlainValidator, StrictInt
 
 from app.schemas import ApiModel
 from app.sync.fields import Sanitized
+from app.sync.limits import MAX_PUSH_RECORD_COUNT
 from app.sync.records import SyncRecord
 from app.sync.schema_versions import FIRST_SCHEMA_VERSION
-
-MAX_PUSH_BYTES = 8 * 1024**2
-MAX_PUSH_RECORD_COUNT = 500
 
 # apply_push validates each record, so that an invalid one does not fail the whole request.
 UnvalidatedRecord = Annotated[
@@ -35,7 +33,7 @@ class RejectedResult(ApiModel):
         description="The pushed id, or empty if it was not a string."
     )
     status: Literal["rejected"]
-    error_code: Literal["invalid_record", "limit_exceeded"]
+    error_code: Literal["invalid_record", "limit_exceeded", "record_quota_exceeded"]
 
 
 PushResult = Annotated[AcceptedResult | RejectedResult, Field(discriminator="status")]

@@ -12,6 +12,21 @@ def upgrade() -> None:
         "users", sa.Column("schema_version", sa.Integer(), server_default="1", nullable=False)
     )
     op.add_column("users", sa.Column("epoch_suffix", sa.Text(), server_default="", nullable=False))
+    op.add_column(
+        "users", sa.Column("record_byte_count", sa.BigInteger(), server_default="0", nullable=False)
+    )
+    op.execute("""
+        UPDATE users SET record_byte_count = totals.byte_count
+        FROM (
+            SELECT user_id, sum(byte_count + 200) AS byte_count
+            FROM (
+                SELECT user_id, octet_length(document) AS byte_count FROM records
+                UNION ALL SELECT user_id, 0 FROM mutation_log
+            ) AS stored_rows
+            GROUP BY user_id
+        ) AS totals
+        WHERE totals.user_id = users.id
+    """)
     # Left empty, so that the epoch changes once: this database may itself be a restored dump.
     op.create_table(
         "database_fingerprint",
@@ -41,5 +56,6 @@ def downgrade() -> None:
     op.drop_constraint("records_pkey", "records")
     op.create_primary_key("records_pkey", "records", ["user_id", "id"])
     op.drop_table("database_fingerprint")
+    op.drop_column("users", "record_byte_count")
     op.drop_column("users", "epoch_suffix")
     op.drop_column("users", "schema_version")

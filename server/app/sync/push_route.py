@@ -1,0 +1,31 @@
+from collections.abc import Callable, Coroutine
+from contextlib import nullcontext
+
+from fastapi import Request, Response
+from fastapi.routing import APIRoute
+
+from app.dependencies import bearer_scheme, get_context, get_user_id
+from app.sync.limits import (
+    MAX_CONCURRENT_PUSH_BYTES,
+    MAX_PUSH_VALUE_COUNT,
+    check_push_limit,
+    estimate_value_count,
+)
+
+
+class PushRoute(APIRoute):
+    """Checks the token and the body first. FastAPI parses a body before it runs any dependency."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_checked_request(request: Request) -> Response:
+            context = await get_context(request)
+            await get_user_id(context, await bearer_scheme(request))
+            body = await request.body()
+            check_push_limit(estimate_value_count(body), MAX_PUSH_VALUE_COUNT, "JSON values")
+            is_large = len(body) > MAX_CONCURRENT_PUSH_BYTES
+            async with context.large_push_lock if is_large else nullcontext():
+                return await handle_request(request)
+
+        return handle_checked_request
