@@ -34,6 +34,22 @@ export async function listUnsyncedPhotos(
   return rows
 }
 
+/** The photos that await upload and that the owner's tombstones reference. */
+export async function listPendingDeletedPhotoIds(
+  database: Database,
+  ownerId: string,
+): Promise<string[]> {
+  // The conditions on `records` let SQLite start from the partial index recordsAwaitingPurge.
+  const { rows } = await sql<{ id: string }>`
+    select distinct photos.id from records
+    cross join photos on photos.recordRowId = records.rowId
+    where deletedAt is not null and contentJson is not null and ownerId = ${ownerId}
+      and not exists (select 1 from photoSyncStates where ownerId = ${ownerId} and photoId = photos.id)`.execute(
+    database,
+  )
+  return rows.map(row => row.id)
+}
+
 export async function setPhotoStates(
   database: Database,
   ownerId: string,

@@ -1,8 +1,11 @@
+import { difference } from "es-toolkit/array/difference"
+
 import { hasStatus } from "@/lib/api/ApiError"
 import { downloadMedia, uploadMedia } from "@/lib/api/syncRoutes"
 
 import { runInSessionTransaction } from "../storage"
 import {
+  listPendingDeletedPhotoIds,
   listUnsyncedPhotos,
   markPhotosPending,
   setPhotoStates,
@@ -31,6 +34,14 @@ export async function syncPhotos(context: SyncContext, missingMediaKeys: string[
       downloadIds.push(photo.id)
     }
   }
+  // The server requests no photo of a deleted record, but another device may restore that record.
+  const deletedIds = await listPendingDeletedPhotoIds(context.database, ownerId)
+  uploadIds.push(
+    ...difference(
+      deletedIds,
+      photos.map(photo => photo.id),
+    ),
+  )
 
   const errors = [
     ...(await runPhotoTransfers(context, "photoUpload", uploadIds, id => uploadPhoto(context, id))),

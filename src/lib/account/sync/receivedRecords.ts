@@ -1,6 +1,7 @@
 import type { SyncRecord } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
-import { putRecords } from "@/lib/records/storage"
+import { findRecord, putRecords } from "@/lib/records/storage"
+import type { JournalRecord } from "@/lib/records/types"
 
 import { applyIdAliases, createIdAliases } from "./idAliases"
 import { markNewPhotosAbsent } from "./photoStorage"
@@ -8,18 +9,19 @@ import { convertFromSyncRecord } from "./recordConversion"
 import { loadStoredVersions } from "./recordStorage"
 
 /**
- * Stores the server's records, except the profile. A row that has an unsynced change is skipped: the result
- * of its push brings the server's version.
+ * Stores the server's records, except the profile. A row that has an unsynced change is skipped:
+ * the result of its push brings the server's version. Returns the previous version of each record
+ * whose content was erased.
  */
 export async function storeReceivedRecords(
   transaction: Database,
   ownerId: string,
   syncRecords: SyncRecord[],
-): Promise<void> {
+): Promise<JournalRecord[]> {
   const receivedRecords = syncRecords
     .filter(record => record.recordType !== "profile")
     .map(record => convertFromSyncRecord(record, ownerId))
-  if (receivedRecords.length === 0) return
+  if (receivedRecords.length === 0) return []
 
   await createIdAliases(transaction, ownerId, receivedRecords)
   const records = await applyIdAliases(transaction, ownerId, receivedRecords)
@@ -28,6 +30,12 @@ export async function storeReceivedRecords(
     const stored = storedVersions.get(record.id)
     return !stored || (stored.syncState === "synced" && stored.mutationId !== record.mutationId)
   })
+  const erasedRecords: JournalRecord[] = []
+  for (const { id, content } of changedRecords) {
+    const stored = content === null && storedVersions.has(id) && (await findRecord(transaction, id))
+    if (stored && stored.content) erasedRecords.push(stored)
+  }
   await markNewPhotosAbsent(transaction, ownerId, changedRecords)
   await putRecords(transaction, changedRecords)
+  return erasedRecords
 }
