@@ -33,7 +33,12 @@ export async function completeOnboarding({ services }: DevEnvironment): Promise<
 
 export async function seedJournal(
   environment: DevEnvironment,
-  loadJournal: (database: Database, ownerId: string, now: Date) => Promise<void>,
+  loadJournal: (
+    database: Database,
+    ownerId: string,
+    now: Date,
+    services: DevEnvironment["services"],
+  ) => Promise<void>,
 ): Promise<void> {
   const { services } = environment
   await completeOnboarding(environment)
@@ -43,7 +48,7 @@ export async function seedJournal(
     isDatabaseWriteFailing: false,
   })
   await runWithDatabase(services, database =>
-    loadJournal(database, GUEST_OWNER_ID, services.clock.getNow()),
+    loadJournal(database, GUEST_OWNER_ID, services.clock.getNow(), services),
   )
 }
 

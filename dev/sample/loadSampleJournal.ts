@@ -6,6 +6,7 @@ import { findRecord, putRecords } from "@/lib/records/storage"
 import type { Deck, Reading } from "@/lib/records/types"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 
+import { buildSampleCards, type PhotoServices } from "./buildSampleCards"
 import { buildSampleContent } from "./buildSampleContent"
 import { SAMPLE_READINGS } from "./content"
 import { SAMPLE_DECKS } from "./content/sampleDecks"
@@ -20,8 +21,10 @@ export async function loadSampleJournal(
   database: Database,
   ownerId: string,
   now: Date,
+  services?: PhotoServices,
 ): Promise<void> {
-  const records = [...buildDecks(ownerId, now), ...buildReadings(ownerId, now)]
+  const cards = await buildSampleCards(ownerId, now, services)
+  const records = [...buildDecks(ownerId, now), ...cards, ...buildReadings(ownerId, now)]
   const storedRecords = await Promise.all(records.map(({ id }) => findRecord(database, id)))
   const missingRecords = records.filter((_, index) => storedRecords[index] === null)
   await putRecords(database, missingRecords)

@@ -9,6 +9,7 @@ export const SAMPLE_DECKS = {
     daysAgo: 425,
     content: applyDeckDefaults({
       name: "Saltmarsh Tarot",
+      author: "Ines Harrow",
       kind: "tarot",
       status: "owned",
       cardSystem: "rider_waite",
@@ -24,6 +25,7 @@ export const SAMPLE_DECKS = {
     daysAgo: 310,
     content: applyDeckDefaults({
       name: "Kitchen Drawer Oracle",
+      author: "Marsh Lane Press",
       kind: "oracle",
       status: "owned",
       cardSystem: "custom",
@@ -69,6 +71,10 @@ export const SAMPLE_DECKS = {
     daysAgo: 2,
     content: applyDeckDefaults({
       name: "The Glasshouse Thoth",
+      author: "Tobias Fenn",
+      priceText: "£48",
+      url: "https://example.com/glasshouse-thoth",
+      suitNames: { wands: "Canes", cups: "Cans", swords: "Shears", pentacles: "Pots" },
       kind: "tarot",
       status: "wished",
       cardSystem: "thoth",
