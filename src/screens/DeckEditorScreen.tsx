@@ -24,7 +24,9 @@ export function DeckEditorScreen({ navigation, route }: RootScreenProps<"DeckEdi
       recordId={deckId}
       buildValues={deck => buildDeckFormValues(deck?.content ?? buildNewDeckContent(status))}
     >
-      {session => <DeckEditor session={session} onSaved={showSavedDeck} />}
+      {session => (
+        <DeckEditor session={session} onSaved={showSavedDeck} onDeleted={navigation.goBack} />
+      )}
     </DraftGate>
   )
 }

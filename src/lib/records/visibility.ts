@@ -83,7 +83,7 @@ export function selectOwnedReadings(database: Database, scope: OwnerScope): Read
   return database.selectFrom("readings").where(isInOwnerScope("readings", scope))
 }
 
-function selectDormantReadings(database: Database, scope: JournalScope): ReadingsQuery {
+export function selectDormantReadings(database: Database, scope: JournalScope): ReadingsQuery {
   return selectOwnedReadings(database, scope).where(({ not }) => not(isWithinTier(scope)))
 }
 

@@ -25,9 +25,13 @@ import { DeckPhotoField } from "./DeckPhotoField"
 import { StatusField } from "./StatusField"
 import { ThemesField } from "./ThemesField"
 
-type DeckEditorProps = { session: DraftSession<DeckFormValues>; onSaved: (deck: Deck) => void }
+type DeckEditorProps = {
+  session: DraftSession<DeckFormValues>
+  onSaved: (deck: Deck) => void
+  onDeleted: () => void
+}
 
-export function DeckEditor({ session, onSaved }: DeckEditorProps) {
+export function DeckEditor({ session, onSaved, onDeleted }: DeckEditorProps) {
   const { t } = useTranslation()
   const { form, draft, storedDeck, submitForm, markAsAcquired } = useDeckForm(session, onSaved)
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
@@ -97,7 +101,7 @@ export function DeckEditor({ session, onSaved }: DeckEditorProps) {
         <DeleteRecordDialog
           record={storedDeck}
           onClose={() => setIsDeleteDialogOpen(false)}
-          onDeleted={() => draft.discardDraft().catch(showDiscardError)}
+          onDeleted={() => draft.discardDraft(onDeleted).catch(showDiscardError)}
         />
       )}
     </ScrollScreen>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import { useEffect, useEffectEvent, useRef, useState } from "react"
 
 import type { Database } from "@/lib/database/createDatabase"
@@ -39,8 +38,8 @@ export type DraftStatus = {
 
 export type DraftControls<Content> = DraftStatus & {
   saveContent: (content: Content) => void
-  /** Deletes the draft and goes back without a confirmation. Rejects if the deletion fails. */
-  discardDraft: () => Promise<void>
+  /** Deletes the draft and calls `navigate` without a confirmation. Rejects if the deletion fails. */
+  discardDraft: (navigate: () => void) => Promise<void>
   runWithStoredDraft: (task: () => Promise<void>) => Promise<void>
 }
 
@@ -52,7 +51,6 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
   const rowKey = { ownerId: session.key.ownerId, recordId: session.id }
   const database = useDatabase()
   const refreshDrafts = useRefreshDrafts()
-  const navigation = useNavigation()
   const { hasChanges, hasWriteFailed, writeDraft, keepDraft, setPaused } = useDraftWriter(
     session,
     form,
@@ -81,8 +79,8 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
     deleteStoredDraft,
   )
 
-  function discardDraft(): Promise<void> {
-    leaveScreen(navigation.goBack)
+  function discardDraft(navigate: () => void): Promise<void> {
+    leaveScreen(navigate)
     return deleteStoredDraft()
   }
 
