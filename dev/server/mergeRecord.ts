@@ -1,8 +1,7 @@
-import { isDeepStrictEqual } from "node:util"
-
 import { v5 as deriveUuid } from "uuid"
 
 import type { SyncRecord } from "@/lib/api/types"
+import { hasOwnContent } from "@/lib/records/conflicts/ownContent"
 
 import { storeRecord, type Account } from "./account"
 
@@ -33,7 +32,7 @@ export function mergeRecord(account: Account, incoming: SyncRecord): SyncRecord 
 function storeConflictCopy(account: Account, loser: SyncRecord, winner: SyncRecord): void {
   if (loser.deletedAt || loser.recordType === "profile") return
   const id = deriveUuid(loser.mutationId, loser.id)
-  if (account.entries.has(id) || isDeepStrictEqual(loser.content, winner.content)) return
+  if (account.entries.has(id) || !hasOwnContent(loser.content ?? {}, winner.content)) return
   storeRecord(account, { ...loser, id, conflictSourceId: loser.id })
 }
 

@@ -1,6 +1,9 @@
+import { partition } from "es-toolkit/array/partition"
+
 import { runMaintenance } from "@/lib/account/maintenance"
 import { findReadingQuota } from "@/lib/billing/storage"
-import { keepConflictCopy } from "@/lib/records/conflicts/storage"
+import { chooseVersion, keepConflictCopy } from "@/lib/records/conflicts/storage"
+import { saveMinorChange } from "@/lib/records/localWrite"
 import { isConflictCopy } from "@/lib/records/version"
 import { subtractDaysFromNow } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"
@@ -78,6 +81,46 @@ it.each([
     await secondDevice.runCycle()
 
     expect(await (await downloadAccount(server.url, email)).listNotes()).toEqual(["offline edit"])
+  },
+)
+
+it.each([
+  ["minor change", { followUpDate: "2027-02-01" }],
+  ["outcome", { followUpDate: "2027-02-01" }],
+  ["outcome", { isFavorite: true }],
+])(
+  "keeps an outcome in place with no copy (%s pushed first, change %j)",
+  async (first, changes) => {
+    const { phone, tablet, reading } = await createSyncedPair(server.url)
+    tablet.clock.advanceTime(60_000)
+    await tablet.editReading(reading, { outcome: "It went well" })
+    phone.clock.advanceTime(120_000)
+    await saveMinorChange(phone.database, reading, changes, await phone.getScope())
+
+    await (first === "outcome" ? runCycles(tablet, phone) : runCycles(phone, tablet, phone))
+
+    expect(await phone.listReadings()).toMatchObject([
+      { id: reading.id, content: { outcome: "It went well" } },
+    ])
+  },
+)
+
+it.each(["phone", "tablet"])(
+  "keeps only the chosen version from the %s, under the source's id",
+  async notes => {
+    const { phone, tablet, reading } = await createSyncedPair(server.url)
+    await tablet.editReading(reading, { notes: "tablet" })
+    await phone.editReading(reading, { notes: "phone" })
+    await runCycles(tablet, phone)
+    const [[chosen], [other]] = partition(
+      await phone.listReadings(),
+      ({ content }) => content.notes === notes,
+    )
+
+    await chooseVersion(phone.database, { chosen, other }, await phone.getScope())
+    await runCycles(phone, tablet)
+
+    expect(await tablet.listReadings()).toMatchObject([{ id: reading.id, content: { notes } }])
   },
 )
 

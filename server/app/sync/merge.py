@@ -13,6 +13,9 @@ from uuid import UUID, uuid5
 from app.sync.fields import format_timestamp
 from app.sync.records import SyncRecord
 
+# Nothing is written in these fields, so a difference in them needs no conflict copy.
+MINOR_FIELDS = {"follow_up_date", "is_favorite"}
+
 
 class Mutation(NamedTuple):
     record_id: UUID
@@ -69,11 +72,20 @@ def merge_records(
 
 
 def _store_conflict_copy(state: MergeState, loser: SyncRecord, winner: SyncRecord) -> None:
-    if loser.deleted_at or loser.record_type == "profile" or loser.content == winner.content:
+    if loser.deleted_at or loser.record_type == "profile" or not _has_own_content(loser, winner):
         return
     copy_id = get_conflict_copy_id(loser.id, loser.mutation_id)
     if copy_id not in state.records:
         state.store_record(loser.model_copy(update={"id": copy_id, "conflict_source_id": loser.id}))
+
+
+def _has_own_content(loser: SyncRecord, winner: SyncRecord) -> bool:
+    """Return False if each field of `loser` is in MINOR_FIELDS, empty, or as in `winner`."""
+    return any(
+        name not in MINOR_FIELDS
+        and value not in (None, "", [], getattr(winner.content, name, None))
+        for name, value in loser.content or ()
+    )
 
 
 def _supersede_ancestors(state: MergeState, incoming: SyncRecord, now: datetime) -> None:

@@ -70,7 +70,11 @@ record_adapter: TypeAdapter[SyncRecord] = TypeAdapter(SyncRecord)
 
 def list_media_keys(record: SyncRecord) -> list[UUID]:
     """Return the keys of the files that `record` references. A tombstone references none."""
-    content = None if record.deleted_at else record.content
+    return [] if record.deleted_at else list_photo_ids(record)
+
+
+def list_photo_ids(record: SyncRecord) -> list[UUID]:
+    content = record.content
     match content:
         case ReadingContent() | DeckContent():
             return [photo.id for photo in content.photos]

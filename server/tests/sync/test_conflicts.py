@@ -40,6 +40,15 @@ def test_later_version_wins_and_loser_becomes_conflict_copy(device, push_concurr
     }
 
 
+@pytest.mark.parametrize("changes", [{"followUpDate": "2025-04-01"}, {"notes": None}])
+def test_loser_without_own_content_gets_no_copy(device, push_concurrent_versions, changes):
+    winner = edit_record(BASE, LATER_TIME, outcome="written")
+
+    push_concurrent_versions(edit_record(BASE, EARLIER_TIME, **changes), winner)
+
+    assert device.pull_records() == [winner | {"ancestorMutationIds": []}]
+
+
 @pytest.mark.parametrize("updated_at", [EARLIER_TIME, LATER_TIME, "2025-03-01T13:00:00+02:00"])
 def test_version_that_is_not_later_receives_stored_version(device, updated_at):
     device.push_records(WINNER)
