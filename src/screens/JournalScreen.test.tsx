@@ -1,10 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
 
+import { deleteDeck } from "@/lib/decks/deletion"
+import { submitDateTimePicker } from "@test/TestDateTimePicker"
 import { putRecords } from "@/lib/records/storage"
 import type { RecordMetadata } from "@/lib/records/types"
 import { changeAppState } from "@test/appState"
-import { insertReading } from "@test/database"
-import { subtractDaysFromNow } from "@test/factories"
+import { insertDeck, insertReading } from "@test/database"
+import { buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 import {
   createTestDevice,
   openTab,
@@ -24,6 +26,10 @@ async function openJournal(): Promise<void> {
 async function selectFilter(chipName: string, optionName: string): Promise<void> {
   await pressButton(chipName)
   await pressRadio(optionName)
+}
+
+async function pressCheckbox(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole("checkbox", { name }))
 }
 
 async function waitUntilAbsent(text: string): Promise<void> {
@@ -69,6 +75,14 @@ describe("the list", () => {
     expect(await screen.findByText("2 older readings are resting")).toBeOnTheScreen()
   })
 
+  it("marks a reading that has photos", async () => {
+    await insertReading(device.database, { photos: [buildPhoto(), buildPhoto()] })
+
+    await openJournal()
+
+    expect(await screen.findByLabelText("2 photos")).toBeOnTheScreen()
+  })
+
   it.each<[string, Partial<RecordMetadata>]>([
     ["Conflict copy", { conflictSourceId: "0b9c6a52-7d1e-4f38-a6c4-5e2f8d1b3a70" }],
     ["Not backed up", { syncState: "failed" }],
@@ -94,6 +108,7 @@ describe("search", () => {
     const notes = "It rained all the way to the harbour"
     await insertReading(device.database, { question: "Stay or go?", notes })
     await insertReading(device.database, { question: "Why now?" })
+    await insertReading(device.database, { occurredAt: subtractDaysFromNow(31) })
     await openJournal()
     await screen.findByText("Why now?")
   })
@@ -105,8 +120,23 @@ describe("search", () => {
   it("shows only the matching reading, with its excerpt", async () => {
     await userEvent.type(screen.getByRole("searchbox"), "harb")
 
-    expect(await screen.findByText("…way to the harbour")).toBeOnTheScreen()
+    expect(await screen.findByText("…all the way to the harbour")).toBeOnTheScreen()
     expect(screen.queryByText("Why now?")).not.toBeOnTheScreen()
+  })
+
+  it("counts the results below the banner for dormant readings", async () => {
+    await fireEvent.changeText(screen.getByRole("searchbox"), "the star")
+
+    expect(await screen.findByText("2 readings")).toBeOnTheScreen()
+    expect(screen.getByText("1 older reading is resting")).toBeOnTheScreen()
+  })
+
+  it("opens the page of a recognized card", async () => {
+    await fireEvent.changeText(screen.getByRole("searchbox"), "9oS")
+
+    await pressButton(/^Nine of Swords/)
+
+    expect(await screen.findByRole("heading", { name: "Nine of Swords" })).toBeOnTheScreen()
   })
 
   it("clears a search without matches on Show all readings", async () => {
@@ -158,14 +188,27 @@ describe("filters", () => {
   })
 
   it("filters by reading type", async () => {
-    await selectFilter("Reading type", "Yes / No")
+    await pressButton("Filters")
+    await pressCheckbox("Yes / No")
+    await pressButton("Show 1 reading")
 
     await waitUntilAbsent("Why now?")
     expect(screen.getByText("Stay or go?")).toBeOnTheScreen()
   })
 
+  it("swaps the bounds of an inverted date range", async () => {
+    await pressButton("Filters")
+    await pressButton("From")
+    await submitDateTimePicker(new Date(2027, 0, 6))
+    await pressButton("Until")
+    await submitDateTimePicker(new Date(2027, 0, 2))
+
+    expect(await screen.findByRole("button", { name: "From Jan 2, 2027" })).toBeOnTheScreen()
+  })
+
   it("stops applying the type filter when premium lapses", async () => {
-    await selectFilter("Reading type", "Yes / No")
+    await pressButton("Filters")
+    await pressCheckbox("Yes / No")
     await waitUntilAbsent("Why now?")
 
     device.services.billing.setSubscriptionState("expired")
@@ -174,4 +217,23 @@ describe("filters", () => {
     expect(await screen.findByText("Why now?")).toBeOnTheScreen()
     expect(screen.getByRole("button", { name: "Reading type, locked" })).toBeOnTheScreen()
   })
+})
+
+it("keeps filtering by a deck after the deck is deleted", async () => {
+  const deck = await insertDeck(device.database, { name: "Moss" })
+  await insertReading(device.database, { question: "Why now?", deckId: deck.id })
+  await insertReading(device.database)
+  await openJournal()
+  await selectFilter("All decks", "Moss")
+  await deleteDeck(device.database, deck, GUEST_SCOPE)
+
+  // A write through the app refreshes its queries.
+  await pressButton(/Why now/)
+  await userEvent.press(await screen.findByRole("switch", { name: "Favourite" }))
+  await pressButton("Back")
+  await pressCheckbox("Favourites")
+  await pressButton("Moss")
+
+  expect(await screen.findByRole("radio", { name: "Moss, Not in your collection" })).toBeChecked()
+  expect(screen.getByText("Why now?")).toBeOnTheScreen()
 })

@@ -29,6 +29,7 @@ export function JournalScreen() {
       {/* A new key clears the search text and the filters, which must not outlive their user. */}
       <JournalBrowser
         key={`${userId}:${resetCount}`}
+        initialSearchText=""
         onClearFilters={() => setResetCount(resetCount + 1)}
       />
     </Screen>

@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next"
 import { Notice } from "@/components/ui/Notice"
 import { useDormantCount } from "@/lib/readings/queries"
 
-type DormantBannerProps = { className?: string }
+type DormantBannerProps = {
+  /** Omits the body, which above the keyboard would take the space of the first result. */
+ isCompact?: boolean; className?: string }
 
-export function DormantBanner({ className }: DormantBannerProps) {
+export function DormantBanner({ isCompact = false, className }: DormantBannerProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { data: dormantCount = 0 } = useDormantCount()
@@ -18,7 +20,7 @@ export function DormantBanner({ className }: DormantBannerProps) {
     <Notice
       icon={Moon}
       title={t("journal.dormant.title", { count: dormantCount })}
-      body={t("journal.dormant.body", { count: dormantCount })}
+      body={isCompact ? undefined : t("journal.dormant.body", { count: dormantCount })}
       action={{ label: t("common.unlock"), onPress: () => navigation.navigate("Paywall") }}
       className={className}
     />

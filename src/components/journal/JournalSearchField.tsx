@@ -5,12 +5,12 @@ import { SearchField } from "@/components/ui/SearchField"
 
 const DEBOUNCE_DELAY_MS = 120
 
-type JournalSearchFieldProps = { onSearch: (searchText: string) => void }
+type JournalSearchFieldProps = { initialText: string; onSearch: (searchText: string) => void }
 
 /** Owns the typed text, so that a keystroke renders this field and nothing else. */
-export function JournalSearchField({ onSearch }: JournalSearchFieldProps) {
+export function JournalSearchField({ initialText, onSearch }: JournalSearchFieldProps) {
   const { t } = useTranslation()
-  const [text, setText] = useState("")
+  const [text, setText] = useState(initialText)
   const submitSearch = useEffectEvent(onSearch)
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import Search from "lucide-react-native/icons/search"
+import Star from "lucide-react-native/icons/star"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
@@ -6,20 +7,19 @@ import { EmptyState } from "@/components/ui/EmptyState"
 
 import { DormantBanner } from "./DormantBanner"
 
-type NoMatchesProps = { onClearFilters: () => void }
+type NoMatchesProps = { isFavoriteFilter: boolean; onClearFilters: () => void }
 
-export function NoMatches({ onClearFilters }: NoMatchesProps) {
+export function NoMatches({ isFavoriteFilter, onClearFilters }: NoMatchesProps) {
   const { t } = useTranslation()
 
   return (
     <EmptyState
-      icon={Search}
+      icon={isFavoriteFilter ? Star : Search}
       title={t("journal.noMatches.title")}
-      body={t("journal.noMatches.body")}
+      body={t(isFavoriteFilter ? "journal.noMatches.favoriteBody" : "journal.noMatches.body")}
       className="grow-0"
     >
       <Button variant="ghost" label={t("journal.noMatches.action")} onPress={onClearFilters} />
-      <DormantBanner className="mt-3" />
     </EmptyState>
   )
 }

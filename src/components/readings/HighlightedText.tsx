@@ -1,14 +1,20 @@
 import { Text as NativeText } from "react-native"
 
-import { splitBySearchMatches } from "@/lib/journal/excerpt"
+import { splitByMatches } from "@/lib/journal/search/highlight"
 
-type HighlightedTextProps = { text: string; searchText: string }
+const VARIANT_CLASSES = { title: "text-accent underline", body: "font-body-semibold text-accent" }
 
-/** Goes inside a `Text`, whose font the matches inherit. */
-export function HighlightedText({ text, searchText }: HighlightedTextProps) {
-  return splitBySearchMatches(text, searchText).map((segment, index) =>
+type HighlightedTextProps = {
+  text: string
+  patterns: string[]
+  variant: keyof typeof VARIANT_CLASSES
+}
+
+/** Goes inside a `Text`, whose size the matches inherit. */
+export function HighlightedText({ text, patterns, variant }: HighlightedTextProps) {
+  return splitByMatches(text, patterns).map((segment, index) =>
     segment.isMatch ? (
-      <NativeText key={index} className="bg-gold/60 text-foreground dark:bg-gold/30">
+      <NativeText key={index} className={VARIANT_CLASSES[variant]}>
         {segment.text}
       </NativeText>
     ) : (

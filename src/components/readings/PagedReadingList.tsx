@@ -5,6 +5,7 @@ import { View, type ScrollViewProps } from "react-native"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { FlashListCell } from "@/components/ui/FlashListCell"
 import { SectionHeader } from "@/components/ui/SectionHeader"
+import type { SearchTerm } from "@/lib/journal/search/terms"
 import { buildListItems, type ReadingListItem } from "@/lib/readings/listItems"
 import type { ReadingPagesQuery } from "@/lib/readings/queries"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
@@ -22,6 +23,9 @@ type PagedReadingListProps = Pick<ScrollViewProps, "refreshControl"> & {
   header?: ReactElement
   emptyState?: ReactElement
   hasMonthHeadings?: boolean
+  /** Each row shows its time instead of its date. */
+  isSingleDay?: boolean
+  searchTerms?: SearchTerm[]
   ref?: Ref<PagedReadingListRef>
 }
 
@@ -31,12 +35,14 @@ export function PagedReadingList({
   header,
   emptyState,
   hasMonthHeadings = false,
+  isSingleDay = false,
+  searchTerms,
   refreshControl,
   ref,
 }: PagedReadingListProps) {
   const contentStyle = useListContentStyle()
   const { formatDate } = useDateFormatter()
-  const formatCaption = useReadingCaptionFormatter()
+  const formatCaption = useReadingCaptionFormatter(isSingleDay)
   const items = data && !isError ? buildListItems(data.readings, hasMonthHeadings) : []
 
   function renderItem({ item }: ListRenderItemInfo<ReadingListItem>) {
@@ -53,7 +59,7 @@ export function PagedReadingList({
         <ReadingRow
           reading={item.reading}
           caption={formatCaption(item.reading.content)}
-          searchText={data?.searchText}
+          searchTerms={searchTerms}
         />
       </View>
     )

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text"
 import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 /** In characters. A longer title is set smaller, so that the spread stays near the top. */
@@ -21,7 +22,7 @@ export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
 
   return (
     <View className="gap-1">
-      <MoonCaption localDate={formatIsoDate(time)} dateLabel={formatRelativeDateTime(time)} />
+      <MoonCaption phase={getRecordedMoonPhase(content)} dateLabel={formatRelativeDateTime(time)} />
       <Text
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}
         isHeading

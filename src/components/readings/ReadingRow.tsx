@@ -1,31 +1,37 @@
 import { useNavigation } from "@react-navigation/native"
+import Image from "lucide-react-native/icons/image"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardFan } from "@/components/cards/CardFan"
 import { RecordStateTags } from "@/components/records/RecordStateTags"
+import { InlineIcon } from "@/components/ui/Icon"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import { findSearchExcerpt } from "@/lib/journal/excerpt"
+import { describeMatch } from "@/lib/journal/search/excerpt"
+import type { SearchTerm } from "@/lib/journal/search/terms"
 import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
 import { useSeedReadingQuery } from "@/lib/readings/queries"
-import { resolveReading } from "@/lib/records/collection"
+import { resolveReading, type ResolvedDrawnCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
 import { capitalizeText } from "@/lib/utils/text"
 
+import { FavoriteStar } from "./FavoriteStar"
 import { HighlightedText } from "./HighlightedText"
 
-type ReadingRowProps = { reading: Reading; caption: string; searchText?: string }
+const NO_TERMS: SearchTerm[] = []
 
-export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProps) {
+type ReadingRowProps = { reading: Reading; caption: string; searchTerms?: SearchTerm[] }
+
+export function ReadingRow({ reading, caption, searchTerms = NO_TERMS }: ReadingRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const seedReadingQuery = useSeedReadingQuery()
   const content = resolveReading(useCollection(), reading.content)
   const title = getReadingTitle(content, t)
-  const searchExcerpt = findSearchExcerpt(content, title, searchText)
-  const excerpt = searchExcerpt ?? getReadingSummary(content, t)
+  const match = describeMatch(content, title, searchTerms, t)
+  const excerpt = match.excerpt || getReadingSummary(content, t)
 
   function openReading() {
     seedReadingQuery(reading)
@@ -34,21 +40,40 @@ export function ReadingRow({ reading, caption, searchText = "" }: ReadingRowProp
 
   return (
     <Surface onPress={openReading} className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5">
-      <CardFan cards={content.cards} cardWidth={40} />
+      <CardFan cards={moveToFront(content.cards, match.card)} cardWidth={40} />
       <View className="flex-1 gap-px">
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {capitalizeText(caption)}
-        </Text>
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
+            {capitalizeText(caption)}
+          </Text>
+          {content.photos.length > 0 && (
+            <View role="img" aria-label={t("common.counts.photoCount", { count: content.photos.length })}>
+              <InlineIcon icon={Image} tone="muted" size={14} />
+            </View>
+          )}
+          {content.isFavorite && (
+            <View role="img" aria-label={t("reading.favorite")}>
+              <FavoriteStar size={14} />
+            </View>
+          )}
+        </View>
         <Text variant="subheading" numberOfLines={3}>
-          <HighlightedText text={title} searchText={searchText} />
+          <HighlightedText text={title} patterns={match.patterns} variant="title" />
         </Text>
         {excerpt !== "" && (
-          <Text variant="bodySmall" tone="muted" numberOfLines={searchExcerpt ? 2 : 1}>
-            <HighlightedText text={excerpt} searchText={searchText} />
+          <Text variant="bodySmall" tone="muted" numberOfLines={match.excerpt ? 2 : 1}>
+            <HighlightedText text={excerpt} patterns={match.patterns} variant="body" />
           </Text>
         )}
         <RecordStateTags record={reading} />
       </View>
     </Surface>
   )
+}
+
+/** A fan draws the card at index 1 in front of the others. */
+function moveToFront(cards: ResolvedDrawnCard[], card?: ResolvedDrawnCard): ResolvedDrawnCard[] {
+  if (!card) return cards
+  const otherCards = cards.filter(otherCard => otherCard !== card)
+  return [...otherCards.slice(0, 1), card, ...otherCards.slice(1)]
 }

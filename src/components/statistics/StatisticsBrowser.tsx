@@ -2,7 +2,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DeckFilterChip } from "@/components/journal/DeckFilterChip"
+import { DeckFilterChip } from "@/components/journal/filters/DeckFilterChip"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Text } from "@/components/ui/Text"
 import { useFeatureAccess } from "@/lib/billing/gates"

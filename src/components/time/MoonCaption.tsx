@@ -2,16 +2,15 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
-import { getMoonPhase } from "@/lib/time/moonPhase"
+import type { MoonPhaseName } from "@/lib/time/moonPhase"
 import { capitalizeText, joinLabels } from "@/lib/utils/text"
 
 import { MoonIcon } from "./MoonIcon"
 
-type MoonCaptionProps = { localDate: string; dateLabel?: string }
+type MoonCaptionProps = { phase: MoonPhaseName; dateLabel?: string }
 
-export function MoonCaption({ localDate, dateLabel = "" }: MoonCaptionProps) {
+export function MoonCaption({ phase, dateLabel = "" }: MoonCaptionProps) {
   const { t } = useTranslation()
-  const phase = getMoonPhase(localDate)
 
   return (
     <View className="flex-row items-center gap-1.5">

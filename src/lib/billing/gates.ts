@@ -6,13 +6,13 @@ import { useIsPremium } from "./store"
 
 type FeatureAccess = {
   hasCalendar: boolean
-  hasTypeFilter: boolean
+  hasAdvancedSearch: boolean
   hasLongStatisticsRanges: boolean
 }
 
 export function useFeatureAccess(): FeatureAccess {
   const isPremium = useIsPremium()
-  return { hasCalendar: isPremium, hasTypeFilter: isPremium, hasLongStatisticsRanges: isPremium }
+  return { hasCalendar: isPremium, hasAdvancedSearch: isPremium, hasLongStatisticsRanges: isPremium }
 }
 
 /** Null on the premium tier, and until the quota has loaded. */

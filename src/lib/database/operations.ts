@@ -20,11 +20,10 @@ export function splitIntoBatches<Item>(items: Item[]): Item[][] {
 }
 
 /**
- * Removes deleted text from the search index and the write-ahead log, which `secure_delete` does
- * not cover. `database` must not be a transaction.
+ * Removes deleted text from the write-ahead log, which `secure_delete` does not cover. `database`
+ * must not be a transaction.
  */
 export async function compactDatabase(database: Database): Promise<void> {
-  await sql`insert into readingSearch (readingSearch) values ('optimize')`.execute(database)
   await sql`pragma wal_checkpoint(truncate)`.execute(database)
 }
 

@@ -25,12 +25,20 @@ export type ReadingsTable = {
   ownerId: string
   occurredAt: number
   localDate: string
+  moonPhase: string
   type: string
   customTypeLabel: string | null
+  spreadKey: string | null
+  querent: string | null
+  querentKey: string | null
+  isFavorite: number
+  /** Null once the follow-up has been answered. */
   followUpDate: string | null
-  hasOutcome: number
   isConflictCopy: number
 }
+
+/** Derived from `records`: the distinct tags of each live reading. */
+type ReadingTagsTable = { recordRowId: number; tagKey: string; name: string }
 
 /** A deck as a record stores it, and the deck that this resolves to. */
 type DeckColumns = {
@@ -72,11 +80,8 @@ type PhotosTable = {
   id: string
 }
 
-/** Derived from `records`: an FTS5 index whose rowid is the reading's `recordRowId`. */
-export type ReadingSearchTable = {
-  rowid: number
-  foldedText: string
-}
+/** Derived from `records`: the text that a search scans, for each live reading. */
+type ReadingTextsTable = { recordRowId: number; searchText: string }
 
 type DraftsTable = {
   ownerId: string
@@ -123,11 +128,12 @@ type RecordIdAliasesTable = {
 
 export type DerivedTables = {
   readings: ReadingsTable
+  readingTags: ReadingTagsTable
+  readingTexts: ReadingTextsTable
   drawnCards: DrawnCardsTable
   deckCards: DeckCardsTable
   deckReferences: DeckReferencesTable
   photos: PhotosTable
-  readingSearch: ReadingSearchTable
 }
 
 export type Tables = DerivedTables & {

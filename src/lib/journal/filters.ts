@@ -1,34 +1,50 @@
-import { sql, type RawBuilder } from "kysely"
+import { sql } from "kysely"
 
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import type { ReadingType } from "@/lib/records/schemas/reading"
 import type { ReadingsQuery } from "@/lib/records/visibility"
+import type { MoonPhaseName } from "@/lib/time/moonPhase"
+import { getLabelKey } from "@/lib/utils/text"
 
-import { buildMatchQuery } from "./search"
+/** The `querent` filter that selects the user's own readings. */
+export const OWN_READINGS = ""
 
-export type ReadingFilters = {
-  searchText?: string
-  deckKey?: string | null
+/** The premium filters. A date is "YYYY-MM-DD", where the reading was recorded, and is inclusive. */
+export type AdvancedFilters = {
   type?: ReadingType | null
-  /** "YYYY-MM-DD", in the time zone where the reading was recorded. */
+  spreadName?: string | null
+  tag?: string | null
+  querent?: string | null
+  moonPhase?: MoonPhaseName | null
+  startDate?: string | null
+  endDate?: string | null
+}
+
+export type ReadingFilters = AdvancedFilters & {
+  deckKey?: string | null
+  isFavorite?: boolean
   localDate?: string
 }
 
-export function applyReadingFilters(query: ReadingsQuery, filters: ReadingFilters): ReadingsQuery {
-  const { searchText, deckKey, type, localDate } = filters
-  if (type) query = query.where("readings.type", "=", type)
-  if (localDate) query = query.where("readings.localDate", "=", localDate)
-  if (deckKey) query = query.where(isReadingOfDeck(deckKey))
-  if (searchText?.trim()) query = query.where(matchesSearchText(searchText))
-  return query
+export function countActiveFilters(filters: ReadingFilters): number {
+  return Object.values(filters).filter(value => value || value === OWN_READINGS).length
 }
 
-function matchesSearchText(searchText: string): RawBuilder<boolean> {
-  const matchQuery = buildMatchQuery(searchText)
-  if (matchQuery === null) return sql`false`
-  // The unary plus makes SQLite walk the time index and stop at a full page, instead of sorting
-  // every match.
-  return sql`+readings.recordRowId in (
-    select rowid from readingSearch where readingSearch match ${matchQuery}
-  )`
+export function applyReadingFilters(query: ReadingsQuery, filters: ReadingFilters): ReadingsQuery {
+  const { type, spreadName, tag, querent, moonPhase, localDate, startDate, endDate } = filters
+  if (type) query = query.where("readings.type", "=", type)
+  if (spreadName) query = query.where("spreadKey", "=", getLabelKey(spreadName))
+  if (querent) query = query.where("querentKey", "=", getLabelKey(querent))
+  if (querent === OWN_READINGS) query = query.where("querentKey", "is", null)
+  if (moonPhase) query = query.where("moonPhase", "=", moonPhase)
+  if (localDate) query = query.where("localDate", "=", localDate)
+  if (startDate) query = query.where("localDate", ">=", startDate)
+  if (endDate) query = query.where("localDate", "<=", endDate)
+  if (filters.isFavorite) query = query.where("isFavorite", "=", 1)
+  if (filters.deckKey) query = query.where(isReadingOfDeck(filters.deckKey))
+  if (tag) {
+    const rowIds = sql<number>`(select recordRowId from readingTags where tagKey = ${getLabelKey(tag)})`
+    query = query.where("readings.recordRowId", "in", rowIds)
+  }
+  return query
 }

@@ -8,17 +8,16 @@ import { useJournalQuery } from "@/lib/records/queries"
 
 import { listDeckFilters } from "./deckFilters"
 import type { ReadingFilters } from "./filters"
-import { listReadings } from "./storage"
+import { listReadings, type JournalPage, type JournalRequest } from "./storage"
 
-export function useFilteredReadings(filters: ReadingFilters): ReadingPagesQuery {
-  return useReadingPages(["readings", filters], async (database, request, scope) => {
-    const page = await listReadings(database, { ...filters, ...request }, scope)
-    return { ...page, searchText: filters.searchText }
-  })
+export function useFilteredReadings(filters: JournalRequest): ReadingPagesQuery<JournalPage> {
+  return useReadingPages(["readings", filters], (database, request, scope) =>
+    listReadings(database, { ...filters, ...request }, scope),
+  )
 }
 
-export function useDeckFilters(): UseQueryResult<ResolvedDeck[]> {
-  return useJournalQuery(["deckFilters"], listDeckFilters)
+export function useDeckFilters(options: { enabled: boolean }): UseQueryResult<ResolvedDeck[]> {
+  return useJournalQuery(["deckFilters"], listDeckFilters, options)
 }
 
 /** The selection follows its deck when that is renamed, deleted or added to the collection. */

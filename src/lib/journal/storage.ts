@@ -1,15 +1,45 @@
+import { sql } from "kysely"
+
 import type { Database } from "@/lib/database/createDatabase"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
 import type { JournalScope } from "@/lib/records/scope"
 import { selectVisibleReadings } from "@/lib/records/visibility"
 
-import { applyReadingFilters, type ReadingFilters } from "./filters"
+import { applyReadingFilters, countActiveFilters, type ReadingFilters } from "./filters"
+import { prepareSearch } from "./search/storage"
+import type { SearchTerm } from "./search/terms"
 
-export function listReadings(
+export type JournalRequest = ReadingFilters & { searchText?: string }
+
+export type JournalPage = ReadingPage & {
+  searchTerms: SearchTerm[]
+  /** The size of the whole result. Null on a later page, and without a search or a filter. */
+  matchCount: number | null
+}
+
+export async function listReadings(
   database: Database,
-  request: ReadingFilters & PageRequest,
+  { searchText = "", cursor, pageSize, ...filters }: JournalRequest & PageRequest,
   scope: JournalScope,
-): Promise<ReadingPage> {
-  const query = applyReadingFilters(selectVisibleReadings(database, scope), request)
-  return loadReadingPage(query, request)
+): Promise<JournalPage> {
+  const { terms: searchTerms, isMatch } = await prepareSearch(database, searchText, scope)
+  const visibleReadings = selectVisibleReadings(database, scope)
+  const query = applyReadingFilters(visibleReadings, filters).where(isMatch)
+  const isFiltered = searchText.trim() !== "" || countActiveFilters(filters) > 0
+  if (cursor || !isFiltered) {
+    return { ...(await loadReadingPage(query, { cursor, pageSize })), searchTerms, matchCount: null }
+  }
+
+  // One scan serves both the count and the page.
+  const { matchCount, rowIdsJson } = await query
+    .select([
+      sql<number>`count(*)`.as("matchCount"),
+      sql<string>`json_group_array(readings.recordRowId)`.as("rowIdsJson"),
+    ])
+    .executeTakeFirstOrThrow()
+  // The unary plus makes SQLite walk the date index and stop at a full page, instead of sorting.
+  const matches = visibleReadings.where(
+    sql<boolean>`+readings.recordRowId in (select value from json_each(${rowIdsJson}))`,
+  )
+  return { ...(await loadReadingPage(matches, { pageSize })), searchTerms, matchCount }
 }

@@ -12,6 +12,8 @@ it.each<[string, Partial<ReadingContent>]>([
   ["Why now?", { question: "Why now?" }],
   ["Sun, Key, Fox", { cards: buildCards("Sun", "Key", "Fox") }],
   ["Sun, Key and 2 more", { cards: buildCards("Sun", "Key", "Fox", "Ring") }],
+  ["The Star, reversed", { cards: [buildCard({ reversed: true })] }],
+  ["The Star (reversed), Key", { cards: [buildCard({ reversed: true }), ...buildCards("Key")] }],
   ["Yes / No", { cards: [], type: "yes_no" }],
   ["Horseshoe", { cards: [], type: "custom", customTypeLabel: "Horseshoe" }],
 ])("derives the title %j", (expectedTitle, fields) => {

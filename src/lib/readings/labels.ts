@@ -35,7 +35,9 @@ export function getReadingSummary(content: ReadingContent, t: TFunction): string
 }
 
 function summarizeCards(cards: DrawnCard[], t: TFunction): string {
-  const names = cards.map(card => card.name)
+  // In a list, a comma before "reversed" would read as a separator.
+  const reversedKey = cards.length === 1 ? "common.reversedCard" : "reading.reversedInList"
+  const names = cards.map(({ name, reversed }) => (reversed ? t(reversedKey, { name }) : name))
   if (names.length <= MAX_LISTED_CARD_COUNT) return names.join(", ")
 
   const listedNames = names.slice(0, MAX_LISTED_CARD_COUNT - 1)

@@ -11,8 +11,7 @@ export function buildListItems(readings: Reading[], hasMonthHeadings: boolean): 
   for (const reading of readings) {
     const month = getRecordedTime(reading.content).format("YYYY-MM")
     if (hasMonthHeadings && month !== previousMonth) {
-      // Readings from different time zones can repeat a month, so `month` is not a unique key.
-      items.push({ type: "month", key: `month-${reading.id}`, month })
+      items.push({ type: "month", key: month, month })
     }
     items.push({ type: "reading", key: reading.id, reading })
     previousMonth = month

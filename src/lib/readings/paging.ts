@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit/object/pick"
 import { sql } from "kysely"
 
 import { parseRecordRow } from "@/lib/records/rows"
@@ -6,24 +7,29 @@ import type { ReadingsQuery } from "@/lib/records/visibility"
 
 const DEFAULT_PAGE_SIZE = 30
 
-export type PageCursor = { occurredAt: number; rowId: number }
+export type PageCursor = { localDate: string; occurredAt: number; rowId: number }
 export type PageRequest = { cursor?: PageCursor | null; pageSize?: number }
 export type ReadingPage = { readings: Reading[]; nextCursor: PageCursor | null }
 
-/** Loads the readings of `query` that follow `cursor`, newest first. */
+/**
+ * Loads the readings of `query` that follow `cursor`, newest first. The recorded date sorts before
+ * the instant, so that travel across time zones cannot interleave two days or months.
+ */
 export async function loadReadingPage(
   query: ReadingsQuery,
   { cursor, pageSize = DEFAULT_PAGE_SIZE }: PageRequest,
 ): Promise<ReadingPage> {
   if (cursor) {
     query = query.where(
-      sql<boolean>`(readings.occurredAt, readings.recordRowId) < (${cursor.occurredAt}, ${cursor.rowId})`,
+      sql<boolean>`(readings.localDate, readings.occurredAt, readings.recordRowId)
+        < (${cursor.localDate}, ${cursor.occurredAt}, ${cursor.rowId})`,
     )
   }
   const rows = await query
     .innerJoin("records", "records.rowId", "readings.recordRowId")
     .selectAll("records")
-    .select("readings.occurredAt")
+    .select(["readings.localDate", "readings.occurredAt"])
+    .orderBy("readings.localDate", "desc")
     .orderBy("readings.occurredAt", "desc")
     .orderBy("readings.recordRowId", "desc")
     .limit(pageSize + 1)
@@ -34,6 +40,6 @@ export async function loadReadingPage(
   const hasNextPage = lastRow !== undefined && rows.length > pageSize
   return {
     readings: pageRows.map(parseRecordRow<Reading>),
-    nextCursor: hasNextPage ? { occurredAt: lastRow.occurredAt, rowId: lastRow.rowId } : null,
+    nextCursor: hasNextPage ? pick(lastRow, ["localDate", "occurredAt", "rowId"]) : null,
   }
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native"
 import {
   partialMatchKey,
   useInfiniteQuery,
@@ -16,14 +17,12 @@ import { countDormantReadings, isReadingDormant } from "@/lib/records/visibility
 
 import type { PageCursor, PageRequest, ReadingPage } from "./paging"
 import { findReading, loadLatestReadings, type LatestReadings } from "./storage"
+import { listUsedLabels, type UsedLabels } from "./usedLabels"
 
 const READING_KEY = "readingWithDormancy"
 
-/** `searchText` is the text that produced `readings`, which lags behind the search field. */
-type ReadingResults = { readings: Reading[]; searchText?: string }
-type ResultPage = ReadingPage & ReadingResults
-
-export type ReadingPagesQuery = UseInfiniteQueryResult<ReadingResults>
+/** The data is the first page, with the readings of every loaded page. */
+export type ReadingPagesQuery<Page = ReadingPage> = UseInfiniteQueryResult<Page>
 
 export function useReadingWithDormancy(
   id: string,
@@ -45,22 +44,31 @@ export function useSeedReadingQuery(): (reading: Reading) => void {
   }
 }
 
+export function useUsedLabels(): UseQueryResult<UsedLabels> {
+  return useJournalQuery(["usedLabels"], listUsedLabels, { enabled: useIsFocused() })
+}
+
 export function useLatestReadings(): UseQueryResult<LatestReadings> {
   return useJournalQuery(["latestReadings"], loadLatestReadings)
 }
 
-/** When `key` changes, the same user's previous results stay until the first page has loaded. */
-export function useReadingPages(
+/**
+ * When `key` changes, the same user's previous results stay until the first page has loaded. A
+ * screen that is not in view reloads its pages when it is focused again.
+ */
+export function useReadingPages<Page extends ReadingPage>(
   key: QueryKey,
-  loadPage: (database: Database, request: PageRequest, scope: JournalScope) => Promise<ResultPage>,
-): ReadingPagesQuery {
+  loadPage: (database: Database, request: PageRequest, scope: JournalScope) => Promise<Page>,
+): ReadingPagesQuery<Page> {
+  const isFocused = useIsFocused()
   const { database, getScope, buildQueryKey } = useJournalAccess()
   return useInfiniteQuery({
     queryKey: buildQueryKey(key),
     queryFn: ({ pageParam }) => loadPage(database, { cursor: pageParam }, getScope()),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
-    select: mergePages,
+    select: mergePages<Page>,
+    enabled: isFocused,
     placeholderData: (previousData, previousQuery) =>
       previousQuery && partialMatchKey(previousQuery.queryKey, buildQueryKey([]))
         ? previousData
@@ -72,6 +80,9 @@ export function useDormantCount(): UseQueryResult<number> {
   return useJournalQuery(["dormantCount"], countDormantReadings)
 }
 
-function mergePages({ pages }: InfiniteData<ResultPage>): ReadingResults {
-  return { readings: pages.flatMap(page => page.readings), searchText: pages[0]?.searchText }
+function mergePages<Page extends ReadingPage>({ pages }: InfiniteData<Page>): Page {
+  return pages.reduce((merged, page) => ({
+    ...merged,
+    readings: merged.readings.concat(page.readings),
+  }))
 }

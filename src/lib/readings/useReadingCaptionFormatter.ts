@@ -11,20 +11,25 @@ import { joinLabels } from "@/lib/utils/text"
 import { getReadingTypeLabel } from "./labels"
 
 /** Call once for a list, so that its rows need no query or timer of their own. */
-export function useReadingCaptionFormatter(): (content: ReadingContent) => string {
+export function useReadingCaptionFormatter(isSingleDay = false): (content: ReadingContent) => string {
   const { t } = useTranslation()
   const collection = useCollection()
-  const { formatRelativeDate, formatRelativeDateTime } = useDateFormatter()
+  const { formatRelativeDate, formatRelativeDateTime, formatTime } = useDateFormatter()
   const currentDate = useCurrentDate()
 
-  return content => {
+  function formatRecordedTime(content: ReadingContent): string {
     const time = getRecordedTime(content)
-    const isToday = formatIsoDate(time) === currentDate
+    if (isSingleDay) return formatTime(time)
+    return formatIsoDate(time) === currentDate ? formatRelativeDateTime(time) : formatRelativeDate(time)
+  }
+
+  return content => {
     // The row's one card face already shows the type.
     const deckName =
       content.type === "single" ? resolveDeck(collection, content).deckNameText : null
     return joinLabels([
-      isToday ? formatRelativeDateTime(time) : formatRelativeDate(time),
+      formatRecordedTime(content),
+      content.querent && t("reading.querent.caption", { querent: content.querent }),
       deckName || getReadingTypeLabel(content, t),
     ])
   }

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit/array/compact"
 import { uniqBy } from "es-toolkit/array/uniqBy"
 
 import type {
@@ -8,12 +9,15 @@ import type {
 } from "@/lib/database/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { extractPlainText } from "@/lib/utils/richText"
-import { foldText } from "@/lib/utils/text"
+import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
+import { getLabelKey } from "@/lib/utils/text"
 
-import { identifyCard, identifyDeckCard } from "./cardIdentity"
+import { identifyCard, identifyDeckCard, type IdentifiedCard } from "./cardIdentity"
 import type { Collection } from "./collection"
-import { getCardDeck, pickDeckReference, resolveDeck, type DeckReference } from "./deckIdentity"
-import type { ReadingContent } from "./schemas/reading"
+import { findDeck, getCardDeck, pickDeckReference, resolveDeck, type DeckReference } from "./deckIdentity"
+import { getPendingFollowUpDate, parseOutcomeNotes } from "./outcomeNotes"
+import { buildSearchText, capitalizeInitials } from "./searchText"
+import type { DrawnCard, ReadingContent } from "./schemas/reading"
 import type { DeckCard, Reading } from "./types"
 import { isConflictCopy } from "./version"
 
@@ -25,14 +29,29 @@ export function buildReadingRows(
   collection: Collection,
 ): DerivedRows {
   const { content } = reading
-  const drawnCards = buildDrawnCardRows(content, recordRowId, collection)
+  const cards = content.cards.map(card => {
+    const reference = { ...card, ...getCardDeck(card, content) }
+    return { reference, identifiedCard: identifyCard(collection, reference) }
+  })
+  const decks = [content, ...cards.map(card => card.reference)]
+  const deckReferences = buildDeckReferenceRows(decks, recordRowId, collection)
+  // A name that the collection decides can change without a rebuild, so search resolves it.
+  const storedNames = [
+    ...cards.map(({ identifiedCard }) => (identifiedCard.isRenamed ? null : identifiedCard.name)),
+    ...deckReferences.map(deck => (findDeck(collection, deck) ? null : deck.deckNameText)),
+  ]
+  const searchText = buildSearchText([...storedNames, ...listWrittenTexts(content)].join("\n"))
+  const tags = content.tags.map(name => ({ recordRowId, tagKey: getLabelKey(name), name }))
+  const drawnAt = Date.parse(content.occurredAt)
+
   return {
     readings: [buildReadingRow(reading, recordRowId)],
-    drawnCards,
-    deckReferences: buildDeckReferenceRows([content, ...drawnCards], recordRowId, collection),
-    readingSearch: [
-      { rowid: recordRowId, foldedText: foldText(listSearchableTexts(content).join("\n")) },
-    ],
+    readingTags: uniqBy(tags, tag => tag.tagKey),
+    readingTexts: [{ recordRowId, searchText: capitalizeInitials(searchText) }],
+    drawnCards: cards.map(({ reference, identifiedCard }) =>
+      buildDrawnCardRow(reference, identifiedCard, { recordRowId, drawnAt }),
+    ),
+    deckReferences,
   }
 }
 
@@ -55,53 +74,60 @@ export function buildDeckCardRows(
   }
 }
 
-/** The texts that a search covers, in the order in which a reading shows them. */
-export function listSearchableTexts(content: ReadingContent): string[] {
-  return [
-    content.question ?? "",
-    content.cards.map(card => card.name).join(", "),
+/** The texts that a search covers, other than the names of cards and decks. */
+export function listWrittenTexts(content: ReadingContent): string[] {
+  return compact([
+    content.question,
     extractPlainText(content.interpretation),
-    content.notes ?? "",
-    content.outcome ?? "",
-  ]
+    ...content.cards.map(card => card.note),
+    content.notes,
+    ...parseOutcomeNotes(content.outcome).map(note => note.text),
+    ...content.tags.map(tag => `#${tag}`),
+    content.querent,
+    getSpreadName(content),
+  ])
+}
+
+function getSpreadName({ type, customTypeLabel }: ReadingContent): string | null {
+  return (type === "custom" && customTypeLabel) || null
 }
 
 function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
   const { content } = reading
+  const spreadName = getSpreadName(content)
   return {
     recordRowId,
     ownerId: reading.ownerId,
     occurredAt: Date.parse(content.occurredAt),
     localDate: formatIsoDate(getRecordedTime(content)),
+    moonPhase: getRecordedMoonPhase(content),
     type: content.type,
-    customTypeLabel: content.customTypeLabel,
-    followUpDate: content.followUpDate,
-    hasOutcome: content.outcome ? 1 : 0,
+    customTypeLabel: spreadName,
+    spreadKey: spreadName && getLabelKey(spreadName),
+    querent: content.querent || null,
+    querentKey: content.querent ? getLabelKey(content.querent) : null,
+    isFavorite: content.isFavorite ? 1 : 0,
+    followUpDate: getPendingFollowUpDate(content),
     isConflictCopy: isConflictCopy(reading) ? 1 : 0,
   }
 }
 
-function buildDrawnCardRows(
-  content: ReadingContent,
-  recordRowId: number,
-  collection: Collection,
-): DrawnCardsTable[] {
-  const drawnAt = Date.parse(content.occurredAt)
-  return content.cards.map(card => {
-    const { id, name, cardKey, isFreeText } = card
-    const reference = { name, cardKey, isFreeText, ...getCardDeck(card, content) }
-    const { deckKey, identity } = identifyCard(collection, reference)
-    return {
-      ...reference,
-      recordRowId,
-      id,
-      deckKey,
-      identity,
-      isFreeText: isFreeText ? 1 : 0,
-      reversed: card.reversed ? 1 : 0,
-      drawnAt,
-    }
-  })
+function buildDrawnCardRow(
+  card: DrawnCard,
+  { deckKey, identity }: IdentifiedCard,
+  readingColumns: Pick<DrawnCardsTable, "recordRowId" | "drawnAt">,
+): DrawnCardsTable {
+  return {
+    ...readingColumns,
+    ...pickDeckReference(card),
+    id: card.id,
+    name: card.name,
+    cardKey: card.cardKey,
+    isFreeText: card.isFreeText ? 1 : 0,
+    reversed: card.reversed ? 1 : 0,
+    deckKey,
+    identity,
+  }
 }
 
 /** The first of `references` is the record's own deck. */

@@ -16,16 +16,15 @@ export type StoredRecord = JournalRecord & { rowId: number }
 
 type DerivedTable = keyof DerivedTables
 
-/** The column that holds the `rowId` of the record from which a row is derived. */
-const ROW_ID_COLUMNS: { [Table in DerivedTable]: keyof DerivedTables[Table] } = {
-  readings: "recordRowId",
-  drawnCards: "recordRowId",
-  deckCards: "recordRowId",
-  deckReferences: "recordRowId",
-  photos: "recordRowId",
-  readingSearch: "rowid",
-}
-const DERIVED_TABLES = Object.keys(ROW_ID_COLUMNS) as DerivedTable[]
+const DERIVED_TABLES: DerivedTable[] = [
+  "readings",
+  "readingTags",
+  "readingTexts",
+  "drawnCards",
+  "deckCards",
+  "deckReferences",
+  "photos",
+]
 
 /** `records` must already be stored, because their owner's collection may include some of them. */
 export async function insertDerivedRows(
@@ -58,7 +57,7 @@ export async function rebuildAllDerivedRows(database: Database): Promise<void> {
 
 export async function deleteDerivedRows(database: Database, rowIds: number[]): Promise<void> {
   for (const table of DERIVED_TABLES) {
-    await database.deleteFrom(table).where(sql.ref(ROW_ID_COLUMNS[table]), "in", rowIds).execute()
+    await database.deleteFrom(table).where("recordRowId", "in", rowIds).execute()
   }
 }
 

@@ -1,5 +1,5 @@
 import { formatIsoDate } from "./localTime"
-import { findMoonEvent, getMoonPhase } from "./moonPhase"
+import { findMoonEvent, getMoonPhase, getRecordedMoonPhase } from "./moonPhase"
 
 describe("getMoonPhase", () => {
   it.each([
@@ -13,6 +13,17 @@ describe("getMoonPhase", () => {
     ["2024-05-04T12:00Z", "waningCrescent"],
   ])("names the day of %s %s", (time, expectedName) => {
     expect(getMoonPhase(formatIsoDate(new Date(time)))).toBe(expectedName)
+  })
+})
+
+describe("getRecordedMoonPhase", () => {
+  it.each([
+    [780, "full"],
+    [-480, "waningGibbous"],
+  ])("at the UTC offset %i, names one instant %s", (utcOffsetMinutes, expectedName) => {
+    const occurredAt = "2027-01-23T08:00:00Z"
+
+    expect(getRecordedMoonPhase({ occurredAt, utcOffsetMinutes })).toBe(expectedName)
   })
 })
 

@@ -1,5 +1,9 @@
 import dayjs from "dayjs"
+import { memoize } from "es-toolkit/function/memoize"
 import { getMoonIllumination } from "suncalc"
+
+import { DAY_MS, MINUTE_MS } from "./durations"
+import type { RecordedInstant } from "./localTime"
 
 /** In the order of the lunar cycle. */
 const QUARTERS = [
@@ -14,19 +18,36 @@ type Quarter = (typeof QUARTERS)[number]
 export type MoonPhaseName = Quarter["start" | "span"]
 export type MoonEvent = "new" | "full"
 
-function getQuarter(date: Date): Quarter {
-  return QUARTERS[Math.floor(getMoonIllumination(date).phase * QUARTERS.length)] ?? QUARTERS[0]
+export const MOON_PHASES: MoonPhaseName[] = QUARTERS.flatMap(({ start, span }) => [start, span])
+
+// Memoized because every reading of a day, and every render of its cell, uses the same midnights.
+const getQuarter = memoize((timestamp: number): Quarter => {
+  const { phase } = getMoonIllumination(new Date(timestamp))
+  return QUARTERS[Math.floor(phase * QUARTERS.length)] ?? QUARTERS[0]
+})
+
+/** The phase of the day on which a reading was recorded, at its own UTC offset. */
+export function getRecordedMoonPhase(instant: RecordedInstant): MoonPhaseName {
+  const offsetMs = instant.utcOffsetMinutes * MINUTE_MS
+  const dayIndex = Math.floor((Date.parse(instant.occurredAt) + offsetMs) / DAY_MS)
+  const dayStart = dayIndex * DAY_MS - offsetMs
+  return getPhaseOfDay(dayStart, dayStart + DAY_MS)
 }
 
-/** `localDate` is "YYYY-MM-DD". A day in which a quarter starts is named after that quarter. */
+/** `localDate` is "YYYY-MM-DD", in the device's time zone. */
 export function getMoonPhase(localDate: string): MoonPhaseName {
   const dayStart = dayjs(localDate)
-  const startQuarter = getQuarter(dayStart.toDate())
-  const endQuarter = getQuarter(dayStart.add(1, "day").toDate())
-  return startQuarter === endQuarter ? startQuarter.span : endQuarter.start
+  return getPhaseOfDay(dayStart.valueOf(), dayStart.add(1, "day").valueOf())
 }
 
 export function findMoonEvent(localDate: string): MoonEvent | null {
   const phase = getMoonPhase(localDate)
   return phase === "new" || phase === "full" ? phase : null
+}
+
+/** A day in which a quarter starts is named after that quarter. */
+function getPhaseOfDay(startTimestamp: number, endTimestamp: number): MoonPhaseName {
+  const startQuarter = getQuarter(startTimestamp)
+  const endQuarter = getQuarter(endTimestamp)
+  return startQuarter === endQuarter ? startQuarter.span : endQuarter.start
 }

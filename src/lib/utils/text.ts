@@ -5,15 +5,31 @@ const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu
 
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
 
+/** The letters that NFKD does not decompose into a base letter and a mark. */
+const LETTER_FOLDS: Record<string, string> = {
+  ß: "ss",
+  œ: "oe",
+  æ: "ae",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ς: "σ",
+}
+const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join("")}]`, "g")
+
 /** Folds case and accents, so that "L'Étoile" and "l'etoile" compare as equal. */
 export function foldText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
     .replace(COMBINING_MARKS, "")
-    .replaceAll("ß", "ss")
-    .replaceAll("œ", "oe")
-    .replaceAll("ς", "σ")
+    .replace(UNDECOMPOSED_LETTERS, letter => LETTER_FOLDS[letter] ?? letter)
+}
+
+/** Equal for two tags, querents or spread names that differ only in case, accents or spacing. */
+export function getLabelKey(label: string): string {
+  return foldText(label).replace(/^#+/, "").replace(/\s+/g, " ").trim()
 }
 
 export function splitFoldedWords(text: string): string[] {

@@ -3,6 +3,7 @@ import { View } from "react-native"
 
 import { MoonCaption } from "@/components/time/MoonCaption"
 import { Text } from "@/components/ui/Text"
+import { getMoonPhase } from "@/lib/time/moonPhase"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { capitalizeText } from "@/lib/utils/text"
 
@@ -17,7 +18,7 @@ export function CompactDayHeading({ date, actions }: CompactDayHeadingProps) {
         <Text variant="heading" isHeading>
           {capitalizeText(formatDate(date, "shortWeekdayDayMonth"))}
         </Text>
-        <MoonCaption localDate={date} />
+        <MoonCaption phase={getMoonPhase(date)} />
       </View>
       {actions}
     </View>

@@ -1,5 +1,6 @@
 import { MoonCaption } from "@/components/time/MoonCaption"
 import { SectionHeader } from "@/components/ui/SectionHeader"
+import { getMoonPhase } from "@/lib/time/moonPhase"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { capitalizeText } from "@/lib/utils/text"
 
@@ -13,7 +14,7 @@ export function DayHeading({ date }: DayHeadingProps) {
       title={capitalizeText(formatDate(date, "weekdayDayMonth"))}
       className="pt-4 pb-3"
     >
-      <MoonCaption localDate={date} />
+      <MoonCaption phase={getMoonPhase(date)} />
     </SectionHeader>
   )
 }

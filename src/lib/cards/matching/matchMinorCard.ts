@@ -8,7 +8,7 @@ import {
 } from "../catalog/cardKeys"
 import { parseNumeral } from "../catalog/romanNumerals"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
-import { createMatch, type CardMatch } from "./cardMatch"
+import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
 import { removeStopWords } from "./nameWords"
 import { createTermIndex, type TermIndex } from "./termIndex"
 
@@ -22,6 +22,7 @@ const COMPACT_FORMS = [
 ]
 /** German joins the stem of the suit to the rank: "Schwertkönigin". */
 const GERMAN_COMPOUND = /^(stab|kelch|schwert|mue?nz|scheiben)([a-z]{3,})$/
+const GERMAN_SUIT_STEM = /^(?:stab|kelch|schwert|mue?nz)$/
 const PRINCE_NAMES = new Set(["prince", "prinz", "principe"])
 
 const rankIndex = createTermIndex(RANKS)
@@ -59,6 +60,7 @@ function matchRankAndSuit(
   const cardKeys = findTerms(suitWord, suitIndex).flatMap(suit =>
     findRanks(rankWord, cardSystem).map((rank): MinorKey => `${rank}_of_${suit}`),
   )
+  if (!isExactRank(rankWord) || !isExactSuit(suitWord)) return createApproximateMatch(cardKeys)
   return createMatch(cardKeys, rankIndex.isFullName(rankWord) && isFullSuitName(suitWord))
 }
 
@@ -79,6 +81,14 @@ function findTerms<T extends Rank | MinorSuit>(word: string, termIndex: TermInde
 
   const terms = termIndex.findByPrefix(word)
   return terms.length > 0 || word.length < MIN_TYPO_LENGTH ? terms : termIndex.findByTypo(word)
+}
+
+function isExactRank(word: string): boolean {
+  return parseNumeral(word) !== null || rankIndex.findExact(word) !== null
+}
+
+function isExactSuit(word: string): boolean {
+  return suitIndex.findExact(word) !== null || isFullSuitName(word) || GERMAN_SUIT_STEM.test(word)
 }
 
 /** Marseille decks print the suit in the singular: "Reyne de Coupe". */

@@ -1,7 +1,7 @@
 import type { CardKey, LenormandKey, MajorKey } from "../catalog/cardKeys"
 import { parseNumeral } from "../catalog/romanNumerals"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
-import { createMatch, type CardMatch } from "./cardMatch"
+import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
 import { removeStopWords } from "./nameWords"
 import type { TermIndex } from "./termIndex"
 
@@ -44,7 +44,7 @@ function matchName(words: string[], nameIndex: NameIndex): CardMatch | null {
   }
   if (spelling.length < MIN_PREFIX_LENGTH || ORDINARY_WORDS.has(spelling)) return null
 
-  const prefixMatch = createMatch(nameIndex.findByPrefix(spelling))
+  const prefixMatch = createApproximateMatch(nameIndex.findByPrefix(spelling))
   if (prefixMatch || spelling.length < MIN_TYPO_LENGTH) return prefixMatch
-  return createMatch(nameIndex.findByTypo(spelling))
+  return createApproximateMatch(nameIndex.findByTypo(spelling))
 }

@@ -2,10 +2,35 @@ export const ownDecksAndSpreads = [
   `create index recordsWithFormerNames on records (recordType, updatedAt, id)
     where recordType = 'deckCard' and json_array_length(contentJson, '$.formerNames') > 0`,
 
-  `drop index readingsByTime`,
-  `alter table readings drop column deckId`,
-  `alter table readings drop column deckNameText`,
-  `create index readingsByTime on readings (occurredAt, recordRowId, ownerId, type)`,
+  `drop table readings`,
+  `create table readings (
+    recordRowId integer primary key,
+    ownerId text not null,
+    occurredAt integer not null,
+    localDate text not null,
+    moonPhase text not null,
+    type text not null,
+    customTypeLabel text,
+    spreadKey text,
+    querent text,
+    querentKey text,
+    isFavorite integer not null,
+    followUpDate text,
+    isConflictCopy integer not null
+  ) strict`,
+  `create index readingsByTime on readings (occurredAt, ownerId)`,
+  `create index readingsByDate on readings (localDate, occurredAt, recordRowId, ownerId)`,
+  `create index readingsByFollowUp on readings (followUpDate) where followUpDate is not null`,
+
+  `create table readingTags (
+    recordRowId integer not null,
+    tagKey text not null,
+    name text not null,
+    primary key (recordRowId, tagKey)
+  ) strict, without rowid`,
+
+  `drop table readingSearch`,
+  `create table readingTexts (recordRowId integer primary key, searchText text not null) strict`,
 
   `create table deckReferences (
     recordRowId integer not null,

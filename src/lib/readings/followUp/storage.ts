@@ -45,9 +45,7 @@ export function updateFollowUpDate(
 
 /** The latest date comes first, so that a backlog does not hide the follow-up set for today. */
 function selectDueReadings(query: ReadingsQuery, now: Date): ReadingsQuery {
-  // The literal 0 lets SQLite use the partial index readingsAwaitingOutcome.
   return query
-    .where("hasOutcome", "=", sql.lit(0))
     .where("followUpDate", "<=", formatIsoDate(now))
     .orderBy("followUpDate", "desc")
 }

@@ -1,7 +1,7 @@
 import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
 import type { ResolvedReading } from "@/lib/records/collection"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
-import { getMoonPhase } from "@/lib/time/moonPhase"
+import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/utils/richText"
 import { joinLabels } from "@/lib/utils/text"
 
@@ -40,7 +40,7 @@ function renderHeading(content: ResolvedReading, context: TemplateContext): Mark
   const { formatDate, formatTime } = context.dateFormatter
   const time = getRecordedTime(content)
   const title = getReadingTitle(content, t)
-  const phase = getMoonPhase(formatIsoDate(time))
+  const phase = getRecordedMoonPhase(content)
   const timeLabels = [formatDate(time, "weekday"), formatTime(time), t(`moon.${phase}`)]
 
   return markup`<header class="reading-header">

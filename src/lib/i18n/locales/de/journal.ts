@@ -8,10 +8,22 @@ export const journal: Translations["journal"] = {
     all: "Alle Decks",
     notInCollection: "Nicht in deiner Sammlung",
   },
-  typeFilter: {
-    title: "Art der Legung",
-    all: "Alle Arten",
+  favorites: "Favoriten",
+  cardPage: "Bedeutung und Verlauf",
+  filters: {
+    title: "Filter",
+    type: "Art der Legung",
     locked: "Art der Legung, gesperrt",
+    querent: "Für wen",
+    ownReadings: "Mich",
+    moonPhase: "Mondphase",
+    dates: "Zeitraum",
+    startDate: "Ab",
+    endDate: "Bis",
+    clearDates: "Zeitraum entfernen",
+    reset: "Zurücksetzen",
+    show_one: "{{count}} Legung zeigen",
+    show_other: "{{count, number}} Legungen zeigen",
   },
   dormant: {
     title_one: "{{count}} ältere Legung ruht",
@@ -20,6 +32,7 @@ export const journal: Translations["journal"] = {
     body_other: "Sie bleiben erhalten und erwachen mit Premium.",
   },
   noMatches: {
+    favoriteBody: "Tippe bei einer Legung auf den Stern, um sie hier wiederzufinden.",
     title: "Keine Legung passt",
     body: "Versuch es mit weniger Wörtern oder einem anderen Filter.",
     action: "Alle Legungen zeigen",

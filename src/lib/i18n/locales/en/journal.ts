@@ -6,10 +6,22 @@ export const journal = {
     all: "All decks",
     notInCollection: "Not in your collection",
   },
-  typeFilter: {
-    title: "Reading type",
-    all: "All types",
+  favorites: "Favourites",
+  cardPage: "Meaning and history",
+  filters: {
+    title: "Filters",
+    type: "Reading type",
     locked: "Reading type, locked",
+    querent: "Who it was for",
+    ownReadings: "Me",
+    moonPhase: "Moon phase",
+    dates: "Dates",
+    startDate: "From",
+    endDate: "Until",
+    clearDates: "Clear the dates",
+    reset: "Reset",
+    show_one: "Show {{count}} reading",
+    show_other: "Show {{count, number}} readings",
   },
   dormant: {
     title_one: "{{count}} older reading is resting",
@@ -18,6 +30,7 @@ export const journal = {
     body_other: "They are safe, and wake with Premium.",
   },
   noMatches: {
+    favoriteBody: "Tap the star on a reading to keep it close.",
     title: "No readings match",
     body: "Try fewer words, or a different filter.",
     action: "Show all readings",

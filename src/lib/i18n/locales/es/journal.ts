@@ -8,10 +8,22 @@ export const journal: Translations["journal"] = {
     all: "Todas las barajas",
     notInCollection: "No está en tu colección",
   },
-  typeFilter: {
-    title: "Tipo de lectura",
-    all: "Todos los tipos",
+  favorites: "Favoritas",
+  cardPage: "Significado e historial",
+  filters: {
+    title: "Filtros",
+    type: "Tipo de lectura",
     locked: "Tipo de lectura, bloqueado",
+    querent: "Para quién fue",
+    ownReadings: "Para mí",
+    moonPhase: "Fase lunar",
+    dates: "Fechas",
+    startDate: "Desde",
+    endDate: "Hasta",
+    clearDates: "Quitar las fechas",
+    reset: "Restablecer",
+    show_one: "Ver {{count}} lectura",
+    show_other: "Ver {{count, number}} lecturas",
   },
   dormant: {
     title_one: "{{count}} lectura anterior descansa",
@@ -20,6 +32,7 @@ export const journal: Translations["journal"] = {
     body_other: "Están a salvo y despiertan con Premium.",
   },
   noMatches: {
+    favoriteBody: "Toca la estrella de una lectura para tenerla a mano.",
     title: "Ninguna lectura coincide",
     body: "Prueba con menos palabras o con otro filtro.",
     action: "Ver todas las lecturas",

@@ -8,10 +8,22 @@ export const journal: Translations["journal"] = {
     all: "Tous les jeux",
     notInCollection: "Hors de ta collection",
   },
-  typeFilter: {
-    title: "Type de tirage",
-    all: "Tous les types",
+  favorites: "Favoris",
+  cardPage: "Signification et historique",
+  filters: {
+    title: "Filtres",
+    type: "Type de tirage",
     locked: "Type de tirage, verrouillé",
+    querent: "Pour qui",
+    ownReadings: "Moi",
+    moonPhase: "Phase de la lune",
+    dates: "Dates",
+    startDate: "Du",
+    endDate: "Au",
+    clearDates: "Effacer les dates",
+    reset: "Réinitialiser",
+    show_one: "Voir {{count}} tirage",
+    show_other: "Voir {{count, number}} tirages",
   },
   dormant: {
     title_one: "{{count}} ancien tirage est en sommeil",
@@ -20,6 +32,7 @@ export const journal: Translations["journal"] = {
     body_other: "Ils sont à l’abri et se réveillent avec Premium.",
   },
   noMatches: {
+    favoriteBody: "Touche l’étoile d’un tirage pour le garder à portée de main.",
     title: "Aucun tirage ne correspond",
     body: "Essaie avec moins de mots ou un autre filtre.",
     action: "Voir tous les tirages",

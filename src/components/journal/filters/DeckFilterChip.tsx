@@ -14,8 +14,8 @@ type DeckFilterChipProps = {
 
 export function DeckFilterChip({ value, onChange }: DeckFilterChipProps) {
   const { t } = useTranslation()
-  const { data: filters = [] } = useDeckFilters()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { data: filters = [], isPending } = useDeckFilters({ enabled: isSheetOpen })
   const selectedKey = value?.deckKey ?? null
   const options = filters.map(filter => ({
     value: filter.deckKey,
@@ -36,7 +36,7 @@ export function DeckFilterChip({ value, onChange }: DeckFilterChipProps) {
         onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet
-        isOpen={isSheetOpen}
+        isOpen={isSheetOpen && !isPending}
         onClose={() => setIsSheetOpen(false)}
         title={t("journal.deckFilter.title")}
         options={[{ value: null, label: t("journal.deckFilter.all") }, ...options]}
