@@ -83,6 +83,17 @@ it("disables New reading on a future date", async () => {
   expect(await screen.findByRole("button", { name: /New reading/ })).toBeDisabled()
 })
 
+it("shows the time of each reading of the selected day", async () => {
+  const device = await createTestDevice({ isPremium: true })
+  await insertReading(device.database, { occurredAt: "2027-01-05T18:25:00Z" })
+  await renderApp(device)
+  await openTab("Calendar")
+
+  await pressRadio("Tuesday, January 5, 1 reading")
+
+  expect(await screen.findByText("6:25 PM · Single card")).toBeOnTheScreen()
+})
+
 describe("on the free tier", () => {
   it("draws sample dots in a month that has no readings", async () => {
     await openCalendar({ isPremium: false })

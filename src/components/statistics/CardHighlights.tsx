@@ -1,6 +1,7 @@
+import { differenceBy } from "es-toolkit/array/differenceBy"
 import { useTranslation } from "react-i18next"
 
-import { describeRecurrence, describeTopCard } from "@/lib/statistics/labels"
+import { describeRecurrence, formatFrequency } from "@/lib/statistics/labels"
 import type { Statistics } from "@/lib/statistics/types"
 
 import { CardDrawCountList } from "./CardDrawCountList"
@@ -8,12 +9,16 @@ import { HighlightPanel } from "./HighlightPanel"
 
 type CardHighlightsProps = { statistics: Statistics }
 
+/** Each card appears once: in the hero, among the other recurring cards, or among the most drawn. */
 export function CardHighlights({ statistics }: CardHighlightsProps) {
   const { t } = useTranslation()
-  const [recurrence, ...otherRecurrences] = statistics.recurrences
-  const [topCard] = statistics.mostDrawnCards
+  const { recurrences, mostDrawnCards, readingCount } = statistics
+  const repeatedCards = mostDrawnCards.filter(card => card.drawCount > 1)
+  const [recurrence, ...otherRecurrences] = recurrences
+  const [topCard, ...otherCards] = repeatedCards
 
   if (recurrence) {
+    const recurringCards = recurrences.map(({ card }) => card)
     return (
       <>
         <HighlightPanel
@@ -25,17 +30,28 @@ export function CardHighlights({ statistics }: CardHighlightsProps) {
           title={t("statistics.highlight.alsoRecurring")}
           cards={otherRecurrences.map(({ card }) => card)}
         />
+        <CardDrawCountList
+          title={t("statistics.alsoDrawn")}
+          cards={differenceBy(repeatedCards, recurringCards, card => card.identity)}
+        />
       </>
     )
   }
 
-  if (!topCard || topCard.drawCount === 1) return null
+  if (!topCard) return <CardDrawCountList title={t("statistics.recentlyDrawn")} cards={mostDrawnCards} />
+  if (topCard.drawCount === otherCards[0]?.drawCount) {
+    return <CardDrawCountList title={t("statistics.mostDrawn")} cards={repeatedCards} />
+  }
 
+  const frequency = formatFrequency(topCard.drawCount, t)
   return (
-    <HighlightPanel
-      card={topCard}
-      overline={t("statistics.highlight.topCard")}
-      description={describeTopCard(topCard.drawCount, statistics, t)}
-    />
+    <>
+      <HighlightPanel
+        card={topCard}
+        overline={t("statistics.highlight.topCard")}
+        description={t("statistics.highlight.inReadings", { frequency, readingCount })}
+      />
+      <CardDrawCountList title={t("statistics.alsoDrawn")} cards={otherCards} />
+    </>
   )
 }

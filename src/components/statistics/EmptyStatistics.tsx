@@ -5,14 +5,15 @@ import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { useStatistics } from "@/lib/statistics/queries"
+import type { StatisticsFilters } from "@/lib/statistics/storage"
 import { MIN_READING_COUNT } from "@/lib/statistics/types"
 
-type EmptyStatisticsProps = { deckKey: string | null; onSelectAllTime: () => void }
+type EmptyStatisticsProps = { filters: Omit<StatisticsFilters, "range">; onSelectAllTime: () => void }
 
 /** For a range with too few readings. Offers the unbounded range if that has enough. */
-export function EmptyStatistics({ deckKey, onSelectAllTime }: EmptyStatisticsProps) {
+export function EmptyStatistics({ filters, onSelectAllTime }: EmptyStatisticsProps) {
   const { t } = useTranslation()
-  const { data, isPending, isError, refetch } = useStatistics({ range: "allTime", deckKey })
+  const { data, isPending, isError, refetch } = useStatistics({ ...filters, range: "allTime" })
 
   if (isPending) return null
   if (isError) return <ErrorState onRetry={refetch} />

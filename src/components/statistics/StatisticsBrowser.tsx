@@ -3,17 +3,19 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { DeckFilterChip } from "@/components/journal/filters/DeckFilterChip"
+import { ChipRow } from "@/components/ui/ChipRow"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Text } from "@/components/ui/Text"
 import { useFeatureAccess } from "@/lib/billing/gates"
 import { useDeckSelection } from "@/lib/journal/queries"
-import { useLatestReadings } from "@/lib/readings/queries"
+import { useDormantCount, useLatestReadings } from "@/lib/readings/queries"
 import { useStatistics } from "@/lib/statistics/queries"
 import { FREE_RANGE } from "@/lib/statistics/ranges"
 import { MIN_READING_COUNT } from "@/lib/statistics/types"
 import { joinLabels } from "@/lib/utils/text"
 
 import { EmptyStatistics } from "./EmptyStatistics"
+import { LabelFilterChips, type LabelFilters } from "./LabelFilterChips"
 import { RangeChips } from "./RangeChips"
 import { StatisticsOverview } from "./StatisticsOverview"
 
@@ -22,10 +24,12 @@ export function StatisticsBrowser() {
   const { hasLongStatisticsRanges } = useFeatureAccess()
   const [selectedRange, setSelectedRange] = useState(FREE_RANGE)
   const [deck, setDeck] = useDeckSelection()
-  const deckKey = deck?.deckKey ?? null
+  const [labelFilters, setLabelFilters] = useState<LabelFilters>({ querent: null, tag: null })
+  const filters = { ...labelFilters, deckKey: deck?.deckKey ?? null }
   const range = hasLongStatisticsRanges ? selectedRange : FREE_RANGE
-  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ range, deckKey })
+  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ ...filters, range })
   const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
+  const { data: dormantCount = 0 } = useDormantCount()
 
   return (
     <>
@@ -36,14 +40,22 @@ export function StatisticsBrowser() {
             onChange={setSelectedRange}
             hasLongRanges={hasLongStatisticsRanges}
           />
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <ChipRow>
             <DeckFilterChip value={deck} onChange={setDeck} />
+            <LabelFilterChips value={labelFilters} onChange={setLabelFilters} />
+          </ChipRow>
+          <View className="flex-row flex-wrap justify-between gap-x-3 pt-1.5">
             {isSuccess && statistics.readingCount > 0 && (
               <Text variant="caption" tone="muted">
                 {joinLabels([
                   t("common.counts.readingCount", { count: statistics.readingCount }),
                   t("statistics.cardCount", { count: statistics.drawCount }),
                 ])}
+              </Text>
+            )}
+            {dormantCount > 0 && (
+              <Text variant="caption" tone="muted" className="shrink">
+                {t("statistics.dormantOmitted", { count: dormantCount })}
               </Text>
             )}
           </View>
@@ -54,7 +66,7 @@ export function StatisticsBrowser() {
         (statistics.readingCount >= MIN_READING_COUNT ? (
           <StatisticsOverview statistics={statistics} />
         ) : (
-          <EmptyStatistics deckKey={deckKey} onSelectAllTime={() => setSelectedRange("allTime")} />
+          <EmptyStatistics filters={filters} onSelectAllTime={() => setSelectedRange("allTime")} />
         ))}
     </>
   )

@@ -11,23 +11,21 @@ import { TimelineChart } from "./TimelineChart"
 
 type StatisticsOverviewProps = { statistics: Statistics }
 
+/** A chart appears only if it has at least two values to compare. */
 export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
-  const { t } = useTranslation()
-  const { drawCount, reversedCount, suitShares, deckDrawCounts } = statistics
-  const hasRepeats = statistics.mostDrawnCards.some(card => card.drawCount > 1)
+  const { drawCount, reversedCount, suitShares, deckDrawCounts, timeline } = statistics
+  const hasSeveralSuits = suitShares.filter(({ share }) => share > 0).length > 1
+  const hasBothOrientations = reversedCount > 0 && reversedCount < drawCount
   const hasSeveralDecks = deckDrawCounts.some(deck => deck.drawCount < drawCount)
+  const hasSeveralPeriods = timeline.buckets.filter(bucket => bucket.readingCount > 0).length > 1
 
   return (
     <>
       <CardHighlights statistics={statistics} />
-      <CardDrawCountList
-        title={hasRepeats ? t("statistics.mostDrawn") : t("statistics.noRepeats")}
-        cards={statistics.mostDrawnCards}
-      />
-      {suitShares.length > 0 && <SuitChart suitShares={suitShares} />}
-      {reversedCount > 0 && <ReversedChart reversedCount={reversedCount} drawCount={drawCount} />}
+      {hasSeveralSuits && <SuitChart suitShares={suitShares} />}
+      {hasBothOrientations && <ReversedChart reversedCount={reversedCount} drawCount={drawCount} />}
       {hasSeveralDecks && <DeckChart deckDrawCounts={deckDrawCounts} totalDrawCount={drawCount} />}
-      <TimelineChart timeline={statistics.timeline} />
+      {hasSeveralPeriods && <TimelineChart timeline={timeline} />}
     </>
   )
 }

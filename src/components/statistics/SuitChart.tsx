@@ -2,20 +2,22 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
+import { Text } from "@/components/ui/Text"
 import { formatShare } from "@/lib/statistics/labels"
 import type { SuitShare } from "@/lib/statistics/types"
 
 import { BarRow } from "./BarRow"
 import { ChartPanel } from "./ChartPanel"
 
-/** The share that fills a row, unless a suit has more. */
-const MIN_AXIS_SHARE = 0.4
+/** The end of the axis while every share is below it. Otherwise the axis ends at 1. */
+const SHORT_AXIS_SHARE = 0.5
+const TICK_FRACTIONS = [0, 0.5, 1]
 
 type SuitChartProps = { suitShares: SuitShare[] }
 
 export function SuitChart({ suitShares }: SuitChartProps) {
   const { t } = useTranslation()
-  const axisShare = Math.max(MIN_AXIS_SHARE, ...suitShares.map(({ share }) => share))
+  const axisShare = suitShares.every(({ share }) => share < SHORT_AXIS_SHARE) ? SHORT_AXIS_SHARE : 1
 
   return (
     <ChartPanel title={t("statistics.suits.title")} caption={t("statistics.suits.caption")}>
@@ -38,6 +40,14 @@ export function SuitChart({ suitShares }: SuitChartProps) {
           </View>
         </View>
       ))}
+      {/* The margin is the width of a row's face and gap. */}
+      <View aria-hidden className="ml-9.5 flex-row justify-between border-t border-border pt-1">
+        {TICK_FRACTIONS.map(fraction => (
+          <Text key={fraction} variant="caption" tone="muted">
+            {formatShare(fraction * axisShare, t)}
+          </Text>
+        ))}
+      </View>
     </ChartPanel>
   )
 }

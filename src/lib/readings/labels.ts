@@ -13,6 +13,10 @@ export function getReadingTypeLabel(
   return type === "custom" && customTypeLabel ? customTypeLabel : t(`reading.types.${type}`)
 }
 
+export function getQuerentLabel(querent: string | null, t: TFunction): string {
+  return querent ? t("reading.querent.other", { querent }) : t("reading.querent.self")
+}
+
 export function getReadingTitle(content: ReadingContent, t: TFunction): string {
   return content.question || summarizeCards(content.cards, t) || getReadingTypeLabel(content, t)
 }

@@ -9,11 +9,9 @@ import type { CardDrawCounts } from "./types"
 /** The draws from a card system of one size, or from one custom deck. */
 export type CardGroup = {
   size: number
-  /** Includes names outside `identities`: omitting them would understate every expected count. */
+  /** Includes draws outside `cards`: omitting them would understate every expected count. */
   drawCount: number
-  /** The cards that are known to be among the group's `size`. */
-  identities: Set<string>
-  /** One entry for each of `identities` that was drawn. */
+  /** One entry for each drawn card that is known to be among the group's `size`. */
   cards: CardDrawCounts[]
 }
 
@@ -32,18 +30,8 @@ export function buildCardGroups(drawCounts: CardDrawCounts[]): CardGroup[] {
         : listCatalogCards(cardSystem, size).map(card => card.key),
     )
     const cards = mergeDrawCounts(groupDrawCounts).filter(card => identities.has(card.identity))
-    return { size, drawCount: countDraws(groupDrawCounts), identities, cards }
+    return { size, drawCount: countDraws(groupDrawCounts), cards }
   })
-}
-
-/** Sums over the groups that contain `card`. Null if some of its draws are outside them. */
-export function computeExpectedCount(card: CardDrawCounts, groups: CardGroup[]): number | null {
-  const containingGroups = groups.filter(group => group.identities.has(card.identity))
-  const groupedDrawCounts = containingGroups
-    .flatMap(group => group.cards)
-    .filter(counts => counts.identity === card.identity)
-  if (countDraws(groupedDrawCounts) < card.drawCount) return null
-  return sumBy(containingGroups, group => group.drawCount / group.size)
 }
 
 function getGroupKey({ deckKey, cardSystem, cardCount }: CardDrawCounts): string {

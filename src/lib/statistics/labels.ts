@@ -12,30 +12,12 @@ export function formatShare(share: number, t: TFunction): string {
   return t("statistics.percent", { percent: Math.round(share * 100) })
 }
 
-export function describeRecurrence(recurrence: Recurrence, t: TFunction): string {
-  const { card, groupDrawCount, expectedCount } = recurrence
-  const { cardSystem, deckNameText } = card
-  const counts = { frequency: formatFrequency(card.drawCount, t), groupDrawCount }
-  const observation =
-    cardSystem === null || cardSystem === "custom"
-      ? t("statistics.highlight.inDeck", { ...counts, deck: deckNameText })
-      : t("statistics.highlight.inSystem", { ...counts, system: t(`cards.systems.${cardSystem}`) })
-  return `${observation} ${describeExpectedCount(expectedCount, t)}`
-}
-
-/** Describes the most drawn card when no card is a significant recurrence. */
-export function describeTopCard(
-  drawCount: number,
-  { readingCount, topCardExpectedCount }: Statistics,
-  t: TFunction,
-): string {
-  const frequency = formatFrequency(drawCount, t)
-  const observation = t("statistics.highlight.inReadings", { frequency, readingCount })
-  const comparison =
-    topCardExpectedCount === null
-      ? [t("statistics.highlight.noComparison")]
-      : [describeExpectedCount(topCardExpectedCount, t), t("statistics.highlight.notSignificant")]
-  return [observation, ...comparison].join(" ")
+export function describeRecurrence({ card, expectedCount }: Recurrence, t: TFunction): string {
+  const frequency = formatFrequency(card.drawCount, t)
+  const roundedCount = Math.round(expectedCount)
+  return roundedCount === 0
+    ? t("statistics.highlight.rareByChance", { frequency })
+    : t("statistics.highlight.aboveChance", { frequency, expected: formatFrequency(roundedCount, t) })
 }
 
 export function describeCardHistory(
@@ -48,11 +30,4 @@ export function describeCardHistory(
   if (reversedCount === 0) return draws
   const frequency = formatFrequency(reversedCount, t)
   return `${draws} ${t("statistics.history.reversed", { frequency })}`
-}
-
-function describeExpectedCount(expectedCount: number, t: TFunction): string {
-  const roundedCount = Math.round(expectedCount)
-  return roundedCount === 0
-    ? t("statistics.highlight.expectedBelowOne")
-    : t("statistics.highlight.expected", { frequency: formatFrequency(roundedCount, t) })
 }

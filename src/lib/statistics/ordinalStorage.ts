@@ -6,52 +6,58 @@ import { type CardsQuery, getFreeWindowStart, selectCountedCards } from "@/lib/r
 
 import type { DrawOrdinal } from "./types"
 
-/** Keyed by the id of the drawn card. Empty for a dormant reading and for a conflict copy. */
+/**
+ * Keyed by the id of the drawn card, among the user's own readings. Empty for a dormant reading, a
+ * conflict copy and a reading for a querent. Omits a card whose count would include a dormant draw.
+ */
 export async function loadDrawOrdinals(
   database: Database,
   readingId: string,
   scope: JournalScope,
 ): Promise<Record<string, DrawOrdinal>> {
-  const cards = selectCountedCards(database, scope)
+  const visibleCards = selectOwnCards(database, scope)
   const rowId = database.selectFrom("records").select("rowId").where("records.id", "=", readingId)
-  const draws = await cards
+  const draws = await visibleCards
     .select(["id", "identity", "occurredAt", "readings.recordRowId"])
     .where("readings.recordRowId", "=", rowId)
     .execute()
   if (!draws[0]) return {}
 
   const { occurredAt, recordRowId } = draws[0]
+  const identities = draws.map(draw => draw.identity)
   const windowStart = getFreeWindowStart(new Date(occurredAt)).getTime()
-  const cardsInWindow = cards
-    .where("occurredAt", ">=", windowStart)
-    .where(sql<boolean>`(occurredAt, readings.recordRowId) <= (${occurredAt}, ${recordRowId})`)
-  const windowDrawCounts = await countDrawsByIdentity(cardsInWindow)
 
-  const firstDraws = draws.filter(draw => windowDrawCounts.get(draw.identity) === 1)
-  const earlierCards = cards
-    .where(
-      "identity",
-      "in",
-      firstDraws.map(draw => draw.identity),
-    )
-    .where("occurredAt", "<", windowStart)
-  const earlierDrawCounts = await countDrawsByIdentity(earlierCards)
+  async function countDraws(cards: CardsQuery) {
+    const rows = await cards
+      .select([
+        "identity",
+        sql<number>`count(*)`.as("totalCount"),
+        sql<number>`sum(occurredAt >= ${windowStart})`.as("windowCount"),
+      ])
+      .where("identity", "in", identities)
+      .where(sql<boolean>`(occurredAt, readings.recordRowId) <= (${occurredAt}, ${recordRowId})`)
+      .groupBy("identity")
+      .execute()
+    return new Map(rows.map(row => [row.identity, row]))
+  }
+
+  const visibleCounts = await countDraws(visibleCards)
+  const completeCounts = scope.isPremium
+    ? visibleCounts
+    : await countDraws(selectOwnCards(database, { ...scope, isPremium: true }))
+  // A tag on every card would distinguish none of them.
+  const hasKnownCard = [...visibleCounts.values()].some(counts => counts.totalCount > 1)
 
   return Object.fromEntries(
-    draws.map(draw => {
-      const ordinal = windowDrawCounts.get(draw.identity) ?? 0
-      // The free tier cannot rule out an earlier draw in a dormant reading.
-      const isFirstInJournal =
-        scope.isPremium && ordinal === 1 && !earlierDrawCounts.has(draw.identity)
-      return [draw.id, { ordinal, isFirstInJournal }]
+    draws.flatMap(({ id, identity }) => {
+      const { totalCount = 0, windowCount = 0 } = visibleCounts.get(identity) ?? {}
+      if (windowCount !== completeCounts.get(identity)?.windowCount) return []
+      const isFirstInJournal = scope.isPremium && hasKnownCard && totalCount === 1
+      return [[id, { ordinal: windowCount, isFirstInJournal }]]
     }),
   )
 }
 
-async function countDrawsByIdentity(query: CardsQuery): Promise<Map<string, number>> {
-  const rows = await query
-    .select(({ fn }) => ["identity", fn.countAll<number>().as("drawCount")])
-    .groupBy("identity")
-    .execute()
-  return new Map(rows.map(row => [row.identity, row.drawCount]))
+function selectOwnCards(database: Database, scope: JournalScope): CardsQuery {
+  return selectCountedCards(database, scope).where("querentKey", "is", null)
 }

@@ -21,7 +21,6 @@ export function findRecurrences(groups: CardGroup[]): Recurrence[] {
         .filter(card => card.drawCount >= MIN_DRAW_COUNT)
         .map(card => ({
           card,
-          groupDrawCount: drawCount,
           expectedCount: drawCount / size,
           adjustedPValue: testCount * computeBinomialTail(card.drawCount, drawCount, 1 / size),
         })),

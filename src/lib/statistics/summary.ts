@@ -9,12 +9,10 @@ import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DrawSummary } from "./
 export function summarizeDraws(drawCounts: CardDrawCounts[]): DrawSummary {
   const groups = buildCardGroups(drawCounts)
   const mostDrawnCards = mergeDrawCounts(drawCounts).slice(0, MAX_LISTED_CARD_COUNT)
-  const [topCard] = mostDrawnCards
   return {
     drawCount: countDraws(drawCounts),
     reversedCount: sumBy(drawCounts, counts => counts.reversedCount),
     mostDrawnCards,
-    topCardExpectedCount: topCard ? computeExpectedCount(topCard, groups) : null,
     recurrences: findRecurrences(groups).slice(0, MAX_LISTED_CARD_COUNT),
     suitShares: computeSuitShares(drawCounts),
     deckDrawCounts: countDrawsByDeck(drawCounts),

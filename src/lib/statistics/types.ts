@@ -16,7 +16,6 @@ export type CardDrawCounts = ResolvedCard & {
 /** The counts, including those of `card`, cover only the group in which the card was tested. */
 export type Recurrence = {
   card: CardDrawCounts
-  groupDrawCount: number
   expectedCount: number
   adjustedPValue: number
 }
@@ -36,8 +35,6 @@ export type DrawSummary = {
   drawCount: number
   reversedCount: number
   mostDrawnCards: CardDrawCounts[]
-  /** For the first of `mostDrawnCards`. Null if any of its draws has no known probability. */
-  topCardExpectedCount: number | null
   recurrences: Recurrence[]
   suitShares: SuitShare[]
   deckDrawCounts: DeckDrawCounts[]

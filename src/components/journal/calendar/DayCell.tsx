@@ -1,42 +1,39 @@
-import dayjs from "dayjs"
+import { range } from "es-toolkit/math/range"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
+import { CardFace } from "@/components/cards/CardFace"
 import { MoonIcon } from "@/components/time/MoonIcon"
 import { Text } from "@/components/ui/Text"
+import type { DaySummary } from "@/lib/journal/calendar/storage"
+import { resolveCard } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { findMoonEvent } from "@/lib/time/moonPhase"
 
-const VARIANTS = {
-  selected: { frame: "border-primary bg-primary", tone: "onPrimary", textVariant: "bodyStrong" },
-  today: { frame: "border-accent", tone: "accent", textVariant: "bodyStrong" },
-  past: { frame: "border-transparent", tone: "default", textVariant: "body" },
-  future: { frame: "border-transparent", tone: "muted", textVariant: "body" },
-} as const
+const MAX_DOT_COUNT = 3
+
+const PERIOD_TONES = { past: "default", today: "accent", future: "muted" } as const
 
 type DayCellProps = {
   date: string
   dateLabel: string
   currentDate: string
-  readingCount: number
+  summary?: DaySummary
+  /** In points. */
+  faceWidth: number
   isSelected: boolean
   onSelect?: (date: string) => void
 }
 
-export function DayCell({
-  date,
-  dateLabel,
-  currentDate,
-  readingCount,
-  isSelected,
-  onSelect,
-}: DayCellProps) {
+export function DayCell({ date, dateLabel, currentDate, summary, faceWidth, isSelected, onSelect }: DayCellProps) {
   const { t } = useTranslation()
+  const collection = useCollection()
+  const { readingCount = 0, firstCard } = summary ?? {}
   const moonEvent = findMoonEvent(date)
-  const { frame, tone, textVariant } =
-    VARIANTS[isSelected ? "selected" : classifyDate(date, currentDate)]
+  const period = classifyDate(date, currentDate)
   const labels = [
-    date === currentDate && t("dates.today"),
+    period === "today" && t("dates.today"),
     dateLabel,
     readingCount > 0 && t("common.counts.readingCount", { count: readingCount }),
     moonEvent && t(`moon.${moonEvent}`),
@@ -49,37 +46,37 @@ export function DayCell({
       aria-checked={isSelected}
       disabled={!onSelect}
       onPress={() => onSelect?.(date)}
-      className="items-center py-px active:opacity-60"
+      className={mergeClassNames(
+        "min-h-11 w-1/7 items-center rounded-[12px] border pt-0.5 pb-[3px] active:opacity-60",
+        isSelected ? "border-accent bg-surface-muted" : "border-transparent",
+      )}
     >
-      <View
-        className={mergeClassNames(
-          "min-h-11 w-full max-w-11 items-center justify-center rounded-control border pt-1.5 pb-2",
-          frame,
-        )}
-      >
-        <Text variant={textVariant} tone={tone} maxFontSizeMultiplier={1.5}>
-          {dayjs(date).date()}
+      <View className="flex-row items-center gap-[3px]">
+        <Text
+          variant="caption"
+          tone={PERIOD_TONES[period]}
+          maxFontSizeMultiplier={1.5}
+          className={period === "today" ? "font-body-semibold underline" : undefined}
+        >
+          {Number(date.slice(-2))}
         </Text>
-        {readingCount > 0 && (
-          <View
-            testID="reading-dot"
-            className={mergeClassNames(
-              "absolute bottom-1 size-[5px] rounded-full",
-              isSelected ? "bg-on-primary" : "bg-accent",
-            )}
-          />
-        )}
-        {moonEvent && (
-          <View className="absolute top-0.5 right-0.5">
-            <MoonIcon phase={moonEvent} size={10} />
-          </View>
-        )}
+        {moonEvent && <MoonIcon phase={moonEvent} size={10} />}
       </View>
+      {firstCard && (
+        <CardFace {...resolveCard(collection, firstCard)} reversed={firstCard.reversed} width={faceWidth} />
+      )}
+      {readingCount > 0 && (
+        <View testID="reading-dot" className="flex-row gap-0.5 pt-[3px]">
+          {range(Math.min(readingCount, MAX_DOT_COUNT)).map(index => (
+            <View key={index} className="size-1 rounded-full bg-accent" />
+          ))}
+        </View>
+      )}
     </Pressable>
   )
 }
 
-function classifyDate(date: string, currentDate: string): "past" | "today" | "future" {
+function classifyDate(date: string, currentDate: string): keyof typeof PERIOD_TONES {
   if (date === currentDate) return "today"
   return date < currentDate ? "past" : "future"
 }

@@ -3,59 +3,58 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { buildMonthGrid, getMonthOfDate, listWeekdays } from "@/lib/journal/calendar/monthGrid"
+import type { DaySummaries } from "@/lib/journal/calendar/storage"
+import { useContentWidth } from "@/lib/theme/layout"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
 
 import { DayCell } from "./DayCell"
+
+/** In points: seven 44 pt cells. A narrower grid extends into the screen's padding. */
+const MIN_GRID_WIDTH = 308
+const FACE_TO_GRID_WIDTH_RATIO = 0.086
 
 type MonthGridProps = {
   /** The grid shows the month of this date. */
   selectedDate: string
   currentDate: string
-  getReadingCount: (date: string) => number
+  summaries: DaySummaries
   /** Without it, every day is disabled. */
   onSelectDate?: (date: string) => void
 }
 
-export function MonthGrid({
-  selectedDate,
-  currentDate,
-  getReadingCount,
-  onSelectDate,
-}: MonthGridProps) {
+export function MonthGrid({ selectedDate, currentDate, summaries, onSelectDate }: MonthGridProps) {
   const { formatDate } = useDateFormatter()
   const firstWeekday = useFirstWeekday()
+  const contentWidth = useContentWidth()
 
   return (
-    <View>
-      <View aria-hidden className="flex-row py-1">
+    <View className={mergeClassNames("gap-px", contentWidth < MIN_GRID_WIDTH && "-mx-4")}>
+      <View aria-hidden className="flex-row pb-1.5">
         {listWeekdays(firstWeekday).map(weekday => (
-          <Text
-            key={weekday}
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={1.5}
-            className="flex-1 text-center"
-          >
+          <Text key={weekday} variant="caption" tone="muted" maxFontSizeMultiplier={1.5} className="flex-1 text-center">
             {formatDate(dayjs(currentDate).day(weekday), "shortWeekday")}
           </Text>
         ))}
       </View>
       {buildMonthGrid(getMonthOfDate(selectedDate), firstWeekday).map((week, rowIndex) => (
         <View key={rowIndex} className="flex-row">
-          {week.map((date, columnIndex) => (
-            <View key={columnIndex} className="flex-1">
-              {date !== null && (
-                <DayCell
-                  date={date}
-                  dateLabel={formatDate(date, "weekdayDayMonth")}
-                  currentDate={currentDate}
-                  readingCount={getReadingCount(date)}
-                  isSelected={date === selectedDate}
-                  onSelect={onSelectDate}
-                />
-              )}
-            </View>
-          ))}
+          {week.map((date, columnIndex) =>
+            date === null ? (
+              <View key={columnIndex} className="w-1/7" />
+            ) : (
+              <DayCell
+                key={columnIndex}
+                date={date}
+                dateLabel={formatDate(date, "weekdayDayMonth")}
+                currentDate={currentDate}
+                summary={summaries[date]}
+                faceWidth={Math.round(contentWidth * FACE_TO_GRID_WIDTH_RATIO)}
+                isSelected={date === selectedDate}
+                onSelect={onSelectDate}
+              />
+            ),
+          )}
         </View>
       ))}
     </View>

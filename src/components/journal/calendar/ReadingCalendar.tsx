@@ -13,12 +13,13 @@ import { useFilteredReadings } from "@/lib/journal/queries"
 import { useContentWidth } from "@/lib/theme/layout"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
-import { CompactDayHeading } from "./CompactDayHeading"
-import { DayHeading } from "./DayHeading"
-import { MonthPanel } from "./MonthPanel"
+import { addMonths, getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
+import { useDaySummaries } from "@/lib/journal/calendar/queries"
 
-/** In points: seven 44 pt cells, and the panel's padding and border. */
-const MIN_PANEL_WIDTH = 318
+import { DayHeading } from "./DayHeading"
+import { MonthGrid } from "./MonthGrid"
+import { MonthHeader } from "./MonthHeader"
+import { SwipeStepper } from "./SwipeStepper"
 
 export function ReadingCalendar() {
   const { t } = useTranslation()
@@ -27,8 +28,8 @@ export function ReadingCalendar() {
   const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
   const isFuture = selectedDate > currentDate
   const readingsQuery = useFilteredReadings({ localDate: selectedDate })
-  // A phone this narrow is also short, so the title gives its space to the day's readings.
-  const isCompact = useContentWidth() < MIN_PANEL_WIDTH
+  const month = getMonthOfDate(selectedDate)
+  const summaries = useDaySummaries(month)
 
   function openEditor() {
     navigation.navigate("ReadingEditor", { localDate: selectedDate })
@@ -50,25 +51,17 @@ export function ReadingCalendar() {
   return (
     <Screen
       isPadded={false}
-      header={!isCompact && <TabHeader title={t("tabs.Calendar")} actions={actions} />}
+      header={<MonthHeader month={month} onChange={selectMonth} />}
     >
       <PagedReadingList
-        query={readingsQuery}
+        query={readingsQuery} isSingleDay
         header={
           <>
-            <MonthPanel
-              selectedDate={selectedDate}
-              currentDate={currentDate}
-              isCompact={isCompact}
-              onSelectDate={selectDate}
-              onSelectMonth={selectMonth}
-            />
-            {isCompact ? (
-              <CompactDayHeading date={selectedDate} actions={actions} />
-            ) : (
-              <DayHeading date={selectedDate} />
-            )}
-          </>
+            <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
+<MonthGrid selectedDate={selectedDate} currentDate={currentDate} summaries={summaries} onSelectDate={selectDate} />
+</SwipeStepper>
+<DayHeading date={selectedDate} actions={actions} />
+</>
         }
         emptyState={
           <NoReadingsPanel

@@ -1,17 +1,20 @@
-import dayjs from "dayjs"
 import { View } from "react-native"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Text } from "@/components/ui/Text"
+import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+import { getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
+import type { DaySummaries } from "@/lib/journal/calendar/storage"
+import { NO_DECK } from "@/lib/records/deckIdentity"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { capitalizeText } from "@/lib/utils/text"
 
-import { DayHeading } from "./DayHeading"
 import { MonthGrid } from "./MonthGrid"
 
-// The user's own dots would reveal dormant readings.
-const SAMPLE_DAYS = new Set([1, 3, 4, 6, 8, 11, 12, 15, 17, 18, 20, 23, 25, 26, 28])
+// The user's own days would reveal dormant readings.
+const SAMPLE_DAYS = [1, 3, 4, 6, 8, 11, 12, 15, 17, 18, 20, 23, 25, 26, 28]
+/** Coprime with the deck size, so that adjacent days get distinct cards of different suits. */
+const CARD_STRIDE = 17
 
 export function SampleCalendar() {
   const { formatDate } = useDateFormatter()
@@ -25,17 +28,19 @@ export function SampleCalendar() {
       <MonthGrid
         selectedDate={currentDate}
         currentDate={currentDate}
-        getReadingCount={date => (SAMPLE_DAYS.has(dayjs(date).date()) ? 1 : 0)}
+        summaries={buildSampleSummaries(getMonthOfDate(currentDate))}
       />
-      <DayHeading date={currentDate} />
-      <View className="flex-row items-center gap-4 rounded-surface bg-surface-muted p-3">
-        <DecorativeCardFan cardWidth={36} />
-        <View className="flex-1 gap-2.5 opacity-40">
-          <View className="h-2 w-2/5 rounded-full bg-foreground-muted" />
-          <View className="h-3 w-11/12 rounded-full bg-foreground" />
-          <View className="h-2 w-3/4 rounded-full bg-foreground-muted" />
-        </View>
-      </View>
     </View>
+  )
+}
+
+function buildSampleSummaries(month: string): DaySummaries {
+  const cards = listCatalogCards("rider_waite")
+  return Object.fromEntries(
+    SAMPLE_DAYS.map(day => {
+      const cardKey = cards[(day * CARD_STRIDE) % cards.length]?.key ?? null
+      const firstCard = { ...NO_DECK, name: "", cardKey, isFreeText: false, reversed: false }
+      return [`${month}-${String(day).padStart(2, "0")}`, { readingCount: 1, firstCard }]
+    }),
   )
 }

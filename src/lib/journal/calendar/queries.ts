@@ -1,10 +1,14 @@
+import { useIsFocused } from "@react-navigation/native"
+
 import { useJournalQuery } from "@/lib/records/queries"
 
-import { countReadingsByDate, countReadingsByMonth, type ReadingCounts } from "./storage"
+import { countReadingsByMonth, loadDaySummaries, type DaySummaries, type ReadingCounts } from "./storage"
 
-export function useReadingCountsByDate(month: string): ReadingCounts {
-  const { data } = useJournalQuery(["readingCountsByDate", month], (database, scope) =>
-    countReadingsByDate(database, month, scope),
+export function useDaySummaries(month: string): DaySummaries {
+  const { data } = useJournalQuery(
+    ["daySummaries", month],
+    (database, scope) => loadDaySummaries(database, month, scope),
+    { enabled: useIsFocused() },
   )
   return data ?? {}
 }

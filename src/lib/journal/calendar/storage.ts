@@ -1,19 +1,52 @@
+import { sql } from "kysely"
+
 import type { Database } from "@/lib/database/createDatabase"
+import type { CardReference } from "@/lib/records/cardIdentity"
+import { getCardDeck } from "@/lib/records/deckIdentity"
 import type { JournalScope } from "@/lib/records/scope"
-import { selectVisibleReadings } from "@/lib/records/visibility"
+import { loadReadings, selectVisibleReadings, type ReadingsQuery } from "@/lib/records/visibility"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
-import { addMonths, getMonthOfDate } from "./monthGrid"
+/** `firstCard` is from the day's earliest reading that has a card. */
+export type DaySummary = { readingCount: number; firstCard?: CardReference & { reversed: boolean } }
 
-/** By date or by month. A key that has no readings is absent. */
+/** By date. A date that has no readings is absent. */
+export type DaySummaries = Partial<Record<string, DaySummary>>
+
+/** By month. A month that has no readings is absent. */
 export type ReadingCounts = Partial<Record<string, number>>
 
-export async function countReadingsByDate(
+export async function loadDaySummaries(
   database: Database,
   month: string,
   scope: JournalScope,
-): Promise<ReadingCounts> {
-  const rows = await listDateCounts(database, month, month, scope)
-  return Object.fromEntries(rows.map(row => [row.localDate, row.readingCount]))
+): Promise<DaySummaries> {
+  const readings = selectReadingsOfPeriod(database, month, scope)
+  // With min(), SQLite takes `recordRowId` from the earliest reading that passes the filter.
+  const days = await readings
+    .select([
+      "localDate",
+      "recordRowId",
+      sql<number>`count(*)`.as("readingCount"),
+      sql`min(occurredAt) filter (
+        where exists (select 1 from drawnCards where recordRowId = readings.recordRowId)
+      )`.as("firstDrawnAt"),
+    ])
+    .groupBy("localDate")
+    .execute()
+  const rowIds = days.map(day => day.recordRowId)
+  const firstReadings = await loadReadings(readings.where("recordRowId", "in", rowIds))
+  const contentsByDate = new Map(
+    firstReadings.map(({ content }) => [formatIsoDate(getRecordedTime(content)), content]),
+  )
+
+  return Object.fromEntries(
+    days.map(({ localDate, readingCount }) => {
+      const content = contentsByDate.get(localDate)
+      const card = content?.cards[0]
+      return [localDate, { readingCount, firstCard: card && { ...card, ...getCardDeck(card, content) } }]
+    }),
+  )
 }
 
 export async function countReadingsByMonth(
@@ -21,24 +54,16 @@ export async function countReadingsByMonth(
   year: number,
   scope: JournalScope,
 ): Promise<ReadingCounts> {
-  const counts: ReadingCounts = {}
-  for (const row of await listDateCounts(database, `${year}-01`, `${year}-12`, scope)) {
-    const month = getMonthOfDate(row.localDate)
-    counts[month] = (counts[month] ?? 0) + row.readingCount
-  }
-  return counts
+  const rows = await selectReadingsOfPeriod(database, String(year), scope)
+    .select([sql<string>`substr(localDate, 1, 7)`.as("month"), sql<number>`count(*)`.as("readingCount")])
+    .groupBy("month")
+    .execute()
+  return Object.fromEntries(rows.map(row => [row.month, row.readingCount]))
 }
 
-function listDateCounts(
-  database: Database,
-  firstMonth: string,
-  lastMonth: string,
-  scope: JournalScope,
-): Promise<{ localDate: string; readingCount: number }[]> {
+/** `period` is "YYYY" or "YYYY-MM". */
+function selectReadingsOfPeriod(database: Database, period: string, scope: JournalScope): ReadingsQuery {
   return selectVisibleReadings(database, scope)
-    .select(({ fn }) => ["localDate", fn.countAll<number>().as("readingCount")])
-    .where("localDate", ">=", `${firstMonth}-01`)
-    .where("localDate", "<", `${addMonths(lastMonth, 1)}-01`)
-    .groupBy("localDate")
-    .execute()
+    .where("localDate", ">", period)
+    .where("localDate", "<", `${period}-32`)
 }

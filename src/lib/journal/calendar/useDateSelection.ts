@@ -1,7 +1,7 @@
 import { useState } from "react"
 
 import { addMonths, getMonthOfDate } from "./monthGrid"
-import { useReadingCountsByDate } from "./queries"
+import { useDaySummaries } from "./queries"
 
 type DateSelection = {
   selectedDate: string
@@ -15,11 +15,11 @@ export function useDateSelection(currentDate: string): DateSelection {
   // While null, the selection follows `currentDate` past midnight.
   const [selection, setSelection] = useState<{ month: string; date?: string } | null>(null)
   const month = selection?.month ?? getMonthOfDate(currentDate)
-  const firstReadingDate = Object.keys(useReadingCountsByDate(month)).sort()[0] ?? `${month}-01`
+  const firstReadingDate = Object.keys(useDaySummaries(month)).sort()[0] ?? `${month}-01`
   const defaultDate = month === getMonthOfDate(currentDate) ? currentDate : firstReadingDate
-  // Loaded ahead, so that a step selects its default date at once instead of day 1 first.
-  useReadingCountsByDate(addMonths(month, -1))
-  useReadingCountsByDate(addMonths(month, 1))
+  // Prefetches the adjacent months, so that a step renders its final selection in one pass.
+  useDaySummaries(addMonths(month, -1))
+  useDaySummaries(addMonths(month, 1))
 
   return {
     selectedDate: selection?.date ?? defaultDate,
