@@ -39,6 +39,9 @@ export function buildSampleContent(
       ? formatIsoDate(day.add(sample.followUpAfterDays, "day"))
       : null,
     outcome: sample.outcome ?? null,
+    tags: sample.tags ?? [],
+    querent: sample.querent ?? null,
+    isFavorite: sample.isFavorite ?? false,
     cards: buildCards(sample, random),
     photos: [],
   })

@@ -15,7 +15,7 @@ import { createRecordedInstant, formatIsoDate } from "@/lib/time/localTime"
 import { generateInterpretation, generateParagraph, generateQuestion } from "./generateText"
 import { getDefaultPosition } from "./positions"
 import type { SeededRandom } from "./seededRandom"
-import { OBJECTS } from "./vocabulary"
+import { OBJECTS, PERSON_NAMES, TOPICS } from "./vocabulary"
 
 type Spread = { type: ReadingType; cardCount: number; customTypeLabel?: string }
 type CardIdentity = Pick<DrawnCard, "name" | "cardKey">
@@ -28,6 +28,8 @@ const SPREADS: Spread[] = [
   { type: "custom", cardCount: 5, customTypeLabel: "Horseshoe" },
   { type: "celtic_cross", cardCount: 10 },
 ]
+const TAGS = TOPICS.slice(0, 20)
+const QUERENTS = PERSON_NAMES.slice(0, 5)
 const ORACLE_CARD_NAMES = OBJECTS.map(word => `The ${word.charAt(0).toUpperCase()}${word.slice(1)}`)
 
 export function generateReadingContent(
@@ -36,9 +38,13 @@ export function generateReadingContent(
   random: SeededRandom,
 ): ReadingContent {
   const spread = random.pickZipf(SPREADS)
+  const question = random.getBoolean(0.85) ? generateQuestion(random) : null
   return applyReadingDefaults({
     ...createRecordedInstant(occurredAt),
-    question: random.getBoolean(0.85) ? generateQuestion(random) : null,
+    question,
+    tags: TAGS.filter(tag => question?.includes(tag)),
+    querent: QUERENTS.find(name => question?.includes(name)) ?? null,
+    isFavorite: spread.type === "celtic_cross",
     type: spread.type,
     customTypeLabel: spread.customTypeLabel ?? null,
     deckId: deck.id,

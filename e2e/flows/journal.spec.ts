@@ -30,7 +30,7 @@ test("a search returns the list to its first result and keeps the focus", async 
 
   await page.getByRole("searchbox").fill("the")
 
-  await expect(page.getByRole("heading", { name: "January 2027" })).toBeInViewport()
+  await expect(page.getByText(/^[\d,]+ readings$/)).toBeInViewport()
   await expect(page.getByRole("searchbox")).toBeFocused()
 })
 

@@ -32,4 +32,9 @@ test("follow-up on the free tier", async ({ openApp, page, t }) => {
   await page.getByRole("button", { name: t("followUp.postpone.action"), exact: true }).click()
   await expect(page.getByText(t("editor.followUp.remove"))).toBeInViewport()
   await app.captureScreen("follow-up-postpone")
+
+  await page.getByRole("button", { name: t("editor.followUp.pickDate") }).click()
+  await app.submitDateTimePicker({ date: "2027-04-01" })
+  await expect(page.getByText(t("followUp.dormant.title"))).toBeVisible()
+  await app.captureScreen("follow-up-dormant-warning")
 })

@@ -18,6 +18,14 @@ test("the Journal and its search on the free tier", async ({ openApp, page, t })
   await expect(page.getByText(/^…/).first()).toBeVisible()
   await app.captureScreen("journal-search")
 
+  await page.getByRole("searchbox").fill("QoP")
+  await expect(page.getByText(t("journal.cardPage"))).toBeVisible()
+  await app.captureScreen("journal-card-search")
+
+  await page.getByRole("searchbox").fill("#family")
+  await expect(page.getByText("#family").first()).toBeVisible()
+  await app.captureScreen("journal-tag-search")
+
   await page.getByRole("searchbox").fill("zeppelin")
   await expect(page.getByText(t("journal.noMatches.title"))).toBeVisible()
   await app.captureScreen("journal-no-matches")
@@ -27,12 +35,15 @@ test("the Journal's filters on the premium tier", async ({ openApp, page, t }) =
   const app = await openApp({ journal: "sample", isPremium: true })
   await page.getByRole("tab", { name: t("tabs.Journal") }).click()
 
-  await page.getByRole("button", { name: t("journal.typeFilter.title") }).click()
-  const typeOption = page.getByRole("radio", { name: t("reading.types.three") })
-  await expect(typeOption).toBeInViewport()
-  await app.captureScreen("journal-type-filter")
+  await page.getByRole("button", { name: t("journal.filters.title"), exact: true }).click()
+  await page.getByRole("checkbox", { name: t("reading.types.three") }).click()
+  await page.getByRole("checkbox", { name: t("moon.waningCrescent") }).click()
+  await app.captureScreen("journal-filters")
 
-  await typeOption.click()
+  await page
+    .getByRole("button", { name: t("common.close"), exact: true })
+    .last()
+    .click()
   await page.getByRole("button", { name: t("journal.deckFilter.all") }).click()
   await page.getByRole("radio", { name: "Saltmarsh Tarot" }).click()
   await app.captureScreen("journal-filtered")
@@ -47,4 +58,22 @@ test("the Journal with the longest texts and a conflict copy", async ({ openApp,
   await page.getByRole("button", { name: t("journal.deckFilter.all") }).click()
   await expect(page.getByRole("radio", { name: "A friend’s deck" })).toBeInViewport()
   await app.captureScreen("journal-deck-filter")
+})
+
+test("a reading's tags and querent", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const doneButton = page.getByRole("button", { name: t("common.done"), exact: true })
+  await page.getByRole("button", { name: "How do I tell Mum about the course?" }).click()
+  await expect(page.getByText("#family")).toBeVisible()
+  await app.captureScreen("reading-tags")
+
+  await page.getByRole("button", { name: t("common.edit"), exact: true }).click()
+  await page.getByRole("button", { name: `${t("reading.tags.title")}, ` }).click()
+  await expect(page.getByText(t("reading.tags.suggestions"))).toBeVisible()
+  await app.captureScreen("reading-tags-dialog")
+
+  await doneButton.click()
+  await page.getByRole("button", { name: t("reading.querent.self"), exact: true }).click()
+  await expect(page.getByText(t("reading.tags.suggestions"))).toBeVisible()
+  await app.captureScreen("reading-querent-dialog")
 })

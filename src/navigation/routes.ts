@@ -10,7 +10,7 @@ import type { Photo } from "@/lib/records/schemas/fields"
 
 export type TabParamList = {
   Home: undefined
-  Journal: undefined
+  Journal: { searchText: string } | undefined
   Calendar: undefined
   Statistics: undefined
   Decks: { status: DeckStatus } | undefined

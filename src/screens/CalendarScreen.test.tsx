@@ -91,7 +91,7 @@ it("shows the time of each reading of the selected day", async () => {
 
   await pressRadio("Tuesday, January 5, 1 reading")
 
-  expect(await screen.findByText("6:25 PM · Single card")).toBeOnTheScreen()
+  expect(await screen.findByText("18:25 · Single card")).toBeOnTheScreen()
 })
 
 describe("on the free tier", () => {

@@ -18,7 +18,7 @@ beforeEach(async () => {
 it("opens from Statistics with the card's counts and readings", async () => {
   await openTab("Patterns")
 
-  await pressButton("The Star, 3 times")
+  await pressButton(/The Star/)
 
   expect(await screen.findByText("Drawn 4 times. Reversed once.")).toBeOnTheScreen()
   expect(await screen.findAllByRole("button", { name: /Earlier/ })).toHaveLength(3)
@@ -37,7 +37,7 @@ it.each([
 
 it("returns to the first card from the history of a card drawn with it", async () => {
   await openTab("Patterns")
-  await pressButton("The Star, 3 times")
+  await pressButton(/The Star/)
   await screen.findByText("Most often drawn with")
   await pressButton("The Sun, once")
   await screen.findByText("Drawn once.")

@@ -1,7 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { deleteDeck } from "@/lib/decks/deletion"
-import { submitDateTimePicker } from "@test/TestDateTimePicker"
 import { putRecords } from "@/lib/records/storage"
 import type { RecordMetadata } from "@/lib/records/types"
 import { changeAppState } from "@test/appState"
@@ -15,6 +14,7 @@ import {
   renderApp,
   type TestDevice,
 } from "@test/renderApp"
+import { submitDateTimePicker } from "@test/TestDateTimePicker"
 
 let device: TestDevice
 

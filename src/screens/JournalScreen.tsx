@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,12 +7,19 @@ import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
 import { useUserId } from "@/lib/account/store"
+import type { TabScreenProps } from "@/navigation/routes"
 
-export function JournalScreen() {
+export function JournalScreen({ navigation, route: { params } }: TabScreenProps<"Journal">) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const userId = useUserId()
-  const [resetCount, setResetCount] = useState(0)
+  const [search, setSearch] = useState({ params, text: params?.searchText ?? "", resetCount: 0 })
+
+  function resetSearch(text: string) {
+    setSearch({ params, text, resetCount: search.resetCount + 1 })
+  }
+
+  // Each navigation has its own `params` object, also when it repeats a `searchText`.
+  if (params && params !== search.params) resetSearch(params.searchText)
 
   const addButton = (
     <IconButton
@@ -28,9 +34,9 @@ export function JournalScreen() {
     <Screen isPadded={false} header={<TabHeader title={t("journal.title")} actions={addButton} />}>
       {/* A new key clears the search text and the filters, which must not outlive their user. */}
       <JournalBrowser
-        key={`${userId}:${resetCount}`}
-        initialSearchText=""
-        onClearFilters={() => setResetCount(resetCount + 1)}
+        key={`${userId}:${search.resetCount}`}
+        initialSearchText={search.text}
+        onClearFilters={() => resetSearch("")}
       />
     </Screen>
   )

@@ -34,7 +34,7 @@ it.each<[string, Partial<ReadingContent>, string | RegExp]>([
   ["moon phase", { occurredAt: "2027-01-03T12:00:00Z" }, /Waning crescent$/],
   [
     "moon phase of the recorded day",
-    { occurredAt: "2027-01-21T11:30:00Z", utcOffsetMinutes: 780 },
+    { occurredAt: "2027-01-22T11:30:00Z", utcOffsetMinutes: 780 },
     /Full moon$/,
   ],
   ["type and deck", { type: "yes_no", deckNameText: "Borrowed" }, "Yes / No · Borrowed"],
@@ -161,3 +161,15 @@ describe("Delete", () => {
     expect(tombstone?.ancestorMutationIds).toEqual([reading.mutationId])
   })
 })
+
+it.each([
+  [22, 0],
+  [24, 1],
+])(
+  "for a reading of %i days, shows %i notices of its dormancy date",
+  async (age, expectedCount) => {
+    await openReading({ occurredAt: subtractDaysFromNow(age) })
+
+    expect(screen.queryAllByText(/^This reading will rest from/)).toHaveLength(expectedCount)
+  },
+)

@@ -45,7 +45,7 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
 
   return (
     <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}>
-      {isDormant && <DormantReadingNotice />}
+      <DormantReadingNotice occurredAt={reading.content.occurredAt} isDormant={isDormant} />
       <RecordSyncNotices record={reading} onDelete={openDeleteDialog} />
       <ReadingDetail reading={reading} />
       {isDeleteDialogOpen && (

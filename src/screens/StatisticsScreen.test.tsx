@@ -48,9 +48,7 @@ it("shows a significant card under “Keeps returning”, with its expected coun
   await renderStatistics()
 
   expect(await screen.findByText("Keeps returning")).toBeOnTheScreen()
-  expect(
-    screen.getByText("Drawn 3 times, where chance might not bring it once."),
-  ).toBeOnTheScreen()
+  expect(screen.getByText("Drawn 3 times, where chance might not bring it once.")).toBeOnTheScreen()
 })
 
 it("gives counts and no claim for a deck of unknown size", async () => {

@@ -39,6 +39,8 @@ export const LAST_MONTH_READINGS: SampleReading[] = [
     type: "custom",
     customTypeLabel: "Keep and let go",
     question: "Last box from the loft. How do I choose?",
+    tags: ["house"],
+    isFavorite: true,
     cards: [
       { name: "Seed Packet", position: "Keep" },
       { name: "Old Receipts", position: "Let go" },
@@ -54,6 +56,7 @@ export const LAST_MONTH_READINGS: SampleReading[] = [
     deck: "saltmarsh",
     type: "three",
     question: "Why did I go quiet when Idris mentioned Lisbon?",
+    tags: ["love"],
     cards: [
       { key: "three_of_swords", reversed: true },
       { key: "the_moon", reversed: true },
@@ -71,6 +74,7 @@ export const LAST_MONTH_READINGS: SampleReading[] = [
     deck: "colporteurs",
     type: "yes_no",
     question: "Do I offer to cover Priya’s weekend?",
+    tags: ["work"],
     cards: [{ key: "justice", reversed: true }],
     interpretation: [
       "<p><b>No.</b> The scales are already off. I have done the last three, and nobody has even asked me yet.</p>",

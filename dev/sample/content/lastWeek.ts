@@ -8,6 +8,8 @@ export const LAST_WEEK_READINGS: SampleReading[] = [
     type: "custom",
     customTypeLabel: "Line of five",
     question: "What is holding up the sale of the house?",
+    tags: ["house", "family"],
+    querent: "Mum",
     cards: [
       { key: "lenormand_house" },
       { key: "lenormand_mountain" },
@@ -28,6 +30,8 @@ export const LAST_WEEK_READINGS: SampleReading[] = [
     deck: "saltmarsh",
     type: "celtic_cross",
     question: "Am I ready to be a student again?",
+    tags: ["course", "work"],
+    isFavorite: true,
     cards: [
       { key: "eight_of_pentacles" },
       { key: "the_moon" },
@@ -66,6 +70,7 @@ export const LAST_WEEK_READINGS: SampleReading[] = [
     deck: "saltmarsh",
     type: "single",
     question: "What can I bring to the clinic?",
+    tags: ["work"],
     cards: [{ key: "page_of_cups" }],
     interpretation: [
       "<p>A fish pops out of his cup and he just says hello to it. Be that <i>interested</i>, even at the four o’clock knee.</p>",
@@ -78,6 +83,7 @@ export const LAST_WEEK_READINGS: SampleReading[] = [
     deck: "saltmarsh",
     type: "three",
     question: "How do I tell Mum about the course?",
+    tags: ["family", "course"],
     cards: [
       { key: "the_moon", position: "What I fear" },
       { key: "queen_of_pentacles", position: "What is true" },

@@ -28,4 +28,7 @@ export type SampleReading = {
   notes?: string
   followUpAfterDays?: number
   outcome?: string
+  tags?: string[]
+  querent?: string
+  isFavorite?: boolean
 }

@@ -20,11 +20,12 @@ it.each([
   expect((await submitReading(device)).followUpDate).toBe(expectedDate)
 })
 
-it("stores a picked day", async () => {
+it("stores a picked date after the dormancy warning is confirmed", async () => {
   const device = await renderFollowUpOptions()
 
   await pressButton("Choose a day")
   await submitDateTimePicker(new Date(2027, 5, 21))
+  await pressButton("Keep this day")
 
   expect((await submitReading(device)).followUpDate).toBe("2027-06-21")
 })

@@ -4,6 +4,8 @@ import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
 import { PhotoField } from "@/components/photos/PhotoField"
+import { QuerentChip } from "@/components/readings/labels/QuerentChip"
+import { TagsChip } from "@/components/readings/labels/TagsChip"
 import { Chip } from "@/components/ui/Chip"
 import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { useReadingForm } from "@/lib/editor/context"
@@ -24,7 +26,10 @@ type OptionalFieldsProps = Pick<PhotoFieldOptions, "runWithStoredDraft"> & {
 export function OptionalFields({ initialValues, runWithStoredDraft }: OptionalFieldsProps) {
   const { t } = useTranslation()
   const form = useReadingForm()
-  const photos = useWatch({ control: form.control, name: "photos" })
+  const [photos, tags, querent] = useWatch({
+    control: form.control,
+    name: ["photos", "tags", "querent"],
+  })
   const [areNotesVisible, setAreNotesVisible] = useState(initialValues.notes !== "")
 
   return (
@@ -61,6 +66,8 @@ export function OptionalFields({ initialValues, runWithStoredDraft }: OptionalFi
             onPress={() => setAreNotesVisible(true)}
           />
         )}
+        <TagsChip value={tags} onChange={value => form.setValue("tags", value)} />
+        <QuerentChip value={querent} onChange={value => form.setValue("querent", value)} />
         {initialValues.outcome === "" && <FollowUpChip />}
       </PhotoField>
     </>

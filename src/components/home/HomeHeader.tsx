@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { formatIsoDate } from "@/lib/time/localTime"
+import { getMoonPhase } from "@/lib/time/moonPhase"
 import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { countCodePoints } from "@/lib/utils/text"
@@ -34,7 +35,10 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
 
   return (
     <View className="pt-3">
-      <MoonCaption localDate={formatIsoDate(now)} dateLabel={formatDate(now, "weekdayDayMonth")} />
+      <MoonCaption
+        phase={getMoonPhase(formatIsoDate(now))}
+        dateLabel={formatDate(now, "weekdayDayMonth")}
+      />
       <View className="flex-row items-center gap-2">
         <Text
           variant="title"

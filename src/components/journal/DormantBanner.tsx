@@ -7,7 +7,9 @@ import { useDormantCount } from "@/lib/readings/queries"
 
 type DormantBannerProps = {
   /** Omits the body, which above the keyboard would take the space of the first result. */
- isCompact?: boolean; className?: string }
+  isCompact?: boolean
+  className?: string
+}
 
 export function DormantBanner({ isCompact = false, className }: DormantBannerProps) {
   const { t } = useTranslation()

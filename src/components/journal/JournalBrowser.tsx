@@ -88,7 +88,10 @@ export function JournalBrowser({ initialSearchText, onClearFilters }: JournalBro
           matchCount === null ? (
             <EmptyJournal />
           ) : (
-            <NoMatches isFavoriteFilter={isFavorite && !searchText} onClearFilters={onClearFilters} />
+            <NoMatches
+              isFavoriteFilter={isFavorite && !searchText}
+              onClearFilters={onClearFilters}
+            />
           )
         }
       />

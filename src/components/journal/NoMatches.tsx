@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 
-import { DormantBanner } from "./DormantBanner"
-
 type NoMatchesProps = { isFavoriteFilter: boolean; onClearFilters: () => void }
 
 export function NoMatches({ isFavoriteFilter, onClearFilters }: NoMatchesProps) {

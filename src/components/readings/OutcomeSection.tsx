@@ -1,25 +1,35 @@
 import { useNavigation } from "@react-navigation/native"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
 import History from "lucide-react-native/icons/history"
 import PencilLine from "lucide-react-native/icons/pencil-line"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
 import { IconBadge } from "@/components/ui/IconBadge"
 import { Text } from "@/components/ui/Text"
+import { useDormancyDate } from "@/lib/readings/queries"
+import { getPendingFollowUpDate } from "@/lib/records/outcomeNotes"
 import type { Reading } from "@/lib/records/types"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
+
+import { OutcomeNoteList } from "./OutcomeNoteList"
+import { RescheduleSheet } from "./RescheduleSheet"
 
 type OutcomeSectionProps = { reading: Reading }
 
 export function OutcomeSection({ reading }: OutcomeSectionProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { formatRelativeDate } = useDateFormatter()
-  const { outcome, followUpDate } = reading.content
-  const hint = followUpDate
+  const { formatDate, formatRelativeDate } = useDateFormatter()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const { outcome, occurredAt } = reading.content
+  const dormancyDate = useDormancyDate(occurredAt)
+  const followUpDate = getPendingFollowUpDate(reading.content)
+  const scheduleLabel = followUpDate
     ? t("editor.followUp.scheduled", { date: formatRelativeDate(followUpDate) })
-    : t("followUp.hint")
+    : t(outcome ? "followUp.scheduleAgain" : "followUp.schedule")
 
   return (
     <View className="mt-1.5 gap-2.5 rounded-panel bg-surface-muted px-4 pt-4 pb-3">
@@ -29,8 +39,12 @@ export function OutcomeSection({ reading }: OutcomeSectionProps) {
           {t("editor.outcome")}
         </Text>
       </View>
-      {outcome ? <Text selectable>{outcome}</Text> : <Text tone="muted">{hint}</Text>}
-      <View className="flex-row">
+      {outcome ? (
+        <OutcomeNoteList outcome={outcome} />
+      ) : (
+        <Text tone="muted">{t("followUp.hint")}</Text>
+      )}
+      <View className="flex-row flex-wrap gap-x-2">
         <Chip
           icon={PencilLine}
           label={outcome ? t("followUp.revise") : t("followUp.write")}
@@ -38,7 +52,18 @@ export function OutcomeSection({ reading }: OutcomeSectionProps) {
             navigation.navigate("ReadingEditor", { readingId: reading.id, isOutcomeOnly: true })
           }
         />
+        <Chip icon={CalendarDays} label={scheduleLabel} onPress={() => setIsSheetOpen(true)} />
       </View>
+      {followUpDate !== null && dormancyDate !== null && followUpDate >= dormancyDate && (
+        <Text variant="bodySmall" tone="muted">
+          {t("followUp.dormant.body", { date: formatDate(dormancyDate, "weekdayDayMonth") })}
+        </Text>
+      )}
+      <RescheduleSheet
+        reading={reading}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </View>
   )
 }

@@ -8,6 +8,8 @@ import { View } from "react-native"
 import { IconButton } from "@/components/ui/IconButton"
 import type { Reading } from "@/lib/records/types"
 
+import { FavoriteButton } from "./FavoriteButton"
+
 type ReadingActionsProps = { reading: Reading; shareButton: ReactNode; onDelete: () => void }
 
 export function ReadingActions({ reading, shareButton, onDelete }: ReadingActionsProps) {
@@ -16,6 +18,7 @@ export function ReadingActions({ reading, shareButton, onDelete }: ReadingAction
 
   return (
     <View className="-mr-2.5 flex-row">
+      <FavoriteButton reading={reading} />
       {shareButton}
       <IconButton
         icon={Pencil}

@@ -3,11 +3,14 @@ import { View } from "react-native"
 
 import { MoonCaption } from "@/components/time/MoonCaption"
 import { Text } from "@/components/ui/Text"
-import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
+import { getQuerentLabel, getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { getRecordedTime } from "@/lib/time/localTime"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
+import { joinLabels } from "@/lib/utils/text"
+
+import { TagLinks } from "./labels/TagLinks"
 
 /** In characters. A longer title is set smaller, so that the spread stays near the top. */
 const MAX_LARGE_TITLE_LENGTH = 90
@@ -31,8 +34,12 @@ export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
         {title}
       </Text>
       <Text variant="bodySmall" tone="muted">
-        {getReadingSubtitle(content, deckName, t)}
+        {joinLabels([
+          content.querent && getQuerentLabel(content.querent, t),
+          getReadingSubtitle(content, deckName, t),
+        ])}
       </Text>
+      {content.tags.length > 0 && <TagLinks tags={content.tags} />}
     </View>
   )
 }

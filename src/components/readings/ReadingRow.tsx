@@ -47,7 +47,10 @@ export function ReadingRow({ reading, caption, searchTerms = NO_TERMS }: Reading
             {capitalizeText(caption)}
           </Text>
           {content.photos.length > 0 && (
-            <View role="img" aria-label={t("common.counts.photoCount", { count: content.photos.length })}>
+            <View
+              role="img"
+              aria-label={t("common.counts.photoCount", { count: content.photos.length })}
+            >
               <InlineIcon icon={Image} tone="muted" size={14} />
             </View>
           )}

@@ -5,7 +5,8 @@ import { CardFace } from "@/components/cards/CardFace"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { Text } from "@/components/ui/Text"
 import { useLanguage } from "@/lib/i18n/i18n"
-import { getDisplayName } from "@/lib/records/collection"
+import { attachPhotoId, getDisplayName } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 import { formatFrequency } from "@/lib/statistics/labels"
 import type { CardDrawCounts } from "@/lib/statistics/types"
 
@@ -17,6 +18,8 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
   const { t } = useTranslation()
   const language = useLanguage()
   const openCardHistory = useOpenCardHistory()
+  const collection = useCollection()
+  const hasRepeats = cards.some(card => card.drawCount > 1)
 
   if (cards.length === 0) return null
 
@@ -26,10 +29,12 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
     return (
       <View key={card.identity}>
         <View aria-hidden className="items-center gap-1.5">
-          <CardFace name={name} cardKey={card.cardKey} cardSystem={card.cardSystem} width={84} />
-          <Text variant="caption" tone="muted">
-            {frequency}
-          </Text>
+          <CardFace {...attachPhotoId(collection, card)} name={name} width={84} />
+          {hasRepeats && (
+            <Text variant="caption" tone="muted">
+              {frequency}
+            </Text>
+          )}
         </View>
         <Pressable
           role="button"

@@ -38,7 +38,8 @@ export function CardHighlights({ statistics }: CardHighlightsProps) {
     )
   }
 
-  if (!topCard) return <CardDrawCountList title={t("statistics.recentlyDrawn")} cards={mostDrawnCards} />
+  if (!topCard)
+    return <CardDrawCountList title={t("statistics.recentlyDrawn")} cards={mostDrawnCards} />
   if (topCard.drawCount === otherCards[0]?.drawCount) {
     return <CardDrawCountList title={t("statistics.mostDrawn")} cards={repeatedCards} />
   }

@@ -8,7 +8,10 @@ import { useStatistics } from "@/lib/statistics/queries"
 import type { StatisticsFilters } from "@/lib/statistics/storage"
 import { MIN_READING_COUNT } from "@/lib/statistics/types"
 
-type EmptyStatisticsProps = { filters: Omit<StatisticsFilters, "range">; onSelectAllTime: () => void }
+type EmptyStatisticsProps = {
+  filters: Omit<StatisticsFilters, "range">
+  onSelectAllTime: () => void
+}
 
 /** For a range with too few readings. Offers the unbounded range if that has enough. */
 export function EmptyStatistics({ filters, onSelectAllTime }: EmptyStatisticsProps) {

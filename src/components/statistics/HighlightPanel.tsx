@@ -1,7 +1,8 @@
 import { Pressable } from "react-native"
 
 import { useLanguage } from "@/lib/i18n/i18n"
-import { getDisplayName, type ResolvedCard } from "@/lib/records/collection"
+import { attachPhotoId, getDisplayName, type ResolvedCard } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 
 import { CardHeroPanel } from "./CardHeroPanel"
 import { useOpenCardHistory } from "./useOpenCardHistory"
@@ -10,14 +11,14 @@ type HighlightPanelProps = { card: ResolvedCard; overline: string; description: 
 
 export function HighlightPanel({ card, overline, description }: HighlightPanelProps) {
   const language = useLanguage()
+  const collection = useCollection()
   const openCardHistory = useOpenCardHistory()
 
   return (
     <Pressable role="button" onPress={() => openCardHistory(card)} className="active:opacity-80">
       <CardHeroPanel
+        {...attachPhotoId(collection, card)}
         name={getDisplayName(card, language)}
-        cardKey={card.cardKey}
-        cardSystem={card.cardSystem}
         overline={overline}
         description={description}
       />

@@ -41,7 +41,10 @@ export function LabelFilterChips({ value, onChange }: LabelFilterChipsProps) {
         isOpen={openSheet === "querent"}
         onClose={() => setOpenSheet(null)}
         title={t("journal.filters.querent")}
-        options={[null, ...querents].map(querent => ({ value: querent, label: getQuerentLabel(querent, t) }))}
+        options={[null, ...querents].map(querent => ({
+          value: querent,
+          label: getQuerentLabel(querent, t),
+        }))}
         value={value.querent}
         onChange={querent => onChange({ ...value, querent })}
       />
@@ -49,7 +52,10 @@ export function LabelFilterChips({ value, onChange }: LabelFilterChipsProps) {
         isOpen={openSheet === "tag"}
         onClose={() => setOpenSheet(null)}
         title={t("reading.tags.title")}
-        options={[{ value: null, label: t("statistics.allTags") }, ...tags.map(tag => ({ value: tag, label: `#${tag}` }))]}
+        options={[
+          { value: null, label: t("statistics.allTags") },
+          ...tags.map(tag => ({ value: tag, label: `#${tag}` })),
+        ]}
         value={value.tag}
         onChange={tag => onChange({ ...value, tag })}
       />

@@ -1,8 +1,5 @@
-import { useTranslation } from "react-i18next"
-
 import type { Statistics } from "@/lib/statistics/types"
 
-import { CardDrawCountList } from "./CardDrawCountList"
 import { CardHighlights } from "./CardHighlights"
 import { DeckChart } from "./DeckChart"
 import { ReversedChart } from "./ReversedChart"

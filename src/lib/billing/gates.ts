@@ -12,7 +12,11 @@ type FeatureAccess = {
 
 export function useFeatureAccess(): FeatureAccess {
   const isPremium = useIsPremium()
-  return { hasCalendar: isPremium, hasAdvancedSearch: isPremium, hasLongStatisticsRanges: isPremium }
+  return {
+    hasCalendar: isPremium,
+    hasAdvancedSearch: isPremium,
+    hasLongStatisticsRanges: isPremium,
+  }
 }
 
 /** Null on the premium tier, and until the quota has loaded. */

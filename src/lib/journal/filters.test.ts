@@ -30,7 +30,11 @@ it.each<[JournalRequest, string[]]>([
   [{ tag: "reves", isFavorite: true }, []],
   [{ tag: "reves", searchText: "star" }, ["Full"]],
 ])("filters by %j", async (request, expectedQuestions) => {
-  await insertReading(database, { question: "New", occurredAt: "2024-04-08T12:00:00Z", isFavorite: true })
+  await insertReading(database, {
+    question: "New",
+    occurredAt: "2024-04-08T12:00:00Z",
+    isFavorite: true,
+  })
   await insertReading(database, {
     question: "Full",
     occurredAt: "2024-10-17T12:00:00Z",

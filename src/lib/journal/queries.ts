@@ -7,7 +7,6 @@ import { type DeckReference, resolveDeck, type ResolvedDeck } from "@/lib/record
 import { useJournalQuery } from "@/lib/records/queries"
 
 import { listDeckFilters } from "./deckFilters"
-import type { ReadingFilters } from "./filters"
 import { listReadings, type JournalPage, type JournalRequest } from "./storage"
 
 export function useFilteredReadings(filters: JournalRequest): ReadingPagesQuery<JournalPage> {

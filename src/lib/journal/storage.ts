@@ -27,7 +27,11 @@ export async function listReadings(
   const query = applyReadingFilters(visibleReadings, filters).where(isMatch)
   const isFiltered = searchText.trim() !== "" || countActiveFilters(filters) > 0
   if (cursor || !isFiltered) {
-    return { ...(await loadReadingPage(query, { cursor, pageSize })), searchTerms, matchCount: null }
+    return {
+      ...(await loadReadingPage(query, { cursor, pageSize })),
+      searchTerms,
+      matchCount: null,
+    }
   }
 
   // One scan serves both the count and the page.

@@ -6,14 +6,18 @@ import {
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
+import { useJournal } from "@/lib/records/context"
+import { saveMinorChange } from "@/lib/records/localWrite"
+import { useJournalMutation, useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 import type { JournalScope } from "@/lib/records/scope"
 import type { Reading } from "@/lib/records/types"
-import { countDormantReadings, isReadingDormant } from "@/lib/records/visibility"
+import { getFreeWindowEnd, countDormantReadings, isReadingDormant } from "@/lib/records/visibility"
+import { formatIsoDate } from "@/lib/time/localTime"
 
 import type { PageCursor, PageRequest, ReadingPage } from "./paging"
 import { findReading, loadLatestReadings, type LatestReadings } from "./storage"
@@ -42,6 +46,17 @@ export function useSeedReadingQuery(): (reading: Reading) => void {
     queryClient.setQueryData(queryKey, { reading, isDormant: false })
     void queryClient.invalidateQueries({ queryKey })
   }
+}
+
+/** The device's date on which a reading of `occurredAt` goes dormant. Null on the premium tier. */
+export function useDormancyDate(occurredAt: string): string | null {
+  return useJournal().isPremium ? null : formatIsoDate(getFreeWindowEnd(new Date(occurredAt)))
+}
+
+export function useSetFavorite(id: string): UseMutationResult<void, Error, boolean> {
+  return useJournalMutation((database, isFavorite, scope) =>
+    saveMinorChange(database, { recordType: "reading", id }, { isFavorite }, scope),
+  )
 }
 
 export function useUsedLabels(): UseQueryResult<UsedLabels> {

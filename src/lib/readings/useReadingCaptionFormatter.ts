@@ -11,7 +11,9 @@ import { joinLabels } from "@/lib/utils/text"
 import { getReadingTypeLabel } from "./labels"
 
 /** Call once for a list, so that its rows need no query or timer of their own. */
-export function useReadingCaptionFormatter(isSingleDay = false): (content: ReadingContent) => string {
+export function useReadingCaptionFormatter(
+  isSingleDay = false,
+): (content: ReadingContent) => string {
   const { t } = useTranslation()
   const collection = useCollection()
   const { formatRelativeDate, formatRelativeDateTime, formatTime } = useDateFormatter()
@@ -20,7 +22,9 @@ export function useReadingCaptionFormatter(isSingleDay = false): (content: Readi
   function formatRecordedTime(content: ReadingContent): string {
     const time = getRecordedTime(content)
     if (isSingleDay) return formatTime(time)
-    return formatIsoDate(time) === currentDate ? formatRelativeDateTime(time) : formatRelativeDate(time)
+    return formatIsoDate(time) === currentDate
+      ? formatRelativeDateTime(time)
+      : formatRelativeDate(time)
   }
 
   return content => {

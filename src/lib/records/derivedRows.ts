@@ -8,16 +8,22 @@ import type {
   ReadingsTable,
 } from "@/lib/database/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
-import { extractPlainText } from "@/lib/utils/richText"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
+import { extractPlainText } from "@/lib/utils/richText"
 import { getLabelKey } from "@/lib/utils/text"
 
 import { identifyCard, identifyDeckCard, type IdentifiedCard } from "./cardIdentity"
 import type { Collection } from "./collection"
-import { findDeck, getCardDeck, pickDeckReference, resolveDeck, type DeckReference } from "./deckIdentity"
+import {
+  findDeck,
+  getCardDeck,
+  pickDeckReference,
+  resolveDeck,
+  type DeckReference,
+} from "./deckIdentity"
 import { getPendingFollowUpDate, parseOutcomeNotes } from "./outcomeNotes"
-import { buildSearchText, capitalizeInitials } from "./searchText"
 import type { DrawnCard, ReadingContent } from "./schemas/reading"
+import { buildSearchText, capitalizeInitials } from "./searchText"
 import type { DeckCard, Reading } from "./types"
 import { isConflictCopy } from "./version"
 

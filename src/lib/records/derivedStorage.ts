@@ -1,5 +1,4 @@
 import { groupBy } from "es-toolkit/array/groupBy"
-import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { splitIntoBatches, insertRows } from "@/lib/database/operations"

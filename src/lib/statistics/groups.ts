@@ -1,5 +1,4 @@
 import { groupBy } from "es-toolkit/array/groupBy"
-import { sumBy } from "es-toolkit/math/sumBy"
 
 import { MAJOR_CARD_COUNT, listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 

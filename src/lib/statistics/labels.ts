@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-import type { CardHistory, Recurrence, Statistics } from "./types"
+import type { CardHistory, Recurrence } from "./types"
 
 /** "once", "twice" or "3 times". */
 export function formatFrequency(count: number, t: TFunction): string {
@@ -17,7 +17,10 @@ export function describeRecurrence({ card, expectedCount }: Recurrence, t: TFunc
   const roundedCount = Math.round(expectedCount)
   return roundedCount === 0
     ? t("statistics.highlight.rareByChance", { frequency })
-    : t("statistics.highlight.aboveChance", { frequency, expected: formatFrequency(roundedCount, t) })
+    : t("statistics.highlight.aboveChance", {
+        frequency,
+        expected: formatFrequency(roundedCount, t),
+      })
 }
 
 export function describeCardHistory(

@@ -136,7 +136,9 @@ it.each([
   await insertPastReadings(database, [0], { tags: ["work"] })
   await insertPastReadings(database, [0, 1, 2, 3], { querent: "Inès", tags: ["work"] })
 
-  expect(await loadStatistics(database, { ...filters, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
+  expect(
+    await loadStatistics(database, { ...filters, deckKey: null }, PREMIUM_SCOPE),
+  ).toMatchObject({
     readingCount: expectedCount,
     drawCount: expectedCount,
   })

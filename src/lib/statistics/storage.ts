@@ -5,7 +5,11 @@ import { applyReadingFilters, OWN_READINGS } from "@/lib/journal/filters"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
-import { type CardScanQuery, scanCountedCards, selectCountedReadings } from "@/lib/records/visibility"
+import {
+  type CardScanQuery,
+  scanCountedCards,
+  selectCountedReadings,
+} from "@/lib/records/visibility"
 
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { getRangeStart, type StatisticsRange } from "./ranges"
@@ -31,7 +35,9 @@ export async function loadStatistics(
   let readings = applyReadingFilters(selectCountedReadings(database, scope), labelFilters)
   if (rangeStart) readings = readings.where("occurredAt", ">=", rangeStart.getTime())
   let cards =
-    rangeStart || querent || tag ? selectCardsOfReadings(database, readings) : scanOwnCards(database, scope)
+    rangeStart || querent || tag
+      ? selectCardsOfReadings(database, readings)
+      : scanOwnCards(database, scope)
 
   if (deckKey) {
     readings = readings.where(isReadingOfDeck(deckKey))
@@ -52,6 +58,9 @@ export async function loadStatistics(
 }
 
 function scanOwnCards(database: Database, scope: JournalScope): CardScanQuery {
-  const querentRowIds = database.selectFrom("readings").select("recordRowId").where("querentKey", "is not", null)
+  const querentRowIds = database
+    .selectFrom("readings")
+    .select("recordRowId")
+    .where("querentKey", "is not", null)
   return scanCountedCards(database, scope).where("recordRowId", "not in", querentRowIds)
 }

@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit/math/sumBy"
 
 import { countDraws, countDrawsByDeck, mergeDrawCounts } from "./drawCounts"
-import { buildCardGroups, computeExpectedCount } from "./groups"
+import { buildCardGroups } from "./groups"
 import { findRecurrences } from "./recurrence"
 import { computeSuitShares } from "./suits"
 import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DrawSummary } from "./types"

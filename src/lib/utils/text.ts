@@ -27,9 +27,12 @@ export function foldText(text: string): string {
     .replace(UNDECOMPOSED_LETTERS, letter => LETTER_FOLDS[letter] ?? letter)
 }
 
-/** Equal for two tags, querents or spread names that differ only in case, accents or spacing. */
+/** Equal for two tags, querents or spread names that differ in case, accents, spacing or quotes. */
 export function getLabelKey(label: string): string {
-  return foldText(label).replace(/^#+/, "").replace(/\s+/g, " ").trim()
+  return foldText(label)
+    .replace(/^#+|["“”„«»]/g, "")
+    .replace(/\s+/g, " ")
+    .trim()
 }
 
 export function splitFoldedWords(text: string): string[] {

@@ -26,7 +26,15 @@ type DayCellProps = {
   onSelect?: (date: string) => void
 }
 
-export function DayCell({ date, dateLabel, currentDate, summary, faceWidth, isSelected, onSelect }: DayCellProps) {
+export function DayCell({
+  date,
+  dateLabel,
+  currentDate,
+  summary,
+  faceWidth,
+  isSelected,
+  onSelect,
+}: DayCellProps) {
   const { t } = useTranslation()
   const collection = useCollection()
   const { readingCount = 0, firstCard } = summary ?? {}
@@ -63,7 +71,11 @@ export function DayCell({ date, dateLabel, currentDate, summary, faceWidth, isSe
         {moonEvent && <MoonIcon phase={moonEvent} size={10} />}
       </View>
       {firstCard && (
-        <CardFace {...resolveCard(collection, firstCard)} reversed={firstCard.reversed} width={faceWidth} />
+        <CardFace
+          {...resolveCard(collection, firstCard)}
+          reversed={firstCard.reversed}
+          width={faceWidth}
+        />
       )}
       {readingCount > 0 && (
         <View testID="reading-dot" className="flex-row gap-0.5 pt-[3px]">

@@ -32,7 +32,13 @@ export function MonthGrid({ selectedDate, currentDate, summaries, onSelectDate }
     <View className={mergeClassNames("gap-px", contentWidth < MIN_GRID_WIDTH && "-mx-4")}>
       <View aria-hidden className="flex-row pb-1.5">
         {listWeekdays(firstWeekday).map(weekday => (
-          <Text key={weekday} variant="caption" tone="muted" maxFontSizeMultiplier={1.5} className="flex-1 text-center">
+          <Text
+            key={weekday}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.5}
+            className="flex-1 text-center"
+          >
             {formatDate(dayjs(currentDate).day(weekday), "shortWeekday")}
           </Text>
         ))}

@@ -41,14 +41,31 @@ export function MonthHeader({ month, onChange }: MonthHeaderProps) {
         onPress={() => setIsPickerOpen(true)}
         className="min-h-11 flex-1 flex-row items-center gap-1.5 active:opacity-60"
       >
-        <Text variant={isCompact ? "title" : "display"} numberOfLines={1} adjustsFontSizeToFit className="shrink">
+        <Text
+          variant={isCompact ? "title" : "display"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="shrink"
+        >
           {capitalizeText(formatDate(month, "monthYear"))}
         </Text>
         {!isCompact && <Icon icon={ChevronDown} tone="muted" size={18} />}
       </Pressable>
-      <IconButton icon={ChevronLeft} label={t("calendar.previous.month")} onPress={() => onChange(addMonths(month, -1))} />
-      <IconButton icon={ChevronRight} label={t("calendar.next.month")} onPress={() => onChange(addMonths(month, 1))} />
-      <Sheet isOpen={isPickerOpen} title={t("calendar.chooseMonth")} onClose={() => setIsPickerOpen(false)}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t("calendar.previous.month")}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t("calendar.next.month")}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+      <Sheet
+        isOpen={isPickerOpen}
+        title={t("calendar.chooseMonth")}
+        onClose={() => setIsPickerOpen(false)}
+      >
         <MonthPicker value={month} onChange={selectMonth} />
       </Sheet>
     </View>

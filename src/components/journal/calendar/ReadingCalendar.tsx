@@ -7,14 +7,11 @@ import { PagedReadingList } from "@/components/readings/PagedReadingList"
 import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
-import { TabHeader } from "@/components/ui/TabHeader"
-import { useDateSelection } from "@/lib/journal/calendar/useDateSelection"
-import { useFilteredReadings } from "@/lib/journal/queries"
-import { useContentWidth } from "@/lib/theme/layout"
-import { useCurrentDate } from "@/lib/time/useCurrentDate"
-
 import { addMonths, getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
 import { useDaySummaries } from "@/lib/journal/calendar/queries"
+import { useDateSelection } from "@/lib/journal/calendar/useDateSelection"
+import { useFilteredReadings } from "@/lib/journal/queries"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
 import { DayHeading } from "./DayHeading"
 import { MonthGrid } from "./MonthGrid"
@@ -49,19 +46,22 @@ export function ReadingCalendar() {
   )
 
   return (
-    <Screen
-      isPadded={false}
-      header={<MonthHeader month={month} onChange={selectMonth} />}
-    >
+    <Screen isPadded={false} header={<MonthHeader month={month} onChange={selectMonth} />}>
       <PagedReadingList
-        query={readingsQuery} isSingleDay
+        query={readingsQuery}
+        isSingleDay
         header={
           <>
             <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
-<MonthGrid selectedDate={selectedDate} currentDate={currentDate} summaries={summaries} onSelectDate={selectDate} />
-</SwipeStepper>
-<DayHeading date={selectedDate} actions={actions} />
-</>
+              <MonthGrid
+                selectedDate={selectedDate}
+                currentDate={currentDate}
+                summaries={summaries}
+                onSelectDate={selectDate}
+              />
+            </SwipeStepper>
+            <DayHeading date={selectedDate} actions={actions} />
+          </>
         }
         emptyState={
           <NoReadingsPanel

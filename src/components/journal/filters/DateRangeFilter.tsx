@@ -42,7 +42,13 @@ export function DateRangeFilter({ value, onEditBound, onClear }: DateRangeFilter
           )
         })}
         {Boolean(value.startDate || value.endDate) && (
-          <IconButton icon={X} tone="muted" label={t("journal.filters.clearDates")} onPress={onClear} className="-mx-2" />
+          <IconButton
+            icon={X}
+            tone="muted"
+            label={t("journal.filters.clearDates")}
+            onPress={onClear}
+            className="-mx-2"
+          />
         )}
       </View>
     </View>

@@ -34,7 +34,10 @@ export function FilterSection({ title, options, value, onChange }: FilterSection
   function toggleOption(option: FilterOption) {
     playSelectionHaptic()
     const { filters } = option
-    onChange({ ...value, ...(option === selectedOption ? mapValues(filters, () => null) : filters) })
+    onChange({
+      ...value,
+      ...(option === selectedOption ? mapValues(filters, () => null) : filters),
+    })
   }
 
   if (options.length === 0) return null

@@ -35,10 +35,10 @@ export function FiltersSheet({ value, onChange, matchCount, onClose }: FiltersSh
   const [editedBound, setEditedBound] = useState<DateBound | null>(null)
 
   function setBound(bound: DateBound, date: Date) {
-    const { startDate, endDate } = { ...value, [bound]: formatIsoDate(date) }
+    const filters: AdvancedFilters = { ...value, [bound]: formatIsoDate(date) }
+    const { startDate, endDate } = filters
     const isInverted = startDate && endDate && startDate > endDate
-    const range = isInverted ? { startDate: endDate, endDate: startDate } : { startDate, endDate }
-    onChange({ ...value, ...range })
+    onChange(isInverted ? { ...filters, startDate: endDate, endDate: startDate } : filters)
     setEditedBound(null)
   }
 
@@ -74,7 +74,11 @@ export function FiltersSheet({ value, onChange, matchCount, onClose }: FiltersSh
         <FilterSection title={t("journal.filters.type")} options={typeOptions} {...sectionProps} />
         <FilterSection title={t("reading.tags.title")} options={tagOptions} {...sectionProps} />
         {querents.length > 0 && (
-          <FilterSection title={t("journal.filters.querent")} options={querentOptions} {...sectionProps} />
+          <FilterSection
+            title={t("journal.filters.querent")}
+            options={querentOptions}
+            {...sectionProps}
+          />
         )}
         <MoonPhaseFilter
           value={value.moonPhase ?? null}

@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import type { Reading } from "@/lib/records/types"
 
-import { PostponeSheet } from "./PostponeSheet"
+import { RescheduleSheet } from "../RescheduleSheet"
 import { PromptPanel } from "./PromptPanel"
 
 type DuePromptProps = { reading: Reading }
@@ -37,7 +37,11 @@ export function DuePrompt({ reading }: DuePromptProps) {
           />
         </View>
       </PromptPanel>
-      <PostponeSheet reading={reading} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <RescheduleSheet
+        reading={reading}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   )
 }

@@ -10,6 +10,7 @@ import {
   type TestDevice,
 } from "@test/renderApp"
 import { insertPastReadings } from "@test/statistics"
+import { submitDateTimePicker } from "@test/TestDateTimePicker"
 
 let device: TestDevice
 
@@ -42,6 +43,18 @@ it.each([
 
   await waitFor(() => expect(screen.queryByText("What happened?")).toBeNull())
   expect(await listStoredContents(device)).toMatchObject([{ followUpDate }])
+})
+
+it("warns on the free tier of a picked date on which the reading is dormant", async () => {
+  device = await createTestDevice()
+  await insertReading(device.database, { followUpDate: "2027-01-07" })
+  await renderApp(device)
+
+  await pressButton("Later")
+  await pressButton("Choose a day")
+  await submitDateTimePicker(new Date(2027, 2, 1))
+
+  expect(await screen.findByText("This reading will be resting by then")).toBeOnTheScreen()
 })
 
 it("reports a failed postponement", async () => {

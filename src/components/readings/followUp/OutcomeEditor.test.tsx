@@ -6,6 +6,7 @@ import {
   createTestDevice,
   openTab,
   pressButton,
+  pressRadio,
   renderApp,
   restartApp,
   type TestDevice,
@@ -55,8 +56,8 @@ it("makes the outcome searchable", async () => {
 })
 
 it.each([
-  [null, "Write it down", "It went well", "It went well"],
-  ["It went well", "Write more", "  ", null],
+  [null, "Write it down", "It went well", "2027-01-08\nIt went well"],
+  ["It went well", "Write more", "Even better", "It went well\n\n2027-01-08\nEven better"],
 ])("changes only the outcome %j from Reading detail", async (outcome, button, text, expected) => {
   const { content } = await insertReading(device.database, {
     question: "Why?",
@@ -71,6 +72,16 @@ it.each([
   await submitOutcome()
 
   expect(await listStoredContents(device)).toEqual([{ ...content, outcome: expected }])
+})
+
+it("sets a new follow-up date after a note", async () => {
+  await typeDueOutcome("Applied")
+  await submitOutcome()
+
+  await pressButton("Look back again")
+  await pressRadio(/^In a week/)
+
+  expect(await screen.findByRole("button", { name: "Look back: Fri, Jan 15" })).toBeOnTheScreen()
 })
 
 it("restores unsaved text after the process ends", async () => {

@@ -6,11 +6,11 @@ import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { RichTextView } from "@/components/ui/richText/RichTextView"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import type { OutcomeFormValues } from "@/lib/readings/followUp/schema"
+import { getMaxNoteLength, type OutcomeFormValues } from "@/lib/readings/followUp/schema"
 import { useOutcomeForm } from "@/lib/readings/followUp/useOutcomeForm"
 import type { DraftSession } from "@/lib/records/drafts/types"
-import { MAX_OUTCOME_LENGTH } from "@/lib/records/schemas/reading"
 
+import { OutcomeNoteList } from "../OutcomeNoteList"
 import { ReadingRecap } from "./ReadingRecap"
 
 type OutcomeEditorProps = { session: DraftSession<OutcomeFormValues> }
@@ -18,7 +18,7 @@ type OutcomeEditorProps = { session: DraftSession<OutcomeFormValues> }
 export function OutcomeEditor({ session }: OutcomeEditorProps) {
   const { t } = useTranslation()
   const { form, draft, submitForm } = useOutcomeForm(session)
-  const { baseContent } = session.values
+  const { baseContent, earlierOutcome = "" } = session.values
 
   return (
     <ScrollScreen
@@ -33,8 +33,13 @@ export function OutcomeEditor({ session }: OutcomeEditorProps) {
         autoFocus
         label={t("followUp.question")}
         placeholder={t("followUp.placeholder")}
-        characterLimit={MAX_OUTCOME_LENGTH}
+        characterLimit={getMaxNoteLength(session.values)}
       />
+      {earlierOutcome !== "" && (
+        <DetailSection title={t("followUp.earlierNotes")}>
+          <OutcomeNoteList outcome={earlierOutcome} />
+        </DetailSection>
+      )}
       {baseContent.interpretation !== "" && (
         <DetailSection title={t("followUp.interpretation")}>
           <RichTextView html={baseContent.interpretation} />

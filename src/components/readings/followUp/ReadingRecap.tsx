@@ -6,12 +6,15 @@ import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import { getReadingTitle } from "@/lib/readings/labels"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
+import { resolveReading } from "@/lib/records/collection"
+import { useCollection } from "@/lib/records/context"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 
 type ReadingRecapProps = { content: ReadingContent }
 
-export function ReadingRecap({ content }: ReadingRecapProps) {
+export function ReadingRecap(props: ReadingRecapProps) {
   const { t } = useTranslation()
+  const content = resolveReading(useCollection(), props.content)
   const formatCaption = useReadingCaptionFormatter()
 
   return (

@@ -2,7 +2,12 @@ import { useIsFocused } from "@react-navigation/native"
 
 import { useJournalQuery } from "@/lib/records/queries"
 
-import { countReadingsByMonth, loadDaySummaries, type DaySummaries, type ReadingCounts } from "./storage"
+import {
+  countReadingsByMonth,
+  loadDaySummaries,
+  type DaySummaries,
+  type ReadingCounts,
+} from "./storage"
 
 export function useDaySummaries(month: string): DaySummaries {
   const { data } = useJournalQuery(

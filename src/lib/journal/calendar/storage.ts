@@ -44,7 +44,10 @@ export async function loadDaySummaries(
     days.map(({ localDate, readingCount }) => {
       const content = contentsByDate.get(localDate)
       const card = content?.cards[0]
-      return [localDate, { readingCount, firstCard: card && { ...card, ...getCardDeck(card, content) } }]
+      return [
+        localDate,
+        { readingCount, firstCard: card && { ...card, ...getCardDeck(card, content) } },
+      ]
     }),
   )
 }
@@ -55,14 +58,21 @@ export async function countReadingsByMonth(
   scope: JournalScope,
 ): Promise<ReadingCounts> {
   const rows = await selectReadingsOfPeriod(database, String(year), scope)
-    .select([sql<string>`substr(localDate, 1, 7)`.as("month"), sql<number>`count(*)`.as("readingCount")])
+    .select([
+      sql<string>`substr(localDate, 1, 7)`.as("month"),
+      sql<number>`count(*)`.as("readingCount"),
+    ])
     .groupBy("month")
     .execute()
   return Object.fromEntries(rows.map(row => [row.month, row.readingCount]))
 }
 
 /** `period` is "YYYY" or "YYYY-MM". */
-function selectReadingsOfPeriod(database: Database, period: string, scope: JournalScope): ReadingsQuery {
+function selectReadingsOfPeriod(
+  database: Database,
+  period: string,
+  scope: JournalScope,
+): ReadingsQuery {
   return selectVisibleReadings(database, scope)
     .where("localDate", ">", period)
     .where("localDate", "<", `${period}-32`)

@@ -1,7 +1,13 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { saveRecord } from "@/lib/records/localWrite"
 import type { DrawnCard } from "@/lib/records/schemas/reading"
-import { createTestDatabase, editDeck, insertDeck, insertDeckCard, insertReading } from "@test/database"
+import {
+  createTestDatabase,
+  editDeck,
+  insertDeck,
+  insertDeckCard,
+  insertReading,
+} from "@test/database"
 import { buildCard, GUEST_SCOPE } from "@test/factories"
 import { buildCatalogCard } from "@test/statistics"
 
@@ -129,11 +135,14 @@ it.each([
 it.each([
   ["fern", 1],
   ["moss", 0],
-])("matches %j %i times after the deck Moss was renamed Fern", async (searchText, expectedCount) => {
-  const deck = await insertDeck(database, { name: "Moss" })
-  await insertReading(database, { deckId: deck.id })
+])(
+  "matches %j %i times after the deck Moss was renamed Fern",
+  async (searchText, expectedCount) => {
+    const deck = await insertDeck(database, { name: "Moss" })
+    await insertReading(database, { deckId: deck.id })
 
-  await editDeck(database, deck, { name: "Fern" })
+    await editDeck(database, deck, { name: "Fern" })
 
-  expect(await countMatches(searchText)).toBe(expectedCount)
-})
+    expect(await countMatches(searchText)).toBe(expectedCount)
+  },
+)

@@ -12,8 +12,16 @@ import { prepareSearch } from "./storage"
 /** The excerpt, with each highlighted segment in brackets. */
 async function renderExcerpt(searchText: string, fields: Partial<ReadingContent>): Promise<string> {
   const { terms } = await prepareSearch(await createTestDatabase(), searchText, GUEST_SCOPE)
-  const content = resolveReading(createCollection(), buildReadingContent({ question: "Why?", ...fields }))
-  const { excerpt, patterns } = describeMatch(content, getReadingTitle(content, i18n.t), terms, i18n.t)
+  const content = resolveReading(
+    createCollection(),
+    buildReadingContent({ question: "Why?", ...fields }),
+  )
+  const { excerpt, patterns } = describeMatch(
+    content,
+    getReadingTitle(content, i18n.t),
+    terms,
+    i18n.t,
+  )
   return splitByMatches(excerpt, patterns)
     .map(({ text, isMatch }) => (isMatch ? `[${text}]` : text))
     .join("")
@@ -25,8 +33,16 @@ it.each<[string, string, Partial<ReadingContent>]>([
   ["harb", "", { question: "Which harbour?", notes: "A harbour" }],
   ["harb ferry", "A [ferry]", { question: "Which harbour?", notes: "A harbour\nA ferry" }],
   ["harb", "…four five six [harbour]", { notes: "One two three four five six harbour" }],
-  ["harb", "…I move to the [harbour]?", { question: `${"Why ".repeat(12)}should I move to the harbour?` }],
-  ["stern", "[The Star], reversed · Past", { cards: [buildCard({ reversed: true, position: "Past" })] }],
+  [
+    "harb",
+    "…I move to the [harbour]?",
+    { question: `${"Why ".repeat(12)}should I move to the harbour?` },
+  ],
+  [
+    "stern",
+    "[The Star], reversed · Past",
+    { cards: [buildCard({ reversed: true, position: "Past" })] },
+  ],
   ["3oC", "Like the [3oC]", { notes: "Like the 3oC" }],
   ["#work ferry", "#[Work] · The late [ferry]", { tags: ["Work"], notes: "The late ferry" }],
   ['"new moon"', "New day, [new moon]", { notes: "New day, new moon" }],

@@ -1,5 +1,4 @@
 import { compact } from "es-toolkit/array/compact"
-import { sortBy } from "es-toolkit/array/sortBy"
 import { uniq } from "es-toolkit/array/uniq"
 import type { TFunction } from "i18next"
 

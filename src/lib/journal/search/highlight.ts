@@ -1,6 +1,11 @@
 import { sortBy } from "es-toolkit/array/sortBy"
 
-import { buildSearchText, CHARACTER_TOKEN, tokenizeText, WORD_TOKEN } from "@/lib/records/searchText"
+import {
+  buildSearchText,
+  CHARACTER_TOKEN,
+  tokenizeText,
+  WORD_TOKEN,
+} from "@/lib/records/searchText"
 
 /** Includes the modifiers and joined parts of an emoji, which a segment boundary would break. */
 const GRAPHEME = `${CHARACTER_TOKEN}(?:[\\p{M}\\u{1f3fb}-\\u{1f3ff}]|\\u200d${CHARACTER_TOKEN})*`

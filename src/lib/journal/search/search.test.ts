@@ -82,14 +82,24 @@ it.each([
   expect(await countMatches(searchText)).toBe(0)
 })
 
-it.each(["%", "*", "[", "\\", '"', '""', "#", "NEAR(", "notes:a", "#\0", "\uD83C", "x ".repeat(3_000)])(
-  "finds nothing and raises no error for input %#",
-  async searchText => {
-    await insertReading(database, { notes: "the sea" })
+it.each([
+  "%",
+  "*",
+  "[",
+  "\\",
+  '"',
+  '""',
+  "#",
+  "NEAR(",
+  "notes:a",
+  "#\0",
+  "\uD83C",
+  "x ".repeat(3_000),
+])("finds nothing and raises no error for input %#", async searchText => {
+  await insertReading(database, { notes: "the sea" })
 
-    expect(await countMatches(searchText)).toBe(0)
-  },
-)
+  expect(await countMatches(searchText)).toBe(0)
+})
 
 it("does not match markup", async () => {
   await insertReading(database, { interpretation: "<blockquote><p>Wait</p></blockquote>" })

@@ -25,7 +25,9 @@ export async function prepareSearch(
   const terms = await parseSearchTerms(searchText, findCards)
   if (terms.length === 0) return { terms, isMatch: sql`false` }
 
-  const predicates = terms.map(term => sql`(${sql.join(listConditions(term, collection), sql` or `)})`)
+  const predicates = terms.map(
+    term => sql`(${sql.join(listConditions(term, collection), sql` or `)})`,
+  )
   const isMatch = sql<boolean>`(
     select true from readingTexts
     where recordRowId = readings.recordRowId and ${sql.join(predicates, sql` and `)}
@@ -66,7 +68,10 @@ function listNameConditions(pattern: string, collection: Collection): Predicate[
   return conditions
 }
 
-function hasRow(table: "readingTags" | "drawnCards" | "deckReferences", filter: Predicate): Predicate {
+function hasRow(
+  table: "readingTags" | "drawnCards" | "deckReferences",
+  filter: Predicate,
+): Predicate {
   // The unary plus keeps SQLite from using the list as the lookup key of `readingTexts`.
   return sql`+recordRowId in (select recordRowId from ${sql.table(table)} where ${filter})`
 }

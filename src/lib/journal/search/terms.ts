@@ -51,7 +51,7 @@ export async function parseSearchTerms(
 
 /** The search text that matches exactly `tag`. */
 export function formatTagSearch(tag: string): string {
-  const name = tag.replace(/^#+/, "")
+  const name = tag.replace(TYPOGRAPHIC_QUOTES, "").replaceAll('"', "")
   return /\s/.test(name) ? `#"${name}"` : `#${name}`
 }
 
@@ -86,9 +86,7 @@ async function findLeadingCard(
 }
 
 function parsePart(part: string): SearchTerm[] {
-  if (isTagPart(part)) {
-    return [{ kind: "tag", tagKey: getLabelKey(part.slice(1).replace(QUOTED_TEXT, "$1")) }]
-  }
+  if (isTagPart(part)) return [{ kind: "tag", tagKey: getLabelKey(part) }]
   const phrase = tokenizeText(part)
   if (phrase !== "" && QUOTED_TEXT.test(part)) return [{ kind: "text", pattern: phrase }]
   const runs = phrase.match(TOKEN_RUNS) ?? []

@@ -23,6 +23,8 @@ it.each([
   ["2027-01-08", null, "due"],
   ["2027-01-09", null, undefined],
   ["2027-01-08", "It went well", undefined],
+  ["2027-01-08", "2027-01-03\nAn early note", "due"],
+  ["2027-01-07", "2027-01-07\nIt went well", undefined],
 ])("for followUpDate %s and outcome %j, has the kind %s", async (followUpDate, outcome, kind) => {
   await insertReading(database, { followUpDate, outcome })
 
@@ -66,4 +68,17 @@ it("keeps the latest content when it updates followUpDate", async () => {
   expect(await findReading(database, reading.id, GUEST_SCOPE)).toMatchObject({
     content: { followUpDate: null, notes: "Added later" },
   })
+})
+
+it("prompts on a new date for a reading with an undated outcome", async () => {
+  const now = new Date("2027-01-02T12:00")
+  const reading = await insertReading(database, { outcome: "It went well" }, { now })
+
+  await updateFollowUpDate(
+    database,
+    { readingId: reading.id, followUpDate: "2027-01-08" },
+    { ...GUEST_SCOPE, now },
+  )
+
+  expect((await findPrompt())?.reading.content.outcome).toBe("2027-01-02\nIt went well")
 })

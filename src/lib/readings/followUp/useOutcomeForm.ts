@@ -4,13 +4,15 @@ import { useForm, type UseFormReturn } from "react-hook-form"
 
 import type { DraftSession } from "@/lib/records/drafts/types"
 import { useDraft, type DraftStatus } from "@/lib/records/drafts/useDraft"
+import { appendOutcomeNote } from "@/lib/records/outcomeNotes"
 import type { Reading } from "@/lib/records/types"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
+import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import type { RootScreenProps } from "@/navigation/routes"
 
 import { useSeedReadingQuery } from "../queries"
 import { saveReading } from "../storage"
-import { outcomeFormSchema, type OutcomeFormValues } from "./schema"
+import { createOutcomeFormSchema, type OutcomeFormValues } from "./schema"
 
 type OutcomeForm = {
   form: UseFormReturn<OutcomeFormValues>
@@ -21,7 +23,11 @@ type OutcomeForm = {
 export function useOutcomeForm(session: DraftSession<OutcomeFormValues>): OutcomeForm {
   const navigation = useNavigation<RootScreenProps<"ReadingEditor">["navigation"]>()
   const seedReadingQuery = useSeedReadingQuery()
-  const form = useForm({ defaultValues: session.values, resolver: zodResolver(outcomeFormSchema) })
+  const currentDate = useCurrentDate()
+  const form = useForm({
+    defaultValues: session.values,
+    resolver: zodResolver(createOutcomeFormSchema(session.values)),
+  })
 
   function handleSaved(reading: Reading): void {
     playSuccessHaptic()
@@ -32,8 +38,9 @@ export function useOutcomeForm(session: DraftSession<OutcomeFormValues>): Outcom
 
   const draft = useDraft({ session, form, saveRecord: saveReading, onSaved: handleSaved })
 
-  function saveValues({ baseContent, outcome }: OutcomeFormValues): void {
-    draft.saveContent({ ...baseContent, outcome: outcome || null })
+  function saveValues({ baseContent, earlierOutcome = "", outcome }: OutcomeFormValues): void {
+    const notes = appendOutcomeNote(earlierOutcome, outcome, currentDate)
+    draft.saveContent({ ...baseContent, outcome: notes || null })
   }
 
   return { form, draft, submitForm: () => void form.handleSubmit(saveValues)() }

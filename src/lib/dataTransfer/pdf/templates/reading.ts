@@ -1,6 +1,6 @@
 import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
 import type { ResolvedReading } from "@/lib/records/collection"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { getRecordedTime } from "@/lib/time/localTime"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/utils/richText"
 import { joinLabels } from "@/lib/utils/text"

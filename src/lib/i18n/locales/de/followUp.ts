@@ -9,6 +9,15 @@ export const followUp: Translations["followUp"] = {
   hint: "Halte fest, wie es ausgegangen ist, wann immer du magst.",
   write: "Aufschreiben",
   revise: "Weiterschreiben",
+  earlierNotes: "Was du seitdem notiert hast",
+  schedule: "Erinnere mich",
+  scheduleAgain: "Noch einmal zurückblicken",
+  dormant: {
+    title: "Dann ruht diese Legung schon",
+    body: "Ohne Premium ruht sie ab {{date}}, und eine ruhende Legung kann dich nicht erinnern.",
+    pickAgain: "Früheren Tag wählen",
+    keep: "Diesen Tag behalten",
+  },
   postpone: {
     action: "Später",
     tomorrow: "Morgen",

@@ -15,8 +15,7 @@ export const reading: Translations["reading"] = {
     title: "Stichwörter",
     field: "Stichwort hinzufügen",
     placeholder: "Arbeit, Träume, Neumond",
-    suggestions: "Schon verwendet",
-    add: "Stichwort {{tag}} hinzufügen",
+    suggestions: "Aus früheren Legungen",
     remove: "Stichwort {{tag}} entfernen",
     search: "Legungen mit dem Stichwort {{tag}} finden",
     tooLong: "Ein Stichwort kann bis zu {{maxLength}} Zeichen haben.",
@@ -24,6 +23,7 @@ export const reading: Translations["reading"] = {
   },
   querent: {
     self: "Für mich",
+    clear: "Sie ist für mich",
     other: "Für {{querent}}",
     caption: "für {{querent}}",
     title: "Für wen ist diese Legung?",
@@ -51,6 +51,10 @@ export const reading: Translations["reading"] = {
   dormant: {
     title: "Diese Legung ruht",
     body: "Sie ist älter als 30 Tage. Sie bleibt erhalten und erwacht mit Premium.",
+    upcomingTitle: "Diese Legung ruht ab {{date}}",
+    todayTitle: "Diese Legung geht heute zur Ruhe",
+    upcomingBody:
+      "Das kostenlose Tagebuch zeigt 30 Tage. Sie bleibt erhalten und erwacht mit Premium.",
     savedTitle: "Gespeichert. Sie ruht, sobald du diese Seite verlässt.",
   },
 }

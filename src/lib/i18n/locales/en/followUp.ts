@@ -7,6 +7,15 @@ export const followUp = {
   hint: "Whenever you like, note how things turned out.",
   write: "Write it down",
   revise: "Write more",
+  earlierNotes: "What you noted since",
+  schedule: "Remind me",
+  scheduleAgain: "Look back again",
+  dormant: {
+    title: "This reading will be resting by then",
+    body: "Without Premium it rests from {{date}}, and a resting reading can’t remind you.",
+    pickAgain: "Choose an earlier day",
+    keep: "Keep this day",
+  },
   postpone: {
     action: "Later",
     tomorrow: "Tomorrow",

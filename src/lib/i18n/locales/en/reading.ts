@@ -13,8 +13,7 @@ export const reading = {
     title: "Tags",
     field: "Add a tag",
     placeholder: "work, dreams, new moon",
-    suggestions: "Used before",
-    add: "Add the tag {{tag}}",
+    suggestions: "From earlier readings",
     remove: "Remove the tag {{tag}}",
     search: "Find readings tagged {{tag}}",
     tooLong: "A tag can have up to {{maxLength}} characters.",
@@ -22,6 +21,7 @@ export const reading = {
   },
   querent: {
     self: "For me",
+    clear: "It’s for me",
     other: "For {{querent}}",
     caption: "for {{querent}}",
     title: "Who is this reading for?",
@@ -49,6 +49,9 @@ export const reading = {
   dormant: {
     title: "This reading is resting",
     body: "It is more than 30 days old. It is safe, and wakes with Premium.",
+    upcomingTitle: "This reading will rest from {{date}}",
+    todayTitle: "This reading will rest from later today",
+    upcomingBody: "The free journal shows 30 days. It stays safe, and wakes with Premium.",
     savedTitle: "Saved. It will rest once you leave this page.",
   },
 }

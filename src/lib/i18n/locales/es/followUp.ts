@@ -9,6 +9,15 @@ export const followUp: Translations["followUp"] = {
   hint: "Cuando quieras, anota cómo resultó todo.",
   write: "Anotarlo",
   revise: "Seguir escribiendo",
+  earlierNotes: "Lo que has anotado después",
+  schedule: "Recuérdamelo",
+  scheduleAgain: "Mirar otra vez",
+  dormant: {
+    title: "Para entonces esta lectura descansará",
+    body: "Sin Premium descansa desde el {{date}}, y una lectura que descansa no puede avisarte.",
+    pickAgain: "Elegir un día anterior",
+    keep: "Mantener este día",
+  },
   postpone: {
     action: "Más tarde",
     tomorrow: "Mañana",

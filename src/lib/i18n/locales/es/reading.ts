@@ -15,8 +15,7 @@ export const reading: Translations["reading"] = {
     title: "Etiquetas",
     field: "Añadir una etiqueta",
     placeholder: "trabajo, sueños, luna nueva",
-    suggestions: "Ya usadas",
-    add: "Añadir la etiqueta {{tag}}",
+    suggestions: "De lecturas anteriores",
     remove: "Quitar la etiqueta {{tag}}",
     search: "Buscar lecturas con la etiqueta {{tag}}",
     tooLong: "Una etiqueta puede tener hasta {{maxLength}} caracteres.",
@@ -24,6 +23,7 @@ export const reading: Translations["reading"] = {
   },
   querent: {
     self: "Para mí",
+    clear: "Es para mí",
     other: "Para {{querent}}",
     caption: "para {{querent}}",
     title: "¿Para quién es esta lectura?",
@@ -51,6 +51,9 @@ export const reading: Translations["reading"] = {
   dormant: {
     title: "Esta lectura descansa",
     body: "Tiene más de 30 días. Está a salvo y despierta con Premium.",
+    upcomingTitle: "Esta lectura descansará desde el {{date}}",
+    todayTitle: "Esta lectura empezará a descansar hoy",
+    upcomingBody: "El diario gratuito muestra 30 días. Seguirá a salvo y despierta con Premium.",
     savedTitle: "Guardada. Descansará cuando salgas de esta página.",
   },
 }

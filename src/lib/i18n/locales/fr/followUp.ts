@@ -9,6 +9,15 @@ export const followUp: Translations["followUp"] = {
   hint: "Quand tu veux, note comment les choses ont tourné.",
   write: "Le noter",
   revise: "Compléter",
+  earlierNotes: "Ce que tu as noté depuis",
+  schedule: "Me le rappeler",
+  scheduleAgain: "Y revenir encore",
+  dormant: {
+    title: "Ce tirage sera alors en sommeil",
+    body: "Sans Premium, il se met en sommeil le {{date}}, et ne pourra plus se rappeler à toi.",
+    pickAgain: "Choisir un jour plus proche",
+    keep: "Garder ce jour",
+  },
   postpone: {
     action: "Plus tard",
     tomorrow: "Demain",

@@ -15,8 +15,7 @@ export const reading: Translations["reading"] = {
     title: "Étiquettes",
     field: "Ajouter une étiquette",
     placeholder: "travail, rêves, nouvelle lune",
-    suggestions: "Déjà utilisées",
-    add: "Ajouter l’étiquette {{tag}}",
+    suggestions: "Dans tes tirages précédents",
     remove: "Retirer l’étiquette {{tag}}",
     search: "Chercher les tirages étiquetés {{tag}}",
     tooLong: "Une étiquette peut compter jusqu’à {{maxLength}} caractères.",
@@ -24,6 +23,7 @@ export const reading: Translations["reading"] = {
   },
   querent: {
     self: "Pour moi",
+    clear: "C’est pour moi",
     other: "Pour {{querent}}",
     caption: "pour {{querent}}",
     title: "Pour qui est ce tirage ?",
@@ -51,6 +51,10 @@ export const reading: Translations["reading"] = {
   dormant: {
     title: "Ce tirage est en sommeil",
     body: "Il date de plus de 30 jours. Il est à l’abri et se réveille avec Premium.",
+    upcomingTitle: "Ce tirage se mettra en sommeil le {{date}}",
+    todayTitle: "Ce tirage se mettra en sommeil aujourd’hui",
+    upcomingBody:
+      "Le journal gratuit montre 30 jours. Le tirage reste à l’abri et se réveille avec Premium.",
     savedTitle: "Enregistré. Il se mettra en sommeil quand tu quitteras cette page.",
   },
 }
