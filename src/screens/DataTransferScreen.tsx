@@ -6,7 +6,8 @@ import { BackupFlow } from "@/components/dataTransfer/backup/BackupFlow"
 import { RestoreFlow } from "@/components/dataTransfer/backup/RestoreFlow"
 import { PdfFlow } from "@/components/dataTransfer/pdf/PdfFlow"
 import { PdfOffer } from "@/components/dataTransfer/pdf/PdfOffer"
-import { SpreadsheetImportRow } from "@/components/dataTransfer/spreadsheet/SpreadsheetImportRow"
+import { SpreadsheetExportFlow } from "@/components/dataTransfer/spreadsheet/SpreadsheetExportFlow"
+import { SpreadsheetSection } from "@/components/dataTransfer/spreadsheet/SpreadsheetSection"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -18,12 +19,14 @@ import {
   useWriteBackup,
 } from "@/lib/dataTransfer/backup/queries"
 import { useCreatePartPdf } from "@/lib/dataTransfer/pdf/queries"
+import { useWriteSpreadsheet } from "@/lib/dataTransfer/spreadsheet/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer">) {
   const { t } = useTranslation()
   const pdfTask = useCreatePartPdf()
   const backupTask = useWriteBackup()
+  const spreadsheetTask = useWriteSpreadsheet()
   const validation = useValidateBackup()
   const { mutate: pickFile, isPending: isPicking } = usePickBackupFile()
 
@@ -36,6 +39,7 @@ export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer
 
   if (pdfTask.status !== "idle") return <PdfFlow task={pdfTask} />
   if (backupTask.status !== "idle") return <BackupFlow task={backupTask} />
+  if (spreadsheetTask.status !== "idle") return <SpreadsheetExportFlow task={spreadsheetTask} />
   if (validation.status !== "idle") {
     return <RestoreFlow validation={validation} onPickFile={pickBackup} />
   }
@@ -59,8 +63,8 @@ export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer
           isLoading={isPicking}
           onPress={pickBackup}
         />
-        <SpreadsheetImportRow />
       </ListSection>
+      <SpreadsheetSection onExport={spreadsheetTask.start} />
     </ScrollScreen>
   )
 }

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native"
+import { screen, userEvent } from "@testing-library/react-native"
 
 import { listReadings } from "@/lib/journal/storage"
+import { readFixture } from "@test/backup"
 import { insertDeck, insertReading } from "@test/database"
 import { PREMIUM_SCOPE } from "@test/factories"
 import {
@@ -12,7 +13,7 @@ import {
   type TestDevice,
 } from "@test/renderApp"
 
-const CSV_TEXT = 'Date,Question,Cards\n2024-05-14,Stay or go?,"6oS, hermit rx"\n2024-05-15,,'
+const CSV_TEXT = 'Date,Question,Cards\n2024-05-14,Stay or go?,"Stay: 6oS, hermit rx"\n2024-05-15,,'
 
 async function openFile(device: TestDevice, content: string | Uint8Array): Promise<void> {
   await renderApp(device)
@@ -26,10 +27,10 @@ async function openFile(device: TestDevice, content: string | Uint8Array): Promi
 it("previews the readings with their cards resolved", async () => {
   await openFile(await createTestDevice(), CSV_TEXT)
 
-  expect(await screen.findByText("Six of Swords, The Hermit (reversed)")).toBeOnTheScreen()
+  expect(await screen.findByText("Stay: Six of Swords, The Hermit (reversed)")).toBeOnTheScreen()
 })
 
-it("says on the free tier how many readings will be dormant", async () => {
+it("shows the dormant count on the free tier", async () => {
   await openFile(await createTestDevice(), `${CSV_TEXT}\n2027-01-07,,sun`)
 
   expect(await screen.findByText("1 reading will be resting")).toBeOnTheScreen()
@@ -83,12 +84,30 @@ it("asks whether the day or the month comes first", async () => {
   expect(await screen.findAllByText(/^(2 Jan|Jan 2,) 2024$/)).toHaveLength(2)
 })
 
-it("asks whether a two-digit year comes first", async () => {
-  await openFile(await createTestDevice(), "Date,Card\n24-01-14,Sun")
+it("asks for a missing year, and then for the row layout", async () => {
+  await openFile(await createTestDevice(), "Date,Card\n14-Jan,Sun\n,Moon")
 
-  await pressButton(/The year comes first/)
+  await pressButton("2024")
+  await pressButton(/^One reading/)
 
-  expect(await screen.findAllByText(/^(14 Jan|Jan 14,) 2024$/)).toHaveLength(2)
+  expect(await screen.findByText("The Sun, The Moon")).toBeOnTheScreen()
+})
+
+it("replaces a differing text once it is checked", async () => {
+  const device = await createTestDevice()
+  await insertReading(device.database, { occurredAt: "2024-05-14T08:00:00.000Z", notes: "Windy" })
+  await openFile(device, "Date,Card,Notes\n2024-05-14,The Star,Calm")
+
+  await userEvent.press(await screen.findByRole("checkbox", { name: "Use the file’s version" }))
+  await pressButton("Update 1 reading")
+
+  expect(await screen.findByText("1 reading updated")).toBeOnTheScreen()
+})
+
+it("offers to restore a backup", async () => {
+  await openFile(await createTestDevice(), readFixture("backup-version-1.zip"))
+
+  expect(await screen.findByRole("button", { name: /^Restore/ })).toBeOnTheScreen()
 })
 
 it("applies a changed column mapping", async () => {
@@ -113,7 +132,7 @@ it("resolves cards by the chosen default deck", async () => {
   expect(await screen.findByText("Lust")).toBeOnTheScreen()
 })
 
-it("says so if the journal already has every reading", async () => {
+it("shows the all-duplicates notice", async () => {
   const device = await createTestDevice()
   await insertReading(device.database, { occurredAt: "2024-05-14T08:00:00.000Z" })
 

@@ -36,6 +36,7 @@ const UPRIGHT_MARKS = [
 ].map(source => new RegExp(source, "i"))
 
 const STANDALONE_MARK = new RegExp(`^\\(?(?:${REVERSED_WORDS}|${UPRIGHT_WORDS})\\)?$`, "i")
+const STANDALONE_SUFFIX = new RegExp(`^\\(?(?:${REVERSED_SUFFIXES})\\.?\\)?$`, "i")
 const REVERSED_VALUE = new RegExp(`^\\(?(?:${ANY_REVERSED_WORD}|${REVERSED_SYMBOL})\\)?$`, "i")
 const UPRIGHT_VALUE = new RegExp(`^\\(?(?:${ANY_UPRIGHT_WORD}|${UPRIGHT_SYMBOL})\\)?$`, "i")
 
@@ -51,6 +52,11 @@ export function splitOrientation(input: string): { name: string; isReversed: boo
 /** True if `text` is a mark that cannot be anything else: "reversed", but not "R" or "up". */
 export function isOrientationMark(text: string): boolean {
   return STANDALONE_MARK.test(text)
+}
+
+/** True for a mark such as "R" or "rev.", which counts only after a name. */
+export function isReversalSuffix(text: string): boolean {
+  return STANDALONE_SUFFIX.test(text)
 }
 
 /** Parses `text` that is expected to be an orientation, so "R" and "up" count as well. */

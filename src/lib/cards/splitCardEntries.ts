@@ -1,5 +1,3 @@
-import { isOrientationMark } from "./orientation"
-
 export type CardEntry = { position: string | null; text: string }
 
 /** Bracketed and quoted text is never split. The length bound keeps matching linear. */
@@ -7,18 +5,17 @@ const ENCLOSED_TEXT = '\\([^()\\n]{0,80}\\)|["“„«][^"“”»\\n]{0,80}["�
 const LIST_ITEMS = new RegExp(`(?:${ENCLOSED_TEXT}|[^,;|\\t\\r\\n])+`, "g")
 const JOINED_CARDS = new RegExp(`(?:${ENCLOSED_TEXT}|[^/+])+`, "g")
 const LIST_MARKER = /^(?:[-*•–]|\d{1,2}[.)])\s+/
-const POSITION_PREFIX = /^([^:"“„«]+):(.*)$/
+/** The colon in a time such as "11:11" ends no position. */
+const POSITION_PREFIX = /^([^:"“„«]+)(?!(?<=\d):\d\d\b):(.*)$/
 const QUOTED_NAME = /^["“„«]([^"“”»]+)["“”»]/
 
-/** Splits a line such as "Past: 3oC, tower rx + HP" into one entry for each card. */
+/** Splits "Past: 3oC, tower rx + HP" at its punctuation. `splitCardLine` adds the deck's rules. */
 export function splitCardEntries(line: string): CardEntry[] {
-  const entries: CardEntry[] = []
-  for (const entry of (line.match(LIST_ITEMS) ?? []).flatMap(splitListItem)) {
-    const previousEntry = entries.at(-1)
-    if (previousEntry && isOrientationMark(entry.text)) previousEntry.text += ` ${entry.text}`
-    else if (entry.text !== "") entries.push(entry)
-  }
-  return entries
+  return (line.match(LIST_ITEMS) ?? []).flatMap(splitListItem).filter(entry => entry.text !== "")
+}
+
+export function hasSeparator(name: string): boolean {
+  return /[,;|/+:]/.test(name)
 }
 
 function splitListItem(listItem: string): CardEntry[] {

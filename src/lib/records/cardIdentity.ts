@@ -66,11 +66,6 @@ export function pickCardReference(card: CardReference): CardReference {
   return { ...pickDeckReference(card), name, cardKey, isFreeText }
 }
 
-/** Equal for two equal cards of one deck. */
-export function getCardIdentity({ cardKey, name }: Pick<DrawnCard, "cardKey" | "name">): string {
-  return cardKey ?? normalizeName(name)
-}
-
 /** Identifies a card together with its deck. A catalog card has a name and a photo in each deck. */
 export function getDeckCardKey(card: Pick<IdentifiedCard, "deckKey" | "identity">): string {
   return card.deckKey + KEY_SEPARATOR + card.identity

@@ -12,7 +12,7 @@ type ChoiceRowProps<Value> = {
 }
 
 /** A row of a ListSection that shows the selected option and opens the others in a sheet. */
-export function ChoiceRow<Value extends string | null>({
+export function ChoiceRow<Value extends string | number | null>({
   label,
   sheetTitle,
   ...selectionProps

@@ -1,17 +1,17 @@
 import { useState } from "react"
 
-import type { ParsedReading } from "@/lib/dataTransfer/spreadsheet/format/types"
-import type { ImportChoices } from "@/lib/dataTransfer/spreadsheet/preview"
+import type { ImportChoices } from "@/lib/dataTransfer/spreadsheet/format/types"
 import {
   useImportPreview,
   useImportReadings,
   type Spreadsheet,
 } from "@/lib/dataTransfer/spreadsheet/queries"
+import type { ImportRequest } from "@/lib/dataTransfer/spreadsheet/storage"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 
-import { DateOrderQuestion } from "./DateOrderQuestion"
 import { ImportLoading } from "./ImportLoading"
 import { ImportProgress } from "./ImportProgress"
+import { ImportQuestionStep } from "./ImportQuestionStep"
 import { ImportRejection } from "./ImportRejection"
 import { ImportResult } from "./ImportResult"
 import { ImportReview } from "./ImportReview"
@@ -21,39 +21,43 @@ type ImportFlowProps = { spreadsheet: Spreadsheet; isPicking: boolean; onPickFil
 /** The steps after a file is picked. The user's choices outlast a failed import and Undo. */
 export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowProps) {
   const [choices, setChoices] = useState<ImportChoices>({})
+  const [replacedMutationIds, setReplacedMutationIds] = useState(new Set<string>())
   const [progress, setProgress] = useState(0)
   const {
     data: preview,
     error,
-    isPlaceholderData,
+    isFetching,
+    refetch,
   } = useImportPreview(spreadsheet, choices, setProgress)
   const importMutation = useImportReadings()
 
-  function startImport(readings: ParsedReading[]) {
+  function startImport(request: ImportRequest) {
     setProgress(0)
-    importMutation.mutate({ readings, onProgress: setProgress }, { onSuccess: playSuccessHaptic })
+    importMutation.mutate({ ...request, onProgress: setProgress }, { onSuccess: playSuccessHaptic })
+  }
+
+  function returnToReview() {
+    importMutation.reset()
+    // Undo gave the updated readings new versions.
+    void refetch()
   }
 
   if (error) return <ImportRejection error={error} onPickFile={onPickFile} />
-  if (!preview || (preview.isDateOrderAmbiguous && isPlaceholderData)) {
+  if (!preview || (preview.missingChoice && isFetching)) {
     return <ImportLoading fileName={spreadsheet.name} progress={progress} />
   }
   if (importMutation.isPending)
     return <ImportProgress readings={preview.readings} progress={progress} />
   if (importMutation.isSuccess) {
     return (
-      <ImportResult
-        preview={preview}
-        versions={importMutation.data}
-        onUndone={importMutation.reset}
-      />
+      <ImportResult preview={preview} versions={importMutation.data} onUndone={returnToReview} />
     )
   }
-  if (preview.isDateOrderAmbiguous && preview.ambiguousDate) {
+  if (preview.missingChoice) {
     return (
-      <DateOrderQuestion
-        date={preview.ambiguousDate}
-        onChange={dateOrder => setChoices({ ...choices, dateOrder })}
+      <ImportQuestionStep
+        format={preview}
+        onAnswer={answer => setChoices({ ...choices, ...answer })}
       />
     )
   }
@@ -62,10 +66,18 @@ export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowPro
       fileName={spreadsheet.name}
       preview={preview}
       choices={choices}
-      isUpdating={isPlaceholderData || isPicking}
+      isUpdating={isFetching || isPicking}
       hasFailed={importMutation.isError}
       onChangeChoices={setChoices}
-      onImport={() => startImport(preview.allReadings)}
+      replacedIds={replacedMutationIds}
+      onChangeReplacedIds={setReplacedMutationIds}
+      onImport={() =>
+        startImport({
+          readings: preview.allReadings,
+          replacedMutationIds,
+          includesDeleted: choices.includesDeleted,
+        })
+      }
       onPickFile={onPickFile}
     />
   )

@@ -30,17 +30,21 @@ export function ImportOverview({
 }: ImportOverviewProps) {
   const { t } = useTranslation()
   const options = TABS.map(value => ({ value, label: t(`importing.tabs.${value}`) }))
+  const itemCounts = {
+    readings: preview.readings.length + preview.updates.length,
+    skippedRows: preview.skippedRows.length,
+  }
   return (
     <View className="gap-3.5 pt-1 pb-3.5">
       <ImportSummary fileName={fileName} preview={preview} />
       <DormantImportNotice count={preview.dormantCount} stage="preview" />
       <SegmentedControl options={options} value={tab} onChange={onChangeTab} />
-      {tab !== "columns" && preview[tab].length === 0 && (
+      {children}
+      {tab !== "columns" && itemCounts[tab] === 0 && (
         <Text tone="muted" className="py-6 text-center">
           {t(`importing.emptyTabs.${tab}`)}
         </Text>
       )}
-      {children}
     </View>
   )
 }

@@ -25,6 +25,12 @@ export function ImportResult({ preview, versions, onUndone }: ImportResultProps)
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { mutate: undoImport, isPending, isError } = useUndoImport()
+  const updateCount = versions.filter(version => version.previousContent).length
+  const newCount = versions.length - updateCount
+  const titles = [
+    (newCount > 0 || updateCount === 0) && t("importing.result.title", { count: newCount }),
+    updateCount > 0 && t("importing.updates.result", { count: updateCount }),
+  ]
 
   function finishUndo() {
     showToast(t("importing.result.undone"), "success")
@@ -53,7 +59,7 @@ export function ImportResult({ preview, versions, onUndone }: ImportResultProps)
     <ScrollScreen header={<ImportHeader />} footer={footer}>
       <EmptyState
         illustration={<ImportedCardFan readings={preview.readings} />}
-        title={t("importing.result.title", { count: versions.length })}
+        title={titles.filter(Boolean).join("\n")}
         body={t("importing.result.body")}
         className="py-1"
       />

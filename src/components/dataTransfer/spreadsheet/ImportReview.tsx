@@ -1,16 +1,23 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list"
+import { FlashList } from "@shopify/flash-list"
+import { xor } from "es-toolkit/array/xor"
 import FolderOpen from "lucide-react-native/icons/folder-open"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { CheckboxRow } from "@/components/ui/CheckboxRow"
 import { FlashListCell } from "@/components/ui/FlashListCell"
 import { IconButton } from "@/components/ui/IconButton"
+import { Notice } from "@/components/ui/Notice"
 import { Screen } from "@/components/ui/Screen"
-import type { ParsedReading, SkippedRow } from "@/lib/dataTransfer/spreadsheet/format/types"
+import type {
+  ImportChoices,
+  ParsedReading,
+  SkippedRow,
+} from "@/lib/dataTransfer/spreadsheet/format/types"
 import {
   findEmptyReason,
-  type ImportChoices,
+  type ReadingUpdate,
   type ImportPreview,
 } from "@/lib/dataTransfer/spreadsheet/preview"
 import { SCREEN_PADDING } from "@/lib/theme/layout"
@@ -22,6 +29,7 @@ import { ImportOverview, type ReviewTab } from "./ImportOverview"
 import { ImportReviewFooter, type ImportActionProps } from "./ImportReviewFooter"
 import { ImportSettings } from "./ImportSettings"
 import { ParsedReadingRow } from "./ParsedReadingRow"
+import { ReadingUpdateRow } from "./ReadingUpdateRow"
 import { SkippedRowItem } from "./SkippedRowItem"
 
 /** With nothing to import, the review opens where the cause is. */
@@ -32,11 +40,16 @@ const INITIAL_TABS = {
   only_skipped_rows: "skippedRows",
 } as const
 
+type ReviewItem = ParsedReading | ReadingUpdate | SkippedRow
+
 type ImportReviewProps = ImportActionProps & {
   fileName: string
   preview: ImportPreview
   choices: ImportChoices
   onChangeChoices: (choices: ImportChoices) => void
+  /** The `mutationId` of each update whose conflicts the file wins. */
+  replacedIds: Set<string>
+  onChangeReplacedIds: (replacedIds: Set<string>) => void
 }
 
 export function ImportReview({
@@ -44,6 +57,8 @@ export function ImportReview({
   preview,
   choices,
   onChangeChoices,
+  replacedIds,
+  onChangeReplacedIds,
   ...actionProps
 }: ImportReviewProps) {
   const { t } = useTranslation()
@@ -51,6 +66,9 @@ export function ImportReview({
   const emptyReason = findEmptyReason(preview)
   const [tab, setTab] = useState<ReviewTab>(emptyReason ? INITIAL_TABS[emptyReason] : "readings")
   const [footerHeight, setFooterHeight] = useState(0)
+  const { readings, updates, skippedRows } = preview
+  const itemsByTab = { readings: [...updates, ...readings], columns: [], skippedRows }
+  const conflictIds = updates.flatMap(update => (update.hasConflict ? update.mutationId : []))
   const pickFileButton = (
     <IconButton
       icon={FolderOpen}
@@ -60,18 +78,21 @@ export function ImportReview({
     />
   )
 
-  function renderItem({ item }: ListRenderItemInfo<ParsedReading | SkippedRow>) {
+  function isApplied({ mutationId, changes }: ReadingUpdate) {
+    return replacedIds.has(mutationId) || changes.some(change => !change.isConflict)
+  }
+
+  function renderRow(item: ReviewItem) {
+    if ("reason" in item) return <SkippedRowItem row={item} />
+    const dateLabel = formatDate(getRecordedTime(item), "shortDayMonthYear")
+    if (!("changes" in item)) return <ParsedReadingRow reading={item} dateLabel={dateLabel} />
     return (
-      <View className="pb-2">
-        {"reason" in item ? (
-          <SkippedRowItem row={item} />
-        ) : (
-          <ParsedReadingRow
-            reading={item}
-            dateLabel={formatDate(getRecordedTime(item), "shortDayMonthYear")}
-          />
-        )}
-      </View>
+      <ReadingUpdateRow
+        update={item}
+        dateLabel={dateLabel}
+        isReplaced={replacedIds.has(item.mutationId)}
+        onChange={() => onChangeReplacedIds(new Set(xor([...replacedIds], [item.mutationId])))}
+      />
     )
   }
 
@@ -81,14 +102,31 @@ export function ImportReview({
       isPadded={false}
       footerHeight={footerHeight}
     >
-      <FlashList<ParsedReading | SkippedRow>
-        data={tab === "columns" ? [] : preview[tab]}
+      <FlashList<ReviewItem>
+        data={itemsByTab[tab]}
         CellRendererComponent={FlashListCell}
-        renderItem={renderItem}
+        renderItem={({ item }) => <View className="pb-2">{renderRow(item)}</View>}
         keyExtractor={item => String(item.rowNumber)}
-        getItemType={() => tab}
+        getItemType={item => ("changes" in item ? "update" : tab)}
         ListHeaderComponent={
           <ImportOverview fileName={fileName} preview={preview} tab={tab} onChangeTab={setTab}>
+            {tab === "readings" && conflictIds.length > 0 && (
+              <Notice body={t("importing.updates.conflictBody")} />
+            )}
+            {tab === "readings" && conflictIds.length > 1 && (
+              <CheckboxRow
+                label={t("importing.updates.replaceAll")}
+                isChecked={conflictIds.every(id => replacedIds.has(id))}
+                onChange={isChecked => onChangeReplacedIds(new Set(isChecked ? conflictIds : []))}
+              />
+            )}
+            {tab === "skippedRows" && preview.deletedCount > 0 && (
+              <CheckboxRow
+                label={t("importing.includeDeleted")}
+                isChecked={choices.includesDeleted ?? false}
+                onChange={includesDeleted => onChangeChoices({ ...choices, includesDeleted })}
+              />
+            )}
             {tab === "columns" && (
               <ImportSettings preview={preview} choices={choices} onChange={onChangeChoices} />
             )}
@@ -98,7 +136,8 @@ export function ImportReview({
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
       />
       <ImportReviewFooter
-        readingCount={preview.readings.length}
+        newCount={readings.length}
+        updateCount={updates.filter(isApplied).length}
         onHeightChange={setFooterHeight}
         {...actionProps}
       />

@@ -14,12 +14,14 @@ export type ImportActionProps = {
 }
 
 type ImportReviewFooterProps = ImportActionProps & {
-  readingCount: number
+  newCount: number
+  updateCount: number
   onHeightChange: (height: number) => void
 }
 
 export function ImportReviewFooter({
-  readingCount,
+  newCount,
+  updateCount,
   isUpdating,
   hasFailed,
   onImport,
@@ -28,6 +30,13 @@ export function ImportReviewFooter({
 }: ImportReviewFooterProps) {
   const { t } = useTranslation()
   const bottomInset = useBottomInset()
+
+  function getSubmitLabel() {
+    if (updateCount === 0) return t("importing.submit", { count: newCount })
+    if (newCount === 0) return t("importing.updates.submit", { count: updateCount })
+    return t("importing.updates.submitWithNew", { newCount, updateCount })
+  }
+
   return (
     <View
       className="gap-2 px-5 py-3"
@@ -35,12 +44,8 @@ export function ImportReviewFooter({
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
     >
       {hasFailed && <Notice variant="danger" body={t("importing.failure")} />}
-      {readingCount > 0 ? (
-        <Button
-          label={t("importing.submit", { count: readingCount })}
-          isLoading={isUpdating}
-          onPress={onImport}
-        />
+      {newCount + updateCount > 0 ? (
+        <Button label={getSubmitLabel()} isLoading={isUpdating} onPress={onImport} />
       ) : (
         <Button
           label={t("importing.pickAnotherFile")}

@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { ListSection } from "@/components/ui/ListSection"
-import { assignColumnField } from "@/lib/dataTransfer/spreadsheet/columns/assignColumnField"
-import type { ColumnField } from "@/lib/dataTransfer/spreadsheet/format/types"
-import type { ImportChoices, ImportPreview } from "@/lib/dataTransfer/spreadsheet/preview"
+import { assignColumnField } from "@/lib/dataTransfer/spreadsheet/columns/reconcileColumns"
+import type { ColumnField, ImportChoices } from "@/lib/dataTransfer/spreadsheet/format/types"
+import type { ImportPreview } from "@/lib/dataTransfer/spreadsheet/preview"
 import { useDecks } from "@/lib/decks/queries"
 
 import { ChoiceRow } from "./ChoiceRow"
 import { ColumnRow } from "./ColumnRow"
-import { DateOrderRow } from "./DateOrderRow"
+import { useImportQuestions } from "./useImportQuestions"
 
 type ImportSettingsProps = {
   preview: ImportPreview
@@ -20,6 +20,7 @@ type ImportSettingsProps = {
 export function ImportSettings({ preview, choices, onChange }: ImportSettingsProps) {
   const { t } = useTranslation()
   const { data: decks = [] } = useDecks()
+  const questions = useImportQuestions(preview)
   const columns = choices.columnMapping ?? preview.columnMapping
   const deckOptions = decks.map(({ id, content }) => ({ value: id, label: content.name }))
 
@@ -43,13 +44,18 @@ export function ImportSettings({ preview, choices, onChange }: ImportSettingsPro
           />
         ))}
       </ListSection>
-      {preview.ambiguousDate && (
+      {questions.length > 0 && (
         <ListSection>
-          <DateOrderRow
-            date={preview.ambiguousDate}
-            value={choices.dateOrder}
-            onChange={dateOrder => onChange({ ...choices, dateOrder })}
-          />
+          {questions.map(({ choice, label, title, options }) => (
+            <ChoiceRow
+              key={choice}
+              label={label}
+              sheetTitle={title}
+              options={options}
+              value={choices[choice]}
+              onChange={value => onChange({ ...choices, [choice]: value })}
+            />
+          ))}
         </ListSection>
       )}
       {decks.length > 0 && (

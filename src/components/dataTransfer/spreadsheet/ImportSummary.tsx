@@ -1,3 +1,6 @@
+import { maxBy } from "es-toolkit/array/maxBy"
+import { minBy } from "es-toolkit/array/minBy"
+import { uniq } from "es-toolkit/array/uniq"
 import { useTranslation } from "react-i18next"
 
 import { HeroPanel } from "@/components/ui/HeroPanel"
@@ -11,20 +14,18 @@ type ImportSummaryProps = { fileName: string; preview: ImportPreview }
 export function ImportSummary({ fileName, preview }: ImportSummaryProps) {
   const { t } = useTranslation()
   const { formatDate } = useDateFormatter()
-  const { readings, skippedRows } = preview
+  const { readings, updates, skippedRows } = preview
   const emptyReason = findEmptyReason(preview)
+  const updateLabel = t("importing.updates.count", { count: updates.length })
+  const title =
+    readings.length > 0 ? t("importing.readingCount", { count: readings.length }) : updateLabel
 
   function formatPeriod() {
-    const oldestReading = readings.reduce((first, second) =>
-      second.occurredAt < first.occurredAt ? second : first,
-    )
-    const newestReading = readings.reduce((first, second) =>
-      second.occurredAt > first.occurredAt ? second : first,
-    )
-    const dates = [oldestReading, newestReading].map(reading =>
-      formatDate(getRecordedTime(reading), "shortDayMonthYear"),
-    )
-    return [...new Set(dates)].join(" – ")
+    const dates = [minBy, maxBy].flatMap(findReading => {
+      const reading = findReading([...readings, ...updates], row => Date.parse(row.occurredAt))
+      return reading ? formatDate(getRecordedTime(reading), "shortDayMonthYear") : []
+    })
+    return uniq(dates).join(" – ")
   }
 
   return (
@@ -33,13 +34,16 @@ export function ImportSummary({ fileName, preview }: ImportSummaryProps) {
         {fileName}
       </Text>
       <Text variant="title" tone="onHero" isHeading>
-        {emptyReason
-          ? t(`importing.emptyReasons.${emptyReason}.title`)
-          : t("importing.readingCount", { count: readings.length })}
+        {emptyReason ? t(`importing.emptyReasons.${emptyReason}.title`) : title}
       </Text>
       <Text variant="bodySmall" tone="onHeroMuted">
         {emptyReason ? t(`importing.emptyReasons.${emptyReason}.body`) : formatPeriod()}
       </Text>
+      {readings.length > 0 && updates.length > 0 && (
+        <Text variant="bodySmall" tone="onHeroMuted">
+          {updateLabel}
+        </Text>
+      )}
       {!emptyReason && skippedRows.length > 0 && (
         <Text variant="bodySmall" tone="onHeroMuted">
           {t("importing.skippedCount", { count: skippedRows.length })}

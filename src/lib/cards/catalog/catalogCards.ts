@@ -21,7 +21,7 @@ export type CatalogCard = MajorCard | MinorCard | LenormandCard
 export type Suit = CatalogCard["suit"]
 
 export const MAJOR_CARD_COUNT = MAJOR_KEYS.length
-const MAX_PIP_NUMBER = 10
+export const MAX_PIP_NUMBER = 10
 
 /** Waite swapped these two cards. Marseille and Thoth decks have the earlier order. */
 const EARLIER_NUMBERS: Partial<Record<CardKey, number>> = { justice: 8, strength: 11 }

@@ -1,7 +1,8 @@
 import { LENORMAND_KEYS, type CardSystem } from "../catalog/cardKeys"
+import type { SuitNames } from "../vocabulary/cardNames"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchMajorCard, matchMajorContraction } from "./matchMajorCard"
-import { matchMinorCard } from "./matchMinorCard"
+import { matchMinorCard, matchOwnSuit } from "./matchMinorCard"
 import { matchNamedCard } from "./matchNamedCard"
 import { matchThothTitle } from "./matchThothTitle"
 import { splitNameWords } from "./nameWords"
@@ -16,22 +17,31 @@ const lenormandIndex = createTermIndex(LENORMAND_KEYS)
 export function matchCardName(
   name: string,
   cardSystem: CardSystem | null,
+  suitNames: SuitNames | null = null,
 ): CardMatch & { remark: string } {
-  const wholeMatch = matchWords(splitNameWords(name), cardSystem)
+  const wholeMatch = matchWords(splitNameWords(name), cardSystem, suitNames)
   if (wholeMatch) return { ...wholeMatch, remark: "" }
 
   const remark = TRAILING_REMARK.exec(name)?.[0]
-  const match = remark && matchWords(splitNameWords(name.slice(0, -remark.length)), cardSystem)
+  const match =
+    remark && matchWords(splitNameWords(name.slice(0, -remark.length)), cardSystem, suitNames)
   return match ? { ...match, remark } : { cardKeys: [], isFullName: false, remark: "" }
 }
 
-function matchWords(words: string[], cardSystem: CardSystem | null): CardMatch | null {
+function matchWords(
+  words: string[],
+  cardSystem: CardSystem | null,
+  suitNames: SuitNames | null,
+): CardMatch | null {
   if (cardSystem === "custom" || words.length > MAX_WORD_COUNT) return null
   if (cardSystem === "lenormand") {
     return matchNamedCard(words, lenormandIndex, number =>
       LENORMAND_KEYS.filter((_cardKey, index) => index + 1 === number),
     )
   }
+
+  const ownSuitMatch = suitNames && matchOwnSuit(words, cardSystem, suitNames)
+  if (ownSuitMatch) return ownSuitMatch
 
   const majorMatch = matchMajorCard(words, cardSystem)
   const titleMatch = matchThothTitle(words, cardSystem)

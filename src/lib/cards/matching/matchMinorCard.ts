@@ -1,3 +1,5 @@
+import { foldText } from "@/lib/utils/text"
+
 import {
   MINOR_SUITS,
   RANKS,
@@ -6,10 +8,12 @@ import {
   type MinorSuit,
   type Rank,
 } from "../catalog/cardKeys"
+import { MAX_PIP_NUMBER } from "../catalog/catalogCards"
 import { parseNumeral } from "../catalog/romanNumerals"
+import type { SuitNames } from "../vocabulary/cardNames"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
-import { removeStopWords } from "./nameWords"
+import { removeStopWords, splitNameWords } from "./nameWords"
 import { createTermIndex, type TermIndex } from "./termIndex"
 
 const MIN_PREFIX_LENGTH = 2
@@ -40,6 +44,36 @@ export function matchMinorCard(words: string[], cardSystem: CardSystem | null): 
   )
 }
 
+/** Matches a rank and one of the deck's own `suitNames`, which may be abbreviated. */
+export function matchOwnSuit(
+  words: string[],
+  cardSystem: CardSystem | null,
+  suitNames: SuitNames,
+): CardMatch | null {
+  const nameWords = removeStopWords(words)
+
+  function matchParts(rankWord = "", suitWords: string[]): CardMatch | null {
+    const spelling = suitWords.join("")
+    const suits = MINOR_SUITS.filter(suit => {
+      const suitName = removeStopWords(splitNameWords(suitNames[suit] ?? "")).join("")
+      return spelling.length >= MIN_PREFIX_LENGTH && suitName.startsWith(spelling)
+    })
+    return createMatch(listMinorKeys(rankWord, suits, cardSystem), rankIndex.isFullName(rankWord))
+  }
+
+  return (
+    matchParts(nameWords[0], nameWords.slice(1)) ??
+    matchParts(nameWords.at(-1), nameWords.slice(0, -1))
+  )
+}
+
+/** True for a rank's name or initial, and for a numeral from 1 to 10. */
+export function isRankWord(word: string): boolean {
+  const number = parseNumeral(word)
+  if (number !== null) return number >= 1 && number <= MAX_PIP_NUMBER
+  return rankIndex.findExact(foldText(word)) !== null
+}
+
 function matchCompactForm(spelling: string, cardSystem: CardSystem | null): CardMatch | null {
   if (ORDINARY_WORDS.has(spelling)) return null
 
@@ -57,11 +91,19 @@ function matchRankAndSuit(
   suitWord: string,
   cardSystem: CardSystem | null,
 ): CardMatch | null {
-  const cardKeys = findTerms(suitWord, suitIndex).flatMap(suit =>
-    findRanks(rankWord, cardSystem).map((rank): MinorKey => `${rank}_of_${suit}`),
-  )
+  const cardKeys = listMinorKeys(rankWord, findTerms(suitWord, suitIndex), cardSystem)
   if (!isExactRank(rankWord) || !isExactSuit(suitWord)) return createApproximateMatch(cardKeys)
   return createMatch(cardKeys, rankIndex.isFullName(rankWord) && isFullSuitName(suitWord))
+}
+
+function listMinorKeys(
+  rankWord: string,
+  suits: MinorSuit[],
+  cardSystem: CardSystem | null,
+): MinorKey[] {
+  return suits.flatMap(suit =>
+    findRanks(rankWord, cardSystem).map((rank): MinorKey => `${rank}_of_${suit}`),
+  )
 }
 
 function findRanks(word: string, cardSystem: CardSystem | null): Rank[] {

@@ -12,6 +12,10 @@ export function splitNameWords(name: string): string[] {
   return foldText(name).match(LETTER_OR_DIGIT_RUNS) ?? []
 }
 
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word)
+}
+
 /** Keeps the last word, which may be a suit's initial ("5 d") or incomplete ("de" for Death). */
 export function removeStopWords(words: string[]): string[] {
   return words.filter((word, index) => index === words.length - 1 || !STOP_WORDS.has(word))

@@ -5,6 +5,9 @@ import { getCatalogCard, type MinorCard } from "../catalog/catalogCards"
 import { VOCABULARIES } from "./"
 import type { Term } from "./types"
 
+/** A deck's own word for each suit. Null keeps the catalog's word. */
+export type SuitNames = Record<MinorSuit, string | null>
+
 const FIRST_TITLED_NUMBER = 2
 
 /** The name that a deck of `cardSystem` gives the card. An unknown deck uses Rider-Waite names. */
@@ -12,7 +15,7 @@ export function getCardName(
   cardKey: CardKey,
   cardSystem: CardSystem | null,
   language: Language,
-  suitNames: Record<MinorSuit, string | null> | null = null,
+  suitNames: SuitNames | null = null,
 ): string {
   const card = getCatalogCard(cardKey)
   if (card.suit === "major" || card.suit === "lenormand") {

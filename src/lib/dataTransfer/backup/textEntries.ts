@@ -1,7 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import type { Language } from "@/lib/i18n/languages"
-import { loadCollection } from "@/lib/records/collectionStorage"
 import { listPhotoIds, RECORD_TYPE_NAMES } from "@/lib/records/recordTypes"
 import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { ProfileContent } from "@/lib/records/schemas/profile"
@@ -10,7 +9,8 @@ import type { LiveRecord } from "@/lib/records/types"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { BackupError } from "../BackupError"
-import { formatReadingsCsvHeader, formatReadingsCsvRows } from "../spreadsheet/readingsCsv"
+import { writeReadingsCsv } from "../spreadsheet/readingsCsv"
+import { visitReadingPages } from "../visitReadingPages"
 import { countRecords } from "./contentCounts"
 import {
   type BackupRecord,
@@ -20,7 +20,6 @@ import {
   JOURNAL_ENTRY_NAME,
   MAX_JOURNAL_BYTE_COUNT,
 } from "./schema"
-import { visitReadingPages } from "./visitReadingPages"
 import type { ZipWriter } from "./zip/zipWriter"
 
 export type BackupSource = {
@@ -41,7 +40,9 @@ export function writeTextEntries(
   return runInTransaction(source.database, async database => {
     const snapshot = { ...source, database }
     const summary = await writeJournalEntry(zip, snapshot, scaleProgress(reportProgress, 0, 0.5))
-    await writeCsvEntry(zip, snapshot, scaleProgress(reportProgress, 0.5, 1))
+    const csvEntry = zip.openTextEntry(CSV_ENTRY_NAME)
+    await writeReadingsCsv(csvEntry.appendText, snapshot, scaleProgress(reportProgress, 0.5, 1))
+    await csvEntry.close()
     return summary
   })
 }
@@ -95,23 +96,6 @@ async function listRecordsExceptReadings(
     records.push(rows.reverse().map(parseRecordRow<LiveRecord>))
   }
   return records.flat()
-}
-
-async function writeCsvEntry(
-  zip: ZipWriter,
-  { database, scope, language }: BackupSource,
-  reportProgress: ProgressReporter,
-): Promise<void> {
-  const entry = zip.openTextEntry(CSV_ENTRY_NAME)
-  const collection = await loadCollection(database, scope)
-  await entry.appendText(formatReadingsCsvHeader(language))
-  await visitReadingPages(
-    database,
-    scope,
-    readings => entry.appendText(formatReadingsCsvRows(readings, collection, language)),
-    reportProgress,
-  )
-  await entry.close()
 }
 
 function serializeBackupRecord(record: LiveRecord): string {

@@ -41,6 +41,17 @@ export async function validateBackup(
   return { ...journal, file, photoEntriesById }
 }
 
+/** Reads only the archive's directory, so the backup may still be invalid. */
+export async function isBackupFile(file: InputFile): Promise<boolean> {
+  try {
+    findJournalEntry(await readZipDirectory(file))
+    return true
+  } catch (error) {
+    if (error instanceof BackupError) return false
+    throw error
+  }
+}
+
 /** Zipping an unpacked backup again puts its files in a directory. */
 function findJournalEntry(entries: ZipEntry[]): ZipEntry {
   const [entry, secondEntry] = entries.filter(

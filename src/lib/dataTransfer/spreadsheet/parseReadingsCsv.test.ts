@@ -78,6 +78,20 @@ describe("text", () => {
     expect(readings[0]?.notes).toBe("Slept well\nMood: calm")
   })
 
+  it.each([
+    ["Tags", '"#work #Home, home; new moon"', { tags: ["work", "Home", "new moon"] }],
+    ["Querent", "Noor", { querent: "Noor" }],
+    ["Querent", "Myself", { querent: null }],
+    ["Favorite", "x", { isFavorite: true }],
+    ["Answer", "Nein", { answer: "no" }],
+    ["Answer", "Wait a week", { answer: null, notes: "Answer: Wait a week" }],
+    ["Tags", "a".repeat(41), { tags: [], notes: `Tags: ${"a".repeat(41)}` }],
+  ])("reads the %s cell %j", (header, cell, expected) => {
+    expect(parseReadingsCsv(`Date,Card,${header}\n2024-05-14,Sun,${cell}`).readings).toMatchObject([
+      expected,
+    ])
+  })
+
   it("keeps a remark in a time column as a note", () => {
     const { readings } = parseReadingsCsv(
       "Date,Time,Card\n2024-05-14,evening,Sun\n2024-05-15,8:00,Sun\n2024-05-16,9:00,Sun",

@@ -10,32 +10,43 @@ import { v4 as createUuid } from "uuid"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { useJournal } from "@/lib/records/context"
 import { useJournalAccess, useJournalMutation } from "@/lib/records/queries"
-import { useServices } from "@/lib/services"
+import { useServices, type InputFile } from "@/lib/services"
 import { createProgressReporter } from "@/lib/utils/progress"
+import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/useCancellableTask"
 
-import type { ImportedVersion, Table } from "./format/types"
-import { buildImportPreview, type ImportChoices, type ImportPreview } from "./preview"
-import { readSpreadsheetText } from "./readSpreadsheetText"
+import type { ImportChoices, ImportedVersion, Table } from "./format/types"
+import { buildImportPreview, type ImportPreview } from "./preview"
+import { writeSpreadsheet, type SpreadsheetFile } from "./readingsCsv"
 import { importReadings, undoImport, type ImportRequest } from "./storage"
-import { readTable } from "./table/readTable"
+import { readSpreadsheetText, readTable } from "./table/readTable"
 
 /** `id` identifies one pick of a file. */
 export type Spreadsheet = { id: string; name: string; table: Table }
 
-/** The result is null when the user cancels. */
-export function usePickSpreadsheet(): UseMutationResult<Spreadsheet | null, Error, void> {
+/** The result is null when the user cancels, and when `interceptFile` takes the file. */
+export function usePickSpreadsheet(
+  interceptFile: (file: InputFile) => Promise<boolean>,
+): UseMutationResult<Spreadsheet | null, Error, void> {
   const { documents } = useServices()
   return useMutation({
     mutationFn: async () => {
       const file = await documents.pickFile()
-      if (!file) return null
-      return {
-        id: createUuid(),
-        name: file.name,
-        table: readTable(await readSpreadsheetText(file)),
-      }
+      if (!file || (await interceptFile(file))) return null
+      const table = readTable(await readSpreadsheetText(file))
+      return { id: createUuid(), name: file.name, table }
     },
   })
+}
+
+export function useWriteSpreadsheet(): Task<void, SpreadsheetFile> {
+  const { documents } = useServices()
+  const { database, getScope } = useJournalAccess()
+  const language = useLanguage()
+  const mutation = useMutation({
+    mutationFn: ({ reportProgress }: TaskRequest<void>) =>
+      writeSpreadsheet(documents, { database, scope: getScope(), language }, reportProgress),
+  })
+  return useCancellableTask(mutation)
 }
 
 /** A change of `choices`, or leaving the screen, cancels a running parse. */

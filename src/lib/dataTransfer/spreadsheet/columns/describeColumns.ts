@@ -1,10 +1,13 @@
+import { partition } from "es-toolkit/array/partition"
+
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { inferCardSystem } from "@/lib/cards/inferCardSystem"
+import { capitalizeText, normalizeName } from "@/lib/utils/text"
 
 import { parseBoolean } from "../format/cellText"
-import type { ColumnMapping, MappedColumn, Table } from "../format/types"
-import { findCardColumn, sortCardColumns } from "./cardColumns"
-import { findHeaderField, isTitleHeader } from "./headerFields"
+import { findHeaderField, hasTrait } from "../format/headerFields"
+import type { ColumnMapping, MappedColumn, Table, ColumnField } from "../format/types"
+import { sampleColumn } from "./columnContent"
 
 /** About half of all cards are upright. Far fewer marks mean that the column was rarely filled in. */
 const MIN_CHECKED_RATIO = 0.25
@@ -12,13 +15,20 @@ const MIN_CHECKED_RATIO = 0.25
 export type ColumnDescriptor = MappedColumn & {
   /** The header, where that says more than the field does: "Past", "Mood". */
   label: string | null
-  /** The card column that a position or orientation column describes. Null means all of them. */
+  /** The card column that a position, orientation or note column describes. Null means all. */
   cardColumnIndex: number | null
   /** Overrides the deck's system under a header such as "Oracle card". */
   cardSystem: CardSystem | null
   /** The value of an empty cell. */
   defaultValue: string
+  /** True if a bare number in this reversed column is a count or a flag, rather than a card's. */
+  hasCounts: boolean
 }
+
+const MODIFIER_FIELDS: ColumnField[] = ["position", "reversed", "upright", "cardNote"]
+/** The parts of a card column's header that name no position. */
+const CARD_WORDS =
+  /^\d+(?:st|nd|rd|th|\.|$)|(?<!\p{L})(?:cards?|karten?|cart[ae]s?|position|tarot|name|drawn|pulled|first|second|third)(?: d(?:u|el?)(?= ))?[ _#]*\d*(?!\p{L})/giu
 
 /** Derives once for each column what reading its cells requires. Card columns are in card order. */
 export function describeColumns(columns: ColumnMapping, table: Table): ColumnDescriptor[] {
@@ -28,20 +38,84 @@ export function describeColumns(columns: ColumnMapping, table: Table): ColumnDes
     cardColumnIndex: findCardColumn(column, columns)?.index ?? null,
     cardSystem: inferCardSystem(column.header),
     defaultValue: column.field === "upright" && isCheckboxColumn(column, table) ? "no" : "",
+    hasCounts: column.field === "reversed" && isCountColumn(column, table),
   }))
 }
 
-function getLabel({ header, field }: MappedColumn, columns: ColumnMapping): string | null {
-  const label = header.replace(/\s+/g, " ").replace(/:$/, "") || null
-  const isOnlyColumn = columns.filter(column => column.field === field).length === 1
-  if (isOnlyColumn && field !== "notes") return null
-  if (field === "interpretation") return label
-  if (field === "cards" && isTitleHeader(header)) return null
-  return findHeaderField(header) === field ? null : label
+function getLabel(column: MappedColumn, columns: ColumnMapping): string | null {
+  const { header, field } = column
+  if (field !== "notes" && columns.filter(other => other.field === field).length === 1) return null
+  if (field === "cards") return hasTrait(header, "title") ? null : getPositionLabel(column) || null
+  if (field !== "interpretation" && findHeaderField(header) === field) return null
+  return header.replace(/\s+/g, " ").replace(/:$/, "") || null
 }
 
 /** A checkbox is exported as a yes or as an empty cell. */
 function isCheckboxColumn({ index }: MappedColumn, { rows }: Table): boolean {
   const values = rows.flatMap(({ cells }) => cells[index] || [])
   return values.length >= rows.length * MIN_CHECKED_RATIO && values.every(parseBoolean)
+}
+
+/** No card has the number 0, and a column with nothing but 1 holds flags unless it asks which. */
+function isCountColumn({ header, index }: MappedColumn, table: Table): boolean {
+  if (/which|welche|cu[aá]l|quel/i.test(header)) return false
+  const values = sampleColumn(table, index)
+  return /reversals/i.test(header) || values.includes("0") || values.every(value => value === "1")
+}
+
+/**
+ * The card column that a position, orientation or note column describes, or null if it describes
+ * all of a row's cards.
+ */
+function findCardColumn(column: MappedColumn, columns: ColumnMapping): MappedColumn | null {
+  if (!MODIFIER_FIELDS.includes(column.field)) return null
+  const cardColumns = columns.filter(({ field }) => field === "cards" || field === "rank")
+  const siblingColumns = columns.filter(({ field }) => field === column.field)
+
+  const namedColumn = findNamedColumn(column, cardColumns)
+  if (namedColumn) return namedColumn
+  if (siblingColumns.length === 1) return null
+  if (siblingColumns.length === cardColumns.length)
+    return cardColumns[siblingColumns.indexOf(column)] ?? null
+  return cardColumns.findLast(({ index }) => index < column.index) ?? null
+}
+
+/** "Reversed 2" belongs to "Card 2", and "Past meaning" to "Past" or "Past card". */
+export function findNamedColumn(
+  column: MappedColumn,
+  cardColumns: ColumnMapping,
+): MappedColumn | null {
+  const number = findHeaderNumber(column)
+  const [namedColumn = null, otherColumn] = cardColumns.filter(cardColumn =>
+    number
+      ? findHeaderNumber(cardColumn) === number
+      : ` ${normalizeName(column.header)} `.includes(
+          ` ${normalizeName(getPositionLabel(cardColumn))} `,
+        ),
+  )
+  return otherColumn ? null : namedColumn
+}
+
+/** "Past" for "Past card" and "Card 1 (Past)", and "" for "Card 1". */
+export function getPositionLabel({ header }: MappedColumn): string {
+  const label = header.replace(CARD_WORDS, " ").replace(/[\s()[\]_]+/g, " ")
+  return capitalizeText(label.replace(/^[ :.#–-]+|[ :–-]+$/g, ""))
+}
+
+/** Puts numbered card columns in the order of their numbers, and extra cards last. */
+function sortCardColumns(columns: ColumnMapping): ColumnMapping {
+  const [cardColumns, otherColumns] = partition(columns, ({ field }) => field === "cards")
+  const [extraColumns, spreadColumns] = partition(cardColumns, ({ header }) =>
+    hasTrait(header, "extraCard"),
+  )
+  if (spreadColumns.every(findHeaderNumber)) {
+    spreadColumns.sort(
+      (first, second) => Number(findHeaderNumber(first)) - Number(findHeaderNumber(second)),
+    )
+  }
+  return [...spreadColumns, ...extraColumns, ...otherColumns]
+}
+
+function findHeaderNumber({ header }: MappedColumn): string | undefined {
+  return /\d+/.exec(header)?.[0]
 }

@@ -1,6 +1,6 @@
 import { readTable } from "../table/readTable"
-import { assignColumnField } from "./assignColumnField"
 import { proposeColumnMapping } from "./proposeColumnMapping"
+import { assignColumnField } from "./reconcileColumns"
 
 function proposeFields(text: string): string[] {
   return proposeColumnMapping(readTable(text)).map(({ field }) => field)
@@ -44,6 +44,11 @@ it.each([
   ["Title", "New moon check-in", "question"],
   ["Last edited", "2024-06-01", "notes"],
   ["Suit", "Major", "notes"],
+  ["What I asked", "Move?", "question"],
+  ["Who asked?", "Noor", "querent"],
+  ["Für wen", "Noor", "querent"],
+  ["Etiquetas", "casa", "tags"],
+  ["Days since", "12", "ignored"],
   ["Card meaning", "Joy", "interpretation"],
 ])("maps a column %j that holds %j to %s", (header, value, expected) => {
   expect(proposeFields(`When,Card,${header}\n2024-05-14,The Moon,${value}`)).toEqual([

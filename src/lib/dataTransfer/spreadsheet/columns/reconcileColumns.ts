@@ -2,10 +2,16 @@ import { matchMinorCard } from "@/lib/cards/matching/matchMinorCard"
 import { splitNameWords } from "@/lib/cards/matching/nameWords"
 
 import { parseBoolean } from "../format/cellText"
-import type { ColumnField, ColumnMapping, MappedColumn, Table } from "../format/types"
-import { isSingleColumnField } from "./assignColumnField"
+import { findHeaderField, hasTrait } from "../format/headerFields"
+import {
+  findColumn,
+  type ColumnField,
+  type ColumnMapping,
+  type MappedColumn,
+  type Table,
+} from "../format/types"
 import { hasCatalogCards, hasYear, isMajority, sampleColumn } from "./columnContent"
-import { findHeaderField, isTimestampHeader } from "./headerFields"
+import { findNamedColumn } from "./describeColumns"
 
 const SAMPLE_ROW_COUNT = 50
 const MAX_CARD_HEADER_WORD_COUNT = 4
@@ -16,6 +22,23 @@ const RULES: ((columns: ColumnMapping, table: Table) => ColumnMapping)[] = [
   reconcileCardColumns,
   reconcileSuitAndRank,
   reconcileOrientations,
+  reconcileCardNotes,
+]
+
+const SINGLE_COLUMN_FIELDS: ColumnField[] = [
+  "date",
+  "day",
+  "month",
+  "year",
+  "time",
+  "question",
+  "deck",
+  "spread",
+  "followUpDate",
+  "querent",
+  "isFavorite",
+  "answer",
+  "roundTripFields",
 ]
 
 /** Corrects the proposed fields that depend on the other columns. */
@@ -30,7 +53,9 @@ function reconcileRepeatedFields(columns: ColumnMapping): ColumnMapping {
     const siblings = columns.filter(({ field }) => field === column.field)
     const namedSiblings = siblings.filter(({ header }) => findHeaderField(header) === column.field)
     const candidates = namedSiblings.length > 0 ? namedSiblings : siblings
-    const bestColumn = candidates.find(({ header }) => !isTimestampHeader(header)) ?? candidates[0]
+    const bestColumn =
+      candidates.find(({ header }) => !hasTrait(header, "creationTime", "editTime")) ??
+      candidates[0]
     return column === bestColumn ? column : { ...column, field: "notes" }
   })
 }
@@ -46,26 +71,19 @@ function reconcileDateParts(columns: ColumnMapping, table: Table): ColumnMapping
 
 /** Beside a column of catalog cards, "Court card?" and "Major cards" only describe them. */
 function reconcileCardColumns(columns: ColumnMapping, table: Table): ColumnMapping {
-  const cardColumns = columns.filter(({ field }) => field === "cards")
-  const otherColumns = cardColumns.filter(
-    ({ index }) => !hasCatalogCards(sampleColumn(table, index)),
+  const listValues = ({ index }: MappedColumn): string[] => sampleColumn(table, index)
+  const catalogColumns = columns.filter(
+    column => column.field === "cards" && hasCatalogCards(listValues(column)),
   )
-  if (otherColumns.length === cardColumns.length) return columns
-
-  function isCardMetadataColumn({ header, index }: MappedColumn): boolean {
-    if (/\d/.test(header)) return false
-    if (splitNameWords(header).length > MAX_CARD_HEADER_WORD_COUNT) return true
-    return isMajority(
-      sampleColumn(table, index),
-      value => /^\d+$/.test(value) || parseBoolean(value) !== null,
-    )
-  }
-
-  return columns.map(column =>
-    otherColumns.includes(column) && isCardMetadataColumn(column)
-      ? { ...column, field: "notes" }
-      : column,
-  )
+  const isFlagOrCount = (value: string): boolean =>
+    /^\d+$/.test(value) || parseBoolean(value) !== null
+  return columns.map(column => {
+    if (column.field !== "cards" || /\d/.test(column.header)) return column
+    if (catalogColumns.length === 0 || catalogColumns.includes(column)) return column
+    const isSentence = splitNameWords(column.header).length > MAX_CARD_HEADER_WORD_COUNT
+    const isMetadata = isSentence || isMajority(listValues(column), isFlagOrCount)
+    return isMetadata ? { ...column, field: "notes" } : column
+  })
 }
 
 /** Suit and rank columns name the card only together. Beside a complete name they repeat it. */
@@ -91,8 +109,18 @@ function reconcileOrientations(columns: ColumnMapping): ColumnMapping {
   return findColumn(columns, "reversed") ? replaceFields(columns, ["upright"], "notes") : columns
 }
 
-function findColumn(columns: ColumnMapping, field: ColumnField): MappedColumn | undefined {
-  return columns.find(column => column.field === field)
+/** Among several card columns, text is a card's note if it names the card or follows each one. */
+function reconcileCardNotes(columns: ColumnMapping): ColumnMapping {
+  const cardColumns = columns.filter(({ field }) => field === "cards")
+  return columns.map(column => {
+    const headerField = findHeaderField(column.header)
+    if (cardColumns.length < 2 || (headerField !== "interpretation" && headerField !== "notes"))
+      return column
+    const isRepeated = columns.filter(({ header }) => header === column.header).length > 1
+    return isRepeated || findNamedColumn(column, cardColumns)
+      ? { ...column, field: "cardNote" }
+      : column
+  })
 }
 
 function replaceFields(
@@ -101,4 +129,21 @@ function replaceFields(
   field: ColumnField,
 ): ColumnMapping {
   return columns.map(column => (oldFields.includes(column.field) ? { ...column, field } : column))
+}
+
+function isSingleColumnField(field: ColumnField): boolean {
+  return SINGLE_COLUMN_FIELDS.includes(field)
+}
+
+/** If only one column can have `field`, the column that had it goes into the notes. */
+export function assignColumnField(
+  columns: ColumnMapping,
+  columnIndex: number,
+  field: ColumnField,
+): ColumnMapping {
+  return columns.map(column => {
+    if (column.index === columnIndex) return { ...column, field }
+    const isReplaced = column.field === field && isSingleColumnField(field)
+    return isReplaced ? { ...column, field: "notes" } : column
+  })
 }

@@ -1,7 +1,5 @@
-import { findMonthNumber, isIgnorableDateWord } from "./dateWords"
-import { parseSerialDate } from "./parseSerialDate"
+import type { DateCandidates, DateTime, TimeOfDay } from "../format/types"
 import { splitTime } from "./splitTime"
-import type { DateCandidates, DateTime, TimeOfDay } from "./types"
 
 const MAX_DATE_LENGTH = 100
 /** As in POSIX, 69 is 1969 and 68 is 2068. */
@@ -10,6 +8,41 @@ const FIRST_SHORT_YEAR_OF_1900S = 69
 const RANGE_END = / → .*/
 const COMPACT_ISO_DATE = /^(\d{4})(\d\d)(\d\d)$/
 const NUMERIC_DATE = /\d([./-])\d+\1\d/
+
+/** Spreadsheets count days from 30 December 1899. This range is the years 1954 to 2064. */
+const SERIAL_DATE = /^[2-5]\d{4}(?:[.,]\d+)?$/
+const UNIX_EPOCH_SERIAL = 25_569
+const SECONDS_PER_DAY = 86_400
+
+const MONTH_NAMES = [
+  "january januar janner enero janvier",
+  "february februar febrero fevrier",
+  "march marz maerz mrz marzo mars",
+  "april abril avril",
+  "may mai mayo",
+  "june juni junio juin",
+  "july juli julio juillet",
+  "august agosto aout",
+  "september septiembre setiembre septembre",
+  "october oktober octubre octobre",
+  "november noviembre novembre",
+  "december dezember diciembre decembre",
+].map(names => names.split(" "))
+
+const WEEKDAY_NAMES = [
+  "monday tuesday wednesday thursday friday saturday sunday",
+  "montag dienstag mittwoch donnerstag freitag samstag sonnabend sonntag",
+  "lunes martes miercoles jueves viernes sabado domingo",
+  "lundi mardi mercredi jeudi vendredi samedi dimanche",
+].flatMap(names => names.split(" "))
+
+/** Ordinal endings, articles and prepositions: "the 3rd of May at", "le 1er mai à". */
+export const STOP_WORDS = new Set(
+  "st nd rd th er o the of at on den der am um de del el a la las le".split(" "),
+)
+
+const MIN_MONTH_LENGTH = 3
+const MIN_WEEKDAY_LENGTH = 2
 
 /** Returns null if `cell` is not a date in any order. */
 export function parseDateCell(cell: string): DateCandidates | null {
@@ -25,6 +58,28 @@ export function parseDateCell(cell: string): DateCandidates | null {
   const month = NUMERIC_DATE.test(dateText) ? null : words.map(findMonthNumber).findLast(Boolean)
   const numbers = dateText.replace(COMPACT_ISO_DATE, "$1-$2-$3").match(/\d+/g) ?? []
   return month ? parseNamedMonthDate(month, numbers, time) : parseNumericDate(numbers, time)
+}
+
+/** Splits "31/12/2026 (party)" after the longest start that is a date. Null if there is none. */
+export function splitDateRemark(
+  cell: string,
+): { text: string; candidates: DateCandidates; remark: string } | null {
+  const words = cell.slice(0, MAX_DATE_LENGTH).split(/(?=[\s(])/)
+  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    const text = words.slice(0, wordCount).join("")
+    const candidates = parseDateCell(text)
+    const remark = cell
+      .slice(text.length)
+      .replace(/^[\s,;:–-]+/, "")
+      .replace(/^\((.*)\)$/, "$1")
+    if (!candidates) continue
+    // Without a time, a final "AM" or "at" starts the remark.
+    const lastWord = words[wordCount - 1]?.trim().toLowerCase() ?? ""
+    if (STOP_WORDS.has(lastWord) && !splitTime(text).time) continue
+    // A bare number is more likely a mistyped part of the date.
+    return /^\d+$/.test(remark) ? null : { text, candidates, remark }
+  }
+  return null
 }
 
 /** Accepts two or four digits. */
@@ -70,4 +125,43 @@ function buildDateTime(
 
 function createSingleCandidate(date: DateTime | null): DateCandidates | null {
   return date && { dayFirst: date, monthFirst: date, yearFirst: date }
+}
+
+function parseSerialDate(cell: string): DateTime | null {
+  if (!SERIAL_DATE.test(cell)) return null
+
+  const serial = Number(cell.replace(",", "."))
+  const date = new Date(Math.round((serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY) * 1000)
+  const time = {
+    hour: date.getUTCHours(),
+    minute: date.getUTCMinutes(),
+    second: date.getUTCSeconds(),
+    utcOffsetMinutes: null,
+  }
+  return {
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    day: date.getUTCDate(),
+    time: Number.isInteger(serial) ? null : time,
+  }
+}
+
+/** Returns 1 to 12 for a folded month name or its abbreviation. */
+function findMonthNumber(word: string): number | null {
+  if (word.length < MIN_MONTH_LENGTH) return null
+  const [names, otherNames] = MONTH_NAMES.filter(monthNames =>
+    monthNames.some(name => name.startsWith(word)),
+  )
+  // "jui" begins both juin and juillet.
+  return names && !otherNames ? MONTH_NAMES.indexOf(names) + 1 : null
+}
+
+function isIgnorableDateWord(word: string): boolean {
+  if (STOP_WORDS.has(word)) return true
+  return word.length >= MIN_WEEKDAY_LENGTH && WEEKDAY_NAMES.some(name => name.startsWith(word))
+}
+
+/** The English name of the one-based `monthNumber`. */
+export function findMonthName(monthNumber: number): string | null {
+  return MONTH_NAMES[monthNumber - 1]?.[0] ?? null
 }

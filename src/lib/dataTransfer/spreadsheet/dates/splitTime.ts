@@ -1,6 +1,6 @@
 import { foldText } from "@/lib/utils/text"
 
-import type { TimeOfDay } from "./types"
+import type { TimeOfDay } from "../format/types"
 
 const MERIDIEM = "[ap]\\.? ?m\\b\\.?"
 const HOUR = `(?:^|[\\s,]|(?<=\\d)t)(\\d{1,2})(?=:\\d\\d| ?h(?![a-z])|(?:\\.\\d\\d)? ?(?:${MERIDIEM}|uhr))`

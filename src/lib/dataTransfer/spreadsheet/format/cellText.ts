@@ -1,4 +1,7 @@
-import { normalizeName } from "@/lib/utils/text"
+import { uniqBy } from "es-toolkit/array/uniqBy"
+
+import type { Answer } from "@/lib/records/schemas/reading"
+import { foldText, normalizeName } from "@/lib/utils/text"
 
 import type { ColumnField } from "./types"
 
@@ -9,11 +12,19 @@ const FORMATTED_NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i
 /** Notion exports a linked page as its title, followed by its address in brackets. */
 const NOTION_LINKS = / \((?:https:[^\s()]+|[^\s()]+\.(?:md|csv))\)/g
 const NUMERIC_FIELDS: ColumnField[] = ["day", "month", "year", "rank", "reversed", "upright"]
-const FREE_TEXT_FIELDS: ColumnField[] = ["question", "interpretation", "notes", "outcome"]
+const FREE_TEXT_FIELDS: ColumnField[] = [
+  "question",
+  "interpretation",
+  "notes",
+  "outcome",
+  "cardNote",
+]
 
 const TRUE_VALUE =
-  /^(?:t|true|y|yes|1|x|checked|j|ja|wahr|s|si|verdadero|o|oui|v|vrai|[✓✔✅☑]\ufe0f?)$/
+  /^(?:t|true|y|yes|1|x|checked|j|ja|wahr|s|si|verdadero|o|oui|v|vrai|[✓✔✅☑★⭐❤]\ufe0f?)$/
 const FALSE_VALUE = /^(?:f|false|n|no|0|unchecked|nein|falsch|falso|non|faux|[☐❌])$/
+const UNCLEAR_VALUE =
+  /^(?:unclear|maybe|unklar|vielleicht|inciert[ao]|quizas?|incertain|peut etre)$/
 
 /** A spreadsheet runs a cell that starts with = + - or @. The apostrophe is the escape character. */
 const ESCAPED_START = /^[=+\-@\t\r']/
@@ -31,6 +42,18 @@ export function parseBoolean(text: string): boolean | null {
   const value = normalizeName(text)
   if (TRUE_VALUE.test(value)) return true
   return FALSE_VALUE.test(value) ? false : null
+}
+
+export function parseAnswer(text: string): Answer | null {
+  const isYes = parseBoolean(text)
+  if (isYes !== null) return isYes ? "yes" : "no"
+  return UNCLEAR_VALUE.test(normalizeName(text)) ? "unclear" : null
+}
+
+/** Parses "work, new moon" and "#work #love". */
+export function parseTags(text: string): string[] {
+  const tags = text.split(/[,;|\n]|(?:^|\s)#/).map(tag => tag.trim().replace(/^#/, ""))
+  return uniqBy(tags.filter(Boolean), foldText)
 }
 
 export function escapeFormula(cell: string): string {

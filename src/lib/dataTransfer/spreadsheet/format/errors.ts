@@ -1,4 +1,4 @@
-import { createExcerpt } from "@/lib/utils/text"
+import { createExcerpt, joinLabels } from "@/lib/utils/text"
 
 import type { SkippedRow, SkipReason } from "./types"
 
@@ -34,6 +34,9 @@ export function createSkippedRow(
   reason: SkipReason,
   cells: string[],
 ): SkippedRow {
-  const excerpt = createExcerpt(cells.filter(Boolean).join(" · "), MAX_EXCERPT_LENGTH)
-  return { rowNumber, reason, excerpt }
+  return { rowNumber, reason, excerpt: createRowExcerpt(cells) }
+}
+
+export function createRowExcerpt(cells: string[]): string {
+  return createExcerpt(joinLabels(cells), MAX_EXCERPT_LENGTH)
 }

@@ -1,5 +1,5 @@
 import { createCollection } from "@/lib/records/collection"
-import { buildReadingContent, NOW } from "@test/factories"
+import { buildCard, buildReadingContent, NOW } from "@test/factories"
 
 import { parseReadingsCsv } from "../parseReadingsCsv"
 import { formatReadingsCsvHeader, formatReadingsCsvRows } from "../readingsCsv"
@@ -7,12 +7,16 @@ import { formatReadingsCsvHeader, formatReadingsCsvRows } from "../readingsCsv"
 const content = buildReadingContent({
   occurredAt: "2026-05-14T12:00:00.000Z",
   interpretation: "<p><b>Rest</b></p>",
+  cards: [buildCard({ note: "Hope" })],
+  tags: ["home"],
 })
 const CSV =
   formatReadingsCsvHeader("en") + formatReadingsCsvRows([{ content }], createCollection(), "en")
 
 it.each([
   ['"The Star"', '"moon rx"', { cards: [{ name: "The Moon", reversed: true }] }],
+  ['"The Star: Hope"', '"The Star: Calm"', { cards: [{ note: "Calm" }] }],
+  ['"home"', '"work, love"', { tags: ["work", "love"] }],
   ['"Rest"', '"Go out"', { interpretation: "<p>Go out</p>" }],
   ['"Single card"', '"Yes or no"', { type: "yes_no" }],
   ['"2026-05-14"', '"2025-05-14"', { occurredAt: expect.stringMatching(/^2025-05/) }],

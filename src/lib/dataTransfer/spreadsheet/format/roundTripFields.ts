@@ -6,20 +6,32 @@ import {
   type ReadingContent,
   type ReadingType,
 } from "@/lib/records/schemas/reading"
-import { convertPlainTextToHtml, extractPlainText } from "@/lib/utils/richText"
+import { MINUTE_MS } from "@/lib/time/durations"
+import { extractPlainText } from "@/lib/utils/richText"
 
 // The app's own CSV ends with a column of JSON that holds what the readable cells leave out. The
 // reader uses a value from it only if that value still formats to the cell, so an edited cell wins.
 
 const roundTripFieldsSchema = readingContentSchema
-  .pick({ occurredAt: true, utcOffsetMinutes: true, type: true, customTypeLabel: true })
+  .pick({
+    occurredAt: true,
+    utcOffsetMinutes: true,
+    type: true,
+    customTypeLabel: true,
+    layout: true,
+    tags: true,
+    cardSystem: true,
+  })
   .extend({
     cards: z.array(drawnCardSchema.omit({ id: true }).partial({ order: true })),
     interpretation: z.string().optional(),
+    deckNameText: z.string().nullish(),
   })
 
+export const ROUND_TRIP_KEYS = roundTripFieldsSchema.keyof().options
+
 export type CsvRoundTripFields = z.infer<typeof roundTripFieldsSchema>
-export type CardValues = z.input<typeof roundTripFieldsSchema>["cards"][number]
+export type CardValues = CsvRoundTripFields["cards"][number]
 
 const SPREAD_NAMES: Record<ReadingType, string> = {
   single: "Single card",
@@ -29,19 +41,24 @@ const SPREAD_NAMES: Record<ReadingType, string> = {
   custom: "Custom",
 }
 
-export function serializeRoundTripFields(content: ReadingContent): string {
-  const { occurredAt, utcOffsetMinutes, type, customTypeLabel, interpretation } = content
-  const hasFormatting =
-    convertPlainTextToHtml(formatInterpretationCell(interpretation)) !== interpretation
-  return JSON.stringify({
-    occurredAt,
-    utcOffsetMinutes,
-    type,
-    customTypeLabel,
-    cards: content.cards.map(({ id, ...card }) => card),
-    interpretation: hasFormatting ? interpretation : undefined,
-  } satisfies CsvRoundTripFields)
-}
+/** The readable cell of each field. */
+export const CELL_FORMATTERS = {
+  date: content => formatWallClockTime(content).slice(0, "YYYY-MM-DD".length),
+  time: content => formatWallClockTime(content).slice(-"HH:mm".length),
+  question: content => content.question ?? "",
+  spread: formatSpreadCell,
+  deck: content => content.deckNameText ?? "",
+  cards: content => formatCardsCell(content.cards),
+  interpretation: content => formatInterpretationCell(content.interpretation),
+  notes: content => content.notes ?? "",
+  followUpDate: content => content.followUpDate ?? "",
+  outcome: content => content.outcome ?? "",
+  cardNote: content => formatCardNotesCell(content.cards),
+  tags: content => content.tags.join(", "),
+  querent: content => content.querent ?? "",
+  isFavorite: content => (content.isFavorite ? "yes" : ""),
+  answer: content => content.answer ?? "",
+} satisfies Record<string, (content: ReadingContent) => string>
 
 /** Returns null for an empty or damaged cell: the row is then read like anyone else's. */
 export function parseRoundTripFields(cell: string): CsvRoundTripFields | null {
@@ -62,13 +79,21 @@ export function formatCardsCell(cards: CardValues[]): string {
     .join("\n")
 }
 
-export function formatSpreadCell({
-  type,
-  customTypeLabel,
-}: Pick<ReadingContent, "type" | "customTypeLabel">): string {
-  return type === "custom" && customTypeLabel ? customTypeLabel : SPREAD_NAMES[type]
+export function formatCardNotesCell(cards: CardValues[]): string {
+  return cards
+    .flatMap(({ name, note }) => (note ? `${name}: ${note.replace(/\s+/g, " ")}` : []))
+    .join("\n")
+}
+
+export function formatSpreadCell(spread: Pick<ReadingContent, "type" | "customTypeLabel">): string {
+  return (spread.type === "custom" && spread.customTypeLabel) || SPREAD_NAMES[spread.type]
 }
 
 export function formatInterpretationCell(html: string): string {
   return extractPlainText(html).trim()
+}
+
+function formatWallClockTime({ occurredAt, utcOffsetMinutes }: ReadingContent): string {
+  const time = new Date(Date.parse(occurredAt) + utcOffsetMinutes * MINUTE_MS)
+  return time.toISOString().slice(0, "YYYY-MM-DDTHH:mm".length)
 }

@@ -1,15 +1,36 @@
-import { splitCardEntries } from "@/lib/cards/splitCardEntries"
+import { readingContentSchema } from "@/lib/records/schemas/reading"
 
 import { describeColumns, type ColumnDescriptor } from "../columns/describeColumns"
 import { parseDateCell } from "../dates/parseDateCell"
 import { parseTimeCell } from "../dates/splitTime"
-import { cleanCell, unescapeFormula } from "../format/cellText"
-import type { ColumnField, ColumnMapping, Table } from "../format/types"
+import {
+  cleanCell,
+  parseAnswer,
+  parseBoolean,
+  parseTags,
+  unescapeFormula,
+} from "../format/cellText"
+import type { RowDate, ColumnField, ColumnMapping, Table, TableRow } from "../format/types"
 
 export type FieldCell = { value: string; column: ColumnDescriptor }
 
 /** One row's cells by field, from left to right, empty cells included. */
 export type FieldCells = Partial<Record<ColumnField, FieldCell[]>>
+
+export type MappedRow = TableRow & RowDate & { fields: FieldCells }
+
+/** The rows of one reading: a single row, or one for each card. */
+export type RowGroup = [MappedRow, ...MappedRow[]]
+
+/** A value that its optional field cannot hold, such as the time "evening", goes into the notes. */
+const VALIDATORS: Partial<Record<ColumnField, (value: string) => boolean>> = {
+  time: value => parseTimeCell(value) !== null,
+  followUpDate: value => parseDateCell(value) !== null,
+  tags: value => readingContentSchema.shape.tags.safeParse(parseTags(value)).success,
+  querent: value => readingContentSchema.shape.querent.safeParse(value).success,
+  isFavorite: value => parseBoolean(value) !== null,
+  answer: value => parseAnswer(value) !== null,
+}
 
 export function createFieldCellReader(
   columnMapping: ColumnMapping,
@@ -23,12 +44,13 @@ export function createFieldCellReader(
     for (const column of columns) {
       const cell = cells[column.index] || column.defaultValue
       const value = isOwnFormat ? unescapeFormula(cell) : cleanCell(cell, column.field)
-      const fieldCell = isRemark(value, column.field)
-        ? createNote(value, column)
-        : { value, column }
-      const { field } = fieldCell.column
+      const isValid = value === "" || (VALIDATORS[column.field]?.(value) ?? true)
+      const field = isValid ? column.field : "notes"
       fieldCells[field] ??= []
-      fieldCells[field].push(fieldCell)
+      fieldCells[field].push({
+        value,
+        column: isValid ? column : { ...column, label: column.header },
+      })
     }
     return fieldCells
   }
@@ -38,25 +60,13 @@ export function getValue(cells: FieldCell[] = []): string {
   return cells[0]?.value ?? ""
 }
 
-export function countCards({ cards = [], rank = [] }: FieldCells): number {
-  return [...cards, ...rank].flatMap(({ value }) => splitCardEntries(value)).length
-}
-
 /** One line for each cell that has text, after its label. */
 export function joinValues(cells: FieldCell[] = []): string {
-  return cells
-    .filter(({ value }) => value !== "")
-    .map(({ column, value }) => (column.label ? `${column.label}: ${value}` : value))
-    .join("\n")
+  return joinLines(
+    cells.map(({ column, value }) => (value && column.label ? `${column.label}: ${value}` : value)),
+  )
 }
 
-/** True for text such as "evening" or "tbd" in place of an optional time or date. */
-function isRemark(value: string, field: ColumnField): boolean {
-  if (value === "") return false
-  if (field === "time") return parseTimeCell(value) === null
-  return field === "followUpDate" && parseDateCell(value) === null
-}
-
-function createNote(value: string, column: ColumnDescriptor): FieldCell {
-  return { value, column: { ...column, field: "notes", label: column.header } }
+export function joinLines(lines: (string | null | undefined)[]): string {
+  return lines.filter(Boolean).join("\n")
 }

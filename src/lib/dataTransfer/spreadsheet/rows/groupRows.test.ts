@@ -39,14 +39,17 @@ it("keeps text that every row repeats once", () => {
   expect(parseRows(`${FIRST_ROW},Rain`, ",,Go,moon,Rain").readings[0]?.notes).toBe("Rain")
 })
 
-it("labels text that differs between rows with each position", () => {
-  expect(parseRows(`${FIRST_ROW},Warm`, ",,Go,moon,Foggy").readings[0]?.notes).toBe(
-    "Stay: Warm\nGo: Foggy",
-  )
+it("stores text that differs between rows as each card's note", () => {
+  expect(parseRows(`${FIRST_ROW},Warm`, ",,Go,moon,Foggy").readings).toMatchObject([
+    { notes: null, cards: [{ note: "Warm" }, { note: "Foggy" }] },
+  ])
 })
 
 it.each([
-  ["Tide Oracle", { cardKey: null, deckId: expect.any(String), deckNameText: "Tide Oracle" }],
+  [
+    "Tide Oracle",
+    { cardKey: null, deckId: null, cardSystem: "custom", deckNameText: "Tide Oracle" },
+  ],
   ["LANTERN", { cardKey: "the_moon", deckId: null, deckNameText: null }],
   ["", { cardKey: "the_moon", deckId: null, deckNameText: null }],
 ])("resolves the card of a later row by its deck %j", (deckName, expected) => {
@@ -70,4 +73,44 @@ it("lists every row of a skipped reading", () => {
     { rowNumber: 2, reason: "invalid_date" },
     { rowNumber: 3, reason: "invalid_date" },
   ])
+})
+
+describe("rows without positions", () => {
+  const MERGED_CELLS = "Date,Question,Card\n2024-05-14,Move?,sun\n,,moon\n,Rest?,fool\n,,world"
+  const REPEATED_DATES =
+    "Date,Card,Question\n2024-05-14,sun,Move?\n2024-05-14,moon,Move?\n2024-05-15,fool,"
+
+  function listCardCounts({ readings }: ParseResult): number[] {
+    return readings.map(({ cards }) => cards.length)
+  }
+
+  it.each([MERGED_CELLS, REPEATED_DATES])("asks for the row layout of %j", text => {
+    expect(parseReadingsCsv(text)).toMatchObject({
+      missingChoice: "rowLayout",
+      ambiguousRow: { rowNumber: 3 },
+    })
+  })
+
+  it.each([
+    ["rowPerCard", MERGED_CELLS, [2, 2]],
+    ["rowPerReading", MERGED_CELLS, [1]],
+    ["rowPerCard", REPEATED_DATES, [2, 1]],
+    ["rowPerReading", REPEATED_DATES, [1, 1, 1]],
+    ["rowPerCard", "Date,Question,Card\n2024-05-14,Move?,\n,,moon\n,,star", [2]],
+    ["rowPerCard", "Date,Suit,Rank\n2024-05-14,Cups,2\n,Wands,3\n,Major,19", [3]],
+    ["rowPerCard", "Date,Time,Card\n2024-05-14,8:00,sun\n,20:00,moon", [1, 1]],
+  ] as const)("applies %s to %j", (rowLayout, text, expected) => {
+    expect(listCardCounts(parseReadingsCsv(text, { rowLayout }))).toEqual(expected)
+  })
+
+  it.each([
+    ["Drei Karten", [3, 3]],
+    ["", [1, 1, 1, 1, 1, 1]],
+    ["Daily draw", [1, 1, 1, 1, 1, 1]],
+  ])("groups by the card count of the spread %j without asking", (spread, expected) => {
+    const result = parseReadingsCsv(`Date,Spread,Card${`\n2024-05-14,${spread},sun`.repeat(6)}`)
+
+    expect(result.missingChoice).toBeNull()
+    expect(listCardCounts(result)).toEqual(expected)
+  })
 })

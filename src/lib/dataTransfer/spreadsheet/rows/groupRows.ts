@@ -1,34 +1,53 @@
-import type { ColumnField } from "../format/types"
-import { countCards, getValue } from "./fieldCells"
-import { hasMergedCells, isContinuationRow } from "./mergedCells"
-import type { MappedRow, RowGroup } from "./types"
+import { splitCardEntries } from "@/lib/cards/splitCardEntries"
+
+import type { ColumnField, RowLayout } from "../format/types"
+import { getValue, type MappedRow, type RowGroup } from "./fieldCells"
+import { readSpread } from "./readSpread"
 
 const SHARED_FIELDS: ColumnField[] = ["time", "question", "spread"]
+const CARD_COUNTS: Record<string, number> = { single: 1, three: 3, celtic_cross: 10 }
 
-/** In a log with one row for each card, puts the consecutive rows of a reading into one group. */
-export function groupRows(rows: MappedRow[]): RowGroup[] {
-  const isMerged = hasMergedCells(rows)
-  const groups: RowGroup[] = []
+/**
+ * Puts the consecutive rows of each reading into one group. `rowLayout` decides where the file does
+ * not, and `ambiguousRow` is the first such row.
+ */
+export function groupRows(
+  rows: MappedRow[],
+  rowLayout: RowLayout | undefined,
+): { rowGroups: RowGroup[]; ambiguousRow: MappedRow | null } {
+  const rowGroups: RowGroup[] = []
+  let ambiguousRow: MappedRow | null = null
   for (const row of rows) {
-    const group = groups.at(-1)
-    if (group && continuesGroup(row, group, isMerged)) group.push(row)
-    else groups.push([group && isMerged ? inheritDate(row, group[0]) : row])
+    const group = rowGroups.at(-1)
+    const isContinuation = group ? continuesGroup(row, group) : false
+    // One merged date cell may span several readings.
+    const isUndated = group && !isContinuation && row.dateCell === "" && countCards(row) > 0
+    if (isContinuation === null || isUndated) ambiguousRow ??= row
+
+    const { dateCell, date } = isUndated && rowLayout === "rowPerCard" ? group[0] : row
+    if (isContinuation ?? rowLayout === "rowPerCard") group?.push(row)
+    else rowGroups.push([{ ...row, dateCell, date }])
   }
-  return groups
+  return { rowGroups, ambiguousRow }
 }
 
-function continuesGroup(row: MappedRow, group: RowGroup, isMerged: boolean): boolean {
+/** Null if `row` can be the next card of `group` as well as a reading of its own. */
+function continuesGroup(row: MappedRow, group: RowGroup): boolean | null {
   const [firstRow] = group
-  const position = getPosition(row)
-  const firstPosition = getPosition(firstRow)
-  // The same spread may be laid twice on one day.
-  if (position !== "" && position === firstPosition) return false
-  if (isMerged && isContinuationRow(row)) return true
+  if (!sharesValues(row, group) || getValue(row.fields.roundTripFields)) return false
+  if (countCards(firstRow) > 1 || countCards(row) !== 1) return false
 
-  const hasPositions = position !== "" && firstPosition !== ""
-  const hasMergedDate = isMerged && row.dateCell === ""
-  if (!hasPositions && !hasMergedDate) return false
-  return [firstRow, row].every(({ fields }) => countCards(fields) <= 1) && sharesValues(row, group)
+  const [position, firstPosition] = [row, firstRow].map(getPosition)
+  // The same spread may be laid twice on one day.
+  if (position && firstPosition) return position !== firstPosition
+
+  const spreadName = getValue(firstRow.fields.spread)
+  const cardCount = CARD_COUNTS[readSpread(spreadName, 0).type]
+  if (cardCount && group.length < cardCount) return true
+  // A repeated date alone is a second draw on that day.
+  const hasSharedText =
+    !cardCount && !firstPosition && (spreadName || getValue(firstRow.fields.question))
+  return row.dateCell === "" || hasSharedText ? null : false
 }
 
 /** A shared value is either in every row or, as with merged cells, in the first row only. */
@@ -48,7 +67,6 @@ function getPosition({ fields: { position } }: MappedRow): string {
   return position?.length === 1 ? getValue(position) : ""
 }
 
-/** One merged date cell may span several readings. */
-function inheritDate(row: MappedRow, { dateCell, date }: MappedRow): MappedRow {
-  return row.dateCell === "" && countCards(row.fields) > 0 ? { ...row, dateCell, date } : row
+function countCards({ fields: { cards = [], rank = [] } }: MappedRow): number {
+  return [...cards, ...rank].flatMap(({ value }) => splitCardEntries(value)).length
 }

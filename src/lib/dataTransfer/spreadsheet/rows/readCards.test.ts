@@ -1,14 +1,18 @@
-import type { ParseOptions } from "../createTableParser"
+import { createCollection } from "@/lib/records/collection"
+import { createTestDatabase, insertDeck } from "@test/database"
+
 import { formatCardsCell } from "../format/roundTripFields"
-import type { ImportDeck } from "../format/types"
+import type { ParseOptions } from "../format/types"
 import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
 
-const DECKS: ImportDeck[] = [
-  {
-    id: "3f0f6a52-6f0e-4a53-9d0c-0b8f1c2d3e4f",
-    content: { name: "Blaue Eule", cardSystem: "lenormand" },
-  },
-]
+async function createLenormandCollection() {
+  const deck = await insertDeck(await createTestDatabase(), {
+    name: "Blaue Eule",
+    formerNames: ["Owl"],
+    cardSystem: "lenormand",
+  })
+  return { collection: createCollection({ decks: [deck] }), deckId: deck.id }
+}
 
 function parseRow(headers: string, cells: string, options?: ParseOptions): ParseResult {
   return parseReadingsCsv(`Date,${headers}\n2024-05-14,${cells}`, options)
@@ -17,16 +21,16 @@ function parseRow(headers: string, cells: string, options?: ParseOptions): Parse
 it.each([
   ["Cards", '"Past: sun\nFuture: 2oC rx"', "Past: The Sun\nFuture: Two of Cups (reversed)"],
   ["Card 1,Card 2,Card 3", "sun,,Otter", "The Sun\nOtter"],
-  ["Cards", '"sun & moon, and star"', "The Sun\nThe Moon\nThe Star"],
-  ["Cards", "1. sun 2. moon", "The Sun\nThe Moon"],
-  ["Cards", "sun → moon", "The Sun\nThe Moon"],
-  ["Cards", "2oC 3oC sun", "Two of Cups\nThree of Cups\nThe Sun"],
-  ["Cards", '"sun, R, moon"', "The Sun (reversed)\nThe Moon"],
-  ["Cards", "Stay - sun; Go - moon", "Stay: The Sun\nGo: The Moon"],
-  ["Cards", "The Sun: joy", "The Sun (joy)"],
-  ["Cards", "Bear - Strength", "Bear - Strength"],
-  ["Cards", "Moon Priestess", "Moon Priestess"],
-  ["Cards", "Sun and Shadow", "Sun and Shadow"],
+  ["Cards", '"3, 4 and 8 of Wands"', "Three of Wands\nFour of Wands\nEight of Wands"],
+  ["Mind card,Body card", "sun,moon", "Mind: The Sun\nBody: The Moon"],
+  ["Card 1 (Mind),Card 2 - Body", "Otter,Heron", "Mind: Otter\nBody: Heron"],
+  ["Carte du passé,2. Karte: Rat", "sun,moon", "Passé: The Sun\nRat: The Moon"],
+  ["First card,2nd card drawn", "sun,moon", "The Sun\nThe Moon"],
+  ["Advice card,Outcome card", "Otter,Heron", "Advice: Otter\nOutcome: Heron"],
+  ["Cards,Which were reversed?", "sun + moon,1", "The Sun (reversed)\nThe Moon"],
+  ["Cards,Reversed", "sun + moon,Karte 2", "The Sun\nThe Moon (reversed)"],
+  ["Cards,Reversed", "sun + moon,1st and 2nd", "The Sun (reversed)\nThe Moon (reversed)"],
+  ["Mind,Body,Reversed", "sun,moon,body", "Mind: The Sun\nBody: The Moon (reversed)"],
   ["Cards", "The Sun (https://example.com/The-Sun-01?v=2)", "The Sun"],
   ["Card 10,Card 2", "moon,sun", "The Sun\nThe Moon"],
   ["Mind,Body", "sun,moon", "Mind: The Sun\nBody: The Moon"],
@@ -53,9 +57,58 @@ it.each([
   ])
 })
 
-it("skips a row whose single reversal flag could mean any of its cards", () => {
-  expect(parseRow("Cards,Reversed", "sun + moon,yes").skippedRows).toMatchObject([
+it.each([
+  ["Reversed", "yes"],
+  ["Reversed", "1"],
+  ["Reversed", "3"],
+  ["Reversals", "2"],
+  ["Upright", "sun"],
+])("skips a row of two cards whose %s cell is %j", (header, cell) => {
+  expect(parseRow(`Cards,${header}`, `sun + moon,${cell}`).skippedRows).toMatchObject([
     { reason: "invalid_reversal" },
+  ])
+})
+
+it.each([
+  ["Cards", "sun rx - warm; moon: foggy"],
+  ["Card 1,Meaning 1,Card 2,Meaning 2", "sun rx,warm,moon,foggy"],
+  ["Mind,Body,Mind notes,Body notes", "sun rx,moon,warm,foggy"],
+  ["Card,Meaning,Card,Meaning", "sun rx,warm,moon,foggy"],
+])("reads each card's note from the columns %j", (headers, cells) => {
+  expect(parseRow(headers, cells).readings).toMatchObject([
+    {
+      interpretation: "",
+      notes: null,
+      cards: [{ cardKey: "the_sun", reversed: true, note: "warm" }, { note: "foggy" }],
+    },
+  ])
+})
+
+it.each([
+  ["has no card", ",foggy", "foggy"],
+  ["is too long", `moon,${"a".repeat(1001)}`, "a".repeat(1001)],
+])("moves a card note that %s to the interpretation", (_description, cells, expected) => {
+  const { readings } = parseRow("Card 1,Card 2,Meaning 2", `sun,${cells}`)
+
+  expect(readings[0]?.interpretation).toBe(`<p>${expected}</p>`)
+})
+
+it("reads the bottom of the deck as an extra card", () => {
+  expect(parseRow("Bottom of the deck,Card", "fool,sun").readings).toMatchObject([
+    {
+      type: "single",
+      deckNameText: null,
+      cards: [{ name: "The Sun" }, { order: 1, position: "Bottom of the deck" }],
+    },
+  ])
+})
+
+it("gives the card of an oracle column a second deck in a tarot reading", () => {
+  expect(parseRow("Deck,Card,Oracle card", "Thoth,Art,The Sun").readings).toMatchObject([
+    {
+      cardSystem: "thoth",
+      cards: [{ deckNameText: null }, { deckNameText: "Oracle", cardSystem: "custom" }],
+    },
   ])
 })
 
@@ -86,16 +139,18 @@ it("leaves an ambiguous card as free text", () => {
   ])
 })
 
-it("links a deck by name and resolves the cards by its system", () => {
-  expect(parseRow("Deck,Card", "blaue EULE,Moon", { decks: DECKS }).readings).toMatchObject([
-    { deckId: DECKS[0]?.id, deckNameText: "Blaue Eule", cards: [{ cardKey: "lenormand_moon" }] },
+it.each(["blaue EULE", "Owl"])("links the deck name %j and uses the deck's system", async name => {
+  const { collection, deckId } = await createLenormandCollection()
+
+  expect(parseRow("Deck,Card", `${name},Moon`, { collection }).readings).toMatchObject([
+    { deckId, deckNameText: "Blaue Eule", cards: [{ cardKey: "lenormand_moon" }] },
   ])
 })
 
-it("uses the default deck for a row that names none", () => {
-  const { readings } = parseRow("Card", "Moon", { decks: DECKS, defaultDeckId: DECKS[0]?.id })
+it("uses the default deck for a row that names none", async () => {
+  const { collection, deckId } = await createLenormandCollection()
 
-  expect(readings).toMatchObject([
+  expect(parseRow("Card", "Moon", { collection, defaultDeckId: deckId }).readings).toMatchObject([
     { deckNameText: "Blaue Eule", cards: [{ cardKey: "lenormand_moon" }] },
   ])
 })

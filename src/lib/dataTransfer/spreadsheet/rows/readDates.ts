@@ -1,12 +1,15 @@
-import { getRecordedTime, type RecordedInstant } from "@/lib/time/localTime"
+import { MINUTE_MS } from "@/lib/time/durations"
+import { getRecordedTime, type RecordedInstant, createRecordedInstant } from "@/lib/time/localTime"
 
 import { parseDateCell } from "../dates/parseDateCell"
-import { buildRecordedInstant, buildWallClockTime } from "../dates/recordedInstant"
 import { parseTimeCell } from "../dates/splitTime"
 import { RowError } from "../format/errors"
-import type { DateOrder } from "../format/types"
-import { getValue } from "./fieldCells"
-import type { MappedRow, RowGroup } from "./types"
+import type { DateOrder, DateTime } from "../format/types"
+import { getValue, type MappedRow, type RowGroup } from "./fieldCells"
+
+const MIN_YEAR = 1900
+const MAX_YEAR = 9999
+const NOON = { hour: 12, minute: 0, second: 0, utcOffsetMinutes: null }
 
 export function readInstant(
   { fields, dateCell, date }: MappedRow,
@@ -33,4 +36,38 @@ export function readFollowUpDate(rows: RowGroup, dateOrder: DateOrder): string |
   const date = parseDateCell(cell)?.[dateOrder]
   if (!date) throw new RowError("invalid_date")
   return buildWallClockTime(date).toISOString().slice(0, "YYYY-MM-DD".length)
+}
+
+/** The date and time as written, in the UTC fields of the result. Throws for a day that does not exist. */
+function buildWallClockTime({ year, month, day, time }: DateTime): Date {
+  if (year === null) throw new RowError("missing_year")
+
+  const { hour, minute, second } = time ?? NOON
+  const date = new Date(Date.UTC(year, month - 1, day, hour, minute, second))
+  const isExistingDay = date.getUTCMonth() === month - 1 && date.getUTCDate() === day
+  if (!isExistingDay || year < MIN_YEAR || year > MAX_YEAR) throw new RowError("invalid_date")
+  return date
+}
+
+/** A date without an offset is in the device's time zone, so it stays on the day that was written. */
+function buildRecordedInstant(date: DateTime, now: Date): RecordedInstant {
+  const wallClockTime = buildWallClockTime(date)
+  const { hour, minute, second, utcOffsetMinutes } = date.time ?? NOON
+  if (utcOffsetMinutes !== null) {
+    const occurredAt = new Date(wallClockTime.getTime() - utcOffsetMinutes * MINUTE_MS)
+    return { occurredAt: occurredAt.toISOString(), utcOffsetMinutes }
+  }
+
+  const localTime = new Date(
+    wallClockTime.getUTCFullYear(),
+    date.month - 1,
+    date.day,
+    hour,
+    minute,
+    second,
+  )
+  // Clamps the default 12:00 to `now`.
+  const isLaterToday =
+    !date.time && localTime > now && localTime.toDateString() === now.toDateString()
+  return createRecordedInstant(isLaterToday ? now : localTime)
 }

@@ -1,7 +1,7 @@
 import type { ReadingContent, ReadingType } from "@/lib/records/schemas/reading"
 import { normalizeName } from "@/lib/utils/text"
 
-export type Spread = Pick<ReadingContent, "type" | "customTypeLabel">
+type Spread = Pick<ReadingContent, "type" | "customTypeLabel">
 
 const TYPE_PATTERNS: [ReadingType, RegExp][] = [
   ["single", /^(?:single|one|1|daily)(?: card)?(?: draw| pull| spread)?$|^card of the day$/],

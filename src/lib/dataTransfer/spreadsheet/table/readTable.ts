@@ -1,8 +1,11 @@
 import Papa from "papaparse"
 
+import type { InputFile } from "@/lib/services"
 import { removeUnstorableCharacters } from "@/lib/utils/text"
 
+import { parseDateCell } from "../dates/parseDateCell"
 import { ImportError } from "../format/errors"
+import { findHeaderField } from "../format/headerFields"
 import {
   MAX_COLUMN_COUNT,
   MAX_FILE_BYTE_COUNT,
@@ -10,21 +13,42 @@ import {
   type Table,
   type TableRow,
 } from "../format/types"
-import { detectDelimiter } from "./detectDelimiter"
-import { findTableStart, MAX_LEADING_ROW_COUNT } from "./findTableStart"
 
 /** A column of checkboxes fills every unused row of a sheet with FALSE. */
 const BLANK_CELL = /^(?:false|falsch|falso|faux|)$/i
+/** In order of preference. */
+const DELIMITERS = [",", ";", "\t", "|"]
+const DELIMITER_SAMPLE_LENGTH = 200_000
+
+const MAX_LEADING_ROW_COUNT = 100
+/** A title or a remark fills one cell. A header or a reading fills more. */
+const MIN_CELL_COUNT = 2
 
 export function readTable(fileText: string): Table {
   if (fileText.length > MAX_FILE_BYTE_COUNT) throw new ImportError("file_too_large")
 
   const text = removeUnstorableCharacters(fileText).replace(/\r\n?/g, "\n")
   const allRows = readRows(text, detectDelimiter(text))
-  const { headers, firstRowIndex } = findTableStart(allRows.map(row => row.cells))
-  const rows = allRows.slice(firstRowIndex)
+  const headerIndex = findHeaderIndex(allRows.slice(0, MAX_LEADING_ROW_COUNT).map(row => row.cells))
+  const rows = allRows.slice(headerIndex + 1)
   if (rows.length > MAX_ROW_COUNT) throw new ImportError("too_many_rows")
-  return { headers, rows }
+  return { headers: allRows[headerIndex]?.cells ?? [], rows }
+}
+
+/** Papa Parse takes the delimiter with the most even cell counts, so it must not see a title. */
+function detectDelimiter(text: string): string {
+  const lines = text.slice(0, DELIMITER_SAMPLE_LENGTH).split("\n")
+  const headerIndex = lines
+    .slice(0, MAX_LEADING_ROW_COUNT)
+    .findIndex(line => isKnownHeaderRow(line.split(/[,;\t|]/)))
+  const sample = lines.slice(Math.max(headerIndex, 0)).join("\n")
+  const config = { delimitersToGuess: DELIMITERS, skipEmptyLines: "greedy", preview: 1 } as const
+  const { delimiter } = Papa.parse(sample, config).meta
+  // In a file typed by hand, a space after each delimiter would hide an opening quote.
+  const isSpaced = !sample.includes(`${delimiter}"`) && sample.includes(`${delimiter} "`)
+  return isSpaced && sample.split("\n", 1)[0]?.includes(`${delimiter} `)
+    ? `${delimiter} `
+    : delimiter
 }
 
 function readRows(text: string, delimiter: string): TableRow[] {
@@ -49,4 +73,54 @@ function readRows(text: string, delimiter: string): TableRow[] {
     },
   })
   return rows
+}
+
+function countKnownHeaders(cells: string[]): number {
+  return cells.filter(cell => findHeaderField(cell) !== null).length
+}
+
+function isDatedRow(cells: string[]): boolean {
+  return hasSeveralCells(cells) && cells.some(cell => parseDateCell(cell) !== null)
+}
+
+/** The most header-like row above the first reading, or -1 if there is none. */
+function findHeaderIndex(rows: string[][]): number {
+  // A dated row above a recognizable header is a remark, such as "Exported on, 3 May 2024".
+  const knownHeaderIndex = rows.findIndex(isKnownHeaderRow)
+  const firstReadingIndex = rows.findIndex(
+    (cells, index) => index > knownHeaderIndex && isDatedRow(cells),
+  )
+  const candidateRows = firstReadingIndex === -1 ? rows : rows.slice(0, firstReadingIndex)
+
+  const scores = candidateRows.map(cells =>
+    hasSeveralCells(cells) ? countCells(cells) + countKnownHeaders(cells) : 0,
+  )
+  const maxScore = Math.max(0, ...scores)
+  return maxScore === 0 ? -1 : scores.indexOf(maxScore)
+}
+
+function isKnownHeaderRow(cells: string[]): boolean {
+  const hasDateHeader = cells
+    .map(findHeaderField)
+    .some(field => field === "date" || field === "day")
+  return hasDateHeader && countKnownHeaders(cells) >= MIN_CELL_COUNT && !isDatedRow(cells)
+}
+
+function hasSeveralCells(cells: string[]): boolean {
+  return countCells(cells) >= MIN_CELL_COUNT
+}
+
+function countCells(cells: string[]): number {
+  return cells.filter(cell => cell !== "").length
+}
+
+export async function readSpreadsheetText(file: InputFile): Promise<string> {
+  if (file.byteCount > MAX_FILE_BYTE_COUNT) throw new ImportError("file_too_large")
+
+  const bytes = await file.readBytes(0, file.byteCount)
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes)
+  } catch {
+    throw new ImportError("invalid_encoding")
+  }
 }

@@ -1,6 +1,6 @@
 import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
 
-import { readSpreadsheetText } from "./readSpreadsheetText"
+import { readSpreadsheetText } from "./readTable"
 
 it("decodes UTF-8 and drops its byte order mark", async () => {
   expect(await readSpreadsheetText(createMemoryInputFile("log.csv", "\ufeffL’Étoile"))).toBe(

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native"
+import FileInput from "lucide-react-native/icons/file-input"
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
+import { useTranslation } from "react-i18next"
+
+import { ListRow } from "@/components/ui/ListRow"
+import { ListSection } from "@/components/ui/ListSection"
+
+type SpreadsheetSectionProps = { onExport: () => void }
+
+export function SpreadsheetSection({ onExport }: SpreadsheetSectionProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <ListSection>
+      <ListRow
+        icon={FileSpreadsheet}
+        label={t("importing.export.label")}
+        description={t("importing.export.description")}
+        onPress={onExport}
+      />
+      <ListRow
+        icon={FileInput}
+        label={t("importing.entry.label")}
+        description={t("importing.entry.description")}
+        onPress={() => navigation.navigate("SpreadsheetImport")}
+      />
+    </ListSection>
+  )
+}

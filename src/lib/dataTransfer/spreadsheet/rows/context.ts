@@ -1,0 +1,40 @@
+import { memoize } from "es-toolkit/function/memoize"
+
+import { createCardParser, type CardParser, type NamedCard } from "@/lib/cards/cardParser"
+import { inferCardSystem } from "@/lib/cards/inferCardSystem"
+import { DEFAULT_LANGUAGE } from "@/lib/i18n/languages"
+import { createCollection } from "@/lib/records/collection"
+import { resolveDeck, type ResolvedDeck } from "@/lib/records/deckIdentity"
+
+import type { DateOrder, ParseOptions } from "../format/types"
+
+/** The values and caches that all rows of one file share. */
+export type RowContext = {
+  now: Date
+  dateOrder: DateOrder
+  /** An empty `deckName` resolves to the default deck. */
+  findDeck: (deckName: string) => ResolvedDeck
+  getCardParser: (deck: ResolvedDeck) => CardParser
+  /** By `deckKey`. An entry takes effect if it is set before the deck's first row is parsed. */
+  ownCards: Map<string, NamedCard[]>
+}
+
+export function createRowContext(
+  options: ParseOptions,
+  now: Date,
+  dateOrder: DateOrder,
+): RowContext {
+  const { collection = createCollection(), defaultDeckId, language = DEFAULT_LANGUAGE } = options
+  const ownCards = new Map<string, NamedCard[]>()
+  const findDeck = memoize((deckName: string) =>
+    resolveDeck(collection, {
+      deckId: deckName ? null : (defaultDeckId ?? null),
+      deckNameText: deckName || null,
+      cardSystem: inferCardSystem(deckName),
+    }),
+  )
+  const getCardParser = memoize((deck: ResolvedDeck) =>
+    createCardParser({ ...deck, ownCards: ownCards.get(deck.deckKey) }, language),
+  )
+  return { now, dateOrder, findDeck, getCardParser, ownCards }
+}
