@@ -1,4 +1,4 @@
-import { render, screen, userEvent, waitFor } from "@testing-library/react-native"
+import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { App } from "@/App"
 import { storeEntitlement } from "@/lib/billing/store"
@@ -7,6 +7,9 @@ import { loadSettings, updateSettings } from "@/lib/settings/store"
 import { openDatabase } from "@/lib/startup/openDatabase"
 
 import { createTestServices, type TestServices } from "./createTestServices"
+
+// The default is 50 ms, and most queries succeed on their second attempt.
+const POLL_OPTIONS = { interval: 10 }
 
 export type TestDevice = { services: TestServices; database: Database }
 
@@ -30,7 +33,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}): Promise
 /** Starts the whole app on `device` and waits for its first screen. */
 export async function renderApp(device: TestDevice): Promise<void> {
   await render(<App services={device.services} />)
-  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0))
+  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0), POLL_OPTIONS)
 }
 
 /** Discards everything in memory, as when the system kills the process, and starts again. */
@@ -39,15 +42,21 @@ export async function restartApp(device: TestDevice): Promise<void> {
   await renderApp(device)
 }
 
+/** Sends a `Pressable` the click of a screen reader, because `userEvent.press` takes 130 ms. */
+export async function pressElement(role: string | RegExp, name: string | RegExp): Promise<void> {
+  const element = await screen.findByRole(role, { name }, POLL_OPTIONS)
+  await (element.props.onClick ? fireEvent(element, "click", {}) : userEvent.press(element))
+}
+
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }))
+  await pressElement("button", name)
 }
 
 export async function pressRadio(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("radio", { name }))
+  await pressElement("radio", name)
 }
 
 export async function openTab(name: string): Promise<void> {
   // React Navigation gives a tab the role "button" on iOS and "tab" on Android.
-  await userEvent.press(await screen.findByRole(/^(button|tab)$/, { name }))
+  await pressElement(/^(button|tab)$/, name)
 }

@@ -1,6 +1,7 @@
-/* global afterEach */
+/* global afterAll, afterEach */
 require("react-native-gesture-handler/jestSetup")
 require("@shopify/flash-list/jestSetup")
+const { timeoutManager } = require("@tanstack/react-query")
 const { cleanup, configure } = require("@testing-library/react-native/pure")
 
 // Rendering the whole app can exceed the default of 1 s on a busy machine.
@@ -9,6 +10,32 @@ configure({ asyncUtilTimeout: 15_000 })
 // The automatic cleanup first waits one macrotask, in which pending work renders outside act().
 afterEach(cleanup)
 
+// TanStack Query polls a pending mutation until it settles. One that never does, such as a paused
+// purchase, would keep its suite in memory and prevent the worker from exiting.
+let hasSuiteEnded = false
+afterAll(() => {
+  hasSuiteEnded = true
+})
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(() => hasSuiteEnded || callback(), delay),
+  clearTimeout: timeout => clearTimeout(timeout),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: interval => clearInterval(interval),
+})
+
+// React Native's preset makes this a mock function, which would record each of React's calls.
+performance.now = Date.now
+
+// The preset's mock of a native component creates six mock functions for each SVG element.
+jest.mock("react-native-svg", () => {
+  const elementNames = [
+    ...["Svg", "G", "Defs", "Use", "ClipPath", "Mask", "Pattern", "Image", "Text", "TSpan"],
+    ...["Path", "Rect", "Circle", "Ellipse", "Line", "Polygon", "Polyline"],
+    ...["LinearGradient", "RadialGradient", "Stop"],
+  ]
+  const hostComponents = Object.fromEntries(elementNames.map(name => [name, `RNSVG${name}`]))
+  return { __esModule: true, default: hostComponents.Svg, ...hostComponents }
+})
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"))
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),

@@ -1,0 +1,21 @@
+const { default: Sequencer } = require("@jest/test-sequencer")
+
+const PLATFORMS = ["ios", "android"]
+
+const getProjectName = suite => suite.context.config.displayName.name
+
+/**
+ * With an empty cache, concurrent whole-app suites would each transform the same files. One such
+ * suite for each platform starts first, and the other workers run the Node suites meanwhile.
+ */
+module.exports = class SuiteSequencer extends Sequencer {
+  sort(unsortedSuites) {
+    const suites = super.sort(unsortedSuites)
+    const acceptanceSuites = suites.filter(suite => suite.path.includes("acceptance"))
+    const firstSuites = PLATFORMS.flatMap(
+      platform => acceptanceSuites.find(suite => getProjectName(suite) === platform) ?? [],
+    )
+    const nodeSuites = suites.filter(suite => !PLATFORMS.includes(getProjectName(suite)))
+    return [...new Set([...firstSuites, ...nodeSuites, ...suites])]
+  }
+}
