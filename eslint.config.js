@@ -87,7 +87,12 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: {
+      "import/resolver": { typescript: true, node: { extensions: [".ts", ".tsx", ".js"] } },
+      // By default, import/no-cycle parses the dependencies too, and starts over every 30 seconds.
+      "import/ignore": ["node_modules"],
+      "import/cache": { lifetime: 600 },
+    },
     rules: {
       // tsc reports the same faults without parsing every dependency a second time.
       "import/namespace": "off",

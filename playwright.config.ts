@@ -12,6 +12,7 @@ const SCREENSHOT_OPTIONS = { deviceScaleFactor: 2, safeAreaInsets: { top: 47, bo
 export default defineConfig<PhoneOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  workers: process.env.CI ? "100%" : undefined,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 15_000 },
