@@ -1,3 +1,5 @@
+import type { LiveRecord } from "@/lib/records/types"
+
 export type BackupErrorCode =
   | "not_a_backup"
   | "multiple_backups"
@@ -17,6 +19,8 @@ type JournalLocation = {
   recordNumber?: number
   /** Relative to the record, if there is one: "content.cards[0].name". */
   fieldPath?: string
+  /** The record that the writer could not include. */
+  record?: LiveRecord
 }
 
 /** The whole backup is rejected. */
@@ -25,6 +29,8 @@ export class BackupError extends Error {
     readonly code: BackupErrorCode,
     readonly location?: JournalLocation,
   ) {
-    super(`Backup rejected with code "${code}"${location ? ` at ${JSON.stringify(location)}` : ""}`)
+    super(
+      `Backup rejected with code "${code}"${location?.fieldPath ? ` at ${location.fieldPath}` : ""}`,
+    )
   }
 }

@@ -2,9 +2,21 @@ import { countBy } from "es-toolkit/array/countBy"
 
 import type { RecordBody } from "@/lib/records/types"
 
-export type ContentCounts = { readingCount: number; deckCount: number; photoCount: number }
+export type RecordCounts = {
+  readingCount: number
+  deckCount: number
+  deckCardCount: number
+  spreadCount: number
+}
 
-export function countRecords(records: RecordBody[]): Omit<ContentCounts, "photoCount"> {
-  const { reading = 0, deck = 0 } = countBy(records, record => record.recordType)
-  return { readingCount: reading, deckCount: deck }
+export type ContentCounts = RecordCounts & { photoCount: number }
+
+export function countRecords(records: RecordBody[]): RecordCounts {
+  const {
+    reading = 0,
+    deck = 0,
+    deckCard = 0,
+    spread = 0,
+  } = countBy(records, record => record.recordType)
+  return { readingCount: reading, deckCount: deck, deckCardCount: deckCard, spreadCount: spread }
 }

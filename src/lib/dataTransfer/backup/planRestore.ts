@@ -1,39 +1,129 @@
+import { union } from "es-toolkit/array/union"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { v5 as createNameUuid } from "uuid"
 
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import type { Database } from "@/lib/database/createDatabase"
+import { hasOwnContent } from "@/lib/records/conflicts/ownContent"
+import { buildMinorChange, buildUnsyncedFields } from "@/lib/records/localWrite"
 import { mapRecordIds } from "@/lib/records/recordTypes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
-import type { JournalRecord } from "@/lib/records/types"
-import { createNextVersion } from "@/lib/records/version"
+import type { JournalRecord, LiveRecord, RecordVersion } from "@/lib/records/types"
+import { buildConflictCopy, createNextVersion } from "@/lib/records/version"
 
+import { findDuplicates, type Duplicate } from "./duplicates"
 import type { BackupRecord } from "./schema"
-import type { StoredIds } from "./storage"
+import { loadDifference, loadForeignIds, type ForeignIds } from "./storage"
 
-/** The records that a restore writes: those that have no live counterpart in `scope`. */
-export function planRestore(
-  backupRecords: BackupRecord[],
-  storedIds: StoredIds,
+/** What a restore writes for one record of the backup. */
+export type RestoreChange = { kind: "new" | "updated" | "different"; records: JournalRecord[] }
+
+export type ChangeCounts = Record<RestoreChange["kind"], number>
+
+/** In the backup's order. A record that the journal has, or has replaced, gives no change. */
+export async function planRestore(
+  database: Database,
+  allBackupRecords: BackupRecord[],
   scope: WriteScope,
-): JournalRecord[] {
-  const ownerId = getOwnerId(scope)
-  const replacementIds = assignReplacementIds(backupRecords, storedIds, ownerId)
+): Promise<RestoreChange[]> {
+  const foreignIds = await loadForeignIds(database, scope)
+  const ownRecords = convertToOwnRecords(allBackupRecords, foreignIds, getOwnerId(scope))
+  const backupIds = new Set(ownRecords.map(record => record.id))
+  const { backupRecords, storedById } = await loadDifference(database, ownRecords, scope)
+  const duplicates = findDuplicates(
+    backupRecords.filter(record => !isLive(storedById.get(record.id))),
+    [...storedById.values()].filter(isLive).filter(record => !backupIds.has(record.id)),
+  )
 
-  return backupRecords
+  // Without a tombstone the version is kept, so that the server recognizes one that it has.
+  function buildAddition(record: LiveRecord): LiveRecord {
+    const tombstone = storedById.get(record.id)
+    return tombstone ? { ...record, ...createNextVersion(tombstone, scope.now) } : record
+  }
+
+  function planConflictCopy(record: LiveRecord): RestoreChange | null {
+    const copy = buildConflictCopy(record)
+    if (foreignIds.hiddenIds.has(copy.id)) copy.id = createNameUuid(copy.ownerId, copy.id)
+    if (backupIds.has(copy.id) || isLive(storedById.get(copy.id))) return null
+    return { kind: "different", records: [buildAddition(copy)] }
+  }
+
+  function planRecord(record: LiveRecord): RestoreChange | null {
+    const stored = storedById.get(record.id)
+    const duplicate = duplicates.get(record.id)
+    if (duplicate) return planDuplicate(buildAddition(record), duplicate, scope.now)
+    if (!isLive(stored)) return { kind: "new", records: [buildAddition(record)] }
+    if (isAncestor(record, stored) || isEqual(record.content, stored.content)) return null
+    if (isAncestor(stored, record))
+      return { kind: "updated", records: [buildDescendant(record, stored)] }
+    return hasOwnContent(record.content, stored.content) ? planConflictCopy(record) : null
+  }
+
+  return backupRecords.flatMap(record => planRecord(record) ?? [])
+}
+
+export function countChanges(changes: RestoreChange[]): ChangeCounts {
+  const counts = { new: 0, updated: 0, different: 0 }
+  for (const { kind } of changes) counts[kind] += 1
+  return counts
+}
+
+function isLive(record: JournalRecord | undefined): record is LiveRecord & { deletedAt: null } {
+  return record?.deletedAt === null
+}
+
+/** Sync clears the ancestor lists, so an earlier version that has no ancestors counts as one too. */
+function isAncestor(version: RecordVersion, other: RecordVersion): boolean {
+  return (
+    other.ancestorMutationIds.includes(version.mutationId) ||
+    (version.ancestorMutationIds.length === 0 && version.updatedAt < other.updatedAt)
+  )
+}
+
+/** Lists `stored` as an ancestor, so that the server makes no conflict copy of it. */
+function buildDescendant(record: LiveRecord, stored: LiveRecord): LiveRecord {
+  const storedIds = [...stored.ancestorMutationIds, stored.mutationId]
+  return { ...record, ancestorMutationIds: union(storedIds, record.ancestorMutationIds) }
+}
+
+/**
+ * The backup's id remains, because later backups and the old phone's account use it. References to
+ * a replaced deck resolve by its name.
+ */
+function planDuplicate(
+  record: LiveRecord,
+  { stored, mergedContent }: Duplicate,
+  now: Date,
+): RestoreChange {
+  if (!mergedContent) {
+    return {
+      kind: "different",
+      records: [record, { ...buildMinorChange(stored), conflictSourceId: record.id }],
+    }
+  }
+  const mergedRecord = isEqual(mergedContent, record.content)
+    ? record
+    : { ...record, ...createNextVersion(record, now), content: mergedContent }
+  // Without content it is not listed as recently deleted, but the server would erase its photos.
+  const content = stored.content.photos.length > 0 ? stored.content : null
+  const tombstone = { ...buildMinorChange(stored), deletedAt: now.toISOString(), content }
+  return { kind: "updated", records: [mergedRecord, tombstone] as JournalRecord[] }
+}
+
+function convertToOwnRecords(
+  records: BackupRecord[],
+  foreignIds: ForeignIds,
+  ownerId: string,
+): LiveRecord[] {
+  const replacementIds = assignReplacementIds(records, foreignIds, ownerId)
+  return records
     .map(record => ({ ...record, deletedAt: null, ...buildUnsyncedFields(ownerId) }))
-    .map(record => mapRecordIds(record, id => replacementIds.get(id) ?? id))
-    .filter(record => !storedIds.liveIds.has(record.id))
-    .map(record => {
-      const tombstone = storedIds.tombstonesById.get(record.id)
-      // Keeping the version lets the server recognise a record that it already has.
-      if (!tombstone) return record
-      return { ...record, ...createNextVersion(tombstone, scope.now) }
-    })
+    .map(record => mapRecordIds(record, id => replacementIds.get(id) ?? id) as LiveRecord)
 }
 
 /** Replaces each id that another owner uses. The same backup always gets the same replacements. */
 function assignReplacementIds(
   records: BackupRecord[],
-  { hiddenIds, aliasesById }: StoredIds,
+  { hiddenIds, aliasesById }: ForeignIds,
   ownerId: string,
 ): Map<string, string> {
   const reservedIds = new Set([...hiddenIds, ...records.map(record => record.id)])

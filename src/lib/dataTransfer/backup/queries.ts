@@ -1,11 +1,13 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query"
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query"
+import { useId } from "react"
 
 import { useLanguage } from "@/lib/i18n/i18n"
 import { restoreProfileChoices, useProfile } from "@/lib/profile/store"
-import { useJournalAccess, useJournalMutation } from "@/lib/records/queries"
+import { useJournalAccess, useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import { useServices, type InputFile } from "@/lib/services"
 import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/useCancellableTask"
 
+import { countChanges, planRestore, type ChangeCounts } from "./planRestore"
 import { restoreBackup, type RestoreSummary } from "./restoreBackup"
 import { validateBackup, type ValidatedBackup } from "./validateBackup"
 import { writeBackup, type BackupFile } from "./writeBackup"
@@ -36,6 +38,13 @@ export function useValidateBackup(): Task<InputFile, ValidatedBackup> {
       validateBackup(input, reportProgress),
   })
   return useCancellableTask(mutation)
+}
+
+/** What `useRestoreBackup` would change. */
+export function useChangeCounts(backup: ValidatedBackup): UseQueryResult<ChangeCounts> {
+  return useJournalQuery(["restoreChangeCounts", useId()], async (database, scope) =>
+    countChanges(await planRestore(database, backup.records, scope)),
+  )
 }
 
 export function useRestoreBackup(): Task<ValidatedBackup, RestoreOutcome> {

@@ -84,39 +84,8 @@ describe("an absent record", () => {
   })
 })
 
-describe("a live record", () => {
-  it("keeps an edit made after the backup", async () => {
-    const reading = await insertReading(device.database)
-    const { bytes } = await createArchive(device)
-    const editedReading = await editReading(device.database, reading, { notes: "Later" })
-
-    await restoreArchive(device, bytes)
-
-    expect(await findRecord(device.database, reading.id)).toEqual(editedReading)
-  })
-
-  it("is not replaced by a newer version in the backup", async () => {
-    const reading = await insertReading(device.database)
-    await putRecords(emptyDevice.database, [reading])
-    await editReading(device.database, reading, { photos: [await storePhoto(device.services)] })
-
-    const summary = await restoreArchive(emptyDevice, (await createArchive(device)).bytes)
-
-    expect(summary).toMatchObject(NO_ADDITIONS)
-    expect(await findRecord(emptyDevice.database, reading.id)).toEqual(reading)
-  })
-
-  it("stays when the backup lacks it", async () => {
-    const reading = await insertReading(device.database)
-
-    await restoreArchive(device, (await createArchive(emptyDevice)).bytes)
-
-    expect(await findRecord(device.database, reading.id)).toEqual(reading)
-  })
-})
-
 describe("a deleted record", () => {
-  it("comes back as its owner's local write over the tombstone", async () => {
+  it("is restored as its owner's local write over the tombstone", async () => {
     const reading = await insertReading(device.database, { notes: "Keep" }, { userId: USER_ID })
     const { bytes } = await createArchive(device, SIGNED_IN)
     await deleteRecord(device.database, reading, SIGNED_IN.scope)
@@ -137,7 +106,7 @@ describe("a deleted record", () => {
 })
 
 describe("a photo", () => {
-  it("comes back to a live record that has lost its file", async () => {
+  it("is restored for a live record that has lost its file", async () => {
     const photo = await storePhoto(device.services, Uint8Array.of(1, 2))
     await insertReading(device.database, { photos: [photo] })
     const { bytes } = await createArchive(device)

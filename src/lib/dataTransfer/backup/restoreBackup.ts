@@ -8,20 +8,21 @@ import { countDormantReadings } from "@/lib/records/visibility"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { countRecords, type ContentCounts } from "./contentCounts"
-import { planRestore } from "./planRestore"
+import { countChanges, planRestore, type ChangeCounts } from "./planRestore"
 import type { BackupRecord } from "./schema"
-import { listAbsentPhotoIds, loadStoredIds } from "./storage"
+import { listAbsentPhotoIds } from "./storage"
 import type { ValidatedBackup } from "./validateBackup"
 import { unpackZipEntry } from "./zip/unpackZipEntry"
 
-/** The counts are of what the restore added. */
+/** The `ContentCounts` are of what the restore added. */
 export type RestoreSummary = ContentCounts & {
+  changeCounts: ChangeCounts
   dormantCount: number
   /** The photos that neither the archive nor this device has a file for. */
   missingPhotoCount: number
 }
 
-/** Adds what the journal lacks: all of it, or nothing after a failure or a cancellation. */
+/** Applies every change of `planRestore`, or none after a failure or a cancellation. */
 export async function restoreBackup(
   { database, photoFiles }: JournalStorage,
   backup: ValidatedBackup,
@@ -64,17 +65,22 @@ async function restoreRecords(
   backupRecords: BackupRecord[],
   scope: JournalScope,
   reportProgress: ProgressReporter,
-): Promise<Pick<RestoreSummary, "readingCount" | "deckCount" | "dormantCount">> {
-  const records = planRestore(backupRecords, await loadStoredIds(transaction, scope), scope)
+): Promise<Omit<RestoreSummary, "photoCount" | "missingPhotoCount">> {
+  const changes = await planRestore(transaction, backupRecords, scope)
   const previousDormantCount = await countDormantReadings(transaction, scope)
 
   // Oldest first, because insertion order sorts the records that have the same time.
-  const batches = splitIntoBatches([...records].reverse())
+  const batches = splitIntoBatches(changes.flatMap(change => change.records).reverse())
   for (const [index, batch] of batches.entries()) {
     await reportProgress(index / batches.length)
     await putRecords(transaction, batch)
   }
 
   const dormantCount = (await countDormantReadings(transaction, scope)) - previousDormantCount
-  return { ...countRecords(records), dormantCount }
+  const newRecords = changes.flatMap(change => (change.kind === "new" ? change.records : []))
+  return {
+    ...countRecords(newRecords),
+    changeCounts: countChanges(changes),
+    dormantCount: Math.max(0, dormantCount),
+  }
 }

@@ -1,9 +1,11 @@
 import * as fc from "fast-check"
+import { v4 as createUuid } from "uuid"
 
 import { listReadings } from "@/lib/journal/storage"
 import { listDecks } from "@/lib/records/collectionStorage"
+import { saveRecord } from "@/lib/records/localWrite"
 import { DECK_STATUSES } from "@/lib/records/schemas/deck"
-import { putRecords } from "@/lib/records/storage"
+import { findRecord, putRecords } from "@/lib/records/storage"
 import { generateJournal } from "@dev/sample/generateJournal"
 import { loadEdgeCaseJournal } from "@dev/sample/loadEdgeCaseJournal"
 import { readingContentArbitrary, textArbitrary } from "@test/arbitraries"
@@ -13,7 +15,7 @@ import {
   restoreArchive,
   type StorageDevice,
 } from "@test/backup"
-import { editReading, insertDeck, insertReading } from "@test/database"
+import { editReading, insertDeck, insertDeckCard, insertReading } from "@test/database"
 import { NOW, PREMIUM_SCOPE } from "@test/factories"
 import { storePhoto } from "@test/photos"
 
@@ -108,6 +110,33 @@ it("restores the longest allowed texts, a conflict copy and a rejected record", 
   const target = await restoreIntoEmptyDevice(source)
 
   expect(await loadJournal(target)).toEqual(await loadJournal(source))
+})
+
+it("restores a card entry with its photo, and a spread", async () => {
+  const source = await createStorageDevice()
+  const photo = await storePhoto(source.services, Uint8Array.of(7))
+  const entry = await insertDeckCard(source.database, {
+    meaning: "Play",
+    formerNames: ["Seal"],
+    photo,
+  })
+  const content = {
+    name: "Seed",
+    layout: [{ label: "Root", x: 0.5, y: 1, scale: 2, isSideways: true }],
+    notes: "For beginnings",
+  }
+  const spread = await saveRecord(
+    source.database,
+    "spread",
+    { id: createUuid(), baseVersion: null, content },
+    PREMIUM_SCOPE,
+  )
+
+  const target = await restoreIntoEmptyDevice(source)
+
+  expect(await findRecord(target.database, entry.id)).toEqual(entry)
+  expect(await findRecord(target.database, spread.id)).toEqual(spread)
+  expect(await target.services.photoFiles.readBytes(photo.id)).toEqual(Uint8Array.of(7))
 })
 
 it("keeps the order of readings that have the same time", async () => {

@@ -15,6 +15,8 @@ export const CSV_ENTRY_NAME = "readings.csv"
 export const MAX_JOURNAL_BYTE_COUNT = 128_000_000
 /** Twice the size of the largest photo's uncompressed pixels. */
 export const MAX_PHOTO_BYTE_COUNT = 16_000_000
+/** With the largest content, a record stays within the limits of jsonLimits.ts. */
+const MAX_ANCESTOR_COUNT = 10_000
 
 export function getPhotoEntryName(photoId: string): string {
   return `photos/${photoId}.jpg`
@@ -28,7 +30,7 @@ const metadataSchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   mutationId: idSchema,
-  ancestorMutationIds: z.array(idSchema),
+  ancestorMutationIds: z.array(idSchema).max(MAX_ANCESTOR_COUNT),
   conflictSourceId: idSchema.nullable(),
 })
 

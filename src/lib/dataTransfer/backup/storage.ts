@@ -1,27 +1,23 @@
+import { differenceBy } from "es-toolkit/array/differenceBy"
+
 import type { Database } from "@/lib/database/createDatabase"
+import { splitIntoBatches } from "@/lib/database/operations"
 import { parseRecordRow } from "@/lib/records/rows"
 import { getOwnerId, isInOwnerScope, type OwnerScope } from "@/lib/records/scope"
-import type { RecordMetadata } from "@/lib/records/types"
+import type { JournalRecord, LiveRecord } from "@/lib/records/types"
 import type { PhotoFileStorage } from "@/lib/services"
 
-/** The ids that are in use on this device, as one owner scope sees them. */
-export type StoredIds = {
-  liveIds: Set<string>
-  tombstonesById: Map<string, RecordMetadata>
+export type ForeignIds = {
   /** The ids of other owners' records and tombstones. */
   hiddenIds: Set<string>
   /** The local id under which sync has stored a record whose own id is hidden. */
   aliasesById: Map<string, string>
 }
 
-export async function loadStoredIds(database: Database, scope: OwnerScope): Promise<StoredIds> {
-  const records = database.selectFrom("records")
-  const isVisible = isInOwnerScope("records", scope)
-  const visibleRecords = records.where(isVisible)
-  const liveRows = await visibleRecords.where("deletedAt", "is", null).select("id").execute()
-  const deletedRows = await visibleRecords.where("deletedAt", "is not", null).selectAll().execute()
-  const hiddenRows = await records
-    .where(({ not }) => not(isVisible))
+export async function loadForeignIds(database: Database, scope: OwnerScope): Promise<ForeignIds> {
+  const hiddenRows = await database
+    .selectFrom("records")
+    .where("ownerId", "!=", getOwnerId(scope))
     .select("id")
     .execute()
   const aliasRows = await database
@@ -29,13 +25,44 @@ export async function loadStoredIds(database: Database, scope: OwnerScope): Prom
     .where("ownerId", "=", getOwnerId(scope))
     .select(["id", "aliasId"])
     .execute()
-
   return {
-    liveIds: new Set(liveRows.map(row => row.id)),
-    tombstonesById: new Map(deletedRows.map(row => [row.id, parseRecordRow(row)])),
     hiddenIds: new Set(hiddenRows.map(row => row.id)),
     aliasesById: new Map(aliasRows.map(row => [row.id, row.aliasId])),
   }
+}
+
+/** What differs between a backup and the journal. A version that both have is in neither field. */
+export type JournalDifference = {
+  backupRecords: LiveRecord[]
+  /** Includes tombstones. */
+  storedById: Map<string, JournalRecord>
+}
+
+export async function loadDifference(
+  database: Database,
+  backupRecords: LiveRecord[],
+  scope: OwnerScope,
+): Promise<JournalDifference> {
+  const records = database.selectFrom("records").where(isInOwnerScope("records", scope))
+  const storedVersions = await records.select(["id", "mutationId"]).execute()
+  const getVersionKey = (version: { id: string; mutationId: string }): string =>
+    version.id + version.mutationId
+
+  const storedById = new Map<string, JournalRecord>()
+  for (const batch of splitIntoBatches(
+    differenceBy(storedVersions, backupRecords, getVersionKey),
+  )) {
+    const rows = await records
+      .selectAll()
+      .where(
+        "id",
+        "in",
+        batch.map(version => version.id),
+      )
+      .execute()
+    for (const row of rows) storedById.set(row.id, parseRecordRow(row))
+  }
+  return { backupRecords: differenceBy(backupRecords, storedVersions, getVersionKey), storedById }
 }
 
 /** Those of `photoIds` that a stored record references and that have no file. */

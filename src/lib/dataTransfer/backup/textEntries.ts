@@ -3,7 +3,7 @@ import { runInTransaction } from "@/lib/database/operations"
 import type { Language } from "@/lib/i18n/languages"
 import { listPhotoIds, RECORD_TYPE_NAMES } from "@/lib/records/recordTypes"
 import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
-import type { ProfileContent } from "@/lib/records/schemas/profile"
+import { profileContentSchema, type ProfileContent } from "@/lib/records/schemas/profile"
 import type { WriteScope } from "@/lib/records/scope"
 import type { LiveRecord } from "@/lib/records/types"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
@@ -11,11 +11,12 @@ import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 import { BackupError } from "../BackupError"
 import { writeReadingsCsv } from "../spreadsheet/readingsCsv"
 import { visitReadingPages } from "../visitReadingPages"
-import { countRecords } from "./contentCounts"
+import { countRecords, type RecordCounts } from "./contentCounts"
 import {
   type BackupRecord,
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  backupRecordSchema,
   CSV_ENTRY_NAME,
   JOURNAL_ENTRY_NAME,
   MAX_JOURNAL_BYTE_COUNT,
@@ -29,7 +30,7 @@ export type BackupSource = {
   language: Language
 }
 
-type JournalSummary = { readingCount: number; deckCount: number; photoIds: string[] }
+type JournalSummary = RecordCounts & { photoIds: string[] }
 
 export function writeTextEntries(
   zip: ZipWriter,
@@ -53,6 +54,7 @@ async function writeJournalEntry(
   { database, scope, profile }: BackupSource,
   reportProgress: ProgressReporter,
 ): Promise<JournalSummary> {
+  if (!profileContentSchema.safeParse(profile).success) throw new BackupError("invalid_journal")
   const entry = zip.openTextEntry(JOURNAL_ENTRY_NAME)
   const photoIds = new Set<string>()
   let recordCount = 0
@@ -98,7 +100,10 @@ async function listRecordsExceptReadings(
   return records.flat()
 }
 
+/** A pulled record was validated only by the server, so it may break the schema of a restore. */
 function serializeBackupRecord(record: LiveRecord): string {
   const { ownerId, syncState, syncErrorCode, deletedAt, ...backupRecord } = record
+  if (!backupRecordSchema.safeParse(backupRecord).success)
+    throw new BackupError("invalid_record", { record })
   return JSON.stringify(backupRecord satisfies BackupRecord)
 }

@@ -113,6 +113,11 @@ it.each([
   ["an encrypted entry", "encrypted_archive", () => patchJournalHeader(8, 1)],
   ["Deflate64", "unsupported_compression", () => patchJournalHeader(10, 9)],
   ["a journal that declares 134 MB", "size_limit_exceeded", () => patchJournalHeader(26, 0x800)],
+  [
+    "a journal with too many values",
+    "size_limit_exceeded",
+    () => editJournalText(archive, text => text.replace('"cards":[', `$&${"{},".repeat(10_000)}`)),
+  ],
   ["a photo over 16 MB", "size_limit_exceeded", () => resizePhotos(16_000_001)],
   [
     "photos far larger than their archive",

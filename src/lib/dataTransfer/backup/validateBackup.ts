@@ -5,6 +5,7 @@ import type { InputFile } from "@/lib/services"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { BackupError } from "../BackupError"
+import { createJsonLimitChecker } from "./jsonLimits"
 import { parseJournal } from "./parseJournal"
 import {
   getPhotoEntryName,
@@ -32,7 +33,12 @@ export async function validateBackup(
 ): Promise<ValidatedBackup> {
   const entries = await readZipDirectory(file)
   const journalEntry = findJournalEntry(entries)
-  const bytes = await readZipEntry(file, journalEntry, scaleProgress(reportProgress, 0, 0.1))
+  const bytes = await readZipEntry(
+    file,
+    journalEntry,
+    scaleProgress(reportProgress, 0, 0.1),
+    createJsonLimitChecker(),
+  )
   const journal = await parseJournal(bytes, scaleProgress(reportProgress, 0.1, 0.4))
 
   const rootDirectory = journalEntry.name.slice(0, -JOURNAL_ENTRY_NAME.length)

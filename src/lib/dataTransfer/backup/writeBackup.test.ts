@@ -1,6 +1,7 @@
 import { unzipSync } from "fflate"
 
 import { deleteRecord } from "@/lib/records/localWrite"
+import { putRecords } from "@/lib/records/storage"
 import { createArchive, createStorageDevice, readEntryText, restoreArchive } from "@test/backup"
 import { editReading, insertDeck, insertReading } from "@test/database"
 import { buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
@@ -101,6 +102,28 @@ it("writes each reading once when one changes its date during the backup", async
 
   const summary = await restoreArchive(await createStorageDevice(), bytes)
   expect(summary.readingCount).toBe(151)
+})
+
+it("rejects a record that a restore would reject", async () => {
+  const device = await createStorageDevice()
+  const reading = await insertReading(device.database)
+  await putRecords(device.database, [
+    { ...reading, content: { ...reading.content, question: "?".repeat(501) } },
+  ])
+
+  await expect(createArchive(device)).rejects.toMatchObject({
+    code: "invalid_record",
+    location: { record: { id: reading.id } },
+  })
+})
+
+it("rejects a photo that a restore would reject", async () => {
+  const device = await createStorageDevice()
+  await insertReading(device.database, {
+    photos: [await storePhoto(device.services, new Uint8Array(16_000_001))],
+  })
+
+  await expect(createArchive(device)).rejects.toMatchObject({ code: "size_limit_exceeded" })
 })
 
 it("discards the file when cancelled", async () => {

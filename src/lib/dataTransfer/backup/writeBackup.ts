@@ -2,9 +2,10 @@ import type { DocumentService, PhotoFileStorage } from "@/lib/services"
 import { formatIsoDate } from "@/lib/time/localTime"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
+import { BackupError } from "../BackupError"
 import type { ExportedFile } from "../exportedFile"
 import type { ContentCounts } from "./contentCounts"
-import { getPhotoEntryName } from "./schema"
+import { getPhotoEntryName, MAX_PHOTO_BYTE_COUNT } from "./schema"
 import { writeTextEntries, type BackupSource } from "./textEntries"
 import { createZipWriter, type ZipWriter } from "./zip/zipWriter"
 
@@ -15,7 +16,10 @@ type BackupServices = {
   photoFiles: PhotoFileStorage
 }
 
-/** Holds one page of readings or one photo in memory at a time. A failure leaves no file. */
+/**
+ * Holds one page of readings or one photo in memory at a time. It rejects, leaving no file, wherever
+ * `validateBackup` would reject the result.
+ */
 export async function writeBackup(
   { documents, photoFiles }: BackupServices,
   source: BackupSource,
@@ -55,6 +59,7 @@ async function writePhotoEntries(
     await reportProgress(index / photoIds.length)
     const bytes = await photoFiles.readBytes(photoId)
     if (!bytes) continue
+    if (bytes.length > MAX_PHOTO_BYTE_COUNT) throw new BackupError("size_limit_exceeded")
     await zip.addStoredEntry(getPhotoEntryName(photoId), bytes)
     photoCount += 1
   }

@@ -1,3 +1,10 @@
+// A backup can be larger than the phone's memory, so it is read by random access, in ZIP or ZIP64.
+// No library does that on Hermes at a reasonable size:
+// - fflate's `unzipSync` needs the whole file, and its `Unzip` never reads the central directory.
+// - unzipit 2 inflates with `DecompressionStream`, which Hermes and Expo lack, and checks no CRC.
+// - yauzl needs Node's fs, stream and zlib.
+// - zip.js is built on web streams, and its core alone is 133 KB minified.
+
 import { BackupError } from "@/lib/dataTransfer/BackupError"
 import type { InputFile } from "@/lib/services"
 
@@ -35,10 +42,7 @@ export type ZipEntry = {
   localHeaderOffset: number
 }
 
-/**
- * Lists an archive's entries without reading their data. fflate cannot do this: `unzipSync` needs
- * the whole file in memory, and its streaming `Unzip` never reads the central directory.
- */
+/** Lists an archive's entries without reading their data. */
 export async function readZipDirectory(file: InputFile): Promise<ZipEntry[]> {
   const { offset, length } = await locateDirectory(file)
   if (length > MAX_DIRECTORY_BYTE_COUNT) throw new BackupError("corrupt_archive")

@@ -5,7 +5,7 @@ import type { InputFile } from "@/lib/services"
 import { ignoreProgress, scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import type { ZipEntry } from "./readZipDirectory"
-import { unpackZipEntry } from "./unpackZipEntry"
+import { unpackZipEntry, type ChunkChecker } from "./unpackZipEntry"
 
 const CHUNK_LENGTH = 1024 * 1024
 
@@ -14,8 +14,9 @@ export async function readZipEntry(
   file: InputFile,
   entry: ZipEntry,
   reportProgress = ignoreProgress,
+  checkChunk?: ChunkChecker,
 ): Promise<Uint8Array> {
-  const bytes = await unpackZipEntry(file, entry, scaleProgress(reportProgress, 0, 0.8))
+  const bytes = await unpackZipEntry(file, entry, scaleProgress(reportProgress, 0, 0.8), checkChunk)
   const crc = await computeCrc(bytes, scaleProgress(reportProgress, 0.8, 1))
   if (crc !== entry.crc) throw new BackupError("corrupt_archive")
   return bytes

@@ -1,9 +1,12 @@
 import { Zip, ZipDeflate, ZipPassThrough } from "fflate"
 
+import { BackupError } from "@/lib/dataTransfer/BackupError"
 import type { OutputFile } from "@/lib/services"
 
 /** The fastest level. Text is a small part of a backup that has photos. */
 const DEFLATE_LEVEL = 1
+/** fflate writes no ZIP64 fields, so a larger offset would overflow. */
+const MAX_ARCHIVE_BYTE_COUNT = 2 ** 32 - 1
 
 type TextEntryWriter = {
   appendText(text: string): Promise<void>
@@ -22,13 +25,18 @@ export type ZipWriter = {
 
 export function createZipWriter(file: OutputFile, modifiedAt: Date): ZipWriter {
   const pendingChunks: Uint8Array[] = []
+  let byteCount = 0
   const zip = new Zip((error, chunk) => {
     if (error) throw error
     pendingChunks.push(chunk)
   })
 
   async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) await file.appendBytes(chunk)
+    for (const chunk of pendingChunks.splice(0)) {
+      byteCount += chunk.length
+      if (byteCount > MAX_ARCHIVE_BYTE_COUNT) throw new BackupError("size_limit_exceeded")
+      await file.appendBytes(chunk)
+    }
   }
 
   function addEntry<Entry extends ZipDeflate | ZipPassThrough>(entry: Entry): Entry {
