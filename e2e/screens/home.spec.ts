@@ -1,3 +1,4 @@
+import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
 
 const LONGEST_PEN_NAME = "Wilhelmina Featherstonehaugh M"
@@ -30,4 +31,23 @@ test("Home on the premium tier with the longest texts", async ({ openApp, page, 
 
   await expect(page.getByText(t("home.latestReadings"))).toBeVisible()
   await app.captureScreen("home-longest-texts")
+})
+
+test("Home with kept drafts", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.fillQuestion("What am I not seeing?")
+  await editor.enterCards("moon, tower rx, star")
+  await expect(editor.searchBox).toBeHidden()
+  await editor.getButton(t("common.close")).click()
+  await app.captureScreen("editor-close")
+
+  await editor.getButton(t("drafts.close.keep")).click()
+  await editor.openNewReading()
+  await editor.interpretation.fill("Only a first thought")
+  await editor.getButton(t("common.close")).click()
+  await editor.getButton(t("drafts.close.keep")).click()
+  await expect(page.getByText(t("drafts.resume"))).toBeVisible()
+  await app.captureScreen("home-drafts")
 })

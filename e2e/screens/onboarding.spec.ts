@@ -1,3 +1,5 @@
+import { startInMemoryServer } from "@dev/server/startInMemoryServer"
+
 import { expect, test } from "../support/fixtures"
 
 test("onboarding steps", async ({ openApp, page, t }) => {
@@ -32,4 +34,18 @@ test("onboarding with a long pen name", async ({ openApp, page, t }) => {
   await continueButton.click()
   await expect(page.getByText(t("onboarding.Archetype.body"))).toBeVisible()
   await app.captureScreen("onboarding-archetype-long-name")
+})
+
+test("onboarding with an existing journal", async ({ openApp, page, t }) => {
+  const server = await startInMemoryServer()
+  page.on("close", () => server.stop())
+  const app = await openApp({ isOnboarded: false, apiUrl: server.url })
+  await app.captureScreen("onboarding-pen-name-with-account")
+  await page.getByRole("button", { name: t("onboarding.existingJournal.link") }).click()
+  await expect(page.getByText(t("onboarding.existingJournal.title"))).toBeVisible()
+  await app.captureScreen("onboarding-existing-journal")
+
+  await page.getByRole("button", { name: t("onboarding.existingJournal.signIn") }).click()
+  await page.getByRole("button", { name: t("account.signIn.google") }).click()
+  await expect(page.getByRole("button", { name: t("reading.new") })).toBeVisible()
 })

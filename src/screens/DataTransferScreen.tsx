@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 
 import { BackupFlow } from "@/components/dataTransfer/backup/BackupFlow"
 import { RestoreFlow } from "@/components/dataTransfer/backup/RestoreFlow"
+import { useBackupPicker } from "@/components/dataTransfer/backup/useBackupPicker"
 import { PdfFlow } from "@/components/dataTransfer/pdf/PdfFlow"
 import { PdfOffer } from "@/components/dataTransfer/pdf/PdfOffer"
 import { SpreadsheetExportFlow } from "@/components/dataTransfer/spreadsheet/SpreadsheetExportFlow"
@@ -12,12 +13,7 @@ import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { showToast } from "@/components/ui/showToast"
-import {
-  usePickBackupFile,
-  useValidateBackup,
-  useWriteBackup,
-} from "@/lib/dataTransfer/backup/queries"
+import { useWriteBackup } from "@/lib/dataTransfer/backup/queries"
 import { useCreatePartPdf } from "@/lib/dataTransfer/pdf/queries"
 import { useWriteSpreadsheet } from "@/lib/dataTransfer/spreadsheet/queries"
 import type { RootScreenProps } from "@/navigation/routes"
@@ -27,15 +23,7 @@ export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer
   const pdfTask = useCreatePartPdf()
   const backupTask = useWriteBackup()
   const spreadsheetTask = useWriteSpreadsheet()
-  const validation = useValidateBackup()
-  const { mutate: pickFile, isPending: isPicking } = usePickBackupFile()
-
-  function pickBackup() {
-    pickFile(undefined, {
-      onSuccess: file => file && validation.start(file),
-      onError: () => showToast(t("exporting.rejections.unreadable.title"), "error"),
-    })
-  }
+  const { validation, isPicking, pickBackup } = useBackupPicker()
 
   if (pdfTask.status !== "idle") return <PdfFlow task={pdfTask} />
   if (backupTask.status !== "idle") return <BackupFlow task={backupTask} />

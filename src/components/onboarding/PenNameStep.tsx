@@ -1,21 +1,28 @@
+import { useTranslation } from "react-i18next"
+
 import { PenNameField } from "@/components/profile/PenNameField"
 import { useSaveProfile, useSkipChoice } from "@/components/profile/useSaveProfile"
+import { Button } from "@/components/ui/Button"
 import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
 import { useProfileForm } from "@/lib/profile/useProfileForm"
+import { useServices } from "@/lib/services"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { StepLayout } from "./StepLayout"
-import type { StepProps } from "./steps"
+import type { OnboardingParamList, StepProps } from "./steps"
 import { WelcomePanel } from "./WelcomePanel"
 
 export function PenNameStep({ navigation }: StepProps) {
+  const { t } = useTranslation()
+  const { apiUrl } = useServices()
   const saveProfile = useSaveProfile()
   const form = useProfileForm({ penName: "", archetype: DEFAULT_PREFERENCES.archetype })
+  const openNextStep = () => openScreen("Archetype")
   const skipStep = useSkipChoice("penName", openNextStep)
 
-  function openNextStep() {
+  function openScreen(name: keyof OnboardingParamList) {
     dismissKeyboard()
-    navigation.navigate("Archetype")
+    navigation.navigate(name)
   }
 
   const submitForm = form.handleSubmit(({ penName }) => saveProfile({ penName }, openNextStep))
@@ -28,6 +35,13 @@ export function PenNameStep({ navigation }: StepProps) {
       onSkip={skipStep}
     >
       <PenNameField control={form.control} onSubmit={submitForm} />
+      <Button
+        variant="ghost"
+        size="compact"
+        className="-mt-2 -mb-4"
+        label={t(`onboarding.existingJournal.${apiUrl === null ? "backupLink" : "link"}`)}
+        onPress={() => openScreen("ExistingJournal")}
+      />
     </StepLayout>
   )
 }

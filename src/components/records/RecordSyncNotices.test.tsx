@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native"
 
 import { EMAIL, listServerQuestions, setUpInMemoryServer, signInAndSync } from "@test/account"
 import { editReading, insertReading } from "@test/database"
+import { fillField, renderReadingEdit } from "@test/editor"
 import { createTestDevice, pressButton, renderApp } from "@test/renderApp"
 import { downloadAccount } from "@test/sync/scenarios"
 
@@ -63,6 +64,23 @@ it("deletes only the copy", async () => {
   await pressButton("Delete copy")
 
   await waitFor(() => expect(listServerQuestions(server)).toEqual(["From the tablet"]))
+})
+
+it("leads from a deleted reading to the copy of the edit that lost", async () => {
+  const device = await createTestDevice({ apiUrl: server.url })
+  const reading = await insertReading(device.database)
+  await signInAndSync(device)
+  const tablet = await downloadAccount(server.url, EMAIL)
+  await renderReadingEdit(device, /The Star/)
+  await fillField("Question", "From the phone")
+  tablet.clock.advanceTime(60_000)
+  await tablet.deleteReading(reading)
+  await tablet.runCycle()
+
+  await pressButton("Save")
+  await pressButton("Open the kept copy")
+
+  expect(await screen.findByRole("heading", { name: "From the phone" })).toBeOnTheScreen()
 })
 
 it("shows why a reading was rejected, and uploads it on Retry", async () => {

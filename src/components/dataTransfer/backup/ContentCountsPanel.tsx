@@ -8,30 +8,38 @@ import type { ContentCounts } from "@/lib/dataTransfer/backup/contentCounts"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 const COUNT_KEYS = ["readingCount", "deckCount", "photoCount"] as const
+/** Shown only if above zero. */
+const OPTIONAL_COUNT_KEYS = ["deckCardCount", "spreadCount"] as const
 
 type ContentCountsPanelProps = { counts: ContentCounts }
 
 export function ContentCountsPanel({ counts }: ContentCountsPanelProps) {
   const { t, i18n } = useTranslation()
   const isShortScreen = useIsShortScreen()
+  const keys = [...COUNT_KEYS, ...OPTIONAL_COUNT_KEYS.filter(key => counts[key] > 0)]
+  const items = keys.map(key => ({
+    key,
+    count: counts[key].toLocaleString(i18n.language),
+    unit: t(`exporting.units.${key}`, { count: counts[key] }),
+  }))
 
   return (
     <HeroPanel className="w-full max-w-100 items-center gap-3">
       {!isShortScreen && <DecorativeCardFan cardWidth={58} />}
       <View className="w-full flex-row flex-wrap gap-2">
-        {COUNT_KEYS.map(key => (
+        {items.map(({ key, count, unit }) => (
           <View
             key={key}
             accessible
             role="group"
-            aria-label={t(`common.counts.${key}`, { count: counts[key] })}
+            aria-label={`${count} ${unit}`}
             className="min-w-18 grow items-center"
           >
             <Text variant="title" tone="onHero">
-              {counts[key].toLocaleString(i18n.language)}
+              {count}
             </Text>
             <Text variant="caption" tone="onHeroMuted">
-              {t(`exporting.units.${key}`, { count: counts[key] })}
+              {unit}
             </Text>
           </View>
         ))}

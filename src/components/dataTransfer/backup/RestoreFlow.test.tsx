@@ -7,7 +7,7 @@ import { insertReading } from "@test/database"
 import { openDataTransfer } from "@test/dataTransfer"
 import { subtractDaysFromNow } from "@test/factories"
 import { storePhoto } from "@test/photos"
-import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
+import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
 
 let archive: Uint8Array
 let device: TestDevice
@@ -45,6 +45,7 @@ it("shows the backup's date and content first", async () => {
 
   expect(await screen.findByText(/^Backup from .*2027$/)).toBeVisible()
   expect(screen.getByLabelText("2 readings")).toBeVisible()
+  expect(await screen.findByText("Missing from your journal")).toBeVisible()
 })
 
 it("shows a restored reading on Home", async () => {
@@ -57,13 +58,13 @@ it("shows a restored reading on Home", async () => {
   expect(await screen.findByText("Stay?")).toBeVisible()
 })
 
-it("says how many restored readings are resting", async () => {
+it("shows the count of restored dormant readings", async () => {
   await restoreFromScreen()
 
   expect(screen.getByText("1 reading is resting")).toBeVisible()
 })
 
-it("says that a second restore adds nothing", async () => {
+it("shows the unchanged state after a second restore", async () => {
   await restoreFromScreen()
   await pressButton("Done")
 
@@ -87,6 +88,19 @@ it("keeps a default value that the user chose, and restores the other fields", a
 
   const profile = await findProfile(device.services.keyValueStorage, "guest")
   expect(profile?.content).toMatchObject({ penName: "Wren", archetype: "wanderer" })
+})
+
+it("completes the onboarding with the backup's profile and readings", async () => {
+  device = await createTestDevice({ isOnboarded: false })
+  await renderApp(device)
+
+  await pressButton(/^I have a backup/)
+  await pickArchive()
+  await pressButton("Restore")
+  await pressButton("Done")
+
+  expect(await screen.findByText("Stay?")).toBeVisible()
+  expect(screen.getByRole("heading", { name: /, Wren$/ })).toBeVisible()
 })
 
 it("names the cause of a rejection and accepts another file", async () => {

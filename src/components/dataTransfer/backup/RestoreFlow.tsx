@@ -10,9 +10,14 @@ import { RestoreRejection } from "./RestoreRejection"
 import { RestoreResult } from "./RestoreResult"
 import { RestoreReview } from "./RestoreReview"
 
-type RestoreFlowProps = { validation: TaskState<ValidatedBackup>; onPickFile: () => void }
+type RestoreFlowProps = {
+  validation: TaskState<ValidatedBackup>
+  onPickFile: () => void
+  /** Called when the result is closed. The default closes the flow. */
+  onComplete?: () => void
+}
 
-export function RestoreFlow({ validation, onPickFile }: RestoreFlowProps) {
+export function RestoreFlow({ validation, onPickFile, onComplete }: RestoreFlowProps) {
   const { t } = useTranslation()
   const task = useRestoreBackup()
   const { result: backup, error, reset: closeFlow } = validation
@@ -26,5 +31,5 @@ export function RestoreFlow({ validation, onPickFile }: RestoreFlowProps) {
   }
   if (task.error) return <TaskFailure task={task} title={t("exporting.restore.failure")} />
   if (!task.result) return <TaskProgress task={task} title={t("exporting.restore.progress")} />
-  return <RestoreResult outcome={task.result} onClose={closeFlow} />
+  return <RestoreResult outcome={task.result} onClose={onComplete ?? closeFlow} />
 }

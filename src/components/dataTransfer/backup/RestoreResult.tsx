@@ -10,30 +10,26 @@ import type { RestoreOutcome } from "@/lib/dataTransfer/backup/queries"
 import { DormantImportNotice } from "../DormantImportNotice"
 import { MissingPhotosNotice } from "../MissingPhotosNotice"
 import { TaskLayout } from "../TaskLayout"
+import { ChangeCountList, hasChanges } from "./ChangeCountList"
 import { ContentCountsPanel } from "./ContentCountsPanel"
 
 type RestoreResultProps = { outcome: RestoreOutcome; onClose: () => void }
 
 export function RestoreResult({ outcome, onClose }: RestoreResultProps) {
   const { t } = useTranslation()
-  const hasAdditions = outcome.readingCount + outcome.deckCount + outcome.photoCount > 0
+  const hasAdditions = outcome.changeCounts.new + outcome.photoCount > 0
+  const keyPrefix = hasAdditions || hasChanges(outcome.changeCounts) ? "result" : "unchanged"
 
   return (
     <TaskLayout onClose={onClose} footer={<Button label={t("common.done")} onPress={onClose} />}>
-      {hasAdditions ? (
-        <EmptyState
-          illustration={<ContentCountsPanel counts={outcome} />}
-          title={t("exporting.restore.resultTitle")}
-          body={t("exporting.restore.resultBody")}
-          className="py-1"
-        />
-      ) : (
-        <EmptyState
-          icon={Check}
-          title={t("exporting.restore.unchangedTitle")}
-          body={t("exporting.restore.unchangedBody")}
-        />
-      )}
+      <EmptyState
+        illustration={hasAdditions && <ContentCountsPanel counts={outcome} />}
+        icon={hasAdditions ? undefined : Check}
+        title={t(`exporting.restore.${keyPrefix}Title`)}
+        body={t(`exporting.restore.${keyPrefix}Body`)}
+        className="py-1"
+      />
+      <ChangeCountList counts={{ ...outcome.changeCounts, new: 0 }} />
       <MissingPhotosNotice count={outcome.missingPhotoCount} source="backup" />
       <DormantImportNotice count={outcome.dormantCount} stage="result" />
       {outcome.isProfileRestored && <Notice icon={Feather} body={t("exporting.restore.profile")} />}

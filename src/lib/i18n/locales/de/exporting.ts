@@ -12,6 +12,10 @@ export const exporting: Translations["exporting"] = {
     readingCount_other: "Legungen",
     deckCount_one: "Deck",
     deckCount_other: "Decks",
+    deckCardCount_one: "Karte",
+    deckCardCount_other: "Karten",
+    spreadCount_one: "Legemuster",
+    spreadCount_other: "Legemuster",
     photoCount_one: "Foto",
     photoCount_other: "Fotos",
   },
@@ -52,21 +56,40 @@ export const exporting: Translations["exporting"] = {
     readyBody:
       "Wähle einen privaten Ort außerhalb dieses Handys. Wer die Datei hat, kann sie lesen.",
     failure: "Die Sicherung ließ sich nicht erstellen",
+    invalidRecord:
+      "„{{name}}“ enthält etwas, das sich nicht wiederherstellen ließe. Öffne den Eintrag, speichere ihn neu und versuch es noch einmal.",
+    invalidProfile:
+      "Dein Profil enthält etwas, das sich nicht wiederherstellen ließe. Speichere es in den Einstellungen neu und versuch es noch einmal.",
     tooLarge:
-      "Dein Tagebuch hat mehr Text, als in eine Sicherung passt. Als PDF kannst du es trotzdem speichern.",
+      "Dein Tagebuch hat mehr Text oder Fotos, als in eine Sicherung passen. Du kannst es in einem Konto sichern oder als PDFs speichern.",
   },
   restore: {
     label: "Sicherung wiederherstellen",
-    description: "Ergänzt nur, was fehlt",
+    description: "Ergänzt, was fehlt oder neuer ist",
     validation: "Die Sicherung wird geprüft",
     reviewTitle: "Sicherung vom\n{{date}}",
-    reviewBody: "Was im Tagebuch fehlt, kommt zurück, auch Gelöschtes. Nichts wird überschrieben.",
+    reviewBody:
+      "Was fehlt, kommt zurück, auch wenn du es gelöscht hast. Was du seitdem geschrieben hast, bleibt.",
     confirm: "Wiederherstellen",
     progress: "Dein Tagebuch kehrt zurück",
+    changes: {
+      new: {
+        label: "Neu",
+        description: "Fehlt in deinem Tagebuch",
+      },
+      updated: {
+        label: "Aktualisiert",
+        description: "In der Sicherung neuer oder vollständiger",
+      },
+      different: {
+        label: "Abweichend",
+        description: "Beide Fassungen bleiben zum Vergleichen",
+      },
+    },
     resultTitle: "Zurück im Tagebuch",
-    resultBody: "Alles, was schon da war, ist geblieben, wie es war.",
+    resultBody: "Dein Tagebuch hat jetzt alles aus dieser Sicherung.",
     unchangedTitle: "Es ist schon alles da",
-    unchangedBody: "Dein Tagebuch enthält alle Legungen und Decks aus dieser Sicherung.",
+    unchangedBody: "Dein Tagebuch hat alles aus dieser Sicherung, oder eine neuere Fassung davon.",
     profile: "Auch Pseudonym, Archetyp, Rhythmus und Erinnerungszeit sind zurück.",
     failure: "Die Sicherung ließ sich nicht wiederherstellen",
     rejectedField: "Falls du die Datei selbst bearbeitet hast, prüfe „{{fieldPath}}“.",

@@ -6,6 +6,15 @@ export const onboarding: Translations["onboarding"] = {
     title: "Willkommen bei Duskleaf",
     body: "Ein privates Tagebuch für die Karten, die du ziehst.",
   },
+  existingJournal: {
+    link: "Ich habe eine Sicherung oder ein Konto",
+    backupLink: "Ich habe eine Sicherung",
+    title: "Willkommen zurück",
+    body: "Hol deine Legungen, deine Decks und deinen Namen auf dieses Handy.",
+    backupDescription: "Aus einer gespeicherten Datei",
+    signIn: "Anmelden",
+    signInDescription: "Wenn dein Tagebuch in einem Konto liegt",
+  },
   PenName: {
     title: "Wie dürfen wir dich nennen?",
     body: "Jeder Name passt. Du brauchst kein Konto.",

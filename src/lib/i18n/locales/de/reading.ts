@@ -37,12 +37,6 @@ export const reading: Translations["reading"] = {
   photos: "Fotos",
   reversed: "Umgekehrt",
   cardNumber: "Karte {{number}}",
-  deletion: {
-    title: "Diese Legung löschen?",
-    body: "Karten, Texte und Fotos werden mitgelöscht. Das lässt sich nicht rückgängig machen.",
-    confirm: "Legung löschen",
-    success: "Legung gelöscht",
-  },
   notFound: {
     title: "Diese Legung ist nicht mehr da",
     body: "Sie wurde gelöscht, hier oder auf einem anderen Gerät.",

@@ -9,6 +9,10 @@ export const exporting = {
     readingCount_other: "readings",
     deckCount_one: "deck",
     deckCount_other: "decks",
+    deckCardCount_one: "card",
+    deckCardCount_other: "cards",
+    spreadCount_one: "spread",
+    spreadCount_other: "spreads",
     photoCount_one: "photo",
     photoCount_other: "photos",
   },
@@ -47,20 +51,40 @@ export const exporting = {
     readyTitle: "Now save your backup",
     readyBody: "Keep it off this phone, and private: anyone with the file can read it.",
     failure: "The backup couldn’t be made",
-    tooLarge: "Your journal has more text than one backup can hold. You can still save it as PDFs.",
+    invalidRecord:
+      "“{{name}}” holds something that couldn’t be restored. Open it, save it once more, and try again.",
+    invalidProfile:
+      "Your profile holds something that couldn’t be restored. Save it once more in Settings, and try again.",
+    tooLarge:
+      "Your journal has more text or photos than one backup can hold. You can still keep it in an account, or save it as PDFs.",
   },
   restore: {
     label: "Restore a backup",
-    description: "Adds only what is missing",
+    description: "Adds what is missing or newer",
     validation: "Checking the backup",
     reviewTitle: "Backup from\n{{date}}",
-    reviewBody: "Whatever is missing comes back, even if you deleted it. Nothing is replaced.",
+    reviewBody:
+      "Whatever is missing comes back, even if you deleted it. What you’ve written since stays.",
     confirm: "Restore",
     progress: "Restoring your journal",
+    changes: {
+      new: {
+        label: "New",
+        description: "Missing from your journal",
+      },
+      updated: {
+        label: "Updated",
+        description: "The backup’s version is newer or fuller",
+      },
+      different: {
+        label: "Different",
+        description: "Both versions are kept for you to compare",
+      },
+    },
     resultTitle: "Back in your journal",
-    resultBody: "Everything that was already here is just as you left it.",
+    resultBody: "Your journal now has everything in this backup.",
     unchangedTitle: "It’s all here already",
-    unchangedBody: "Your journal has every reading and deck in this backup.",
+    unchangedBody: "Your journal has everything in this backup, or a later version of it.",
     profile: "Your pen name, archetype, pace and reminder time are back too.",
     failure: "The backup couldn’t be restored",
     rejectedField: "If you edited the file yourself, check “{{fieldPath}}”.",

@@ -4,6 +4,15 @@ export const onboarding = {
     title: "Welcome to Duskleaf",
     body: "A private journal for the cards you draw.",
   },
+  existingJournal: {
+    link: "I have a backup or an account",
+    backupLink: "I have a backup",
+    title: "Welcome back",
+    body: "Bring your readings, decks and pen name to this phone.",
+    backupDescription: "From a file that you saved",
+    signIn: "Sign in",
+    signInDescription: "If your journal is in an account",
+  },
   PenName: {
     title: "What shall we call you?",
     body: "Any name will do. No account needed.",

@@ -35,12 +35,6 @@ export const reading = {
   photos: "Photos",
   reversed: "Reversed",
   cardNumber: "Card {{number}}",
-  deletion: {
-    title: "Delete this reading?",
-    body: "Its cards, words and photos go with it. This can’t be undone.",
-    confirm: "Delete reading",
-    success: "Reading deleted",
-  },
   notFound: {
     title: "This reading is no longer here",
     body: "It has been deleted, here or on another device.",

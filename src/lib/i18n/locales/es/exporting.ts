@@ -12,6 +12,10 @@ export const exporting: Translations["exporting"] = {
     readingCount_other: "lecturas",
     deckCount_one: "baraja",
     deckCount_other: "barajas",
+    deckCardCount_one: "carta",
+    deckCardCount_other: "cartas",
+    spreadCount_one: "tirada",
+    spreadCount_other: "tiradas",
     photoCount_one: "foto",
     photoCount_other: "fotos",
   },
@@ -52,22 +56,40 @@ export const exporting: Translations["exporting"] = {
     readyBody:
       "Elige un lugar privado, fuera de este teléfono. Quien tenga el archivo puede leerlo.",
     failure: "No se ha podido crear la copia",
+    invalidRecord:
+      "«{{name}}» contiene algo que no se podría restaurar. Abre esa entrada, guárdala otra vez e inténtalo de nuevo.",
+    invalidProfile:
+      "Tu perfil contiene algo que no se podría restaurar. Guárdalo otra vez en Ajustes e inténtalo de nuevo.",
     tooLarge:
-      "Tu diario tiene más texto del que cabe en una copia. Aun así, puedes guardarlo en PDF.",
+      "Tu diario tiene más texto o fotos de lo que cabe en una copia. Puedes guardarlo en una cuenta o en varios PDF.",
   },
   restore: {
     label: "Restaurar una copia",
-    description: "Solo añade lo que falta",
+    description: "Añade lo que falta o es más reciente",
     validation: "Comprobando la copia",
     reviewTitle: "Copia del\n{{date}}",
     reviewBody:
-      "Vuelve todo lo que le falta a tu diario, aunque lo hayas eliminado. No se sustituye nada.",
+      "Vuelve todo lo que falte, aunque lo hayas eliminado. Lo que has escrito después se queda.",
     confirm: "Restaurar",
     progress: "Restaurando tu diario",
+    changes: {
+      new: {
+        label: "Nuevo",
+        description: "Falta en tu diario",
+      },
+      updated: {
+        label: "Actualizado",
+        description: "La versión de la copia es más reciente o completa",
+      },
+      different: {
+        label: "Diferente",
+        description: "Se conservan las dos versiones para compararlas",
+      },
+    },
     resultTitle: "De vuelta en tu diario",
-    resultBody: "Todo lo que ya estaba sigue tal como lo dejaste.",
+    resultBody: "Tu diario ya tiene todo lo de esta copia.",
     unchangedTitle: "Ya está todo aquí",
-    unchangedBody: "Tu diario tiene todas las lecturas y barajas de esta copia.",
+    unchangedBody: "Tu diario tiene todo lo de esta copia, o una versión más reciente.",
     profile: "También han vuelto tu seudónimo, tu arquetipo, tu ritmo y la hora del recordatorio.",
     failure: "No se ha podido restaurar la copia",
     rejectedField: "Si has editado tú el archivo, revisa «{{fieldPath}}».",

@@ -6,6 +6,15 @@ export const onboarding: Translations["onboarding"] = {
     title: "Te presentamos Duskleaf",
     body: "Un diario privado para las cartas que sacas.",
   },
+  existingJournal: {
+    link: "Tengo una copia o una cuenta",
+    backupLink: "Tengo una copia de seguridad",
+    title: "Hola de nuevo",
+    body: "Trae tus lecturas, tus barajas y tu nombre a este teléfono.",
+    backupDescription: "Desde un archivo que guardaste",
+    signIn: "Iniciar sesión",
+    signInDescription: "Si tu diario está en una cuenta",
+  },
   PenName: {
     title: "¿Cómo te llamamos?",
     body: "Vale cualquier nombre. No hace falta una cuenta.",

@@ -37,12 +37,6 @@ export const reading: Translations["reading"] = {
   photos: "Fotos",
   reversed: "Invertida",
   cardNumber: "Carta {{number}}",
-  deletion: {
-    title: "¿Eliminar esta lectura?",
-    body: "Sus cartas, textos y fotos se irán con ella. No se puede deshacer.",
-    confirm: "Eliminar lectura",
-    success: "Lectura eliminada",
-  },
   notFound: {
     title: "Esta lectura ya no está aquí",
     body: "Se ha eliminado, aquí o en otro dispositivo.",

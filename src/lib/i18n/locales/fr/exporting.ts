@@ -12,6 +12,10 @@ export const exporting: Translations["exporting"] = {
     readingCount_other: "tirages",
     deckCount_one: "jeu",
     deckCount_other: "jeux",
+    deckCardCount_one: "carte",
+    deckCardCount_other: "cartes",
+    spreadCount_one: "disposition",
+    spreadCount_other: "dispositions",
     photoCount_one: "photo",
     photoCount_other: "photos",
   },
@@ -52,22 +56,40 @@ export const exporting: Translations["exporting"] = {
     readyBody:
       "Choisis un endroit privé, hors de ce téléphone. Quiconque a le fichier peut le lire.",
     failure: "La sauvegarde n’a pas pu être créée",
+    invalidRecord:
+      "« {{name}} » contient un élément impossible à restaurer. Ouvre cette entrée, enregistre-la de nouveau, puis réessaie.",
+    invalidProfile:
+      "Ton profil contient un élément impossible à restaurer. Enregistre-le de nouveau dans les Réglages, puis réessaie.",
     tooLarge:
-      "Ton journal a plus de texte qu’une sauvegarde ne peut en contenir. Tu peux toujours l’enregistrer en PDF.",
+      "Ton journal a plus de texte ou de photos qu’une sauvegarde ne peut en contenir. Tu peux le garder dans un compte ou l’enregistrer en PDF.",
   },
   restore: {
     label: "Restaurer une sauvegarde",
-    description: "N’ajoute que ce qui manque",
+    description: "Ajoute ce qui manque ou est plus récent",
     validation: "Vérification de la sauvegarde",
     reviewTitle: "Sauvegarde du\n{{date}}",
     reviewBody:
-      "Tout ce qui manque à ton journal revient, même si tu l’as supprimé. Rien n’est remplacé.",
+      "Tout ce qui manque revient, même si tu l’avais supprimé. Ce que tu as écrit depuis reste.",
     confirm: "Restaurer",
     progress: "Restauration de ton journal",
+    changes: {
+      new: {
+        label: "Nouveau",
+        description: "Absent de ton journal",
+      },
+      updated: {
+        label: "Mis à jour",
+        description: "Plus récent ou plus complet dans la sauvegarde",
+      },
+      different: {
+        label: "Différent",
+        description: "Les deux versions sont gardées, à comparer",
+      },
+    },
     resultTitle: "De retour dans ton journal",
-    resultBody: "Tout ce qui s’y trouvait déjà est resté tel quel.",
+    resultBody: "Ton journal contient maintenant toute cette sauvegarde.",
     unchangedTitle: "Tout est déjà là",
-    unchangedBody: "Ton journal contient tous les tirages et tous les jeux de cette sauvegarde.",
+    unchangedBody: "Ton journal contient toute cette sauvegarde, ou une version plus récente.",
     profile:
       "Ton nom de plume, ton archétype, ton rythme et l’heure du rappel sont aussi de retour.",
     failure: "La sauvegarde n’a pas pu être restaurée",

@@ -6,6 +6,15 @@ export const onboarding: Translations["onboarding"] = {
     title: "Bienvenue dans Duskleaf",
     body: "Un journal intime pour les cartes que tu tires.",
   },
+  existingJournal: {
+    link: "J’ai une sauvegarde ou un compte",
+    backupLink: "J’ai une sauvegarde",
+    title: "Te revoilà",
+    body: "Retrouve tes tirages, tes jeux et ton nom sur ce téléphone.",
+    backupDescription: "Depuis un fichier que tu as enregistré",
+    signIn: "Se connecter",
+    signInDescription: "Si ton journal est dans un compte",
+  },
   PenName: {
     title: "Comment t’appeler ?",
     body: "Tous les noms conviennent. Pas besoin de compte.",

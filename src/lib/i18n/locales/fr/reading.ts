@@ -37,12 +37,6 @@ export const reading: Translations["reading"] = {
   photos: "Photos",
   reversed: "Renversée",
   cardNumber: "Carte {{number}}",
-  deletion: {
-    title: "Supprimer ce tirage ?",
-    body: "Ses cartes, ses textes et ses photos partiront avec lui. C’est définitif.",
-    confirm: "Supprimer le tirage",
-    success: "Tirage supprimé",
-  },
   notFound: {
     title: "Ce tirage n’est plus là",
     body: "Il a été supprimé, ici ou sur un autre appareil.",
