@@ -4,7 +4,7 @@ import type { ApiSchemas, TokenResponse } from "@/lib/api/types"
 
 import { createAccount, type Account } from "./account"
 import { HttpError } from "./HttpError"
-import { isAccountDeleted, parseBody, requireAccount, type Routes, type ServerState } from "./state"
+import { isAccountDeleted, parseBody, authenticateRequest, requireSession, type AuthSession, type Routes, type ServerState } from "./state"
 
 const CODE_LIFETIME_MS = 10 * 60_000
 const MAX_ATTEMPT_COUNT = 5
@@ -29,34 +29,40 @@ export const AUTH_ROUTES: Routes = {
     if (body.code !== sentCode.code) throw new HttpError(400, "code_invalid")
     if (sentCode.isUsed) throw new HttpError(400, "code_used")
     sentCode.isUsed = true
-    return issueTokens(state, findOrCreateAccount(state, email))
+    return issueTokens(state, { account: findOrCreateAccount(state, email) })
   },
 
   "POST /auth/oauth"(state, request) {
     const email = /^test:(.+)$/.exec(parseBody<ApiSchemas["OAuthRequest"]>(request).idToken)?.[1]
     if (!email) throw new HttpError(401, "id_token_invalid")
     const account = findOrCreateAccount(state, normalizeEmail(email))
-    return { ...issueTokens(state, account), email: account.email }
+    return { ...issueTokens(state, { account }), email: account.email }
   },
 
   "POST /auth/refresh"(state, request) {
     const { accessToken, refreshToken } = parseBody<ApiSchemas["RefreshRequest"]>(request)
-    const account = state.accountsByAccessToken.get(accessToken ?? "")
+    const account = state.sessionsByAccessToken.get(accessToken ?? "")?.account
     if (account && isAccountDeleted(state, account)) throw new HttpError(401, "account_deleted")
-    const session = state.sessionsByRefreshToken.get(refreshToken)
-    if (session?.previousToken) state.sessionsByRefreshToken.delete(session.previousToken)
-    return issueTokens(state, requireAccount(state, session?.account), refreshToken)
+    const session = requireSession(state, state.sessionsByRefreshToken.get(refreshToken))
+    const validTokens = state.validRefreshTokens.get(session) ?? []
+    if (!validTokens.includes(refreshToken)) {
+      state.validRefreshTokens.delete(session)
+      throw new HttpError(401, "unauthorized")
+    }
+    const isReplay = validTokens[0] === refreshToken
+    return issueTokens(state, session, isReplay ? validTokens : [refreshToken])
   },
 
   "POST /auth/logout"(state, request) {
     const { refreshToken } = parseBody<ApiSchemas["RefreshTokenRequest"]>(request)
-    state.sessionsByRefreshToken.delete(refreshToken)
+    const session = state.sessionsByRefreshToken.get(refreshToken)
+    if (session) state.validRefreshTokens.delete(session)
   },
 
   "DELETE /account"(state, request) {
-    const account = state.accountsByAccessToken.get(request.accessToken)
+    const account = state.sessionsByAccessToken.get(request.accessToken)?.account
     if (account && isAccountDeleted(state, account)) return
-    const { email, userId } = requireAccount(state, account)
+    const { email, userId } = authenticateRequest(state, request)
     state.accountsByEmail.delete(email)
     state.deletedUserIds.add(userId)
   },
@@ -72,9 +78,10 @@ function findOrCreateAccount(state: ServerState, email: string): Account {
   return account
 }
 
-function issueTokens(state: ServerState, account: Account, previousToken?: string): TokenResponse {
-  const tokens = { userId: account.userId, accessToken: randomUUID(), refreshToken: randomUUID() }
-  state.accountsByAccessToken.set(tokens.accessToken, account)
-  state.sessionsByRefreshToken.set(tokens.refreshToken, { account, previousToken })
-  return tokens
+function issueTokens(state: ServerState, session: AuthSession, keptTokens: string[] = []): TokenResponse {
+  const [accessToken, refreshToken] = [randomUUID(), randomUUID()]
+  state.sessionsByAccessToken.set(accessToken, session)
+  state.sessionsByRefreshToken.set(refreshToken, session)
+  state.validRefreshTokens.set(session, [...keptTokens, refreshToken])
+  return { userId: session.account.userId, accessToken, refreshToken }
 }

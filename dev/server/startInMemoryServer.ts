@@ -46,11 +46,8 @@ export async function startInMemoryServer(options: ServerOptions = {}): Promise<
     },
     createBackup: () => createBackup(state),
     expireSignInCodes: () => state.codesByEmail.forEach(sentCode => (sentCode.expiresAt = 0)),
-    expireAccessTokens: () => state.accountsByAccessToken.clear(),
-    expireSessions() {
-      state.accountsByAccessToken.clear()
-      state.sessionsByRefreshToken.clear()
-    },
+    expireAccessTokens: () => state.sessionsByAccessToken.clear(),
+    expireSessions: () => state.validRefreshTokens.clear(),
     async stop() {
       server.close().closeAllConnections()
       await once(server, "close")

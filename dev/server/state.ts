@@ -14,6 +14,9 @@ export type ServerSwitches = {
   isRejecting: boolean
 }
 
+/** One sign-in. It has ended once `ServerState.validRefreshTokens` has no entry for it. */
+export type AuthSession = { account: Account }
+
 export type ServerState = {
   epoch: string
   switches: ServerSwitches
@@ -21,8 +24,10 @@ export type ServerState = {
   /** The deletion markers, which a restore keeps. */
   deletedUserIds: Set<string>
   codesByEmail: Map<string, { code: string; expiresAt: number; attemptCount: number; isUsed?: true }>
-  accountsByAccessToken: Map<string, Account>
-  sessionsByRefreshToken: Map<string, { account: Account; previousToken?: string }>
+  sessionsByAccessToken: Map<string, AuthSession>
+  sessionsByRefreshToken: Map<string, AuthSession>
+  /** For each active session, the token that was used last, followed by its successors. */
+  validRefreshTokens: Map<AuthSession, string[]>
   onCodeSent?: (email: string, code: string) => void
 }
 
@@ -38,8 +43,9 @@ export function createServerState(): ServerState {
     accountsByEmail: new Map(),
     deletedUserIds: new Set(),
     codesByEmail: new Map(),
-    accountsByAccessToken: new Map(),
+    sessionsByAccessToken: new Map(),
     sessionsByRefreshToken: new Map(),
+    validRefreshTokens: new Map(),
   }
 }
 
@@ -48,12 +54,13 @@ export function parseBody<Body>(request: RouteRequest): Body {
 }
 
 export function authenticateRequest(state: ServerState, request: RouteRequest): Account {
-  return requireAccount(state, state.accountsByAccessToken.get(request.accessToken))
+  return requireSession(state, state.sessionsByAccessToken.get(request.accessToken)).account
 }
 
-/** Throws a 401 if `account` is undefined, deleted, or absent from a restored backup. */
-export function requireAccount(state: ServerState, account: Account | undefined): Account {
-  if (account && state.accountsByEmail.get(account.email) === account) return account
+/** Throws a 401 if `session` is undefined or has ended. */
+export function requireSession(state: ServerState, session: AuthSession | undefined): AuthSession {
+  const isActive = session && state.validRefreshTokens.has(session)
+  if (isActive && !isAccountDeleted(state, session.account)) return session
   throw new HttpError(401, "unauthorized")
 }
 
@@ -63,18 +70,18 @@ export function isAccountDeleted(state: ServerState, account: Account): boolean 
 
 /** Copies what the real server keeps in its database, and returns a function that restores it. */
 export function createBackup(state: ServerState): () => void {
-  const sessions = [...state.sessionsByRefreshToken]
+  const sessions = [...state.validRefreshTokens]
   const backups = [...state.accountsByEmail.values()].map(account => ({
     account,
     copy: copyAccount(account),
   }))
   return () => {
     state.epoch = randomUUID()
-    state.sessionsByRefreshToken = new Map(sessions)
+    state.validRefreshTokens = new Map(sessions)
     state.accountsByEmail.clear()
     for (const { account, copy } of backups) {
       if (isAccountDeleted(state, account)) continue
-      // Tokens reference the account object, so it is restored in place.
+      // Sessions reference the account object, so it is restored in place.
       state.accountsByEmail.set(account.email, Object.assign(account, copyAccount(copy)))
     }
   }

@@ -1,13 +1,33 @@
+import math
+import time
 from datetime import datetime
 from typing import TypeVar
 
-from sqlalchemy import ARRAY, DateTime, Label, MetaData, Text, bindparam, func, select
+import asyncpg
+from sqlalchemy import (
+    ARRAY,
+    AdaptedConnection,
+    DateTime,
+    ExceptionContext,
+    Label,
+    MetaData,
+    Text,
+    bindparam,
+    event,
+    func,
+    select,
+)
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, registry
+from sqlalchemy.pool import ConnectionPoolEntry
 
+from app.database_url import CONNECTION_TIMEOUT_SECONDS, build_connect_arguments
 from app.settings import Settings
 
-CONNECTION_TIMEOUT_SECONDS = 8
+MAX_UNCHECKED_IDLE_SECONDS = 1
+PING_TIMEOUT_SECONDS = 2
+READ_ONLY_SQLSTATE = "25006"
 
 ValueT = TypeVar("ValueT")
 
@@ -27,16 +47,51 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg accepts libpq options such as sslmode only when it parses the URL itself.
-        connect_args={"dsn": settings.database_url, "timeout": CONNECTION_TIMEOUT_SECONDS},
+        connect_args=build_connect_arguments(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         # Statement parameters contain journal text, which must not reach a logged exception.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkin", _record_checkin_time)
+    event.listen(engine.sync_engine, "checkout", _check_idle_connection)
+    event.listen(engine.sync_engine, "handle_error", _disconnect_if_read_only)
+    return engine
+
+
+def _record_checkin_time(_connection: object, pool_entry: ConnectionPoolEntry) -> None:
+    pool_entry.info["checkin_time"] = time.monotonic()
+
+
+def _check_idle_connection(
+    connection: AdaptedConnection, pool_entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Make the pool replace a dropped connection. `pool_pre_ping` would slow every request."""
+    idle_seconds = time.monotonic() - pool_entry.info.get("checkin_time", math.inf)
+    if idle_seconds < MAX_UNCHECKED_IDLE_SECONDS and not connection.driver_connection.is_closed():
+        return
+    try:
+        connection.run_async(
+            lambda driver: driver.fetchval("SELECT 1", timeout=PING_TIMEOUT_SECONDS)
+        )
+    except (
+        OSError,
+        asyncpg.InterfaceError,
+        asyncpg.InternalClientError,
+        asyncpg.PostgresError,
+    ) as error:
+        connection.driver_connection.terminate()
+        raise DisconnectionError from error
+
+
+def _disconnect_if_read_only(context: ExceptionContext) -> None:
+    # After a failover, the pooled connections would otherwise stay on the former primary.
+    if getattr(context.original_exception, "sqlstate", None) == READ_ONLY_SQLSTATE:
+        context.is_disconnect = True  # type: ignore[misc]
 
 
 def create_session(engine: AsyncEngine) -> AsyncSession:

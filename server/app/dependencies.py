@@ -2,13 +2,12 @@
 
 from collections.abc import AsyncIterator
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.auth.access_tokens import decode_access_token
+from app.auth.access_tokens import AccessClaims, decode_access_token
 from app.context import AppContext
 from app.database import create_session
 from app.errors import ApiError, ErrorCode
@@ -24,11 +23,18 @@ Context = Annotated[AppContext, Depends(get_context)]
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def get_user_id(context: Context, credentials: Credentials) -> UUID:
-    """Return the token's user id. Each service checks that the account still exists."""
+async def get_access_claims(context: Context, credentials: Credentials) -> AccessClaims:
+    """Verify the token without a query. `load_account` checks that its session still exists."""
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "Authorization header has no bearer token")
-    return decode_access_token(context.settings, credentials.credentials, context.clock())
+    claims = decode_access_token(context.settings, credentials.credentials)
+    if claims.expires_at <= context.clock():
+        raise ApiError(ErrorCode.UNAUTHORIZED, "access token expired")
+    return claims
+
+
+async def get_client_host(request: Request) -> str:
+    return request.client.host if request.client else ""
 
 
 async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
@@ -37,6 +43,7 @@ async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
         yield session
 
 
-UserId = Annotated[UUID, Depends(get_user_id)]
+ClientHost = Annotated[str, Depends(get_client_host)]
+Claims = Annotated[AccessClaims, Depends(get_access_claims)]
 # The "function" scope releases the connection before the response is sent to a slow client.
 Session = Annotated[AsyncSession, Depends(open_session, scope="function")]

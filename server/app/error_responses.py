@@ -4,7 +4,6 @@ import logging
 from collections import defaultdict
 from typing import Any
 
-from asyncpg import CannotConnectNowError, TooManyConnectionsError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -14,6 +13,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
+from app.database import READ_ONLY_SQLSTATE
 from app.errors import STATUS_CODES, ApiError, ErrorCode
 from app.logs import describe_exception
 from app.schemas import ApiModel
@@ -31,7 +31,17 @@ COMMON_ERROR_CODES = (
     ErrorCode.STORAGE_UNAVAILABLE,
 )
 # The mailer, storage and verifier raise ApiError, so an OSError comes from the database driver.
-CONNECTION_ERRORS = (OSError, PoolTimeoutError, CannotConnectNowError, TooManyConnectionsError)
+CONNECTION_ERRORS = (OSError, PoolTimeoutError)
+UNAVAILABLE_SQLSTATE_PREFIXES = (
+    "08",  # connection exception
+    "28",  # invalid authorization
+    "3D",  # missing database, as during a restore
+    "40",  # deadlock or serialization failure
+    "53",  # full disk, or too many connections
+    "55P03",  # lock timeout
+    "57",  # statement timeout, startup or shutdown
+    READ_ONLY_SQLSTATE,
+)
 
 
 class ErrorResponse(ApiModel):
@@ -84,7 +94,18 @@ def _convert_to_api_error(error: Exception) -> ApiError:
         return ApiError(error_code, error.detail, dict(error.headers or {}))
     if isinstance(error, ClientDisconnect):
         return ApiError(ErrorCode.INVALID_REQUEST, "client disconnected during the request body")
-    is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
-    if is_disconnect or isinstance(error, CONNECTION_ERRORS):
-        return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "database connection failed")
+    if _is_database_unavailable(error):
+        return ApiError(
+            ErrorCode.DATABASE_UNAVAILABLE, "database is unreachable, overloaded or read-only"
+        )
     return ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception in the request handler")
+
+
+def _is_database_unavailable(error: Exception) -> bool:
+    if isinstance(error, DBAPIError) and error.connection_invalidated:
+        return True
+    driver_error = error.orig if isinstance(error, DBAPIError) else error
+    sqlstate: str = getattr(driver_error, "sqlstate", None) or ""
+    return isinstance(error, CONNECTION_ERRORS) or sqlstate.startswith(
+        UNAVAILABLE_SQLSTATE_PREFIXES
+    )

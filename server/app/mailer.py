@@ -1,6 +1,7 @@
 import asyncio
 import smtplib
 import ssl
+from contextlib import ExitStack
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -17,6 +18,13 @@ class Mail:
     recipient: str
     subject: str
     body: str
+
+
+class SmtpConnectionError(ApiError):
+    """The connection, TLS handshake or login failed, so the mail was never submitted."""
+
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.MAIL_UNAVAILABLE, "SMTP connection failed")
 
 
 class Mailer(Protocol):
@@ -49,13 +57,20 @@ class SmtpMailer:
         return message
 
     def _send_message(self, message: EmailMessage) -> None:
-        settings = self._settings
-        with self._open_connection() as connection:
-            if settings.smtp_tls_mode == "starttls":
-                connection.starttls(context=self._tls_context)
-            if settings.smtp_username:
-                connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+        with ExitStack() as stack:
+            try:
+                connection = stack.enter_context(self._open_connection())
+                self._start_session(connection)
+            except OSError as error:
+                raise SmtpConnectionError from error
             connection.send_message(message)
+
+    def _start_session(self, connection: smtplib.SMTP) -> None:
+        settings = self._settings
+        if settings.smtp_tls_mode == "starttls":
+            connection.starttls(context=self._tls_context)
+        if settings.smtp_username:
+            connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
 
     def _open_connection(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.smtp_port

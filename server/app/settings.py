@@ -53,6 +53,7 @@ class Settings(BaseSettings):
     apple_client_id: str = ""
     google_client_id: str = ""
     oauth_app_url: str = "duskleaf://oauth"
+    android_package: str = "app.duskleaf.journal"
 
     hourly_codes_per_email: PositiveInt = 5
     daily_codes_per_email: PositiveInt = 15

@@ -6,7 +6,7 @@ from sqlalchemy import text
 from app.account.service import find_or_create_user
 from app.database import create_session
 from tests.support.factories import build_photo, build_reading, create_id, edit_record, encode_image
-from tests.support.requests import EMAIL, get_error, refresh_tokens, send_id_token
+from tests.support.requests import EMAIL, get_error, log_out, refresh_tokens, send_id_token
 
 ROUTE_PARAMETERS = ("method", "path", "body")
 DATA_ROUTES = [
@@ -30,6 +30,17 @@ def test_deletion_revokes_access_token(client, device, method, path, body):
     response = client.request(method, path, headers=device.headers, **body)
 
     assert get_error(response) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize(ROUTE_PARAMETERS, [*DATA_ROUTES, DELETION_ROUTE])
+def test_logout_revokes_only_its_own_access_token(client, sign_in, method, path, body):
+    phone, tablet = sign_in(), sign_in()
+    log_out(client, phone.refresh_token)
+
+    response = client.request(method, path, headers=phone.headers, **body)
+
+    assert get_error(response) == (401, "unauthorized")
+    assert tablet.send_pull().status_code == 200
 
 
 def test_repeated_deletion_succeeds_and_keeps_new_account(device, sign_in):

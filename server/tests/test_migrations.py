@@ -1,16 +1,14 @@
 import asyncio
 import json
-from uuid import UUID
 
 import asyncpg
 import pytest
 from alembic import command
 
-from app.auth.access_tokens import encode_access_token
 from dev.database import create_alembic_config
 from tests.support.database import use_separate_database
-from tests.support.device import Device
 from tests.support.factories import build_reading, create_id, edit_record
+from tests.support.requests import EMAIL
 
 SECOND_REVISION = "5b1c7e90a3d2"
 USER_ID = create_id()
@@ -52,7 +50,7 @@ def create_lz4_database(alembic_config, fetch_value):
         fetch_value("ALTER TABLE records ALTER document SET COMPRESSION lz4")
     except asyncpg.FeatureNotSupportedError:
         pytest.skip("PostgreSQL is built without LZ4")
-    fetch_value("INSERT INTO users VALUES ($1, NULL, 1, now())", USER_ID)
+    fetch_value("INSERT INTO users VALUES ($1, $2, 1, now())", USER_ID, EMAIL)
     fetch_value(
         "INSERT INTO records VALUES ($1, $2, 1, $3)", USER_ID, READING["id"], json.dumps(READING)
     )
@@ -82,15 +80,11 @@ def test_upgrade_resets_compression_method(alembic_config, fetch_value):
 
 
 @pytest.mark.usefixtures("create_lz4_database")
-def test_existing_account_syncs_after_upgrade(alembic_config, create_client, settings, clock):
-    access_token = encode_access_token(settings, UUID(USER_ID), clock())
-
+def test_compressed_record_syncs_after_upgrade(alembic_config, create_client, sign_in):
     command.upgrade(alembic_config, "head")
 
     with create_client() as client:
-        device = Device(
-            client, {"userId": USER_ID, "accessToken": access_token, "refreshToken": ""}
-        )
+        device = sign_in(client=client)
         assert device.pull_records() == [READING]
         device.push_records(edit_record(READING, notes="edited"))
         assert device.pull_live_notes() == {"edited"}

@@ -10,6 +10,7 @@ const PROVIDERS: OAuthProvider[] = ["apple", "google"]
 
 // Both providers require an HTTPS redirect, so the server's callback route forwards to the app.
 const CALLBACK_PATH = "/auth/oauth/callback"
+// On Android, the server opens this URL through an intent that names the package in app.json.
 const APP_RETURN_URL = "duskleaf://oauth"
 
 const CANCELLATION_ERRORS = ["user_cancelled_authorize", "access_denied"]

@@ -106,6 +106,25 @@ export function describeAuthContract(server: ContractServer): void {
     await expect(refreshTokens(client, { refreshToken })).rejects.toThrow("unauthorized")
   })
 
+  it("ends the session when a replaced refresh token is reused", async () => {
+    const first = await signIn()
+    const second = await refreshTokens(client, first)
+    const third = await refreshTokens(client, second)
+    await Promise.allSettled([refreshTokens(client, first)])
+
+    await expect(refreshTokens(client, third)).rejects.toThrow("unauthorized")
+  })
+
+  it("rejects an access token after logout", async () => {
+    const { accessToken, refreshToken } = await signIn()
+    const headers = { Authorization: `Bearer ${accessToken}` }
+    await revokeTokens(client, { refreshToken })
+
+    const deletion = requestAccountDeletion(request => client({ ...request, headers }))
+
+    await expect(deletion).rejects.toThrow("unauthorized")
+  })
+
   it("accepts a repeated account deletion", async () => {
     const accountClient = await createAccountClient(server)
     await requestAccountDeletion(accountClient)

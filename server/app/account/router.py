@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.account.access import load_account
 from app.account.deletion import confirm_deletion, delete_user
-from app.dependencies import Context, Session, UserId
+from app.dependencies import Claims, Context, Session
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
 
@@ -10,11 +10,11 @@ router = APIRouter(tags=["account"])
 
 
 @router.delete("/account", status_code=204, responses=describe_errors(ErrorCode.UNAUTHORIZED))
-async def delete_account(session: Session, context: Context, user_id: UserId) -> None:
+async def delete_account(session: Session, context: Context, claims: Claims) -> None:
     """Deletes the account, its tokens and its records. The next purge deletes its files.
 
     A repeated request also succeeds, so that the app can retry after a lost response.
     """
-    if not await confirm_deletion(session, context.media_storage, user_id):
-        account = await load_account(session, context, user_id)
+    if not await confirm_deletion(session, context.media_storage, claims.user_id):
+        account = await load_account(session, context, claims)
         await delete_user(session, context.media_storage, account.user_id)

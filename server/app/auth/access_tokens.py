@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -10,33 +11,32 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ALGORITHM = "HS256"
 
 
-def encode_access_token(settings: Settings, user_id: UUID, now: datetime) -> str:
-    claims = {"sub": str(user_id), "exp": now + ACCESS_TOKEN_LIFETIME}
+@dataclass(frozen=True)
+class AccessClaims:
+    user_id: UUID
+    # None in a token from the first release.
+    session_id: UUID | None
+    expires_at: datetime
+
+
+def encode_access_token(settings: Settings, user_id: UUID, session_id: UUID, now: datetime) -> str:
+    claims = {"sub": str(user_id), "sid": str(session_id), "exp": now + ACCESS_TOKEN_LIFETIME}
     return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
 
 
-def decode_access_token(settings: Settings, access_token: str, now: datetime) -> UUID:
-    user_id, expires_at = _decode_claims(access_token, settings.secret_key.get_secret_value())
-    if expires_at <= now:
-        raise ApiError(ErrorCode.UNAUTHORIZED, "access token expired")
-    return user_id
-
-
-def decode_user_id(settings: Settings, access_token: str) -> UUID:
-    """Return the user id that `access_token` was issued for, even if the token has expired."""
-    user_id, _ = _decode_claims(access_token, settings.secret_key.get_secret_value())
-    return user_id
-
-
-def _decode_claims(access_token: str, secret_key: str) -> tuple[UUID, datetime]:
-    """Return the token's user id and expiry. The caller checks the expiry."""
+def decode_access_token(settings: Settings, access_token: str) -> AccessClaims:
+    """Verify the signature. The caller checks the expiry and the session."""
     try:
         claims = jwt.decode(
             access_token,
-            secret_key,
+            settings.secret_key.get_secret_value(),
             algorithms=[ALGORITHM],
             options={"require": ["sub", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, "access token failed verification") from error
-    return UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC)
+    return AccessClaims(
+        user_id=UUID(claims["sub"]),
+        session_id=UUID(claims["sid"]) if "sid" in claims else None,
+        expires_at=datetime.fromtimestamp(claims["exp"], UTC),
+    )

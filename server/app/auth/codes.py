@@ -11,11 +11,12 @@ from app.account.service import find_or_create_user
 from app.auth.code_mail import build_code_mail
 from app.auth.hashing import compute_keyed_hash
 from app.auth.models import SignInCode
-from app.auth.rate_limits import check_code_rate_limits, get_client_network
+from app.auth.rate_limits import check_code_rate_limits, get_client_network, get_network_limit
 from app.auth.schemas import Language, TokenResponse
 from app.auth.sessions import start_auth_session
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
+from app.mailer import SmtpConnectionError
 from app.restore import recover_from_restore
 from app.settings import Settings
 
@@ -26,7 +27,7 @@ MAX_ATTEMPT_COUNT = 5
 async def send_code(
     session: AsyncSession, context: AppContext, email: str, language: Language, client_host: str
 ) -> None:
-    """Mail a new code. A failed send keeps the previous code valid and counts against no limit."""
+    """Mail a new code. A failed send keeps the previous code valid."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     sign_in_code = await _reserve_code(session, context, email, client_host)
     # No transaction spans the send: a slow mail server would exhaust the connection pool.
@@ -35,7 +36,8 @@ async def send_code(
         await context.mailer.send_mail(
             build_code_mail(email, language, code, CODE_LIFETIME_MINUTES)
         )
-    except ApiError:
+    except SmtpConnectionError:
+        # An outage must not lock users out. A rejected mail still counts against the limits.
         await session.delete(sign_in_code)
         await session.commit()
         raise
@@ -44,17 +46,32 @@ async def send_code(
 
 
 async def sign_in_with_code(
-    session: AsyncSession, context: AppContext, email: str, code: str
+    session: AsyncSession, context: AppContext, email: str, code: str, client_host: str
 ) -> TokenResponse:
-    await recover_from_restore(session, context.media_storage)
-    if not await _attempt_code(session, context, email, code):
-        # A rollback would erase the failed attempt.
-        await session.commit()
-        raise ApiError(ErrorCode.CODE_INVALID, "code does not match the latest code for email")
+    await redeem_code(session, context, email, code, client_host)
     user_id = await find_or_create_user(session, email, context.clock())
     tokens = start_auth_session(session, context, user_id)
     await session.commit()
     return tokens
+
+
+async def redeem_code(
+    session: AsyncSession, context: AppContext, email: str, code: str, client_host: str
+) -> None:
+    """Mark `code` as used, or count a failed attempt and raise. The caller commits a success."""
+    await recover_from_restore(session, context.media_storage)
+    ip_hash = _hash_network(context.settings, client_host)
+    code_hash = _hash_code(context.settings, email, code)
+    for stored_code in await _lock_active_codes(session, context, email, ip_hash):
+        stored_code.attempt_count += 1
+        if hmac.compare_digest(stored_code.code_hash or "", code_hash):
+            if stored_code.is_used:
+                raise ApiError(ErrorCode.CODE_USED, "code has already been used")
+            stored_code.is_used = True
+            return
+    # A rollback would erase the failed attempt.
+    await session.commit()
+    raise ApiError(ErrorCode.CODE_INVALID, "code does not match the latest code for email")
 
 
 async def _reserve_code(
@@ -62,42 +79,54 @@ async def _reserve_code(
 ) -> SignInCode:
     now = context.clock()
     email_hash = _hash_email(context.settings, email)
-    ip_hash = compute_keyed_hash(context.settings, "ip", get_client_network(client_host))
+    ip_hash = _hash_network(context.settings, client_host)
     await check_code_rate_limits(session, context.settings, email_hash, ip_hash, now)
     sign_in_code = SignInCode(email_hash=email_hash, ip_hash=ip_hash, created_at=now)
     session.add(sign_in_code)
     return sign_in_code
 
 
-async def _attempt_code(session: AsyncSession, context: AppContext, email: str, code: str) -> bool:
-    """Count one attempt on the latest code of `email`, and return whether `code` matches it."""
-    latest_code = await session.scalar(
+async def _lock_active_codes(
+    session: AsyncSession, context: AppContext, email: str, ip_hash: str
+) -> list[SignInCode]:
+    """Return the latest code of `email`, and the latest that this network requested, or raise.
+
+    Another network can therefore neither replace a user's code nor use all of its attempts.
+    """
+    result = await session.scalars(
         select(SignInCode)
         .where(
             SignInCode.email_hash == _hash_email(context.settings, email),
             SignInCode.code_hash.is_not(None),
         )
         .order_by(SignInCode.id.desc())
-        .limit(1)
         .with_for_update()
     )
-    if latest_code is None or latest_code.code_hash is None:
-        return False
-    if context.clock() >= latest_code.created_at + timedelta(minutes=CODE_LIFETIME_MINUTES):
-        raise ApiError(
-            ErrorCode.CODE_EXPIRED, f"code expired after {CODE_LIFETIME_MINUTES} minutes"
-        )
-    if latest_code.attempt_count >= MAX_ATTEMPT_COUNT:
-        raise ApiError(
-            ErrorCode.CODE_ATTEMPTS_EXCEEDED, f"code locked after {MAX_ATTEMPT_COUNT} attempts"
-        )
+    sent_codes = list(result)
+    if not sent_codes:
+        return []
+    own_codes = [code for code in sent_codes if code.ip_hash == ip_hash]
+    latest_codes = {sent_codes[0], *own_codes[:1]}
 
-    is_match = hmac.compare_digest(latest_code.code_hash, _hash_code(context.settings, email, code))
-    if is_match and latest_code.is_used:
-        raise ApiError(ErrorCode.CODE_USED, "code has already been exchanged for tokens")
-    latest_code.attempt_count += 1
-    latest_code.is_used = latest_code.is_used or is_match
-    return is_match
+    min_created_at = context.clock() - timedelta(minutes=CODE_LIFETIME_MINUTES)
+    unexpired_codes = [code for code in latest_codes if code.created_at > min_created_at]
+    if not unexpired_codes:
+        message = f"code expired after {CODE_LIFETIME_MINUTES} minutes"
+        raise ApiError(ErrorCode.CODE_EXPIRED, message)
+    active_codes = [code for code in unexpired_codes if _has_attempts_left(code, ip_hash)]
+    if not active_codes:
+        raise ApiError(ErrorCode.CODE_ATTEMPTS_EXCEEDED, "code locked after too many attempts")
+    return active_codes
+
+
+def _has_attempts_left(code: SignInCode, ip_hash: str) -> bool:
+    is_requester = code.ip_hash == ip_hash
+    max_count = MAX_ATTEMPT_COUNT if is_requester else get_network_limit(MAX_ATTEMPT_COUNT)
+    return code.attempt_count < max_count
+
+
+def _hash_network(settings: Settings, client_host: str) -> str:
+    return compute_keyed_hash(settings, "ip", get_client_network(client_host))
 
 
 def _hash_email(settings: Settings, email: str) -> str:

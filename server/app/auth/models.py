@@ -30,6 +30,8 @@ class RefreshToken(Base):
     user_id: Mapped[UserForeignKey] = mapped_column(index=True)
     # Shared by all tokens that descend from one sign-in.
     session_id: Mapped[UUID] = mapped_column(index=True)
+    # The hash of the token's part before ".", which its successors repeat.
+    family_hash: Mapped[str] = mapped_column(index=True)
     predecessor_hash: Mapped[str | None]
     expires_at: Mapped[datetime]
 

@@ -1,16 +1,37 @@
 """Sign-in with an Apple or Google ID token."""
 
+import re
+from urllib.parse import urlencode
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
 from app.account.service import find_or_create_user
 from app.auth.models import OAuthIdentity
-from app.auth.schemas import OAuthResponse, Provider
+from app.auth.schemas import OAuthCallbackForm, OAuthResponse, Provider
 from app.auth.sessions import start_auth_session
 from app.context import AppContext
 from app.database import acquire_advisory_lock
 from app.restore import recover_from_restore
+from app.settings import Settings
+
+APPLE_USER_AGENT_PATTERN = re.compile(r"\((iPhone|iPad|iPod|Macintosh)\b")
+
+
+def build_app_redirect_url(settings: Settings, form: OAuthCallbackForm, user_agent: str) -> str:
+    """Any Android app can register the scheme, so the intent names the package.
+
+    iOS returns the URL to the app that opened the browser session. `user_agent` selects the case,
+    because another app that starts a sign-in controls `state`.
+    """
+    parameters = urlencode(form.model_dump(exclude_none=True))
+    # An Android browser in desktop mode does not name Android, so the intent is the default.
+    if APPLE_USER_AGENT_PATTERN.search(user_agent):
+        return f"{settings.oauth_app_url}#{parameters}"
+    scheme, _, target = settings.oauth_app_url.partition("://")
+    intent_fields = f"scheme={scheme};package={settings.android_package}"
+    return f"intent://{target}?{parameters}#Intent;{intent_fields};end"
 
 
 async def sign_in_with_id_token(

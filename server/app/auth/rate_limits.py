@@ -23,16 +23,26 @@ def get_client_network(client_host: str) -> str:
     return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
+def get_network_limit(total_limit: int) -> int:
+    """Return one network's part of an address's limit. The owner keeps the rest."""
+    return max(1, total_limit * 4 // 5)
+
+
 async def check_code_rate_limits(
     session: AsyncSession, settings: Settings, email_hash: str, ip_hash: str, now: datetime
 ) -> None:
     """Raise if a limit is reached. Parallel requests wait until this transaction ends."""
     await acquire_advisory_lock(session, email_hash)
     await acquire_advisory_lock(session, ip_hash)
+    is_same_email = SignInCode.email_hash == email_hash
+    is_same_network = SignInCode.ip_hash == ip_hash
+    is_same_pair = is_same_email & is_same_network
     limits = [
-        (SignInCode.email_hash == email_hash, DAILY_WINDOW, settings.daily_codes_per_email),
-        (SignInCode.email_hash == email_hash, HOURLY_WINDOW, settings.hourly_codes_per_email),
-        (SignInCode.ip_hash == ip_hash, HOURLY_WINDOW, settings.hourly_codes_per_ip),
+        (is_same_email, DAILY_WINDOW, settings.daily_codes_per_email),
+        (is_same_pair, DAILY_WINDOW, get_network_limit(settings.daily_codes_per_email)),
+        (is_same_email, HOURLY_WINDOW, settings.hourly_codes_per_email),
+        (is_same_pair, HOURLY_WINDOW, get_network_limit(settings.hourly_codes_per_email)),
+        (is_same_network, HOURLY_WINDOW, settings.hourly_codes_per_ip),
     ]
     for condition, window, max_count in limits:
         oldest_counted_at = await session.scalar(

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from app.dependencies import Context, Session, UserId
+from app.dependencies import Claims, Context, Session
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
 from app.media.service import load_photo, store_photo
@@ -25,10 +25,10 @@ router = APIRouter(prefix="/media", tags=["media"])
     ),
 )
 async def upload_photo(
-    session: Session, context: Context, user_id: UserId, key: UUID, request: Request
+    session: Session, context: Context, claims: Claims, key: UUID, request: Request
 ) -> None:
     """Stores a JPEG. A second upload succeeds, but replaces only a lost or truncated file."""
-    await store_photo(session, context, user_id, key, await request.body())
+    await store_photo(session, context, claims, key, await request.body())
 
 
 @router.get(
@@ -39,11 +39,9 @@ async def upload_photo(
         **describe_errors(*COMMON_ERRORS, ErrorCode.NOT_FOUND),
     },
 )
-async def download_photo(
-    session: Session, context: Context, user_id: UserId, key: UUID
-) -> Response:
+async def download_photo(session: Session, context: Context, claims: Claims, key: UUID) -> Response:
     return Response(
-        await load_photo(session, context, user_id, key),
+        await load_photo(session, context, claims, key),
         media_type="image/jpeg",
         # The URL does not identify the user, so a cached response could reach the next account.
         headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},

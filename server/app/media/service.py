@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.access import load_account
+from app.auth.access_tokens import AccessClaims
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
 from app.media.jpeg import validate_jpeg
@@ -15,14 +16,14 @@ from app.media.storage import call_storage
 
 
 async def store_photo(
-    session: AsyncSession, context: AppContext, user_id: UUID, key: UUID, content: bytes
+    session: AsyncSession, context: AppContext, claims: AccessClaims, key: UUID, content: bytes
 ) -> None:
     """Store `content` unless `key` already has an intact file."""
     await to_thread.run_sync(validate_jpeg, content)
-    storage, now = context.media_storage, context.clock()
+    user_id, storage, now = claims.user_id, context.media_storage, context.clock()
     async with context.upload_limiter:
         # The lock delays an account deletion until the transaction ends, but not a push.
-        await load_account(session, context, user_id, "key_share")
+        await load_account(session, context, claims, "key_share")
         # The row stays locked during the write, which excludes a second upload and the purge.
         byte_count = await session.scalar(
             insert(MediaFile)
@@ -39,8 +40,10 @@ async def store_photo(
         await session.commit()
 
 
-async def load_photo(session: AsyncSession, context: AppContext, user_id: UUID, key: UUID) -> bytes:
-    await load_account(session, context, user_id)
+async def load_photo(
+    session: AsyncSession, context: AppContext, claims: AccessClaims, key: UUID
+) -> bytes:
+    user_id = (await load_account(session, context, claims)).user_id
     byte_count = await session.scalar(
         select(MediaFile.byte_count).filter_by(user_id=user_id, key=key)
     )

@@ -1,10 +1,10 @@
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import Row, Select, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.access import Account, load_account
+from app.auth.access_tokens import AccessClaims
 from app.context import AppContext
 from app.media.models import IS_MISSING, MediaFile
 from app.sync.epoch import check_epoch_and_cursor
@@ -52,13 +52,13 @@ SELECT_MISSING_KEYS = (
 async def load_changes(
     session: AsyncSession,
     context: AppContext,
-    user_id: UUID,
+    claims: AccessClaims,
     since: int,
     client_epoch: str | None,
     schema_version: int,
 ) -> PullResponse:
     """Return the first page of the records whose revision is above `since`."""
-    account = await load_account(session, context, user_id)
+    account = await load_account(session, context, claims)
     check_schema_versions(
         request_version=schema_version,
         account_version=account.schema_version,

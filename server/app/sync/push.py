@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.access import Account, load_account
+from app.auth.access_tokens import AccessClaims
 from app.context import AppContext
 from app.media.references import update_reference_counts
 from app.sync.epoch import check_epoch_and_cursor
@@ -23,11 +24,11 @@ PushItem = SyncRecord | RejectedResult
 
 
 async def apply_push(
-    session: AsyncSession, context: AppContext, user_id: UUID, request: PushRequest
+    session: AsyncSession, context: AppContext, claims: AccessClaims, request: PushRequest
 ) -> PushResponse:
     """Merge the valid records of `request` in one transaction."""
     # The lock makes revisions commit in ascending order, so that no cursor skips one.
-    account = await load_account(session, context, user_id, "no_key_update")
+    account = await load_account(session, context, claims, "no_key_update")
     check_schema_versions(
         request_version=request.schema_version,
         account_version=account.schema_version,

@@ -4,7 +4,7 @@ from contextlib import nullcontext
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 
-from app.dependencies import bearer_scheme, get_context, get_user_id
+from app.dependencies import bearer_scheme, get_access_claims, get_context
 from app.sync.limits import (
     MAX_CONCURRENT_PUSH_BYTES,
     MAX_PUSH_VALUE_COUNT,
@@ -21,7 +21,7 @@ class PushRoute(APIRoute):
 
         async def handle_checked_request(request: Request) -> Response:
             context = await get_context(request)
-            await get_user_id(context, await bearer_scheme(request))
+            await get_access_claims(context, await bearer_scheme(request))
             body = await request.body()
             check_push_limit(estimate_value_count(body), MAX_PUSH_VALUE_COUNT, "JSON values")
             is_large = len(body) > MAX_CONCURRENT_PUSH_BYTES

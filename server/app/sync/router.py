@@ -3,7 +3,7 @@ from typing import Annotated
 import orjson
 from fastapi import APIRouter, Query, Response
 
-from app.dependencies import Context, Session, UserId
+from app.dependencies import Claims, Context, Session
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
 from app.schemas import ApiModel
@@ -42,17 +42,17 @@ class DocumentResponse(Response):
     responses=describe_errors(*COMMON_ERRORS, ErrorCode.PAYLOAD_TOO_LARGE),
 )
 async def push_records(
-    session: Session, context: Context, user_id: UserId, body: PushRequest
+    session: Session, context: Context, claims: Claims, body: PushRequest
 ) -> DocumentResponse:
     """Merges the records in one transaction. An invalid record is rejected on its own."""
-    return DocumentResponse(await apply_push(session, context, user_id, body))
+    return DocumentResponse(await apply_push(session, context, claims, body))
 
 
 @pull_router.get("/pull", response_model=PullResponse, responses=describe_errors(*COMMON_ERRORS))
 async def pull_records(
     session: Session,
     context: Context,
-    user_id: UserId,
+    claims: Claims,
     since: Annotated[
         int, Query(ge=0, le=MAX_SAFE_INTEGER, description="The `cursor` of the previous pull.")
     ] = 0,
@@ -65,5 +65,5 @@ async def pull_records(
     ] = FIRST_SCHEMA_VERSION,
 ) -> DocumentResponse:
     """Returns one page of the records that changed after the cursor, oldest change first."""
-    page = await load_changes(session, context, user_id, since, epoch, schema_version)
+    page = await load_changes(session, context, claims, since, epoch, schema_version)
     return DocumentResponse(page, headers={"Cache-Control": "no-store"})

@@ -27,6 +27,11 @@ def upgrade() -> None:
         ) AS totals
         WHERE totals.user_id = users.id
     """)
+    op.add_column("refresh_tokens", sa.Column("family_hash", sa.Text()))
+    # An existing token has no ".", so the whole token is its family.
+    op.execute("UPDATE refresh_tokens SET family_hash = token_hash")
+    op.alter_column("refresh_tokens", "family_hash", nullable=False)
+    op.create_index(op.f("refresh_tokens_family_hash_idx"), "refresh_tokens", ["family_hash"])
     # Left empty, so that the epoch changes once: this database may itself be a restored dump.
     op.create_table(
         "database_fingerprint",
@@ -55,6 +60,7 @@ def downgrade() -> None:
     )
     op.drop_constraint("records_pkey", "records")
     op.create_primary_key("records_pkey", "records", ["user_id", "id"])
+    op.drop_column("refresh_tokens", "family_hash")
     op.drop_table("database_fingerprint")
     op.drop_column("users", "record_byte_count")
     op.drop_column("users", "epoch_suffix")

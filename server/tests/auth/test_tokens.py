@@ -4,15 +4,11 @@ import jwt
 import pytest
 
 from tests.support.device import Device
-from tests.support.requests import get_error, refresh_tokens, run_in_parallel
+from tests.support.requests import get_error, log_out, refresh_tokens, run_in_parallel
 
 
 def rotate_token(client, refresh_token):
     return refresh_tokens(client, refresh_token).raise_for_status().json()["refreshToken"]
-
-
-def log_out(client, refresh_token):
-    return client.post("/auth/logout", json={"refreshToken": refresh_token})
 
 
 @pytest.mark.parametrize(
@@ -107,6 +103,33 @@ def test_using_successor_revokes_other_successors(client, device):
     rotate_token(client, rotate_token(client, device.refresh_token))
 
     assert get_error(refresh_tokens(client, lost_successor)) == (401, "unauthorized")
+
+
+@pytest.mark.parametrize("rotation_count", [2, 5])
+def test_reuse_of_replaced_token_ends_the_session(client, device, rotation_count):
+    copy = device
+    for _ in range(rotation_count):
+        copy = Device(client, refresh_tokens(client, copy.refresh_token).json())
+
+    refresh_tokens(client, device.refresh_token)
+
+    assert copy.send_pull().status_code == 401
+    assert refresh_tokens(client, copy.refresh_token).status_code == 401
+
+
+def test_logout_with_replaced_token_ends_the_session(client, device):
+    copied_token = rotate_token(client, rotate_token(client, device.refresh_token))
+
+    log_out(client, device.refresh_token)
+
+    assert refresh_tokens(client, copied_token).status_code == 401
+
+
+def test_many_lost_responses_keep_the_session_and_few_rows(client, device, execute_sql):
+    successors = [rotate_token(client, device.refresh_token) for _ in range(25)]
+
+    assert execute_sql("SELECT count(*) FROM refresh_tokens").scalar_one() == 21
+    assert refresh_tokens(client, successors[-1]).status_code == 200
 
 
 def test_parallel_refreshes_all_succeed(client, device):

@@ -1,7 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from app.errors import ApiError, ErrorCode
-from app.mailer import Mail
+from app.mailer import Mail, SmtpConnectionError
 from dev.outbox_mailer import extract_code
 
 START_TIME = datetime(2025, 3, 1, 12, tzinfo=UTC)
@@ -26,7 +25,7 @@ class FakeMailer:
     async def send_mail(self, mail: Mail) -> None:
         self.latest_mails[mail.recipient] = mail
         if self.is_failing:
-            raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "is_failing is set")
+            raise SmtpConnectionError
 
     def get_code(self, email: str) -> str:
         return extract_code(self.latest_mails[email])

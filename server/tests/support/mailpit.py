@@ -57,6 +57,7 @@ def run_mailpit(data_directory: Path, tls_mode: str | None) -> Iterator[Mailpit]
         f"--database={data_directory / 'mailpit.db'}",
         "--disable-version-check",
         "--smtp-disable-rdns",
+        "--smtp-allowed-recipients=@example.com$",
     ]
     if tls_mode:
         command += [

@@ -25,6 +25,10 @@ def refresh_tokens(client: TestClient, refresh_token: str, **fields) -> Response
     return client.post("/auth/refresh", json={"refreshToken": refresh_token, **fields})
 
 
+def log_out(client: TestClient, refresh_token: str) -> Response:
+    return client.post("/auth/logout", json={"refreshToken": refresh_token})
+
+
 def get_error(response: Response) -> tuple[int, str]:
     return response.status_code, response.json()["errorCode"]
 

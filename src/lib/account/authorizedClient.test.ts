@@ -65,7 +65,7 @@ it("keeps the next account's tokens when a refresh completes late", async () => 
     forwardRequest().finally(() => device.signOut().then(() => device.signIn("next@example.com"))),
   )
 
-  await expect(device.runCycle()).rejects.toThrow("session_ended")
+  await expect(device.runCycle()).rejects.toThrow("unauthorized")
 
   const { id, userId } = device.session
   expect(await findTokens(device.secureStorage, id)).toMatchObject({ userId })
