@@ -9,8 +9,8 @@ const INSTALL_COMMAND =
 function startDevServer(): ChildProcess {
   return spawn(PYTHON_PATH, ["-m", "dev"], {
     cwd: SERVER_DIRECTORY,
-    // Like Metro, listen on every interface by default, so that a phone on the LAN can connect.
-    env: { HOST: "0.0.0.0", ...process.env },
+    // The dev entry accepts any test login, so an inherited HOST must not expose it.
+    env: { ...process.env, HOST: process.argv.includes("--lan") ? "0.0.0.0" : "127.0.0.1" },
     stdio: ["ignore", "inherit", "inherit"],
   })
 }
