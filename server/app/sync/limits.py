@@ -16,6 +16,7 @@ MAX_LOADED_BYTES = MAX_PUSH_BYTES
 MAX_RESPONSE_LENGTH = 2 * MAX_PUSH_BYTES
 # A worker handles one larger push at a time. The app's pushes are about 256 KB.
 MAX_CONCURRENT_PUSH_BYTES = 1024**2
+MAX_CONCURRENT_PUSH_VALUE_COUNT = 50_000
 
 
 def check_push_limit(count: int, max_count: int, unit: str) -> None:
