@@ -8,7 +8,7 @@ const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"]
 
 // In src/lib and in src/components, a directory imports only those listed before it.
 const DIRECTORY_ORDER = [
-  ...["utils", "i18n", "theme", "database", "api", "services.ts", "ui", "time"],
+  ...["utils", "i18n", "theme", "database", "api", "services.ts", "ui", "time", "logging"],
   ...["cards", "records", "photos", "settings", "profile", "billing"],
   ...["decks", "spreads", "readings", "editor", "journal", "statistics", "reminders"],
   ...["account", "dataTransfer", "startup", "home", "onboarding"],

@@ -3,6 +3,7 @@ import { createElement } from "react"
 
 import { App } from "@/App"
 import { createPhoneServices } from "@/platform/createPhoneServices"
+import { logUncaughtErrors } from "@/platform/logging"
 import { reloadOnTimeZoneChange } from "@/platform/reloadOnTimeZoneChange"
 
 const services = createPhoneServices({
@@ -17,5 +18,6 @@ const services = createPhoneServices({
   },
 })
 
+logUncaughtErrors(services.logger)
 reloadOnTimeZoneChange()
 registerRootComponent(() => createElement(App, { services }))

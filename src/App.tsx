@@ -21,7 +21,7 @@ import { RootNavigator } from "@/navigation/RootNavigator"
 type AppProps = { services: Services }
 
 export function App({ services }: AppProps) {
-  const [queryClient] = useState(createQueryClient)
+  const [queryClient] = useState(() => createQueryClient(services.logger))
   useApplySettings()
 
   return (
@@ -31,7 +31,7 @@ export function App({ services }: AppProps) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <StatusBar />
-              <ErrorBoundary>
+              <ErrorBoundary logger={services.logger}>
                 <StartupGate>
                   <BackgroundTasks />
                   <AppLockGate>

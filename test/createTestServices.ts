@@ -1,3 +1,4 @@
+import { createLogger } from "@/lib/logging/createLogger"
 import type { Services } from "@/lib/services"
 import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
 import { createAdjustableConnectivity } from "@dev/fakes/createAdjustableConnectivity"
@@ -10,6 +11,7 @@ import { createFakePhotoPicker } from "@dev/fakes/createFakePhotoPicker"
 import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
 import { createFixedClock } from "@dev/fakes/createFixedClock"
 import { createMemoryKeyValueStorage } from "@dev/fakes/createMemoryKeyValueStorage"
+import { createMemoryLogFile } from "@dev/fakes/createMemoryLogFile"
 import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileStorage"
 
 import { createTestSqlStorage } from "./createTestSqlStorage"
@@ -32,6 +34,7 @@ export function createTestServices({ apiUrl = null }: { apiUrl?: string | null }
     secureStorage: createMemoryKeyValueStorage(),
     clock,
     connectivity: createAdjustableConnectivity(),
+    logger: createLogger(createMemoryLogFile(), clock),
     billing: createFakeBillingService(clock),
     reminders,
     systemSettings: reminders,

@@ -94,6 +94,7 @@ export async function resetApp(environment: DevEnvironment): Promise<void> {
   await deletePhotoFiles(environment)
   await services.reminders.cancelAll()
   await AsyncStorage.clear()
+  services.logger.clearLog()
   services.billing.setSubscriptionState("none")
   await updateDevSettings(DEFAULT_DEV_SETTINGS)
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
+import { createLogger, type LogFile } from "@/lib/logging/createLogger"
 import { connectivity } from "@/platform/connectivity"
 import { systemClock } from "@/platform/systemClock"
 import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
@@ -15,6 +16,11 @@ import { canvasImageEncoder } from "./canvasImageEncoder"
 import { APP_STARTED_EVENT, createPreviewControls } from "./previewControls"
 import { startSqliteWorker } from "./sqliteWorker"
 
+const browserLogFile: LogFile = {
+  readText: () => localStorage.getItem("errorLog") ?? "",
+  writeText: text => localStorage.setItem("errorLog", text),
+}
+
 export async function startPreview(): Promise<DevEnvironment> {
   const sqliteWorker = await startSqliteWorker()
   const reminders = createFakeReminderService()
@@ -26,6 +32,7 @@ export async function startPreview(): Promise<DevEnvironment> {
     secureStorage: AsyncStorage,
     clock: systemClock,
     connectivity,
+    logger: createLogger(browserLogFile, systemClock),
     reminders,
     systemSettings: reminders,
     photoPicker: browserPhotoPicker,

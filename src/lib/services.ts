@@ -17,6 +17,17 @@ export interface Connectivity {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe
 }
 
+export type LogSource =
+  "render" | "uncaught" | "fatal" | "unhandledRejection" | "query" | "mutation" | "sync"
+
+/** The local error log. No method takes free text, so no caller can put the user's data in it. */
+export interface Logger {
+  /** Never throws. */
+  logError(source: LogSource, error: unknown): void
+  readLog(): string
+  clearLog(): void
+}
+
 export type Plan = "monthly" | "yearly"
 
 export type Entitlement = {
@@ -166,6 +177,7 @@ export type Services = {
   secureStorage: KeyValueStorage
   clock: Clock
   connectivity: Connectivity
+  logger: Logger
   billing: BillingService
   reminders: ReminderService
   systemSettings: SystemSettings

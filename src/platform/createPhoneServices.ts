@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { Linking, Platform } from "react-native"
 
+import { createLogger } from "@/lib/logging/createLogger"
 import type { LegalUrls, Services } from "@/lib/services"
 
 import { AndroidDateTimePicker } from "./AndroidDateTimePicker"
@@ -10,6 +11,7 @@ import { deviceAuthentication } from "./deviceAuthentication"
 import { documentService } from "./documentService"
 import { imageEncoder } from "./imageEncoder"
 import { IosDateTimePicker } from "./IosDateTimePicker"
+import { logFile } from "./logging"
 import { createNotificationPermission } from "./notificationPermission"
 import { createOAuthService, type OAuthClientIds } from "./oauthService"
 import { photoFileStorage } from "./photoFileStorage"
@@ -37,6 +39,7 @@ export function createPhoneServices(config: PhoneConfig): Services {
     secureStorage,
     clock: systemClock,
     connectivity,
+    logger: createLogger(logFile, systemClock),
     billing: billingService,
     reminders: createReminderService(notificationPermission),
     systemSettings: {

@@ -48,6 +48,13 @@ it("leaves no photo file after an interrupted write", async () => {
   expect(await photoFileStorage.listFiles()).toEqual([])
 })
 
+it("rejects with ENOSPC when a write fails on a full disk", async () => {
+  jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(2)
+  jest.spyOn(File.prototype, "write").mockRejectedValue(new Error("Das Volume ist voll."))
+
+  await expect(photoFileStorage.writeBytes(PHOTO_ID, BYTES)).rejects.toThrow("ENOSPC")
+})
+
 it("lists a photo that was written twice once, by its id", async () => {
   await photoFileStorage.writeBytes(PHOTO_ID, BYTES)
   await photoFileStorage.writeBytes(PHOTO_ID, BYTES)

@@ -18,7 +18,10 @@ export const photoFileStorage: PhotoFileStorage = {
   async writeBytes(photoId, bytes) {
     const file = getPhotoFile(photoId)
     const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`)
-    await temporaryFile.write(bytes)
+    await temporaryFile.write(bytes).catch(cause => {
+      // iOS localizes the message of a failed write, so it does not identify a full disk.
+      throw Paths.availableDiskSpace < bytes.length ? new Error("ENOSPC", { cause }) : cause
+    })
     getPhotoDirectory().create({ idempotent: true })
     await temporaryFile.move(file, { overwrite: true })
   },

@@ -7,6 +7,7 @@ import { View } from "react-native"
 import { AccountRow } from "@/components/account/AccountRow"
 import { EraseJournalSection } from "@/components/account/EraseJournalSection"
 import { SubscriptionRows } from "@/components/billing/SubscriptionRows"
+import { ShareLogSection } from "@/components/logging/ShareLog"
 import { ProfileSummary } from "@/components/profile/ProfileSummary"
 import { ReminderSection } from "@/components/reminders/ReminderSection"
 import { AppearanceRow } from "@/components/settings/AppearanceRow"
@@ -48,6 +49,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
           onPress={() => navigation.navigate("RecentlyDeleted")}
         />
       </ListSection>
+      <ShareLogSection />
       {isGuest && <EraseJournalSection />}
       <View>
         <LegalLinks />

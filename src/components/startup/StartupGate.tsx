@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen"
 import { useEffect, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
+import { ShareLogButton } from "@/components/logging/ShareLog"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -35,7 +36,9 @@ export function StartupGate({ children }: StartupGateProps) {
           title={t("startup.openFailed.title")}
           body={t("startup.openFailed.body")}
           onRetry={refetch}
-        />
+        >
+          <ShareLogButton />
+        </ErrorState>
       </ScrollScreen>
     )
   }

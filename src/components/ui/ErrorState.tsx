@@ -1,4 +1,5 @@
 import CloudMoon from "lucide-react-native/icons/cloud-moon"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "./EmptyState"
@@ -7,9 +8,11 @@ type ErrorStateProps = {
   onRetry: () => void
   title?: string
   body?: string
+  /** Further buttons, below Retry. */
+  children?: ReactNode
 }
 
-export function ErrorState({ onRetry, title, body }: ErrorStateProps) {
+export function ErrorState({ onRetry, title, body, children }: ErrorStateProps) {
   const { t } = useTranslation()
 
   return (
@@ -18,6 +21,8 @@ export function ErrorState({ onRetry, title, body }: ErrorStateProps) {
       title={title ?? t("common.errorTitle")}
       body={body ?? t("common.errorBody")}
       action={{ label: t("common.retry"), onPress: onRetry }}
-    />
+    >
+      {children}
+    </EmptyState>
   )
 }

@@ -53,7 +53,7 @@ it("updates the Journal when the clock is set back", async () => {
 
 it("runs the journal queries again at midnight", async () => {
   const { services, database } = await createTestDevice()
-  const queryClient = createQueryClient()
+  const queryClient = createQueryClient(services.logger)
   const { result } = await renderHook(useQueriedDayOfMonth, {
     wrapper: ({ children }) => (
       <ServicesContext value={services}>

@@ -1,7 +1,13 @@
-import { QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query"
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { useServices } from "@/lib/services"
+import { useServices, type Logger } from "@/lib/services"
 
 import { loadStoredState } from "./loadStoredState"
 
@@ -13,8 +19,15 @@ export function useStoredState(): UseQueryResult<Database> {
   return useQuery({ queryKey: ["storedState"], queryFn: () => loadStoredState(services) })
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(logger: Logger): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: error => logger.logError("query", error) }),
+    mutationCache: new MutationCache({
+      onError(error) {
+        // A task that the user cancels rejects with an AbortError.
+        if (error?.name !== "AbortError") logger.logError("mutation", error)
+      },
+    }),
     // The data is local: it is readable offline, and it changes only when the app invalidates it.
     defaultOptions: {
       queries: { networkMode: "always", staleTime: Infinity, gcTime: 0, retry: false },

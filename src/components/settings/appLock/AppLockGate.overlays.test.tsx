@@ -26,7 +26,7 @@ async function renderUnlockedGate(children: ReactNode = null) {
   const shareFile = jest
     .spyOn(device.services.documents, "shareFile")
     .mockReturnValue(new Promise(() => {}))
-  const queryClient = createQueryClient()
+  const queryClient = createQueryClient(device.services.logger)
   await render(<>{children}</>, {
     wrapper: props => (
       <ServicesContext value={device.services}>

@@ -3,6 +3,7 @@ import { act, renderHook, waitFor } from "@testing-library/react-native"
 
 import { i18n } from "@/lib/i18n/i18n"
 import { createQueryClient } from "@/lib/startup/queries"
+import { createTestServices } from "@test/createTestServices"
 
 import { useDailyMessage } from "./queries"
 import type { MessageRecipient } from "./selection"
@@ -14,7 +15,7 @@ const PROFILE: MessageRecipient = {
 const JANUARY_8_TEXT = "Verdicts reached at three in the morning can be appealed after breakfast."
 
 async function renderDailyMessage(initialDate: string) {
-  const queryClient = createQueryClient()
+  const queryClient = createQueryClient(createTestServices().logger)
   const hook = await renderHook((localDate: string) => useDailyMessage(PROFILE, localDate), {
     initialProps: initialDate,
     wrapper: ({ children }) => (

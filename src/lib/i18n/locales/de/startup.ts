@@ -9,4 +9,12 @@ export const startup: Translations["startup"] = {
     title: "Etwas ist schiefgegangen",
     body: "Alles, was du gespeichert hast, ist noch da.",
   },
+  errorLog: {
+    title: "Wenn etwas schiefgeht",
+    share: "Fehlerprotokoll teilen",
+    description:
+      "Nur technische Angaben, nie etwas aus deinem Tagebuch. Das Protokoll bleibt auf diesem Handy, solange du es nicht teilst.",
+    empty: "Bisher ist nichts schiefgegangen, das Protokoll ist leer.",
+    shareFailed: "Das Protokoll ließ sich nicht teilen. Bitte versuch es noch einmal.",
+  },
 }

@@ -9,4 +9,12 @@ export const startup: Translations["startup"] = {
     title: "Un problème est survenu",
     body: "Tout ce que tu as enregistré est toujours là.",
   },
+  errorLog: {
+    title: "En cas de problème",
+    share: "Partager le rapport d’erreurs",
+    description:
+      "Seulement des détails techniques, jamais rien de ton journal. Le rapport reste sur ce téléphone, sauf si tu le partages.",
+    empty: "Aucun problème jusqu’ici, le rapport est vide.",
+    shareFailed: "Le rapport n’a pas pu être partagé. Réessaie.",
+  },
 }
