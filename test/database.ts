@@ -63,7 +63,7 @@ export function editDeck(
   changes: Partial<DeckContent>,
 ): Promise<Deck> {
   const edit = { id: deck.id, baseVersion: deck, content: { ...deck.content, ...changes } }
-  return saveDeck(database, edit, GUEST_SCOPE)
+  return saveDeck(database, edit, { ...GUEST_SCOPE, userId: deck.ownerId })
 }
 
 export function insertDraft(

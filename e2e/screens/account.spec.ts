@@ -1,4 +1,7 @@
+import { SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import { startInMemoryServer, type InMemoryServer } from "@dev/server/startInMemoryServer"
+import { buildPhoto } from "@test/factories"
+import { createSignedInDevice } from "@test/sync/SyncDevice"
 
 import { AccountDriver } from "../support/AccountDriver"
 import { expect, test as baseTest } from "../support/fixtures"
@@ -79,11 +82,95 @@ test("account", async ({ openApp, page, t, server, account }) => {
   await page.getByText(t("account.ended.expired.body")).scrollIntoViewIfNeeded()
   await app.captureScreen("home-session-expired")
 
+  await account.openSettings()
+  await account.getButton(t("account.ended.expired.title")).click()
+  await account.getButton(t("account.signOut.action")).waitFor()
+  await app.captureScreen("account-expired")
+
+  await account.getButton(t("account.signOut.action")).click()
+  await account.getButton(t("account.signOut.confirm")).click()
+  await account.getButton(t("common.done")).waitFor()
   await app.runAction("loadEdgeCaseJournal")
-  await account.getButton(t("account.signIn.action")).click()
+  await account.openSettings()
+  await account.openSignIn()
   await account.getButton(t("account.signIn.google")).click()
-  await account.getButton(t("account.guestMerge.confirm")).waitFor()
-  await app.captureScreen("sign-in-guestMerge")
+  await account.getButton(t("account.merge.confirm")).waitFor()
+  await app.captureScreen("sign-in-merge")
+
+  await account.getButton(t("account.merge.decline")).click()
+  await account.getSyncRow("synced").click()
+  await account.getButton(t("account.merge.open")).scrollIntoViewIfNeeded()
+  await app.captureScreen("account-merge-offer")
+})
+
+test("a server restore", async ({ openApp, t, server, account }) => {
+  const restoreBackup = server.createBackup()
+  const app = await openApp({ apiUrl: server.url, journal: "sample" })
+  await account.openSettings()
+  await account.signIn(server, EMAIL)
+  restoreBackup()
+  await app.restart()
+  await account.getButton(t("account.signIn.action")).click()
+  await account.submitEmail(EMAIL)
+  await account.enterSentCode(server, EMAIL)
+  await account.getButton(t("account.merge.confirm")).waitFor()
+  await app.captureScreen("sign-in-merge-previous-account")
+})
+
+test("outdated versions", async ({ openApp, page, t, server, account }) => {
+  const app = await openApp({ apiUrl: server.url, journal: "sample" })
+  await account.openSettings()
+  await account.signIn(server, EMAIL)
+
+  async function restartWithSchemaVersion(version: number): Promise<void> {
+    await page.route("**/sync/pull?*", route =>
+      route.continue({
+        url: route
+          .request()
+          .url()
+          .replace(/schemaVersion=\d+/, `schemaVersion=${version}`),
+      }),
+    )
+    await app.restart()
+  }
+
+  await restartWithSchemaVersion(SCHEMA_VERSION - 1)
+  await page.getByText(t("sync.states.updateRequired.body")).scrollIntoViewIfNeeded()
+  await app.captureScreen("home-update-required")
+
+  await restartWithSchemaVersion(SCHEMA_VERSION + 1)
+  await account.openSettings()
+  await account.getSyncRow("serverOutdated").click()
+  await account.getButton(t("sync.syncNow")).waitFor()
+  await app.captureScreen("account-server-outdated")
+})
+
+test("a photo that another phone has not uploaded", async ({
+  openApp,
+  page,
+  t,
+  server,
+  account,
+}) => {
+  const otherPhone = await createSignedInDevice(server.url, EMAIL)
+  await otherPhone.insertReading({
+    question: "Which way?",
+    photos: [buildPhoto(), buildPhoto(), buildPhoto()],
+  })
+  await otherPhone.runCycle()
+  const app = await openApp({ apiUrl: server.url, subscription: "active" })
+  await account.openSettings()
+  await account.openSignIn()
+  await account.submitEmail(EMAIL)
+  await account.enterSentCode(server, EMAIL)
+  await account.getSyncRow("awaitingPhotos").click()
+  await account.getButton(t("sync.syncNow")).waitFor()
+  await app.captureScreen("account-awaiting-photos")
+
+  await app.restart()
+  await page.getByRole("button", { name: "Which way?" }).click()
+  await page.getByText(t("sync.absentPhoto")).first().scrollIntoViewIfNeeded()
+  await app.captureScreen("reading-absent-photo")
 })
 
 test("first sync, rejections and deletion", async ({ openApp, page, t, server, account }) => {
@@ -143,6 +230,13 @@ test("first sync, rejections and deletion", async ({ openApp, page, t, server, a
   await account.getButton(t("account.remainingJournal.keep")).click()
   await account.getButton(t("common.done")).waitFor()
   await app.captureScreen("account-deleted")
+
+  await app.runAction("loadEdgeCaseJournal")
+  await account.openSettings()
+  await account.openSignIn()
+  await account.getButton(t("account.signIn.google")).click()
+  await account.getButton(t("account.merge.confirm")).waitFor()
+  await app.captureScreen("sign-in-merge-deleted-account")
 })
 
 test("a new phone", async ({ openApp, page, t, server, account }) => {

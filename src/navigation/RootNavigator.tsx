@@ -1,6 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 
+import { useJournal } from "@/lib/records/context"
+import { getOwnerId } from "@/lib/records/scope"
 import { useSettingsStore } from "@/lib/settings/store"
 import { AccountScreen } from "@/screens/AccountScreen"
 import { CardHistoryScreen } from "@/screens/CardHistoryScreen"
@@ -24,6 +26,7 @@ import { useNavigationTheme } from "./useNavigationTheme"
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
 export function RootNavigator() {
+  const ownerId = getOwnerId(useJournal())
   const theme = useNavigationTheme()
   const hasCompletedOnboarding = useSettingsStore(settings => settings.hasCompletedOnboarding)
 
@@ -33,28 +36,31 @@ export function RootNavigator() {
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ReadingEditor" component={EditorNavigator} />
-            <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
-            <Stack.Screen
-              name="PhotoViewer"
-              component={PhotoViewerScreen}
-              // The iOS back swipe would compete with paging and panning.
-              options={{ animation: "fade", gestureEnabled: false }}
-            />
-            <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
-            <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />
-            <Stack.Screen
-              name="Paywall"
-              component={PaywallScreen}
-              options={{ animation: "slide_from_bottom" }}
-            />
             <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Account" component={AccountScreen} />
-            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-            <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
-            <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
+            {/* These screens show one owner's data, and close when the owner changes. */}
+            <Stack.Group navigationKey={ownerId}>
+              <Stack.Screen name="ReadingEditor" component={EditorNavigator} />
+              <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+              <Stack.Screen
+                name="PhotoViewer"
+                component={PhotoViewerScreen}
+                // The iOS back swipe would compete with paging and panning.
+                options={{ animation: "fade", gestureEnabled: false }}
+              />
+              <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
+              <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />
+              <Stack.Screen
+                name="Paywall"
+                component={PaywallScreen}
+                options={{ animation: "slide_from_bottom" }}
+              />
+              <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+              <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+              <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
+              <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
+            </Stack.Group>
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

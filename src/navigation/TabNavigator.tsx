@@ -11,7 +11,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { useJournal } from "@/lib/records/context"
 import { useDraftRestoration } from "@/lib/records/drafts/useDraftRestoration"
+import { getOwnerId } from "@/lib/records/scope"
 import { CalendarScreen } from "@/screens/CalendarScreen"
 import { DecksScreen } from "@/screens/DecksScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
@@ -36,6 +38,7 @@ const Tabs = createBottomTabNavigator<TabParamList>()
 export function TabNavigator() {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
+  const ownerId = getOwnerId(useJournal())
   useDraftRestoration()
 
   return (
@@ -64,11 +67,14 @@ export function TabNavigator() {
         ),
       })}
     >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Journal" component={JournalScreen} />
-      <Tabs.Screen name="Calendar" component={CalendarScreen} />
-      <Tabs.Screen name="Statistics" component={StatisticsScreen} />
-      <Tabs.Screen name="Decks" component={DecksScreen} />
+      {/* A new key resets each tab, so that no filter or search text outlives its owner. */}
+      <Tabs.Group navigationKey={ownerId}>
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Journal" component={JournalScreen} />
+        <Tabs.Screen name="Calendar" component={CalendarScreen} />
+        <Tabs.Screen name="Statistics" component={StatisticsScreen} />
+        <Tabs.Screen name="Decks" component={DecksScreen} />
+      </Tabs.Group>
     </Tabs.Navigator>
   )
 }

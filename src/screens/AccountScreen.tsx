@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { AccountActions } from "@/components/account/AccountActions"
 import { EndedSessionState } from "@/components/account/EndedSessionState"
 import { IdentitySection } from "@/components/account/IdentitySection"
+import { MergeOfferNotice } from "@/components/account/MergeOfferNotice"
 import { RejectedRecordList } from "@/components/account/sync/RejectedRecordList"
 import { SyncPanel } from "@/components/account/sync/SyncPanel"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
@@ -25,6 +26,7 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">) {
         <>
           <SyncPanel userId={session.userId} />
           <RejectedRecordList />
+          <MergeOfferNotice />
           <IdentitySection session={session} />
           <AccountActions session={session} />
         </>

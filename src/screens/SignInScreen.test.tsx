@@ -1,17 +1,19 @@
-import { act, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
 
+import { createDevice } from "@/lib/account/device"
+import { signOut } from "@/lib/account/session"
 import {
   EMAIL,
   enterSentCode,
   listServerQuestions,
   renderSignIn,
   setUpInMemoryServer,
-  signInAndSync,
   submitEmail,
 } from "@test/account"
 import { insertReading } from "@test/database"
 import { fillField } from "@test/editor"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
+import { startTestSession } from "@test/sync/SyncDevice"
 
 const WRONG_CODE = "000000"
 
@@ -140,20 +142,35 @@ it("keeps the code when the connection fails", async () => {
   expect(await findSyncedRow()).toBeOnTheScreen()
 })
 
+async function openMergeDialog() {
+  const accountDevice = createDevice(device.services, device.database)
+  await signOut(accountDevice, await startTestSession(accountDevice, EMAIL), {
+    shouldRemoveJournal: false,
+  })
+  await insertReading(device.database, { question: "Written while signed out" })
+  await renderSignIn(device)
+  await pressButton("Continue with Google")
+  await screen.findByRole("heading", { name: "Add 1 reading written while signed out?" })
+}
+
+it("ignores a request to close the merge dialog without an answer", async () => {
+  await openMergeDialog()
+  const [overlay] = screen.container.queryAll(({ props }) => "onAccessibilityEscape" in props)
+
+  await fireEvent(overlay!, "accessibilityEscape")
+  await pressButton("Add to my account")
+  await findSyncedRow()
+
+  expect(listServerQuestions(server)).toEqual(["Written while signed out"])
+})
+
 it.each([
   ["Add to my account", ["Written while signed out"]],
   ["Leave out", []],
 ])("asks at a later sign-in, and follows %s", async (answer, expectedQuestions) => {
-  await signInAndSync(device)
-  await insertReading(device.database, { question: "Written while signed out" })
-  server.expireSessions()
-  await renderApp(device)
-  await pressButton("Sign in")
+  await openMergeDialog()
 
-  await pressButton("Continue with Google")
-  await screen.findByRole("heading", { name: "Add 1 reading written while signed out?" })
   await pressButton(answer)
-  await pressButton("Settings")
   await pressButton("Backed up, Just now")
   await pressButton("Sync now")
   await screen.findByRole("button", { name: "Sync now", busy: false })

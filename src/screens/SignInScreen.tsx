@@ -4,39 +4,50 @@ import { useTranslation } from "react-i18next"
 import { CodeStep } from "@/components/account/CodeStep"
 import { describeAccountError } from "@/components/account/describeAccountError"
 import { EmailStep } from "@/components/account/EmailStep"
-import { GuestMergeDialog } from "@/components/account/GuestMergeDialog"
+import { MergeDialog } from "@/components/account/MergeDialog"
 import { showToast } from "@/components/ui/showToast"
-import { useUnconfirmedGuestRecords, useStartSession } from "@/lib/account/queries"
+import { useListSignInOffers, useStartSession } from "@/lib/account/queries"
 import type { VerifiedIdentity } from "@/lib/account/schema"
+import type { SignInRequest } from "@/lib/account/session"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   const { t } = useTranslation()
   const [{ email, isCodeSent }, setStep] = useState({ email: "", isCodeSent: false })
-  const [identityAwaitingConfirmation, setIdentityAwaitingConfirmation] =
-    useState<VerifiedIdentity>()
-  const { data: guestCounts } = useUnconfirmedGuestRecords()
-  const { mutate: startSession } = useStartSession()
+  const {
+    mutate: listOffers,
+    data: offers = [],
+    variables: verifiedIdentity,
+    reset: closeDialog,
+  } = useListSignInOffers()
+  const { mutate: startSession, isPending } = useStartSession()
 
-  function completeSignIn(identity: VerifiedIdentity, isGuestMergeConfirmed: boolean): void {
-    setIdentityAwaitingConfirmation(undefined)
-    startSession(
-      { ...identity, isGuestMergeConfirmed },
-      {
-        onError: error => showToast(describeAccountError(error, t), "error"),
-        onSuccess() {
-          playSuccessHaptic()
-          showToast(t("account.signIn.done"))
-          navigation.goBack()
-        },
+  function showError(error: Error): void {
+    showToast(describeAccountError(error, t), "error")
+  }
+
+  function completeSignIn(request: SignInRequest): void {
+    startSession(request, {
+      onError: showError,
+      onSettled: closeDialog,
+      onSuccess() {
+        playSuccessHaptic()
+        showToast(t("account.signIn.done"))
+        navigation.goBack()
       },
-    )
+    })
   }
 
   function handleVerified(identity: VerifiedIdentity): void {
-    if (guestCounts) setIdentityAwaitingConfirmation(identity)
-    else completeSignIn(identity, false)
+    listOffers(identity, {
+      onError: showError,
+      onSuccess(listedOffers) {
+        if (listedOffers.length === 0) completeSignIn(identity)
+        else dismissKeyboard()
+      },
+    })
   }
 
   return (
@@ -54,10 +65,11 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
           onVerified={handleVerified}
         />
       )}
-      {identityAwaitingConfirmation && guestCounts && (
-        <GuestMergeDialog
-          counts={guestCounts}
-          onAnswer={isConfirmed => completeSignIn(identityAwaitingConfirmation, isConfirmed)}
+      {verifiedIdentity && offers.length > 0 && (
+        <MergeDialog
+          offers={offers}
+          isLoading={isPending}
+          onAnswer={mergeSources => completeSignIn({ ...verifiedIdentity, mergeSources })}
         />
       )}
     </>

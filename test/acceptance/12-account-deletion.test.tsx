@@ -25,6 +25,10 @@ it("signs out on deletion, and a fresh sign-in finds an empty account", async ()
   await pressButton(/, Sign in$/)
   await submitEmail()
   await enterSentCode(server)
+  expect(
+    await screen.findByRole("checkbox", { name: "1 reading from a deleted account" }),
+  ).not.toBeChecked()
+  await pressButton("Leave out")
   await screen.findByRole("button", { name: "Backed up, Just now" })
   await pressButton("Back")
 

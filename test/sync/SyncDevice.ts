@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 
 import type { Device } from "@/lib/account/device"
+import type { MergeSource } from "@/lib/account/guestMerge"
 import { getJournalUserId, type Session } from "@/lib/account/schema"
 import { signOut, startSession } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
@@ -50,11 +51,11 @@ export async function createSignedInDevice(apiUrl: string, email: string): Promi
 export async function startTestSession(
   device: Device,
   email: string,
-  isGuestMergeConfirmed = false,
+  mergeSources: MergeSource[] = [],
 ): Promise<Session> {
   const credential = { idToken: `test:${email}`, nonce: "test-nonce" }
   const tokens = await verifyIdToken(device.sendRequest, { provider: "google", ...credential })
-  return startSession(device, { method: "google", email, tokens, isGuestMergeConfirmed })
+  return startSession(device, { method: "google", email, tokens, mergeSources })
 }
 
 export async function dropRequest(): Promise<never> {
@@ -115,8 +116,8 @@ export class SyncDevice implements Device {
     })
   }
 
-  async signIn(email: string, { isGuestMergeConfirmed = false } = {}): Promise<void> {
-    this.session = await startTestSession(this, email, isGuestMergeConfirmed)
+  async signIn(email: string, mergeSources: MergeSource[] = []): Promise<void> {
+    this.session = await startTestSession(this, email, mergeSources)
   }
 
   signOut({ shouldRemoveJournal = false } = {}): Promise<void> {

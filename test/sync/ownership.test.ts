@@ -1,10 +1,21 @@
-import { deleteAccount } from "@/lib/account/accountDeletion"
-import { countLiveRecords } from "@/lib/account/recordCounts"
-import { invalidateSession } from "@/lib/account/session"
+import { randomUUID } from "node:crypto"
+
+import { acknowledgeDeletion, deleteAccount } from "@/lib/account/accountDeletion"
+import { listMergeOffers, type MergeOffer } from "@/lib/account/guestMerge"
+import { listOwnerRows } from "@/lib/account/ownerRows"
+import { invalidateSession, listSignInOffers } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
-import { findLatestDraft, putDraft } from "@/lib/records/drafts/storage"
-import { GUEST_OWNER_ID } from "@/lib/records/scope"
-import { insertDraft } from "@test/database"
+import { loadSession } from "@/lib/account/store"
+import { findReadingQuota } from "@/lib/billing/storage"
+import { findDefaultDeck } from "@/lib/editor/storage"
+import { findProfile } from "@/lib/profile/storage"
+import { updateProfile } from "@/lib/profile/store"
+import { findLatestDraft } from "@/lib/records/drafts/storage"
+import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { getOwnerId, GUEST_OWNER_ID } from "@/lib/records/scope"
+import { putRecords } from "@/lib/records/storage"
+import { insertDeck, insertDraft, insertReading } from "@test/database"
+import { GUEST_SCOPE } from "@test/factories"
 import { storePhoto } from "@test/photos"
 import { getSharedServer } from "@test/server/sharedServer"
 
@@ -13,27 +24,46 @@ import { createSyncDevice, createUniqueEmail, dropRequest, type SyncDevice } fro
 
 const server = getSharedServer()
 
+function expireSession(device: SyncDevice): Promise<void> {
+  return invalidateSession(device, device.session, "expired")
+}
+
+function deleteAccountOnly(device: SyncDevice): Promise<void> {
+  return deleteAccount(device, device.session, { shouldRemoveJournal: false })
+}
+
+function listOffers({ database, session }: SyncDevice): Promise<MergeOffer[]> {
+  return listMergeOffers(database, session.userId)
+}
+
+async function setPenName(device: SyncDevice, penName: string): Promise<void> {
+  await loadSession(device)
+  await updateProfile(device, { penName })
+}
+
+async function getPenName(device: SyncDevice): Promise<string | undefined> {
+  await loadSession(device)
+  const ownerId = getOwnerId(await device.getScope())
+  return (await findProfile(device.keyValueStorage, ownerId))?.content.penName
+}
+
 it.each([
   ["sign-out", (device: SyncDevice) => device.signOut()],
-  ["expiry", (device: SyncDevice) => invalidateSession(device, device.session, "expired")],
-  [
-    "deletion",
-    (device: SyncDevice) => deleteAccount(device, device.session, { shouldRemoveJournal: false }),
-  ],
-])("gives the next account nothing of the last one's after %s", async (_cause, endSession) => {
-  const { phone, reading } = await createSyncedPair(server.url)
+  ["expiry", expireSession],
+  ["deletion", deleteAccountOnly],
+])("gives the next account nothing of the previous one's after %s", async (_cause, endSession) => {
+  const { phone } = await createSyncedPair(server.url)
   await phone.insertReading({ notes: "unsynced" })
   await insertDraft(phone.database, phone.session.userId)
+  await setPenName(phone, "Wren")
   await endSession(phone)
-  const editedReading = await phone.editReading(reading, { notes: "edited while signed out" })
-  const draft = { id: reading.id, baseVersion: editedReading, values: editedReading.content }
-  await putDraft(phone.database, { ownerId: GUEST_OWNER_ID, recordType: "reading" }, draft)
 
   const nextEmail = createUniqueEmail()
-  await phone.signIn(nextEmail, { isGuestMergeConfirmed: true })
+  await phone.signIn(nextEmail, ["guest", "previousAccount"])
   await phone.runCycle()
 
   expect(await phone.listNotes()).toEqual([])
+  expect(await getPenName(phone)).toBe("Traveler")
   expect(await findLatestDraft(phone.database, phone.session.userId)).toBeNull()
   expect(await (await downloadAccount(server.url, nextEmail)).listNotes()).toEqual([])
 })
@@ -67,19 +97,157 @@ it("merges nothing at a later sign-in without confirmation", async () => {
 
   await phone.signIn(email)
 
-  const guestCounts = await countLiveRecords(phone.database, "=", GUEST_OWNER_ID)
-  expect(guestCounts).toEqual({ readingCount: 1, deckCount: 0 })
+  expect(await listOffers(phone)).toMatchObject([{ source: "guest", counts: { readingCount: 1 } }])
 })
 
-it("uploads an edit made while signed out when its owner returns", async () => {
-  const { email, phone, tablet, reading } = await createSyncedPair(server.url)
+it("adds no duplicate when the guest has restored the account's own backup", async () => {
+  const { email, phone, reading } = await createSyncedPair(server.url)
   await phone.signOut()
-  await phone.editReading(reading, { notes: "edited while signed out" })
+  await putRecords(phone.database, [
+    { ...reading, id: randomUUID(), ...buildUnsyncedFields(GUEST_OWNER_ID) },
+  ])
 
-  await phone.signIn(email)
-  await runCycles(phone, tablet)
+  await phone.signIn(email, ["guest"])
 
-  expect(await tablet.listNotes()).toEqual(["edited while signed out"])
+  expect(await phone.listNotes()).toEqual(["original"])
+})
+
+describe("after a sign-out", () => {
+  it("hides the journal until the account returns, and then uploads its pending change", async () => {
+    const { email, phone, tablet, reading } = await createSyncedPair(server.url)
+    await phone.editReading(reading, { notes: "pending" })
+    await phone.signOut()
+    expect(await phone.listNotes()).toEqual([])
+
+    await phone.signIn(email)
+    await runCycles(phone, tablet)
+
+    expect(await tablet.listNotes()).toEqual(["pending"])
+  })
+
+  it("keeps the guest's profile apart from the account's", async () => {
+    const { email, phone } = await createSyncedPair(server.url)
+    await setPenName(phone, "Wren")
+    await phone.signOut()
+    const penNames = [await getPenName(phone)]
+
+    await setPenName(phone, "Ash")
+    await phone.signIn(email)
+    penNames.push(await getPenName(phone))
+    await phone.signOut()
+    penNames.push(await getPenName(phone))
+
+    expect(penNames).toEqual(["Traveler", "Wren", "Ash"])
+  })
+
+  it("gives the guest's profile to an account that is new to the device", async () => {
+    const { phone } = await createSyncedPair(server.url)
+    await phone.signOut()
+    await setPenName(phone, "Ash")
+
+    await phone.signIn(createUniqueEmail())
+
+    expect(await getPenName(phone)).toBe("Ash")
+  })
+
+  it("does not propose the account's deck for a new reading", async () => {
+    const { phone } = await createSyncedPair(server.url, { deckNameText: "Moss" })
+    await insertDeck(phone.database, {}, await phone.getScope())
+
+    await phone.signOut()
+
+    expect(await findDefaultDeck(phone.database, await phone.getScope())).toMatchObject({
+      deckId: null,
+      deckNameText: null,
+    })
+  })
+
+  it.each([false, true])(
+    "keeps the used quota if shouldRemoveJournal is %s",
+    async shouldRemoveJournal => {
+      const { phone } = await createSyncedPair(server.url)
+
+      await phone.signOut({ shouldRemoveJournal })
+
+      expect(await findReadingQuota(phone.database, GUEST_SCOPE)).toMatchObject({
+        remainingCount: 4,
+      })
+    },
+  )
+})
+
+describe("after an expiry", () => {
+  it("uploads edits and new readings when the account returns", async () => {
+    const { email, phone, tablet, reading } = await createSyncedPair(server.url)
+    await expireSession(phone)
+    await phone.editReading(reading, { notes: "edited" })
+    await phone.insertReading({ notes: "new" })
+
+    await phone.signIn(email)
+    await runCycles(phone, tablet)
+
+    expect(await tablet.listNotes()).toEqual(["edited", "new"])
+  })
+
+  it("asks the same account nothing about rows that it left out before", async () => {
+    const { email, phone } = await createSyncedPair(server.url)
+    await insertReading(phone.database)
+    await expireSession(phone)
+    const tokens = { userId: phone.session.userId, accessToken: "", refreshToken: "" }
+
+    expect(await listSignInOffers(phone.database, { method: "email", email, tokens })).toEqual([])
+  })
+})
+
+describe("after an account deletion", () => {
+  async function createDeviceWithKeptJournal() {
+    const { email, phone, tablet } = await createSyncedPair(server.url)
+    await phone.deleteReading(await phone.insertReading({ notes: "deleted" }))
+    await insertDraft(phone.database, phone.session.userId)
+    await setPenName(phone, "Wren")
+    await deleteAccountOnly(phone)
+    await phone.insertReading({ notes: "guest" })
+    return { email, phone, tablet }
+  }
+
+  it("gives the guest the readings, the draft and the profile", async () => {
+    const { phone } = await createDeviceWithKeptJournal()
+
+    expect(await phone.listNotes()).toEqual(["guest", "original"])
+    expect(await findLatestDraft(phone.database, GUEST_OWNER_ID)).not.toBeNull()
+    expect(await getPenName(phone)).toBe("Wren")
+  })
+
+  it("offers the kept rows apart from the guest's own", async () => {
+    const { email, phone } = await createDeviceWithKeptJournal()
+
+    await phone.signIn(email)
+
+    expect(await listOffers(phone)).toMatchObject([
+      { source: "guest", counts: { readingCount: 1, draftCount: 0 } },
+      { source: "deletedAccount", counts: { readingCount: 1, draftCount: 1 } },
+    ])
+  })
+
+  it("uploads the kept rows without their tombstones", async () => {
+    const { email, phone } = await createDeviceWithKeptJournal()
+
+    await phone.signIn(email, ["deletedAccount"])
+    await phone.runCycle()
+
+    const { database, session } = await downloadAccount(server.url, email)
+    expect(await listOwnerRows(database, session.userId)).toMatchObject([{ kind: "reading" }])
+  })
+
+  it("removes only the account's rows from a device that detects it", async () => {
+    const { tablet } = await createDeviceWithKeptJournal()
+    await expect(tablet.runCycle()).rejects.toThrow("session_ended")
+    await tablet.insertReading({ notes: "guest" })
+
+    await acknowledgeDeletion(tablet, tablet.session, { shouldRemoveJournal: true })
+
+    expect(await tablet.listNotes()).toEqual(["guest"])
+  })
 })
 
 describe("removing the journal", () => {
@@ -110,7 +278,7 @@ describe("removing the journal", () => {
 
     await expect(phone.runCycle()).rejects.toThrow("session_ended")
 
-    expect(await phone.listNotes()).toEqual([])
+    expect(await phone.getReading(reading.id)).toBeNull()
   })
 
   it("downloads the journal again at the next sign-in", async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import CloudUpload from "lucide-react-native/icons/cloud-upload"
+import KeyRound from "lucide-react-native/icons/key-round"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
@@ -17,6 +18,15 @@ export function AccountRow() {
   const status = useLatestSession()?.status
 
   if (status === "active") return <SyncRow onPress={() => navigation.navigate("Account")} />
+  if (status === "expired") {
+    return (
+      <ListRow
+        icon={KeyRound}
+        label={t("account.ended.expired.title")}
+        onPress={() => navigation.navigate("Account")}
+      />
+    )
+  }
   if (apiUrl === null) {
     return (
       <ListRow
@@ -30,7 +40,7 @@ export function AccountRow() {
     <ListRow
       icon={CloudUpload}
       value={t("account.signIn.action")}
-      label={t(status === "expired" ? "account.ended.expired.title" : "account.signIn.hint")}
+      label={t("account.signIn.hint")}
       onPress={() => navigation.navigate("SignIn")}
     />
   )

@@ -47,7 +47,11 @@ export function EndSessionDialog({ action, session, onClose }: EndSessionDialogP
         isChecked={shouldRemoveJournal}
         onChange={setShouldRemoveJournal}
       />
-      <RemovalNotice action={action} shouldRemoveJournal={shouldRemoveJournal} />
+      <RemovalNotice
+        action={action}
+        isExpired={session.status === "expired"}
+        shouldRemoveJournal={shouldRemoveJournal}
+      />
       {error && (
         <FieldMessage
           error={t(

@@ -2,13 +2,16 @@ import { useNavigation } from "@react-navigation/native"
 import Feather from "lucide-react-native/icons/feather"
 import KeyRound from "lucide-react-native/icons/key-round"
 import MoonStar from "lucide-react-native/icons/moon-star"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
+import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
 import { useLatestSession } from "@/lib/account/store"
 
 import { DeletedAccountState } from "./DeletedAccountState"
+import { EndSessionDialog } from "./EndSessionDialog"
 
 const ICONS = { signedOut: MoonStar, expired: KeyRound, accountDeleted: Feather }
 
@@ -18,6 +21,7 @@ export function EndedSessionState({ onDone }: EndedSessionStateProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const session = useLatestSession()
+  const [isSigningOut, setIsSigningOut] = useState(false)
   if (!session || session.status === "active") return null
   if (session.status === "deletionDetected") return <DeletedAccountState session={session} />
 
@@ -34,6 +38,20 @@ export function EndedSessionState({ onDone }: EndedSessionStateProps) {
       body={t(`account.ended.${status}.body`)}
       action={action}
     >
+      {status === "expired" && (
+        <Button
+          variant="secondary"
+          label={t("account.signOut.action")}
+          onPress={() => setIsSigningOut(true)}
+        />
+      )}
+      {status === "expired" && isSigningOut && (
+        <EndSessionDialog
+          action="signOut"
+          session={session}
+          onClose={() => setIsSigningOut(false)}
+        />
+      )}
       {status === "accountDeleted" && method === "apple" && (
         <Notice className="mt-3" body={t("account.revokeApple")} />
       )}

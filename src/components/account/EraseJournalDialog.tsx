@@ -6,14 +6,15 @@ import { Button } from "@/components/ui/Button"
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { Notice } from "@/components/ui/Notice"
 import { showToast } from "@/components/ui/showToast"
-import { useEraseJournal, useHasAccountRecords } from "@/lib/account/queries"
+import { useEraseJournal } from "@/lib/account/queries"
+import { useJournal } from "@/lib/records/context"
 
 type EraseJournalDialogProps = { onClose: () => void }
 
 export function EraseJournalDialog({ onClose }: EraseJournalDialogProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const hasAccountRecords = useHasAccountRecords()
+  const isAccountJournal = useJournal().userId !== null
   const { mutate: eraseJournal, isPending, isError } = useEraseJournal()
 
   function closeWithConfirmation() {
@@ -37,7 +38,7 @@ export function EraseJournalDialog({ onClose }: EraseJournalDialogProps) {
       onConfirm={() => eraseJournal(undefined, { onSuccess: closeWithConfirmation })}
       onClose={onClose}
     >
-      {hasAccountRecords && <Notice body={t("settings.erase.accountNotice")} />}
+      {isAccountJournal && <Notice body={t("account.removal.unverified")} />}
       {isError && <Notice variant="danger" body={t("settings.erase.failed")} />}
       <Button
         variant="ghost"

@@ -4,15 +4,14 @@ import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { showSaveError } from "@/components/ui/showToast"
-import { useEndSession } from "@/lib/account/queries"
-import type { Session } from "@/lib/account/schema"
+import { useClearSessionFlag, useSessionFlag } from "@/lib/account/queries"
 
-type ExpiredSessionNoticeProps = { session: Session }
-
-export function ExpiredSessionNotice({ session }: ExpiredSessionNoticeProps) {
+export function ExpiredSessionNotice() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { mutate: signOut } = useEndSession("signOut", session)
+  const isDue = useSessionFlag("expiryNotice")
+  const { mutate: clearFlag } = useClearSessionFlag()
+  if (!isDue) return null
 
   return (
     <Notice
@@ -20,7 +19,7 @@ export function ExpiredSessionNotice({ session }: ExpiredSessionNoticeProps) {
       title={t("account.ended.expired.title")}
       body={t("account.ended.expired.body")}
       action={{ label: t("account.signIn.action"), onPress: () => navigation.navigate("SignIn") }}
-      onDismiss={() => signOut({ shouldRemoveJournal: false }, { onError: showSaveError })}
+      onDismiss={() => clearFlag("expiryNotice", { onError: showSaveError })}
     />
   )
 }

@@ -4,6 +4,7 @@ import { createDevice } from "@/lib/account/device"
 import { EMAIL, setUpInMemoryServer, signInAndSync } from "@test/account"
 import { changeAppState } from "@test/appState"
 import { insertReading } from "@test/database"
+import { upgradeVersion3Phone } from "@test/fixtures/version3Phone"
 import { createTestDevice, pressButton, renderApp, restartApp } from "@test/renderApp"
 import { startTestSession } from "@test/sync/SyncDevice"
 
@@ -67,4 +68,25 @@ it("reports an expired sign-in on foreground, and keeps the journal visible", as
 
   expect(await screen.findByText("Your sign-in has expired")).toBeOnTheScreen()
   expect(await screen.findByRole("button", { name: /The Star/ })).toBeOnTheScreen()
+})
+
+it("keeps the journal visible after the expiry notice is dismissed", async () => {
+  const device = await createDeviceWithReadings(1)
+  await signInAndSync(device)
+  server.expireSessions()
+  await renderApp(device)
+
+  await pressButton("Dismiss")
+  await restartApp(device)
+
+  expect(await screen.findByRole("button", { name: /The Star/ })).toBeOnTheScreen()
+  expect(screen.queryByText("Your sign-in has expired")).toBeNull()
+})
+
+it("explains a journal that the update has hidden", async () => {
+  const { services, database } = await upgradeVersion3Phone("signedOut")
+
+  await renderApp({ services: { ...services, apiUrl: server.url }, database })
+
+  expect(await screen.findByText(/sign in to see it again/)).toBeOnTheScreen()
 })

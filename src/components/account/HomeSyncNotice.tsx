@@ -3,6 +3,7 @@ import { useServices } from "@/lib/services"
 
 import { DeletedAccountNotice } from "./DeletedAccountNotice"
 import { ExpiredSessionNotice } from "./ExpiredSessionNotice"
+import { HiddenJournalNotice } from "./HiddenJournalNotice"
 import { SignInOffer } from "./SignInOffer"
 import { SyncNotice } from "./sync/SyncNotice"
 
@@ -12,7 +13,12 @@ export function HomeSyncNotice() {
 
   if (apiUrl === null) return null
   if (!session) return <SignInOffer />
-  if (session.status === "expired") return <ExpiredSessionNotice session={session} />
-  if (session.status === "deletionDetected") return <DeletedAccountNotice />
-  return session.status === "active" ? <SyncNotice /> : null
+  if (session.status === "active") return <SyncNotice />
+  return (
+    <>
+      {session.status === "expired" && <ExpiredSessionNotice />}
+      {session.status === "deletionDetected" && <DeletedAccountNotice />}
+      <HiddenJournalNotice isExpired={session.status === "expired"} />
+    </>
+  )
 }

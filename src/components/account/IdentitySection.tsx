@@ -4,24 +4,17 @@ import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
-import { useOtherOwnerCounts } from "@/lib/account/queries"
 import type { Session } from "@/lib/account/schema"
 import { useProfile } from "@/lib/profile/store"
-
-import { describeCounts } from "./describeCounts"
 
 type IdentitySectionProps = { session: Session }
 
 export function IdentitySection({ session }: IdentitySectionProps) {
   const { t } = useTranslation()
   const { penName } = useProfile()
-  const { data: hiddenCounts } = useOtherOwnerCounts()
-  const footer = hiddenCounts
-    ? t("account.hiddenRecords", { records: describeCounts(hiddenCounts, t) })
-    : undefined
 
   return (
-    <ListSection title={t("account.signedInAs")} footer={footer}>
+    <ListSection title={t("account.signedInAs")}>
       <ListRow icon={UserRound} label={penName} description={session.email ?? undefined} />
       {session.method !== "email" && (
         <ListRow icon={KeyRound} label={t(`account.methods.${session.method}`)} />

@@ -7,17 +7,21 @@ import type { SyncSummary } from "@/lib/account/sync/summary"
 
 import { describeCounts } from "./describeCounts"
 
-type RemovalNoticeProps = { action: SessionEndAction; shouldRemoveJournal: boolean }
+type RemovalNoticeProps = {
+  action: SessionEndAction
+  isExpired: boolean
+  shouldRemoveJournal: boolean
+}
 
 /** States what happens to the journal on this device, and what an unfinished sync would lose. */
-export function RemovalNotice({ action, shouldRemoveJournal }: RemovalNoticeProps) {
+export function RemovalNotice({ action, isExpired, shouldRemoveJournal }: RemovalNoticeProps) {
   const { t } = useTranslation()
   const { data: summary } = useSyncSummary()
 
-  function describeUnsynced({ pending, failed }: SyncSummary): string | undefined {
+  function describeUnsynced({ pending, failed, draftCount }: SyncSummary): string | undefined {
     const changeCount = pending.recordCount + failed.recordCount
     const photoCount = pending.photoCount + failed.photoCount
-    const records = describeCounts({ changeCount, photoCount }, t)
+    const records = describeCounts({ changeCount, photoCount, draftCount }, t)
     return records ? t("account.removal.unsynced", { records }) : undefined
   }
 
@@ -26,11 +30,16 @@ export function RemovalNotice({ action, shouldRemoveJournal }: RemovalNoticeProp
     return <Notice variant="danger" body={t("account.removal.incomplete")} />
   }
 
+  // After an expiry, the server may have lost the account.
+  const removalKey = isExpired
+    ? "account.removal.unverified"
+    : (`account.${action}.removal` as const)
+
   return (
     <Notice
       variant={shouldRemoveJournal ? "danger" : "info"}
       title={action === "signOut" && summary ? describeUnsynced(summary) : undefined}
-      body={t(shouldRemoveJournal ? `account.${action}.removal` : "account.removal.declined")}
+      body={t(shouldRemoveJournal ? removalKey : `account.${action}.retention`)}
     />
   )
 }

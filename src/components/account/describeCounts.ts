@@ -1,13 +1,22 @@
 import type { TFunction } from "i18next"
 
-const COUNT_KEYS = ["readingCount", "deckCount", "changeCount", "photoCount"] as const
+const TRANSLATION_KEYS = {
+  readingCount: "common.counts.readingCount",
+  deckCount: "common.counts.deckCount",
+  changeCount: "common.counts.changeCount",
+  photoCount: "common.counts.photoCount",
+  draftCount: "account.counts.draftCount",
+  otherCount: "account.counts.otherCount",
+} as const
 
-type Counts = Partial<Record<(typeof COUNT_KEYS)[number], number>>
+type CountName = keyof typeof TRANSLATION_KEYS
 
-/** "3 readings and 1 deck". A count of zero is omitted. */
-export function describeCounts(counts: Counts, t: TFunction): string {
-  return COUNT_KEYS.flatMap(key => {
-    const count = counts[key]
-    return count ? t(`common.counts.${key}`, { count }) : []
-  }).join(t("common.counts.separator"))
+/** "3 readings, 1 deck and 2 photos". A count of zero is omitted. */
+export function describeCounts(counts: Partial<Record<CountName, number>>, t: TFunction): string {
+  const parts = Object.entries(TRANSLATION_KEYS).flatMap(([name, key]) => {
+    const count = counts[name as CountName]
+    return count ? t(key, { count }) : []
+  })
+  const lastParts = parts.splice(-2).join(t("common.counts.separator"))
+  return [...parts, lastParts].join(", ")
 }

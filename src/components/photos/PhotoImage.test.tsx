@@ -19,9 +19,9 @@ async function renderPhoto(photo: ReactElement): Promise<{ storeFile: () => Prom
   const queryClient = createQueryClient()
   await render(
     <ServicesContext value={services}>
-      <JournalProvider database={database}>
-        <QueryClientProvider client={queryClient}>{photo}</QueryClientProvider>
-      </JournalProvider>
+      <QueryClientProvider client={queryClient}>
+        <JournalProvider database={database}>{photo}</JournalProvider>
+      </QueryClientProvider>
     </ServicesContext>,
   )
 
@@ -32,6 +32,12 @@ async function renderPhoto(photo: ReactElement): Promise<{ storeFile: () => Prom
     },
   }
 }
+
+it("labels a photo whose file is absent", async () => {
+  await renderPhoto(<PhotoImage photoId={PHOTO_ID} className="size-20" />)
+
+  expect(await screen.findByText("Photo not here yet")).toBeOnTheScreen()
+})
 
 it("replaces the placeholder once the file has arrived and the journal is refreshed", async () => {
   const { storeFile } = await renderPhoto(

@@ -1,9 +1,11 @@
 import { Image } from "expo-image"
-import ImageOff from "lucide-react-native/icons/image-off"
+import Hourglass from "lucide-react-native/icons/hourglass"
 import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
 import { usePhotoUri } from "@/lib/photos/queries"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
@@ -14,7 +16,7 @@ type PhotoImageProps = {
   contentFit?: "cover" | "contain"
   /** Keeps the full resolution. Otherwise the photo is decoded at the size of the view. */
   isZoomable?: boolean
-  /** Replaces the icon that is shown while the file is absent. */
+  /** Replaces the label that is shown while the file is absent. */
   placeholder?: ReactNode
 }
 
@@ -47,7 +49,20 @@ export function PhotoImage({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!uri && !isPending && (placeholder ?? <Icon icon={ImageOff} tone="muted" size={24} />)}
+      {!uri && !isPending && (placeholder ?? <AbsentPhotoLabel />)}
+    </View>
+  )
+}
+
+function AbsentPhotoLabel() {
+  const { t } = useTranslation()
+
+  return (
+    <View className="items-center gap-1 px-1.5">
+      <Icon icon={Hourglass} tone="muted" size={20} />
+      <Text variant="caption" tone="muted" numberOfLines={3} className="text-center">
+        {t("sync.absentPhoto")}
+      </Text>
     </View>
   )
 }

@@ -6,5 +6,6 @@ const SIZE_ERROR_CODES = new Set<string | null>(["limit_exceeded", "payload_too_
 
 export function describeRejection({ subject, errorCode }: Rejection, t: TFunction): string {
   if (errorCode === "media_quota_exceeded") return t("sync.rejection.photo.overQuota")
+  if (errorCode === "record_quota_exceeded") return t("sync.rejection.record.overQuota")
   return t(`sync.rejection.${subject}.${SIZE_ERROR_CODES.has(errorCode) ? "tooLarge" : "invalid"}`)
 }

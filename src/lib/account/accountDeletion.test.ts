@@ -64,7 +64,7 @@ it("removes nothing when a cycle detects the deletion", async () => {
   })
 })
 
-it("does not take an expired session for a deleted account", async () => {
+it("distinguishes session expiry from account deletion", async () => {
   const { phone } = await createSyncedPair(server.url)
   server.expireSessions()
 

@@ -1,10 +1,14 @@
 import { requestAccountDeletion } from "@/lib/api/authRoutes"
+import { removeProfile } from "@/lib/profile/storage"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 
 import { createAuthorizedClient } from "./authorizedClient"
+import { revertDeletedJournalTransfer, transferDeletedJournal } from "./deletedJournal"
 import type { Device } from "./device"
+import { eraseJournal } from "./erasure"
 import type { Session } from "./schema"
-import { endSession, type SignOutOptions } from "./session"
-import { findSessionStatus } from "./storage"
+import { removeOrphanedTokens, type SignOutOptions } from "./session"
+import { findSessionStatus, putSession } from "./storage"
 
 /** Applies `options` only once the server has confirmed that the account is deleted. */
 export async function deleteAccount(
@@ -25,9 +29,22 @@ export async function deleteAccount(
 export async function acknowledgeDeletion(
   device: Device,
   session: Session,
-  options: SignOutOptions,
+  { shouldRemoveJournal }: SignOutOptions,
 ): Promise<void> {
   const status = await findSessionStatus(device.database, session.id)
   if (status !== "active" && status !== "deletionDetected") return
-  await endSession(device, { ...session, status: "accountDeleted" }, options)
+
+  const { userId } = session
+  const endedSession: Session = { ...session, status: "accountDeleted", email: null }
+  if (shouldRemoveJournal) {
+    await eraseJournal(device, userId, async transaction => {
+      await putSession(transaction, endedSession)
+      await revertDeletedJournalTransfer(transaction, userId)
+    })
+    await removeProfile(device.keyValueStorage, status === "active" ? userId : GUEST_OWNER_ID)
+  } else {
+    await putSession(device.database, endedSession)
+    await transferDeletedJournal(device, userId)
+  }
+  await removeOrphanedTokens(device)
 }

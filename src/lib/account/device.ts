@@ -12,6 +12,8 @@ type DeviceServices = Pick<
 /** The collaborators of sign-in and sync. `sendRequest` adds no credentials. */
 export type Device = DeviceServices & { database: Database; sendRequest: SendRequest }
 
+export type DeviceStorage = Pick<Device, "database" | "keyValueStorage">
+
 export function createDevice(
   { apiUrl, ...services }: DeviceServices & Pick<Services, "apiUrl">,
   database: Database,

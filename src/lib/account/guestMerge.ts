@@ -1,37 +1,95 @@
-import { sql } from "kysely"
+import { countBy } from "es-toolkit/array/countBy"
+import { partition } from "es-toolkit/array/partition"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
-import { parseRecordRow } from "@/lib/records/rows"
+import { runInTransaction } from "@/lib/database/operations"
+import { transferProfile } from "@/lib/profile/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
-import { putRecords } from "@/lib/records/storage"
 
-import { countLiveRecords, type RecordCounts } from "./recordCounts"
-import { findSession } from "./storage"
+import type { DeviceStorage } from "./device"
+import { listPreviousUserIds } from "./identities"
+import { deleteOwnerRows, listOwnerRows, transferOwnerRows, type OwnerRow } from "./ownerRows"
 
 /**
- * The guest's records, if a sign-in must ask before merging them. The device's first sign-in does
- * not ask. A later one does, because it may be another person's.
+ * Where rows that can join an account come from: the same identity under an earlier user id, the
+ * guest, or a deleted account whose rows the guest has kept.
  */
-export async function findUnconfirmedGuestRecords(
-  database: Database,
-): Promise<RecordCounts | null> {
-  if (!(await findSession(database))) return null
-  return countLiveRecords(database, "=", GUEST_OWNER_ID)
+const MERGE_SOURCES = ["previousAccount", "guest", "deletedAccount"] as const
+
+export type MergeSource = (typeof MERGE_SOURCES)[number]
+
+export type MergeOffer = {
+  source: MergeSource
+  counts: { readingCount: number; deckCount: number; draftCount: number; otherCount: number }
 }
 
-export async function mergeGuestRecords(transaction: Database, userId: string): Promise<void> {
-  const rows = await transaction
-    .selectFrom("records")
-    .selectAll()
-    .where("ownerId", "=", GUEST_OWNER_ID)
-    .execute()
-  const records = rows.map(row => ({ ...parseRecordRow(row), ...buildUnsyncedFields(userId) }))
-  await putRecords(transaction, records)
-  // A draft stays with the guest if the user already has one, or if it edits another account's record.
-  await sql`
-    update or ignore drafts set ownerId = ${userId}
-    where ownerId = ${GUEST_OWNER_ID} and not exists (
-      select 1 from records where records.id = drafts.recordId and records.ownerId != ${userId}
-    )`.execute(transaction)
+type RowGroup = { source: MergeSource; ownerId: string; rows: OwnerRow[] }
+
+/** `identityHashes` are those of a sign-in that has not started a session yet. */
+export async function listMergeOffers(
+  database: Database,
+  userId: string,
+  identityHashes: string[] = [],
+): Promise<MergeOffer[]> {
+  const groups = await loadRowGroups(database, userId, identityHashes)
+  return MERGE_SOURCES.flatMap(source => {
+    const rows = groups.flatMap(group => (group.source === source ? group.rows : [])).filter(isLive)
+    if (rows.length === 0) return []
+    const {
+      reading: readingCount = 0,
+      deck: deckCount = 0,
+      draft: draftCount = 0,
+    } = countBy(rows, row => row.kind)
+    const otherCount = rows.length - readingCount - deckCount - draftCount
+    return { source, counts: { readingCount, deckCount, draftCount, otherCount } }
+  })
+}
+
+export function mergeOfferedRows(
+  { database, keyValueStorage }: DeviceStorage,
+  userId: string,
+  sources: MergeSource[],
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    for (const { source, ownerId, rows } of await loadRowGroups(transaction, userId, [])) {
+      if (!sources.includes(source)) continue
+      await transferOwnerRows(transaction, ownerId, userId, rows)
+      if (source !== "previousAccount") continue
+      await deleteOwnerRows(transaction, ownerId)
+      await transferProfile(keyValueStorage, ownerId, userId)
+    }
+  })
+}
+
+export function mergeGuestRecords(transaction: Database, userId: string): Promise<void> {
+  return transferOwnerRows(transaction, GUEST_OWNER_ID, userId)
+}
+
+async function loadRowGroups(
+  database: Database,
+  userId: string,
+  identityHashes: string[],
+): Promise<RowGroup[]> {
+  const keptRecords = await database.selectFrom("deletedAccountRecords").selectAll().execute()
+  const keptIds = new Set(keptRecords.map(row => row.recordId))
+  const [keptRows, guestRows] = partition(await listOwnerRows(database, GUEST_OWNER_ID), row =>
+    keptIds.has(row.id),
+  )
+  const groups: RowGroup[] = [
+    { source: "guest", ownerId: GUEST_OWNER_ID, rows: guestRows },
+    // Text that was deleted before the account was must not reach the server again.
+    { source: "deletedAccount", ownerId: GUEST_OWNER_ID, rows: keptRows.filter(isLive) },
+  ]
+  for (const ownerId of await listPreviousUserIds(database, userId, identityHashes)) {
+    groups.push({
+      source: "previousAccount",
+      ownerId,
+      rows: await listOwnerRows(database, ownerId),
+    })
+  }
+  return groups
+}
+
+function isLive(row: OwnerRow): boolean {
+  return row.kind !== "tombstone"
 }

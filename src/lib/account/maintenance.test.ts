@@ -38,7 +38,7 @@ it.each([
 ])("erases only the content of a %s's tombstone at 30 days", async (_recordType, insertRecord) => {
   const { database, runMaintenanceAfter } = await createDeviceWithPhotoFile()
   const record = await insertRecord(database, {}, { userId: "user" })
-  await deleteRecord(database, record, GUEST_SCOPE)
+  await deleteRecord(database, record, { ...GUEST_SCOPE, userId: record.ownerId })
   const tombstone = await findRecord(database, record.id)
 
   await runMaintenanceAfter(30 * DAY_MS)

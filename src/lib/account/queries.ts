@@ -7,6 +7,7 @@ import {
 
 import { requestCode, verifyCode, verifyIdToken } from "@/lib/api/authRoutes"
 import type { ApiSchemas } from "@/lib/api/types"
+import type { SessionFlag } from "@/lib/database/types"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { useDatabase } from "@/lib/records/context"
 import { refreshJournalQueries, useJournalMutation, useJournalQuery } from "@/lib/records/queries"
@@ -15,11 +16,17 @@ import { useServices, type OAuthProvider } from "@/lib/services"
 
 import { acknowledgeDeletion, deleteAccount } from "./accountDeletion"
 import { createDevice, type Device } from "./device"
-import { eraseJournal, listAccountIds } from "./eraseJournal"
-import { findUnconfirmedGuestRecords } from "./guestMerge"
-import { countLiveRecords, type RecordCounts } from "./recordCounts"
+import { eraseJournal } from "./erasure"
+import { listMergeOffers, mergeOfferedRows, type MergeOffer, type MergeSource } from "./guestMerge"
 import type { Session, VerifiedIdentity } from "./schema"
-import { signOut, startSession, type SignInRequest, type SignOutOptions } from "./session"
+import {
+  listSignInOffers,
+  signOut,
+  startSession,
+  type SignInRequest,
+  type SignOutOptions,
+} from "./session"
+import { hasSessionFlag, setSessionFlag } from "./storage"
 import { loadSession } from "./store"
 
 const SESSION_END_ACTIONS = { signOut, deleteAccount }
@@ -54,19 +61,27 @@ export function useVerifyWithProvider(): Mutation<OAuthProvider, VerifiedIdentit
       const credential = await oauth.requestCredential(provider)
       if (!credential) return null
       const { email, ...tokens } = await verifyIdToken(sendRequest, { provider, ...credential })
-      return { method: provider, email, tokens }
+      return { method: provider, email, tokens, idToken: credential.idToken }
     },
   })
 }
 
-export function useUnconfirmedGuestRecords(): UseQueryResult<RecordCounts | null> {
-  return useJournalQuery(["unconfirmedGuestRecords"], findUnconfirmedGuestRecords)
+export function useListSignInOffers(): Mutation<VerifiedIdentity, MergeOffer[]> {
+  const database = useDatabase()
+  return useMutation({ mutationFn: identity => listSignInOffers(database, identity) })
 }
 
-/** The records on this device that the signed-in user cannot see. */
-export function useOtherOwnerCounts(): UseQueryResult<RecordCounts | null> {
-  return useJournalQuery(["otherOwnerCounts"], (database, scope) =>
-    countLiveRecords(database, "!=", getOwnerId(scope)),
+/** The rows on this device that the shown account has not taken. */
+export function useMergeOffers(): UseQueryResult<MergeOffer[]> {
+  return useJournalQuery(["mergeOffers"], (database, scope) =>
+    listMergeOffers(database, getOwnerId(scope)),
+  )
+}
+
+export function useMergeOfferedRows(): Mutation<MergeSource[]> {
+  const { keyValueStorage } = useServices()
+  return useJournalMutation((database, sources, scope) =>
+    mergeOfferedRows({ database, keyValueStorage }, getOwnerId(scope), sources),
   )
 }
 
@@ -106,17 +121,19 @@ function useDevice(): Device {
   return createDevice(useServices(), useDatabase())
 }
 
-export function useHasAccountRecords(): boolean {
-  const { data: accountIds = [] } = useJournalQuery(["accountIds"], listAccountIds)
-  return accountIds.length > 0
+export function useSessionFlag(name: SessionFlag): boolean {
+  return (
+    useJournalQuery(["sessionFlag", name], database => hasSessionFlag(database, name)).data ?? false
+  )
 }
 
-export function useEraseJournal(): UseMutationResult<void, Error, void> {
+export function useClearSessionFlag(): Mutation<SessionFlag> {
+  return useJournalMutation((database, name) => setSessionFlag(database, name, false))
+}
+
+export function useEraseJournal(): Mutation<void> {
   const services = useServices()
-  return useJournalMutation<void, void>(async (database, _input, scope) => {
-    const device = { ...services, database }
-    await eraseJournal(device, scope.now)
-    // The profile on screen may have been that of an erased account.
-    await loadSession(device)
-  })
+  return useJournalMutation<void, void>((database, _input, scope) =>
+    eraseJournal({ ...services, database }, getOwnerId(scope)),
+  )
 }

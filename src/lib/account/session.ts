@@ -3,45 +3,78 @@ import { v4 as createUuid } from "uuid"
 import { revokeTokens } from "@/lib/api/authRoutes"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
-import { transferProfile } from "@/lib/profile/storage"
+import { findProfile, removeProfile, transferProfile } from "@/lib/profile/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 
+import { transferDeletedJournal } from "./deletedJournal"
 import type { Device } from "./device"
-import { eraseOwnerData } from "./erasure"
-import { mergeGuestRecords } from "./guestMerge"
-import type { Session, VerifiedIdentity } from "./schema"
-import { findSession, putSession } from "./storage"
+import { eraseJournal } from "./erasure"
+import {
+  listMergeOffers,
+  mergeGuestRecords,
+  mergeOfferedRows,
+  type MergeOffer,
+  type MergeSource,
+} from "./guestMerge"
+import { hashIdentities, putIdentityHashes } from "./identities"
+import { getJournalUserId, isAccountDeleted, type Session, type VerifiedIdentity } from "./schema"
+import { findSession, putSession, setSessionFlag } from "./storage"
 import { findTokens, putTokens, removeTokens } from "./tokenStorage"
 
-export type SignInRequest = VerifiedIdentity & { isGuestMergeConfirmed: boolean }
+/** `mergeSources` are the offers of `listSignInOffers` that the user accepted. */
+export type SignInRequest = VerifiedIdentity & { mergeSources?: MergeSource[] }
 export type InvalidSessionStatus = "expired" | "deletionDetected"
 export type SignOutOptions = { shouldRemoveJournal: boolean }
 
+/**
+ * What to ask about before `startSession`. The device's first sign-in and the renewal of an expired
+ * session ask nothing. Any other sign-in may be another person's.
+ */
+export async function listSignInOffers(
+  database: Database,
+  identity: VerifiedIdentity,
+): Promise<MergeOffer[]> {
+  const { userId } = identity.tokens
+  const previousSession = await findSession(database)
+  if (!previousSession || getJournalUserId(previousSession) === userId) return []
+  return listMergeOffers(database, userId, hashIdentities(identity))
+}
+
 /** The device's first sign-in merges the guest's records without confirmation. */
-export async function startSession(
-  device: Device,
-  { tokens, method, email, isGuestMergeConfirmed }: SignInRequest,
-): Promise<Session> {
+export async function startSession(device: Device, request: SignInRequest): Promise<Session> {
+  const { database, keyValueStorage } = device
+  const { tokens, method, email, mergeSources = [] } = request
   const { userId } = tokens
   const session: Session = { id: createUuid(), userId, method, email, status: "active" }
+  const isFirstSignIn = (await findSession(database)) === null
+  const isProfileMerged = await shouldMergeGuestProfile(device, request)
+
   await putTokens(device.secureStorage, { ...tokens, sessionId: session.id })
-  const isMerging = isGuestMergeConfirmed || (await findSession(device.database)) === null
-  await runInTransaction(device.database, async transaction => {
+  await runInTransaction(database, async transaction => {
     await putSession(transaction, session)
-    if (isMerging) await mergeGuestRecords(transaction, userId)
+    await putIdentityHashes(transaction, userId, hashIdentities(request))
+    if (isFirstSignIn) await mergeGuestRecords(transaction, userId)
+    else await mergeOfferedRows({ database: transaction, keyValueStorage }, userId, mergeSources)
+    if (isProfileMerged) await transferProfile(keyValueStorage, GUEST_OWNER_ID, userId)
   })
-  if (isMerging) await transferProfile(device.keyValueStorage, GUEST_OWNER_ID, userId)
   return session
 }
 
 export async function signOut(
   device: Device,
   session: Session,
-  options: SignOutOptions,
+  { shouldRemoveJournal }: SignOutOptions,
 ): Promise<void> {
   // Unreadable tokens must not prevent sign-out.
   const tokens = await findTokens(device.secureStorage, session.id).catch(() => null)
-  await endSession(device, { ...session, status: "signedOut" }, options)
+  const endedSession: Session = { ...session, status: "signedOut", email: null }
+  if (shouldRemoveJournal) {
+    await eraseJournal(device, session.userId, transaction => putSession(transaction, endedSession))
+    await removeProfile(device.keyValueStorage, session.userId)
+  } else {
+    await putSession(device.database, endedSession)
+  }
+  await removeOrphanedTokens(device)
   if (!tokens) return
   // Sign-out works offline. If the request fails, the discarded token expires unused.
   revokeTokens(device.sendRequest, { refreshToken: tokens.refreshToken }).catch(() => {})
@@ -53,12 +86,16 @@ export async function invalidateSession(
   session: Session,
   status: InvalidSessionStatus,
 ): Promise<void> {
-  await device.database
+  const endedRow = await device.database
     .updateTable("session")
     .set({ status, email: null })
     .where("id", "=", session.id)
     .where("status", "=", "active")
-    .execute()
+    .returning("id")
+    .executeTakeFirst()
+  if (endedRow && status === "expired") await setSessionFlag(device.database, "expiryNotice", true)
+  if (endedRow && status === "deletionDetected")
+    await transferDeletedJournal(device, session.userId)
   await removeOrphanedTokens(device)
 }
 
@@ -76,15 +113,16 @@ export async function removeOrphanedTokens({
   await removeTokens(secureStorage).catch(() => {})
 }
 
-export async function endSession(
-  device: Device,
-  endedSession: Session,
-  { shouldRemoveJournal }: SignOutOptions,
-): Promise<void> {
-  const storeSession = (database: Database): Promise<void> =>
-    putSession(database, { ...endedSession, email: null })
-
-  if (shouldRemoveJournal) await eraseOwnerData(device, endedSession.userId, storeSession)
-  else await storeSession(device.database)
-  await removeOrphanedTokens(device)
+/** True if the account is new to this device, and nothing suggests that the guest is another person. */
+async function shouldMergeGuestProfile(device: Device, request: SignInRequest): Promise<boolean> {
+  const { tokens, mergeSources = [] } = request
+  const previousSession = await findSession(device.database)
+  if (!previousSession) return true
+  if (await findProfile(device.keyValueStorage, tokens.userId)) return false
+  if (isAccountDeleted(previousSession)) return mergeSources.includes("deletedAccount")
+  const offers = await listSignInOffers(device.database, request)
+  return (
+    previousSession.status === "signedOut" &&
+    offers.every(({ source }) => mergeSources.includes(source))
+  )
 }

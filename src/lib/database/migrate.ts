@@ -6,6 +6,7 @@ import { secondDeckNames } from "./migrations/002-secondDeckNames"
 import { searchMergeThreshold } from "./migrations/003-searchMergeThreshold"
 import { draftsByRecord } from "./migrations/004-draftsByRecord"
 import { ownDecksAndSpreads } from "./migrations/004-ownDecksAndSpreads"
+import { ownership } from "./migrations/004-ownership"
 
 /** The SQL statements that raise the schema version by one. */
 export type Migration = string[]
@@ -15,7 +16,7 @@ export const MIGRATIONS: Migration[] = [
   initialSchema,
   secondDeckNames,
   searchMergeThreshold,
-  [...ownDecksAndSpreads, ...draftsByRecord],
+  [...ownDecksAndSpreads, ...draftsByRecord, ...ownership],
 ]
 
 /** `upgradeData` runs after the last statement, in the same transaction. */

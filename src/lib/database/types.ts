@@ -103,6 +103,15 @@ export type SessionTable = {
   status: "active" | "signedOut" | "expired" | "deletionDetected" | "accountDeleted"
 }
 
+/** A notice or a task that is due for the latest session. */
+export type SessionFlag = "needsOwnershipUpgrade" | "hiddenJournalNotice" | "expiryNotice"
+
+/** A hash of each address and provider identity with which an account has signed in here. */
+type AccountIdentitiesTable = { ownerId: string; identityHash: string }
+
+/** The guest's records and drafts that belonged to the deleted account `userId`. */
+type DeletedAccountRecordsTable = { recordId: string; userId: string }
+
 export type SyncCheckpointsTable = {
   ownerId: string
   cursor: Generated<number>
@@ -140,6 +149,9 @@ export type Tables = DerivedTables & {
   records: RecordsTable
   drafts: DraftsTable
   session: SessionTable
+  sessionFlags: { name: SessionFlag }
+  accountIdentities: AccountIdentitiesTable
+  deletedAccountRecords: DeletedAccountRecordsTable
   syncCheckpoints: SyncCheckpointsTable
   photoSyncStates: PhotoSyncStatesTable
   recordIdAliases: RecordIdAliasesTable

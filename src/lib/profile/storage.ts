@@ -30,7 +30,7 @@ export function putProfile(storage: KeyValueStorage, profile: StoredProfile): Pr
 }
 
 export function removeProfile(storage: KeyValueStorage, ownerId: string): Promise<void> {
-  return storage.removeItem(getStorageKey(ownerId))
+  return runWithProfileLock(() => storage.removeItem(getStorageKey(ownerId)))
 }
 
 export async function saveProfileChanges(
@@ -76,7 +76,7 @@ export function transferProfile(
       const defaults = createDefaultProfile(targetOwnerId, new Date(createdAt))
       await putProfile(storage, { ...defaults, content, chosenFields })
     }
-    await removeProfile(storage, sourceOwnerId)
+    await storage.removeItem(getStorageKey(sourceOwnerId))
   })
 }
 

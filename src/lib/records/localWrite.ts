@@ -19,7 +19,7 @@ import { createMinorVersion, createNextVersion } from "./version"
 type RecordChange = { id: string } & RecordVersion & RecordBody
 type LocalFields = Pick<RecordMetadata, "ownerId" | "syncState" | "syncErrorCode">
 
-/** An account's change is queued for sync even while the account is signed out. */
+/** An account's change is queued for sync even after its session has expired. */
 export function buildUnsyncedFields(ownerId: string): LocalFields {
   return {
     ownerId,
@@ -33,7 +33,7 @@ export function createRecordMetadata(id: string, ownerId: string, createdAt: Dat
   return { id, ...createNextVersion(null, createdAt), ...buildUnsyncedFields(ownerId) }
 }
 
-/** Stores a change made on this device. An existing record keeps its owner. */
+/** Stores a change made on this device. Rejects if the record belongs to another owner. */
 export function writeLocalChange<Change extends RecordChange>(
   database: Database,
   change: Change,
@@ -41,7 +41,10 @@ export function writeLocalChange<Change extends RecordChange>(
 ): Promise<Change & LocalFields> {
   return runInTransaction(database, async transaction => {
     const storedRecord = await findRecord(transaction, change.id)
-    const record = { ...change, ...buildUnsyncedFields(storedRecord?.ownerId ?? getOwnerId(scope)) }
+    const record = { ...change, ...buildUnsyncedFields(getOwnerId(scope)) }
+    if (storedRecord && storedRecord.ownerId !== record.ownerId) {
+      throw new Error(`Record ${change.id} is outside the owner scope`)
+    }
     await putRecords(transaction, [record])
     return record
   })

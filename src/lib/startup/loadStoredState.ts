@@ -1,3 +1,4 @@
+import { reconcileOwnership } from "@/lib/account/ownershipUpgrade"
 import { removeOrphanedTokens } from "@/lib/account/session"
 import { loadSession } from "@/lib/account/store"
 import { loadEntitlement } from "@/lib/billing/store"
@@ -12,6 +13,7 @@ export async function loadStoredState(services: Services): Promise<Database> {
   await Promise.all([loadSettings(services.keyValueStorage), loadEntitlement(services)])
   const database = await openDatabase(services.openSqlConnection)
   const device = { ...services, database }
+  await reconcileOwnership(device)
   await Promise.all([loadSession(device), removeOrphanedTokens(device)])
   // Another app may read a shared file after the share sheet closes, so exports stay until the next
   // start. A failure to delete them must not block the journal.

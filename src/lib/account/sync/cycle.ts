@@ -9,7 +9,7 @@ import { syncPhotos } from "./photoSync"
 import { pushUnsyncedProfile, setProfileSyncState } from "./profileSync"
 import { pullChangedRecords } from "./pull"
 import { pushPendingRecords } from "./push"
-import { markRecordsPending } from "./recordStorage"
+import { deleteQuotaTombstones, markRecordsPending } from "./recordStorage"
 import { repeatWhilePending } from "./repeatWhilePending"
 import type { SyncContext, SyncObserver } from "./types"
 
@@ -39,9 +39,10 @@ async function runSyncSteps(context: SyncContext): Promise<void> {
     exchangeRecords({ ...context, onProgress: undefined }),
   )
   const completedAt = context.clock.getNow().getTime()
-  await runInSessionTransaction(context, transaction =>
-    updateCheckpoint(transaction, context.session.userId, { completedAt }),
-  )
+  await runInSessionTransaction(context, async transaction => {
+    await deleteQuotaTombstones(transaction, context.session.userId)
+    await updateCheckpoint(transaction, context.session.userId, { completedAt })
+  })
 }
 
 /** Returns the keys of the photo files that the server lacks. */

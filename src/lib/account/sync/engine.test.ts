@@ -25,7 +25,6 @@ async function createEngine(handleRequest: (request: HttpRequest) => Promise<unk
       tokens: TOKENS,
       method: "apple",
       email: null,
-      isGuestMergeConfirmed: false,
     }),
     connectivity: { isOnline: async () => true, subscribe: () => () => {} },
     onActivityChange: ({ failure }) => failure !== undefined && failures.push(failure),

@@ -7,6 +7,7 @@ const ONE_PHOTO = { recordCount: 0, photoCount: 1 }
 const SUMMARY = {
   pending: NO_COUNTS,
   failed: NO_COUNTS,
+  draftCount: 0,
   absentPhotoCount: 0,
   completedAt: NOW,
 }

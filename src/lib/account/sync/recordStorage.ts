@@ -65,3 +65,13 @@ export async function markRecordsPending(
     .where(({ and }) => and(filter))
     .execute()
 }
+
+/** Deletes the quota tombstones that an erasure left. A complete pull brings the originals. */
+export async function deleteQuotaTombstones(database: Database, userId: string): Promise<void> {
+  await database
+    .deleteFrom("records")
+    .where("syncState", "=", "local")
+    .where("ownerId", "=", userId)
+    .where("contentJson", "is", null)
+    .execute()
+}

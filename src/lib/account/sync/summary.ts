@@ -10,6 +10,8 @@ type UnsyncedCounts = { recordCount: number; photoCount: number }
 export type SyncSummary = {
   pending: UnsyncedCounts
   failed: UnsyncedCounts
+  /** Drafts are never synced. */
+  draftCount: number
   /** The photos whose file this device lacks. The server may lack it too. */
   absentPhotoCount: number
   /** The end of the latest complete cycle. */
@@ -24,6 +26,11 @@ export async function loadSyncSummary(
   const isEditedBeforeMerge = profile?.syncState === "local" && profile.changedFields.length > 0
   const profileState = isEditedBeforeMerge ? "pending" : profile?.syncState
   const photos = await listUnsyncedPhotos(database, ownerId)
+  const drafts = await database
+    .selectFrom("drafts")
+    .select("recordId")
+    .where("ownerId", "=", ownerId)
+    .execute()
   const { completedAt } = await getCheckpoint(database, ownerId)
 
   async function countInState(syncState: "pending" | "failed"): Promise<UnsyncedCounts> {
@@ -37,6 +44,7 @@ export async function loadSyncSummary(
   return {
     pending: await countInState("pending"),
     failed: await countInState("failed"),
+    draftCount: drafts.length,
     absentPhotoCount: photos.filter(photo => photo.syncState === "absent").length,
     completedAt: completedAt === null ? null : new Date(completedAt),
   }

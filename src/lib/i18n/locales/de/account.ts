@@ -7,8 +7,6 @@ export const account: Translations["account"] = {
     apple: "Mit deinem Apple Account",
     google: "Mit deinem Google-Konto",
   },
-  hiddenRecords:
-    "Außerdem auf diesem Handy, außerhalb dieses Kontos: {{records}}. Melde dich ab, um alles zu sehen.",
   revokeApple:
     "Um Duskleaf auch von Apple zu trennen, öffne deinen Apple Account in den Systemeinstellungen, wähle „Mit Apple anmelden“ und dann Duskleaf.",
   unavailable: {
@@ -63,11 +61,25 @@ export const account: Translations["account"] = {
     hours_one: "Das waren viele Codes. Bitte versuch es in einer Stunde wieder.",
     hours_other: "Das waren viele Codes. Bitte versuch es in {{count}} Stunden wieder.",
   },
-  guestMerge: {
-    title: "{{records}} aus der Zeit ohne Anmeldung hinzufügen?",
+  merge: {
+    title: "Zu deinem Konto hinzufügen?",
     body: "Füge nur hinzu, was dir gehört. Alles andere bleibt auf diesem Handy und erscheint wieder, wenn du dich abmeldest.",
     confirm: "Zum Konto hinzufügen",
     decline: "Nicht hinzufügen",
+    previousAccountBody:
+      "Dein früheres Konto mit dieser Anmeldung gibt es nicht mehr, aber sein Tagebuch ist noch auf diesem Handy. Füge es hinzu, um es wieder zu sehen und zu sichern.",
+    noticeTitle: "Auf diesem Handy, aber nicht im Konto",
+    open: "Hinzufügen …",
+    done: "Zu deinem Tagebuch hinzugefügt",
+    titles: {
+      guest: "{{records}} aus der Zeit ohne Anmeldung hinzufügen?",
+      previousAccount: "{{records}} aus deinem früheren Konto hinzufügen?",
+    },
+    sources: {
+      guest: "{{records}} aus der Zeit ohne Anmeldung",
+      previousAccount: "{{records}} aus deinem früheren Konto",
+      deletedAccount: "{{records}} aus einem gelöschten Konto",
+    },
   },
   signOut: {
     action: "Abmelden",
@@ -75,6 +87,7 @@ export const account: Translations["account"] = {
     body: "Die Sicherung pausiert bis zur nächsten Anmeldung.",
     confirm: "Jetzt abmelden",
     removal: "Nur was gesichert ist, kommt bei der nächsten Anmeldung zurück.",
+    retention: "Dein Tagebuch bleibt auf diesem Handy, verborgen bis zu deiner nächsten Anmeldung.",
   },
   deleteAccount: {
     action: "Konto löschen",
@@ -86,13 +99,15 @@ export const account: Translations["account"] = {
     unconfirmed:
       "Die Verbindung ist abgebrochen. Ob dein Konto gelöscht wurde, wissen wir noch nicht. Von diesem Handy wurde nichts entfernt. Bitte versuch es noch einmal.",
     expired: "Es wurde nichts gelöscht. Melde dich wieder an, um dein Konto zu löschen.",
+    retention: "Dein Tagebuch bleibt auf diesem Handy lesbar.",
   },
   removal: {
     label: "Mein Tagebuch von diesem Handy entfernen",
     unsynced: "Noch nicht gesichert: {{records}}",
-    declined: "Dein Tagebuch bleibt auf diesem Handy lesbar.",
     incomplete:
       "Manche Legungen oder Fotos sind vielleicht noch nicht auf diesem Handy und gingen verloren. Warte den Abgleich ab, um alles zu behalten.",
+    unverified:
+      "Dein Konto bleibt unverändert. Weil deine Anmeldung abgelaufen ist, können wir aber nicht prüfen, was es enthält: Dies ist vielleicht deine einzige Kopie.",
   },
   remainingJournal: {
     body: "Dein Tagebuch ist noch auf diesem Handy. Du kannst es behalten oder entfernen.",
@@ -105,7 +120,7 @@ export const account: Translations["account"] = {
   ended: {
     signedOut: {
       title: "Du bist abgemeldet",
-      body: "Alles, was gesichert wurde, wartet in deinem Konto auf dich.",
+      body: "Dein Tagebuch wird auf diesem Handy nicht mehr angezeigt. Melde dich wieder an, um es zu öffnen.",
     },
     expired: {
       title: "Deine Anmeldung ist abgelaufen",
@@ -115,5 +130,17 @@ export const account: Translations["account"] = {
       title: "Dein Konto wurde gelöscht",
       body: "Du bist abgemeldet. Du kannst hier gern ohne Konto weiterschreiben.",
     },
+  },
+  counts: {
+    draftCount_one: "{{count, number}} Entwurf",
+    draftCount_other: "{{count, number}} Entwürfe",
+    otherCount_one: "{{count, number}} Karte oder Legemuster",
+    otherCount_other: "{{count, number}} Karten oder Legemuster",
+  },
+  hiddenJournal: {
+    title: "Immer nur ein Tagebuch",
+    body: "Zu deinem Schutz ist das Tagebuch eines Kontos jetzt nach dem Abmelden verborgen. Nichts wurde entfernt: Melde dich an, um es wieder zu sehen.",
+    expiredBody:
+      "Du siehst jetzt nur das Tagebuch dieses Kontos. Nichts wurde entfernt: Einträge ohne Konto siehst du nach dem Abmelden, die eines anderen Kontos nach dessen Anmeldung.",
   },
 }

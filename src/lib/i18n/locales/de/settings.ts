@@ -24,9 +24,7 @@ export const settings: Translations["settings"] = {
   erase: {
     label: "Mein Tagebuch löschen",
     title: "Dein Tagebuch löschen?",
-    body: "Alle Legungen, Decks, Fotos und Entwürfe auf diesem Handy werden gelöscht, auch ruhende Legungen. Das lässt sich nicht rückgängig machen.",
-    accountNotice:
-      "Was schon gesichert ist, bleibt im Konto. Noch nicht gesicherte Änderungen gehen verloren.",
+    body: "Alle Legungen, Decks, Fotos und Entwürfe dieses Tagebuchs werden vom Handy gelöscht, auch ruhende Legungen. Das lässt sich nicht rückgängig machen.",
     exportFirst: "Erst exportieren",
     confirm: "Alles löschen",
     done: "Dein Tagebuch wurde gelöscht.",

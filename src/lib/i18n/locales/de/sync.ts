@@ -68,6 +68,8 @@ export const sync: Translations["sync"] = {
       tooLarge: "Das ist zu lang für dein Konto. Kürze es, dann wird es gesichert.",
       invalid:
         "Dein Konto hat das nicht angenommen. Es bleibt auf diesem Handy: Bearbeite es oder versuch es noch einmal.",
+      overQuota:
+        "Dein Konto ist voll, deshalb bleibt das auf diesem Handy. Lösche einige Legungen, entferne sie aus „Zuletzt gelöscht“ und versuch es noch einmal.",
     },
     photo: {
       tooLarge: "Ein Foto ist zu groß für dein Konto. Es bleibt auf diesem Handy.",
@@ -76,4 +78,5 @@ export const sync: Translations["sync"] = {
       overQuota: "In deinem Konto ist kein Platz für weitere Fotos. Neue bleiben auf diesem Handy.",
     },
   },
+  absentPhoto: "Foto noch nicht da",
 }

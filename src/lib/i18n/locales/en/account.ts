@@ -5,8 +5,6 @@ export const account = {
     apple: "With your Apple Account",
     google: "With your Google Account",
   },
-  hiddenRecords:
-    "Also on this phone, outside this account: {{records}}. Sign out to see everything.",
   revokeApple:
     "To disconnect Duskleaf from Apple too, open your Apple Account in system settings, choose “Sign in with Apple”, then Duskleaf.",
   unavailable: {
@@ -59,11 +57,25 @@ export const account = {
     hours_one: "That’s a lot of codes. Please try again in an hour.",
     hours_other: "That’s a lot of codes. Please try again in {{count}} hours.",
   },
-  guestMerge: {
-    title: "Add {{records}} written while signed out?",
+  merge: {
+    title: "Add these to your account?",
     body: "Add only what is yours. Anything you leave out stays on this phone and shows again when you sign out.",
     confirm: "Add to my account",
     decline: "Leave out",
+    previousAccountBody:
+      "The account you used before with this sign-in no longer exists, but its journal is still on this phone. Add it to see it again and back it up.",
+    noticeTitle: "On this phone, but not in your account",
+    open: "Add…",
+    done: "Added to your journal",
+    titles: {
+      guest: "Add {{records}} written while signed out?",
+      previousAccount: "Add {{records}} from your earlier account?",
+    },
+    sources: {
+      guest: "{{records}} written while signed out",
+      previousAccount: "{{records}} from your earlier account",
+      deletedAccount: "{{records}} from a deleted account",
+    },
   },
   signOut: {
     action: "Sign out",
@@ -71,6 +83,7 @@ export const account = {
     body: "Backups pause until you sign in again.",
     confirm: "Sign me out",
     removal: "Only what is backed up will return when you sign in again.",
+    retention: "Your journal stays on this phone, hidden until you sign in again.",
   },
   deleteAccount: {
     action: "Delete account",
@@ -82,13 +95,15 @@ export const account = {
     unconfirmed:
       "The connection failed, so we can’t tell yet whether your account was deleted. Nothing has been removed from this phone. Please try again.",
     expired: "Nothing was deleted. Sign in again to delete your account.",
+    retention: "Your journal stays readable on this phone.",
   },
   removal: {
     label: "Remove my journal from this phone",
     unsynced: "Not backed up yet: {{records}}",
-    declined: "Your journal stays readable on this phone.",
     incomplete:
       "Some readings or photos may not have reached this phone yet, and would be lost. To keep everything, let syncing finish first.",
+    unverified:
+      "Your account isn’t changed. But your sign-in has expired, so we can’t check what it holds: this may be your only copy.",
   },
   remainingJournal: {
     body: "Your journal is still on this phone. You can keep it or remove it.",
@@ -101,7 +116,7 @@ export const account = {
   ended: {
     signedOut: {
       title: "You’re signed out",
-      body: "Everything that was backed up is waiting in your account.",
+      body: "Your journal is no longer shown on this phone. Sign in again to return to it.",
     },
     expired: {
       title: "Your sign-in has expired",
@@ -111,5 +126,17 @@ export const account = {
       title: "Your account has been deleted",
       body: "You’re signed out. You’re welcome to keep writing here without an account.",
     },
+  },
+  counts: {
+    draftCount_one: "{{count, number}} draft",
+    draftCount_other: "{{count, number}} drafts",
+    otherCount_one: "{{count, number}} card or spread",
+    otherCount_other: "{{count, number}} cards or spreads",
+  },
+  hiddenJournal: {
+    title: "One journal at a time",
+    body: "For your privacy, an account’s journal is now hidden while signed out. Nothing was removed: sign in to see it again.",
+    expiredBody:
+      "Only this account’s journal is shown now. Nothing was removed: sign out to see what was written without an account, or sign in to another account to see its journal.",
   },
 }

@@ -22,9 +22,7 @@ export const settings = {
   erase: {
     label: "Erase my journal",
     title: "Erase your journal?",
-    body: "Every reading, deck, photo and draft on this phone will be erased, resting readings too. This can’t be undone.",
-    accountNotice:
-      "What is already backed up stays in its account. Changes that aren’t backed up yet will be lost.",
+    body: "Every reading, deck, photo and draft in this journal will be erased from this phone, resting readings too. This can’t be undone.",
     exportFirst: "Export a copy first",
     confirm: "Erase everything",
     done: "Your journal has been erased.",

@@ -65,6 +65,8 @@ export const sync = {
     record: {
       tooLarge: "This is too long for your account. Shorten it and it will be backed up.",
       invalid: "Your account didn’t accept this. It stays on this phone: edit it, or try again.",
+      overQuota:
+        "Your account is full, so this stays on this phone. To make room, delete some readings and remove them from Recently deleted, then try again.",
     },
     photo: {
       tooLarge: "A photo is too large for your account. It stays on this phone.",
@@ -72,4 +74,5 @@ export const sync = {
       overQuota: "Your account has no room for more photos. New ones stay on this phone.",
     },
   },
+  absentPhoto: "Photo not here yet",
 }

@@ -7,8 +7,6 @@ export const account: Translations["account"] = {
     apple: "Con tu cuenta de Apple",
     google: "Con tu cuenta de Google",
   },
-  hiddenRecords:
-    "También en este teléfono, fuera de esta cuenta: {{records}}. Cierra sesión para verlo todo.",
   revokeApple:
     "Para desvincular Duskleaf también de Apple, abre tu cuenta de Apple en los ajustes del sistema, elige «Iniciar sesión con Apple» y luego Duskleaf.",
   unavailable: {
@@ -62,11 +60,25 @@ export const account: Translations["account"] = {
     hours_one: "Son muchos códigos. Inténtalo de nuevo en una hora.",
     hours_other: "Son muchos códigos. Inténtalo de nuevo en {{count}} horas.",
   },
-  guestMerge: {
-    title: "¿Añadir {{records}} de cuando no había sesión iniciada?",
+  merge: {
+    title: "¿Añadir esto a tu cuenta?",
     body: "Añade solo lo que sea tuyo. Lo demás se queda en este teléfono y vuelve a verse al cerrar sesión.",
     confirm: "Añadir a mi cuenta",
     decline: "No añadir",
+    previousAccountBody:
+      "La cuenta que usabas antes con este acceso ya no existe, pero su diario sigue en este teléfono. Añádelo para volver a verlo y guardarlo.",
+    noticeTitle: "En este teléfono, pero no en tu cuenta",
+    open: "Añadir…",
+    done: "Añadido a tu diario",
+    titles: {
+      guest: "¿Añadir {{records}} de cuando no había sesión iniciada?",
+      previousAccount: "¿Añadir {{records}} de tu cuenta anterior?",
+    },
+    sources: {
+      guest: "{{records}} de cuando no había sesión iniciada",
+      previousAccount: "{{records}} de tu cuenta anterior",
+      deletedAccount: "{{records}} de una cuenta eliminada",
+    },
   },
   signOut: {
     action: "Cerrar sesión",
@@ -74,6 +86,7 @@ export const account: Translations["account"] = {
     body: "Tu diario dejará de guardarse en tu cuenta hasta que vuelvas a iniciar sesión.",
     confirm: "Cerrar mi sesión",
     removal: "Solo volverá lo que esté guardado en tu cuenta cuando inicies sesión.",
+    retention: "Tu diario se queda en este teléfono, oculto hasta que vuelvas a iniciar sesión.",
   },
   deleteAccount: {
     action: "Eliminar cuenta",
@@ -85,13 +98,15 @@ export const account: Translations["account"] = {
     unconfirmed:
       "La conexión ha fallado y aún no sabemos si tu cuenta se ha eliminado. No se ha quitado nada de este teléfono. Inténtalo de nuevo.",
     expired: "No se ha eliminado nada. Vuelve a iniciar sesión para eliminar tu cuenta.",
+    retention: "Tu diario se podrá seguir leyendo en este teléfono.",
   },
   removal: {
     label: "Quitar mi diario de este teléfono",
     unsynced: "Aún sin guardar en tu cuenta: {{records}}",
-    declined: "Tu diario se podrá seguir leyendo en este teléfono.",
     incomplete:
       "Puede que algunas lecturas o fotos aún no estén en este teléfono, y se perderían. Para conservarlo todo, espera a que termine la sincronización.",
+    unverified:
+      "Tu cuenta no cambia. Pero tu sesión ha caducado y no podemos comprobar qué contiene: esta puede ser tu única copia.",
   },
   remainingJournal: {
     body: "Tu diario sigue en este teléfono. Puedes conservarlo o quitarlo.",
@@ -104,7 +119,7 @@ export const account: Translations["account"] = {
   ended: {
     signedOut: {
       title: "Has cerrado sesión",
-      body: "Todo lo que se guardó te espera en tu cuenta.",
+      body: "Tu diario ya no se muestra en este teléfono. Vuelve a iniciar sesión para abrirlo.",
     },
     expired: {
       title: "Tu sesión ha caducado",
@@ -114,5 +129,17 @@ export const account: Translations["account"] = {
       title: "Tu cuenta se ha eliminado",
       body: "La sesión se ha cerrado. Puedes seguir escribiendo aquí sin cuenta.",
     },
+  },
+  counts: {
+    draftCount_one: "{{count, number}} borrador",
+    draftCount_other: "{{count, number}} borradores",
+    otherCount_one: "{{count, number}} carta o tirada",
+    otherCount_other: "{{count, number}} cartas o tiradas",
+  },
+  hiddenJournal: {
+    title: "Un diario cada vez",
+    body: "Por tu privacidad, el diario de una cuenta ahora se oculta al cerrar sesión. No se ha quitado nada: inicia sesión para volver a verlo.",
+    expiredBody:
+      "Ahora solo se ve el diario de esta cuenta. No se ha quitado nada: cierra sesión para ver lo escrito sin cuenta, o entra en otra cuenta para ver su diario.",
   },
 }

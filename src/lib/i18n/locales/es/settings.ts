@@ -24,9 +24,7 @@ export const settings: Translations["settings"] = {
   erase: {
     label: "Borrar mi diario",
     title: "¿Borrar tu diario?",
-    body: "Se borrarán todas las lecturas, barajas, fotos y borradores de este teléfono, también las lecturas que descansan. No se puede deshacer.",
-    accountNotice:
-      "Lo que ya está guardado en una cuenta seguirá allí. Los cambios aún sin guardar se perderán.",
+    body: "Se borrarán del teléfono todas las lecturas, barajas, fotos y borradores de este diario, también las lecturas que descansan. No se puede deshacer.",
     exportFirst: "Exportar antes una copia",
     confirm: "Borrarlo todo",
     done: "Tu diario se ha borrado.",

@@ -67,6 +67,8 @@ export const sync: Translations["sync"] = {
     record: {
       tooLarge: "Es demasiado largo para tu cuenta. Acórtalo y se guardará.",
       invalid: "Tu cuenta no lo ha aceptado. Sigue en este teléfono: edítalo o inténtalo de nuevo.",
+      overQuota:
+        "Tu cuenta está llena, así que esto se queda en este teléfono. Elimina algunas lecturas, quítalas de las eliminadas recientemente e inténtalo de nuevo.",
     },
     photo: {
       tooLarge: "Una foto es demasiado grande para tu cuenta. Se queda en este teléfono.",
@@ -74,4 +76,5 @@ export const sync: Translations["sync"] = {
       overQuota: "En tu cuenta no caben más fotos. Las nuevas se quedan en este teléfono.",
     },
   },
+  absentPhoto: "Foto aún sin llegar",
 }

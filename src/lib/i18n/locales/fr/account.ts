@@ -7,8 +7,6 @@ export const account: Translations["account"] = {
     apple: "Avec ton compte Apple",
     google: "Avec ton compte Google",
   },
-  hiddenRecords:
-    "Aussi sur ce téléphone, en dehors de ce compte : {{records}}. Déconnecte-toi pour tout voir.",
   revokeApple:
     "Pour dissocier aussi Duskleaf d’Apple, ouvre ton compte Apple dans les réglages du système, choisis « Se connecter avec Apple », puis Duskleaf.",
   unavailable: {
@@ -61,11 +59,25 @@ export const account: Translations["account"] = {
     hours_one: "Cela fait beaucoup de codes. Réessaie dans une heure.",
     hours_other: "Cela fait beaucoup de codes. Réessaie dans {{count}} heures.",
   },
-  guestMerge: {
-    title: "Ajouter {{records}} datant d’avant cette connexion ?",
+  merge: {
+    title: "Ajouter ceci à ton compte ?",
     body: "N’ajoute que ce qui t’appartient. Le reste demeure sur ce téléphone et réapparaît quand tu te déconnectes.",
     confirm: "Ajouter à mon compte",
     decline: "Ne pas ajouter",
+    previousAccountBody:
+      "Le compte que tu utilisais avec cet identifiant n’existe plus, mais son journal est encore sur ce téléphone. Ajoute-le pour le revoir et le sauvegarder.",
+    noticeTitle: "Sur ce téléphone, mais pas dans ton compte",
+    open: "Ajouter…",
+    done: "Ajouté à ton journal",
+    titles: {
+      guest: "Ajouter {{records}} datant d’avant cette connexion ?",
+      previousAccount: "Ajouter {{records}} de ton ancien compte ?",
+    },
+    sources: {
+      guest: "{{records}} datant d’avant cette connexion",
+      previousAccount: "{{records}} de ton ancien compte",
+      deletedAccount: "{{records}} d’un compte supprimé",
+    },
   },
   signOut: {
     action: "Se déconnecter",
@@ -73,6 +85,7 @@ export const account: Translations["account"] = {
     body: "La sauvegarde s’arrête jusqu’à ta prochaine connexion.",
     confirm: "Me déconnecter",
     removal: "Seul ce qui est sauvegardé reviendra à ta prochaine connexion.",
+    retention: "Ton journal reste sur ce téléphone, masqué jusqu’à ta prochaine connexion.",
   },
   deleteAccount: {
     action: "Supprimer le compte",
@@ -84,13 +97,15 @@ export const account: Translations["account"] = {
     unconfirmed:
       "La connexion a échoué, et nous ne savons pas encore si ton compte a été supprimé. Rien n’a été retiré de ce téléphone. Réessaie.",
     expired: "Rien n’a été supprimé. Reconnecte-toi pour supprimer ton compte.",
+    retention: "Ton journal reste lisible sur ce téléphone.",
   },
   removal: {
     label: "Retirer mon journal de ce téléphone",
     unsynced: "En attente de sauvegarde : {{records}}",
-    declined: "Ton journal reste lisible sur ce téléphone.",
     incomplete:
       "Des tirages ou des photos ne sont peut-être pas encore sur ce téléphone et seraient perdus. Pour tout garder, attends la fin de la synchronisation.",
+    unverified:
+      "Ton compte ne change pas. Mais ta connexion a expiré et nous ne pouvons pas vérifier son contenu : c’est peut-être ta seule copie.",
   },
   remainingJournal: {
     body: "Ton journal est encore sur ce téléphone. Tu peux le garder ou le retirer.",
@@ -103,7 +118,7 @@ export const account: Translations["account"] = {
   ended: {
     signedOut: {
       title: "Déconnexion réussie",
-      body: "Tout ce qui a été sauvegardé t’attend dans ton compte.",
+      body: "Ton journal ne s’affiche plus sur ce téléphone. Reconnecte-toi pour le retrouver.",
     },
     expired: {
       title: "Ta connexion a expiré",
@@ -113,5 +128,17 @@ export const account: Translations["account"] = {
       title: "Ton compte a été supprimé",
       body: "La session est fermée. Tu peux continuer à écrire ici sans compte.",
     },
+  },
+  counts: {
+    draftCount_one: "{{count, number}} brouillon",
+    draftCount_other: "{{count, number}} brouillons",
+    otherCount_one: "{{count, number}} carte ou disposition",
+    otherCount_other: "{{count, number}} cartes ou dispositions",
+  },
+  hiddenJournal: {
+    title: "Un journal à la fois",
+    body: "Pour ta vie privée, le journal d’un compte est désormais masqué après la déconnexion. Rien n’a été retiré : connecte-toi pour le revoir.",
+    expiredBody:
+      "Seul le journal de ce compte s’affiche désormais. Rien n’a été retiré : déconnecte-toi pour voir ce qui a été écrit sans compte, ou connecte-toi à un autre compte pour voir son journal.",
   },
 }

@@ -24,9 +24,7 @@ export const settings: Translations["settings"] = {
   erase: {
     label: "Effacer mon journal",
     title: "Effacer ton journal ?",
-    body: "Tous les tirages, jeux, photos et brouillons de ce téléphone seront effacés, même les tirages en sommeil. C’est définitif.",
-    accountNotice:
-      "Ce qui est déjà sauvegardé reste dans son compte. Les modifications non sauvegardées seront perdues.",
+    body: "Tous les tirages, jeux, photos et brouillons de ce journal seront effacés du téléphone, même les tirages en sommeil. C’est définitif.",
     exportFirst: "Exporter d’abord une copie",
     confirm: "Tout effacer",
     done: "Ton journal a été effacé.",

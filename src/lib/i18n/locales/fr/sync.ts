@@ -67,6 +67,8 @@ export const sync: Translations["sync"] = {
     record: {
       tooLarge: "C’est trop long pour ton compte. Raccourcis le texte pour le sauvegarder.",
       invalid: "Ton compte ne l’a pas accepté. Il reste sur ce téléphone : modifie-le ou réessaie.",
+      overQuota:
+        "Ton compte est plein, ceci reste donc sur ce téléphone. Supprime quelques tirages, retire-les des suppressions récentes, puis réessaie.",
     },
     photo: {
       tooLarge: "Une photo est trop lourde pour ton compte. Elle reste sur ce téléphone.",
@@ -75,4 +77,5 @@ export const sync: Translations["sync"] = {
         "Ton compte n’a plus de place pour des photos. Les nouvelles restent sur ce téléphone.",
     },
   },
+  absentPhoto: "Photo pas encore là",
 }
