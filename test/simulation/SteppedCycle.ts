@@ -62,7 +62,7 @@ export class SteppedCycle {
   }
 }
 
-function ignoreInjectedError(error: unknown): void {
-  const injectedCodes = ["network_error", "unauthorized", "session_ended"]
+export function ignoreInjectedError(error: unknown): void {
+  const injectedCodes = ["network_error", "unauthorized", "session_ended", "update_required"]
   if (!(error instanceof ApiError && injectedCodes.includes(error.code))) throw error
 }

@@ -3,46 +3,76 @@ import { isDeepStrictEqual } from "node:util"
 import { findProfile } from "@/lib/profile/storage"
 import type { SyncDevice } from "@test/sync/SyncDevice"
 
-import type { Simulation } from "./state"
+import { getText, isLive, listShownRecords, type SimulatedRecord } from "./records"
+import type { Actor, Simulation, TextState } from "./state"
 
-/** `freshDevice` has only downloaded, so it holds the server's state. */
+/** Throws if `records`, which the actor's device shows, include another owner's text. */
+export function checkShownOwner(
+  { textStates }: Simulation,
+  { ownerName }: Pick<Actor, "ownerName">,
+  records: SimulatedRecord[],
+): void {
+  const leakedText = records
+    .map(getText)
+    .find(text => textStates.get(text)?.ownerName !== ownerName)
+  if (leakedText !== undefined) throw new Error(`"${leakedText}" is shown to ${ownerName}`)
+}
+
+/** Checks one account, to which every device is signed in. `freshDevice` has only downloaded. */
 export async function findViolations(
-  { actors, textStates }: Simulation,
+  simulation: Simulation,
+  email: string,
   freshDevice: SyncDevice,
 ): Promise<string[]> {
+  const { actors, textStates, hasServerRestore } = simulation
   const violations: string[] = []
   const expectedState = await loadDeviceState(freshDevice)
+  checkShownOwner(simulation, { ownerName: email }, await listShownRecords(freshDevice))
   for (const [index, { device }] of actors.entries()) {
     if (!isDeepStrictEqual(await loadDeviceState(device), expectedState)) {
       violations.push(`device ${index} differs from the server`)
     }
   }
 
-  const visibleTexts = await freshDevice.listNotes()
+  const visibleTexts = expectedState.records.map(getText)
   for (const [text, state] of textStates) {
     const occurrenceCount = visibleTexts.filter(visibleText => visibleText === text).length
-    if (occurrenceCount !== (state === "current" ? 1 : 0)) {
-      violations.push(`${state} "${text}" is visible ${occurrenceCount} times`)
+    if (state.ownerName === email && !isExpectedCount(occurrenceCount, state, hasServerRestore)) {
+      violations.push(`${state.status} "${text}" is visible ${occurrenceCount} times`)
     }
   }
 
-  const writerCount = actors.filter(actor => actor.isWriter).length
-  if (writerCount === 1 && expectedState.versions.some(version => version.conflictSourceId)) {
+  const hasSingleWriter = actors.filter(actor => actor.isWriter).length === 1
+  const hasConflictCopy = expectedState.versions.some(version => version.conflictSourceId)
+  if (hasSingleWriter && hasConflictCopy && !hasServerRestore) {
     violations.push("a single writer has a conflict copy")
   }
   return violations
 }
 
+function isExpectedCount(
+  occurrenceCount: number,
+  { status, isRestored }: TextState,
+  hasServerRestore: boolean,
+): boolean {
+  if (status === "undetermined") return true
+  if (status !== "current") return occurrenceCount === 0
+  // Either kind of restore can bring back a record whose text is also in a conflict copy.
+  return isRestored || hasServerRestore ? occurrenceCount >= 1 : occurrenceCount === 1
+}
+
 /** Omits the content of tombstones, which each side purges by its own clock. */
 async function loadDeviceState(device: SyncDevice) {
+  const { userId } = device.session
   const versions = await device.database
     .selectFrom("records")
     .select(["id", "mutationId", "deletedAt", "conflictSourceId", "syncState"])
+    .where("ownerId", "=", userId)
     .orderBy("id")
     .execute()
-  const readings = (await device.listReadings()).sort((left, right) =>
-    left.id.localeCompare(right.id),
-  )
-  const profile = await findProfile(device.keyValueStorage, device.session.userId)
-  return { versions, readings, profile }
+  const records = (await listShownRecords(device))
+    .filter(isLive)
+    .sort((left, right) => left.id.localeCompare(right.id))
+  const profile = await findProfile(device.keyValueStorage, userId)
+  return { versions, records, profile: profile && { ...profile, chosenFields: [] } }
 }

@@ -1,12 +1,18 @@
 import { runMaintenance } from "@/lib/account/maintenance"
-import { ApiError, hasStatus } from "@/lib/api/ApiError"
+import { findSession } from "@/lib/account/storage"
+import { ApiError, hasErrorCode } from "@/lib/api/ApiError"
+import { SCHEMA_VERSION } from "@/lib/api/syncRoutes"
+import { parseRecordRow } from "@/lib/records/rows"
 import { DAY_MS, HOUR_MS } from "@/lib/time/durations"
 
+import { getText } from "./records"
 import type { Actor, Simulation } from "./state"
-import { SteppedCycle } from "./SteppedCycle"
+import { ignoreInjectedError, SteppedCycle } from "./SteppedCycle"
 
 export async function advanceCycle(_simulation: Simulation, actor: Actor): Promise<void> {
   if (actor.cycle.exchange) return actor.cycle.deliverMessage()
+  // A server restore can end the session.
+  actor.isSignedIn &&= (await findSession(actor.device.database))?.status === "active"
   if (!actor.isSignedIn) return
   actor.cycle = new SteppedCycle(actor.device)
   await actor.cycle.start()
@@ -26,12 +32,9 @@ export async function duplicateRequest(simulation: Simulation, { cycle }: Actor)
 export async function deliverDelayedRequest(simulation: Simulation, actor: Actor): Promise<void> {
   const { delayedRequests, random } = simulation
   if (delayedRequests.length === 0) return
-  try {
-    await actor.device.sendRequest(random.pickUniform(delayedRequests))
-  } catch (error) {
-    // A sign-out has revoked the request's access token.
-    if (!hasStatus(error, 401)) throw error
-  }
+  await actor.device.sendRequest(random.pickUniform(delayedRequests)).catch(error => {
+    if (!hasErrorCode(error, "epoch_mismatch")) ignoreInjectedError(error)
+  })
 }
 
 export async function expireAccessToken(_simulation: Simulation, { cycle }: Actor): Promise<void> {
@@ -52,4 +55,30 @@ export async function purgeDevice(_simulation: Simulation, { device }: Actor): P
 
 export async function shiftClock({ random }: Simulation, { device }: Actor): Promise<void> {
   device.clock.advanceTime(random.pickUniform([1, 1000, 5 * HOUR_MS, -5 * HOUR_MS]))
+}
+
+export async function updateApp(_simulation: Simulation, { device }: Actor): Promise<void> {
+  device.schemaVersion = SCHEMA_VERSION
+}
+
+/**
+ * The server stops for a restore, which ends every request. Afterwards, a current text must survive
+ * if a device holds it. Any other text may be lost, or may return from the backup.
+ */
+export async function prepareServerRestore(simulation: Simulation): Promise<void> {
+  const heldTexts = new Set<string>()
+  for (const actor of simulation.actors) {
+    actor.cycle = new SteppedCycle(actor.device)
+    actor.openRecord = null
+    const rows = await actor.device.database
+      .selectFrom("records")
+      .selectAll()
+      .where("deletedAt", "is", null)
+      .execute()
+    for (const row of rows) heldTexts.add(getText(parseRecordRow(row)))
+  }
+  simulation.delayedRequests = []
+  for (const [text, state] of simulation.textStates) {
+    if (state.status !== "current" || !heldTexts.has(text)) state.status = "undetermined"
+  }
 }

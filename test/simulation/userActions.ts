@@ -1,56 +1,101 @@
-import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
-import { ARCHETYPES } from "@/lib/records/schemas/profile"
+import { randomUUID } from "node:crypto"
 
+import { RETENTION_MS, restoreRecords } from "@/lib/journal/recentlyDeleted/storage"
+import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
+import { deleteRecord, saveRecord } from "@/lib/records/localWrite"
+import { ARCHETYPES, PACES } from "@/lib/records/schemas/profile"
+import type { RecordEdit } from "@/lib/records/types"
+
+import { checkShownOwner } from "./invariants"
+import {
+  CONTENT_BUILDERS,
+  getText,
+  isLive,
+  listShownRecords,
+  SIMULATED_TYPES,
+  type SimulatedRecord,
+} from "./records"
 import type { Actor, Simulation } from "./state"
 
-// A small journal makes concurrent edits of one reading likely.
-const MAX_CREATED_READING_COUNT = 2
+// A small journal makes concurrent edits of one record likely.
+const MAX_CREATED_RECORD_COUNT = 2
 
-export async function createReading(simulation: Simulation, actor: Actor): Promise<void> {
-  const readings = await actor.device.listReadings()
-  if (!actor.isWriter || readings.length >= MAX_CREATED_READING_COUNT) return
-  await actor.device.insertReading({ notes: createText(simulation) })
+export async function createRecord(simulation: Simulation, actor: Actor): Promise<void> {
+  if (!actor.isWriter) return
+  const records = (await listShownRecords(actor.device)).filter(isLive)
+  if (records.length >= MAX_CREATED_RECORD_COUNT) return
+  const recordType = simulation.random.pickUniform(SIMULATED_TYPES)
+  await saveNewText(simulation, actor, recordType, { id: randomUUID(), baseVersion: null })
 }
 
-export async function openReading({ random }: Simulation, actor: Actor): Promise<void> {
-  const readings = await actor.device.listReadings()
-  if (actor.isWriter && readings.length > 0) actor.openReading ??= random.pickUniform(readings)
+export async function openRecord(simulation: Simulation, actor: Actor): Promise<void> {
+  if (!actor.isWriter || actor.openRecord) return
+  const records = await listShownRecords(actor.device)
+  checkShownOwner(simulation, actor, records)
+  if (records.some(isLive)) actor.openRecord = simulation.random.pickUniform(records.filter(isLive))
 }
 
-export async function saveOpenReading(simulation: Simulation, actor: Actor): Promise<void> {
-  if (!actor.openReading) return
-  simulation.textStates.set(actor.openReading.content.notes!, "replaced")
-  await actor.device.editReading(actor.openReading, { notes: createText(simulation) })
-  actor.openReading = null
+export async function saveOpenRecord(simulation: Simulation, actor: Actor): Promise<void> {
+  const record = closeOpenRecord(simulation, actor, "replaced")
+  if (record)
+    await saveNewText(simulation, actor, record.recordType, { id: record.id, baseVersion: record })
 }
 
-export async function deleteOpenReading(simulation: Simulation, actor: Actor): Promise<void> {
-  if (!actor.openReading) return
-  simulation.textStates.set(actor.openReading.content.notes!, "deleted")
-  await actor.device.deleteReading(actor.openReading)
-  actor.openReading = null
+export async function deleteOpenRecord(simulation: Simulation, actor: Actor): Promise<void> {
+  const record = closeOpenRecord(simulation, actor, "deleted")
+  if (record) await deleteRecord(actor.device.database, record, await actor.device.getScope())
+}
+
+export async function restoreDeletedRecord(
+  { random, textStates }: Simulation,
+  actor: Actor,
+): Promise<void> {
+  if (!actor.isWriter || actor.openRecord) return
+  const scope = await actor.device.getScope()
+  const records = (await listShownRecords(actor.device)).filter(
+    ({ deletedAt }) => deletedAt && Date.parse(deletedAt) > scope.now.getTime() - RETENTION_MS,
+  )
+  if (records.length === 0) return
+  const record = random.pickUniform(records)
+  await restoreRecords(actor.device.database, [record.id], scope)
+  const state = textStates.get(getText(record))!
+  state.status = state.status === "deleted" ? "current" : "undetermined"
+  state.isRestored = true
 }
 
 export async function editProfile({ random }: Simulation, actor: Actor): Promise<void> {
   const { keyValueStorage, session } = actor.device
   const profile = actor.isSignedIn && (await findProfile(keyValueStorage, session.userId))
   if (!profile) return
-  const changes = { archetype: random.pickUniform(ARCHETYPES) }
-  await saveProfileChanges(keyValueStorage, profile, changes)
+  const changes = [
+    { archetype: random.pickUniform(ARCHETYPES) },
+    { pace: random.pickUniform(PACES) },
+  ]
+  await saveProfileChanges(keyValueStorage, profile, random.pickUniform(changes))
 }
 
-export async function signIn({ email }: Simulation, actor: Actor): Promise<void> {
-  if (!actor.isSignedIn) await actor.device.signIn(email, { isGuestMergeConfirmed: true })
-  actor.isSignedIn = true
+function closeOpenRecord(
+  { textStates }: Simulation,
+  actor: Actor,
+  status: "replaced" | "deleted",
+): SimulatedRecord | null {
+  const record = actor.openRecord
+  if (!record) return null
+  const state = textStates.get(getText(record))!
+  // A restored text has several versions, and this change may not descend from all of them.
+  state.status = state.isRestored || state.status === "undetermined" ? "undetermined" : status
+  actor.openRecord = null
+  return record
 }
 
-export async function signOut(_simulation: Simulation, actor: Actor): Promise<void> {
-  if (actor.isSignedIn) await actor.device.signOut()
-  actor.isSignedIn = false
-}
-
-function createText({ textStates }: Simulation): string {
+async function saveNewText(
+  { textStates }: Simulation,
+  { device, ownerName }: Actor,
+  recordType: SimulatedRecord["recordType"],
+  edit: Omit<RecordEdit<unknown>, "content">,
+): Promise<void> {
   const text = `text ${textStates.size}`
-  textStates.set(text, "current")
-  return text
+  textStates.set(text, { ownerName, status: "current" })
+  const content = CONTENT_BUILDERS[recordType](text)
+  await saveRecord(device.database, recordType, { ...edit, content }, await device.getScope())
 }
