@@ -113,7 +113,7 @@ test("deletion signs both phones out, and a fresh sign-in finds an empty account
   const phone = await openApp({ apiUrl: server.url, journal: "sample" })
   const account = await signInFromHome(phone, t)
   const secondPhone = await openSecondPhone({ apiUrl: server.url })
-  await signInFromHome(secondPhone, t)
+  const secondAccount = await signInFromHome(secondPhone, t)
 
   await account.openSettings()
   await account.getSyncRow("synced").click()
@@ -123,6 +123,12 @@ test("deletion signs both phones out, and a fresh sign-in finds an empty account
 
   await secondPhone.restart()
   await expect(secondPhone.page.getByText("Your account has been deleted")).toBeVisible()
-  await signInFromHome(secondPhone, t)
+  await secondAccount.openSettings()
+  await secondAccount.openSignIn()
+  await secondAccount.submitEmail(email)
+  await secondAccount.enterSentCode(server, email)
+  await secondAccount.getButton("Leave out").click()
+  await expect(secondAccount.getSyncRow("synced")).toBeVisible()
+  await secondAccount.goBack()
   await expect(secondPhone.page.getByText("Your first page is waiting")).toBeVisible()
 })

@@ -158,7 +158,7 @@ test("a photo that another phone has not uploaded", async ({
     photos: [buildPhoto(), buildPhoto(), buildPhoto()],
   })
   await otherPhone.runCycle()
-  const app = await openApp({ apiUrl: server.url, subscription: "active" })
+  const app = await openApp({ apiUrl: server.url, isPremium: true })
   await account.openSettings()
   await account.openSignIn()
   await account.submitEmail(EMAIL)
