@@ -39,25 +39,11 @@ export function ArtFace({
   const detail = getFaceDetail(width, isLabelHidden)
   const { hue, paths } = buildCardArt(card, detail)
   const labels = detail === "labelled" ? buildCardLabels(card, cardSystem) : []
-  const gradientId = useId()
-  const centerColor = useColorToken(`${hue}-center`)
-  const edgeColor = useColorToken(`${hue}-edge`)
 
   return (
     <>
       <Svg width={width} height={getCardHeight(width)} viewBox={VIEW_BOX}>
-        <Defs>
-          <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" {...CARD_GRADIENT}>
-            <Stop offset={0} stopColor={centerColor} />
-            <Stop offset={1} stopColor={edgeColor} />
-          </RadialGradient>
-        </Defs>
-        <Rect
-          width={CARD_WIDTH}
-          height={CARD_HEIGHT}
-          rx={CARD_RADIUS}
-          fill={`url(#${gradientId})`}
-        />
+        <FaceBackground hue={hue} />
         <ArtPaths hue={hue} paths={paths} />
       </Svg>
       {labels.map(label => (
@@ -73,6 +59,25 @@ export function ReversedMarker({ width }: Pick<FaceProps, "width">) {
     <Svg width={width} height={getCardHeight(width)} viewBox={VIEW_BOX}>
       <ArtPaths {...buildPhotoOverlayArt({ reversed: true }, getFaceDetail(width))} />
     </Svg>
+  )
+}
+
+// React Compiler does not memoize the art in a component that also passes its hue to a hook.
+function FaceBackground({ hue }: Pick<CardArt, "hue">) {
+  const gradientId = useId()
+  const centerColor = useColorToken(`${hue}-center`)
+  const edgeColor = useColorToken(`${hue}-edge`)
+
+  return (
+    <>
+      <Defs>
+        <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" {...CARD_GRADIENT}>
+          <Stop offset={0} stopColor={centerColor} />
+          <Stop offset={1} stopColor={edgeColor} />
+        </RadialGradient>
+      </Defs>
+      <Rect width={CARD_WIDTH} height={CARD_HEIGHT} rx={CARD_RADIUS} fill={`url(#${gradientId})`} />
+    </>
   )
 }
 
