@@ -10,6 +10,8 @@ export type Account = {
   userId: string
   email: string
   latestRevision: number
+  /** The highest schema version that has pushed. */
+  schemaVersion: number
   /** Appended to the server's epoch. */
   epochSuffix: string
   /** By record id, in ascending order of revision. */
@@ -24,6 +26,7 @@ export function createAccount(email: string): Account {
     userId: randomUUID(),
     email,
     latestRevision: 0,
+    schemaVersion: 1,
     epochSuffix: "",
     entries: new Map(),
     mutationLog: new Set(),

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import path from "node:path"
 
+import { SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import type { ApiSchemas, SyncRecord } from "@/lib/api/types"
 import { RECORD_TYPES } from "@/lib/records/recordTypes"
 import { profileContentSchema } from "@/lib/records/schemas/profile"
@@ -20,8 +21,10 @@ export const SYNC_ROUTES: Routes = {
 
   "POST /sync/push"(state, request): ApiSchemas["PushResponse"] {
     const account = authenticateRequest(state, request)
-    const { records, ...checkpoint } = parseBody<ApiSchemas["PushRequest"]>(request)
+    const { records, schemaVersion = 1, ...checkpoint } = parseBody<ApiSchemas["PushRequest"]>(request)
+    checkSchemaVersion(account, schemaVersion)
     const epoch = checkEpochAndCursor(state, account, checkpoint)
+    account.schemaVersion = schemaVersion
     const start = account.latestRevision
     const results = records.map((record): PushResult => {
       const errorCode = findRejectionCode(state, record)
@@ -37,6 +40,7 @@ export const SYNC_ROUTES: Routes = {
   "GET /sync/pull"(state, request): ApiSchemas["PullResponse"] {
     const account = authenticateRequest(state, request)
     const query = request.url.searchParams
+    checkSchemaVersion(account, Number(query.get("schemaVersion") ?? 1))
     const since = Number(query.get("since"))
     const epoch = checkEpochAndCursor(state, account, { epoch: query.get("epoch"), cursor: since })
     const changes = listChanges(account, since)
@@ -64,6 +68,11 @@ export const SYNC_ROUTES: Routes = {
     if (!bytes) throw new HttpError(404, "not_found")
     return bytes
   },
+}
+
+function checkSchemaVersion(account: Account, schemaVersion: number): void {
+  if (schemaVersion > SCHEMA_VERSION) throw new HttpError(503, "server_outdated")
+  if (schemaVersion < account.schemaVersion) throw new HttpError(426, "update_required")
 }
 
 /** Returns the account's epoch, or throws a 409 if the device has synced with a lost history. */

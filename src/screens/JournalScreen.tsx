@@ -6,12 +6,10 @@ import { JournalBrowser } from "@/components/journal/JournalBrowser"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
-import { useUserId } from "@/lib/account/store"
 import type { TabScreenProps } from "@/navigation/routes"
 
 export function JournalScreen({ navigation, route: { params } }: TabScreenProps<"Journal">) {
   const { t } = useTranslation()
-  const userId = useUserId()
   const [search, setSearch] = useState({ params, text: params?.searchText ?? "", resetCount: 0 })
 
   function resetSearch(text: string) {
@@ -32,9 +30,9 @@ export function JournalScreen({ navigation, route: { params } }: TabScreenProps<
 
   return (
     <Screen isPadded={false} header={<TabHeader title={t("journal.title")} actions={addButton} />}>
-      {/* A new key clears the search text and the filters, which must not outlive their user. */}
+      {/* A new key clears the search text and the filters. */}
       <JournalBrowser
-        key={`${userId}:${search.resetCount}`}
+        key={search.resetCount}
         initialSearchText={search.text}
         onClearFilters={() => resetSearch("")}
       />

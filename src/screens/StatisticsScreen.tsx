@@ -6,11 +6,9 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { StatisticsBrowser } from "@/components/statistics/StatisticsBrowser"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { TabHeader } from "@/components/ui/TabHeader"
-import { useUserId } from "@/lib/account/store"
 
 export function StatisticsScreen() {
   const { t } = useTranslation()
-  const userId = useUserId()
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   useScrollToTop(scrollRef)
 
@@ -20,8 +18,7 @@ export function StatisticsScreen() {
       header={<TabHeader title={t("tabs.Statistics")} />}
       className="pt-0"
     >
-      {/* A new key clears the deck filter, whose name must not outlive its user. */}
-      <StatisticsBrowser key={userId} />
+      <StatisticsBrowser />
     </ScrollScreen>
   )
 }

@@ -1,6 +1,6 @@
 import { v5 as deriveUuid } from "uuid"
 
-import { pullRecords, pushRecords } from "@/lib/api/syncRoutes"
+import { pullRecords, pushRecords, SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import type { SendRequest, SyncRecord } from "@/lib/api/types"
 import { NOW } from "@test/factories"
 
@@ -155,6 +155,19 @@ export function describeSyncContract(server: ContractServer): void {
       code: "epoch_mismatch",
       details: { status: 409 },
     })
+  })
+
+  it.each([
+    [SCHEMA_VERSION - 1, "update_required", 426],
+    [SCHEMA_VERSION + 1, "server_outdated", 503],
+  ])("rejects schemaVersion %i with %s", async (schemaVersion, code, status) => {
+    await pushInOrder(original)
+    const expected = { code, details: { status } }
+
+    await expect(pushRecords(client, { schemaVersion, records: [] })).rejects.toMatchObject(
+      expected,
+    )
+    await expect(pullRecords(client, { schemaVersion })).rejects.toMatchObject(expected)
   })
 
   it("changes the account's epoch after an unknown cursor", async () => {

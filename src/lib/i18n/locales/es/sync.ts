@@ -68,7 +68,7 @@ export const sync: Translations["sync"] = {
       tooLarge: "Es demasiado largo para tu cuenta. Acórtalo y se guardará.",
       invalid: "Tu cuenta no lo ha aceptado. Sigue en este teléfono: edítalo o inténtalo de nuevo.",
       overQuota:
-        "Tu cuenta está llena, así que esto se queda en este teléfono. Elimina algunas lecturas, quítalas de las eliminadas recientemente e inténtalo de nuevo.",
+        "Tu cuenta está llena, así que esto se queda en este teléfono. Elimina algunas lecturas, quítalas de «Eliminado hace poco» e inténtalo de nuevo.",
     },
     photo: {
       tooLarge: "Una foto es demasiado grande para tu cuenta. Se queda en este teléfono.",

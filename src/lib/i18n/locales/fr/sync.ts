@@ -68,7 +68,7 @@ export const sync: Translations["sync"] = {
       tooLarge: "C’est trop long pour ton compte. Raccourcis le texte pour le sauvegarder.",
       invalid: "Ton compte ne l’a pas accepté. Il reste sur ce téléphone : modifie-le ou réessaie.",
       overQuota:
-        "Ton compte est plein, ceci reste donc sur ce téléphone. Supprime quelques tirages, retire-les des suppressions récentes, puis réessaie.",
+        "Ton compte est plein, ceci reste donc sur ce téléphone. Supprime quelques tirages, retire-les de « Supprimés récemment », puis réessaie.",
     },
     photo: {
       tooLarge: "Une photo est trop lourde pour ton compte. Elle reste sur ce téléphone.",
