@@ -2,7 +2,7 @@ import { Asset } from "expo-asset"
 
 import type { DocumentService } from "@/lib/services"
 
-import { pickBrowserFiles } from "./pickBrowserFiles"
+import { pickBrowserFiles } from "./browserPickers"
 
 /** Sharing downloads the file. A page cannot write a PDF, so sharing one opens the print dialog. */
 export function createBrowserDocumentService(): DocumentService {

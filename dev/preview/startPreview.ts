@@ -11,7 +11,7 @@ import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "../controls/d
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker"
 import { createBrowserDocumentService } from "./browserDocumentService"
 import { openBrowserPhotoFileStorage } from "./browserPhotoFileStorage"
-import { browserPhotoPicker } from "./browserPhotoPicker"
+import { browserPhotoPicker } from "./browserPickers"
 import { canvasImageEncoder } from "./canvasImageEncoder"
 import { APP_STARTED_EVENT, createPreviewControls } from "./previewControls"
 import { startSqliteWorker } from "./sqliteWorker"

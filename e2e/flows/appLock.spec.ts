@@ -2,12 +2,11 @@ import type { TFunction } from "i18next"
 
 import type { AppDriver } from "../support/AppDriver"
 import { EditorDriver } from "../support/EditorDriver"
-import { enableAppLock } from "../support/enableAppLock"
 import { expect, test } from "../support/fixtures"
 
 async function openEditorWithLock(app: AppDriver, t: TFunction): Promise<EditorDriver> {
   const editor = new EditorDriver(app.page, t)
-  await enableAppLock(app, t)
+  await app.enableAppLock()
   await editor.getButton("Back").click()
   await editor.openNewReading()
   return editor

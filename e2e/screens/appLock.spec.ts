@@ -1,9 +1,8 @@
-import { enableAppLock } from "../support/enableAppLock"
 import { expect, test } from "../support/fixtures"
 
 test("the lock's setting and the locked app", async ({ openApp, page, t }) => {
   const app = await openApp()
-  await enableAppLock(app, t)
+  await app.enableAppLock()
   await app.captureScreen("app-lock-setting")
 
   await app.runAction("toggleUnlockRejected")

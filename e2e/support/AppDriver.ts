@@ -45,7 +45,7 @@ export class AppDriver {
     )
   }
 
-  /** Presses `trigger`, which opens the photo or file picker, and answers with `files`. */
+  /** Presses `trigger`, which opens the photo or file picker, and selects `files`. */
   async chooseFiles(
     trigger: Locator,
     files: Parameters<FileChooser["setFiles"]>[0],
@@ -60,6 +60,14 @@ export class AppDriver {
     if (date) await dialog.locator("input[type=date]").fill(date)
     if (time) await dialog.locator("input[type=time]").fill(time)
     await dialog.getByRole("button", { name: this.t("common.done") }).click()
+  }
+
+  /** Starts on Home and ends on Settings. */
+  async enableAppLock(): Promise<void> {
+    const name = this.t("appLock.label")
+    await this.page.getByRole("button", { name: this.t("settings.title") }).click()
+    await this.page.getByRole("switch", { name }).click()
+    await this.page.getByRole("switch", { name, checked: true }).waitFor()
   }
 
   captureScreen(name: string): Promise<void> {

@@ -3,7 +3,7 @@ import path from "node:path"
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"]
 
-/** Undefined leaves Playwright with the browser that `playwright install` downloads. */
+/** Returns undefined if none is installed. Playwright then uses its own download. */
 export function findChromiumPath(): string | undefined {
   const directories: string[] = (process.env.PATH ?? "").split(path.delimiter)
   const candidates = directories.flatMap(directory =>

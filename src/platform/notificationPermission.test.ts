@@ -32,7 +32,7 @@ it.each([
   },
 )
 
-it("reports denial after a rejection that Android would let the app repeat", async () => {
+it("reports denial after a rejected request although canAskAgain is true", async () => {
   mockResponse({ status: "denied", canAskAgain: true })
   const permission = createNotificationPermission()
 
@@ -45,7 +45,7 @@ it.each([
   { status: "granted", expected: true },
   { status: "denied", expected: false },
 ])(
-  "answers a request by the status $status, not by Android's granted flag",
+  "derives a request's result from the status $status, not from Android's granted flag",
   async ({ status, expected }) => {
     mockResponse({ status, canAskAgain: true, granted: true })
 

@@ -48,7 +48,7 @@ it("reports a permission that is denied as the camera opens", async () => {
   expect(await photoPicker.pickPhotos("camera", 6)).toEqual({ status: "denied" })
 })
 
-it("passes on any other camera error", async () => {
+it("rethrows any other camera error", async () => {
   vendor.launchCameraAsync.mockRejectedValue(new Error("No camera app"))
 
   await expect(photoPicker.pickPhotos("camera", 6)).rejects.toThrow("No camera app")

@@ -7,7 +7,7 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: jest.fn(),
 }))
 
-it("stores an item that no backup carries to another device", async () => {
+it("stores an item that cannot be restored to another device", async () => {
   await secureStorage.setItem("tokens", "secret")
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("tokens", "secret", {

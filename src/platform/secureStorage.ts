@@ -2,7 +2,7 @@ import * as SecureStore from "expo-secure-store"
 
 import type { KeyValueStorage } from "@/lib/utils/keyValueStorage"
 
-// A token refresh can finish after the screen locks, and a backup must not carry a token elsewhere.
+// Accessible while the screen is locked, for a token refresh, and never restored to another device.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
 /** A key may contain only letters, digits, ".", "-" and "_". */

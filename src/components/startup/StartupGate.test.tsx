@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native"
 
 import { createTestDevice, pressButton, renderApp } from "@test/renderApp"
 
-it("explains a database that fails to open", async () => {
+it("shows an error when the database fails to open", async () => {
   const device = await createTestDevice()
   device.services.sqlStorage.setOpenFailing(true)
 

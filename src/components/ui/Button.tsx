@@ -9,15 +9,19 @@ import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 
 const VARIANTS = {
-  primary: { tone: "onPrimary", face: "mb-[3px] bg-primary", pressed: "mt-[3px] mb-0" },
-  secondary: { tone: "default", face: "bg-surface-muted", pressed: "opacity-70" },
-  ghost: { tone: "accent", face: "min-h-11 px-2", pressed: "opacity-60" },
-  danger: { tone: "danger", face: "bg-danger-muted", pressed: "opacity-70" },
-} satisfies Record<string, { tone: Tone; face: string; pressed: string }>
+  primary: {
+    tone: "onPrimary",
+    className: "mb-[3px] bg-primary",
+    pressedClassName: "mt-[3px] mb-0",
+  },
+  secondary: { tone: "default", className: "bg-surface-muted", pressedClassName: "opacity-70" },
+  ghost: { tone: "accent", className: "min-h-11 px-2", pressedClassName: "opacity-60" },
+  danger: { tone: "danger", className: "bg-danger-muted", pressedClassName: "opacity-70" },
+} satisfies Record<string, { tone: Tone; className: string; pressedClassName: string }>
 
 const SIZES = {
-  regular: { face: "min-h-13 px-5", textVariant: "bodyStrong", iconSize: 20 },
-  compact: { face: "min-h-9.5 px-4", textVariant: "labelStrong", iconSize: 17 },
+  regular: { className: "min-h-13 px-5", textVariant: "bodyStrong", iconSize: 20 },
+  compact: { className: "min-h-9.5 px-4", textVariant: "labelStrong", iconSize: 17 },
 } as const
 
 type ButtonProps = {
@@ -74,9 +78,9 @@ export function Button({
           <View
             className={mergeClassNames(
               "flex-row items-center justify-center gap-2 rounded-control py-2",
-              SIZES[size].face,
-              VARIANTS[variant].face,
-              pressed && VARIANTS[variant].pressed,
+              SIZES[size].className,
+              VARIANTS[variant].className,
+              pressed && VARIANTS[variant].pressedClassName,
             )}
           >
             {isLoading && <Spinner tone={tone} />}

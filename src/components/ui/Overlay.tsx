@@ -9,7 +9,7 @@ type OverlayProps = {
   label?: string
 }
 
-/** While this is true, an Overlay that is not on screen yet waits, and an open one stays open. */
+/** While this is true, a newly mounted Overlay renders nothing, and a visible one stays visible. */
 export const IsOverlayBlockedContext = createContext(false)
 
 /** A transparent layer above every screen, closed by Android Back and VoiceOver's escape gesture. */

@@ -7,7 +7,7 @@ import { SPRING_CONFIG } from "@/lib/theme/motion"
 
 import { ListRowContent, type ListRowContentProps } from "./ListRowContent"
 
-/** In points: the track's inner width less the thumb's. */
+/** In points: the track's inner width minus the thumb's width. */
 const THUMB_OFFSET = 20
 
 type SwitchRowProps = Pick<ListRowContentProps, "label" | "icon" | "description"> & {

@@ -22,7 +22,7 @@ const VARIANT_CLASSES = {
 type TextVariant = keyof typeof VARIANT_CLASSES
 
 // Large type scales less than body text, as in the system's text styles, so that words still fit.
-// iOS goes up to 3.6, at which a button's label would push its neighbours off the screen.
+// At iOS's maximum font scale of 3.6, a button's label would push its neighbours off the screen.
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.5,

@@ -24,7 +24,7 @@ it.each([
   ["an upload", (client: SendRequest) => uploadMedia(client, "key", Uint8Array.of(1))],
   ["a download", (client: SendRequest) => downloadMedia(client, "key")],
   ["an account deletion", requestAccountDeletion],
-])("does not take a captive portal's page for the success of %s", async (_route, callRoute) => {
+])("rejects a captive portal's page as the response to %s", async (_route, callRoute) => {
   const client = await createClientReceiving("text/html", "<h1>Hotel Wi-Fi</h1>")
 
   await expect(callRoute(client)).rejects.toThrow("unexpected_response")

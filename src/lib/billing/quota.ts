@@ -14,7 +14,7 @@ export type DeckAccess = { canAddDeck: boolean; canAcquireDeck: boolean }
 
 export function calculateReadingQuota(eventTimes: Date[], now: Date): ReadingQuota {
   const windowStart = getFreeWindowStart(now)
-  // After a guest merge or a lapse, the events beyond the limit expire without opening a slot.
+  // A guest merge or an expired subscription can exceed the limit. Only the latest events count.
   const countedEvents = eventTimes
     .filter(event => event > windowStart)
     .sort((left, right) => left.getTime() - right.getTime())

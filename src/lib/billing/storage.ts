@@ -19,7 +19,7 @@ export async function findReadingQuota(
 }
 
 /**
- * Tombstones are quota events, so that deleting a reading returns no quota. If `scope.userId` is
+ * Includes tombstones, so that a deleted reading still counts against the quota. If `scope.userId` is
  * null, every owner's events count, so that signing out returns none either.
  */
 export async function listLatestQuotaEvents(

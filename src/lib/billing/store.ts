@@ -43,7 +43,7 @@ export async function storeEntitlement(
   await writeJson(services.keyValueStorage, STORAGE_KEY, cache)
 }
 
-/** A failed read leaves the cached entitlement in force until it expires. */
+/** If `getEntitlement` rejects, the cached entitlement stays valid until it expires. */
 export async function refreshEntitlement(
   services: EntitlementServices & Pick<Services, "billing">,
 ): Promise<void> {

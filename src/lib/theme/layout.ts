@@ -10,10 +10,10 @@ const MAX_CONTENT_WIDTH = 640
 /** In points. Phones without a home button are taller than this. */
 const MAX_SHORT_SCREEN_HEIGHT = 760
 
-/** The height in points of a screen that shows as much content at font scale 1. */
+/** The frame's height in points, divided by how much the font scale enlarges its content. */
 export function useEffectiveHeight(): number {
   const { fontScale } = useWindowDimensions()
-  // About half of a screen is spacing and pictures, which do not scale.
+  // About half of a screen is spacing and images, which do not scale.
   return useSafeAreaFrame().height / ((1 + fontScale) / 2)
 }
 

@@ -6,7 +6,7 @@ dayjs.extend(utc)
 export type RecordedInstant = { occurredAt: string; utcOffsetMinutes: number }
 
 /**
- * The date and time that the clock showed where a reading was recorded. The result is in UTC mode,
+ * The wall-clock time in the time zone where a reading was recorded. The result is in UTC mode,
  * so the device's time zone cannot shift it: format it, but do not compare it with an instant.
  */
 export function getRecordedTime({ occurredAt, utcOffsetMinutes }: RecordedInstant): Dayjs {

@@ -2,7 +2,7 @@ import type { Services } from "@/lib/services"
 
 import { MINUTE_MS } from "./durations"
 
-/** Calls `listener` as each minute begins and when the clock jumps. The result unsubscribes. */
+/** Calls `listener` as each minute begins and when the clock jumps. Returns the cleanup. */
 export function subscribeToMinutes(clock: Services["clock"], listener: () => void): () => void {
   let timeout = scheduleTick()
 

@@ -10,25 +10,25 @@ export function createMutex(): RunExclusively {
   return limitAsync(<Result>(runTask: () => Promise<Result>) => runTask(), 1)
 }
 
-/** Runs one task at a time. A waiting task is skipped once a newer one has been enqueued. */
+/** Runs one task at a time. A pending task is skipped once a newer one has been enqueued. */
 export function createCoalescingQueue(): (task: Task) => Promise<void> {
-  let waitingTask: Task | null = null
+  let pendingTask: Task | null = null
   let completion = Promise.resolve()
 
-  async function runWaitingTask(): Promise<void> {
-    const task = waitingTask
-    waitingTask = null
+  async function runPendingTask(): Promise<void> {
+    const task = pendingTask
+    pendingTask = null
     await task?.()
   }
 
   return task => {
-    waitingTask = task
-    completion = completion.then(runWaitingTask)
+    pendingTask = task
+    completion = completion.then(runPendingTask)
     return completion
   }
 }
 
-/** Rejects like `Promise.all`, but only after all `tasks` have settled, so none outlives its cycle. */
+/** Rejects like `Promise.all`, but only after all `tasks` have settled. */
 export async function awaitAllSettled(tasks: (Promise<unknown> | null)[]): Promise<void> {
   await Promise.allSettled(tasks)
   await Promise.all(tasks)

@@ -4,7 +4,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>
 }
 
-/** The caller's `key` determines `Value`. Returns null if nothing is stored. */
+/** Returns null if `key` is absent. The parsed value is not validated against `Value`. */
 export async function readJson<Value>(
   storage: KeyValueStorage,
   key: string,

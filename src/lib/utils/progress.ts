@@ -11,7 +11,7 @@ export function createProgressReporter(
   let lastYieldTime = -Infinity
   return async progress => {
     signal.throwIfAborted()
-    // A timer takes up to a frame, which is longer than most steps of a task.
+    // Yielding takes up to one frame, which is longer than most steps, so it is throttled.
     if (performance.now() - lastYieldTime < YIELD_INTERVAL_MS) return
 
     onProgress(progress)
@@ -21,7 +21,7 @@ export function createProgressReporter(
   }
 }
 
-/** The reporter for a step that takes its task from `start` to `end`. */
+/** Maps a step's progress from 0 to 1 onto its task's progress from `start` to `end`. */
 export function scaleProgress(
   reportProgress: ProgressReporter,
   start: number,

@@ -1,9 +1,9 @@
-const COMBINING_MARKS = /\p{M}/gu
-const WORDS = /[\p{L}\p{N}]+/gu
+const COMBINING_MARK_PATTERN = /\p{M}/gu
+const WORD_PATTERN = /[\p{L}\p{N}]+/gu
 // With the u flag, the surrogate range matches unpaired surrogates only.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/gu
 
-const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
+const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g
 
 /** The letters that NFKD does not decompose into a base letter and a mark. */
 const LETTER_FOLDS: Record<string, string> = {
@@ -23,7 +23,7 @@ export function foldText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(COMBINING_MARKS, "")
+    .replace(COMBINING_MARK_PATTERN, "")
     .replace(UNDECOMPOSED_LETTERS, letter => LETTER_FOLDS[letter] ?? letter)
 }
 
@@ -36,7 +36,7 @@ export function getLabelKey(label: string): string {
 }
 
 export function splitFoldedWords(text: string): string[] {
-  return foldText(text).match(WORDS) ?? []
+  return foldText(text).match(WORD_PATTERN) ?? []
 }
 
 /** The identity of a free-text name. A name without letters or digits, such as an emoji, is kept. */
@@ -46,7 +46,7 @@ export function normalizeName(name: string): string {
 
 /** Removes NUL and unpaired surrogates, which PostgreSQL cannot store. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, "")
+  return text.replace(UNSTORABLE_CHARACTER_PATTERN, "")
 }
 
 export function capitalizeText(text: string): string {
@@ -55,7 +55,7 @@ export function capitalizeText(text: string): string {
 
 /** Counts Unicode code points, as the server does. `text.length` counts UTF-16 code units. */
 export function countCodePoints(text: string): number {
-  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0)
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0)
 }
 
 /** Joins the parts that have text with a middle dot. */
@@ -63,9 +63,9 @@ export function joinLabels(labels: (string | null | false)[]): string {
   return labels.filter(Boolean).join(" · ")
 }
 
-/** The start of `text` on one line. */
+/** Truncates `text` to `maxLength` code units, and collapses its whitespace. */
 export function createExcerpt(text: string, maxLength: number): string {
-  // The cut may split a surrogate pair.
+  // `slice` may split a surrogate pair.
   const excerpt = removeUnstorableCharacters(text.slice(0, maxLength)).replace(/\s+/g, " ")
   return text.length > maxLength ? `${excerpt.trimEnd()}…` : excerpt
 }

@@ -41,7 +41,7 @@ it("opens after the device's passcode was removed", async () => {
   expect(await screen.findByRole("button", HOME_BUTTON)).toBeOnTheScreen()
 })
 
-it("stays locked and says so when the prompt fails to open", async () => {
+it("stays locked and shows an error when the prompt fails to open", async () => {
   const device = await createLockedDevice()
   jest
     .spyOn(device.services.deviceAuthentication, "authenticateUser")

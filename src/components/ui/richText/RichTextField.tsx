@@ -4,7 +4,12 @@ import { EnrichedTextInput } from "react-native-enriched-html"
 
 import { useColorToken } from "@/lib/theme/colorTokens"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-import { countVisibleCodePoints, extractPlainText, sanitizeRichText } from "@/lib/utils/richText"
+import {
+  countVisibleCodePoints,
+  extractPlainText,
+  sanitizeRichText,
+  wrapHtml,
+} from "@/lib/utils/richText"
 
 import { FieldMessage } from "../FieldMessage"
 import { Surface } from "../Surface"
@@ -12,7 +17,6 @@ import { Text } from "../Text"
 import { FormatButtons } from "./FormatButtons"
 import type { RichTextControls } from "./useRichTextControls"
 import { useRichTextStyles } from "./useRichTextStyles"
-import { wrapHtml } from "./wrapHtml"
 
 const INPUT_STYLE = { minHeight: 96, paddingHorizontal: 16, paddingBottom: 14 }
 // iOS ignores `cursorColor` and draws the caret in `selectionColor`.

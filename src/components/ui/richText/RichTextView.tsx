@@ -1,11 +1,10 @@
 import { View } from "react-native"
 import { EnrichedText } from "react-native-enriched-html"
 
-import { extractPlainText, sanitizeRichText } from "@/lib/utils/richText"
+import { extractPlainText, sanitizeRichText, wrapHtml } from "@/lib/utils/richText"
 import { splitIntoBlocks } from "@/lib/utils/splitIntoBlocks"
 
 import { useRichTextStyles } from "./useRichTextStyles"
-import { wrapHtml } from "./wrapHtml"
 
 /** Limits the number of native views. A text with more blocks is shown in one. */
 const MAX_VIEW_COUNT = 100

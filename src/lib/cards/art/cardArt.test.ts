@@ -24,7 +24,7 @@ it("writes only path commands and numbers for every emblem", () => {
   expect(paths.filter(({ d }) => !/^m[mlhvcsqtaz\d\s.,-]+$/i.test(d))).toEqual([])
 })
 
-it("turns the motif of a reversed card and leaves its frame upright", () => {
+it("rotates the motif of a reversed card and leaves its frame upright", () => {
   const [motif, , , frame] = buildCardArt({ ...TOWER, reversed: true }, "reduced").paths
 
   expect(motif?.transform).toBe("translate(50 82) scale(-1)")

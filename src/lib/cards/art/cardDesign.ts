@@ -7,9 +7,9 @@ import type { Scene } from "./drawing/sceneShapes"
 import type { Emblem } from "./emblemPath"
 import { LENORMAND_EMBLEMS } from "./lenormandEmblems"
 import { ACE_SCENES } from "./scenes/aceScenes"
-import { CLOUDS, HILLS, MOUNTAINS } from "./scenes/commonPaths"
 import { COURT_SCENES } from "./scenes/courtScenes"
 import { MAJOR_SCENES } from "./scenes/majorScenes"
+import { CLOUDS, HILLS, MOUNTAINS } from "./scenes/scenePaths"
 import { findWordEmblem } from "./wordEmblems"
 
 export type FaceCard = {

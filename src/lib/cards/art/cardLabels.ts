@@ -35,7 +35,7 @@ function truncateLine(line: string): string {
     .trimEnd()}…`
 }
 
-/** At most two lines. The first takes words until it holds half of the name, or is full. */
+/** Splits `name` into at most two lines, at the word boundary near its midpoint. */
 function wrapName(name: string): string[] {
   const [firstWord = "", ...remainingWords] = name.trim().split(/\s+/)
   const nameLength = countCodePoints(name.trim())

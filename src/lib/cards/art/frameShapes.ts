@@ -1,7 +1,7 @@
 import { buildCirclePath, buildRectanglePath, buildSparklePath } from "./drawing/paths"
 import type { Shape } from "./drawing/shape"
 
-// Unlike a motif, a frame has its origin at the card's top left corner, and is never turned.
+// Unlike a motif, a frame has its origin at the card's top left corner, and is never rotated.
 const OUTER_FRAME: Shape = {
   path: buildRectanglePath([4.5, 4.5], 91, 155, 5),
   strokeWidth: 0.8,
@@ -38,7 +38,7 @@ export const LABELLED_FRAME: Shape[] = [
 /** Takes the numeral's position on a card that has none. */
 export const NUMERAL_ORNAMENT: Shape = { path: buildSparklePath(4.5, [50, 17]), fillOpacity: 1 }
 
-/** A turning arrow in a disc, in the top right corner. */
+/** A circular arrow in a disc, in the top right corner. */
 export function buildReversedMarkerShapes(scale: number): Shape[] {
   const offset = [97.5 - 8 * scale, 2.5 + 8 * scale] as const
   return [

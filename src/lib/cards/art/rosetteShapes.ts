@@ -5,21 +5,21 @@ import type { Shape } from "./drawing/shape"
 const CORE_RADIUS = 7
 const RING_PATHS = [buildDottedRingPath(72, 39), buildCirclePath(36.5), buildCirclePath(4.8)]
 
-/** `phase` turns the petals by that fraction of the angle between two of them. */
+/** `phase` rotates the petals by that fraction of the angle between two of them. */
 function buildPetalsPath(
   { petalCount, isPointed }: RosetteMotif,
   length: number,
   phase: number,
 ): string {
-  const [shoulderRadius, shoulderSpread] = isPointed ? [length * 0.75, 0.35] : [length, 0.42]
+  const [controlRadius, controlOffset] = isPointed ? [length * 0.75, 0.35] : [length, 0.42]
 
   return repeatPath(petalCount, index => {
-    const formatPoint = (radius: number, spread: number): string =>
-      formatPolarPoint(radius, (index + phase + spread) / petalCount)
+    const formatPoint = (radius: number, angularOffset: number): string =>
+      formatPolarPoint(radius, (index + phase + angularOffset) / petalCount)
     const base = formatPoint(CORE_RADIUS, 0)
     return (
-      `M${base}C${formatPoint(length * 0.55, -0.6)} ${formatPoint(shoulderRadius, -shoulderSpread)} ${formatPoint(length, 0)}` +
-      `C${formatPoint(shoulderRadius, shoulderSpread)} ${formatPoint(length * 0.55, 0.6)} ${base}z`
+      `M${base}C${formatPoint(length * 0.55, -0.6)} ${formatPoint(controlRadius, -controlOffset)} ${formatPoint(length, 0)}` +
+      `C${formatPoint(controlRadius, controlOffset)} ${formatPoint(length * 0.55, 0.6)} ${base}z`
     )
   })
 }

@@ -21,7 +21,7 @@ export function useAuthenticateOwner(
   const { deviceAuthentication } = useServices()
   return useMutation({
     async mutationFn(promptMessage) {
-      // Removing the device's passcode, which takes that passcode, must not lock the owner out.
+      // Only the owner can remove the device's passcode, so a device without one is unlocked.
       if (!(await deviceAuthentication.isAvailable())) return true
       return deviceAuthentication.authenticateUser(promptMessage)
     },

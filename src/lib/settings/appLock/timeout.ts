@@ -1,5 +1,5 @@
 const TIMEOUT_MS = 60_000
-// Long enough for any camera or share session, and finite, in case the user leaves from there.
+// Exceeds any camera or share session. It is finite because the user can switch apps during one.
 const SYSTEM_UI_TIMEOUT_MS = 15 * 60_000
 
 export type BackgroundPeriod = { startedAt: Date; isCausedBySystemUi: boolean }

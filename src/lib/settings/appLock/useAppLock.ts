@@ -7,7 +7,7 @@ import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import { useSettingsStore } from "../store"
 import { hasLockTimeoutElapsed, type BackgroundPeriod } from "./timeout"
 
-/** "covered" is the state in the background, so that no content shows on return before "locked". */
+/** "covered" hides the content in the background, until the timeout is checked on foreground. */
 type LockState = "lockedAtStart" | "unlocked" | "covered" | "locked"
 
 type AppLock = { lockState: LockState; unlockApp: () => void }

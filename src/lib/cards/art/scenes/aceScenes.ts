@@ -2,8 +2,16 @@ import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
 
 import { buildDottedRingPath } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
-import { DROP, HILLS, MOUNTAINS } from "./commonPaths"
-import { buildCircles, buildSparkles, buildWaves, copyPath, mirrorPath } from "./scenePaths"
+import {
+  buildCirclesPath,
+  buildSparklesPath,
+  buildWavesPath,
+  copyPath,
+  DROP,
+  HILLS,
+  mirrorPath,
+  MOUNTAINS,
+} from "./scenePaths"
 
 export const ACE_SCENES: Record<MinorSuit, Scene> = {
   wands: {
@@ -23,8 +31,8 @@ export const ACE_SCENES: Record<MinorSuit, Scene> = {
     subject: mirrorPath("M0,-20L19,-20C19,-2 12,5 2.5,7L2.5,12Q7,15 2.5,18Q3,26 14,29L0,29"),
     lines:
       mirrorPath("M0,-15L18.5,-15M6,-20C14,-36 34,-34 33,30M10,-20C17,-30 29,-26 28,30") +
-      buildWaves(40, 3),
-    highlights: buildSparkles([0, -36, 8], [0, -5, 5.5]) + copyPath(DROP, [-19, 10], [19, 10]),
+      buildWavesPath(40, 3),
+    highlights: buildSparklesPath([0, -36, 8], [0, -5, 5.5]) + copyPath(DROP, [-19, 10], [19, 10]),
   },
   swords: {
     rays: { center: [0, -26], radius: 20 },
@@ -38,18 +46,18 @@ export const ACE_SCENES: Record<MinorSuit, Scene> = {
         "M13,-20Q27,-16 26,6M19,-17L18,-10M23,-12L21,-5M25,-5L22,2M19,-17L26,-17M23,-12L30,-10M25,-5L31,-1",
       ),
     highlights:
-      buildCircles([0, 37, 3.2], [-17, -36, 1.8], [17, -36, 1.8]) +
-      buildSparkles([-31, -43, 3], [31, -43, 3]),
+      buildCirclesPath([0, 37, 3.2], [-17, -36, 1.8], [17, -36, 1.8]) +
+      buildSparklesPath([-31, -43, 3], [31, -43, 3]),
   },
   pentacles: {
     rays: { center: [0, -13], radius: 31 },
     landscape: HILLS,
-    subject: buildCircles([0, -13, 27], [0, -13, 21]) + "M0,-34L-12.3,4L20,-19.5H-20L12.3,4Z",
+    subject: buildCirclesPath([0, -13, 27], [0, -13, 21]) + "M0,-34L-12.3,4L20,-19.5H-20L12.3,4Z",
     lines:
       buildDottedRingPath(40, 24, [0, -13]) +
       mirrorPath("M26,44L26,26M26,38Q33,37 34,30Q27,31 26,38Q25,31 18,30Q19,37 26,38"),
     highlights:
-      buildSparkles([0, -13, 4.5], [-32, -44, 3], [32, -44, 3], [0, 27, 3.4]) +
+      buildSparklesPath([0, -13, 4.5], [-32, -44, 3], [32, -44, 3], [0, 27, 3.4]) +
       copyPath(DROP, [-26, 21], [26, 21]),
   },
 }

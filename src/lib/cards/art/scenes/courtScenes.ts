@@ -1,17 +1,17 @@
 import type { Rank } from "@/lib/cards/catalog/cardKeys"
 
 import type { Scene } from "../drawing/sceneShapes"
-import { buildCircles, buildSparkles, mirrorPath } from "./scenePaths"
+import { buildCirclesPath, buildSparklesPath, mirrorPath } from "./scenePaths"
 
 const HALO = {
   rays: { center: [0, -20], radius: 31 },
-  landscape: buildCircles([0, -20, 28]),
+  landscape: buildCirclesPath([0, -20, 28]),
 } as const
 const ROBE = mirrorPath("M0,13Q5,11 7,5L23,11Q31,15 33,54L0,54")
 const FACE = mirrorPath("M0,-24L10,-24Q11,-3 0,-1M4,-2.5L4.5,9")
 const EYES_AND_NOSE = mirrorPath("M2.5,-16Q5,-14 7.5,-16M0,-10L1.2,-10.5")
 const MOUTH = "M-2.4,-6.5Q0,-5 2.4,-6.5"
-const SPARKLES = buildSparkles([-33, -44, 3], [33, -44, 3])
+const SPARKLES = buildSparklesPath([-33, -44, 3], [33, -44, 3])
 
 /** Busts, which leave room on the robe for the suit's emblem. */
 export const COURT_SCENES: Partial<Record<Rank, Scene>> = {
@@ -27,7 +27,7 @@ export const COURT_SCENES: Partial<Record<Rank, Scene>> = {
       MOUTH +
       "M8,-33L20,-42M-13,-27H11.5" +
       mirrorPath("M0,13L9,17L13,7.5M22,26L23,54"),
-    highlights: SPARKLES + buildCircles([7, -31, 1.8]),
+    highlights: SPARKLES + buildCirclesPath([7, -31, 1.8]),
   },
   knight: {
     ...HALO,
@@ -53,7 +53,7 @@ export const COURT_SCENES: Partial<Record<Rank, Scene>> = {
     lines: EYES_AND_NOSE + MOUTH + mirrorPath("M12,-14Q10,-2 14,7M24,12Q17,32 22,54"),
     highlights:
       SPARKLES +
-      buildCircles(
+      buildCirclesPath(
         [-16, -37, 1.4],
         [-7.5, -40, 1.4],
         [0, -43, 1.7],
@@ -76,7 +76,7 @@ export const COURT_SCENES: Partial<Record<Rank, Scene>> = {
       ),
     highlights:
       SPARKLES +
-      buildSparkles(
+      buildSparklesPath(
         [0, -44, 5.5],
         [0, -33, 2.6],
         [-22, 22, 2],

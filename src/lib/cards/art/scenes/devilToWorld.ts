@@ -1,7 +1,14 @@
 import { buildDottedRingPath, buildStarPath, formatPolarPoint, repeatPath } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
-import { DROP, MOUNTAINS } from "./commonPaths"
-import { buildCircles, buildSparkles, buildWaves, copyPath, mirrorPath } from "./scenePaths"
+import {
+  buildCirclesPath,
+  buildSparklesPath,
+  buildWavesPath,
+  copyPath,
+  DROP,
+  mirrorPath,
+  MOUNTAINS,
+} from "./scenePaths"
 
 const WREATH_SEGMENT_COUNT = 18
 const WREATH = repeatPath(WREATH_SEGMENT_COUNT, index => {
@@ -32,7 +39,7 @@ export const DEVIL_TO_WORLD_SCENES = {
     ),
     highlights:
       mirrorPath("M4,-7L10,-11Q9,-5 4,-7Z") +
-      buildSparkles([0, -42, 5], [-32, 6, 2.6], [32, 6, 2.6]),
+      buildSparklesPath([0, -42, 5], [-32, 6, 2.6], [32, 6, 2.6]),
   },
   the_tower: {
     rays: { center: [2, -24], radius: 14 },
@@ -50,10 +57,11 @@ export const DEVIL_TO_WORLD_SCENES = {
     rays: { center: [0, -16], radius: 24 },
     landscape: "M-42,32H42V54H-42ZM-42,23Q-26,19 -10,32H-42ZM42,21Q26,21 12,32H42Z",
     subject: buildStarPath(4, [30, 7.5, 18, 7.5], [0, -16]),
-    lines: buildWaves(38, 3) + "M0,-46V14M-30,-16H30M-12.7,-28.7L12.7,-3.3M12.7,-28.7L-12.7,-3.3",
+    lines:
+      buildWavesPath(38, 3) + "M0,-46V14M-30,-16H30M-12.7,-28.7L12.7,-3.3M12.7,-28.7L-12.7,-3.3",
     highlights:
       buildStarPath(4, [12, 3, 7, 3], [0, -16]) +
-      buildSparkles(
+      buildSparklesPath(
         [-22, -42, 4.4],
         [22, -42, 4.4],
         [-34, -28, 3],
@@ -67,7 +75,7 @@ export const DEVIL_TO_WORLD_SCENES = {
     rays: { center: [0, -24], radius: 25 },
     landscape: "M-42,30Q-20,30 0,20Q20,30 42,30V54H-42Z",
     subject:
-      buildCircles([0, -24, 19]) +
+      buildCirclesPath([0, -24, 19]) +
       mirrorPath(
         "M24,36L25,12L23,10L23,4L26,4L26,7L28.5,7L28.5,4L31.5,4L31.5,7L34,7L34,4L37,4L37,10L35,12L36,36Z",
       ),
@@ -78,7 +86,7 @@ export const DEVIL_TO_WORLD_SCENES = {
     highlights:
       "M-3,-40A16.2 16.2 0 1 0 14,-16A14.5 14.5 0 0 1 -3,-40Z" +
       copyPath(DROP, [-11, 2], [0, 6], [11, 2]) +
-      buildSparkles([7, -29, 4], [-32, -44, 3], [33, -40, 2.4]),
+      buildSparklesPath([7, -29, 4], [-32, -44, 3], [33, -40, 2.4]),
   },
   the_sun: {
     rays: { center: [0, -16], radius: 26 },
@@ -92,10 +100,10 @@ export const DEVIL_TO_WORLD_SCENES = {
       buildStarPath(12, [6.5, 3.8], [0, 30]) +
       buildStarPath(12, [8, 4.6], [27, 25]),
     lines:
-      buildCircles([0, -16, 15.5]) +
+      buildCirclesPath([0, -16, 15.5]) +
       mirrorPath("M27,33L27,42Q21,41 19,36Q25,36 27,42") +
       "M0,36V42",
-    highlights: buildCircles([0, -16, 13], [-27, 25, 2.8], [0, 30, 2.2], [27, 25, 2.8]),
+    highlights: buildCirclesPath([0, -16, 13], [-27, 25, 2.8], [0, 30, 2.2], [27, 25, 2.8]),
   },
   judgement: {
     rays: { center: [22, -10], radius: 16 },
@@ -107,17 +115,17 @@ export const DEVIL_TO_WORLD_SCENES = {
     lines: "M28,-23C33,-20 21,4 16,1M31,-11L38,-10M28,-4L35,1M23,2L27,9",
     highlights:
       "M-10,-16H-7V-10H-2V-7H-7V0H-10V-7H-15V-10H-10Z" +
-      buildCircles([-30, -36, 2.2]) +
-      buildSparkles([28, -42, 3.6], [0, 32, 4], [-31, 12, 2.4], [16, 21, 2.4]),
+      buildCirclesPath([-30, -36, 2.2]) +
+      buildSparklesPath([28, -42, 3.6], [0, 32, 4], [-31, 12, 2.4], [16, 21, 2.4]),
   },
   the_world: {
     rays: { center: [0, 0], radius: 39 },
-    landscape: buildCircles([0, 0, 30]),
-    subject: WREATH + buildCircles([0, 0, 17]),
+    landscape: buildCirclesPath([0, 0, 30]),
+    subject: WREATH + buildCirclesPath([0, 0, 17]),
     lines:
       "M-17,0H17M0,-17V17M-14,-9.5Q0,-5 14,-9.5M-14,9.5Q0,5 14,9.5" +
       mirrorPath("M0,-17C12,-10 12,10 0,17"),
-    highlights: buildSparkles(
+    highlights: buildSparklesPath(
       [-31, -43, 5.5],
       [31, -43, 5.5],
       [-31, 43, 5.5],

@@ -1,7 +1,16 @@
 import { buildDottedRingPath, buildRaysPath, buildStarPath, type Point } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
-import { BIRD, FLOOR, HILLS, LEMNISCATE } from "./commonPaths"
-import { buildCircles, buildSparkles, buildWaves, copyPath, mirrorPath } from "./scenePaths"
+import {
+  BIRD,
+  buildCirclesPath,
+  buildSparklesPath,
+  buildWavesPath,
+  copyPath,
+  FLOOR,
+  HILLS,
+  LEMNISCATE,
+  mirrorPath,
+} from "./scenePaths"
 
 const CROWN_STAR_CENTERS: Point[] = [
   [6, -42],
@@ -25,24 +34,24 @@ export const FOOL_TO_CHARIOT_SCENES = {
       buildRaysPath(16, 9.5, index => (index % 2 ? 12 : 14), [24, -36]) +
       copyPath(BIRD, [16, 4], [26, 12]),
     highlights:
-      buildCircles([24, -36, 7]) +
+      buildCirclesPath([24, -36, 7]) +
       buildStarPath(6, [3.4, 1.6], [-30, 15]) +
-      buildSparkles([-31, -42, 3.4], [-33, -14, 2]),
+      buildSparklesPath([-31, -42, 3.4], [-33, -14, 2]),
   },
   the_magician: {
     rays: { center: [0, -8], radius: 24 },
-    landscape: FLOOR + buildCircles([0, -8, 21]),
+    landscape: FLOOR + buildCirclesPath([0, -8, 21]),
     subject:
       copyPath(LEMNISCATE, [0, -42]) +
       "M-1.8,-14H1.8V10H-1.8ZM-32,29H32V33H-32Z" +
       mirrorPath("M22,33L27,33L26,49L23,49Z") +
       "M-29,14H-17Q-17,22 -23,22Q-29,22 -29,14ZM-23,22V26L-27,29H-19L-23,26" +
-      buildCircles([23, 22, 7]),
+      buildCirclesPath([23, 22, 7]),
     lines:
       buildStarPath(5, [6, 2.3], [23, 22]) +
       buildDottedRingPath(48, 18.5, [0, -8]) +
       "M-12,25H-7M-7,22V28M-7,23.8H8L12,25L8,26.2H-7M-1.8,-10H1.8M-1.8,6H1.8",
-    highlights: buildSparkles(
+    highlights: buildSparklesPath(
       [0, -19, 7],
       [-10, -6, 3],
       [10, -3, 2.4],
@@ -58,21 +67,21 @@ export const FOOL_TO_CHARIOT_SCENES = {
         "M25,-34L34,-34L34,31L25,31ZM25,-34Q21,-38 21,-44L38,-44Q38,-38 34,-34ZM22,31L37,31L37,36L22,36Z",
       ) +
       "M-17,-4Q0,-21 17,-4Q0,13 -17,-4Z" +
-      buildCircles([0, -34, 6]),
+      buildCirclesPath([0, -34, 6]),
     lines:
-      buildCircles([0, -4, 6.5]) +
+      buildCirclesPath([0, -4, 6.5]) +
       mirrorPath("M28,-30L28,27M31,-30L31,27M6,-14L8,-18M12,-11L15,-15") +
       "M0,-15V-20" +
-      buildWaves(42, 2),
+      buildWavesPath(42, 2),
     highlights:
-      buildCircles([0, -4, 3]) +
+      buildCirclesPath([0, -4, 3]) +
       mirrorPath("M14,-40C5,-39 5,-29 14,-28C9,-31 9,-37 14,-40Z") +
       "M-13,17C-10,33 10,33 13,17C8,27 -8,27 -13,17Z" +
-      buildSparkles([0, 15, 3.4]),
+      buildSparklesPath([0, 15, 3.4]),
   },
   the_empress: {
     rays: { center: [0, -10], radius: 38 },
-    landscape: HILLS + buildCircles([0, -10, 26]),
+    landscape: HILLS + buildCirclesPath([0, -10, 26]),
     subject:
       mirrorPath(copyPath(GRAIN, [0, -16], [0, -8], [0, 0], [0, 8])) +
       "M0,-19Q-6,-26 0,-33Q6,-26 0,-19ZM0,-19V46" +
@@ -80,9 +89,9 @@ export const FOOL_TO_CHARIOT_SCENES = {
     lines: mirrorPath(
       "M0,42Q9,32 19,26M8,-26L11,-31M8,-18L14,-27M8,-10L15,-20M8,-2L15,-12M31,50L31,43M31,49L28,45M31,49L34,45",
     ),
-    highlights: CROWN_STAR_CENTERS.map(([x, y]) => buildSparkles([x, y, 3.2], [-x, y, 3.2])).join(
-      "",
-    ),
+    highlights: CROWN_STAR_CENTERS.map(([x, y]) =>
+      buildSparklesPath([x, y, 3.2], [-x, y, 3.2]),
+    ).join(""),
   },
   the_emperor: {
     rays: { center: [0, -18], radius: 28 },
@@ -94,7 +103,7 @@ export const FOOL_TO_CHARIOT_SCENES = {
       mirrorPath("M31,10L29,23L33,30L30,40M16,22L17,33L14,39") +
       "M0,16C-5,8 -3,7 0,7C3,7 5,8 0,16Z",
     highlights:
-      buildCircles(
+      buildCirclesPath(
         [-23, -32, 2.2],
         [0, -39, 2.4],
         [23, -32, 2.2],
@@ -103,7 +112,7 @@ export const FOOL_TO_CHARIOT_SCENES = {
         [10, -5, 1.1],
       ) +
       "M0,-23L3.5,-17.5L0,-12L-3.5,-17.5Z" +
-      buildSparkles([-32, -44, 3], [32, -44, 3]),
+      buildSparklesPath([-32, -44, 3], [32, -44, 3]),
   },
   the_hierophant: {
     rays: { center: [0, 6], radius: 22 },
@@ -113,9 +122,9 @@ export const FOOL_TO_CHARIOT_SCENES = {
       mirrorPath(
         "M22,-22L30,-22L30,36L22,36ZM-6,15L12,-12M12,-12L17,-8.5L15,-5.5L10,-9M8,-6L12,-3.3",
       ) +
-      buildCircles([-9, 20, 5.5], [9, 20, 5.5]),
-    lines: mirrorPath("M26,-18L26,32") + buildCircles([-9, 20, 2.5], [9, 20, 2.5]),
-    highlights: buildSparkles([0, -35, 5], [0, -13, 3], [-32, -44, 2.6], [32, -44, 2.6]),
+      buildCirclesPath([-9, 20, 5.5], [9, 20, 5.5]),
+    lines: mirrorPath("M26,-18L26,32") + buildCirclesPath([-9, 20, 2.5], [9, 20, 2.5]),
+    highlights: buildSparklesPath([0, -35, 5], [0, -13, 3], [-32, -44, 2.6], [32, -44, 2.6]),
   },
   the_lovers: {
     rays: { center: [0, -36], radius: 16 },
@@ -130,9 +139,9 @@ export const FOOL_TO_CHARIOT_SCENES = {
       mirrorPath("M21,-11L33,-15M22,-6L29,-7M28,37L28,24M28,33L31,29M28,31L25,27") +
       "M0,27L-2,36L2,41",
     highlights:
-      buildCircles([0, -36, 7]) +
+      buildCirclesPath([0, -36, 7]) +
       mirrorPath("M0,-1C2,-6 8,-4.5 8,0C8,4 3.5,7 0,11") +
-      buildSparkles([-28, -42, 3], [28, -42, 3]),
+      buildSparklesPath([-28, -42, 3], [28, -42, 3]),
   },
   the_chariot: {
     rays: { center: [0, -10], radius: 13 },
@@ -143,11 +152,11 @@ export const FOOL_TO_CHARIOT_SCENES = {
       "ZM-22,4H22V24Q22,36 10,36H-10Q-22,36 -22,24Z" +
       mirrorPath("M20,-26L20,4M22,28L27,28M31,10C37,10 37,47 31,47C25,47 25,10 31,10Z"),
     lines:
-      buildCircles([0, 21, 11]) +
+      buildCirclesPath([0, 21, 11]) +
       "M-22,7.5H22M-25,-31H25" +
       mirrorPath("M31,10L31,47M28,19L34,38M34,19L28,38"),
     highlights:
       buildStarPath(4, [10, 2.4, 5.5, 2.4], [0, 21]) +
-      buildSparkles([0, -10, 8], [0, -39, 3], [-12, -36, 2.2], [12, -36, 2.2]),
+      buildSparklesPath([0, -10, 8], [0, -39, 3], [-12, -36, 2.2], [12, -36, 2.2]),
   },
 } satisfies Record<string, Scene>

@@ -7,8 +7,18 @@ import {
   type Point,
 } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
-import { CLOUDS, DROP, FLOOR, HILLS, LEMNISCATE } from "./commonPaths"
-import { buildCircles, buildSparkles, buildWaves, copyPath, mirrorPath } from "./scenePaths"
+import {
+  buildCirclesPath,
+  buildSparklesPath,
+  buildWavesPath,
+  CLOUDS,
+  copyPath,
+  DROP,
+  FLOOR,
+  HILLS,
+  LEMNISCATE,
+  mirrorPath,
+} from "./scenePaths"
 
 const MANE_CENTER: Point = [0, 3]
 const MANE_POINT_COUNT = 14
@@ -33,31 +43,32 @@ export const STRENGTH_TO_TEMPERANCE_SCENES = {
     highlights:
       mirrorPath("M5,-2Q8,-4.5 11,-3.5Q9,1 5,-2Z") +
       "M-4.5,6.5H4.5L0,11.5Z" +
-      buildSparkles([-31, -38, 3], [31, -38, 3]),
+      buildSparklesPath([-31, -38, 3], [31, -38, 3]),
   },
   the_hermit: {
     rays: { center: [-3, -8], radius: 25 },
-    landscape: "M-42,46L-29,33L-20,41L2,25L16,37L28,36L42,46V54H-42Z" + buildCircles([-3, -8, 22]),
+    landscape:
+      "M-42,46L-29,33L-20,41L2,25L16,37L28,36L42,46V54H-42Z" + buildCirclesPath([-3, -8, 22]),
     subject: "M-15,-19L-7,-28H1L9,-19ZM-13,-19H7L5,6H-11ZM-14,6H8V10H-14Z",
     lines:
       "M28,46L26,-36C26,-52 -3,-52 -3,-38M29.5,46L27.5,-36C27,-54 -4,-53 -3,-38V-34" +
-      buildCircles([-3, -31, 3]) +
+      buildCirclesPath([-3, -31, 3]) +
       "M2,25L-1,35L4,41L1,50M-29,33L-30,42L-26,47",
     highlights:
       buildStarPath(6, [7.5, 4.2], [-3, -7]) +
-      buildSparkles([-31, -42, 3.4], [-33, 16, 2.4], [35, -12, 2]),
+      buildSparklesPath([-31, -42, 3.4], [-33, 16, 2.4], [35, -12, 2]),
   },
   wheel_of_fortune: {
     rays: { center: [0, -6], radius: 35 },
     landscape: CLOUDS,
     subject:
-      buildCircles([0, -6, 28], [0, -6, 20], [0, -6, 8]) +
+      buildCirclesPath([0, -6, 28], [0, -6, 20], [0, -6, 8]) +
       buildRaysPath(8, 8, () => 20, [0, -6]) +
       buildRaysPath(8, 28, () => 34, [0, -6]),
     lines: buildDottedRingPath(32, 14, [0, -6]) + buildDottedRingPath(64, 31, [0, -6]),
     highlights:
       buildStarPath(8, [6, 2.8], [0, -6]) +
-      buildSparkles(
+      buildSparklesPath(
         [0, -30, 3.2],
         [24, -6, 3.2],
         [0, 18, 3.2],
@@ -65,7 +76,7 @@ export const STRENGTH_TO_TEMPERANCE_SCENES = {
         [-32, -44, 3.6],
         [32, -44, 3.6],
       ) +
-      buildCircles([17, -23, 1.4], [17, 11, 1.4], [-17, 11, 1.4], [-17, -23, 1.4]),
+      buildCirclesPath([17, -23, 1.4], [17, 11, 1.4], [-17, 11, 1.4], [-17, -23, 1.4]),
   },
   justice: {
     rays: { center: [0, -20], radius: 12 },
@@ -75,12 +86,12 @@ export const STRENGTH_TO_TEMPERANCE_SCENES = {
       mirrorPath("M3.5,-22Q14,-26 25,-21Q14,-23 3.5,-18ZM13,7L37,7C34,17 16,17 13,7Z"),
     lines: "M0,-40V22" + mirrorPath("M13,7L25,-21L37,7M25,-21L25,7"),
     highlights:
-      buildCircles([0, -20, 2.6], [0, 38.5, 3], [-25, -21, 1.8], [25, -21, 1.8]) +
-      buildSparkles([-25, -40, 3.4], [25, -40, 3.4]),
+      buildCirclesPath([0, -20, 2.6], [0, 38.5, 3], [-25, -21, 1.8], [25, -21, 1.8]) +
+      buildSparklesPath([-25, -40, 3.4], [25, -40, 3.4]),
   },
   the_hanged_man: {
     rays: { center: [0, 4], radius: 28 },
-    landscape: HILLS + buildCircles([0, 4, 25]),
+    landscape: HILLS + buildCirclesPath([0, 4, 25]),
     subject:
       "M-36,-45Q0,-48 36,-45V-40Q0,-43 -36,-40ZM0,-41V-18M-14,-18H14V-14H-14ZM-14,22H14V26H-14Z" +
       "M-11,-14H11C11,-2 2,0 2,4C2,8 11,10 11,22H-11C-11,10 -2,8 -2,4C-2,0 -11,-2 -11,-14Z",
@@ -88,7 +99,7 @@ export const STRENGTH_TO_TEMPERANCE_SCENES = {
       "M0,3V16M-2,-47V-41M2,-47V-41" + mirrorPath(copyPath(LEAF, [31, -40], [22, -41], [31, -30])),
     highlights:
       "M-7,-7H7Q5,-2 0,2Q-5,-2 -7,-7ZM-8.5,20.5Q0,9 8.5,20.5Z" +
-      buildSparkles([-12, -30, 2.4], [12, -30, 2.4]),
+      buildSparklesPath([-12, -30, 2.4], [12, -30, 2.4]),
   },
   death: {
     rays: { center: [0, 40], radius: 13 },
@@ -102,7 +113,13 @@ export const STRENGTH_TO_TEMPERANCE_SCENES = {
       ) + "M0,4V12M-14,44H14M-9,47.5H9M-4,51H4",
     highlights:
       "M0,-11L3.2,-3.5L0,-4.5L-3.2,-3.5ZM-10,40A10 10 0 0 1 10,40Z" +
-      buildSparkles([0, -32, 4.4], [-9.5, -17, 2.6], [9.5, -17, 2.6], [-32, -40, 3], [32, -8, 2.4]),
+      buildSparklesPath(
+        [0, -32, 4.4],
+        [-9.5, -17, 2.6],
+        [9.5, -17, 2.6],
+        [-32, -40, 3],
+        [32, -8, 2.4],
+      ),
   },
   temperance: {
     rays: { center: [24, -36], radius: 11 },
@@ -112,9 +129,9 @@ export const STRENGTH_TO_TEMPERANCE_SCENES = {
       "M3,8H27C27,19 23,24 16.5,25V31L22,36H8L13.5,31V25C7,24 3,19 3,8Z",
     lines:
       "M-8,-29C12,-24 2,-6 19,8M-9.5,-26C8,-20 -1,-5 15,8M-11,-23C4,-17 -4,-4 11,8M4,12H26M-7.5,-40L-16,-21" +
-      buildWaves(42, 2) +
+      buildWavesPath(42, 2) +
       buildDottedRingPath(24, 8.5, [24, -36]) +
       "M-25,-5L-17,9H-33Z",
-    highlights: buildCircles([24, -36, 5.5]) + copyPath(DROP, [-25, 1], [18, -12], [25, -4]),
+    highlights: buildCirclesPath([24, -36, 5.5]) + copyPath(DROP, [-25, 1], [18, -12], [25, -4]),
   },
 } satisfies Record<string, Scene>

@@ -1,7 +1,5 @@
 import type { PhotoPicker } from "@/lib/services"
 
-import { pickBrowserFiles } from "./pickBrowserFiles"
-
 /** The file chooser stands in for both the camera and the gallery. */
 export const browserPhotoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
@@ -10,4 +8,16 @@ export const browserPhotoPicker: PhotoPicker = {
     return { status: "granted", uris }
   },
   getPendingUris: async () => [],
+}
+
+/** Resolves with an empty list when the user cancels. */
+export function pickBrowserFiles(
+  options: { accept?: string; multiple?: boolean } = {},
+): Promise<File[]> {
+  const input = Object.assign(document.createElement("input"), { type: "file", ...options })
+  return new Promise(resolve => {
+    input.onchange = () => resolve(Array.from(input.files ?? []))
+    input.oncancel = () => resolve([])
+    input.click()
+  })
 }
