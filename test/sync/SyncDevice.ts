@@ -14,6 +14,7 @@ import { SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import type { HttpRequest, SendRequest } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
 import { listReadings } from "@/lib/journal/storage"
+import { createLogger } from "@/lib/logging/createLogger"
 import { deleteRecord } from "@/lib/records/localWrite"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope } from "@/lib/records/scope"
@@ -23,6 +24,7 @@ import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
 import { createFakeDocumentService } from "@dev/fakes/createFakeDocumentService"
 import { createFixedClock } from "@dev/fakes/createFixedClock"
 import { createMemoryKeyValueStorage } from "@dev/fakes/createMemoryKeyValueStorage"
+import { createMemoryLogFile } from "@dev/fakes/createMemoryLogFile"
 import { createMemoryPhotoFileStorage } from "@dev/fakes/createMemoryPhotoFileStorage"
 
 import { createTestDatabase, editReading, insertReading } from "../database"
@@ -84,6 +86,7 @@ export class SyncDevice implements Device {
   readonly secureStorage = createMemoryKeyValueStorage()
   readonly photoFiles = createMemoryPhotoFileStorage(this.clock)
   readonly documents = createFakeDocumentService()
+  readonly logger = createLogger(createMemoryLogFile(), this.clock)
   readonly sendRequest: SendRequest
   /** The latest session as it was at sign-in. */
   session!: Session

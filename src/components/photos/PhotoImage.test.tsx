@@ -16,7 +16,7 @@ const PHOTO_ID = buildPhoto().id
 
 async function renderPhoto(photo: ReactElement): Promise<{ storeFile: () => Promise<void> }> {
   const { services, database } = await createTestDevice()
-  const queryClient = createQueryClient()
+  const queryClient = createQueryClient(services.logger)
   await render(
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>

@@ -6,7 +6,7 @@ import type { Services } from "@/lib/services"
 
 type DeviceServices = Pick<
   Services,
-  "keyValueStorage" | "secureStorage" | "photoFiles" | "documents" | "clock"
+  "keyValueStorage" | "secureStorage" | "photoFiles" | "documents" | "clock" | "logger"
 >
 
 /** The collaborators of sign-in and sync. `sendRequest` adds no credentials. */

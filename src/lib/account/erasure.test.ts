@@ -111,3 +111,12 @@ it("keeps a signed-out account's reading, draft and photo", async () => {
   expect(await listDrafts(database, "user")).toHaveLength(1)
   expect(await storage.photoFiles.listFiles()).toHaveLength(1)
 })
+
+it("empties the error log", async () => {
+  const storage = await createStorage()
+  storage.logger.logError("query", new Error())
+
+  await eraseJournal(storage, GUEST_OWNER_ID)
+
+  expect(storage.logger.readLog()).toBe("")
+})

@@ -12,11 +12,12 @@ import type { Device } from "./device"
 import { deleteOwnerRows } from "./ownerRows"
 
 /**
- * Removes one owner's records, drafts and photos from this device, with the exported files and the
- * indexed text. It keeps the quota events and queues no deletion. `beforeErase` runs in the same transaction.
+ * Removes one owner's records, drafts and photos from this device, with the exported files, the
+ * indexed text and the error log. It keeps the quota events and queues no deletion. `beforeErase`
+ * runs in the same transaction.
  */
 export async function eraseJournal(
-  device: Pick<Device, "database" | "photoFiles" | "documents">,
+  device: Pick<Device, "database" | "photoFiles" | "documents" | "logger">,
   ownerId: string,
   beforeErase?: (transaction: Database) => Promise<void>,
 ): Promise<void> {
@@ -33,6 +34,7 @@ export async function eraseJournal(
   await deleteUnreferencedPhotos(device, photoIds)
   await device.documents.deleteTemporaryFiles()
   await compactDatabase(device.database)
+  device.logger.clearLog()
 }
 
 /**

@@ -26,7 +26,8 @@ const ICONS: Record<SyncOverview["kind"], LucideIcon> = {
   updateRequired: CircleArrowUp,
   serverOutdated: CloudCog,
   awaitingPhotos: Images,
-  storageError: CloudAlert,
+  storageFull: CloudAlert,
+  unexpectedError: CloudAlert,
   rejected: CloudAlert,
 }
 

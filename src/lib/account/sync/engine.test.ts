@@ -30,7 +30,7 @@ async function createEngine(handleRequest: (request: HttpRequest) => Promise<unk
     onActivityChange: ({ failure }) => failure !== undefined && failures.push(failure),
     onDataChange() {},
   })
-  return { engine, requestedUrls, failures }
+  return { engine, requestedUrls, failures, logger: device.logger }
 }
 
 it("sends only health checks while the server stays unreachable", async () => {
@@ -64,6 +64,27 @@ it.each([
   await engine.requestSync()
 
   expect(failures).toEqual([expected, expected])
+})
+
+it.each([
+  ["Error code 13: database or disk is full", "storageFull"],
+  ["java.io.IOException: write failed: ENOSPC (No space left on device)", "storageFull"],
+  ["Error code 5: database is locked", "unexpectedError"],
+  ["Cannot read property 'id' of undefined", "unexpectedError"],
+])("reports the exception %j as %s", async (message, expected) => {
+  const { engine, failures } = await createEngine(() => Promise.reject(new Error(message)))
+
+  await engine.requestSync()
+
+  expect(failures).toEqual([expected])
+})
+
+it("logs the error of a failed cycle", async () => {
+  const { engine, logger } = await createEngine(dropRequest)
+
+  await engine.requestSync()
+
+  expect(logger.readLog()).toContain("x1 sync ApiError network_error")
 })
 
 it("resolves a request after 15 seconds while its cycle is still running", async () => {

@@ -1,5 +1,6 @@
 import { ApiError, hasErrorCode } from "@/lib/api/ApiError"
 import { checkHealth } from "@/lib/api/syncRoutes"
+import { findErrorCategory } from "@/lib/logging/errorCategory"
 import type { Connectivity } from "@/lib/services"
 import { HOUR_MS } from "@/lib/time/durations"
 
@@ -86,8 +87,10 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       await runMaintenanceIfDue()
       return null
     } catch (error) {
+      device.logger.logError("sync", error)
       if (hasErrorCode(error, "session_ended")) hasDataChanged = true
-      if (!(error instanceof ApiError)) return "storageError"
+      if (findErrorCategory(error) === "storageFull") return "storageFull"
+      if (!(error instanceof ApiError)) return "unexpectedError"
       if (error.code === "update_required") return "updateRequired"
       if (error.code === "server_outdated") return "serverOutdated"
       return isServerHealthy ? "interrupted" : "unreachable"

@@ -18,7 +18,8 @@ export type SyncActivity = {
     | "interrupted"
     | "updateRequired"
     | "serverOutdated"
-    | "storageError"
+    | "storageFull"
+    | "unexpectedError"
     | null
 }
 

@@ -35,9 +35,13 @@ export const sync: Translations["sync"] = {
       title: "Dauert etwas länger",
       body: "Der Abgleich wird immer wieder unterbrochen. Dein Tagebuch bleibt auf diesem Handy, und wir versuchen es weiter.",
     },
-    storageError: {
+    storageFull: {
       title: "Abgleich pausiert",
-      body: "Etwas ließ sich auf diesem Handy nicht speichern. Prüfe den freien Speicher. Wir versuchen es weiter.",
+      body: "Auf diesem Handy ist kein Speicher mehr frei. Schaff etwas Platz, dann geht der Abgleich weiter.",
+    },
+    unexpectedError: {
+      title: "Abgleich pausiert",
+      body: "Beim Abgleich ist in der App etwas schiefgegangen. Wir versuchen es weiter. Bleibt es dabei, kannst du in den Einstellungen das Fehlerprotokoll teilen.",
     },
     rejected: {
       title: "Bitte prüfen",

@@ -33,9 +33,13 @@ export const sync = {
       title: "Taking a while",
       body: "Syncing keeps being interrupted. Your journal is kept on this phone, and we’ll keep trying.",
     },
-    storageError: {
+    storageFull: {
       title: "Sync paused",
-      body: "Something couldn’t be saved on this phone. Check that it has free space, and we’ll keep trying.",
+      body: "This phone has run out of space. Free some up, and syncing will carry on.",
+    },
+    unexpectedError: {
+      title: "Sync paused",
+      body: "Something went wrong in the app while syncing, and we’ll keep trying. If it goes on, you can share the error log from Settings.",
     },
     rejected: {
       title: "Needs a look",

@@ -35,9 +35,13 @@ export const sync: Translations["sync"] = {
       title: "Está tardando un poco",
       body: "La sincronización se interrumpe a ratos. Tu diario sigue en este teléfono y seguiremos intentándolo.",
     },
-    storageError: {
+    storageFull: {
       title: "Sincronización en pausa",
-      body: "Algo no se ha podido guardar en este teléfono. Comprueba que haya espacio libre; seguiremos intentándolo.",
+      body: "Este teléfono se ha quedado sin espacio. Libera un poco y la sincronización continuará.",
+    },
+    unexpectedError: {
+      title: "Sincronización en pausa",
+      body: "Algo ha fallado en la app al sincronizar y seguiremos intentándolo. Si continúa, puedes compartir el registro de errores desde Ajustes.",
     },
     rejected: {
       title: "Hay algo que revisar",

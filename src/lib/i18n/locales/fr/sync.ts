@@ -35,9 +35,13 @@ export const sync: Translations["sync"] = {
       title: "Cela prend du temps",
       body: "La synchronisation est souvent interrompue. Ton journal reste sur ce téléphone, et nous réessayons.",
     },
-    storageError: {
+    storageFull: {
       title: "Synchronisation en pause",
-      body: "Un enregistrement a échoué sur ce téléphone. Vérifie l’espace libre ; nous réessayons.",
+      body: "Ce téléphone n’a plus d’espace libre. Fais un peu de place, et la synchronisation reprendra.",
+    },
+    unexpectedError: {
+      title: "Synchronisation en pause",
+      body: "L’app a rencontré un problème pendant la synchronisation, et nous réessayons. Si cela continue, tu peux partager le rapport d’erreurs depuis les Réglages.",
     },
     rejected: {
       title: "À vérifier",
