@@ -22,9 +22,9 @@ export async function listReadings(
   { searchText = "", cursor, pageSize, ...filters }: JournalRequest & PageRequest,
   scope: JournalScope,
 ): Promise<JournalPage> {
-  const { terms: searchTerms, isMatch } = await prepareSearch(database, searchText, scope)
+  const { terms: searchTerms, applySearch } = await prepareSearch(database, searchText, scope)
   const visibleReadings = selectVisibleReadings(database, scope)
-  const query = applyReadingFilters(visibleReadings, filters).where(isMatch)
+  const query = applySearch(applyReadingFilters(visibleReadings, filters))
   const isFiltered = searchText.trim() !== "" || countActiveFilters(filters) > 0
   if (cursor || !isFiltered) {
     return {

@@ -52,13 +52,19 @@ export function matchOwnSuit(
 ): CardMatch | null {
   const nameWords = removeStopWords(words)
 
+  function getSpelling(suit: MinorSuit): string {
+    return removeStopWords(splitNameWords(suitNames[suit] ?? "")).join("")
+  }
+
   function matchParts(rankWord = "", suitWords: string[]): CardMatch | null {
     const spelling = suitWords.join("")
-    const suits = MINOR_SUITS.filter(suit => {
-      const suitName = removeStopWords(splitNameWords(suitNames[suit] ?? "")).join("")
-      return spelling.length >= MIN_PREFIX_LENGTH && suitName.startsWith(spelling)
-    })
-    return createMatch(listMinorKeys(rankWord, suits, cardSystem), rankIndex.isFullName(rankWord))
+    const suits = MINOR_SUITS.filter(
+      suit => spelling.length >= MIN_PREFIX_LENGTH && getSpelling(suit).startsWith(spelling),
+    )
+    const cardKeys = listMinorKeys(rankWord, suits, cardSystem)
+    return isExactRank(rankWord) && suits.some(suit => getSpelling(suit) === spelling)
+      ? createMatch(cardKeys, rankIndex.isFullName(rankWord))
+      : createApproximateMatch(cardKeys)
   }
 
   return (

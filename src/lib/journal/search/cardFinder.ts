@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit/array/uniqBy"
 import { sql } from "kysely"
 
-import { MINOR_SUITS, type CardSystem } from "@/lib/cards/catalog/cardKeys"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { matchCardName } from "@/lib/cards/matching/matchCardName"
 import type { Database } from "@/lib/database/createDatabase"
 import { identifyCard, type IdentifiedCard } from "@/lib/records/cardIdentity"
@@ -13,7 +13,6 @@ import {
   type ResolvedDeck,
 } from "@/lib/records/deckIdentity"
 import { isInOwnerScope, type OwnerScope } from "@/lib/records/scope"
-import { normalizeName } from "@/lib/utils/text"
 
 /** A number alone means a different card in each card system. */
 const BARE_NUMBER = /^\P{L}+$/u
@@ -29,11 +28,12 @@ export async function createCardFinder(
 ): Promise<(name: string) => Promise<IdentifiedCard[]>> {
   const collectionDecks = collection.decks.map(convertToResolvedDeck)
   const decks = [...collectionDecks, ...(await listOtherDecks(database, collection))]
+  const decksWithSuitNames = collectionDecks.filter(deck => deck.suitNames !== null)
 
   return async name => {
     const catalogCards = [
-      ...collectionDecks.flatMap(deck => matchSuitName(collection, name, deck)),
       ...matchTarotName(collection, name),
+      ...decksWithSuitNames.flatMap(deck => matchCatalogName(collection, name, deck)),
       ...matchCatalogName(collection, name, { ...NO_DECK, cardSystem: "lenormand" }),
     ]
     // Identifying a free-text name applies each deck's renames, former names included.
@@ -53,22 +53,12 @@ function matchTarotName(collection: Collection, name: string): IdentifiedCard[] 
   return matchCatalogName(collection, name, { ...NO_DECK, cardSystem })
 }
 
-function matchSuitName(collection: Collection, name: string, deck: ResolvedDeck): IdentifiedCard[] {
-  return MINOR_SUITS.flatMap(suit => {
-    const suitName = deck.suitNames?.[suit]
-    if (!suitName) return []
-    const words = ` ${normalizeName(name)} `
-    const catalogWords = words.replace(` ${normalizeName(suitName)} `, ` ${suit} `)
-    return catalogWords === words ? [] : matchCatalogName(collection, catalogWords, deck)
-  })
-}
-
 function matchCatalogName(
   collection: Collection,
   name: string,
-  deck: DeckReference,
+  deck: DeckReference & Partial<Pick<ResolvedDeck, "suitNames">>,
 ): IdentifiedCard[] {
-  const { cardKeys, isApproximate, remark } = matchCardName(name, deck.cardSystem)
+  const { cardKeys, isApproximate, remark } = matchCardName(name, deck.cardSystem, deck.suitNames)
   if (cardKeys.length > 1 || isApproximate || remark !== "" || BARE_NUMBER.test(name)) return []
   return cardKeys.map(cardKey =>
     identifyCard(collection, { ...deck, name, cardKey, isFreeText: false }),
@@ -81,8 +71,8 @@ function listOtherDecks(database: Database, collection: Collection): Promise<Dec
   return database
     .selectFrom("deckReferences")
     .select(["deckId", "deckNameText", "cardSystem"])
+    .where("deckKey", "not in", deckIds)
     .groupBy("deckKey")
-    .having("deckKey", "not in", deckIds)
     .execute()
 }
 

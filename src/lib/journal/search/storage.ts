@@ -6,33 +6,32 @@ import type { Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import type { OwnerScope } from "@/lib/records/scope"
 import { buildSearchText, capitalizeInitials } from "@/lib/records/searchText"
+import type { ReadingsQuery } from "@/lib/records/visibility"
 
 import { createCardFinder } from "./cardFinder"
 import { parseSearchTerms, type SearchTerm } from "./terms"
 
 type Predicate = RawBuilder<boolean>
 
-/** `isMatch` is a predicate on the `readings` table. Text without any term matches nothing. */
+/** `applySearch` narrows a query to the matches. Text without any term matches nothing. */
 export async function prepareSearch(
   database: Database,
   searchText: string,
   scope: OwnerScope,
-): Promise<{ terms: SearchTerm[]; isMatch: Predicate }> {
-  if (searchText.trim() === "") return { terms: [], isMatch: sql`true` }
+): Promise<{ terms: SearchTerm[]; applySearch: (query: ReadingsQuery) => ReadingsQuery }> {
+  if (searchText.trim() === "") return { terms: [], applySearch: query => query }
 
   const collection = await loadCollection(database, scope)
   const findCards = await createCardFinder(database, collection, scope)
   const terms = await parseSearchTerms(searchText, findCards)
-  if (terms.length === 0) return { terms, isMatch: sql`false` }
 
-  const predicates = terms.map(
-    term => sql`(${sql.join(listConditions(term, collection), sql` or `)})`,
-  )
-  const isMatch = sql<boolean>`(
-    select true from readingTexts
-    where recordRowId = readings.recordRowId and ${sql.join(predicates, sql` and `)}
-  )`
-  return { terms, isMatch }
+  function applySearch(query: ReadingsQuery): ReadingsQuery {
+    if (terms.length === 0) return query.where(sql<boolean>`false`)
+    return query
+      .innerJoin("readingTexts", "readingTexts.recordRowId", "readings.recordRowId")
+      .where(({ and, or }) => and(terms.map(term => or(listConditions(term, collection)))))
+  }
+  return { terms, applySearch }
 }
 
 /** Any one of the conditions is a match. The text scan is the slowest, so it comes last. */
@@ -72,16 +71,19 @@ function hasRow(
   table: "readingTags" | "drawnCards" | "deckReferences",
   filter: Predicate,
 ): Predicate {
-  // The unary plus keeps SQLite from using the list as the lookup key of `readingTexts`.
-  return sql`+recordRowId in (select recordRowId from ${sql.table(table)} where ${filter})`
+  return sql`readings.recordRowId in (select recordRowId from ${sql.table(table)} where ${filter})`
 }
 
-/** No token contains a GLOB wildcard, and no word contains a LIKE wildcard. */
+/**
+ * GLOB is up to ten times faster than LIKE and instr(), and no token contains its wildcards. In each
+ * predicate, the first GLOB rejects most rows with a single scan.
+ */
 function hasText(pattern: string): Predicate {
-  // LIKE ignores ASCII case, so it also matches at a capitalized initial.
-  if (!pattern.startsWith(" ")) return sql`searchText like ${`%${pattern}%`}`
-
-  const storedPattern = capitalizeInitials(pattern)
-  // The first scan, which does not stop at every space, rejects most rows.
-  return sql`(searchText glob ${`*${storedPattern.slice(1)}*`} and searchText glob ${`*${storedPattern}*`})`
+  const contains = (text: string) => sql`searchText glob ${`*${text}*`}`
+  if (pattern.startsWith(" ")) {
+    const storedPattern = capitalizeInitials(pattern)
+    return sql`(${contains(storedPattern.slice(1))} and ${contains(storedPattern)})`
+  }
+  const wordStart = capitalizeInitials(` ${pattern}`).slice(1)
+  return sql`(${contains(pattern.replace(/^./u, ""))} and (${contains(wordStart)} or ${contains(pattern)}))`
 }
