@@ -74,7 +74,7 @@ export async function rejectAsProxy(status: number): Promise<never> {
 }
 
 function replaceSchemaVersion(request: HttpRequest, schemaVersion: number): HttpRequest {
-  if (!request.url.startsWith("/sync/")) return request
+  if (schemaVersion === SCHEMA_VERSION || !request.url.startsWith("/sync/")) return request
   const key = request.method === "GET" ? "params" : "data"
   return { ...request, [key]: { ...request[key], schemaVersion } }
 }
