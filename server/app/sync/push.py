@@ -10,6 +10,7 @@ from app.auth.access_tokens import AccessClaims
 from app.context import AppContext
 from app.media.references import update_reference_counts
 from app.sync.epoch import check_epoch_and_cursor
+from app.sync.erasure import erase_photos, list_erased_keys
 from app.sync.limits import MAX_ANCESTOR_COUNT, MAX_RESPONSE_LENGTH, check_push_limit
 from app.sync.merge import MergeState, Mutation, get_conflict_copy_id, merge_records
 from app.sync.mutation_log import find_logged_mutations, log_mutations
@@ -55,6 +56,8 @@ async def apply_push(
     response_length = sum(len(documents[record.id]) for record in incoming)
     check_push_limit(response_length, MAX_RESPONSE_LENGTH, "characters in its response")
     await session.commit()
+    if erased_keys := list_erased_keys(stored.records, incoming):
+        await erase_photos(session, context, account.user_id, erased_keys)
 
     results = [
         item
