@@ -26,6 +26,7 @@ test("Undo and Recently deleted", async ({ openApp, page, t }) => {
   await driver.getButton(t("deletion.undo")).click()
 
   await deleteReading()
+  await driver.getButton(t("reading.new")).waitFor()
   await app.runAction("deleteGuestDecks")
   await driver.getButton(t("home.settings")).click()
   await driver.getButton(t("deletion.list.title")).click()

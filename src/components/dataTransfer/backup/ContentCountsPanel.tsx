@@ -7,17 +7,20 @@ import { Text } from "@/components/ui/Text"
 import type { ContentCounts } from "@/lib/dataTransfer/backup/contentCounts"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
-const COUNT_KEYS = ["readingCount", "deckCount", "photoCount"] as const
-/** Shown only if above zero. */
-const OPTIONAL_COUNT_KEYS = ["deckCardCount", "spreadCount"] as const
+const COUNT_KEYS = [
+  "readingCount",
+  "deckCount",
+  "deckCardCount",
+  "spreadCount",
+  "photoCount",
+] as const
 
 type ContentCountsPanelProps = { counts: ContentCounts }
 
 export function ContentCountsPanel({ counts }: ContentCountsPanelProps) {
   const { t, i18n } = useTranslation()
   const isShortScreen = useIsShortScreen()
-  const keys = [...COUNT_KEYS, ...OPTIONAL_COUNT_KEYS.filter(key => counts[key] > 0)]
-  const items = keys.map(key => ({
+  const items = COUNT_KEYS.filter(key => counts[key] > 0).map(key => ({
     key,
     count: counts[key].toLocaleString(i18n.language),
     unit: t(`exporting.units.${key}`, { count: counts[key] }),
@@ -33,7 +36,7 @@ export function ContentCountsPanel({ counts }: ContentCountsPanelProps) {
             accessible
             role="group"
             aria-label={`${count} ${unit}`}
-            className="min-w-18 grow items-center"
+            className="min-w-12 grow items-center"
           >
             <Text variant="title" tone="onHero">
               {count}

@@ -19,7 +19,7 @@ export const drafts: Translations["drafts"] = {
     title: "Später weitermachen?",
     body: "Deine Änderungen sind noch nicht gespeichert. Wenn du sie aufhebst, warten sie unter „Start“ auf dich.",
     keep: "Für später aufheben",
-    kept: "Wartet unter „Start“ auf dich",
+    kept: "Für später aufgehoben",
   },
   labels: {
     reading: "Angefangene Legung",

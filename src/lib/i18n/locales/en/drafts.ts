@@ -14,7 +14,7 @@ export const drafts = {
     title: "Finish this later?",
     body: "Your changes aren’t saved yet. Keep them, and they’ll wait for you on Home.",
     keep: "Keep for later",
-    kept: "It’s waiting on Home",
+    kept: "Kept for later",
   },
   labels: {
     reading: "Unfinished reading",

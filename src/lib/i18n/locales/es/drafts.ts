@@ -17,7 +17,7 @@ export const drafts: Translations["drafts"] = {
     title: "¿Lo terminas más tarde?",
     body: "Tus cambios aún no están guardados. Si los conservas, te esperarán en Inicio.",
     keep: "Dejar para más tarde",
-    kept: "Te espera en Inicio",
+    kept: "Queda para más tarde",
   },
   labels: {
     reading: "Lectura sin terminar",

@@ -17,7 +17,7 @@ export const drafts: Translations["drafts"] = {
     title: "Terminer plus tard ?",
     body: "Tes modifications ne sont pas encore enregistrées. Garde-les, et elles t’attendront sur l’Accueil.",
     keep: "Garder pour plus tard",
-    kept: "Ça t’attend sur l’Accueil",
+    kept: "Gardé pour plus tard",
   },
   labels: {
     reading: "Tirage en cours",
