@@ -41,17 +41,21 @@ export async function openCardPicker(): Promise<void> {
 
 /** `name` is a reading type, a preset or a saved spread. */
 export async function chooseSpread(name: string | RegExp): Promise<void> {
+  await pressButton(/^Spread, /)
   await pressRadio(name)
 }
 
 /** `name` is the accessible name of a filled position, such as "Past, The Star". */
 export async function openCardOptions(name: string | RegExp): Promise<void> {
   await pressButton(name)
+  // The first tap opens the options only if the card was already selected.
+  if (!screen.queryByLabelText("Position")) await pressButton("Card options")
 }
 
 /** Opens the card picker for a position that it adds to the spread. */
 export async function openNewPosition(): Promise<void> {
-  await pressButton("Add a card")
+  await pressButton("Add an extra card")
+  await pressButton(/^One more position/)
 }
 
 export async function submitCardLine(line: string): Promise<void> {

@@ -21,8 +21,11 @@ async function createSampleDatabase(now = LOCAL_NOW, ownerId = GUEST_OWNER_ID): 
   return database
 }
 
-async function listAllReadings(database: Database): Promise<Reading[]> {
-  const rows = await selectLiveRecords(database, "reading", GUEST_SCOPE).execute()
+async function listAllReadings(
+  database: Database,
+  userId: string | null = null,
+): Promise<Reading[]> {
+  const rows = await selectLiveRecords(database, "reading", { userId }).execute()
   return rows.map(parseRecordRow<Reading>)
 }
 
@@ -95,7 +98,10 @@ describe("loadSampleJournal", () => {
   })
 
   it("queues an account's readings for sync", async () => {
-    const readings = await listAllReadings(await createSampleDatabase(LOCAL_NOW, "user-a"))
+    const readings = await listAllReadings(
+      await createSampleDatabase(LOCAL_NOW, "user-a"),
+      "user-a",
+    )
 
     expect(new Set(readings.map(reading => reading.syncState))).toEqual(new Set(["pending"]))
   })
@@ -105,7 +111,7 @@ describe("loadSampleJournal", () => {
 
     await loadSampleJournal(database, GUEST_OWNER_ID, new Date("2027-03-01T09:00"))
 
-    expect(await listAllReadings(database)).toHaveLength(45)
+    expect(await listAllReadings(database)).toHaveLength(46)
   })
 
   it("keeps an edit when it runs again", async () => {

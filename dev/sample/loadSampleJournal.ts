@@ -3,13 +3,14 @@ import dayjs from "dayjs"
 import type { Database } from "@/lib/database/createDatabase"
 import { createRecordMetadata } from "@/lib/records/localWrite"
 import { findRecord, putRecords } from "@/lib/records/storage"
-import type { Deck, Reading } from "@/lib/records/types"
+import type { Deck, Reading, Spread } from "@/lib/records/types"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 
 import { buildSampleCards, type PhotoServices } from "./buildSampleCards"
 import { buildSampleContent } from "./buildSampleContent"
 import { SAMPLE_READINGS } from "./content"
 import { SAMPLE_DECKS } from "./content/sampleDecks"
+import { SAMPLE_SPREADS } from "./content/sampleSpreads"
 import { createSeededRandom } from "./seededRandom"
 
 // A fixed seed gives each reading the same id on every load.
@@ -24,7 +25,12 @@ export async function loadSampleJournal(
   services?: PhotoServices,
 ): Promise<void> {
   const cards = await buildSampleCards(ownerId, now, services)
-  const records = [...buildDecks(ownerId, now), ...cards, ...buildReadings(ownerId, now)]
+  const records = [
+    ...buildDecks(ownerId, now),
+    ...cards,
+    ...buildSpreads(ownerId, now),
+    ...buildReadings(ownerId, now),
+  ]
   const storedRecords = await Promise.all(records.map(({ id }) => findRecord(database, id)))
   const missingRecords = records.filter((_, index) => storedRecords[index] === null)
   await putRecords(database, missingRecords)
@@ -34,6 +40,14 @@ function buildDecks(ownerId: string, now: Date): Deck[] {
   return Object.values(SAMPLE_DECKS).map(({ id, daysAgo, content }) => ({
     ...createRecordMetadata(id, ownerId, dayjs(now).subtract(daysAgo, "day").toDate()),
     recordType: "deck",
+    content,
+  }))
+}
+
+function buildSpreads(ownerId: string, now: Date): Spread[] {
+  return SAMPLE_SPREADS.map(({ id, daysAgo, content }) => ({
+    ...createRecordMetadata(id, ownerId, dayjs(now).subtract(daysAgo, "day").toDate()),
+    recordType: "spread",
     content,
   }))
 }

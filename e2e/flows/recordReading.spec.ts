@@ -65,3 +65,43 @@ test("a double tap zooms a photo", async ({ openApp, page, t }) => {
 
   await expect.poll(async () => (await image.boundingBox())?.width).toBe(975)
 })
+
+test("the interpretation of the tallest five-card spread starts on the first screen", async ({
+  openApp,
+  page,
+  t,
+}) => {
+  await openApp()
+  const editor = new EditorDriver(page, t)
+  const placeholderLine = editor.interpretation.locator("p").first()
+  await editor.openNewReading()
+
+  await editor.selectPreset("relationship")
+  await expect(placeholderLine).toBeInViewport({ ratio: 1 })
+  await editor.enterCards("I, II, III, IV, V")
+
+  await expect(editor.getButton("Next card")).toBeVisible()
+  await expect(placeholderLine).toBeInViewport({ ratio: 1 })
+})
+
+test("a dragged position snaps to the grid", async ({ openApp, page, t }) => {
+  await openApp()
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.openSpreadChooser()
+  await editor.getButton("Design one").click()
+  const position = page.getByRole("radio", { name: "Card 1" })
+  await position.hover()
+  const start = (await position.boundingBox())!
+
+  await page.mouse.down()
+  await page.mouse.move(start.x + start.width / 2 + 69, start.y + start.height / 2 + 3, {
+    steps: 23,
+  })
+  await page.mouse.up()
+
+  // A card is 64 points wide, and the grid has five steps in a card width.
+  await expect.poll(async () => Math.round((await position.boundingBox())!.x - start.x)).toBe(64)
+  expect((await position.boundingBox())!.y).toBeCloseTo(start.y, 0)
+  await expect(page.getByRole("radio", { name: "My own" })).toBeChecked()
+})

@@ -27,6 +27,7 @@ test("card picker", async ({ openApp, page, t }) => {
 
   await editor.getButton(t("cardPicker.addCards", { count: 3 })).click()
   await editor.getButton(new RegExp(`^${t("editor.positions.present")}`)).click()
+  await editor.getButton(t("editor.card.options")).click()
   await app.captureScreen("picker-card-options")
 
   await editor.getButton(t("cardPicker.replace")).click()

@@ -2,6 +2,7 @@ import type { Locator, Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
 import type { ReadingType } from "@/lib/records/schemas/reading"
+import type { PresetName } from "@/lib/spreads/presets"
 
 import { ScreenDriver } from "./ScreenDriver"
 
@@ -29,8 +30,27 @@ export class EditorDriver extends ScreenDriver {
     await this.page.getByRole("textbox", { name: this.t("editor.question") }).fill(question)
   }
 
+  async openSpreadChooser(): Promise<void> {
+    await this.getButton(new RegExp(`^${this.t("spreads.title")}, `)).click()
+  }
+
   async selectType(type: ReadingType): Promise<void> {
-    await this.page.getByRole("radio", { name: this.t(`reading.types.${type}`) }).click()
+    await this.openSpreadChooser()
+    await this.page
+      .getByRole("radio", { name: this.t(`reading.types.${type}`), exact: true })
+      .click()
+  }
+
+  async selectPreset(name: PresetName): Promise<void> {
+    await this.openSpreadChooser()
+    await this.page
+      .getByRole("radio", { name: this.t(`spreads.presets.${name}.name`) })
+      .last()
+      .click()
+  }
+
+  async fillCardNote(note: string): Promise<void> {
+    await this.page.getByPlaceholder(this.t("editor.card.notePlaceholder")).fill(note)
   }
 
   async enterCards(line: string): Promise<void> {

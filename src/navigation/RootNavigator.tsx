@@ -16,6 +16,7 @@ import { ReadingDetailScreen } from "@/screens/ReadingDetailScreen"
 import { RecentlyDeletedScreen } from "@/screens/RecentlyDeletedScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
 import { SignInScreen } from "@/screens/SignInScreen"
+import { SpreadDesignerScreen } from "@/screens/SpreadDesignerScreen"
 import { SpreadsheetImportScreen } from "@/screens/SpreadsheetImportScreen"
 
 import { EditorNavigator } from "./EditorNavigator"
@@ -42,6 +43,7 @@ export function RootNavigator() {
             {/* These screens show one owner's data, and close when the owner changes. */}
             <Stack.Group navigationKey={ownerId}>
               <Stack.Screen name="ReadingEditor" component={EditorNavigator} />
+              <Stack.Screen name="SpreadDesigner" component={SpreadDesignerScreen} />
               <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
               <Stack.Screen
                 name="PhotoViewer"

@@ -7,6 +7,7 @@ import type { CardTarget } from "@/lib/editor/pickerState"
 import type { CardReference } from "@/lib/records/cardIdentity"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Photo } from "@/lib/records/schemas/fields"
+import type { ReadingSpread } from "@/lib/spreads/readingLayout"
 
 export type TabParamList = {
   Home: undefined
@@ -16,9 +17,15 @@ export type TabParamList = {
   Decks: { status: DeckStatus } | undefined
 }
 
+/** Without `spreadId` the spread is new, and starts as a copy of any `source`. */
+export type SpreadDesignerParams = { spreadId?: string; source?: ReadingSpread }
+
 /** The routes inside ReadingEditor, which share its form. */
 export type EditorStackParamList = {
-  ReadingForm: undefined
+  /** `isNamingSpread` shows the name field of a custom spread that already has a name. */
+  ReadingForm: { isNamingSpread: boolean } | undefined
+  SpreadChooser: undefined
+  EditorSpreadDesigner: SpreadDesignerParams | undefined
   CardPicker: CardTarget
   CardOptions: { cardId: string }
 }
@@ -35,6 +42,7 @@ export type RootStackParamList = {
   PhotoViewer: { photos: Photo[]; initialIndex: number }
   CardHistory: CardReference
   DeckEditor: { deckId?: string; status?: DeckStatus } | undefined
+  SpreadDesigner: SpreadDesignerParams
   Paywall: undefined
   Settings: undefined
   ProfileEditor: undefined

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native"
 
+import { DAY_MS } from "@/lib/time/durations"
 import { insertReading } from "@test/database"
 import { subtractDaysFromNow } from "@test/factories"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
@@ -72,4 +73,13 @@ it("recovers from a failed read on Retry", async () => {
   await pressButton("Retry")
 
   expect(await screen.findByText("Why now?")).toBeOnTheScreen()
+})
+
+it("offers the full moon spread on the day of a full moon", async () => {
+  device.services.clock.advanceTime(14 * DAY_MS)
+  await renderApp(device)
+
+  await pressButton(/^Full moon today/)
+
+  expect(await screen.findByRole("button", { name: "Spread, Full moon" })).toBeOnTheScreen()
 })

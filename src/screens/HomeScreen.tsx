@@ -11,6 +11,7 @@ import { LatestReadings } from "@/components/home/LatestReadings"
 import { NewReadingAction } from "@/components/home/NewReadingAction"
 import { HomePrompt } from "@/components/readings/followUp/HomePrompt"
 import { useSyncRefreshControl } from "@/components/records/useSyncRefreshControl"
+import { MoonSpreadOffer } from "@/components/spreads/MoonSpreadOffer"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -43,6 +44,7 @@ export function HomeScreen() {
         <>
           <DraftList />
           <HomeSyncNotice />
+          <MoonSpreadOffer latestReadings={readings} />
           <EmptyHome isJournalEmpty={isJournalEmpty} />
         </>
       ) : (
@@ -50,6 +52,7 @@ export function HomeScreen() {
           <NewReadingAction />
           <DraftList />
           <HomeSyncNotice />
+          <MoonSpreadOffer latestReadings={readings} />
           <HomePrompt />
           <LatestReadings readings={readings} />
         </>

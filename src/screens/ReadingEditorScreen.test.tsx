@@ -148,6 +148,15 @@ describe("validation", () => {
     expect(screen.getByText(expectedCount)).toBeOnTheScreen()
     expect(await listStoredContents(device)).toEqual([])
   })
+
+  it("names an overlong interpretation in the fixed header", async () => {
+    await renderNewReading()
+    await typeInterpretation(`<p>${"a".repeat(10_001)}</p>`)
+
+    await pressButton("Save")
+
+    expect(await screen.findByText(`Interpretation · ${TOO_LONG_MESSAGE}`)).toBeOnTheScreen()
+  })
 })
 
 describe("with no quota left", () => {
@@ -158,7 +167,7 @@ describe("with no quota left", () => {
     return device
   }
 
-  it("says so on opening", async () => {
+  it("shows the quota notice on opening", async () => {
     await renderNewReading(await createDeviceWithoutQuota())
 
     expect(await screen.findByText(QUOTA_MESSAGE)).toBeOnTheScreen()

@@ -85,9 +85,13 @@ export const LAST_WEEK_READINGS: SampleReading[] = [
     question: "How do I tell Mum about the course?",
     tags: ["family", "course"],
     cards: [
-      { key: "the_moon", position: "What I fear" },
-      { key: "queen_of_pentacles", position: "What is true" },
-      { key: "ace_of_wands", position: "Where to start" },
+      { key: "the_moon", position: "What I fear", note: "That she hears it as me leaving." },
+      {
+        key: "queen_of_pentacles",
+        position: "What is true",
+        note: "She repotted the whole balcony last week, unasked and unassisted.",
+      },
+      { key: "ace_of_wands", position: "Where to start", note: "Lead with the good news." },
     ],
     interpretation: [
       "<p>In my head she is alone in the dark. In real life she has a balcony, a bridge four and opinions about the warden. The Queen is <b>doing fine</b>.</p>",

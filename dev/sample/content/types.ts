@@ -1,5 +1,6 @@
 import type { CardKey } from "@/lib/cards/catalog/cardKeys"
-import type { ReadingType } from "@/lib/records/schemas/reading"
+import type { Answer, ReadingType } from "@/lib/records/schemas/reading"
+import type { PresetName } from "@/lib/spreads/presets"
 
 import type { SampleDeckKey } from "./sampleDecks"
 
@@ -8,6 +9,7 @@ type SampleCard = ({ key: CardKey } | { name: string }) & {
   reversed?: boolean
   /** Defaults to the label that the reading type gives this index. */
   position?: string
+  note?: string
   /** Defaults to the reading's deck. */
   deck?: SampleDeckKey
 }
@@ -21,6 +23,9 @@ export type SampleReading = {
   deck: SampleDeckKey
   type: ReadingType
   customTypeLabel?: string
+  /** Supplies the name, the layout and the labels. Cards past its end are extra cards. */
+  preset?: PresetName
+  answer?: Answer
   question?: string
   cards: SampleCard[]
   /** HTML blocks, in order. */

@@ -6,22 +6,23 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 
 import { EditorHeader } from "@/components/records/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/records/drafts/RestoredDraftNotice"
-import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { FormatToolbar } from "@/components/ui/richText/FormatToolbar"
 import { useRichTextControls } from "@/components/ui/richText/useRichTextControls"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { ReadingFormValues } from "@/lib/editor/schema"
 import { useReadingEditor } from "@/lib/editor/useReadingEditor"
-import { MAX_QUESTION_LENGTH } from "@/lib/records/schemas/reading"
 
 import { DeckChip } from "./DeckChip"
 import { InterpretationField } from "./InterpretationField"
+import { InvalidTextNotice } from "./InvalidTextNotice"
 import { OptionalFields } from "./OptionalFields"
+import { QuestionField } from "./QuestionField"
 import { QuotaNotice } from "./QuotaNotice"
-import { SlotsField } from "./SlotsField"
+import { AnswerField } from "./spread/AnswerField"
+import { SpreadField } from "./spread/SpreadField"
+import { SpreadNameField } from "./spread/SpreadNameField"
 import { TimeChip } from "./TimeChip"
 import { TimeNotice } from "./TimeNotice"
-import { TypeField } from "./TypeField"
 
 /** Subscribes to no form value. Each field does, so a keystroke renders only its own field. */
 export function ReadingEditor() {
@@ -33,7 +34,7 @@ export function ReadingEditor() {
 
   // The form focuses an invalid text field, which scrolls to it. These two fields take no focus.
   function revealErrors(errors: FieldErrors<ReadingFormValues>) {
-    if (errors.time || errors.cards || errors.typedLabels) scrollRef.current?.scrollTo({ y: 0 })
+    if (errors.time || errors.cards) scrollRef.current?.scrollTo({ y: 0 })
   }
 
   async function submitForm() {
@@ -44,7 +45,12 @@ export function ReadingEditor() {
   return (
     <ScrollScreen
       scrollRef={scrollRef}
-      header={<EditorHeader title={title} draft={draft} onSave={submitForm} />}
+      header={
+        <>
+          <EditorHeader title={title} draft={draft} onSave={submitForm} />
+          <InvalidTextNotice />
+        </>
+      }
       footer={richTextControls.hasFocus && <FormatToolbar controls={richTextControls} />}
       footerClassName="p-0"
       className="gap-2.5"
@@ -56,19 +62,10 @@ export function ReadingEditor() {
         <DeckChip />
       </View>
       <TimeNotice />
-      <ControlledTextField
-        control={form.control}
-        name="question"
-        variant="title"
-        multiline
-        submitBehavior="blurAndSubmit"
-        enterKeyHint="done"
-        label={t("editor.question")}
-        placeholder={t("editor.questionPlaceholder")}
-        characterLimit={MAX_QUESTION_LENGTH}
-      />
-      <TypeField />
-      <SlotsField />
+      <QuestionField />
+      <SpreadNameField />
+      <SpreadField />
+      <AnswerField />
       <InterpretationField controls={richTextControls} />
       <OptionalFields
         initialValues={session.values}

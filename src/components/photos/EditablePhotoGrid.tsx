@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/Icon"
 import { Spinner } from "@/components/ui/Spinner"
 import type { Photo } from "@/lib/records/schemas/fields"
 import { useContentWidth } from "@/lib/theme/layout"
+import { useDoubleTapGuard } from "@/lib/utils/useDoubleTapGuard"
 
 import { PhotoThumbnail, useThumbnailWidth } from "./PhotoThumbnail"
 
@@ -21,7 +22,12 @@ type EditablePhotoGridProps = {
 export function EditablePhotoGrid({ photos, isAdding, onRemove }: EditablePhotoGridProps) {
   const { t } = useTranslation()
   const width = useThumbnailWidth(useContentWidth() < MIN_THREE_COLUMN_WIDTH ? 2 : 3)
+  const isRepeatedTap = useDoubleTapGuard()
   const size = { width, height: width }
+
+  function removePhoto(photoId: string) {
+    if (!isRepeatedTap()) onRemove(photoId)
+  }
 
   if (photos.length === 0 && !isAdding) return null
 
@@ -34,7 +40,7 @@ export function EditablePhotoGrid({ photos, isAdding, onRemove }: EditablePhotoG
             role="button"
             aria-label={t("photos.remove", { number: index + 1 })}
             disabled={isAdding}
-            onPress={() => onRemove(photo.id)}
+            onPress={() => removePhoto(photo.id)}
             className="absolute top-0 right-0 size-11 items-end p-1.5 active:opacity-60"
           >
             <View className="rounded-full bg-hero-edge/85 p-1.5">

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { enterCards, fillField, renderNewReading, submitReading } from "@test/editor"
 import {
@@ -50,6 +50,17 @@ it("numbers the remaining photos from 0 after a removal", async () => {
   await pressButton("Remove photo 1")
 
   expect((await submitReading(device)).photos.map(photo => photo.order)).toEqual([0, 1])
+})
+
+it("removes one photo on a double tap", async () => {
+  await pickFromGallery(await renderNewReading(), ["memory://a", "memory://b", "memory://c"])
+  const getNow = jest.spyOn(Date, "now").mockReturnValue(Date.now())
+
+  await fireEvent.press(screen.getByLabelText("Remove photo 1"))
+  await fireEvent.press(screen.getByLabelText("Remove photo 1"))
+  getNow.mockRestore()
+
+  expect(screen.getByRole("button", { name: "Photo 2 of 2" })).toBeOnTheScreen()
 })
 
 it("disables both sources at six photos", async () => {

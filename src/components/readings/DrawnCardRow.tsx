@@ -3,35 +3,54 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
-import type { SpreadCard } from "@/components/spreads/useSpreadCards"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { formatCardLabel, formatKeywords } from "@/lib/editor/cardPicker/labels"
 import { useLanguage } from "@/lib/i18n/i18n"
+import type { ResolvedDrawnCard } from "@/lib/records/collection"
 import type { DrawOrdinal } from "@/lib/statistics/types"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { capitalizeText, joinLabels } from "@/lib/utils/text"
 
 import { DrawOrdinalTag } from "./DrawOrdinalTag"
 
-type DrawnCardRowProps = { card: SpreadCard; hasNumber: boolean; drawOrdinal?: DrawOrdinal }
+type DrawnCardRowProps = {
+  card: ResolvedDrawnCard
+  /** A card whose `order` is not below this is an extra card. */
+  positionCount: number
+  drawOrdinal?: DrawOrdinal
+  onPress: (order: number) => void
+}
 
-export function DrawnCardRow({ card, hasNumber, drawOrdinal }: DrawnCardRowProps) {
+export function DrawnCardRow({ card, positionCount, drawOrdinal, onPress }: DrawnCardRowProps) {
   const { t } = useTranslation()
   const language = useLanguage()
-  const { number, position } = card
-  const numberedPosition = position
-    ? joinLabels([String(number), position])
-    : t("reading.cardNumber", { number })
-  const caption = hasNumber ? numberedPosition : position
-  const details = joinLabels([card.secondDeckName, capitalizeText(formatKeywords(card, language))])
+  const { order, position, note } = card
+  // The user's own words replace the catalog's keywords.
+  const details = joinLabels([
+    card.secondDeckName,
+    !note && capitalizeText(formatKeywords(card, language)),
+  ])
+
+  function getCaption() {
+    if (order >= positionCount) return position ?? t("editor.extraCards.title")
+    if (positionCount === 1) return position
+    const number = order + 1
+    return position ? joinLabels([String(number), position]) : t("reading.cardNumber", { number })
+  }
+
+  const caption = getCaption()
 
   return (
     <Pressable
       role="button"
-      onPress={card.openHistory}
-      className="flex-row items-center gap-3.5 py-2 active:opacity-60"
+      onPress={() => onPress(order)}
+      className={mergeClassNames(
+        "flex-row gap-3.5 py-2 active:opacity-60",
+        !note && "items-center",
+      )}
     >
-      <CardFace name={card.name} cardKey={card.cardKey} reversed={card.reversed} width={42} />
+      <CardFace {...card} width={42} />
       <View className="flex-1 gap-px">
         <View className="flex-row flex-wrap items-center gap-x-2">
           {Boolean(caption) && (
@@ -47,8 +66,11 @@ export function DrawnCardRow({ card, hasNumber, drawOrdinal }: DrawnCardRowProps
             {details}
           </Text>
         )}
+        {Boolean(note) && <Text className="pt-0.5">{note}</Text>}
       </View>
-      <Icon icon={ChevronRight} tone="muted" size={18} />
+      <View className="h-17 justify-center">
+        <Icon icon={ChevronRight} tone="muted" size={18} />
+      </View>
     </Pressable>
   )
 }

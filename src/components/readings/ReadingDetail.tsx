@@ -1,54 +1,84 @@
+import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { PhotoGallery } from "@/components/photos/PhotoGallery"
+import { AnswerHeading } from "@/components/spreads/AnswerHeading"
+import { SpreadActions } from "@/components/spreads/SpreadActions"
 import { SpreadPanel } from "@/components/spreads/SpreadPanel"
-import { useSpreadCards } from "@/components/spreads/useSpreadCards"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { RichTextView } from "@/components/ui/richText/RichTextView"
 import { Text } from "@/components/ui/Text"
 import { resolveReading } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
-import { getSpreadLayout } from "@/lib/spreads/spreadLayout"
+import { arrangeCards, extractSpread } from "@/lib/spreads/readingLayout"
 import { useDrawOrdinals } from "@/lib/statistics/queries"
 
 import { DrawnCardRow } from "./DrawnCardRow"
 import { OutcomeSection } from "./OutcomeSection"
 import { ReadingHeading } from "./ReadingHeading"
 
+/** In points. */
+const MAX_DIAGRAM_HEIGHT = 460
+const MAX_CARD_WIDTH = 136
+/** The notes of up to this many cards come before the interpretation. More would bury it. */
+const MAX_LEADING_CARD_COUNT = 15
+
 type ReadingDetailProps = { reading: Reading }
 
 export function ReadingDetail({ reading }: ReadingDetailProps) {
   const { t } = useTranslation()
   const content = resolveReading(useCollection(), reading.content)
-  const cards = useSpreadCards(content)
+  const navigation = useNavigation()
   const drawOrdinals = useDrawOrdinals(reading.id)
+  const spread = extractSpread(content, t)
+  const { cards } = arrangeCards(content, t)
+  const areCardsFirst = cards.length <= MAX_LEADING_CARD_COUNT && cards.some(card => card.note)
+
+  function openCard(order: number) {
+    const card = cards.find(other => other.order === order)
+    if (card) navigation.navigate("CardHistory", card)
+  }
+
+  const cardList = cards.length > 0 && (
+    <DetailSection title={t("reading.cards")}>
+      <View>
+        {cards.map(card => (
+          <DrawnCardRow
+            key={card.id}
+            card={card}
+            positionCount={spread.layout.length}
+            drawOrdinal={drawOrdinals[card.id]}
+            onPress={openCard}
+          />
+        ))}
+      </View>
+      {(spread.layout.length > 1 || spread.type === "custom") && <SpreadActions spread={spread} />}
+    </DetailSection>
+  )
 
   return (
     <>
       <ReadingHeading content={content} deckName={content.deckNameText} />
-      {cards.length > 0 && <SpreadPanel layout={getSpreadLayout(content)} cards={cards} />}
+      {(cards.length > 0 || content.answer) && (
+        <SpreadPanel
+          layout={spread.layout}
+          cards={cards}
+          maxHeight={MAX_DIAGRAM_HEIGHT}
+          maxCardWidth={MAX_CARD_WIDTH}
+          header={content.answer && <AnswerHeading answer={content.answer} />}
+          onPress={openCard}
+        />
+      )}
+      {areCardsFirst && cardList}
       {content.interpretation !== "" && (
         <DetailSection title={t("reading.interpretation")}>
           <RichTextView html={content.interpretation} />
         </DetailSection>
       )}
       {Boolean(content.outcome) && <OutcomeSection reading={reading} />}
-      {cards.length > 0 && (
-        <DetailSection title={t("reading.cards")}>
-          <View>
-            {cards.map(card => (
-              <DrawnCardRow
-                key={card.id}
-                card={card}
-                hasNumber={cards.length > 1}
-                drawOrdinal={drawOrdinals[card.id]}
-              />
-            ))}
-          </View>
-        </DetailSection>
-      )}
+      {!areCardsFirst && cardList}
       {content.photos.length > 0 && (
         <DetailSection title={t("reading.photos")}>
           <PhotoGallery photos={content.photos} />

@@ -11,12 +11,19 @@ import { useDeleteWithUndo } from "./useDeleteWithUndo"
 
 type DeleteRecordDialogProps = {
   record: LiveRecord
+  /** Further records that show as one with `record`, and are deleted with it. */
+  duplicates?: LiveRecord[]
   onClose: () => void
   onDeleted: () => void
 }
 
 /** Mount it only while it is open. */
-export function DeleteRecordDialog({ record, onClose, onDeleted }: DeleteRecordDialogProps) {
+export function DeleteRecordDialog({
+  record,
+  duplicates = [],
+  onClose,
+  onDeleted,
+}: DeleteRecordDialogProps) {
   const { t } = useTranslation()
   // A pull may replace `record` while the dialog is open. Basing the deletion on the version that
   // the user saw lets the server keep the other device's edit.
@@ -40,7 +47,7 @@ export function DeleteRecordDialog({ record, onClose, onDeleted }: DeleteRecordD
       })}
       confirmLabel={t(`deletion.confirmation.actions.${subject}`)}
       isLoading={isPending}
-      onConfirm={() => deleteRecords([baseRecord], { onSuccess: handleSuccess })}
+      onConfirm={() => deleteRecords([baseRecord, ...duplicates], { onSuccess: handleSuccess })}
       onClose={onClose}
     >
       {isError && <Notice variant="danger" body={t("common.actionFailed")} />}

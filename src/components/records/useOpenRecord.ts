@@ -19,6 +19,6 @@ function getRecordRoute(record: LiveRecord): RootRoute {
     case "deckCard":
       return ["CardHistory", { ...record.content, cardSystem: null }]
     case "spread":
-      return ["ReadingEditor", undefined]
+      return ["SpreadDesigner", { spreadId: record.id }]
   }
 }

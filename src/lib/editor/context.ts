@@ -1,7 +1,9 @@
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { createContext, use } from "react"
 import { useWatch } from "react-hook-form"
 
 import type { ReadingForm, SpreadValues } from "./schema"
+import { listCustomSpreads } from "./spreadChange"
 
 const SPREAD_FIELDS = ["type", "customTypeLabel", "layout", "typedLabels", "cards"] as const
 
@@ -40,7 +42,19 @@ export function updateSpread(
   const values = form.getValues()
   const nextValues = getNextValues(values)
   for (const name of SPREAD_FIELDS.filter(name => nextValues[name] !== values[name])) {
-    form.setValue(name, nextValues[name], { shouldValidate: form.getFieldState(name).invalid })
+    form.setValue(name, nextValues[name])
   }
+  const invalidNames = SPREAD_FIELDS.filter(name => form.getFieldState(name).invalid)
+  if (invalidNames.length > 0) void form.trigger(invalidNames)
   return nextValues
+}
+
+/** `updateSpread` for a change that replaces the spread, which it adds to `formerSpreads`. */
+export function changeSpread(
+  form: ReadingForm,
+  getNextValues: (values: SpreadValues) => SpreadValues,
+): void {
+  const values = form.getValues()
+  const nextValues = updateSpread(form, getNextValues)
+  if (!isEqual(nextValues, values)) form.setValue("formerSpreads", listCustomSpreads(values))
 }

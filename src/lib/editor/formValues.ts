@@ -16,7 +16,7 @@ import {
 import { createDeckReference } from "./deckReference"
 import { FIRST_EXTRA_ORDER, findCard, getPositionLabel } from "./positions"
 import { createInitialTime } from "./readingTime"
-import type { ReadingFormValues, SpreadValues } from "./schema"
+import { isValidPosition, type ReadingFormValues, type SpreadValues } from "./schema"
 import { findDefaultDeck, findRepeatedSpread } from "./storage"
 
 /** What a new reading starts with, instead of the defaults. `localDate` is "YYYY-MM-DD". */
@@ -61,7 +61,7 @@ export function convertToFormValues(content: ReadingContent, t: TFunction): Read
 }
 
 export function convertToContent(values: ReadingFormValues, t: TFunction): ReadingContent {
-  const { time, deck, typedLabels, pickerState, ...fields } = values
+  const { time, deck, typedLabels, pickerState, formerSpreads, ...fields } = values
   const content = {
     ...fields,
     ...time,
@@ -95,12 +95,14 @@ function convertFromSpreadValues(values: SpreadValues): Pick<ReadingContent, "la
   let lastOrder = values.layout.length - 1
   return {
     layout: values.layout.map((position, order) =>
-      findCard(values, order) ? position : { ...position, label: getLabel(order) },
+      findCard(values, order) || !isValidPosition(getLabel(order))
+        ? position
+        : { ...position, label: getLabel(order) },
     ),
     cards: values.cards.map(card => {
       const order = card.order < FIRST_EXTRA_ORDER ? card.order : lastOrder + 1
       lastOrder = Math.max(lastOrder, order)
-      return { ...card, order, position: getLabel(card.order) }
+      return { ...card, order, position: getLabel(card.order), note: card.note?.trim() || null }
     }),
   }
 }

@@ -16,8 +16,6 @@ import type { PickerState } from "./pickerState"
 /** A card's label is not part of it, because the label stays when the card moves. */
 export type FormCard = Omit<DrawnCard, "position">
 
-export type CustomSpread = { label: string; positions: string[] }
-
 /** The spread and its cards. A change of spread replaces only the fields of `ReadingSpread`. */
 export type SpreadValues = ReadingSpread & {
   /** Sorted by `order`, which is distinct. */
@@ -36,6 +34,8 @@ export type ReadingFormValues = Omit<ReadingContent, ConvertedField> &
     question: string
     notes: string
     outcome: string
+    /** Draft only: the custom spreads that this edit replaced, which the chooser offers again. */
+    formerSpreads?: ReadingSpread[]
     pickerState?: PickerState | null
   }
 
@@ -43,6 +43,20 @@ export type ReadingForm = UseFormReturn<ReadingFormValues>
 
 export function isValidPosition(position: string | null): boolean {
   return drawnCardSchema.shape.position.safeParse(position).success
+}
+
+export function isValidCardNote(note: string | null): boolean {
+  return drawnCardSchema.shape.note.safeParse(note).success
+}
+
+/** The first card with an invalid label or note. `message` is a key under `validation`. */
+export function findInvalidCard(values: SpreadValues): { card: FormCard; message: string } | null {
+  for (const card of values.cards) {
+    if (!isValidPosition(values.typedLabels[card.order] ?? null))
+      return { card, message: "positionTooLong" }
+    if (!isValidCardNote(card.note)) return { card, message: "cardNoteTooLong" }
+  }
+  return null
 }
 
 /** `latestTime` is in milliseconds since the Unix epoch. */
@@ -67,23 +81,19 @@ export function createReadingFormSchema(
         .refine(time => Date.parse(time.occurredAt) <= latestTime, "futureDate"),
       deck: z.object({ deckId, deckNameText, cardSystem }),
       question: shape.question.unwrap(),
-      customTypeLabel: z.string(),
+      customTypeLabel: shape.customTypeLabel.unwrap(),
       layout: shape.layout.unwrap().unwrap(),
       cards: z.custom<FormCard[]>(),
-      typedLabels: z
-        .custom<SpreadValues["typedLabels"]>()
-        .refine(labels => Object.values(labels).every(isValidPosition), "positionTooLong"),
+      typedLabels: z.custom<SpreadValues["typedLabels"]>(),
       notes: shape.notes.unwrap(),
       outcome: shape.outcome.unwrap(),
     })
-    .refine(
-      // For any other type the label's field is hidden and its value is not saved.
-      values =>
-        values.type !== "custom" || shape.customTypeLabel.safeParse(values.customTypeLabel).success,
-      { path: ["customTypeLabel"], message: "tooLong" },
-    )
     .refine(values => values.interpretation !== "" || values.cards.length > 0, {
       path: ["cards"],
       message: "emptyReading",
+    })
+    .superRefine((values, context) => {
+      const message = findInvalidCard(values)?.message
+      if (message) context.addIssue({ code: "custom", path: ["cards"], message })
     })
 }

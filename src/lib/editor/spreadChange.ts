@@ -1,4 +1,6 @@
+import { uniqWith } from "es-toolkit/array/uniqWith"
 import { pickBy } from "es-toolkit/object/pickBy"
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import type { TFunction } from "i18next"
 
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
@@ -9,10 +11,10 @@ import {
   MAX_SINGLE_CARD_COUNT,
   type ReadingSpread,
 } from "@/lib/spreads/readingLayout"
-import { createGrid, extendLayout, hasSameCenters } from "@/lib/spreads/shapes"
+import { createGrid, resizeLayout, hasSameCenters } from "@/lib/spreads/shapes"
 
 import { FIRST_EXTRA_ORDER } from "./positions"
-import type { FormCard, SpreadValues } from "./schema"
+import type { FormCard, ReadingFormValues, SpreadValues } from "./schema"
 
 const TAROT_TYPES_BY_POSITION_COUNT: Record<number, ReadingType> = {
   3: "three",
@@ -41,7 +43,7 @@ export function applyType(values: SpreadValues, type: ReadingType, t: TFunction)
 /** A type that names its card count no longer applies to the longer layout. */
 export function addPositions(values: SpreadValues, positionCount: number): SpreadValues {
   const type = values.type === "yes_no" ? "yes_no" : "custom"
-  return { ...values, type, layout: extendLayout(values.layout, positionCount) }
+  return { ...values, type, layout: resizeLayout(values.layout, positionCount) }
 }
 
 /** Grows a spread without fixed positions. In any other, the surplus cards stay extra cards. */
@@ -66,4 +68,16 @@ function hasFixedPositions({ type, customTypeLabel, layout }: ReadingSpread): bo
 function isTarotCard({ cardKey }: FormCard): boolean {
   const catalogCard = findCatalogCard(cardKey)
   return catalogCard !== null && catalogCard.suit !== "lenormand"
+}
+
+/** The current spread and the former ones, except those that `applyType` would recreate. */
+export function listCustomSpreads(
+  values: ReadingSpread & Pick<ReadingFormValues, "formerSpreads">,
+): ReadingSpread[] {
+  const { type, customTypeLabel, layout, formerSpreads = [] } = values
+  const isCustom = type === "custom" && (customTypeLabel !== "" || hasFixedPositions(values))
+  return uniqWith(
+    [...(isCustom ? [{ type, customTypeLabel, layout }] : []), ...formerSpreads],
+    isEqual,
+  )
 }

@@ -2,16 +2,12 @@ import type { Database } from "@/lib/database/createDatabase"
 import { loadReadingPage } from "@/lib/readings/paging"
 import { listDecks } from "@/lib/records/collectionStorage"
 import type { DeckReference } from "@/lib/records/deckIdentity"
-import { parseRecordRow } from "@/lib/records/rows"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope } from "@/lib/records/scope"
-import type { Reading } from "@/lib/records/types"
 import { selectVisibleReadings } from "@/lib/records/visibility"
 
 import { createDeckReference, filterOwnedDecks, resolveDeckName } from "./deckReference"
-import type { CustomSpread } from "./schema"
 
-const MAX_CUSTOM_SPREAD_COUNT = 30
 const MIN_REPEAT_COUNT = 3
 
 /** The deck of the latest visible reading that has one, and otherwise the only owned deck. */
@@ -50,30 +46,4 @@ export async function findRepeatedSpread(
       content.type === latest?.type && content.customTypeLabel === latest.customTypeLabel,
   )
   return repeats.length === MIN_REPEAT_COUNT ? latest : undefined
-}
-
-/** Each label with the positions of its latest reading, most recently used first. */
-export async function listCustomSpreads(
-  database: Database,
-  scope: JournalScope,
-): Promise<CustomSpread[]> {
-  const latestReadings = selectVisibleReadings(database, scope)
-    .where("type", "=", "custom")
-    .where("customTypeLabel", "!=", "")
-    .groupBy("customTypeLabel")
-    // With max(), SQLite takes a bare column from the row that holds the maximum.
-    .select(({ fn }) => ["recordRowId", fn.max("occurredAt").as("lastUsedAt")])
-    .orderBy("lastUsedAt", "desc")
-    .limit(MAX_CUSTOM_SPREAD_COUNT)
-  const rows = await database
-    .selectFrom(latestReadings.as("latest"))
-    .innerJoin("records", "records.rowId", "latest.recordRowId")
-    .selectAll("records")
-    .orderBy("lastUsedAt", "desc")
-    .execute()
-
-  return rows.map(row => {
-    const { customTypeLabel, cards } = parseRecordRow<Reading>(row).content
-    return { label: customTypeLabel ?? "", positions: cards.map(card => card.position ?? "") }
-  })
 }

@@ -8,6 +8,7 @@ import {
   type ReadingContent,
   type ReadingType,
 } from "@/lib/records/schemas/reading"
+import type { SpreadContent } from "@/lib/records/schemas/spread"
 
 import { createGrid, createPosition } from "./shapes"
 
@@ -91,9 +92,11 @@ export function arrangeCards<Card extends Pick<DrawnCard, "order">>(
 /** The reading's spread with the labels that it shows, and without its extra cards. */
 export function extractSpread(content: ReadingContent, t: TFunction): ReadingSpread {
   const { layout, cards, ...spread } = arrangeCards(content, t)
-  const labels = layout.map(({ label }, order) => {
-    const card = cards.find(other => other.order === order)
-    return card ? card.position : label
-  })
+  const labels = layout.map(position => position.label)
+  for (const card of cards) labels[card.order] = card.position
   return { ...spread, layout: applyLabels(layout, labels) }
+}
+
+export function convertToReadingSpread({ name, layout }: SpreadContent): ReadingSpread {
+  return { type: "custom", customTypeLabel: name, layout }
 }

@@ -1,6 +1,8 @@
 import { createDatabase, type Database, type SqlConnection } from "@/lib/database/createDatabase"
 import { migrateDatabase, MIGRATIONS } from "@/lib/database/migrate"
+import { upgradeReadingDrafts } from "@/lib/editor/draftUpgradeStorage"
 import { rebuildAllDerivedRows } from "@/lib/records/derivedStorage"
+import { createSpreadsFromReadings } from "@/lib/spreads/upgradeStorage"
 
 /** The default of 2,000 KiB is smaller than the `readings` table of a large journal. */
 const PAGE_CACHE_KIB = 16_000
@@ -20,10 +22,18 @@ export async function openDatabase(
     await sqlConnection.executeQuery(`pragma cache_size = -${PAGE_CACHE_KIB}`, [])
     // Keeps the statement journal of a multi-row insert off the disk.
     await sqlConnection.executeQuery("pragma temp_store = memory", [])
-    await migrateDatabase(database, MIGRATIONS, rebuildAllDerivedRows)
+    await migrateDatabase(database, MIGRATIONS, upgradeData)
   } catch (error) {
     await sqlConnection.close()
     throw error
   }
   return database
+}
+
+async function upgradeData(transaction: Database, previousVersion: number): Promise<void> {
+  if (previousVersion < 4) {
+    await upgradeReadingDrafts(transaction)
+    await createSpreadsFromReadings(transaction)
+  }
+  await rebuildAllDerivedRows(transaction)
 }

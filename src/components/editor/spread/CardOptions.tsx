@@ -3,9 +3,11 @@ import ArrowRight from "lucide-react-native/icons/arrow-right"
 import Replace from "lucide-react-native/icons/replace"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Trash from "lucide-react-native/icons/trash"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { SheetScreen } from "@/components/ui/SheetScreen"
@@ -13,7 +15,7 @@ import { SwitchRow } from "@/components/ui/SwitchRow"
 import { TextField } from "@/components/ui/TextField"
 import { updateSpread, useReadingForm, useSpreadValues } from "@/lib/editor/context"
 import { removeCard, setPositionLabel, swapCards, updateCard } from "@/lib/editor/placement"
-import { getPositionLabel, getPositionTitle, listOrders } from "@/lib/editor/positions"
+import { findCard, getPositionLabel, getPositionTitle, listOrders } from "@/lib/editor/positions"
 import { isValidPosition } from "@/lib/editor/schema"
 import { MAX_LABEL_LENGTH } from "@/lib/records/schemas/reading"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
@@ -31,6 +33,7 @@ export function CardOptions({ cardId, onReplace, onClose }: CardOptionsProps) {
   const { t } = useTranslation()
   const form = useReadingForm()
   const values = useSpreadValues()
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false)
   const card = values.cards.find(({ id }) => id === cardId)
 
   if (!card) return null
@@ -48,6 +51,11 @@ export function CardOptions({ cardId, onReplace, onClose }: CardOptionsProps) {
   function clearPosition() {
     updateSpread(form, current => removeCard(current, order))
     onClose()
+  }
+
+  function requestRemoval() {
+    if (findCard(form.getValues(), order)?.note) setIsConfirmingRemoval(true)
+    else clearPosition()
   }
 
   return (
@@ -105,10 +113,19 @@ export function CardOptions({ cardId, onReplace, onClose }: CardOptionsProps) {
             tone="danger"
             label={t("cardPicker.remove")}
             hasChevron={false}
-            onPress={clearPosition}
+            onPress={requestRemoval}
           />
         </ListSection>
       </SheetScrollView>
+      <ConfirmDialog
+        isOpen={isConfirmingRemoval}
+        isDestructive
+        title={t("editor.card.removal.title")}
+        body={t("editor.card.removal.body")}
+        confirmLabel={t("spreads.designer.remove")}
+        onConfirm={clearPosition}
+        onClose={() => setIsConfirmingRemoval(false)}
+      />
     </SheetScreen>
   )
 }

@@ -124,6 +124,17 @@ it.each([
   expect(listTexts("figcaption").map(text => text.trim())).toEqual(names)
 })
 
+it.each([1, 2])("prints the answer and, as text, the notes of %i cards", async cardCount => {
+  const cards = Array.from({ length: cardCount }, (_, order) =>
+    buildCard({ order, note: "<b>Wait" }),
+  )
+
+  await createReadingPdf(buildReadingContent({ type: "yes_no", answer: "no", cards }), request)
+
+  expect(listTexts("p").filter(text => text === "<b>Wait")).toHaveLength(cardCount)
+  expect(listTexts("p").at(-1)).toBe("No")
+})
+
 it("prints dormant readings too, oldest first, under their months", async () => {
   await insertReading(device.database, { question: "New" })
   await insertReading(device.database, { question: "Old", occurredAt: "2025-03-01T12:00:00Z" })

@@ -6,6 +6,7 @@ import type { Draft, StoredDraft } from "./types"
 /** Each editor passes the id to `DraftGate`, which finds the draft even if no record has that id. */
 const EDITOR_ROUTES: Partial<Record<RecordType, (draft: Draft) => RootRoute>> = {
   reading: ({ id }) => ["ReadingEditor", { readingId: id }],
+  spread: ({ id }) => ["SpreadDesigner", { spreadId: id }],
   deck: ({ id }) => ["DeckEditor", { deckId: id }],
 }
 

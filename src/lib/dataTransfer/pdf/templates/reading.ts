@@ -28,6 +28,7 @@ export function renderReading(
   return markup`<article>
     <div class="unbreakable">${pageHeader}${renderHeading(content, context)}${firstSpreadBlock}</div>
     ${otherSpreadBlocks}
+    ${content.answer && renderLabelledText(t("spreads.answer"), t(`spreads.answers.${content.answer}`))}
     ${interpretation.html && markup`<div class="text">${interpretation}</div>`}
     ${content.notes && renderLabelledText(t("reading.notes"), content.notes)}
     ${content.outcome && renderLabelledText(t("editor.outcome"), content.outcome)}

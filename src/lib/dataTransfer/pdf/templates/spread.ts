@@ -1,93 +1,110 @@
 import { chunk } from "es-toolkit/array/chunk"
+import { round } from "es-toolkit/math/round"
 
-import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
 import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
-import type { ResolvedReading } from "@/lib/records/collection"
-import { CELTIC_CROSS_SLOTS, getCelticCrossSize } from "@/lib/spreads/celticCross"
-import {
-  numberCards,
-  type NumberedCard,
-  getGridColumnCount,
-  getSpreadLayout,
-} from "@/lib/spreads/spreadLayout"
+import type { ResolvedDrawnCard, ResolvedReading } from "@/lib/records/collection"
+import { computeGeometry, type Box, type SpreadGeometry } from "@/lib/spreads/geometry"
+import { arrangeCards, extractSpread } from "@/lib/spreads/readingLayout"
 import { joinLabels } from "@/lib/utils/text"
 
 import { markup, type Markup } from "./markup"
 import type { TemplateContext } from "./types"
 
-/** In CSS pixels. */
-const CARD_WIDTHS = { single: 76, row: 80, grid: 80, tableau: 56, celticCross: 58 }
-/** A Lenormand Grand Tableau is read by each card's neighbours, so it keeps its rows. */
-const TABLEAU = { cardCount: 36, columnCount: 9 }
+/** In CSS pixels. `fontSize` is equal to that of the class `position`. */
+const NARROW_DIAGRAM = { width: 310, maxHeight: 400, maxCardWidth: 76, fontSize: 9.5 }
+const WIDE_DIAGRAM = { ...NARROW_DIAGRAM, width: 460, maxHeight: 560 }
+const MIN_NARROW_CARD_WIDTH = 48
+const EXTRA_CARD_WIDTH = 30
+const LEGEND_ROW_HEIGHT = 30
+const LEGEND_COLUMN_COUNT = 3
 
 /** Returns blocks, between which a page may break. */
 export function renderSpread(content: ResolvedReading, context: TemplateContext): Markup[] {
-  const cards = numberCards(content)
-  const layout = getSpreadLayout(content)
-  if (cards.length === 0) return []
+  const { layout } = extractSpread(content, context.t)
+  const { cards } = arrangeCards(content, context.t)
+  const [firstCard] = cards
+  if (!firstCard) return []
+  if (layout.length === 1 && cards.length === 1) return renderSingleCard(firstCard, context)
 
-  if (layout === "celticCross") {
-    const slotCards = cards.filter(card => card.number <= CELTIC_CROSS_SLOTS.length)
-    const extraCards = cards.filter(card => card.number > CELTIC_CROSS_SLOTS.length)
-    return [renderCelticCross(slotCards, context), ...renderRows(extraCards, "grid", context)]
+  const entries = cards.map(card => renderLegendEntry(card, card.order >= layout.length, context))
+  const hasNotes = cards.some(card => card.note)
+  const narrowGeometry = computeGeometry(layout, NARROW_DIAGRAM)
+  const isLegendBeside =
+    !hasNotes &&
+    narrowGeometry.cardWidth >= MIN_NARROW_CARD_WIDTH &&
+    narrowGeometry.height >= entries.length * LEGEND_ROW_HEIGHT
+  if (isLegendBeside) {
+    return [
+      markup`<div class="spread">${renderDiagram(narrowGeometry, cards, context)}<div class="legend">${entries}</div></div>`,
+    ]
   }
-  if (cards.length === TABLEAU.cardCount) return renderRows(cards, "tableau", context)
-  if (cards.length > 1) return renderRows(cards, layout, context)
-  return cards.map(
-    card =>
-      markup`<div class="margin-card">${renderFigure(card, CARD_WIDTHS.single, context)}</div>`,
+
+  const diagram = renderDiagram(computeGeometry(layout, WIDE_DIAGRAM), cards, context)
+  const legendRows = chunk(entries, hasNotes ? 1 : LEGEND_COLUMN_COUNT).map(
+    row =>
+      markup`<div class="unbreakable legend legend-row ${!hasNotes && "columns"}">${row}</div>`,
   )
+  return [markup`<div class="spread">${diagram}</div>`, ...legendRows]
 }
 
-function renderRows(
-  cards: NumberedCard[],
-  layout: "row" | "grid" | "tableau",
+function renderSingleCard(card: ResolvedDrawnCard, context: TemplateContext): Markup[] {
+  const width = NARROW_DIAGRAM.maxCardWidth
+  return [
+    markup`<div class="margin-card"><figure style="width: ${width}px">
+      ${renderFace(card, width, context)}<figcaption>${renderCaption(card, context)}</figcaption>
+    </figure></div>`,
+    markup`${card.note && markup`<div class="text">${renderNote(card.note)}</div>`}`,
+  ]
+}
+
+function renderDiagram(
+  geometry: SpreadGeometry,
+  cards: ResolvedDrawnCard[],
   context: TemplateContext,
-): Markup[] {
-  const columnCount = layout === "tableau" ? TABLEAU.columnCount : getGridColumnCount(cards.length)
-  return chunk(cards, columnCount).map(rowCards => {
-    const figures = rowCards.map(card => renderFigure(card, CARD_WIDTHS[layout], context))
-    return markup`<div class="unbreakable card-row ${layout}"><div>${figures}</div></div>`
+): Markup {
+  const positions = geometry.positions.map(({ box, cardWidth, isSideways, label }, order) => {
+    const card = cards.find(other => other.order === order)
+    return markup`<div class="slot ${isSideways && "sideways"} ${!card && "empty"}" style="${formatBox(box)}">
+      ${card && markup`${renderFace(card, cardWidth, context)}${renderNumber(card)}`}
+    </div>${label && markup`<p class="position" style="${formatBox(label.box)}">${label.text}</p>`}`
   })
+  return markup`<div class="diagram" style="${formatBox({ ...geometry, left: 0, top: 0 })}">${positions}</div>`
 }
 
-function renderCelticCross(cards: NumberedCard[], context: TemplateContext): Markup {
-  const cardWidth = CARD_WIDTHS.celticCross
-  const { width, height } = getCelticCrossSize(cardWidth)
-  const slots = CELTIC_CROSS_SLOTS.map(({ x, y, isCrossing }, index) => {
-    const card = cards.find(({ number }) => number === index + 1)
-    return markup`<div class="slot ${isCrossing && "crossing"}" style="left: ${x * cardWidth}px;
-      top: ${y * cardWidth}px; width: ${cardWidth}px; height: ${getCardHeight(cardWidth)}px">
-      ${card ? markup`${renderFace(card, cardWidth, context)}<b class="number">${card.number}</b>` : markup`<div class="empty"></div>`}
-    </div>`
-  })
-  const legendItems = cards.map(
-    card =>
-      markup`<figure><b class="number">${card.number}</b>${renderCaption(card, context)}</figure>`,
-  )
-
-  return markup`<div class="celtic-cross">
-    <div class="slots" style="width: ${width}px; height: ${height}px">${slots}</div>
-    <div class="legend">${legendItems}</div>
-  </div>`
-}
-
-function renderFigure(card: NumberedCard, width: number, context: TemplateContext): Markup {
-  return markup`<figure style="width: ${width}px">
-    ${renderFace(card, width, context)}${renderCaption(card, context)}
+/** An extra card is not in the diagram, so its entry shows its face in place of a number. */
+function renderLegendEntry(
+  card: ResolvedDrawnCard,
+  isExtra: boolean,
+  context: TemplateContext,
+): Markup {
+  return markup`<figure>
+    ${isExtra ? renderFace(card, EXTRA_CARD_WIDTH, context) : renderNumber(card)}
+    <figcaption>${renderCaption(card, context)}${card.note && renderNote(card.note)}</figcaption>
   </figure>`
 }
 
 /** The name is in the caption, where it is larger and never shortened. */
-function renderFace(card: NumberedCard, width: number, { getColor }: TemplateContext): Markup {
-  return { html: renderCardSvg(card, { width, getColor, isLabelHidden: true }) }
+function renderFace(card: ResolvedDrawnCard, width: number, { getColor }: TemplateContext): Markup {
+  return { html: renderCardSvg(card, { width: round(width, 1), getColor, isLabelHidden: true }) }
 }
 
-function renderCaption(card: NumberedCard, { t }: TemplateContext): Markup {
+function renderNumber(card: ResolvedDrawnCard): Markup {
+  return markup`<b class="number">${card.order + 1}</b>`
+}
+
+function renderCaption(card: ResolvedDrawnCard, { t }: TemplateContext): Markup {
   const details = joinLabels([card.reversed && t("reading.reversed"), card.secondDeckName])
-  return markup`<figcaption>
-    ${card.position && markup`<p class="position">${card.position}</p>`}
+  return markup`${card.position && markup`<p class="position">${card.position}</p>`}
     <p class="card-name">${card.name}</p>
-    ${details && markup`<p class="details">${details}</p>`}
-  </figcaption>`
+    ${details && markup`<p class="details">${details}</p>`}`
+}
+
+function renderNote(note: string): Markup {
+  return markup`<p class="card-note" dir="auto">${note}</p>`
+}
+
+function formatBox({ left, top, width, height }: Box): string {
+  return Object.entries({ left, top, width, height })
+    .map(([property, length]) => `${property}: ${round(length, 1)}px`)
+    .join("; ")
 }

@@ -66,7 +66,7 @@ article + article { margin-top: 18px; padding-top: 18px; border-top: 1px solid v
 .caption { display: flex; align-items: center; gap: 6px; font-size: 10.5px; line-height: 16px; color: var(--print-ink-muted) }
 h3 { margin: 4px 0 3px; font: 500 21px/27px Fraunces, serif }
 h3.long { font-size: 16px; line-height: 22px }
-.text, .card-row, .photo-row { margin: 12px 0 0 132px }
+.text, .spread, .photo-row { margin: 12px 0 0 132px }
 .text > * + * { margin-top: 7px }
 .text ul, .text ol { padding-left: 22px }
 .text blockquote { padding-left: 14px; border-left: 2px solid var(--gold); font: italic 400 15px/22px Fraunces, serif }
@@ -80,30 +80,25 @@ h3.long { font-size: 16px; line-height: 22px }
 
 const SPREAD_RULES = `
 .margin-card { float: left; padding: 12px 12px 0; break-inside: avoid }
-.card-row { padding: 4px 0 }
-.card-row > div { display: flex; gap: 18px }
-figure > svg { width: 100%; height: auto }
-figcaption { margin: 7px -7px 0; text-align: center }
-.row > div { gap: 36px }
-.row figcaption, .margin-card figcaption { margin: 7px -12px 0 }
-.standalone .row figure { min-width: 132px }
-.tableau { margin: 10px 0 0 }
-.tableau figcaption { margin: 5px -5px 0 }
-.tableau > div { justify-content: space-around; gap: 0 }
-.tableau .card-name { font-size: 10.5px; line-height: 13px }
+.margin-card figcaption { margin: 7px -12px 0; text-align: center }
 .position { font-size: 9.5px; line-height: 13px; color: var(--print-ink-muted) }
 .card-name { font: 500 12px/16px Fraunces, serif }
 .details { font: italic 400 11px/14px Fraunces, serif; color: var(--print-ink-muted) }
 .number { flex: none; width: 18px; border-radius: 50%; background: var(--gold); font-size: 9.5px; line-height: 18px; color: var(--on-gold); text-align: center }
-.celtic-cross { display: flex; align-items: center; gap: 40px; padding: 22px 0 10px 21px }
-.slots { position: relative; flex: none }
-.slot { position: absolute }
+.card-note { white-space: pre-line }
+.text > .card-note { font: italic 400 15px/22px Fraunces, serif }
+.spread { display: flex; align-items: center; gap: 22px; padding: 8px 0 }
+.diagram { position: relative; flex: none }
+.diagram > * { position: absolute; text-align: center }
+.slot { display: flex; align-items: center; justify-content: center }
+.slot svg, .legend svg { flex: none }
 .slot .number { position: absolute; top: -6px; left: -6px }
-.slot .empty { height: 100%; border: 1px dashed var(--moon-outline); border-radius: 5px }
-.crossing svg, .crossing .empty { transform: rotate(-90deg) }
-.crossing .number { top: 66px; left: 64px }
-.legend figure { display: flex; align-items: center; gap: 10px; padding: 4px 0 }
-.legend figcaption { margin: 0; text-align: left }
+.slot.empty { border: 1px dashed var(--moon-outline); border-radius: 5px }
+.sideways > svg { transform: rotate(-90deg) }
+.sideways .number { inset: auto -6px -6px auto }
+.legend-row { margin-left: 132px }
+.legend-row.columns { display: grid; grid-template-columns: repeat(3, 1fr); gap: 12px }
+.legend figure { display: flex; align-items: flex-start; gap: 10px; padding: 4px 0 }
 .legend .card-name, .legend .details { display: inline }`
 
 export function renderStyleSheet({ fonts, getColor }: TemplateContext): Markup {

@@ -14,14 +14,6 @@ export const editor: Translations["editor"] = {
   question: "Frage",
   questionPlaceholder: "Was hast du gefragt?",
   type: "Art der Legung",
-  spreads: {
-    custom: "Eigenes",
-    title: "Meine Legemuster",
-    cardCount_one: "{{count}} Karte",
-    cardCount_other: "{{count}} Karten",
-  },
-  customTypeLabel: "Name des Legemusters",
-  customTypePlaceholder: "Benennen und wiederverwenden",
   interpretationPlaceholder: "Was sagen dir die Karten?",
   outcome: "Was passiert ist",
   deck: {
@@ -33,12 +25,47 @@ export const editor: Translations["editor"] = {
     name: "Name des Decks",
   },
   slots: {
-    number: "Karte {{number}}",
     choose: "Karte wählen",
-    add: "Karte hinzufügen",
+  },
+  questionStarters: {
+    open: [
+      "Was braucht meinen Blick?",
+      "Was übersehe ich?",
+      "Was hilft mir heute?",
+      "Was darf ich loslassen?",
+    ],
+    closed: ["Ist jetzt die richtige Zeit?", "Bin ich bereit?", "Soll ich warten?"],
+  },
+  card: {
+    previous: "Vorherige Karte",
+    next: "Nächste Karte",
+    options: "Kartenoptionen",
+    note: "Notiz zu {{name}}",
+    notePlaceholder: "Was sagt diese Karte hier?",
+    removal: {
+      title: "Karte und Notiz entfernen?",
+      body: "Wenn die Notiz bleiben soll, wähle stattdessen eine andere Karte.",
+    },
   },
   extraCards: {
     title: "Zusatzkarte",
+    add: "Zusatzkarte hinzufügen",
+    clarifier: {
+      label: "Klärung zu {{name}}",
+      description: "Sagt mehr zur gewählten Karte",
+    },
+    jumper: {
+      label: "Springer",
+      description: "Beim Mischen herausgefallen",
+    },
+    bottom: {
+      label: "Unterste Karte",
+      description: "Was unter der Legung liegt",
+    },
+    position: {
+      label: "Eine weitere Position",
+      description: "Wird Teil des Legemusters",
+    },
   },
   positions: {
     past: "Vergangenheit",

@@ -12,5 +12,7 @@ export const validation: Translations["validation"] = {
   futureDate: "Wähle einen Zeitpunkt, der nicht in der Zukunft liegt.",
   cardNameTooLong: "Der Name einer Karte darf bis zu 80 Zeichen haben.",
   positionTooLong: "Eine Position darf bis zu 60 Zeichen haben.",
+  cardNoteTooLong: "Die Notiz zu einer Karte kann bis zu 1.000 Zeichen haben.",
+  spreadNameTaken: "Du hast schon ein Legemuster mit diesem Namen.",
   tooManyCards: "Eine Legung fasst bis zu 100 Karten.",
 }

@@ -12,14 +12,6 @@ export const editor = {
   question: "Question",
   questionPlaceholder: "What did you ask?",
   type: "Reading type",
-  spreads: {
-    custom: "Custom",
-    title: "My spreads",
-    cardCount_one: "{{count}} card",
-    cardCount_other: "{{count}} cards",
-  },
-  customTypeLabel: "Name of the spread",
-  customTypePlaceholder: "Name it to use it again",
   interpretationPlaceholder: "What do the cards say to you?",
   outcome: "What happened",
   deck: {
@@ -31,12 +23,47 @@ export const editor = {
     name: "Deck name",
   },
   slots: {
-    number: "Card {{number}}",
     choose: "Choose a card",
-    add: "Add a card",
+  },
+  questionStarters: {
+    open: [
+      "What needs my attention?",
+      "What am I not seeing?",
+      "What would help today?",
+      "What can I let go of?",
+    ],
+    closed: ["Is this the right time?", "Am I ready?", "Should I wait?"],
+  },
+  card: {
+    previous: "Previous card",
+    next: "Next card",
+    options: "Card options",
+    note: "Note on {{name}}",
+    notePlaceholder: "What does this card say here?",
+    removal: {
+      title: "Remove this card and its note?",
+      body: "To keep the note, choose a different card instead.",
+    },
   },
   extraCards: {
     title: "Extra card",
+    add: "Add an extra card",
+    clarifier: {
+      label: "Clarifier for {{name}}",
+      description: "Says more about the selected card",
+    },
+    jumper: {
+      label: "Jumper",
+      description: "Fell out while you shuffled",
+    },
+    bottom: {
+      label: "Bottom of the deck",
+      description: "What lies beneath the reading",
+    },
+    position: {
+      label: "One more position",
+      description: "Becomes part of the spread",
+    },
   },
   positions: {
     past: "Past",

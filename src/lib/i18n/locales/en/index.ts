@@ -23,6 +23,7 @@ import { profile } from "./profile"
 import { reading } from "./reading"
 import { reminders } from "./reminders"
 import { settings } from "./settings"
+import { spreads } from "./spreads"
 import { startup } from "./startup"
 import { statistics } from "./statistics"
 import { sync } from "./sync"
@@ -55,6 +56,7 @@ export const en = {
   reading,
   reminders,
   settings,
+  spreads,
   startup,
   statistics,
   sync,

@@ -10,5 +10,7 @@ export const validation = {
   futureDate: "Choose a time that isn’t in the future.",
   cardNameTooLong: "A card’s name can have up to 80 characters.",
   positionTooLong: "A position can have up to 60 characters.",
+  cardNoteTooLong: "A card’s note can have up to 1,000 characters.",
+  spreadNameTaken: "You already have a spread with this name.",
   tooManyCards: "A reading can hold up to 100 cards.",
 }

@@ -14,14 +14,6 @@ export const editor: Translations["editor"] = {
   question: "Pregunta",
   questionPlaceholder: "¿Qué has preguntado?",
   type: "Tipo de lectura",
-  spreads: {
-    custom: "Propia",
-    title: "Mis tiradas",
-    cardCount_one: "{{count}} carta",
-    cardCount_other: "{{count}} cartas",
-  },
-  customTypeLabel: "Nombre de la tirada",
-  customTypePlaceholder: "Ponle nombre para repetirla",
   interpretationPlaceholder: "¿Qué te dicen las cartas?",
   outcome: "Qué pasó",
   deck: {
@@ -33,12 +25,47 @@ export const editor: Translations["editor"] = {
     name: "Nombre de la baraja",
   },
   slots: {
-    number: "Carta {{number}}",
     choose: "Elegir carta",
-    add: "Añadir una carta",
+  },
+  questionStarters: {
+    open: [
+      "¿Qué pide mi atención?",
+      "¿Qué no estoy viendo?",
+      "¿Qué me ayudaría hoy?",
+      "¿Qué puedo soltar?",
+    ],
+    closed: ["¿Es el momento?", "¿Doy el paso?", "¿Debería esperar?"],
+  },
+  card: {
+    previous: "Carta anterior",
+    next: "Carta siguiente",
+    options: "Opciones de la carta",
+    note: "Nota sobre {{name}}",
+    notePlaceholder: "¿Qué dice aquí esta carta?",
+    removal: {
+      title: "¿Quitar la carta y su nota?",
+      body: "Para conservar la nota, elige otra carta en su lugar.",
+    },
   },
   extraCards: {
     title: "Carta extra",
+    add: "Añadir una carta extra",
+    clarifier: {
+      label: "Aclaración de {{name}}",
+      description: "Dice más sobre la carta elegida",
+    },
+    jumper: {
+      label: "Carta saltarina",
+      description: "Se cayó al barajar",
+    },
+    bottom: {
+      label: "Fondo de la baraja",
+      description: "Lo que hay bajo la lectura",
+    },
+    position: {
+      label: "Una posición más",
+      description: "Pasa a formar parte de la tirada",
+    },
   },
   positions: {
     past: "Pasado",

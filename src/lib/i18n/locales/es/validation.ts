@@ -12,5 +12,7 @@ export const validation: Translations["validation"] = {
   futureDate: "Elige un momento que no esté en el futuro.",
   cardNameTooLong: "El nombre de una carta puede tener hasta 80 caracteres.",
   positionTooLong: "Una posición puede tener hasta 60 caracteres.",
+  cardNoteTooLong: "La nota de una carta puede tener hasta 1000 caracteres.",
+  spreadNameTaken: "Ya tienes una tirada con este nombre.",
   tooManyCards: "Una lectura admite hasta 100 cartas.",
 }

@@ -14,14 +14,6 @@ export const editor: Translations["editor"] = {
   question: "Question",
   questionPlaceholder: "Ta question ?",
   type: "Type de tirage",
-  spreads: {
-    custom: "Libre",
-    title: "Mes dispositions",
-    cardCount_one: "{{count}} carte",
-    cardCount_other: "{{count}} cartes",
-  },
-  customTypeLabel: "Nom de la disposition",
-  customTypePlaceholder: "Nomme-la pour la réutiliser",
   interpretationPlaceholder: "Que te disent les cartes ?",
   outcome: "Ce qui s’est passé",
   deck: {
@@ -33,12 +25,47 @@ export const editor: Translations["editor"] = {
     name: "Nom du jeu",
   },
   slots: {
-    number: "Carte {{number}}",
     choose: "Choisir une carte",
-    add: "Ajouter une carte",
+  },
+  questionStarters: {
+    open: [
+      "Où porter mon attention ?",
+      "Qu’est-ce qui m’échappe ?",
+      "Qu’est-ce qui m’aiderait ?",
+      "Que puis-je lâcher ?",
+    ],
+    closed: ["Est-ce le bon moment ?", "Dois-je me lancer ?", "Dois-je attendre ?"],
+  },
+  card: {
+    previous: "Carte précédente",
+    next: "Carte suivante",
+    options: "Options de la carte",
+    note: "Note sur {{name}}",
+    notePlaceholder: "Que dit cette carte ici ?",
+    removal: {
+      title: "Retirer cette carte et sa note ?",
+      body: "Pour garder la note, choisis plutôt une autre carte.",
+    },
   },
   extraCards: {
     title: "Carte en plus",
+    add: "Ajouter une carte en plus",
+    clarifier: {
+      label: "Précision sur {{name}}",
+      description: "En dit plus sur la carte choisie",
+    },
+    jumper: {
+      label: "Carte sauteuse",
+      description: "Tombée pendant le mélange",
+    },
+    bottom: {
+      label: "Dessous du paquet",
+      description: "Ce qui sous-tend le tirage",
+    },
+    position: {
+      label: "Une position de plus",
+      description: "Rejoint la disposition",
+    },
   },
   positions: {
     past: "Passé",

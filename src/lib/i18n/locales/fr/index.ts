@@ -24,6 +24,7 @@ import { profile } from "./profile"
 import { reading } from "./reading"
 import { reminders } from "./reminders"
 import { settings } from "./settings"
+import { spreads } from "./spreads"
 import { startup } from "./startup"
 import { statistics } from "./statistics"
 import { sync } from "./sync"
@@ -56,6 +57,7 @@ export const fr: Translations = {
   reading,
   reminders,
   settings,
+  spreads,
   startup,
   statistics,
   sync,

@@ -12,5 +12,7 @@ export const validation: Translations["validation"] = {
   futureDate: "Choisis un moment qui n’est pas dans le futur.",
   cardNameTooLong: "Le nom d’une carte peut compter jusqu’à 80 caractères.",
   positionTooLong: "Une position peut compter jusqu’à 60 caractères.",
+  cardNoteTooLong: "La note d’une carte peut compter jusqu’à 1 000 caractères.",
+  spreadNameTaken: "Tu as déjà une disposition de ce nom.",
   tooManyCards: "Un tirage peut contenir jusqu’à 100 cartes.",
 }

@@ -1,0 +1,220 @@
+import { range } from "es-toolkit/math/range"
+
+import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
+import type { LayoutPosition } from "@/lib/records/schemas/reading"
+
+/** Relative to the font size. */
+export const LABEL_LINE_HEIGHT = 1.25
+const AVERAGE_GLYPH_WIDTH = 0.56
+/** In the unit of `GeometryOptions.width`. A label may extend this far past the diagram's sides. */
+const LABEL_OVERHANG = 12
+const LABEL_MARGIN = 5
+const MAX_LABEL_LINE_COUNT = 2
+/** If a smaller fraction of the labels has room, every position is numbered. */
+const MIN_LABELLED_FRACTION = 0.75
+/** The order of up to this many positions needs no numbers. */
+const MAX_UNNUMBERED_COUNT = 3
+/** Factors for the distances between positions, tried in this order until every label has room. */
+const SPACINGS = [
+  { x: 1.4, y: 1 },
+  { x: 1.4, y: 1.1 },
+  { x: 1.8, y: 1.1 },
+  { x: 1.8, y: 1.25 },
+]
+
+export type Box = { left: number; top: number; width: number; height: number }
+export type LabelGeometry = { box: Box; text: string; lineCount: number }
+
+export type PositionGeometry = {
+  /** The area that the card covers, after its rotation. */
+  box: Box
+  cardWidth: number
+  isSideways: boolean
+  /** Null if the position has no label, or no room for it. */
+  label: LabelGeometry | null
+  isNumbered: boolean
+}
+
+/** `cardWidth` is that of a position with scale 1. */
+export type SpreadGeometry = {
+  width: number
+  height: number
+  cardWidth: number
+  positions: PositionGeometry[]
+}
+
+/** All lengths share one unit, which is also that of the result. */
+export type GeometryOptions = {
+  width: number
+  /** Applies to the cards. Their labels add to it. */
+  maxHeight: number
+  maxCardWidth: number
+  /** Undefined for a diagram without labels. */
+  fontSize?: number
+}
+
+/** Scales `layout` to fit `options`, and centres it horizontally. */
+export function computeGeometry(
+  layout: LayoutPosition[],
+  options: GeometryOptions,
+): SpreadGeometry {
+  const { fontSize } = options
+  const unlabelled = fitLayout(layout, options, { x: 1, y: 1 })
+  const labelCount = countLabels(layout)
+  if (fontSize === undefined || labelCount === 0) return unlabelled
+
+  let best = addLabels(unlabelled, layout, fontSize)
+  for (const spacing of SPACINGS) {
+    if (countLabels(best.positions) === labelCount) break
+    const geometry = addLabels(fitLayout(layout, options, spacing), layout, fontSize)
+    if (countLabels(geometry.positions) > countLabels(best.positions)) best = geometry
+  }
+  return countLabels(best.positions) >= labelCount * MIN_LABELLED_FRACTION ? best : unlabelled
+}
+
+/** The geometry of the part of `layout` inside `viewport`, which is in card widths. */
+export function computeViewportGeometry(
+  layout: LayoutPosition[],
+  viewport: Box,
+  cardWidth: number,
+  fontSize: number,
+): SpreadGeometry {
+  return addLabels(projectLayout(layout, viewport, cardWidth), layout, fontSize)
+}
+
+/** In card widths. */
+export function getLayoutBounds(layout: LayoutPosition[]): Box {
+  const boxes = layout.map(position => getPositionBox(position, 1, { left: 0, top: 0 }))
+  const left = Math.min(...boxes.map(box => box.left))
+  const top = Math.min(...boxes.map(box => box.top))
+  const right = Math.max(...boxes.map(box => box.left + box.width))
+  return { left, top, width: right - left, height: Math.max(...boxes.map(getBottom)) - top }
+}
+
+/** `origin` is the point of the layout, in card widths, at the diagram's top left corner. */
+function getPositionBox(
+  { x, y, scale, isSideways }: LayoutPosition,
+  cardWidth: number,
+  origin: Pick<Box, "left" | "top">,
+): Box {
+  const shortSide = scale * cardWidth
+  const longSide = getCardHeight(shortSide)
+  const [width, height] = isSideways ? [longSide, shortSide] : [shortSide, longSide]
+  const left = (x - origin.left) * cardWidth - width / 2
+  return { left, top: (y - origin.top) * cardWidth - height / 2, width, height }
+}
+
+/** `spacing.y` may shrink the cards. `spacing.x` applies only as far as there is width to spare. */
+function fitLayout(
+  layout: LayoutPosition[],
+  { width, maxHeight, maxCardWidth }: GeometryOptions,
+  spacing: { x: number; y: number },
+): SpreadGeometry {
+  const tallLayout = layout.map(position => ({ ...position, y: position.y * spacing.y }))
+  const size = getLayoutBounds(tallLayout)
+  const cardWidth = Math.min(maxCardWidth, width / size.width, maxHeight / size.height)
+  const viewportWidth = width / cardWidth
+
+  const xValues = layout.map(({ x }) => x)
+  const centerSpan = Math.max(...xValues) - Math.min(...xValues)
+  const spacingX = Math.min(spacing.x, 1 + (viewportWidth - size.width) / (centerSpan || 1))
+  const spacedLayout = tallLayout.map(position => ({ ...position, x: position.x * spacingX }))
+  const bounds = getLayoutBounds(spacedLayout)
+  const left = bounds.left - (viewportWidth - bounds.width) / 2
+  return projectLayout(spacedLayout, { ...bounds, left, width: viewportWidth }, cardWidth)
+}
+
+function projectLayout(layout: LayoutPosition[], viewport: Box, cardWidth: number): SpreadGeometry {
+  const positions = layout.map(position => ({
+    box: getPositionBox(position, cardWidth, viewport),
+    cardWidth: position.scale * cardWidth,
+    isSideways: position.isSideways,
+    label: null,
+    isNumbered: layout.length > (position.label ? 1 : MAX_UNNUMBERED_COUNT),
+  }))
+  return {
+    width: viewport.width * cardWidth,
+    height: viewport.height * cardWidth,
+    cardWidth,
+    positions,
+  }
+}
+
+function addLabels(
+  geometry: SpreadGeometry,
+  layout: LayoutPosition[],
+  fontSize: number,
+): SpreadGeometry {
+  const positions = geometry.positions.map((position, index) => {
+    const text = layout[index]?.label
+    const label = text ? fitLabel(text, position.box, geometry, fontSize) : null
+    return label ? { ...position, label, isNumbered: false } : position
+  })
+  const height = Math.max(...positions.map(({ box, label }) => getBottom(label?.box ?? box)))
+  return { ...geometry, height, positions }
+}
+
+/** The box below `cardBox` with the fewest lines that holds `text`, or null if there is none. */
+function fitLabel(
+  text: string,
+  cardBox: Box,
+  geometry: SpreadGeometry,
+  fontSize: number,
+): LabelGeometry | null {
+  for (const lineCount of range(1, MAX_LABEL_LINE_COUNT + 1)) {
+    const box = getFreeBox(cardBox, lineCount, fontSize * LABEL_LINE_HEIGHT, geometry)
+    const maxLineLength = box.width / (fontSize * AVERAGE_GLYPH_WIDTH)
+    if (countLines(text, maxLineLength) <= lineCount) return { box, text, lineCount }
+  }
+  return null
+}
+
+/** The widest box, centred below `cardBox`, that touches no other card or label. */
+function getFreeBox(
+  cardBox: Box,
+  lineCount: number,
+  lineHeight: number,
+  geometry: SpreadGeometry,
+): Box {
+  const top = getBottom(cardBox) + LABEL_MARGIN
+  const height = lineCount * lineHeight
+  const centerX = getCenterX(cardBox)
+  const halfWidths = geometry.positions.map(({ box }) => {
+    if (box === cardBox) return Math.min(centerX, geometry.width - centerX) + LABEL_OVERHANG
+    const distance = Math.abs(getCenterX(box) - centerX)
+    const isCardInBand = box.top < top + height && getBottom(box) > top
+    const labelOffset = getBottom(box) - getBottom(cardBox)
+    const isLabelInBand = labelOffset < height && -labelOffset < MAX_LABEL_LINE_COUNT * lineHeight
+    return Math.min(
+      isCardInBand ? distance - (box.width + 1) / 2 : Infinity,
+      isLabelInBand ? (distance - LABEL_MARGIN) / 2 : Infinity,
+    )
+  })
+  const width = 2 * Math.min(...halfWidths)
+  return { left: centerX - width / 2, top, width, height }
+}
+
+/** Wraps at spaces. Returns Infinity if a word is longer than `maxLineLength` characters. */
+function countLines(text: string, maxLineLength: number): number {
+  let lineCount = 0
+  let lineLength = Infinity
+  for (const { length } of text.split(" ")) {
+    if (length > maxLineLength) return Infinity
+    const fitsLine = lineLength + 1 + length <= maxLineLength
+    lineLength = fitsLine ? lineLength + 1 + length : length
+    if (!fitsLine) lineCount++
+  }
+  return lineCount
+}
+
+function countLabels(positions: { label: unknown }[]): number {
+  return positions.filter(position => position.label).length
+}
+
+function getBottom(box: Box): number {
+  return box.top + box.height
+}
+
+function getCenterX(box: Box): number {
+  return box.left + box.width / 2
+}
