@@ -1,5 +1,6 @@
 import math
 import time
+from collections.abc import Iterable
 from datetime import datetime
 from typing import TypeVar
 
@@ -12,9 +13,9 @@ from sqlalchemy import (
     Label,
     MetaData,
     Text,
-    bindparam,
     event,
     func,
+    literal,
     select,
 )
 from sqlalchemy.exc import DisconnectionError
@@ -104,7 +105,6 @@ async def acquire_advisory_lock(session: AsyncSession, lock_name: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
 
 
-def unnest_parameter(column: InstrumentedAttribute[ValueT], parameter_name: str) -> Label[ValueT]:
-    """Select the elements of an array parameter as rows with the name and type of `column`."""
-    array = bindparam(parameter_name, type_=ARRAY(column.type, dimensions=1))
-    return func.unnest(array).label(column.key)
+def unnest_values(column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]) -> Label[ValueT]:
+    """Select `values` as rows with the name and type of `column`, from one array parameter."""
+    return func.unnest(literal(list(values), ARRAY(column.type, dimensions=1))).label(column.key)

@@ -3,7 +3,7 @@
 import logging
 from uuid import uuid4
 
-from sqlalchemy import Text, delete, exists, func, insert, literal_column, select, update
+from sqlalchemy import Select, Text, delete, exists, func, insert, literal_column, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.deletion import delete_user_rows
@@ -21,18 +21,21 @@ DATABASE_ID = literal_column(
 # The row names the transaction that wrote it. Restoring a dump writes it in another transaction.
 NEW_FINGERPRINT = func.concat_ws(":", DATABASE_ID, literal_column("pg_current_xact_id()::xid"))
 EXPECTED_FINGERPRINT = func.concat_ws(":", DATABASE_ID, literal_column("database_fingerprint.xmin"))
-# Selects no row between a restore and `start_epoch`.
-SELECT_EPOCH = select(SyncEpoch.value).where(
-    exists().where(DatabaseFingerprint.value == EXPECTED_FINGERPRINT)
-)
+
+
+def select_epoch() -> Select[str]:
+    """Build a query for the epoch, which has no row between a restore and `start_epoch`."""
+    return select(SyncEpoch.value).where(
+        exists().where(DatabaseFingerprint.value == EXPECTED_FINGERPRINT)
+    )
 
 
 async def recover_from_restore(session: AsyncSession, media_storage: MediaStorage) -> None:
     """Start an epoch if the database was restored. Call this before reading any account."""
-    if await session.scalar(SELECT_EPOCH) is not None:
+    if await session.scalar(select_epoch()) is not None:
         return
     await acquire_advisory_lock(session, "restore")
-    if await session.scalar(SELECT_EPOCH) is None:
+    if await session.scalar(select_epoch()) is None:
         await start_epoch(session, media_storage)
     await session.commit()
 

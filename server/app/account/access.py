@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, or_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import User
@@ -12,27 +12,9 @@ from app.auth.access_tokens import AccessClaims
 from app.auth.models import RefreshToken
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
-from app.restore import SELECT_EPOCH, recover_from_restore
+from app.restore import recover_from_restore, select_epoch
 
 LockMode = Literal["none", "key_share", "no_key_update"]
-
-SESSION_ID = bindparam("session_id", type_=Uuid)
-HAS_SESSION = exists().where(
-    RefreshToken.user_id == User.id,
-    or_(RefreshToken.session_id == SESSION_ID, SESSION_ID.is_(None)),
-)
-SELECT_ACCOUNT = select(
-    User.id,
-    User.latest_revision,
-    User.schema_version,
-    User.record_byte_count,
-    (SELECT_EPOCH.scalar_subquery() + User.epoch_suffix).label("epoch"),
-).where(User.id == bindparam("user_id"), HAS_SESSION)
-STATEMENTS_BY_LOCK_MODE = {
-    "none": SELECT_ACCOUNT,
-    "key_share": SELECT_ACCOUNT.with_for_update(read=True, key_share=True),
-    "no_key_update": SELECT_ACCOUNT.with_for_update(key_share=True),
-}
 
 
 @dataclass(frozen=True)
@@ -48,13 +30,24 @@ async def load_account(
     session: AsyncSession, context: AppContext, claims: AccessClaims, lock_mode: LockMode = "none"
 ) -> Account:
     """Return the account, or raise UNAUTHORIZED. Must be the first query of its transaction."""
-    statement = STATEMENTS_BY_LOCK_MODE[lock_mode]
-    parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
-    row = (await session.execute(statement, parameters)).first()
+    auth_sessions = select(RefreshToken.session_id).filter_by(user_id=claims.user_id)
+    if claims.session_id is not None:
+        auth_sessions = auth_sessions.filter_by(session_id=claims.session_id)
+    statement = select(
+        User.id,
+        User.latest_revision,
+        User.schema_version,
+        User.record_byte_count,
+        (select_epoch().scalar_subquery() + User.epoch_suffix).label("epoch"),
+    ).where(User.id == claims.user_id, auth_sessions.exists())
+    if lock_mode != "none":
+        statement = statement.with_for_update(read=lock_mode == "key_share", key_share=True)
+
+    row = (await session.execute(statement)).first()
     if row is not None and row.epoch is None:
         await session.rollback()
         await recover_from_restore(session, context.media_storage)
-        row = (await session.execute(statement, parameters)).first()
+        row = (await session.execute(statement)).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "session of the access token has ended")
     return Account(*row)

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.models import DeletedAccount, User
-from app.database import unnest_parameter
+from app.database import unnest_values
 from app.media.storage import MediaStorage, call_storage
 
 
@@ -18,13 +18,18 @@ async def delete_user(session: AsyncSession, media_storage: MediaStorage, user_i
     await call_storage(media_storage.write_deletion_marker, user_id)
 
 
+async def delete_user_by_email(
+    session: AsyncSession, media_storage: MediaStorage, email: str
+) -> None:
+    if user_id := await session.scalar(select(User.id).filter_by(email=email)):
+        await delete_user(session, media_storage, user_id)
+    await session.commit()
+
+
 async def delete_user_rows(session: AsyncSession, user_ids: Collection[UUID]) -> None:
     """Delete the users, and by cascade their tokens, identities and records. The caller commits."""
     deleted_ids = await session.scalars(
-        delete(User)
-        .where(User.id.in_(select(unnest_parameter(User.id, "user_ids"))))
-        .returning(User.id),
-        {"user_ids": list(user_ids)},
+        delete(User).where(User.id.in_(select(unnest_values(User.id, user_ids)))).returning(User.id)
     )
     session.add_all(DeletedAccount(user_id=user_id) for user_id in deleted_ids)
 

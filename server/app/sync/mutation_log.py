@@ -5,7 +5,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.database import unnest_parameter
+from app.database import unnest_values
 from app.sync.merge import Mutation
 from app.sync.models import LoggedMutation
 
@@ -17,8 +17,8 @@ async def find_logged_mutations(
         return set()
     record_ids, mutation_ids = zip(*mutations, strict=True)
     candidates = select(
-        unnest_parameter(LoggedMutation.record_id, "record_ids"),
-        unnest_parameter(LoggedMutation.mutation_id, "mutation_ids"),
+        unnest_values(LoggedMutation.record_id, record_ids),
+        unnest_values(LoggedMutation.mutation_id, mutation_ids),
     ).subquery()
     # Unlike a join, this is a primary key lookup even if the table statistics omit `user_id`.
     is_logged = exists().where(
@@ -26,10 +26,7 @@ async def find_logged_mutations(
         LoggedMutation.record_id == candidates.c.record_id,
         LoggedMutation.mutation_id == candidates.c.mutation_id,
     )
-    rows = await session.execute(
-        select(candidates, is_logged.label("is_logged")),
-        {"record_ids": record_ids, "mutation_ids": mutation_ids},
-    )
+    rows = await session.execute(select(candidates, is_logged.label("is_logged")))
     return {Mutation(row.record_id, row.mutation_id) for row in rows if row.is_logged}
 
 

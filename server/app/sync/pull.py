@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from sqlalchemy import Row, Select, bindparam, func, or_, select
+from sqlalchemy import Row, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.access import Account, load_account
@@ -17,36 +17,6 @@ MAX_PAGE_RECORD_COUNT = 500
 MAX_PAGE_BYTES = 1024**2
 # About 2 MB. As devices upload these files, later pulls list the others.
 MAX_MISSING_KEY_COUNT = 50_000
-
-
-def _build_page_query() -> Select[int, str]:
-    revision, document = StoredRecord.revision, StoredRecord.document
-    candidates = (
-        select(
-            revision,
-            document,
-            func.row_number().over(order_by=revision).label("row_number"),
-            func.sum(func.octet_length(document)).over(order_by=revision).label("cumulative_bytes"),
-        )
-        .where(StoredRecord.user_id == bindparam("user_id"))
-        .where(revision > bindparam("since"), revision <= bindparam("until"))
-        .order_by(revision)
-        .limit(MAX_PAGE_RECORD_COUNT)
-        .subquery()
-    )
-    return (
-        select(candidates.c.revision, candidates.c.document)
-        .where(or_(candidates.c.row_number == 1, candidates.c.cumulative_bytes <= MAX_PAGE_BYTES))
-        .order_by(candidates.c.revision)
-    )
-
-
-SELECT_PAGE = _build_page_query()
-SELECT_MISSING_KEYS = (
-    select(MediaFile.key)
-    .where(MediaFile.user_id == bindparam("user_id"), IS_MISSING)
-    .limit(MAX_MISSING_KEY_COUNT)
-)
 
 
 async def load_changes(
@@ -68,7 +38,11 @@ async def load_changes(
 
     rows = await _load_page(session, account, since) if since < account.latest_revision else []
     cursor = rows[-1].revision if rows else since
-    missing_keys = await session.scalars(SELECT_MISSING_KEYS, {"user_id": account.user_id})
+    missing_keys = await session.scalars(
+        select(MediaFile.key)
+        .where(MediaFile.user_id == account.user_id, IS_MISSING)
+        .limit(MAX_MISSING_KEY_COUNT)
+    )
     return PullResponse(
         epoch=account.epoch,
         records=[row.document for row in rows],
@@ -81,6 +55,24 @@ async def load_changes(
 async def _load_page(
     session: AsyncSession, account: Account, since: int
 ) -> Sequence[Row[int, str]]:
-    # The upper bound excludes the records that were written after the schema version check.
-    parameters = {"user_id": account.user_id, "since": since, "until": account.latest_revision}
-    return (await session.execute(SELECT_PAGE, parameters)).all()
+    revision, document = StoredRecord.revision, StoredRecord.document
+    candidates = (
+        select(
+            revision,
+            document,
+            func.row_number().over(order_by=revision).label("row_number"),
+            func.sum(func.octet_length(document)).over(order_by=revision).label("cumulative_bytes"),
+        )
+        .where(StoredRecord.user_id == account.user_id, revision > since)
+        # Excludes the records that were written after the schema version check.
+        .where(revision <= account.latest_revision)
+        .order_by(revision)
+        .limit(MAX_PAGE_RECORD_COUNT)
+        .subquery()
+    )
+    result = await session.execute(
+        select(candidates.c.revision, candidates.c.document)
+        .where(or_(candidates.c.row_number == 1, candidates.c.cumulative_bytes <= MAX_PAGE_BYTES))
+        .order_by(candidates.c.revision)
+    )
+    return result.all()
