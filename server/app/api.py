@@ -1,4 +1,5 @@
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
@@ -9,6 +10,7 @@ from app.error_responses import register_error_handler
 from app.health.router import router as health_router
 from app.media.jpeg import MAX_JPEG_BYTES
 from app.media.router import router as media_router
+from app.pages.router import router as pages_router
 from app.request_log import RequestLogMiddleware
 from app.sync.limits import MAX_PUSH_BYTES
 from app.sync.router import pull_router, push_router
@@ -34,6 +36,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         health_router,
     ):
         api.include_router(router)
+    api.include_router(pages_router, include_in_schema=False)
+    api.mount("/static", StaticFiles(packages=[("app.pages", "static")]))
     api.add_middleware(
         BodyLimitMiddleware,
         max_bytes_by_path_prefix={"/sync/push": MAX_PUSH_BYTES, "/media/": MAX_JPEG_BYTES},

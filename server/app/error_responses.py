@@ -71,15 +71,20 @@ def register_error_handler(app: FastAPI) -> None:
 
 
 def build_error_response(error: Exception) -> JSONResponse:
-    """Convert `error` to a response, and log it if the status is 500 or 503."""
+    api_error = report_error(error)
+    body = ErrorResponse(error_code=api_error.error_code, message=str(api_error))
+    return JSONResponse(body.model_dump(), STATUS_CODES[api_error.error_code], api_error.headers)
+
+
+def report_error(error: Exception) -> ApiError:
+    """Convert `error` to an ApiError, and log it if the status is 500 or 503."""
     api_error = _convert_to_api_error(error)
     status_code = STATUS_CODES[api_error.error_code]
     if status_code == 500:
         logger.error("%s", api_error.error_code, exc_info=error)
     elif status_code == 503:
         logger.error("%s: %s", api_error.error_code, describe_exception(error.__cause__ or error))
-    body = ErrorResponse(error_code=api_error.error_code, message=str(api_error))
-    return JSONResponse(body.model_dump(), status_code, api_error.headers)
+    return api_error
 
 
 def _convert_to_api_error(error: Exception) -> ApiError:

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, NameEmail, PositiveInt, SecretStr
+from pydantic import EmailStr, Field, NameEmail, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
@@ -55,9 +55,16 @@ class Settings(BaseSettings):
     oauth_app_url: str = "duskleaf://oauth"
     android_package: str = "app.duskleaf.journal"
 
+    operator_name: str = ""
+    operator_email: EmailStr | None = None
+
     hourly_codes_per_email: PositiveInt = 5
     daily_codes_per_email: PositiveInt = 15
     hourly_codes_per_ip: PositiveInt = 60
+
+    @property
+    def has_operator(self) -> bool:
+        return bool(self.operator_name and self.operator_email)
 
     def require_fields(self, *field_names: str) -> None:
         missing_names = [name.upper() for name in field_names if not getattr(self, name)]

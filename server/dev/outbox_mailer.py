@@ -13,7 +13,7 @@ def extract_code(mail: Mail) -> str:
 
 
 class OutboxMailer:
-    """Prints each sign-in code, and writes an address's latest mail to `<address>.txt`."""
+    """Prints each code, and writes an address's latest mail to `<address>.txt`."""
 
     def __init__(self, outbox_directory: Path) -> None:
         self._outbox_directory = anyio.Path(outbox_directory)

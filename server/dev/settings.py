@@ -16,4 +16,6 @@ class DevSettings(Settings):
     log_level: LogLevel = "WARNING"
     secret_key: SecretStr = SecretStr("a-public-secret-key-for-development-only")
     media_directory: Path = DEV_DIRECTORY / "media"
+    operator_name: str = "Example Operator"
+    operator_email: str = "privacy@example.com"
     outbox_directory: Path = DEV_DIRECTORY / "outbox"

@@ -1,4 +1,4 @@
-"""Sign-in with a one-time code sent by mail."""
+"""One-time codes sent by mail. A code is valid only for the purpose that its mail states."""
 
 import hmac
 import secrets
@@ -8,47 +8,53 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.account.service import find_or_create_user
-from app.auth.code_mail import build_code_mail
 from app.auth.hashing import compute_keyed_hash
 from app.auth.models import SignInCode
 from app.auth.rate_limits import check_code_rate_limits, get_client_network, get_network_limit
-from app.auth.schemas import Language, TokenResponse
+from app.auth.schemas import CodePurpose, TokenResponse
 from app.auth.sessions import start_auth_session
 from app.context import AppContext
 from app.errors import ApiError, ErrorCode
-from app.mailer import SmtpConnectionError
+from app.mailer import Mail, SmtpConnectionError
 from app.restore import recover_from_restore
 from app.settings import Settings
+from app.translations import TRANSLATIONS, Language
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
+HASH_PURPOSES: dict[CodePurpose, str] = {"sign_in": "code", "account_deletion": "deletion_code"}
 
 
 async def send_code(
-    session: AsyncSession, context: AppContext, email: str, language: Language, client_host: str
+    session: AsyncSession,
+    context: AppContext,
+    email: str,
+    language: Language,
+    client_host: str,
+    purpose: CodePurpose,
 ) -> None:
     """Mail a new code. A failed send keeps the previous code valid."""
     code = f"{secrets.randbelow(1_000_000):06d}"
+    template = TRANSLATIONS[language]["mail"][purpose]
+    body = template["body"].format(code=code, minutes=CODE_LIFETIME_MINUTES)
     sign_in_code = await _reserve_code(session, context, email, client_host)
     # No transaction spans the send: a slow mail server would exhaust the connection pool.
     await session.commit()
     try:
-        await context.mailer.send_mail(
-            build_code_mail(email, language, code, CODE_LIFETIME_MINUTES)
-        )
+        await context.mailer.send_mail(Mail(email, template["subject"], body))
     except SmtpConnectionError:
         # An outage must not lock users out. A rejected mail still counts against the limits.
         await session.delete(sign_in_code)
         await session.commit()
         raise
-    sign_in_code.code_hash = _hash_code(context.settings, email, code)
+    sign_in_code.code_hash = _hash_code(context.settings, purpose, email, code)
     await session.commit()
 
 
 async def sign_in_with_code(
     session: AsyncSession, context: AppContext, email: str, code: str, client_host: str
 ) -> TokenResponse:
-    await redeem_code(session, context, email, code, client_host)
+    await redeem_code(session, context, email, code, client_host, "sign_in")
     user_id = await find_or_create_user(session, email, context.clock())
     tokens = start_auth_session(session, context, user_id)
     await session.commit()
@@ -56,12 +62,17 @@ async def sign_in_with_code(
 
 
 async def redeem_code(
-    session: AsyncSession, context: AppContext, email: str, code: str, client_host: str
+    session: AsyncSession,
+    context: AppContext,
+    email: str,
+    code: str,
+    client_host: str,
+    purpose: CodePurpose,
 ) -> None:
     """Mark `code` as used, or count a failed attempt and raise. The caller commits a success."""
     await recover_from_restore(session, context.media_storage)
     ip_hash = _hash_network(context.settings, client_host)
-    code_hash = _hash_code(context.settings, email, code)
+    code_hash = _hash_code(context.settings, purpose, email, code)
     for stored_code in await _lock_active_codes(session, context, email, ip_hash):
         stored_code.attempt_count += 1
         if hmac.compare_digest(stored_code.code_hash or "", code_hash):
@@ -133,5 +144,5 @@ def _hash_email(settings: Settings, email: str) -> str:
     return compute_keyed_hash(settings, "email", email)
 
 
-def _hash_code(settings: Settings, email: str, code: str) -> str:
-    return compute_keyed_hash(settings, "code", f"{email}:{code}")
+def _hash_code(settings: Settings, purpose: CodePurpose, email: str, code: str) -> str:
+    return compute_keyed_hash(settings, HASH_PURPOSES[purpose], f"{email}:{code}")

@@ -36,7 +36,7 @@ async def request_code(
     session: Session, context: Context, client_host: ClientHost, body: CodeRequest
 ) -> None:
     """Mails a six-digit code, which replaces the previous one. A 429 has a Retry-After header."""
-    await send_code(session, context, body.email, body.language or "en", client_host)
+    await send_code(session, context, body.email, body.language or "en", client_host, "sign_in")
 
 
 @router.post(

@@ -5,8 +5,9 @@ from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, Field, StringConstraints
 
 from app.schemas import ApiModel
+from app.translations import Language
 
-Language = Literal["en", "de", "es", "fr"]
+CodePurpose = Literal["sign_in", "account_deletion"]
 Provider = Literal["apple", "google"]
 
 
