@@ -27,7 +27,7 @@ export async function createCardFinder(
   scope: OwnerScope,
 ): Promise<(name: string) => Promise<IdentifiedCard[]>> {
   const collectionDecks = collection.decks.map(convertToResolvedDeck)
-  const decks = [...collectionDecks, ...(await listOtherDecks(database, collection))]
+  const decks = [...collectionDecks, ...(await listReferencedDecks(database))]
   const decksWithSuitNames = collectionDecks.filter(deck => deck.suitNames !== null)
 
   return async name => {
@@ -65,15 +65,14 @@ function matchCatalogName(
   )
 }
 
-/** The typed and deleted decks, and the absent deck of a reading without one. */
-function listOtherDecks(database: Database, collection: Collection): Promise<DeckReference[]> {
-  const deckIds = collection.decks.map(deck => deck.id)
-  return database
-    .selectFrom("deckReferences")
-    .select(["deckId", "deckNameText", "cardSystem"])
-    .where("deckKey", "not in", deckIds)
-    .groupBy("deckKey")
-    .execute()
+/** Includes typed and deleted decks, and the absent deck of a reading without one. */
+async function listReferencedDecks(database: Database): Promise<DeckReference[]> {
+  // The subquery reads only the index.
+  const { rows } = await sql<DeckReference>`
+    select deckId, deckNameText, cardSystem
+    from (select recordRowId, deckKey from deckReferences group by deckKey)
+    cross join deckReferences using (recordRowId, deckKey)`.execute(database)
+  return rows
 }
 
 /** The cards that are in one of the owner's readings or have an entry, under their stored names. */

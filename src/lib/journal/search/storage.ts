@@ -11,6 +11,8 @@ import type { ReadingsQuery } from "@/lib/records/visibility"
 import { createCardFinder } from "./cardFinder"
 import { parseSearchTerms, type SearchTerm } from "./terms"
 
+const INITIAL_AND_COMMON_LETTERS = /^.[aeot]*(?=.{3})/u
+
 type Predicate = RawBuilder<boolean>
 
 /** `applySearch` narrows a query to the matches. Text without any term matches nothing. */
@@ -75,15 +77,21 @@ function hasRow(
 }
 
 /**
- * GLOB is up to ten times faster than LIKE and instr(), and no token contains its wildcards. In each
- * predicate, the first GLOB rejects most rows with a single scan.
+ * GLOB is up to ten times faster than LIKE and instr(), and no token contains its wildcards. It
+ * stops at each occurrence of its first character, so a prefilter that starts with a rarer one
+ * rejects most rows.
  */
 function hasText(pattern: string): Predicate {
-  const contains = (text: string) => sql`searchText glob ${`*${text}*`}`
+  const contains = (text: string) => sql<boolean>`searchText glob ${`*${text}*`}`
   if (pattern.startsWith(" ")) {
     const storedPattern = capitalizeInitials(pattern)
-    return sql`(${contains(storedPattern.slice(1))} and ${contains(storedPattern)})`
+    const prefilter = contains(storedPattern.slice(1))
+    // A capital occurs only after a space.
+    return /^ [A-Z]/.test(storedPattern)
+      ? prefilter
+      : sql`(${prefilter} and ${contains(storedPattern)})`
   }
+  const prefilter = contains(pattern.replace(INITIAL_AND_COMMON_LETTERS, ""))
   const wordStart = capitalizeInitials(` ${pattern}`).slice(1)
-  return sql`(${contains(pattern.replace(/^./u, ""))} and (${contains(wordStart)} or ${contains(pattern)}))`
+  return sql`(${prefilter} and (${contains(wordStart)} or ${contains(pattern)}))`
 }
