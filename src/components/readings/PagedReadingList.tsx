@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list"
-import type { ReactElement, Ref } from "react"
+import { type ReactElement, type Ref, useState } from "react"
 import { View, type ScrollViewProps } from "react-native"
 
 import { ErrorState } from "@/components/ui/ErrorState"
@@ -15,6 +15,10 @@ import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import { capitalizeText } from "@/lib/utils/text"
 
 import { ReadingRow } from "./ReadingRow"
+
+/** In points. Until the first drag, rows outside the viewport only delay the visible ones. */
+const INITIAL_DRAW_DISTANCE = 30
+const SCROLLING_DRAW_DISTANCE = 250
 
 export type PagedReadingListRef = FlashListRef<ReadingListItem>
 
@@ -43,7 +47,13 @@ export function PagedReadingList({
   const contentStyle = useListContentStyle()
   const { formatDate } = useDateFormatter()
   const formatCaption = useReadingCaptionFormatter(isSingleDay)
+  const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE)
   const items = data && !isError ? buildListItems(data.readings, hasMonthHeadings) : []
+
+  function handleDragStart() {
+    dismissKeyboard()
+    setDrawDistance(SCROLLING_DRAW_DISTANCE)
+  }
 
   function renderItem({ item }: ListRenderItemInfo<ReadingListItem>) {
     if (item.type === "month") {
@@ -80,7 +90,8 @@ export function PagedReadingList({
       // The default keeps the rows in view still, which hides a new first row above them.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      onScrollBeginDrag={dismissKeyboard}
+      drawDistance={drawDistance}
+      onScrollBeginDrag={handleDragStart}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, { flexGrow: 1 }]}
     />

@@ -22,7 +22,7 @@ export function AdvancedFiltersChip({ isLocked, ...sheetProps }: AdvancedFilters
     return (
       <Chip
         icon={Lock}
-        label={t("journal.filters.type")}
+        label={t("journal.filters.shortType")}
         aria-label={t("journal.filters.locked")}
         onPress={() => navigation.navigate("Paywall")}
       />

@@ -44,7 +44,7 @@ it.each<[string, string, Partial<ReadingContent>]>([
     { cards: [buildCard({ reversed: true, position: "Past" })] },
   ],
   ["3oC", "Like the [3oC]", { notes: "Like the 3oC" }],
-  ["#work ferry", "#[Work] · The late [ferry]", { tags: ["Work"], notes: "The late ferry" }],
+  ["#work ferry", "[#Work] · The late [ferry]", { tags: ["Work"], notes: "The late ferry" }],
   ['"new moon"', "New day, [new moon]", { notes: "New day, new moon" }],
   ["art", "[Art], not start", { notes: "Art, not start" }],
   ["ritual", "Ein [Mondritual]", { notes: "Ein Mondritual" }],

@@ -11,7 +11,7 @@ import {
 const GRAPHEME = `${CHARACTER_TOKEN}(?:[\\p{M}\\u{1f3fb}-\\u{1f3ff}]|\\u200d${CHARACTER_TOKEN})*`
 /** An apostrophe is read both as part of a word and as a boundary, as in `buildSearchText`. */
 const TOKENIZERS = [`${WORD_TOKEN}(?:['’]${WORD_TOKEN})*`, WORD_TOKEN].map(
-  word => new RegExp(`${GRAPHEME}|${word}`, "gu"),
+  word => new RegExp(`${GRAPHEME}|#?${word}`, "gu"),
 )
 
 /** `end` is exclusive. */

@@ -13,6 +13,7 @@ export const journal: Translations["journal"] = {
   filters: {
     title: "Filter",
     type: "Art der Legung",
+    shortType: "Art",
     locked: "Art der Legung, gesperrt",
     querent: "Für wen",
     ownReadings: "Mich",

@@ -24,7 +24,7 @@ export const statistics: Translations["statistics"] = {
   dormantOmitted_one: "Ohne {{count}} ruhende Legung",
   dormantOmitted_other: "Ohne {{count, number}} ruhende Legungen",
   mostDrawn: "Am meisten gezogen",
-  alsoDrawn: "Auch oft gezogen",
+  alsoDrawn: "Auch wiedergekommen",
   recentlyDrawn: "Zuletzt gezogen",
   suits: {
     title: "Farben",

@@ -11,6 +11,7 @@ export const journal = {
   filters: {
     title: "Filters",
     type: "Reading type",
+    shortType: "Type",
     locked: "Reading type, locked",
     querent: "Who it was for",
     ownReadings: "Me",

@@ -20,7 +20,7 @@ export const statistics = {
   dormantOmitted_one: "{{count}} resting reading left out",
   dormantOmitted_other: "{{count, number}} resting readings left out",
   mostDrawn: "Most drawn",
-  alsoDrawn: "Also drawn often",
+  alsoDrawn: "Also came back",
   recentlyDrawn: "Recently drawn",
   suits: {
     title: "Suits",

@@ -13,6 +13,7 @@ export const journal: Translations["journal"] = {
   filters: {
     title: "Filtros",
     type: "Tipo de lectura",
+    shortType: "Tipo",
     locked: "Tipo de lectura, bloqueado",
     querent: "Para quién fue",
     ownReadings: "Para mí",

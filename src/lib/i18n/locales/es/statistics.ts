@@ -24,7 +24,7 @@ export const statistics: Translations["statistics"] = {
   dormantOmitted_one: "Sin contar {{count}} lectura que descansa",
   dormantOmitted_other: "Sin contar {{count, number}} lecturas que descansan",
   mostDrawn: "Las que más salen",
-  alsoDrawn: "También salen a menudo",
+  alsoDrawn: "También han vuelto",
   recentlyDrawn: "Las más recientes",
   suits: {
     title: "Palos",

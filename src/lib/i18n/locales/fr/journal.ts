@@ -13,6 +13,7 @@ export const journal: Translations["journal"] = {
   filters: {
     title: "Filtres",
     type: "Type de tirage",
+    shortType: "Type",
     locked: "Type de tirage, verrouillé",
     querent: "Pour qui",
     ownReadings: "Moi",

@@ -24,7 +24,7 @@ export const statistics: Translations["statistics"] = {
   dormantOmitted_one: "Sans compter {{count}} tirage en sommeil",
   dormantOmitted_other: "Sans compter {{count, number}} tirages en sommeil",
   mostDrawn: "Les plus tirées",
-  alsoDrawn: "Souvent tirées aussi",
+  alsoDrawn: "Revenues elles aussi",
   recentlyDrawn: "Tirées récemment",
   suits: {
     title: "Couleurs",
