@@ -2,9 +2,8 @@ import { v5 as deriveUuid } from "uuid"
 
 import { pullRecords, pushRecords, SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import type { SendRequest, SyncRecord } from "@/lib/api/types"
-import { NOW } from "@test/factories"
+import { NOW, buildCard } from "@test/factories"
 
-import { buildCard } from "../factories"
 import { buildEdit, buildRecord, createAccountClient, type ContractServer } from "./support"
 
 export function describeSyncContract(server: ContractServer): void {
