@@ -1,9 +1,8 @@
-import { ZipPassThrough } from "fflate"
-
 import { BackupError } from "@/lib/dataTransfer/BackupError"
 import type { InputFile } from "@/lib/services"
 import { ignoreProgress, scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
+import { computeCrc32 } from "./crc32"
 import type { ZipEntry } from "./readZipDirectory"
 import { unpackZipEntry, type ChunkChecker } from "./unpackZipEntry"
 
@@ -17,19 +16,19 @@ export async function readZipEntry(
   checkChunk?: ChunkChecker,
 ): Promise<Uint8Array> {
   const bytes = await unpackZipEntry(file, entry, scaleProgress(reportProgress, 0, 0.8), checkChunk)
-  const crc = await computeCrc(bytes, scaleProgress(reportProgress, 0.8, 1))
+  const crc = await computeCrcInChunks(bytes, scaleProgress(reportProgress, 0.8, 1))
   if (crc !== entry.crc) throw new BackupError("corrupt_archive")
   return bytes
 }
 
-async function computeCrc(bytes: Uint8Array, reportProgress: ProgressReporter): Promise<number> {
-  // fflate exposes its CRC-32 only as a property of an entry that is being written.
-  const stream = new ZipPassThrough("")
-  stream.ondata = () => {}
+async function computeCrcInChunks(
+  bytes: Uint8Array,
+  reportProgress: ProgressReporter,
+): Promise<number> {
+  let crc = 0
   for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
     await reportProgress(offset / bytes.length)
-    stream.push(bytes.subarray(offset, offset + CHUNK_LENGTH))
+    crc = computeCrc32(bytes.subarray(offset, offset + CHUNK_LENGTH), crc)
   }
-  stream.push(new Uint8Array(), true)
-  return stream.crc >>> 0
+  return crc
 }

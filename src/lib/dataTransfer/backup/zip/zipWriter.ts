@@ -1,7 +1,9 @@
-import { Zip, ZipDeflate, ZipPassThrough } from "fflate"
+import { Zip, ZipDeflate, UnzipPassThrough, type ZipInputFile } from "fflate"
 
 import { BackupError } from "@/lib/dataTransfer/BackupError"
 import type { OutputFile } from "@/lib/services"
+
+import { computeCrc32 } from "./crc32"
 
 /** The fastest level. Text is a small part of a backup that has photos. */
 const DEFLATE_LEVEL = 1
@@ -39,7 +41,7 @@ export function createZipWriter(file: OutputFile, modifiedAt: Date): ZipWriter {
     }
   }
 
-  function addEntry<Entry extends ZipDeflate | ZipPassThrough>(entry: Entry): Entry {
+  function addEntry<Entry extends ZipInputFile>(entry: Entry): Entry {
     entry.mtime = modifiedAt
     zip.add(entry)
     return entry
@@ -61,7 +63,13 @@ export function createZipWriter(file: OutputFile, modifiedAt: Date): ZipWriter {
       }
     },
     async addStoredEntry(name, bytes) {
-      addEntry(new ZipPassThrough(name)).push(bytes, true)
+      const entry = addEntry<ZipInputFile>({
+        filename: name,
+        size: bytes.length,
+        crc: computeCrc32(bytes),
+        compression: UnzipPassThrough.compression,
+      })
+      entry.ondata!(null, bytes as Uint8Array<ArrayBuffer>, true)
       await flushChunks()
     },
     async close() {
