@@ -1,14 +1,23 @@
+import { selectLiveRecords } from "@/lib/records/rows"
 import { findRecord } from "@/lib/records/storage"
 import { ignoreProgress } from "@/lib/utils/progress"
 import { createMemoryInputFile } from "@dev/fakes/createMemoryInputFile"
-import { createStorageDevice, readEntryText, readFixture, restoreArchive } from "@test/backup"
-import { NOW } from "@test/factories"
+import {
+  createArchive,
+  createStorageDevice,
+  editJournalText,
+  readEntryText,
+  readFixture,
+  restoreArchive,
+} from "@test/backup"
+import { insertReading } from "@test/database"
+import { GUEST_SCOPE, NOW } from "@test/factories"
 import { JPEG_BYTES } from "@test/photos"
 
 import { parseReadingsCsv } from "../spreadsheet/parseReadingsCsv"
 import { validateBackup } from "./validateBackup"
 
-// Never regenerate this fixture: it stands for the backups that users already have.
+// Never regenerate this fixture: it represents the backups that users already have.
 const ARCHIVE = readFixture("backup-version-1.zip")
 
 describe("a backup from before cards stored a deck name", () => {
@@ -63,3 +72,26 @@ describe("a backup from before cards stored a deck name", () => {
     ])
   })
 })
+
+it.each([
+  [1, 1],
+  [2, 0],
+])(
+  "creates the spread of a named custom reading from a version %i backup %i times",
+  async (version, expectedCount) => {
+    const [source, target] = [await createStorageDevice(), await createStorageDevice()]
+
+    for (const notes of ["first backup", "second backup"]) {
+      await insertReading(source.database, { type: "custom", customTypeLabel: "Seed", notes })
+      const { bytes } = await createArchive(source)
+      await restoreArchive(
+        target,
+        editJournalText(bytes, text => text.replace('"version": 2', `"version": ${version}`)),
+      )
+    }
+
+    expect(await selectLiveRecords(target.database, "spread", GUEST_SCOPE).execute()).toHaveLength(
+      expectedCount,
+    )
+  },
+)

@@ -5,11 +5,11 @@ import { listPhotoIds } from "@/lib/records/recordTypes"
 import type { JournalScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import { countDormantReadings } from "@/lib/records/visibility"
+import { createSpreadsFromReadings } from "@/lib/spreads/upgradeStorage"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { countRecords, type ContentCounts } from "./contentCounts"
 import { countChanges, planRestore, type ChangeCounts } from "./planRestore"
-import type { BackupRecord } from "./schema"
 import { listAbsentPhotoIds } from "./storage"
 import type { ValidatedBackup } from "./validateBackup"
 import { unpackZipEntry } from "./zip/unpackZipEntry"
@@ -35,7 +35,7 @@ export async function restoreBackup(
   try {
     // The commit comes last. If the process is killed earlier, maintenance removes the files.
     return await runInTransaction(database, async transaction => {
-      const counts = await restoreRecords(transaction, backup.records, scope, reportRecordProgress)
+      const counts = await restoreRecords(transaction, backup, scope, reportRecordProgress)
       const absentIds = await listAbsentPhotoIds(
         transaction,
         photoFiles,
@@ -62,11 +62,11 @@ export async function restoreBackup(
 
 async function restoreRecords(
   transaction: Database,
-  backupRecords: BackupRecord[],
+  { version, records }: ValidatedBackup,
   scope: JournalScope,
   reportProgress: ProgressReporter,
 ): Promise<Omit<RestoreSummary, "photoCount" | "missingPhotoCount">> {
-  const changes = await planRestore(transaction, backupRecords, scope)
+  const changes = await planRestore(transaction, records, scope)
   const previousDormantCount = await countDormantReadings(transaction, scope)
 
   // Oldest first, because insertion order sorts the records that have the same time.
@@ -78,6 +78,12 @@ async function restoreRecords(
 
   const dormantCount = (await countDormantReadings(transaction, scope)) - previousDormantCount
   const newRecords = changes.flatMap(change => (change.kind === "new" ? change.records : []))
+  // Version 1 has no spread records: its app listed the names of custom readings instead.
+  if (version === 1)
+    await createSpreadsFromReadings(
+      transaction,
+      batches.flat().map(record => record.id),
+    )
   return {
     ...countRecords(newRecords),
     changeCounts: countChanges(changes),
