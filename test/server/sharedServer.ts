@@ -19,7 +19,8 @@ export async function stopSharedServer(): Promise<void> {
  * accounts. A suite that needs settings or an operator command starts one with `setUpServer`.
  */
 export function getSharedServer(): Pick<RealServer, "url" | "readSignInCode"> {
-  const { SHARED_SERVER_URL: url, SHARED_SERVER_OUTBOX: outboxDirectory } = process.env
+  const url = process.env.SHARED_SERVER_URL
+  const outboxDirectory = process.env.SHARED_SERVER_OUTBOX
   if (!url || !outboxDirectory) throw new Error('Only the "server" project has a shared server')
   return { url, readSignInCode: email => readSignInCode(outboxDirectory, email) }
 }

@@ -1,8 +1,8 @@
 import { countCodePoints } from "@/lib/utils/text"
 
+import type { FaceCard } from "./cardDesign"
 import type { CardSystem } from "../catalog/cardKeys"
 import { findCatalogCard, getCardNumeral } from "../catalog/catalogCards"
-import type { FaceCard } from "./cardDesign"
 
 /** One centred line of text, in card units. */
 export type CardLabel = {

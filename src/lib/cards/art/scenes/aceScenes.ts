@@ -1,7 +1,5 @@
 import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
 
-import { buildDottedRingPath } from "../drawing/paths"
-import type { Scene } from "../drawing/sceneShapes"
 import {
   buildCirclesPath,
   buildSparklesPath,
@@ -12,6 +10,8 @@ import {
   mirrorPath,
   MOUNTAINS,
 } from "./scenePaths"
+import { buildDottedRingPath } from "../drawing/paths"
+import type { Scene } from "../drawing/sceneShapes"
 
 export const ACE_SCENES: Record<MinorSuit, Scene> = {
   wands: {

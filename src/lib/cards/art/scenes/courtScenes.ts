@@ -1,7 +1,7 @@
 import type { Rank } from "@/lib/cards/catalog/cardKeys"
 
-import type { Scene } from "../drawing/sceneShapes"
 import { buildCirclesPath, buildSparklesPath, mirrorPath } from "./scenePaths"
+import type { Scene } from "../drawing/sceneShapes"
 
 const HALO = {
   rays: { center: [0, -20], radius: 31 },

@@ -1,5 +1,3 @@
-import { buildDottedRingPath, buildStarPath, formatPolarPoint, repeatPath } from "../drawing/paths"
-import type { Scene } from "../drawing/sceneShapes"
 import {
   buildCirclesPath,
   buildSparklesPath,
@@ -9,6 +7,8 @@ import {
   mirrorPath,
   MOUNTAINS,
 } from "./scenePaths"
+import { buildDottedRingPath, buildStarPath, formatPolarPoint, repeatPath } from "../drawing/paths"
+import type { Scene } from "../drawing/sceneShapes"
 
 const WREATH_SEGMENT_COUNT = 18
 const WREATH = repeatPath(WREATH_SEGMENT_COUNT, index => {

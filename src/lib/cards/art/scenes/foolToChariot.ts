@@ -1,5 +1,3 @@
-import { buildDottedRingPath, buildRaysPath, buildStarPath, type Point } from "../drawing/paths"
-import type { Scene } from "../drawing/sceneShapes"
 import {
   BIRD,
   buildCirclesPath,
@@ -11,6 +9,8 @@ import {
   LEMNISCATE,
   mirrorPath,
 } from "./scenePaths"
+import { buildDottedRingPath, buildRaysPath, buildStarPath, type Point } from "../drawing/paths"
+import type { Scene } from "../drawing/sceneShapes"
 
 const CROWN_STAR_CENTERS: Point[] = [
   [6, -42],

@@ -1,13 +1,4 @@
 import {
-  buildDottedRingPath,
-  buildRaysPath,
-  buildStarPath,
-  formatPolarPoint,
-  repeatPath,
-  type Point,
-} from "../drawing/paths"
-import type { Scene } from "../drawing/sceneShapes"
-import {
   buildCirclesPath,
   buildSparklesPath,
   buildWavesPath,
@@ -19,6 +10,15 @@ import {
   LEMNISCATE,
   mirrorPath,
 } from "./scenePaths"
+import {
+  buildDottedRingPath,
+  buildRaysPath,
+  buildStarPath,
+  formatPolarPoint,
+  repeatPath,
+  type Point,
+} from "../drawing/paths"
+import type { Scene } from "../drawing/sceneShapes"
 
 const MANE_CENTER: Point = [0, 3]
 const MANE_POINT_COUNT = 14
