@@ -96,3 +96,13 @@ it("resolves a request after 15 seconds while its cycle is still running", async
 
   expect(onResolved).toHaveBeenCalledTimes(1)
 })
+
+it("leaves no timer when it is stopped during a cycle", async () => {
+  const { engine } = await createEngine(() => new Promise(() => {}))
+  void engine.requestSync()
+  await jest.advanceTimersByTimeAsync(0)
+
+  engine.stop()
+
+  expect(jest.getTimerCount()).toBe(0)
+})

@@ -42,6 +42,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let hasDataChanged = false
   let maintainedAt = 0
   let isStopped = false
+  let clearCycleTimers = (): void => {}
 
   function reportActivity(changes: Partial<SyncActivity>): void {
     if (!isStopped) onActivityChange(changes)
@@ -56,6 +57,10 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const resolvers = queuedResolvers.splice(0)
     const resolveRequests = (): void => resolvers.splice(0).forEach(resolve => resolve())
     const interval = setInterval(flushDataChange, DATA_CHANGE_INTERVAL_MS)
+    clearCycleTimers = () => {
+      clearInterval(interval)
+      resolveRequests()
+    }
     failure = await attemptCycle(progress => {
       reportActivity({ progress })
       if (progress.phase === "photoUpload" || progress.phase === "photoDownload") resolveRequests()
@@ -121,6 +126,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     stop() {
       isStopped = true
       scheduler.stop()
+      clearCycleTimers()
       queuedResolvers.forEach(resolve => resolve())
     },
   }
