@@ -37,7 +37,7 @@ export async function findViolations(
   const visibleTexts = expectedState.records.map(getText)
   for (const [text, state] of textStates) {
     const occurrenceCount = visibleTexts.filter(visibleText => visibleText === text).length
-    if (state.ownerName === email && !isExpectedCount(occurrenceCount, state, hasServerRestore)) {
+    if (state.ownerName === email && !isExpectedCount(occurrenceCount, state)) {
       violations.push(`${state.status} "${text}" is visible ${occurrenceCount} times`)
     }
   }
@@ -50,15 +50,11 @@ export async function findViolations(
   return violations
 }
 
-function isExpectedCount(
-  occurrenceCount: number,
-  { status, isRestored }: TextState,
-  hasServerRestore: boolean,
-): boolean {
+function isExpectedCount(occurrenceCount: number, { status, isRestored }: TextState): boolean {
   if (status === "undetermined") return true
   if (status !== "current") return occurrenceCount === 0
-  // Either kind of restore can bring back a record whose text is also in a conflict copy.
-  return isRestored || hasServerRestore ? occurrenceCount >= 1 : occurrenceCount === 1
+  // A restore can bring back a record whose text is also in a conflict copy.
+  return isRestored ? occurrenceCount >= 1 : occurrenceCount === 1
 }
 
 /** Omits the content of tombstones, which each side purges by its own clock. */

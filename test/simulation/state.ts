@@ -40,7 +40,8 @@ export type TextState = {
    * is correct, as when one device deletes a record while another restores it.
    */
   status: "current" | "replaced" | "deleted" | "undetermined"
-  /** Set once a user has restored the text from a tombstone. */
+  deletionCount: number
+  /** Set once a tombstone or a server backup may have brought back another version of the text. */
   isRestored?: true
 }
 

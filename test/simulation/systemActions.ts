@@ -79,6 +79,7 @@ export async function prepareServerRestore(simulation: Simulation): Promise<void
   }
   simulation.delayedRequests = []
   for (const [text, state] of simulation.textStates) {
+    state.isRestored = true
     if (state.status !== "current" || !heldTexts.has(text)) state.status = "undetermined"
   }
 }

@@ -59,7 +59,9 @@ export async function restoreDeletedRecord(
   const record = random.pickUniform(records)
   await restoreRecords(actor.device.database, [record.id], scope)
   const state = textStates.get(getText(record))!
-  state.status = state.status === "deleted" ? "current" : "undetermined"
+  // A restore does not override a second, concurrent deletion of the same text.
+  state.status =
+    state.status === "deleted" && state.deletionCount === 1 ? "current" : "undetermined"
   state.isRestored = true
 }
 
@@ -84,6 +86,7 @@ function closeOpenRecord(
   const state = textStates.get(getText(record))!
   // A restored text has several versions, and this change may not descend from all of them.
   state.status = state.isRestored || state.status === "undetermined" ? "undetermined" : status
+  if (status === "deleted") state.deletionCount += 1
   actor.openRecord = null
   return record
 }
@@ -95,7 +98,7 @@ async function saveNewText(
   edit: Omit<RecordEdit<unknown>, "content">,
 ): Promise<void> {
   const text = `text ${textStates.size}`
-  textStates.set(text, { ownerName, status: "current" })
+  textStates.set(text, { ownerName, status: "current", deletionCount: 0 })
   const content = CONTENT_BUILDERS[recordType](text)
   await saveRecord(device.database, recordType, { ...edit, content }, await device.getScope())
 }
