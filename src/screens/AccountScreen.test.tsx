@@ -106,7 +106,7 @@ it("stays signed in when the deletion does not reach the server", async () => {
   expect(screen.getByText(EMAIL)).toBeOnTheScreen()
 })
 
-it("says that nothing was deleted when the sign-in has expired", async () => {
+it("shows the not-deleted notice when the session has expired", async () => {
   await renderAccount(device)
   await pressButton("Delete account")
   server.expireSessions()

@@ -32,7 +32,7 @@ async function renderCodeStep() {
   await screen.findByLabelText("Six-digit code")
 }
 
-it("says that accounts are not available in a build without a server", async () => {
+it("shows the accounts-unavailable row in a build without a server", async () => {
   await renderApp(await createTestDevice())
   await pressButton("Settings")
 

@@ -47,7 +47,7 @@ it("shows the progress of the first sync", async () => {
   expect(await screen.findByText("Backing up readings and decks: 0 of 3")).toBeOnTheScreen()
 })
 
-it("does not call the journal empty before the first sync has completed", async () => {
+it("shows the awaiting-readings state until the first sync has completed", async () => {
   const device = await createDeviceWithReadings(0)
   await startTestSession(createDevice(device.services, device.database), EMAIL)
   device.services.connectivity.setOffline(true)

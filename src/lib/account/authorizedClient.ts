@@ -36,7 +36,7 @@ export function createAuthorizedClient(device: Device, session: Session): SendRe
       // A captive portal can answer 401 too, but not with the API's error codes.
       if (error.code === "unauthorized") return rejectAsEnded("expired")
       if (error.code === "account_deleted") return rejectAsEnded("deletionDetected")
-      // The status is omitted, or the caller would take it for a rejection of its own request.
+      // Omits the status, which the caller would interpret as a rejection of its own request.
       throw new ApiError(error.code)
     }
   }

@@ -63,7 +63,7 @@ export const account: Translations["account"] = {
   },
   merge: {
     title: "Zu deinem Konto hinzufügen?",
-    body: "Füge nur hinzu, was dir gehört. Alles andere bleibt auf diesem Handy und erscheint wieder, wenn du dich abmeldest.",
+    body: "Füge nur hinzu, was dir gehört. Alles andere bleibt auf diesem Handy, und du kannst es später unter „Konto“ hinzufügen.",
     confirm: "Zum Konto hinzufügen",
     decline: "Nicht hinzufügen",
     previousAccountBody:

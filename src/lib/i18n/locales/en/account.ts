@@ -59,7 +59,7 @@ export const account = {
   },
   merge: {
     title: "Add these to your account?",
-    body: "Add only what is yours. Anything you leave out stays on this phone and shows again when you sign out.",
+    body: "Add only what is yours. Anything you leave out stays on this phone, and you can add it later under Account.",
     confirm: "Add to my account",
     decline: "Leave out",
     previousAccountBody:

@@ -62,7 +62,7 @@ export const account: Translations["account"] = {
   },
   merge: {
     title: "¿Añadir esto a tu cuenta?",
-    body: "Añade solo lo que sea tuyo. Lo demás se queda en este teléfono y vuelve a verse al cerrar sesión.",
+    body: "Añade solo lo que sea tuyo. Lo demás se queda en este teléfono y podrás añadirlo más tarde en Cuenta.",
     confirm: "Añadir a mi cuenta",
     decline: "No añadir",
     previousAccountBody:

@@ -61,7 +61,7 @@ export const account: Translations["account"] = {
   },
   merge: {
     title: "Ajouter ceci à ton compte ?",
-    body: "N’ajoute que ce qui t’appartient. Le reste demeure sur ce téléphone et réapparaît quand tu te déconnectes.",
+    body: "N’ajoute que ce qui t’appartient. Le reste demeure sur ce téléphone, et tu pourras l’ajouter plus tard dans Compte.",
     confirm: "Ajouter à mon compte",
     decline: "Ne pas ajouter",
     previousAccountBody:
