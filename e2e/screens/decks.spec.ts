@@ -24,7 +24,14 @@ test("Decks, the wish list and a wished deck", async ({ openApp, page, t }) => {
 
   await wishedDeck.click()
   await expect(page.getByRole("button", { name: t("decks.editor.markAcquired") })).toBeVisible()
+  await app.captureScreen("deck-wished")
+
+  await page.getByRole("button", { name: t("common.edit"), exact: true }).click()
+  await expect(page.getByLabel(t("decks.editor.name"))).toBeVisible()
   await app.captureScreen("deck-editor-wished")
+
+  await page.getByText(t("decks.editor.suitsHint")).scrollIntoViewIfNeeded()
+  await app.captureScreen("deck-editor-suits")
 
   await page.getByRole("button", { name: t("common.delete") }).click()
   await app.captureScreen("deck-editor-delete")
@@ -62,6 +69,10 @@ test("a new deck", async ({ openApp, page, t }) => {
   await page.getByRole("button", { name: t("common.save") }).click()
   await expect(page.getByRole("button", { name: /^Wild Waters Oracle/ })).toBeVisible()
   await app.captureScreen("decks-photo-cover")
+
+  await page.getByRole("button", { name: /^Wild Waters Oracle/ }).click()
+  await expect(page.getByText(t("decks.detail.noCards"))).toBeVisible()
+  await app.captureScreen("deck-no-cards")
 })
 
 test("a deck with the longest texts", async ({ openApp, page, t }) => {
@@ -72,9 +83,25 @@ test("a deck with the longest texts", async ({ openApp, page, t }) => {
   await app.captureScreen("decks-longest-texts")
 
   await deck.click()
+  await expect(page.getByRole("heading", { name: /^Whatever the lighthouse/ })).toBeVisible()
+  await app.captureScreen("deck-longest-texts")
+
+  await page.getByRole("button", { name: t("common.edit"), exact: true }).click()
   await expect(page.getByLabel(t("decks.editor.name"))).toBeVisible()
   await app.captureScreen("deck-editor-longest-name")
 
   await page.getByRole("button", { name: "4. Whatever" }).scrollIntoViewIfNeeded()
   await app.captureScreen("deck-editor-longest-themes")
+})
+
+test("many decks", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "fiveYears", isPremium: true })
+  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  const searchField = page.getByRole("searchbox", { name: t("decks.list.search") })
+  await expect(searchField).toBeVisible()
+  await app.captureScreen("decks-many")
+
+  await searchField.pressSequentially("zebra")
+  await expect(page.getByText(t("decks.list.noMatches"))).toBeVisible()
+  await app.captureScreen("decks-no-matches")
 })

@@ -87,7 +87,7 @@ test("a reading that was deleted from its card's history", async ({ openApp, pag
   await page.getByRole("button", { name: "bring to the clinic" }).click()
   await page.getByRole("button", { name: t("common.delete") }).click()
   await page.getByRole("button", { name: t("deletion.confirmation.actions.reading") }).click()
-  await expect(page.getByText(t("statistics.history.notDrawn.thirtyDays"))).toBeVisible()
+  await expect(page.getByText(t("decks.card.noReadings"))).toBeVisible()
   await app.captureScreen("card-history-empty")
 
   await page.getByRole("button", { name: t("common.back"), exact: true }).click()

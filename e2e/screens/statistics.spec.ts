@@ -16,11 +16,12 @@ test("statistics", async ({ openApp, page, t }) => {
   await app.captureScreen("statistics-timeline")
 
   await page.getByText(t("statistics.highlight.recurring"), { exact: true }).click()
-  const coOccurringTitle = page.getByText(t("statistics.history.coOccurring"))
-  await expect(coOccurringTitle).toBeVisible()
+  const statisticsButton = page.getByText(t("decks.card.statistics"))
+  await expect(statisticsButton).toBeVisible()
   await app.captureScreen("card-history")
 
-  await scrollToTop(coOccurringTitle)
+  await statisticsButton.click()
+  await scrollToTop(statisticsButton)
   await app.captureScreen("card-history-readings")
 })
 
@@ -37,7 +38,7 @@ test("statistics of an oracle deck with no repeats", async ({ openApp, page, t }
     .getByRole("button", { name: `, ${t("statistics.frequency", { count: 1 })}` })
     .first()
     .click()
-  await expect(page.getByText(t("statistics.history.lastDate"), { exact: true })).toBeVisible()
+  await expect(page.getByText(t("decks.card.readings"), { exact: true })).toBeVisible()
   await app.captureScreen("card-history-oracle")
 })
 
@@ -64,7 +65,7 @@ test("statistics on the free tier", async ({ openApp, page, t }) => {
   await app.captureScreen("statistics-free")
 
   await overline.click()
-  await expect(page.getByText(t("statistics.history.keywords"))).toBeVisible()
+  await expect(page.getByText(t("decks.meaning.traditional"))).toBeVisible()
   await app.captureScreen("card-history-free")
 })
 

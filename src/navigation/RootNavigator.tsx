@@ -5,9 +5,13 @@ import { useJournal } from "@/lib/records/context"
 import { getOwnerId } from "@/lib/records/scope"
 import { useSettingsStore } from "@/lib/settings/store"
 import { AccountScreen } from "@/screens/AccountScreen"
+import { AddCardsScreen } from "@/screens/AddCardsScreen"
 import { CardHistoryScreen } from "@/screens/CardHistoryScreen"
+import { CardPhotoScreen } from "@/screens/CardPhotoScreen"
 import { DataTransferScreen } from "@/screens/DataTransferScreen"
+import { DeckDetailScreen } from "@/screens/DeckDetailScreen"
 import { DeckEditorScreen } from "@/screens/DeckEditorScreen"
+import { MeaningEditorScreen } from "@/screens/MeaningEditorScreen"
 import { OnboardingScreen } from "@/screens/OnboardingScreen"
 import { PaywallScreen } from "@/screens/PaywallScreen"
 import { PhotoViewerScreen } from "@/screens/PhotoViewerScreen"
@@ -25,6 +29,9 @@ import { TabNavigator } from "./TabNavigator"
 import { useNavigationTheme } from "./useNavigationTheme"
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
+
+// The iOS back swipe would compete with paging and panning.
+const PHOTO_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false } as const
 
 export function RootNavigator() {
   const ownerId = getOwnerId(useJournal())
@@ -48,10 +55,17 @@ export function RootNavigator() {
               <Stack.Screen
                 name="PhotoViewer"
                 component={PhotoViewerScreen}
-                // The iOS back swipe would compete with paging and panning.
-                options={{ animation: "fade", gestureEnabled: false }}
+                options={PHOTO_SCREEN_OPTIONS}
               />
               <Stack.Screen name="CardHistory" component={CardHistoryScreen} />
+              <Stack.Screen name="MeaningEditor" component={MeaningEditorScreen} />
+              <Stack.Screen
+                name="CardPhoto"
+                component={CardPhotoScreen}
+                options={PHOTO_SCREEN_OPTIONS}
+              />
+              <Stack.Screen name="DeckDetail" component={DeckDetailScreen} />
+              <Stack.Screen name="AddCards" component={AddCardsScreen} />
               <Stack.Screen name="DeckEditor" component={DeckEditorScreen} />
               <Stack.Screen
                 name="Paywall"

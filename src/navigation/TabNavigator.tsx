@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { useCardPhotoRestoration } from "@/lib/photos/useCardPhotoPicker"
 import { useJournal } from "@/lib/records/context"
 import { useDraftRestoration } from "@/lib/records/drafts/useDraftRestoration"
 import { getOwnerId } from "@/lib/records/scope"
@@ -40,6 +41,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets()
   const ownerId = getOwnerId(useJournal())
   useDraftRestoration()
+  useCardPhotoRestoration()
 
   return (
     <Tabs.Navigator

@@ -2,9 +2,12 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+import type { NewDeckFields } from "@/lib/decks/form"
 import type { NewReadingOptions } from "@/lib/editor/formValues"
 import type { CardTarget } from "@/lib/editor/pickerState"
+import type { FaceTarget } from "@/lib/photos/faceTargets"
 import type { CardReference } from "@/lib/records/cardIdentity"
+import type { DeckReference } from "@/lib/records/deckIdentity"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Photo } from "@/lib/records/schemas/fields"
 import type { ReadingSpread } from "@/lib/spreads/readingLayout"
@@ -39,9 +42,15 @@ export type RootStackParamList = {
     (ReadingEditorParams & Partial<NavigatorScreenParams<EditorStackParamList>>) | undefined
   /** A dormant reading is shown only with `isOpenedAfterSave`. */
   ReadingDetail: { readingId: string; isOpenedAfterSave?: boolean }
-  PhotoViewer: { photos: Photo[]; initialIndex: number }
+  /** With `targets`, the viewer offers to cut their faces from the photo. */
+  PhotoViewer: { photos: Photo[]; initialIndex: number; targets?: FaceTarget[] }
   CardHistory: CardReference
-  DeckEditor: { deckId?: string; status?: DeckStatus } | undefined
+  MeaningEditor: CardReference
+  CardPhoto: { uri: string; targets: FaceTarget[] }
+  /** The name and the system identify a typed or deleted deck. */
+  DeckDetail: Partial<DeckReference>
+  AddCards: DeckReference
+  DeckEditor: (NewDeckFields & { deckId?: string }) | undefined
   SpreadDesigner: SpreadDesignerParams
   Paywall: undefined
   Settings: undefined

@@ -1,48 +1,120 @@
 import { screen } from "@testing-library/react-native"
 
-import { insertReading } from "@test/database"
+import { insertDeck, insertDeckCard, insertReading } from "@test/database"
+import { fillField } from "@test/editor"
 import { buildCard } from "@test/factories"
-import { createTestDevice, openTab, pressButton, renderApp } from "@test/renderApp"
-import { buildCatalogCard, insertPastReadings } from "@test/statistics"
+import {
+  createTestDevice,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  type TestDevice,
+} from "@test/renderApp"
+import { insertPastReadings } from "@test/statistics"
+
+const MEANING_LABEL = "What does this card mean to you?"
+
+let device: TestDevice
+let deckId: string
 
 beforeEach(async () => {
-  const device = await createTestDevice({ isPremium: true })
-  await insertPastReadings(device.database, [1, 2, 400], { question: "Earlier" })
-  await insertReading(device.database, {
-    question: "Should I move?",
-    cards: [buildCard({ reversed: true }), buildCatalogCard("the_sun", { order: 1 })],
+  device = await createTestDevice()
+  const deck = await insertDeck(device.database, {
+    name: "Moss",
+    kind: "oracle",
+    cardSystem: "custom",
   })
+  deckId = deck.id
+  await insertDeckCard(device.database, { deckId, name: "Otter" })
+})
+
+function buildDraw(name: string, fields = {}) {
+  return buildCard({ name, cardKey: null, ...fields })
+}
+
+async function openCard(): Promise<void> {
   await renderApp(device)
+  await openTab("Decks")
+  await pressButton(/Moss/)
+  await pressButton(/^Otter/)
+  await screen.findByRole("heading", { name: "Otter" })
+}
+
+async function enterNewName(name: string): Promise<void> {
+  await pressButton("More actions")
+  await pressButton("Rename")
+  await fillField("Card name", name)
+}
+
+it("shows the card's own note in place of the reading's text", async () => {
+  const cards = [buildDraw("Otter", { note: "Play first" })]
+  await insertReading(device.database, { deckId, cards, interpretation: "<p>A long day</p>" })
+
+  await openCard()
+
+  expect(await screen.findByText("Play first")).toBeOnTheScreen()
 })
 
-it("opens from Statistics with the card's counts and readings", async () => {
-  await openTab("Patterns")
+it("shows a saved meaning", async () => {
+  await openCard()
+  await pressButton("Write it down")
+  await fillField(MEANING_LABEL, "Float")
 
-  await pressButton(/The Star/)
+  await pressButton("Save")
 
-  expect(await screen.findByText("Drawn 4 times. Reversed once.")).toBeOnTheScreen()
-  expect(await screen.findAllByRole("button", { name: /Earlier/ })).toHaveLength(3)
+  expect(await screen.findByText("Float")).toBeOnTheScreen()
 })
 
-it.each([
-  [/3rd time in 30 days/, "The Star"],
-  [/First time/, "The Sun"],
-])("opens from the row tagged %s on Reading detail", async (tag, name) => {
-  await pressButton(/Should I move/)
+it("restores an unsaved meaning after a restart", async () => {
+  await openCard()
+  await pressButton("Write it down")
+  await fillField(MEANING_LABEL, "Float")
 
-  await pressButton(tag)
+  await restartApp(device)
 
-  expect(await screen.findByRole("heading", { name })).toBeOnTheScreen()
+  expect(await screen.findByDisplayValue("Float")).toBeOnTheScreen()
 })
 
-it("returns to the first card from the history of a card drawn with it", async () => {
-  await openTab("Patterns")
-  await pressButton(/The Star/)
-  await screen.findByText("Most often drawn with")
-  await pressButton("The Sun, once")
-  await screen.findByText("Drawn once.")
+it("shows the readings of both cards after a merge", async () => {
+  await insertReading(device.database, { deckId, cards: [buildDraw("Otter")] })
+  await insertReading(device.database, { deckId, cards: [buildDraw("Sea Otter")] })
+  await openCard()
+  await enterNewName("Sea Otter")
+
+  await pressButton("Merge the cards")
+
+  expect(await screen.findByText(/^Drawn twice/)).toBeOnTheScreen()
+})
+
+it("reports a failed rename", async () => {
+  await openCard()
+  await enterNewName("Sea Otter")
+  device.services.sqlStorage.setFailingStatementPattern(/insert into "records"/)
+
+  await pressButton("Rename")
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/nothing has changed/)
+})
+
+it("removes a card that no reading uses", async () => {
+  await openCard()
+  await pressButton("More actions")
+
+  await pressButton("Remove from deck")
+
+  expect(await screen.findByText(/^Cards appear here/)).toBeOnTheScreen()
+})
+
+it("returns to the first card from the page of a card drawn with it", async () => {
+  const cards = [buildDraw("Otter"), buildDraw("Heron", { order: 1 })]
+  await insertPastReadings(device.database, [1, 2], { deckId, cards })
+  await openCard()
+  await pressButton("This card’s patterns")
+  await pressButton("Heron, twice")
+  await screen.findByRole("heading", { name: "Heron" })
 
   await pressButton("Back")
 
-  expect(await screen.findByText("Drawn 4 times. Reversed once.")).toBeOnTheScreen()
+  expect(await screen.findByRole("heading", { name: "Otter" })).toBeOnTheScreen()
 })

@@ -1,44 +1,51 @@
 import { useTranslation } from "react-i18next"
 
-import { NoReadingsPanel } from "@/components/readings/NoReadingsPanel"
+import { CardMenu } from "@/components/decks/cards/CardMenu"
+import { PlaceholderPanel } from "@/components/decks/PlaceholderPanel"
 import { PagedReadingList } from "@/components/readings/PagedReadingList"
 import { CardHistoryHeader } from "@/components/statistics/cardHistory/CardHistoryHeader"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { resolveCard } from "@/lib/records/collection"
-import { useCollection } from "@/lib/records/context"
+import { useDisplayedCard, useOwnMeaning } from "@/lib/decks/cards/queries"
 import { useCardHistory, useCardReadings } from "@/lib/statistics/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHistory">) {
   const { t } = useTranslation()
-  const card = resolveCard(useCollection(), route.params)
-  const { data: history, isSuccess, isError, refetch } = useCardHistory(route.params)
-  const readingsQuery = useCardReadings(route.params)
-  const header = <ScreenHeader onBack={navigation.goBack} />
+  const card = useDisplayedCard(route.params)
+  const historyQuery = useCardHistory(card)
+  // A rename changes the identity, but the page still shows the same card.
+  const meaningQuery = useOwnMeaning(card.identity, { isPreviousDataKept: true })
+  const readingsQuery = useCardReadings(card.identity)
 
-  if (isError) {
+  if (historyQuery.isError || meaningQuery.isError) {
+    const queries = [historyQuery, meaningQuery, readingsQuery]
     return (
-      <ScrollScreen header={header}>
-        <ErrorState onRetry={() => Promise.all([refetch(), readingsQuery.refetch()])} />
+      <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
+        <ErrorState onRetry={() => queries.forEach(query => query.refetch())} />
       </ScrollScreen>
     )
   }
 
   return (
-    <Screen header={header} isPadded={false}>
-      {isSuccess && (
+    <Screen
+      isPadded={false}
+      header={<ScreenHeader onBack={navigation.goBack} actions={<CardMenu card={card} />} />}
+    >
+      {historyQuery.isSuccess && meaningQuery.isSuccess && (
         <PagedReadingList
           query={readingsQuery}
-          header={<CardHistoryHeader card={card} history={history} />}
-          emptyState={
-            <NoReadingsPanel
-              message={t("statistics.history.empty")}
-              onCreateReading={() => navigation.navigate("ReadingEditor")}
+          cardIdentity={card.identity}
+          header={
+            <CardHistoryHeader
+              card={card}
+              history={historyQuery.data}
+              ownMeaning={meaningQuery.data}
             />
           }
+          emptyState={<PlaceholderPanel message={t("decks.card.noReadings")} />}
         />
       )}
     </Screen>

@@ -3,30 +3,46 @@ import { useTranslation } from "react-i18next"
 import { DeckEditor } from "@/components/decks/editor/DeckEditor"
 import { DraftGate } from "@/components/records/drafts/DraftGate"
 import { showToast } from "@/components/ui/showToast"
-import { buildDeckFormValues, buildNewDeckContent, type DeckFormValues } from "@/lib/decks/form"
+import { buildDeckFormValues, buildNewDeckFormValues, type DeckFormValues } from "@/lib/decks/form"
+import { useCollection } from "@/lib/records/context"
 import type { Deck } from "@/lib/records/types"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DeckEditorScreen({ navigation, route }: RootScreenProps<"DeckEditor">) {
   const { t } = useTranslation()
-  const { deckId, status = "owned" } = route.params ?? {}
+  const { deckId, ...newDeckFields } = route.params ?? {}
+  const latestSystem = useCollection().decks.at(-1)?.content.cardSystem
 
-  function showSavedDeck(deck: Deck) {
+  function getPreviousRouteName() {
+    return navigation.getState().routes.at(-2)?.name
+  }
+
+  function handleSaved(deck: Deck) {
     playSuccessHaptic()
     showToast(t("decks.editor.saved"))
-    navigation.popTo("Tabs", { screen: "Decks", params: { status: deck.content.status } })
+    if (getPreviousRouteName() === "Tabs") {
+      navigation.popTo("Tabs", { screen: "Decks", params: { status: deck.content.status } })
+    } else {
+      navigation.goBack()
+    }
+  }
+
+  function handleDeleted() {
+    navigation.pop(getPreviousRouteName() === "DeckDetail" ? 2 : 1)
   }
 
   return (
     <DraftGate<Deck, DeckFormValues>
       recordType="deck"
       recordId={deckId}
-      buildValues={deck => buildDeckFormValues(deck?.content ?? buildNewDeckContent(status))}
+      buildValues={deck =>
+        deck
+          ? buildDeckFormValues(deck.content)
+          : buildNewDeckFormValues(newDeckFields, latestSystem)
+      }
     >
-      {session => (
-        <DeckEditor session={session} onSaved={showSavedDeck} onDeleted={navigation.goBack} />
-      )}
+      {session => <DeckEditor session={session} onSaved={handleSaved} onDeleted={handleDeleted} />}
     </DraftGate>
   )
 }

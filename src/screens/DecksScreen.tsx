@@ -2,8 +2,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DeckGrid } from "@/components/decks/DeckGrid"
-import { EmptyDecks } from "@/components/decks/EmptyDecks"
+import { DeckBrowser } from "@/components/decks/DeckBrowser"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
@@ -47,10 +46,11 @@ export function DecksScreen({ navigation, route }: TabScreenProps<"Decks">) {
         {isError && <ErrorState onRetry={refetch} />}
       </View>
       {isSuccess && (
-        <DeckGrid
+        <DeckBrowser
           key={selectedStatus}
-          decks={filterByStatus(decks, selectedStatus).reverse()}
-          emptyState={<EmptyDecks status={selectedStatus} onAdd={addDeck} />}
+          decks={filterByStatus(decks, selectedStatus)}
+          status={selectedStatus}
+          onAdd={addDeck}
         />
       )}
     </Screen>

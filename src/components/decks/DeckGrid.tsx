@@ -4,6 +4,7 @@ import { View } from "react-native"
 
 import { useSyncRefreshControl } from "@/components/records/useSyncRefreshControl"
 import { FlashListCell } from "@/components/ui/FlashListCell"
+import { useDuplicateNameLabels } from "@/lib/decks/useDuplicateNameLabels"
 import type { Deck } from "@/lib/records/types"
 import {
   SCREEN_PADDING,
@@ -11,6 +12,7 @@ import {
   useListContentStyle,
   useScaledWidth,
 } from "@/lib/theme/layout"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { DeckTile } from "./DeckTile"
 
@@ -19,11 +21,12 @@ const TILE_MARGIN = 6
 const MIN_COLUMN_WIDTH = 140
 const MAX_COVER_HEIGHT = 200
 
-type DeckGridProps = { decks: Deck[]; emptyState: ReactElement }
+type DeckGridProps = { decks: Deck[]; header: ReactElement | null; emptyState: ReactElement }
 
-export function DeckGrid({ decks, emptyState }: DeckGridProps) {
+export function DeckGrid({ decks, header, emptyState }: DeckGridProps) {
   const contentStyle = useListContentStyle()
   const refreshControl = useSyncRefreshControl()
+  const duplicateLabels = useDuplicateNameLabels()
   const minColumnWidth = useScaledWidth(MIN_COLUMN_WIDTH)
   const gridWidth = useContentWidth() + 2 * TILE_MARGIN
   const columnCount = Math.max(1, Math.floor(gridWidth / minColumnWidth))
@@ -37,11 +40,19 @@ export function DeckGrid({ decks, emptyState }: DeckGridProps) {
       CellRendererComponent={FlashListCell}
       renderItem={({ item }) => (
         <View className="grow" style={{ padding: TILE_MARGIN }}>
-          <DeckTile deck={item} coverHeight={coverHeight} />
+          <DeckTile
+            deck={item}
+            caption={duplicateLabels.get(item.id) ?? item.content.author}
+            coverHeight={coverHeight}
+          />
         </View>
       )}
       refreshControl={refreshControl}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingHorizontal: TILE_MARGIN }}
       ListEmptyComponent={emptyState}
+      onScrollBeginDrag={dismissKeyboard}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[
         contentStyle,

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { Pressable } from "react-native"
 
+import type { FaceTarget } from "@/lib/photos/faceTargets"
 import type { Size } from "@/lib/photos/zoom"
 import type { Photo } from "@/lib/records/schemas/fields"
 import { useContentWidth } from "@/lib/theme/layout"
@@ -12,13 +13,15 @@ type PhotoThumbnailProps = {
   photo: Photo
   /** The photos that the viewer pages through, `photo` among them. */
   photos: Photo[]
+  /** The cards whose faces the viewer offers to cut from a photo. */
+  targets?: FaceTarget[]
   size: Size
 }
 
 /** In points; equal to the class `gap-2`. */
 const THUMBNAIL_GAP = 8
 
-export function PhotoThumbnail({ photo, photos, size }: PhotoThumbnailProps) {
+export function PhotoThumbnail({ photo, photos, targets, size }: PhotoThumbnailProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const index = photos.indexOf(photo)
@@ -27,7 +30,7 @@ export function PhotoThumbnail({ photo, photos, size }: PhotoThumbnailProps) {
     <Pressable
       role="button"
       aria-label={t("photos.position", { number: index + 1, total: photos.length })}
-      onPress={() => navigation.navigate("PhotoViewer", { photos, initialIndex: index })}
+      onPress={() => navigation.navigate("PhotoViewer", { photos, initialIndex: index, targets })}
       className="active:opacity-75"
       style={size}
     >

@@ -30,6 +30,7 @@ type PagedReadingListProps = Pick<ScrollViewProps, "refreshControl"> & {
   /** Each row shows its time instead of its date. */
   isSingleDay?: boolean
   searchTerms?: SearchTerm[]
+  cardIdentity?: string
   ref?: Ref<PagedReadingListRef>
 }
 
@@ -41,6 +42,7 @@ export function PagedReadingList({
   hasMonthHeadings = false,
   isSingleDay = false,
   searchTerms,
+  cardIdentity,
   refreshControl,
   ref,
 }: PagedReadingListProps) {
@@ -70,6 +72,7 @@ export function PagedReadingList({
           reading={item.reading}
           caption={formatCaption(item.reading.content)}
           searchTerms={searchTerms}
+          cardIdentity={cardIdentity}
         />
       </View>
     )

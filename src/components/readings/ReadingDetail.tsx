@@ -81,7 +81,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
       {!areCardsFirst && cardList}
       {content.photos.length > 0 && (
         <DetailSection title={t("reading.photos")}>
-          <PhotoGallery photos={content.photos} />
+          <PhotoGallery photos={content.photos} cards={content.cards} />
         </DetailSection>
       )}
       {Boolean(content.notes) && (

@@ -10,7 +10,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { describeMatch } from "@/lib/journal/search/excerpt"
 import type { SearchTerm } from "@/lib/journal/search/terms"
-import { getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
+import { getDrawSummary, getReadingSummary, getReadingTitle } from "@/lib/readings/labels"
 import { useSeedReadingQuery } from "@/lib/readings/queries"
 import { resolveReading, type ResolvedDrawnCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
@@ -22,9 +22,20 @@ import { HighlightedText } from "./HighlightedText"
 
 const NO_TERMS: SearchTerm[] = []
 
-type ReadingRowProps = { reading: Reading; caption: string; searchTerms?: SearchTerm[] }
+type ReadingRowProps = {
+  reading: Reading
+  caption: string
+  searchTerms?: SearchTerm[]
+  /** On a card's page: the row shows that card in front, and what was written about it. */
+  cardIdentity?: string
+}
 
-export function ReadingRow({ reading, caption, searchTerms = NO_TERMS }: ReadingRowProps) {
+export function ReadingRow({
+  reading,
+  caption,
+  searchTerms = NO_TERMS,
+  cardIdentity,
+}: ReadingRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const seedReadingQuery = useSeedReadingQuery()
@@ -32,7 +43,11 @@ export function ReadingRow({ reading, caption, searchTerms = NO_TERMS }: Reading
   const content = resolveReading(collection, reading.content)
   const title = getReadingTitle(content, t)
   const match = describeMatch(content, title, searchTerms, t)
-  const excerpt = match.excerpt || getReadingSummary(content, t)
+  const draws = content.cards.filter(card => card.identity === cardIdentity)
+  const draw = draws.find(card => card.note) ?? draws[0]
+  const excerpt = draw
+    ? getDrawSummary(draw, content, t)
+    : match.excerpt || getReadingSummary(content, t)
 
   function openReading() {
     seedReadingQuery(reading)
@@ -41,7 +56,7 @@ export function ReadingRow({ reading, caption, searchTerms = NO_TERMS }: Reading
 
   return (
     <Surface onPress={openReading} className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5">
-      <CardFan cards={moveToFront(content.cards, match.card)} cardWidth={40} />
+      <CardFan cards={moveToFront(content.cards, draw ?? match.card)} cardWidth={40} />
       <View className="flex-1 gap-px">
         <View className="flex-row items-center gap-1.5">
           <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
@@ -65,7 +80,7 @@ export function ReadingRow({ reading, caption, searchTerms = NO_TERMS }: Reading
           <HighlightedText text={title} patterns={match.patterns} variant="title" />
         </Text>
         {excerpt !== "" && (
-          <Text variant="bodySmall" tone="muted" numberOfLines={match.excerpt ? 2 : 1}>
+          <Text variant="bodySmall" tone="muted" numberOfLines={draw || match.excerpt ? 2 : 1}>
             <HighlightedText text={excerpt} patterns={match.patterns} variant="body" />
           </Text>
         )}

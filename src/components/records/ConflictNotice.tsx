@@ -26,18 +26,15 @@ export type ConflictNoticeProps = {
   record: LiveRecord
   /** Asks for confirmation and deletes `record`. */
   onDelete: () => void
-  /** Replaces the default write that keeps `record` if it is a conflict copy. */
-  onKeep?: () => void
 }
 
 /** Shown on a conflict copy and on its source. */
-export function ConflictNotice({ record, onDelete, onKeep }: ConflictNoticeProps) {
+export function ConflictNotice({ record, onDelete }: ConflictNoticeProps) {
   const { t } = useTranslation()
   const { data: otherRecord } = useConflictingRecord(record)
   const { mutate: keepConflictCopy, isPending } = useKeepConflictCopy()
 
   function keepCopy(copy: LiveRecord): void {
-    if (onKeep && copy === record) return onKeep()
     keepConflictCopy(copy, {
       onSuccess: () => showToast(t("conflicts.kept")),
       onError: showActionError,

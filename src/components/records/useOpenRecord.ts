@@ -15,7 +15,7 @@ function getRecordRoute(record: LiveRecord): RootRoute {
     case "reading":
       return ["ReadingDetail", { readingId: record.id }]
     case "deck":
-      return ["DeckEditor", { deckId: record.id }]
+      return ["DeckDetail", { deckId: record.id }]
     case "deckCard":
       return ["CardHistory", { ...record.content, cardSystem: null }]
     case "spread":

@@ -1,7 +1,12 @@
 import type { DeckContent } from "@/lib/records/schemas/deck"
 import { buildDeckContent } from "@test/factories"
 
-import { buildDeckFormValues, deckFormSchema, type DeckFormValues } from "./form"
+import {
+  buildDeckFormValues,
+  buildNewDeckFormValues,
+  deckFormSchema,
+  type DeckFormValues,
+} from "./form"
 
 const CUSTOM_DECK = { kind: "oracle", cardSystem: "custom" } as const
 
@@ -13,6 +18,8 @@ it.each<Partial<DeckContent>>([
   { cardCount: 22 },
   { ...CUSTOM_DECK, cardCount: 22 },
   { status: "wished", themes: ["calm"], notes: "A gift" },
+  { author: "Ana", url: "https://example.com/moss", priceText: "£20" },
+  { suitNames: { wands: "Branches", cups: null, swords: null, pentacles: null } },
 ])("returns %j unchanged after a round trip through the form", fields => {
   const content = buildDeckContent(fields)
 
@@ -50,6 +57,8 @@ it.each<[string, string, Partial<DeckFormValues>]>([
   ["tooLong", "name", { name: "a".repeat(81) }],
   ["tooLong", "notes", { notes: "a".repeat(5_001) }],
   ["tooLong", "themeInput", { themeInput: "a".repeat(25) }],
+  ["invalidUrl", "url", { url: "javascript:alert(1)" }],
+  ["invalidUrl", "url", { url: "the shop on the corner" }],
   ["tooMany", "themeInput", { themeInput: "a,b,c,d,e,f,g,h,i,j,k" }],
 ])("reports %s at %s", (message, field, values) => {
   expect(parseValues(values).error?.issues).toMatchObject([{ path: [field], message }])
@@ -60,3 +69,20 @@ it.each(["0", "1000", "4.5", "many"])("rejects the cardCount %j", cardCount => {
     { path: ["cardCount"], message: "outOfRange" },
   ])
 })
+
+it("completes a link that has no scheme", () => {
+  expect(parseValues({ url: " example.com/moss " }).data?.url).toBe("https://example.com/moss")
+})
+
+it.each([
+  ["Moss Oracle", "thoth", "oracle", "custom"],
+  ["Moss Tarot", "custom", "tarot", "rider_waite"],
+  ["Moss Lenormand", "rider_waite", "oracle", "lenormand"],
+  ["Moss", "lenormand", "oracle", "custom"],
+  ["Moss", undefined, "tarot", "rider_waite"],
+] as const)(
+  "makes the new deck %j after a %s deck a %s deck",
+  (name, latestSystem, kind, cardSystem) => {
+    expect(buildNewDeckFormValues({ name }, latestSystem)).toMatchObject({ kind, cardSystem })
+  },
+)

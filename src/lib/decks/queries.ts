@@ -1,10 +1,14 @@
-import type { UseQueryResult } from "@tanstack/react-query"
+import { useIsFocused } from "@react-navigation/native"
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 
 import { getDeckAccess, type DeckAccess } from "@/lib/billing/quota"
 import { useIsPremium } from "@/lib/billing/store"
 import { listDecks } from "@/lib/records/collectionStorage"
-import { useJournalQuery } from "@/lib/records/queries"
+import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { Deck } from "@/lib/records/types"
+
+import { acquireDeck } from "./storage"
+import { hasDormantReadings, listUsedDecks, type UsedDeck } from "./usage"
 
 export function useDecks(): UseQueryResult<Deck[]> {
   return useJournalQuery(["decks"], listDecks)
@@ -13,4 +17,20 @@ export function useDecks(): UseQueryResult<Deck[]> {
 export function useDeckAccess(): DeckAccess {
   const { data: decks } = useDecks()
   return getDeckAccess(decks?.length ?? 0, useIsPremium())
+}
+
+/** Empty until loaded. It scans the journal, so it runs only while its screen is focused. */
+export function useDeckUsages(isEnabled: boolean): UsedDeck[] {
+  const enabled = useIsFocused() && isEnabled
+  return useJournalQuery(["deckUsages"], listUsedDecks, { enabled }).data ?? []
+}
+
+export function useAcquireDeck(): UseMutationResult<void, Error, Deck> {
+  return useJournalMutation(acquireDeck)
+}
+
+export function useHasDormantReadings(deckKey: string): UseQueryResult<boolean> {
+  return useJournalQuery(["hasDormantReadings", deckKey], (database, scope) =>
+    hasDormantReadings(database, deckKey, scope),
+  )
 }

@@ -33,14 +33,12 @@ export function saveDeck(
   })
 }
 
-/** Like `saveDeck`, but a conflict copy becomes an ordinary deck: see `isConflictCopy`. */
-export function saveAndKeepDeck(
-  database: Database,
-  edit: RecordEdit<DeckContent>,
-  scope: WriteScope,
-): Promise<Deck> {
-  const baseVersion = edit.baseVersion?.conflictSourceId
-    ? { ...edit.baseVersion, conflictSourceId: edit.id }
-    : edit.baseVersion
-  return saveDeck(database, { ...edit, baseVersion }, scope)
+/** Reads the stored version, so that a second call writes nothing. */
+export function acquireDeck(database: Database, deck: Deck, scope: WriteScope): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const storedDeck = await findLiveRecord<Deck>(transaction, deck, scope)
+    if (storedDeck?.content.status !== "wished") return
+    const content = { ...storedDeck.content, status: "owned" as const }
+    await saveDeck(transaction, { id: deck.id, baseVersion: storedDeck, content }, scope)
+  })
 }

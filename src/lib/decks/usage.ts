@@ -1,8 +1,9 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { resolveDeck, type ResolvedDeck } from "@/lib/records/deckIdentity"
+import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
-import { selectVisibleReadings } from "@/lib/records/visibility"
+import { selectDormantReadings, selectVisibleReadings } from "@/lib/records/visibility"
 
 export type UsedDeck = ResolvedDeck & { readingCount: number; lastUsedAt: number }
 
@@ -23,4 +24,17 @@ export async function listUsedDecks(database: Database, scope: JournalScope): Pr
   return rows
     .map(row => ({ ...row, ...resolveDeck(collection, row) }))
     .filter(deck => deck.deckNameText)
+}
+
+export async function hasDormantReadings(
+  database: Database,
+  deckKey: string,
+  scope: JournalScope,
+): Promise<boolean> {
+  const row = await selectDormantReadings(database, scope)
+    .select("recordRowId")
+    .where(isReadingOfDeck(deckKey))
+    .limit(1)
+    .executeTakeFirst()
+  return row !== undefined
 }

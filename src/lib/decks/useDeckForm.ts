@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
+import { useEffect } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
 import { getEditedRecordId, type DraftSession } from "@/lib/records/drafts/types"
@@ -7,9 +8,10 @@ import { useDraft, type DraftControls } from "@/lib/records/drafts/useDraft"
 import type { DeckContent } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
 
-import { deckFormSchema, type DeckFormValues } from "./form"
+import { getDeckKind, suggestCardSystem } from "./deckKind"
+import { deckFormSchema, replaceNullTexts, type DeckFormValues } from "./form"
 import { useDeckAccess, useDecks } from "./queries"
-import { saveAndKeepDeck } from "./storage"
+import { saveDeck } from "./storage"
 
 export type DeckForm = UseFormReturn<DeckFormValues, unknown, DeckContent>
 
@@ -31,11 +33,13 @@ export function useDeckForm(
   const { data: decks } = useDecks()
   const storedDeck = decks?.find(deck => deck.id === getEditedRecordId(session))
   const form = useForm({
-    defaultValues: session.values,
+    // A draft from schema version 1 has null in each text field that was added since.
+    defaultValues: { ...session.values, ...replaceNullTexts(session.values) },
     resolver: zodResolver(deckFormSchema),
     mode: "onChange",
   })
-  const draft = useDraft({ session, form, saveRecord: saveAndKeepDeck, onSaved })
+  const draft = useDraft({ session, form, saveRecord: saveDeck, onSaved })
+  useSuggestedCardSystem(form)
 
   // The tier or the deck count can change while a draft is open or stored.
   function saveWithinLimit(content: DeckContent): void {
@@ -57,4 +61,23 @@ export function useDeckForm(
   }
 
   return { form, draft, storedDeck, submitForm, markAsAcquired }
+}
+
+/** Keeps a new deck's kind and card system in line with its name, until the user chooses one. */
+function useSuggestedCardSystem({ subscribe, setValue }: DeckForm): void {
+  useEffect(
+    () =>
+      subscribe({
+        name: "name",
+        exact: true,
+        formState: { values: true },
+        callback: ({ values: { name, cardSystem, fallbackSystem } }) => {
+          const suggestedSystem = fallbackSystem && suggestCardSystem(name, fallbackSystem)
+          if (!suggestedSystem || suggestedSystem === cardSystem) return
+          setValue("cardSystem", suggestedSystem)
+          setValue("kind", getDeckKind(suggestedSystem))
+        },
+      }),
+    [subscribe, setValue],
+  )
 }

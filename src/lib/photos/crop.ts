@@ -65,6 +65,6 @@ export function changeCropRegion(region: CropRegion, change: CropChange, image: 
 }
 
 /** The largest card-shaped region in the centre of `image`. */
-export function createCropRegion(image: Size): CropRegion {
-  return changeCropRegion({ ...image, x: 0, y: 0, rotation: 0 }, {}, image)
+export function createCropRegion(image: Size, rotation = 0): CropRegion {
+  return changeCropRegion({ ...image, x: 0, y: 0, rotation }, {}, image)
 }

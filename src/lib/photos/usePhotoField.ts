@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react"
 
 import type { Photo } from "@/lib/records/schemas/fields"
-import { useServices, type PhotoSource } from "@/lib/services"
+import { useServices, type PhotoPicker, type PhotoSource } from "@/lib/services"
 
 import { importPhoto } from "./importPhoto"
 
@@ -23,6 +23,17 @@ type PhotoFieldState = {
   removePhoto: (photoId: string) => void
 }
 
+/** Never rejects. `uris` is empty after an error, and when the user cancels. */
+export async function pickPhotoUris(
+  photoPicker: PhotoPicker,
+  source: PhotoSource,
+  maxCount: number,
+): Promise<{ uris: string[]; errorCode: PhotoErrorCode | null }> {
+  const result = await photoPicker.pickPhotos(source, maxCount).catch(() => null)
+  if (result?.status === "granted") return { uris: result.uris, errorCode: null }
+  return { uris: [], errorCode: result ? `${source}Denied` : "pickerFailed" }
+}
+
 export function usePhotoField(options: PhotoFieldOptions): PhotoFieldState {
   const { photos, maxCount, onChange, runWithStoredDraft } = options
   const services = useServices()
@@ -36,10 +47,9 @@ export function usePhotoField(options: PhotoFieldOptions): PhotoFieldState {
   }
 
   async function pickUris(source: PhotoSource): Promise<string[]> {
-    const result = await photoPicker.pickPhotos(source, remainingCount).catch(() => null)
-    if (result?.status === "granted") return result.uris
-    setErrorCode(result ? `${source}Denied` : "pickerFailed")
-    return []
+    const result = await pickPhotoUris(photoPicker, source, remainingCount)
+    setErrorCode(result.errorCode)
+    return result.uris
   }
 
   async function importUris(uris: string[]): Promise<void> {

@@ -11,9 +11,14 @@ export type ZoomBounds = { viewport: Size; image: Size }
 
 export const IDENTITY_TRANSFORM: Transform = { x: 0, y: 0, scale: 1 }
 
+/** The largest size within `bounds` that has the aspect ratio of `size`. */
+export function fitSize(size: Size, bounds: Size): Size {
+  const ratio = Math.min(bounds.width / size.width, bounds.height / size.height)
+  return { width: size.width * ratio, height: size.height * ratio }
+}
+
 export function getZoomBounds(photo: Size, viewport: Size): ZoomBounds {
-  const ratio = Math.min(viewport.width / photo.width, viewport.height / photo.height)
-  return { viewport, image: { width: photo.width * ratio, height: photo.height * ratio } }
+  return { viewport, image: fitSize(photo, viewport) }
 }
 
 // A worklet is not hoisted, so each one is declared before its callers.

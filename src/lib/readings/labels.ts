@@ -33,9 +33,18 @@ export function getReadingSubtitle(
 
 /** The cards, unless the title already names them, followed by the first line of text. */
 export function getReadingSummary(content: ReadingContent, t: TFunction): string {
-  const text = extractPlainText(content.interpretation) || content.notes || ""
-  const [firstLine = ""] = text.split("\n", 1)
-  return joinLabels([content.question && summarizeCards(content.cards, t), firstLine])
+  return joinLabels([content.question && summarizeCards(content.cards, t), getFirstLine(content)])
+}
+
+/** The position and orientation of `card`, followed by its own note or else the reading's text. */
+export function getDrawSummary(card: DrawnCard, content: ReadingContent, t: TFunction): string {
+  const text = card.note || getFirstLine(content)
+  return joinLabels([card.position, card.reversed && t("reading.reversed"), text])
+}
+
+function getFirstLine({ interpretation, notes }: ReadingContent): string {
+  const [firstLine = ""] = (extractPlainText(interpretation) || notes || "").split("\n", 1)
+  return firstLine
 }
 
 function summarizeCards(cards: DrawnCard[], t: TFunction): string {

@@ -1,3 +1,5 @@
+import { groupBy } from "es-toolkit/array/groupBy"
+
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
 import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import type { Language } from "@/lib/i18n/languages"
@@ -33,7 +35,11 @@ export type CollectionRecords = {
 }
 
 /** One owner's decks, card names and card photos, indexed for resolving references. */
-export type Collection = CardIndex & { decks: Deck[]; photoIdsByKey: Map<string, string> }
+export type Collection = CardIndex & {
+  decks: Deck[]
+  photoIdsByKey: Map<string, string>
+  cardPhotosByDeck: Record<string, CollectionRecords["cardPhotos"]>
+}
 
 /** `photoId` is the user's photo of the card in its deck. */
 export type ResolvedCard = IdentifiedCard & { photoId: string | null }
@@ -53,6 +59,7 @@ export function createCollection(records: Partial<CollectionRecords> = {}): Coll
     ...createCardIndex(createDeckIndex(decks), renamedEntries),
     decks,
     photoIdsByKey: new Map(cardPhotos.map(photo => [getDeckCardKey(photo), photo.photoId])),
+    cardPhotosByDeck: groupBy(cardPhotos, photo => photo.deckKey),
   }
 }
 

@@ -87,6 +87,11 @@ export function selectDormantReadings(database: Database, scope: JournalScope): 
   return selectOwnedReadings(database, scope).where(({ not }) => not(isWithinTier(scope)))
 }
 
+/** The draws in a reading for a querent are not the user's own. */
+export function isCountedForUser(scope: JournalScope): RawBuilder<boolean> {
+  return sql`(${isCounted(scope)} and readings.querentKey is null)`
+}
+
 /** A conflict copy is not counted, because it repeats the draw of another reading. */
 function isCounted(scope: JournalScope): RawBuilder<boolean> {
   return sql`(${isVisible(scope)} and readings.isConflictCopy = 0)`

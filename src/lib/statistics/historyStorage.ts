@@ -3,68 +3,121 @@ import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
-import type { CardReference } from "@/lib/records/cardIdentity"
-import { resolveCard } from "@/lib/records/collection"
-import { loadCollection } from "@/lib/records/collectionStorage"
+import type { IdentifiedCard } from "@/lib/records/cardIdentity"
+import type { Collection } from "@/lib/records/collection"
 import type { JournalScope } from "@/lib/records/scope"
-import { selectCountedCards, selectCountedReadings } from "@/lib/records/visibility"
+import {
+  selectCountedCards,
+  selectCountedReadings,
+  selectDormantReadings,
+  type CardScanQuery,
+} from "@/lib/records/visibility"
 
 import { countDraws, mergeDrawCounts } from "./drawCounts"
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { buildTimeline } from "./timeline"
-import { MAX_LISTED_CARD_COUNT, type CardHistory } from "./types"
+import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type Timeline } from "./types"
 
 const MIN_TIMELINE_DAY_COUNT = 5
+/** One shared reading is no pattern. */
+const MIN_CO_OCCURRENCE_COUNT = 2
+
+/** Every figure but `querentDrawCount` covers the readings that the user made for themselves. */
+export type CardHistory = {
+  drawCount: number
+  reversedCount: number
+  /** The part of `drawCount` that is from other decks. 0 if the card was requested without a deck. */
+  otherDeckDrawCount: number
+  querentDrawCount: number
+  /** "YYYY-MM-DD", or null if `drawCount` is 0. */
+  lastDate: string | null
+  /** Null if the card was drawn on too few days for a chart. */
+  timeline: Timeline | null
+  coOccurringCards: CardDrawCounts[]
+  hasDormantReadings: boolean
+}
 
 export async function loadCardHistory(
   database: Database,
-  reference: CardReference,
+  { card, collection }: { card: IdentifiedCard; collection: Collection },
   scope: JournalScope,
 ): Promise<CardHistory> {
-  const collection = await loadCollection(database, scope)
-  const card = resolveCard(collection, reference)
   const draws = selectCountedCards(database, scope).where("identity", "=", card.identity)
-  const days = await draws
+  const ownDraws = draws.where("querentKey", "is", null)
+  const days = await ownDraws
     .select(({ fn }) => [
       "localDate",
       fn.count<number>("readings.recordRowId").distinct().as("readingCount"),
       fn.countAll<number>().as("drawCount"),
       fn.sum<number>("reversed").as("reversedCount"),
+      fn.countAll<number>().filterWhere("deckKey", "!=", card.deckKey).as("otherDeckCount"),
     ])
     .groupBy("localDate")
     .orderBy("localDate")
     .execute()
+  const { querentDrawCount } = await draws
+    .where("querentKey", "is not", null)
+    .select(({ fn }) => fn.countAll<number>().as("querentDrawCount"))
+    .executeTakeFirstOrThrow()
 
-  const cards = selectCardsOfReadings(database, draws)
-  const coOccurringCards = mergeDrawCounts(await listDrawCounts(cards, ["identity"], collection))
-    .filter(counts => counts.identity !== card.identity)
-    .slice(0, MAX_LISTED_CARD_COUNT)
+  const otherCards = selectCardsOfReadings(database, ownDraws).where(
+    "identity",
+    "!=",
+    card.identity,
+  )
 
   return {
     drawCount: countDraws(days),
     reversedCount: sumBy(days, day => day.reversedCount),
-    firstDate: days.at(0)?.localDate ?? null,
+    otherDeckDrawCount: card.deckNameText ? sumBy(days, day => day.otherDeckCount) : 0,
+    querentDrawCount,
     lastDate: days.at(-1)?.localDate ?? null,
     timeline: days.length >= MIN_TIMELINE_DAY_COUNT ? buildTimeline(days, null, scope.now) : null,
-    coOccurringCards,
+    coOccurringCards: await listMostDrawnCards(otherCards, collection),
+    hasDormantReadings: await hasDormantDraw(database, card.identity, scope),
   }
 }
 
+/** Includes the readings for a querent, because the user wrote about the card in them too. */
 export async function listCardReadings(
   database: Database,
-  request: PageRequest & { card: CardReference },
+  { identity, ...request }: PageRequest & { identity: string },
   scope: JournalScope,
 ): Promise<ReadingPage> {
-  const { identity } = resolveCard(await loadCollection(database, scope), request.card)
   const rowIds = database
     .selectFrom("drawnCards")
     .select("recordRowId")
     .where("identity", "=", identity)
-  // The unary plus makes SQLite walk the time index and stop at a full page.
+  // The unary plus makes SQLite scan the time index and stop at a full page.
   const query = selectCountedReadings(database, scope).where(
     sql<number>`+readings.recordRowId`,
     "in",
     rowIds,
   )
   return loadReadingPage(query, request)
+}
+
+async function listMostDrawnCards(
+  cards: CardScanQuery,
+  collection: Collection,
+): Promise<CardDrawCounts[]> {
+  const mostDrawnCards = cards
+    .having(({ fn }) => fn.countAll(), ">=", MIN_CO_OCCURRENCE_COUNT)
+    .orderBy(({ fn }) => fn.countAll(), "desc")
+    .limit(MAX_LISTED_CARD_COUNT)
+  return mergeDrawCounts(await listDrawCounts(mostDrawnCards, ["identity"], collection))
+}
+
+async function hasDormantDraw(
+  database: Database,
+  identity: string,
+  scope: JournalScope,
+): Promise<boolean> {
+  const draw = await selectDormantReadings(database, scope)
+    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
+    .select("drawnCards.id")
+    .where("identity", "=", identity)
+    .limit(1)
+    .executeTakeFirst()
+  return draw !== undefined
 }

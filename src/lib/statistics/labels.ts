@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next"
 
-import type { CardHistory, Recurrence } from "./types"
+import type { Recurrence } from "./types"
 
 /** "once", "twice" or "3 times". */
 export function formatFrequency(count: number, t: TFunction): string {
@@ -21,16 +21,4 @@ export function describeRecurrence({ card, expectedCount }: Recurrence, t: TFunc
         frequency,
         expected: formatFrequency(roundedCount, t),
       })
-}
-
-export function describeCardHistory(
-  { drawCount, reversedCount }: CardHistory,
-  range: "allTime" | "thirtyDays",
-  t: TFunction,
-): string {
-  if (drawCount === 0) return t(`statistics.history.notDrawn.${range}`)
-  const draws = t(`statistics.history.drawn.${range}`, { frequency: formatFrequency(drawCount, t) })
-  if (reversedCount === 0) return draws
-  const frequency = formatFrequency(reversedCount, t)
-  return `${draws} ${t("statistics.history.reversed", { frequency })}`
 }

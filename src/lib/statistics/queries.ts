@@ -1,14 +1,15 @@
 import { useIsFocused } from "@react-navigation/native"
-import { partialMatchKey, type UseQueryResult } from "@tanstack/react-query"
+import { keepPreviousData, partialMatchKey, type UseQueryResult } from "@tanstack/react-query"
 
 import { useReadingPages, type ReadingPagesQuery } from "@/lib/readings/queries"
-import type { CardReference } from "@/lib/records/cardIdentity"
+import type { IdentifiedCard } from "@/lib/records/cardIdentity"
+import { useCollection } from "@/lib/records/context"
 import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
-import { listCardReadings, loadCardHistory } from "./historyStorage"
+import { listCardReadings, loadCardHistory, type CardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
 import { loadStatistics, type StatisticsFilters } from "./storage"
-import type { CardHistory, DrawOrdinal, Statistics } from "./types"
+import type { DrawOrdinal, Statistics } from "./types"
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {
@@ -26,15 +27,19 @@ export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statis
   )
 }
 
-export function useCardHistory(card: CardReference): UseQueryResult<CardHistory> {
-  return useJournalQuery(["cardHistory", card], (database, scope) =>
-    loadCardHistory(database, card, scope),
+/** A rename changes `card.identity`, so the previous result stays until it is replaced. */
+export function useCardHistory(card: IdentifiedCard): UseQueryResult<CardHistory> {
+  const collection = useCollection()
+  return useJournalQuery(
+    ["cardHistory", card.identity, card.deckKey],
+    (database, scope) => loadCardHistory(database, { card, collection }, scope),
+    { placeholderData: keepPreviousData, enabled: useIsFocused() },
   )
 }
 
-export function useCardReadings(card: CardReference): ReadingPagesQuery {
-  return useReadingPages(["cardReadings", card], (database, request, scope) =>
-    listCardReadings(database, { ...request, card }, scope),
+export function useCardReadings(identity: string): ReadingPagesQuery {
+  return useReadingPages(["cardReadings", identity], (database, request, scope) =>
+    listCardReadings(database, { ...request, identity }, scope),
   )
 }
 

@@ -42,16 +42,5 @@ export type DrawSummary = {
 
 export type Statistics = DrawSummary & { readingCount: number; timeline: Timeline }
 
-export type CardHistory = {
-  drawCount: number
-  reversedCount: number
-  /** "YYYY-MM-DD", or null if `drawCount` is 0. */
-  firstDate: string | null
-  lastDate: string | null
-  /** Null if the card was drawn on too few days for a chart. */
-  timeline: Timeline | null
-  coOccurringCards: CardDrawCounts[]
-}
-
 /** `ordinal` counts the card's draws in the 30 days that end with a reading. */
 export type DrawOrdinal = { ordinal: number; isFirstInJournal: boolean }

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next"
 import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
-import { KIND_CARD_SYSTEMS } from "@/lib/decks/form"
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { getDeckKind, KIND_CARD_SYSTEMS } from "@/lib/decks/deckKind"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
 import { DECK_KINDS, type DeckKind } from "@/lib/records/schemas/deck"
 
@@ -12,14 +13,21 @@ import { FieldGroup } from "./FieldGroup"
 
 type CardSystemFieldsProps = { form: DeckForm }
 
-export function CardSystemFields({ form: { control, setValue } }: CardSystemFieldsProps) {
+export function CardSystemFields({
+  form: { control, getValues, setValue },
+}: CardSystemFieldsProps) {
   const { t } = useTranslation()
   const [selectedKind, selectedSystem] = useWatch({ control, name: ["kind", "cardSystem"] })
 
+  function selectSystem(cardSystem: CardSystem) {
+    // The user's choice overrides the name from now on.
+    if (getValues("fallbackSystem")) setValue("fallbackSystem", null)
+    setValue("kind", getDeckKind(cardSystem))
+    setValue("cardSystem", cardSystem)
+  }
+
   function selectKind(kind: DeckKind) {
-    if (kind === selectedKind) return
-    setValue("kind", kind)
-    setValue("cardSystem", KIND_CARD_SYSTEMS[kind][0])
+    selectSystem(kind === selectedKind ? selectedSystem : KIND_CARD_SYSTEMS[kind][0])
   }
 
   return (
@@ -36,7 +44,7 @@ export function CardSystemFields({ form: { control, setValue } }: CardSystemFiel
             role="radio"
             label={t(`cards.systems.${cardSystem}`)}
             isSelected={cardSystem === selectedSystem}
-            onPress={() => setValue("cardSystem", cardSystem)}
+            onPress={() => selectSystem(cardSystem)}
           />
         ))}
       </ChipRow>

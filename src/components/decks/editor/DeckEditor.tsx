@@ -1,28 +1,29 @@
 import PackageCheck from "lucide-react-native/icons/package-check"
 import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
+import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
-import { DeckCover } from "@/components/decks/DeckCover"
 import { DeleteRecordDialog } from "@/components/records/DeleteRecordDialog"
 import { showDiscardError } from "@/components/records/drafts/DiscardDialog"
 import { EditorHeader } from "@/components/records/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/records/drafts/RestoredDraftNotice"
-import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { Button } from "@/components/ui/Button"
 import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import type { DeckFormValues } from "@/lib/decks/form"
 import { useDeckForm } from "@/lib/decks/useDeckForm"
 import type { DraftSession } from "@/lib/records/drafts/types"
-import { MAX_DECK_NAME_LENGTH, MAX_DECK_NOTES_LENGTH } from "@/lib/records/schemas/deck"
+import { MAX_DECK_NOTES_LENGTH } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
 
 import { CardCountField } from "./CardCountField"
 import { CardSystemFields } from "./CardSystemFields"
+import { CoverPreview } from "./CoverPreview"
 import { DeckPhotoField } from "./DeckPhotoField"
+import { NameFields, PurchaseFields } from "./DeckTextFields"
 import { StatusField } from "./StatusField"
+import { SuitNameFields } from "./SuitNameFields"
 import { ThemesField } from "./ThemesField"
 
 type DeckEditorProps = {
@@ -35,6 +36,7 @@ export function DeckEditor({ session, onSaved, onDeleted }: DeckEditorProps) {
   const { t } = useTranslation()
   const { form, draft, storedDeck, submitForm, markAsAcquired } = useDeckForm(session, onSaved)
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
+  const isWished = useWatch({ control: form.control, name: "status" }) === "wished"
   const isNew = session.baseVersion === null
   const title = t(isNew ? "decks.editor.newTitle" : "decks.editor.editTitle")
   const openDeleteDialog = () => setIsDeleteDialogOpen(true)
@@ -45,27 +47,8 @@ export function DeckEditor({ session, onSaved, onDeleted }: DeckEditorProps) {
       className="gap-4.5"
     >
       {session.isRestored && <RestoredDraftNotice />}
-      {storedDeck && (
-        <RecordSyncNotices record={storedDeck} onKeep={submitForm} onDelete={openDeleteDialog} />
-      )}
-      {storedDeck && (
-        <View className="overflow-hidden rounded-panel">
-          <DeckCover content={storedDeck.content} height={164} />
-        </View>
-      )}
-      <ControlledTextField
-        control={form.control}
-        name="name"
-        variant="title"
-        label={t("decks.editor.name")}
-        placeholder={t("decks.editor.name")}
-        characterLimit={MAX_DECK_NAME_LENGTH}
-        multiline
-        submitBehavior="blurAndSubmit"
-        enterKeyHint="done"
-        autoCapitalize="words"
-        autoFocus={isNew && !session.isRestored}
-      />
+      {storedDeck && <CoverPreview form={form} storedDeck={storedDeck} />}
+      <NameFields form={form} deckId={session.id} />
       {storedDeck?.content.status === "wished" ? (
         <Button
           variant="secondary"
@@ -77,8 +60,10 @@ export function DeckEditor({ session, onSaved, onDeleted }: DeckEditorProps) {
       ) : (
         <StatusField form={form} />
       )}
+      {isWished && <PurchaseFields form={form} />}
       <CardSystemFields form={form} />
       <CardCountField form={form} />
+      <SuitNameFields form={form} />
       <DeckPhotoField form={form} runWithStoredDraft={draft.runWithStoredDraft} />
       <ThemesField form={form} />
       <ControlledTextField
@@ -89,6 +74,7 @@ export function DeckEditor({ session, onSaved, onDeleted }: DeckEditorProps) {
         placeholder={t("decks.editor.notesPlaceholder")}
         characterLimit={MAX_DECK_NOTES_LENGTH}
       />
+      {!isWished && <PurchaseFields form={form} />}
       {storedDeck && (
         <Button
           variant="danger"

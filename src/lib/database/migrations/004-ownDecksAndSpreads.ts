@@ -71,4 +71,5 @@ export const ownDecksAndSpreads = [
     photoId text
   ) strict`,
   `create index deckCardsByCard on deckCards (identity)`,
+  `create index deckCardsByDeck on deckCards (deckKey)`,
 ]

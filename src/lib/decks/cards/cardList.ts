@@ -5,12 +5,19 @@ import { uniqBy } from "es-toolkit/array/uniqBy"
 
 import { MAX_DECK_CARD_COUNT } from "@/lib/records/schemas/deck"
 import { MAX_CARD_NAME_LENGTH } from "@/lib/records/schemas/reading"
-import { countCodePoints, normalizeName, removeUnstorableCharacters } from "@/lib/utils/text"
+import {
+  countCodePoints,
+  createExcerpt,
+  normalizeName,
+  removeUnstorableCharacters,
+} from "@/lib/utils/text"
 
 import { createNameLookup, type DeckCardList } from "./rename"
 
 /** In UTF-16 code units. No list within the other limits is longer, so it is not parsed. */
 const MAX_LIST_LENGTH = 200_000
+const LIMITS = { tooMany: MAX_DECK_CARD_COUNT, nameTooLong: MAX_CARD_NAME_LENGTH }
+const EXCERPT_LENGTH = 24
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/
 /** In descending order of precedence. The first is the space before "2." or "2)". */
@@ -26,7 +33,8 @@ export type CardListPreview = {
   newNames: string[]
   /** The names that the deck already has. */
   knownNames: string[]
-  issue: { code: "tooMany" } | { code: "nameTooLong"; name: string } | null
+  /** `excerpt` is the start of the text that exceeds `limit`. */
+  issue: { code: "tooMany" | "nameTooLong"; limit: number; excerpt: string } | null
 }
 
 /** The distinct names in `text`, which has one on each line or all on one line. */
@@ -44,12 +52,16 @@ export function parseCardList(text: string): string[] {
 export function previewCardList(list: DeckCardList, text: string): CardListPreview {
   const names = text.length > MAX_LIST_LENGTH ? null : parseCardList(text)
   if (!names || names.length > MAX_DECK_CARD_COUNT) {
-    return { newNames: [], knownNames: [], issue: { code: "tooMany" } }
+    return { newNames: [], knownNames: [], issue: createIssue("tooMany", text) }
   }
   const findCards = createNameLookup(list)
   const [knownNames, newNames] = partition(names, name => findCards(name).length > 0)
   const longName = newNames.find(name => countCodePoints(name) > MAX_CARD_NAME_LENGTH)
-  return { newNames, knownNames, issue: longName ? { code: "nameTooLong", name: longName } : null }
+  return { newNames, knownNames, issue: longName ? createIssue("nameTooLong", longName) : null }
+}
+
+function createIssue(code: keyof typeof LIMITS, text: string): CardListPreview["issue"] {
+  return { code, limit: LIMITS[code], excerpt: createExcerpt(text, EXCERPT_LENGTH) }
 }
 
 function splitItems(text: string): string[] {

@@ -7,7 +7,8 @@ import type { DeckCard } from "@/lib/records/types"
 import { createTestDatabase, insertDeck, insertDeckCard, insertReading } from "@test/database"
 import { buildCard, buildPhoto, GUEST_SCOPE, NOW, subtractDaysFromNow } from "@test/factories"
 
-import { addCards, removeCard, renameCard, saveCardMeaning, saveCardPhoto } from "./editStorage"
+import { addCards, renameCard, saveCardMeaning, saveCardPhoto } from "./editStorage"
+import { listRemovableEntries } from "./entryStorage"
 import { listKnownCards } from "./knownCardStorage"
 
 const ORACLE = { deckId: null, deckNameText: "Tide", cardSystem: "custom" } as const
@@ -239,19 +240,19 @@ describe("renameCard", () => {
   })
 })
 
-describe("removeCard", () => {
-  it("removes a card that no reading uses", async () => {
+describe("listRemovableEntries", () => {
+  it("has the entry of an added card that no reading uses", async () => {
     await addCards(database, { deck: ORACLE, names: ["Otter", "Heron"] }, GUEST_SCOPE)
 
-    await removeCard(database, OTTER, GUEST_SCOPE)
+    const entries = await listRemovableEntries(database, await loadCard(OTTER), GUEST_SCOPE)
 
-    expect(await listEntryContents()).toMatchObject([{ name: "Heron" }])
+    expect(entries).toMatchObject([{ content: { name: "Otter" } }])
   })
 
-  it("rejects a card of a dormant reading", async () => {
+  it("is empty for a card of a dormant reading", async () => {
     await insertDeckCard(database, ORACLE)
     await insertReading(database, { cards: [OTTER], occurredAt: subtractDaysFromNow(31) })
 
-    await expect(removeCard(database, OTTER, GUEST_SCOPE)).rejects.toThrow("in no reading")
+    expect(await listRemovableEntries(database, await loadCard(OTTER), GUEST_SCOPE)).toEqual([])
   })
 })

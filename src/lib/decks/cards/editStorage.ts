@@ -5,32 +5,25 @@ import { uniq } from "es-toolkit/array/uniq"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import type { Language } from "@/lib/i18n/languages"
-import { identifyCard, type CardReference } from "@/lib/records/cardIdentity"
-import { getDisplayName } from "@/lib/records/collection"
+import { identifyCard, type CardReference, type IdentifiedCard } from "@/lib/records/cardIdentity"
+import { getDisplayName, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
-import { deleteRecord } from "@/lib/records/localWrite"
 import type { Photo } from "@/lib/records/schemas/fields"
 import type { JournalScope, WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import type { DeckCard } from "@/lib/records/types"
 
-import { buildEditRecords, createEntry, type CardChanges } from "./entryMerge"
-import { isCardRemovable, listCardEntries } from "./entryStorage"
+import { buildEditRecords, createEntry, filterByDeck, findLatestPhoto } from "./entryMerge"
+import { listCardEntries } from "./entryStorage"
 import { listKnownCards } from "./knownCardStorage"
 import { listDistinctMeanings } from "./meanings"
 import { planRename } from "./rename"
+import type { MeaningFormValues } from "./schema"
 
 export type CardAddition = { deck: DeckReference; names: string[] }
 export type CardRename = { card: CardReference; name: string; language: Language }
-
-export type MeaningEdit = {
-  card: CardReference
-  /** One text, or several if merged meanings exceed the limit together. */
-  texts: string[]
-  /** The `texts` that the editor opened with. */
-  baseTexts: string[]
-}
+export type CardPhotoEdit = { card: CardReference; photo: Photo | null }
 
 export async function addCards(
   database: Database,
@@ -47,23 +40,30 @@ export async function addCards(
 /** Also keeps a meaning that the editor never showed, such as one pulled while it was open. */
 export function saveCardMeaning(
   database: Database,
-  { card, texts, baseTexts }: MeaningEdit,
+  { card: reference, texts, baseTexts }: Omit<MeaningFormValues, "name">,
   scope: WriteScope,
 ): Promise<void> {
-  return updateCard(database, card, scope, entries => {
+  return runInTransaction(database, async transaction => {
+    const { collection, card, entries } = await loadCard(transaction, reference, scope)
     const unseenMeanings = listDistinctMeanings(entries).filter(
       meaning => !baseTexts.some(text => text.includes(meaning)),
     )
-    return { meanings: uniq([...compact(texts), ...unseenMeanings]) }
+    const meanings = uniq([...compact(texts), ...unseenMeanings])
+    await putRecords(transaction, buildEditRecords(collection, { card, entries, meanings }, scope))
   })
 }
 
+/** Returns the photo that the card had in its deck before. */
 export function saveCardPhoto(
   database: Database,
-  { card, photo }: { card: CardReference; photo: Photo | null },
+  { card: reference, photo }: CardPhotoEdit,
   scope: WriteScope,
-): Promise<void> {
-  return updateCard(database, card, scope, () => ({ photo }))
+): Promise<Photo | null> {
+  return runInTransaction(database, async transaction => {
+    const { collection, card, entries } = await loadCard(transaction, reference, scope)
+    await putRecords(transaction, buildEditRecords(collection, { card, entries, photo }, scope))
+    return findLatestPhoto(filterByDeck(collection, entries, card.deckKey))
+  })
 }
 
 /** Merges the card with the card of its deck that has or had `name`: see `planRename`. */
@@ -102,33 +102,13 @@ export function renameCard(
   })
 }
 
-export function removeCard(
+async function loadCard(
   database: Database,
   reference: CardReference,
   scope: WriteScope,
-): Promise<void> {
-  return runInTransaction(database, async transaction => {
-    const card = identifyCard(await loadCollection(transaction, scope), reference)
-    if (!(await isCardRemovable(transaction, card, scope))) {
-      throw new Error("removeCard requires a card that has no cardKey and is in no reading")
-    }
-    for (const entry of await listCardEntries(transaction, { identity: card.identity }, scope)) {
-      await deleteRecord(transaction, entry, scope)
-    }
-  })
-}
-
-function updateCard(
-  database: Database,
-  reference: CardReference,
-  scope: WriteScope,
-  buildChanges: (entries: DeckCard[]) => CardChanges,
-): Promise<void> {
-  return runInTransaction(database, async transaction => {
-    const collection = await loadCollection(transaction, scope)
-    const card = identifyCard(collection, reference)
-    const entries = await listCardEntries(transaction, { identity: card.identity }, scope)
-    const edit = { card, entries, ...buildChanges(entries) }
-    await putRecords(transaction, buildEditRecords(collection, edit, scope))
-  })
+): Promise<{ collection: Collection; card: IdentifiedCard; entries: DeckCard[] }> {
+  const collection = await loadCollection(database, scope)
+  const card = identifyCard(collection, reference)
+  const entries = await listCardEntries(database, { identity: card.identity }, scope)
+  return { collection, card, entries }
 }

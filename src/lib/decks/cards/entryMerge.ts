@@ -41,13 +41,12 @@ export function buildEditRecords(
   { card, entries, meanings = listDistinctMeanings(entries), ...deckChanges }: CardEdit,
   scope: WriteScope,
 ): JournalRecord[] {
-  const identifyEntry = (entry: DeckCard): IdentifiedCard =>
-    identifyDeckCard(collection, entry.content)
+  const entryCards = entries.map(entry => identifyDeckCard(collection, entry.content))
   const meaningCard = card.cardKey === null ? card : { ...card, ...NO_DECK, deckKey: NO_DECK_KEY }
-  const deckCards = uniqBy([card, ...entries.map(identifyEntry), meaningCard], item => item.deckKey)
+  const deckCards = uniqBy([card, ...entryCards, meaningCard], item => item.deckKey)
 
   return deckCards.flatMap(deckCard => {
-    const deckEntries = entries.filter(entry => identifyEntry(entry).deckKey === deckCard.deckKey)
+    const deckEntries = filterByDeck(collection, entries, deckCard.deckKey)
     const contents = buildContents(deckCard, deckEntries, {
       ...(deckCard === card && deckChanges),
       meanings: deckCard.deckKey === meaningCard.deckKey ? meanings : [],
@@ -65,14 +64,26 @@ export function createEntry(fields: Partial<DeckCardContent>, scope: WriteScope)
   }
 }
 
+export function filterByDeck(
+  collection: Collection,
+  entries: DeckCard[],
+  deckKey: string,
+): DeckCard[] {
+  return entries.filter(entry => identifyDeckCard(collection, entry.content).deckKey === deckKey)
+}
+
+/** `entries` are newest first. */
+export function findLatestPhoto(entries: DeckCard[]): Photo | null {
+  return entries.find(entry => entry.content.photo)?.content.photo ?? null
+}
+
 function buildContents(
   card: IdentifiedCard,
   entries: DeckCard[],
   changes: CardChanges,
 ): DeckCardContent[] {
   const storedContents = entries.map(entry => entry.content)
-  const latestPhoto = storedContents.find(content => content.photo)?.photo ?? null
-  const { formerNames = [], meanings = [], photo = latestPhoto } = changes
+  const { formerNames = [], meanings = [], photo = findLatestPhoto(entries) } = changes
   // Two devices may have given the card different names, and readings may hold either.
   const storedNames = storedContents
     .filter(content => content.formerNames.length > 0)

@@ -1,9 +1,13 @@
 import type { Database } from "@/lib/database/createDatabase"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import { parseRecordRow } from "@/lib/records/rows"
-import { isInOwnerScope, type OwnerScope } from "@/lib/records/scope"
+import { MAX_READING_PHOTO_COUNT } from "@/lib/records/schemas/reading"
+import { isInOwnerScope, type JournalScope, type OwnerScope } from "@/lib/records/scope"
 import type { DeckCard } from "@/lib/records/types"
-import { selectOwnedReadings } from "@/lib/records/visibility"
+import { selectOwnedReadings, selectVisibleReadings } from "@/lib/records/visibility"
+
+/** `reversed` is the card's orientation in the photo's reading. */
+export type ReadingPhoto = { photoId: string; reversed: boolean }
 
 /** The live entries of one deck, or of one card in every deck, newest first. */
 export async function listCardEntries(
@@ -23,18 +27,40 @@ export async function listCardEntries(
   return rows.map(parseRecordRow<DeckCard>)
 }
 
-/** A catalog card is part of its deck, and so is a card of any reading, dormant ones included. */
-export async function isCardRemovable(
+/**
+ * The entries whose deletion removes `card` from its deck. Empty for a catalog card, and for a card
+ * of any reading, dormant ones included.
+ */
+export async function listRemovableEntries(
   database: Database,
-  card: Pick<IdentifiedCard, "cardKey" | "identity">,
+  { cardKey, identity }: Pick<IdentifiedCard, "cardKey" | "identity">,
   scope: OwnerScope,
-): Promise<boolean> {
-  if (card.cardKey !== null) return false
+): Promise<DeckCard[]> {
+  if (cardKey !== null) return []
   const draw = await selectOwnedReadings(database, scope)
     .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
     .select("drawnCards.id")
-    .where("identity", "=", card.identity)
+    .where("identity", "=", identity)
     .limit(1)
     .executeTakeFirst()
-  return draw === undefined
+  return draw ? [] : listCardEntries(database, { identity }, scope)
+}
+
+/** The latest photos of the visible readings in which `card` was drawn from its deck. */
+export async function listCardReadingPhotos(
+  database: Database,
+  { deckKey, identity }: Pick<IdentifiedCard, "deckKey" | "identity">,
+  scope: JournalScope,
+): Promise<ReadingPhoto[]> {
+  const rows = await selectVisibleReadings(database, scope)
+    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
+    .innerJoin("photos", "photos.recordRowId", "readings.recordRowId")
+    .select(["photos.id as photoId", "reversed"])
+    .where("identity", "=", identity)
+    .where("deckKey", "=", deckKey)
+    .groupBy("photos.id")
+    .orderBy("drawnAt", "desc")
+    .limit(MAX_READING_PHOTO_COUNT)
+    .execute()
+  return rows.map(({ photoId, reversed }) => ({ photoId, reversed: reversed === 1 }))
 }

@@ -62,6 +62,12 @@ it("lists a dormant reading's card without counting it", async () => {
   expect(await listNamesAndCounts(TYPED_DECK)).toEqual([["Heron", 0]])
 })
 
+it("does not count a reading for a querent", async () => {
+  await insertReading(database, { ...buildDraw("Heron"), querent: "Mum" })
+
+  expect(await listNamesAndCounts(TYPED_DECK)).toEqual([["Heron", 0]])
+})
+
 it("omits the cards of another owner", async () => {
   await insertReading(database, buildDraw("Heron"), { userId: "other" })
   await insertDeckCard(database, TYPED_DECK, { userId: "other" })

@@ -1,99 +1,131 @@
+import { differenceBy } from "es-toolkit/array/differenceBy"
 import { partition } from "es-toolkit/array/partition"
 import { sortBy } from "es-toolkit/array/sortBy"
 import { uniqBy } from "es-toolkit/array/uniqBy"
+import { sql, type RawBuilder } from "kysely"
 
 import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 import type { Database } from "@/lib/database/createDatabase"
 import type { Language } from "@/lib/i18n/languages"
-import { identifyCard, identifyDeckCard, type IdentifiedCard } from "@/lib/records/cardIdentity"
-import { getDisplayName, type Collection } from "@/lib/records/collection"
+import {
+  identifyCard,
+  identifyDeckCard,
+  type CardReference,
+  type IdentifiedCard,
+} from "@/lib/records/cardIdentity"
+import {
+  attachPhotoId,
+  getDisplayName,
+  type Collection,
+  type ResolvedCard,
+} from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { resolveDeck, type DeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
-import { CARD_REFERENCE_COLUMNS, resolveCardRow } from "@/lib/records/drawnCardRows"
-import { isInOwnerScope, type JournalScope, type OwnerScope } from "@/lib/records/scope"
-import { scanCountedCards } from "@/lib/records/visibility"
+import { CARD_REFERENCE_COLUMNS, isReadingOfDeck } from "@/lib/records/drawnCardRows"
+import { isInOwnerScope, type JournalScope } from "@/lib/records/scope"
+import type { DeckCard } from "@/lib/records/types"
+import { isCountedForUser } from "@/lib/records/visibility"
 
 import { listCardEntries } from "./entryStorage"
 
 /** `lastDrawnAt` is in milliseconds since the Unix epoch, and null if `drawCount` is 0. */
 export type DrawStatistics = { drawCount: number; lastDrawnAt: number | null }
+export type KnownCard = ResolvedCard & DrawStatistics
 
-const NO_DRAWS: DrawStatistics = { drawCount: 0, lastDrawnAt: null }
+/** What is stored about a deck's cards, before their names are resolved. */
+export type StoredCards = {
+  entries: DeckCard[]
+  drawnCards: (CardReference & DrawStatistics & { identity: string })[]
+}
+
+type KnownCardsRequest = { deck: DeckReference; language: Language }
+
+/** See `buildKnownCards`. Each `photoId` is null. */
+export async function listKnownCards(
+  database: Database,
+  request: KnownCardsRequest,
+  scope: JournalScope,
+): Promise<KnownCard[]> {
+  const collection = await loadCollection(database, scope)
+  const { deckKey } = resolveDeck(collection, request.deck)
+  return buildKnownCards(collection, request, await loadStoredCards(database, deckKey, scope))
+}
+
+export async function loadStoredCards(
+  database: Database,
+  deckKey: string,
+  scope: JournalScope,
+): Promise<StoredCards> {
+  // Testing each of the deck's readings is faster than joining one to each draw.
+  function isInReading(predicate: RawBuilder<boolean>): RawBuilder<boolean> {
+    return sql`recordRowId not in
+      (select recordRowId from readings where ${isReadingOfDeck(deckKey)} and not ${predicate})`
+  }
+
+  // With max(), SQLite takes the key columns from the latest draw, which has the latest spelling.
+  const latestDraws = database
+    .selectFrom("drawnCards")
+    .select(({ fn }) => [
+      "recordRowId",
+      "id",
+      fn.max("drawnAt").as("lastDrawnAt"),
+      fn
+        .countAll<number>()
+        .filterWhere(isInReading(isCountedForUser(scope)))
+        .as("drawCount"),
+    ])
+    .where("deckKey", "=", deckKey)
+    .where(isInReading(isInOwnerScope("readings", scope)))
+    .groupBy("identity")
+  // The aggregate needs only the index, so the names are read once for each card.
+  const rows = await database
+    .selectFrom(latestDraws.as("latest"))
+    .innerJoin("drawnCards", "drawnCards.recordRowId", "latest.recordRowId")
+    .whereRef("drawnCards.id", "=", "latest.id")
+    .select([...CARD_REFERENCE_COLUMNS, "identity", "drawCount", "lastDrawnAt"])
+    .execute()
+
+  return {
+    entries: await listCardEntries(database, { deckKey }, scope),
+    drawnCards: rows.map(row => ({
+      ...row,
+      isFreeText: row.isFreeText === 1,
+      lastDrawnAt: row.drawCount > 0 ? row.lastDrawnAt : null,
+    })),
+  }
+}
 
 /**
  * The cards of a deck's system in their own order, then its other cards by name: those that have an
  * entry, and those in any of the owner's readings, dormant ones included. Each `name` is the
- * display name. The draw statistics cover visible readings only.
+ * display name. `drawCount` covers the visible readings that have no querent.
  */
-export async function listKnownCards(
-  database: Database,
-  request: { deck: DeckReference; language: Language },
-  scope: JournalScope,
-): Promise<(IdentifiedCard & DrawStatistics)[]> {
-  const collection = await loadCollection(database, scope)
-  const deck = resolveDeck(collection, request.deck)
-  const entries = await listCardEntries(database, { deckKey: deck.deckKey }, scope)
-  const drawnCards = await listDrawnCards(database, deck.deckKey, collection, scope)
-  const statisticsByIdentity = await loadDrawStatistics(database, deck.deckKey, scope)
-
-  const cards = uniqBy(
-    [
-      ...listSystemCards(collection, deck),
-      ...entries.map(entry => identifyDeckCard(collection, entry.content)),
-      ...drawnCards,
-    ],
-    card => card.identity,
+export function buildKnownCards(
+  collection: Collection,
+  { deck, language }: KnownCardsRequest,
+  stored: StoredCards,
+): KnownCard[] {
+  const drawsByIdentity = new Map(stored.drawnCards.map(card => [card.identity, card]))
+  const listedCards = [
+    ...listSystemCards(collection, resolveDeck(collection, deck)),
+    ...stored.entries.map(entry => identifyDeckCard(collection, entry.content)),
+  ]
+  const learnedCards = differenceBy(stored.drawnCards, listedCards, card => card.identity).map(
+    card => identifyCard(collection, card),
   )
+  const cards = uniqBy([...listedCards, ...learnedCards], card => card.identity)
   const [catalogCards, otherCards] = partition(cards, card => card.cardKey !== null)
-  return [...catalogCards, ...sortBy(otherCards, ["identity"])].map(card => ({
-    ...card,
-    name: getDisplayName(card, request.language),
-    ...(statisticsByIdentity.get(card.identity) ?? NO_DRAWS),
-  }))
+
+  return [...catalogCards, ...sortBy(otherCards, ["identity"])].map(card => {
+    const { drawCount = 0, lastDrawnAt = null } = drawsByIdentity.get(card.identity) ?? {}
+    const name = getDisplayName(card, language)
+    return { ...attachPhotoId(collection, card), name, drawCount, lastDrawnAt }
+  })
 }
 
 function listSystemCards(collection: Collection, deck: ResolvedDeck): IdentifiedCard[] {
   if (deck.cardSystem === null) return []
   return listCatalogCards(deck.cardSystem, deck.cardCount).map(({ key }) =>
-    identifyCard(collection, { ...deck, name: key, cardKey: key, isFreeText: false }),
+    identifyCard(collection, { name: key, cardKey: key, isFreeText: false, ...deck }),
   )
-}
-
-async function listDrawnCards(
-  database: Database,
-  deckKey: string,
-  collection: Collection,
-  scope: OwnerScope,
-): Promise<IdentifiedCard[]> {
-  const otherOwnerRowIds = database
-    .selectFrom("readings")
-    .select("recordRowId")
-    .where(({ not }) => not(isInOwnerScope("readings", scope)))
-  // With max(), SQLite takes the other columns from the latest draw, and so its latest spelling.
-  const rows = await database
-    .selectFrom("drawnCards")
-    .select(CARD_REFERENCE_COLUMNS)
-    .select(({ fn }) => fn.max("drawnAt").as("lastDrawnAt"))
-    .where("deckKey", "=", deckKey)
-    .where("recordRowId", "not in", otherOwnerRowIds)
-    .groupBy("identity")
-    .execute()
-  return rows.map(row => resolveCardRow(collection, row))
-}
-
-async function loadDrawStatistics(
-  database: Database,
-  deckKey: string,
-  scope: JournalScope,
-): Promise<Map<string, DrawStatistics>> {
-  const rows = await scanCountedCards(database, scope)
-    .select(({ fn }) => [
-      "identity",
-      fn.countAll<number>().as("drawCount"),
-      fn.max("drawnAt").as("lastDrawnAt"),
-    ])
-    .where("deckKey", "=", deckKey)
-    .groupBy("identity")
-    .execute()
-  return new Map(rows.map(({ identity, ...statistics }) => [identity, statistics]))
 }

@@ -1,19 +1,40 @@
-import type { UseQueryResult } from "@tanstack/react-query"
+import {
+  keepPreviousData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 
 import { findCardMeaning } from "@/lib/cards/cardMeanings"
 import { useLanguage } from "@/lib/i18n/i18n"
-import type { IdentifiedCard } from "@/lib/records/cardIdentity"
-import { attachPhotoId, type ResolvedCard } from "@/lib/records/collection"
+import { importCardFace } from "@/lib/photos/importPhoto"
+import type { CardReference, IdentifiedCard } from "@/lib/records/cardIdentity"
+import { getDisplayName, resolveCard, type ResolvedCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
-import { pickDeckReference, type DeckReference } from "@/lib/records/deckIdentity"
-import { useJournalQuery } from "@/lib/records/queries"
+import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
+import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
+import type { Photo } from "@/lib/records/schemas/fields"
+import type { DeckCard } from "@/lib/records/types"
+import { useServices, type CropRegion } from "@/lib/services"
 
-import { listCardEntries } from "./entryStorage"
-import { listKnownCards, type DrawStatistics } from "./knownCardStorage"
+import {
+  addCards,
+  renameCard,
+  saveCardPhoto,
+  type CardAddition,
+  type CardPhotoEdit,
+  type CardRename,
+} from "./editStorage"
+import {
+  listCardEntries,
+  listCardReadingPhotos,
+  listRemovableEntries,
+  type ReadingPhoto,
+} from "./entryStorage"
+import { buildKnownCards, loadStoredCards, type KnownCard } from "./knownCardStorage"
 import { joinMeanings } from "./meanings"
 
-export type KnownCard = ResolvedCard & DrawStatistics
+export type { KnownCard }
 
 export type KnownCardsQuery = {
   /** Empty until loaded. */
@@ -32,22 +53,36 @@ export type CardMeaning = {
   question: string | null
 }
 
-/** See `listKnownCards`. It serves a typed or deleted deck too. */
-export function useKnownCards(reference: DeckReference): KnownCardsQuery {
+type CardFaceCrop = { card: CardReference; uri: string; region: CropRegion }
+
+/** The resolved card, with its display name as `name`. */
+export function useDisplayedCard(reference: CardReference): ResolvedCard {
+  const card = resolveCard(useCollection(), reference)
+  return { ...card, name: getDisplayName(card, useLanguage()) }
+}
+
+/** See `buildKnownCards`. It serves a typed or deleted deck too. */
+export function useKnownCards(deck: DeckReference): KnownCardsQuery {
   const collection = useCollection()
-  const request = { deck: pickDeckReference(reference), language: useLanguage() }
+  const language = useLanguage()
+  const { deckKey } = resolveDeck(collection, deck)
   const { data, isPending, isError, refetch } = useJournalQuery(
-    ["knownCards", request],
-    (database, scope) => listKnownCards(database, request, scope),
+    ["storedCards", deckKey],
+    (database, scope) => loadStoredCards(database, deckKey, scope),
   )
-  const cards = (data ?? []).map(card => attachPhotoId(collection, card))
+  const cards = data ? buildKnownCards(collection, { deck, language }, data) : []
   return { cards, isPending, isError, refetch }
 }
 
 /** The data is "" if the user has written no meaning. */
-export function useOwnMeaning(identity: string): UseQueryResult<string> {
-  return useJournalQuery(["ownMeaning", identity], async (database, scope) =>
-    joinMeanings(await listCardEntries(database, { identity }, scope)),
+export function useOwnMeaning(
+  identity: string,
+  { isPreviousDataKept = false } = {},
+): UseQueryResult<string> {
+  return useJournalQuery(
+    ["ownMeaning", identity],
+    async (database, scope) => joinMeanings(await listCardEntries(database, { identity }, scope)),
+    { placeholderData: isPreviousDataKept ? keepPreviousData : undefined },
   )
 }
 
@@ -69,4 +104,37 @@ export function useCardMeaning(
   const isUpright = text === findCardMeaning({ cardKey, reversed: false }, language)?.meaning
   const label = t(isUpright ? "decks.meaning.upright" : "decks.meaning.reversed")
   return { label, text, isOwn: false, question }
+}
+
+export function useRemovableEntries(card: IdentifiedCard): UseQueryResult<DeckCard[]> {
+  return useJournalQuery(["removableEntries", card.identity], (database, scope) =>
+    listRemovableEntries(database, card, scope),
+  )
+}
+
+export function useCardReadingPhotos(card: IdentifiedCard): UseQueryResult<ReadingPhoto[]> {
+  return useJournalQuery(["cardReadingPhotos", card.deckKey, card.identity], (database, scope) =>
+    listCardReadingPhotos(database, card, scope),
+  )
+}
+
+export function useAddCards(): UseMutationResult<void, Error, CardAddition> {
+  return useJournalMutation(addCards)
+}
+
+export function useRenameCard(): UseMutationResult<void, Error, CardRename> {
+  return useJournalMutation(renameCard)
+}
+
+export function useSetCardPhoto(): UseMutationResult<Photo | null, Error, CardPhotoEdit> {
+  return useJournalMutation(saveCardPhoto)
+}
+
+/** If the write fails, `deleteOrphanedPhotos` later removes the new file. */
+export function useSaveCardFace(): UseMutationResult<void, Error, CardFaceCrop> {
+  const services = useServices()
+  return useJournalMutation(async (database, { card, uri, region }, scope) => {
+    const photo = await importCardFace(services, uri, region)
+    await saveCardPhoto(database, { card, photo }, scope)
+  })
 }

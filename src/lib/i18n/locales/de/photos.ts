@@ -18,4 +18,33 @@ export const photos: Translations["photos"] = {
     importFailed:
       "Ein Foto ließ sich nicht hinzufügen. Versuch es noch einmal oder wähle ein anderes.",
   },
+  useForFaces_one: "Als Kartenbild verwenden",
+  useForFaces_other: "Als Kartenbilder verwenden",
+  crop: {
+    frame: "Das Foto hinter einem Rahmen in Kartenform",
+    hint: "Schiebe, zoome und drehe, bis die Karte den Rahmen füllt.",
+    reversedHint: "Sie lag umgekehrt, darum ist das Foto gedreht. Rahme sie aufrecht ein.",
+    step: "Karte {{number}} von {{total}}",
+    save: "Foto speichern",
+    saveAndContinue: "Speichern, weiter",
+    saved_one: "Foto gespeichert",
+    saved_other: "{{count}} Fotos gespeichert",
+    failed:
+      "Das Foto ließ sich nicht speichern, die Karte ist unverändert. Bitte versuch es noch einmal.",
+    unreadable: {
+      title: "Dieses Foto ließ sich nicht öffnen",
+      body: "Nichts wurde geändert. Geh zurück und wähle ein anderes.",
+    },
+    controls: {
+      zoomOut: "Verkleinern",
+      zoomIn: "Vergrößern",
+      tiltLeft: "Nach links neigen",
+      tiltRight: "Nach rechts neigen",
+      quarterTurn: "Vierteldrehung",
+      moveLeft: "Foto nach links schieben",
+      moveUp: "Foto nach oben schieben",
+      moveDown: "Foto nach unten schieben",
+      moveRight: "Foto nach rechts schieben",
+    },
+  },
 }

@@ -66,21 +66,4 @@ export const statistics: Translations["statistics"] = {
     repeated_ordinal_few: repeated,
     repeated_ordinal_other: repeated,
   },
-  history: {
-    drawn: {
-      allTime: "Bisher {{frequency}} gezogen.",
-      thirtyDays: "In den letzten 30 Tagen {{frequency}} gezogen.",
-    },
-    notDrawn: {
-      allTime: "Noch keine Legung mit dieser Karte.",
-      thirtyDays: "Keine Legung mit dieser Karte in den letzten 30 Tagen.",
-    },
-    reversed: "Davon {{frequency}} umgekehrt.",
-    keywords: "Stichworte",
-    firstDate: { allTime: "Erstmals", thirtyDays: "Erstmals in 30 Tagen" },
-    lastDate: "Zuletzt",
-    empty: "Wenn du sie das nächste Mal ziehst, steht die Legung hier.",
-    coOccurring: "Am häufigsten gezogen mit",
-    readings: "Legungen",
-  },
 }

@@ -58,21 +58,4 @@ export const statistics = {
     repeated_ordinal_few: "{{count}}rd time in 30 days",
     repeated_ordinal_other: "{{count}}th time in 30 days",
   },
-  history: {
-    drawn: {
-      allTime: "Drawn {{frequency}}.",
-      thirtyDays: "Drawn {{frequency}} in the last 30 days.",
-    },
-    notDrawn: {
-      allTime: "No readings with this card yet.",
-      thirtyDays: "No readings with this card in the last 30 days.",
-    },
-    reversed: "Reversed {{frequency}}.",
-    keywords: "Keywords",
-    firstDate: { allTime: "First drawn", thirtyDays: "First in 30 days" },
-    lastDate: "Last drawn",
-    empty: "Next time you draw it, the reading will appear here.",
-    coOccurring: "Most often drawn with",
-    readings: "Readings",
-  },
 }

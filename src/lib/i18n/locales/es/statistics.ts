@@ -62,21 +62,4 @@ export const statistics: Translations["statistics"] = {
     repeated_ordinal_few: repeated,
     repeated_ordinal_other: repeated,
   },
-  history: {
-    drawn: {
-      allTime: "Ha salido {{frequency}}.",
-      thirtyDays: "Ha salido {{frequency}} en los últimos 30 días.",
-    },
-    notDrawn: {
-      allTime: "Aún no hay lecturas con esta carta.",
-      thirtyDays: "No hay lecturas con esta carta en los últimos 30 días.",
-    },
-    reversed: "Invertida {{frequency}}.",
-    keywords: "Palabras clave",
-    firstDate: { allTime: "Primera vez", thirtyDays: "Primera en 30 días" },
-    lastDate: "Última vez",
-    empty: "La próxima vez que salga, la lectura aparecerá aquí.",
-    coOccurring: "Sale más a menudo con",
-    readings: "Lecturas",
-  },
 }

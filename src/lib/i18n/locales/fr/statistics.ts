@@ -62,21 +62,4 @@ export const statistics: Translations["statistics"] = {
     repeated_ordinal_few: repeated,
     repeated_ordinal_other: repeated,
   },
-  history: {
-    drawn: {
-      allTime: "Tirée {{frequency}}.",
-      thirtyDays: "Tirée {{frequency}} ces 30 derniers jours.",
-    },
-    notDrawn: {
-      allTime: "Pas encore de tirage avec cette carte.",
-      thirtyDays: "Aucun tirage avec cette carte ces 30 derniers jours.",
-    },
-    reversed: "Renversée {{frequency}}.",
-    keywords: "Mots-clés",
-    firstDate: { allTime: "Première fois", thirtyDays: "Première en 30 jours" },
-    lastDate: "Dernière fois",
-    empty: "La prochaine fois qu’elle sortira, le tirage apparaîtra ici.",
-    coOccurring: "Le plus souvent tirée avec",
-    readings: "Tirages",
-  },
 }

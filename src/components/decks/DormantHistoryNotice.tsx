@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native"
+import Moon from "lucide-react-native/icons/moon"
+import { useTranslation } from "react-i18next"
+
+import { Notice } from "@/components/ui/Notice"
+
+type DormantHistoryNoticeProps = { subject: "deck" | "card" }
+
+/** Says that a deck's or a card's page omits dormant readings. */
+export function DormantHistoryNotice({ subject }: DormantHistoryNoticeProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+
+  return (
+    <Notice
+      icon={Moon}
+      body={t(`decks.dormant.${subject}`)}
+      action={{ label: t("common.unlock"), onPress: () => navigation.navigate("Paywall") }}
+    />
+  )
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native"
+import ListPlus from "lucide-react-native/icons/list-plus"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { PlaceholderPanel } from "@/components/decks/PlaceholderPanel"
+import { Button } from "@/components/ui/Button"
+import { Text } from "@/components/ui/Text"
+import type { KnownCard } from "@/lib/decks/cards/queries"
+import { pickDeckReference, type DeckReference } from "@/lib/records/deckIdentity"
+
+type CardGridHeaderProps = {
+  deck: DeckReference
+  cards: KnownCard[]
+  /** The deck's size, which exceeds the length of `cards` while some names are unknown. */
+  cardCount: number
+  hasDormantReadings: boolean
+}
+
+export function CardGridHeader({
+  deck,
+  cards,
+  cardCount,
+  hasDormantReadings,
+}: CardGridHeaderProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const drawnCount = cards.filter(card => card.drawCount > 0).length
+  const range = hasDormantReadings ? "thirtyDays" : "allTime"
+  const addAction = {
+    label: t("decks.addCards.title"),
+    onPress: () => navigation.navigate("AddCards", pickDeckReference(deck)),
+  }
+
+  if (cards.length === 0) {
+    return (
+      <PlaceholderPanel
+        message={t("decks.detail.noCards")}
+        action={{ ...addAction, icon: ListPlus }}
+      />
+    )
+  }
+
+  return (
+    <View className="-mt-2 flex-row items-center gap-3 pb-0.5">
+      <Text variant="caption" tone="muted" className="flex-1">
+        {drawnCount === 0
+          ? t(`decks.detail.noneDrawn.${range}`)
+          : t(`decks.detail.drawn.${range}`, { drawnCount, cardCount })}
+      </Text>
+      <Button variant="ghost" size="compact" className="-mr-2 max-w-1/2" {...addAction} />
+    </View>
+  )
+}

@@ -1,0 +1,41 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down"
+import ChevronUp from "lucide-react-native/icons/chevron-up"
+import Sparkles from "lucide-react-native/icons/sparkles"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { InlineIcon } from "@/components/ui/Icon"
+import { Surface } from "@/components/ui/Surface"
+import { Text } from "@/components/ui/Text"
+import type { CardHistory } from "@/lib/statistics/historyStorage"
+
+import { CardDrawCountList } from "../CardDrawCountList"
+import { TimelineChart } from "../TimelineChart"
+
+type CardStatisticsProps = { history: CardHistory }
+
+/** Collapsed at first, so that the charts do not push the readings out of view. */
+export function CardStatistics({ history: { timeline, coOccurringCards } }: CardStatisticsProps) {
+  const { t } = useTranslation()
+  const [isExpanded, setIsExpanded] = useState(false)
+
+  if (!timeline && coOccurringCards.length === 0) return null
+
+  return (
+    <>
+      <Surface
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="flex-row items-center gap-3 py-3"
+      >
+        <InlineIcon icon={Sparkles} tone="accent" />
+        <Text className="flex-1">{t("decks.card.statistics")}</Text>
+        <InlineIcon icon={isExpanded ? ChevronUp : ChevronDown} tone="muted" size={18} />
+      </Surface>
+      {isExpanded && timeline && <TimelineChart timeline={timeline} />}
+      {isExpanded && (
+        <CardDrawCountList title={t("decks.card.coOccurring")} cards={coOccurringCards} />
+      )}
+    </>
+  )
+}

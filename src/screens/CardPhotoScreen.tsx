@@ -1,0 +1,42 @@
+import { StatusBar } from "expo-status-bar"
+import ImageOff from "lucide-react-native/icons/image-off"
+import { useTranslation } from "react-i18next"
+import { ScopedTheme } from "uniwind"
+
+import { CardPhotoEditor } from "@/components/decks/cards/CardPhotoEditor"
+import { EmptyState } from "@/components/ui/EmptyState"
+import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { Spinner } from "@/components/ui/Spinner"
+import { useImageSize } from "@/lib/photos/queries"
+import type { RootScreenProps } from "@/navigation/routes"
+
+export function CardPhotoScreen({ navigation, route }: RootScreenProps<"CardPhoto">) {
+  const { t } = useTranslation()
+  const { data: imageSize, isError } = useImageSize(route.params.uri)
+
+  return (
+    <ScopedTheme theme="dark">
+      <StatusBar style="light" />
+      {imageSize ? (
+        <CardPhotoEditor {...route.params} imageSize={imageSize} onClose={navigation.goBack} />
+      ) : (
+        <ScrollScreen
+          header={<ScreenHeader onClose={navigation.goBack} />}
+          className="justify-center"
+        >
+          {isError ? (
+            <EmptyState
+              icon={ImageOff}
+              title={t("photos.crop.unreadable.title")}
+              body={t("photos.crop.unreadable.body")}
+              action={{ label: t("common.back"), onPress: navigation.goBack }}
+            />
+          ) : (
+            <Spinner size="large" />
+          )}
+        </ScrollScreen>
+      )}
+    </ScopedTheme>
+  )
+}
