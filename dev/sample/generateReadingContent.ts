@@ -77,7 +77,7 @@ function generateFollowUp(
   }
 }
 
-function pickCards(deck: DeckContent, count: number, random: SeededRandom): CardIdentity[] {
+export function pickCards(deck: DeckContent, count: number, random: SeededRandom): CardIdentity[] {
   if (deck.cardSystem === "custom") {
     const names = ORACLE_CARD_NAMES.slice(0, deck.cardCount ?? undefined)
     return random.pickDistinct(names, count).map(name => ({ name, cardKey: null }))
