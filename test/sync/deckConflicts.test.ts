@@ -1,6 +1,5 @@
-import { saveAndKeepDeck } from "@/lib/decks/storage"
 import { listDecks } from "@/lib/records/collectionStorage"
-import { findConflictingRecord } from "@/lib/records/conflicts/storage"
+import { findConflictingRecord, keepConflictCopy } from "@/lib/records/conflicts/storage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { isConflictCopy } from "@/lib/records/version"
 import { editDeck, insertDeck } from "@test/database"
@@ -53,9 +52,8 @@ it("links the copy to the deck that keeps the id", async () => {
 
 it("makes a kept copy an ordinary deck on the other device", async () => {
   const { phone, tablet, copy } = await createDeckConflict()
-  const edit = { id: copy.id, baseVersion: copy, content: copy.content }
 
-  await saveAndKeepDeck(phone.database, edit, await phone.getScope())
+  await keepConflictCopy(phone.database, copy)
   await runCycles(phone, tablet)
 
   expect(await listDeckNotes(tablet)).toEqual(["phone", "tablet"])
