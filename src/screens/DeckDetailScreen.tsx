@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next"
 import { DeckDetail } from "@/components/decks/detail/DeckDetail"
 import { ReadingRow } from "@/components/readings/ReadingRow"
 import { DeleteRecordDialog } from "@/components/records/DeleteRecordDialog"
+import { KeptCopyState } from "@/components/records/KeptCopyState"
 import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { ActionMenu } from "@/components/ui/ActionMenu"
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -32,7 +33,9 @@ export function DeckDetailScreen({ navigation, route }: RootScreenProps<"DeckDet
   if (!deck.deckNameText) {
     return (
       <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
-        <EmptyState icon={Layers} title={t("decks.detail.missing")} />
+        <KeptCopyState recordType="deck" id={deck.deckKey}>
+          <EmptyState icon={Layers} title={t("decks.detail.missing")} />
+        </KeptCopyState>
       </ScrollScreen>
     )
   }

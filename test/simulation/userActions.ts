@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 
-import { RETENTION_MS, restoreRecords } from "@/lib/journal/recentlyDeleted/storage"
+import { RETENTION_MS, restoreRecords } from "@/lib/journal/recentlyDeleted/deletions"
 import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
 import { deleteRecord, saveRecord } from "@/lib/records/localWrite"
 import { ARCHETYPES, PACES } from "@/lib/records/schemas/profile"

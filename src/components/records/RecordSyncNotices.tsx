@@ -7,7 +7,7 @@ import { ConflictNotice, type ConflictNoticeProps } from "./ConflictNotice"
 import { describeRejection } from "./describeRejection"
 import { useRetryAction } from "./useRetryAction"
 
-export function RecordSyncNotices({ record, ...conflictActions }: ConflictNoticeProps) {
+export function RecordSyncNotices({ record, onDelete }: ConflictNoticeProps) {
   const { t } = useTranslation()
   const { data: rejection } = useRejection(record)
   const retryAction = useRetryAction(record.ownerId)
@@ -22,7 +22,7 @@ export function RecordSyncNotices({ record, ...conflictActions }: ConflictNotice
           action={retryAction}
         />
       )}
-      <ConflictNotice record={record} {...conflictActions} />
+      <ConflictNotice record={record} onDelete={onDelete} />
     </>
   )
 }

@@ -1,6 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { compactDatabase, runInTransaction } from "@/lib/database/operations"
-import { RETENTION_MS } from "@/lib/journal/recentlyDeleted/storage"
+import { RETENTION_MS } from "@/lib/journal/recentlyDeleted/deletions"
 import { deleteOrphanedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
 import { parseRecordRow } from "@/lib/records/rows"
 import { putRecords } from "@/lib/records/storage"

@@ -7,6 +7,7 @@ import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { SpreadContent } from "@/lib/records/schemas/spread"
 import type { OwnerScope, WriteScope } from "@/lib/records/scope"
 import type { RecordEdit, Spread } from "@/lib/records/types"
+import { isConflictCopy } from "@/lib/records/version"
 import { normalizeName } from "@/lib/utils/text"
 
 /** Newest first. Records with one normalized name are one spread, which the newest represents. */
@@ -22,7 +23,13 @@ export function saveSpread(
 ): Promise<Spread> {
   return runInTransaction(database, async transaction => {
     const records = await listRecordsOfSpread(transaction, edit.id, scope)
-    for (const record of records.filter(({ id }) => id !== edit.id)) {
+    // The other version of a conflict holds text that the user may not have seen.
+    for (const record of records.filter(
+      other =>
+        other.id !== edit.id &&
+        !isConflictCopy(other) &&
+        other.id !== edit.baseVersion?.conflictSourceId,
+    )) {
       await saveRecord(
         transaction,
         "spread",

@@ -63,7 +63,9 @@ async function listFullestReadingRowIds(
     .where("deletedAt", "is", null)
     .where(sql`json_extract(contentJson, '$.type')`, "=", "custom")
     .where(name, "!=", "")
-    .$if(readingIds !== undefined, query => query.where("id", "in", selectJsonValues(readingIds!)))
+    .$if(readingIds !== undefined, query =>
+      query.where("id", "in", selectJsonValues(readingIds ?? [])),
+    )
     .orderBy(sql`json_extract(contentJson, '$.occurredAt')`, "desc")
     .execute()
 

@@ -20,7 +20,8 @@ type ContentCountsPanelProps = { counts: ContentCounts }
 export function ContentCountsPanel({ counts }: ContentCountsPanelProps) {
   const { t, i18n } = useTranslation()
   const isShortScreen = useIsShortScreen()
-  const items = COUNT_KEYS.filter(key => counts[key] > 0).map(key => ({
+  const nonZeroKeys = COUNT_KEYS.filter(key => counts[key] > 0)
+  const items = (nonZeroKeys.length > 0 ? nonZeroKeys : [COUNT_KEYS[0]]).map(key => ({
     key,
     count: counts[key].toLocaleString(i18n.language),
     unit: t(`exporting.units.${key}`, { count: counts[key] }),

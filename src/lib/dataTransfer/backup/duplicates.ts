@@ -82,7 +82,7 @@ function findDuplicateDecks(backupDecks: Deck[], storedDecks: Deck[]): Map<strin
 /** `backup` and `stored` have the same `getDrawKey`. */
 function mergeReadings(backup: ReadingContent, stored: ReadingContent): ReadingContent | null {
   const content = mergeFields(backup, stored, {
-    cards: backup.cards.map((card, index) => mergeFields(card, stored.cards[index]!)),
+    cards: backup.cards.map((card, index) => mergeFields(card, { ...stored.cards[index] })),
     tags: unionBy(backup.tags, stored.tags, normalizeName),
     photos: mergePhotos(backup.photos, stored.photos),
   })

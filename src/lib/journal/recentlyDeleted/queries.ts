@@ -4,13 +4,8 @@ import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { LiveRecord } from "@/lib/records/types"
 import { useServices } from "@/lib/services"
 
-import {
-  deleteRecords,
-  eraseRecords,
-  listDeletions,
-  restoreRecords,
-  type Deletion,
-} from "./storage"
+import type { Deletion } from "./deletions"
+import { deleteRecords, eraseRecords, listDeletions, restoreRecords } from "./storage"
 
 export function useDeletions(): UseQueryResult<Deletion[]> {
   return useJournalQuery(["deletions"], listDeletions)

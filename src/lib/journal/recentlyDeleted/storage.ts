@@ -1,5 +1,3 @@
-import { groupBy } from "es-toolkit/array/groupBy"
-
 import type { Database } from "@/lib/database/createDatabase"
 import { compactDatabase, runInTransaction, selectJsonValues } from "@/lib/database/operations"
 import { deleteDeck } from "@/lib/decks/deletion"
@@ -11,24 +9,8 @@ import { parseRecordRow } from "@/lib/records/rows"
 import { isInOwnerScope, type JournalScope, type WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import type { LiveRecord } from "@/lib/records/types"
-import { getFreeWindowStart } from "@/lib/records/visibility"
-import { DAY_MS } from "@/lib/time/durations"
-import { normalizeName } from "@/lib/utils/text"
 
-/** How long a tombstone keeps its content. */
-export const RETENTION_MS = 30 * DAY_MS
-
-/** A tombstone that still has its content. */
-export type DeletedRecord = LiveRecord & { deletedAt: string }
-
-/** What one action deleted. */
-export type Deletion = {
-  record: DeletedRecord
-  /** The id of `record` and of each record that was deleted with it. */
-  recordIds: string[]
-  isDormant: boolean
-  remainingDayCount: number
-}
+import { groupDeletedRecords, RETENTION_MS, type DeletedRecord, type Deletion } from "./deletions"
 
 /** `records` are the versions that were on screen. Returns the ids that `restoreRecords` takes. */
 export function deleteRecords(
@@ -52,12 +34,7 @@ export function deleteRecords(
 
 /** The latest deletion comes first. */
 export async function listDeletions(database: Database, scope: JournalScope): Promise<Deletion[]> {
-  const records = await listDeletedRecords(database, scope)
-  const deckKeys = new Set(
-    records.filter(record => record.recordType === "deck").map(deck => deck.deletedAt + deck.id),
-  )
-  const groups = Object.values(groupBy(records, record => getDeletionKey(record, deckKeys)))
-  return groups.map(group => buildDeletion(group, scope))
+  return groupDeletedRecords(await listDeletedRecords(database, scope), scope)
 }
 
 /** A restored reading keeps its `createdAt`, so it is no new quota event. */
@@ -113,34 +90,4 @@ async function listDeletedRecords(
     .orderBy("deletedAt", "desc")
   const rows = await (ids ? query.where("id", "in", selectJsonValues(ids)) : query).execute()
   return rows.map(parseRecordRow<DeletedRecord>)
-}
-
-function buildDeletion(records: DeletedRecord[], { isPremium, now }: JournalScope): Deletion {
-  const record = records.find(({ recordType }) => recordType === "deck") ?? records[0]!
-  const elapsedMs = Math.max(0, now.getTime() - Date.parse(record.deletedAt))
-  return {
-    record,
-    recordIds: records.map(({ id }) => id),
-    isDormant:
-      !isPremium &&
-      record.recordType === "reading" &&
-      new Date(record.content.occurredAt) < getFreeWindowStart(now),
-    remainingDayCount: Math.ceil((RETENTION_MS - elapsedMs) / DAY_MS),
-  }
-}
-
-/** Equal for records that one action deleted. `deckKeys` has the key of each deleted deck. */
-function getDeletionKey(record: DeletedRecord, deckKeys: Set<string>): string {
-  const { recordType, id, deletedAt, content } = record
-  switch (recordType) {
-    case "reading":
-    case "deck":
-      return deletedAt + id
-    case "spread":
-      return `${deletedAt} ${normalizeName(content.name)}`
-    case "deckCard": {
-      const deckKey = deletedAt + content.deckId
-      return deckKeys.has(deckKey) ? deckKey : `${deckKey} ${normalizeName(content.name)}`
-    }
-  }
 }

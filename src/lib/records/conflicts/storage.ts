@@ -1,11 +1,13 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
+import { normalizeName } from "@/lib/utils/text"
 
 import { buildMinorChange, deleteRecord, saveRecord } from "../localWrite"
 import { parseRecordRow, selectLiveRecords } from "../rows"
+import { MAX_LABEL_LENGTH } from "../schemas/reading"
 import type { OwnerScope, WriteScope } from "../scope"
 import { putRecords } from "../storage"
-import type { LiveRecord } from "../types"
+import type { LiveRecord, Spread } from "../types"
 import { isConflictCopy } from "../version"
 
 export type ConflictKey = Pick<LiveRecord, "recordType" | "id" | "conflictSourceId">
@@ -31,7 +33,24 @@ export async function findConflictingRecord(
 }
 
 export function keepConflictCopy(database: Database, copy: LiveRecord): Promise<void> {
-  return putRecords(database, [{ ...buildMinorChange(copy), conflictSourceId: copy.id }])
+  return runInTransaction(database, async transaction => {
+    const record = copy.recordType === "spread" ? await assignUniqueName(transaction, copy) : copy
+    await putRecords(transaction, [{ ...buildMinorChange(record), conflictSourceId: copy.id }])
+  })
+}
+
+/** Spreads with one normalized name show as one, which would hide a kept copy. */
+async function assignUniqueName(database: Database, spread: Spread): Promise<Spread> {
+  const rows = await selectLiveRecords(database, "spread", { userId: spread.ownerId })
+    .where("id", "!=", spread.id)
+    .execute()
+  const usedNames = rows.map(row => normalizeName(parseRecordRow<Spread>(row).content.name))
+  let name = spread.content.name
+  for (let number = 2; usedNames.includes(normalizeName(name)); number++) {
+    const suffix = ` (${number})`
+    name = [...spread.content.name].slice(0, MAX_LABEL_LENGTH - suffix.length).join("") + suffix
+  }
+  return { ...spread, content: { ...spread.content, name } }
 }
 
 /**

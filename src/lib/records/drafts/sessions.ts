@@ -49,7 +49,12 @@ async function createDraft<EditedRecord extends JournalRecord, Values>(
   const record = await findLiveRecord<EditedRecord>(database, { recordType, id: recordId }, scope)
   if (!record) return null
   const values = await buildValues(record, database, scope)
-  return { id: recordId, baseVersion: pickVersion(record), baseContent: record.content!, values }
+  return {
+    id: recordId,
+    baseVersion: pickVersion(record),
+    baseContent: record.content ?? undefined,
+    values,
+  }
 }
 
 function pickVersion(record: RecordVersion): RecordVersion {

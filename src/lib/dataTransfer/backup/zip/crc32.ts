@@ -1,6 +1,8 @@
 // fflate exports no CRC-32, and its internal one takes a step for each byte, which dominates the
 // time of a backup with photos. This is the standard slicing-by-4 algorithm.
 
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- each index is masked or bounded */
+
 const POLYNOMIAL = 0xedb88320
 
 /** Entry `256 * n + byte` is the remainder of `byte` followed by `n` zero bytes. */

@@ -69,7 +69,7 @@ export function createZipWriter(file: OutputFile, modifiedAt: Date): ZipWriter {
         crc: computeCrc32(bytes),
         compression: UnzipPassThrough.compression,
       })
-      entry.ondata!(null, bytes as Uint8Array<ArrayBuffer>, true)
+      entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true)
       await flushChunks()
     },
     async close() {

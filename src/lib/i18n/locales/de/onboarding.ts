@@ -7,7 +7,7 @@ export const onboarding: Translations["onboarding"] = {
     body: "Ein privates Tagebuch für die Karten, die du ziehst.",
   },
   existingJournal: {
-    link: "Ich habe eine Sicherung oder ein Konto",
+    link: "Sicherung oder Konto nutzen",
     backupLink: "Ich habe eine Sicherung",
     title: "Willkommen zurück",
     body: "Hol deine Legungen, deine Decks und deinen Namen auf dieses Handy.",
