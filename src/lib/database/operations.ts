@@ -1,5 +1,5 @@
 import { chunk } from "es-toolkit/array/chunk"
-import { type RawBuilder, sql, type InsertObject } from "kysely"
+import { type RawBuilder, sql, CompiledQuery, type Insertable } from "kysely"
 
 import type { Database } from "./createDatabase"
 import type { Tables } from "./types"
@@ -27,14 +27,23 @@ export async function compactDatabase(database: Database): Promise<void> {
   await sql`pragma wal_checkpoint(truncate)`.execute(database)
 }
 
+/** Every row must have the columns of the first. */
 export async function insertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
-  rows: InsertObject<Tables, Table>[],
+  rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    // OR FAIL avoids a statement journal. A failure rolls back the whole transaction anyway.
-    await database.insertInto(table).orFail().values(batch).execute()
+  const columns = Object.keys(rows[0] ?? {})
+  const placeholders = `(${columns.map(() => "?").join()})`
+  // OR FAIL avoids a statement journal. A failure rolls back the whole transaction anyway.
+  const prefix = `insert or fail into "${table}" ("${columns.join('","')}") values `
+  for (const batch of splitIntoBatches<Record<string, unknown>>(rows)) {
+    // Kysely's insert builder allocates for each value, which takes as long as the insert itself.
+    const parameters: unknown[] = []
+    for (const row of batch) for (const column of columns) parameters.push(row[column])
+    await database.executeQuery(
+      CompiledQuery.raw(prefix + batch.map(() => placeholders).join(), parameters),
+    )
   }
 }
 

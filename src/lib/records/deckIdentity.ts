@@ -63,13 +63,13 @@ export function resolveDeck(index: DeckIndex, reference: DeckReference): Resolve
   if (deck) return convertToResolvedDeck(deck)
 
   return {
-    ...pickDeckReference(reference),
     deckKey: reference.deckNameText
       ? index.getNameKey(reference.deckNameText)
       : (reference.deckId ?? NO_DECK_KEY),
     isInCollection: false,
     cardCount: null,
     suitNames: null,
+    ...pickDeckReference(reference),
   }
 }
 

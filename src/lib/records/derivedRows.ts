@@ -36,7 +36,9 @@ export function buildReadingRows(
 ): DerivedRows {
   const { content } = reading
   const cards = content.cards.map(card => {
-    const reference = { ...card, ...getCardDeck(card, content) }
+    const { id, name, cardKey, isFreeText, reversed } = card
+    // An object literal that starts with a spread and then grows is several times slower.
+    const reference = { id, name, cardKey, isFreeText, reversed, ...getCardDeck(card, content) }
     return { reference, identifiedCard: identifyCard(collection, reference) }
   })
   const decks = [content, ...cards.map(card => card.reference)]
@@ -119,13 +121,11 @@ function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
 }
 
 function buildDrawnCardRow(
-  card: DrawnCard,
+  card: Omit<DrawnCard, "order" | "position" | "note">,
   { deckKey, identity }: IdentifiedCard,
   readingColumns: Pick<DrawnCardsTable, "recordRowId" | "drawnAt">,
 ): DrawnCardsTable {
   return {
-    ...readingColumns,
-    ...pickDeckReference(card),
     id: card.id,
     name: card.name,
     cardKey: card.cardKey,
@@ -133,6 +133,8 @@ function buildDrawnCardRow(
     reversed: card.reversed ? 1 : 0,
     deckKey,
     identity,
+    ...readingColumns,
+    ...pickDeckReference(card),
   }
 }
 
@@ -143,10 +145,10 @@ function buildDeckReferenceRows(
   collection: Collection,
 ): DeckReferencesTable[] {
   const rows = references.map((reference, index) => ({
-    ...pickDeckReference(reference),
     recordRowId,
     deckKey: resolveDeck(collection, reference).deckKey,
     isSecondDeck: index === 0 ? 0 : 1,
+    ...pickDeckReference(reference),
   }))
   return uniqBy(rows, row => row.deckKey)
 }

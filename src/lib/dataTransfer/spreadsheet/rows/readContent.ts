@@ -4,6 +4,7 @@ import { MAX_DECK_NAME_LENGTH } from "@/lib/records/schemas/deck"
 import {
   MAX_CARD_NAME_LENGTH,
   MAX_LABEL_LENGTH,
+  MAX_INTERPRETATION_LENGTH,
   type DrawnCard,
   MAX_CARD_COUNT,
   readingContentSchema,
@@ -77,8 +78,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
     customTypeLabel,
     layout: exact?.type === type ? exact.layout : null,
     question: getValue(fields.question) || null,
-    interpretation:
-      html && formatInterpretationCell(html) === text ? html : convertPlainTextToHtml(text),
+    interpretation: html && formatInterpretationCell(html) === text ? html : "",
     notes: notes || null,
     followUpDate: readFollowUpDate(rows, context.dateOrder),
     outcome: outcome || null,
@@ -89,11 +89,15 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
     cards: [],
     photos: [],
   } satisfies z.input<typeof readingContentSchema>)
-  if (content) return { ...content, cards: cards.map(buildDrawnCard) }
-  throw new RowError(SKIP_REASONS_BY_FIELD[String(error.issues[0]?.path[0])] ?? "text_too_long")
+  if (!content || countCodePoints(text.replaceAll("\n", "")) > MAX_INTERPRETATION_LENGTH) {
+    throw new RowError(SKIP_REASONS_BY_FIELD[String(error?.issues[0]?.path[0])] ?? "text_too_long")
+  }
+  // Both are valid by construction but for their lengths, and are the slowest part of the schema.
+  content.interpretation ||= convertPlainTextToHtml(text)
+  content.cards = cards.map(buildDrawnCard)
+  return content
 }
 
-/** Only a card's texts can be invalid. Its whole schema would take a tenth of the import's time. */
 function buildDrawnCard(card: CardValues, index: number): DrawnCard {
   const isTooLong =
     countCodePoints(card.name) > MAX_CARD_NAME_LENGTH ||

@@ -18,7 +18,7 @@ import {
 const BLANK_CELL = /^(?:false|falsch|falso|faux|)$/i
 /** In order of preference. */
 const DELIMITERS = [",", ";", "\t", "|"]
-const DELIMITER_SAMPLE_LENGTH = 200_000
+const DELIMITER_SAMPLE_LENGTH = 50_000
 
 const MAX_LEADING_ROW_COUNT = 100
 /** A title or a remark fills one cell. A header or a reading fills more. */
