@@ -43,16 +43,20 @@ test("card picker", async ({ openApp, page, t }) => {
 test("card picker for a new oracle deck", async ({ openApp, page, t }) => {
   const app = await openApp()
   const editor = new EditorDriver(page, t)
-  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
-  await editor.getButton(t("decks.empty.owned.action")).click()
-  await page.getByRole("textbox", { name: t("decks.editor.name") }).fill("Tide Oracle")
-  await page.getByText(t("decks.kinds.oracle"), { exact: true }).click()
-  await editor.getButton(t("common.save")).click()
-  await page.getByText(t("decks.editor.saved")).waitFor()
-  await app.restart()
-
   await editor.openNewReading()
+  await editor.getButton(t("editor.deck.choose")).click()
+  await page.getByRole("textbox", { name: t("editor.deck.name") }).fill("Tide Oracle")
+  await app.captureScreen("picker-first-deck")
+
+  await editor.getButton(t("common.done")).click()
   await editor.getEmptySlot().click()
   await expect(page.getByText(t("cardPicker.emptyDeck.title"))).toBeVisible()
   await app.captureScreen("picker-new-oracle-deck")
+
+  await editor.searchBox.fill("Herno rx")
+  await editor.searchBox.press("Enter")
+  await editor.getButton(t("editor.card.options")).click()
+  await editor.getButton(t("cardPicker.correct")).click()
+  await editor.searchBox.fill("Heron")
+  await app.captureScreen("picker-correct-name")
 })

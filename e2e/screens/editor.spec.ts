@@ -61,14 +61,15 @@ test("large and custom spreads", async ({ openApp, page, t }) => {
 })
 
 test("choosing a deck", async ({ openApp, page, t }) => {
-  const app = await openApp({ journal: "sample" })
+  const app = await openApp({ journal: "sample", isPremium: true })
   const editor = new EditorDriver(page, t)
   await editor.openNewReading()
   await editor.getButton(new RegExp(`^${t("editor.deck.title")}, `)).click()
-  await expect(editor.getButton(t("editor.deck.other"))).toBeInViewport()
+  const addButton = editor.getButton(t("cardPicker.deck.add"))
+  await expect(addButton).toBeInViewport()
   await app.captureScreen("editor-deck-list")
 
-  await editor.getButton(t("editor.deck.other")).click()
+  await addButton.click()
   await page
     .getByRole("textbox", { name: t("editor.deck.name") })
     .fill("Borrowed oracle ".repeat(5))

@@ -20,7 +20,7 @@ const AMBIGUOUS_LOG = "Date,Card\n03/04/22,The Sun\n05/06/23,The Moon\n"
 const LOGS_WITHOUT_READINGS = [
   ["no_date_column", "Question,Card\nStay or go?,The Hermit\n"],
   ["no_card_column", "When,Animal\n2024-01-14,Otter\n"],
-  ["only_skipped_rows", "Date,Card\nlast spring,The Sun\n14 May,The Moon\n"],
+  ["only_skipped_rows", "Date,Card\nlast spring,The Sun\n14 May 2031,The Moon\n"],
 ] as const
 const REJECTED_FILES = [
   ["invalid_encoding", Buffer.from("Datum;Karte\n14.04.2023;Mäßigkeit", "latin1")],
@@ -110,6 +110,59 @@ test("the date order question", async ({ openApp, page, t }) => {
   await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
   await page.getByText(t("importing.defaultDeck.footer")).scrollIntoViewIfNeeded()
   await app.captureScreen("import-review-settings")
+})
+
+test("the year and row layout questions", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await openFile(app, t, "Date,Question,Card\n21-Nov,Stay or go?,Hermit\n,,Six of Swords\n")
+  await expect(page.getByText(t("importing.firstYear.body"))).toBeVisible()
+  await app.captureScreen("import-first-year")
+
+  await page.getByRole("button", { name: "2025" }).click()
+  await expect(page.getByText(t("importing.rowLayout.rowPerCard.description"))).toBeVisible()
+  await app.captureScreen("import-row-layout")
+})
+
+test("a spreadsheet that was edited since its import", async ({ openApp, page, t }) => {
+  const app = await openApp({ isPremium: true })
+  const header = "Date,Question,Past card,Future card,Notes,What happened\n"
+  await openFile(
+    app,
+    t,
+    `${header}2024-01-14,Stay or go?,6oS,hermit,Tired,\n2024-01-15,,sun,star,Glad,\n2024-01-16,,fool,AoW,,`,
+  )
+  await page.getByRole("button", { name: t("importing.submit", { count: 3 }) }).click()
+  await expect(page.getByText(t("importing.result.title", { count: 3 }))).toBeVisible()
+  await app.restart()
+  await openFile(
+    app,
+    t,
+    `${header}2024-01-14,Stay or go?,6oS,hermit,Rested at last,I went\n2024-01-15,,sun rx,star,Glad,\n2024-01-16,,fool,AoW,,A new job\n2024-01-17,,moon,world,,`,
+  )
+  await expect(page.getByText(t("importing.updates.conflictBody"))).toBeVisible()
+  await app.captureScreen("import-review-updates")
+
+  await page.getByRole("checkbox", { name: t("importing.updates.replaceAll") }).click()
+  await page
+    .getByRole("button", {
+      name: t("importing.updates.submitWithNew", { newCount: 1, updateCount: 3 }),
+    })
+    .click()
+  await expect(page.getByText(t("importing.updates.result", { count: 3 }))).toBeVisible()
+  await app.captureScreen("import-result-updates")
+})
+
+test("an exported spreadsheet", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const exportButton = page.getByRole("button", { name: t("importing.export.label") })
+  await page.getByRole("button", { name: t("home.settings") }).click()
+  await page.getByRole("button", { name: t("settings.dataTransfer") }).click()
+  await exportButton.scrollIntoViewIfNeeded()
+  await app.captureScreen("spreadsheet-actions")
+
+  await exportButton.click()
+  await expect(page.getByText(t("importing.export.readyTitle"))).toBeVisible()
+  await app.captureScreen("spreadsheet-export")
 })
 
 for (const [reason, content] of LOGS_WITHOUT_READINGS) {

@@ -5,7 +5,7 @@ export function CardOptionsScreen({ navigation, route }: EditorScreenProps<"Card
   return (
     <CardOptions
       cardId={route.params.cardId}
-      onReplace={order => navigation.replace("CardPicker", { order })}
+      onOpenPicker={target => navigation.replace("CardPicker", target)}
       onClose={() => navigation.popTo("ReadingForm")}
     />
   )

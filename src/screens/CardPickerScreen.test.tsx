@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native"
+import { screen, userEvent } from "@testing-library/react-native"
 
 import { insertDeck, insertReading } from "@test/database"
 import {
   chooseSpread,
   enterCards,
   fillField,
+  openCardOptions,
   openCardPicker,
   openNewPosition,
   renderNewReading,
@@ -69,12 +70,35 @@ describe("adding cards", () => {
     ).toBeOnTheScreen()
   })
 
-  it("takes a position that is typed before the card", async () => {
-    await renderNewReading()
+  it("puts a card and its remark in the position that is typed before it", async () => {
+    const device = await renderThreeCardPicker()
 
-    await enterCards("Advice: XIX")
+    await submitCardLine("future: XIX - warm")
+    await pressButton("Close")
 
-    expect(await screen.findByRole("button", { name: "Advice, The Sun" })).toBeOnTheScreen()
+    expect((await submitReading(device)).cards).toMatchObject([
+      { order: 2, position: "Future", name: "The Sun", note: "warm" },
+    ])
+  })
+
+  it("draws a distinct card for each empty position", async () => {
+    const device = await renderThreeCardPicker()
+
+    await pressButton("Draw for me")
+
+    expect(new Set((await submitReading(device)).cards.map(card => card.cardKey)).size).toBe(3)
+  })
+
+  it("corrects a name in place and keeps the reversal", async () => {
+    const device = await renderNewReading()
+    await enterCards("Herno rx")
+    await openCardOptions(/Herno, reversed$/)
+    await pressButton("Correct the name")
+    expect(await screen.findByLabelText("Card name")).toHaveDisplayValue("Herno")
+
+    await submitCardLine("Heron")
+
+    expect((await submitReading(device)).cards).toMatchObject([{ name: "Heron", reversed: true }])
   })
 
   it("picks a reversed card by suit, without typing", async () => {
@@ -92,24 +116,52 @@ describe("adding cards", () => {
   it("keeps text as written on request", async () => {
     const device = await renderNewReading()
     await openCardPicker()
-    await fillField("Card name", "HP")
+    await fillField("Card name", "The Sun")
 
-    await pressButton("Add “HP” as written")
+    await pressButton("Add “The Sun” as written")
 
-    expect((await submitReading(device)).cards).toMatchObject([{ name: "HP", cardKey: null }])
+    expect((await submitReading(device)).cards).toMatchObject([
+      { name: "The Sun", cardKey: null, isFreeText: true },
+    ])
   })
 
-  it("appends a card from a second deck", async () => {
+  it("keeps a typed second deck for the next card, also after a restart", async () => {
+    const device = await createTestDevice()
+    await insertDeck(device.database, ORACLE_DECK)
+    await renderNewReading(device)
+    await openCardPicker()
+    await pressButton("Take from another deck")
+    await fillField("Deck name", "Borrowed Tarot")
+    await userEvent.press(screen.getByRole("checkbox", { name: "Add it to my collection" }))
+    await pressButton("Done")
+    await submitCardLine("tower")
+
+    await restartApp(device)
+    await openNewPosition()
+    await submitCardLine("sun")
+
+    const secondDeck = { deckId: null, deckNameText: "Borrowed Tarot", cardSystem: "rider_waite" }
+    expect((await submitReading(device)).cards).toMatchObject([
+      { cardKey: "the_tower", ...secondDeck },
+      { cardKey: "the_sun", ...secondDeck },
+    ])
+  })
+
+  it("keeps each card's deck when the reading's deck is changed and back", async () => {
     const device = await createTestDevice()
     const oracle = await insertDeck(device.database, ORACLE_DECK)
-    await insertDeck(device.database)
+    await insertDeck(device.database, { name: "Lantern" })
     await renderNewReading(device)
     await enterCards("Strength")
-
     await openNewPosition()
     await pressButton("Take from another deck")
     await pressRadio("Tide Oracle")
     await submitCardLine("Strength")
+
+    await pressButton("Choose a deck")
+    await pressRadio("Tide Oracle")
+    await pressButton("Deck, Tide Oracle")
+    await pressRadio("Lantern")
 
     expect((await submitReading(device)).cards).toMatchObject([
       { cardKey: "strength", deckId: null },

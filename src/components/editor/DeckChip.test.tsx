@@ -1,31 +1,41 @@
 import { screen } from "@testing-library/react-native"
 
-import { insertDeck } from "@test/database"
+import { listDecks } from "@/lib/records/collectionStorage"
+import { insertDeck, insertDecks } from "@test/database"
 import { enterCards, fillField, renderNewReading, submitReading } from "@test/editor"
+import { GUEST_SCOPE } from "@test/factories"
 import { createTestDevice, pressButton, pressRadio } from "@test/renderApp"
 
-it("offers owned decks and no wished deck", async () => {
-  const device = await createTestDevice()
-  await insertDeck(device.database, { name: "Owned Tarot" })
-  await insertDeck(device.database, { name: "Wished Tarot", status: "wished" })
-  await renderNewReading(device)
+it("adds a typed deck to the collection, with the kind that its name suggests", async () => {
+  const device = await renderNewReading()
+  await pressButton("Choose a deck")
+  await fillField("Deck name", "Tide Oracle")
 
-  await pressButton("Deck, Owned Tarot")
+  await pressButton("Done")
+  await screen.findByRole("button", { name: "Deck, Tide Oracle" })
 
-  expect(await screen.findByRole("radio", { name: /Tarot/ })).toHaveAccessibleName("Owned Tarot")
+  expect(await listDecks(device.database, GUEST_SCOPE)).toMatchObject([
+    { content: { name: "Tide Oracle", kind: "oracle", cardSystem: "custom" } },
+  ])
 })
 
-it("stores a typed deck as free text", async () => {
-  const device = await renderNewReading()
-  await enterCards("The Sun")
-
+it("keeps a typed deck as text with its chosen kind at the deck limit", async () => {
+  const device = await createTestDevice()
+  await insertDecks(device.database, 5)
+  await renderNewReading(device)
   await pressButton("Choose a deck")
+  await pressButton("Type a deck’s name")
   await fillField("Deck name", "My sister’s deck")
+
+  await pressRadio("Oracle")
   await pressButton("Done")
+  await enterCards("Universe")
 
   expect(await submitReading(device)).toMatchObject({
     deckId: null,
     deckNameText: "My sister’s deck",
+    cardSystem: "custom",
+    cards: [{ name: "Universe", cardKey: null, isFreeText: false }],
   })
 })
 

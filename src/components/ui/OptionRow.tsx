@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native"
 import Check from "lucide-react-native/icons/check"
+import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
@@ -11,11 +12,19 @@ type OptionRowProps = {
   label: string
   description?: string
   icon?: LucideIcon
+  image?: ReactNode
   isSelected: boolean
   onPress: () => void
 }
 
-export function OptionRow({ label, description, icon, isSelected, onPress }: OptionRowProps) {
+export function OptionRow({
+  label,
+  description,
+  icon,
+  image,
+  isSelected,
+  onPress,
+}: OptionRowProps) {
   return (
     <Pressable
       role="radio"
@@ -27,6 +36,7 @@ export function OptionRow({ label, description, icon, isSelected, onPress }: Opt
         isSelected && "bg-surface-muted",
       )}
     >
+      {image}
       {icon && <InlineIcon icon={icon} tone="accent" />}
       <View className="flex-1">
         <Text>{label}</Text>

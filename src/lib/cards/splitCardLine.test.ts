@@ -87,6 +87,7 @@ it.each([
     "Past: moon – foggy, a little sad, sun: warm",
     "Past=The Moon[foggy, a little sad] | The Sun[warm]",
   ],
+  ["XIX - warm", "The Sun[warm]"],
   ["Stay - sun; Go = moon", "Stay=The Sun | Go=The Moon"],
   ["1:10 of cups, 2:sun", "1=Ten of Cups | 2=The Sun"],
 ])("separates the positions and remarks in %j", (line, expected) => {

@@ -95,9 +95,8 @@ function splitEntry({ position, text }: CardEntry, parser: CardParser): LineCard
 
   // "The Tower reversed - big change"
   const [name, note] = splitLabel(text)
-  return [
-    isCardName(name, parser) ? { position, text: name, note } : { position, text, note: null },
-  ]
+  const hasRemark = !/^\d+$/.test(name) && parser.parseCard(name).card.cardKey !== null
+  return [hasRemark ? { position, text: name, note } : { position, text, note: null }]
 }
 
 /** A remark may contain a comma: lowercase text after it that is no card continues it. */

@@ -24,7 +24,7 @@ const MIN_UNSEPARATED_CARD_COUNT = 3
  */
 export function splitJoinedCards(text: string, parser: CardParser): string[] {
   const words = text.replace(CONJUNCTION_SYMBOLS, " & ").split(WORD_SEPARATOR).filter(Boolean)
-  const parts = words.length <= MAX_WORD_COUNT && segmentWords(words, parser)
+  const parts = words.length > 1 && words.length <= MAX_WORD_COUNT && segmentWords(words, parser)
   if (!parts || parts.length === 0) return [text]
 
   const conjunctionCount = words.filter(word => CONJUNCTION.test(word)).length

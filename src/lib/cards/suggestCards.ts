@@ -1,3 +1,6 @@
+import { intersection } from "es-toolkit/array/intersection"
+import { uniq } from "es-toolkit/array/uniq"
+
 import { LANGUAGES, type Language } from "@/lib/i18n/languages"
 
 import type { CardKey, CardSystem } from "./catalog/cardKeys"
@@ -5,75 +8,55 @@ import { getCardNumber, listCatalogCards, type CatalogCard } from "./catalog/cat
 import { matchCardName } from "./matching/matchCardName"
 import { removeStopWords, splitNameWords } from "./matching/nameWords"
 import { splitOrientation } from "./orientation"
-import type { CardChoice } from "./parseCardEntry"
-import { findThothTitle, getCardName } from "./vocabulary/cardNames"
+import { findThothTitle, getCardName, type SuitNames } from "./vocabulary/cardNames"
 
+type SearchedDeck = { cardSystem: CardSystem | null; suitNames?: SuitNames | null }
 type SearchEntry = { cardKey: CardKey; leadingWord: string; words: string[] }
 
 const searchEntryCache = new Map<string, SearchEntry[]>()
 
 /**
- * The deck's cards that an incomplete `input` may become, best first. Names in `language` come before
+ * The catalog cards that an incomplete `input` may become, best first. Names in `language` come before
  * shorthand and synonyms, and among them a card that `input` already resolves to comes first.
  */
-export function suggestCards(
-  input: string,
-  cardSystem: CardSystem | null,
-  language: Language,
-  cardCount: number | null = null,
-): CardChoice[] {
-  const { name, isReversed } = splitOrientation(input)
+export function suggestCardKeys(input: string, deck: SearchedDeck, language: Language): CardKey[] {
+  const { name } = splitOrientation(input)
   const queryWords = removeStopWords(splitNameWords(name))
   if (queryWords.length === 0) return []
 
-  const deckSystem = cardSystem ?? "rider_waite"
-  const resolvedKeys = matchCardName(name, cardSystem).cardKeys
-  const searchedKeys = searchNames(queryWords, deckSystem, language)
-  const cardKeys = [
-    ...searchedKeys.filter(cardKey => resolvedKeys.includes(cardKey)),
-    ...searchedKeys,
-    ...resolvedKeys,
-  ]
-  if (cardKeys.length === 0) {
-    cardKeys.push(
-      ...LANGUAGES.flatMap(otherLanguage => searchNames(queryWords, deckSystem, otherLanguage)),
-    )
-  }
-
-  const deckKeys = new Set(listCatalogCards(deckSystem, cardCount).map(card => card.key))
-  return [...new Set(cardKeys)]
-    .filter(cardKey => deckKeys.has(cardKey))
-    .map(cardKey => ({
-      name: getCardName(cardKey, cardSystem, language),
-      cardKey,
-      reversed: isReversed,
-    }))
+  const resolvedKeys = matchCardName(name, deck.cardSystem, deck.suitNames).cardKeys
+  const searchedKeys = searchNames(queryWords, deck, language)
+  const cardKeys = [...intersection(searchedKeys, resolvedKeys), ...searchedKeys, ...resolvedKeys]
+  if (cardKeys.length > 0) return uniq(cardKeys)
+  return uniq(LANGUAGES.flatMap(otherLanguage => searchNames(queryWords, deck, otherLanguage)))
 }
 
-function searchNames(queryWords: string[], cardSystem: CardSystem, language: Language): CardKey[] {
+function searchNames(queryWords: string[], deck: SearchedDeck, language: Language): CardKey[] {
   const [firstQueryWord = ""] = queryWords
-  const matches = getSearchEntries(cardSystem, language).filter(({ words }) =>
+  const matches = getSearchEntries(deck, language).filter(({ words }) =>
     queryWords.every(queryWord => words.some(word => word.startsWith(queryWord))),
   )
   const leadingMatches = matches.filter(({ leadingWord }) => leadingWord.startsWith(firstQueryWord))
   return [...leadingMatches, ...matches].map(({ cardKey }) => cardKey)
 }
 
-function getSearchEntries(cardSystem: CardSystem, language: Language): SearchEntry[] {
-  const cacheKey = `${cardSystem}:${language}`
+function getSearchEntries(deck: SearchedDeck, language: Language): SearchEntry[] {
+  const cacheKey = JSON.stringify([deck.cardSystem, deck.suitNames, language])
   const entries =
     searchEntryCache.get(cacheKey) ??
-    listCatalogCards(cardSystem).map(card => buildSearchEntry(card, cardSystem, language))
+    listCatalogCards(deck.cardSystem ?? "rider_waite").map(card =>
+      buildSearchEntry(card, deck, language),
+    )
   searchEntryCache.set(cacheKey, entries)
   return entries
 }
 
 function buildSearchEntry(
   card: CatalogCard,
-  cardSystem: CardSystem,
+  { cardSystem, suitNames }: SearchedDeck,
   language: Language,
 ): SearchEntry {
-  const nameWords = splitNameWords(getCardName(card.key, cardSystem, language))
+  const nameWords = splitNameWords(getCardName(card.key, cardSystem, language, suitNames))
   const title = cardSystem === "thoth" && "rank" in card ? findThothTitle(card, language) : null
   return {
     cardKey: card.key,

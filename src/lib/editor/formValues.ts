@@ -13,11 +13,11 @@ import {
   type ReadingSpread,
 } from "@/lib/spreads/readingLayout"
 
-import { createDeckReference } from "./deckReference"
+import { createDeckReference, findDefaultDeck } from "./deckChoice"
 import { FIRST_EXTRA_ORDER, findCard, getPositionLabel } from "./positions"
 import { createInitialTime } from "./readingTime"
 import { isValidPosition, type ReadingFormValues, type SpreadValues } from "./schema"
-import { findDefaultDeck, findRepeatedSpread } from "./storage"
+import { findRepeatedSpread } from "./storage"
 
 /** What a new reading starts with, instead of the defaults. `localDate` is "YYYY-MM-DD". */
 export type NewReadingOptions = { localDate?: string; deckId?: string; spread?: ReadingSpread }

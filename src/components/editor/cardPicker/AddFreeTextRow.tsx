@@ -2,21 +2,20 @@ import { useTranslation } from "react-i18next"
 
 import { EmptyCardSlot } from "@/components/cards/EmptyCardSlot"
 import { Text } from "@/components/ui/Text"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
+import type { PickerCard } from "@/lib/editor/cardPicker/context"
 import { formatCardLabel } from "@/lib/editor/cardPicker/labels"
 
 import { CardChoiceRow, ROW_FACE_WIDTH } from "./CardChoiceRow"
 
 type AddFreeTextRowProps = {
-  card: CardChoice
-  /** True when the name could also be read as several cards. */
-  hasSeparator: boolean
-  onSelect: (card: CardChoice) => void
+  card: PickerCard
+  labelKey: "addFreeText" | "addAsOneCard" | "changeName"
+  onSelect: (card: PickerCard) => void
 }
 
-export function AddFreeTextRow({ card, hasSeparator, onSelect }: AddFreeTextRowProps) {
+export function AddFreeTextRow({ card, labelKey, onSelect }: AddFreeTextRowProps) {
   const { t } = useTranslation()
-  const label = t(`cardPicker.${hasSeparator ? "addAsOneCard" : "addFreeText"}`, {
+  const label = t(`cardPicker.${labelKey}`, {
     name: card.name,
   })
 

@@ -1,3 +1,4 @@
+import Shuffle from "lucide-react-native/icons/shuffle"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -7,26 +8,28 @@ import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Text } from "@/components/ui/Text"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
 import { getTermName } from "@/lib/cards/vocabulary/cardNames"
 import {
   listCategories,
   listCategoryCards,
   type CardCategory,
 } from "@/lib/editor/cardPicker/categories"
+import type { SuggestionContext } from "@/lib/editor/cardPicker/context"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { SuggestionList, type SuggestionListProps } from "./SuggestionList"
 
-type CardBrowserProps = Pick<SuggestionListProps, "context" | "placedCards" | "onSelect"> & {
-  recentCards: CardChoice[]
+type CardBrowserProps = Pick<SuggestionListProps, "placedIdentities" | "onSelect"> & {
+  context: SuggestionContext
+  /** Null if there is no card to draw. */
+  onDraw: (() => void) | null
 }
 
-export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserProps) {
+export function CardBrowser({ context, onDraw, ...listProps }: CardBrowserProps) {
   const { t } = useTranslation()
-  const categories = listCategories(context, recentCards.length > 0)
+  const categories = listCategories(context)
   const [selectedCategory, setSelectedCategory] = useState(categories[0])
-  const cards = listCategoryCards(selectedCategory, context, recentCards)
+  const cards = listCategoryCards(selectedCategory, context)
 
   function selectCategory(category: CardCategory) {
     dismissKeyboard()
@@ -37,19 +40,20 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
     if (category === "recent" || category === "major" || category === "lenormand") {
       return t(`cardPicker.categories.${category}`)
     }
-    return getTermName(category, context.cardSystem, context.language)
+    return getTermName(category, context.deck.cardSystem, context.language)
+  }
+
+  function getHint() {
+    if (categories.includes("lenormand")) return t("cardPicker.lenormandHint")
+    return t(categories.includes("cups") ? "cardPicker.tarotHint" : "cardPicker.commaHint")
   }
 
   const header = (
-    <View className="flex-row items-end gap-3 pb-1">
-      <Text variant="caption" tone="muted" className="flex-1 font-body">
-        {t(categories.includes("cups") ? "cardPicker.tarotHint" : "cardPicker.commaHint")}
+    <View className="flex-row flex-wrap items-center gap-x-3 pb-1">
+      <Text variant="caption" tone="muted" className="grow basis-40 font-body">
+        {getHint()}
       </Text>
-      {cards.length > 0 && (
-        <Text aria-hidden variant="caption" tone="muted">
-          {t("reading.reversed")}
-        </Text>
-      )}
+      {onDraw && <Chip icon={Shuffle} label={t("cardPicker.draw")} onPress={onDraw} />}
     </View>
   )
   const emptyState = (
@@ -78,9 +82,8 @@ export function CardBrowser({ context, recentCards, ...listProps }: CardBrowserP
       <SuggestionList
         key={selectedCategory}
         cards={cards}
-        context={context}
         header={header}
-        footer={categories.length === 0 && recentCards.length === 0 ? emptyState : null}
+        footer={cards.length === 0 ? emptyState : null}
         {...listProps}
       />
     </>

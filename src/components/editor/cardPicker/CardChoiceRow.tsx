@@ -1,17 +1,18 @@
-import RotateCw from "lucide-react-native/icons/rotate-cw"
+import ArrowDown from "lucide-react-native/icons/arrow-down"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
-import { IconButton } from "@/components/ui/IconButton"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
+import { Icon } from "@/components/ui/Icon"
+import { Text } from "@/components/ui/Text"
+import type { PickerCard } from "@/lib/editor/cardPicker/context"
 
 /** In points. */
 export const ROW_FACE_WIDTH = 38
 
 type CardChoiceRowProps = {
-  card: CardChoice
-  onSelect: (card: CardChoice) => void
+  card: PickerCard
+  onSelect: (card: PickerCard) => void
   children: ReactNode
 }
 
@@ -30,12 +31,17 @@ export function CardChoiceRow({ card, onSelect, children }: CardChoiceRowProps) 
         {children}
       </Pressable>
       {!card.reversed && (
-        <IconButton
-          icon={RotateCw}
-          variant="filled"
-          label={reversedLabel}
+        <Pressable
+          role="button"
+          aria-label={reversedLabel}
           onPress={() => onSelect({ ...card, reversed: true })}
-        />
+          className="min-h-11 min-w-11 items-center justify-center rounded-control bg-surface-muted px-2 py-1 active:opacity-60"
+        >
+          <Icon icon={ArrowDown} tone="accent" size={16} />
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
+            {t("reading.reversed")}
+          </Text>
+        </Pressable>
       )}
     </View>
   )

@@ -1,107 +1,111 @@
+import Layers from "lucide-react-native/icons/layers"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { FieldMessage } from "@/components/ui/FieldMessage"
+import { IconButton } from "@/components/ui/IconButton"
 import { SearchField } from "@/components/ui/SearchField"
 import { Tag } from "@/components/ui/Tag"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
-import { useDecks } from "@/lib/decks/queries"
+import { drawCards, listDrawableCards } from "@/lib/editor/cardPicker/categories"
+import type { PickerCard } from "@/lib/editor/cardPicker/context"
 import {
   getLineSelections,
   parseCardLine,
+  parseCorrectedName,
+  type CardSelection,
   type EntryChoices,
 } from "@/lib/editor/cardPicker/parseCardLine"
-import { useDeckCards } from "@/lib/editor/cardPicker/queries"
-import type { CardSelection } from "@/lib/editor/cardPicker/types"
-import { createDeckReference } from "@/lib/editor/deckReference"
-import type { CardAssignment } from "@/lib/editor/placement"
-import type { FormCard } from "@/lib/editor/schema"
+import { useSuggestionContext } from "@/lib/editor/cardPicker/queries"
+import type { CardPickerControls } from "@/lib/editor/cardPicker/useCardPicker"
 import type { DeckReference } from "@/lib/records/deckIdentity"
-import { MAX_CARD_COUNT } from "@/lib/records/schemas/reading"
 
+import { DeckChooser } from "../deckChoice/DeckChooser"
 import { AddFreeTextRow } from "./AddFreeTextRow"
 import { CardBrowser } from "./CardBrowser"
 import { LinePreview } from "./LinePreview"
-import { SecondDeckButton } from "./SecondDeckButton"
 import { SuggestionList } from "./SuggestionList"
 
 type CardSearchProps = {
-  readingDeck: DeckReference
-  cards: FormCard[]
-  order: number
-  /** The titles of the positions that `assignments` would fill. */
-  listPositionTitles: (assignments: CardAssignment[]) => string[]
-  input: string
-  onInputChange: (input: string) => void
-  onAdd: (assignments: CardAssignment[]) => void
+  picker: CardPickerControls
+  onAdd: (selections: CardSelection[]) => void
   onClose: () => void
 }
 
-export function CardSearch(props: CardSearchProps) {
-  const { readingDeck, cards, order, listPositionTitles, input, onInputChange, onAdd, onClose } =
-    props
+export function CardSearch({ picker, onAdd, onClose }: CardSearchProps) {
   const { t } = useTranslation()
+  const { input, correctedCard, placedIdentities, maxCardCount } = picker
   const [choices, setChoices] = useState<EntryChoices>({})
-  const [deckId, setDeckId] = useState(cards.find(card => card.order === order)?.deckId ?? null)
-  const otherCards = cards.filter(card => card.order !== order)
-  const secondDeck = useDecks().data?.find(({ id }) => id === deckId)
-  const { context, recentCards, isPending } = useDeckCards(
-    secondDeck ? createDeckReference(secondDeck) : readingDeck,
-  )
-  const { entries, freeTextCard, errorCode } = parseCardLine(
-    input,
-    context,
-    MAX_CARD_COUNT - otherCards.length,
-  )
+  const [isChoosingDeck, setIsChoosingDeck] = useState(false)
+  const { context, isPending } = useSuggestionContext(picker.deck)
+  const { deckKey, deckNameText, cardSystem } = context.deck
+  const { entries, freeTextCard, errorCode } = correctedCard
+    ? parseCorrectedName(input, context, correctedCard.reversed)
+    : parseCardLine(input, context, maxCardCount)
   const [firstEntry] = entries
 
-  function createAssignment({ card, position }: CardSelection): CardAssignment {
-    return { card: { ...card, ...createDeckReference(secondDeck), isFreeText: false }, position }
+  function changeDeck(deck: DeckReference) {
+    setChoices({})
+    picker.changeDeck(deck)
   }
 
   function addSelections(selections: CardSelection[]) {
     setChoices({})
-    onAdd(selections.map(createAssignment))
+    onAdd(selections)
   }
 
-  function addCard(card: CardChoice) {
-    addSelections([{ card, position: null }])
+  function addCard(card: PickerCard) {
+    addSelections([{ card }])
   }
 
   function submitLine() {
     const selections = getLineSelections(entries, choices)
-    if (selections) addSelections(selections)
-    else if (input.trim() === "") onClose()
+    if (!picker.hasUnsavedInput) onClose()
+    else if (selections) addSelections(selections)
   }
 
-  const listProps = {
-    context,
-    placedCards: otherCards.filter(card => card.deckId === deckId),
-    onSelect: addCard,
+  function renderBrowser() {
+    const cards = listDrawableCards(context, placedIdentities)
+    const drawCount = Math.min(picker.openPositionCount, maxCardCount)
+    const addDrawnCards = () => addSelections(drawCards(cards, drawCount).map(card => ({ card })))
+    return (
+      <CardBrowser
+        key={deckKey}
+        context={context}
+        placedIdentities={placedIdentities}
+        onSelect={addCard}
+        onDraw={cards.length > 0 ? addDrawnCards : null}
+      />
+    )
   }
 
   function renderResults() {
     if (errorCode) return <FieldMessage error={t(`validation.${errorCode}`)} />
-    if (!firstEntry)
-      return !isPending && <CardBrowser key={deckId} recentCards={recentCards} {...listProps} />
+    if (!firstEntry) return !isPending && !correctedCard && renderBrowser()
 
+    const addLabelKey = entries.length > 1 ? "addAsOneCard" : "addFreeText"
     const footer = freeTextCard && (
-      <AddFreeTextRow card={freeTextCard} hasSeparator={entries.length > 1} onSelect={addCard} />
+      <AddFreeTextRow
+        card={freeTextCard}
+        labelKey={correctedCard ? "changeName" : addLabelKey}
+        onSelect={addCard}
+      />
     )
-    if (entries.length === 1 && firstEntry.position === null) {
-      return <SuggestionList cards={firstEntry.candidates} footer={footer} {...listProps} />
+    if (entries.length === 1 && !firstEntry.position && !firstEntry.note) {
+      return (
+        <SuggestionList
+          cards={firstEntry.candidates}
+          placedIdentities={placedIdentities}
+          footer={footer}
+          onSelect={addCard}
+        />
+      )
     }
     return (
       <LinePreview
         entries={entries}
-        slotLabels={listPositionTitles(
-          entries.map(entry =>
-            createAssignment({
-              card: choices[entry.key] ?? entry.candidates[0] ?? entry.freeTextCard,
-              position: entry.position,
-            }),
-          ),
+        positionTitles={picker.listPositionTitles(
+          entries.map(entry => ({ card: entry.freeTextCard, position: entry.position })),
         )}
         choices={choices}
         footer={footer}
@@ -116,19 +120,35 @@ export function CardSearch(props: CardSearchProps) {
       <View className="flex-row items-center gap-2">
         <SearchField
           autoFocus
-          autoCapitalize={context.cardSystem === "custom" ? "words" : "none"}
+          autoCapitalize={cardSystem === "custom" ? "words" : "none"}
           enterKeyHint="done"
           submitBehavior="submit"
           label={t("cardPicker.search")}
           value={input}
-          onChangeText={onInputChange}
+          onChangeText={picker.changeInput}
           onSubmitEditing={submitLine}
           className="flex-1"
         />
-        <SecondDeckButton readingDeck={readingDeck} deckId={deckId} onChange={setDeckId} />
+        <IconButton
+          icon={Layers}
+          variant="filled"
+          label={t("cardPicker.otherDeck")}
+          onPress={() => setIsChoosingDeck(true)}
+        />
       </View>
-      {secondDeck && <Tag label={secondDeck.content.name} className="self-start" />}
+      {picker.isSecondDeck && (
+        <Tag icon={Layers} label={deckNameText ?? ""} className="self-start" />
+      )}
       {renderResults()}
+      {isChoosingDeck && (
+        <DeckChooser
+          title={t("cardPicker.otherDeck")}
+          value={picker.deck}
+          baseDeck={picker.readingDeck}
+          onChange={changeDeck}
+          onClose={() => setIsChoosingDeck(false)}
+        />
+      )}
     </>
   )
 }

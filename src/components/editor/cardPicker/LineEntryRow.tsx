@@ -6,25 +6,24 @@ import { EmptyCardSlot } from "@/components/cards/EmptyCardSlot"
 import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { Text } from "@/components/ui/Text"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
+import type { PickerCard } from "@/lib/editor/cardPicker/context"
 import { formatCardLabel } from "@/lib/editor/cardPicker/labels"
 import type { LineEntry } from "@/lib/editor/cardPicker/parseCardLine"
-import { getDefaultCard } from "@/lib/editor/cardPicker/suggestions"
 import { joinLabels } from "@/lib/utils/text"
 
 import { ROW_FACE_WIDTH } from "./CardChoiceRow"
 
 type LineEntryRowProps = {
   entry: LineEntry
-  slotLabel: string
-  choice: CardChoice | undefined
-  onChoose: (card: CardChoice) => void
+  positionTitle: string
+  choice: PickerCard | undefined
+  onChoose: (card: PickerCard) => void
 }
 
-export function LineEntryRow({ entry, slotLabel, choice, onChoose }: LineEntryRowProps) {
+export function LineEntryRow({ entry, positionTitle, choice, onChoose }: LineEntryRowProps) {
   const { t } = useTranslation()
   const { exactCard, candidates, freeTextCard } = entry
-  const card = choice ?? getDefaultCard(entry)
+  const card = choice ?? entry.defaultCard
   const hasOptions = !exactCard && candidates.length > 0
   const isFreeText = !exactCard && !hasOptions
 
@@ -40,7 +39,8 @@ export function LineEntryRow({ entry, slotLabel, choice, onChoose }: LineEntryRo
           <Text variant="subheading">{card ? formatCardLabel(card, t) : entry.text}</Text>
           <Text variant="caption" tone={card ? "muted" : "accent"} className="font-body">
             {joinLabels([
-              entry.position ?? slotLabel,
+              positionTitle,
+              entry.note,
               !card && t("cardPicker.ambiguous"),
               isFreeText && t("cardPicker.freeText"),
             ])}
@@ -51,10 +51,10 @@ export function LineEntryRow({ entry, slotLabel, choice, onChoose }: LineEntryRo
         <ChipRow role="radiogroup" aria-label={entry.text}>
           {[...candidates, freeTextCard].map(option => (
             <Chip
-              key={`${option.cardKey}:${option.name}`}
+              key={option.identity}
               role="radio"
               label={option === freeTextCard ? t("cardPicker.keepFreeText") : option.name}
-              isSelected={option.cardKey === card?.cardKey && option.name === card.name}
+              isSelected={option.identity === card?.identity}
               onPress={() => onChoose(option)}
             />
           ))}

@@ -13,8 +13,8 @@ import { SheetScrollView } from "./SheetScrollView"
 
 type LinePreviewProps = {
   entries: LineEntry[]
-  /** For each entry, the label of the slot that it will fill. */
-  slotLabels: string[]
+  /** For each entry, the title of the position that it will fill. */
+  positionTitles: string[]
   choices: EntryChoices
   footer: ReactNode
   onChoicesChange: (choices: EntryChoices) => void
@@ -23,7 +23,7 @@ type LinePreviewProps = {
 
 export function LinePreview({
   entries,
-  slotLabels,
+  positionTitles,
   choices,
   footer,
   onChoicesChange,
@@ -44,7 +44,7 @@ export function LinePreview({
         <LineEntryRow
           key={entry.key}
           entry={entry}
-          slotLabel={slotLabels[index] ?? ""}
+          positionTitle={positionTitles[index] ?? ""}
           choice={choices[entry.key]}
           onChoose={card => onChoicesChange({ ...choices, [entry.key]: card })}
         />

@@ -3,34 +3,28 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { FlashListCell } from "@/components/ui/FlashListCell"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
-import { getDrawCount } from "@/lib/editor/cardPicker/suggestions"
-import type { SuggestionContext } from "@/lib/editor/cardPicker/types"
-import type { FormCard } from "@/lib/editor/schema"
+import type { PickerCard } from "@/lib/editor/cardPicker/context"
 import { useListContentStyle } from "@/lib/theme/layout"
 
 import { SuggestionRow } from "./SuggestionRow"
 
 export type SuggestionListProps = {
-  cards: CardChoice[]
-  context: SuggestionContext
-  /** The reading's cards from the same deck. */
-  placedCards: FormCard[]
+  cards: PickerCard[]
+  /** Those of the reading's cards from the same deck. */
+  placedIdentities: Set<string>
   header?: ReactElement
   footer: ReactElement | null
-  onSelect: (card: CardChoice) => void
+  onSelect: (card: PickerCard) => void
 }
 
 export function SuggestionList({
   cards,
-  context,
-  placedCards,
+  placedIdentities,
   header,
   footer,
   onSelect,
 }: SuggestionListProps) {
   const contentStyle = useListContentStyle()
-  const placedKeys = new Set(placedCards.map(card => card.cardKey ?? card.name))
 
   return (
     <View className="-mx-5 flex-1">
@@ -46,8 +40,7 @@ export function SuggestionList({
         renderItem={({ item: card }) => (
           <SuggestionRow
             card={card}
-            drawCount={getDrawCount(card, context)}
-            isPlaced={placedKeys.has(card.cardKey ?? card.name)}
+            isPlaced={placedIdentities.has(card.identity)}
             onSelect={onSelect}
           />
         )}

@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import { Text } from "@/components/ui/Text"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
+import type { PickerCard } from "@/lib/editor/cardPicker/context"
 import { formatCardLabel, formatDrawCount, formatKeywords } from "@/lib/editor/cardPicker/labels"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { capitalizeText, joinLabels } from "@/lib/utils/text"
@@ -13,18 +13,20 @@ import { CardChoiceRow, ROW_FACE_WIDTH } from "./CardChoiceRow"
 const KEYWORD_COUNT = 2
 
 type SuggestionRowProps = {
-  card: CardChoice
-  drawCount: number
+  card: PickerCard
   isPlaced: boolean
-  onSelect: (card: CardChoice) => void
+  onSelect: (card: PickerCard) => void
 }
 
-export function SuggestionRow({ card, drawCount, isPlaced, onSelect }: SuggestionRowProps) {
+export function SuggestionRow({ card, isPlaced, onSelect }: SuggestionRowProps) {
   const { t } = useTranslation()
   const language = useLanguage()
   const description = isPlaced
     ? t("cardPicker.alreadyPlaced")
-    : joinLabels([formatKeywords(card, language, KEYWORD_COUNT), formatDrawCount(drawCount, t)])
+    : joinLabels([
+        formatKeywords(card, language, KEYWORD_COUNT),
+        formatDrawCount(card.drawCount, t),
+      ])
 
   return (
     <CardChoiceRow card={card} onSelect={onSelect}>
@@ -32,7 +34,12 @@ export function SuggestionRow({ card, drawCount, isPlaced, onSelect }: Suggestio
       <View className="flex-1">
         <Text variant="subheading">{formatCardLabel(card, t)}</Text>
         {description !== "" && (
-          <Text variant="caption" tone={isPlaced ? "accent" : "muted"} className="font-body">
+          <Text
+            variant="caption"
+            tone={isPlaced ? "accent" : "muted"}
+            numberOfLines={2}
+            className="font-body"
+          >
             {capitalizeText(description)}
           </Text>
         )}

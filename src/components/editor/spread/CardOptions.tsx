@@ -1,7 +1,8 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down"
 import ArrowLeft from "lucide-react-native/icons/arrow-left"
 import ArrowRight from "lucide-react-native/icons/arrow-right"
+import PencilLine from "lucide-react-native/icons/pencil-line"
 import Replace from "lucide-react-native/icons/replace"
-import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -14,6 +15,7 @@ import { SheetScreen } from "@/components/ui/SheetScreen"
 import { SwitchRow } from "@/components/ui/SwitchRow"
 import { TextField } from "@/components/ui/TextField"
 import { updateSpread, useReadingForm, useSpreadValues } from "@/lib/editor/context"
+import type { CardTarget } from "@/lib/editor/pickerState"
 import { removeCard, setPositionLabel, swapCards, updateCard } from "@/lib/editor/placement"
 import { findCard, getPositionLabel, getPositionTitle, listOrders } from "@/lib/editor/positions"
 import { isValidPosition } from "@/lib/editor/schema"
@@ -25,11 +27,11 @@ import { CardSummary } from "./CardSummary"
 
 type CardOptionsProps = {
   cardId: string
-  onReplace: (order: number) => void
+  onOpenPicker: (target: CardTarget) => void
   onClose: () => void
 }
 
-export function CardOptions({ cardId, onReplace, onClose }: CardOptionsProps) {
+export function CardOptions({ cardId, onOpenPicker, onClose }: CardOptionsProps) {
   const { t } = useTranslation()
   const form = useReadingForm()
   const values = useSpreadValues()
@@ -78,7 +80,7 @@ export function CardOptions({ cardId, onReplace, onClose }: CardOptionsProps) {
         />
         <ListSection>
           <SwitchRow
-            icon={RotateCw}
+            icon={ArrowDown}
             label={t("reading.reversed")}
             isChecked={card.reversed}
             onChange={reversed =>
@@ -86,9 +88,14 @@ export function CardOptions({ cardId, onReplace, onClose }: CardOptionsProps) {
             }
           />
           <ListRow
+            icon={PencilLine}
+            label={t("cardPicker.correct")}
+            onPress={() => onOpenPicker({ order, isCorrection: true })}
+          />
+          <ListRow
             icon={Replace}
             label={t("cardPicker.replace")}
-            onPress={() => onReplace(order)}
+            onPress={() => onOpenPicker({ order })}
           />
           {orders.length > 1 && (
             <>

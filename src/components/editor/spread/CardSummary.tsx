@@ -7,16 +7,18 @@ import { Text } from "@/components/ui/Text"
 import { formatKeywords } from "@/lib/editor/cardPicker/labels"
 import type { FormCard } from "@/lib/editor/schema"
 import { useLanguage } from "@/lib/i18n/i18n"
+import { resolveDrawnCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
-import { resolveDeck, getCardDeck, type DeckReference } from "@/lib/records/deckIdentity"
+import type { DeckReference } from "@/lib/records/deckIdentity"
 import { capitalizeText } from "@/lib/utils/text"
 
 type CardSummaryProps = { card: FormCard; readingDeck: DeckReference }
 
-export function CardSummary({ card, readingDeck }: CardSummaryProps) {
+export function CardSummary({ card: formCard, readingDeck }: CardSummaryProps) {
   const collection = useCollection()
+  const card = { ...formCard, ...resolveDrawnCard(collection, formCard, readingDeck) }
   const keywords = formatKeywords(card, useLanguage())
-  const deckName = resolveDeck(collection, getCardDeck(card, readingDeck)).deckNameText
+  const deckName = card.deckNameText
 
   return (
     <View className="flex-row items-center gap-4">

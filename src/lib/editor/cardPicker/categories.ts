@@ -1,54 +1,61 @@
-import {
-  findCatalogCard,
-  listCatalogCards,
-  type CatalogCard,
-  type Suit,
-} from "@/lib/cards/catalog/catalogCards"
-import type { CardChoice } from "@/lib/cards/parseCardEntry"
-import { getCardName } from "@/lib/cards/vocabulary/cardNames"
+import { orderBy } from "es-toolkit/array/orderBy"
+import { shuffle } from "es-toolkit/array/shuffle"
+import { uniq } from "es-toolkit/array/uniq"
 
-import type { RecentCard } from "./storage"
-import type { SuggestionContext } from "./types"
+import { findCatalogCard, type Suit } from "@/lib/cards/catalog/catalogCards"
+
+import type { PickerCard, SuggestionContext } from "./context"
 
 export type CardCategory = "recent" | Suit
 
-/** Empty for a custom deck, which has one list: its learned cards. */
-export function listCategories(
-  context: SuggestionContext,
-  hasRecentCards: boolean,
-): CardCategory[] {
-  const suits = [...new Set(listDeckCards(context).map(card => card.suit))]
-  return hasRecentCards && suits.length > 0 ? ["recent", ...suits] : suits
+const MAX_RECENT_CARD_COUNT = 20
+/** With fewer names and no stated card count, a deck is assumed to be incompletely known. */
+const MIN_DRAWABLE_CARD_COUNT = 12
+
+/** Empty for a deck with its own cards, which has one list. */
+export function listCategories(context: SuggestionContext): CardCategory[] {
+  const suits = uniq(
+    [...context.catalogCardsByKey.keys()].flatMap(key => findCatalogCard(key)?.suit ?? []),
+  )
+  return suits.length > 0 && listRecentCards(context).length > 0 ? ["recent", ...suits] : suits
 }
 
 export function listCategoryCards(
   category: CardCategory | undefined,
   context: SuggestionContext,
-  recentCards: CardChoice[],
-): CardChoice[] {
-  if (category === "recent") return recentCards
-  if (category === undefined) {
-    return context.learnedCards.map(({ name }) => ({ name, cardKey: null, reversed: false }))
-  }
-  return listDeckCards(context)
-    .filter(card => card.suit === category)
-    .map(card => createCatalogChoice(card, context))
+): PickerCard[] {
+  if (category === "recent") return listRecentCards(context)
+  if (category === undefined) return context.ownCards.map(({ card }) => card)
+  return [...context.catalogCardsByKey.values()].filter(
+    card => findCatalogCard(card.cardKey)?.suit === category,
+  )
 }
 
-export function createCardChoice(card: RecentCard, context: SuggestionContext): CardChoice {
-  const catalogCard = findCatalogCard(card.cardKey)
-  if (catalogCard) return createCatalogChoice(catalogCard, context)
-  return { name: card.name, cardKey: null, reversed: false }
+/** The deck's cards except `placedIdentities`. Empty if the deck's cards are not known. */
+export function listDrawableCards(
+  context: SuggestionContext,
+  placedIdentities: Set<string>,
+): PickerCard[] {
+  return listCompleteDeck(context).filter(card => !placedIdentities.has(card.identity))
 }
 
-function createCatalogChoice({ key }: CatalogCard, context: SuggestionContext): CardChoice {
-  return {
-    name: getCardName(key, context.cardSystem, context.language),
-    cardKey: key,
-    reversed: false,
-  }
+/** Up to `count` distinct cards. Every ordered selection is equally likely. */
+export function drawCards(cards: PickerCard[], count: number): PickerCard[] {
+  return shuffle(cards).slice(0, count)
 }
 
-function listDeckCards({ cardSystem, cardCount }: SuggestionContext): CatalogCard[] {
-  return listCatalogCards(cardSystem ?? "rider_waite", cardCount)
+function listCompleteDeck(context: SuggestionContext): PickerCard[] {
+  const { cardSystem, cardCount, deckNameText } = context.deck
+  if (cardSystem === null && deckNameText !== null) return []
+  if (cardSystem !== "custom") return [...context.catalogCardsByKey.values()]
+
+  const cards = context.ownCards.map(({ card }) => card)
+  return cards.length >= (cardCount ?? MIN_DRAWABLE_CARD_COUNT) ? cards : []
+}
+
+function listRecentCards({ knownCardsByIdentity }: SuggestionContext): PickerCard[] {
+  const drawnCards = [...knownCardsByIdentity.values()].filter(card => card.drawCount > 0)
+  return orderBy(drawnCards, ["lastDrawnAt"], ["desc"])
+    .slice(0, MAX_RECENT_CARD_COUNT)
+    .map(card => ({ ...card, reversed: false }))
 }

@@ -1,74 +1,102 @@
+import { compact } from "es-toolkit/array/compact"
+import { uniqBy } from "es-toolkit/array/uniqBy"
+
+import { isTypoOf } from "@/lib/cards/matching/isTypoOf"
 import { splitOrientation } from "@/lib/cards/orientation"
-import { parseCardEntry, type CardChoice } from "@/lib/cards/parseCardEntry"
-import { suggestCards } from "@/lib/cards/suggestCards"
+import { hasSeparator } from "@/lib/cards/splitCardEntries"
+import { suggestCardKeys } from "@/lib/cards/suggestCards"
 import { normalizeName } from "@/lib/utils/text"
 
-import type { CardUsage, LearnedCard, SuggestionContext } from "./types"
+import { createPickerCard, type PickerCard, type SuggestionContext } from "./context"
+
+const MIN_TYPO_LENGTH = 5
+/** In a shorter name, one other letter often makes another name: "Horse", "House". */
+const MIN_SUBSTITUTION_LENGTH = 7
 
 export type CardSuggestions = {
   /** The one card that the text names, as a full name or as shorthand. */
-  exactCard: CardChoice | null
+  exactCard: PickerCard | null
   /** Best first. It includes `exactCard`. */
-  candidates: CardChoice[]
-  freeTextCard: CardChoice
+  candidates: PickerCard[]
+  freeTextCard: PickerCard
+  /** The card that is added without a choice. Null if the user has to choose. */
+  defaultCard: PickerCard | null
 }
 
 export function findSuggestions(text: string, context: SuggestionContext): CardSuggestions {
-  const { cardSystem, cardCount, language } = context
-  const freeTextCard = createFreeTextCard(text)
-  const { card: parsedCard } = parseCardEntry(text, cardSystem, language)
-  const learnedCard = findLearnedCard(freeTextCard.name, context)
-  const learnedChoice = learnedCard ? { ...freeTextCard, name: learnedCard.name } : null
-  const exactCard = parsedCard.cardKey ? parsedCard : learnedChoice
+  const { deck, language, parser, catalogCardsByKey } = context
+  const { card: parsedCard, matchType } = parser.parseCard(text)
+  const freeTextCard = createFreeTextCard(text, context)
+  const isExact = matchType ? matchType !== "ambiguous" : freeTextCard.isRenamed
+  const exactCard = isExact ? createPickerCard(parsedCard, context) : null
 
-  const catalogCandidates = suggestCards(text, cardSystem, language, cardCount).map(card =>
-    card.cardKey === parsedCard.cardKey ? parsedCard : card,
+  const catalogCards = compact(
+    suggestCardKeys(text, deck, language).map(key => catalogCardsByKey.get(key)),
   )
-  // A majors-only deck suggests no minor card, but one that is named exactly is still offered.
-  if (parsedCard.cardKey && !catalogCandidates.includes(parsedCard))
-    catalogCandidates.push(parsedCard)
-  const learnedCandidates = searchLearnedCards(freeTextCard.name, context).map(({ name }) => ({
-    ...freeTextCard,
-    name,
-  }))
-  // An unknown deck may be an oracle deck, for which its own names are the better evidence.
-  const candidates = cardSystem
-    ? [...catalogCandidates, ...learnedCandidates]
-    : [...learnedCandidates, ...catalogCandidates]
-  return { exactCard, candidates, freeTextCard }
+  const ownCards = searchOwnCards(freeTextCard.name, context)
+  const similarCards = exactCard ? [] : listSimilarCards(freeTextCard.name, context)
+  // A deck of unknown system may be an oracle deck, so its own names rank first.
+  const rankedCards = deck.cardSystem
+    ? [...catalogCards, ...ownCards]
+    : [...ownCards, ...catalogCards]
+  const cards = compact([
+    matchType !== "shorthand" && exactCard,
+    ...similarCards,
+    ...rankedCards,
+    exactCard,
+  ])
+  const candidates = uniqBy(cards, card => card.identity).map(card =>
+    card.identity === exactCard?.identity
+      ? exactCard
+      : { ...card, reversed: freeTextCard.reversed },
+  )
+
+  function findDefaultCard(): PickerCard | null {
+    if (similarCards.length > 0 || (hasSeparator(text) && ownCards.length > 0)) return null
+    const [catalogCard, otherCard] = candidates.filter(card => card.cardKey)
+    if (!catalogCard) return freeTextCard
+    return otherCard || deck.cardSystem === null ? null : catalogCard
+  }
+
+  return { exactCard, candidates, freeTextCard, defaultCard: exactCard ?? findDefaultCard() }
 }
 
-/** The card that the text stands for without a choice. Null when several catalog cards fit. */
-export function getDefaultCard({
-  exactCard,
-  candidates,
-  freeTextCard,
-}: CardSuggestions): CardChoice | null {
-  if (exactCard) return exactCard
-  const [catalogCard = freeTextCard, ...otherCards] = candidates.filter(card => card.cardKey)
-  return otherCards.length === 0 ? catalogCard : null
+/** `isFreeText` is set only if the catalog would read `text` as one of its cards. */
+export function createFreeTextCard(text: string, context: SuggestionContext): PickerCard {
+  const { name, isReversed: reversed } = splitOrientation(text)
+  const { card, matchType } = context.parser.parseCard(text)
+  if (matchType === "ownName") return createPickerCard(card, context)
+
+  const isFreeText = matchType !== null
+  return createPickerCard(
+    { name: reversed ? name : text.trim(), cardKey: null, isFreeText, reversed },
+    context,
+  )
 }
 
-export function createFreeTextCard(text: string): CardChoice {
-  const { name, isReversed } = splitOrientation(text)
-  return { name: isReversed ? name : text.trim(), cardKey: null, reversed: isReversed }
-}
-
-export function getDrawCount(card: CardChoice, usage: CardUsage): number {
-  if (card.cardKey) return usage.drawCounts[card.cardKey] ?? 0
-  return findLearnedCard(card.name, usage)?.drawCount ?? 0
-}
-
-export function findLearnedCard(name: string, usage: CardUsage): LearnedCard | undefined {
-  const normalizedName = normalizeName(name)
-  return usage.learnedCards.find(card => card.normalizedName === normalizedName)
-}
-
-function searchLearnedCards(name: string, usage: CardUsage): LearnedCard[] {
+function searchOwnCards(name: string, { ownCards }: SuggestionContext): PickerCard[] {
   const queryWords = normalizeName(name).split(" ")
-  return usage.learnedCards.filter(({ normalizedName }) =>
-    queryWords.every(
-      word => normalizedName.startsWith(word) || normalizedName.includes(` ${word}`),
-    ),
-  )
+  return ownCards
+    .filter(({ normalizedName }) =>
+      queryWords.every(word => ` ${normalizedName}`.includes(` ${word}`)),
+    )
+    .map(({ card }) => card)
+}
+
+/** The own cards whose names differ from `name` by one letter. */
+function listSimilarCards(name: string, { ownCards }: SuggestionContext): PickerCard[] {
+  const input = normalizeName(name)
+  // "11:11" and "11:12" are different cards.
+  if (input.length < MIN_TYPO_LENGTH || /\d/.test(input)) return []
+  return ownCards
+    .filter(
+      ({ normalizedName }) =>
+        isTypoOf(input, normalizedName) || isSubstitution(input, normalizedName),
+    )
+    .map(({ card }) => card)
+}
+
+function isSubstitution(input: string, name: string): boolean {
+  if (input.length < MIN_SUBSTITUTION_LENGTH || input.length !== name.length) return false
+  return input.split("").filter((letter, index) => letter !== name[index]).length === 1
 }

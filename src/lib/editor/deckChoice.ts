@@ -1,0 +1,95 @@
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
+import { uniqBy } from "es-toolkit/array/uniqBy"
+import { v4 as createUuid } from "uuid"
+
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { inferCardSystem } from "@/lib/cards/inferCardSystem"
+import type { Database } from "@/lib/database/createDatabase"
+import { getDeckKind } from "@/lib/decks/deckKind"
+import { buildNewDeckContent } from "@/lib/decks/form"
+import { saveDeck } from "@/lib/decks/storage"
+import { listUsedDecks } from "@/lib/decks/usage"
+import type { Collection } from "@/lib/records/collection"
+import { loadCollection } from "@/lib/records/collectionStorage"
+import {
+  convertToResolvedDeck,
+  findDeck,
+  NO_DECK,
+  pickDeckReference,
+  resolveDeck,
+  type DeckReference,
+  type ResolvedDeck,
+} from "@/lib/records/deckIdentity"
+import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
+import type { JournalScope } from "@/lib/records/scope"
+import type { Deck } from "@/lib/records/types"
+import { selectVisibleReadings } from "@/lib/records/visibility"
+
+type NewDeck = { name: string; cardSystem: CardSystem }
+
+export function createDeckReference(deck: Deck): DeckReference {
+  return pickDeckReference(convertToResolvedDeck(deck))
+}
+
+/** The deck of the latest visible reading that has one, and otherwise the only owned deck. */
+export async function findDefaultDeck(
+  database: Database,
+  scope: JournalScope,
+): Promise<DeckReference> {
+  const collection = await loadCollection(database, scope)
+  const lastUsed = await selectVisibleReadings(database, scope)
+    .innerJoin("deckReferences", "deckReferences.recordRowId", "readings.recordRowId")
+    .select(["deckId", "deckNameText", "cardSystem"])
+    .where("isSecondDeck", "=", 0)
+    .where("deckNameText", "is not", null)
+    .orderBy("occurredAt", "desc")
+    .orderBy("readings.recordRowId", "desc")
+    .limit(1)
+    .executeTakeFirst()
+  const [lastDeck] = filterChoices(collection, lastUsed ? [lastUsed] : [])
+  const [ownedDeck = NO_DECK, otherDeck] = filterChoices(
+    collection,
+    collection.decks.map(createDeckReference),
+  )
+  return pickDeckReference(lastDeck ?? (otherDeck ? NO_DECK : ownedDeck))
+}
+
+/** The owned and the typed decks, most recently used first, then the unused ones, newest first. */
+export async function listDeckChoices(
+  database: Database,
+  scope: JournalScope,
+): Promise<ResolvedDeck[]> {
+  const collection = await loadCollection(database, scope)
+  // A deck's name never goes dormant, so dormant readings count too.
+  const usedDecks = await listUsedDecks(database, { ...scope, isPremium: true })
+  return filterChoices(collection, [
+    ...usedDecks,
+    ...collection.decks.map(createDeckReference).reverse(),
+  ])
+}
+
+export function useDeckChoices(): UseQueryResult<ResolvedDeck[]> {
+  return useJournalQuery(["deckChoices"], listDeckChoices)
+}
+
+export function useAddOwnedDeck(): UseMutationResult<Deck, Error, NewDeck> {
+  return useJournalMutation((database, deck: NewDeck, scope) => {
+    const content = { ...buildNewDeckContent("owned"), ...deck, kind: getDeckKind(deck.cardSystem) }
+    return saveDeck(database, { id: createUuid(), baseVersion: null, content }, scope)
+  })
+}
+
+/** Omits wished, deleted and repeated decks. A typed deck without a system gets its name's. */
+function filterChoices(collection: Collection, references: DeckReference[]): ResolvedDeck[] {
+  const decks = references
+    .filter(reference => {
+      const deck = findDeck(collection, reference)
+      return deck ? deck.content.status === "owned" : reference.deckId === null
+    })
+    .map(reference => resolveDeck(collection, reference))
+    .map(deck => ({
+      ...deck,
+      cardSystem: deck.cardSystem ?? inferCardSystem(deck.deckNameText ?? ""),
+    }))
+  return uniqBy(decks, deck => deck.deckKey)
+}
