@@ -160,7 +160,9 @@ test("the record is gone", async ({ openApp, page, t }) => {
 test("a photo whose file is missing", async ({ openApp, page, t }) => {
   const app = await openApp()
   const editor = new EditorDriver(page, t)
-  const thumbnail = editor.getButton(t("photos.position", { number: 1, total: 1 }))
+  const thumbnail = page.getByRole("button", {
+    name: t("photos.position", { number: 1, total: 1 }),
+  })
   await editor.openNewReading()
   await editor.fillQuestion("Where is the photo?")
   await editor.enterCards("XVIII")

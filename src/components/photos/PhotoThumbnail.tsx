@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { Pressable } from "react-native"
 
 import type { FaceTarget } from "@/lib/photos/faceTargets"
+import { usePhotoUri } from "@/lib/photos/queries"
 import type { Size } from "@/lib/photos/zoom"
 import type { Photo } from "@/lib/records/schemas/fields"
 import { useContentWidth } from "@/lib/theme/layout"
@@ -25,11 +26,13 @@ export function PhotoThumbnail({ photo, photos, targets, size }: PhotoThumbnailP
   const { t } = useTranslation()
   const navigation = useNavigation()
   const index = photos.indexOf(photo)
+  const position = t("photos.position", { number: index + 1, total: photos.length })
+  const isAbsent = usePhotoUri(photo.id).data === null
 
   return (
     <Pressable
       role="button"
-      aria-label={t("photos.position", { number: index + 1, total: photos.length })}
+      aria-label={isAbsent ? `${position}, ${t("sync.absentPhoto")}` : position}
       onPress={() => navigation.navigate("PhotoViewer", { photos, initialIndex: index, targets })}
       className="active:opacity-75"
       style={size}

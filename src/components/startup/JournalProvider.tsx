@@ -3,12 +3,11 @@ import type { ReactNode } from "react"
 import { getJournalUserId } from "@/lib/account/schema"
 import { useLatestSession } from "@/lib/account/store"
 import { useIsPremium } from "@/lib/billing/store"
-import type { Database } from "@/lib/database/createDatabase"
 import { createCollection } from "@/lib/records/collection"
-import { CollectionContext, JournalContext } from "@/lib/records/context"
+import { CollectionContext, JournalContext, type Journal } from "@/lib/records/context"
 import { useCollectionRecords } from "@/lib/records/queries"
 
-type JournalProviderProps = { database: Database; children: ReactNode }
+type JournalProviderProps = Pick<Journal, "database"> & { children: ReactNode }
 
 export function JournalProvider({ database, children }: JournalProviderProps) {
   const userId = getJournalUserId(useLatestSession())
