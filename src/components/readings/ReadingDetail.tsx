@@ -60,7 +60,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
 
   return (
     <>
-      <ReadingHeading content={content} deckName={content.deckNameText} />
+      <ReadingHeading content={content} />
       {(cards.length > 0 || content.answer) && (
         <SpreadPanel
           layout={spread.layout}

@@ -3,8 +3,8 @@ import { View } from "react-native"
 
 import { MoonCaption } from "@/components/time/MoonCaption"
 import { Text } from "@/components/ui/Text"
-import { getQuerentLabel, getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
-import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { getQuerentLabel, getReadingHeading } from "@/lib/readings/labels"
+import type { ResolvedReading } from "@/lib/records/collection"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
@@ -15,12 +15,12 @@ import { TagLinks } from "./labels/TagLinks"
 /** In characters. A longer title is set smaller, so that the spread stays near the top. */
 const MAX_LARGE_TITLE_LENGTH = 90
 
-type ReadingHeadingProps = { content: ReadingContent; deckName: string | null }
+type ReadingHeadingProps = { content: ResolvedReading }
 
-export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
+export function ReadingHeading({ content }: ReadingHeadingProps) {
   const { t } = useTranslation()
   const { formatRelativeDateTime } = useDateFormatter()
-  const title = getReadingTitle(content, t)
+  const { title, subtitle } = getReadingHeading(content, t)
   const time = getRecordedTime(content)
 
   return (
@@ -34,10 +34,7 @@ export function ReadingHeading({ content, deckName }: ReadingHeadingProps) {
         {title}
       </Text>
       <Text variant="bodySmall" tone="muted">
-        {joinLabels([
-          content.querent && getQuerentLabel(content.querent, t),
-          getReadingSubtitle(content, deckName, t),
-        ])}
+        {joinLabels([content.querent && getQuerentLabel(content.querent, t), subtitle])}
       </Text>
       {content.tags.length > 0 && <TagLinks tags={content.tags} />}
     </View>

@@ -38,6 +38,7 @@ type DiagramPositionProps = {
 export function DiagramPosition(props: DiagramPositionProps) {
   const { order, card, cardWidth, isSideways = false, isNumbered, style, editing, onPress } = props
   const borderRadius = getCardRadius(cardWidth)
+  const isSelected = order === editing?.selectedOrder
   const isNext = order === editing?.nextOrder
   const numberProps = { number: order + 1, cardWidth }
 
@@ -57,7 +58,7 @@ export function DiagramPosition(props: DiagramPositionProps) {
       // The next position may lie beneath another, as the first of a Celtic cross does.
       style={[style, { borderRadius, zIndex: isNext ? 1 : 0 }]}
     >
-      {order === editing?.selectedOrder && (
+      {isSelected && (
         <View
           className="absolute border-2 border-gold"
           style={{ inset: -RING_OFFSET, borderRadius: borderRadius + RING_OFFSET }}
@@ -71,6 +72,7 @@ export function DiagramPosition(props: DiagramPositionProps) {
         <Pressable
           role={editing && "button"}
           aria-label={editing?.getAccessibleName(order)}
+          accessibilityState={{ selected: isSelected }}
           tabIndex={editing ? 0 : -1}
           hitSlop={RING_OFFSET}
           onPress={() => onPress(order)}

@@ -43,7 +43,7 @@ export async function loadNewFormValues(
 function getDefaultSpread(content: ReadingContent, t: TFunction): ReadingSpread {
   const { type } = content
   if (type === "custom") return extractSpread(content, t)
-  return { type, customTypeLabel: "", layout: createTypeLayout(type, t) }
+  return { type, customTypeLabel: "", layout: content.layout ?? createTypeLayout(type, t) }
 }
 
 export function convertToFormValues(content: ReadingContent, t: TFunction): ReadingFormValues {
@@ -80,6 +80,12 @@ export function convertToContent(values: ReadingFormValues, t: TFunction): Readi
 function convertToSpreadValues(content: ReadingContent, t: TFunction): SpreadValues {
   const { layout, cards, ...spread } = arrangeCards(content, t)
   const typedLabels: SpreadValues["typedLabels"] = {}
+  if (spread.type !== "custom") {
+    const typeLayout = createTypeLayout(spread.type, t)
+    layout.forEach(({ label }, order) => {
+      if (label && label !== typeLayout[order]?.label) typedLabels[order] = label
+    })
+  }
   const formCards = cards.map(({ position, ...card }, index) => {
     const isExtra = card.order >= (position ? layout.length : FIRST_EXTRA_ORDER)
     const order = isExtra ? FIRST_EXTRA_ORDER + index : card.order

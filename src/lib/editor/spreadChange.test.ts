@@ -28,6 +28,14 @@ it("keeps typed labels from Three cards to Custom", () => {
   expect(formatPositions(applyType(values, "custom", t))).toEqual(["Fear:A", ":B", "Hope:C"])
 })
 
+it("keeps the stored label of an empty position from Three cards to Custom", () => {
+  const values = { ...buildFormValues({ type: "three" }), typedLabels: { 1: "Hope" } }
+
+  const reopenedValues = convertToFormValues(convertToContent(values, t), t)
+
+  expect(formatPositions(applyType(reopenedValues, "custom", t))).toEqual([":", "Hope:"])
+})
+
 it("returns cards 9 and 10 to their positions after Three cards", () => {
   const values = placeLine(buildFormValues({ type: "celtic_cross" }), 8, "A B")
 

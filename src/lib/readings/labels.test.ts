@@ -2,7 +2,7 @@ import { i18n } from "@/lib/i18n/i18n"
 import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
 import { buildCard, buildReadingContent } from "@test/factories"
 
-import { getReadingSubtitle, getReadingSummary, getReadingTitle } from "./labels"
+import { getReadingHeading, getReadingSummary, getReadingTitle } from "./labels"
 
 function buildCards(...names: string[]): DrawnCard[] {
   return names.map(name => buildCard({ name }))
@@ -24,7 +24,9 @@ it.each<[string, Partial<ReadingContent>]>([
   ["Yes / No · Thoth", { type: "yes_no" }],
   ["Thoth", { cards: [], type: "yes_no" }],
 ])("derives the subtitle %j", (expectedSubtitle, fields) => {
-  expect(getReadingSubtitle(buildReadingContent(fields), "Thoth", i18n.t)).toBe(expectedSubtitle)
+  const content = buildReadingContent({ ...fields, deckNameText: "Thoth" })
+
+  expect(getReadingHeading(content, i18n.t).subtitle).toBe(expectedSubtitle)
 })
 
 it.each<[string, Partial<ReadingContent>]>([
@@ -35,3 +37,19 @@ it.each<[string, Partial<ReadingContent>]>([
 ])("derives the summary %j", (expectedSummary, fields) => {
   expect(getReadingSummary(buildReadingContent(fields), i18n.t)).toBe(expectedSummary)
 })
+
+it.each([
+  ["three", null, 3, "Three cards", ""],
+  ["custom", "Year ahead", 1, "Year ahead", ""],
+  ["single", null, 1, "The Star", "Single card"],
+  ["single", null, 7, "The Star, The Star and 5 more", "Custom spread"],
+] as const)(
+  "heads a %s reading named %s with %i cards and no question as “%s”",
+  (type, customTypeLabel, cardCount, title, subtitle) => {
+    const cards = Array.from({ length: cardCount }, (_, order) => buildCard({ order }))
+
+    expect(
+      getReadingHeading(buildReadingContent({ type, customTypeLabel, cards }), i18n.t),
+    ).toEqual({ title, subtitle })
+  },
+)

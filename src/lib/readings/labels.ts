@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next"
 
 import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
+import { arrangeCards } from "@/lib/spreads/readingLayout"
 import { extractPlainText } from "@/lib/utils/richText"
 import { joinLabels } from "@/lib/utils/text"
 
@@ -21,14 +22,17 @@ export function getReadingTitle(content: ReadingContent, t: TFunction): string {
   return content.question || summarizeCards(content.cards, t) || getReadingTypeLabel(content, t)
 }
 
-/** The type, unless the title already names it, followed by the deck. */
-export function getReadingSubtitle(
+/** For a page that shows the cards, so that the spread's name is its title before theirs. */
+export function getReadingHeading(
   content: ReadingContent,
-  deckName: string | null,
   t: TFunction,
-): string {
-  const typeLabel = getReadingTypeLabel(content, t)
-  return joinLabels([typeLabel !== getReadingTitle(content, t) && typeLabel, deckName])
+): { title: string; subtitle: string } {
+  const spread = arrangeCards(content, t)
+  const typeLabel = getReadingTypeLabel(spread, t)
+  const hasName =
+    spread.type === "custom" ? spread.customTypeLabel !== "" : spread.type !== "single"
+  const title = content.question || (hasName ? typeLabel : getReadingTitle(content, t))
+  return { title, subtitle: joinLabels([typeLabel !== title && typeLabel, content.deckNameText]) }
 }
 
 /** The cards, unless the title already names them, followed by the first line of text. */

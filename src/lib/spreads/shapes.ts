@@ -9,6 +9,7 @@ export const COLUMN_STEP = 1.2
 export const ROW_STEP = 2
 
 const CROSS_COLUMN_STEP = 1.6
+const CROSS_ROW_STEP = 2.2
 const CIRCLE_COLUMN_STEP = 1.3
 const CIRCLE_ROW_STEP = 2.2
 const CIRCLE_ASPECT_RATIO = 1.25
@@ -97,7 +98,7 @@ export function createCross(positionCount: number): LayoutPosition[] {
     const isHorizontal = (index - 1) % 4 < 2
     return isHorizontal
       ? createPosition(distance * CROSS_COLUMN_STEP, 0)
-      : createPosition(0, distance * ROW_STEP)
+      : createPosition(0, distance * CROSS_ROW_STEP)
   })
 }
 

@@ -11,7 +11,7 @@ import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import { normalizeName } from "@/lib/utils/text"
 
 import { createDesign, splitLabels, type SpreadDesign } from "./design"
-import { useSpreads } from "./queries"
+import { useRecordsOfSpread, useSpreads } from "./queries"
 import { saveSpread } from "./storage"
 
 export type SpreadFormValues = { name: string; notes: string; design: SpreadDesign }
@@ -57,8 +57,9 @@ export function useSpreadForm(
   onSaved: (spread: Spread) => void,
 ): SpreadFormControls {
   const { data: spreads = [] } = useSpreads()
+  const { data: ownRecords = [] } = useRecordsOfSpread(session.id)
   const otherNames = spreads
-    .filter(({ id }) => id !== session.id)
+    .filter(({ id }) => id !== session.id && ownRecords.every(record => record.id !== id))
     .map(({ content }) => content.name)
   const form = useForm<SpreadFormValues>({
     defaultValues: session.values,

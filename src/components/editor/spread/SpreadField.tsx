@@ -31,7 +31,7 @@ import { SpreadChip } from "./SpreadChip"
 
 /** A small spread leaves room for the interpretation on the first screen. Lengths are in points. */
 const MAX_SMALL_POSITION_COUNT = 5
-const MAX_HEIGHTS = { small: 250, large: 440 }
+const MAX_HEIGHTS = { small: 250, large: 460 }
 const MAX_CARD_WIDTHS = { small: 88, large: 72 }
 
 export function SpreadField() {
@@ -51,6 +51,7 @@ export function SpreadField() {
     ...resolveDrawnCard(collection, card, deck),
     position: getPositionLabel(values, card.order).trim(),
   }))
+  const isBlank = cards.length === 0 && labels.length === 1 && labels[0] === ""
   const selectedCard = cards.find(card => card.id === selectedId)
 
   function openPicker(target: CardTarget) {
@@ -85,7 +86,7 @@ export function SpreadField() {
     <>
       <FieldMessage error={translateIssue(t, errors.cards as FieldError | undefined)} />
       <SpreadPanel
-        layout={applyLabels(values.layout, labels)}
+        layout={applyLabels(values.layout, isBlank ? [t("editor.slots.choose")] : labels)}
         cards={cards}
         maxHeight={MAX_HEIGHTS[size]}
         maxCardWidth={MAX_CARD_WIDTHS[size]}

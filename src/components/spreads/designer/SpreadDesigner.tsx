@@ -23,6 +23,7 @@ import {
   type SpreadFormValues,
 } from "@/lib/spreads/useSpreadForm"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
+import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import type { SpreadDesignerParams } from "@/navigation/routes"
 
 import { DesignField } from "./DesignField"
@@ -79,7 +80,10 @@ function DesignerForm({ session, onSaved }: DesignerFormProps) {
         label={t("spreads.name")}
         placeholder={t("spreads.namePlaceholder")}
         characterLimit={MAX_LABEL_LENGTH}
-        onSubmitEditing={() => labelListRef.current?.focus()}
+        submitBehavior="submit"
+        onSubmitEditing={() =>
+          labelListRef.current ? labelListRef.current.focus() : dismissKeyboard()
+        }
       />
       <DesignField form={form} labelListRef={labelListRef} />
       <ControlledTextField

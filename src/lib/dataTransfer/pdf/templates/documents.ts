@@ -27,7 +27,7 @@ export function renderReadingDocument(content: ResolvedReading, context: Templat
     ${renderMoonRow(context)}
     <p class="overline">${t("exporting.book.attribution", { penName })}</p>
   </header>`
-  const body = markup`<main class="standalone">${renderReading(content, context, header)}</main>`
+  const body = markup`<main>${renderReading(content, context, header)}</main>`
   return renderDocument(getReadingTitle(content, t), body, context)
 }
 

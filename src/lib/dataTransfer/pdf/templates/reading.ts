@@ -1,4 +1,4 @@
-import { getReadingSubtitle, getReadingTitle } from "@/lib/readings/labels"
+import { getReadingHeading } from "@/lib/readings/labels"
 import type { ResolvedReading } from "@/lib/records/collection"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
@@ -40,7 +40,7 @@ function renderHeading(content: ResolvedReading, context: TemplateContext): Mark
   const { t } = context
   const { formatDate, formatTime } = context.dateFormatter
   const time = getRecordedTime(content)
-  const title = getReadingTitle(content, t)
+  const { title, subtitle } = getReadingHeading(content, t)
   const phase = getRecordedMoonPhase(content)
   const timeLabels = [formatDate(time, "weekday"), formatTime(time), t(`moon.${phase}`)]
 
@@ -49,7 +49,7 @@ function renderHeading(content: ResolvedReading, context: TemplateContext): Mark
     <div>
       <p class="caption">${renderMoon(phase, context)}${joinLabels(timeLabels)}</p>
       <h3 dir="auto" class="${title.length > MAX_LARGE_TITLE_LENGTH && "long"}">${title}</h3>
-      <p class="caption">${getReadingSubtitle(content, content.deckNameText, t)}</p>
+      <p class="caption">${subtitle}</p>
     </div>
   </header>`
 }

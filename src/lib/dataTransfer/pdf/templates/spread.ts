@@ -12,7 +12,7 @@ import type { TemplateContext } from "./types"
 
 /** In CSS pixels. `fontSize` is equal to that of the class `position`. */
 const NARROW_DIAGRAM = { width: 310, maxHeight: 400, maxCardWidth: 76, fontSize: 9.5 }
-const WIDE_DIAGRAM = { ...NARROW_DIAGRAM, width: 460, maxHeight: 560 }
+const WIDE_DIAGRAM = { ...NARROW_DIAGRAM, width: 460, maxHeight: 480 }
 const MIN_NARROW_CARD_WIDTH = 48
 const EXTRA_CARD_WIDTH = 30
 const LEGEND_ROW_HEIGHT = 30

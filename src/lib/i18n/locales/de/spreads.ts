@@ -35,7 +35,7 @@ export const spreads: Translations["spreads"] = {
     },
   },
   designer: {
-    title: "Mein Legemuster",
+    title: "Legemuster",
     shape: "Form",
     shapes: {
       row: "Reihe",
