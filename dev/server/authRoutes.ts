@@ -59,6 +59,11 @@ export const AUTH_ROUTES: Routes = {
     if (session) state.validRefreshTokens.delete(session)
   },
 
+  "GET /account/status"(state, { url }): ApiSchemas["AccountStatus"] {
+    const accounts = [...state.accountsByEmail.values()]
+    return { exists: accounts.some(({ userId }) => userId === url.searchParams.get("userId")) }
+  },
+
   "DELETE /account"(state, request) {
     const account = state.sessionsByAccessToken.get(request.accessToken)?.account
     if (account && isAccountDeleted(state, account)) return

@@ -101,3 +101,17 @@ def test_sign_in_does_not_wait_for_key_share_lock_of_upload(client, device, cloc
             return await find_or_create_user(session, EMAIL, clock())
 
     assert str(client.portal.call(find_locked_user)) == device.user_id
+
+
+def test_status_reports_existing_account(client, device):
+    response = client.get("/account/status", params={"userId": device.user_id})
+
+    assert response.json() == {"exists": True}
+
+
+def test_status_reports_deleted_account(client, device):
+    device.delete_account()
+
+    response = client.get("/account/status", params={"userId": device.user_id})
+
+    assert response.json() == {"exists": False}

@@ -1,7 +1,12 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
 
 from app.account.access import load_account
 from app.account.deletion import confirm_deletion, delete_user
+from app.account.models import User
+from app.account.schemas import AccountStatus
 from app.dependencies import Claims, Context, Session
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
@@ -18,3 +23,14 @@ async def delete_account(session: Session, context: Context, claims: Claims) -> 
     if not await confirm_deletion(session, context.media_storage, claims.user_id):
         account = await load_account(session, context, claims)
         await delete_user(session, context.media_storage, account.user_id)
+
+
+@router.get("/account/status")
+async def get_account_status(
+    session: Session, user_id: Annotated[UUID, Query(alias="userId")]
+) -> AccountStatus:
+    """Lets a device distinguish the rows of a signed-out account from those of a deleted one.
+
+    It needs no token: the device has none for that account, and a user id cannot be guessed.
+    """
+    return AccountStatus(exists=await session.get(User, user_id) is not None)

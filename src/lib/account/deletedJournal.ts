@@ -8,7 +8,12 @@ import { deleteOwnerRows, listOwnerRows, transferOwnerRows } from "./ownerRows"
 
 /** Makes the journal of the deleted account `userId` the guest's. It is idempotent. */
 export async function transferDeletedJournal(device: DeviceStorage, userId: string): Promise<void> {
-  await runInTransaction(device.database, async transaction => {
+  await transferDeletedRows(device.database, userId)
+  await transferProfile(device.keyValueStorage, userId, GUEST_OWNER_ID)
+}
+
+export async function transferDeletedRows(database: Database, userId: string): Promise<void> {
+  await runInTransaction(database, async transaction => {
     const rows = await listOwnerRows(transaction, userId)
     if (rows.length > 0) await transferOwnerRows(transaction, userId, GUEST_OWNER_ID, rows)
     await deleteOwnerRows(transaction, userId)
@@ -19,7 +24,6 @@ export async function transferDeletedJournal(device: DeviceStorage, userId: stri
       Array.from(recordIds, recordId => ({ recordId, userId })),
     )
   })
-  await transferProfile(device.keyValueStorage, userId, GUEST_OWNER_ID)
 }
 
 /** Returns the rows that the guest has kept to `userId`, so that they can be erased separately. */

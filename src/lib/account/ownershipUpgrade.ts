@@ -1,13 +1,14 @@
 import { sql } from "kysely"
 import { v4 as createUuid } from "uuid"
 
+import { fetchAccountStatus } from "@/lib/api/authRoutes"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import { findProfile, transferProfile } from "@/lib/profile/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 
-import { transferDeletedJournal } from "./deletedJournal"
-import type { DeviceStorage } from "./device"
+import { transferDeletedRows, transferDeletedJournal } from "./deletedJournal"
+import type { Device, DeviceStorage } from "./device"
 import { hashIdentities, putIdentityHashes } from "./identities"
 import { listOwnerRows, transferOwnerRows } from "./ownerRows"
 import { getJournalUserId, isAccountDeleted, type Session } from "./schema"
@@ -20,6 +21,25 @@ export async function reconcileOwnership(device: DeviceStorage): Promise<void> {
   if (await hasSessionFlag(device.database, "needsOwnershipUpgrade"))
     await upgradeOwnership(device, session)
   if (isAccountDeleted(session)) await transferDeletedJournal(device, session.userId)
+}
+
+/**
+ * The first release recorded an account's deletion only until the next sign-in. Only the server can
+ * tell whether an earlier owner still exists. If not, no sign-in could show its rows again.
+ * Returns whether any owner's rows became the guest's.
+ */
+export async function recoverDeletedJournals({
+  database,
+  sendRequest,
+}: Pick<Device, "database" | "sendRequest">): Promise<boolean> {
+  let hasTransferred = false
+  for (const { ownerId } of await database.selectFrom("unverifiedOwners").selectAll().execute()) {
+    const { exists } = await fetchAccountStatus(sendRequest, ownerId)
+    if (!exists) await transferDeletedRows(database, ownerId)
+    await database.deleteFrom("unverifiedOwners").where("ownerId", "=", ownerId).execute()
+    hasTransferred ||= !exists
+  }
+  return hasTransferred
 }
 
 /** Without an active session, the first release showed every owner's rows and wrote as the guest. */

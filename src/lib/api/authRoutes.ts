@@ -40,3 +40,15 @@ export function revokeTokens(
 export function requestAccountDeletion(sendRequest: SendRequest): Promise<void> {
   return sendRequest({ method: "DELETE", url: "/account" })
 }
+
+export function fetchAccountStatus(
+  sendRequest: SendRequest,
+  userId: string,
+): Promise<ApiSchemas["AccountStatus"]> {
+  return sendRequest({
+    method: "GET",
+    url: "/account/status",
+    params: { userId },
+    responseMediaType: "application/json",
+  })
+}

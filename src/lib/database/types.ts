@@ -150,6 +150,8 @@ export type Tables = DerivedTables & {
   drafts: DraftsTable
   session: SessionTable
   sessionFlags: { name: SessionFlag }
+  /** See `recoverDeletedJournals`. */
+  unverifiedOwners: { ownerId: string }
   accountIdentities: AccountIdentitiesTable
   deletedAccountRecords: DeletedAccountRecordsTable
   syncCheckpoints: SyncCheckpointsTable

@@ -12,4 +12,9 @@ export const ownership = [
 
   `create table sessionFlags (name text primary key) strict, without rowid`,
   `insert into sessionFlags select 'needsOwnershipUpgrade' from session`,
+
+  `create table unverifiedOwners (ownerId text primary key) strict, without rowid`,
+  `insert into unverifiedOwners
+    select ownerId from records union select ownerId from drafts
+    except select userId from session except select 'guest'`,
 ]

@@ -1,0 +1,5 @@
+from app.schemas import ApiModel
+
+
+class AccountStatus(ApiModel):
+    exists: bool
