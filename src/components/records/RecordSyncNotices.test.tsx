@@ -1,8 +1,15 @@
 import { screen, waitFor } from "@testing-library/react-native"
+import { v4 as createUuid } from "uuid"
 
+import { putDraft } from "@/lib/records/drafts/storage"
+import { putRecords } from "@/lib/records/storage"
+import { buildConflictCopy } from "@/lib/records/version"
+import { saveSpread } from "@/lib/spreads/storage"
+import { buildSpreadFormValues } from "@/lib/spreads/useSpreadForm"
 import { EMAIL, listServerQuestions, setUpInMemoryServer, signInAndSync } from "@test/account"
 import { editReading, insertReading } from "@test/database"
 import { fillField, renderReadingEdit } from "@test/editor"
+import { GUEST_SCOPE } from "@test/factories"
 import { createTestDevice, pressButton, renderApp } from "@test/renderApp"
 import { downloadAccount } from "@test/sync/scenarios"
 
@@ -15,7 +22,12 @@ async function renderConflictCopy() {
   const tablet = await downloadAccount(server.url, EMAIL)
   await tablet.editReading(reading, { question: "From the tablet" })
   await tablet.runCycle()
-  await editReading(device.database, reading, { question: "From the phone" })
+  await editReading(
+    device.database,
+    reading,
+    { question: "From the phone" },
+    { userId: tablet.session.userId },
+  )
   await renderApp(device)
   await pressButton(/Conflict copy/)
 }
@@ -81,6 +93,29 @@ it("leads from a deleted reading to the copy of the edit that lost", async () =>
   await pressButton("Open the kept copy")
 
   expect(await screen.findByRole("heading", { name: "From the phone" })).toBeOnTheScreen()
+})
+
+it("shows a spread's conflict in its designer", async () => {
+  const device = await createTestDevice()
+  const content = {
+    name: "Seed",
+    layout: [{ label: null, x: 0, y: 0, scale: 1, isSideways: false }],
+    notes: null,
+  }
+  const spread = await saveSpread(
+    device.database,
+    { id: createUuid(), baseVersion: null, content },
+    GUEST_SCOPE,
+  )
+  await putRecords(device.database, [
+    { ...buildConflictCopy(spread), content: { ...content, notes: "From the tablet" } },
+  ])
+  const draft = { id: spread.id, baseVersion: spread, values: buildSpreadFormValues(content) }
+  await putDraft(device.database, { ownerId: "guest", recordType: "spread" }, draft)
+
+  await renderApp(device)
+
+  expect(await screen.findByText(/What differs: Notes$/)).toBeOnTheScreen()
 })
 
 it("shows why a reading was rejected, and uploads it on Retry", async () => {

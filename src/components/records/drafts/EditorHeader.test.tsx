@@ -5,7 +5,7 @@ import { fillField, openNewReading, renderNewReading } from "@test/editor"
 import { pressButton } from "@test/renderApp"
 
 describe("closing", () => {
-  it("asks nothing when a change has been undone", async () => {
+  it("shows no dialog when a change has been undone", async () => {
     const device = await renderNewReading()
     await fillField("Question", "W")
     await fillField("Question", "")

@@ -9,6 +9,7 @@ import { showDiscardError } from "@/components/records/drafts/DiscardDialog"
 import { DraftGate } from "@/components/records/drafts/DraftGate"
 import { EditorHeader } from "@/components/records/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/records/drafts/RestoredDraftNotice"
+import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { Button } from "@/components/ui/Button"
 import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -62,6 +63,7 @@ function DesignerForm({ session, onSaved }: DesignerFormProps) {
     showToast(t("spreads.designer.success"))
     onSaved(spread)
   })
+  const closeDesigner = () => draft.discardDraft(navigation.goBack).catch(showDiscardError)
 
   return (
     <ScrollScreen
@@ -71,6 +73,7 @@ function DesignerForm({ session, onSaved }: DesignerFormProps) {
       className="gap-2.5"
     >
       {session.isRestored && <RestoredDraftNotice />}
+      <SpreadSyncNotices spreadId={session.id} onDeleted={closeDesigner} />
       <ControlledTextField
         control={form.control}
         name="name"
@@ -95,18 +98,34 @@ function DesignerForm({ session, onSaved }: DesignerFormProps) {
         characterLimit={MAX_NOTES_LENGTH}
       />
       {session.baseVersion && (
-        <DeleteSpreadButton
-          spreadId={session.id}
-          onDeleted={() => draft.discardDraft(navigation.goBack).catch(showDiscardError)}
-        />
+        <DeleteSpreadButton spreadId={session.id} onDeleted={closeDesigner} />
       )}
     </ScrollScreen>
   )
 }
 
-type DeleteSpreadButtonProps = { spreadId: string; onDeleted: () => void }
+type StoredSpreadProps = { spreadId: string; onDeleted: () => void }
 
-function DeleteSpreadButton({ spreadId, onDeleted }: DeleteSpreadButtonProps) {
+function SpreadSyncNotices({ spreadId, onDeleted }: StoredSpreadProps) {
+  const { data: records } = useRecordsOfSpread(spreadId)
+  const [dialogRecord, setDialogRecord] = useState<Spread | null>(null)
+  const record = records?.find(({ id }) => id === spreadId)
+
+  return (
+    <>
+      {record && <RecordSyncNotices record={record} onDelete={() => setDialogRecord(record)} />}
+      {dialogRecord && (
+        <DeleteRecordDialog
+          record={dialogRecord}
+          onClose={() => setDialogRecord(null)}
+          onDeleted={onDeleted}
+        />
+      )}
+    </>
+  )
+}
+
+function DeleteSpreadButton({ spreadId, onDeleted }: StoredSpreadProps) {
   const { t } = useTranslation()
   const { data: records = [] } = useRecordsOfSpread(spreadId)
   // A copy, because the deletion empties `records` while the dialog is still open.
