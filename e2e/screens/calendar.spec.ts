@@ -30,3 +30,12 @@ test("calendar on the free tier", async ({ openApp, page, t }) => {
   await expect(page.getByText(t("calendar.locked.title"))).toBeVisible()
   await app.captureScreen("calendar-locked")
 })
+
+test("calendar with a reading on most days", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "fiveYears", isPremium: true })
+
+  await page.getByRole("tab", { name: t("tabs.Calendar") }).click()
+  await page.getByRole("button", { name: t("calendar.previous.month") }).click()
+  await expect(page.getByTestId("reading-dot").nth(10)).toBeVisible()
+  await app.captureScreen("calendar-full-month")
+})

@@ -38,3 +38,13 @@ test("follow-up on the free tier", async ({ openApp, page, t }) => {
   await expect(page.getByText(t("followUp.dormant.title"))).toBeVisible()
   await app.captureScreen("follow-up-dormant-warning")
 })
+
+test("a reading that goes dormant within a week", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+
+  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await page.getByRole("searchbox").fill("awake again")
+  await page.getByRole("button", { name: "What is it this time?" }).click()
+  await expect(page.getByText(t("reading.dormant.upcomingBody"))).toBeVisible()
+  await app.captureScreen("reading-dormant-soon")
+})
