@@ -76,7 +76,7 @@ export function JournalBrowser({ initialSearchText, onClearFilters }: JournalBro
         query={query}
         searchTerms={searchTerms}
         refreshControl={refreshControl}
-        hasMonthHeadings={matchCount === null}
+        hasMonthHeadings={!searchTerms?.length}
         header={
           matchCount === null ? (
             <DormantBanner className="mb-2" />

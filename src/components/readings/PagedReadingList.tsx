@@ -90,7 +90,7 @@ export function PagedReadingList({
       ListEmptyComponent={isError ? <ErrorState onRetry={refetch} /> : data && emptyState}
       onEndReached={() => fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
-      // The default keeps the rows in view still, which hides a new first row above them.
+      // The default anchors the scroll offset to the visible rows, which hides a new first row.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       drawDistance={drawDistance}

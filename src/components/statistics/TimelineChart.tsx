@@ -1,3 +1,4 @@
+import { maxBy } from "es-toolkit/array/maxBy"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -16,9 +17,8 @@ type TimelineChartProps = { timeline: Timeline }
 export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProps) {
   const { t } = useTranslation()
   const { formatDate } = useDateFormatter()
-  const peakBucket = buckets.reduce((peak, bucket) =>
-    bucket.readingCount >= peak.readingCount ? bucket : peak,
-  )
+  // Among equal buckets, the latest is the peak.
+  const peakBucket = maxBy([...buckets].reverse(), bucket => bucket.readingCount)
   const hasAllLabels = buckets.length <= MAX_LABELLED_BUCKET_COUNTS[unit]
   const labelledBuckets = buckets.filter(
     (_, index) => hasAllLabels || index === 0 || index === buckets.length - 1,
@@ -35,6 +35,8 @@ export function TimelineChart({ timeline: { unit, buckets } }: TimelineChartProp
     const period = unit === "week" ? t("statistics.timeline.week", { date }) : date
     return `${period}, ${t("common.counts.readingCount", { count: bucket.readingCount })}`
   }
+
+  if (!peakBucket) return null
 
   return (
     <ChartPanel

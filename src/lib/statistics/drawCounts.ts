@@ -1,4 +1,5 @@
 import { groupBy } from "es-toolkit/array/groupBy"
+import { maxBy } from "es-toolkit/array/maxBy"
 import { sumBy } from "es-toolkit/math/sumBy"
 
 import type { CardDrawCounts, DeckDrawCounts } from "./types"
@@ -10,13 +11,11 @@ export function countDraws(drawCounts: readonly { drawCount: number }[]): number
 /** One entry for each card, most drawn first. Among equals, the latest drawn comes first. */
 export function mergeDrawCounts(drawCounts: CardDrawCounts[]): CardDrawCounts[] {
   return Object.values(groupBy(drawCounts, counts => counts.identity))
-    .map(group => ({
-      ...group.reduce((latest, counts) =>
-        counts.lastDrawnAt > latest.lastDrawnAt ? counts : latest,
-      ),
-      drawCount: countDraws(group),
-      reversedCount: sumBy(group, counts => counts.reversedCount),
-    }))
+    .flatMap(group => {
+      const latestDraw = maxBy(group, counts => counts.lastDrawnAt)
+      const reversedCount = sumBy(group, counts => counts.reversedCount)
+      return latestDraw ? { ...latestDraw, drawCount: countDraws(group), reversedCount } : []
+    })
     .sort((left, right) => right.drawCount - left.drawCount || right.lastDrawnAt - left.lastDrawnAt)
 }
 
