@@ -5,8 +5,7 @@ import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
 import { useStatistics } from "@/lib/statistics/queries"
-import type { StatisticsFilters } from "@/lib/statistics/storage"
-import { MIN_READING_COUNT } from "@/lib/statistics/types"
+import { type StatisticsFilters, MIN_READING_COUNT } from "@/lib/statistics/types"
 
 type EmptyStatisticsProps = {
   filters: Omit<StatisticsFilters, "range">

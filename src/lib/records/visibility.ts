@@ -47,11 +47,15 @@ export function selectCountedCards(database: Database, scope: JournalScope): Car
 }
 
 /** The cards of `selectCountedCards` without the join, which dominates a whole-journal aggregate. */
-export function scanCountedCards(database: Database, scope: JournalScope): CardScanQuery {
+export function scanCountedCards(
+  database: Database,
+  scope: JournalScope,
+  readingFilter: RawBuilder<boolean> = sql`true`,
+): CardScanQuery {
   const excludedRowIds = database
     .selectFrom("readings")
     .select("recordRowId")
-    .where(({ not }) => not(isCounted(scope)))
+    .where(({ and, not }) => not(and([isCounted(scope), readingFilter])))
   return database.selectFrom("drawnCards").where("recordRowId", "not in", excludedRowIds)
 }
 

@@ -13,19 +13,29 @@ export function selectCardsOfReadings(database: Database, readings: ReadingsQuer
 
 /** One entry for each distinct value of `groupColumns`. */
 export async function listDrawCounts(
+  database: Database,
   query: CardScanQuery,
   groupColumns: ("identity" | "deckKey")[],
   collection: Collection,
 ): Promise<CardDrawCounts[]> {
-  // With max(), SQLite takes the other columns from the latest draw.
-  const rows = await query
-    .select(CARD_REFERENCE_COLUMNS)
+  // With max(), SQLite takes the primary key from the latest draw. Joining that one draw afterwards
+  // lets the aggregate read only an index.
+  const counts = query
+    .select(["recordRowId", "id"])
     .select(({ fn }) => [
       fn.countAll<number>().as("drawCount"),
       fn.sum<number>("reversed").as("reversedCount"),
       fn.max("drawnAt").as("lastDrawnAt"),
     ])
     .groupBy(groupColumns)
+  const rows = await database
+    .selectFrom(counts.as("counts"))
+    .innerJoin("drawnCards", join =>
+      join
+        .onRef("drawnCards.recordRowId", "=", "counts.recordRowId")
+        .onRef("drawnCards.id", "=", "counts.id"),
+    )
+    .select([...CARD_REFERENCE_COLUMNS, "drawCount", "reversedCount", "lastDrawnAt"])
     .execute()
   return rows.map(row => resolveCardRow(collection, row))
 }

@@ -73,7 +73,7 @@ export async function loadCardHistory(
     querentDrawCount,
     lastDate: days.at(-1)?.localDate ?? null,
     timeline: days.length >= MIN_TIMELINE_DAY_COUNT ? buildTimeline(days, null, scope.now) : null,
-    coOccurringCards: await listMostDrawnCards(otherCards, collection),
+    coOccurringCards: await listMostDrawnCards(database, otherCards, collection),
     hasDormantReadings: await hasDormantDraw(database, card.identity, scope),
   }
 }
@@ -98,6 +98,7 @@ export async function listCardReadings(
 }
 
 async function listMostDrawnCards(
+  database: Database,
   cards: CardScanQuery,
   collection: Collection,
 ): Promise<CardDrawCounts[]> {
@@ -105,7 +106,7 @@ async function listMostDrawnCards(
     .having(({ fn }) => fn.countAll(), ">=", MIN_CO_OCCURRENCE_COUNT)
     .orderBy(({ fn }) => fn.countAll(), "desc")
     .limit(MAX_LISTED_CARD_COUNT)
-  return mergeDrawCounts(await listDrawCounts(mostDrawnCards, ["identity"], collection))
+  return mergeDrawCounts(await listDrawCounts(database, mostDrawnCards, ["identity"], collection))
 }
 
 async function hasDormantDraw(

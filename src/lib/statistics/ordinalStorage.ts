@@ -6,6 +6,9 @@ import { type CardsQuery, getFreeWindowStart, selectCountedCards } from "@/lib/r
 
 import type { DrawOrdinal } from "./types"
 
+/** The draws of a card up to and including one reading: in all, and within 30 days. */
+type EarlierDrawCounts = { totalCount: number; windowCount: number }
+
 /**
  * Keyed by the id of the drawn card, among the user's own readings. Empty for a dormant reading, a
  * conflict copy and a reading for a querent. Omits a card whose count would include a dormant draw.
@@ -27,7 +30,7 @@ export async function loadDrawOrdinals(
   const identities = draws.map(draw => draw.identity)
   const windowStart = getFreeWindowStart(new Date(occurredAt)).getTime()
 
-  async function countDraws(cards: CardsQuery) {
+  async function countDraws(cards: CardsQuery): Promise<Map<string, EarlierDrawCounts>> {
     const rows = await cards
       .select([
         "identity",

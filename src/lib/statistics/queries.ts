@@ -8,8 +8,8 @@ import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
 import { listCardReadings, loadCardHistory, type CardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
-import { loadStatistics, type StatisticsFilters } from "./storage"
-import type { DrawOrdinal, Statistics } from "./types"
+import { loadStatistics } from "./storage"
+import type { StatisticsFilters, DrawOrdinal, Statistics } from "./types"
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {

@@ -1,29 +1,18 @@
 import { sumBy } from "es-toolkit/math/sumBy"
+import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { applyReadingFilters, OWN_READINGS } from "@/lib/journal/filters"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
-import {
-  type CardScanQuery,
-  scanCountedCards,
-  selectCountedReadings,
-} from "@/lib/records/visibility"
+import { scanCountedCards, selectCountedReadings } from "@/lib/records/visibility"
 
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
-import { getRangeStart, type StatisticsRange } from "./ranges"
+import { getRangeStart } from "./ranges"
 import { summarizeDraws } from "./summary"
 import { buildTimeline } from "./timeline"
-import type { Statistics } from "./types"
-
-export type StatisticsFilters = {
-  range: StatisticsRange
-  deckKey: string | null
-  /** Without it, only the user's own readings count. */
-  querent?: string | null
-  tag?: string | null
-}
+import type { Statistics, StatisticsFilters } from "./types"
 
 export async function loadStatistics(
   database: Database,
@@ -37,14 +26,14 @@ export async function loadStatistics(
   let cards =
     rangeStart || querent || tag
       ? selectCardsOfReadings(database, readings)
-      : scanOwnCards(database, scope)
+      : scanCountedCards(database, scope, sql`querentKey is null`)
 
   if (deckKey) {
     readings = readings.where(isReadingOfDeck(deckKey))
     cards = cards.where("deckKey", "=", deckKey)
   }
   const collection = await loadCollection(database, scope)
-  const drawCounts = await listDrawCounts(cards, ["identity", "deckKey"], collection)
+  const drawCounts = await listDrawCounts(database, cards, ["identity", "deckKey"], collection)
   const dateCounts = await readings
     .select(({ fn }) => ["localDate", fn.countAll<number>().as("readingCount")])
     .groupBy("localDate")
@@ -55,12 +44,4 @@ export async function loadStatistics(
     readingCount: sumBy(dateCounts, day => day.readingCount),
     timeline: buildTimeline(dateCounts, rangeStart, scope.now),
   }
-}
-
-function scanOwnCards(database: Database, scope: JournalScope): CardScanQuery {
-  const querentRowIds = database
-    .selectFrom("readings")
-    .select("recordRowId")
-    .where("querentKey", "is not", null)
-  return scanCountedCards(database, scope).where("recordRowId", "not in", querentRowIds)
 }

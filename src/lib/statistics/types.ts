@@ -1,6 +1,8 @@
 import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
 import type { ResolvedCard } from "@/lib/records/collection"
 
+import type { StatisticsRange } from "./ranges"
+
 /** With fewer readings in its range, the Statistics screen shows an empty state. */
 export const MIN_READING_COUNT = 3
 export const MAX_LISTED_CARD_COUNT = 10
@@ -44,3 +46,11 @@ export type Statistics = DrawSummary & { readingCount: number; timeline: Timelin
 
 /** `ordinal` counts the card's draws in the 30 days that end with a reading. */
 export type DrawOrdinal = { ordinal: number; isFirstInJournal: boolean }
+
+export type StatisticsFilters = {
+  range: StatisticsRange
+  deckKey: string | null
+  /** Without it, only the user's own readings count. */
+  querent?: string | null
+  tag?: string | null
+}

@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { buildMonthGrid, getMonthOfDate, listWeekdays } from "@/lib/journal/calendar/monthGrid"
-import type { DaySummaries } from "@/lib/journal/calendar/storage"
+import type { DaySummaries } from "@/lib/journal/calendar/types"
 import { useContentWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"

@@ -2,12 +2,8 @@ import { useIsFocused } from "@react-navigation/native"
 
 import { useJournalQuery } from "@/lib/records/queries"
 
-import {
-  countReadingsByMonth,
-  loadDaySummaries,
-  type DaySummaries,
-  type ReadingCounts,
-} from "./storage"
+import { countReadingsByMonth, loadDaySummaries } from "./storage"
+import type { DaySummaries, ReadingCounts } from "./types"
 
 export function useDaySummaries(month: string): DaySummaries {
   const { data } = useJournalQuery(

@@ -1,20 +1,12 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import type { CardReference } from "@/lib/records/cardIdentity"
 import { getCardDeck } from "@/lib/records/deckIdentity"
 import type { JournalScope } from "@/lib/records/scope"
 import { loadReadings, selectVisibleReadings, type ReadingsQuery } from "@/lib/records/visibility"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
-/** `firstCard` is from the day's earliest reading that has a card. */
-export type DaySummary = { readingCount: number; firstCard?: CardReference & { reversed: boolean } }
-
-/** By date. A date that has no readings is absent. */
-export type DaySummaries = Partial<Record<string, DaySummary>>
-
-/** By month. A month that has no readings is absent. */
-export type ReadingCounts = Partial<Record<string, number>>
+import type { DaySummaries, ReadingCounts } from "./types"
 
 export async function loadDaySummaries(
   database: Database,

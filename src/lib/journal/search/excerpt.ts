@@ -56,7 +56,7 @@ function findTermMatch(
 
   const card = term.kind === "card" ? findMatchingCard(content.cards, term) : undefined
   const pattern = card ? tokenizeText(card.name) : term.pattern
-  const hasPattern = (text: string) => buildSearchText(text).includes(pattern)
+  const hasPattern = (text: string): boolean => buildSearchText(text).includes(pattern)
   if (hasPattern(title.slice(0, VISIBLE_TITLE_LENGTH))) return { pattern, card }
 
   const namedCard = card ?? content.cards.find(({ name }) => hasPattern(name))

@@ -11,7 +11,7 @@ import type { ReadingsQuery } from "@/lib/records/visibility"
 import { createCardFinder } from "./cardFinder"
 import { parseSearchTerms, type SearchTerm } from "./terms"
 
-const INITIAL_AND_COMMON_LETTERS = /^.[aeot]*(?=.{3})/u
+const INITIAL_AND_COMMON_LETTERS = /^.[aeinorst]*(?=.{3})/u
 
 type Predicate = RawBuilder<boolean>
 
@@ -82,7 +82,7 @@ function hasRow(
  * rejects most rows.
  */
 function hasText(pattern: string): Predicate {
-  const contains = (text: string) => sql<boolean>`searchText glob ${`*${text}*`}`
+  const contains = (text: string): Predicate => sql`searchText glob ${`*${text}*`}`
   if (pattern.startsWith(" ")) {
     const storedPattern = capitalizeInitials(pattern)
     const prefilter = contains(storedPattern.slice(1))
@@ -93,5 +93,5 @@ function hasText(pattern: string): Predicate {
   }
   const prefilter = contains(pattern.replace(INITIAL_AND_COMMON_LETTERS, ""))
   const wordStart = capitalizeInitials(` ${pattern}`).slice(1)
-  return sql`(${prefilter} and (${contains(wordStart)} or ${contains(pattern)}))`
+  return sql`(${prefilter} and (${contains(pattern)} or ${contains(wordStart)}))`
 }
