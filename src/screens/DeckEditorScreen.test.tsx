@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native"
 
 import { listDecks } from "@/lib/records/collectionStorage"
+import { putDraft } from "@/lib/records/drafts/storage"
 import type { DeckContent } from "@/lib/records/schemas/deck"
 import { insertDeck, insertDecks, insertReading } from "@test/database"
 import { fillField } from "@test/editor"
@@ -195,4 +196,17 @@ it.each([
   await pressButton("Mark as acquired")
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+it("saves a draft from schema version 1", async () => {
+  const values = {
+    ...{ name: "Moss", kind: "tarot", status: "owned", cardSystem: "thoth", cardCount: "" },
+    ...{ isMajorsOnly: false, themes: [], themeInput: "", notes: "", photos: [] },
+  }
+  const draft = { id: "0b0f6d4e-6a55-4c0e-9d53-0c1f4f3a7e21", baseVersion: null, values }
+  await putDraft(device.database, { ownerId: "guest", recordType: "deck" }, draft)
+
+  await renderApp(device)
+
+  expect(await saveAndReadDeck()).toMatchObject({ name: "Moss", author: null, suitNames: null })
 })

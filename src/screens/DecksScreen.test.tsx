@@ -43,3 +43,9 @@ it("starts a wished deck from the empty wish list", async () => {
   await screen.findByRole("heading", { name: "New deck" })
   expect(screen.getByRole("tab", { name: "Wish list" })).toBeSelected()
 })
+
+it("distinguishes two decks with one name", async () => {
+  await openDecks([{ name: "Moss" }, { name: "Moss", cardSystem: "thoth" }])
+
+  expect(await screen.findByRole("button", { name: /Moss.*Thoth/ })).toBeOnTheScreen()
+})

@@ -1,8 +1,13 @@
-import { waitFor } from "@testing-library/react-native"
+import { screen, waitFor } from "@testing-library/react-native"
 
 import { insertDeck } from "@test/database"
 import { buildPhoto } from "@test/factories"
-import { createTestDevice, openTab, renderApp } from "@test/renderApp"
+import { storePhoto } from "@test/photos"
+import { createTestDevice, openTab, pressButton, renderApp } from "@test/renderApp"
+
+function countImages(): number {
+  return screen.container.queryAll(element => element.props.recyclingKey !== undefined).length
+}
 
 it("loads only a deck's first photo as its cover", async () => {
   const device = await createTestDevice()
@@ -14,4 +19,19 @@ it("loads only a deck's first photo as its cover", async () => {
   await openTab("Decks")
 
   await waitFor(() => expect(new Set(getUri.mock.calls.flat())).toEqual(new Set([firstPhoto.id])))
+})
+
+it("removes the cover from the editor together with its photo", async () => {
+  const device = await createTestDevice()
+  await insertDeck(device.database, { name: "Moss", photos: [await storePhoto(device.services)] })
+  await renderApp(device)
+  await openTab("Decks")
+  await pressButton(/Moss/)
+  await pressButton("Edit")
+  // The tile, the deck's page, the editor's cover and the editor's thumbnail.
+  await waitFor(() => expect(countImages()).toBe(4))
+
+  await pressButton("Remove photo 1")
+
+  expect(countImages()).toBe(2)
 })

@@ -13,7 +13,6 @@ import { ActionSheet } from "@/components/ui/ActionMenu"
 import { InlineIcon } from "@/components/ui/Icon"
 import { showActionError, showActionToast } from "@/components/ui/showToast"
 import { Text } from "@/components/ui/Text"
-import type { ReadingPhoto } from "@/lib/decks/cards/entryStorage"
 import { useCardReadingPhotos, useSetCardPhoto } from "@/lib/decks/cards/queries"
 import { usePhotoUri } from "@/lib/photos/queries"
 import { pickCardReference } from "@/lib/records/cardIdentity"
@@ -42,7 +41,7 @@ export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
     })
   }
 
-  function cropReadingPhoto(uri: string, { reversed }: ReadingPhoto) {
+  function cropReadingPhoto(uri: string, reversed: boolean) {
     setIsSheetOpen(false)
     const target = { ...pickCardReference(card), reversed, position: null }
     navigation.navigate("CardPhoto", { uri, targets: [target] })
@@ -88,7 +87,7 @@ export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
                   key={photo.photoId}
                   photoId={photo.photoId}
                   label={t("photos.position", { number: index + 1, total: readingPhotos.length })}
-                  onSelect={uri => cropReadingPhoto(uri, photo)}
+                  onSelect={uri => cropReadingPhoto(uri, photo.reversed)}
                 />
               ))}
             </View>

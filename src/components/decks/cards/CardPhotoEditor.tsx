@@ -15,7 +15,7 @@ import { useSaveCardFace } from "@/lib/decks/cards/queries"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { changeCropRegion, createCropRegion, type CropChange } from "@/lib/photos/crop"
 import type { FaceTarget } from "@/lib/photos/faceTargets"
-import { getDisplayName, resolveCard } from "@/lib/records/collection"
+import { getDisplayName, resolveCard, type ResolvedCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { ImageSize } from "@/lib/services"
 import { playImpactHaptic } from "@/lib/theme/haptics"
@@ -42,12 +42,8 @@ export function CardPhotoEditor({ uri, imageSize, targets, onClose }: CardPhotoE
     const card = resolveCard(collection, target)
     return { ...target, ...card, name: getDisplayName(card, language) }
   })
-  const [index, setIndex] = useState(
-    Math.max(
-      0,
-      cards.findIndex(card => card.photoId === null),
-    ),
-  )
+  const [pendingIndices, setPendingIndices] = useState(() => listInitialSteps(cards))
+  const [index, setIndex] = useState(pendingIndices[0] ?? 0)
   const [savedCount, setSavedCount] = useState(0)
   const card = cards[index]
   // A face is stored upright, so the photo is turned for a reversed card.
@@ -56,8 +52,8 @@ export function CardPhotoEditor({ uri, imageSize, targets, onClose }: CardPhotoE
   if (!card) return null
 
   const hasSteps = cards.length > 1
-  // A card that has a photo keeps it, unless the user selects that card.
-  const nextIndex = cards.findIndex((other, otherIndex) => otherIndex > index && !other.photoId)
+  const remainingIndices = pendingIndices.filter(other => other !== index)
+  const nextIndex = remainingIndices.find(other => other > index) ?? remainingIndices[0]
 
   const applyChange = (change: CropChange) =>
     region.set(changeCropRegion(region.get(), change, imageSize))
@@ -69,7 +65,8 @@ export function CardPhotoEditor({ uri, imageSize, targets, onClose }: CardPhotoE
 
   const advanceStep = (count: number) => {
     setSavedCount(count)
-    if (nextIndex !== -1) return selectCard(nextIndex)
+    setPendingIndices(remainingIndices)
+    if (nextIndex !== undefined) return selectCard(nextIndex)
     if (count > 0) showToast(t("photos.crop.saved", { count }))
     onClose()
   }
@@ -128,7 +125,7 @@ export function CardPhotoEditor({ uri, imageSize, targets, onClose }: CardPhotoE
             />
           )}
           <Button
-            label={t(nextIndex === -1 ? "photos.crop.save" : "photos.crop.saveAndContinue")}
+            label={t(nextIndex === undefined ? "photos.crop.save" : "photos.crop.saveAndContinue")}
             isLoading={faceSave.isPending}
             onPress={saveFace}
             className="flex-1"
@@ -137,4 +134,11 @@ export function CardPhotoEditor({ uri, imageSize, targets, onClose }: CardPhotoE
       </FontScaleLimitContext>
     </Screen>
   )
+}
+
+/** The indices of the cards that have no photo, or all indices if every card has one. */
+function listInitialSteps(cards: ResolvedCard[]): number[] {
+  const indices = [...cards.keys()]
+  const indicesWithoutPhoto = indices.filter(index => !cards[index]?.photoId)
+  return indicesWithoutPhoto.length > 0 ? indicesWithoutPhoto : indices
 }

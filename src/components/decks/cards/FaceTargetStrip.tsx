@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ComponentRef } from "react"
-import { Pressable, ScrollView } from "react-native"
+import { Pressable, ScrollView, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import type { ResolvedCard } from "@/lib/records/collection"
@@ -32,31 +32,31 @@ export function FaceTargetStrip({
   }, [centeredOffset])
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      className="-mx-5 shrink-0 grow-0"
-      contentContainerClassName="grow justify-center px-5"
-    >
-      {cards.map((card, index) => (
-        <Pressable
-          key={index}
-          role="radio"
-          aria-label={card.name}
-          aria-checked={index === selectedIndex}
-          disabled={isDisabled}
-          onPress={() => onSelect(index)}
-          className={mergeClassNames(
-            "items-center rounded-lg border-2 py-1 active:opacity-70",
-            index === selectedIndex ? "border-gold" : "border-transparent",
-          )}
-          style={{ width: ITEM_WIDTH }}
-        >
-          <CardFace {...card} reversed={false} width={FACE_WIDTH} />
-        </Pressable>
-      ))}
-    </ScrollView>
+    <View role="radiogroup" className="-mx-5">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-center px-5"
+      >
+        {cards.map((card, index) => (
+          <Pressable
+            key={index}
+            role="radio"
+            aria-label={card.name}
+            aria-checked={index === selectedIndex}
+            disabled={isDisabled}
+            onPress={() => onSelect(index)}
+            className={mergeClassNames(
+              "items-center rounded-lg border-2 py-1 active:opacity-70",
+              index === selectedIndex ? "border-gold" : "border-transparent",
+            )}
+            style={{ width: ITEM_WIDTH }}
+          >
+            <CardFace {...card} reversed={false} width={FACE_WIDTH} />
+          </Pressable>
+        ))}
+      </ScrollView>
+    </View>
   )
 }

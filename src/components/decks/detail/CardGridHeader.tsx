@@ -42,7 +42,7 @@ export function CardGridHeader({
   }
 
   return (
-    <View className="-mt-2 flex-row items-center gap-3 pb-0.5">
+    <View className="-mt-2 flex-row items-center gap-3">
       <Text variant="caption" tone="muted" className="flex-1">
         {drawnCount === 0
           ? t(`decks.detail.noneDrawn.${range}`)

@@ -6,14 +6,11 @@ import { Text } from "@/components/ui/Text"
 import type { KnownCard } from "@/lib/decks/cards/queries"
 import { formatFrequency } from "@/lib/statistics/labels"
 import { useContentWidth, useScaledWidth } from "@/lib/theme/layout"
-import { createExcerpt } from "@/lib/utils/text"
 
 /** In points. */
 const MIN_CARD_WIDTH = 72
 const COLUMN_GAP = 12
 const MIN_COLUMN_COUNT = 2
-/** In characters. The name is shortened in code, so that the draw count after it stays visible. */
-const MAX_NAME_LENGTH = 32
 
 type CardGridRowProps = {
   cards: KnownCard[]
@@ -35,28 +32,35 @@ export function CardGridRow({ cards, isUndrawnDimmed, onOpen }: CardGridRowProps
   function renderCard(card: KnownCard, columnIndex: number) {
     const { name, drawCount } = card
     return (
-      <Pressable
-        // The list recycles rows, which an index key lets keep their views.
-        key={columnIndex}
-        role="button"
-        aria-label={drawCount > 0 ? `${name}, ${formatFrequency(drawCount, t)}` : name}
-        onPress={() => onOpen(card)}
-        className="gap-1.5 active:opacity-70"
-        style={{ width: cardWidth }}
-      >
-        <View className={isUndrawnDimmed && drawCount === 0 ? "opacity-45" : "opacity-100"}>
-          <CardFace {...card} width={cardWidth} isLabelHidden />
+      // The list recycles rows, and an index key lets them keep their views.
+      <View key={columnIndex} style={{ width: cardWidth }}>
+        <View aria-hidden className="gap-1.5">
+          <View className={isUndrawnDimmed && drawCount === 0 ? "opacity-45" : "opacity-100"}>
+            <CardFace {...card} width={cardWidth} isLabelHidden />
+          </View>
+          <Text variant="caption" numberOfLines={3} className="-mx-1 text-center">
+            {name}
+          </Text>
+          {drawCount > 0 && (
+            <View className="absolute -top-1.5 -right-1.5 min-w-6 rounded-full border-2 border-background bg-gold px-1.5 py-px">
+              <Text variant="caption" tone="onGold" className="text-center font-body-semibold">
+                {drawCount}
+              </Text>
+            </View>
+          )}
         </View>
-        <Text variant="caption" className="-mx-1 text-center">
-          {createExcerpt(name, MAX_NAME_LENGTH)}
-          {drawCount > 0 && <Text variant="caption" tone="muted">{` ·\u00a0${drawCount}`}</Text>}
-        </Text>
-      </Pressable>
+        <Pressable
+          role="button"
+          aria-label={drawCount > 0 ? `${name}, ${formatFrequency(drawCount, t)}` : name}
+          onPress={() => onOpen(card)}
+          className="absolute inset-0 active:bg-background/35"
+        />
+      </View>
     )
   }
 
   return (
-    <View className="flex-row pb-3" style={{ gap: COLUMN_GAP }}>
+    <View className="flex-row pt-1.5 pb-2.5" style={{ gap: COLUMN_GAP }}>
       {cards.map(renderCard)}
     </View>
   )

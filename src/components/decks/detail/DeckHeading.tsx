@@ -16,10 +16,12 @@ import { joinLabels } from "@/lib/utils/text"
 /** In points, at font scale 1. */
 const MIN_ROW_WIDTH = 260
 const MAX_COVER_HEIGHT = 220
+const MAX_FAN_CARD_WIDTH = 100
 /** As fractions of the content width. */
 const COVER_WIDTH_RATIO = 0.4
 const FAN_CARD_WIDTH_RATIO = 0.215
-const MAX_FAN_CARD_WIDTH = 100
+/** In characters. A longer name, or longer themes, go below the cover. */
+const MAX_ROW_TEXT_LENGTH = 40
 
 type DeckHeadingProps = {
   deck: ResolvedDeck
@@ -36,7 +38,9 @@ export function DeckHeading({ deck, content, cardCount }: DeckHeadingProps) {
   const { themes = [], photos = [], author = null } = content ?? {}
   const [coverPhoto] = photos
   const isCoverWide = coverPhoto !== undefined && coverPhoto.width > coverPhoto.height
-  const isStacked = useIsStacked(MIN_ROW_WIDTH) || isCoverWide
+  const isTextLong =
+    name.length > MAX_ROW_TEXT_LENGTH || themes.join("").length > MAX_ROW_TEXT_LENGTH
+  const isStacked = useIsStacked(MIN_ROW_WIDTH) || isCoverWide || isTextLong
   const duplicateLabel = useDuplicateNameLabels().get(deckKey) ?? null
   const systemLabel =
     cardSystem && t(cardSystem === "custom" ? "decks.kinds.oracle" : `cards.systems.${cardSystem}`)

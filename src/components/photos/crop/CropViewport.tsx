@@ -71,7 +71,7 @@ function FramedImage({ uri, imageSize, region, viewport }: CropViewportProps & {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={viewport}>
-        <View className="pointer-events-none absolute inset-0">
+        <View aria-hidden className="pointer-events-none absolute inset-0">
           <Animated.View style={[{ position: "absolute", width, height, ...position }, imageStyle]}>
             <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
           </Animated.View>

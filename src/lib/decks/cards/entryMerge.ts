@@ -18,7 +18,7 @@ import { createNextVersion, isConflictCopy } from "@/lib/records/version"
 import { listDistinctMeanings, packMeanings } from "./meanings"
 
 /** An omitted field keeps what the stored entries have. */
-export type CardChanges = {
+type CardChanges = {
   /** Added to the stored former names. */
   formerNames?: string[]
   meanings?: string[]

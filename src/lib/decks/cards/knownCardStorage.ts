@@ -29,7 +29,7 @@ import { isCountedForUser } from "@/lib/records/visibility"
 import { listCardEntries } from "./entryStorage"
 
 /** `lastDrawnAt` is in milliseconds since the Unix epoch, and null if `drawCount` is 0. */
-export type DrawStatistics = { drawCount: number; lastDrawnAt: number | null }
+type DrawStatistics = { drawCount: number; lastDrawnAt: number | null }
 export type KnownCard = ResolvedCard & DrawStatistics
 
 /** What is stored about a deck's cards, before their names are resolved. */
