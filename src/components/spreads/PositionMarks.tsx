@@ -1,11 +1,8 @@
 import { useWindowDimensions } from "react-native"
 
 import { MAX_BAR_FONT_SCALE, Text } from "@/components/ui/Text"
-import {
-  LABEL_LINE_HEIGHT,
-  type LabelGeometry,
-  type PositionGeometry,
-} from "@/lib/spreads/geometry"
+import type { PositionGeometry } from "@/lib/spreads/geometry"
+import { LABEL_LINE_HEIGHT, type LabelGeometry } from "@/lib/spreads/labelGeometry"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 /** In points. */

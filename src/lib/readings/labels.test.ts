@@ -21,7 +21,7 @@ it.each<[string, Partial<ReadingContent>]>([
 })
 
 it.each<[string, Partial<ReadingContent>]>([
-  ["Yes / No · Thoth", { type: "yes_no" }],
+  ["Yes / No · Thoth", { type: "yes_no", question: "Now?" }],
   ["Thoth", { cards: [], type: "yes_no" }],
 ])("derives the subtitle %j", (expectedSubtitle, fields) => {
   const content = buildReadingContent({ ...fields, deckNameText: "Thoth" })

@@ -1,15 +1,8 @@
-import { range } from "es-toolkit/math/range"
-
 import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
 import type { LayoutPosition } from "@/lib/records/schemas/reading"
 
-/** Relative to the font size. */
-export const LABEL_LINE_HEIGHT = 1.25
-const AVERAGE_GLYPH_WIDTH = 0.56
-/** In the unit of `GeometryOptions.width`. A label may extend this far past the diagram's sides. */
-const LABEL_OVERHANG = 12
-const LABEL_MARGIN = 5
-const MAX_LABEL_LINE_COUNT = 2
+import { fitLabel, getBottom, type Box, type LabelGeometry } from "./labelGeometry"
+
 /** If a smaller fraction of the labels has room, every position is numbered. */
 const MIN_LABELLED_FRACTION = 0.75
 /** The order of up to this many positions needs no numbers. */
@@ -21,9 +14,6 @@ const SPACINGS = [
   { x: 1.8, y: 1.1 },
   { x: 1.8, y: 1.25 },
 ]
-
-export type Box = { left: number; top: number; width: number; height: number }
-export type LabelGeometry = { box: Box; text: string; lineCount: number }
 
 export type PositionGeometry = {
   /** The area that the card covers, after its rotation. */
@@ -154,67 +144,6 @@ function addLabels(
   return { ...geometry, height, positions }
 }
 
-/** The box below `cardBox` with the fewest lines that holds `text`, or null if there is none. */
-function fitLabel(
-  text: string,
-  cardBox: Box,
-  geometry: SpreadGeometry,
-  fontSize: number,
-): LabelGeometry | null {
-  for (const lineCount of range(1, MAX_LABEL_LINE_COUNT + 1)) {
-    const box = getFreeBox(cardBox, lineCount, fontSize * LABEL_LINE_HEIGHT, geometry)
-    const maxLineLength = box.width / (fontSize * AVERAGE_GLYPH_WIDTH)
-    if (countLines(text, maxLineLength) <= lineCount) return { box, text, lineCount }
-  }
-  return null
-}
-
-/** The widest box, centred below `cardBox`, that touches no other card or label. */
-function getFreeBox(
-  cardBox: Box,
-  lineCount: number,
-  lineHeight: number,
-  geometry: SpreadGeometry,
-): Box {
-  const top = getBottom(cardBox) + LABEL_MARGIN
-  const height = lineCount * lineHeight
-  const centerX = getCenterX(cardBox)
-  const halfWidths = geometry.positions.map(({ box }) => {
-    if (box === cardBox) return Math.min(centerX, geometry.width - centerX) + LABEL_OVERHANG
-    const distance = Math.abs(getCenterX(box) - centerX)
-    const isCardInBand = box.top < top + height && getBottom(box) > top
-    const labelOffset = getBottom(box) - getBottom(cardBox)
-    const isLabelInBand = labelOffset < height && -labelOffset < MAX_LABEL_LINE_COUNT * lineHeight
-    return Math.min(
-      isCardInBand ? distance - (box.width + 1) / 2 : Infinity,
-      isLabelInBand ? (distance - LABEL_MARGIN) / 2 : Infinity,
-    )
-  })
-  const width = 2 * Math.min(...halfWidths)
-  return { left: centerX - width / 2, top, width, height }
-}
-
-/** Wraps at spaces. Returns Infinity if a word is longer than `maxLineLength` characters. */
-function countLines(text: string, maxLineLength: number): number {
-  let lineCount = 0
-  let lineLength = Infinity
-  for (const { length } of text.split(" ")) {
-    if (length > maxLineLength) return Infinity
-    const fitsLine = lineLength + 1 + length <= maxLineLength
-    lineLength = fitsLine ? lineLength + 1 + length : length
-    if (!fitsLine) lineCount++
-  }
-  return lineCount
-}
-
 function countLabels(positions: { label: unknown }[]): number {
   return positions.filter(position => position.label).length
-}
-
-function getBottom(box: Box): number {
-  return box.top + box.height
-}
-
-function getCenterX(box: Box): number {
-  return box.left + box.width / 2
 }

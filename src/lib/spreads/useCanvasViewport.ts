@@ -3,7 +3,8 @@ import { useState } from "react"
 import type { LayoutPosition } from "@/lib/records/schemas/reading"
 
 import { isArrangedManually, type SpreadDesign } from "./design"
-import { getLayoutBounds, type Box } from "./geometry"
+import { getLayoutBounds } from "./geometry"
+import type { Box } from "./labelGeometry"
 
 /** In points. */
 const MAX_CARD_WIDTH = 64

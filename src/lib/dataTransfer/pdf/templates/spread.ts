@@ -3,7 +3,8 @@ import { round } from "es-toolkit/math/round"
 
 import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
 import type { ResolvedDrawnCard, ResolvedReading } from "@/lib/records/collection"
-import { computeGeometry, type Box, type SpreadGeometry } from "@/lib/spreads/geometry"
+import { computeGeometry, type SpreadGeometry } from "@/lib/spreads/geometry"
+import type { Box } from "@/lib/spreads/labelGeometry"
 import { arrangeCards, extractSpread } from "@/lib/spreads/readingLayout"
 import { joinLabels } from "@/lib/utils/text"
 
