@@ -4,15 +4,17 @@ const MAX_DOUBLE_TAP_INTERVAL_MS = 400
 
 /**
  * For a control whose action moves another target under the finger. Call the result on each tap: it
- * returns true for the second tap of a double tap.
+ * returns true for the second tap of a double tap. Taps with different values of `key` are unrelated.
  */
-export function useDoubleTapGuard(): () => boolean {
-  const lastTapTimeRef = useRef(-Infinity)
+export function useDoubleTapGuard(): (key?: string) => boolean {
+  const lastTapRef = useRef({ key: "", time: -Infinity })
 
-  return () => {
+  return (key = "") => {
     const time = Date.now()
-    if (Math.abs(time - lastTapTimeRef.current) < MAX_DOUBLE_TAP_INTERVAL_MS) return true
-    lastTapTimeRef.current = time
+    const lastTap = lastTapRef.current
+    if (key === lastTap.key && Math.abs(time - lastTap.time) < MAX_DOUBLE_TAP_INTERVAL_MS)
+      return true
+    lastTapRef.current = { key, time }
     return false
   }
 }

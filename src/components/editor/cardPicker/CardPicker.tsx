@@ -10,6 +10,7 @@ import type { CardTarget } from "@/lib/editor/pickerState"
 import { FIRST_EXTRA_ORDER, getPositionLabel } from "@/lib/editor/positions"
 import { useDiscardGuard } from "@/lib/records/drafts/useDiscardGuard"
 import { playImpactHaptic } from "@/lib/theme/haptics"
+import { useDoubleTapGuard } from "@/lib/utils/useDoubleTapGuard"
 
 import { CardSearch } from "./CardSearch"
 
@@ -18,6 +19,7 @@ type CardPickerProps = { initialTarget: CardTarget; onClose: () => void }
 export function CardPicker({ initialTarget, onClose }: CardPickerProps) {
   const { t } = useTranslation()
   const values = useSpreadValues()
+  const isRepeatedTap = useDoubleTapGuard()
   const picker = useCardPicker(initialTarget)
   const { discardGuard, leaveScreen } = useDiscardGuard(picker.hasUnsavedInput, () =>
     picker.changeInput(""),
@@ -27,6 +29,7 @@ export function CardPicker({ initialTarget, onClose }: CardPickerProps) {
   const title = label ?? (getPositionLabel(values, order) || t("editor.slots.choose"))
 
   function addCards(selections: CardSelection[]) {
+    if (isRepeatedTap(selections.map(({ card }) => card.name).join())) return
     const nextOrder = picker.addCards(selections)
     playImpactHaptic()
     if (nextOrder === null) return leaveScreen(onClose)

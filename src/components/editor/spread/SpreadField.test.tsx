@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 
 import * as cardFaceModule from "@/components/cards/CardFace"
 import {
   chooseSpread,
   enterCards,
   fillField,
+  openCardPicker,
   renderNewReading,
   submitCardLine,
   submitReading,
@@ -65,6 +66,19 @@ describe("a card's note", () => {
 
     expect(screen.getByText("Remove this card and its note?")).toBeOnTheScreen()
   })
+})
+
+it("fills one position on a double tap in the card picker", async () => {
+  await renderNewReading()
+  await chooseSpread("Three cards")
+  await openCardPicker()
+  const row = await screen.findByRole("button", { name: /^The Fool/ })
+  jest.spyOn(Date, "now").mockReturnValue(Date.now())
+
+  await fireEvent.press(row)
+  await fireEvent.press(screen.getByRole("button", { name: /^The Fool/ }))
+
+  expect(screen.getByText("Card 2 of 3")).toBeOnTheScreen()
 })
 
 it("adds a clarifier for the selected position", async () => {
