@@ -65,7 +65,7 @@ it("indexes the readings for search", async () => {
 it("adds deckNameText to the cards of a draft", async () => {
   expect((await findDraft(database, DRAFT_KEY))?.values).toMatchObject({
     photos: [],
-    slots: [{ card: null }, { card: { name: "Fern", deckNameText: null } }],
+    cards: [{ order: 1, name: "Fern", deckNameText: null }],
   })
 })
 
