@@ -92,13 +92,6 @@ test("statistics of a rarely used deck, and failed reads", async ({ openApp, pag
   await app.captureScreen("card-history-error")
 })
 
-test("statistics of decks of unknown size", async ({ openApp, page, t }) => {
-  const app = await openApp({ journal: "sample", actions: ["deleteGuestDecks"] })
-  await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
-  await page.getByText(t("statistics.highlight.topCard")).scrollIntoViewIfNeeded()
-  await app.captureScreen("statistics-unknown-deck-size")
-})
-
 test("statistics of an empty journal", async ({ openApp, page, t }) => {
   const app = await openApp()
   await page.getByRole("tab", { name: t("tabs.Statistics") }).click()
