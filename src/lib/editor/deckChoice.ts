@@ -38,7 +38,9 @@ export async function findDefaultDeck(
 ): Promise<DeckReference> {
   const collection = await loadCollection(database, scope)
   const lastUsed = await selectVisibleReadings(database, scope)
-    .innerJoin("deckReferences", "deckReferences.recordRowId", "readings.recordRowId")
+    // A cross join makes SQLite scan the readings newest first, and stop at the first match.
+    .crossJoin("deckReferences")
+    .whereRef("deckReferences.recordRowId", "=", "readings.recordRowId")
     .select(["deckId", "deckNameText", "cardSystem"])
     .where("isSecondDeck", "=", 0)
     .where("deckNameText", "is not", null)

@@ -86,7 +86,7 @@ function identifyStoredCard(index: DeckIndex, reference: CardReference): Identif
   const deck = resolveDeck(index, reference)
   const cardKey = isFreeText ? null : findCardKey(reference, deck.cardSystem)
   const identity = cardKey ?? `${deck.deckKey}/${normalizeName(name)}`
-  return { name, cardKey, isFreeText, identity, isRenamed: false, ...deck }
+  return Object.assign(deck, { name, cardKey, isFreeText, identity, isRenamed: false })
 }
 
 /** After its deck's system was corrected, only a former name of `entry` may name the catalog card. */

@@ -69,7 +69,9 @@ export function resolveDeck(index: DeckIndex, reference: DeckReference): Resolve
     isInCollection: false,
     cardCount: null,
     suitNames: null,
-    ...pickDeckReference(reference),
+    deckId: reference.deckId,
+    deckNameText: reference.deckNameText,
+    cardSystem: reference.cardSystem,
   }
 }
 

@@ -17,6 +17,7 @@ import type { Collection } from "./collection"
 import {
   findDeck,
   getCardDeck,
+  hasOwnDeck,
   pickDeckReference,
   resolveDeck,
   type DeckReference,
@@ -37,11 +38,12 @@ export function buildReadingRows(
   const { content } = reading
   const cards = content.cards.map(card => {
     const { id, name, cardKey, isFreeText, reversed } = card
-    // An object literal that starts with a spread and then grows is several times slower.
-    const reference = { id, name, cardKey, isFreeText, reversed, ...getCardDeck(card, content) }
+    const { deckId, deckNameText, cardSystem } = getCardDeck(card, content)
+    // This runs for each card of an import or a rebuild, where object spreads are slow.
+    const reference = { id, name, cardKey, isFreeText, reversed, deckId, deckNameText, cardSystem }
     return { reference, identifiedCard: identifyCard(collection, reference) }
   })
-  const decks = [content, ...cards.map(card => card.reference)]
+  const decks = [content, ...content.cards.filter(card => hasOwnDeck(card, content))]
   const deckReferences = buildDeckReferenceRows(decks, recordRowId, collection)
   // A name that the collection decides can change without a rebuild, so search resolves it.
   const storedNames = [
@@ -123,7 +125,7 @@ function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
 function buildDrawnCardRow(
   card: Omit<DrawnCard, "order" | "position" | "note">,
   { deckKey, identity }: IdentifiedCard,
-  readingColumns: Pick<DrawnCardsTable, "recordRowId" | "drawnAt">,
+  { recordRowId, drawnAt }: Pick<DrawnCardsTable, "recordRowId" | "drawnAt">,
 ): DrawnCardsTable {
   return {
     id: card.id,
@@ -133,8 +135,11 @@ function buildDrawnCardRow(
     reversed: card.reversed ? 1 : 0,
     deckKey,
     identity,
-    ...readingColumns,
-    ...pickDeckReference(card),
+    recordRowId,
+    drawnAt,
+    deckId: card.deckId,
+    deckNameText: card.deckNameText,
+    cardSystem: card.cardSystem,
   }
 }
 

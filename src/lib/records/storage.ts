@@ -1,5 +1,5 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
+import { insertRows, runInTransaction, splitIntoBatches } from "@/lib/database/operations"
 
 import { runWithIdentityUpdate } from "./collectionChange"
 import { type StoredRecord, deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
@@ -60,10 +60,8 @@ async function replaceRows(database: Database, records: JournalRecord[]): Promis
     ...record,
     rowId: previousRowIds.get(record.id) ?? nextRowId + index,
   }))
-  await database
-    .insertInto("records")
-    .values(storedRecords.map(record => ({ ...serializeRecord(record), rowId: record.rowId })))
-    .execute()
+  const rows = storedRecords.map(record => ({ rowId: record.rowId, ...serializeRecord(record) }))
+  await insertRows(database, "records", rows)
   return storedRecords
 }
 

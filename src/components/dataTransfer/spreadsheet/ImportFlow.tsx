@@ -1,12 +1,11 @@
 import { useState } from "react"
 
-import type { ImportChoices } from "@/lib/dataTransfer/spreadsheet/format/types"
+import type { ImportChoices, ParsedReading } from "@/lib/dataTransfer/spreadsheet/format/types"
 import {
   useImportPreview,
   useImportReadings,
   type Spreadsheet,
 } from "@/lib/dataTransfer/spreadsheet/queries"
-import type { ImportRequest } from "@/lib/dataTransfer/spreadsheet/storage"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 
 import { ImportLoading } from "./ImportLoading"
@@ -31,7 +30,8 @@ export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowPro
   } = useImportPreview(spreadsheet, choices, setProgress)
   const importMutation = useImportReadings()
 
-  function startImport(request: ImportRequest) {
+  function startImport(readings: ParsedReading[]) {
+    const request = { readings, replacedMutationIds, includesDeleted: choices.includesDeleted }
     setProgress(0)
     importMutation.mutate({ ...request, onProgress: setProgress }, { onSuccess: playSuccessHaptic })
   }
@@ -71,13 +71,7 @@ export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowPro
       onChangeChoices={setChoices}
       replacedIds={replacedMutationIds}
       onChangeReplacedIds={setReplacedMutationIds}
-      onImport={() =>
-        startImport({
-          readings: preview.allReadings,
-          replacedMutationIds,
-          includesDeleted: choices.includesDeleted,
-        })
-      }
+      onImport={() => startImport(preview.allReadings)}
       onPickFile={onPickFile}
     />
   )

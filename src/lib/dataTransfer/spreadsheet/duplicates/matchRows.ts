@@ -20,6 +20,8 @@ import { CELL_FORMATTERS } from "../format/roundTripFields"
 import type { ParsedReading } from "../format/types"
 import { DEFAULT_TIME, listIdentities, mergeReading, type ReadingMerge } from "./mergeReading"
 
+const TEXT_KEYS = ["question", "interpretation", "notes", "outcome", "querent"] as const
+
 /** `merge` is null unless the journal has the reading. `isDeleted` means that the user deleted it. */
 export type RowMatch = ImportTarget & { merge: ReadingMerge | null; isDeleted: boolean }
 
@@ -47,25 +49,23 @@ export async function matchRows(
 
   const matchedIds = new Set(targets.map(target => target.id))
   const listCandidates = createCandidateIndex(
-    readings.filter(reading => !matchedIds.has(reading.id)),
+    readings.filter(reading => !reading.deletedAt || !isImportVersion(reading)),
     collection,
   )
 
-  function matchContent(match: RowMatch, isAccepted: (candidate: RowMatch) => boolean): RowMatch {
+  function matchContent(match: RowMatch, isAccepted: typeof isCompatible): RowMatch {
     for (const record of isNewReading(match) ? listCandidates(match.row) : []) {
-      if (matchedIds.has(record.id) || !isCompatible(record.content, match.row)) continue
-      const candidate = createMatch({ row: match.row, id: record.id, record }, false, collection)
-      if (!isAccepted(candidate)) continue
+      if (matchedIds.has(record.id) || !isAccepted(record.content, match.row)) continue
       matchedIds.add(record.id)
-      return candidate
+      return createMatch({ row: match.row, id: record.id, record }, false, collection)
     }
     return match
   }
 
   // Where a day has the same cards twice, an unchanged row takes its reading first.
   return matches
-    .map(match => matchContent(match, ({ merge }) => merge?.changes.length === 0))
-    .map(match => matchContent(match, candidate => !isNewReading(candidate)))
+    .map(match => matchContent(match, isUnchanged))
+    .map(match => matchContent(match, isCompatible))
 }
 
 function isNewReading({ merge, isDeleted }: RowMatch): boolean {
@@ -104,6 +104,13 @@ function createCandidateIndex(
     (decksByDate[CELL_FORMATTERS.date(row)] ?? []).flatMap(
       deck => readingsByKey[getKey(row, deck)] ?? [],
     )
+}
+
+function isUnchanged(stored: ReadingContent, row: ParsedReading): boolean {
+  const hasSameText = TEXT_KEYS.every(key => !row[key] || stored[key] === row[key])
+  const isEqual =
+    hasSameText && row.cards.every((card, index) => card.reversed === stored.cards[index]?.reversed)
+  return isEqual && isCompatible(stored, row)
 }
 
 /** False if both have a time or a question, and these differ. Without cards, the text counts too. */

@@ -46,6 +46,11 @@ export function mergeReading(
   isReparse: boolean,
   collection: Collection,
 ): ReadingMerge {
+  const isUnchanged = (Object.keys(stored) as (keyof ReadingContent)[]).every(
+    key => stored[key] === row[key] || JSON.stringify(stored[key]) === JSON.stringify(row[key]),
+  )
+  if (isUnchanged) return { changes: [], filledContent: stored, replacedContent: stored }
+
   const [filledCards, cards] = mergeCards(stored, row, isReparse, collection)
   const isSameDay = CELL_FORMATTERS.date(stored) === CELL_FORMATTERS.date(row)
   const isSameDeck =

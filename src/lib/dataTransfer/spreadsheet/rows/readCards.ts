@@ -2,7 +2,7 @@ import type { CardParser, OrientedCard } from "@/lib/cards/cardParser"
 import { parseNumeral } from "@/lib/cards/catalog/romanNumerals"
 import { parseOrientation } from "@/lib/cards/orientation"
 import { splitCardLine } from "@/lib/cards/splitCardLine"
-import { NO_DECK, pickDeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
+import { NO_DECK, type ResolvedDeck } from "@/lib/records/deckIdentity"
 import { normalizeName } from "@/lib/utils/text"
 
 import { parseBoolean } from "../format/cellText"
@@ -47,9 +47,16 @@ export function readCards(
   const rowDeck = getValue(row.deck) ? context.findDeck(getValue(row.deck)) : readingDeck
   const unassignedTexts: string[] = []
 
-  function createCard(card: OrientedCard, deck: ResolvedDeck, position: string | null): CardValues {
-    const secondDeck = deck.deckKey === readingDeck.deckKey ? NO_DECK : pickDeckReference(deck)
-    return { position, note: null, ...secondDeck, ...card }
+  function createCard(
+    card: OrientedCard,
+    deck: ResolvedDeck,
+    position: string | null = null,
+    note: string | null = null,
+  ): CardValues {
+    const { name, cardKey, isFreeText, reversed } = card
+    const { deckId, deckNameText, cardSystem } =
+      deck.deckKey === readingDeck.deckKey ? NO_DECK : deck
+    return { name, position, reversed, cardKey, deckId, deckNameText, cardSystem, isFreeText, note }
   }
 
   function applyModifiers(cards: CardValues[], index: number | null): CardValues[] {
@@ -73,14 +80,10 @@ export function readCards(
     const deck = hasOwnSystem ? context.findDeck(column.label ?? column.header) : rowDeck
     const label = column.cardSystem ? null : column.label
     const parser = context.getCardParser(deck)
-    const cards = splitCardLine(value, parser).map(({ position, text, note }) => ({
-      ...createCard(
-        parser.parseCard(text).card,
-        rowDeck.cardSystem ? deck : rowDeck,
-        position ?? label,
-      ),
-      note,
-    }))
+    const cardDeck = rowDeck.cardSystem ? deck : rowDeck
+    const cards = splitCardLine(value, parser).map(({ position, text, note }) =>
+      createCard(parser.parseCard(text).card, cardDeck, position ?? label, note),
+    )
     return applyModifiers(cards, column.index)
   })
   const splitCards = (row.rank ?? []).flatMap(({ value: rank, column }, index) => {
@@ -90,7 +93,7 @@ export function readCards(
       rank,
       context.getCardParser(rowDeck),
     )
-    return applyModifiers([createCard(card, rowDeck, null)], column.index)
+    return applyModifiers([createCard(card, rowDeck)], column.index)
   })
   return { cards: applyModifiers([...splitCards, ...listedCards], null), unassignedTexts }
 }
