@@ -16,26 +16,11 @@ import {
 import { countDraws, mergeDrawCounts } from "./drawCounts"
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { buildTimeline } from "./timeline"
-import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type Timeline } from "./types"
+import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type CardHistory } from "./types"
 
 const MIN_TIMELINE_DAY_COUNT = 5
 /** One shared reading is no pattern. */
 const MIN_CO_OCCURRENCE_COUNT = 2
-
-/** Every figure but `querentDrawCount` covers the readings that the user made for themselves. */
-export type CardHistory = {
-  drawCount: number
-  reversedCount: number
-  /** The part of `drawCount` that is from other decks. 0 if the card was requested without a deck. */
-  otherDeckDrawCount: number
-  querentDrawCount: number
-  /** "YYYY-MM-DD", or null if `drawCount` is 0. */
-  lastDate: string | null
-  /** Null if the card was drawn on too few days for a chart. */
-  timeline: Timeline | null
-  coOccurringCards: CardDrawCounts[]
-  hasDormantReadings: boolean
-}
 
 export async function loadCardHistory(
   database: Database,

@@ -6,10 +6,10 @@ import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import { useCollection } from "@/lib/records/context"
 import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
-import { listCardReadings, loadCardHistory, type CardHistory } from "./historyStorage"
+import { listCardReadings, loadCardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
 import { loadStatistics } from "./storage"
-import type { StatisticsFilters, DrawOrdinal, Statistics } from "./types"
+import type { CardHistory, StatisticsFilters, DrawOrdinal, Statistics } from "./types"
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {

@@ -54,3 +54,18 @@ export type StatisticsFilters = {
   querent?: string | null
   tag?: string | null
 }
+
+/** Every figure but `querentDrawCount` covers the readings that the user made for themselves. */
+export type CardHistory = {
+  drawCount: number
+  reversedCount: number
+  /** The part of `drawCount` that is from other decks. 0 if the card was requested without a deck. */
+  otherDeckDrawCount: number
+  querentDrawCount: number
+  /** "YYYY-MM-DD", or null if `drawCount` is 0. */
+  lastDate: string | null
+  /** Null if the card was drawn on too few days for a chart. */
+  timeline: Timeline | null
+  coOccurringCards: CardDrawCounts[]
+  hasDormantReadings: boolean
+}

@@ -15,7 +15,7 @@ import { useFilteredReadings } from "@/lib/journal/queries"
 import { pickCardReference } from "@/lib/records/cardIdentity"
 import type { ResolvedDeck } from "@/lib/records/deckIdentity"
 import type { Deck, Reading } from "@/lib/records/types"
-import { useListContentStyle } from "@/lib/theme/layout"
+import { useIsStacked, useListContentStyle } from "@/lib/theme/layout"
 import { joinLabels } from "@/lib/utils/text"
 
 import { DormantHistoryNotice } from "../DormantHistoryNotice"
@@ -24,6 +24,9 @@ import { CardGridRow, useCardGrid } from "./CardGridRow"
 import { DeckHeading } from "./DeckHeading"
 import { DeckMainAction } from "./DeckMainAction"
 import { DeckNotes } from "./DeckNotes"
+
+/** In points. On a narrower screen, the reading count would wrap its segment's label. */
+const MIN_COUNT_LABEL_WIDTH = 320
 
 type Section = "cards" | "readings" | "notes"
 type ListItem = KnownCard[] | Reading
@@ -42,6 +45,7 @@ export function DeckDetail({ deck, record, notices, renderReading }: DeckDetailP
   const navigation = useNavigation()
   const contentStyle = useListContentStyle()
   const { columnCount } = useCardGrid()
+  const isNarrow = useIsStacked(MIN_COUNT_LABEL_WIDTH)
   const cardsQuery = useKnownCards(deck)
   const dormancyQuery = useHasDormantReadings(deck.deckKey)
   const readingsQuery = useFilteredReadings({ deckKey: deck.deckKey })
@@ -81,7 +85,7 @@ export function DeckDetail({ deck, record, notices, renderReading }: DeckDetailP
   }
 
   function getSectionLabel(name: Section) {
-    const hasCount = name === "readings" && readingCount > 0
+    const hasCount = name === "readings" && readingCount > 0 && !isNarrow
     return joinLabels([t(`decks.detail.sections.${name}`), hasCount && String(readingCount)])
   }
 

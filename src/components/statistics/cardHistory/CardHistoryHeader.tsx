@@ -9,7 +9,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader"
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
 import { useCardPhotoPicker } from "@/lib/photos/useCardPhotoPicker"
 import type { ResolvedCard } from "@/lib/records/collection"
-import type { CardHistory } from "@/lib/statistics/historyStorage"
+import type { CardHistory } from "@/lib/statistics/types"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { CardHeroPanel } from "../CardHeroPanel"
@@ -33,6 +33,7 @@ export function CardHistoryHeader({ card, history, ownMeaning }: CardHistoryHead
       <CardHeroPanel
         {...card}
         faceWidth={faceWidth}
+        isLabelHidden
         overline={card.deckNameText ?? (catalogCard && t(`cards.suits.${catalogCard.suit}`))}
         description={description}
       >

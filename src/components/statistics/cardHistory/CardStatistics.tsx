@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next"
 import { InlineIcon } from "@/components/ui/Icon"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import type { CardHistory } from "@/lib/statistics/historyStorage"
+import type { CardHistory } from "@/lib/statistics/types"
 
 import { CardDrawCountList } from "../CardDrawCountList"
 import { TimelineChart } from "../TimelineChart"

@@ -2,8 +2,8 @@ import dayjs from "dayjs"
 import { compact } from "es-toolkit/array/compact"
 import { useTranslation } from "react-i18next"
 
-import type { CardHistory } from "@/lib/statistics/historyStorage"
 import { formatFrequency } from "@/lib/statistics/labels"
+import type { CardHistory } from "@/lib/statistics/types"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 

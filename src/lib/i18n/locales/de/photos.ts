@@ -26,7 +26,7 @@ export const photos: Translations["photos"] = {
     reversedHint: "Sie lag umgekehrt, darum ist das Foto gedreht. Rahme sie aufrecht ein.",
     step: "Karte {{number}} von {{total}}",
     save: "Foto speichern",
-    saveAndContinue: "Speichern, weiter",
+    saveAndContinue: "Übernehmen",
     saved_one: "Foto gespeichert",
     saved_other: "{{count}} Fotos gespeichert",
     failed:
