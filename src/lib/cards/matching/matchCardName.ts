@@ -1,5 +1,3 @@
-import { LENORMAND_KEYS, type CardSystem } from "../catalog/cardKeys"
-import type { SuitNames } from "../vocabulary/cardNames"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchMajorCard, matchMajorContraction } from "./matchMajorCard"
 import { matchMinorCard, matchOwnSuit } from "./matchMinorCard"
@@ -7,6 +5,8 @@ import { matchNamedCard } from "./matchNamedCard"
 import { matchThothTitle } from "./matchThothTitle"
 import { splitNameWords } from "./nameWords"
 import { createTermIndex } from "./termIndex"
+import { LENORMAND_KEYS, type CardSystem } from "../catalog/cardKeys"
+import type { SuitNames } from "../vocabulary/cardNames"
 
 const MAX_WORD_COUNT = 12
 const TRAILING_REMARK = /[([][^()[\]]*[)\]]$/

@@ -1,8 +1,8 @@
-import { MAJOR_KEYS, type CardSystem, type MajorKey } from "../catalog/cardKeys"
-import { getCardNumber, MAJOR_CARD_COUNT, MAJOR_CARDS } from "../catalog/catalogCards"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchNamedCard } from "./matchNamedCard"
 import { createTermIndex } from "./termIndex"
+import { MAJOR_KEYS, type CardSystem, type MajorKey } from "../catalog/cardKeys"
+import { getCardNumber, MAJOR_CARD_COUNT, MAJOR_CARDS } from "../catalog/catalogCards"
 
 /** Words that only say that a major card follows: "m-fool", "trump 16", "Arcano XIII". */
 const MAJOR_MARKERS = new Set(

@@ -1,9 +1,9 @@
-import type { CardKey, LenormandKey, MajorKey } from "../catalog/cardKeys"
-import { parseNumeral } from "../catalog/romanNumerals"
-import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
 import { removeStopWords } from "./nameWords"
 import type { TermIndex } from "./termIndex"
+import type { CardKey, LenormandKey, MajorKey } from "../catalog/cardKeys"
+import { parseNumeral } from "../catalog/romanNumerals"
+import { ORDINARY_WORDS } from "../vocabulary/shorthand"
 
 const MIN_PREFIX_LENGTH = 3
 const MIN_TYPO_LENGTH = 7

@@ -1,11 +1,11 @@
 import { LANGUAGES } from "@/lib/i18n/languages"
 
-import type { CardSystem, MinorKey } from "../catalog/cardKeys"
-import { MINOR_CARDS } from "../catalog/catalogCards"
-import { findThothTitle } from "../vocabulary/cardNames"
 import { createMatch, type CardMatch } from "./cardMatch"
 import { matchMinorCard } from "./matchMinorCard"
 import { removeStopWords, splitNameWords } from "./nameWords"
+import type { CardSystem, MinorKey } from "../catalog/cardKeys"
+import { MINOR_CARDS } from "../catalog/catalogCards"
+import { findThothTitle } from "../vocabulary/cardNames"
 
 let cardKeyByTitle: Map<string, MinorKey> | undefined
 

@@ -1,8 +1,8 @@
 import { VOCABULARIES } from "../vocabulary"
-import { SHORTHAND } from "../vocabulary/shorthand"
-import type { Term } from "../vocabulary/types"
 import { isTypoOf } from "./isTypoOf"
 import { removeStopWords, splitNameWords } from "./nameWords"
+import { SHORTHAND } from "../vocabulary/shorthand"
+import type { Term } from "../vocabulary/types"
 
 /** Looks terms up by a spelling: the folded words of a name, joined without spaces. */
 export type TermIndex<T extends Term> = {

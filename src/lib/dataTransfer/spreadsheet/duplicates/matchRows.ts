@@ -16,9 +16,9 @@ import type { Reading, RecordBody, RecordMetadata, RecordVersion } from "@/lib/r
 import { loadReadings, selectOwnedReadings } from "@/lib/records/visibility"
 import { normalizeName } from "@/lib/utils/text"
 
+import { DEFAULT_TIME, listIdentities, mergeReading, type ReadingMerge } from "./mergeReading"
 import { CELL_FORMATTERS } from "../format/roundTripFields"
 import type { ParsedReading } from "../format/types"
-import { DEFAULT_TIME, listIdentities, mergeReading, type ReadingMerge } from "./mergeReading"
 
 const TEXT_KEYS = ["question", "interpretation", "notes", "outcome", "querent"] as const
 

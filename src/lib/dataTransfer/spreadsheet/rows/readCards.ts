@@ -5,6 +5,9 @@ import { splitCardLine } from "@/lib/cards/splitCardLine"
 import { NO_DECK, type ResolvedDeck } from "@/lib/records/deckIdentity"
 import { normalizeName } from "@/lib/utils/text"
 
+import type { RowContext } from "./context"
+import { getValue, joinValues, type FieldCell, type FieldCells } from "./fieldCells"
+import { assignCardNotes, type RowCards } from "./readText"
 import { parseBoolean } from "../format/cellText"
 import { RowError } from "../format/errors"
 import {
@@ -14,9 +17,6 @@ import {
   type CsvRoundTripFields,
 } from "../format/roundTripFields"
 import type { ColumnField } from "../format/types"
-import type { RowContext } from "./context"
-import { getValue, joinValues, type FieldCell, type FieldCells } from "./fieldCells"
-import { assignCardNotes, type RowCards } from "./readText"
 
 /** Above any valid list. A longer cell is rejected without being parsed. */
 const MAX_CARD_LIST_LENGTH = 40_000
