@@ -1,8 +1,9 @@
+import { buf as computeCrc32 } from "crc-32"
+
 import { BackupError } from "@/lib/dataTransfer/BackupError"
 import type { InputFile } from "@/lib/services"
 import { ignoreProgress, scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
-import { computeCrc32 } from "./crc32"
 import type { ZipEntry } from "./readZipDirectory"
 import { unpackZipEntry, type ChunkChecker } from "./unpackZipEntry"
 
@@ -30,5 +31,6 @@ async function computeCrcInChunks(
     await reportProgress(offset / bytes.length)
     crc = computeCrc32(bytes.subarray(offset, offset + CHUNK_LENGTH), crc)
   }
-  return crc
+  // The library returns a signed integer, and a ZIP directory holds an unsigned one.
+  return crc >>> 0
 }

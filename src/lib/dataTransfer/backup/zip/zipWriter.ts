@@ -1,9 +1,8 @@
+import { buf as computeCrc32 } from "crc-32"
 import { Zip, ZipDeflate, UnzipPassThrough, type ZipInputFile } from "fflate"
 
 import { BackupError } from "@/lib/dataTransfer/BackupError"
 import type { OutputFile } from "@/lib/services"
-
-import { computeCrc32 } from "./crc32"
 
 /** The fastest level. Text is a small part of a backup that has photos. */
 const DEFLATE_LEVEL = 1
