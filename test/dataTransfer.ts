@@ -8,9 +8,9 @@ export async function openDataTransfer(device: TestDevice): Promise<void> {
   await pressButton("Export and import")
 }
 
-/** Returns every file that `device` has shared. */
-export async function shareResult(device: TestDevice): Promise<unknown[]> {
-  await pressButton("Save or share")
-  await screen.findByRole("button", { name: "Done" })
-  return device.services.documents.getSharedFiles()
+/** Returns the name of every file that `device` has saved. */
+export async function saveResult(device: TestDevice): Promise<string[]> {
+  await pressButton("Save to a folder")
+  await screen.findByText("Saved to your folder")
+  return device.services.documents.getSavedFiles().map(file => file.name)
 }

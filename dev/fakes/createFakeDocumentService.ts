@@ -12,18 +12,28 @@ export interface FakeDocumentService extends DocumentService {
   /** The files that were closed and not discarded, PDF files included. */
   getWrittenFiles(): WrittenFile[]
   getSharedFiles(): SharedFile[]
+  getSharedTexts(): string[]
+  getSavedFiles(): WrittenFile[]
   getPdfRequests(): PdfRequest[]
 }
 
 export function createFakeDocumentService(): FakeDocumentService {
   const filesByUri = new Map<string, WrittenFile>()
   const sharedFiles: SharedFile[] = []
+  const sharedTexts: string[] = []
+  const savedFiles: WrittenFile[] = []
   const pdfRequests: PdfRequest[] = []
   let nextPickedFile: InputFile | null = null
 
   function storeFile(name: string, bytes: Uint8Array): string {
     filesByUri.set(getUri(name), { name, bytes })
     return getUri(name)
+  }
+
+  function getFile(uri: string): WrittenFile {
+    const file = filesByUri.get(uri)
+    if (!file) throw new Error(`No file exists at uri "${uri}"`)
+    return file
   }
 
   return {
@@ -49,9 +59,14 @@ export function createFakeDocumentService(): FakeDocumentService {
       return storeFile(name, new TextEncoder().encode("%PDF-1.7"))
     },
     async shareFile(uri, mimeType) {
-      const file = filesByUri.get(uri)
-      if (!file) throw new Error(`No file exists at uri "${uri}"`)
-      sharedFiles.push({ ...file, mimeType })
+      sharedFiles.push({ ...getFile(uri), mimeType })
+    },
+    async shareText(text) {
+      sharedTexts.push(text)
+    },
+    async saveFiles(uris) {
+      savedFiles.push(...uris.map(getFile))
+      return true
     },
     deleteTemporaryFiles: async () => filesByUri.clear(),
     readAssetBytes: async () => new TextEncoder().encode("asset"),
@@ -60,6 +75,8 @@ export function createFakeDocumentService(): FakeDocumentService {
     },
     getWrittenFiles: () => [...filesByUri.values()],
     getSharedFiles: () => sharedFiles,
+    getSharedTexts: () => sharedTexts,
+    getSavedFiles: () => savedFiles,
     getPdfRequests: () => pdfRequests,
   }
 }

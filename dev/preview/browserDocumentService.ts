@@ -4,9 +4,15 @@ import type { DocumentService } from "@/lib/services"
 
 import { pickBrowserFiles } from "./browserPickers"
 
-/** Sharing downloads the file. A page cannot write a PDF, so sharing one opens the print dialog. */
+/** Sharing and saving download the file. A page cannot write a PDF, so it opens the print dialog. */
 export function createBrowserDocumentService(): DocumentService {
-  const shareHandlersByUri = new Map<string, () => void>()
+  const shareHandlersByUri = new Map<string, () => void | Promise<void>>()
+
+  async function shareFile(uri: string): Promise<void> {
+    const handleShare = shareHandlersByUri.get(uri)
+    if (!handleShare) throw new Error(`No file exists at uri "${uri}"`)
+    await handleShare()
+  }
 
   return {
     async pickFile() {
@@ -40,10 +46,13 @@ export function createBrowserDocumentService(): DocumentService {
       shareHandlersByUri.set(uri, () => printHtml(html))
       return uri
     },
-    async shareFile(uri) {
-      const handleShare = shareHandlersByUri.get(uri)
-      if (!handleShare) throw new Error(`No file exists at uri "${uri}"`)
-      handleShare()
+    shareFile,
+    async shareText(text) {
+      downloadFile("Duskleaf.txt", `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`)
+    },
+    async saveFiles(uris) {
+      for (const uri of uris) await shareFile(uri)
+      return true
     },
     async deleteTemporaryFiles() {
       for (const uri of shareHandlersByUri.keys()) URL.revokeObjectURL(uri)
@@ -60,15 +69,16 @@ function downloadFile(fileName: string, uri: string): void {
   Object.assign(document.createElement("a"), { href: uri, download: fileName }).click()
 }
 
-function printHtml(html: string): void {
+async function printHtml(html: string): Promise<void> {
   document.getElementById("print-frame")?.remove()
   const frame = document.createElement("iframe")
   Object.assign(frame, { id: "print-frame", srcdoc: html })
   // A frame with `display: none` would not load its fonts.
   frame.style.cssText = "position: fixed; visibility: hidden"
-  frame.onload = async () => {
-    await frame.contentDocument?.fonts.ready
-    frame.contentWindow?.print()
-  }
-  document.body.append(frame)
+  await new Promise(resolve => {
+    frame.onload = resolve
+    document.body.append(frame)
+  })
+  await frame.contentDocument?.fonts.ready
+  frame.contentWindow?.print()
 }

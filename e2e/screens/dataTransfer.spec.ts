@@ -31,7 +31,7 @@ test("PDF", async ({ openApp, page, t }) => {
   await captureState(app, "menu", t("exporting.pdf.body"))
 
   await driver.getButton(t("exporting.pdf.create")).click()
-  await captureState(app, "pdf-parts", t("exporting.pdf.partTitle"))
+  await captureState(app, "pdf-periods", t("exporting.pdf.periodTitle"))
 
   await driver.getButton(t("exporting.pdf.wholeJournal")).click()
   await captureState(app, "pdf-ready", t("exporting.pdf.readyTitle"))
@@ -49,7 +49,25 @@ test("PDF of a large journal", async ({ openApp, t }) => {
   await driver.openScreen()
 
   await driver.getButton(t("exporting.pdf.create")).click()
-  await captureState(app, "pdf-large-journal", t("exporting.pdf.largeJournal"))
+  await driver.getButton(t("exporting.pdf.wholeJournal")).click()
+  await app.page.getByText(t("exporting.pdf.readyTitle")).waitFor({ timeout: 60_000 })
+  await app.captureScreen("export-pdf-large-journal")
+
+  await driver.getButton(t("exporting.share")).click()
+  await captureState(app, "pdf-parts", t("exporting.part", { partNumber: 2 }))
+})
+
+test("sharing a reading", async ({ openApp, page, t }) => {
+  const app = await openApp({ journal: "sample" })
+  const driver = new DataTransferDriver(app, t)
+  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await driver.getButton("tell Mum about the course").click()
+  await driver.getButton(t("exporting.share")).click()
+  await page.getByRole("checkbox", { name: t("exporting.reading.cardNotes") }).click()
+  await captureState(app, "share-reading", t("exporting.reading.body"))
+
+  await page.mouse.click(10, 10)
+  await expect(page.getByText(t("exporting.reading.body"))).toBeHidden()
 })
 
 test("backup and restore", async ({ openApp, openSecondPhone, page, t }) => {
@@ -60,6 +78,12 @@ test("backup and restore", async ({ openApp, openSecondPhone, page, t }) => {
   await source.openScreen()
   await source.getButton(t("exporting.backup.label")).click()
   await captureState(app, "backup-ready", t("exporting.backup.readyTitle"))
+
+  await source.getButton(t("exporting.share")).click()
+  await captureState(app, "backup-shared", t("exporting.shareUnconfirmed"))
+
+  await source.getButton(t("exporting.save")).click()
+  await captureState(app, "backup-saved", t("exporting.saved"))
 
   await source.getButton(t("common.close")).click()
   await deletePhotoFiles(page)

@@ -41,7 +41,7 @@ export class DataTransferDriver {
   async downloadResult(): Promise<Buffer> {
     const [download] = await Promise.all([
       this.app.page.waitForEvent("download"),
-      this.getButton(this.t("exporting.share")).click(),
+      this.getButton(this.t("exporting.save")).click(),
     ])
     await this.getButton(this.t("common.done")).click()
     return readFile(await download.path())

@@ -124,13 +124,19 @@ export interface OutputFile {
   discard(): Promise<void>
 }
 
+export type PaperSize = "a4" | "letter"
+
 export interface DocumentService {
   /** Returns a copy that no other app can change, or null when the user cancels. */
   pickFile(): Promise<InputFile | null>
   createFile(fileName: string): Promise<OutputFile>
   /** Returns the URI of the PDF file. */
-  createPdf(fileName: string, html: string): Promise<string>
+  createPdf(fileName: string, html: string, paperSize: PaperSize): Promise<string>
+  /** Also resolves when the user cancels, which neither platform's module reports. */
   shareFile(uri: string, mimeType: string): Promise<void>
+  shareText(text: string): Promise<void>
+  /** Copies into a directory that the user picks, and replaces no file. False if the user cancels. */
+  saveFiles(uris: string[]): Promise<boolean>
   /** Deletes every created file and every copy of a picked file or photo, also of earlier runs. */
   deleteTemporaryFiles(): Promise<void>
   /** Reads a bundled asset, such as a font, given the value that importing it yields. */

@@ -84,9 +84,18 @@ it("gives a PDF the requested name in place of a random one", async () => {
   const printedFile = await writeCacheFile("7F3A.pdf", Uint8Array.of(7))
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 })
 
-  const file = new File(await documentService.createPdf("Journal 2026.pdf", "<p></p>"))
+  const file = new File(await documentService.createPdf("Journal 2026.pdf", "<p></p>", "a4"))
 
   expect({ name: file.name, size: file.size }).toEqual({ name: "Journal 2026.pdf", size: 1 })
+})
+
+it("prints Letter paper at 8.5 by 11 inches", async () => {
+  const printedFile = await writeCacheFile("7F3A.pdf", Uint8Array.of(7))
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 })
+
+  await documentService.createPdf("Journal.pdf", "<p></p>", "letter")
+
+  expect(jest.mocked(printToFileAsync).mock.lastCall).toMatchObject([{ width: 612, height: 792 }])
 })
 
 it("shares a file with its MIME type", async () => {

@@ -3,6 +3,7 @@ import * as ImagePicker from "expo-image-picker"
 
 import type { PhotoPicker, PhotoPickResult } from "@/lib/services"
 
+import { hasNativeErrorCode } from "./nativeErrors"
 import { storeTemporaryFile } from "./temporaryFiles"
 
 // Android 9 and earlier also ask for storage access as the camera opens.
@@ -23,7 +24,7 @@ async function takePhoto(): Promise<PhotoPickResult> {
     const result = await ImagePicker.launchCameraAsync({ mediaTypes: "images" })
     return { status: "granted", uris: await storeAssets(result) }
   } catch (error) {
-    if (isPermissionError(error)) return { status: "denied" }
+    if (hasNativeErrorCode(error, PERMISSION_ERROR_CODE)) return { status: "denied" }
     throw error
   }
 }
@@ -45,8 +46,4 @@ async function storeAssets({ assets }: ImagePicker.ImagePickerResult): Promise<s
     (assets ?? []).map(({ uri }) => storeTemporaryFile(new File(uri))),
   )
   return files.map(file => file.uri)
-}
-
-function isPermissionError(error: unknown): boolean {
-  return error instanceof Error && "code" in error && error.code === PERMISSION_ERROR_CODE
 }

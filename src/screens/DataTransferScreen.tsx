@@ -14,13 +14,13 @@ import { ListSection } from "@/components/ui/ListSection"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useWriteBackup } from "@/lib/dataTransfer/backup/queries"
-import { useCreatePartPdf } from "@/lib/dataTransfer/pdf/queries"
+import { useCreateBookPdfs } from "@/lib/dataTransfer/pdf/queries"
 import { useWriteSpreadsheet } from "@/lib/dataTransfer/spreadsheet/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer">) {
   const { t } = useTranslation()
-  const pdfTask = useCreatePartPdf()
+  const pdfTask = useCreateBookPdfs()
   const backupTask = useWriteBackup()
   const spreadsheetTask = useWriteSpreadsheet()
   const { validation, isPicking, pickBackup } = useBackupPicker()

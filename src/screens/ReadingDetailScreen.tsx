@@ -1,6 +1,6 @@
 import { useState } from "react"
 
-import { SharePdfButton } from "@/components/dataTransfer/pdf/SharePdfButton"
+import { ShareReadingButton } from "@/components/dataTransfer/sharing/ShareReadingButton"
 import { DormantReadingNotice } from "@/components/readings/DormantReadingNotice"
 import { ReadingActions } from "@/components/readings/ReadingActions"
 import { ReadingDetail } from "@/components/readings/ReadingDetail"
@@ -38,7 +38,7 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
   const actions = (
     <ReadingActions
       reading={reading}
-      shareButton={<SharePdfButton content={reading.content} />}
+      shareButton={<ShareReadingButton content={reading.content} />}
       onDelete={openDeleteDialog}
     />
   )

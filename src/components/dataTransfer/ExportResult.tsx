@@ -1,45 +1,108 @@
+import { sumBy } from "es-toolkit/math/sumBy"
+import Book from "lucide-react-native/icons/book"
+import FolderCheck from "lucide-react-native/icons/folder-check"
+import FolderDown from "lucide-react-native/icons/folder-down"
 import Share from "lucide-react-native/icons/share"
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { ListRow } from "@/components/ui/ListRow"
+import { ListSection } from "@/components/ui/ListSection"
 import { Notice } from "@/components/ui/Notice"
-import { useShareFile, type ExportedFile } from "@/lib/dataTransfer/exportedFile"
+import { Sheet } from "@/components/ui/Sheet"
+import { useSaveFiles, useShareFile, type ExportedFile } from "@/lib/dataTransfer/exportedFile"
 
 import { MissingPhotosNotice } from "./MissingPhotosNotice"
 import { TaskLayout } from "./TaskLayout"
 
 type ExportResultProps = {
-  file: ExportedFile
+  /** Several files are the parts of one book. */
+  files: ExportedFile[]
   title: string
   body: string
   illustration: ReactNode
   onClose: () => void
 }
 
-export function ExportResult({ file, onClose, ...emptyStateProps }: ExportResultProps) {
+/** The next start deletes `files`. Only a save confirms a copy: a cancelled share also succeeds. */
+export function ExportResult({ files, onClose, ...emptyStateProps }: ExportResultProps) {
   const { t } = useTranslation()
-  const { mutate: shareFile, isPending, isSuccess, isError } = useShareFile()
+  const saving = useSaveFiles()
+  const sharing = useShareFile()
+  const [isPartSheetOpen, setIsPartSheetOpen] = useState(false)
+  const isSaved = saving.data === true
+
+  function saveFiles() {
+    sharing.reset()
+    saving.mutate(files)
+  }
+
+  function shareFile(file: ExportedFile) {
+    setIsPartSheetOpen(false)
+    if (saving.isError) saving.reset()
+    sharing.mutate(file)
+  }
+
+  function chooseFile() {
+    const onlyFile = files.length === 1 ? files[0] : undefined
+    if (onlyFile) shareFile(onlyFile)
+    else setIsPartSheetOpen(true)
+  }
+
+  function renderNotice() {
+    if (saving.isError) return <Notice variant="danger" body={t("exporting.saveFailure")} />
+    if (sharing.isError) return <Notice variant="danger" body={t("exporting.shareFailure")} />
+    if (isSaved) return <Notice icon={FolderCheck} title={t("exporting.saved")} />
+    return sharing.isSuccess && <Notice body={t("exporting.shareUnconfirmed")} />
+  }
 
   const footer = (
     <>
-      {isError && <Notice variant="danger" body={t("exporting.shareFailure")} />}
+      {renderNotice()}
+      {isSaved ? (
+        <Button label={t("common.done")} onPress={onClose} />
+      ) : (
+        <Button
+          label={t("exporting.save")}
+          icon={FolderDown}
+          isLoading={saving.isPending}
+          isDisabled={sharing.isPending}
+          onPress={saveFiles}
+        />
+      )}
       <Button
         label={t("exporting.share")}
+        variant="ghost"
         icon={Share}
-        isLoading={isPending}
-        onPress={() => shareFile(file)}
+        isLoading={sharing.isPending}
+        isDisabled={saving.isPending}
+        onPress={chooseFile}
       />
-      {/* Until it is shared, the file is only in the cache, so nothing is done yet. */}
-      {isSuccess && <Button label={t("common.done")} variant="ghost" onPress={onClose} />}
     </>
   )
 
   return (
     <TaskLayout onClose={onClose} footer={footer}>
       <EmptyState {...emptyStateProps} className="py-1" />
-      <MissingPhotosNotice count={file.missingPhotoCount} source="device" />
+      <MissingPhotosNotice count={sumBy(files, file => file.missingPhotoCount)} source="device" />
+      <Sheet
+        isOpen={isPartSheetOpen}
+        title={t("exporting.share")}
+        onClose={() => setIsPartSheetOpen(false)}
+      >
+        <ListSection>
+          {files.map((file, index) => (
+            <ListRow
+              key={file.uri}
+              icon={Book}
+              label={t("exporting.part", { partNumber: index + 1 })}
+              onPress={() => shareFile(file)}
+            />
+          ))}
+        </ListSection>
+      </Sheet>
     </TaskLayout>
   )
 }

@@ -14,3 +14,9 @@ export function useShareFile(): UseMutationResult<void, Error, ExportedFile> {
   const { documents } = useServices()
   return useMutation({ mutationFn: ({ uri, mimeType }) => documents.shareFile(uri, mimeType) })
 }
+
+/** The result is false if the user cancels. */
+export function useSaveFiles(): UseMutationResult<boolean, Error, ExportedFile[]> {
+  const { documents } = useServices()
+  return useMutation({ mutationFn: files => documents.saveFiles(files.map(file => file.uri)) })
+}

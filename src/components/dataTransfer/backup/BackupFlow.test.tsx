@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native"
 
 import { insertReading } from "@test/database"
-import { openDataTransfer, shareResult } from "@test/dataTransfer"
+import { openDataTransfer, saveResult } from "@test/dataTransfer"
 import { buildPhoto } from "@test/factories"
 import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
 
@@ -11,14 +11,25 @@ beforeEach(async () => {
   device = await createTestDevice()
 })
 
-it("is shared as a dated ZIP file", async () => {
+it("is saved as a dated ZIP file", async () => {
   await openDataTransfer(device)
 
   await pressButton(/^Make a backup/)
 
-  expect(await shareResult(device)).toMatchObject([
-    { name: "Duskleaf-backup-2027-01-08.zip", mimeType: "application/zip" },
-  ])
+  expect(await saveResult(device)).toEqual(["Duskleaf-backup-2027-01-08.zip"])
+})
+
+it("is not reported as saved after a cancelled save and a share", async () => {
+  jest.spyOn(device.services.documents, "saveFiles").mockResolvedValue(false)
+  await openDataTransfer(device)
+  await pressButton(/^Make a backup/)
+
+  await pressButton("Save to a folder")
+  await screen.findByRole("button", { name: "Share", disabled: false })
+  await pressButton("Share")
+
+  await screen.findByText(/^Duskleaf can’t tell/)
+  expect(screen.queryByRole("button", { name: "Done" })).toBeNull()
 })
 
 it("reports a photo whose file is absent", async () => {
@@ -60,7 +71,7 @@ it("reports a failure to share", async () => {
   await openDataTransfer(device)
   await pressButton(/^Make a backup/)
 
-  await pressButton("Save or share")
+  await pressButton("Share")
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/couldn’t be shared/)
 })

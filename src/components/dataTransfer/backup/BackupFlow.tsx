@@ -39,7 +39,7 @@ export function BackupFlow({ task }: BackupFlowProps) {
   if (!task.result) return <TaskProgress task={task} title={t("exporting.backup.progress")} />
   return (
     <ExportResult
-      file={task.result}
+      files={[task.result]}
       title={t("exporting.backup.readyTitle")}
       body={t("exporting.backup.readyBody")}
       illustration={<ContentCountsPanel counts={task.result} />}

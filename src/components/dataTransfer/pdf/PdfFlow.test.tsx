@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native"
 
 import { insertReading } from "@test/database"
-import { openDataTransfer, shareResult } from "@test/dataTransfer"
+import { openDataTransfer, saveResult } from "@test/dataTransfer"
 import { subtractDaysFromNow } from "@test/factories"
 import { createTestDevice, pressButton, type TestDevice } from "@test/renderApp"
 
@@ -24,9 +24,7 @@ it("needs no choice for a journal of one year", async () => {
 
   await pressButton("Make a PDF")
 
-  expect(await shareResult(device)).toMatchObject([
-    { name: "Duskleaf.pdf", mimeType: "application/pdf" },
-  ])
+  expect(await saveResult(device)).toEqual(["Duskleaf.pdf"])
 })
 
 it("is made for a chosen year of dormant readings", async () => {
@@ -37,7 +35,7 @@ it("is made for a chosen year of dormant readings", async () => {
   await pressButton("Make a PDF")
   await pressButton("2026, 1 reading")
 
-  expect(await shareResult(device)).toMatchObject([{ name: "Duskleaf-2026.pdf" }])
+  expect(await saveResult(device)).toEqual(["Duskleaf-2026.pdf"])
 })
 
 it("can be retried after a failure", async () => {

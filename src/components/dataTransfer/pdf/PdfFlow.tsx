@@ -9,7 +9,7 @@ import { TaskFailure } from "../TaskFailure"
 import { TaskProgress } from "../TaskProgress"
 import { CoverPreview } from "./CoverPreview"
 
-type PdfFlowProps = { task: TaskState<ExportedFile> }
+type PdfFlowProps = { task: TaskState<ExportedFile[]> }
 
 export function PdfFlow({ task }: PdfFlowProps) {
   const { t } = useTranslation()
@@ -24,9 +24,9 @@ export function PdfFlow({ task }: PdfFlowProps) {
   }
   return (
     <ExportResult
-      file={task.result}
+      files={task.result}
       title={t("exporting.pdf.readyTitle")}
-      body={t("exporting.pdf.readyBody")}
+      body={t("exporting.pdf.readyBody", { count: task.result.length })}
       illustration={illustration}
       onClose={task.reset}
     />

@@ -6,27 +6,27 @@ import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
-import { usePdfParts } from "@/lib/dataTransfer/pdf/queries"
-import type { PdfPart } from "@/lib/dataTransfer/pdf/templates/types"
+import { useBookPeriods } from "@/lib/dataTransfer/pdf/queries"
+import type { BookPeriod } from "@/lib/dataTransfer/pdf/storage"
 
+import { BookPeriodSheet } from "./BookPeriodSheet"
 import { CoverPreview } from "./CoverPreview"
-import { PdfPartSheet } from "./PdfPartSheet"
 
-type PdfOfferProps = { onSelect: (part: PdfPart) => void }
+type PdfOfferProps = { onSelect: (period: BookPeriod) => void }
 
 export function PdfOffer({ onSelect }: PdfOfferProps) {
   const { t } = useTranslation()
-  const { data: parts, isError, refetch } = usePdfParts()
+  const { data: periods, isError, refetch } = useBookPeriods()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
-  function choosePart() {
-    const onlyPart = parts?.length === 1 ? parts[0] : undefined
-    if (onlyPart) onSelect(onlyPart)
+  function choosePeriod() {
+    const onlyPeriod = periods?.length === 1 ? periods[0] : undefined
+    if (onlyPeriod) onSelect(onlyPeriod)
     else setIsSheetOpen(true)
   }
 
   if (isError) return <ErrorState onRetry={refetch} />
-  if (parts?.length === 0) {
+  if (periods?.length === 0) {
     return (
       <EmptyState
         illustration={<DecorativeCardFan cardWidth={58} />}
@@ -44,9 +44,13 @@ export function PdfOffer({ onSelect }: PdfOfferProps) {
       body={t("exporting.pdf.body")}
       className="grow-0 gap-3.5 py-1"
     >
-      <Button label={t("exporting.pdf.create")} icon={BookOpen} onPress={choosePart} />
-      {isSheetOpen && parts && (
-        <PdfPartSheet parts={parts} onSelect={onSelect} onClose={() => setIsSheetOpen(false)} />
+      <Button label={t("exporting.pdf.create")} icon={BookOpen} onPress={choosePeriod} />
+      {isSheetOpen && periods && (
+        <BookPeriodSheet
+          periods={periods}
+          onSelect={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </EmptyState>
   )

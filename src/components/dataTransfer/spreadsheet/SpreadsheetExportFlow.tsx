@@ -17,7 +17,7 @@ export function SpreadsheetExportFlow({ task }: SpreadsheetExportFlowProps) {
   if (!task.result) return <TaskProgress task={task} title={t("importing.export.progress")} />
   return (
     <ExportResult
-      file={task.result}
+      files={[task.result]}
       title={t("importing.export.readyTitle")}
       body={t("importing.export.readyBody", { count: task.result.readingCount })}
       illustration={<DecorativeCardFan cardWidth={80} />}

@@ -1,7 +1,11 @@
+import { getFaceDetail } from "./drawing/geometry"
 import { renderCardSvg } from "./renderCardSvg"
 
 function renderName(name: string, width: number): string {
-  return renderCardSvg({ name, cardKey: null }, { width, getColor: token => token })
+  return renderCardSvg(
+    { name, cardKey: null },
+    { detail: getFaceDetail(width), getColor: token => token },
+  )
 }
 
 it("escapes markup in a name", () => {

@@ -10,19 +10,18 @@ import {
   CARD_HEIGHT,
   CARD_RADIUS,
   CARD_WIDTH,
-  getCardHeight,
-  getFaceDetail,
   type FaceDetail,
 } from "./drawing/geometry"
 
 const CARD_SIZE = `width="${CARD_WIDTH}" height="${CARD_HEIGHT}"`
 
+export type SvgCard = FaceCard & { cardSystem?: CardSystem | null }
+
 type CardSvgOptions = {
-  /** In CSS pixels. It selects the level of detail, as in the app. */
-  width: number
+  detail: FaceDetail
   getColor: (token: ColorToken) => string
-  cardSystem?: CardSystem | null
-  isLabelHidden?: boolean
+  /** Replaces the generated art. */
+  photoUri?: string
 }
 
 function renderPaths({ hue, paths }: CardArt, getColor: CardSvgOptions["getColor"]): string {
@@ -41,13 +40,9 @@ function renderLabel({ text, centerY, fontSize }: CardLabel, color: string): str
     text-anchor="middle" dominant-baseline="central">${escapeHtml(text)}</text>`
 }
 
-function renderArt(
-  card: FaceCard,
-  detail: FaceDetail,
-  { getColor, cardSystem = null }: CardSvgOptions,
-): string {
+function renderArt(card: SvgCard, { detail, getColor }: CardSvgOptions): string {
   const art = buildCardArt(card, detail)
-  const labels = detail === "labelled" ? buildCardLabels(card, cardSystem) : []
+  const labels = detail === "labelled" ? buildCardLabels(card, card.cardSystem ?? null) : []
   const { cx, cy, r } = CARD_GRADIENT
 
   return `<radialGradient id="card-${art.hue}" cx="${cx}" cy="${cy}" r="${r}" gradientUnits="userSpaceOnUse">
@@ -60,36 +55,17 @@ function renderArt(
 }
 
 /** The outline separates a card with a white border from the paper. */
-function renderPhoto(card: FaceCard, detail: FaceDetail, { getColor }: CardSvgOptions): string {
+function renderPhoto(card: FaceCard, { detail, getColor, photoUri }: CardSvgOptions): string {
   const transform = `rotate(${card.reversed ? 180 : 0} ${CARD_WIDTH / 2} ${CARD_HEIGHT / 2})`
-  return `<use href="#photo-${card.photoId}" transform="${transform}"/>
+  return `<clipPath id="card-outline"><rect ${CARD_SIZE} rx="${CARD_RADIUS}"/></clipPath>
+    <image href="${photoUri}" ${CARD_SIZE} transform="${transform}"
+      preserveAspectRatio="xMidYMid slice" clip-path="url(#card-outline)"/>
     <rect ${CARD_SIZE} rx="${CARD_RADIUS}" fill="none" stroke="${getColor("print-rule")}"/>
     ${renderPaths(buildPhotoOverlayArt(card, detail), getColor)}`
 }
 
-/**
- * A face as inline SVG for an HTML document. Its text inherits the surrounding font family. If
- * `card` has a `photoId`, the document must include that photo in `renderCardPhotoDefinitions`.
- */
-export function renderCardSvg(card: FaceCard, options: CardSvgOptions): string {
-  const { width, isLabelHidden } = options
-  const renderContent = card.photoId ? renderPhoto : renderArt
-
-  return `<svg width="${width}" height="${getCardHeight(width)}"
-    viewBox="0 0 ${CARD_WIDTH} ${CARD_HEIGHT}" stroke-linecap="round" stroke-linejoin="round">
-    ${renderContent(card, getFaceDetail(width, isLabelHidden), options)}
-  </svg>`
-}
-
-/** An invisible element that holds each photo once, however many faces show it. */
-export function renderCardPhotoDefinitions(photosById: Map<string, { dataUri: string }>): string {
-  const images = [...photosById].map(
-    ([photoId, { dataUri }]) => `<image id="photo-${photoId}" href="${dataUri}" ${CARD_SIZE}
-      preserveAspectRatio="xMidYMid slice" clip-path="url(#card-outline)"/>`,
-  )
-  // `display: none` would disable the clip path.
-  return `<svg width="0" height="0" style="position: absolute"><defs>
-    <clipPath id="card-outline"><rect ${CARD_SIZE} rx="${CARD_RADIUS}"/></clipPath>
-    ${images.join("")}
-  </defs></svg>`
+/** An SVG group of `CARD_WIDTH` by `CARD_HEIGHT`. Its text inherits the surrounding font family. */
+export function renderCardSvg(card: SvgCard, options: CardSvgOptions): string {
+  const renderContent = options.photoUri ? renderPhoto : renderArt
+  return `<g stroke-linecap="round" stroke-linejoin="round">${renderContent(card, options)}</g>`
 }

@@ -1,94 +1,82 @@
 import { compact } from "es-toolkit/array/compact"
-import { uniq } from "es-toolkit/array/uniq"
 
-import type { Database } from "@/lib/database/createDatabase"
-import {
-  createCollection,
-  resolveReading,
-  type Collection,
-  type ResolvedReading,
-} from "@/lib/records/collection"
-import { loadCollectionRecords } from "@/lib/records/collectionStorage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
-import type { OwnerScope } from "@/lib/records/scope"
-import type { Services } from "@/lib/services"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
-import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import type { ExportedFile } from "../exportedFile"
-import { embedFonts, embedPhotos } from "./embeddedAssets"
-import { loadPartContents } from "./storage"
-import { renderReadingDocument, renderPartDocument } from "./templates/documents"
-import type { PdfOptions, TemplateContext, PdfPart } from "./templates/types"
+import { addSizes, countUtf8Bytes, isWithinLimits, MAX_HTML_BYTE_COUNT } from "./parts"
+import {
+  createContext,
+  createPrintJob,
+  embedReading,
+  type EmbeddedReading,
+  type PdfRequest,
+  type PrintJob,
+} from "./printJob"
+import { visitBookReadings } from "./storage"
+import { renderPartDocument, renderReadingDocument } from "./templates/documents"
 
-export type PdfRequest = {
-  services: Pick<Services, "documents" | "photoFiles" | "imageEncoder">
-  database: Database
-  scope: OwnerScope
-  options: PdfOptions
-  reportProgress: ProgressReporter
-}
-
-type ContentResolver = (content: ReadingContent) => ResolvedReading
-
-export function createReadingPdf(
-  content: ReadingContent,
+export async function createReadingPdf(
+  storedContent: ReadingContent,
   request: PdfRequest,
 ): Promise<ExportedFile> {
-  const name = `Duskleaf-${formatIsoDate(getRecordedTime(content))}.pdf`
-  return printDocument(name, [content], request, (resolveContent, context) =>
-    renderReadingDocument(resolveContent(content), context),
-  )
+  const job = await createPrintJob(request)
+  const { content, photosById, missingPhotoIds } = await embedReading(storedContent, job)
+  const html = renderReadingDocument(content, createContext(job, photosById))
+  const file = await printDocument(html, [formatIsoDate(getRecordedTime(content))], job)
+  return { ...file, missingPhotoCount: missingPhotoIds.length }
 }
 
-export async function createPartPdf(part: PdfPart, request: PdfRequest): Promise<ExportedFile> {
-  const contents = await loadPartContents(request.database, part, request.scope)
-  const name = `${["Duskleaf", part.year, part.partNumber].filter(Boolean).join("-")}.pdf`
-  return printDocument(name, contents, request, (resolveContent, context) =>
-    renderPartDocument(part, contents.map(resolveContent), context),
-  )
+/**
+ * Prints `year`, or the whole journal if it is null. A part is printed as soon as the next reading
+ * does not fit, so that only one part's photos are in memory.
+ */
+export async function createBookPdfs(
+  year: string | null,
+  request: PdfRequest,
+): Promise<ExportedFile[]> {
+  const job = await createPrintJob(request)
+  const files: ExportedFile[] = []
+  const missingPhotoIds = new Set<string>()
+  let readings: EmbeddedReading[] = []
+  let size = job.emptySize
+
+  async function printPart(partNumber: number | null): Promise<void> {
+    const contents = readings.map(reading => reading.content)
+    const photosById = new Map(readings.flatMap(reading => [...reading.photosById]))
+    const html = renderPartDocument(partNumber, contents, createContext(job, photosById))
+    const file = await printDocument(html, [year, partNumber ? `part-${partNumber}` : null], job)
+
+    // A card's photo can be missing from several parts, and counts in the first.
+    const previousCount = missingPhotoIds.size
+    for (const id of readings.flatMap(reading => reading.missingPhotoIds)) missingPhotoIds.add(id)
+    files.push({ ...file, missingPhotoCount: missingPhotoIds.size - previousCount })
+    readings = []
+    size = job.emptySize
+  }
+
+  await visitBookReadings(job.database, year, job.scope, async (content, progress) => {
+    await job.reportProgress(progress)
+    const reading = await embedReading(content, job)
+    if (!isWithinLimits(addSizes(size, reading.size))) await printPart(files.length + 1)
+    readings.push(reading)
+    size = addSizes(size, reading.size)
+  })
+  await printPart(files.length > 0 ? files.length + 1 : null)
+  await job.reportProgress(1)
+  return files
 }
 
 async function printDocument(
-  name: string,
-  contents: ReadingContent[],
-  { services, database, scope, options, reportProgress }: PdfRequest,
-  renderHtml: (resolveContent: ContentResolver, context: TemplateContext) => string,
-): Promise<ExportedFile> {
-  const records = await loadCollectionRecords(database, scope)
-  const photoIds = uniq(contents.flatMap(({ photos }) => photos.map(photo => photo.id)))
-  const cardPhotoIds = listCardPhotoIds(createCollection(records), contents)
-  const photosById = await embedPhotos(
-    services,
-    "reading",
-    photoIds,
-    scaleProgress(reportProgress, 0, 0.4),
-  )
-  const cardPhotosById = await embedPhotos(
-    services,
-    "card",
-    cardPhotoIds,
-    scaleProgress(reportProgress, 0.4, 0.6),
-  )
-  const fonts = await embedFonts(services.documents)
-  await reportProgress(0.6)
-
-  // A card whose photo could not be embedded gets its generated face.
-  const cardPhotos = records.cardPhotos.filter(({ photoId }) => cardPhotosById.has(photoId))
-  const collection = createCollection({ ...records, cardPhotos })
-  const context = { ...options, fonts, photosById, cardPhotosById }
-  const html = renderHtml(content => resolveReading(collection, content), context)
-  await reportProgress(0.8)
-
-  const uri = await services.documents.createPdf(name, html)
-  await reportProgress(1)
-
-  const embeddedCount = photosById.size + cardPhotosById.size
-  const missingPhotoCount = photoIds.length + cardPhotoIds.length - embeddedCount
-  return { uri, name, mimeType: "application/pdf", missingPhotoCount }
-}
-
-function listCardPhotoIds(collection: Collection, contents: ReadingContent[]): string[] {
-  const cards = contents.flatMap(content => resolveReading(collection, content).cards)
-  return uniq(compact(cards.map(card => card.photoId)))
+  html: string,
+  nameSegments: (string | null)[],
+  { services, options }: PrintJob,
+): Promise<Omit<ExportedFile, "missingPhotoCount">> {
+  const byteCount = countUtf8Bytes(html)
+  if (byteCount > MAX_HTML_BYTE_COUNT) {
+    throw new Error(`html has ${byteCount} bytes, which exceeds MAX_HTML_BYTE_COUNT`)
+  }
+  const name = `${compact(["Duskleaf", ...nameSegments]).join("-")}.pdf`
+  const uri = await services.documents.createPdf(name, html, options.paperSize)
+  return { uri, name, mimeType: "application/pdf" }
 }

@@ -2,7 +2,6 @@ import { strFromU8 } from "fflate"
 
 import type { DocumentService, Services } from "@/lib/services"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
-import type { ProgressReporter } from "@/lib/utils/progress"
 
 import type { EmbeddedFont, EmbeddedPhoto } from "./templates/types"
 
@@ -20,12 +19,6 @@ const FONTS = [
   { family: "Inter", weight: 600, style: "normal", asset: FONT_ASSETS.Inter_600SemiBold },
 ]
 
-/** In pixels. The HTML holds every photo in memory, so many photos get the smaller edge. */
-const PHOTO_EDGES = {
-  reading: { largeEdge: 1200, smallEdge: 720, maxLargeCount: 40 },
-  card: { largeEdge: 600, smallEdge: 280, maxLargeCount: 150 },
-}
-
 type PhotoServices = Pick<Services, "photoFiles" | "imageEncoder">
 
 export function embedFonts(documents: DocumentService): Promise<EmbeddedFont[]> {
@@ -37,25 +30,17 @@ export function embedFonts(documents: DocumentService): Promise<EmbeddedFont[]> 
   )
 }
 
-/** Omits a photo whose file is absent or cannot be decoded. */
-export async function embedPhotos(
+/** Null if the photo's file is absent or cannot be decoded. `maxEdge` is in pixels. */
+export async function embedPhoto(
   { photoFiles, imageEncoder }: PhotoServices,
-  kind: keyof typeof PHOTO_EDGES,
-  photoIds: string[],
-  reportProgress: ProgressReporter,
-): Promise<Map<string, EmbeddedPhoto>> {
-  const { largeEdge, smallEdge, maxLargeCount } = PHOTO_EDGES[kind]
-  const maxEdge = photoIds.length <= maxLargeCount ? largeEdge : smallEdge
-  const photosById = new Map<string, EmbeddedPhoto>()
-  for (const [index, photoId] of photoIds.entries()) {
-    await reportProgress(index / photoIds.length)
-    const uri = await photoFiles.getUri(photoId)
-    const image = uri && (await imageEncoder.encodeJpeg(uri, maxEdge).catch(() => null))
-    if (!image) continue
-    const { bytes, ...size } = image
-    photosById.set(photoId, { ...size, dataUri: encodeDataUri("image/jpeg", bytes) })
-  }
-  return photosById
+  photoId: string,
+  maxEdge: number,
+): Promise<EmbeddedPhoto | null> {
+  const uri = await photoFiles.getUri(photoId)
+  const image = uri && (await imageEncoder.encodeJpeg(uri, maxEdge).catch(() => null))
+  if (!image) return null
+  const { bytes, ...size } = image
+  return { ...size, dataUri: encodeDataUri("image/jpeg", bytes) }
 }
 
 function encodeDataUri(mimeType: string, bytes: Uint8Array): string {

@@ -1,50 +1,42 @@
-import type { PdfPart } from "./templates/types"
+import { sum } from "es-toolkit/math/sum"
 
-/** A PDF is printed from one HTML string that embeds its photos, so these bound its memory. */
-const PART_LIMITS = { readingCount: 500, cardCount: 2_000, photoCount: 200 }
+/**
+ * Android loads the HTML as one base64 URL, which its web view drops above 20 MiB. It then prints
+ * an empty page and reports success.
+ */
+export const MAX_HTML_BYTE_COUNT = 12_000_000
+/** For the cover and the faces' ids, which are known only once a part is complete. */
+const RESERVED_BYTE_COUNT = 500_000
+/** These two bound the memory that the web view needs for layout. */
+const MAX_READING_COUNT = 500
+const MAX_CARD_COUNT = 2_000
 
-export type ReadingSize = {
-  recordRowId: number
-  year: string
+export type PartSize = {
+  readingCount: number
   cardCount: number
-  photoCount: number
+  /** Excludes the faces, which a part holds once however many readings show them. */
+  byteCount: number
+  faceByteCounts: Map<string, number>
 }
 
-/** The whole journal if it fits in one PDF, then each year, newest first. `sizes` is oldest first. */
-export function planPdfParts(sizes: ReadingSize[]): PdfPart[] {
-  const years = [...new Set(sizes.map(size => size.year))].reverse()
-  const yearParts = years.flatMap(year => {
-    const parts = splitWithinLimits(sizes.filter(size => size.year === year))
-    return parts.map((recordRowIds, index) => ({
-      year,
-      partNumber: parts.length > 1 ? index + 1 : null,
-      recordRowIds,
-    }))
-  })
-  if (splitWithinLimits(sizes).length !== 1) return yearParts
-
-  const recordRowIds = sizes.map(size => size.recordRowId)
-  const journalPart = { year: null, partNumber: null, recordRowIds }
-  return years.length > 1 ? [journalPart, ...yearParts] : [journalPart]
+export function countUtf8Bytes(html: string): number {
+  return new TextEncoder().encode(html).length
 }
 
-/** Returns the row ids of each part. */
-function splitWithinLimits(sizes: ReadingSize[]): number[][] {
-  const parts: { recordRowIds: number[]; cardCount: number; photoCount: number }[] = []
-  for (const { recordRowId, cardCount, photoCount } of sizes) {
-    const part = parts.at(-1)
-    if (
-      part &&
-      part.recordRowIds.length < PART_LIMITS.readingCount &&
-      part.cardCount + cardCount <= PART_LIMITS.cardCount &&
-      part.photoCount + photoCount <= PART_LIMITS.photoCount
-    ) {
-      part.recordRowIds.push(recordRowId)
-      part.cardCount += cardCount
-      part.photoCount += photoCount
-    } else {
-      parts.push({ recordRowIds: [recordRowId], cardCount, photoCount })
-    }
+export function addSizes(left: PartSize, right: PartSize): PartSize {
+  return {
+    readingCount: left.readingCount + right.readingCount,
+    cardCount: left.cardCount + right.cardCount,
+    byteCount: left.byteCount + right.byteCount,
+    faceByteCounts: new Map([...left.faceByteCounts, ...right.faceByteCounts]),
   }
-  return parts.map(part => part.recordRowIds)
+}
+
+export function isWithinLimits(size: PartSize): boolean {
+  const byteCount = RESERVED_BYTE_COUNT + size.byteCount + sum([...size.faceByteCounts.values()])
+  return (
+    byteCount <= MAX_HTML_BYTE_COUNT &&
+    size.readingCount <= MAX_READING_COUNT &&
+    size.cardCount <= MAX_CARD_COUNT
+  )
 }

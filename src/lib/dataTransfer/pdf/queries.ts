@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query"
+import { useLocales } from "expo-localization"
 import { useTranslation } from "react-i18next"
 
 import { useLanguage } from "@/lib/i18n/i18n"
@@ -12,19 +13,24 @@ import { ignoreProgress, type ProgressReporter } from "@/lib/utils/progress"
 import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/useCancellableTask"
 
 import type { ExportedFile } from "../exportedFile"
-import { createReadingPdf, createPartPdf, type PdfRequest } from "./createPdf"
-import { listPdfParts } from "./storage"
-import type { PdfPart } from "./templates/types"
+import { createBookPdfs, createReadingPdf } from "./createPdf"
+import type { PdfRequest } from "./printJob"
+import { listBookPeriods, type BookPeriod } from "./storage"
+import type { PdfOptions } from "./templates/types"
 
-export function usePdfParts(): UseQueryResult<PdfPart[]> {
-  return useJournalQuery(["pdfParts"], listPdfParts)
+const LETTER_REGIONS = new Set<string | null>(
+  "BZ CA CL CO CR GT MX NI PA PH PR SV US VE".split(" "),
+)
+
+export function useBookPeriods(): UseQueryResult<BookPeriod[]> {
+  return useJournalQuery(["bookPeriods"], listBookPeriods)
 }
 
-export function useCreatePartPdf(): Task<PdfPart, ExportedFile> {
+export function useCreateBookPdfs(): Task<BookPeriod, ExportedFile[]> {
   const buildRequest = usePdfRequestBuilder()
   const mutation = useMutation({
-    mutationFn: ({ input, reportProgress }: TaskRequest<PdfPart>) =>
-      createPartPdf(input, buildRequest(reportProgress)),
+    mutationFn: ({ input, reportProgress }: TaskRequest<BookPeriod>) =>
+      createBookPdfs(input.year, buildRequest(reportProgress)),
   })
   return useCancellableTask(mutation)
 }
@@ -44,6 +50,15 @@ function usePdfRequestBuilder(): (reportProgress: ProgressReporter) => PdfReques
   const { penName } = useProfile()
   const services = useServices()
   const { database, getScope } = useJournalAccess()
-  const options = { t, language, dateFormatter, penName, getColor: getColorToken }
+  const [{ regionCode }] = useLocales()
+  const paperSize = LETTER_REGIONS.has(regionCode) ? "letter" : "a4"
+  const options: PdfOptions = {
+    t,
+    language,
+    dateFormatter,
+    penName,
+    paperSize,
+    getColor: getColorToken,
+  }
   return reportProgress => ({ services, database, scope: getScope(), options, reportProgress })
 }

@@ -45,6 +45,8 @@ export function createSystemUiTracker(services: Services): SystemUiTracker {
         ...documents,
         pickFile: () => trackCall(() => documents.pickFile()),
         shareFile: (uri, mimeType) => trackCall(() => documents.shareFile(uri, mimeType)),
+        shareText: text => trackCall(() => documents.shareText(text)),
+        saveFiles: uris => trackCall(() => documents.saveFiles(uris)),
       },
       oauth: {
         ...oauth,

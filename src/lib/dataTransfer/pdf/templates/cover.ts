@@ -1,31 +1,33 @@
-import type { TFunction } from "i18next"
-
-import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
 import type { ResolvedReading } from "@/lib/records/collection"
 import { STAR_FIELD_SIZE, STAR_LAYERS } from "@/lib/theme/starField"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { joinLabels } from "@/lib/utils/text"
 
 import { selectCoverCards } from "./coverCards"
+import { renderFaceReference } from "./faces"
 import { markup, type Markup } from "./markup"
 import { renderMoonRow } from "./moon"
-import type { TemplateContext, PdfPart } from "./types"
+import type { TemplateContext } from "./types"
 
 /** In CSS pixels. */
 const CARD_WIDTH = 150
-/** The printable area of A4 is 174 by 261 mm. The spare 3 mm keep rounding from adding a page. */
-const VIEW_BOX = { width: 174, height: 258 }
+/** The printable areas in millimetres, less 3 in height, so that rounding cannot add a page. */
+const COVER_SIZES = { a4: { width: 174, height: 258 }, letter: { width: 180, height: 240 } }
 
+/** `partNumber` starts at 1, and is null if the book fits one PDF. */
 export function renderCover(
-  part: PdfPart,
+  partNumber: number | null,
   contents: ResolvedReading[],
   context: TemplateContext,
 ): Markup {
-  const { t, getColor, penName } = context
-  const faces = selectCoverCards(contents).map(card => ({
-    html: renderCardSvg(card, { width: CARD_WIDTH, getColor }),
-  }))
-  const period = part.year === null ? formatYearRange(contents) : getPartLabel(part, t)
+  const { t, penName } = context
+  const faces = selectCoverCards(contents).map(card =>
+    renderFaceReference(card, { width: CARD_WIDTH }, context),
+  )
+  const period = joinLabels([
+    formatYearRange(contents),
+    partNumber !== null && t("exporting.part", { partNumber }),
+  ])
   const readingCount = t("common.counts.readingCount", { count: contents.length })
 
   return markup`<section class="cover">
@@ -48,8 +50,8 @@ function formatYearRange(contents: ResolvedReading[]): string {
   return years.length > 1 ? `${years[0]} – ${years.at(-1)}` : years.join("")
 }
 
-function renderBackground({ getColor }: TemplateContext): Markup {
-  const { width, height } = VIEW_BOX
+function renderBackground({ getColor, paperSize }: TemplateContext): Markup {
+  const { width, height } = COVER_SIZES[paperSize]
   const stars = STAR_LAYERS.map(
     ({ d, strokeOpacity, strokeWidth }) =>
       markup`<path d="${d}" stroke-opacity="${strokeOpacity * 2}" stroke-width="${strokeWidth / 2}"/>`,
@@ -69,9 +71,4 @@ function renderBackground({ getColor }: TemplateContext): Markup {
       ${renderFrame(6, 0.4)}${renderFrame(7.6, 0.15)}
     </g>
   </svg>`
-}
-
-export function getPartLabel({ year, partNumber }: PdfPart, t: TFunction): string {
-  if (year === null) return t("exporting.pdf.wholeJournal")
-  return partNumber === null ? year : t("exporting.pdf.yearPart", { year, partNumber })
 }

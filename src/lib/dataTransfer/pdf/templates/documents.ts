@@ -1,23 +1,23 @@
-import { renderCardPhotoDefinitions } from "@/lib/cards/art/renderCardSvg"
 import { getReadingTitle } from "@/lib/readings/labels"
 import type { ResolvedReading } from "@/lib/records/collection"
 import { joinLabels } from "@/lib/utils/text"
 
 import { renderCover } from "./cover"
+import { renderFaceDefinitions } from "./faces"
 import { markup, type Markup } from "./markup"
 import { renderMonths } from "./months"
 import { renderMoonRow } from "./moon"
 import { renderReading } from "./reading"
 import { renderStyleSheet } from "./styleSheet"
-import type { TemplateContext, PdfPart } from "./types"
+import type { TemplateContext } from "./types"
 
 export function renderPartDocument(
-  part: PdfPart,
+  partNumber: number | null,
   contents: ResolvedReading[],
   context: TemplateContext,
 ): string {
   const title = joinLabels([context.t("exporting.book.title"), context.penName])
-  const body = markup`${renderCover(part, contents, context)}${renderMonths(contents, context)}`
+  const body = markup`${renderCover(partNumber, contents, context)}${renderMonths(contents, context)}`
   return renderDocument(title, body, context)
 }
 
@@ -32,7 +32,6 @@ export function renderReadingDocument(content: ResolvedReading, context: Templat
 }
 
 function renderDocument(title: string, body: Markup, context: TemplateContext): string {
-  const cardPhotos = { html: renderCardPhotoDefinitions(context.cardPhotosById) }
   return markup`<!doctype html>
 <html lang="${context.language}">
   <head>
@@ -41,6 +40,6 @@ function renderDocument(title: string, body: Markup, context: TemplateContext): 
     <title>${title}</title>
     ${renderStyleSheet(context)}
   </head>
-  <body>${cardPhotos}${body}</body>
+  <body>${renderFaceDefinitions(context)}${body}</body>
 </html>`.html
 }

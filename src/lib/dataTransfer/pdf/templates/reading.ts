@@ -1,10 +1,11 @@
-import { getReadingHeading } from "@/lib/readings/labels"
+import { getReadingHeading, getQuerentLabel } from "@/lib/readings/labels"
 import type { ResolvedReading } from "@/lib/records/collection"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/utils/richText"
 import { joinLabels } from "@/lib/utils/text"
 
+import { listTextSections } from "../../textSections"
 import { markup, type Markup } from "./markup"
 import { renderMoon } from "./moon"
 import { renderPhotos } from "./photos"
@@ -30,8 +31,7 @@ export function renderReading(
     ${otherSpreadBlocks}
     ${content.answer && renderLabelledText(t("spreads.answer"), t(`spreads.answers.${content.answer}`))}
     ${interpretation.html && markup`<div class="text">${interpretation}</div>`}
-    ${content.notes && renderLabelledText(t("reading.notes"), content.notes)}
-    ${content.outcome && renderLabelledText(t("editor.outcome"), content.outcome)}
+    ${listTextSections(content, context).map(({ label, text }) => renderLabelledText(label, text))}
     ${renderPhotos(content.photos, context)}
   </article>`
 }
@@ -39,6 +39,7 @@ export function renderReading(
 function renderHeading(content: ResolvedReading, context: TemplateContext): Markup {
   const { t } = context
   const { formatDate, formatTime } = context.dateFormatter
+  const { querent, tags } = content
   const time = getRecordedTime(content)
   const { title, subtitle } = getReadingHeading(content, t)
   const phase = getRecordedMoonPhase(content)
@@ -48,10 +49,15 @@ function renderHeading(content: ResolvedReading, context: TemplateContext): Mark
     <p class="date"><b>${time.date()}</b>${formatDate(time, "monthYear")}</p>
     <div>
       <p class="caption">${renderMoon(phase, context)}${joinLabels(timeLabels)}</p>
-      <h3 dir="auto" class="${title.length > MAX_LARGE_TITLE_LENGTH && "long"}">${title}</h3>
-      <p class="caption">${subtitle}</p>
+      <h3 dir="auto" class="${title.length > MAX_LARGE_TITLE_LENGTH && "long"}">${title}${content.isFavorite && renderFavoriteStar(context)}</h3>
+      <p class="caption">${joinLabels([querent && getQuerentLabel(querent, t), subtitle])}</p>
+      ${tags.length > 0 && markup`<p class="tags">${tags.map(tag => markup`<bdi>#${tag}</bdi>`)}</p>`}
     </div>
   </header>`
+}
+
+function renderFavoriteStar({ t }: TemplateContext): Markup {
+  return markup`<svg class="favorite" viewBox="0 0 24 24" role="img" aria-label="${t("reading.favorite")}"><path d="M12 2l3.1 6.3 6.9 1-5 4.9 1.2 6.9-6.2-3.3-6.2 3.3L7 14.2 2 9.3l6.9-1z"/></svg>`
 }
 
 function renderLabelledText(label: string, text: string): Markup {

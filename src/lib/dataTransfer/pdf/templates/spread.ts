@@ -1,13 +1,13 @@
 import { chunk } from "es-toolkit/array/chunk"
 import { round } from "es-toolkit/math/round"
 
-import { renderCardSvg } from "@/lib/cards/art/renderCardSvg"
 import type { ResolvedDrawnCard, ResolvedReading } from "@/lib/records/collection"
 import { computeGeometry, type SpreadGeometry } from "@/lib/spreads/geometry"
 import type { Box } from "@/lib/spreads/labelGeometry"
 import { arrangeCards, extractSpread } from "@/lib/spreads/readingLayout"
 import { joinLabels } from "@/lib/utils/text"
 
+import { renderFaceReference } from "./faces"
 import { markup, type Markup } from "./markup"
 import type { TemplateContext } from "./types"
 
@@ -85,8 +85,8 @@ function renderLegendEntry(
 }
 
 /** The name is in the caption, where it is larger and never shortened. */
-function renderFace(card: ResolvedDrawnCard, width: number, { getColor }: TemplateContext): Markup {
-  return { html: renderCardSvg(card, { width: round(width, 1), getColor, isLabelHidden: true }) }
+function renderFace(card: ResolvedDrawnCard, width: number, context: TemplateContext): Markup {
+  return renderFaceReference(card, { width: round(width, 1), isLabelHidden: true }, context)
 }
 
 function renderNumber(card: ResolvedDrawnCard): Markup {

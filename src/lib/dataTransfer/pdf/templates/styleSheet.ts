@@ -20,7 +20,6 @@ const COLOR_TOKENS: ColorToken[] = [
 ]
 
 const BASE_RULES = `
-@page { size: A4; margin: 18mm }
 * { box-sizing: border-box; margin: 0 }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100% }
 body { font: 400 13px/21px Inter, sans-serif; background: var(--print-paper); color: var(--print-ink); overflow-wrap: anywhere; orphans: 2; widows: 2 }
@@ -65,6 +64,8 @@ article + article { margin-top: 18px; padding-top: 18px; border-top: 1px solid v
 .date b { display: block; font: 500 32px/50px Fraunces, serif; color: var(--print-accent) }
 .caption { display: flex; align-items: center; gap: 6px; font-size: 10.5px; line-height: 16px; color: var(--print-ink-muted) }
 h3 { margin: 4px 0 3px; font: 500 21px/27px Fraunces, serif }
+.favorite { display: inline; width: 15px; height: 15px; margin-left: 8px; fill: var(--gold); stroke: var(--moon-outline) }
+.tags { display: flex; flex-wrap: wrap; gap: 0 10px; margin-top: 2px; font-size: 10.5px; line-height: 16px; color: var(--print-accent) }
 h3.long { font-size: 16px; line-height: 22px }
 .text, .spread, .photo-row { margin: 12px 0 0 132px }
 .text > * + * { margin-top: 7px }
@@ -101,9 +102,10 @@ const SPREAD_RULES = `
 .legend figure { display: flex; align-items: flex-start; gap: 10px; padding: 4px 0 }
 .legend .card-name, .legend .details { display: inline }`
 
-export function renderStyleSheet({ fonts, getColor }: TemplateContext): Markup {
+export function renderStyleSheet({ fonts, getColor, paperSize }: TemplateContext): Markup {
   const variables = COLOR_TOKENS.map(token => `--${token}: ${getColor(token)}`).join("; ")
-  const rules = [BASE_RULES, COVER_RULES, MONTH_RULES, READING_RULES, SPREAD_RULES]
+  const pageRule = `@page { size: ${paperSize}; margin: 18mm }`
+  const rules = [pageRule, BASE_RULES, COVER_RULES, MONTH_RULES, READING_RULES, SPREAD_RULES]
   const css = [...fonts.map(renderFontFace), `:root { ${variables} }`, ...rules].join("\n")
   return { html: `<style>${css}</style>` }
 }

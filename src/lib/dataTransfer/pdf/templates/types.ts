@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next"
 
 import type { Language } from "@/lib/i18n/languages"
+import type { PaperSize } from "@/lib/services"
 import type { ColorToken } from "@/lib/theme/tokens"
 import type { DateFormatter } from "@/lib/time/dateFormatter"
 
@@ -13,19 +14,13 @@ export type PdfOptions = {
   dateFormatter: DateFormatter
   getColor: (token: ColorToken) => string
   penName: string
+  paperSize: PaperSize
 }
 
 export type TemplateContext = PdfOptions & {
   fonts: EmbeddedFont[]
+  /** The photos of readings and of cards. */
   photosById: Map<string, EmbeddedPhoto>
-  cardPhotosById: Map<string, EmbeddedPhoto>
-}
-
-/** The readings of one PDF. */
-export type PdfPart = {
-  /** Null for the whole journal. */
-  year: string | null
-  /** Starts at 1. Null unless the year is too large for one PDF. */
-  partNumber: number | null
-  recordRowIds: number[]
+  /** The distinct faces of one document, which rendering collects. */
+  faces: Map<string, { id: string; html: string }>
 }

@@ -5,7 +5,13 @@ export const exporting: Translations["exporting"] = {
   keepOpen: "Bitte lass Duskleaf einen Moment geöffnet.",
   failureBody:
     "Dein Tagebuch ist sicher. Prüfe, ob dein Handy noch Platz hat, und versuch es noch einmal.",
-  share: "Speichern oder teilen",
+  save: "In Ordner speichern",
+  saved: "In deinem Ordner gespeichert",
+  saveFailure:
+    "Das ließ sich nicht speichern. Prüfe den freien Platz oder wähle einen anderen Ordner.",
+  part: "Teil {{partNumber}}",
+  share: "Teilen",
+  shareUnconfirmed: "Duskleaf sieht nicht, ob die Datei gesendet wurde, und behält keine Kopie.",
   shareFailure: "Die Datei ließ sich nicht teilen. Bitte versuch es noch einmal.",
   units: {
     readingCount_one: "Legung",
@@ -30,6 +36,15 @@ export const exporting: Translations["exporting"] = {
     title: "Hol deine Legungen her",
     body: "Übernimm sie aus einer Sicherung oder Tabelle. Danach kann hier auch ein Buch entstehen.",
   },
+  reading: {
+    title: "Legung teilen",
+    body: "Geteilt werden Frage, Karten und Deutung, im PDF auch Fotos und dein Pseudonym.",
+    privateFields: "Bleibt ohne Haken privat",
+    cardNotes: "Notizen zu den Karten",
+    querent: "Für wen sie war",
+    pdf: "Als PDF teilen",
+    text: "Als Text teilen",
+  },
   book: {
     title: "Ein Tagebuch der Legungen",
     attribution: "Aus dem Tagebuch von {{penName}}",
@@ -38,14 +53,12 @@ export const exporting: Translations["exporting"] = {
     title: "Dein eigenes Buch",
     body: "Deine Karten, Worte und Fotos, zum Drucken oder Aufbewahren.",
     create: "PDF erstellen",
-    shareReading: "Als PDF teilen",
-    partTitle: "Was kommt ins Buch?",
+    periodTitle: "Was kommt ins Buch?",
     wholeJournal: "Ganzes Tagebuch",
-    yearPart: "{{year}}, Teil {{partNumber}}",
-    largeJournal: "Dein Tagebuch passt nicht mehr in einen Band, darum gibt es jedes Jahr einzeln.",
     progress: "Die Seiten entstehen",
     readyTitle: "Dein Buch ist fertig",
-    readyBody: "Du kannst es speichern, drucken oder verschicken.",
+    readyBody_one: "Du kannst es speichern, drucken oder verschicken.",
+    readyBody_other: "Es hat {{count, number}} Teile, jeder ist ein eigenes PDF.",
     failure: "Das PDF ließ sich nicht erstellen",
   },
   backup: {

@@ -1,20 +1,26 @@
 import Share from "lucide-react-native/icons/share"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { IconButton } from "@/components/ui/IconButton"
-import { showToast } from "@/components/ui/showToast"
+import { showActionError, showToast } from "@/components/ui/showToast"
 import { Spinner } from "@/components/ui/Spinner"
 import { useShareFile, type ExportedFile } from "@/lib/dataTransfer/exportedFile"
 import { useCreateReadingPdf } from "@/lib/dataTransfer/pdf/queries"
+import { useShareReadingText } from "@/lib/dataTransfer/sharing/queries"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 
-type SharePdfButtonProps = { content: ReadingContent }
+import { ShareReadingSheet } from "./ShareReadingSheet"
 
-export function SharePdfButton({ content }: SharePdfButtonProps) {
+type ShareReadingButtonProps = { content: ReadingContent }
+
+export function ShareReadingButton({ content }: ShareReadingButtonProps) {
   const { t } = useTranslation()
   const { mutate: createPdf, isPending: isCreating } = useCreateReadingPdf()
   const { mutate: shareFile, isPending: isSharing } = useShareFile()
+  const { mutate: shareText } = useShareReadingText()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function sharePdf(file: ExportedFile) {
     const count = file.missingPhotoCount
@@ -22,7 +28,7 @@ export function SharePdfButton({ content }: SharePdfButtonProps) {
     shareFile(file, { onError: () => showToast(t("exporting.shareFailure"), "error") })
   }
 
-  function showFailure() {
+  function showPdfError() {
     showToast(t("exporting.pdf.failure"), "error")
   }
 
@@ -34,11 +40,23 @@ export function SharePdfButton({ content }: SharePdfButtonProps) {
     )
   }
   return (
-    <IconButton
-      icon={Share}
-      label={t("exporting.pdf.shareReading")}
-      isDisabled={isSharing}
-      onPress={() => createPdf(content, { onSuccess: sharePdf, onError: showFailure })}
-    />
+    <>
+      <IconButton
+        icon={Share}
+        label={t("exporting.share")}
+        isDisabled={isSharing}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ShareReadingSheet
+          content={content}
+          onSharePdf={sharedContent =>
+            createPdf(sharedContent, { onSuccess: sharePdf, onError: showPdfError })
+          }
+          onShareText={sharedContent => shareText(sharedContent, { onError: showActionError })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   )
 }
