@@ -37,3 +37,12 @@ it("reports a choice and closes", async () => {
   expect(onChange).toHaveBeenCalledWith("weekly")
   expect(onClose).toHaveBeenCalledTimes(1)
 })
+
+// The library's mock never lays out or closes, like a sheet that fails to open.
+it("closes on a tap behind a sheet that has not opened", async () => {
+  const { onClose } = await renderSheet(true)
+
+  await userEvent.press(screen.getByTestId("sheet-dismiss-area", { includeHiddenElements: true }))
+
+  expect(onClose).toHaveBeenCalledTimes(1)
+})

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet"
 import { useEffect, type ReactNode } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { Pressable, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { SCREEN_PADDING, useContentWidth } from "@/lib/theme/layout"
@@ -32,6 +32,15 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
 
   return (
     <Overlay label={title} onClose={onClose}>
+      {/* Not in the backdrop: if the sheet fails to lay out, the library ignores `close()` and the
+          backdrop stays transparent, which on iOS also stops its touches. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="sheet-dismiss-area"
+        onPress={() => onClose()}
+        className="absolute inset-0"
+      />
       <BottomSheet
         enablePanDownToClose
         // The defaults merge the whole sheet into one element for VoiceOver.

@@ -1,12 +1,6 @@
-import {
-  useBottomSheet,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet"
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from "@gorhom/bottom-sheet"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle } from "react-native-reanimated"
-
-import { Backdrop } from "./Backdrop"
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View className="pointer-events-none rounded-t-panel bg-surface" style={style} />
@@ -21,13 +15,12 @@ export function SheetHandle() {
 }
 
 export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps) {
-  const { close } = useBottomSheet()
   // animatedIndex runs from -1 (closed) to 0 (open).
   const opacityStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }))
 
   return (
-    <Animated.View style={[style, opacityStyle]}>
-      <Backdrop onPress={close} />
+    <Animated.View style={[style, opacityStyle, { pointerEvents: "none" }]}>
+      <View className="flex-1 bg-scrim" />
     </Animated.View>
   )
 }
