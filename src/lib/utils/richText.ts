@@ -1,3 +1,4 @@
+import { union } from "es-toolkit/array/union"
 import { Parser } from "htmlparser2"
 
 import { countCodePoints } from "./text"
@@ -12,30 +13,101 @@ const STORED_TAGS = new Map<string, string>([
   ["em", "i"],
 ])
 const LINE_END_TAGS = new Set(["p", "br", "li", "blockquote"])
+const CONTAINER_TAGS = new Set(["ul", "ol", "blockquote"])
+const LINE_TAGS = new Set(["p", "li"])
+
+/** The innermost container and the distinct inline tags around a text node. */
+type Format = { containerTag?: string; inlineTags: string[] }
 
 export function escapeHtml(text: string): string {
   return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;")
 }
 
-/** Reduces `html` to the stored tags, without attributes. Returns "" if no text is visible. */
+/**
+ * Reduces `html` to the stored tags, without attributes. Returns "" if no text is visible.
+ *
+ * Each line becomes one `p` or `li` in at most one container, and `br` remains only as a blank line:
+ * iOS ignores a `br` within a line, and removes the spaces of text outside one.
+ */
 export function sanitizeRichText(html: string): string {
   let sanitizedHtml = ""
   let hasVisibleText = false
+  let isEmptyLinePending = false
+  let format: Format = { inlineTags: [] }
+  const parentFormats: Format[] = []
+  const openTags: string[] = []
+
+  /** Closes and opens elements until exactly `tags` are open. */
+  function setOpenTags(tags: string[]): void {
+    while (openTags.some((tag, index) => tag !== tags[index]))
+      sanitizedHtml += `</${openTags.pop()}>`
+    for (const tag of tags.slice(openTags.length)) {
+      sanitizedHtml += `<${tag}>`
+      openTags.push(tag)
+    }
+  }
+
+  function appendHtml(tags: string[], content: string): void {
+    setOpenTags([...listContainerTags(format), ...tags])
+    sanitizedHtml += content
+    isEmptyLinePending = false
+  }
+
+  const isLineOpen = (): boolean => openTags.some(tag => LINE_TAGS.has(tag))
+  const closeLine = (): void => setOpenTags(openTags.filter(tag => CONTAINER_TAGS.has(tag)))
+
+  function handleLineBreak(): void {
+    if (!isLineOpen() && getLineTag(format) === "li") appendHtml(["li"], "")
+    else if (!isLineOpen()) appendHtml([], "<br>")
+    closeLine()
+  }
+
   new Parser({
-    onopentagname: tag => {
-      if (STORED_TAGS.has(tag)) sanitizedHtml += `<${STORED_TAGS.get(tag)}>`
+    onopentagname(name) {
+      const tag = STORED_TAGS.get(name)
+      if (!tag) return
+      if (tag === "br") return handleLineBreak()
+      parentFormats.push(format)
+      if (CONTAINER_TAGS.has(tag)) {
+        setOpenTags([])
+        format = { ...format, containerTag: tag }
+      } else if (LINE_TAGS.has(tag)) {
+        closeLine()
+        isEmptyLinePending = true
+      } else {
+        format = { ...format, inlineTags: union(format.inlineTags, [tag]) }
+      }
     },
-    ontext: text => {
+    ontext(text) {
+      const isVisible = text.trim() !== ""
       // The native editors put each block on its own line.
-      if (text === "\n") return
-      sanitizedHtml += escapeHtml(text)
-      hasVisibleText ||= text.trim() !== ""
+      const isInLine = isLineOpen() || (isEmptyLinePending && !text.includes("\n"))
+      if (isVisible || isInLine)
+        appendHtml([getLineTag(format), ...format.inlineTags], escapeHtml(text))
+      hasVisibleText ||= isVisible
     },
-    onclosetag: tag => {
-      if (STORED_TAGS.has(tag) && tag !== "br") sanitizedHtml += `</${STORED_TAGS.get(tag)}>`
+    onclosetag(name) {
+      const tag = STORED_TAGS.get(name)
+      if (!tag || tag === "br") return
+      if (LINE_TAGS.has(tag)) {
+        if (isEmptyLinePending) appendHtml([getLineTag(format)], "")
+        closeLine()
+      } else if (openTags.includes(tag)) {
+        setOpenTags(openTags.slice(0, openTags.indexOf(tag)))
+      }
+      format = parentFormats.pop() ?? format
     },
-  }).end(html)
-  return hasVisibleText ? sanitizedHtml.trim() : ""
+  }).end(html.trim())
+  setOpenTags([])
+  return hasVisibleText ? sanitizedHtml : ""
+}
+
+function listContainerTags({ containerTag }: Format): string[] {
+  return containerTag ? [containerTag] : []
+}
+
+function getLineTag({ containerTag }: Format): string {
+  return containerTag === "ul" || containerTag === "ol" ? "li" : "p"
 }
 
 /** The visible text of `html`, with one line for each paragraph or list item that has text. */

@@ -19,5 +19,5 @@ export function splitIntoBlocks(html: string): string[] {
     },
   })
   parser.end(html)
-  return [...blocks, html.slice(startIndex)].filter(block => block !== "")
+  return blocks
 }
