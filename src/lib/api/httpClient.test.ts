@@ -11,9 +11,9 @@ let server: Server
 
 afterEach(() => server.close().closeAllConnections())
 
-async function createClientReceiving(mediaType: string, body: string) {
+async function createClientReceiving(mediaType: string, body: string, status = 200) {
   server = createServer((_request, response) =>
-    response.writeHead(200, { "Content-Type": mediaType }).end(body),
+    response.writeHead(status, { "Content-Type": mediaType }).end(body),
   )
   await once(server.listen(0, "127.0.0.1"), "listening")
   return createHttpClient(`http://127.0.0.1:${(server.address() as AddressInfo).port}`)
@@ -34,4 +34,14 @@ it("rejects a truncated JSON body", async () => {
   const client = await createClientReceiving("application/json", '{"records":[{"id":')
 
   await expect(pullRecords(client, { since: 0 })).rejects.toThrow("unexpected_response")
+})
+
+it("reads the error code of a failed download", async () => {
+  const client = await createClientReceiving(
+    "application/json",
+    '{"errorCode":"unauthorized"}',
+    401,
+  )
+
+  await expect(downloadMedia(client, "key")).rejects.toThrow("unauthorized")
 })
