@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native"
 
 import { DAY_MS } from "@/lib/time/durations"
+import { setUpInMemoryServer } from "@test/account"
 import { insertReading } from "@test/database"
 import { subtractDaysFromNow } from "@test/factories"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
@@ -10,6 +11,8 @@ let device: TestDevice
 beforeEach(async () => {
   device = await createTestDevice()
 })
+
+const server = setUpInMemoryServer()
 
 it("shows the first-launch greeting and prompt for an empty journal", async () => {
   await renderApp(device)
@@ -82,4 +85,20 @@ it("offers the full moon spread on the day of a full moon", async () => {
   await pressButton(/^Full moon today/)
 
   expect(await screen.findByRole("button", { name: "Spread, Full moon" })).toBeOnTheScreen()
+})
+
+it("shows a due follow-up before the sign-in offer", async () => {
+  const device = await createTestDevice({ apiUrl: server.url })
+  for (const followUpDate of [null, null, "2027-01-08"]) {
+    await insertReading(device.database, { followUpDate })
+  }
+  await renderApp(device)
+  await screen.findByText("Time to look back")
+
+  const titles = screen.getAllByText(/^(Time to look back|Keep your journal safe)$/)
+
+  expect(titles.flatMap(title => title.children)).toEqual([
+    "Time to look back",
+    "Keep your journal safe",
+  ])
 })

@@ -3,6 +3,7 @@ import { useRef } from "react"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { HomeSyncNotice } from "@/components/account/HomeSyncNotice"
+import { SignInOffer } from "@/components/account/SignInOffer"
 import { DailyMessagePanel } from "@/components/home/DailyMessagePanel"
 import { DraftList } from "@/components/home/DraftList"
 import { EmptyHome } from "@/components/home/EmptyHome"
@@ -54,6 +55,7 @@ export function HomeScreen() {
           <HomeSyncNotice />
           <MoonSpreadOffer latestReadings={readings} />
           <HomePrompt />
+          <SignInOffer />
           <LatestReadings readings={readings} />
         </>
       )}

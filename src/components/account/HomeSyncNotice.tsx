@@ -4,15 +4,13 @@ import { useServices } from "@/lib/services"
 import { DeletedAccountNotice } from "./DeletedAccountNotice"
 import { ExpiredSessionNotice } from "./ExpiredSessionNotice"
 import { HiddenJournalNotice } from "./HiddenJournalNotice"
-import { SignInOffer } from "./SignInOffer"
 import { SyncNotice } from "./sync/SyncNotice"
 
 export function HomeSyncNotice() {
   const { apiUrl } = useServices()
   const session = useLatestSession()
 
-  if (apiUrl === null) return null
-  if (!session) return <SignInOffer />
+  if (apiUrl === null || !session) return null
   if (session.status === "active") return <SyncNotice />
   return (
     <>

@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { showSaveError } from "@/components/ui/showToast"
+import { useLatestSession } from "@/lib/account/store"
 import { useLatestReadings } from "@/lib/readings/queries"
+import { useServices } from "@/lib/services"
 import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
 
 const MIN_READING_COUNT = 3
@@ -12,11 +14,13 @@ const MIN_READING_COUNT = 3
 export function SignInOffer() {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { apiUrl } = useServices()
+  const session = useLatestSession()
   const isDismissed = useSettingsStore(settings => settings.hasDismissedSignInOffer)
   const { mutate: updateSettings } = useUpdateSettings()
   const readingCount = useLatestReadings().data?.readings.length ?? 0
 
-  if (isDismissed || readingCount < MIN_READING_COUNT) return null
+  if (apiUrl === null || session || isDismissed || readingCount < MIN_READING_COUNT) return null
 
   return (
     <Notice
