@@ -125,3 +125,19 @@ it("reports that there is nothing to restore", async () => {
 
   expect(await screen.findByText(/no active subscription to restore/)).toBeOnTheScreen()
 })
+
+describe("a store that sends no response", () => {
+  afterEach(() => jest.useRealTimers())
+
+  it("ends in Retry after 15 seconds", async () => {
+    await openPaywall(billing => {
+      billing.pauseRequests()
+      jest.useFakeTimers()
+    })
+    await screen.findByText("Fetching the plans…")
+
+    await act(() => jest.advanceTimersByTimeAsync(15_000))
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen()
+  })
+})

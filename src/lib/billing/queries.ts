@@ -11,10 +11,14 @@ import { useOnForeground } from "@/lib/utils/useOnForeground"
 
 import { runCheckout, type CheckoutRequest, type CheckoutResult } from "./checkout"
 import { refreshEntitlement, useEntitlementStore } from "./store"
+import { applyStoreTimeout } from "./storeTimeout"
 
 export function useProducts(): UseQueryResult<Product[]> {
   const { billing } = useServices()
-  return useQuery({ queryKey: ["products"], queryFn: () => billing.getProducts() })
+  return useQuery({
+    queryKey: ["products"],
+    queryFn: () => applyStoreTimeout(billing.getProducts()),
+  })
 }
 
 export function useCheckout(): UseMutationResult<CheckoutResult, Error, CheckoutRequest> {

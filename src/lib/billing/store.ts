@@ -11,6 +11,7 @@ import {
   type EntitlementCache,
   type SubscriptionStatus,
 } from "./entitlementCache"
+import { applyStoreTimeout } from "./storeTimeout"
 
 const STORAGE_KEY = "entitlement"
 
@@ -49,7 +50,7 @@ export async function refreshEntitlement(
 ): Promise<void> {
   const { cache } = useEntitlementStore.getState()
   setCache(cache, services.clock.getNow())
-  const entitlement = await services.billing.getEntitlement()
+  const entitlement = await applyStoreTimeout(services.billing.getEntitlement())
   // A purchase that completed during the read is newer than its result.
   if (useEntitlementStore.getState().cache === cache) await storeEntitlement(services, entitlement)
 }
