@@ -4,6 +4,7 @@ import { createElement } from "react"
 import { App } from "@/App"
 import { createPhoneServices } from "@/platform/createPhoneServices"
 import { logUncaughtErrors } from "@/platform/logging"
+import { useReloadAfterInterruptedPick } from "@/platform/photoPicker"
 import { reloadOnTimeZoneChange } from "@/platform/reloadOnTimeZoneChange"
 
 const services = createPhoneServices({
@@ -20,4 +21,7 @@ const services = createPhoneServices({
 
 logUncaughtErrors(services.logger)
 reloadOnTimeZoneChange()
-registerRootComponent(() => createElement(App, { services }))
+registerRootComponent(function Root() {
+  useReloadAfterInterruptedPick()
+  return createElement(App, { services })
+})

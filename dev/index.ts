@@ -4,6 +4,7 @@ import { deleteDatabaseAsync } from "expo-sqlite"
 import { createElement } from "react"
 
 import { createPhoneServices } from "@/platform/createPhoneServices"
+import { useReloadAfterInterruptedPick } from "@/platform/photoPicker"
 import { reloadOnTimeZoneChange } from "@/platform/reloadOnTimeZoneChange"
 import { DATABASE_NAME } from "@/platform/sqliteConnection"
 
@@ -24,4 +25,7 @@ const environmentPromise = startDevEnvironment(
 
 void environmentPromise.then(registerDevMenu)
 reloadOnTimeZoneChange()
-registerRootComponent(() => createElement(DevApp, { environmentPromise }))
+registerRootComponent(function Root() {
+  useReloadAfterInterruptedPick()
+  return createElement(DevApp, { environmentPromise })
+})

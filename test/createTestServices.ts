@@ -1,4 +1,5 @@
 import { createLogger } from "@/lib/logging/createLogger"
+import { createLinkStore } from "@/lib/reminders/links"
 import type { Services } from "@/lib/services"
 import { createAdjustableClock } from "@dev/fakes/createAdjustableClock"
 import { createAdjustableConnectivity } from "@dev/fakes/createAdjustableConnectivity"
@@ -37,6 +38,7 @@ export function createTestServices({ apiUrl = null }: { apiUrl?: string | null }
     logger: createLogger(createMemoryLogFile(), clock),
     billing: createFakeBillingService(clock),
     reminders,
+    links: createLinkStore(),
     systemSettings: reminders,
     photoPicker: createFakePhotoPicker(),
     imageEncoder: createFakeImageEncoder(),

@@ -5,13 +5,13 @@ export interface FakePhotoPicker extends PhotoPicker {
   /** Sets the result of the next pick; an empty list cancels it. The default is one new photo. */
   setNextUris(uris: string[]): void
   /** Sets what the next `getPendingUris` returns, as after Android killed the process. */
-  setPendingUris(uris: string[]): void
+  setPendingUris(uris: string[] | null): void
 }
 
 export function createFakePhotoPicker(): FakePhotoPicker {
   const isDeniedBySource = { camera: false, gallery: false }
   let nextUris: string[] | null = null
-  let pendingUris: string[] = []
+  let pendingUris: string[] | null = []
   let pickCount = 0
 
   return {
@@ -22,7 +22,11 @@ export function createFakePhotoPicker(): FakePhotoPicker {
       nextUris = null
       return { status: "granted", uris: uris.slice(0, maxCount) }
     },
-    getPendingUris: async () => pendingUris.splice(0),
+    async getPendingUris() {
+      const uris = pendingUris
+      pendingUris = []
+      return uris
+    },
     setSourceDenied(source, isDenied) {
       isDeniedBySource[source] = isDenied
     },
@@ -30,7 +34,7 @@ export function createFakePhotoPicker(): FakePhotoPicker {
       nextUris = uris
     },
     setPendingUris(uris) {
-      pendingUris = [...uris]
+      pendingUris = uris
     },
   }
 }

@@ -1,4 +1,5 @@
 import type { Pace } from "@/lib/records/schemas/profile"
+import { buildReadingUrl, NEW_READING_URL } from "@/lib/reminders/links"
 import type { ReminderService, SystemSettings } from "@/lib/services"
 
 type ScheduledReminder = { pace: Pace; time: string }
@@ -7,12 +8,15 @@ type ScheduledReminder = { pace: Pace; time: string }
 export interface FakeReminderService extends ReminderService, SystemSettings {
   setPermissionDenied(isDenied: boolean): void
   getScheduledReminders(): ScheduledReminder[]
+  /** The URL that each scheduled notification opens. */
+  getScheduledUrls(): string[]
   getPermissionRequestCount(): number
   getSettingsOpenCount(): number
 }
 
 export function createFakeReminderService(): FakeReminderService {
   let scheduledReminders: ScheduledReminder[] = []
+  let followUpUrls: string[] = []
   let isPermissionDenied = false
   let permissionRequestCount = 0
   let settingsOpenCount = 0
@@ -22,7 +26,8 @@ export function createFakeReminderService(): FakeReminderService {
       permissionRequestCount += 1
       return !isPermissionDenied
     },
-    async schedule(pace, time) {
+    async schedule(pace, time, followUps = []) {
+      followUpUrls = followUps.map(({ readingId }) => buildReadingUrl(readingId))
       scheduledReminders = isPermissionDenied ? [] : [{ pace, time }]
     },
     async cancelAll() {
@@ -36,6 +41,8 @@ export function createFakeReminderService(): FakeReminderService {
       isPermissionDenied = isDenied
     },
     getScheduledReminders: () => scheduledReminders,
+    getScheduledUrls: () =>
+      scheduledReminders.length > 0 ? [NEW_READING_URL, ...followUpUrls] : [],
     getPermissionRequestCount: () => permissionRequestCount,
     getSettingsOpenCount: () => settingsOpenCount,
   }

@@ -1,11 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
 import { createLogger, type LogFile } from "@/lib/logging/createLogger"
+import { createLinkStore } from "@/lib/reminders/links"
 import { connectivity } from "@/platform/connectivity"
 import { systemClock } from "@/platform/systemClock"
 import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
 import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
 
+import type { DevEnvironment } from "../controls/createDevServices"
+import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "../controls/devEnvironment"
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker"
 import { createBrowserDocumentService } from "./browserDocumentService"
 import { openBrowserPhotoFileStorage } from "./browserPhotoFileStorage"
@@ -13,8 +16,6 @@ import { browserPhotoPicker } from "./browserPickers"
 import { canvasImageEncoder } from "./canvasImageEncoder"
 import { APP_STARTED_EVENT, createPreviewControls } from "./previewControls"
 import { startSqliteWorker } from "./sqliteWorker"
-import type { DevEnvironment } from "../controls/createDevServices"
-import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "../controls/devEnvironment"
 
 const browserLogFile: LogFile = {
   readText: () => localStorage.getItem("errorLog") ?? "",
@@ -34,6 +35,7 @@ export async function startPreview(): Promise<DevEnvironment> {
     connectivity,
     logger: createLogger(browserLogFile, systemClock),
     reminders,
+    links: createLinkStore(),
     systemSettings: reminders,
     photoPicker: browserPhotoPicker,
     imageEncoder: canvasImageEncoder,

@@ -19,6 +19,11 @@ test("onboarding steps", async ({ openApp, page, t }) => {
   await continueButton.click()
   await expect(page.getByText(t("onboarding.ReminderTime.title"))).toBeVisible()
   await app.captureScreen("onboarding-reminder-time")
+
+  await app.runAction("toggleNotificationsDenied")
+  await app.restart()
+  await expect(page.getByText(t("reminders.permissionDenied"))).toBeVisible()
+  await app.captureScreen("onboarding-permission-denied")
 })
 
 test("onboarding with a long pen name", async ({ openApp, page, t }) => {

@@ -54,11 +54,23 @@ export interface BillingService {
   getEntitlement(): Promise<Entitlement>
 }
 
+export type FollowUpReminder = { readingId: string; timeMs: number }
+
 export interface ReminderService {
   requestPermission(): Promise<boolean>
   /** Replaces all scheduled reminders. `time` is a wall-clock "HH:mm". */
-  schedule(pace: ApiSchemas["ProfileContent"]["pace"], time: string): Promise<void>
+  schedule(
+    pace: ApiSchemas["ProfileContent"]["pace"],
+    time: string,
+    followUps?: FollowUpReminder[],
+  ): Promise<void>
   cancelAll(): Promise<void>
+}
+
+/** Holds the latest URL that opened the app, from a link or a notification, until it is taken. */
+export interface LinkService {
+  takePendingUrl(): string | null
+  subscribe(onPendingUrl: () => void): Unsubscribe
 }
 
 export interface SystemSettings {
@@ -73,8 +85,8 @@ export type PhotoPickResult = { status: "denied" } | { status: "granted"; uris: 
 export interface PhotoPicker {
   /** `uris` is empty when the user cancels. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>
-  /** The result of a pick during which Android killed the process. */
-  getPendingUris(): Promise<string[]>
+  /** The result of a pick during which the system closed the app, once. Null if it was lost. */
+  getPendingUris(): Promise<string[] | null>
 }
 
 export type ImageSize = { width: number; height: number }
@@ -186,6 +198,7 @@ export type Services = {
   logger: Logger
   billing: BillingService
   reminders: ReminderService
+  links: LinkService
   systemSettings: SystemSettings
   photoPicker: PhotoPicker
   imageEncoder: ImageEncoder

@@ -1,6 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { useState } from "react"
 
+import { listResumedRoutes } from "@/components/onboarding/steps"
 import { useJournal } from "@/lib/records/context"
 import { getOwnerId } from "@/lib/records/scope"
 import { useSettingsStore } from "@/lib/settings/store"
@@ -37,6 +39,7 @@ export function RootNavigator() {
   const ownerId = getOwnerId(useJournal())
   const theme = useNavigationTheme()
   const hasCompletedOnboarding = useSettingsStore(settings => settings.hasCompletedOnboarding)
+  const [onboardingParams] = useState(() => ({ state: { routes: listResumedRoutes() } }))
 
   return (
     <NavigationContainer theme={theme}>
@@ -79,7 +82,11 @@ export function RootNavigator() {
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            initialParams={onboardingParams}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

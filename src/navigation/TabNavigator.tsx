@@ -10,6 +10,7 @@ import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Icon } from "@/components/ui/Icon"
+import { showToast } from "@/components/ui/showToast"
 import { Text } from "@/components/ui/Text"
 import { useCardPhotoRestoration } from "@/lib/photos/useCardPhotoPicker"
 import { useJournal } from "@/lib/records/context"
@@ -22,6 +23,7 @@ import { JournalScreen } from "@/screens/JournalScreen"
 import { StatisticsScreen } from "@/screens/StatisticsScreen"
 
 import type { TabParamList } from "./routes"
+import { useDeepLinks } from "./useDeepLinks"
 
 /** In points. The default height clips the labels' descenders. */
 const TAB_BAR_HEIGHT = 60
@@ -40,8 +42,9 @@ export function TabNavigator() {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   const ownerId = getOwnerId(useJournal())
-  useDraftRestoration()
-  useCardPhotoRestoration()
+  const isDraftRestorationDone = useDraftRestoration()
+  useDeepLinks(isDraftRestorationDone)
+  useCardPhotoRestoration(() => showToast(t("photos.errors.pickLost"), "error"))
 
   return (
     <Tabs.Navigator

@@ -1,5 +1,9 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs"
-import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native"
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+  ParamListBase,
+} from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 import type { NewDeckFields } from "@/lib/decks/form"
@@ -36,7 +40,7 @@ export type EditorStackParamList = {
 type ReadingEditorParams = NewReadingOptions & { readingId?: string; isOutcomeOnly?: boolean }
 
 export type RootStackParamList = {
-  Onboarding: undefined
+  Onboarding: NavigatorScreenParams<ParamListBase>
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   ReadingEditor:
     (ReadingEditorParams & Partial<NavigatorScreenParams<EditorStackParamList>>) | undefined

@@ -11,6 +11,7 @@ import { deviceAuthentication } from "./deviceAuthentication"
 import { documentService } from "./documentService"
 import { imageEncoder } from "./imageEncoder"
 import { IosDateTimePicker } from "./IosDateTimePicker"
+import { createLinkService } from "./linkService"
 import { logFile } from "./logging"
 import { createNotificationPermission } from "./notificationPermission"
 import { createOAuthService, type OAuthClientIds } from "./oauthService"
@@ -29,11 +30,12 @@ type PhoneConfig = {
 
 export function createPhoneServices(config: PhoneConfig): Services {
   const apiUrl = config.apiUrl ? config.apiUrl.replace(/\/+$/, "") : null
+  const { terms, privacy } = config.legalUrls
   const notificationPermission = createNotificationPermission()
 
   return {
     apiUrl,
-    legalUrls: config.legalUrls,
+    legalUrls: { terms, privacy: privacy || (apiUrl ? `${apiUrl}/privacy` : undefined) },
     openSqlConnection: openSqliteConnection,
     keyValueStorage: AsyncStorage,
     secureStorage,
@@ -42,6 +44,7 @@ export function createPhoneServices(config: PhoneConfig): Services {
     logger: createLogger(logFile, systemClock),
     billing: billingService,
     reminders: createReminderService(notificationPermission),
+    links: createLinkService(),
     systemSettings: {
       isNotificationPermissionDenied: notificationPermission.isDenied,
       openAppSettings: () => Linking.openSettings(),

@@ -4,6 +4,8 @@ import {
   type NotificationPermissionsStatus,
 } from "expo-notifications"
 
+import { useSettingsStore } from "@/lib/settings/store"
+
 import { createNotificationPermission } from "./notificationPermission"
 
 jest.mock("expo-notifications", () => ({
@@ -17,6 +19,8 @@ function mockResponse(fields: { status: string; canAskAgain: boolean; granted?: 
   jest.mocked(getPermissionsAsync).mockResolvedValue(response)
   jest.mocked(requestPermissionsAsync).mockResolvedValue(response)
 }
+
+afterEach(() => useSettingsStore.setState({ remindersOn: false }))
 
 it.each([
   { status: "undetermined", canAskAgain: true, expected: false },
@@ -52,3 +56,10 @@ it.each([
     expect(await createNotificationPermission().request()).toBe(expected)
   },
 )
+
+it("reports the denial of a request that an earlier process made", async () => {
+  mockResponse({ status: "denied", canAskAgain: true })
+  useSettingsStore.setState({ remindersOn: true })
+
+  expect(await createNotificationPermission().isDenied()).toBe(true)
+})

@@ -1,5 +1,7 @@
 import { getPermissionsAsync, PermissionStatus, requestPermissionsAsync } from "expo-notifications"
 
+import { useSettingsStore } from "@/lib/settings/store"
+
 export type NotificationPermission = {
   request(): Promise<boolean>
   isGranted(): Promise<boolean>
@@ -24,8 +26,10 @@ export function createNotificationPermission(): NotificationPermission {
     },
     async isDenied() {
       const { status, canAskAgain } = await getPermissionsAsync()
+      // `remindersOn` is set only after a request, and unlike `hasRequested` it outlasts a restart.
+      const wasRequested = hasRequested || useSettingsStore.getState().remindersOn
       // Android 13 and later report "denied" with canAskAgain before the first request.
-      return status === PermissionStatus.DENIED && (hasRequested || !canAskAgain)
+      return status === PermissionStatus.DENIED && (wasRequested || !canAskAgain)
     },
   }
 }

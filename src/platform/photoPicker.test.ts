@@ -1,8 +1,12 @@
+import { renderHook } from "@testing-library/react-native"
+import { reloadAppAsync } from "expo"
 import { File, Paths } from "expo-file-system"
 import * as ImagePicker from "expo-image-picker"
+import { AppState } from "react-native"
 
-import { photoPicker } from "./photoPicker"
+import { photoPicker, useReloadAfterInterruptedPick } from "./photoPicker"
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }))
 jest.mock("expo-image-picker")
 
 const STORED_URI = expect.stringMatching(/\/documents\/[\w-]+\/photo\.jpg$/)
@@ -84,3 +88,28 @@ it.each([{ code: "ERR_FAILED", message: "Failed" }, null])(
     expect(await photoPicker.getPendingUris()).toEqual([])
   },
 )
+
+it("reports once that the pick of an earlier process has no result", async () => {
+  new File(Paths.cache, "pending-photo-pick").create()
+  vendor.getPendingResultAsync.mockResolvedValue(null)
+
+  expect([await photoPicker.getPendingUris(), await photoPicker.getPendingUris()]).toEqual([
+    null,
+    [],
+  ])
+})
+
+it("reloads for a root that mounts during a pick, and for no other", async () => {
+  AppState.currentState = "active"
+  const { promise, resolve } = Promise.withResolvers<ImagePicker.ImagePickerResult>()
+  vendor.launchCameraAsync.mockReturnValue(promise)
+  await renderHook(useReloadAfterInterruptedPick)
+
+  const pick = photoPicker.pickPhotos("camera", 1)
+  await renderHook(useReloadAfterInterruptedPick)
+  resolve({ canceled: true, assets: null })
+  await pick
+  await renderHook(useReloadAfterInterruptedPick)
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1)
+})

@@ -97,13 +97,44 @@ it("neither requests permission nor schedules when the time is skipped", async (
   expect(reminders.getScheduledReminders()).toEqual([])
 })
 
-it("opens Home when notification permission is denied", async () => {
-  const { services } = await skipToStep(4)
-  services.reminders.setPermissionDenied(true)
+it("reports a denied permission, then continues without a second prompt", async () => {
+  const { reminders } = (await skipToStep(4)).services
+  reminders.setPermissionDenied(true)
 
   await pressButton("Remind me")
+  await screen.findByText("Reminders are off in system settings")
+  await finishWithButton("Continue")
 
-  expect(await screen.findByRole("button", { name: "New reading" })).toBeOnTheScreen()
+  expect(reminders.getPermissionRequestCount()).toBe(1)
+})
+
+it("states the free tier's quota on the pace step", async () => {
+  await skipToStep(3)
+
+  expect(screen.getByText(/^5 readings in any 30 days are free/)).toBeOnTheScreen()
+})
+
+describe("after a restart on the second step", () => {
+  beforeEach(async () => {
+    const device = await skipToStep(1)
+    await userEvent.paste(screen.getByLabelText("Pen name"), "Wren")
+    await pressButton("Continue")
+    await screen.findByLabelText("Step 2 of 4")
+    await restartApp(device)
+  })
+
+  it("resumes on that step", async () => {
+    expect(await screen.findByLabelText("Step 2 of 4")).toBeOnTheScreen()
+  })
+
+  it("keeps the saved pen name when its step is skipped", async () => {
+    await pressButton("Back")
+    await screen.findByDisplayValue("Wren")
+
+    await pressButton("Skip")
+
+    expect(await screen.findByText(/most like you, Wren/)).toBeOnTheScreen()
+  })
 })
 
 it("is not shown again after a restart", async () => {

@@ -5,6 +5,8 @@ import { View } from "react-native"
 import { useSaveProfile, useSkipChoice } from "@/components/profile/useSaveProfile"
 import { RadioCard } from "@/components/ui/RadioCard"
 import { Text } from "@/components/ui/Text"
+import { FREE_READING_LIMIT } from "@/lib/billing/quota"
+import { useIsPremium } from "@/lib/billing/store"
 import { useProfile } from "@/lib/profile/store"
 import { PACES } from "@/lib/records/schemas/profile"
 import { useIsShortScreen } from "@/lib/theme/layout"
@@ -16,6 +18,7 @@ import type { StepProps } from "./steps"
 export function PaceStep({ navigation }: StepProps) {
   const { t } = useTranslation()
   const profile = useProfile()
+  const isPremium = useIsPremium()
   const saveProfile = useSaveProfile()
   const [selectedPace, setSelectedPace] = useState(profile.pace)
   // On a short screen, the weekdays would push the default pace out of the viewport.
@@ -31,6 +34,13 @@ export function PaceStep({ navigation }: StepProps) {
       step="Pace"
       onContinue={() => saveProfile({ pace: selectedPace }, openNextStep)}
       onSkip={skipStep}
+      footerNote={
+        !isPremium && (
+          <Text variant="caption" tone="muted" className="text-center font-body">
+            {t("billing.freeTierNote", { limit: FREE_READING_LIMIT })}
+          </Text>
+        )
+      }
     >
       <View role="radiogroup" aria-label={t("profile.pace")} className="gap-2.5">
         {PACES.map(pace => (

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next"
 import { PenNameField } from "@/components/profile/PenNameField"
 import { useSaveProfile, useSkipChoice } from "@/components/profile/useSaveProfile"
 import { Button } from "@/components/ui/Button"
-import { DEFAULT_PREFERENCES } from "@/lib/profile/defaults"
+import { listChosenFields } from "@/lib/profile/choices"
+import { useProfile } from "@/lib/profile/store"
 import { useProfileForm } from "@/lib/profile/useProfileForm"
 import { useServices } from "@/lib/services"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
@@ -16,13 +17,24 @@ export function PenNameStep({ navigation }: StepProps) {
   const { t } = useTranslation()
   const { apiUrl } = useServices()
   const saveProfile = useSaveProfile()
-  const form = useProfileForm({ penName: "", archetype: DEFAULT_PREFERENCES.archetype })
+  const profile = useProfile()
+  const hasPenName = listChosenFields({ content: profile }).includes("penName")
+  const form = useProfileForm({
+    penName: hasPenName ? profile.penName : "",
+    archetype: profile.archetype,
+  })
   const openNextStep = () => openScreen("Archetype")
-  const skipStep = useSkipChoice("penName", openNextStep)
+  const resetPenName = useSkipChoice("penName", openNextStep)
 
   function openScreen(name: keyof OnboardingParamList) {
     dismissKeyboard()
     navigation.navigate(name)
+  }
+
+  /** A saved name is reset only if the user has emptied the field. */
+  function skipStep() {
+    if (form.getValues("penName").trim() === "") resetPenName()
+    else openNextStep()
   }
 
   const submitForm = form.handleSubmit(({ penName }) => saveProfile({ penName }, openNextStep))

@@ -2,9 +2,10 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useSaveProfile } from "@/components/profile/useSaveProfile"
+import { NotificationPermissionNotice } from "@/components/reminders/NotificationPermissionNotice"
 import { showSaveError } from "@/components/ui/showToast"
 import { useProfile } from "@/lib/profile/store"
-import { useSetRemindersOn } from "@/lib/reminders/queries"
+import { useIsNotificationPermissionDenied, useSetRemindersOn } from "@/lib/reminders/queries"
 import { useUpdateSettings } from "@/lib/settings/store"
 
 import { ReminderPreview } from "./ReminderPreview"
@@ -17,6 +18,7 @@ export function ReminderTimeStep() {
   const saveProfile = useSaveProfile()
   const { mutate: setRemindersOn } = useSetRemindersOn()
   const { mutate: updateSettings } = useUpdateSettings()
+  const { data: isPermissionDenied } = useIsNotificationPermissionDenied()
   const [reminderTime, setReminderTime] = useState(profile.reminderTime)
 
   function completeOnboarding() {
@@ -24,13 +26,27 @@ export function ReminderTimeStep() {
   }
 
   function enableReminders() {
-    setRemindersOn(true, { onSuccess: completeOnboarding, onError: showSaveError })
+    if (isPermissionDenied) {
+      // Without a second prompt. The reminders start if the user grants the permission later.
+      updateSettings(
+        { remindersOn: true, hasCompletedOnboarding: true },
+        { onError: showSaveError },
+      )
+      return
+    }
+    setRemindersOn(true, {
+      onSuccess({ isDenied }) {
+        if (!isDenied) completeOnboarding()
+      },
+      onError: showSaveError,
+    })
   }
 
   return (
     <StepLayout
       step="ReminderTime"
-      continueLabel={t("onboarding.ReminderTime.confirm")}
+      continueLabel={t(isPermissionDenied ? "common.continue" : "onboarding.ReminderTime.confirm")}
+      footerNote={<NotificationPermissionNotice />}
       onContinue={() => saveProfile({ reminderTime }, enableReminders)}
       onSkip={completeOnboarding}
     >

@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native"
-import type { ReactNode } from "react"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
+import { useEffect, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -8,6 +8,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
+import { useUpdateSettings } from "@/lib/settings/store"
 
 import { StepIndicator } from "./StepIndicator"
 import { ONBOARDING_STEPS, type OnboardingStep } from "./steps"
@@ -20,6 +21,8 @@ type StepLayoutProps = {
   /** Shown above the title. */
   illustration?: ReactNode
   continueLabel?: string
+  /** Shown above the main button, where it cannot scroll out of view. */
+  footerNote?: ReactNode
 }
 
 export function StepLayout({
@@ -29,11 +32,18 @@ export function StepLayout({
   children,
   illustration,
   continueLabel,
+  footerNote,
 }: StepLayoutProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { penName } = useProfile()
   const stepIndex = ONBOARDING_STEPS.indexOf(step)
+  const isFocused = useIsFocused()
+  const { mutate: updateSettings } = useUpdateSettings()
+
+  useEffect(() => {
+    if (isFocused) updateSettings({ onboardingStepIndex: stepIndex })
+  }, [isFocused, stepIndex, updateSettings])
 
   return (
     <ScrollScreen
@@ -47,7 +57,12 @@ export function StepLayout({
           <StepIndicator stepIndex={stepIndex} />
         </ScreenHeader>
       }
-      footer={<Button label={continueLabel ?? t("common.continue")} onPress={onContinue} />}
+      footer={
+        <>
+          {footerNote}
+          <Button label={continueLabel ?? t("common.continue")} onPress={onContinue} />
+        </>
+      }
     >
       {illustration}
       <View className="gap-1.5">

@@ -11,7 +11,7 @@ export function PhotoErrorNotice({ errorCode }: PhotoErrorNoticeProps) {
   const { systemSettings } = useServices()
   const body = t(`photos.errors.${errorCode}`)
 
-  if (errorCode === "pickerFailed" || errorCode === "importFailed") {
+  if (!errorCode.endsWith("Denied")) {
     return <Notice variant="danger" body={body} />
   }
   return (

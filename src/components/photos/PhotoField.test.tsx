@@ -22,10 +22,13 @@ async function renderWithStalledCamera(): Promise<TestDevice> {
   return renderNewReading(device)
 }
 
-async function killProcessBehindCamera(device: TestDevice): Promise<void> {
+async function killProcessBehindCamera(
+  device: TestDevice,
+  pendingUris: string[] | null = ["memory://pending.jpg"],
+): Promise<void> {
   await pressButton("Camera")
   await waitFor(() => expect(device.services.photoPicker.pickPhotos).toHaveBeenCalled())
-  device.services.photoPicker.setPendingUris(["memory://pending.jpg"])
+  device.services.photoPicker.setPendingUris(pendingUris)
   await restartApp(device)
 }
 
@@ -162,4 +165,10 @@ describe("when Android kills the process behind the camera", () => {
 
     expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen()
   })
+})
+
+it("reports a photo that was lost with the process", async () => {
+  await killProcessBehindCamera(await renderWithStalledCamera(), null)
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/before a photo came back/)
 })

@@ -2,11 +2,13 @@ import BellOff from "lucide-react-native/icons/bell-off"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
-import { showToast } from "@/components/ui/showToast"
+import { showActionError } from "@/components/ui/showToast"
 import { useIsNotificationPermissionDenied } from "@/lib/reminders/queries"
 import { useServices } from "@/lib/services"
 
-export function NotificationPermissionNotice() {
+type NotificationPermissionNoticeProps = { className?: string }
+
+export function NotificationPermissionNotice({ className }: NotificationPermissionNoticeProps) {
   const { t } = useTranslation()
   const { systemSettings } = useServices()
   const { data: isPermissionDenied } = useIsNotificationPermissionDenied()
@@ -14,7 +16,7 @@ export function NotificationPermissionNotice() {
   if (!isPermissionDenied) return null
 
   function openSystemSettings() {
-    systemSettings.openAppSettings().catch(() => showToast(t("common.actionFailed"), "error"))
+    systemSettings.openAppSettings().catch(showActionError)
   }
 
   return (
@@ -22,7 +24,7 @@ export function NotificationPermissionNotice() {
       icon={BellOff}
       title={t("reminders.permissionDenied")}
       action={{ label: t("common.openSettings"), onPress: openSystemSettings }}
-      className="mx-2 mb-2 rounded-control pl-2"
+      className={className}
     />
   )
 }

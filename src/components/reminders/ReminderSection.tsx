@@ -37,7 +37,7 @@ export function ReminderSection() {
         isChecked={remindersOn}
         onChange={isChecked => setRemindersOn(isChecked, { onError: showSaveError })}
       />
-      <NotificationPermissionNotice />
+      <NotificationPermissionNotice className="mx-2 mb-2 rounded-control pl-2" />
       <SelectRow
         icon={Repeat}
         label={t("profile.pace")}

@@ -35,18 +35,17 @@ export function useCardPhotoPicker(card: CardReference): CardPhotoPicker {
 }
 
 /** On mount, resumes a card photo whose pick outlasted the process. */
-export function useCardPhotoRestoration(): void {
+export function useCardPhotoRestoration(onPickLost: () => void): void {
   const { photoPicker, keyValueStorage } = useServices()
   const openCropScreen = useOpenCropScreen()
 
   const resumePick = useEffectEvent(async () => {
     const card = await readJson<CardReference>(keyValueStorage, PENDING_CARD_KEY)
     if (!card) return
-    const [uris] = await Promise.all([
-      photoPicker.getPendingUris(),
-      keyValueStorage.removeItem(PENDING_CARD_KEY),
-    ])
-    openCropScreen(card, uris)
+    const uris = await photoPicker.getPendingUris().catch(() => null)
+    await keyValueStorage.removeItem(PENDING_CARD_KEY)
+    if (uris) openCropScreen(card, uris)
+    else onPickLost()
   })
 
   useEffect(() => {

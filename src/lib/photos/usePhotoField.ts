@@ -5,7 +5,7 @@ import { useServices, type PhotoPicker, type PhotoSource } from "@/lib/services"
 
 import { importPhoto } from "./importPhoto"
 
-export type PhotoErrorCode = `${PhotoSource}Denied` | "pickerFailed" | "importFailed"
+export type PhotoErrorCode = `${PhotoSource}Denied` | "pickerFailed" | "importFailed" | "pickLost"
 
 export type PhotoFieldOptions = {
   photos: Photo[]
@@ -72,8 +72,9 @@ export function usePhotoField(options: PhotoFieldOptions): PhotoFieldState {
     setIsAdding(false)
   }
 
-  const importPendingUris = useEffectEvent((uris: string[]) => {
-    if (uris.length > 0) void runImport(async () => uris)
+  const importPendingUris = useEffectEvent((uris: string[] | null) => {
+    if (uris === null) setErrorCode("pickLost")
+    else if (uris.length > 0) void runImport(async () => uris)
   })
 
   useEffect(() => {

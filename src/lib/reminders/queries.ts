@@ -6,8 +6,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 
-import { useServices } from "@/lib/services"
+import { useJournalQuery } from "@/lib/records/queries"
+import { useServices, type FollowUpReminder } from "@/lib/services"
 import { updateSettings } from "@/lib/settings/store"
+
+import { listFollowUpReminders } from "./storage"
 
 const PERMISSION_KEY = ["isNotificationPermissionDenied"]
 
@@ -19,17 +22,27 @@ export function useIsNotificationPermissionDenied(): UseQueryResult<boolean> {
   })
 }
 
+export function useFollowUpReminders(
+  reminderTime: string,
+  isEnabled: boolean,
+): UseQueryResult<FollowUpReminder[]> {
+  return useJournalQuery(
+    ["followUpReminders", reminderTime],
+    (database, scope) => listFollowUpReminders(database, reminderTime, scope),
+    { enabled: isEnabled },
+  )
+}
+
 /** `remindersOn` stays set after a denial, so that granting the permission later is sufficient. */
-export function useSetRemindersOn(): UseMutationResult<void, Error, boolean> {
+export function useSetRemindersOn(): UseMutationResult<{ isDenied: boolean }, Error, boolean> {
   const { reminders, keyValueStorage } = useServices()
   const queryClient = useQueryClient()
   return useMutation({
     mutationFn: async remindersOn => {
-      if (remindersOn) {
-        const isGranted = await reminders.requestPermission()
-        queryClient.setQueryData(PERMISSION_KEY, !isGranted)
-      }
+      const isDenied = remindersOn && !(await reminders.requestPermission())
+      if (remindersOn) queryClient.setQueryData(PERMISSION_KEY, isDenied)
       await updateSettings(keyValueStorage, { remindersOn })
+      return { isDenied }
     },
   })
 }

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native"
 import { updateProfile } from "@/lib/profile/store"
 import { updateSettings } from "@/lib/settings/store"
 import { changeAppState } from "@test/appState"
+import { insertReading } from "@test/database"
 import { createTestDevice, pressButton, pressRadio, renderApp } from "@test/renderApp"
 import { submitDateTimePicker } from "@test/TestDateTimePicker"
 
@@ -39,7 +40,9 @@ it("reschedules when the time changes", async () => {
   await submitDateTimePicker(new Date(2027, 0, 8, 21, 45))
 
   await screen.findByRole("button", { name: "Time, 21:45" })
-  expect(reminders.getScheduledReminders()).toEqual([{ pace: "weekly", time: "21:45" }])
+  await waitFor(() =>
+    expect(reminders.getScheduledReminders()).toEqual([{ pace: "weekly", time: "21:45" }]),
+  )
 })
 
 it("reschedules when the profile changes outside Settings", async () => {
@@ -60,7 +63,7 @@ it("reschedules when the language changes", async () => {
   await pressButton("Language, System")
   await pressRadio("Deutsch")
 
-  await waitFor(() => expect(schedule.mock.calls).toEqual([["weekly", "08:00"]]))
+  await waitFor(() => expect(schedule.mock.calls).toEqual([["weekly", "08:00", []]]))
 })
 
 it("cancels when reminders are turned off", async () => {
@@ -88,4 +91,22 @@ it("reports a failure to schedule", async () => {
   await pressRadio("Daily, Every day")
 
   expect(await screen.findByText(/Your reminders couldn’t be updated/)).toBeOnTheScreen()
+})
+
+it("schedules a follow-up, and cancels it when its reading is deleted", async () => {
+  const device = await createTestDevice()
+  const { reminders, keyValueStorage } = device.services
+  await updateSettings(keyValueStorage, { remindersOn: true })
+  const { id } = await insertReading(device.database, {
+    question: "Stay?",
+    followUpDate: "2027-01-15",
+  })
+  await renderApp(device)
+  await waitFor(() => expect(reminders.getScheduledUrls()).toContain(`duskleaf://reading/${id}`))
+
+  await pressButton(/Stay\?/)
+  await pressButton("Delete")
+  await pressButton("Delete reading")
+
+  await waitFor(() => expect(reminders.getScheduledUrls()).toEqual(["duskleaf://reading/new"]))
 })

@@ -13,6 +13,8 @@ export const APPEARANCES = ["system", "light", "dark"] as const
 /** Preferences that belong to this device and are never synced. */
 export type Settings = {
   hasCompletedOnboarding: boolean
+  /** The step at which an unfinished onboarding resumes. */
+  onboardingStepIndex: number
   hasDismissedSignInOffer: boolean
   remindersOn: boolean
   isAppLockEnabled: boolean
@@ -22,6 +24,7 @@ export type Settings = {
 
 const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
+  onboardingStepIndex: 0,
   hasDismissedSignInOffer: false,
   remindersOn: false,
   isAppLockEnabled: false,

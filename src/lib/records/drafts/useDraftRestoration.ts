@@ -1,15 +1,16 @@
 import { useNavigation } from "@react-navigation/native"
-import { useEffect, useEffectEvent } from "react"
+import { useEffect, useEffectEvent, useState } from "react"
 
 import { useJournalAccess } from "../queries"
 import { getOwnerId } from "../scope"
 import { getEditorRoute } from "./editorRoutes"
 import { findLatestDraft } from "./storage"
 
-/** On mount, reopens the editor that had unsaved changes when the process ended. */
-export function useDraftRestoration(): void {
+/** On mount, reopens the editor that had unsaved changes when the process ended. True once done. */
+export function useDraftRestoration(): boolean {
   const navigation = useNavigation()
   const { database, getScope } = useJournalAccess()
+  const [isDone, setIsDone] = useState(false)
 
   const reopenEditor = useEffectEvent(async () => {
     // After a failed read the draft stays stored, and Home lists it.
@@ -18,6 +19,8 @@ export function useDraftRestoration(): void {
   })
 
   useEffect(() => {
-    void reopenEditor()
+    void reopenEditor().finally(() => setIsDone(true))
   }, [])
+
+  return isDone
 }

@@ -1,6 +1,7 @@
 import type { Translations } from "../en"
 
 export const billing: Translations["billing"] = {
+  freeTierNote: "{{limit}} Legungen in 30 Tagen sind kostenlos. Premium hat kein Limit.",
   quota: {
     unused: "Noch {{remainingCount}} von {{limit}} Legungen",
     renewing: "Noch {{remainingCount}} von {{limit}}, mehr ab {{date}}",

@@ -15,6 +15,8 @@ export const photos: Translations["photos"] = {
       "Duskleaf darf die Kamera nicht nutzen. Du kannst trotzdem ein Foto aus der Galerie wählen.",
     galleryDenied: "Duskleaf darf deine Fotos nicht sehen. Du kannst trotzdem die Kamera nutzen.",
     pickerFailed: "Das ließ sich nicht öffnen. Bitte versuch es noch einmal.",
+    pickLost:
+      "Dein Handy hat Duskleaf geschlossen, bevor ein Foto ankam. Bitte füge es noch einmal hinzu.",
     importFailed:
       "Ein Foto ließ sich nicht hinzufügen. Versuch es noch einmal oder wähle ein anderes.",
   },

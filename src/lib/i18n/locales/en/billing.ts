@@ -1,4 +1,5 @@
 export const billing = {
+  freeTierNote: "{{limit}} readings in any 30 days are free. Premium has no limit.",
   quota: {
     unused: "{{remainingCount}} of {{limit}} readings left",
     renewing: "{{remainingCount}} of {{limit}} readings left, renews on {{date}}",

@@ -13,6 +13,7 @@ export const photos = {
       "Duskleaf isn’t allowed to use the camera. You can still choose from your gallery.",
     galleryDenied: "Duskleaf isn’t allowed to see your photos. You can still use the camera.",
     pickerFailed: "That didn’t open. Please try again.",
+    pickLost: "Your phone closed Duskleaf before a photo came back. Please add it again.",
     importFailed: "A photo couldn’t be added. Try again, or choose another.",
   },
   useForFaces_one: "Use as the card’s face",

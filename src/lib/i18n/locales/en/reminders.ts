@@ -1,6 +1,7 @@
 export const reminders = {
   notificationTitle: "A moment for your cards",
   notificationBody: "Your journal is here whenever you’re ready.",
+  followUpBody: "A reading you wanted to return to is waiting for you.",
   channelName: "Reminders",
   label: "Reminders",
   time: "Time",

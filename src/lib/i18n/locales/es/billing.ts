@@ -1,6 +1,7 @@
 import type { Translations } from "../en"
 
 export const billing: Translations["billing"] = {
+  freeTierNote: "{{limit}} lecturas cada 30 días son gratis. Premium no tiene límite.",
   quota: {
     unused: "{{remainingCount}} de {{limit}} lecturas disponibles",
     renewing: "{{remainingCount}} de {{limit}} disponibles, otra el {{date}}",

@@ -15,6 +15,7 @@ export const photos: Translations["photos"] = {
       "Duskleaf no tiene permiso para usar la cámara. Aún puedes elegir una foto de tu galería.",
     galleryDenied: "Duskleaf no tiene permiso para ver tus fotos. Aún puedes usar la cámara.",
     pickerFailed: "No se ha podido abrir. Inténtalo de nuevo.",
+    pickLost: "Tu teléfono cerró Duskleaf antes de que llegara la foto. Añádela de nuevo.",
     importFailed: "No se ha podido añadir una foto. Inténtalo de nuevo o elige otra.",
   },
   useForFaces_one: "Usar como imagen de la carta",

@@ -3,6 +3,7 @@ import type { Translations } from "../en"
 export const reminders: Translations["reminders"] = {
   notificationTitle: "Un momento para tus cartas",
   notificationBody: "Tu diario está aquí para cuando quieras.",
+  followUpBody: "Te espera una lectura a la que querías volver.",
   channelName: "Recordatorios",
   label: "Recordatorios",
   time: "Hora",

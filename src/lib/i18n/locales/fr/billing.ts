@@ -1,6 +1,7 @@
 import type { Translations } from "../en"
 
 export const billing: Translations["billing"] = {
+  freeTierNote: "{{limit}} tirages sur 30 jours sont gratuits. Premium est sans limite.",
   quota: {
     unused: "Tirages restants : {{remainingCount}} sur {{limit}}",
     renewing: "Encore {{remainingCount}} sur {{limit}}, un autre le {{date}}",

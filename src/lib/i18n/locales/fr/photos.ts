@@ -17,6 +17,7 @@ export const photos: Translations["photos"] = {
     galleryDenied:
       "Duskleaf n’a pas accès à tes photos. Tu peux toujours utiliser l’appareil photo.",
     pickerFailed: "L’ouverture a échoué. Réessaie.",
+    pickLost: "Ton téléphone a fermé Duskleaf avant l’arrivée de la photo. Ajoute-la de nouveau.",
     importFailed: "Une photo n’a pas pu être ajoutée. Réessaie ou choisis-en une autre.",
   },
   useForFaces_one: "En faire l’image de la carte",

@@ -3,6 +3,7 @@ import type { Translations } from "../en"
 export const reminders: Translations["reminders"] = {
   notificationTitle: "Un moment pour tes cartes",
   notificationBody: "Ton journal est là, quand tu veux.",
+  followUpBody: "Un tirage auquel tu voulais revenir t’attend.",
   channelName: "Rappels",
   label: "Rappels",
   time: "Heure",
