@@ -2,6 +2,7 @@ import { v5 as deriveUuid } from "uuid"
 
 import type { SyncRecord } from "@/lib/api/types"
 import { hasOwnContent } from "@/lib/records/conflicts/ownContent"
+import { applyRecordDefaults } from "@/lib/records/recordTypes"
 
 import { storeRecord, type Account } from "./account"
 
@@ -30,9 +31,11 @@ export function mergeRecord(account: Account, incoming: SyncRecord): SyncRecord 
 }
 
 function storeConflictCopy(account: Account, loser: SyncRecord, winner: SyncRecord): void {
-  if (loser.deletedAt || loser.recordType === "profile") return
+  if (loser.deletedAt || !loser.content || loser.recordType === "profile") return
   const id = deriveUuid(loser.mutationId, loser.id)
-  if (account.entries.has(id) || !hasOwnContent(loser.content ?? {}, winner.content)) return
+  const loserContent = applyRecordDefaults(loser.recordType, loser.content)
+  const winnerContent = winner.content && applyRecordDefaults(loser.recordType, winner.content)
+  if (account.entries.has(id) || !hasOwnContent(loserContent, winnerContent)) return
   storeRecord(account, { ...loser, id, conflictSourceId: loser.id })
 }
 

@@ -31,7 +31,7 @@ export type ServerState = {
   onCodeSent?: (email: string, code: string) => void
 }
 
-export type RouteRequest = { url: URL; accessToken: string; body: Buffer }
+type RouteRequest = { url: URL; accessToken: string; body: Buffer }
 
 /** Handlers by method and path. Each returns a JSON value, the bytes of a JPEG, or nothing. */
 export type Routes = Record<string, (state: ServerState, request: RouteRequest) => object | void>

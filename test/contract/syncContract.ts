@@ -71,6 +71,22 @@ export function describeSyncContract(server: ContractServer): void {
     expect(await listLiveNotes()).toEqual(expectedNotes)
   })
 
+  it.each([
+    [{ isFavorite: true }, ["original"]],
+    [{ outcome: null }, ["original", "original (copy)"]],
+    [{ isFavorite: true, tags: [] }, ["original", "original (copy)"]],
+    [{ isFavorite: true, outcome: "rewritten" }, ["original", "original (copy)"]],
+  ])("merges the change %j with a later outcome note into %j", async (changes, expectedNotes) => {
+    const base = buildRecord({ notes: "original", outcome: "first", tags: ["work"] })
+
+    await pushInOrder(
+      { ...buildEdit(base, "", 1_000), content: { ...base.content, ...changes } },
+      { ...buildEdit(base, "", 2_000), content: { ...base.content, outcome: "first, second" } },
+    )
+
+    expect(await listLiveNotes()).toEqual(expectedNotes)
+  })
+
   describe("the tombstone of a superseded copy", () => {
     async function pullTombstone() {
       await pushInOrder(earlierEdit, laterEdit, buildEdit(earlierEdit, "latest", 3_000))

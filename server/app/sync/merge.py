@@ -13,7 +13,7 @@ from uuid import UUID, uuid5
 from app.sync.fields import format_timestamp
 from app.sync.records import SyncRecord
 
-# Nothing is written in these fields, so a difference in them needs no conflict copy.
+# The fields of a minor change. They hold no text, so a difference in them needs no conflict copy.
 MINOR_FIELDS = {"follow_up_date", "is_favorite"}
 
 
@@ -80,12 +80,21 @@ def _store_conflict_copy(state: MergeState, loser: SyncRecord, winner: SyncRecor
 
 
 def _has_own_content(loser: SyncRecord, winner: SyncRecord) -> bool:
-    """Return False if each field of `loser` is in MINOR_FIELDS, empty, or as in `winner`."""
-    return any(
-        name not in MINOR_FIELDS
-        and value not in (None, "", [], getattr(winner.content, name, None))
-        for name, value in loser.content or ()
-    )
+    """Return False if `loser` equals `winner` except in MINOR_FIELDS.
+
+    Also False for a minor change if `winner` only appended to `outcome`.
+    """
+    names = {
+        name for name, value in loser.content or () if value != getattr(winner.content, name, None)
+    }
+    # Without a minor change, the shorter outcome is a removal.
+    if names & MINOR_FIELDS and _get_outcome(winner).startswith(_get_outcome(loser)):
+        names.discard("outcome")
+    return bool(names - MINOR_FIELDS)
+
+
+def _get_outcome(record: SyncRecord) -> str:
+    return getattr(record.content, "outcome", None) or ""
 
 
 def _supersede_ancestors(state: MergeState, incoming: SyncRecord, now: datetime) -> None:
