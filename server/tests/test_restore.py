@@ -79,3 +79,8 @@ class TestAccountDeletedAfterDump:
 
     def test_id_token_signs_in_to_a_new_account(self, client, device):
         assert send_id_token(client, "apple", f"test:{EMAIL}").json()["userId"] != device.user_id
+
+    def test_status_reports_the_deletion(self, client, device):
+        response = client.get("/account/status", params={"userId": device.user_id})
+
+        assert response.json() == {"exists": False}

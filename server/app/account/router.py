@@ -10,6 +10,7 @@ from app.account.schemas import AccountStatus
 from app.dependencies import Claims, Context, Session
 from app.error_responses import describe_errors
 from app.errors import ErrorCode
+from app.restore import recover_from_restore
 
 router = APIRouter(tags=["account"])
 
@@ -27,10 +28,11 @@ async def delete_account(session: Session, context: Context, claims: Claims) -> 
 
 @router.get("/account/status")
 async def get_account_status(
-    session: Session, user_id: Annotated[UUID, Query(alias="userId")]
+    session: Session, context: Context, user_id: Annotated[UUID, Query(alias="userId")]
 ) -> AccountStatus:
     """Lets a device distinguish the rows of a signed-out account from those of a deleted one.
 
     It needs no token: the device has none for that account, and a user id cannot be guessed.
     """
+    await recover_from_restore(session, context.media_storage)
     return AccountStatus(exists=await session.get(User, user_id) is not None)
