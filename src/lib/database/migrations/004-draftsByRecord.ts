@@ -10,4 +10,8 @@ export const draftsByRecord = [
   ) strict`,
   `insert into drafts select * from draftsByType order by rowid`,
   `drop table draftsByType`,
+  // Save needs `baseContent` to merge a draft with a later change to its record.
+  `update drafts set draftJson = json_set(draftJson, '$.baseContent', json(contentJson))
+    from records
+    where id = recordId and mutationId = draftJson ->> '$.baseVersion.mutationId'`,
 ]

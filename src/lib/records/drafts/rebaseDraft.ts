@@ -2,6 +2,8 @@ import { isEqual } from "es-toolkit/predicate/isEqual"
 
 import type { Database } from "@/lib/database/createDatabase"
 
+import { MINOR_FIELDS } from "../conflicts/ownContent"
+import { buildUnsyncedFields } from "../localWrite"
 import type { OwnerScope } from "../scope"
 import { findLiveRecord, putRecords } from "../storage"
 import type { LiveRecord, RecordEdit } from "../types"
@@ -12,7 +14,8 @@ type Fields = Record<string, unknown>
 
 /**
  * Returns the edit that saves `content`. If the record has changed since the draft began, and in
- * other fields than the draft, the edit has both changes. Otherwise the versions stay concurrent.
+ * other fields than the draft, the edit has both changes. Otherwise the stored version becomes
+ * a conflict copy.
  */
 export async function rebaseDraft<Content>(
   transaction: Database,
@@ -22,22 +25,29 @@ export async function rebaseDraft<Content>(
 ): Promise<RecordEdit<Content>> {
   const edit = { id, baseVersion, content }
   const stored = await findLiveRecord<LiveRecord>(transaction, { ...key, id }, scope)
-  if (!stored || !baseVersion || stored.mutationId === baseVersion.mutationId) return edit
+  if (!stored || stored.mutationId === baseVersion?.mutationId) return edit
 
   const mergedFields =
     baseContent && mergeFields({ ...baseContent }, stored.content, content as Fields)
   if (mergedFields) return { id, baseVersion: stored, content: mergedFields as Content }
 
-  // The server can only copy a version that it has received.
-  if (stored.syncState !== "synced") await putRecords(transaction, [buildConflictCopy(stored)])
+  await putRecords(transaction, [
+    { ...buildConflictCopy(stored), ...buildUnsyncedFields(stored.ownerId) },
+  ])
   return edit
 }
 
-/** A three-way merge. Null if `stored` and `edited` changed one field to different values. */
+/**
+ * A three-way merge. Null if `stored` and `edited` changed one field to different values, except
+ * for MINOR_FIELDS, where `edited` wins.
+ */
 function mergeFields(base: Fields, stored: Fields, edited: Fields): Fields | null {
-  const changes = Object.entries(stored).filter(([name, value]) => !isEqual(value, base[name]))
-  const hasConflict = changes.some(
-    ([name, value]) => !isEqual(edited[name], base[name]) && !isEqual(edited[name], value),
+  const edits = Object.entries(edited).filter(([name, value]) => !isEqual(value, base[name]))
+  const hasConflict = edits.some(
+    ([name, value]) =>
+      !MINOR_FIELDS.has(name) &&
+      !isEqual(stored[name], base[name]) &&
+      !isEqual(stored[name], value),
   )
-  return hasConflict ? null : { ...edited, ...Object.fromEntries(changes) }
+  return hasConflict ? null : { ...stored, ...Object.fromEntries(edits) }
 }

@@ -1,9 +1,12 @@
 import { sql } from "kysely"
+import { v4 as createUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
 
 import { applyRecordDefaults } from "../recordTypes"
 import type { Draft, DraftKey, DraftValues, StoredDraft } from "./types"
+
+type DraftRowKey = { ownerId: string; recordId: string }
 
 /** The draft written last comes first. */
 export async function listDrafts(database: Database, ownerId: string): Promise<StoredDraft[]> {
@@ -16,10 +19,9 @@ export async function listDrafts(database: Database, ownerId: string): Promise<S
     .execute()
   return rows.map(({ recordType, draftJson }) => {
     const draft = JSON.parse(draftJson)
-    return {
-      recordType,
-      draft: { ...draft, values: applyRecordDefaults(recordType, draft.values) },
-    }
+    const values = applyRecordDefaults(recordType, draft.values)
+    const baseContent = draft.baseContent && applyRecordDefaults(recordType, draft.baseContent)
+    return { recordType, draft: { ...draft, values, baseContent } }
   })
 }
 
@@ -60,12 +62,35 @@ export async function putDraft(
     .execute()
 }
 
-export async function deleteDraft(
-  database: Database,
-  key: { ownerId: string; recordId: string },
-): Promise<void> {
+export async function deleteDraft(database: Database, key: DraftRowKey): Promise<void> {
   await database
     .deleteFrom("drafts")
+    .where(({ and }) => and(key))
+    .execute()
+}
+
+/** If `ownerId` already has a draft of the same record, that one is detached. */
+export async function moveDraft(
+  database: Database,
+  key: DraftRowKey,
+  ownerId: string,
+): Promise<void> {
+  await detachDraft(database, { ...key, ownerId })
+  await database
+    .updateTable("drafts")
+    .set({ ownerId })
+    .where(({ and }) => and(key))
+    .execute()
+}
+
+/** Converts the draft of `key`, if there is one, to the draft of a new record. */
+export async function detachDraft(database: Database, key: DraftRowKey): Promise<void> {
+  const recordId = createUuid()
+  const draftJson = sql<string>`json_remove(
+    json_set(draftJson, '$.id', ${recordId}, '$.baseVersion', null), '$.baseContent')`
+  await database
+    .updateTable("drafts")
+    .set({ recordId, draftJson })
     .where(({ and }) => and(key))
     .execute()
 }
