@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto"
 import { acknowledgeDeletion, deleteAccount } from "@/lib/account/accountDeletion"
 import { listMergeOffers, type MergeOffer } from "@/lib/account/guestMerge"
 import { listOwnerRows } from "@/lib/account/ownerRows"
+import { reconcileOwnership } from "@/lib/account/ownershipUpgrade"
 import { invalidateSession, listSignInOffers } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
 import { loadSession } from "@/lib/account/store"
@@ -10,7 +11,8 @@ import { findReadingQuota } from "@/lib/billing/storage"
 import { findDefaultDeck } from "@/lib/editor/deckChoice"
 import { findProfile } from "@/lib/profile/storage"
 import { updateProfile } from "@/lib/profile/store"
-import { findLatestDraft } from "@/lib/records/drafts/storage"
+import { saveReading } from "@/lib/readings/storage"
+import { findLatestDraft, listDrafts, putDraft } from "@/lib/records/drafts/storage"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
 import { getOwnerId, GUEST_OWNER_ID } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
@@ -237,6 +239,53 @@ describe("after an account deletion", () => {
 
     const { database, session } = await downloadAccount(server.url, email)
     expect(await listOwnerRows(database, session.userId)).toMatchObject([{ kind: "reading" }])
+  })
+
+  describe("with the draft of a deleted reading", () => {
+    async function mergeKeptDraft() {
+      const { email, phone, reading } = await createSyncedPair(server.url)
+      const key = { ownerId: reading.ownerId, recordType: "reading" } as const
+      await putDraft(phone.database, key, { id: reading.id, baseVersion: reading, values: {} })
+      await phone.deleteReading(reading)
+      await deleteAccountOnly(phone)
+      await phone.signIn(email, ["deletedAccount"])
+      return { phone, reading }
+    }
+
+    it("moves the draft without the tombstone", async () => {
+      const { phone } = await mergeKeptDraft()
+
+      expect(await listOwnerRows(phone.database, phone.session.userId)).toMatchObject([
+        { kind: "draft" },
+      ])
+    })
+
+    it("can save the moved draft", async () => {
+      const { phone, reading } = await mergeKeptDraft()
+      const { draft } = (await findLatestDraft(phone.database, phone.session.userId))!
+
+      await saveReading(
+        phone.database,
+        { ...draft, content: reading.content },
+        await phone.getScope(),
+      )
+
+      expect(await phone.listNotes()).toEqual(["original"])
+    })
+  })
+
+  it("keeps what an open editor wrote after the rows became the guest's", async () => {
+    const { phone } = await createSyncedPair(server.url)
+    const key = { ownerId: phone.session.userId, recordType: "reading" } as const
+    const draft = { id: randomUUID(), baseVersion: null }
+    await putDraft(phone.database, key, { ...draft, values: { notes: "earlier" } })
+    await deleteAccountOnly(phone)
+    await putDraft(phone.database, key, { ...draft, values: { notes: "later" } })
+
+    await reconcileOwnership(phone)
+
+    const drafts = await listDrafts(phone.database, GUEST_OWNER_ID)
+    expect(drafts.map(({ draft }) => draft.values.notes)).toEqual(["later", "earlier"])
   })
 
   it("removes only the account's rows from a device that detects it", async () => {

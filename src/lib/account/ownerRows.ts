@@ -3,6 +3,7 @@ import { sql } from "kysely"
 import type { Database } from "@/lib/database/createDatabase"
 import { selectJsonValues } from "@/lib/database/operations"
 import { rebuildDerivedRows } from "@/lib/records/derivedStorage"
+import { detachDraft, moveDraft } from "@/lib/records/drafts/storage"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
 import { parseRecordRow } from "@/lib/records/rows"
 import { putRecords, removeRecords } from "@/lib/records/storage"
@@ -16,7 +17,7 @@ const OWNER_TABLES = [
   "accountIdentities",
 ] as const
 
-/** A record, or the draft of a record that has not been saved yet. */
+/** A record, or a draft whose record is deleted or has not been saved yet. */
 export type OwnerRow = { id: string; kind: RecordType | "draft" | "tombstone" }
 
 export async function listOwnerRows(database: Database, ownerId: string): Promise<OwnerRow[]> {
@@ -30,18 +31,49 @@ export async function listOwnerRows(database: Database, ownerId: string): Promis
   return rows
 }
 
-/** Moves the records and drafts of `rows`, or else all of them, and queues them for the target's sync. */
+/**
+ * Moves the records and drafts of `rows`, or else all of them, and queues them for the target's
+ * sync. A row of kind "draft" does not select the tombstone that has its id.
+ */
 export async function transferOwnerRows(
   transaction: Database,
   sourceOwnerId: string,
   targetOwnerId: string,
-  rows?: Pick<OwnerRow, "id">[],
+  rows?: { id: string; kind?: OwnerRow["kind"] }[],
 ): Promise<void> {
   const selectedRows = rows ?? (await listOwnerRows(transaction, sourceOwnerId))
-  const ids = selectJsonValues(selectedRows.map(row => row.id))
+  const ids = selectedRows.map(row => row.id)
+  const recordIds = selectedRows.filter(row => row.kind !== "draft").map(row => row.id)
+  await transferRecords(transaction, sourceOwnerId, targetOwnerId, recordIds)
+  await transferDrafts(transaction, sourceOwnerId, targetOwnerId, ids)
+  await transaction
+    .deleteFrom("deletedAccountRecords")
+    .where("recordId", "in", selectJsonValues(ids))
+    .execute()
+}
+
+export async function deleteOwnerRows(transaction: Database, ownerId: string): Promise<void> {
+  const records = transaction.selectFrom("records").where("ownerId", "=", ownerId)
+  await transaction
+    .deleteFrom("deletedAccountRecords")
+    .where("recordId", "in", records.select("id"))
+    .execute()
+  const recordIds = (await records.select("id").execute()).map(row => row.id)
+  await removeRecords(transaction, recordIds)
+  for (const table of OWNER_TABLES) {
+    await transaction.deleteFrom(table).where("ownerId", "=", ownerId).execute()
+  }
+}
+
+async function transferRecords(
+  transaction: Database,
+  sourceOwnerId: string,
+  targetOwnerId: string,
+  ids: string[],
+): Promise<void> {
   const records = transaction.selectFrom("records")
   const sourceRecords = records.where("ownerId", "=", sourceOwnerId)
-  const selectedRecords = sourceRecords.where("id", "in", ids)
+  const selectedRecords = sourceRecords.where("id", "in", selectJsonValues(ids))
 
   // A backup restore can give both owners the same version under different ids.
   const targetVersions = records.select("mutationId").where("ownerId", "=", targetOwnerId)
@@ -60,10 +92,6 @@ export async function transferOwnerRows(
     transaction,
     recordRows.map(row => ({ ...parseRecordRow(row), ...localFields })),
   )
-  await sql`
-    update or ignore drafts set ownerId = ${targetOwnerId}
-    where ownerId = ${sourceOwnerId} and recordId in ${ids}`.execute(transaction)
-  await transaction.deleteFrom("deletedAccountRecords").where("recordId", "in", ids).execute()
 
   // A remaining record may reference a deck that has moved.
   const remainingRows = await sourceRecords.select("rowId").execute()
@@ -73,15 +101,24 @@ export async function transferOwnerRows(
   )
 }
 
-export async function deleteOwnerRows(transaction: Database, ownerId: string): Promise<void> {
-  const records = transaction.selectFrom("records").where("ownerId", "=", ownerId)
-  await transaction
-    .deleteFrom("deletedAccountRecords")
-    .where("recordId", "in", records.select("id"))
+async function transferDrafts(
+  transaction: Database,
+  sourceOwnerId: string,
+  targetOwnerId: string,
+  recordIds: string[],
+): Promise<void> {
+  const drafts = await transaction
+    .selectFrom("drafts")
+    .leftJoin("records", "records.id", "drafts.recordId")
+    .select(["recordId", "records.ownerId as recordOwnerId"])
+    .where("drafts.ownerId", "=", sourceOwnerId)
+    .where("recordId", "in", selectJsonValues(recordIds))
     .execute()
-  const recordIds = (await records.select("id").execute()).map(row => row.id)
-  await removeRecords(transaction, recordIds)
-  for (const table of OWNER_TABLES) {
-    await transaction.deleteFrom(table).where("ownerId", "=", ownerId).execute()
+  for (const { recordId, recordOwnerId } of drafts) {
+    await moveDraft(transaction, { ownerId: sourceOwnerId, recordId }, targetOwnerId)
+    // A save under the id of another owner's tombstone would be rejected.
+    if (recordOwnerId !== null && recordOwnerId !== targetOwnerId) {
+      await detachDraft(transaction, { ownerId: targetOwnerId, recordId })
+    }
   }
 }

@@ -1,10 +1,8 @@
-import { sql } from "kysely"
-import { v4 as createUuid } from "uuid"
-
 import { fetchAccountStatus } from "@/lib/api/authRoutes"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import { findProfile, transferProfile } from "@/lib/profile/storage"
+import { moveDraft } from "@/lib/records/drafts/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 
 import { transferDeletedRows, transferDeletedJournal } from "./deletedJournal"
@@ -72,18 +70,7 @@ async function moveDraftsToRecordOwners(transaction: Database): Promise<void> {
     .where("records.ownerId", "!=", GUEST_OWNER_ID)
     .execute()
   for (const { id, ownerId } of records) {
-    // If the owner has a draft of the same record, that one becomes the draft of a new record.
-    const newId = createUuid()
-    await sql`
-      update drafts
-      set recordId = ${newId}, draftJson = json_set(draftJson, '$.id', ${newId}, '$.baseVersion', null)
-      where ownerId = ${ownerId} and recordId = ${id}`.execute(transaction)
-    await transaction
-      .updateTable("drafts")
-      .set({ ownerId })
-      .where("recordId", "=", id)
-      .where("ownerId", "=", GUEST_OWNER_ID)
-      .execute()
+    await moveDraft(transaction, { ownerId: GUEST_OWNER_ID, recordId: id }, ownerId)
   }
 }
 
