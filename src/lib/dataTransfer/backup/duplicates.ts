@@ -15,7 +15,7 @@ import { normalizeName } from "@/lib/utils/text"
 /** An import or a default may have set these. If both versions have a value, the backup's counts. */
 const INFERRED_FIELDS = new Set([
   ...["id", "order", "name", "occurredAt", "utcOffsetMinutes", "type", "layout", "followUpDate"],
-  ...["deckId", "deckNameText", "kind", "cardSystem", "cardKey"],
+  ...["deckNameText", "kind", "cardSystem", "cardKey"],
 ])
 
 /** One reading or deck that the backup and the journal have under different ids. */
@@ -105,11 +105,17 @@ type Fields = Record<string, unknown>
 function mergeFields(backup: Fields, stored: Fields, mergedFields: Fields = {}): Fields | null {
   const fields = { ...backup, ...mergedFields }
   for (const [name, value] of Object.entries(stored)) {
-    if (!value || name in mergedFields) continue
-    if (!fields[name]) fields[name] = value
+    // A `deckId` from `stored` would override the backup's `deckNameText`.
+    if (isEmptyValue(value) || name === "deckId" || name in mergedFields) continue
+    if (isEmptyValue(fields[name])) fields[name] = value
     else if (!INFERRED_FIELDS.has(name) && !isSameValue(fields[name], value)) return null
   }
   return fields
+}
+
+/** 0 is a value of `order` and of `utcOffsetMinutes`. */
+function isEmptyValue(value: unknown): boolean {
+  return !value && value !== 0
 }
 
 /** A spreadsheet does not keep white space exactly. */

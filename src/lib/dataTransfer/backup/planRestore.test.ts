@@ -147,6 +147,30 @@ describe("a reading with another id", () => {
     expect(await listTargetNotes()).toEqual(expected)
   })
 
+  it("keeps the backup's UTC offset of 0", async () => {
+    const time = { occurredAt: "2027-01-07T23:30:00.000Z", utcOffsetMinutes: 0 }
+    await insertReading(source.database, time)
+    await insertReading(target.database, {
+      occurredAt: "2027-01-07T22:30:00.000Z",
+      utcOffsetMinutes: 60,
+    })
+
+    await restoreSource()
+
+    expect(await listAllReadings(target)).toMatchObject([{ content: time }])
+  })
+
+  it("keeps the backup's typed deck", async () => {
+    await insertReading(source.database, { deckNameText: "Moss" })
+    await insertReading(target.database, { deckId: (await insertDeck(target.database)).id })
+
+    await restoreSource()
+
+    expect(await listAllReadings(target)).toMatchObject([
+      { content: { deckId: null, deckNameText: "Moss" } },
+    ])
+  })
+
   it("pairs equal draws by their text", async () => {
     for (const notes of ["first", "second"]) await insertReading(source.database, { notes })
     await insertReading(target.database, { notes: "first" })

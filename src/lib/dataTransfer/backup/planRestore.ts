@@ -15,7 +15,7 @@ import type { BackupRecord } from "./schema"
 import { loadDifference, loadForeignIds, type ForeignIds } from "./storage"
 
 /** What a restore writes for one record of the backup. */
-export type RestoreChange = { kind: "new" | "updated" | "different"; records: JournalRecord[] }
+type RestoreChange = { kind: "new" | "updated" | "different"; records: JournalRecord[] }
 
 export type ChangeCounts = Record<RestoreChange["kind"], number>
 
@@ -103,7 +103,8 @@ function planDuplicate(
   const mergedRecord = isEqual(mergedContent, record.content)
     ? record
     : { ...record, ...createNextVersion(record, now), content: mergedContent }
-  // Without content it is not listed as recently deleted, but the server would erase its photos.
+  // A null `content` keeps the tombstone out of Recently deleted. It also makes the server erase the
+  // photos, possibly before `mergedRecord` references them, so a record with photos keeps its content.
   const content = stored.content.photos.length > 0 ? stored.content : null
   const tombstone = { ...buildMinorChange(stored), deletedAt: now.toISOString(), content }
   return { kind: "updated", records: [mergedRecord, tombstone] as JournalRecord[] }

@@ -32,7 +32,7 @@ export async function loadForeignIds(database: Database, scope: OwnerScope): Pro
 }
 
 /** What differs between a backup and the journal. A version that both have is in neither field. */
-export type JournalDifference = {
+type JournalDifference = {
   backupRecords: LiveRecord[]
   /** Includes tombstones. */
   storedById: Map<string, JournalRecord>
