@@ -68,3 +68,16 @@ it("keeps a reading and its photo that were restored concurrently with their era
   expect(await phone.listNotes()).toEqual(["deleted", "original"])
   expect(await phone.photoFiles.readBytes(photo.id)).toEqual(JPEG_BYTES)
 })
+
+it("erases a reading that the other device has also deleted", async () => {
+  const { phone, tablet, reading } = await createSyncedPair(server.url)
+  await phone.deleteReading(reading)
+  tablet.clock.advanceTime(60_000)
+  await tablet.deleteReading(reading)
+  phone.clock.advanceTime(120_000)
+
+  await eraseRecords(phone, [reading.id], await phone.getScope())
+  await runCycles(tablet, phone, tablet)
+
+  expect((await tablet.getReading(reading.id)).content).toBeNull()
+})

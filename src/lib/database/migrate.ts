@@ -9,7 +9,7 @@ import { ownDecksAndSpreads } from "./migrations/004-ownDecksAndSpreads"
 import { ownership } from "./migrations/004-ownership"
 
 /** The SQL statements that raise the schema version by one. */
-export type Migration = string[]
+type Migration = string[]
 
 // Append only: a migration's index is stored in every released database.
 export const MIGRATIONS: Migration[] = [

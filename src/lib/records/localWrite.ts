@@ -14,7 +14,7 @@ import type {
   RecordMetadata,
   RecordVersion,
 } from "./types"
-import { createMinorVersion, createNextVersion } from "./version"
+import { createNextVersion } from "./version"
 
 type RecordChange = { id: string } & RecordVersion & RecordBody
 type LocalFields = Pick<RecordMetadata, "ownerId" | "syncState" | "syncErrorCode">
@@ -34,7 +34,7 @@ export function createRecordMetadata(id: string, ownerId: string, createdAt: Dat
 }
 
 /** Stores a change made on this device. Rejects if the record belongs to another owner. */
-export function writeLocalChange<Change extends RecordChange>(
+function writeLocalChange<Change extends RecordChange>(
   database: Database,
   change: Change,
   scope: OwnerScope,
@@ -76,7 +76,7 @@ export async function saveRecord<Type extends RecordType>(
 
 /**
  * Applies `changes` that write no text, such as `followUpDate` or `isFavorite`, to the stored
- * version of `record`. They never displace a concurrent edit: see `createMinorVersion`.
+ * version of `record`. They never displace a concurrent edit: see `buildMinorChange`.
  */
 export function saveMinorChange<Type extends RecordType>(
   database: Database,
@@ -92,7 +92,18 @@ export function saveMinorChange<Type extends RecordType>(
   })
 }
 
-/** `record` as its next minor version, not deleted and queued for sync. */
+/** `record` as its next version, not deleted and queued for sync. */
+export function buildLocalChange<Changed extends JournalRecord>(
+  record: Changed,
+  now: Date,
+): Changed {
+  return { ...record, ...createNextVersion(record, now), ...buildUnsyncedFields(record.ownerId) }
+}
+
+/**
+ * The next version for a change that writes no text, such as postponing or starring. Its `updatedAt`
+ * is 1 ms after that of `record`, so that a concurrent edit keeps the record's id.
+ */
 export function buildMinorChange<Changed extends JournalRecord>(record: Changed): Changed {
-  return { ...record, ...createMinorVersion(record), ...buildUnsyncedFields(record.ownerId) }
+  return buildLocalChange(record, new Date(record.updatedAt))
 }

@@ -4,7 +4,7 @@ import type { ReadingContent } from "./schemas/reading"
 const DATE_HEADING = /^(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))$/m
 
 /** `date` is "YYYY-MM-DD". It is null for text that precedes the first date heading. */
-export type OutcomeNote = { date: string | null; text: string }
+type OutcomeNote = { date: string | null; text: string }
 
 /** An outcome is plain text in which each note follows a line that holds only its date. */
 export function parseOutcomeNotes(outcome: string | null): OutcomeNote[] {

@@ -26,14 +26,6 @@ export function createNextVersion(baseVersion: RecordVersion | null, now: Date):
   }
 }
 
-/**
- * The next version for a change that writes no text, such as postponing or starring. Its `updatedAt`
- * is 1 ms after the base's, so that a concurrent edit keeps the record's id.
- */
-export function createMinorVersion(baseVersion: RecordVersion): RecordVersion {
-  return createNextVersion(baseVersion, new Date(baseVersion.updatedAt))
-}
-
 /** The id is derived as on the server, so that one version never gets two copies. */
 export function buildConflictCopy<Source extends RecordVersion & { id: string }>(
   source: Source,

@@ -3,7 +3,7 @@ const POLL_INTERVAL_MS = 30_000
 const INITIAL_BACKOFF_MS = 1_000
 const MAX_BACKOFF_MS = 20_000
 
-export type SyncScheduler = {
+type SyncScheduler = {
   /** Starts a cycle, or queues one if a cycle is running. */
   requestCycle(): void
   isCycleQueued(): boolean

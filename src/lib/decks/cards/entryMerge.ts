@@ -7,13 +7,13 @@ import { v4 as createUuid } from "uuid"
 import { identifyDeckCard, type IdentifiedCard } from "@/lib/records/cardIdentity"
 import type { Collection } from "@/lib/records/collection"
 import { NO_DECK, NO_DECK_KEY } from "@/lib/records/deckIdentity"
-import { buildUnsyncedFields, createRecordMetadata } from "@/lib/records/localWrite"
+import { buildLocalChange, createRecordMetadata } from "@/lib/records/localWrite"
 import { listFormerNames, MAX_FORMER_NAME_COUNT } from "@/lib/records/schemas/deck"
 import { deckCardContentSchema, type DeckCardContent } from "@/lib/records/schemas/deckCard"
 import type { Photo } from "@/lib/records/schemas/fields"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import type { DeckCard, JournalRecord } from "@/lib/records/types"
-import { createNextVersion, isConflictCopy } from "@/lib/records/version"
+import { isConflictCopy } from "@/lib/records/version"
 
 import { listDistinctMeanings, packMeanings } from "./meanings"
 
@@ -122,17 +122,13 @@ function replaceEntries(
   const changedEntries = contents.flatMap((content, index) => {
     const entry = rankedEntries[index]
     if (!entry) return createEntry(content, scope)
-    return isEqual(entry.content, content) ? [] : { ...buildNextVersion(entry, scope), content }
+    return isEqual(entry.content, content) ? [] : { ...buildLocalChange(entry, scope.now), content }
   })
   // Their content has moved to the other entries, so the tombstones have nothing to restore.
   const tombstones = rankedEntries.slice(contents.length).map(entry => ({
-    ...buildNextVersion(entry, scope),
+    ...buildLocalChange(entry, scope.now),
     deletedAt: scope.now.toISOString(),
     content: null,
   }))
   return [...changedEntries, ...tombstones]
-}
-
-function buildNextVersion(entry: DeckCard, { now }: WriteScope): DeckCard {
-  return { ...entry, ...createNextVersion(entry, now), ...buildUnsyncedFields(entry.ownerId) }
 }

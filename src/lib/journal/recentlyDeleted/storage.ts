@@ -3,7 +3,7 @@ import { compactDatabase, runInTransaction, selectJsonValues } from "@/lib/datab
 import { deleteDeck } from "@/lib/decks/deletion"
 import { deleteUnreferencedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
 import { parseDraftPhotoIds } from "@/lib/records/drafts/storage"
-import { buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
+import { buildLocalChange, buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
 import { listPhotoIds } from "@/lib/records/recordTypes"
 import { parseRecordRow } from "@/lib/records/rows"
 import { isInOwnerScope, type JournalScope, type WriteScope } from "@/lib/records/scope"
@@ -60,7 +60,7 @@ export async function eraseRecords(
     await putRecords(
       transaction,
       records.map(record => ({
-        ...buildMinorChange(record),
+        ...buildLocalChange(record, scope.now),
         deletedAt: record.deletedAt,
         content: null,
       })),
