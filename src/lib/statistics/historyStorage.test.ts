@@ -5,7 +5,7 @@ import { createTestDatabase, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
 import { buildCatalogCard, insertConflictCopy, insertPastReadings } from "@test/statistics"
 
-import { listCardReadings, loadCardHistory } from "./historyStorage"
+import { listCardReadings, listCoOccurringCards, loadCardHistory } from "./historyStorage"
 
 const STAR = { name: "The Star", cardKey: "the_star", deckId: null, deckNameText: null }
 
@@ -17,7 +17,12 @@ beforeEach(async () => {
 
 async function loadHistory(reference, scope) {
   const collection = await loadCollection(database, scope)
-  return loadCardHistory(database, { card: identifyCard(collection, reference), collection }, scope)
+  return loadCardHistory(database, identifyCard(collection, reference), scope)
+}
+
+async function listCardsDrawnWithStar() {
+  const collection = await loadCollection(database, PREMIUM_SCOPE)
+  return listCoOccurringCards(database, { identity: "the_star", collection }, PREMIUM_SCOPE)
 }
 
 it("has the card's counts and its last date", async () => {
@@ -53,7 +58,7 @@ it("separates a free-text name from the catalog key with the same spelling", asy
     cards: [buildCard(), buildCatalogCard("strength"), freeTextCard],
   })
 
-  expect((await loadHistory(STAR, PREMIUM_SCOPE)).coOccurringCards).toHaveLength(2)
+  expect(await listCardsDrawnWithStar()).toHaveLength(2)
 })
 
 it("ranks the cards that are in at least 2 of its readings", async () => {
@@ -62,7 +67,7 @@ it("ranks the cards that are in at least 2 of its readings", async () => {
   await insertReading(database, { cards: [buildCard(), sun, buildCatalogCard("death")] })
   await insertPastReadings(database, [1, 2], { cards: [moon] })
 
-  expect((await loadHistory(STAR, PREMIUM_SCOPE)).coOccurringCards).toMatchObject([
+  expect(await listCardsDrawnWithStar()).toMatchObject([
     { cardKey: "the_sun", drawCount: 3 },
     { cardKey: "the_moon", drawCount: 2 },
   ])

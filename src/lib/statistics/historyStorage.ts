@@ -10,7 +10,6 @@ import {
   selectCountedCards,
   selectCountedReadings,
   selectDormantReadings,
-  type CardScanQuery,
 } from "@/lib/records/visibility"
 
 import { countDraws, mergeDrawCounts } from "./drawCounts"
@@ -24,7 +23,7 @@ const MIN_CO_OCCURRENCE_COUNT = 2
 
 export async function loadCardHistory(
   database: Database,
-  { card, collection }: { card: IdentifiedCard; collection: Collection },
+  card: IdentifiedCard,
   scope: JournalScope,
 ): Promise<CardHistory> {
   const draws = selectCountedCards(database, scope).where("identity", "=", card.identity)
@@ -45,12 +44,6 @@ export async function loadCardHistory(
     .select(({ fn }) => fn.countAll<number>().as("querentDrawCount"))
     .executeTakeFirstOrThrow()
 
-  const otherCards = selectCardsOfReadings(database, ownDraws).where(
-    "identity",
-    "!=",
-    card.identity,
-  )
-
   return {
     drawCount: countDraws(days),
     reversedCount: sumBy(days, day => day.reversedCount),
@@ -58,7 +51,6 @@ export async function loadCardHistory(
     querentDrawCount,
     lastDate: days.at(-1)?.localDate ?? null,
     timeline: days.length >= MIN_TIMELINE_DAY_COUNT ? buildTimeline(days, null, scope.now) : null,
-    coOccurringCards: await listMostDrawnCards(database, otherCards, collection),
     hasDormantReadings: await hasDormantDraw(database, card.identity, scope),
   }
 }
@@ -82,12 +74,17 @@ export async function listCardReadings(
   return loadReadingPage(query, request)
 }
 
-async function listMostDrawnCards(
+/** The cards that share the most of the user's own readings with the card `identity`. */
+export async function listCoOccurringCards(
   database: Database,
-  cards: CardScanQuery,
-  collection: Collection,
+  { identity, collection }: { identity: string; collection: Collection },
+  scope: JournalScope,
 ): Promise<CardDrawCounts[]> {
-  const mostDrawnCards = cards
+  const ownDraws = selectCountedCards(database, scope)
+    .where("identity", "=", identity)
+    .where("querentKey", "is", null)
+  const mostDrawnCards = selectCardsOfReadings(database, ownDraws)
+    .where("identity", "!=", identity)
     .having(({ fn }) => fn.countAll(), ">=", MIN_CO_OCCURRENCE_COUNT)
     .orderBy(({ fn }) => fn.countAll(), "desc")
     .limit(MAX_LISTED_CARD_COUNT)

@@ -6,10 +6,16 @@ import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import { useCollection } from "@/lib/records/context"
 import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
-import { listCardReadings, loadCardHistory } from "./historyStorage"
+import { listCardReadings, listCoOccurringCards, loadCardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
 import { loadStatistics } from "./storage"
-import type { CardHistory, StatisticsFilters, DrawOrdinal, Statistics } from "./types"
+import type {
+  CardDrawCounts,
+  CardHistory,
+  StatisticsFilters,
+  DrawOrdinal,
+  Statistics,
+} from "./types"
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {
@@ -29,11 +35,22 @@ export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statis
 
 /** A rename changes `card.identity`, so the previous result stays until it is replaced. */
 export function useCardHistory(card: IdentifiedCard): UseQueryResult<CardHistory> {
-  const collection = useCollection()
   return useJournalQuery(
     ["cardHistory", card.identity, card.deckKey],
-    (database, scope) => loadCardHistory(database, { card, collection }, scope),
+    (database, scope) => loadCardHistory(database, card, scope),
     { placeholderData: keepPreviousData, enabled: useIsFocused() },
+  )
+}
+
+export function useCoOccurringCards(
+  identity: string,
+  isEnabled: boolean,
+): UseQueryResult<CardDrawCounts[]> {
+  const collection = useCollection()
+  return useJournalQuery(
+    ["coOccurringCards", identity],
+    (database, scope) => listCoOccurringCards(database, { identity, collection }, scope),
+    { enabled: useIsFocused() && isEnabled },
   )
 }
 

@@ -66,6 +66,5 @@ export type CardHistory = {
   lastDate: string | null
   /** Null if the card was drawn on too few days for a chart. */
   timeline: Timeline | null
-  coOccurringCards: CardDrawCounts[]
   hasDormantReadings: boolean
 }

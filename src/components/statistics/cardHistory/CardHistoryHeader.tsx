@@ -42,7 +42,7 @@ export function CardHistoryHeader({ card, history, ownMeaning }: CardHistoryHead
       {errorCode && <PhotoErrorNotice errorCode={errorCode} />}
       <OwnMeaningSection card={card} text={ownMeaning} />
       {catalogCard && <CatalogMeaningSection card={catalogCard} />}
-      <CardStatistics history={history} />
+      <CardStatistics identity={card.identity} timeline={history.timeline} />
       <SectionHeader title={t("decks.card.readings")} className="pt-1.5" />
       {history.hasDormantReadings && <DormantHistoryNotice subject="card" />}
     </View>

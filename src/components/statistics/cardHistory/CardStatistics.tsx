@@ -7,17 +7,20 @@ import { useTranslation } from "react-i18next"
 import { InlineIcon } from "@/components/ui/Icon"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import type { CardHistory } from "@/lib/statistics/types"
+import { useCoOccurringCards } from "@/lib/statistics/queries"
+import type { Timeline } from "@/lib/statistics/types"
 
 import { CardDrawCountList } from "../CardDrawCountList"
 import { TimelineChart } from "../TimelineChart"
 
-type CardStatisticsProps = { history: CardHistory }
+type CardStatisticsProps = { identity: string; timeline: Timeline | null }
 
 /** Collapsed at first, so that the charts do not push the readings out of view. */
-export function CardStatistics({ history: { timeline, coOccurringCards } }: CardStatisticsProps) {
+export function CardStatistics({ identity, timeline }: CardStatisticsProps) {
   const { t } = useTranslation()
   const [isExpanded, setIsExpanded] = useState(false)
+  // Without a timeline, the result decides whether there is anything to expand.
+  const { data: coOccurringCards = [] } = useCoOccurringCards(identity, isExpanded || !timeline)
 
   if (!timeline && coOccurringCards.length === 0) return null
 
