@@ -90,7 +90,7 @@ it("shows the readings of both cards after a merge", async () => {
 it("reports a failed rename", async () => {
   await openCard()
   await enterNewName("Sea Otter")
-  device.services.sqlStorage.setFailingStatementPattern(/insert into "records"/)
+  device.services.sqlStorage.setFailingStatementPattern(/into "records"/)
 
   await pressButton("Rename")
 

@@ -56,7 +56,7 @@ it("cuts each card's face from a reading's photo, and turns a reversed card upri
 
 it("reports a failed save, which leaves the card without a photo", async () => {
   await takeCardPhoto()
-  device.services.sqlStorage.setFailingStatementPattern(/insert into "records"/)
+  device.services.sqlStorage.setFailingStatementPattern(/into "records"/)
 
   await pressButton("Save photo")
 

@@ -116,7 +116,7 @@ describe("a new deck", () => {
 
   it("keeps the form after a failed save", async () => {
     await startNewDeck("Moss")
-    device.services.sqlStorage.setFailingStatementPattern(/insert into "records"/)
+    device.services.sqlStorage.setFailingStatementPattern(/into "records"/)
 
     await pressButton("Save")
 

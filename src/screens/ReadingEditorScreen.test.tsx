@@ -97,7 +97,7 @@ describe("saving", () => {
   it("keeps the form after a failed save, so that Save can be repeated", async () => {
     const device = await renderNewReading()
     await typeInterpretation("<p>Do not lose this</p>")
-    device.services.sqlStorage.setFailingStatementPattern(/insert into "records"/)
+    device.services.sqlStorage.setFailingStatementPattern(/into "records"/)
     await pressButton("Save")
     await screen.findByText(/^That couldn’t be saved/)
 
