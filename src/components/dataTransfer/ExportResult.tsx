@@ -1,6 +1,5 @@
 import { sumBy } from "es-toolkit/math/sumBy"
 import Book from "lucide-react-native/icons/book"
-import FolderCheck from "lucide-react-native/icons/folder-check"
 import FolderDown from "lucide-react-native/icons/folder-down"
 import Share from "lucide-react-native/icons/share"
 import { useState, type ReactNode } from "react"
@@ -12,6 +11,7 @@ import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { Notice } from "@/components/ui/Notice"
 import { Sheet } from "@/components/ui/Sheet"
+import { useVoiceOverAnnouncement } from "@/components/ui/useVoiceOverAnnouncement"
 import { useSaveFiles, useShareFile, type ExportedFile } from "@/lib/dataTransfer/exportedFile"
 
 import { MissingPhotosNotice } from "./MissingPhotosNotice"
@@ -27,12 +27,14 @@ type ExportResultProps = {
 }
 
 /** The next start deletes `files`. Only a save confirms a copy: a cancelled share also succeeds. */
-export function ExportResult({ files, onClose, ...emptyStateProps }: ExportResultProps) {
+export function ExportResult({ files, title, onClose, ...emptyStateProps }: ExportResultProps) {
   const { t } = useTranslation()
   const saving = useSaveFiles()
   const sharing = useShareFile()
   const [isPartSheetOpen, setIsPartSheetOpen] = useState(false)
   const isSaved = saving.data === true
+  const confirmation = isSaved ? t("exporting.saved") : undefined
+  useVoiceOverAnnouncement(confirmation)
 
   function saveFiles() {
     sharing.reset()
@@ -54,8 +56,7 @@ export function ExportResult({ files, onClose, ...emptyStateProps }: ExportResul
   function renderNotice() {
     if (saving.isError) return <Notice variant="danger" body={t("exporting.saveFailure")} />
     if (sharing.isError) return <Notice variant="danger" body={t("exporting.shareFailure")} />
-    if (isSaved) return <Notice icon={FolderCheck} title={t("exporting.saved")} />
-    return sharing.isSuccess && <Notice body={t("exporting.shareUnconfirmed")} />
+    return !isSaved && sharing.isSuccess && <Notice body={t("exporting.shareUnconfirmed")} />
   }
 
   const footer = (
@@ -85,7 +86,7 @@ export function ExportResult({ files, onClose, ...emptyStateProps }: ExportResul
 
   return (
     <TaskLayout onClose={onClose} footer={footer}>
-      <EmptyState {...emptyStateProps} className="py-1" />
+      <EmptyState {...emptyStateProps} title={confirmation ?? title} className="py-1" />
       <MissingPhotosNotice count={sumBy(files, file => file.missingPhotoCount)} source="device" />
       <Sheet
         isOpen={isPartSheetOpen}

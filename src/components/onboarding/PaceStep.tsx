@@ -21,8 +21,8 @@ export function PaceStep({ navigation }: StepProps) {
   const isPremium = useIsPremium()
   const saveProfile = useSaveProfile()
   const [selectedPace, setSelectedPace] = useState(profile.pace)
-  // On a short screen, the weekdays would push the default pace out of the viewport.
-  const hasWeekdays = !useIsShortScreen()
+  // On a short screen, the body and the weekdays would push the default pace out of the viewport.
+  const isShortScreen = useIsShortScreen()
   const skipStep = useSkipChoice("pace", openNextStep)
 
   function openNextStep() {
@@ -34,6 +34,7 @@ export function PaceStep({ navigation }: StepProps) {
       step="Pace"
       onContinue={() => saveProfile({ pace: selectedPace }, openNextStep)}
       onSkip={skipStep}
+      isBodyHidden={isShortScreen}
       footerNote={
         !isPremium && (
           <Text variant="caption" tone="muted" className="text-center font-body">
@@ -56,7 +57,7 @@ export function PaceStep({ navigation }: StepProps) {
             <Text variant="bodySmall" tone="muted">
               {t(`profile.paceDays.${pace}`)}
             </Text>
-            {hasWeekdays && <PaceWeekdays pace={pace} isSelected={pace === selectedPace} />}
+            {!isShortScreen && <PaceWeekdays pace={pace} isSelected={pace === selectedPace} />}
           </RadioCard>
         ))}
       </View>

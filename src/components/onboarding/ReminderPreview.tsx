@@ -19,11 +19,17 @@ type ReminderPreviewProps = {
   pace: Pace
   /** "HH:mm". */
   time: string
+  isPermissionDenied: boolean
   onChangeTime: (time: string) => void
 }
 
 /** The reminder as a lock screen would show it. Its clock opens the time picker. */
-export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewProps) {
+export function ReminderPreview({
+  pace,
+  time,
+  isPermissionDenied,
+  onChangeTime,
+}: ReminderPreviewProps) {
   const { t } = useTranslation()
   const { formatTime } = useDateFormatter()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
@@ -61,7 +67,7 @@ export function ReminderPreview({ pace, time, onChangeTime }: ReminderPreviewPro
           </Text>
         </View>
       </Pressable>
-      {!isShortScreen && <NotificationPreview />}
+      {!isShortScreen && !isPermissionDenied && <NotificationPreview />}
       <ReminderTimePicker
         isOpen={isPickerOpen}
         value={time}

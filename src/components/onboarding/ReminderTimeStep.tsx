@@ -18,7 +18,7 @@ export function ReminderTimeStep() {
   const saveProfile = useSaveProfile()
   const { mutate: setRemindersOn } = useSetRemindersOn()
   const { mutate: updateSettings } = useUpdateSettings()
-  const { data: isPermissionDenied } = useIsNotificationPermissionDenied()
+  const { data: isPermissionDenied = false } = useIsNotificationPermissionDenied()
   const [reminderTime, setReminderTime] = useState(profile.reminderTime)
 
   function completeOnboarding() {
@@ -50,7 +50,12 @@ export function ReminderTimeStep() {
       onContinue={() => saveProfile({ reminderTime }, enableReminders)}
       onSkip={completeOnboarding}
     >
-      <ReminderPreview pace={profile.pace} time={reminderTime} onChangeTime={setReminderTime} />
+      <ReminderPreview
+        pace={profile.pace}
+        time={reminderTime}
+        isPermissionDenied={isPermissionDenied}
+        onChangeTime={setReminderTime}
+      />
       <ReminderTimePresets value={reminderTime} onChange={setReminderTime} />
     </StepLayout>
   )

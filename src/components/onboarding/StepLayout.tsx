@@ -23,6 +23,7 @@ type StepLayoutProps = {
   continueLabel?: string
   /** Shown above the main button, where it cannot scroll out of view. */
   footerNote?: ReactNode
+  isBodyHidden?: boolean
 }
 
 export function StepLayout({
@@ -33,6 +34,7 @@ export function StepLayout({
   illustration,
   continueLabel,
   footerNote,
+  isBodyHidden = false,
 }: StepLayoutProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -69,7 +71,7 @@ export function StepLayout({
         <Text variant="display" isHeading>
           {t(`onboarding.${step}.title`, { penName })}
         </Text>
-        <Text tone="muted">{t(`onboarding.${step}.body`)}</Text>
+        {!isBodyHidden && <Text tone="muted">{t(`onboarding.${step}.body`)}</Text>}
       </View>
       {children}
     </ScrollScreen>

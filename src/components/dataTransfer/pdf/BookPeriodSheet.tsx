@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { Sheet } from "@/components/ui/Sheet"
-import type { BookPeriod } from "@/lib/dataTransfer/pdf/storage"
+import type { BookPeriod } from "@/lib/dataTransfer/pdf/parts"
 
 type BookPeriodSheetProps = {
   periods: BookPeriod[]

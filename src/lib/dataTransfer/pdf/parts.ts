@@ -11,6 +11,9 @@ const RESERVED_BYTE_COUNT = 500_000
 const MAX_READING_COUNT = 500
 const MAX_CARD_COUNT = 2_000
 
+/** A null `year` is the whole journal. */
+export type BookPeriod = { year: string | null; readingCount: number }
+
 export type PartSize = {
   readingCount: number
   cardCount: number

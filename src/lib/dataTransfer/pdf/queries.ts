@@ -14,8 +14,9 @@ import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/use
 
 import type { ExportedFile } from "../exportedFile"
 import { createBookPdfs, createReadingPdf } from "./createPdf"
+import type { BookPeriod } from "./parts"
 import type { PdfRequest } from "./printJob"
-import { listBookPeriods, type BookPeriod } from "./storage"
+import { listBookPeriods } from "./storage"
 import type { PdfOptions } from "./templates/types"
 
 const LETTER_REGIONS = new Set<string | null>(

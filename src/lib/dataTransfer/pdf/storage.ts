@@ -7,11 +7,10 @@ import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { OwnerScope } from "@/lib/records/scope"
 import { loadReadings, selectOwnedReadings } from "@/lib/records/visibility"
 
+import type { BookPeriod } from "./parts"
+
 const PAGE_SIZE = 100
 const YEAR = sql<string>`substr(localDate, 1, 4)`
-
-/** A null `year` is the whole journal. */
-export type BookPeriod = { year: string | null; readingCount: number }
 
 /** The whole journal, then each year from the newest if there are several. Includes dormant readings. */
 export async function listBookPeriods(
