@@ -16,33 +16,37 @@ import { ToastHost } from "@/components/ui/ToastHost"
 import { ServicesContext, type Services } from "@/lib/services"
 import { useApplySettings } from "@/lib/settings/useApplySettings"
 import { createQueryClient } from "@/lib/startup/queries"
+import { ColorTableContext, useColorTable } from "@/lib/theme/colorTokens"
 import { RootNavigator } from "@/navigation/RootNavigator"
 
 type AppProps = { services: Services }
 
 export function App({ services }: AppProps) {
   const [queryClient] = useState(() => createQueryClient(services.logger))
+  const colorTable = useColorTable()
   useApplySettings()
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView style={{ flex: 1 }}>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <StatusBar />
-              <ErrorBoundary logger={services.logger}>
-                <StartupGate>
-                  <BackgroundTasks />
-                  <AppLockGate>
-                    <RootNavigator />
-                  </AppLockGate>
-                </StartupGate>
-              </ErrorBoundary>
-              <ToastHost />
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <ColorTableContext value={colorTable}>
+          <GestureHandlerRootView style={{ flex: 1 }}>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <StatusBar />
+                <ErrorBoundary logger={services.logger}>
+                  <StartupGate>
+                    <BackgroundTasks />
+                    <AppLockGate>
+                      <RootNavigator />
+                    </AppLockGate>
+                  </StartupGate>
+                </ErrorBoundary>
+                <ToastHost />
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ColorTableContext>
       </QueryClientProvider>
     </ServicesContext>
   )

@@ -62,5 +62,5 @@ jest.mock("expo-crypto", () => {
 jest.mock("uniwind", () => {
   const uniwind = jest.requireActual("uniwind")
   uniwind.Uniwind.getCSSVariable = () => "#808080"
-  return { ...uniwind, useCSSVariable: () => "#808080" }
+  return { ...uniwind, useCSSVariable: names => names.map(() => "#808080") }
 })

@@ -1,5 +1,6 @@
-import { useId } from "react"
-import Svg, { Defs, Path, RadialGradient, Rect, Stop } from "react-native-svg"
+import type { ReactNode } from "react"
+import type { ViewStyle } from "react-native"
+import Svg, { Path } from "react-native-svg"
 
 import { buildCardArt, buildPhotoOverlayArt, type CardArt } from "@/lib/cards/art/cardArt"
 import type { FaceCard } from "@/lib/cards/art/cardDesign"
@@ -7,24 +8,31 @@ import { buildCardLabels } from "@/lib/cards/art/cardLabels"
 import {
   CARD_GRADIENT,
   CARD_HEIGHT,
-  CARD_RADIUS,
   CARD_WIDTH,
   getCardHeight,
   getFaceDetail,
 } from "@/lib/cards/art/drawing/geometry"
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
-import { useColorToken } from "@/lib/theme/colorTokens"
+import { useColorToken, useHueGradient } from "@/lib/theme/colorTokens"
+import type { Hue } from "@/lib/theme/tokens"
 
 import { CardFaceLabel } from "./CardFaceLabel"
+import { FaceFrame } from "./FaceFrame"
 
 const VIEW_BOX = `0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`
+const GRADIENT_RADII = formatAsPercentages(CARD_GRADIENT.r, CARD_GRADIENT.r)
+const GRADIENT_CENTER = formatAsPercentages(CARD_GRADIENT.cx, CARD_GRADIENT.cy)
+const GRADIENT_GEOMETRY = `ellipse ${GRADIENT_RADII} at ${GRADIENT_CENTER}`
 
 export type FaceProps = FaceCard & {
   width: number
   /** Decides the numerals of Justice and Strength. */
   cardSystem?: CardSystem | null
   isLabelHidden?: boolean
+  style?: ViewStyle
 }
+
+type GradientFrameProps = Pick<FaceProps, "width" | "style"> & { hue: Hue; children: ReactNode }
 
 /** The generated face of a card that has no photo. */
 export function ArtFace({
@@ -34,6 +42,7 @@ export function ArtFace({
   width,
   cardSystem = null,
   isLabelHidden,
+  style,
 }: FaceProps) {
   const card = { name, cardKey, reversed }
   const detail = getFaceDetail(width, isLabelHidden)
@@ -41,15 +50,14 @@ export function ArtFace({
   const labels = detail === "labelled" ? buildCardLabels(card, cardSystem) : []
 
   return (
-    <>
+    <GradientFrame hue={hue} width={width} style={style}>
       <Svg width={width} height={getCardHeight(width)} viewBox={VIEW_BOX}>
-        <FaceBackground hue={hue} />
         <ArtPaths hue={hue} paths={paths} />
       </Svg>
       {labels.map(label => (
         <CardFaceLabel key={label.centerY} label={label} scale={width / CARD_WIDTH} />
       ))}
-    </>
+    </GradientFrame>
   )
 }
 
@@ -63,21 +71,13 @@ export function ReversedMarker({ width }: Pick<FaceProps, "width">) {
 }
 
 // React Compiler does not memoize the art in a component that also passes its hue to a hook.
-function FaceBackground({ hue }: Pick<CardArt, "hue">) {
-  const gradientId = useId()
-  const centerColor = useColorToken(`${hue}-center`)
-  const edgeColor = useColorToken(`${hue}-edge`)
+function GradientFrame({ hue, width, style, children }: GradientFrameProps) {
+  const backgroundImage = useHueGradient(hue, GRADIENT_GEOMETRY)
 
   return (
-    <>
-      <Defs>
-        <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" {...CARD_GRADIENT}>
-          <Stop offset={0} stopColor={centerColor} />
-          <Stop offset={1} stopColor={edgeColor} />
-        </RadialGradient>
-      </Defs>
-      <Rect width={CARD_WIDTH} height={CARD_HEIGHT} rx={CARD_RADIUS} fill={`url(#${gradientId})`} />
-    </>
+    <FaceFrame width={width} style={[{ backgroundImage }, style]}>
+      {children}
+    </FaceFrame>
   )
 }
 
@@ -94,4 +94,9 @@ function ArtPaths({ hue, paths }: CardArt) {
       {...attributes}
     />
   ))
+}
+
+/** `x` and `y` are in card units. */
+function formatAsPercentages(x: number, y: number): string {
+  return `${(100 * x) / CARD_WIDTH}% ${((100 * y) / CARD_HEIGHT).toFixed(1)}%`
 }

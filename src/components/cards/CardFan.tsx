@@ -41,15 +41,8 @@ export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) 
           { translateY: (Math.abs(position) * 0.08 - 0.03) * cardWidth },
           { rotate: `${position * angle}deg` },
         ]
-        return (
-          <View
-            key={index}
-            className="absolute"
-            style={{ transform, zIndex: position === 0 ? 1 : 0 }}
-          >
-            <CardFace {...card} width={cardWidth} isLabelHidden />
-          </View>
-        )
+        const style = { position: "absolute", transform, zIndex: position === 0 ? 1 : 0 } as const
+        return <CardFace key={index} {...card} width={cardWidth} isLabelHidden style={style} />
       })}
     </View>
   )

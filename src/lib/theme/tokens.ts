@@ -3,32 +3,39 @@ export const HUES = ["violet", "orange", "blue", "slate", "green", "pink", "teal
 export type Hue = (typeof HUES)[number]
 
 /** The names of the `--color-*` variables in global.css. */
-export type ColorToken =
-  | "background"
-  | "surface"
-  | "surface-muted"
-  | "border"
-  | "outline"
-  | "foreground"
-  | "foreground-muted"
-  | "accent"
-  | "primary"
-  | "on-primary"
-  | "primary-shadow"
-  | "danger"
-  | "danger-muted"
-  | "selection"
-  | "scrim"
-  | "shadow"
-  | "gold"
-  | "on-gold"
-  | "on-hero"
-  | "on-hero-muted"
-  | "moon-outline"
-  | "switch-thumb"
-  | "apple-button"
-  | "on-apple-button"
-  | `google-${"red" | "blue" | "yellow" | "green"}`
-  | `${Hue | "hero"}-${"center" | "edge"}`
-  | `chart-${"major" | "wands" | "cups" | "swords" | "pentacles"}`
-  | `print-${"paper" | "ink" | "ink-muted" | "accent" | "rule"}`
+export const COLOR_TOKENS = [
+  "background",
+  "surface",
+  "surface-muted",
+  "border",
+  "outline",
+  "foreground",
+  "foreground-muted",
+  "accent",
+  "primary",
+  "on-primary",
+  "primary-shadow",
+  "danger",
+  "danger-muted",
+  "selection",
+  "scrim",
+  "shadow",
+  "gold",
+  "on-gold",
+  "on-hero",
+  "on-hero-muted",
+  "moon-outline",
+  "switch-thumb",
+  "apple-button",
+  "on-apple-button",
+  ...(["red", "blue", "yellow", "green"] as const).map(name => `google-${name}` as const),
+  ...([...HUES, "hero"] as const).flatMap(hue => [`${hue}-center`, `${hue}-edge`] as const),
+  ...(["major", "wands", "cups", "swords", "pentacles"] as const).map(
+    suit => `chart-${suit}` as const,
+  ),
+  ...(["paper", "ink", "ink-muted", "accent", "rule"] as const).map(
+    name => `print-${name}` as const,
+  ),
+] as const
+
+export type ColorToken = (typeof COLOR_TOKENS)[number]
