@@ -2,10 +2,11 @@ import { uniqBy } from "es-toolkit/array/uniqBy"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
-import { saveRecord } from "@/lib/records/localWrite"
+import { buildMinorChange, saveRecord } from "@/lib/records/localWrite"
 import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { SpreadContent } from "@/lib/records/schemas/spread"
 import type { OwnerScope, WriteScope } from "@/lib/records/scope"
+import { putRecords } from "@/lib/records/storage"
 import type { RecordEdit, Spread } from "@/lib/records/types"
 import { isConflictCopy } from "@/lib/records/version"
 import { normalizeName } from "@/lib/utils/text"
@@ -15,7 +16,10 @@ export async function listSpreads(database: Database, scope: OwnerScope): Promis
   return uniqBy(await listSpreadRecords(database, scope), getNameKey)
 }
 
-/** Also applies `edit.content` to the other records that had the edited record's name. */
+/**
+ * Also applies `edit.content` to the other records that had the edited record's name. One with
+ * notes of its own, which the editor did not show, becomes a conflict copy instead.
+ */
 export function saveSpread(
   database: Database,
   edit: RecordEdit<SpreadContent>,
@@ -23,19 +27,21 @@ export function saveSpread(
 ): Promise<Spread> {
   return runInTransaction(database, async transaction => {
     const records = await listRecordsOfSpread(transaction, edit.id, scope)
+    const storedNotes = records.find(record => record.id === edit.id)?.content.notes
     // The other version of a conflict holds text that the user may not have seen.
-    for (const record of records.filter(
+    const duplicates = records.filter(
       other =>
         other.id !== edit.id &&
         !isConflictCopy(other) &&
         other.id !== edit.baseVersion?.conflictSourceId,
-    )) {
-      await saveRecord(
-        transaction,
-        "spread",
-        { ...edit, id: record.id, baseVersion: record },
-        scope,
-      )
+    )
+    for (const record of duplicates) {
+      if (record.content.notes && record.content.notes !== storedNotes) {
+        await putRecords(transaction, [{ ...buildMinorChange(record), conflictSourceId: edit.id }])
+      } else {
+        const duplicateEdit = { ...edit, id: record.id, baseVersion: record }
+        await saveRecord(transaction, "spread", duplicateEdit, scope)
+      }
     }
     return saveRecord(transaction, "spread", edit, scope)
   })
