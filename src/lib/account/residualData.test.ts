@@ -3,6 +3,8 @@ import { tmpdir } from "node:os"
 import { join } from "node:path"
 
 import type { Database } from "@/lib/database/createDatabase"
+import { eraseRecords } from "@/lib/journal/recentlyDeleted/storage"
+import { putDraft } from "@/lib/records/drafts/storage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import type { Reading } from "@/lib/records/types"
 import { openDatabase } from "@/lib/startup/openDatabase"
@@ -67,6 +69,17 @@ it("leaves no text of a purged reading in the database files", async () => {
   await deleteRecord(device.database, await insertPrivateReading(null), GUEST_SCOPE)
 
   await purgeDeletedRecords(device.database, new Date("2027-03-01"))
+
+  expect(listFilesWithPrivateWord()).toEqual([])
+})
+
+it("leaves no text of an erased reading or of its draft in the database files", async () => {
+  const reading = await insertPrivateReading(null)
+  const draft = { id: reading.id, baseVersion: reading, values: reading.content }
+  await putDraft(device.database, { ownerId: "guest", recordType: "reading" }, draft)
+  await deleteRecord(device.database, reading, GUEST_SCOPE)
+
+  await eraseRecords(device, [reading.id], GUEST_SCOPE)
 
   expect(listFilesWithPrivateWord()).toEqual([])
 })
