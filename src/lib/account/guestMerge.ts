@@ -77,7 +77,7 @@ async function loadRowGroups(
   )
   const groups: RowGroup[] = [
     { source: "guest", ownerId: GUEST_OWNER_ID, rows: guestRows },
-    // Text that was deleted before the account was must not reach the server again.
+    // Omits the tombstones, whose deleted text must not reach the server again.
     { source: "deletedAccount", ownerId: GUEST_OWNER_ID, rows: keptRows.filter(isLive) },
   ]
   for (const ownerId of await listPreviousUserIds(database, userId, identityHashes)) {

@@ -36,12 +36,8 @@ export async function syncPhotos(context: SyncContext, missingMediaKeys: string[
   }
   // The server requests no photo of a deleted record, but another device may restore that record.
   const deletedIds = await listPendingDeletedPhotoIds(context.database, ownerId)
-  uploadIds.push(
-    ...difference(
-      deletedIds,
-      photos.map(photo => photo.id),
-    ),
-  )
+  const liveIds = photos.map(photo => photo.id)
+  uploadIds.push(...difference(deletedIds, liveIds))
 
   const errors = [
     ...(await runPhotoTransfers(context, "photoUpload", uploadIds, id => uploadPhoto(context, id))),

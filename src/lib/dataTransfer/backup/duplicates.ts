@@ -12,7 +12,7 @@ import type { Deck, LiveRecord, Reading } from "@/lib/records/types"
 import { MINUTE_MS } from "@/lib/time/durations"
 import { normalizeName } from "@/lib/utils/text"
 
-/** An import or a default may have set these. If both versions have a value, the backup's counts. */
+/** An import or a default may have set these. If both versions have a value, the backup's wins. */
 const INFERRED_FIELDS = new Set([
   ...["id", "order", "name", "occurredAt", "utcOffsetMinutes", "type", "layout", "followUpDate"],
   ...["deckNameText", "kind", "cardSystem", "cardKey"],

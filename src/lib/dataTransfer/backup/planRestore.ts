@@ -34,7 +34,8 @@ export async function planRestore(
     [...storedById.values()].filter(isLive).filter(record => !backupIds.has(record.id)),
   )
 
-  // Without a tombstone the version is kept, so that the server recognizes one that it has.
+  // Keeps the backup's `mutationId` unless a tombstone must be replaced, so that the server treats
+  // a version that it already has as a replay.
   function buildAddition(record: LiveRecord): LiveRecord {
     const tombstone = storedById.get(record.id)
     return tombstone ? { ...record, ...createNextVersion(tombstone, scope.now) } : record

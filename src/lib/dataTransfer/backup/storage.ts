@@ -49,17 +49,9 @@ export async function loadDifference(
     version.id + version.mutationId
 
   const storedById = new Map<string, JournalRecord>()
-  for (const batch of splitIntoBatches(
-    differenceBy(storedVersions, backupRecords, getVersionKey),
-  )) {
-    const rows = await records
-      .selectAll()
-      .where(
-        "id",
-        "in",
-        batch.map(version => version.id),
-      )
-      .execute()
+  const changedIds = differenceBy(storedVersions, backupRecords, getVersionKey).map(({ id }) => id)
+  for (const batch of splitIntoBatches(changedIds)) {
+    const rows = await records.selectAll().where("id", "in", batch).execute()
     for (const row of rows) storedById.set(row.id, parseRecordRow(row))
   }
   return { backupRecords: differenceBy(backupRecords, storedVersions, getVersionKey), storedById }
