@@ -24,7 +24,7 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">) {
     >
       {session ? (
         <>
-          <SyncPanel userId={session.userId} />
+          <SyncPanel />
           <RejectedRecordList />
           <MergeOfferNotice />
           <IdentitySection session={session} />

@@ -1,5 +1,7 @@
-import { screen } from "@testing-library/react-native"
+import { waitFor, screen } from "@testing-library/react-native"
 
+import { putRecords } from "@/lib/records/storage"
+import { buildConflictCopy } from "@/lib/records/version"
 import { insertDeck, insertDeckCard, insertReading } from "@test/database"
 import { fillField } from "@test/editor"
 import { buildCard } from "@test/factories"
@@ -117,4 +119,24 @@ it("returns to the first card from the page of a card drawn with it", async () =
   await pressButton("Back")
 
   expect(await screen.findByRole("heading", { name: "Otter" })).toBeOnTheScreen()
+})
+
+it("shows the conflict notice until it is dismissed", async () => {
+  const entry = await insertDeckCard(device.database, { deckId, name: "Otter", meaning: "Play" })
+  await putRecords(device.database, [buildConflictCopy(entry)])
+  await openCard()
+  await screen.findByText("Changed in two places")
+
+  await pressButton("Dismiss")
+
+  await waitFor(() => expect(screen.queryByText("Changed in two places")).toBeNull())
+})
+
+it("shows why an entry was rejected", async () => {
+  const entry = await insertDeckCard(device.database, { deckId, name: "Otter", meaning: "Play" })
+  await putRecords(device.database, [{ ...entry, syncState: "failed" }])
+
+  await openCard()
+
+  expect(await screen.findByText(/Your account didn’t accept this/)).toBeOnTheScreen()
 })

@@ -4,12 +4,12 @@ import type { Action } from "@/components/ui/Button"
 import { showActionError } from "@/components/ui/showToast"
 import { useRetryRejections } from "@/lib/account/sync/queries"
 
-export function useRetryAction(ownerId: string): Action {
+export function useRetryAction(): Action {
   const { t } = useTranslation()
   const { mutate: retryRejections } = useRetryRejections()
 
   return {
     label: t("common.retry"),
-    onPress: () => retryRejections(ownerId, { onError: showActionError }),
+    onPress: () => retryRejections(undefined, { onError: showActionError }),
   }
 }

@@ -12,12 +12,10 @@ import { useRequestSync } from "@/lib/account/sync/queries"
 
 import { useSyncDescription } from "./useSyncDescription"
 
-type SyncPanelProps = { userId: string }
-
-export function SyncPanel({ userId }: SyncPanelProps) {
+export function SyncPanel() {
   const { t } = useTranslation()
   const description = useSyncDescription()
-  const retryAction = useRetryAction(userId)
+  const retryAction = useRetryAction()
   const { mutate: requestSync, isPending } = useRequestSync()
   if (!description) return null
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardPhotoButton } from "@/components/decks/cards/CardPhotoButton"
+import { CardSyncNotices } from "@/components/decks/cards/CardSyncNotices"
 import { CatalogMeaningSection, OwnMeaningSection } from "@/components/decks/cards/MeaningSections"
 import { DormantHistoryNotice } from "@/components/decks/DormantHistoryNotice"
 import { PhotoErrorNotice } from "@/components/photos/PhotoErrorNotice"
@@ -40,6 +41,7 @@ export function CardHistoryHeader({ card, history, ownMeaning }: CardHistoryHead
         <CardPhotoButton card={card} onPick={pickPhoto} />
       </CardHeroPanel>
       {errorCode && <PhotoErrorNotice errorCode={errorCode} />}
+      <CardSyncNotices identity={card.identity} />
       <OwnMeaningSection card={card} text={ownMeaning} />
       {catalogCard && <CatalogMeaningSection card={catalogCard} />}
       <CardStatistics identity={card.identity} timeline={history.timeline} />

@@ -57,19 +57,22 @@ export function useRequestSync(): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: requestSync })
 }
 
-export function useRejection(record: LiveRecord): UseQueryResult<Rejection | null> {
-  const key = ["rejection", record.id, record.mutationId, record.syncState]
-  return useJournalQuery(key, database => findRejection(database, record))
+/** The first rejection among `records`. */
+export function useRejection(records: LiveRecord[]): UseQueryResult<Rejection | null> {
+  const versions = records.map(({ id, mutationId, syncState }) => [id, mutationId, syncState])
+  return useJournalQuery(["rejection", versions], async database => {
+    const rejections = await Promise.all(records.map(record => findRejection(database, record)))
+    return rejections.find(Boolean) ?? null
+  })
 }
 
 export function useRejectedRecords(): UseQueryResult<RejectedRecord[]> {
   return useJournalQuery(["rejectedRecords"], listRejectedRecords)
 }
 
-/** The mutation's input is an owner id. */
-export function useRetryRejections(): UseMutationResult<void, Error, string> {
+export function useRetryRejections(): UseMutationResult<void, Error, void> {
   const { keyValueStorage } = useServices()
-  return useJournalMutation((database, ownerId) =>
-    retryRejections({ database, keyValueStorage }, ownerId),
+  return useJournalMutation<void, void>((database, _input, scope) =>
+    retryRejections({ database, keyValueStorage }, getOwnerId(scope)),
   )
 }

@@ -106,6 +106,13 @@ export function useCardMeaning(
   return { label, text, isOwn: false, question }
 }
 
+/** The card's entries in every deck. */
+export function useCardEntries(identity: string): UseQueryResult<DeckCard[]> {
+  return useJournalQuery(["cardEntries", identity], (database, scope) =>
+    listCardEntries(database, { identity }, scope),
+  )
+}
+
 export function useRemovableEntries(card: IdentifiedCard): UseQueryResult<DeckCard[]> {
   return useJournalQuery(["removableEntries", card.identity], (database, scope) =>
     listRemovableEntries(database, card, scope),

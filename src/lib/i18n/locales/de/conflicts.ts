@@ -14,6 +14,10 @@ export const conflicts: Translations["conflicts"] = {
   keep: "Kopie behalten",
   delete: "Kopie löschen",
   kept: "Bleibt in deinem Tagebuch",
+  card: {
+    title: "An zwei Stellen geändert",
+    body: "Alle deine Bedeutungen für diese Karte sind erhalten, dazu ihr neuestes Foto.",
+  },
   keptCopy: {
     title: "Deine Änderungen sind erhalten",
     body: "Das wurde gelöscht, aber eine Fassung mit anderen Änderungen ist noch in deinem Tagebuch.",

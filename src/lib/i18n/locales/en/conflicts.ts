@@ -12,6 +12,10 @@ export const conflicts = {
   keep: "Keep this copy",
   delete: "Delete this copy",
   kept: "Kept in your journal",
+  card: {
+    title: "Changed in two places",
+    body: "Every meaning you wrote for this card was kept, with its latest photo.",
+  },
   keptCopy: {
     title: "Your changes were kept",
     body: "This was deleted, but a version with other changes is still in your journal.",

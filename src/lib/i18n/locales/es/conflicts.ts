@@ -14,6 +14,10 @@ export const conflicts: Translations["conflicts"] = {
   keep: "Conservar la copia",
   delete: "Eliminar la copia",
   kept: "Se queda en tu diario",
+  card: {
+    title: "Se cambió en dos sitios",
+    body: "Se conservan todos tus significados de esta carta y su foto más reciente.",
+  },
   keptCopy: {
     title: "Tus cambios se han conservado",
     body: "Esto se eliminó, pero una versión con otros cambios sigue en tu diario.",

@@ -14,6 +14,10 @@ export const conflicts: Translations["conflicts"] = {
   keep: "Garder la copie",
   delete: "Supprimer la copie",
   kept: "Gardée dans ton journal",
+  card: {
+    title: "Modifiée à deux endroits",
+    body: "Toutes tes significations pour cette carte ont été gardées, avec sa dernière photo.",
+  },
   keptCopy: {
     title: "Tes modifications ont été gardées",
     body: "Ceci a été supprimé, mais une version avec d’autres modifications est toujours dans ton journal.",
