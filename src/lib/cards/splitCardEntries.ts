@@ -7,11 +7,13 @@ const JOINED_CARDS = new RegExp(`(?:${ENCLOSED_TEXT}|[^/+])+`, "g")
 const LIST_MARKER = /^(?:[-*•–]|\d{1,2}[.)])\s+/
 /** The colon in a time such as "11:11" ends no position. */
 const POSITION_PREFIX = /^([^:"“„«]+)(?!(?<=\d):\d\d\b):(.*)$/
+const MARKDOWN_EMPHASIS = /(?<!\w)([*_`]{1,3})(?=\S)([^*_`\n]+)\1(?!\w)/g
 const QUOTED_NAME = /^["“„«]([^"“”»]+)["“”»]/
 
 /** Splits "Past: 3oC, tower rx + HP" at its punctuation. `splitCardLine` adds the deck's rules. */
 export function splitCardEntries(line: string): CardEntry[] {
-  return (line.match(LIST_ITEMS) ?? []).flatMap(splitListItem).filter(entry => entry.text !== "")
+  const items = line.replace(MARKDOWN_EMPHASIS, "$2").match(LIST_ITEMS) ?? []
+  return items.flatMap(splitListItem).filter(entry => entry.text !== "")
 }
 
 export function hasSeparator(name: string): boolean {

@@ -73,6 +73,16 @@ it.each([
 })
 
 it.each([
+  ["**3, 4 and 8 of wands**", "Three of Wands | Four of Wands | Eight of Wands"],
+  ["3, *4* and `8` of wands", "Three of Wands | Four of Wands | Eight of Wands"],
+  ["[3, 4 and 8 of wands]", "Three of Wands | Four of Wands | Eight of Wands"],
+  ["**Past:** _moon rx_, __Otter__", "Past=The Moon↓ | Otter"],
+  ["* three_of_cups\n* the_sun", "Three of Cups | The Sun"],
+])("ignores the Markdown in %j", (line, expected) => {
+  expect(formatLine(line, TAROT)).toBe(expected)
+})
+
+it.each([
   ["IV, 8 of wands", "The Emperor | Eight of Wands"],
   ["13, 8 of wands", "Death | Eight of Wands"],
   ["4, 8oW", "The Emperor | Eight of Wands"],

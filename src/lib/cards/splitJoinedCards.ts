@@ -1,5 +1,7 @@
 import { memoize } from "es-toolkit/function/memoize"
 
+import { normalizeName } from "@/lib/utils/text"
+
 import type { CardParser } from "./cardParser"
 import type { MinorSuit } from "./catalog/cardKeys"
 import { findCatalogCard } from "./catalog/catalogCards"
@@ -78,11 +80,11 @@ function propagateSuit(texts: string[], rankWordIndex: 0 | -1, parser: CardParse
       source = text
       return text
     }
-    const { name: rank, isReversed } = splitOrientation(text)
-    const sourceRank = splitOrientation(source).name.split(" ").at(rankWordIndex) ?? ""
+    const rank = normalizeCardText(text)
+    const sourceRank = normalizeCardText(source).split(" ").at(rankWordIndex) ?? ""
     // In "IV, 8 of wands", the different notation marks a major card.
     if (!isRankWord(sourceRank) || isRomanNumeral(rank) !== isRomanNumeral(sourceRank)) return text
-    return `${rank}_${suit}${isReversed ? " rx" : ""}`
+    return `${rank}_${suit}${splitOrientation(text).isReversed ? " rx" : ""}`
   })
 }
 
@@ -92,7 +94,12 @@ function findSuit(text: string, parser: CardParser): MinorSuit | null {
 }
 
 function isBareRank(text: string): boolean {
-  return isRankWord(splitOrientation(text).name)
+  return isRankWord(normalizeCardText(text))
+}
+
+/** Removes the orientation mark and, as name matching does, all punctuation. */
+function normalizeCardText(text: string): string {
+  return normalizeName(splitOrientation(text).name)
 }
 
 function isRomanNumeral(word: string): boolean {
