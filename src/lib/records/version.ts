@@ -41,3 +41,15 @@ export function buildConflictCopy<Source extends RecordVersion & { id: string }>
 export function isConflictCopy(record: Pick<RecordMetadata, "id" | "conflictSourceId">): boolean {
   return record.conflictSourceId !== null && record.conflictSourceId !== record.id
 }
+
+/**
+ * Sets the UUID version of `mutationId` to 8. It syncs with the record, so each device can
+ * distinguish an import from an edit, and an undone import from a deletion.
+ */
+export function markAsImport<Version extends RecordVersion>(version: Version): Version {
+  return { ...version, mutationId: version.mutationId.replace(/(?<=^.{14})4/, "8") }
+}
+
+export function isImportVersion({ mutationId }: RecordVersion): boolean {
+  return /^.{14}8/.test(mutationId)
+}

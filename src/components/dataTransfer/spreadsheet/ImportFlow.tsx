@@ -1,6 +1,6 @@
 import { useState } from "react"
 
-import type { ImportChoices, ParsedReading } from "@/lib/dataTransfer/spreadsheet/format/types"
+import type { ImportChoices, ImportRequest } from "@/lib/dataTransfer/spreadsheet/format/types"
 import {
   useImportPreview,
   useImportReadings,
@@ -30,10 +30,12 @@ export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowPro
   } = useImportPreview(spreadsheet, choices, setProgress)
   const importMutation = useImportReadings()
 
-  function startImport(readings: ParsedReading[]) {
-    const request = { readings, replacedMutationIds, includesDeleted: choices.includesDeleted }
+  function startImport(request: ImportRequest) {
     setProgress(0)
-    importMutation.mutate({ ...request, onProgress: setProgress }, { onSuccess: playSuccessHaptic })
+    importMutation.mutate(
+      { ...request, replacedMutationIds, onProgress: setProgress },
+      { onSuccess: playSuccessHaptic },
+    )
   }
 
   function returnToReview() {
@@ -56,7 +58,7 @@ export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowPro
   if (preview.missingChoice) {
     return (
       <ImportQuestionStep
-        format={preview}
+        preview={preview}
         onAnswer={answer => setChoices({ ...choices, ...answer })}
       />
     )
@@ -71,7 +73,7 @@ export function ImportFlow({ spreadsheet, isPicking, onPickFile }: ImportFlowPro
       onChangeChoices={setChoices}
       replacedIds={replacedMutationIds}
       onChangeReplacedIds={setReplacedMutationIds}
-      onImport={() => startImport(preview.allReadings)}
+      onImport={() => startImport(preview.request)}
       onPickFile={onPickFile}
     />
   )

@@ -5,18 +5,19 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import type { ImportChoices } from "@/lib/dataTransfer/spreadsheet/format/types"
-import type { TableFormat } from "@/lib/dataTransfer/spreadsheet/parseReadingsCsv"
+import type { ImportChoices, ParseResult } from "@/lib/dataTransfer/spreadsheet/format/types"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import { ImportHeader } from "./ImportHeader"
 import { useImportQuestions } from "./useImportQuestions"
 
-type ImportQuestionStepProps = { format: TableFormat; onAnswer: (choices: ImportChoices) => void }
+type ImportQuestionStepProps = { preview: ParseResult; onAnswer: (choices: ImportChoices) => void }
 
-/** Asks for `format.missingChoice`. */
-export function ImportQuestionStep({ format, onAnswer }: ImportQuestionStepProps) {
-  const question = useImportQuestions(format).find(({ choice }) => choice === format.missingChoice)
+/** Asks for `preview.missingChoice`. */
+export function ImportQuestionStep({ preview, onAnswer }: ImportQuestionStepProps) {
+  const question = useImportQuestions(preview).find(
+    ({ choice }) => choice === preview.missingChoice,
+  )
   const isShortScreen = useIsShortScreen()
   if (!question) return null
 

@@ -47,7 +47,7 @@ type ImportReviewProps = ImportActionProps & {
   preview: ImportPreview
   choices: ImportChoices
   onChangeChoices: (choices: ImportChoices) => void
-  /** The `mutationId` of each update whose conflicts the file wins. */
+  /** The `mutationId` of each update whose conflicts are resolved with the file's values. */
   replacedIds: Set<string>
   onChangeReplacedIds: (replacedIds: Set<string>) => void
 }

@@ -5,7 +5,7 @@ import { CardFan } from "@/components/cards/CardFan"
 import { CheckboxRow } from "@/components/ui/CheckboxRow"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
-import type { FieldChange } from "@/lib/dataTransfer/spreadsheet/duplicates/mergeReading"
+import type { FieldChange } from "@/lib/dataTransfer/spreadsheet/duplicates/compareReadings"
 import type { ReadingUpdate } from "@/lib/dataTransfer/spreadsheet/preview"
 import { resolveReading } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
@@ -73,6 +73,11 @@ export function ReadingUpdateRow({
           </Text>
         </View>
       ))}
+      {update.supersededCount > 0 && (
+        <Text variant="bodySmall" tone="muted">
+          {t("importing.updates.superseded", { count: update.supersededCount })}
+        </Text>
+      )}
       {update.hasConflict && (
         <CheckboxRow
           label={t("importing.updates.replace")}

@@ -4,7 +4,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days"
 import Rows3 from "lucide-react-native/icons/rows-3"
 import { useTranslation } from "react-i18next"
 
-import type { TableFormat } from "@/lib/dataTransfer/spreadsheet/parseReadingsCsv"
+import type { ParseResult } from "@/lib/dataTransfer/spreadsheet/format/types"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 const YEAR_OPTION_COUNT = 24
@@ -12,7 +12,7 @@ const ROW_LAYOUTS = ["rowPerCard", "rowPerReading"] as const
 
 export type ImportQuestion = {
   /** The key in `ImportChoices` that takes an option's `value`. */
-  choice: NonNullable<TableFormat["missingChoice"]>
+  choice: NonNullable<ParseResult["missingChoice"]>
   icon: LucideIcon
   title: string
   body: string
@@ -22,10 +22,10 @@ export type ImportQuestion = {
 }
 
 /** One question for each ambiguity of the file, answered or not. */
-export function useImportQuestions(format: TableFormat): ImportQuestion[] {
+export function useImportQuestions(preview: ParseResult): ImportQuestion[] {
   const { t } = useTranslation()
   const { formatDate } = useDateFormatter()
-  const { ambiguousDate, yearlessDate, ambiguousRow } = format
+  const { ambiguousDate, yearlessDate, ambiguousRow } = preview
   const questions: ImportQuestion[] = []
 
   if (ambiguousDate) {

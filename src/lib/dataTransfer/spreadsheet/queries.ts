@@ -14,10 +14,10 @@ import { useServices, type InputFile } from "@/lib/services"
 import { createProgressReporter } from "@/lib/utils/progress"
 import { useCancellableTask, type Task, type TaskRequest } from "@/lib/utils/useCancellableTask"
 
-import type { ImportChoices, ImportedVersion, Table } from "./format/types"
+import type { ImportChoices, ImportedVersion, ImportRequest, Table } from "./format/types"
 import { buildImportPreview, type ImportPreview } from "./preview"
 import { writeSpreadsheet, type SpreadsheetFile } from "./readingsCsv"
-import { importReadings, undoImport, type ImportRequest } from "./storage"
+import { importReadings, undoImport } from "./storage"
 import { readSpreadsheetText, readTable } from "./table/readTable"
 
 /** `id` identifies one pick of a file. */
@@ -63,13 +63,8 @@ export function useImportPreview(
     queryKey: ["importPreview", id, userId, language, choices],
     queryFn: ({ signal }) => {
       const reportProgress = createProgressReporter(signal, onProgress)
-      return buildImportPreview(
-        database,
-        table,
-        { ...choices, language },
-        getScope(),
-        reportProgress,
-      )
+      const options = { ...choices, language }
+      return buildImportPreview(database, table, options, getScope(), reportProgress)
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -1,30 +1,17 @@
+import { partition } from "es-toolkit/array/partition"
+
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
-import { createNextVersion } from "@/lib/records/version"
+import { createNextVersion, isImportVersion, markAsImport } from "@/lib/records/version"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 
-import {
-  findRecords,
-  isImportVersion,
-  markAsImport,
-  matchRows,
-  type ReadingRecord,
-  type RowMatch,
-} from "./duplicates/matchRows"
-import type { ImportedVersion, ParsedReading } from "./format/types"
+import { findRecords, matchRows, type ReadingRecord, type RowMatch } from "./duplicates/matchRows"
+import type { ImportedVersion, ImportRequest } from "./format/types"
 
-export type ImportRequest = {
-  readings: ParsedReading[]
-  /** The stored versions whose differing values the user chose to replace with the file's. */
-  replacedMutationIds?: Set<string>
-  /** Also imports the readings that the user has deleted. */
-  includesDeleted?: boolean
-  /** `progress` runs from 0 to 1. */
-  onProgress?: (progress: number) => void
-}
+type Write = Pick<ImportedVersion, "previousContent"> & { record: ReadingRecord }
 
 /** Adds the new readings and updates the others: all of them, or none on a failure. */
 export function importReadings(
@@ -34,20 +21,36 @@ export function importReadings(
 ): Promise<ImportedVersion[]> {
   // A createdAt outside the free tier's window uses no quota.
   const maxCreatedAt = getFreeWindowStart(scope.now).toISOString()
+
+  function listWrites(match: RowMatch): Write[] {
+    const { record, changes, isDeleted } = match
+    if (isDeleted && !request.includesDeleted) return []
+    if (!record?.content || !(changes || isDeleted))
+      return [{ record: buildNewRecord(match, maxCreatedAt, scope), previousContent: null }]
+    // A deleted reading keeps its content, which may have text and photos that the row lacks.
+    if (!changes) return [{ record: buildSuccessor(record, scope.now), previousContent: null }]
+
+    const isReplaced = request.replacedMutationIds?.has(record.mutationId)
+    const [conflicts, fills] = partition(changes, change => change.isConflict)
+    if (!isReplaced && fills.length === 0) return []
+    const values = [...fills, ...(isReplaced ? conflicts : [])].map(change => change.values)
+    const content = Object.assign({}, record.content, ...values)
+    const deletions = (isReplaced ? match.supersededRecords : []).map(other => ({
+      record: markAsImport(buildTombstone(other, scope.now)),
+      previousContent: other.content,
+    }))
+    const successor = buildSuccessor({ ...record, content }, scope.now)
+    return [{ record: successor, previousContent: record.content }, ...deletions]
+  }
+
   return runInTransaction(database, async transaction => {
-    const batches = splitIntoBatches(await matchRows(transaction, request.readings, scope))
-    const versions: ImportedVersion[] = []
+    const writes = (await matchRows(transaction, request, scope)).flatMap(listWrites)
+    const batches = splitIntoBatches(writes.map(write => write.record))
     for (const [index, batch] of batches.entries()) {
-      const records = batch.flatMap(match => {
-        const record = buildRecord(match, request, maxCreatedAt, scope)
-        const previousContent = (match.merge && match.record?.content) ?? null
-        if (record) versions.push({ id: record.id, mutationId: record.mutationId, previousContent })
-        return record ?? []
-      })
-      await putRecords(transaction, records)
+      await putRecords(transaction, batch)
       request.onProgress?.((index + 1) / batches.length)
     }
-    return versions
+    return writes.map(({ record: { id, mutationId }, ...write }) => ({ id, mutationId, ...write }))
   })
 }
 
@@ -57,54 +60,40 @@ export function undoImport(
   versions: ImportedVersion[],
   scope: WriteScope,
 ): Promise<void> {
-  const deletedAt = scope.now.toISOString()
   return runInTransaction(database, async transaction => {
     for (const batch of splitIntoBatches(versions)) {
-      const records = await findRecords(
-        transaction,
-        batch.map(({ id }) => id),
-      )
+      const ids = batch.map(({ id }) => id)
+      const records = await findRecords(transaction, ids)
       const revertedRecords = batch.flatMap(({ id, mutationId, previousContent }) => {
         const record = records.get(id)
         if (record?.mutationId !== mutationId) return []
-        const changes = previousContent ? { content: previousContent } : { deletedAt }
-        return { ...buildSuccessor(record, scope.now), ...changes }
+        if (!previousContent) return buildTombstone(record, scope.now)
+        return buildSuccessor({ ...record, content: previousContent }, scope.now)
       })
       await putRecords(transaction, revertedRecords)
     }
   })
 }
 
-/** Returns null if `match` needs no write. */
-function buildRecord(
-  match: RowMatch,
-  request: ImportRequest,
-  maxCreatedAt: string,
-  scope: WriteScope,
-): ReadingRecord | null {
-  const { record, merge } = match
-  if (record && merge) {
-    const isReplaced = request.replacedMutationIds?.has(record.mutationId)
-    if (!merge.changes.some(change => isReplaced || !change.isConflict)) return null
-    const content = isReplaced ? merge.replacedContent : merge.filledContent
-    return buildSuccessor({ ...record, content }, scope.now)
-  }
-  if (match.isDeleted && !request.includesDeleted) return null
-
-  const { id, alternativeIds, rowNumber, hasTime, ...content } = match.row
+function buildNewRecord(match: RowMatch, maxCreatedAt: string, scope: WriteScope): ReadingRecord {
+  const { id, alternativeIds, laterRowIds, rowNumber, hasTime, ...content } = match.row
   const createdAt = content.occurredAt < maxCreatedAt ? content.occurredAt : maxCreatedAt
   return {
     id: match.id,
     recordType: "reading",
-    // A recently deleted reading may have text and photos that the row lacks.
-    content: (match.isDeleted && record?.content) || content,
-    ...markAsImport(createNextVersion(record, scope.now)),
+    content,
+    ...markAsImport(createNextVersion(match.record ?? null, scope.now)),
     ...buildUnsyncedFields(getOwnerId(scope)),
-    createdAt: record?.createdAt ?? createdAt,
+    createdAt: match.record?.createdAt ?? createdAt,
   }
 }
 
+/** The successor of an import version is one too. */
 function buildSuccessor(record: ReadingRecord, now: Date): ReadingRecord {
   const version = { ...createNextVersion(record, now), ...buildUnsyncedFields(record.ownerId) }
   return { ...record, ...(isImportVersion(record) ? markAsImport(version) : version) }
+}
+
+function buildTombstone(record: ReadingRecord, now: Date): ReadingRecord {
+  return { ...buildSuccessor(record, now), deletedAt: now.toISOString() }
 }

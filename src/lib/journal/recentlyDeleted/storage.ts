@@ -9,6 +9,7 @@ import { parseRecordRow } from "@/lib/records/rows"
 import { isInOwnerScope, type JournalScope, type WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import type { LiveRecord } from "@/lib/records/types"
+import { isImportVersion } from "@/lib/records/version"
 
 import { groupDeletedRecords, RETENTION_MS, type DeletedRecord, type Deletion } from "./deletions"
 
@@ -32,9 +33,13 @@ export function deleteRecords(
   })
 }
 
-/** The latest deletion comes first. */
+/** The latest deletion comes first. The tombstones of an undone import are omitted. */
 export async function listDeletions(database: Database, scope: JournalScope): Promise<Deletion[]> {
-  return groupDeletedRecords(await listDeletedRecords(database, scope), scope)
+  const records = await listDeletedRecords(database, scope)
+  return groupDeletedRecords(
+    records.filter(record => !isImportVersion(record)),
+    scope,
+  )
 }
 
 /** A restored reading keeps its `createdAt`, so it is no new quota event. */

@@ -1,4 +1,5 @@
 import { partition } from "es-toolkit/array/partition"
+import { sortBy } from "es-toolkit/array/sortBy"
 
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { inferCardSystem } from "@/lib/cards/inferCardSystem"
@@ -7,7 +8,7 @@ import { capitalizeText, normalizeName } from "@/lib/utils/text"
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
 import type { ColumnMapping, MappedColumn, Table, ColumnField } from "../format/types"
-import { sampleColumn } from "./columnContent"
+import { hasYear, sampleColumn } from "./columnContent"
 
 /** About half of all cards are upright. Far fewer marks mean that the column was rarely filled in. */
 const MIN_CHECKED_RATIO = 0.25
@@ -23,6 +24,7 @@ export type ColumnDescriptor = MappedColumn & {
   defaultValue: string
   /** True if a bare number in this reversed column is a count or a flag, rather than a card's. */
   hasCounts: boolean
+  isCreationTime: boolean
 }
 
 const MODIFIER_FIELDS: ColumnField[] = ["position", "reversed", "upright", "cardNote"]
@@ -39,6 +41,7 @@ export function describeColumns(columns: ColumnMapping, table: Table): ColumnDes
     cardSystem: inferCardSystem(column.header),
     defaultValue: column.field === "upright" && isCheckboxColumn(column, table) ? "no" : "",
     hasCounts: column.field === "reversed" && isCountColumn(column, table),
+    isCreationTime: hasTrait(column.header, "creationTime") && hasYear(column.sampleValue),
   }))
 }
 
@@ -63,16 +66,12 @@ function isCountColumn({ header, index }: MappedColumn, table: Table): boolean {
   return /reversals/i.test(header) || values.includes("0") || values.every(value => value === "1")
 }
 
-/**
- * The card column that a position, orientation or note column describes, or null if it describes
- * all of a row's cards.
- */
 function findCardColumn(column: MappedColumn, columns: ColumnMapping): MappedColumn | null {
   if (!MODIFIER_FIELDS.includes(column.field)) return null
   const cardColumns = columns.filter(({ field }) => field === "cards" || field === "rank")
   const siblingColumns = columns.filter(({ field }) => field === column.field)
 
-  const namedColumn = findNamedColumn(column, cardColumns)
+  const namedColumn = findNamedColumn(column.header, cardColumns)
   if (namedColumn) return namedColumn
   if (siblingColumns.length === 1) return null
   if (siblingColumns.length === cardColumns.length)
@@ -81,41 +80,33 @@ function findCardColumn(column: MappedColumn, columns: ColumnMapping): MappedCol
 }
 
 /** "Reversed 2" belongs to "Card 2", and "Past meaning" to "Past" or "Past card". */
-export function findNamedColumn(
-  column: MappedColumn,
-  cardColumns: ColumnMapping,
-): MappedColumn | null {
-  const number = findHeaderNumber(column)
-  const [namedColumn = null, otherColumn] = cardColumns.filter(cardColumn =>
+export function findNamedColumn(header: string, cardColumns: ColumnMapping): MappedColumn | null {
+  const number = findHeaderNumber(header)
+  const [namedColumn = null, otherColumn] = cardColumns.filter(column =>
     number
-      ? findHeaderNumber(cardColumn) === number
-      : ` ${normalizeName(column.header)} `.includes(
-          ` ${normalizeName(getPositionLabel(cardColumn))} `,
-        ),
+      ? findHeaderNumber(column.header) === number
+      : ` ${normalizeName(header)} `.includes(` ${normalizeName(getPositionLabel(column))} `),
   )
   return otherColumn ? null : namedColumn
 }
 
 /** "Past" for "Past card" and "Card 1 (Past)", and "" for "Card 1". */
-export function getPositionLabel({ header }: MappedColumn): string {
+function getPositionLabel({ header }: MappedColumn): string {
   const label = header.replace(CARD_WORDS, " ").replace(/[\s()[\]_]+/g, " ")
   return capitalizeText(label.replace(/^[ :.#–-]+|[ :–-]+$/g, ""))
 }
 
 /** Puts numbered card columns in the order of their numbers, and extra cards last. */
 function sortCardColumns(columns: ColumnMapping): ColumnMapping {
-  const [cardColumns, otherColumns] = partition(columns, ({ field }) => field === "cards")
-  const [extraColumns, spreadColumns] = partition(cardColumns, ({ header }) =>
-    hasTrait(header, "extraCard"),
+  const [spreadColumns, otherColumns] = partition(
+    columns,
+    ({ field, header }) => field === "cards" && !hasTrait(header, "extraCard"),
   )
-  if (spreadColumns.every(findHeaderNumber)) {
-    spreadColumns.sort(
-      (first, second) => Number(findHeaderNumber(first)) - Number(findHeaderNumber(second)),
-    )
-  }
-  return [...spreadColumns, ...extraColumns, ...otherColumns]
+  const isNumbered = spreadColumns.every(({ header }) => findHeaderNumber(header))
+  const getNumber = ({ header }: MappedColumn): number => Number(findHeaderNumber(header))
+  return [...(isNumbered ? sortBy(spreadColumns, [getNumber]) : spreadColumns), ...otherColumns]
 }
 
-function findHeaderNumber({ header }: MappedColumn): string | undefined {
+function findHeaderNumber(header: string): string | undefined {
   return /\d+/.exec(header)?.[0]
 }

@@ -15,6 +15,9 @@ import { reconcileColumns } from "./reconcileColumns"
 
 /** These pair up by their order, so an empty one still counts. */
 const PAIRED_FIELDS: (ColumnField | null)[] = ["cards", "position", "reversed", "upright"]
+const DATE_PART_FIELDS: ColumnField[] = ["time", "day", "month", "year"]
+/** Their headers also name the card that was drawn for a period or a position. */
+const POSITION_FIELDS: ColumnField[] = ["month", "year", "outcome", "answer", "querent", "position"]
 
 /** Maps each column by its header and its content. What is not recognized goes into the notes. */
 export function proposeColumnMapping(table: Table): ColumnMapping {
@@ -39,35 +42,14 @@ function proposeField(header: string, values: string[]): ColumnField {
   if (hasOrientations(header, values)) return "reversed"
   if (hasTrait(header, "cardOrder") && hasRestartingCount(values)) return "position"
 
-  const headerField = findHeaderField(header)
-  switch (headerField) {
-    case null:
-      return inferField(header, values)
-    case "time":
-      if (hasDates(values)) return "date"
-      return hasTimes(values) ? "time" : "notes"
-    // "Month" and "Year" also head the card that was drawn for that period.
-    case "day":
-    case "month":
-    case "year":
-      if (hasDates(values)) return "date"
-      return headerField !== "day" && hasCatalogCards(values) ? "cards" : headerField
-    case "cards":
-      return hasProse(values) && !hasCatalogCards(values) ? "notes" : "cards"
-    case "followUpDate":
-      return hasDates(values) ? "followUpDate" : "notes"
-    // These also head the card that was drawn for a position.
-    case "outcome":
-    case "answer":
-    case "querent":
-    case "position":
-      return hasCatalogCards(values) ? "cards" : headerField
-    case "spread":
-      if (hasCatalogCards(values)) return "cards"
-      return hasProse(values) ? "notes" : "spread"
-    default:
-      return headerField
-  }
+  const field = findHeaderField(header)
+  if (!field) return inferField(header, values)
+  if (DATE_PART_FIELDS.includes(field) && hasDates(values)) return "date"
+  const isNameField = field === "cards" || field === "spread"
+  if ((isNameField || POSITION_FIELDS.includes(field)) && hasCatalogCards(values)) return "cards"
+  if (field === "time" && !hasTimes(values)) return "notes"
+  if (field === "followUpDate" && !hasDates(values)) return "notes"
+  return isNameField && hasProse(values) ? "notes" : field
 }
 
 function hasOrientations(header: string, values: string[]): boolean {

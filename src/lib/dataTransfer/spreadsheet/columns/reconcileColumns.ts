@@ -3,27 +3,12 @@ import { splitNameWords } from "@/lib/cards/matching/nameWords"
 
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
-import {
-  findColumn,
-  type ColumnField,
-  type ColumnMapping,
-  type MappedColumn,
-  type Table,
-} from "../format/types"
+import type { ColumnField, ColumnMapping, MappedColumn, Table } from "../format/types"
 import { hasCatalogCards, hasYear, isMajority, sampleColumn } from "./columnContent"
 import { findNamedColumn } from "./describeColumns"
 
 const SAMPLE_ROW_COUNT = 50
 const MAX_CARD_HEADER_WORD_COUNT = 4
-
-const RULES: ((columns: ColumnMapping, table: Table) => ColumnMapping)[] = [
-  reconcileRepeatedFields,
-  reconcileDateParts,
-  reconcileCardColumns,
-  reconcileSuitAndRank,
-  reconcileOrientations,
-  reconcileCardNotes,
-]
 
 const SINGLE_COLUMN_FIELDS: ColumnField[] = [
   "date",
@@ -43,53 +28,49 @@ const SINGLE_COLUMN_FIELDS: ColumnField[] = [
 
 /** Corrects the proposed fields that depend on the other columns. */
 export function reconcileColumns(columns: ColumnMapping, table: Table): ColumnMapping {
-  return RULES.reduce((result, applyRule) => applyRule(result, table), columns)
-}
-
-/** Of several candidates for a field such as the date, the first that is named so keeps it. */
-function reconcileRepeatedFields(columns: ColumnMapping): ColumnMapping {
-  return columns.map(column => {
-    if (!isSingleColumnField(column.field)) return column
-    const siblings = columns.filter(({ field }) => field === column.field)
-    const namedSiblings = siblings.filter(({ header }) => findHeaderField(header) === column.field)
-    const candidates = namedSiblings.length > 0 ? namedSiblings : siblings
-    const bestColumn =
-      candidates.find(({ header }) => !hasTrait(header, "creationTime", "editTime")) ??
-      candidates[0]
-    return column === bestColumn ? column : { ...column, field: "notes" }
-  })
-}
-
-/** Day and month columns make a date only together. Beside a complete date they repeat it. */
-function reconcileDateParts(columns: ColumnMapping, table: Table): ColumnMapping {
-  const dateColumn = findColumn(columns, "date")
-  if (!dateColumn && findColumn(columns, "day") && findColumn(columns, "month")) return columns
-
-  const needsYear = dateColumn && !sampleColumn(table, dateColumn.index).every(hasYear)
-  return replaceFields(columns, needsYear ? ["day", "month"] : ["day", "month", "year"], "notes")
-}
-
-/** Beside a column of catalog cards, "Court card?" and "Major cards" only describe them. */
-function reconcileCardColumns(columns: ColumnMapping, table: Table): ColumnMapping {
   const listValues = ({ index }: MappedColumn): string[] => sampleColumn(table, index)
+  const dateColumn = findBestColumn(columns, "date")
   const catalogColumns = columns.filter(
     column => column.field === "cards" && hasCatalogCards(listValues(column)),
   )
-  const isFlagOrCount = (value: string): boolean =>
-    /^\d+$/.test(value) || parseBoolean(value) !== null
-  return columns.map(column => {
-    if (column.field !== "cards" || /\d/.test(column.header)) return column
-    if (catalogColumns.length === 0 || catalogColumns.includes(column)) return column
-    const isSentence = splitNameWords(column.header).length > MAX_CARD_HEADER_WORD_COUNT
-    const isMetadata = isSentence || isMajority(listValues(column), isFlagOrCount)
-    return isMetadata ? { ...column, field: "notes" } : column
-  })
+
+  /** True if another column has the same information, or `column` is incomplete without one. */
+  function belongsInNotes(column: MappedColumn): boolean {
+    const { field, header } = column
+    const isSingle = SINGLE_COLUMN_FIELDS.includes(field)
+    if (isSingle && column !== findBestColumn(columns, field)) return true
+    if (field === "day" || field === "month" || field === "year") {
+      if (dateColumn) return field !== "year" || listValues(dateColumn).every(hasYear)
+      return !findBestColumn(columns, "day") || !findBestColumn(columns, "month")
+    }
+    if (field === "cards" && catalogColumns.length > 0 && !catalogColumns.includes(column))
+      return isCardMetadata(header, listValues(column))
+    return field === "upright" && columns.some(other => other.field === "reversed")
+  }
+
+  const distinctColumns = replaceField(columns, belongsInNotes, "notes")
+  return reconcileCardNotes(reconcileSuitAndRank(distinctColumns, table))
+}
+
+/** Of the columns of `field`, the first that is named so and is not a form's timestamp. */
+function findBestColumn(columns: ColumnMapping, field: ColumnField): MappedColumn | undefined {
+  const siblings = columns.filter(column => column.field === field)
+  const namedSiblings = siblings.filter(({ header }) => findHeaderField(header) === field)
+  const options = namedSiblings.length > 0 ? namedSiblings : siblings
+  return options.find(({ header }) => !hasTrait(header, "creationTime", "editTime")) ?? options[0]
+}
+
+/** "Court card?" and "Major cards" only describe the cards of another column. */
+function isCardMetadata(header: string, values: string[]): boolean {
+  if (/\d/.test(header)) return false
+  if (splitNameWords(header).length > MAX_CARD_HEADER_WORD_COUNT) return true
+  return isMajority(values, value => /^\d+$/.test(value) || parseBoolean(value) !== null)
 }
 
 /** Suit and rank columns name the card only together. Beside a complete name they repeat it. */
 function reconcileSuitAndRank(columns: ColumnMapping, { rows }: Table): ColumnMapping {
-  const suitColumn = findColumn(columns, "suit")
-  const rankColumn = findColumn(columns, "rank")
+  const suitColumn = findBestColumn(columns, "suit")
+  const rankColumn = findBestColumn(columns, "rank")
   const cardsColumn = columns.find(({ field, sampleValue }) => field === "cards" && sampleValue)
   if (suitColumn && rankColumn && !cardsColumn) return columns
 
@@ -99,40 +80,31 @@ function reconcileSuitAndRank(columns: ColumnMapping, { rows }: Table): ColumnMa
       .filter(({ cells }) => cells[suitColumn.index])
       .map(({ cells }) => `${cells[cardsColumn.index]} ${cells[suitColumn.index]}`)
       .some(name => matchMinorCard(splitNameWords(name), null))
-    if (hasBareRanks) return replaceFields(columns, ["cards"], "rank")
+    if (hasBareRanks) return replaceField(columns, ({ field }) => field === "cards", "rank")
   }
-  return replaceFields(columns, ["suit", "rank"], "notes")
-}
-
-/** Beside a reversed column, an upright column repeats it. */
-function reconcileOrientations(columns: ColumnMapping): ColumnMapping {
-  return findColumn(columns, "reversed") ? replaceFields(columns, ["upright"], "notes") : columns
+  return replaceField(columns, ({ field }) => field === "suit" || field === "rank", "notes")
 }
 
 /** Among several card columns, text is a card's note if it names the card or follows each one. */
 function reconcileCardNotes(columns: ColumnMapping): ColumnMapping {
   const cardColumns = columns.filter(({ field }) => field === "cards")
-  return columns.map(column => {
-    const headerField = findHeaderField(column.header)
-    if (cardColumns.length < 2 || (headerField !== "interpretation" && headerField !== "notes"))
-      return column
-    const isRepeated = columns.filter(({ header }) => header === column.header).length > 1
-    return isRepeated || findNamedColumn(column, cardColumns)
-      ? { ...column, field: "cardNote" }
-      : column
-  })
+
+  function isCardNote({ header }: MappedColumn): boolean {
+    const headerField = findHeaderField(header)
+    if (headerField !== "interpretation" && headerField !== "notes") return false
+    const isRepeated = columns.filter(column => column.header === header).length > 1
+    return isRepeated || findNamedColumn(header, cardColumns) !== null
+  }
+
+  return cardColumns.length > 1 ? replaceField(columns, isCardNote, "cardNote") : columns
 }
 
-function replaceFields(
+function replaceField(
   columns: ColumnMapping,
-  oldFields: ColumnField[],
+  predicate: (column: MappedColumn) => boolean,
   field: ColumnField,
 ): ColumnMapping {
-  return columns.map(column => (oldFields.includes(column.field) ? { ...column, field } : column))
-}
-
-function isSingleColumnField(field: ColumnField): boolean {
-  return SINGLE_COLUMN_FIELDS.includes(field)
+  return columns.map(column => (predicate(column) ? { ...column, field } : column))
 }
 
 /** If only one column can have `field`, the column that had it goes into the notes. */
@@ -143,7 +115,7 @@ export function assignColumnField(
 ): ColumnMapping {
   return columns.map(column => {
     if (column.index === columnIndex) return { ...column, field }
-    const isReplaced = column.field === field && isSingleColumnField(field)
+    const isReplaced = column.field === field && SINGLE_COLUMN_FIELDS.includes(field)
     return isReplaced ? { ...column, field: "notes" } : column
   })
 }

@@ -1,4 +1,4 @@
-import type { DateCandidates, DateTime, TimeOfDay } from "../format/types"
+import type { DateCandidates, DateTime } from "../format/types"
 import { splitTime } from "./splitTime"
 
 const MAX_DATE_LENGTH = 100
@@ -37,45 +37,53 @@ const WEEKDAY_NAMES = [
 ].flatMap(names => names.split(" "))
 
 /** Ordinal endings, articles and prepositions: "the 3rd of May at", "le 1er mai à". */
-export const STOP_WORDS = new Set(
+const STOP_WORDS = new Set(
   "st nd rd th er o the of at on den der am um de del el a la las le".split(" "),
 )
 
 const MIN_MONTH_LENGTH = 3
 const MIN_WEEKDAY_LENGTH = 2
 
+/** `text` is the start of a cell that is a date, and `remark` is the rest. */
+type DateWithRemark = { text: string; candidates: DateCandidates; remark: string }
+
 /** Returns null if `cell` is not a date in any order. */
 export function parseDateCell(cell: string): DateCandidates | null {
   if (cell.length > MAX_DATE_LENGTH) return null
-  const serialDate = parseSerialDate(cell)
-  if (serialDate) return createSingleCandidate(serialDate)
-
-  const { dateText, time } = splitTime(cell.replace(RANGE_END, ""))
+  const { dateText, time } = splitTime(convertSerialDate(cell).replace(RANGE_END, ""))
   const words = dateText.match(/\p{L}+/gu) ?? []
-  if (!words.every(word => isIgnorableDateWord(word) || findMonthNumber(word))) return null
+  if (!words.every(word => findMonthNumber(word) || isIgnorableDateWord(word))) return null
+
+  function buildDate(yearText: string | undefined, month = 0, day = 0): DateTime | null {
+    const year = yearText ? parseYear(yearText) : null
+    if (yearText && year === null) return null
+    return month >= 1 && month <= 12 && day >= 1 && day <= 31 ? { year, month, day, time } : null
+  }
 
   // "mar." before a month or a numeric date is Tuesday in Spanish and French.
   const month = NUMERIC_DATE.test(dateText) ? null : words.map(findMonthNumber).findLast(Boolean)
-  const numbers = dateText.replace(COMPACT_ISO_DATE, "$1-$2-$3").match(/\d+/g) ?? []
-  return month ? parseNamedMonthDate(month, numbers, time) : parseNumericDate(numbers, time)
+  const parts = dateText.replace(COMPACT_ISO_DATE, "$1-$2-$3").match(/\d+/g) ?? []
+  if (parts.length > (month ? 2 : 3)) return null
+  const [first, second, third] = parts.map(Number)
+  const yearFirst = month ? buildDate(parts[0], month, second) : buildDate(parts[0], second, third)
+  if (parts[0]?.length === 4) return createSingleCandidate(yearFirst)
+  if (month) return createSingleCandidate(buildDate(parts[1], month, first))
+
+  const dayFirst = buildDate(parts[2], second, first)
+  const monthFirst = buildDate(parts[2], first, second)
+  return dayFirst || monthFirst || yearFirst ? { dayFirst, monthFirst, yearFirst } : null
 }
 
 /** Splits "31/12/2026 (party)" after the longest start that is a date. Null if there is none. */
-export function splitDateRemark(
-  cell: string,
-): { text: string; candidates: DateCandidates; remark: string } | null {
+export function splitDateRemark(cell: string): DateWithRemark | null {
   const words = cell.slice(0, MAX_DATE_LENGTH).split(/(?=[\s(])/)
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
     const text = words.slice(0, wordCount).join("")
     const candidates = parseDateCell(text)
-    const remark = cell
-      .slice(text.length)
-      .replace(/^[\s,;:–-]+/, "")
-      .replace(/^\((.*)\)$/, "$1")
-    if (!candidates) continue
     // Without a time, a final "AM" or "at" starts the remark.
     const lastWord = words[wordCount - 1]?.trim().toLowerCase() ?? ""
-    if (STOP_WORDS.has(lastWord) && !splitTime(text).time) continue
+    if (!candidates || (STOP_WORDS.has(lastWord) && !splitTime(text).time)) continue
+    const remark = cell.slice(text.length).replace(/^[\s,;:–-]*(?:\((.*)\)$)?/, "$1")
     // A bare number is more likely a mistyped part of the date.
     return /^\d+$/.test(remark) ? null : { text, candidates, remark }
   }
@@ -89,61 +97,16 @@ export function parseYear(text: string): number | null {
   return Number(text) + (Number(text) < FIRST_SHORT_YEAR_OF_1900S ? 2000 : 1900)
 }
 
-function parseNamedMonthDate(
-  month: number,
-  [first, second, extra]: string[],
-  time: TimeOfDay | null,
-): DateCandidates | null {
-  if (!first || extra) return null
-  const [day, year] = first.length === 4 ? [second, first] : [first, second]
-  return createSingleCandidate(buildDateTime(year, month, Number(day), time))
-}
-
-function parseNumericDate(
-  [first, second, third, extra]: string[],
-  time: TimeOfDay | null,
-): DateCandidates | null {
-  if (!first || !second || extra) return null
-  const yearFirst = buildDateTime(first, Number(second), Number(third), time)
-  if (first.length === 4) return createSingleCandidate(yearFirst)
-
-  const dayFirst = buildDateTime(third, Number(second), Number(first), time)
-  const monthFirst = buildDateTime(third, Number(first), Number(second), time)
-  return dayFirst || monthFirst || yearFirst ? { dayFirst, monthFirst, yearFirst } : null
-}
-
-function buildDateTime(
-  yearText: string | undefined,
-  month: number,
-  day: number,
-  time: TimeOfDay | null,
-): DateTime | null {
-  const year = yearText ? parseYear(yearText) : null
-  if (yearText && year === null) return null
-  return month >= 1 && month <= 12 && day >= 1 && day <= 31 ? { year, month, day, time } : null
-}
-
 function createSingleCandidate(date: DateTime | null): DateCandidates | null {
   return date && { dayFirst: date, monthFirst: date, yearFirst: date }
 }
 
-function parseSerialDate(cell: string): DateTime | null {
-  if (!SERIAL_DATE.test(cell)) return null
-
+/** Converts a serial date to ISO 8601 without an offset. Any other `cell` is returned unchanged. */
+function convertSerialDate(cell: string): string {
+  if (!SERIAL_DATE.test(cell)) return cell
   const serial = Number(cell.replace(",", "."))
   const date = new Date(Math.round((serial - UNIX_EPOCH_SERIAL) * SECONDS_PER_DAY) * 1000)
-  const time = {
-    hour: date.getUTCHours(),
-    minute: date.getUTCMinutes(),
-    second: date.getUTCSeconds(),
-    utcOffsetMinutes: null,
-  }
-  return {
-    year: date.getUTCFullYear(),
-    month: date.getUTCMonth() + 1,
-    day: date.getUTCDate(),
-    time: Number.isInteger(serial) ? null : time,
-  }
+  return date.toISOString().replace(Number.isInteger(serial) ? /T.*/ : "Z", "")
 }
 
 /** Returns 1 to 12 for a folded month name or its abbreviation. */

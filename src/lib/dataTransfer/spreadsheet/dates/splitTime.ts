@@ -29,27 +29,14 @@ export function parseTimeCell(cell: string): TimeOfDay | null {
 }
 
 function buildTime(match: RegExpExecArray): TimeOfDay | null {
-  const [
-    ,
-    hour,
-    minute = 0,
-    second = 0,
-    meridiem,
-    utcMark,
-    sign,
-    offsetHours = 0,
-    offsetMinutes = 0,
-  ] = match
-  if (Number(hour) > 23 || Number(minute) > 59 || Number(second) > 59) return null
+  const [hour = 0, minute = 0, second = 0] = match.slice(1, 4).map(digits => Number(digits ?? 0))
+  if (hour > 23 || minute > 59 || second > 59) return null
 
+  const [meridiem, utcMark, sign, offsetHours = 0, offsetMinutes = 0] = match.slice(4)
   const offset = Number(offsetHours) * 60 + Number(offsetMinutes)
   const signedOffset = sign === "-" ? 0 - offset : offset
-  return {
-    hour: convertTo24Hours(Number(hour), meridiem),
-    minute: Number(minute),
-    second: Number(second),
-    utcOffsetMinutes: utcMark || sign ? signedOffset : null,
-  }
+  const utcOffsetMinutes = utcMark || sign ? signedOffset : null
+  return { hour: convertTo24Hours(hour, meridiem), minute, second, utcOffsetMinutes }
 }
 
 function convertTo24Hours(hour: number, meridiem: string | undefined): number {

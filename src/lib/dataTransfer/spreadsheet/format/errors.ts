@@ -1,6 +1,6 @@
 import { createExcerpt, joinLabels } from "@/lib/utils/text"
 
-import type { SkippedRow, SkipReason } from "./types"
+import type { RowExcerpt, SkipReason, TableRow } from "./types"
 
 type ImportErrorCode =
   | "file_too_large"
@@ -29,14 +29,6 @@ export class RowError extends Error {
   }
 }
 
-export function createSkippedRow(
-  rowNumber: number,
-  reason: SkipReason,
-  cells: string[],
-): SkippedRow {
-  return { rowNumber, reason, excerpt: createRowExcerpt(cells) }
-}
-
-export function createRowExcerpt(cells: string[]): string {
-  return createExcerpt(joinLabels(cells), MAX_EXCERPT_LENGTH)
+export function createRowExcerpt({ rowNumber, cells }: TableRow): RowExcerpt {
+  return { rowNumber, excerpt: createExcerpt(joinLabels(cells), MAX_EXCERPT_LENGTH) }
 }

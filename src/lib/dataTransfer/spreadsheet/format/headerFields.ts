@@ -2,7 +2,7 @@ import { memoize } from "es-toolkit/function/memoize"
 
 import { splitNameWords } from "@/lib/cards/matching/nameWords"
 
-import type { ColumnField } from "../format/types"
+import type { ColumnField } from "./types"
 
 const MAX_HEADER_LENGTH = 80
 

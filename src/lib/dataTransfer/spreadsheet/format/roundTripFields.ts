@@ -6,7 +6,7 @@ import {
   type ReadingContent,
   type ReadingType,
 } from "@/lib/records/schemas/reading"
-import { MINUTE_MS } from "@/lib/time/durations"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { extractPlainText } from "@/lib/utils/richText"
 
 // The app's own CSV ends with a column of JSON that holds what the readable cells leave out. The
@@ -24,7 +24,7 @@ const roundTripFieldsSchema = readingContentSchema
   })
   .extend({
     cards: z.array(drawnCardSchema.omit({ id: true }).partial({ order: true })),
-    interpretation: z.string().optional(),
+    interpretation: readingContentSchema.shape.interpretation.optional(),
     deckNameText: z.string().nullish(),
   })
 
@@ -43,8 +43,8 @@ const SPREAD_NAMES: Record<ReadingType, string> = {
 
 /** The readable cell of each field. */
 export const CELL_FORMATTERS = {
-  date: content => formatWallClockTime(content).slice(0, "YYYY-MM-DD".length),
-  time: content => formatWallClockTime(content).slice(-"HH:mm".length),
+  date: content => formatIsoDate(getRecordedTime(content)),
+  time: content => getRecordedTime(content).format("HH:mm"),
   question: content => content.question ?? "",
   spread: formatSpreadCell,
   deck: content => content.deckNameText ?? "",
@@ -60,7 +60,7 @@ export const CELL_FORMATTERS = {
   answer: content => content.answer ?? "",
 } satisfies Record<string, (content: ReadingContent) => string>
 
-/** Returns null for an empty or damaged cell: the row is then read like anyone else's. */
+/** Returns null for an empty or damaged cell: the row is then parsed from its readable cells. */
 export function parseRoundTripFields(cell: string): CsvRoundTripFields | null {
   if (cell === "") return null
   try {
@@ -91,9 +91,4 @@ export function formatSpreadCell(spread: Pick<ReadingContent, "type" | "customTy
 
 export function formatInterpretationCell(html: string): string {
   return extractPlainText(html).trim()
-}
-
-function formatWallClockTime({ occurredAt, utcOffsetMinutes }: ReadingContent): string {
-  const time = new Date(Date.parse(occurredAt) + utcOffsetMinutes * MINUTE_MS)
-  return time.toISOString().slice(0, "YYYY-MM-DDTHH:mm".length)
 }

@@ -74,13 +74,27 @@ export type ParseOptions = ImportChoices & {
 }
 
 export type ParsedReading = ReadingContent & {
-  /** Derived from the cells and the date, so the same rows always have the same id. */
+  /** Derived from the first row's cells and date, so the same row always has the same id. */
   id: string
-  /** The ids that the rows have under another date column or date order. */
+  /** The ids that the reading has under another date column or date order. */
   alternativeIds: string[]
+  /** The ids that the rows after the first have as separate readings. */
+  laterRowIds: string[]
   /** That of the first row. */
   rowNumber: number
   hasTime: boolean
+}
+
+export type ImportRequest = {
+  readings: ParsedReading[]
+  /** The stored readings that the preview paired with skipped rows. They match no other row. */
+  skippedIds?: Set<string>
+  /** The stored versions whose differing values the user chose to replace with the file's. */
+  replacedMutationIds?: Set<string>
+  /** Also imports the readings that the user has deleted. */
+  includesDeleted?: boolean
+  /** `progress` runs from 0 to 1. */
+  onProgress?: (progress: number) => void
 }
 
 /** `previousContent` is null for a reading that the import added. */
@@ -106,21 +120,15 @@ export type SkipReason =
   | "duplicate"
   | "deleted"
 
-export type SkippedRow = {
-  /** One-based, as a spreadsheet shows it. */
-  rowNumber: number
-  reason: SkipReason
-  /** The start of the row's text. */
-  excerpt: string
-}
+export type RowExcerpt = { rowNumber: number; excerpt: string }
+
+export type SkippedRow = RowExcerpt & { reason: SkipReason }
 
 /** Cells are trimmed, and blank rows are left out. `headers` is empty for a file without any. */
 export type Table = { headers: string[]; rows: TableRow[] }
 
+/** `rowNumber` is one-based, as a spreadsheet shows it. */
 export type TableRow = { rowNumber: number; cells: string[] }
-
-/** `month` is one-based. `year` is null where the text gives none. */
-type CalendarDate = { year: number | null; month: number; day: number }
 
 export type TimeOfDay = {
   hour: number
@@ -130,26 +138,24 @@ export type TimeOfDay = {
   utcOffsetMinutes: number | null
 }
 
-export type DateTime = CalendarDate & { time: TimeOfDay | null }
+/** `month` is one-based. `year` is null where the text gives none. */
+export type DateTime = { year: number | null; month: number; day: number; time: TimeOfDay | null }
 
 /** What a cell means in each date order. Null for an order that cannot read it. */
 export type DateCandidates = Record<DateOrder, DateTime | null>
 
 /** A date that the file's possible orders read differently, such as "3/4/2022". */
-export type AmbiguousDate = {
-  text: string
-  options: { dateOrder: DateOrder; date: CalendarDate }[]
-}
+export type AmbiguousDate = { text: string; options: { dateOrder: DateOrder; date: DateTime }[] }
 
-/** Each is null if the file settles it. `yearlessDate` is the first date of a file without years. */
-export type DateQuestions = {
+export type ParseResult = {
+  readings: ParsedReading[]
+  skippedRows: SkippedRow[]
+  columnMapping: ColumnMapping
   ambiguousDate: AmbiguousDate | null
+  /** The first date of a file without years. */
   yearlessDate: { text: string; maxYear: number } | null
-}
-
-/** `date` is `dateCell` with the file's date order and any missing year applied. */
-export type RowDate = { dateCell: string; date: DateTime | null; dateRemark: string }
-
-export function findColumn(columns: ColumnMapping, field: ColumnField): MappedColumn | undefined {
-  return columns.find(column => column.field === field)
+  /** A row that may continue the reading above it. Null if the file settles its row layout. */
+  ambiguousRow: RowExcerpt | null
+  /** The first option that neither the file nor the caller settles. The readings are then provisional. */
+  missingChoice: "dateOrder" | "firstYear" | "rowLayout" | null
 }

@@ -19,11 +19,7 @@ export type RowContext = {
   ownCards: Map<string, NamedCard[]>
 }
 
-export function createRowContext(
-  options: ParseOptions,
-  now: Date,
-  dateOrder: DateOrder,
-): RowContext {
+export function createRowContext(options: ParseOptions, dateOrder: DateOrder): RowContext {
   const { collection = createCollection(), defaultDeckId, language = DEFAULT_LANGUAGE } = options
   const ownCards = new Map<string, NamedCard[]>()
   const findDeck = memoize((deckName: string) =>
@@ -33,8 +29,13 @@ export function createRowContext(
       cardSystem: inferCardSystem(deckName),
     }),
   )
-  const getCardParser = memoize((deck: ResolvedDeck) =>
-    createCardParser({ ...deck, ownCards: ownCards.get(deck.deckKey) }, language),
+  const hasOwnNames = (deck: ResolvedDeck): boolean =>
+    deck.suitNames !== null || ownCards.has(deck.deckKey)
+  const getCardParser = memoize(
+    (deck: ResolvedDeck) =>
+      createCardParser({ ...deck, ownCards: ownCards.get(deck.deckKey) }, language),
+    // Decks without names of their own share the parser, and so the cache, of their system.
+    { getCacheKey: deck => (hasOwnNames(deck) ? deck.deckKey : deck.cardSystem) },
   )
-  return { now, dateOrder, findDeck, getCardParser, ownCards }
+  return { now: options.now ?? new Date(), dateOrder, findDeck, getCardParser, ownCards }
 }

@@ -60,12 +60,18 @@ it.each([
   expect(readings).toMatchObject([{ deckNameText: "Lantern", cards: [{ deckId: null }, expected] }])
 })
 
-it("takes the follow-up date from any row of the reading", () => {
+it.each([
+  ["Look back", "", "2024-06-01", { followUpDate: "2024-06-01" }],
+  ["Querent", "", "Noor", { querent: "Noor" }],
+  ["Favourite", "no", "yes", { isFavorite: true }],
+  ["Tags", "home", "work", { tags: ["home", "work"] }],
+  ["Answer", "yes", "no", { answer: "yes", notes: "Answer: no" }],
+])("reads the %s cell of every row of the reading", (header, firstCell, secondCell, expected) => {
   const { readings } = parseReadingsCsv(
-    "Date,Position,Card,Look back\n2024-05-14,Stay,sun,\n,Go,moon,2024-06-01",
+    `Date,Position,Card,${header}\n2024-05-14,Stay,sun,${firstCell}\n,Go,moon,${secondCell}`,
   )
 
-  expect(readings).toMatchObject([{ followUpDate: "2024-06-01" }])
+  expect(readings).toMatchObject([expected])
 })
 
 it("lists every row of a skipped reading", () => {

@@ -1,22 +1,19 @@
 import { splitCardEntries } from "@/lib/cards/splitCardEntries"
 
 import type { ColumnField, RowLayout } from "../format/types"
-import { getValue, type MappedRow, type RowGroup } from "./fieldCells"
+import { getValue, type DatedRow, type RowGroup } from "./fieldCells"
 import { readSpread } from "./readSpread"
 
 const SHARED_FIELDS: ColumnField[] = ["time", "question", "spread"]
 const CARD_COUNTS: Record<string, number> = { single: 1, three: 3, celtic_cross: 10 }
 
-/**
- * Puts the consecutive rows of each reading into one group. `rowLayout` decides where the file does
- * not, and `ambiguousRow` is the first such row.
- */
-export function groupRows(
-  rows: MappedRow[],
-  rowLayout: RowLayout | undefined,
-): { rowGroups: RowGroup[]; ambiguousRow: MappedRow | null } {
+/** `ambiguousRow` is the first row whose group depends on `rowLayout`. */
+type GroupedRows = { rowGroups: RowGroup[]; ambiguousRow: DatedRow | null }
+
+/** Puts the consecutive rows of each reading into one group. */
+export function groupRows(rows: DatedRow[], rowLayout?: RowLayout): GroupedRows {
   const rowGroups: RowGroup[] = []
-  let ambiguousRow: MappedRow | null = null
+  let ambiguousRow: DatedRow | null = null
   for (const row of rows) {
     const group = rowGroups.at(-1)
     const isContinuation = group ? continuesGroup(row, group) : false
@@ -32,7 +29,7 @@ export function groupRows(
 }
 
 /** Null if `row` can be the next card of `group` as well as a reading of its own. */
-function continuesGroup(row: MappedRow, group: RowGroup): boolean | null {
+function continuesGroup(row: DatedRow, group: RowGroup): boolean | null {
   const [firstRow] = group
   if (!sharesValues(row, group) || getValue(row.fields.roundTripFields)) return false
   if (countCards(firstRow) > 1 || countCards(row) !== 1) return false
@@ -51,22 +48,22 @@ function continuesGroup(row: MappedRow, group: RowGroup): boolean | null {
 }
 
 /** A shared value is either in every row or, as with merged cells, in the first row only. */
-function sharesValues(row: MappedRow, [firstRow, secondRow]: RowGroup): boolean {
+function sharesValues(row: DatedRow, [firstRow, secondRow]: RowGroup): boolean {
   const expectedValues = listSharedValues(secondRow ?? firstRow)
   return listSharedValues(row).every(
     (value, index) => value === expectedValues[index] || (value === "" && !secondRow),
   )
 }
 
-function listSharedValues({ dateCell, fields }: MappedRow): string[] {
+function listSharedValues({ dateCell, fields }: DatedRow): string[] {
   return [dateCell, ...SHARED_FIELDS.map(field => getValue(fields[field]))]
 }
 
 /** Several position columns belong to several cards, so they do not label the row. */
-function getPosition({ fields: { position } }: MappedRow): string {
+function getPosition({ fields: { position } }: DatedRow): string {
   return position?.length === 1 ? getValue(position) : ""
 }
 
-function countCards({ fields: { cards = [], rank = [] } }: MappedRow): number {
+function countCards({ fields: { cards = [], rank = [] } }: DatedRow): number {
   return [...cards, ...rank].flatMap(({ value }) => splitCardEntries(value)).length
 }

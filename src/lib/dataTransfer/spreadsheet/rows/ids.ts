@@ -1,58 +1,60 @@
 import { uniq } from "es-toolkit/array/uniq"
+import { memoize } from "es-toolkit/function/memoize"
 import { parse as parseUuid, v5 as createNameUuid } from "uuid"
 
 import { parseDateCell } from "../dates/parseDateCell"
 import { hasTrait } from "../format/headerFields"
-import type { ColumnMapping, ParsedReading } from "../format/types"
-import type { RowGroup } from "./fieldCells"
+import type { ColumnMapping, ParsedReading, TableRow } from "../format/types"
+import type { DatedRow, RowGroup } from "./fieldCells"
 
 // Changing this would make every row of an already imported file look new.
-const IMPORT_NAMESPACE = parseUuid("1b017830-5ae7-4cc1-b796-6decc7bcbd7b")
+const NAMESPACE = parseUuid("1b017830-5ae7-4cc1-b796-6decc7bcbd7b")
 
-const cardIds: string[] = []
+type ReadingIds = Pick<ParsedReading, "id" | "alternativeIds" | "laterRowIds">
 
 /** A card's id only has to be unique within its reading. */
-export function getCardId(order: number): string {
-  cardIds[order] ??= createNameUuid(`card:${order}`, IMPORT_NAMESPACE)
-  return cardIds[order]
-}
+export const getCardId = memoize((order: number) => createNameUuid(`card:${order}`, NAMESPACE))
 
 /**
- * Derives a reading's id from its cells and its date, which they may give only in part. Identical rows
- * of one file are separate readings, so each repetition gets the next id.
+ * Derives a row's id from its cells and its date, which they may give only in part. Identical rows
+ * of one file are separate readings, so each repetition gets the next id. In a file without years,
+ * `leadingRows` replace the chosen year, so that ids do not change with that choice.
  */
 export function createReadingIdGenerator(
   columns: ColumnMapping,
-): (rows: RowGroup) => Pick<ParsedReading, "id" | "alternativeIds"> {
+  leadingRows: TableRow[] | null,
+): (rows: RowGroup) => ReadingIds {
   const encoder = new TextEncoder()
   const lastIds = new Map<string, string>()
   const dateColumns = columns.filter(({ sampleValue }) => parseDateCell(sampleValue))
-  const volatileIndexes = columns.flatMap(({ header, index }) =>
-    hasTrait(header, "volatile") ? index : [],
-  )
+  const volatileColumns = columns.filter(({ header }) => hasTrait(header, "volatile"))
+  const listCells = ({ cells }: TableRow): string[] =>
+    cells.filter((cell, index) => cell && !volatileColumns.some(column => column.index === index))
+  const fileId = leadingRows && generateId(JSON.stringify(leadingRows.map(listCells)))
 
   function generateId(rowText: string): string {
     // uuid's own conversion of a string to bytes takes longer than the hash.
-    const id = createNameUuid(encoder.encode(rowText), lastIds.get(rowText) ?? IMPORT_NAMESPACE)
+    const id = createNameUuid(encoder.encode(rowText), lastIds.get(rowText) ?? NAMESPACE)
     lastIds.set(rowText, id)
     return id
   }
 
-  return rows => {
-    const [{ date, dateCell, cells: firstCells }] = rows
-    const cells = rows.flatMap(row =>
-      row.cells.filter((cell, index) => cell && !volatileIndexes.includes(index)),
-    )
+  /** The id of `cells` under the date of `row`, then under each other date that `row` can have. */
+  function generateIds(row: DatedRow, cells = listCells(row)): string[] {
+    const year = fileId ?? row.date?.year
     const otherDates = dateColumns.flatMap(({ index }) => {
-      const cell = firstCells[index] ?? ""
-      if (cell === dateCell && cell.includes(String(date?.year))) return []
-      const candidates = Object.values(parseDateCell(cell) ?? {})
-      return candidates.map(candidate => [candidate?.year ?? date?.year, cell])
+      const cell = row.cells[index] ?? ""
+      if (cell === row.dateCell && cell.includes(String(year))) return []
+      return Object.values(parseDateCell(cell) ?? {}).map(date => [date?.year ?? year, cell])
     })
-    const rowTexts = [[date?.year, dateCell], ...otherDates].map(key =>
-      JSON.stringify([...key, cells]),
-    )
-    const [id = "", ...alternativeIds] = uniq(rowTexts).map(generateId)
-    return { id, alternativeIds }
+    const dates = [[year, row.dateCell], ...otherDates]
+    return uniq(dates.map(date => JSON.stringify([...date, cells]))).map(generateId)
+  }
+
+  return rows => {
+    const [id = "", ...alternativeIds] = generateIds(rows[0])
+    // Imports of schema version 1 derived the id from the cells of all rows.
+    if (rows.length > 1) alternativeIds.push(...generateIds(rows[0], rows.flatMap(listCells)))
+    return { id, alternativeIds, laterRowIds: rows.slice(1).flatMap(row => generateIds(row)) }
   }
 }

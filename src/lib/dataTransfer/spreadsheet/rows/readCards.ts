@@ -1,22 +1,16 @@
-import type { CardParser, OrientedCard } from "@/lib/cards/cardParser"
+import type { CardParser } from "@/lib/cards/cardParser"
 import { parseNumeral } from "@/lib/cards/catalog/romanNumerals"
 import { parseOrientation } from "@/lib/cards/orientation"
 import { splitCardLine } from "@/lib/cards/splitCardLine"
-import { NO_DECK, type ResolvedDeck } from "@/lib/records/deckIdentity"
+import { NO_DECK, pickDeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
 import { normalizeName } from "@/lib/utils/text"
 
+import { parseBoolean } from "../format/cellText"
+import { RowError } from "../format/errors"
+import { formatCardNotesCell, formatCardsCell, type CardValues } from "../format/roundTripFields"
 import type { RowContext } from "./context"
 import { getValue, joinValues, type FieldCell, type FieldCells } from "./fieldCells"
 import { assignCardNotes, type RowCards } from "./readText"
-import { parseBoolean } from "../format/cellText"
-import { RowError } from "../format/errors"
-import {
-  formatCardNotesCell,
-  formatCardsCell,
-  type CardValues,
-  type CsvRoundTripFields,
-} from "../format/roundTripFields"
-import type { ColumnField } from "../format/types"
 
 /** Above any valid list. A longer cell is rejected without being parsed. */
 const MAX_CARD_LIST_LENGTH = 40_000
@@ -26,99 +20,65 @@ const LIST_SEPARATOR = /[,;\n]/
 const CARD_NUMBER_LIST = /^(?=.*\d)(?:\d|st|nd|rd|th|cards?|karten?|cart[ae]s?|and|und|y|et| )+$/
 
 /** The exact cards of the app's own CSV, or null if their readable cell has been edited. */
-export function readExactCards(
-  row: FieldCells,
-  fields: CsvRoundTripFields | null,
-): RowCards | null {
-  if (!fields || formatCardsCell(fields.cards) !== joinValues(row.cards)) return null
+export function readExactCards(row: FieldCells, exactCards: CardValues[]): RowCards | null {
+  if (formatCardsCell(exactCards) !== joinValues(row.cards)) return null
 
-  const notesCell = getValue(row.cardNote)
-  if (formatCardNotesCell(fields.cards) === notesCell) return { ...fields, unassignedTexts: [] }
-  const cards = fields.cards.map(card => ({ ...card, note: null }))
-  return { cards, unassignedTexts: [assignCardNotes(cards, notesCell)] }
+  const notes = getValue(row.cardNote)
+  if (formatCardNotesCell(exactCards) === notes) return { cards: exactCards, unassignedTexts: [] }
+  const cards = exactCards.map(card => ({ ...card, note: null }))
+  return { cards, unassignedTexts: [assignCardNotes(cards, notes)] }
 }
 
 /** Reads the cards of each card column, with the position, orientation and note columns of each. */
-export function readCards(
-  row: FieldCells,
-  readingDeck: ResolvedDeck,
-  context: RowContext,
-): RowCards {
-  const rowDeck = getValue(row.deck) ? context.findDeck(getValue(row.deck)) : readingDeck
+export function readCards(row: FieldCells, mainDeck: ResolvedDeck, context: RowContext): RowCards {
+  const rowDeck = getValue(row.deck) ? context.findDeck(getValue(row.deck)) : mainDeck
   const unassignedTexts: string[] = []
 
-  function createCard(
-    card: OrientedCard,
-    deck: ResolvedDeck,
-    position: string | null = null,
-    note: string | null = null,
-  ): CardValues {
-    const { name, cardKey, isFreeText, reversed } = card
-    const { deckId, deckNameText, cardSystem } =
-      deck.deckKey === readingDeck.deckKey ? NO_DECK : deck
-    return { name, position, reversed, cardKey, deckId, deckNameText, cardSystem, isFreeText, note }
-  }
-
-  function applyModifiers(cards: CardValues[], index: number | null): CardValues[] {
-    const isOfColumn = ({ column, value }: FieldCell): boolean =>
-      column.cardColumnIndex === index && value !== ""
-    for (const { value } of row.cardNote?.filter(isOfColumn) ?? []) {
-      unassignedTexts.push(assignCardNotes(cards, value))
+  function applyModifiers(cards: CardValues[], cardColumnIndex: number | null): CardValues[] {
+    const { cardNote = [], position = [], upright = [], reversed = [] } = row
+    for (const cell of [...cardNote, ...position, ...upright, ...reversed]) {
+      if (cell.column.cardColumnIndex !== cardColumnIndex || cell.value === "") continue
+      if (cardNote.includes(cell)) unassignedTexts.push(assignCardNotes(cards, cell.value))
+      else if (position.includes(cell)) cards = applyPositions(cards, cell.value)
+      else cards = applyReversals(cards, cell, context.getCardParser(rowDeck))
     }
-    return [...(row.upright ?? []), ...(row.reversed ?? [])]
-      .filter(isOfColumn)
-      .reduce(
-        (result, cell) => applyReversals(result, cell, context.getCardParser(rowDeck)),
-        applyPositions(cards, getValue(row.position?.filter(isOfColumn))),
-      )
+    return cards
   }
 
-  const listedCards = (row.cards ?? []).flatMap(({ column, value }) => {
+  function readColumn({ column, value }: FieldCell, index: number): CardValues[] {
     if (value.length > MAX_CARD_LIST_LENGTH) throw new RowError("text_too_long")
     // A header such as "Oracle card" names a second deck.
     const hasOwnSystem = column.cardSystem !== null && column.cardSystem !== rowDeck.cardSystem
     const deck = hasOwnSystem ? context.findDeck(column.label ?? column.header) : rowDeck
-    const label = column.cardSystem ? null : column.label
-    const parser = context.getCardParser(deck)
     const cardDeck = rowDeck.cardSystem ? deck : rowDeck
-    const cards = splitCardLine(value, parser).map(({ position, text, note }) =>
-      createCard(parser.parseCard(text).card, cardDeck, position ?? label, note),
-    )
+    const secondDeck = cardDeck.deckKey === mainDeck.deckKey ? NO_DECK : pickDeckReference(cardDeck)
+    const parser = context.getCardParser(deck)
+    const isRank = column.field === "rank" && value !== ""
+    const line = isRank ? joinSuitAndRank(row.suit?.[index]?.value ?? "", value, parser) : value
+    const cards = splitCardLine(line, parser).map(({ position: label, text, note }) => {
+      const { name, cardKey, isFreeText, reversed } = parser.parseCard(text).card
+      const position = label ?? (column.cardSystem || isRank ? null : column.label)
+      return { name, position, reversed, cardKey, ...secondDeck, isFreeText, note }
+    })
     return applyModifiers(cards, column.index)
-  })
-  const splitCards = (row.rank ?? []).flatMap(({ value: rank, column }, index) => {
-    if (rank === "") return []
-    const card = parseSuitAndRank(
-      row.suit?.[index]?.value ?? "",
-      rank,
-      context.getCardParser(rowDeck),
-    )
-    return applyModifiers([createCard(card, rowDeck)], column.index)
-  })
-  return { cards: applyModifiers([...splitCards, ...listedCards], null), unassignedTexts }
+  }
+
+  const cards = [...(row.rank ?? []), ...(row.cards ?? [])].flatMap(readColumn)
+  return { cards: applyModifiers(cards, null), unassignedTexts }
 }
 
-function parseSuitAndRank(suit: string, rank: string, { parseCard }: CardParser): OrientedCard {
+function joinSuitAndRank(suit: string, rank: string, { parseCard }: CardParser): string {
   // Joined like a key, "Cups" and "Queen" expand to the deck's name instead of staying as written.
-  const { card } = parseCard(`${suit}_${rank}`)
-  if (card.cardKey) return card
-
-  const namedCard = parseCard(rank).card
-  const isCompleteName = namedCard.cardKey !== null && parseNumeral(rank) === null
-  return isCompleteName ? namedCard : parseCard(`${suit} ${rank}`).card
+  if (parseCard(`${suit}_${rank}`).card.cardKey) return `${suit}_${rank}`
+  const isCompleteName = parseCard(rank).card.cardKey !== null && parseNumeral(rank) === null
+  return isCompleteName ? rank : `${suit} ${rank}`
 }
 
 /** `cell` holds one yes or no for each card, or the reversed cards' numbers, positions or names. */
-function applyReversals(
-  cards: CardValues[],
-  { value, column }: FieldCell,
-  parser: CardParser,
-): CardValues[] {
-  if (cards.length === 0) return cards
-  const flags = value
-    .split(LIST_SEPARATOR)
-    .map(item => parseReversedFlag(item.trim(), column.field))
-  if (flags.every(flag => flag === false)) return cards
+function applyReversals(cards: CardValues[], cell: FieldCell, parser: CardParser): CardValues[] {
+  const { value, column } = cell
+  const flags = value.split(LIST_SEPARATOR).map(item => parseReversedFlag(item.trim(), cell))
+  if (cards.length === 0 || flags.every(flag => flag === false)) return cards
   if (flags.length === cards.length && !flags.includes(null))
     return cards.map((card, index) => (flags[index] ? { ...card, reversed: true } : card))
 
@@ -154,9 +114,9 @@ function findCardIndex(cards: CardValues[], text: string, { parseCard }: CardPar
 }
 
 /** In an upright column, no means reversed. */
-function parseReversedFlag(text: string, field: ColumnField): boolean | null {
+function parseReversedFlag(text: string, { column }: FieldCell): boolean | null {
   const orientation = text === "" ? "upright" : parseOrientation(text)
   if (orientation) return orientation === "reversed"
   const flag = parseBoolean(text)
-  return flag === null ? null : flag === (field === "reversed")
+  return flag === null ? null : flag === (column.field === "reversed")
 }

@@ -1,5 +1,3 @@
-import type { z } from "zod"
-
 import { MAX_DECK_NAME_LENGTH } from "@/lib/records/schemas/deck"
 import {
   MAX_CARD_NAME_LENGTH,
@@ -24,7 +22,7 @@ import {
 } from "../format/roundTripFields"
 import type { SkipReason } from "../format/types"
 import type { RowContext } from "./context"
-import { getValue, joinLines, type RowGroup } from "./fieldCells"
+import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
 import { getCardId } from "./ids"
 import { readCards, readExactCards } from "./readCards"
 import { readFollowUpDate, readInstant } from "./readDates"
@@ -32,12 +30,16 @@ import { readSpread } from "./readSpread"
 import { readSharedText } from "./readText"
 
 const SELF_PATTERN = /^(?:me|myself|self|ich|mich|selbst|yo|m[ií]|moi)$/i
-const SKIP_REASONS_BY_FIELD: Record<string, SkipReason> = {
-  utcOffsetMinutes: "invalid_time",
-  question: "question_too_long",
-  customTypeLabel: "name_too_long",
-  deckNameText: "name_too_long",
-}
+/** The fields that a cell can make invalid. Validating only these takes a fraction of the time. */
+const VALIDATED_FIELDS: [keyof ReadingContent, SkipReason][] = [
+  ["utcOffsetMinutes", "invalid_time"],
+  ["question", "question_too_long"],
+  ["customTypeLabel", "name_too_long"],
+  ["deckNameText", "name_too_long"],
+  ["notes", "text_too_long"],
+  ["outcome", "text_too_long"],
+  ["tags", "text_too_long"],
+]
 
 /** Throws a `RowError` if `rows` are not a valid reading. */
 export function readContent(rows: RowGroup, context: RowContext): ReadingContent {
@@ -47,54 +49,57 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const { occurredAt, utcOffsetMinutes } = readInstant(rows[0], exact, context.now)
   const deck = context.findDeck(getValue(fields.deck))
   const cardsByRow = rows.map(
-    row => readExactCards(row.fields, exact) ?? readCards(row.fields, deck, context),
+    ({ fields: row }) =>
+      (exact && readExactCards(row, exact.cards)) ?? readCards(row, deck, context),
   )
   const sharedText = readSharedText(rows, cardsByRow, "interpretation")
-  const notes = joinLines([dateRemark, readSharedText(rows, cardsByRow, "notes")])
+  const notes = readSharedText(rows, cardsByRow, "notes")
   const outcome = readSharedText(rows, cardsByRow, "outcome")
   const text = joinLines([sharedText, ...cardsByRow.flatMap(row => row.unassignedTexts)])
   const cards = cardsByRow.flatMap(row => row.cards)
   if (cards.length === 0 && text === "") throw new RowError("no_cards")
   if (cards.length > MAX_CARD_COUNT) throw new RowError("too_many_cards")
+  if (countCodePoints(text.replaceAll("\n", "")) > MAX_INTERPRETATION_LENGTH)
+    throw new RowError("text_too_long")
 
   const spreadName = getValue(fields.spread)
   const spreadCards = cards.filter(({ position }) => !position || !hasTrait(position, "extraCard"))
-  const { type, customTypeLabel } =
-    exact && formatSpreadCell(exact) === spreadName
-      ? exact
-      : readSpread(spreadName, spreadCards.length)
-  const tagsText = joinLines(fields.tags?.map(cell => cell.value) ?? [])
-  const querent = getValue(fields.querent)
+  const isExactSpread = exact && formatSpreadCell(exact) === spreadName
+  const spread = isExactSpread ? exact : readSpread(spreadName, spreadCards.length)
+  const tagsText = joinLines(listDistinctCells(rows, "tags").map(cell => cell.value))
+  const [followUp, ...otherFollowUps] = listDistinctCells(rows, "followUpDate")
+  const [querent, ...otherQuerents] = listDistinctCells(rows, "querent")
+  const [answer, ...otherAnswers] = listDistinctCells(rows, "answer")
+  const otherValues = joinValues([...otherFollowUps, ...otherQuerents, ...otherAnswers])
   const html = exact?.interpretation
+  const isExactHtml = html && formatInterpretationCell(html) === text
   const isExactDeck =
     exact && !deck.isInCollection && (exact.deckNameText ?? deck.deckNameText) === deck.deckNameText
-  const { data: content, error } = readingContentSchema.safeParse({
+  const content: ReadingContent = {
     occurredAt,
     utcOffsetMinutes,
     deckId: deck.deckId,
     deckNameText: deck.deckNameText,
     cardSystem: isExactDeck ? exact.cardSystem : deck.cardSystem,
-    type,
-    customTypeLabel,
-    layout: exact?.type === type ? exact.layout : null,
+    type: spread.type,
+    customTypeLabel: spread.customTypeLabel,
+    layout: exact?.type === spread.type ? exact.layout : null,
     question: getValue(fields.question) || null,
-    interpretation: html && formatInterpretationCell(html) === text ? html : "",
-    notes: notes || null,
-    followUpDate: readFollowUpDate(rows, context.dateOrder),
+    interpretation: isExactHtml ? html : convertPlainTextToHtml(text),
+    notes: joinLines([dateRemark, notes, otherValues]) || null,
+    followUpDate: followUp ? readFollowUpDate(followUp.value, context.dateOrder) : null,
     outcome: outcome || null,
     tags: exact?.tags.join(", ") === tagsText ? exact.tags : parseTags(tagsText),
-    querent: querent === "" || (!exact && SELF_PATTERN.test(querent)) ? null : querent,
-    isFavorite: fields.isFavorite && parseBoolean(getValue(fields.isFavorite)) === true,
-    answer: fields.answer && parseAnswer(getValue(fields.answer)),
-    cards: [],
+    querent: querent && (exact || !SELF_PATTERN.test(querent.value)) ? querent.value : null,
+    isFavorite: listDistinctCells(rows, "isFavorite").some(cell => parseBoolean(cell.value)),
+    answer: answer ? parseAnswer(answer.value) : null,
+    cards: cards.map(buildDrawnCard),
     photos: [],
-  } satisfies z.input<typeof readingContentSchema>)
-  if (!content || countCodePoints(text.replaceAll("\n", "")) > MAX_INTERPRETATION_LENGTH) {
-    throw new RowError(SKIP_REASONS_BY_FIELD[String(error?.issues[0]?.path[0])] ?? "text_too_long")
   }
-  // Both are valid by construction but for their lengths, and are the slowest part of the schema.
-  content.interpretation ||= convertPlainTextToHtml(text)
-  content.cards = cards.map(buildDrawnCard)
+  for (const [field, reason] of VALIDATED_FIELDS) {
+    const schema = readingContentSchema.shape[field]
+    if (content[field] && !schema.safeParse(content[field]).success) throw new RowError(reason)
+  }
   return content
 }
 

@@ -1,3 +1,5 @@
+import dayjs from "dayjs"
+
 import { MINUTE_MS } from "@/lib/time/durations"
 import { getRecordedTime, type RecordedInstant, createRecordedInstant } from "@/lib/time/localTime"
 
@@ -5,14 +7,14 @@ import { parseDateCell } from "../dates/parseDateCell"
 import { parseTimeCell } from "../dates/splitTime"
 import { RowError } from "../format/errors"
 import type { DateOrder, DateTime } from "../format/types"
-import { getValue, type MappedRow, type RowGroup } from "./fieldCells"
+import { getValue, type DatedRow } from "./fieldCells"
 
 const MIN_YEAR = 1900
 const MAX_YEAR = 9999
 const NOON = { hour: 12, minute: 0, second: 0, utcOffsetMinutes: null }
 
 export function readInstant(
-  { fields, dateCell, date }: MappedRow,
+  { fields, dateCell, date }: DatedRow,
   exactInstant: RecordedInstant | null,
   now: Date,
 ): RecordedInstant {
@@ -22,17 +24,12 @@ export function readInstant(
   const dateTime = timeCell === "" ? date : { ...date, time: parseTimeCell(timeCell) }
   const isUnedited =
     exactInstant && getRecordedTime(exactInstant).isSame(buildWallClockTime(dateTime), "minute")
-  const { occurredAt, utcOffsetMinutes } = isUnedited
-    ? exactInstant
-    : buildRecordedInstant(dateTime, now)
-  if (Date.parse(occurredAt) > now.getTime()) throw new RowError("future_date")
-  return { occurredAt, utcOffsetMinutes }
+  const instant = isUnedited ? exactInstant : buildRecordedInstant(dateTime, now)
+  if (Date.parse(instant.occurredAt) > now.getTime()) throw new RowError("future_date")
+  return instant
 }
 
-export function readFollowUpDate(rows: RowGroup, dateOrder: DateOrder): string | null {
-  const cell = rows.map(({ fields }) => getValue(fields.followUpDate)).find(Boolean)
-  if (!cell) return null
-
+export function readFollowUpDate(cell: string, dateOrder: DateOrder): string {
   const date = parseDateCell(cell)?.[dateOrder]
   if (!date) throw new RowError("invalid_date")
   return buildWallClockTime(date).toISOString().slice(0, "YYYY-MM-DD".length)
@@ -52,22 +49,14 @@ function buildWallClockTime({ year, month, day, time }: DateTime): Date {
 /** A date without an offset is in the device's time zone, so it stays on the day that was written. */
 function buildRecordedInstant(date: DateTime, now: Date): RecordedInstant {
   const wallClockTime = buildWallClockTime(date)
-  const { hour, minute, second, utcOffsetMinutes } = date.time ?? NOON
+  const { utcOffsetMinutes } = date.time ?? NOON
   if (utcOffsetMinutes !== null) {
     const occurredAt = new Date(wallClockTime.getTime() - utcOffsetMinutes * MINUTE_MS)
     return { occurredAt: occurredAt.toISOString(), utcOffsetMinutes }
   }
 
-  const localTime = new Date(
-    wallClockTime.getUTCFullYear(),
-    date.month - 1,
-    date.day,
-    hour,
-    minute,
-    second,
-  )
+  const localTime = dayjs(wallClockTime.toISOString().replace("Z", ""))
   // Clamps the default 12:00 to `now`.
-  const isLaterToday =
-    !date.time && localTime > now && localTime.toDateString() === now.toDateString()
-  return createRecordedInstant(isLaterToday ? now : localTime)
+  const isLaterToday = !date.time && localTime.isAfter(now) && localTime.isSame(now, "day")
+  return createRecordedInstant(isLaterToday ? now : localTime.toDate())
 }

@@ -1,3 +1,6 @@
+import { compact } from "es-toolkit/array/compact"
+import { maxBy } from "es-toolkit/array/maxBy"
+import { takeWhile } from "es-toolkit/array/takeWhile"
 import Papa from "papaparse"
 
 import type { InputFile } from "@/lib/services"
@@ -75,43 +78,26 @@ function readRows(text: string, delimiter: string): TableRow[] {
   return rows
 }
 
-function countKnownHeaders(cells: string[]): number {
-  return cells.filter(cell => findHeaderField(cell) !== null).length
-}
-
-function isDatedRow(cells: string[]): boolean {
-  return hasSeveralCells(cells) && cells.some(cell => parseDateCell(cell) !== null)
-}
-
 /** The most header-like row above the first reading, or -1 if there is none. */
-function findHeaderIndex(rows: string[][]): number {
+function findHeaderIndex(allRows: string[][]): number {
+  const rows = allRows.filter(cells => compact(cells).length >= MIN_CELL_COUNT)
   // A dated row above a recognizable header is a remark, such as "Exported on, 3 May 2024".
   const knownHeaderIndex = rows.findIndex(isKnownHeaderRow)
-  const firstReadingIndex = rows.findIndex(
-    (cells, index) => index > knownHeaderIndex && isDatedRow(cells),
+  const topRows = takeWhile(
+    rows,
+    (cells, index) => index <= knownHeaderIndex || !cells.some(parseDateCell),
   )
-  const candidateRows = firstReadingIndex === -1 ? rows : rows.slice(0, firstReadingIndex)
-
-  const scores = candidateRows.map(cells =>
-    hasSeveralCells(cells) ? countCells(cells) + countKnownHeaders(cells) : 0,
+  const header = maxBy(
+    topRows,
+    cells => compact(cells).length + cells.filter(findHeaderField).length,
   )
-  const maxScore = Math.max(0, ...scores)
-  return maxScore === 0 ? -1 : scores.indexOf(maxScore)
+  return header ? allRows.indexOf(header) : -1
 }
 
 function isKnownHeaderRow(cells: string[]): boolean {
-  const hasDateHeader = cells
-    .map(findHeaderField)
-    .some(field => field === "date" || field === "day")
-  return hasDateHeader && countKnownHeaders(cells) >= MIN_CELL_COUNT && !isDatedRow(cells)
-}
-
-function hasSeveralCells(cells: string[]): boolean {
-  return countCells(cells) >= MIN_CELL_COUNT
-}
-
-function countCells(cells: string[]): number {
-  return cells.filter(cell => cell !== "").length
+  const fields = compact(cells.map(findHeaderField))
+  const hasDateHeader = fields.includes("date") || fields.includes("day")
+  return hasDateHeader && fields.length >= MIN_CELL_COUNT && !cells.some(parseDateCell)
 }
 
 export async function readSpreadsheetText(file: InputFile): Promise<string> {

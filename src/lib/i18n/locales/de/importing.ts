@@ -64,6 +64,10 @@ export const importing: Translations["importing"] = {
       "Bei Abweichungen bleibt dein Tagebuch, wie es ist, außer du wählst die Fassung der Datei.",
     replace: "Fassung der Datei nehmen",
     replaceAll: "Überall die Fassung der Datei nehmen",
+    superseded_one:
+      "Die Fassung der Datei ersetzt auch {{count, number}} Einzelkarten-Legung aus einem früheren Import.",
+    superseded_other:
+      "Die Fassung der Datei ersetzt auch {{count, number}} Einzelkarten-Legungen aus einem früheren Import.",
     storedText: "Tagebuch: {{text}}",
     fileText: "Datei: {{text}}",
     empty: "(leer)",

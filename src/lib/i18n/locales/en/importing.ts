@@ -61,6 +61,10 @@ export const importing = {
       "Where the two differ, your journal stays as it is unless you choose the file’s version.",
     replace: "Use the file’s version",
     replaceAll: "Use the file’s version for all",
+    superseded_one:
+      "The file’s version also replaces {{count, number}} single-card reading from an earlier import.",
+    superseded_other:
+      "The file’s version also replaces {{count, number}} single-card readings from an earlier import.",
     storedText: "Journal: {{text}}",
     fileText: "File: {{text}}",
     empty: "(empty)",

@@ -64,6 +64,10 @@ export const importing: Translations["importing"] = {
       "Donde haya diferencias, tu diario queda como está, salvo que elijas la versión del archivo.",
     replace: "Usar la versión del archivo",
     replaceAll: "Usar la versión del archivo en todas",
+    superseded_one:
+      "La versión del archivo también sustituye {{count, number}} lectura de una carta de una importación anterior.",
+    superseded_other:
+      "La versión del archivo también sustituye {{count, number}} lecturas de una carta de una importación anterior.",
     storedText: "Diario: {{text}}",
     fileText: "Archivo: {{text}}",
     empty: "(vacío)",

@@ -64,6 +64,10 @@ export const importing: Translations["importing"] = {
       "En cas de différence, le journal reste tel quel, sauf si la version du fichier est cochée.",
     replace: "Prendre la version du fichier",
     replaceAll: "Prendre partout la version du fichier",
+    superseded_one:
+      "La version du fichier remplace aussi {{count, number}} tirage à une carte d’un import précédent.",
+    superseded_other:
+      "La version du fichier remplace aussi {{count, number}} tirages à une carte d’un import précédent.",
     storedText: "Journal : {{text}}",
     fileText: "Fichier : {{text}}",
     empty: "(vide)",

@@ -1,7 +1,9 @@
+import { isSubset } from "es-toolkit/array/isSubset"
+import { without } from "es-toolkit/array/without"
 import { pick } from "es-toolkit/object/pick"
 
 import { resolveDrawnCard, type Collection } from "@/lib/records/collection"
-import { pickDeckReference, resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
+import { pickDeckReference, resolveDeck } from "@/lib/records/deckIdentity"
 import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
 
 import { CELL_FORMATTERS } from "../format/roundTripFields"
@@ -18,14 +20,12 @@ export type FieldChange = {
   storedText: string
   fileText: string
   isConflict: boolean
+  values: Partial<ReadingContent>
 }
 
-/** `filledContent` has the changes that are no conflicts, and `replacedContent` has all. */
-export type ReadingMerge = {
-  changes: FieldChange[]
-  filledContent: ReadingContent
-  replacedContent: ReadingContent
-}
+const FIELDS = Object.keys(CELL_FORMATTERS) as MergedField[]
+/** Both are stored in `cards`, so a change of one shows the differences of both. */
+const CARD_FIELDS: MergedField[] = ["cards", "cardNote"]
 
 /** The fields that are not stored under their own name. */
 const CONTENT_KEYS: Partial<Record<MergedField, (keyof ReadingContent)[]>> = {
@@ -40,16 +40,16 @@ const CONTENT_KEYS: Partial<Record<MergedField, (keyof ReadingContent)[]>> = {
  * Compares a row with the reading that it matches. With `isReparse`, `stored` is an earlier result
  * of the same cells, so a value that `row` lacks is a change too.
  */
-export function mergeReading(
+export function listChanges(
   stored: ReadingContent,
   row: ParsedReading,
   isReparse: boolean,
   collection: Collection,
-): ReadingMerge {
+): FieldChange[] {
   const isUnchanged = (Object.keys(stored) as (keyof ReadingContent)[]).every(
     key => stored[key] === row[key] || JSON.stringify(stored[key]) === JSON.stringify(row[key]),
   )
-  if (isUnchanged) return { changes: [], filledContent: stored, replacedContent: stored }
+  if (isUnchanged) return []
 
   const [filledCards, cards] = mergeCards(stored, row, isReparse, collection)
   const isSameDay = CELL_FORMATTERS.date(stored) === CELL_FORMATTERS.date(row)
@@ -59,37 +59,37 @@ export function mergeReading(
     ...row,
     ...(isSameDay && !row.hasTime && pick(stored, ["occurredAt", "utcOffsetMinutes"])),
     ...(isSameDeck && pickDeckReference(stored)),
-    ...(!isReparse && pick(stored, ["type", "layout"])),
+    ...(!isReparse && cards.length <= stored.cards.length && pick(stored, ["type", "layout"])),
     customTypeLabel: row.customTypeLabel ?? (isReparse ? null : stored.customTypeLabel),
     cards,
   }
-  const filledContent = { ...stored, cards: filledCards }
-  const merge: ReadingMerge = { changes: [], filledContent, replacedContent: { ...filledContent } }
+  const filled = { ...file, cards: filledCards }
+  const hasNewLines = (field: MergedField): boolean =>
+    !isSubset(listLines(stored, field), listLines(file, field))
 
-  for (const field of Object.keys(CELL_FORMATTERS) as MergedField[]) {
+  return FIELDS.flatMap(field => {
     const keys = CONTENT_KEYS[field] ?? [field as keyof ReadingContent]
-    if (keys.every(key => stored[key] === file[key]) || (field === "time" && !isSameDay)) continue
+    if (keys.every(key => stored[key] === file[key]) || (field === "time" && !isSameDay)) return []
     const storedText = CELL_FORMATTERS[field](stored)
     const fileText = CELL_FORMATTERS[field](file)
-    if (isReparse ? storedText === fileText : includesLines(storedText, fileText)) continue
+    const isCardField = CARD_FIELDS.includes(field)
+    const isChanged = isReparse || (isCardField ? CARD_FIELDS : [field]).some(hasNewLines)
+    if (storedText === fileText || !isChanged) return []
 
-    const isConflict = keys.includes("cards")
-      ? CELL_FORMATTERS[field](filledContent) !== fileText
+    const isConflict = isCardField
+      ? CELL_FORMATTERS[field](filled) !== fileText
       : !canOverwrite(field, storedText, fileText)
-    merge.changes.push({ field, storedText, fileText, isConflict })
-    Object.assign(merge.replacedContent, pick(file, keys))
-    if (!isConflict && !keys.includes("cards")) Object.assign(filledContent, pick(file, keys))
-  }
-  return merge
+    const values = pick(isConflict ? file : filled, keys)
+    return { field, storedText, fileText, isConflict, values }
+  })
 }
 
-/** The identities that `cards` have in a reading of `deck`, sorted. */
-export function listIdentities(
-  cards: DrawnCard[],
-  deck: DeckReference,
-  collection: Collection,
-): string[] {
-  return cards.map(card => resolveDrawnCard(collection, card, deck).identity).sort()
+/** True if `row` has all the text of `stored`, in any field, and `stored` has no photo. */
+export function includesReading(row: ReadingContent, stored: ReadingContent): boolean {
+  const fields = without(FIELDS, "date", "time", "spread")
+  const text = fields.flatMap(field => listLines(row, field)).join(" ")
+  const storedLines = fields.flatMap(field => listLines(stored, field))
+  return stored.photos.length === 0 && storedLines.every(line => text.includes(line))
 }
 
 /** Returns the stored cards with their empty values filled, and the cards as the row has them. */
@@ -130,8 +130,7 @@ function canOverwrite(field: MergedField, storedText: string, fileText: string):
   return storedText === (field === "time" ? DEFAULT_TIME : "")
 }
 
-function includesLines(text: string, part: string): boolean {
-  const splitLines = (value: string): string[] => value.split(/\s*\n\s*/).filter(Boolean)
-  const lines = new Set(splitLines(text))
-  return splitLines(part).every(line => lines.has(line))
+function listLines(content: ReadingContent, field: MergedField): string[] {
+  const lines = CELL_FORMATTERS[field](content).split("\n")
+  return lines.map(line => line.replace(/\s+/g, " ").trim()).filter(Boolean)
 }
