@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array/sortBy"
+import { dropRightWhile } from "es-toolkit/array/dropRightWhile"
 import { isEqual } from "es-toolkit/predicate/isEqual"
 import type { TFunction } from "i18next"
 
@@ -30,10 +30,9 @@ export async function loadNewFormValues(
 ): Promise<ReadingFormValues> {
   const repeatedReading = await findRepeatedSpread(database, scope)
   const deck = deckId && (await listDecks(database, scope)).find(({ id }) => id === deckId)
+  const initialSpread = spread ?? (repeatedReading && getDefaultSpread(repeatedReading, t))
   return {
-    ...convertToFormValues(buildEmptyContent(scope.now), t),
-    ...(repeatedReading && getDefaultSpread(repeatedReading, t)),
-    ...spread,
+    ...convertToFormValues({ ...buildEmptyContent(scope.now), ...initialSpread }, t),
     time: createInitialTime(scope.now, localDate),
     deck: deck ? createDeckReference(deck) : await findDefaultDeck(database, scope),
   }
@@ -73,26 +72,39 @@ export function convertToContent(values: ReadingFormValues, t: TFunction): Readi
     outcome: values.outcome || null,
   }
   const contentWithoutLayout = { ...content, layout: null }
-  const isLayoutDerivable = isEqual(arrangeCards(contentWithoutLayout, t).layout, content.layout)
+  const isLayoutDerivable = isEqual(arrangeCards(contentWithoutLayout, t), arrangeCards(content, t))
   return isLayoutDerivable ? contentWithoutLayout : content
 }
 
 function convertToSpreadValues(content: ReadingContent, t: TFunction): SpreadValues {
-  const { layout, cards, ...spread } = arrangeCards(content, t)
-  const typedLabels: SpreadValues["typedLabels"] = {}
-  if (spread.type !== "custom") {
-    const typeLayout = createTypeLayout(spread.type, t)
-    layout.forEach(({ label }, order) => {
-      if (label && label !== typeLayout[order]?.label) typedLabels[order] = label
-    })
-  }
+  const { cards, ...spread } = arrangeCards(content, t)
+  const { layout } = spread
+  const typedLabels = findTypedLabels(spread, t)
+  // Extra cards are stored last and have a label, unlike the surplus cards of a smaller spread.
+  const firstExtraIndex = dropRightWhile(
+    cards,
+    ({ order, position }) => order >= (position ? layout.length : FIRST_EXTRA_ORDER),
+  ).length
   const formCards = cards.map(({ position, ...card }, index) => {
-    const isExtra = card.order >= (position ? layout.length : FIRST_EXTRA_ORDER)
-    const order = isExtra ? FIRST_EXTRA_ORDER + index : card.order
+    const order = index < firstExtraIndex ? card.order : FIRST_EXTRA_ORDER + index
     if (position !== (layout[order]?.label ?? null)) typedLabels[order] = position ?? ""
     return { ...card, order }
   })
-  return { ...spread, layout, cards: sortBy(formCards, ["order"]), typedLabels }
+  return { ...spread, cards: formCards, typedLabels }
+}
+
+/** The labels in `layout` that differ from those of a built-in `type`. */
+function findTypedLabels(
+  { type, layout }: ReadingSpread,
+  t: TFunction,
+): SpreadValues["typedLabels"] {
+  if (type === "custom") return {}
+  const typeLayout = createTypeLayout(type, t)
+  return Object.fromEntries(
+    layout.flatMap(({ label }, order) =>
+      label && label !== typeLayout[order]?.label ? [[order, label] as const] : [],
+    ),
+  )
 }
 
 /** Each card stores its label as `position`. Only the layout can store that of an empty position. */
