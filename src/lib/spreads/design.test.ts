@@ -22,6 +22,8 @@ it.each([
   ["Stay, Go; Wait", ["Stay", "Go", "Wait"]],
   ["Me, now\n\nYou\n\n", ["Me, now", "", "You"]],
   ["1. Root\r\n2) Stem\r\n- Leaf\r\n3 wishes", ["Root", "Stem", "Leaf", "3 wishes"]],
+  ["1. Haus\n2. Haus", ["1. Haus", "2. Haus"]],
+  ["- Option\n- Option", ["Option", "Option"]],
 ])("splits %j into labels", (text, expectedLabels) => {
   expect(splitLabels(text)).toEqual(expectedLabels)
 })

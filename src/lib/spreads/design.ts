@@ -19,6 +19,8 @@ import {
 /** In card widths. COLUMN_STEP and ROW_STEP are multiples of it. */
 export const SNAP_STEP = 0.2
 
+const LIST_MARKER_PATTERN = /^\s*(\d+[.)]|[-•*])\s/
+
 export type SpreadDesign = {
   layout: LayoutPosition[]
   /** Arranges the positions again whenever their number changes. Null once one was moved. */
@@ -64,11 +66,16 @@ export function applyLabelList(design: SpreadDesign, text: string): SpreadDesign
   return { ...resized, layout: applyLabels(resized.layout, labels), labelList: { text, minCount } }
 }
 
-/** Splits at line breaks, or at commas if `text` has none. Drops list markers such as "1." and "-". */
+/**
+ * Splits at line breaks, or at commas if `text` has none. Drops list markers such as "1." and "-",
+ * unless labels differ only in them, as the German ordinals "1. Haus" and "2. Haus" do.
+ */
 export function splitLabels(text: string): string[] {
   const parts = text.split(text.includes("\n") ? "\n" : /[,;]/)
-  const labels = parts.map(part => part.replace(/^\s*(\d+[.)]|[-•*])\s/, "").trim())
-  return dropRightWhile(labels, label => label === "")
+  const markedLabels = parts.map(part => part.trim())
+  const labels = parts.map(part => part.replace(LIST_MARKER_PATTERN, "").trim())
+  const areMarkersSignificant = new Set(labels).size < new Set(markedLabels).size
+  return dropRightWhile(areMarkersSignificant ? markedLabels : labels, label => label === "")
 }
 
 export function resizeDesign(design: SpreadDesign, positionCount: number): SpreadDesign {
