@@ -2,27 +2,29 @@ import { dropRightWhile } from "es-toolkit/array/dropRightWhile"
 import { groupBy } from "es-toolkit/array/groupBy"
 import { maxBy } from "es-toolkit/array/maxBy"
 import { sql } from "kysely"
-import { v4 as createUuid } from "uuid"
+import { v5 as deriveUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { selectJsonValues } from "@/lib/database/operations"
 import { i18n } from "@/lib/i18n/i18n"
 import { createRecordMetadata } from "@/lib/records/localWrite"
-import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
-import { putRecords } from "@/lib/records/storage"
+import { parseRecordRow } from "@/lib/records/rows"
+import { findRecord, putRecords } from "@/lib/records/storage"
 import type { Reading, Spread } from "@/lib/records/types"
 import { normalizeName } from "@/lib/utils/text"
 
 import { extractSpread } from "./readingLayout"
+import { listSpreads } from "./storage"
 
 /** Database version 3 listed this many of the most recently used names. */
 const MAX_LISTED_NAME_COUNT = 30
 /** Matches a normalized label. In version 3, nothing else marks an extra card. */
 const EXTRA_CARD_LABEL_PATTERN = /^(clarifi(er|cat)|klarung|aclara(cion|t|d)|jumper|springer)/
+const SPREAD_ID_NAMESPACE = "7c1f0b52-93ad-4e6b-8f24-5d0a6c9e31b7"
 
 /**
  * Creates a spread for each custom name that database version 3 listed, from its fullest reading,
- * unless the owner has one of that name. `readingIds` limits the readings that are considered.
+ * unless it exists or was deleted. `readingIds` limits the readings that are considered.
  */
 export async function createSpreadsFromReadings(
   database: Database,
@@ -35,15 +37,17 @@ export async function createSpreadsFromReadings(
       .where("rowId", "=", rowId)
       .executeTakeFirstOrThrow()
     const spread = buildSpread(parseRecordRow<Reading>(row))
-    if (!(await isNameInUse(database, spread))) await putRecords(database, [spread])
+    if (!(await isSpreadKnown(database, spread))) await putRecords(database, [spread])
   }
 }
 
-async function isNameInUse(database: Database, { ownerId, content }: Spread): Promise<boolean> {
-  const rows = await selectLiveRecords(database, "spread", { userId: ownerId }).execute()
-  return rows.some(
-    row => normalizeName(parseRecordRow<Spread>(row).content.name) === normalizeName(content.name),
-  )
+async function isSpreadKnown(
+  database: Database,
+  { id, ownerId, content }: Spread,
+): Promise<boolean> {
+  if (await findRecord(database, id)) return true
+  const spreads = await listSpreads(database, { userId: ownerId })
+  return spreads.some(spread => normalizeName(spread.content.name) === normalizeName(content.name))
 }
 
 async function listFullestReadingRowIds(
@@ -77,13 +81,19 @@ async function listFullestReadingRowIds(
   )
 }
 
-function buildSpread({ ownerId, updatedAt, content }: Reading): Spread {
+/**
+ * Every device derives the same id and `mutationId` from one version of a reading. The server
+ * ignores the later pushes as replays, so they undo no edit or deletion of the spread.
+ */
+function buildSpread({ id, mutationId, ownerId, updatedAt, content }: Reading): Spread {
   const cards = dropRightWhile(content.cards, card =>
     EXTRA_CARD_LABEL_PATTERN.test(normalizeName(card.position ?? "")),
   )
   const { customTypeLabel, layout } = extractSpread({ ...content, cards }, i18n.t)
+  const spreadId = deriveUuid(`${id} ${mutationId}`, SPREAD_ID_NAMESPACE)
   return {
-    ...createRecordMetadata(createUuid(), ownerId, new Date(updatedAt)),
+    ...createRecordMetadata(spreadId, ownerId, new Date(updatedAt)),
+    mutationId: deriveUuid(mutationId, spreadId),
     recordType: "spread",
     content: { name: customTypeLabel, layout, notes: null },
   }
