@@ -33,7 +33,7 @@ export function DraftList() {
 function DraftRow({ recordType, draft }: StoredDraft) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { title, cards } = summarizeDraft(draft, useCollection())
+  const { title, cards } = summarizeDraft(draft, useCollection(), t)
 
   return (
     <Surface

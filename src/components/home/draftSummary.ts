@@ -1,3 +1,6 @@
+import type { TFunction } from "i18next"
+
+import { summarizeCards } from "@/lib/readings/labels"
 import { resolveDrawnCard, type Collection, type ResolvedCard } from "@/lib/records/collection"
 import { type DeckReference, NO_DECK } from "@/lib/records/deckIdentity"
 import type { Draft } from "@/lib/records/drafts/types"
@@ -20,7 +23,7 @@ type IdentifyingValues = {
 /** `title` is "" if nothing in the draft can name it yet. */
 type DraftSummary = { title: string; cards: (DrawnCard & ResolvedCard)[] }
 
-export function summarizeDraft(draft: Draft, collection: Collection): DraftSummary {
+export function summarizeDraft(draft: Draft, collection: Collection, t: TFunction): DraftSummary {
   const values = draft.values as IdentifyingValues
   const { name, question, deck, baseContent } = values
   const readingDeck = { ...NO_DECK, ...(baseContent ?? deck) }
@@ -28,5 +31,5 @@ export function summarizeDraft(draft: Draft, collection: Collection): DraftSumma
     .map(applyCardDefaults)
     .map(card => ({ ...card, ...resolveDrawnCard(collection, card, readingDeck) }))
   const title = (name ?? question ?? baseContent?.question)?.trim()
-  return { title: title || cards.map(card => card.name).join(", "), cards }
+  return { title: title || summarizeCards(cards, t), cards }
 }

@@ -51,7 +51,7 @@ function getFirstLine({ interpretation, notes }: ReadingContent): string {
   return firstLine
 }
 
-function summarizeCards(cards: DrawnCard[], t: TFunction): string {
+export function summarizeCards(cards: DrawnCard[], t: TFunction): string {
   // In a list, a comma before "reversed" would read as a separator.
   const reversedKey = cards.length === 1 ? "common.reversedCard" : "reading.reversedInList"
   const names = cards.map(({ name, reversed }) => (reversed ? t(reversedKey, { name }) : name))

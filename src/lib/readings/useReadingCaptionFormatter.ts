@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { useCollection } from "@/lib/records/context"
 import { resolveDeck } from "@/lib/records/deckIdentity"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { arrangeCards } from "@/lib/spreads/readingLayout"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
@@ -28,13 +29,14 @@ export function useReadingCaptionFormatter(
   }
 
   return content => {
+    // `arrangeCards` changes the type of a "single" reading that has several positions.
+    const spread = content.type === "single" ? arrangeCards(content, t) : content
     // The row's one card face already shows the type.
-    const deckName =
-      content.type === "single" ? resolveDeck(collection, content).deckNameText : null
+    const deckName = spread.type === "single" ? resolveDeck(collection, content).deckNameText : null
     return joinLabels([
       formatRecordedTime(content),
       content.querent && t("reading.querent.caption", { querent: content.querent }),
-      deckName || getReadingTypeLabel(content, t),
+      deckName || getReadingTypeLabel(spread, t),
     ])
   }
 }
