@@ -26,7 +26,7 @@ export function OutcomeSection({ reading }: OutcomeSectionProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { outcome, occurredAt } = reading.content
   const dormancyDate = useDormancyDate(occurredAt)
-  const followUpDate = getPendingFollowUpDate(reading.content)
+  const followUpDate = getPendingFollowUpDate(reading)
   const scheduleLabel = followUpDate
     ? t("editor.followUp.scheduled", { date: formatRelativeDate(followUpDate) })
     : t(outcome ? "followUp.scheduleAgain" : "followUp.schedule")

@@ -26,7 +26,7 @@ export function RescheduleSheet({ reading, isOpen, onClose }: RescheduleSheetPro
   return (
     <FollowUpSheet
       occurredAt={reading.content.occurredAt}
-      value={getPendingFollowUpDate(reading.content)}
+      value={getPendingFollowUpDate(reading)}
       onChange={storeDate}
       onClose={onClose}
     />

@@ -117,7 +117,7 @@ function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
     querent: content.querent || null,
     querentKey: content.querent ? getLabelKey(content.querent) : null,
     isFavorite: content.isFavorite ? 1 : 0,
-    followUpDate: getPendingFollowUpDate(content),
+    followUpDate: getPendingFollowUpDate(reading),
     isConflictCopy: isConflictCopy(reading) ? 1 : 0,
   }
 }

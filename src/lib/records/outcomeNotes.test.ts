@@ -1,3 +1,5 @@
+import { buildReadingContent } from "@test/factories"
+
 import { appendOutcomeNote, getPendingFollowUpDate, parseOutcomeNotes } from "./outcomeNotes"
 
 it.each([
@@ -20,7 +22,24 @@ it.each([
   [null, "2027-01-08"],
   ["2027-01-07\nEarly", "2027-01-08"],
   ["2027-01-07\nEarly\n\n2027-01-08\nOn the day", null],
-  ["Undated", null],
 ])("with the outcome %j, the pending follow-up date is %s", (outcome, expectedDate) => {
-  expect(getPendingFollowUpDate({ followUpDate: "2027-01-08", outcome })).toBe(expectedDate)
+  const content = buildReadingContent({ followUpDate: "2027-01-08", outcome })
+
+  expect(getPendingFollowUpDate({ content, updatedAt: "2027-02-01T00:00:00Z" })).toBe(expectedDate)
 })
+
+it.each([
+  ["2027-01-07T10:59:00Z", "2027-01-08"],
+  ["2027-01-07T11:00:00Z", null],
+])(
+  "with an undated note and updatedAt %s at UTC+13, the pending date is %s",
+  (updatedAt, expectedDate) => {
+    const content = buildReadingContent({
+      followUpDate: "2027-01-08",
+      outcome: "Undated",
+      utcOffsetMinutes: 780,
+    })
+
+    expect(getPendingFollowUpDate({ content, updatedAt })).toBe(expectedDate)
+  },
+)

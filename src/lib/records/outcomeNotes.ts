@@ -1,4 +1,6 @@
-import type { ReadingContent } from "./schemas/reading"
+import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+
+import type { Reading } from "./types"
 
 // The capture group keeps each date in the result of `split`.
 const DATE_HEADING = /^(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))$/m
@@ -27,14 +29,15 @@ export function appendOutcomeNote(outcome: string, text: string, date: string): 
 
 /**
  * `followUpDate`, unless the last note was written on or after it. An undated note, from an import
- * or from schema version 1, counts as the answer to the follow-up.
+ * or from schema version 1, counts as written at `updatedAt`.
  */
 export function getPendingFollowUpDate({
-  followUpDate,
-  outcome,
-}: Pick<ReadingContent, "followUpDate" | "outcome">): string | null {
-  if (followUpDate === null) return null
-  const lastNote = parseOutcomeNotes(outcome).at(-1)
-  const isAnswered = lastNote && (lastNote.date === null || lastNote.date >= followUpDate)
-  return isAnswered ? null : followUpDate
+  content: { followUpDate, outcome, utcOffsetMinutes },
+  updatedAt,
+}: Pick<Reading, "content" | "updatedAt">): string | null {
+  const lastNote = followUpDate && parseOutcomeNotes(outcome).at(-1)
+  if (!lastNote) return followUpDate
+  const noteDate =
+    lastNote.date ?? formatIsoDate(getRecordedTime({ occurredAt: updatedAt, utcOffsetMinutes }))
+  return noteDate < followUpDate ? followUpDate : null
 }

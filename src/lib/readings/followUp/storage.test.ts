@@ -70,15 +70,18 @@ it("keeps the latest content when it updates followUpDate", async () => {
   })
 })
 
-it("prompts on a new date for a reading with an undated outcome", async () => {
+it("prompts for an undated note of a reading that was last edited before followUpDate", async () => {
+  const content = { followUpDate: "2027-01-08", outcome: "An early note" }
+  await insertReading(database, content, { now: new Date("2027-01-02T12:00") })
+
+  expect((await findPrompt())?.kind).toBe("due")
+})
+
+it("prompts on a new date without changing an undated outcome", async () => {
   const now = new Date("2027-01-02T12:00")
-  const reading = await insertReading(database, { outcome: "It went well" }, { now })
+  const { id: readingId } = await insertReading(database, { outcome: "It went well" }, { now })
 
-  await updateFollowUpDate(
-    database,
-    { readingId: reading.id, followUpDate: "2027-01-08" },
-    { ...GUEST_SCOPE, now },
-  )
+  await updateFollowUpDate(database, { readingId, followUpDate: "2027-01-08" }, GUEST_SCOPE)
 
-  expect((await findPrompt())?.reading.content.outcome).toBe("2027-01-02\nIt went well")
+  expect((await findPrompt())?.reading.content.outcome).toBe("It went well")
 })

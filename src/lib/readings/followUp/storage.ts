@@ -1,15 +1,12 @@
 import dayjs from "dayjs"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { runInTransaction } from "@/lib/database/operations"
 import { saveMinorChange } from "@/lib/records/localWrite"
-import { appendOutcomeNote, parseOutcomeNotes } from "@/lib/records/outcomeNotes"
 import type { JournalScope } from "@/lib/records/scope"
 import type { Reading } from "@/lib/records/types"
 import { loadReadings, selectCountedReadings, type ReadingsQuery } from "@/lib/records/visibility"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 
-import { findReading } from "../storage"
 import type { FollowUpPrompt } from "./schema"
 
 /** A null `followUpDate` cancels the follow-up. */
@@ -36,21 +33,12 @@ export function updateFollowUpDate(
   { readingId, followUpDate }: FollowUpChange,
   scope: JournalScope,
 ): Promise<void> {
-  return runInTransaction(database, async transaction => {
-    const reading = await findReading(transaction, readingId, scope)
-    if (!reading) return
-    const changes = followUpDate
-      ? { followUpDate, outcome: getDatedOutcome(reading, scope.now) }
-      : { followUpDate }
-    await saveMinorChange(transaction, reading, changes, scope)
-  })
-}
-
-/** An undated note would answer every follow-up, so it takes the date of the reading's last edit. */
-function getDatedOutcome({ content: { outcome }, updatedAt }: Reading, now: Date): string | null {
-  if (parseOutcomeNotes(outcome).at(-1)?.date !== null) return outcome
-  const editedAt = new Date(Math.min(Date.parse(updatedAt), now.getTime()))
-  return appendOutcomeNote("", outcome ?? "", formatIsoDate(editedAt))
+  return saveMinorChange(
+    database,
+    { recordType: "reading", id: readingId },
+    { followUpDate },
+    scope,
+  )
 }
 
 /** The latest date comes first, so that a backlog does not hide the follow-up set for today. */
