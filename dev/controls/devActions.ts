@@ -18,6 +18,7 @@ import {
   loadFiveYearJournal,
   resetApp,
   seedJournal,
+  showHiddenJournalNotice,
 } from "./journalActions"
 
 /** Feeds the phone's dev menu, the preview's control panel and Playwright. */
@@ -34,6 +35,10 @@ export const DEV_ACTIONS = {
   completeOnboarding: createJournalAction("Skip onboarding", completeOnboarding),
   deleteGuestDecks: createAction("Journal", "Delete decks without a refresh", deleteGuestDecks),
   deletePhotoFiles: createJournalAction("Delete the photo files", deletePhotoFiles),
+  showHiddenJournalNotice: createJournalAction(
+    "Show the hidden-journal notice",
+    showHiddenJournalNotice,
+  ),
   resetApp: createJournalAction("Erase and start over", resetApp),
 
   advanceOneHour: createClockAction("+1 hour", 1),
@@ -77,6 +82,7 @@ export const DEV_ACTIONS = {
     "Fail to write",
     "isDatabaseWriteFailing",
   ),
+  toggleStorageFull: createFlagToggle("Database", "Storage full", "isStorageFull"),
 
   toggleCardGallery: createFlagToggle("Design", "Show all card faces", "isCardGalleryVisible"),
 } satisfies Record<string, DevAction>

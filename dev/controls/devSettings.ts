@@ -18,6 +18,7 @@ const DEFAULT_FLAGS = {
   isDatabaseOpenFailing: false,
   isDatabaseReadFailing: false,
   isDatabaseWriteFailing: false,
+  isStorageFull: false,
   isCardGalleryVisible: false,
 }
 

@@ -54,6 +54,9 @@ function injectStatementFaults(connection: SqlConnection): SqlConnection {
       if (isFlagSet("isDatabaseWriteFailing") && WRITE_STATEMENT_PATTERN.test(statement)) {
         throw new Error("isDatabaseWriteFailing is set")
       }
+      if (isFlagSet("isStorageFull") && WRITE_STATEMENT_PATTERN.test(statement)) {
+        throw new Error("isStorageFull is set: database or disk is full")
+      }
       return connection.executeQuery(statement, parameters)
     },
   }

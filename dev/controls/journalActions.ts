@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
+import { setSessionFlag } from "@/lib/account/storage"
 import type { Database } from "@/lib/database/createDatabase"
 import { loadProfile, updateProfile } from "@/lib/profile/store"
 import { listDecks } from "@/lib/records/collectionStorage"
@@ -79,6 +80,13 @@ export async function deleteGuestDecks({ services }: DevEnvironment): Promise<vo
   await runWithDatabase(services, async database => {
     for (const deck of await listDecks(database, scope)) await deleteRecord(database, deck, scope)
   })
+}
+
+/** Sets the flag as an update from the first release does. Home shows it after a sign-out. */
+export function showHiddenJournalNotice({ services }: DevEnvironment): Promise<void> {
+  return runWithDatabase(services, database =>
+    setSessionFlag(database, "hiddenJournalNotice", true),
+  )
 }
 
 export async function deletePhotoFiles({ services }: DevEnvironment): Promise<void> {
