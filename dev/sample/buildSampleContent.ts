@@ -2,6 +2,7 @@ import dayjs from "dayjs"
 
 import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import { i18n } from "@/lib/i18n/i18n"
+import { appendOutcomeNote } from "@/lib/records/outcomeNotes"
 import {
   applyCardDefaults,
   applyReadingDefaults,
@@ -28,6 +29,8 @@ export function buildSampleContent(
     .subtract(sample.daysAgo, "day")
   const time = dayjs(`${formatIsoDate(day)}T${sample.time}`)
   const spread = sample.preset && createPreset(sample.preset, time, i18n.getFixedT("en"))
+  const { followUpAfterDays, outcome = null } = sample
+  const followUpDate = followUpAfterDays ? formatIsoDate(day.add(followUpAfterDays, "day")) : null
   return applyReadingDefaults({
     // Early in the day, sample.time of today's readings is later than now.
     ...createRecordedInstant(time.isAfter(now) ? now : time.toDate()),
@@ -41,10 +44,8 @@ export function buildSampleContent(
     cardSystem: deck.content.cardSystem,
     interpretation: sample.interpretation.join(""),
     notes: sample.notes ?? null,
-    followUpDate: sample.followUpAfterDays
-      ? formatIsoDate(day.add(sample.followUpAfterDays, "day"))
-      : null,
-    outcome: sample.outcome ?? null,
+    followUpDate,
+    outcome: outcome && followUpDate ? appendOutcomeNote("", outcome, followUpDate) : outcome,
     tags: sample.tags ?? [],
     querent: sample.querent ?? null,
     isFavorite: sample.isFavorite ?? false,

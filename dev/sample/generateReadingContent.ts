@@ -2,6 +2,7 @@ import dayjs from "dayjs"
 
 import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 import { getCardName } from "@/lib/cards/vocabulary/cardNames"
+import { appendOutcomeNote } from "@/lib/records/outcomeNotes"
 import type { DeckContent } from "@/lib/records/schemas/deck"
 import {
   applyReadingDefaults,
@@ -70,11 +71,12 @@ function generateFollowUp(
   occurredAt: Date,
   random: SeededRandom,
 ): Pick<ReadingContent, "followUpDate" | "outcome"> {
-  const hasFollowUp = random.getBoolean(0.15)
-  return {
-    followUpDate: hasFollowUp ? formatIsoDate(dayjs(occurredAt).add(1, "week")) : null,
-    outcome: hasFollowUp && random.getBoolean(0.9) ? generateParagraph(random) : null,
-  }
+  if (!random.getBoolean(0.15)) return { followUpDate: null, outcome: null }
+  const followUpDate = formatIsoDate(dayjs(occurredAt).add(1, "week"))
+  const outcome = random.getBoolean(0.9)
+    ? appendOutcomeNote("", generateParagraph(random), followUpDate)
+    : null
+  return { followUpDate, outcome }
 }
 
 export function pickCards(deck: DeckContent, count: number, random: SeededRandom): CardIdentity[] {

@@ -22,7 +22,7 @@ it("sets a follow-up at the reminder time on its date", async () => {
 
 it.each([
   ["whose time has passed today", { followUpDate: "2027-01-08" }],
-  ["that has been answered", { ...FOLLOW_UP, outcome: "I stayed" }],
+  ["that has been answered", { ...FOLLOW_UP, outcome: "2027-01-15\nI stayed" }],
   ["of a reading that will be dormant", { ...FOLLOW_UP, occurredAt: subtractDaysFromNow(25) }],
 ])("omits a follow-up %s", async (_title, content) => {
   await insertReading(database, content)
