@@ -39,9 +39,10 @@ export function DraggablePosition(props: DraggablePositionProps) {
   const corner = useSharedValue({ left, top })
   const style = useAnimatedStyle(() => ({ left: corner.get().left, top: corner.get().top }))
 
+  // A viewport that is refitted after a drop can return the card to its previous `left` and `top`.
   useEffect(() => {
     corner.set(withTiming({ left, top }, MOVE_CONFIG))
-  }, [corner, left, top])
+  }, [corner, left, top, viewport.left, viewport.top])
 
   /** The grid point inside the viewport that is nearest to the centre after the translation. */
   const getCenter = (translationX: number, translationY: number) => {
@@ -62,7 +63,7 @@ export function DraggablePosition(props: DraggablePositionProps) {
     },
     onDeactivate: ({ canceled, translationX, translationY }) => {
       const { x, y } = getCenter(translationX, translationY)
-      // A tap with an unsteady finger also activates the gesture.
+      // A tap that moves by MIN_DRAG_DISTANCE activates the gesture, which resets the translation.
       const isTap = Math.hypot(translationX, translationY) < MIN_DRAG_DISTANCE
       scheduleOnRN(onSelect, index)
       if (canceled || isTap) corner.set(withTiming({ left, top }, MOVE_CONFIG))
