@@ -16,7 +16,7 @@ import {
 import type { FormCard, SpreadValues } from "./schema"
 import { addPositions, fitSpread } from "./spreadChange"
 
-export type PickedCard = Omit<FormCard, "id" | "order" | "note">
+type PickedCard = Omit<FormCard, "id" | "order" | "note">
 
 /** `position` is the label that was typed before the card, as in "Advice: The Star". */
 export type CardAssignment = { card: PickedCard; position: string | null }

@@ -1,3 +1,4 @@
+import { mergeGuestRecords } from "@/lib/account/guestMerge"
 import type { Database } from "@/lib/database/createDatabase"
 import { createTestDatabase, insertDeck, insertReading } from "@test/database"
 import { buildCard, PREMIUM_SCOPE } from "@test/factories"
@@ -11,8 +12,11 @@ beforeEach(async () => {
   database = await createTestDatabase()
 })
 
-async function listQuestions(request: JournalRequest): Promise<(string | null)[]> {
-  const { readings } = await listReadings(database, request, PREMIUM_SCOPE)
+async function listQuestions(
+  request: JournalRequest,
+  scope = PREMIUM_SCOPE,
+): Promise<(string | null)[]> {
+  const { readings } = await listReadings(database, request, scope)
   return readings.map(reading => reading.content.question)
 }
 
@@ -54,6 +58,31 @@ it("finds a reading by the second deck of one of its cards", async () => {
   await insertReading(database, { question: "Mixed", deckNameText: "Borrowed", cards })
 
   expect(await listQuestions({ deckKey: deck.id })).toEqual(["Mixed"])
+})
+
+it("filters by a free-text deck name", async () => {
+  await insertReading(database, { question: "Borrowed", deckNameText: "Mia's deck" })
+  await insertReading(database, { question: "No deck" })
+
+  expect(await listQuestions({ deckKey: "name:mia s deck" })).toEqual(["Borrowed"])
+})
+
+it("separates two decks that have the same name", async () => {
+  const pocketDeck = await insertDeck(database, { name: "Twin" })
+  const largeDeck = await insertDeck(database, { name: "Twin" })
+  await insertReading(database, { question: "Pocket", deckId: pocketDeck.id })
+  await insertReading(database, { question: "Large", deckId: largeDeck.id })
+
+  expect(await listQuestions({ deckKey: pocketDeck.id })).toEqual(["Pocket"])
+})
+
+it("filters by the stored name of a deck that belongs to another owner", async () => {
+  const deck = await insertDeck(database, { name: "Moss" }, { userId: "user-a" })
+  await insertReading(database, { question: "Merged", deckId: deck.id, deckNameText: "Moss" })
+  await mergeGuestRecords(database, "user-b")
+  const scope = { ...PREMIUM_SCOPE, userId: "user-b" }
+
+  expect(await listQuestions({ deckKey: "name:moss" }, scope)).toEqual(["Merged"])
 })
 
 it("keeps the readings of a month together after a flight across the date line", async () => {

@@ -16,7 +16,7 @@ const QUARTERS = [
 type Quarter = (typeof QUARTERS)[number]
 
 export type MoonPhaseName = Quarter["start" | "span"]
-export type MoonEvent = "new" | "full"
+type MoonEvent = "new" | "full"
 
 export const MOON_PHASES: MoonPhaseName[] = QUARTERS.flatMap(({ start, span }) => [start, span])
 

@@ -1,16 +1,18 @@
 import dayjs from "dayjs"
+import { range } from "es-toolkit/math/range"
+import ChevronLeft from "lucide-react-native/icons/chevron-left"
+import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { IconButton } from "@/components/ui/IconButton"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { addMonths } from "@/lib/journal/calendar/monthGrid"
 import { useReadingCountsByMonth } from "@/lib/journal/calendar/queries"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { capitalizeText } from "@/lib/utils/text"
-
-import { PeriodStepper } from "./PeriodStepper"
 
 const MONTHS_PER_YEAR = 12
 
@@ -28,13 +30,23 @@ export function MonthPicker({ value, onChange }: MonthPickerProps) {
 
   return (
     <>
-      <PeriodStepper unit="year" onStep={step => setYear(year + step)}>
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon={ChevronLeft}
+          label={t("calendar.previous.year")}
+          onPress={() => setYear(year - 1)}
+        />
         <Text variant="heading" aria-live="polite">
           {year}
         </Text>
-      </PeriodStepper>
+        <IconButton
+          icon={ChevronRight}
+          label={t("calendar.next.year")}
+          onPress={() => setYear(year + 1)}
+        />
+      </View>
       <View role="radiogroup" className="-m-1 flex-row flex-wrap">
-        {Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
+        {range(MONTHS_PER_YEAR).map(index => {
           const month = addMonths(`${year}-01`, index)
           const count = readingCounts[month] ?? 0
           const countLabel = t("common.counts.readingCount", { count })

@@ -1,23 +1,18 @@
 import { useNavigation } from "@react-navigation/native"
-import Trash from "lucide-react-native/icons/trash"
-import { useRef, useState, type ComponentRef } from "react"
+import { useRef, type ComponentRef } from "react"
 import { useTranslation } from "react-i18next"
 import type { TextInput } from "react-native"
 
-import { DeleteRecordDialog } from "@/components/records/DeleteRecordDialog"
 import { showDiscardError } from "@/components/records/drafts/DiscardDialog"
 import { DraftGate } from "@/components/records/drafts/DraftGate"
 import { EditorHeader } from "@/components/records/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/records/drafts/RestoredDraftNotice"
-import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
-import { Button } from "@/components/ui/Button"
 import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { showToast } from "@/components/ui/showToast"
 import type { DraftSession } from "@/lib/records/drafts/types"
 import { MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from "@/lib/records/schemas/reading"
 import type { Spread } from "@/lib/records/types"
-import { useRecordsOfSpread } from "@/lib/spreads/queries"
 import {
   buildSpreadFormValues,
   useSpreadForm,
@@ -28,6 +23,7 @@ import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import type { SpreadDesignerParams } from "@/navigation/routes"
 
 import { DesignField } from "./DesignField"
+import { DeleteSpreadButton, SpreadSyncNotices } from "./StoredSpreadControls"
 
 type SpreadDesignerProps = SpreadDesignerParams & {
   /** Must leave the screen. */
@@ -101,55 +97,5 @@ function DesignerForm({ session, onSaved }: DesignerFormProps) {
         <DeleteSpreadButton spreadId={session.id} onDeleted={closeDesigner} />
       )}
     </ScrollScreen>
-  )
-}
-
-type StoredSpreadProps = { spreadId: string; onDeleted: () => void }
-
-function SpreadSyncNotices({ spreadId, onDeleted }: StoredSpreadProps) {
-  const { data: records } = useRecordsOfSpread(spreadId)
-  const [dialogRecord, setDialogRecord] = useState<Spread | null>(null)
-  const record = records?.find(({ id }) => id === spreadId)
-
-  return (
-    <>
-      {record && <RecordSyncNotices record={record} onDelete={() => setDialogRecord(record)} />}
-      {dialogRecord && (
-        <DeleteRecordDialog
-          record={dialogRecord}
-          onClose={() => setDialogRecord(null)}
-          onDeleted={onDeleted}
-        />
-      )}
-    </>
-  )
-}
-
-function DeleteSpreadButton({ spreadId, onDeleted }: StoredSpreadProps) {
-  const { t } = useTranslation()
-  const { data: records = [] } = useRecordsOfSpread(spreadId)
-  // A copy, because the deletion empties `records` while the dialog is still open.
-  const [[record, ...duplicates], setDialogRecords] = useState<Spread[]>([])
-
-  return (
-    <>
-      {records.length > 0 && (
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t("common.delete")}
-          onPress={() => setDialogRecords(records)}
-          className="mt-2"
-        />
-      )}
-      {record && (
-        <DeleteRecordDialog
-          record={record}
-          duplicates={duplicates}
-          onClose={() => setDialogRecords([])}
-          onDeleted={onDeleted}
-        />
-      )}
-    </>
   )
 }

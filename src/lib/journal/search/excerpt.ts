@@ -16,7 +16,7 @@ const MAX_EXCERPT_LENGTH = 160
 /** About what a row shows of its title before truncating it. */
 const VISIBLE_TITLE_LENGTH = 48
 
-export type MatchDescription = {
+type MatchDescription = {
   /** The patterns to highlight in the title and in `excerpt`. */
   patterns: string[]
   /** The matches that the title does not show, or "". */
@@ -86,7 +86,7 @@ function trimToFirstMatch(line: string, patterns: string[]): string {
   if (matchIndex <= MAX_LEADING_LENGTH) return createExcerpt(line, MAX_EXCERPT_LENGTH)
 
   const leadingText = line.slice(matchIndex - MAX_LEADING_LENGTH, matchIndex)
-  // Starts after the word that the cut splits. A script without spaces starts at the cut.
+  // Drops the partial first word of `leadingText`, unless it contains no space.
   const text = leadingText.slice(leadingText.indexOf(" ") + 1) + line.slice(matchIndex)
   return `…${createExcerpt(text, MAX_EXCERPT_LENGTH)}`
 }

@@ -11,6 +11,7 @@ import type { ReadingsQuery } from "@/lib/records/visibility"
 import { createCardFinder } from "./cardFinder"
 import { parseSearchTerms, type SearchTerm } from "./terms"
 
+/** The initial, which may be stored as a capital, and the frequent letters after it. Leaves 3 characters. */
 const INITIAL_AND_COMMON_LETTERS = /^.[aeinorst]*(?=.{3})/u
 
 type Predicate = RawBuilder<boolean>
