@@ -12,6 +12,7 @@ import {
   type SyncDevice,
 } from "@test/sync/SyncDevice"
 
+import type { SimulatedRecord } from "./records"
 import { SteppedCycle } from "./SteppedCycle"
 
 const DEVICE_COUNT = 3

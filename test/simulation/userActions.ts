@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 
-import { RETENTION_MS, restoreRecords } from "@/lib/journal/recentlyDeleted/deletions"
+import { RETENTION_MS } from "@/lib/journal/recentlyDeleted/deletions"
+import { restoreRecords } from "@/lib/journal/recentlyDeleted/storage"
 import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
 import { deleteRecord, saveRecord } from "@/lib/records/localWrite"
 import { ARCHETYPES, PACES } from "@/lib/records/schemas/profile"
