@@ -56,7 +56,7 @@ describe.each([
   })
 
   it("deletes the exported files", async () => {
-    await device.documents.createPdf("journal.pdf", "")
+    await device.documents.createPdf("journal.pdf", "", "a4")
 
     await eraseData()
 

@@ -4,7 +4,7 @@ import { loadStoredState } from "./loadStoredState"
 
 it("deletes the exports of the previous run", async () => {
   const services = createTestServices()
-  await services.documents.createPdf("journal.pdf", "")
+  await services.documents.createPdf("journal.pdf", "", "a4")
 
   await loadStoredState(services)
 

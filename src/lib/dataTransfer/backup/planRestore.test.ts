@@ -84,6 +84,15 @@ describe("a reading with one id", () => {
     expect((await restoreSource()).photoCount).toBe(1)
   })
 
+  it("gets a conflict copy of a concurrent version that is earlier", async () => {
+    await editNotes(source, "backup")
+    await editReading(target.database, reading, { notes: "phone" }, { now: new Date("2027-01-09") })
+
+    await restoreSource()
+
+    expect(await listTargetNotes()).toEqual(["backup (copy)", "phone"])
+  })
+
   it("gets one conflict copy of a concurrent version", async () => {
     await editNotes(source, "backup")
     await editNotes(target, "phone")
