@@ -1,4 +1,5 @@
 import { partition } from "es-toolkit/array/partition"
+import { zip } from "es-toolkit/array/zip"
 import { isEqual } from "es-toolkit/predicate/isEqual"
 
 import type { Database } from "@/lib/database/createDatabase"
@@ -8,12 +9,13 @@ import { refreshReferences, resolveReading, type Collection } from "@/lib/record
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import { buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
-import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
-import type { OwnerScope, WriteScope } from "@/lib/records/scope"
+import type { WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import type { Deck, DeckCard } from "@/lib/records/types"
 import { loadReadings, selectOwnedReadings } from "@/lib/records/visibility"
+
+import { listCardEntries } from "./cards/entryStorage"
 
 /**
  * Also deletes the deck's card entries that no reading uses, with the deck's `deletedAt`. The other
@@ -29,10 +31,13 @@ export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): P
         resolveReading(collection, content).cards.map(getDeckCardKey),
       ),
     )
-    const [usedEntries, unusedEntries] = partition(
-      await listEntries(transaction, deck, scope),
-      entry => drawnCardKeys.has(getDeckCardKey(identifyDeckCard(collection, entry.content))),
-    )
+    const entries = await listCardEntries(transaction, { deckKey: deck.id }, scope)
+    const [usedEntries, unusedEntries] = partition(entries, ({ content }) => {
+      const card = identifyDeckCard(collection, content)
+      // After a change of card system, a deck's entry can hold a meaning that all decks show.
+      const hasSharedMeaning = card.cardKey !== null && content.meaning !== null
+      return hasSharedMeaning || drawnCardKeys.has(getDeckCardKey(card))
+    })
 
     await putRecords(transaction, [
       ...readings.flatMap(reading => {
@@ -53,17 +58,6 @@ export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): P
   })
 }
 
-async function listEntries(database: Database, deck: Deck, scope: OwnerScope): Promise<DeckCard[]> {
-  const rowIds = database
-    .selectFrom("deckCards")
-    .select("recordRowId")
-    .where("deckKey", "=", deck.id)
-  const rows = await selectLiveRecords(database, "deckCard", scope)
-    .where("rowId", "in", rowIds)
-    .execute()
-  return rows.map(parseRecordRow<DeckCard>)
-}
-
 function refreshEntry(collection: Collection, entry: DeckCard): DeckCard {
   const { deckId, deckNameText, cardKey } = identifyDeckCard(collection, entry.content)
   return { ...entry, content: { ...entry.content, deckId, deckNameText, cardKey } }
@@ -71,7 +65,9 @@ function refreshEntry(collection: Collection, entry: DeckCard): DeckCard {
 
 /** A missing `deckId` or `cardSystem` changes nothing that is shown, so it causes no rewrite. */
 function isOutdated(stored: ReadingContent, refreshed: ReadingContent): boolean {
-  const hasWrongSystem = stored.cardSystem !== null && stored.cardSystem !== refreshed.cardSystem
+  const hasWrongSystem = zip([stored, ...stored.cards], [refreshed, ...refreshed.cards]).some(
+    ([{ cardSystem }, reference]) => cardSystem !== null && cardSystem !== reference.cardSystem,
+  )
   return hasWrongSystem || !isEqual(listNamesAndKeys(stored), listNamesAndKeys(refreshed))
 }
 

@@ -1,5 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
+import { loadCollection } from "@/lib/records/collectionStorage"
 import { saveRecord } from "@/lib/records/localWrite"
 import {
   listFormerNames,
@@ -9,6 +10,8 @@ import {
 import type { WriteScope } from "@/lib/records/scope"
 import { findLiveRecord } from "@/lib/records/storage"
 import type { Deck, RecordEdit } from "@/lib/records/types"
+
+import { copyCatalogMeanings } from "./cards/systemChange"
 
 /** A renamed deck keeps its earlier name, which readings may store without its id. */
 export function saveDeck(
@@ -24,12 +27,11 @@ export function saveDeck(
     )
     const names = [...(storedDeck ? [storedDeck.content.name] : []), ...edit.content.formerNames]
     const formerNames = listFormerNames(edit.content.name, names).slice(0, MAX_FORMER_NAME_COUNT)
-    return saveRecord(
-      transaction,
-      "deck",
-      { ...edit, content: { ...edit.content, formerNames } },
-      scope,
-    )
+    const content = { ...edit.content, formerNames }
+    const previousCollection = await loadCollection(transaction, scope)
+    const deck = await saveRecord(transaction, "deck", { ...edit, content }, scope)
+    await copyCatalogMeanings(transaction, { deckKey: deck.id, previousCollection }, scope)
+    return deck
   })
 }
 

@@ -15,6 +15,7 @@ import { loadCollectionRecords } from "./collectionStorage"
 
 const ORACLE = { name: "Tide", kind: "oracle", cardSystem: "custom" } as const
 const LATER = { now: new Date(NOW.getTime() + 1_000) }
+const LATEST = { now: new Date(NOW.getTime() + 2_000) }
 
 let database: Database
 
@@ -50,7 +51,7 @@ it("resolves the cards of a typed deck again when that deck is added", async () 
   expect(await countStoredIdentities()).toBe(2)
 })
 
-it("keeps a card whole when its deck is corrected from tarot to oracle", async () => {
+it("keeps one identity for a card when its deck is corrected from tarot to oracle", async () => {
   const deck = await insertDeck(database)
   await insertDraw({ deckId: deck.id }, "The Moon", { cardKey: "the_moon" })
   await editDeck(database, deck, ORACLE)
@@ -136,6 +137,21 @@ describe("a renamed card", () => {
     await insertDeckCard(database, { ...TYPED_DECK, name: "Otter", formerNames: ["Ottre"] })
 
     expect(await listDrawCounts()).toEqual([["Ottre", null, 1]])
+  })
+
+  it("joins two renamed cards that a third entry has merged", async () => {
+    await insertDraw(TYPED_DECK, "Ottre")
+    await insertDraw(TYPED_DECK, "Otter")
+    await insertDeckCard(database, { ...TYPED_DECK, name: "Otter", formerNames: ["Ottre"] })
+    await insertDeckCard(database, { ...TYPED_DECK, name: "Pup", formerNames: ["Ottre"] }, LATER)
+
+    await insertDeckCard(
+      database,
+      { ...TYPED_DECK, name: "Sea Otter", formerNames: ["Otter"] },
+      LATEST,
+    )
+
+    expect(await listDrawCounts()).toEqual([["Sea Otter", null, 2]])
   })
 
   it("takes the later name when two devices have renamed it", async () => {

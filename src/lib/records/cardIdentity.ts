@@ -1,3 +1,7 @@
+import { compact } from "es-toolkit/array/compact"
+import { sortBy } from "es-toolkit/array/sortBy"
+import { uniq } from "es-toolkit/array/uniq"
+
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
 import { matchCardName } from "@/lib/cards/matching/matchCardName"
@@ -39,15 +43,24 @@ export function createCardIndex(
   renamedEntries: DeckCardContent[],
 ): CardIndex {
   const renamedCardsByKey = new Map<string, IdentifiedCard>()
+  const ranksByCard = new Map<IdentifiedCard, number>()
   for (const entry of renamedEntries) {
     const aliases = listAliases(deckIndex, entry)
     const card = { ...identifyEntry(deckIndex, entry), name: entry.name, isRenamed: true }
     const keys = [card, ...aliases].map(getDeckCardKey)
-    const newerCard = keys
-      .map(key => renamedCardsByKey.get(key))
-      .find(other => other && (card.cardKey === null || other.cardKey === card.cardKey))
+    const linkedCards = uniq(compact(keys.map(key => renamedCardsByKey.get(key))))
+    ranksByCard.set(card, ranksByCard.size)
+    const [newestCard = card, ...olderCards] = sortBy(
+      linkedCards.filter(other => canMergeInto(card, other)),
+      [other => ranksByCard.get(other)],
+    )
+    for (const olderCard of olderCards.filter(other => canMergeInto(other, newestCard))) {
+      for (const [key, other] of renamedCardsByKey) {
+        if (other === olderCard) renamedCardsByKey.set(key, newestCard)
+      }
+    }
     for (const key of keys) {
-      if (!renamedCardsByKey.has(key)) renamedCardsByKey.set(key, newerCard ?? card)
+      if (!renamedCardsByKey.has(key)) renamedCardsByKey.set(key, newestCard)
     }
   }
   return { ...deckIndex, renamedCardsByKey }
@@ -75,6 +88,11 @@ export function getIdentityOfKey(deckCardKey: string): string {
   return deckCardKey.slice(deckCardKey.indexOf(KEY_SEPARATOR) + 1)
 }
 
+/** A catalog card keeps its `cardKey`, so two catalog cards never merge. */
+function canMergeInto(card: IdentifiedCard, target: IdentifiedCard): boolean {
+  return card.cardKey === null || card.cardKey === target.cardKey
+}
+
 function applyRename(index: CardIndex, card: IdentifiedCard): IdentifiedCard {
   const renamedCard = index.renamedCardsByKey.get(getDeckCardKey(card))
   // An entry does not store the system of a typed or deleted deck.
@@ -89,16 +107,16 @@ function identifyStoredCard(index: DeckIndex, reference: CardReference): Identif
   return Object.assign(deck, { name, cardKey, isFreeText, identity, isRenamed: false })
 }
 
-/** After its deck's system was corrected, only a former name of `entry` may name the catalog card. */
+/** Also matches `formerNames` against the catalog, for a `cardKey` that predates a change of system. */
 function identifyEntry(index: DeckIndex, entry: DeckCardContent): IdentifiedCard {
-  // Beside a cardKey, isFreeText describes the names only: a free-text card was merged into this one.
+  // An entry has both `isFreeText` and a `cardKey` after a free-text card merged into a catalog card.
   const isFreeText = entry.isFreeText && entry.cardKey === null
   const card = identifyStoredCard(index, { ...entry, isFreeText, cardSystem: null })
   const formerCards = entry.formerNames.map(name => identifyStoredCard(index, { ...card, name }))
   return [card, ...formerCards].find(({ cardKey }) => cardKey !== null) ?? card
 }
 
-/** A card for each name of `entry`. A catalog name is omitted, so that a free-text card keeps it. */
+/** The non-catalog card that each current or former name of `entry` identifies. */
 function listAliases(index: DeckIndex, entry: DeckCardContent): IdentifiedCard[] {
   return [entry.name, ...entry.formerNames]
     .map(name => identifyStoredCard(index, { ...entry, name, cardKey: null, cardSystem: null }))
@@ -109,7 +127,7 @@ function findCardKey(reference: CardReference, cardSystem: CardSystem | null): s
   if (cardSystem === null || isKeyOfSystem(reference.cardKey, cardSystem)) return reference.cardKey
 
   const { cardKeys, isFullName } = matchCardName(reference.name, cardSystem)
-  // The picker expands shorthand, so stored shorthand names a card only if the system was wrong.
+  // The picker expands shorthand under the stored system, so it is matched only under another one.
   const hasSystemChanged = reference.cardSystem !== null && reference.cardSystem !== cardSystem
   const [cardKey = null, ...otherKeys] = isFullName || hasSystemChanged ? cardKeys : []
   return otherKeys.length === 0 ? cardKey : null

@@ -1,8 +1,9 @@
 import { groupBy } from "es-toolkit/array/groupBy"
 
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
+import { matchCardName } from "@/lib/cards/matching/matchCardName"
 import { getCardName } from "@/lib/cards/vocabulary/cardNames"
-import type { Language } from "@/lib/i18n/languages"
+import { LANGUAGES, type Language } from "@/lib/i18n/languages"
 
 import {
   createCardIndex,
@@ -79,7 +80,7 @@ export function resolveDrawnCard(
   card: CardReference,
   readingDeck: DeckReference,
 ): ResolvedCard {
-  return resolveCard(collection, { ...card, ...getCardDeck(card, readingDeck) })
+  return applySuitName(resolveCard(collection, { ...card, ...getCardDeck(card, readingDeck) }))
 }
 
 export function resolveReading(collection: Collection, content: ReadingContent): ResolvedReading {
@@ -108,8 +109,22 @@ export function refreshReferences(collection: Collection, content: ReadingConten
 /** The name of a card outside any one reading. A catalog card takes the app's language. */
 export function getDisplayName(card: IdentifiedCard, language: Language): string {
   const catalogCard = findCatalogCard(card.cardKey)
-  // Only the stored name shows what a deck of unknown system calls the card.
-  const isSystemUnknown = card.cardSystem === null && card.deckNameText !== null
-  if (!catalogCard || card.isRenamed || isSystemUnknown) return card.name
+  if (!catalogCard || card.isRenamed || hasUnknownNaming(card)) return card.name
   return getCardName(catalogCard.key, card.cardSystem, language, card.suitNames)
+}
+
+/** A typed or deleted deck stores no `suitNames`, and may store no `cardSystem`. */
+function hasUnknownNaming(card: IdentifiedCard): boolean {
+  if (card.isInCollection || card.deckNameText === null) return false
+  return card.cardSystem === null || matchCardName(card.name, card.cardSystem).cardKeys.length === 0
+}
+
+/** Applies the deck's `suitNames` to a catalog name that was stored earlier, in that name's language. */
+function applySuitName(card: ResolvedCard): ResolvedCard {
+  const { cardSystem, suitNames } = card
+  const key = suitNames && !card.isRenamed ? findCatalogCard(card.cardKey)?.key : undefined
+  const language = key && LANGUAGES.find(code => getCardName(key, cardSystem, code) === card.name)
+  return key && language
+    ? { ...card, name: getCardName(key, cardSystem, language, suitNames) }
+    : card
 }

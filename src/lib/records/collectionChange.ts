@@ -56,9 +56,11 @@ async function listAffectedRowIds(
 
   const deckKeyList = selectJsonValues(deckKeys)
   const identityList = selectJsonValues(identities)
+  // deckReferences has one row for each deckKey, so it can lack the deckId of a second deck.
   const { rows } = await sql<{ recordRowId: number }>`
     select recordRowId from deckReferences where deckKey in ${deckKeyList} or deckId in ${deckKeyList}
     union select recordRowId from drawnCards where identity in ${identityList}
+    union select recordRowId from drawnCards where deckId in ${deckKeyList}
     union select recordRowId from deckCards where identity in ${identityList}`.execute(database)
   return rows.map(row => row.recordRowId)
 }

@@ -10,7 +10,11 @@ import type { Deck, DeckCard } from "./types"
 
 /** Owned and wished decks, oldest first. */
 export async function listDecks(database: Database, scope: OwnerScope): Promise<Deck[]> {
-  const rows = await selectLiveRecords(database, "deck", scope).orderBy("createdAt").execute()
+  const rows = await selectLiveRecords(database, "deck", scope)
+    .orderBy("createdAt")
+    // A conflict copy has the `createdAt` of its source, and must follow it on every device.
+    .orderBy(sql`iif(conflictSourceId is null, '', id)`)
+    .execute()
   return rows.map(parseRecordRow<Deck>)
 }
 
@@ -60,6 +64,7 @@ function listCardPhotos(
     .where("photoId", "is not", null)
     .where(isInOwnerScope("deckCards", scope))
     .orderBy("updatedAt")
+    .orderBy("photoId")
     .$narrowType<{ photoId: NotNull }>()
     .execute()
 }

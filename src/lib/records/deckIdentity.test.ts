@@ -3,9 +3,10 @@ import { deleteDeck } from "@/lib/decks/deletion"
 import { listDeckFilters } from "@/lib/journal/deckFilters"
 import { listReadings } from "@/lib/journal/storage"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
-import { buildCard, GUEST_SCOPE } from "@test/factories"
+import { buildCard, GUEST_SCOPE, NOW } from "@test/factories"
 
 import { findRecord, putRecords, removeRecords } from "./storage"
+import { buildConflictCopy } from "./version"
 
 let database: Database
 
@@ -85,4 +86,30 @@ it("keeps the readings of a renamed deck together after its deletion", async () 
   await deleteDeck(database, deck, GUEST_SCOPE)
 
   expect(await countReadingsByDeckName()).toEqual({ Fern: 2 })
+})
+
+it("returns a reading to its restored second deck, whose name the first deck also has", async () => {
+  const firstDeck = await insertDeck(database, { name: "Moss" })
+  const secondDeck = await insertDeck(
+    database,
+    { name: "Moss" },
+    { now: new Date(NOW.getTime() + 1) },
+  )
+  const cards = [buildCard({ deckId: secondDeck.id })]
+  await insertReading(database, { deckId: firstDeck.id, cards })
+  await deleteDeck(database, secondDeck, GUEST_SCOPE)
+
+  await putRecords(database, [secondDeck])
+
+  expect((await listReadings(database, { deckKey: secondDeck.id }, GUEST_SCOPE)).matchCount).toBe(1)
+})
+
+it("assigns a name to a deck before its conflict copy, in any pull order", async () => {
+  await insertReading(database, { deckNameText: "Moss" })
+  const deck = await insertDeck(database, { name: "Moss" })
+  await removeRecords(database, [deck.id])
+
+  await putRecords(database, [buildConflictCopy(deck), deck])
+
+  expect((await listReadings(database, { deckKey: deck.id }, GUEST_SCOPE)).matchCount).toBe(1)
 })

@@ -34,7 +34,7 @@ type CardEdit = CardChanges & {
 
 /**
  * The records that store `edit` and merge the card's entries: one entry in each deck, or several if
- * one cannot hold the meanings or the former names. A catalog card's meaning goes to no deck.
+ * one cannot hold the meanings or the former names. A catalog card's meaning has no `deckId`.
  */
 export function buildEditRecords(
   collection: Collection,
@@ -72,9 +72,13 @@ export function filterByDeck(
   return entries.filter(entry => identifyDeckCard(collection, entry.content).deckKey === deckKey)
 }
 
-/** `entries` are newest first. */
+/** The photo id breaks a tie, as it does for `Collection.photoIdsByKey`. */
 export function findLatestPhoto(entries: DeckCard[]): Photo | null {
-  return entries.find(entry => entry.content.photo)?.content.photo ?? null
+  const photoEntries = entries.filter(entry => entry.content.photo)
+  return (
+    sortBy(photoEntries, ["updatedAt", entry => entry.content.photo?.id]).at(-1)?.content.photo ??
+    null
+  )
 }
 
 function buildContents(
@@ -88,10 +92,10 @@ function buildContents(
   const storedNames = storedContents
     .filter(content => content.formerNames.length > 0)
     .flatMap(content => [...content.formerNames, content.name])
-  const aliases = listAliases(card.name, [...formerNames, ...storedNames])
-  const nameChunks = chunk(aliases, MAX_FORMER_NAME_COUNT)
+  const mergedNames = mergeFormerNames(card.name, [...formerNames, ...storedNames])
+  const nameChunks = chunk(mergedNames, MAX_FORMER_NAME_COUNT)
   const texts = packMeanings(meanings)
-  // A catalog card is in its deck without an entry.
+  // A catalog card needs an entry only to hold a photo, former names or a meaning.
   const minEntryCount = card.cardKey === null || photo ? 1 : 0
   const entryCount = Math.max(minEntryCount, nameChunks.length, texts.length)
 
@@ -107,9 +111,9 @@ function buildContents(
 }
 
 /** A change of case or accents keeps one former name, because that marks the card as renamed. */
-function listAliases(name: string, formerNames: string[]): string[] {
-  const aliases = listFormerNames(name, formerNames)
-  return aliases.length > 0 ? aliases : formerNames.slice(0, 1)
+function mergeFormerNames(name: string, formerNames: string[]): string[] {
+  const distinctNames = listFormerNames(name, formerNames)
+  return distinctNames.length > 0 ? distinctNames : formerNames.slice(0, 1)
 }
 
 /** Writes `contents` over `entries`. Unchanged entries are omitted, and surplus ones are deleted. */

@@ -27,23 +27,29 @@ export async function listCardEntries(
   return rows.map(parseRecordRow<DeckCard>)
 }
 
-/**
- * The entries whose deletion removes `card` from its deck. Empty for a catalog card, and for a card
- * of any reading, dormant ones included.
- */
+/** The entries whose deletion removes a card from its deck. Empty for a catalog or a drawn card. */
 export async function listRemovableEntries(
   database: Database,
   { cardKey, identity }: Pick<IdentifiedCard, "cardKey" | "identity">,
   scope: OwnerScope,
 ): Promise<DeckCard[]> {
-  if (cardKey !== null) return []
+  if (cardKey !== null || (await isCardDrawn(database, identity, scope))) return []
+  return listCardEntries(database, { identity }, scope)
+}
+
+/** True if any of the owner's readings has the card `identity`, dormant ones included. */
+export async function isCardDrawn(
+  database: Database,
+  identity: string,
+  scope: OwnerScope,
+): Promise<boolean> {
   const draw = await selectOwnedReadings(database, scope)
     .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
     .select("drawnCards.id")
     .where("identity", "=", identity)
     .limit(1)
     .executeTakeFirst()
-  return draw ? [] : listCardEntries(database, { identity }, scope)
+  return draw !== undefined
 }
 
 /** The latest photos of the visible readings in which `card` was drawn from its deck. */

@@ -2,17 +2,12 @@ import { differenceBy } from "es-toolkit/array/differenceBy"
 import { partition } from "es-toolkit/array/partition"
 import { sortBy } from "es-toolkit/array/sortBy"
 import { uniqBy } from "es-toolkit/array/uniqBy"
-import { sql, type RawBuilder } from "kysely"
 
 import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
+import { getCardName } from "@/lib/cards/vocabulary/cardNames"
 import type { Database } from "@/lib/database/createDatabase"
 import type { Language } from "@/lib/i18n/languages"
-import {
-  identifyCard,
-  identifyDeckCard,
-  type CardReference,
-  type IdentifiedCard,
-} from "@/lib/records/cardIdentity"
+import { identifyCard, identifyDeckCard, type CardReference } from "@/lib/records/cardIdentity"
 import {
   attachPhotoId,
   getDisplayName,
@@ -20,9 +15,9 @@ import {
   type ResolvedCard,
 } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
-import { resolveDeck, type DeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
+import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
 import { CARD_REFERENCE_COLUMNS, isReadingOfDeck } from "@/lib/records/drawnCardRows"
-import { isInOwnerScope, type JournalScope } from "@/lib/records/scope"
+import { getOwnerId, type JournalScope } from "@/lib/records/scope"
 import type { DeckCard } from "@/lib/records/types"
 import { isCountedForUser } from "@/lib/records/visibility"
 
@@ -56,32 +51,39 @@ export async function loadStoredCards(
   deckKey: string,
   scope: JournalScope,
 ): Promise<StoredCards> {
-  // Testing each of the deck's readings is faster than joining one to each draw.
-  function isInReading(predicate: RawBuilder<boolean>): RawBuilder<boolean> {
-    return sql`recordRowId not in
-      (select recordRowId from readings where ${isReadingOfDeck(deckKey)} and not ${predicate})`
-  }
-
-  // With max(), SQLite takes the key columns from the latest draw, which has the latest spelling.
-  const latestDraws = database
-    .selectFrom("drawnCards")
-    .select(({ fn }) => [
-      "recordRowId",
-      "id",
-      fn.max("drawnAt").as("lastDrawnAt"),
-      fn
-        .countAll<number>()
-        .filterWhere(isInReading(isCountedForUser(scope)))
-        .as("drawCount"),
-    ])
-    .where("deckKey", "=", deckKey)
-    .where(isInReading(isInOwnerScope("readings", scope)))
-    .groupBy("identity")
-  // The aggregate needs only the index, so the names are read once for each card.
   const rows = await database
-    .selectFrom(latestDraws.as("latest"))
-    .innerJoin("drawnCards", "drawnCards.recordRowId", "latest.recordRowId")
-    .whereRef("drawnCards.id", "=", "latest.id")
+    // Testing each of the deck's readings once is faster than joining one to each draw.
+    .with(
+      table => table("uncountedReadings").materialized(),
+      query =>
+        query
+          .selectFrom("readings")
+          .select(["recordRowId", "ownerId"])
+          .where(isReadingOfDeck(deckKey))
+          .where(({ not }) => not(isCountedForUser(scope))),
+    )
+    .with("latestDraws", query => {
+      const uncountedRowIds = query.selectFrom("uncountedReadings").select("recordRowId")
+      // With max(), SQLite takes `recordRowId` and `id` from the latest draw.
+      return query
+        .selectFrom("drawnCards")
+        .select(({ fn }) => [
+          "recordRowId",
+          "id",
+          fn.max("drawnAt").as("lastDrawnAt"),
+          fn
+            .countAll<number>()
+            .filterWhere("recordRowId", "not in", uncountedRowIds)
+            .as("drawCount"),
+        ])
+        .where("deckKey", "=", deckKey)
+        .where("recordRowId", "not in", uncountedRowIds.where("ownerId", "!=", getOwnerId(scope)))
+        .groupBy("identity")
+    })
+    // The aggregate reads only the index, so the names are read once for each card.
+    .selectFrom("latestDraws")
+    .innerJoin("drawnCards", "drawnCards.recordRowId", "latestDraws.recordRowId")
+    .whereRef("drawnCards.id", "=", "latestDraws.id")
     .select([...CARD_REFERENCE_COLUMNS, "identity", "drawCount", "lastDrawnAt"])
     .execute()
 
@@ -106,8 +108,14 @@ export function buildKnownCards(
   stored: StoredCards,
 ): KnownCard[] {
   const drawsByIdentity = new Map(stored.drawnCards.map(card => [card.identity, card]))
+  const resolvedDeck = resolveDeck(collection, deck)
+  const { cardSystem, cardCount } = resolvedDeck
+  const systemCards = (cardSystem ? listCatalogCards(cardSystem, cardCount) : []).map(({ key }) => {
+    const name = drawsByIdentity.get(key)?.name ?? getCardName(key, cardSystem, language)
+    return identifyCard(collection, { ...resolvedDeck, name, cardKey: key, isFreeText: false })
+  })
   const listedCards = [
-    ...listSystemCards(collection, resolveDeck(collection, deck)),
+    ...systemCards,
     ...stored.entries.map(entry => identifyDeckCard(collection, entry.content)),
   ]
   const learnedCards = differenceBy(stored.drawnCards, listedCards, card => card.identity).map(
@@ -121,11 +129,4 @@ export function buildKnownCards(
     const name = getDisplayName(card, language)
     return { ...attachPhotoId(collection, card), name, drawCount, lastDrawnAt }
   })
-}
-
-function listSystemCards(collection: Collection, deck: ResolvedDeck): IdentifiedCard[] {
-  if (deck.cardSystem === null) return []
-  return listCatalogCards(deck.cardSystem, deck.cardCount).map(({ key }) =>
-    identifyCard(collection, { name: key, cardKey: key, isFreeText: false, ...deck }),
-  )
 }

@@ -15,7 +15,7 @@ export type RenamePlan =
   /** "reject": both are catalog cards, which never merge. */
   | { action: "merge" | "reject"; otherCard: IdentifiedCard }
 
-/** Returns a lookup of the deck's cards that have a name, followed by the card that it resolves to. */
+/** The lookup lists the `knownCards` whose current name is `name`, then the one that it identifies. */
 export function createNameLookup({
   collection,
   deck,
