@@ -88,7 +88,7 @@ describe("a reading with a null layout and any orders", () => {
     }
   }
 
-  it("is arranged the same after it is opened and saved", () => {
+  it("is arranged the same after it is opened and saved", async () => {
     const property = fc.property(
       fc.constantFrom(...READING_TYPES),
       fc.array(cardArbitrary, { maxLength: 6 }),
@@ -104,7 +104,7 @@ describe("a reading with a null layout and any orders", () => {
       },
     )
 
-    fc.assert(property, { seed: 1, numRuns: 500 })
+    await fc.assert(property, { seed: 1, numRuns: 500 })
   })
 })
 

@@ -104,3 +104,9 @@ it("swaps two cards while their typed labels stay", () => {
 
   expect(formatPositions(values)).toEqual(["Keep:B", "Drop:A", "Future:"])
 })
+
+it("moves a note with its card", () => {
+  const values = updateCard(placeLine(THREE_CARDS, 0, "Owl"), 0, { note: "Wait" })
+
+  expect(swapCards(values, 0, 1).cards).toMatchObject([{ order: 1, note: "Wait" }])
+})

@@ -97,7 +97,7 @@ describe("any sequence of spread and deck changes", () => {
     deck: deckArbitrary,
   })
 
-  it("keeps every card with its note, its typed label and its deck", () => {
+  it("keeps every card with its note, its typed label and its deck", async () => {
     const property = fc.property(
       spreadChangeArbitrary,
       fc.array(drawArbitrary, { minLength: 1, maxLength: 14 }),
@@ -127,6 +127,6 @@ describe("any sequence of spread and deck changes", () => {
       },
     )
 
-    fc.assert(property, { seed: 15, numRuns: 500 })
+    await fc.assert(property, { seed: 15, numRuns: 500 })
   })
 })

@@ -25,10 +25,10 @@ function catchError(runTask: () => unknown): unknown {
   throw new Error("runTask did not throw")
 }
 
-it("keeps the class and the frames, whatever the message contains", () => {
+it("keeps the class and the frames, whatever the message contains", async () => {
   const fragment = fc.oneof(fc.string(), fc.constantFrom("\n", "\n    at Marguerite (home:10:30)"))
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fragment), fragments => {
       expect(describeError(createHermesError(fragments.join("")))).toBe(
         "TypeError saveReading@1:2345 anonymous@1:678",

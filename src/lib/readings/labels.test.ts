@@ -2,7 +2,7 @@ import { i18n } from "@/lib/i18n/i18n"
 import type { DrawnCard, ReadingContent } from "@/lib/records/schemas/reading"
 import { buildCard, buildReadingContent } from "@test/factories"
 
-import { getReadingHeading, getReadingSummary, getReadingTitle } from "./labels"
+import { getDrawSummary, getReadingHeading, getReadingSummary, getReadingTitle } from "./labels"
 
 function buildCards(...names: string[]): DrawnCard[] {
   return names.map(name => buildCard({ name }))
@@ -53,3 +53,13 @@ it.each([
     ).toEqual({ title, subtitle })
   },
 )
+
+it.each([
+  ["Go slowly", "Past · Reversed · Go slowly"],
+  [null, "Past · Reversed · By the window"],
+])("summarizes a draw with the note %j as %j", (note, expectedSummary) => {
+  const card = buildCard({ position: "Past", reversed: true, note })
+  const content = buildReadingContent({ notes: "By the window" })
+
+  expect(getDrawSummary(card, content, i18n.t)).toBe(expectedSummary)
+})

@@ -37,16 +37,16 @@ describe("any sequence of tags and text", () => {
   const tokens = [...tags.flatMap(tag => [`<${tag}>`, `</${tag}>`]), "x", "y z", " "]
   const htmlArbitrary = fc.string({ unit: fc.constantFrom(...tokens), size: "medium" })
 
-  it("keeps its letters in order", () => {
-    fc.assert(
+  it("keeps its letters in order", async () => {
+    await fc.assert(
       fc.property(htmlArbitrary, html => {
         expect(sanitizeRichText(html).match(/[xyz]/g)).toEqual(html.match(/[xyz]/g))
       }),
     )
   })
 
-  it("is unchanged by a second pass", () => {
-    fc.assert(
+  it("is unchanged by a second pass", async () => {
+    await fc.assert(
       fc.property(htmlArbitrary.map(sanitizeRichText), html => {
         expect(sanitizeRichText(html)).toBe(html)
       }),

@@ -36,6 +36,7 @@ it.each<Partial<ReadingContent>>([
 it.each([
   ["tow lov", "love in a town"],
   ["ritual", "Mein Neumondritual"],
+  ["light", "by moonlight"],
   ["ÉTOI", "L'Étoile"],
   ["etoile", "L'Étoile"],
   ["strasse", "Straße"],
