@@ -1,9 +1,11 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { useQueryClient } from "@tanstack/react-query"
 import { useState } from "react"
 
 import { listResumedRoutes } from "@/components/onboarding/steps"
 import { useJournal } from "@/lib/records/context"
+import { refetchDeferredQueries } from "@/lib/records/queries"
 import { getOwnerId } from "@/lib/records/scope"
 import { useSettingsStore } from "@/lib/settings/store"
 import { AccountScreen } from "@/screens/AccountScreen"
@@ -37,12 +39,13 @@ const PHOTO_SCREEN_OPTIONS = { animation: "fade", gestureEnabled: false } as con
 
 export function RootNavigator() {
   const ownerId = getOwnerId(useJournal())
+  const queryClient = useQueryClient()
   const theme = useNavigationTheme()
   const hasCompletedOnboarding = useSettingsStore(settings => settings.hasCompletedOnboarding)
   const [onboardingParams] = useState(() => ({ state: { routes: listResumedRoutes() } }))
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer theme={theme} onStateChange={() => refetchDeferredQueries(queryClient)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasCompletedOnboarding ? (
           <>

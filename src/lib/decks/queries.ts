@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native"
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 
 import { getDeckAccess, type DeckAccess } from "@/lib/billing/quota"
@@ -19,10 +18,9 @@ export function useDeckAccess(): DeckAccess {
   return getDeckAccess(decks?.length ?? 0, useIsPremium())
 }
 
-/** Empty until loaded. It scans the journal, so it runs only while its screen is focused. */
+/** Empty until loaded. */
 export function useDeckUsages(isEnabled: boolean): UsedDeck[] {
-  const enabled = useIsFocused() && isEnabled
-  return useJournalQuery(["deckUsages"], listUsedDecks, { enabled }).data ?? []
+  return useJournalQuery(["deckUsages"], listUsedDecks, { enabled: isEnabled }).data ?? []
 }
 
 export function useAcquireDeck(): UseMutationResult<void, Error, Deck> {

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native"
 import {
   partialMatchKey,
   useInfiniteQuery,
@@ -13,7 +12,12 @@ import {
 import type { Database } from "@/lib/database/createDatabase"
 import { useJournal } from "@/lib/records/context"
 import { saveMinorChange } from "@/lib/records/localWrite"
-import { useJournalMutation, useJournalAccess, useJournalQuery } from "@/lib/records/queries"
+import {
+  useJournalMutation,
+  useFocusCondition,
+  useJournalAccess,
+  useJournalQuery,
+} from "@/lib/records/queries"
 import type { JournalScope } from "@/lib/records/scope"
 import type { Reading } from "@/lib/records/types"
 import { getFreeWindowEnd, countDormantReadings, isReadingDormant } from "@/lib/records/visibility"
@@ -60,7 +64,7 @@ export function useSetFavorite(id: string): UseMutationResult<void, Error, boole
 }
 
 export function useUsedLabels(): UseQueryResult<UsedLabels> {
-  return useJournalQuery(["usedLabels"], listUsedLabels, { enabled: useIsFocused() })
+  return useJournalQuery(["usedLabels"], listUsedLabels)
 }
 
 export function useLatestReadings(): UseQueryResult<LatestReadings> {
@@ -75,7 +79,7 @@ export function useReadingPages<Page extends ReadingPage>(
   key: QueryKey,
   loadPage: (database: Database, request: PageRequest, scope: JournalScope) => Promise<Page>,
 ): ReadingPagesQuery<Page> {
-  const isFocused = useIsFocused()
+  const isQueryEnabled = useFocusCondition()
   const { database, getScope, buildQueryKey } = useJournalAccess()
   return useInfiniteQuery({
     queryKey: buildQueryKey(key),
@@ -83,7 +87,7 @@ export function useReadingPages<Page extends ReadingPage>(
     initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
     select: mergePages<Page>,
-    enabled: isFocused,
+    enabled: isQueryEnabled,
     placeholderData: (previousData, previousQuery) =>
       previousQuery && partialMatchKey(previousQuery.queryKey, buildQueryKey([]))
         ? previousData

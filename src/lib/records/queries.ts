@@ -1,13 +1,16 @@
+import { NavigationContext } from "@react-navigation/native"
 import {
   useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
   type QueryKey,
+  type QueryState,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { use } from "react"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { useServices } from "@/lib/services"
@@ -37,16 +40,40 @@ export function useJournalAccess(): JournalAccess {
   }
 }
 
+/**
+ * An `enabled` option that defers a screen's refetches while it has no focus. Unlike
+ * `useIsFocused`, it does not render the screen when its focus changes.
+ */
+export function useFocusCondition(): (query: { state: QueryState }) => boolean {
+  // Undefined outside a screen, where a query is always enabled.
+  const navigation = use(NavigationContext)
+  // A running fetch may have read before the write, so an invalidation must restart it.
+  return ({ state }) =>
+    state.data === undefined ||
+    state.fetchStatus === "fetching" ||
+    (navigation?.isFocused() ?? true)
+}
+
+/** Call after each navigation. Runs the refetches that `useFocusCondition` has deferred. */
+export function refetchDeferredQueries(queryClient: QueryClient): void {
+  void queryClient.refetchQueries(
+    { queryKey: JOURNAL_KEY, type: "active", predicate: query => query.state.isInvalidated },
+    { cancelRefetch: false },
+  )
+}
+
 export function useJournalQuery<Result>(
   key: QueryKey,
   readResult: (database: Database, scope: JournalScope) => Promise<Result>,
-  options?: Pick<UseQueryOptions<Result>, "enabled" | "placeholderData">,
+  options?: Pick<UseQueryOptions<Result>, "placeholderData"> & { enabled?: boolean },
 ): UseQueryResult<Result> {
   const { database, getScope, buildQueryKey } = useJournalAccess()
+  const isQueryEnabled = useFocusCondition()
   return useQuery({
     queryKey: buildQueryKey(key),
     queryFn: () => readResult(database, getScope()),
-    ...options,
+    placeholderData: options?.placeholderData,
+    enabled: options?.enabled !== false && isQueryEnabled,
   })
 }
 

@@ -19,14 +19,11 @@ import type {
 
 /** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {
-  const isFocused = useIsFocused()
   const scopeKey = useJournalAccess().buildQueryKey([])
   return useJournalQuery(
     ["statistics", filters],
     (database, scope) => loadStatistics(database, filters, scope),
     {
-      // The tab stays mounted, and would otherwise scan the journal after every write elsewhere.
-      enabled: isFocused,
       placeholderData: (statistics, query) =>
         query && partialMatchKey(query.queryKey, scopeKey) ? statistics : undefined,
     },
@@ -38,7 +35,7 @@ export function useCardHistory(card: IdentifiedCard): UseQueryResult<CardHistory
   return useJournalQuery(
     ["cardHistory", card.identity, card.deckKey],
     (database, scope) => loadCardHistory(database, card, scope),
-    { placeholderData: keepPreviousData, enabled: useIsFocused() },
+    { placeholderData: keepPreviousData },
   )
 }
 

@@ -1,15 +1,11 @@
-import { useIsFocused } from "@react-navigation/native"
-
 import { useJournalQuery } from "@/lib/records/queries"
 
 import { countReadingsByMonth, loadDaySummaries } from "./storage"
 import type { DaySummaries, ReadingCounts } from "./types"
 
 export function useDaySummaries(month: string): DaySummaries {
-  const { data } = useJournalQuery(
-    ["daySummaries", month],
-    (database, scope) => loadDaySummaries(database, month, scope),
-    { enabled: useIsFocused() },
+  const { data } = useJournalQuery(["daySummaries", month], (database, scope) =>
+    loadDaySummaries(database, month, scope),
   )
   return data ?? {}
 }

@@ -1,0 +1,76 @@
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { QueryClientProvider } from "@tanstack/react-query"
+import { act, render, screen } from "@testing-library/react-native"
+import { Text } from "react-native"
+
+import { ServicesContext } from "@/lib/services"
+import { createQueryClient } from "@/lib/startup/queries"
+import { createTestServices } from "@test/createTestServices"
+import { createTestDatabase } from "@test/database"
+
+import { JournalContext } from "./context"
+import { refetchDeferredQueries, refreshJournalQueries, useJournalQuery } from "./queries"
+
+type ParamList = { Query: undefined; Other: undefined }
+
+const Stack = createNativeStackNavigator<ParamList>()
+
+/** Renders a screen that shows how often its query has run, and opens another screen above it. */
+async function renderUnfocusedQuery() {
+  const services = createTestServices()
+  const queryClient = createQueryClient(services.logger)
+  const journal = { database: await createTestDatabase(), userId: null, isPremium: false }
+  const navigation = createNavigationContainerRef<ParamList>()
+  const readResult = jest.fn(async (): Promise<string> => `Read ${readResult.mock.calls.length}`)
+
+  function QueryScreen() {
+    return <Text>{useJournalQuery(["test"], readResult).data}</Text>
+  }
+
+  await render(
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <JournalContext value={journal}>
+          <NavigationContainer
+            ref={navigation}
+            onStateChange={() => refetchDeferredQueries(queryClient)}
+          >
+            <Stack.Navigator>
+              <Stack.Screen name="Query" component={QueryScreen} />
+              <Stack.Screen name="Other">{() => null}</Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
+        </JournalContext>
+      </QueryClientProvider>
+    </ServicesContext>,
+  )
+  await screen.findByText("Read 1")
+  await act(() => navigation.navigate("Other"))
+  return { queryClient, navigation, readResult }
+}
+
+it("does not refetch the query of an unfocused screen", async () => {
+  const { queryClient, readResult } = await renderUnfocusedQuery()
+
+  await act(() => refreshJournalQueries(queryClient))
+
+  expect(readResult).toHaveBeenCalledTimes(1)
+})
+
+it("refetches an invalidated query when its screen regains focus", async () => {
+  const { queryClient, navigation } = await renderUnfocusedQuery()
+  await act(() => refreshJournalQueries(queryClient))
+
+  await act(() => navigation.goBack())
+
+  expect(await screen.findByText("Read 2")).toBeOnTheScreen()
+})
+
+it("does not refetch a valid query when its screen regains focus", async () => {
+  const { navigation, readResult } = await renderUnfocusedQuery()
+
+  await act(() => navigation.goBack())
+
+  expect(readResult).toHaveBeenCalledTimes(1)
+})
