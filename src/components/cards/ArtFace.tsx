@@ -48,15 +48,15 @@ export function ArtFace({
   const detail = getFaceDetail(width, isLabelHidden)
   const { hue, paths } = buildCardArt(card, detail)
   const labels = detail === "labelled" ? buildCardLabels(card, cardSystem) : []
+  // Inside the JSX, this call would make React Compiler rebuild the art when `style` changes.
+  const labelElements = labels.map(label => (
+    <CardFaceLabel key={label.centerY} label={label} scale={width / CARD_WIDTH} />
+  ))
 
   return (
     <GradientFrame hue={hue} width={width} style={style}>
-      <Svg width={width} height={getCardHeight(width)} viewBox={VIEW_BOX}>
-        <ArtPaths hue={hue} paths={paths} />
-      </Svg>
-      {labels.map(label => (
-        <CardFaceLabel key={label.centerY} label={label} scale={width / CARD_WIDTH} />
-      ))}
+      <ArtSvg hue={hue} paths={paths} width={width} />
+      {labelElements}
     </GradientFrame>
   )
 }
@@ -64,9 +64,7 @@ export function ArtFace({
 /** The marker of a reversed card, on a transparent layer of the card's size. */
 export function ReversedMarker({ width }: Pick<FaceProps, "width">) {
   return (
-    <Svg width={width} height={getCardHeight(width)} viewBox={VIEW_BOX}>
-      <ArtPaths {...buildPhotoOverlayArt({ reversed: true }, getFaceDetail(width))} />
-    </Svg>
+    <ArtSvg {...buildPhotoOverlayArt({ reversed: true }, getFaceDetail(width))} width={width} />
   )
 }
 
@@ -81,19 +79,27 @@ function GradientFrame({ hue, width, style, children }: GradientFrameProps) {
   )
 }
 
-function ArtPaths({ hue, paths }: CardArt) {
+function ArtSvg({ hue, paths, width }: CardArt & Pick<FaceProps, "width">) {
   const colors = { gold: useColorToken("gold"), edge: useColorToken(`${hue}-edge`) }
 
-  return paths.map(({ color, ...attributes }, index) => (
-    <Path
-      key={index}
-      fill={attributes.fillOpacity > 0 ? colors[color] : "none"}
-      stroke={attributes.strokeWidth > 0 ? colors[color] : "none"}
+  return (
+    <Svg
+      width={width}
+      height={getCardHeight(width)}
+      viewBox={VIEW_BOX}
       strokeLinecap="round"
       strokeLinejoin="round"
-      {...attributes}
-    />
-  ))
+    >
+      {paths.map(({ color, ...attributes }, index) => (
+        <Path
+          key={index}
+          fill={attributes.fillOpacity > 0 ? colors[color] : "none"}
+          stroke={attributes.strokeWidth > 0 ? colors[color] : "none"}
+          {...attributes}
+        />
+      ))}
+    </Svg>
+  )
 }
 
 /** `x` and `y` are in card units. */

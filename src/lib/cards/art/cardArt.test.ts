@@ -1,6 +1,6 @@
+import { CATALOG_CARDS } from "../catalog/catalogCards"
 import { buildCardArt } from "./cardArt"
 import { WORD_EMBLEMS } from "./wordEmblems"
-import { CATALOG_CARDS } from "../catalog/catalogCards"
 
 const CARDS = CATALOG_CARDS.map(({ key }) => ({ name: "", cardKey: key }))
 const TOWER = { name: "The Tower", cardKey: "the_tower" }
@@ -27,8 +27,8 @@ it("writes only path commands and numbers for every emblem", () => {
 it("rotates the motif of a reversed card and leaves its frame upright", () => {
   const [motif, , , frame] = buildCardArt({ ...TOWER, reversed: true }, "reduced").paths
 
-  expect(motif?.transform).toBe("translate(50 82) scale(-1)")
-  expect(frame?.transform).toBe("translate(0 0) scale(1)")
+  expect(motif?.transform).toEqual([-1, 0, 0, -1, 50, 82])
+  expect(frame?.transform).toEqual([1, 0, 0, 1, 0, 0])
 })
 
 it("adds a marker of two paths to a reversed card", () => {

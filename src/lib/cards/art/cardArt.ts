@@ -5,7 +5,7 @@ import { getFaceNumeral } from "./cardLabels"
 import { buildSkyShapes, buildSuitPatternShapes } from "./drawing/backgroundShapes"
 import { CARD_WIDTH, type FaceDetail } from "./drawing/geometry"
 import type { Point } from "./drawing/paths"
-import { buildSceneShapes } from "./drawing/sceneShapes"
+import { buildSceneBackgroundShapes, buildSceneShapes } from "./drawing/sceneShapes"
 import type { Shape } from "./drawing/shape"
 import { buildCourtSuitShape, buildRingedEmblemShapes } from "./emblemShapes"
 import {
@@ -21,7 +21,8 @@ import { buildRosetteShapes } from "./rosetteShapes"
 /** The attributes of one SVG path. The app and the PDF draw the same list. */
 export type ArtPath = {
   d: string
-  transform: string
+  /** An SVG matrix, because react-native-svg parses a transform string on each render. */
+  transform: [number, number, number, number, number, number]
   color: "gold" | "edge"
   fillOpacity: number
   strokeOpacity: number
@@ -56,7 +57,8 @@ function buildArtShapes(motif: Motif, detail: FaceDetail): Shape[] {
   const motifShapes = buildMotifShapes(motif)
   if (detail === "reduced") return motifShapes
   if (motif.kind === "pips") return [...buildSuitPatternShapes(motif.suit), ...motifShapes]
-  return "landscape" in motif ? buildSkyShapes(motifShapes, motif.landscape) : motifShapes
+  if ("scene" in motif) return [...buildSceneBackgroundShapes(motif.scene), ...motifShapes]
+  return buildSkyShapes(motifShapes, motif.landscape)
 }
 
 function convertShapes(
@@ -80,7 +82,14 @@ function convertShapes(
         strokeWidth = 0,
       }) => ({
         d: path,
-        transform: `translate(${origin[0] + direction * offset[0]} ${origin[1] + direction * offset[1]}) scale(${direction * scale})`,
+        transform: [
+          direction * scale,
+          0,
+          0,
+          direction * scale,
+          origin[0] + direction * offset[0],
+          origin[1] + direction * offset[1],
+        ],
         color,
         fillOpacity,
         strokeOpacity,

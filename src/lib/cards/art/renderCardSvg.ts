@@ -29,7 +29,7 @@ function renderPaths({ hue, paths }: CardArt, getColor: CardSvgOptions["getColor
   return paths
     .map(
       ({ d, transform, color, fillOpacity, strokeOpacity, strokeWidth }) =>
-        `<path d="${d}" transform="${transform}" fill="${colors[color]}" fill-opacity="${fillOpacity}"
+        `<path d="${d}" transform="matrix(${transform.join(" ")})" fill="${colors[color]}" fill-opacity="${fillOpacity}"
     stroke="${colors[color]}" stroke-opacity="${strokeOpacity}" stroke-width="${strokeWidth}"/>`,
     )
     .join("")

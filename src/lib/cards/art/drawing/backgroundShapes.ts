@@ -19,6 +19,7 @@ const PATTERN_TILES: Record<MinorSuit, string> = {
 
 const BORDER_PATH = "M-42 -54H42M-42 54H42"
 const SPARKLES_PATH = buildSparklePath(3.4, [-34, -45]) + buildSparklePath(2.4, [34, -44])
+const SKY_RAYS = buildRayShape(41.5, [0, SKY_CENTER_Y])
 
 /** Faint rays from a circle of `radius` around `center` to the edge of the art. */
 export function buildRayShape(radius: number, center: Point = [0, 0]): Shape {
@@ -47,7 +48,7 @@ export function buildLandscapeShapes(path: string): Shape[] {
 /** Moves a round motif, which is centred on the origin, into the sky above `landscape`. */
 export function buildSkyShapes(motifShapes: Shape[], landscape: string): Shape[] {
   return [
-    buildRayShape(41.5, [0, SKY_CENTER_Y]),
+    SKY_RAYS,
     { path: SPARKLES_PATH, fillOpacity: 1 },
     ...buildLandscapeShapes(landscape),
     ...motifShapes.map(({ offset: [x, y] = [0, 0], ...shape }): Shape => ({

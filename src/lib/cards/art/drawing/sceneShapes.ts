@@ -15,10 +15,12 @@ export type Scene = {
   highlights: string
 }
 
-export function buildSceneShapes({ rays, landscape, subject, lines, highlights }: Scene): Shape[] {
+export function buildSceneBackgroundShapes({ rays, landscape }: Scene): Shape[] {
+  return [buildRayShape(rays.radius, rays.center), ...buildLandscapeShapes(landscape)]
+}
+
+export function buildSceneShapes({ subject, lines, highlights }: Scene): Shape[] {
   return [
-    buildRayShape(rays.radius, rays.center),
-    ...buildLandscapeShapes(landscape),
     { path: subject, color: "edge", fillOpacity: 1, isOrnament: true },
     { path: subject, strokeWidth: 0.9, fillOpacity: 0.07 },
     { path: lines, strokeWidth: 0.55 },
