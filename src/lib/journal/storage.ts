@@ -1,7 +1,10 @@
-import { sql } from "kysely"
-
 import type { Database } from "@/lib/database/createDatabase"
-import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
+import {
+  loadCountedPage,
+  loadReadingPage,
+  type PageRequest,
+  type ReadingPage,
+} from "@/lib/readings/paging"
 import type { JournalScope } from "@/lib/records/scope"
 import { selectVisibleReadings } from "@/lib/records/visibility"
 
@@ -26,24 +29,9 @@ export async function listReadings(
   const visibleReadings = selectVisibleReadings(database, scope)
   const query = applySearch(applyReadingFilters(visibleReadings, filters))
   const isFiltered = searchText.trim() !== "" || countActiveFilters(filters) > 0
-  if (cursor || !isFiltered) {
-    return {
-      ...(await loadReadingPage(query, { cursor, pageSize })),
-      searchTerms,
-      matchCount: null,
-    }
-  }
-
-  // One scan serves both the count and the page.
-  const { matchCount, rowIdsJson } = await query
-    .select([
-      sql<number>`count(*)`.as("matchCount"),
-      sql<string>`json_group_array(readings.recordRowId)`.as("rowIdsJson"),
-    ])
-    .executeTakeFirstOrThrow()
-  // The unary plus makes SQLite walk the date index and stop at a full page, instead of sorting.
-  const matches = visibleReadings.where(
-    sql<boolean>`+readings.recordRowId in (select value from json_each(${rowIdsJson}))`,
-  )
-  return { ...(await loadReadingPage(matches, { pageSize })), searchTerms, matchCount }
+  const page =
+    isFiltered && !cursor
+      ? await loadCountedPage(database, query, pageSize)
+      : await loadReadingPage(query, { cursor, pageSize })
+  return { matchCount: null, ...page, searchTerms }
 }

@@ -1,6 +1,8 @@
 import { pick } from "es-toolkit/object/pick"
 import { sql } from "kysely"
 
+import type { Database } from "@/lib/database/createDatabase"
+import { selectJsonValues } from "@/lib/database/operations"
 import { parseRecordRow } from "@/lib/records/rows"
 import type { Reading } from "@/lib/records/types"
 import type { ReadingsQuery } from "@/lib/records/visibility"
@@ -25,13 +27,10 @@ export async function loadReadingPage(
         < (${cursor.localDate}, ${cursor.occurredAt}, ${cursor.rowId})`,
     )
   }
-  const rows = await query
+  const rows = await orderByNewest(query)
     .innerJoin("records", "records.rowId", "readings.recordRowId")
     .selectAll("records")
     .select(["readings.localDate", "readings.occurredAt"])
-    .orderBy("readings.localDate", "desc")
-    .orderBy("readings.occurredAt", "desc")
-    .orderBy("readings.recordRowId", "desc")
     .limit(pageSize + 1)
     .execute()
 
@@ -42,4 +41,29 @@ export async function loadReadingPage(
     readings: pageRows.map(parseRecordRow<Reading>),
     nextCursor: hasNextPage ? pick(lastRow, ["localDate", "occurredAt", "rowId"]) : null,
   }
+}
+
+/** The first page of `query` and the size of its whole result, from one scan. */
+export async function loadCountedPage(
+  database: Database,
+  query: ReadingsQuery,
+  pageSize = DEFAULT_PAGE_SIZE,
+): Promise<ReadingPage & { matchCount: number }> {
+  // SQLite keeps a subquery's order for any aggregate other than count(), min() and max().
+  const { rowIdsJson } = await database
+    .selectFrom(orderByNewest(query).select("readings.recordRowId").as("matches"))
+    .select(sql<string>`json_group_array(recordRowId)`.as("rowIdsJson"))
+    .executeTakeFirstOrThrow()
+  const rowIds: number[] = JSON.parse(rowIdsJson)
+  const firstMatches = database
+    .selectFrom("readings")
+    .where("recordRowId", "in", selectJsonValues(rowIds.slice(0, pageSize + 1)))
+  return { ...(await loadReadingPage(firstMatches, { pageSize })), matchCount: rowIds.length }
+}
+
+function orderByNewest(query: ReadingsQuery): ReadingsQuery {
+  return query
+    .orderBy("readings.localDate", "desc")
+    .orderBy("readings.occurredAt", "desc")
+    .orderBy("readings.recordRowId", "desc")
 }
