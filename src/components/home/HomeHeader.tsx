@@ -8,9 +8,8 @@ import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-import { formatIsoDate } from "@/lib/time/localTime"
 import { getMoonPhase } from "@/lib/time/moonPhase"
-import { useNow } from "@/lib/time/useCurrentDate"
+import { useClockValue, useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { countCodePoints } from "@/lib/utils/text"
 
@@ -26,8 +25,9 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
   const navigation = useNavigation()
   const { penName } = useProfile()
   const { formatDate } = useDateFormatter()
-  const now = useNow()
-  const greetingKey = isJournalEmpty ? "welcome" : getDayPeriod(now)
+  const currentDate = useCurrentDate()
+  const dayPeriod = useClockValue(getDayPeriod)
+  const greetingKey = isJournalEmpty ? "welcome" : dayPeriod
   const sizeClassName =
     countCodePoints(penName) > MAX_LARGE_NAME_LENGTH
       ? "text-[21px] leading-[27px]"
@@ -36,8 +36,8 @@ export function HomeHeader({ isJournalEmpty }: HomeHeaderProps) {
   return (
     <View className="pt-3">
       <MoonCaption
-        phase={getMoonPhase(formatIsoDate(now))}
-        dateLabel={formatDate(now, "weekdayDayMonth")}
+        phase={getMoonPhase(currentDate)}
+        dateLabel={formatDate(currentDate, "weekdayDayMonth")}
       />
       <View className="flex-row items-center gap-2">
         <Text

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function/memoize"
 import dayjs, { type Dayjs } from "dayjs"
 import "dayjs/locale/de"
 import "dayjs/locale/es"
@@ -38,10 +39,12 @@ export type DateFormatter = {
 export function createDateFormatter(options: DateFormatterOptions): DateFormatter {
   const { t, language, uses24HourClock, isMonthFirst, currentDate } = options
   const previousDate = formatIsoDate(dayjs(currentDate).subtract(1, "day"))
+  const getPattern = memoize((style: DateStyle): string =>
+    t(`dates.${isMonthFirst ? "monthFirst" : "dayFirst"}.${style}`),
+  )
 
   function formatDate(time: Time, style: DateStyle): string {
-    const pattern = t(`dates.${isMonthFirst ? "monthFirst" : "dayFirst"}.${style}`)
-    return dayjs(time).locale(language).format(pattern)
+    return dayjs(time).locale(language).format(getPattern(style))
   }
 
   function formatTime(time: Time): string {

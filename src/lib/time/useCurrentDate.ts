@@ -5,13 +5,18 @@ import { useServices } from "@/lib/services"
 import { formatIsoDate } from "./localTime"
 import { subscribeToMinutes } from "./subscribeToMinutes"
 
-/** The device's date, as "YYYY-MM-DD". Renders the caller only when it changes. */
-export function useCurrentDate(): string {
+/** Evaluates `selectValue` every minute, and renders the caller only when the result changes. */
+export function useClockValue<Value extends string>(selectValue: (now: Date) => Value): Value {
   const { clock } = useServices()
   return useSyncExternalStore(
     listener => subscribeToMinutes(clock, listener),
-    () => formatIsoDate(clock.getNow()),
+    () => selectValue(clock.getNow()),
   )
+}
+
+/** The device's date, as "YYYY-MM-DD". */
+export function useCurrentDate(): string {
+  return useClockValue(formatIsoDate)
 }
 
 /** Renders the caller every minute. For the date alone, use `useCurrentDate`. */
