@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs"
 import type { LucideIcon } from "lucide-react-native"
 import CalendarDays from "lucide-react-native/icons/calendar-days"
 import House from "lucide-react-native/icons/house"
@@ -28,12 +31,15 @@ import { useDeepLinks } from "./useDeepLinks"
 /** In points. The default height clips the labels' descenders. */
 const TAB_BAR_HEIGHT = 60
 
-const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
-  Home: House,
-  Journal: NotebookPen,
-  Calendar: CalendarDays,
-  Statistics: Sparkles,
-  Decks: Layers,
+type TabName = keyof TabParamList
+
+// React Navigation renders a tab again whenever one of its options has a new identity.
+const TAB_OPTIONS: Record<TabName, BottomTabNavigationOptions> = {
+  Home: buildTabOptions("Home", House),
+  Journal: buildTabOptions("Journal", NotebookPen),
+  Calendar: buildTabOptions("Calendar", CalendarDays),
+  Statistics: buildTabOptions("Statistics", Sparkles),
+  Decks: buildTabOptions("Decks", Layers),
 }
 
 const Tabs = createBottomTabNavigator<TabParamList>()
@@ -45,31 +51,16 @@ export function TabNavigator() {
   const isDraftRestorationDone = useDraftRestoration()
   useDeepLinks(isDraftRestorationDone)
   useCardPhotoRestoration(() => showToast(t("photos.errors.pickLost"), "error"))
+  const tabBarStyle = { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 }
 
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarStyle,
         tabBarLabelPosition: "below-icon",
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
-        tabBarIcon: ({ focused }) => (
-          <Icon icon={TAB_ICONS[route.name]} tone={focused ? "accent" : "muted"} size={24} />
-        ),
-        tabBarLabel: ({ focused }) => (
-          // The margin cancels the item's padding, which truncates long labels at 320 pt.
-          <View className="-mx-[5px] self-stretch">
-            <Text
-              variant="caption"
-              tone={focused ? "accent" : "muted"}
-              numberOfLines={1}
-              allowFontScaling={false}
-              className="text-center text-[11px] leading-[15px]"
-            >
-              {t(`tabs.${route.name}`)}
-            </Text>
-          </View>
-        ),
+        ...TAB_OPTIONS[route.name],
       })}
     >
       {/* A new key resets each tab, so that no filter or search text outlives its owner. */}
@@ -81,5 +72,31 @@ export function TabNavigator() {
         <Tabs.Screen name="Decks" component={DecksScreen} />
       </Tabs.Group>
     </Tabs.Navigator>
+  )
+}
+
+function buildTabOptions(name: TabName, icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => <Icon icon={icon} tone={focused ? "accent" : "muted"} size={24} />,
+    tabBarLabel: ({ focused }) => <TabLabel name={name} isFocused={focused} />,
+  }
+}
+
+function TabLabel({ name, isFocused }: { name: TabName; isFocused: boolean }) {
+  const { t } = useTranslation()
+
+  return (
+    // The margin cancels the item's padding, which truncates long labels at 320 pt.
+    <View className="-mx-[5px] self-stretch">
+      <Text
+        variant="caption"
+        tone={isFocused ? "accent" : "muted"}
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="text-center text-[11px] leading-[15px]"
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </View>
   )
 }

@@ -34,10 +34,11 @@ export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHi
       isPadded={false}
       header={<ScreenHeader onBack={navigation.goBack} actions={<CardMenu card={card} />} />}
     >
-      {historyQuery.isSuccess && meaningQuery.isSuccess && (
+      {historyQuery.isSuccess && meaningQuery.isSuccess && !readingsQuery.isPending && (
         <PagedReadingList
           query={readingsQuery}
           cardIdentity={card.identity}
+          isHeaderTall
           header={
             <CardHistoryHeader
               card={card}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list"
 import { type ReactElement, type Ref, useState } from "react"
-import { View, type ScrollViewProps } from "react-native"
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from "react-native"
 
 import { ErrorState } from "@/components/ui/ErrorState"
 import { FlashListCell } from "@/components/ui/FlashListCell"
@@ -16,15 +16,22 @@ import { capitalizeText } from "@/lib/utils/text"
 
 import { ReadingRow } from "./ReadingRow"
 
-/** In points. Until the first drag, rows outside the viewport only delay the visible ones. */
+/** In points. Until the list first scrolls, rows outside the viewport only delay the visible ones. */
 const INITIAL_DRAW_DISTANCE = 30
 const SCROLLING_DRAW_DISTANCE = 250
 
-export type PagedReadingListRef = FlashListRef<ReadingListItem>
+type ListItem = ReadingListItem | { type: "header"; key: string; element: ReactElement }
+
+export type PagedReadingListRef = FlashListRef<ListItem>
 
 type PagedReadingListProps = Pick<ScrollViewProps, "refreshControl"> & {
   query: ReadingPagesQuery
   header?: ReactElement
+  /**
+   * Renders `header` as the first item. FlashList adds the height of a ListHeaderComponent to its
+   * draw distance, so it would mount a full viewport of rows below the viewport.
+   */
+  isHeaderTall?: boolean
   emptyState?: ReactElement
   hasMonthHeadings?: boolean
   /** Each row shows its time instead of its date. */
@@ -38,6 +45,7 @@ type PagedReadingListProps = Pick<ScrollViewProps, "refreshControl"> & {
 export function PagedReadingList({
   query: { data, isError, fetchNextPage, refetch },
   header,
+  isHeaderTall = false,
   emptyState,
   hasMonthHeadings = false,
   isSingleDay = false,
@@ -50,14 +58,24 @@ export function PagedReadingList({
   const { formatDate } = useDateFormatter()
   const formatCaption = useReadingCaptionFormatter(isSingleDay)
   const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE)
-  const items = data && !isError ? buildListItems(data.readings, hasMonthHeadings) : []
+  const rows = data && !isError ? buildListItems(data.readings, hasMonthHeadings) : []
+  const hasHeaderItem = header !== undefined && isHeaderTall && rows.length > 0
+  const items: ListItem[] = hasHeaderItem
+    ? [{ type: "header", key: "header", element: header }, ...rows]
+    : rows
 
   function handleDragStart() {
     dismissKeyboard()
     setDrawDistance(SCROLLING_DRAW_DISTANCE)
   }
 
-  function renderItem({ item }: ListRenderItemInfo<ReadingListItem>) {
+  // A screen reader, a keyboard and a mouse wheel scroll without a drag.
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (nativeEvent.contentOffset.y > 0) setDrawDistance(SCROLLING_DRAW_DISTANCE)
+  }
+
+  function renderItem({ item }: ListRenderItemInfo<ListItem>) {
+    if (item.type === "header") return item.element
     if (item.type === "month") {
       return (
         <SectionHeader
@@ -67,14 +85,13 @@ export function PagedReadingList({
       )
     }
     return (
-      <View className="pb-2">
-        <ReadingRow
-          reading={item.reading}
-          caption={formatCaption(item.reading.content)}
-          searchTerms={searchTerms}
-          cardIdentity={cardIdentity}
-        />
-      </View>
+      <ReadingRow
+        reading={item.reading}
+        caption={formatCaption(item.reading.content)}
+        searchTerms={searchTerms}
+        cardIdentity={cardIdentity}
+        className="mb-2"
+      />
     )
   }
 
@@ -86,7 +103,7 @@ export function PagedReadingList({
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       CellRendererComponent={FlashListCell}
-      ListHeaderComponent={header}
+      ListHeaderComponent={hasHeaderItem ? null : header}
       ListEmptyComponent={isError ? <ErrorState onRetry={refetch} /> : data && emptyState}
       onEndReached={() => fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
@@ -94,6 +111,7 @@ export function PagedReadingList({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       drawDistance={drawDistance}
+      onScroll={handleScroll}
       onScrollBeginDrag={handleDragStart}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, { flexGrow: 1 }]}

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { PhotoGallery } from "@/components/photos/PhotoGallery"
 import { AnswerHeading } from "@/components/spreads/AnswerHeading"
@@ -13,9 +12,8 @@ import { resolveReading } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
 import { arrangeCards, extractSpread } from "@/lib/spreads/readingLayout"
-import { useDrawOrdinals } from "@/lib/statistics/queries"
 
-import { DrawnCardRow } from "./DrawnCardRow"
+import { DrawnCardList } from "./DrawnCardList"
 import { OutcomeSection } from "./OutcomeSection"
 import { ReadingHeading } from "./ReadingHeading"
 
@@ -29,9 +27,9 @@ type ReadingDetailProps = { reading: Reading }
 
 export function ReadingDetail({ reading }: ReadingDetailProps) {
   const { t } = useTranslation()
-  const content = resolveReading(useCollection(), reading.content)
+  const collection = useCollection()
   const navigation = useNavigation()
-  const drawOrdinals = useDrawOrdinals(reading.id)
+  const content = resolveReading(collection, reading.content)
   const spread = extractSpread(content, t)
   const { cards } = arrangeCards(content, t)
   const areCardsFirst = cards.length <= MAX_LEADING_CARD_COUNT && cards.some(card => card.note)
@@ -43,17 +41,12 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
 
   const cardList = cards.length > 0 && (
     <DetailSection title={t("reading.cards")}>
-      <View>
-        {cards.map(card => (
-          <DrawnCardRow
-            key={card.id}
-            card={card}
-            positionCount={spread.layout.length}
-            drawOrdinal={drawOrdinals[card.id]}
-            onPress={openCard}
-          />
-        ))}
-      </View>
+      <DrawnCardList
+        readingId={reading.id}
+        cards={cards}
+        positionCount={spread.layout.length}
+        onPress={openCard}
+      />
       {(spread.layout.length > 1 || spread.type === "custom") && <SpreadActions spread={spread} />}
     </DetailSection>
   )

@@ -15,6 +15,7 @@ import { useSeedReadingQuery } from "@/lib/readings/queries"
 import { resolveReading, type ResolvedDrawnCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { capitalizeText } from "@/lib/utils/text"
 
 import { FavoriteStar } from "./FavoriteStar"
@@ -28,6 +29,7 @@ type ReadingRowProps = {
   searchTerms?: SearchTerm[]
   /** On a card's page: the row shows that card in front, and what was written about it. */
   cardIdentity?: string
+  className?: string
 }
 
 export function ReadingRow({
@@ -35,6 +37,7 @@ export function ReadingRow({
   caption,
   searchTerms = NO_TERMS,
   cardIdentity,
+  className,
 }: ReadingRowProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -55,7 +58,10 @@ export function ReadingRow({
   }
 
   return (
-    <Surface onPress={openReading} className="flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5">
+    <Surface
+      onPress={openReading}
+      className={mergeClassNames("flex-row items-center gap-2.5 py-2.5 pr-3.5 pl-2.5", className)}
+    >
       <CardFan cards={moveToFront(content.cards, draw ?? match.card)} cardWidth={40} />
       <View className="flex-1 gap-px">
         <View className="flex-row items-center gap-1.5">

@@ -1,7 +1,9 @@
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, ScrollView, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
+import { FaceFrame } from "@/components/cards/FaceFrame"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { Text } from "@/components/ui/Text"
 import { useLanguage } from "@/lib/i18n/i18n"
@@ -9,8 +11,13 @@ import { attachPhotoId, getDisplayName } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import { formatFrequency } from "@/lib/statistics/labels"
 import type { CardDrawCounts } from "@/lib/statistics/types"
+import { useContentWidth, SCREEN_PADDING } from "@/lib/theme/layout"
 
 import { useOpenCardHistory } from "./useOpenCardHistory"
+
+/** In points. */
+const CARD_WIDTH = 84
+const CARD_GAP = 14
 
 type CardDrawCountListProps = { title: string; cards: CardDrawCounts[] }
 
@@ -19,17 +26,25 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
   const language = useLanguage()
   const openCardHistory = useOpenCardHistory()
   const collection = useCollection()
+  const contentWidth = useContentWidth()
+  const [hasScrolled, setHasScrolled] = useState(false)
+  const visibleCardCount = Math.ceil((contentWidth + SCREEN_PADDING) / (CARD_WIDTH + CARD_GAP))
   const hasRepeats = cards.some(card => card.drawCount > 1)
 
   if (cards.length === 0) return null
 
-  function renderCard(card: CardDrawCounts) {
+  function renderCard(card: CardDrawCounts, index: number) {
     const name = getDisplayName(card, language)
     const frequency = formatFrequency(card.drawCount, t)
     return (
-      <View key={card.identity}>
+      // An index key lets another range reuse the views.
+      <View key={index}>
         <View aria-hidden className="items-center gap-1.5">
-          <CardFace {...attachPhotoId(collection, card)} name={name} width={84} />
+          {hasScrolled || index < visibleCardCount ? (
+            <CardFace {...attachPhotoId(collection, card)} name={name} width={CARD_WIDTH} />
+          ) : (
+            <FaceFrame width={CARD_WIDTH} className="bg-surface-muted" />
+          )}
           {hasRepeats && (
             <Text variant="caption" tone="muted">
               {frequency}
@@ -52,7 +67,9 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         className="-mx-5"
-        contentContainerClassName="gap-3.5 px-5 pt-1"
+        contentContainerClassName="px-5 pt-1"
+        contentContainerStyle={{ gap: CARD_GAP }}
+        onScroll={() => setHasScrolled(true)}
       >
         {cards.map(renderCard)}
       </ScrollView>

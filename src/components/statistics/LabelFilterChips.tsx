@@ -16,8 +16,9 @@ type LabelFilterChipsProps = { value: LabelFilters; onChange: (value: LabelFilte
 /** Each chip appears once the journal has a value for it. */
 export function LabelFilterChips({ value, onChange }: LabelFilterChipsProps) {
   const { t } = useTranslation()
-  const { tags = [], querents = [] } = useUsedLabels().data ?? {}
+  const { data: labels } = useUsedLabels()
   const [openSheet, setOpenSheet] = useState<keyof LabelFilters | null>(null)
+  const { tags = [], querents = [] } = labels ?? {}
 
   return (
     <>
