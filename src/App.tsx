@@ -12,24 +12,23 @@ import { AppLockGate } from "@/components/settings/appLock/AppLockGate"
 import { BackgroundTasks } from "@/components/startup/BackgroundTasks"
 import { ErrorBoundary } from "@/components/startup/ErrorBoundary"
 import { StartupGate } from "@/components/startup/StartupGate"
+import { ColorTableProvider } from "@/components/ui/themeProviders"
 import { ToastHost } from "@/components/ui/ToastHost"
 import { ServicesContext, type Services } from "@/lib/services"
 import { useApplySettings } from "@/lib/settings/useApplySettings"
 import { createQueryClient } from "@/lib/startup/queries"
-import { ColorTableContext, useColorTable } from "@/lib/theme/colorTokens"
 import { RootNavigator } from "@/navigation/RootNavigator"
 
 type AppProps = { services: Services }
 
 export function App({ services }: AppProps) {
   const [queryClient] = useState(() => createQueryClient(services.logger))
-  const colorTable = useColorTable()
   useApplySettings()
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <ColorTableContext value={colorTable}>
+        <ColorTableProvider>
           <GestureHandlerRootView style={{ flex: 1 }}>
             <SafeAreaProvider>
               <KeyboardProvider>
@@ -46,7 +45,7 @@ export function App({ services }: AppProps) {
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </ColorTableContext>
+        </ColorTableProvider>
       </QueryClientProvider>
     </ServicesContext>
   )

@@ -1,13 +1,13 @@
 import { StatusBar } from "expo-status-bar"
 import ImageOff from "lucide-react-native/icons/image-off"
 import { useTranslation } from "react-i18next"
-import { ScopedTheme } from "uniwind"
 
 import { CardPhotoEditor } from "@/components/decks/cards/CardPhotoEditor"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Spinner } from "@/components/ui/Spinner"
+import { DarkThemeProvider } from "@/components/ui/themeProviders"
 import { useImageSize } from "@/lib/photos/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
@@ -16,7 +16,7 @@ export function CardPhotoScreen({ navigation, route }: RootScreenProps<"CardPhot
   const { data: imageSize, isError } = useImageSize(route.params.uri)
 
   return (
-    <ScopedTheme theme="dark">
+    <DarkThemeProvider>
       <StatusBar style="light" />
       {imageSize ? (
         <CardPhotoEditor {...route.params} imageSize={imageSize} onClose={navigation.goBack} />
@@ -37,6 +37,6 @@ export function CardPhotoScreen({ navigation, route }: RootScreenProps<"CardPhot
           )}
         </ScrollScreen>
       )}
-    </ScopedTheme>
+    </DarkThemeProvider>
   )
 }

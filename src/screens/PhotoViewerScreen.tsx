@@ -2,12 +2,12 @@ import { StatusBar } from "expo-status-bar"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { ScopedTheme } from "uniwind"
 
 import { CardFacesButton } from "@/components/photos/CardFacesButton"
 import { PhotoPager } from "@/components/photos/PhotoPager"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
+import { DarkThemeProvider } from "@/components/ui/themeProviders"
 import { useBottomInset } from "@/lib/theme/layout"
 import type { RootScreenProps } from "@/navigation/routes"
 
@@ -20,7 +20,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoV
   const title = t("photos.position", { number: index + 1, total: photos.length })
 
   return (
-    <ScopedTheme theme="dark">
+    <DarkThemeProvider>
       <StatusBar style="light" />
       <Screen isPadded={false} header={<ScreenHeader title={title} onClose={navigation.goBack} />}>
         <PhotoPager photos={photos} initialIndex={initialIndex} onIndexChange={setIndex} />
@@ -35,6 +35,6 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoV
           </View>
         )}
       </Screen>
-    </ScopedTheme>
+    </DarkThemeProvider>
   )
 }

@@ -11,7 +11,7 @@ type CardFacesButtonProps = Pick<ComponentProps<typeof Button>, "variant" | "cla
   onPress: (uri: string) => void
 }
 
-/** Starts cutting card faces from a reading's photo. Disabled while the photo's file is absent. */
+/** Starts cutting card faces from a reading's photo. Hidden while the photo's file is absent. */
 export function CardFacesButton({
   photoId,
   cardCount,
@@ -20,13 +20,13 @@ export function CardFacesButton({
 }: CardFacesButtonProps) {
   const { t } = useTranslation()
   const { data: uri } = usePhotoUri(photoId)
+  if (uri === null) return null
 
   return (
     <Button
       size="compact"
       icon={Crop}
       label={t("photos.useForFaces", { count: cardCount })}
-      isDisabled={uri === null}
       onPress={() => uri && onPress(uri)}
       {...buttonProps}
     />

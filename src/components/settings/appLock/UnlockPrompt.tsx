@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { ScopedTheme } from "uniwind"
 
 import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
+import { DarkThemeProvider } from "@/components/ui/themeProviders"
 import { useAuthenticateOwner } from "@/lib/settings/appLock/queries"
 import { useScaledWidth } from "@/lib/theme/layout"
 
@@ -47,9 +47,9 @@ export function UnlockPrompt({ onUnlock }: UnlockPromptProps) {
         </View>
       </View>
       {/* The panel is dark in both themes, and the light theme's button would fade into it. */}
-      <ScopedTheme theme="dark">
+      <DarkThemeProvider>
         <Button label={t("appLock.unlock")} icon={LockKeyholeOpen} onPress={requestUnlock} />
-      </ScopedTheme>
+      </DarkThemeProvider>
     </ScrollView>
   )
 }
