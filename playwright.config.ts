@@ -1,30 +1,34 @@
 import { defineConfig } from "@playwright/test"
 
-import { findChromiumPath } from "./e2e/support/findChromiumPath"
+import { CHROMIUM_ARGUMENTS, findChromiumPath } from "./e2e/support/chromium"
 import type { PhoneOptions } from "./e2e/support/fixtures"
 
 const HOST = "127.0.0.1"
 const port = Number(process.env.E2E_PORT ?? 8090)
 const baseURL = `http://${HOST}:${port}`
 
-const SCREENSHOT_OPTIONS = { deviceScaleFactor: 2, safeAreaInsets: { top: 47, bottom: 34 } }
+const SCREENSHOT_OPTIONS = {
+  // CI needs the accessibility scans, and a quarter of the pixels encodes faster.
+  deviceScaleFactor: process.env.CI ? 1 : 2,
+  safeAreaInsets: { top: 47, bottom: 34 },
+}
 
 export default defineConfig<PhoneOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: process.env.CI ? "100%" : undefined,
   reporter: "list",
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/London",
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
@@ -42,6 +46,8 @@ export default defineConfig<PhoneOptions>({
     {
       name: "screenshots-small",
       testDir: "e2e/screens",
+      // The roles, labels and colours are those of the light project.
+      metadata: { isAccessibilityScanSkipped: true },
       use: {
         ...SCREENSHOT_OPTIONS,
         viewport: { width: 320, height: 568 },

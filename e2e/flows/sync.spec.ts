@@ -28,7 +28,7 @@ async function signInFromHome(app: AppDriver, t: TFunction) {
   const account = new AccountDriver(app.page, t)
   await account.openSettings()
   await account.signIn(server, email)
-  await account.goBack()
+  await app.goBack()
   return account
 }
 
@@ -67,7 +67,7 @@ test("a guest's three readings and their photos reach a second phone", async ({
     await getReadingRow(secondPhone, question).click()
     const image = secondAccount.getButton("Photo 1 of 1").locator("img")
     await expect(image).toHaveJSProperty("naturalWidth", 1600)
-    await secondAccount.goBack()
+    await secondPhone.goBack()
   }
 })
 
@@ -129,6 +129,6 @@ test("deletion signs both phones out, and a fresh sign-in finds an empty account
   await secondAccount.enterSentCode(server, email)
   await secondAccount.getButton("Leave out").click()
   await expect(secondAccount.getSyncRow("synced")).toBeVisible()
-  await secondAccount.goBack()
+  await secondPhone.goBack()
   await expect(secondPhone.page.getByText("Your first page is waiting")).toBeVisible()
 })

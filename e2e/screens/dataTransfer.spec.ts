@@ -24,7 +24,7 @@ function deletePhotoFiles(page: Page): Promise<void> {
   })
 }
 
-test("PDF", async ({ openApp, page, t }) => {
+test("a PDF and a spreadsheet", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample" })
   const driver = new DataTransferDriver(app, t)
   await driver.openScreen()
@@ -35,6 +35,14 @@ test("PDF", async ({ openApp, page, t }) => {
 
   await driver.getButton(t("exporting.pdf.wholeJournal")).click()
   await captureState(app, "pdf-ready", t("exporting.pdf.readyTitle"))
+
+  await driver.getButton(t("common.close")).click()
+  await driver.getButton(t("importing.export.label")).scrollIntoViewIfNeeded()
+  await app.captureScreen("spreadsheet-actions")
+
+  await driver.getButton(t("importing.export.label")).click()
+  await expect(page.getByText(t("importing.export.readyTitle"))).toBeVisible()
+  await app.captureScreen("spreadsheet-export")
 
   await driver.getButton(t("common.close")).click()
   await suspendFileReads(page, "Response")
@@ -60,7 +68,7 @@ test("PDF of a large journal", async ({ openApp, t }) => {
 test("sharing a reading", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample" })
   const driver = new DataTransferDriver(app, t)
-  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await app.openTab("Journal")
   await driver.getButton("tell Mum about the course").click()
   await driver.getButton(t("exporting.share")).click()
   await page.getByRole("checkbox", { name: t("exporting.reading.cardNotes") }).click()

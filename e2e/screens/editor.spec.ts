@@ -122,9 +122,21 @@ test("no quota left", async ({ openApp, page, t }) => {
   await app.captureScreen("editor-no-quota")
 })
 
-test("a long interpretation", async ({ openApp, page, t }) => {
+test("interpretations with several paragraphs and with a long one", async ({
+  openApp,
+  page,
+  t,
+}) => {
   const app = await openApp()
   const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.interpretation.pressSequentially("The same card again.\nThis time I listened.")
+  await editor.getButton(t("common.save")).click()
+
+  await expect(editor.getButton(t("common.edit"))).toBeVisible()
+  await app.captureScreen("reading-paragraphs")
+
+  await app.goBack()
   await editor.openNewReading()
   await editor.interpretation.fill("The same card again, and this time I listened. ".repeat(40))
   await editor.getButton(t("editor.hideKeyboard")).waitFor()
@@ -134,20 +146,9 @@ test("a long interpretation", async ({ openApp, page, t }) => {
   await app.captureScreen("editor-long-interpretation")
 })
 
-test("an interpretation with several paragraphs", async ({ openApp, page, t }) => {
-  const app = await openApp()
-  const editor = new EditorDriver(page, t)
-  await editor.openNewReading()
-  await editor.interpretation.pressSequentially("The same card again.\nThis time I listened.")
-  await editor.getButton(t("common.save")).click()
-
-  await expect(editor.getButton(t("common.edit"))).toBeVisible()
-  await app.captureScreen("reading-paragraphs")
-})
-
 test("the record is gone", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "edgeCases" })
-  await page.getByRole("tab", { name: t("tabs.Decks") }).click()
+  await app.openTab("Decks")
   const deckTile = page.getByRole("button", { name: /^Whatever the lighthouse/ })
   await deckTile.waitFor()
   await app.runAction("deleteGuestDecks")

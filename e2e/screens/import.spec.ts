@@ -37,11 +37,15 @@ async function openImport({ page }: AppDriver, t: TFunction): Promise<void> {
   await page.getByRole("button", { name: t("importing.entry.label") }).click()
 }
 
-async function openFile(app: AppDriver, t: TFunction, content: string | Buffer): Promise<void> {
-  await openImport(app, t)
+async function chooseFile(app: AppDriver, label: string, content: string | Buffer): Promise<void> {
   const filePath = test.info().outputPath("tarot-log.csv")
   await writeFile(filePath, content)
-  await app.chooseFiles(app.page.getByRole("button", { name: t("importing.pickFile") }), filePath)
+  await app.chooseFiles(app.page.getByRole("button", { name: label }), filePath)
+}
+
+async function openFile(app: AppDriver, t: TFunction, content: string | Buffer): Promise<void> {
+  await openImport(app, t)
+  await chooseFile(app, t("importing.pickFile"), content)
 }
 
 /** Drops the messages to the database's worker while a progress bar shows `percent`. */
@@ -54,15 +58,35 @@ async function blockDatabaseAtProgress({ page }: AppDriver, percent: number): Pr
   }, `[aria-valuenow='${percent}']`)
 }
 
-test("the import's introduction", async ({ openApp, page, t }) => {
+test("the import's introduction, rejected files and files without readings", async ({
+  openApp,
+  page,
+  t,
+}) => {
   const app = await openApp()
   await openImport(app, t)
 
   await expect(page.getByText(t("importing.introduction.title"))).toBeVisible()
   await app.captureScreen("import-introduction")
+
+  for (const [index, [code, content]] of REJECTED_FILES.entries()) {
+    await chooseFile(
+      app,
+      t(index === 0 ? "importing.pickFile" : "importing.pickAnotherFile"),
+      content,
+    )
+    await expect(page.getByText(t(`importing.rejections.${code}.title`))).toBeVisible()
+    await app.captureScreen(`import-rejection-${code.replaceAll("_", "-")}`)
+  }
+
+  for (const [reason, content] of LOGS_WITHOUT_READINGS) {
+    await chooseFile(app, t("importing.pickAnotherFile"), content)
+    await expect(page.getByText(t(`importing.emptyReasons.${reason}.title`))).toBeVisible()
+    await app.captureScreen(`import-${reason.replaceAll("_", "-")}`)
+  }
 })
 
-test("the review of a spreadsheet", async ({ openApp, page, t }) => {
+test("the review of a spreadsheet, and its questions", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
   await openFile(app, t, CSV_TEXT)
   await expect(
@@ -80,9 +104,34 @@ test("the review of a spreadsheet", async ({ openApp, page, t }) => {
   await page.getByRole("button", { name: /^Mood/ }).click()
   await expect(page.getByRole("radio", { name: t("importing.fields.date") })).toBeInViewport()
   await app.captureScreen("import-review-column-sheet")
+
+  await chooseFile(app, t("importing.pickAnotherFile"), AMBIGUOUS_LOG)
+  await expect(page.getByText(t("importing.dateOrder.body"))).toBeVisible()
+  await app.captureScreen("import-date-order")
+
+  await page.getByRole("button", { name: t("importing.dateOrder.monthFirst") }).click()
+  await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
+  await page.getByText(t("importing.defaultDeck.footer")).scrollIntoViewIfNeeded()
+  await app.captureScreen("import-review-settings")
+
+  await chooseFile(
+    app,
+    t("importing.pickAnotherFile"),
+    "Date,Question,Card\n21-Nov,Stay or go?,Hermit\n,,Six of Swords\n",
+  )
+  await expect(page.getByText(t("importing.firstYear.body"))).toBeVisible()
+  await app.captureScreen("import-first-year")
+
+  await page.getByRole("button", { name: "2025" }).click()
+  await expect(page.getByText(t("importing.rowLayout.rowPerCard.description"))).toBeVisible()
+  await app.captureScreen("import-row-layout")
 })
 
-test("an import on the free tier that fails once", async ({ openApp, page, t }) => {
+test("an import on the free tier that fails, succeeds and is repeated", async ({
+  openApp,
+  page,
+  t,
+}) => {
   const app = await openApp()
   const importButton = page.getByRole("button", { name: t("importing.submit", { count: 4 }) })
   await openFile(app, t, CSV_TEXT)
@@ -98,29 +147,11 @@ test("an import on the free tier that fails once", async ({ openApp, page, t }) 
   await importButton.click()
   await expect(page.getByText(t("importing.result.title", { count: 4 }))).toBeVisible()
   await app.captureScreen("import-result")
-})
 
-test("the date order question", async ({ openApp, page, t }) => {
-  const app = await openApp({ journal: "sample", isPremium: true })
-  await openFile(app, t, AMBIGUOUS_LOG)
-  await expect(page.getByText(t("importing.dateOrder.body"))).toBeVisible()
-  await app.captureScreen("import-date-order")
-
-  await page.getByRole("button", { name: t("importing.dateOrder.monthFirst") }).click()
-  await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
-  await page.getByText(t("importing.defaultDeck.footer")).scrollIntoViewIfNeeded()
-  await app.captureScreen("import-review-settings")
-})
-
-test("the year and row layout questions", async ({ openApp, page, t }) => {
-  const app = await openApp()
-  await openFile(app, t, "Date,Question,Card\n21-Nov,Stay or go?,Hermit\n,,Six of Swords\n")
-  await expect(page.getByText(t("importing.firstYear.body"))).toBeVisible()
-  await app.captureScreen("import-first-year")
-
-  await page.getByRole("button", { name: "2025" }).click()
-  await expect(page.getByText(t("importing.rowLayout.rowPerCard.description"))).toBeVisible()
-  await app.captureScreen("import-row-layout")
+  await app.restart()
+  await openFile(app, t, CSV_TEXT)
+  await expect(page.getByText(t("importing.emptyReasons.only_duplicates.title"))).toBeVisible()
+  await app.captureScreen("import-only-duplicates")
 })
 
 test("a spreadsheet that was edited since its import", async ({ openApp, page, t }) => {
@@ -152,42 +183,6 @@ test("a spreadsheet that was edited since its import", async ({ openApp, page, t
   await app.captureScreen("import-result-updates")
 })
 
-test("an exported spreadsheet", async ({ openApp, page, t }) => {
-  const app = await openApp({ journal: "sample" })
-  const exportButton = page.getByRole("button", { name: t("importing.export.label") })
-  await page.getByRole("button", { name: t("home.settings") }).click()
-  await page.getByRole("button", { name: t("settings.dataTransfer") }).click()
-  await exportButton.scrollIntoViewIfNeeded()
-  await app.captureScreen("spreadsheet-actions")
-
-  await exportButton.click()
-  await expect(page.getByText(t("importing.export.readyTitle"))).toBeVisible()
-  await app.captureScreen("spreadsheet-export")
-})
-
-for (const [reason, content] of LOGS_WITHOUT_READINGS) {
-  test(`a spreadsheet with ${reason}`, async ({ openApp, page, t }) => {
-    const app = await openApp()
-    await openFile(app, t, content)
-
-    await expect(page.getByText(t(`importing.emptyReasons.${reason}.title`))).toBeVisible()
-    await app.captureScreen(`import-${reason.replaceAll("_", "-")}`)
-  })
-}
-
-test("a spreadsheet that was imported before", async ({ openApp, page, t }) => {
-  const app = await openApp()
-  const content = "Date,Question,Cards\n2024-01-14,Stay or go?,6oS + hermit\n2024-01-15,,sun\n"
-  await openFile(app, t, content)
-  await page.getByRole("button", { name: t("importing.submit", { count: 2 }) }).click()
-  await expect(page.getByText(t("importing.result.title", { count: 2 }))).toBeVisible()
-  await app.restart()
-  await openFile(app, t, content)
-
-  await expect(page.getByText(t("importing.emptyReasons.only_duplicates.title"))).toBeVisible()
-  await app.captureScreen("import-only-duplicates")
-})
-
 test("a spreadsheet being parsed", async ({ openApp, page, t }) => {
   const app = await openApp()
   await blockDatabaseAtProgress(app, 0)
@@ -206,13 +201,3 @@ test("an import in progress", async ({ openApp, page, t }) => {
   await expect(page.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "33")
   await app.captureScreen("import-progress")
 })
-
-for (const [code, content] of REJECTED_FILES) {
-  test(`a file rejected with ${code}`, async ({ openApp, page, t }) => {
-    const app = await openApp()
-    await openFile(app, t, content)
-
-    await expect(page.getByText(t(`importing.rejections.${code}.title`))).toBeVisible()
-    await app.captureScreen(`import-rejection-${code.replaceAll("_", "-")}`)
-  })
-}

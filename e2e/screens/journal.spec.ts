@@ -1,16 +1,12 @@
 import { expect, test } from "../support/fixtures"
 
-test("the empty Journal", async ({ openApp, page, t }) => {
-  const app = await openApp()
-  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
-
-  await expect(page.getByText(t("journal.empty.title"))).toBeVisible()
-  await app.captureScreen("journal-empty")
-})
-
-test("the Journal and its search on the free tier", async ({ openApp, page, t }) => {
+test("the Journal, its search and a reading that soon goes dormant", async ({
+  openApp,
+  page,
+  t,
+}) => {
   const app = await openApp({ journal: "sample" })
-  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await app.openTab("Journal")
   await expect(page.getByRole("heading", { name: /2027$/ })).toBeVisible()
   await app.captureScreen("journal")
 
@@ -29,11 +25,16 @@ test("the Journal and its search on the free tier", async ({ openApp, page, t })
   await page.getByRole("searchbox").fill("zeppelin")
   await expect(page.getByText(t("journal.noMatches.title"))).toBeVisible()
   await app.captureScreen("journal-no-matches")
+
+  await page.getByRole("searchbox").fill("awake again")
+  await page.getByRole("button", { name: "What is it this time?" }).click()
+  await expect(page.getByText(t("reading.dormant.upcomingBody"))).toBeVisible()
+  await app.captureScreen("reading-dormant-soon")
 })
 
 test("the Journal's filters on the premium tier", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
-  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await app.openTab("Journal")
 
   await page.getByRole("button", { name: t("journal.filters.title"), exact: true }).click()
   await page.getByRole("checkbox", { name: t("reading.types.three") }).click()
@@ -51,7 +52,12 @@ test("the Journal's filters on the premium tier", async ({ openApp, page, t }) =
 
 test("the Journal with the longest texts and a conflict copy", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "edgeCases" })
-  await page.getByRole("tab", { name: t("tabs.Journal") }).click()
+  await page.getByRole("button", { name: t("conflicts.title") }).click()
+  await page.getByRole("button", { name: t("conflicts.compare") }).waitFor()
+  await app.captureScreen("reading-conflict-copy")
+
+  await app.goBack()
+  await app.openTab("Journal")
   await expect(page.getByRole("heading", { name: /2027$/ })).toBeVisible()
   await app.captureScreen("journal-longest-texts")
 

@@ -35,16 +35,28 @@ test("paywall with a trial", async ({ openApp, page, t }) => {
   await app.captureScreen("paywall-purchasing")
 })
 
-for (const [name, action, textKey] of [
-  ["paywall-no-trial", "expireSubscription", "billing.paywall.paid.action"],
-  ["paywall-loading", "toggleBillingPaused", "billing.paywall.loading"],
-  ["paywall-unavailable", "toggleBillingUnavailable", "common.retry"],
-] as const) {
-  test(name, async ({ openApp, page, t }) => {
-    const app = await openApp()
-    await app.runAction(action)
-    await openPaywall(page, t)
-    await page.getByText(t(textKey)).scrollIntoViewIfNeeded()
-    await app.captureScreen(name)
-  })
-}
+test("paywall while the store is unavailable, after a trial and while loading", async ({
+  openApp,
+  page,
+  t,
+}) => {
+  const app = await openApp()
+  const retryButton = page.getByRole("button", { name: t("common.retry") })
+  await app.runAction("expireSubscription")
+  await app.runAction("toggleBillingUnavailable")
+  await openPaywall(page, t)
+  await retryButton.scrollIntoViewIfNeeded()
+  await app.captureScreen("paywall-unavailable")
+
+  await page.getByRole("button", { name: t("common.close") }).click()
+  await app.runAction("toggleBillingUnavailable")
+  await openPaywall(page, t)
+  await page.getByText(t("billing.paywall.paid.action")).scrollIntoViewIfNeeded()
+  await app.captureScreen("paywall-no-trial")
+
+  await app.runAction("toggleBillingPaused")
+  await app.restart()
+  await openPaywall(page, t)
+  await page.getByText(t("billing.paywall.loading")).scrollIntoViewIfNeeded()
+  await app.captureScreen("paywall-loading")
+})

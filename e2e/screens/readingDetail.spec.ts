@@ -6,15 +6,19 @@ import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
 import { scrollToTop } from "../support/scrollToTop"
 
-const READINGS = [
-  { name: "single", journal: "sample", question: "What can I bring to the clinic" },
-  { name: "row", journal: "sample", question: "tell Mum about the course" },
-  { name: "celtic-cross", journal: "sample", question: "ready to be a student again" },
-  { name: "grid", journal: "sample", question: "Idris mentioned Lisbon" },
-  { name: "partial-celtic-cross", journal: "edgeCases", question: "before the phone rang" },
-  { name: "whole-deck", journal: "edgeCases", question: "the year hold" },
-  { name: "longest-texts", journal: "edgeCases", question: "Whatever the lighthouse" },
-] as const
+const QUESTIONS_BY_JOURNAL = {
+  sample: {
+    single: "What can I bring to the clinic",
+    row: "tell Mum about the course",
+    "celtic-cross": "ready to be a student again",
+    grid: "Idris mentioned Lisbon",
+  },
+  edgeCases: {
+    "partial-celtic-cross": "before the phone rang",
+    "whole-deck": "the year hold",
+    "longest-texts": "Whatever the lighthouse",
+  },
+}
 
 async function openReading(page: Page, t: TFunction, question: string): Promise<void> {
   await page.getByRole("tab", { name: t("tabs.Journal") }).click()
@@ -29,14 +33,17 @@ async function openReading(page: Page, t: TFunction, question: string): Promise<
   await expect(page.getByRole("heading", { name: question })).toBeVisible()
 }
 
-for (const { name, journal, question } of READINGS) {
-  test(`Reading detail: ${name}`, async ({ openApp, page, t }) => {
+for (const journal of ["sample", "edgeCases"] as const) {
+  test(`the layouts of the journal ${journal}`, async ({ openApp, page, t }) => {
     const app = await openApp({ journal })
-    await openReading(page, t, question)
-    await app.captureScreen(`reading-${name}`)
+    for (const [name, question] of Object.entries(QUESTIONS_BY_JOURNAL[journal])) {
+      await openReading(page, t, question)
+      await app.captureScreen(`reading-${name}`)
 
-    await scrollToTop(page.getByRole("heading", { name: t("reading.cards"), exact: true }))
-    await app.captureScreen(`reading-${name}-cards`)
+      await scrollToTop(page.getByRole("heading", { name: t("reading.cards"), exact: true }))
+      await app.captureScreen(`reading-${name}-cards`)
+      await app.goBack()
+    }
   })
 }
 
@@ -90,7 +97,7 @@ test("a reading that was deleted from its card's history", async ({ openApp, pag
   await expect(page.getByText(t("decks.card.noReadings"))).toBeVisible()
   await app.captureScreen("card-history-empty")
 
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click()
+  await app.goBack()
   await expect(page.getByText(t("reading.notFound.title"))).toBeVisible()
   await app.captureScreen("reading-not-found")
 })

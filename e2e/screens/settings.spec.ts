@@ -27,15 +27,26 @@ test("settings", async ({ openApp, page, t }) => {
   await app.captureScreen("settings-erase")
 })
 
-test("settings with notifications denied", async ({ openApp, page, t }) => {
-  const app = await openApp({ actions: ["toggleNotificationsDenied"] })
+test("settings without notifications, a passcode or deleted records", async ({
+  openApp,
+  page,
+  t,
+}) => {
+  const app = await openApp({ actions: ["toggleNotificationsDenied", "togglePasscodeRemoved"] })
   await page.getByRole("button", { name: t("settings.title") }).click()
   await page.getByRole("switch", { name: t("reminders.label") }).click()
   await expect(page.getByText(t("reminders.permissionDenied"))).toBeVisible()
   await app.captureScreen("settings-notifications-denied")
+
+  await page.getByText(t("appLock.needsPasscode")).scrollIntoViewIfNeeded()
+  await app.captureScreen("app-lock-no-passcode")
+
+  await page.getByRole("button", { name: t("deletion.list.title") }).click()
+  await expect(page.getByText(t("deletion.list.emptyTitle"))).toBeVisible()
+  await app.captureScreen("recently-deleted-empty")
 })
 
-test("subscription statuses", async ({ openApp, page, t }) => {
+test("subscription statuses and the profile editor", async ({ openApp, page, t }) => {
   const app = await openApp()
   await page.getByRole("button", { name: t("settings.title") }).click()
 
@@ -55,11 +66,7 @@ test("subscription statuses", async ({ openApp, page, t }) => {
   await app.advanceClock(CACHE_LIFETIME_MS)
   await expect(page.getByText(t("billing.subscription.statuses.stale"))).toBeVisible()
   await app.captureScreen("settings-subscription-stale")
-})
 
-test("profile editor", async ({ openApp, page, t }) => {
-  const app = await openApp()
-  await page.getByRole("button", { name: t("settings.title") }).click()
   const editButton = page.getByRole("button", { name: t("settings.editProfile") })
   await editButton.click()
   await page.getByRole("textbox").fill("Wilhelmina Montgomery-Whitmore")

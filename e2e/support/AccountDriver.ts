@@ -26,10 +26,6 @@ export class AccountDriver extends ScreenDriver {
     await this.getButton(this.t("home.settings")).click()
   }
 
-  async goBack(): Promise<void> {
-    await this.getButton(this.t("common.back")).click()
-  }
-
   /** From Settings. */
   async openSignIn(): Promise<void> {
     await this.page.getByRole("button", { name: `, ${this.t("account.signIn.action")}` }).click()

@@ -45,6 +45,17 @@ export class AppDriver {
     )
   }
 
+  async openTab(tab: "Home" | "Journal" | "Calendar" | "Statistics" | "Decks"): Promise<void> {
+    await this.page.getByRole("tab", { name: this.t(`tabs.${tab}`), exact: true }).click()
+  }
+
+  async goBack(): Promise<void> {
+    await this.page
+      .getByRole("button", { name: this.t("common.back"), exact: true })
+      .last()
+      .click()
+  }
+
   /** Presses `trigger`, which opens the photo or file picker, and selects `files`. */
   async chooseFiles(
     trigger: Locator,

@@ -8,10 +8,12 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../screenshots")
 
 /** Writes e2e/screenshots/<project>/<name>.png, and fails the test on a serious axe violation. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const directory = path.join(OUTPUT_DIRECTORY, test.info().project.name)
+  const { project } = test.info()
+  const directory = path.join(OUTPUT_DIRECTORY, project.name)
   await mkdir(directory, { recursive: true })
   await writeFile(path.join(directory, `${name}.png`), await takeStableScreenshot(page))
 
+  if (project.metadata.isAccessibilityScanSkipped) return
   expect.soft(await findSeriousViolations(page), `axe violations on "${name}"`).toEqual([])
 }
 
@@ -31,8 +33,11 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
+  // By default, every scan evaluates the 1.3 MB source of axe twice.
+  const isAxeLoaded = await page.evaluate(() => "axe" in window)
+  const axeSource = isAxeLoaded ? "/* axe is loaded */" : undefined
   // Legacy mode skips a second page that only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ["violations"], iframes: false })
     // This rule is about scrolling with a keyboard in a browser, and has no phone equivalent.
