@@ -173,3 +173,13 @@ it.each([
     expect(screen.queryAllByText(/^This reading will rest from/)).toHaveLength(expectedCount)
   },
 )
+
+it("writes no version when an editor is saved unchanged", async () => {
+  const reading = await openReading()
+
+  await pressButton("Write it down")
+  await pressButton("Save")
+  await screen.findByRole("button", { name: "Edit" })
+
+  expect(await findRecord(device.database, reading.id)).toEqual(reading)
+})

@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit/predicate/isEqual"
 import { useEffect, useEffectEvent, useRef, useState } from "react"
 
 import type { Database } from "@/lib/database/createDatabase"
@@ -6,6 +7,7 @@ import { runInTransaction } from "@/lib/database/operations"
 import { useDatabase } from "../context"
 import { useJournalMutation } from "../queries"
 import type { JournalScope } from "../scope"
+import { findLiveRecord } from "../storage"
 import type { RecordEdit } from "../types"
 import { useRefreshDrafts } from "./queries"
 import { rebaseDraft } from "./rebaseDraft"
@@ -62,6 +64,9 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
   const { mutate, isError } = useJournalMutation((database, content: Content, scope) =>
     runInTransaction(database, async transaction => {
       await deleteDraft(transaction, rowKey)
+      const stored = await findLiveRecord(transaction, { ...session.key, id: session.id }, scope)
+      // A version without a change would turn another device's concurrent edit into a conflict copy.
+      if (stored && isEqual(stored.content, content)) return stored as SavedRecord
       return saveRecord(transaction, await rebaseDraft(transaction, session, content, scope), scope)
     }),
   )
