@@ -9,7 +9,7 @@ const CARD_SYSTEM_PATTERNS: [RegExp, CardSystem | null][] = [
   [/marseille|marsella/, "marseille"],
   [/\b(?:waite|rws)\b/, "rider_waite"],
   [/tarot/, null],
-  [/oracle|orakel|oraculo/, "custom"],
+  [/oracle|orakel|oraculo|kipper|sibilla|belline|\brun(?:e|as\b)/, "custom"],
 ]
 
 /** The card system that a deck name or a column header mentions, if any. */

@@ -46,6 +46,8 @@ it.each([
   ["Le Charriot", "the_chariot"],
   ["strenght", "strength"],
   ["Qeuen of Swrods", "queen_of_swords"],
+  ["quen of swords", "queen_of_swords"],
+  ["Kign of Cpus", "king_of_cups"],
 ])("resolves %s despite its typo", (input, expected) => {
   expect(resolveCardName(input, null).cardKeys).toEqual([expected])
 })

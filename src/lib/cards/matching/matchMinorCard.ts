@@ -1,8 +1,5 @@
 import { foldText } from "@/lib/utils/text"
 
-import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
-import { removeStopWords, splitNameWords } from "./nameWords"
-import { createTermIndex, type TermIndex } from "./termIndex"
 import {
   MINOR_SUITS,
   RANKS,
@@ -15,9 +12,12 @@ import { MAX_PIP_NUMBER } from "../catalog/catalogCards"
 import { parseNumeral } from "../catalog/romanNumerals"
 import type { SuitNames } from "../vocabulary/cardNames"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
+import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
+import { removeStopWords, splitNameWords } from "./nameWords"
+import { createTermIndex, type TermIndex } from "./termIndex"
 
 const MIN_PREFIX_LENGTH = 2
-const MIN_TYPO_LENGTH = 5
+const MIN_TYPO_LENGTH = 4
 /** A rank and a suit with no space between them: "qs", "3oc", "knofw", "queenofcups". */
 const COMPACT_FORMS = [
   /^(\d+|a|pg?|n|kn?t?|qn?|kg)(?:of?)?([wcspd])$/,
