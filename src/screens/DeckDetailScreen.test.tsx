@@ -37,6 +37,21 @@ it("adds the new names of a pasted list to the grid", async () => {
   expect(await screen.findByText("You have drawn 1 of 3")).toBeOnTheScreen()
 })
 
+it("resumes a kept card list from Home", async () => {
+  await insertDeck(device.database, ORACLE)
+  await openDeck()
+  await pressButton("Add cards")
+  await fillField("Card names, one on each line", "Otter\nHare")
+  await pressButton("Close")
+  await pressButton("Keep for later")
+  await pressButton("Back")
+  await openTab("Home")
+
+  await pressButton(/Unfinished card list/)
+
+  expect(await screen.findByRole("button", { name: "Add 2 cards" })).toBeEnabled()
+})
+
 it("starts a reading with the deck", async () => {
   await insertDeck(device.database, ORACLE)
   await insertReading(device.database, { deckId: (await insertDeck(device.database)).id })

@@ -8,6 +8,7 @@ import type { MeaningFormValues } from "@/lib/decks/cards/schema"
 import { loadMeaningFormValues } from "@/lib/decks/cards/useMeaningForm"
 import { identifyCard } from "@/lib/records/cardIdentity"
 import { useCollection } from "@/lib/records/context"
+import { isCardListDraft } from "@/lib/records/drafts/editorRoutes"
 import type { DeckCard } from "@/lib/records/types"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
@@ -28,7 +29,9 @@ export function MeaningEditorScreen({ navigation, route }: RootScreenProps<"Mean
       recordType="deckCard"
       // A card can have no entry or several, so its draft belongs to no record.
       recordId={undefined}
-      isSameSubject={values => identifyCard(collection, values.card).identity === card.identity}
+      isSameSubject={values =>
+        !isCardListDraft(values) && identifyCard(collection, values.card).identity === card.identity
+      }
       buildValues={(_entry, database, scope) =>
         loadMeaningFormValues(database, route.params, scope)
       }

@@ -10,7 +10,7 @@ import { IconBadge } from "@/components/ui/IconBadge"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { useCollection } from "@/lib/records/context"
-import { getEditorRoute } from "@/lib/records/drafts/editorRoutes"
+import { getEditorRoute, getEditorType } from "@/lib/records/drafts/editorRoutes"
 import { useDrafts } from "@/lib/records/drafts/queries"
 import type { StoredDraft } from "@/lib/records/drafts/types"
 
@@ -49,7 +49,7 @@ function DraftRow({ recordType, draft }: StoredDraft) {
       </View>
       <View className="flex-1 gap-px">
         <Text variant="caption" tone="accent">
-          {t(`drafts.labels.${draft.baseVersion ? "edit" : recordType}`)}
+          {t(`drafts.labels.${draft.baseVersion ? "edit" : getEditorType({ recordType, draft })}`)}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
           {title || t("drafts.resume")}

@@ -28,7 +28,7 @@ export function useCardPhotoPicker(card: CardReference): CardPhotoPicker {
     const result = await pickPhotoUris(photoPicker, source, 1)
     await keyValueStorage.removeItem(PENDING_CARD_KEY).catch(noop)
     setErrorCode(result.errorCode)
-    openCropScreen(card, result.uris)
+    openCropScreen(card, result.uris[0])
   }
 
   return { errorCode, pickPhoto }
@@ -44,7 +44,7 @@ export function useCardPhotoRestoration(onPickLost: () => void): void {
     if (!card) return
     const uris = await photoPicker.getPendingUris().catch(() => null)
     await keyValueStorage.removeItem(PENDING_CARD_KEY)
-    if (uris) openCropScreen(card, uris)
+    if (uris) openCropScreen(card, uris[0])
     else onPickLost()
   })
 
@@ -54,11 +54,16 @@ export function useCardPhotoRestoration(onPickLost: () => void): void {
   }, [])
 }
 
-function useOpenCropScreen(): (card: CardReference, uris: string[]) => void {
+/** The function does nothing if `uri` is undefined, as it is after a cancelled pick. */
+export function useOpenCropScreen(): (
+  card: CardReference,
+  uri?: string,
+  reversed?: boolean,
+) => void {
   const navigation = useNavigation()
 
-  return (card, [uri]) => {
-    const target = { ...pickCardReference(card), reversed: false, position: null }
+  return (card, uri, reversed = false) => {
+    const target = { ...pickCardReference(card), reversed, position: null }
     if (uri) navigation.navigate("CardPhoto", { uri, targets: [target] })
   }
 }

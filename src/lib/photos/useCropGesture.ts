@@ -12,7 +12,7 @@ import { changeCropRegion, type CropChange } from "./crop"
 import type { Point, Size } from "./zoom"
 
 /** In points. The frame is in the centre of the viewport. */
-export type CropLayout = { viewport: Size; frameWidth: number }
+type CropLayout = { viewport: Size; frameWidth: number }
 
 /** `x` and `y` are in points from the viewport's top left corner. */
 function getPivot(x: number, y: number, { viewport, frameWidth }: CropLayout): Point {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native"
 import Camera from "lucide-react-native/icons/camera"
 import Crop from "lucide-react-native/icons/crop"
 import ImageOff from "lucide-react-native/icons/image-off"
@@ -15,7 +14,7 @@ import { showActionError, showActionToast } from "@/components/ui/showToast"
 import { Text } from "@/components/ui/Text"
 import { useCardReadingPhotos, useSetCardPhoto } from "@/lib/decks/cards/queries"
 import { usePhotoUri } from "@/lib/photos/queries"
-import { pickCardReference } from "@/lib/records/cardIdentity"
+import { useOpenCropScreen } from "@/lib/photos/useCardPhotoPicker"
 import type { ResolvedCard } from "@/lib/records/collection"
 import type { Photo } from "@/lib/records/schemas/fields"
 import type { PhotoSource } from "@/lib/services"
@@ -27,7 +26,7 @@ type CardPhotoButtonProps = { card: ResolvedCard; onPick: (source: PhotoSource) 
 /** For a hero panel. It opens a sheet with the sources of the card's photo. */
 export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const openCropScreen = useOpenCropScreen()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { data: readingPhotos = [] } = useCardReadingPhotos(card)
   const { mutateAsync: setCardPhoto } = useSetCardPhoto()
@@ -43,8 +42,7 @@ export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
 
   function cropReadingPhoto(uri: string, reversed: boolean) {
     setIsSheetOpen(false)
-    const target = { ...pickCardReference(card), reversed, position: null }
-    navigation.navigate("CardPhoto", { uri, targets: [target] })
+    openCropScreen(card, uri, reversed)
   }
 
   return (

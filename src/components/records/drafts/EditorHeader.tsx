@@ -12,7 +12,8 @@ import { DiscardDialog, showDiscardError } from "./DiscardDialog"
 type EditorHeaderProps = {
   title: string
   draft: DraftStatus
-  onSave: () => void
+  /** Omit it if the editor has a save button of its own. */
+  onSave?: () => void
 }
 
 /** Close, Save and a failed write, all of which stay visible while the form scrolls. */
@@ -31,12 +32,14 @@ export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
         title={title}
         onClose={navigation.goBack}
         actions={
-          <Button
-            size="compact"
-            label={t("common.save")}
-            isDisabled={isTaskRunning}
-            onPress={onSave}
-          />
+          onSave && (
+            <Button
+              size="compact"
+              label={t("common.save")}
+              isDisabled={isTaskRunning}
+              onPress={onSave}
+            />
+          )
         }
       />
       {(hasSaveFailed || hasWriteFailed) && (

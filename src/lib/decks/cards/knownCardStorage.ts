@@ -28,7 +28,7 @@ type DrawStatistics = { drawCount: number; lastDrawnAt: number | null }
 export type KnownCard = ResolvedCard & DrawStatistics
 
 /** What is stored about a deck's cards, before their names are resolved. */
-export type StoredCards = {
+type StoredCards = {
   entries: DeckCard[]
   drawnCards: (CardReference & DrawStatistics & { identity: string })[]
 }

@@ -10,7 +10,7 @@ export type DeckCardList = {
   knownCards: IdentifiedCard[]
 }
 
-export type RenamePlan =
+type RenamePlan =
   | { action: "rename" }
   /** "reject": both are catalog cards, which never merge. */
   | { action: "merge" | "reject"; otherCard: IdentifiedCard }

@@ -1,6 +1,7 @@
 import { z } from "zod"
 
 import type { CardReference } from "@/lib/records/cardIdentity"
+import type { DeckReference } from "@/lib/records/deckIdentity"
 import { deckCardContentSchema, MAX_MEANING_LENGTH } from "@/lib/records/schemas/deckCard"
 import { createTextSchema } from "@/lib/records/schemas/fields"
 
@@ -17,3 +18,6 @@ export const meaningFormSchema = z.object({
 })
 
 export type MeaningFormValues = z.infer<typeof meaningFormSchema>
+
+/** `name` is the deck's, and labels the draft. `previewCardList` validates `listText`. */
+export type CardListFormValues = { deck: DeckReference; name: string; listText: string }

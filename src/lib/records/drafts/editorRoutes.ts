@@ -1,17 +1,29 @@
 import type { RootRoute } from "@/navigation/routes"
 
 import type { RecordType } from "../types"
-import type { Draft, StoredDraft } from "./types"
+import type { Draft, DraftValues, StoredDraft } from "./types"
+
+type EditorType = RecordType | "cardList"
 
 /** Each editor passes the id to `DraftGate`, which finds the draft even if no record has that id. */
-const EDITOR_ROUTES: Record<RecordType, (draft: Draft) => RootRoute> = {
+const EDITOR_ROUTES: Record<EditorType, (draft: Draft) => RootRoute> = {
   reading: ({ id }) => ["ReadingEditor", { readingId: id }],
   deckCard: ({ values }) => ["MeaningEditor", values.card],
+  cardList: ({ values }) => ["AddCards", values.deck],
   spread: ({ id }) => ["SpreadDesigner", { spreadId: id }],
   deck: ({ id }) => ["DeckEditor", { deckId: id }],
 }
 
-/** The route that resumes `draft`. */
-export function getEditorRoute({ recordType, draft }: StoredDraft): RootRoute {
-  return EDITOR_ROUTES[recordType](draft)
+/** The route that resumes `storedDraft`. */
+export function getEditorRoute(storedDraft: StoredDraft): RootRoute {
+  return EDITOR_ROUTES[getEditorType(storedDraft)](storedDraft.draft)
+}
+
+export function getEditorType({ recordType, draft }: StoredDraft): EditorType {
+  return isCardListDraft(draft.values) ? "cardList" : recordType
+}
+
+/** A `deckCard` draft holds either a list of card names or one card's meaning. */
+export function isCardListDraft(values: DraftValues): boolean {
+  return "listText" in values
 }

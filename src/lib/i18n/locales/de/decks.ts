@@ -132,8 +132,6 @@ export const decks: Translations["decks"] = {
     confirm_other: "{{count}} Karten hinzufügen",
     added_one: "{{count}} Karte hinzugefügt",
     added_other: "{{count}} Karten hinzugefügt",
-    failed:
-      "Es wurden keine Karten hinzugefügt. Deine Liste ist noch da, versuch es bitte noch einmal.",
     issues: {
       tooMany: "Eine Liste kann bis zu {{limit}} Namen haben.",
       nameTooLong: "„{{excerpt}}“ ist zu lang. Ein Name kann bis zu {{limit}} Zeichen haben.",

@@ -25,6 +25,7 @@ export const drafts: Translations["drafts"] = {
     reading: "Angefangene Legung",
     deck: "Angefangenes Deck",
     deckCard: "Angefangene Karte",
+    cardList: "Angefangene Kartenliste",
     spread: "Angefangenes Legemuster",
     edit: "Offene Änderungen",
   },

@@ -129,7 +129,6 @@ export const decks = {
     confirm_other: "Add {{count}} cards",
     added_one: "{{count}} card added",
     added_other: "{{count}} cards added",
-    failed: "No cards were added. Your list is still here, so please try again.",
     issues: {
       tooMany: "A list can have up to {{limit}} names.",
       nameTooLong: "“{{excerpt}}” is too long. A name can have up to {{limit}} characters.",

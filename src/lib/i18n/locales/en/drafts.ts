@@ -20,6 +20,7 @@ export const drafts = {
     reading: "Unfinished reading",
     deck: "Unfinished deck",
     deckCard: "Unfinished card",
+    cardList: "Unfinished card list",
     spread: "Unfinished spread",
     edit: "Unsaved changes",
   },

@@ -132,7 +132,6 @@ export const decks: Translations["decks"] = {
     confirm_other: "Añadir {{count}} cartas",
     added_one: "{{count}} carta añadida",
     added_other: "{{count}} cartas añadidas",
-    failed: "No se ha añadido ninguna carta. Tu lista sigue aquí: inténtalo de nuevo.",
     issues: {
       tooMany: "Una lista puede tener hasta {{limit}} nombres.",
       nameTooLong:

@@ -23,6 +23,7 @@ export const drafts: Translations["drafts"] = {
     reading: "Lectura sin terminar",
     deck: "Baraja sin terminar",
     deckCard: "Carta sin terminar",
+    cardList: "Lista de cartas sin terminar",
     spread: "Tirada sin terminar",
     edit: "Cambios sin guardar",
   },

@@ -132,7 +132,6 @@ export const decks: Translations["decks"] = {
     confirm_other: "Ajouter {{count}} cartes",
     added_one: "{{count}} carte ajoutée",
     added_other: "{{count}} cartes ajoutées",
-    failed: "Aucune carte n’a été ajoutée. Ta liste est toujours là, réessaie.",
     issues: {
       tooMany: "Une liste peut compter jusqu’à {{limit}} noms.",
       nameTooLong:

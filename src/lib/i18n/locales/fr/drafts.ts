@@ -23,6 +23,7 @@ export const drafts: Translations["drafts"] = {
     reading: "Tirage en cours",
     deck: "Jeu en cours",
     deckCard: "Carte en cours",
+    cardList: "Liste de cartes en cours",
     spread: "Disposition en cours",
     edit: "Modifications en cours",
   },
