@@ -5,8 +5,7 @@ import { Text } from "@/components/ui/Text"
 import type { OAuthProvider } from "@/lib/services"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { AppleLogo } from "./AppleLogo"
-import { GoogleLogo } from "./GoogleLogo"
+import { AppleLogo, GoogleLogo } from "./ProviderLogos"
 
 const VARIANTS = {
   apple: { Logo: AppleLogo, face: "bg-apple-button", text: "text-on-apple-button" },

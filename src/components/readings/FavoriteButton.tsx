@@ -6,13 +6,14 @@ import { Icon } from "@/components/ui/Icon"
 import { showToast } from "@/components/ui/showToast"
 import { useSetFavorite } from "@/lib/readings/queries"
 import type { Reading } from "@/lib/records/types"
+import { useColorToken } from "@/lib/theme/colorTokens"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
-
-import { FavoriteStar } from "./FavoriteStar"
 
 const ICON_SIZE = 22
 
 type FavoriteButtonProps = { reading: Reading }
+
+type FavoriteStarProps = { size: number }
 
 export function FavoriteButton({ reading }: FavoriteButtonProps) {
   const { t } = useTranslation()
@@ -35,4 +36,10 @@ export function FavoriteButton({ reading }: FavoriteButtonProps) {
       {isFavorite ? <FavoriteStar size={ICON_SIZE} /> : <Icon icon={Star} size={ICON_SIZE} />}
     </Pressable>
   )
+}
+
+/** Decorative: its parent carries the accessible name. */
+export function FavoriteStar({ size }: FavoriteStarProps) {
+  const color = useColorToken("accent")
+  return <Star color={color} fill={color} size={size} strokeWidth={1.75} />
 }

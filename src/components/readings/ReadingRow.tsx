@@ -18,7 +18,7 @@ import type { Reading } from "@/lib/records/types"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { capitalizeText } from "@/lib/utils/text"
 
-import { FavoriteStar } from "./FavoriteStar"
+import { FavoriteStar } from "./FavoriteButton"
 import { HighlightedText } from "./HighlightedText"
 
 const NO_TERMS: SearchTerm[] = []

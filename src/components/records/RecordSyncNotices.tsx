@@ -5,8 +5,7 @@ import { useRejection } from "@/lib/account/sync/queries"
 import type { LiveRecord } from "@/lib/records/types"
 
 import { ConflictNotice, type ConflictNoticeProps } from "./ConflictNotice"
-import { describeRejection } from "./describeRejection"
-import { useRetryAction } from "./useRetryAction"
+import { describeRejection, useRetryAction } from "./rejections"
 
 export function RecordSyncNotices({ record, onDelete }: ConflictNoticeProps) {
   return (

@@ -6,7 +6,7 @@ import RectangleVertical from "lucide-react-native/icons/rectangle-vertical"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { describeRejection } from "@/components/records/describeRejection"
+import { describeRejection } from "@/components/records/rejections"
 import { useOpenRecord } from "@/components/records/useOpenRecord"
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"

@@ -2,7 +2,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { useRetryAction } from "@/components/records/useRetryAction"
+import { useRetryAction } from "@/components/records/rejections"
 import { Button } from "@/components/ui/Button"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Icon } from "@/components/ui/Icon"

@@ -1,15 +1,17 @@
 import { HUES, type Hue } from "@/lib/theme/tokens"
 import { normalizeName } from "@/lib/utils/text"
 
-import type { MinorSuit } from "../catalog/cardKeys"
+import type { MajorKey, MinorSuit } from "../catalog/cardKeys"
 import { findCatalogCard, type MinorCard } from "../catalog/catalogCards"
 import type { Scene } from "./drawing/sceneShapes"
 import type { Emblem } from "./emblemPath"
 import { LENORMAND_EMBLEMS } from "./lenormandEmblems"
 import { ACE_SCENES } from "./scenes/aceScenes"
 import { COURT_SCENES } from "./scenes/courtScenes"
-import { MAJOR_SCENES } from "./scenes/majorScenes"
+import { DEVIL_TO_WORLD_SCENES } from "./scenes/devilToWorld"
+import { FOOL_TO_CHARIOT_SCENES } from "./scenes/foolToChariot"
 import { CLOUDS, HILLS, MOUNTAINS } from "./scenes/scenePaths"
+import { STRENGTH_TO_TEMPERANCE_SCENES } from "./scenes/strengthToTemperance"
 import { findWordEmblem } from "./wordEmblems"
 
 export type FaceCard = {
@@ -43,6 +45,12 @@ const SUIT_HUES: Record<MinorSuit, Hue> = {
 }
 const LENORMAND_HUES = ["pink", "teal"] as const
 const LANDSCAPES = [HILLS, MOUNTAINS, CLOUDS] as const
+
+const MAJOR_SCENES: Record<MajorKey, Scene> = {
+  ...FOOL_TO_CHARIOT_SCENES,
+  ...STRENGTH_TO_TEMPERANCE_SCENES,
+  ...DEVIL_TO_WORLD_SCENES,
+}
 
 /** 32-bit FNV-1a. */
 function hashText(text: string): number {
