@@ -5,7 +5,7 @@ import { putRecords } from "@/lib/records/storage"
 import type { RecordMetadata } from "@/lib/records/types"
 import { changeAppState } from "@test/appState"
 import { insertDeck, insertReading } from "@test/database"
-import { buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
+import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 import {
   createTestDevice,
   openTab,
@@ -73,6 +73,14 @@ describe("the list", () => {
     await openJournal()
 
     expect(await screen.findByText("2 older readings are resting")).toBeOnTheScreen()
+  })
+
+  it("captions a single-card reading with three cards as a custom spread", async () => {
+    await insertReading(device.database, { cards: [0, 1, 2].map(order => buildCard({ order })) })
+
+    await openJournal()
+
+    expect(await screen.findByText(/Custom spread$/)).toBeOnTheScreen()
   })
 
   it("marks a reading that has photos", async () => {
