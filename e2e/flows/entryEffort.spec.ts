@@ -68,7 +68,9 @@ test("a Celtic cross that is chosen first takes 5 taps", async ({ openApp, page,
 
   await editor.openNewReading()
   await editor.selectType("celtic_cross")
-  await editor.enterCards("3oc, tower rx, hp, 10p, knw, sun, aos, 7c, qop, 2os rx")
+  await expect(editor.searchBox).toBeFocused()
+  await page.keyboard.type("3oc, tower rx, hp, 10p, knw, sun, aos, 7c, qop, 2os rx")
+  await editor.getButton("Add 10 cards").click()
   await editor.getButton("Save").click()
 
   await expect(page.getByText("10 · Where it leads")).toBeVisible()

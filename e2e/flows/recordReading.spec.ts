@@ -12,7 +12,7 @@ test("a reading with cards, formatted text and a photo is found after a restart"
   await editor.openNewReading()
   await editor.fillQuestion("Should I take the studio?")
   await editor.selectType("three")
-  await editor.enterCards("3oC, tower rx, HP")
+  await editor.submitCardLine("3oC, tower rx, HP")
   await editor.interpretation.pressSequentially("Sign it before the ")
   await page.getByRole("switch", { name: "Bold" }).click()
   await expect(editor.interpretation).toBeFocused()

@@ -6,7 +6,6 @@ test("card picker", async ({ openApp, page, t }) => {
   const editor = new EditorDriver(page, t)
   await editor.openNewReading()
   await editor.selectType("three")
-  await editor.getEmptySlot().click()
   await expect(page.getByRole("radio", { name: t("cardPicker.categories.recent") })).toBeChecked()
   await app.captureScreen("picker-recent")
 

@@ -10,7 +10,7 @@ test("a reading from start to finish", async ({ openApp, page, t }) => {
 
   await editor.fillQuestion("What wants my attention?")
   await editor.selectType("three")
-  await editor.enterCards("2oS rx, star")
+  await editor.submitCardLine("2oS rx, star")
   await editor.getButton(t("common.close")).click()
   await editor.interpretation.click()
   await page.keyboard.type("I have been calling it a hard choice, but it is ")
@@ -52,7 +52,7 @@ test("large and custom spreads", async ({ openApp, page, t }) => {
   const editor = new EditorDriver(page, t)
   await editor.openNewReading()
   await editor.selectType("celtic_cross")
-  await editor.enterCards("3oC, XVI rx, HP, 10 pents, KnW, XIX, AoS")
+  await editor.submitCardLine("3oC, XVI rx, HP, 10 pents, KnW, XIX, AoS")
   await editor.getButton(t("common.close")).click()
   await app.captureScreen("editor-celtic-cross")
 

@@ -34,6 +34,7 @@ export class EditorDriver extends ScreenDriver {
     await this.getButton(new RegExp(`^${this.t("spreads.title")}, `)).click()
   }
 
+  /** For a reading without cards, "three" and "celtic_cross" also open the card picker. */
   async selectType(type: ReadingType): Promise<void> {
     await this.openSpreadChooser()
     await this.page
@@ -55,6 +56,10 @@ export class EditorDriver extends ScreenDriver {
 
   async enterCards(line: string): Promise<void> {
     await this.getEmptySlot().click()
+    await this.submitCardLine(line)
+  }
+
+  async submitCardLine(line: string): Promise<void> {
     await this.searchBox.fill(line)
     await this.searchBox.press("Enter")
   }

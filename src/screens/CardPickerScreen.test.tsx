@@ -26,7 +26,7 @@ const ORACLE_DECK = { name: "Tide Oracle", kind: "oracle", cardSystem: "custom" 
 async function renderThreeCardPicker(): Promise<TestDevice> {
   const device = await renderNewReading()
   await chooseSpread("Three cards")
-  await openCardPicker()
+  await screen.findByText(/^Several at once/)
   return device
 }
 

@@ -20,12 +20,14 @@ import { getRecordedTime } from "@/lib/time/localTime"
 import type { EditorNavigation } from "@/navigation/routes"
 
 const TILE_ROW_CLASSES = "flex-row flex-wrap gap-3"
+/** With one of these, a reading without cards continues in the card picker, which saves a tap. */
+const MULTI_CARD_TYPES: ReadingType[] = ["three", "celtic_cross"]
 
 export function SpreadChooser() {
   const { t } = useTranslation()
   const navigation = useNavigation<EditorNavigation>()
   const form = useReadingForm()
-  const { type, customTypeLabel, layout } = useSpreadValues()
+  const { type, customTypeLabel, layout, cards } = useSpreadValues()
   const [time, formerSpreads] = useWatch({ control: form.control, name: ["time", "formerSpreads"] })
   const { data: records = [], isPending, isError, refetch } = useSpreads()
 
@@ -36,15 +38,20 @@ export function SpreadChooser() {
     ...presets,
   ]
   const isListed = (spread: ReadingSpread) => listedSpreads.some(other => isEqual(other, spread))
-  const ownSpreads = listCustomSpreads({ ...current, formerSpreads }).filter(
+  const unlistedSpreads = listCustomSpreads({ ...current, formerSpreads }).filter(
     spread => !isListed(spread),
   )
-  const hasSelectedTile = [...listedSpreads, ...ownSpreads].some(spread => isEqual(spread, current))
+  const hasSelectedTile = [...listedSpreads, ...unlistedSpreads].some(spread =>
+    isEqual(spread, current),
+  )
 
   function selectType(nextType: ReadingType) {
     playSelectionHaptic()
     changeSpread(form, values => applyType(values, nextType, t))
     navigation.popTo("ReadingForm", { isNamingSpread: nextType === "custom" })
+    if (cards.length === 0 && MULTI_CARD_TYPES.includes(nextType)) {
+      navigation.navigate("CardPicker", { order: 0 })
+    }
   }
 
   function selectSpread(spread: ReadingSpread) {
@@ -86,7 +93,7 @@ export function SpreadChooser() {
           />
         ))}
       </View>
-      {ownSpreads.length > 0 && renderSection(t("spreads.fromThisReading"), ownSpreads)}
+      {unlistedSpreads.length > 0 && renderSection(t("spreads.fromThisReading"), unlistedSpreads)}
       <SectionHeader
         title={t("spreads.saved")}
         action={{

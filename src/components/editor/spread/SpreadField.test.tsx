@@ -5,7 +5,6 @@ import {
   chooseSpread,
   enterCards,
   fillField,
-  openCardPicker,
   renderNewReading,
   submitCardLine,
   submitReading,
@@ -68,10 +67,21 @@ describe("a card's note", () => {
   })
 })
 
+it("continues in the card picker after a Celtic cross is chosen", async () => {
+  const device = await renderNewReading()
+
+  await chooseSpread("Celtic cross")
+  await submitCardLine("AoC, 2oC, 3oC, 4oC, 5oC, 6oC, 7oC, 8oC, 9oC, 10oC")
+
+  expect((await submitReading(device)).cards.at(-1)).toMatchObject({
+    position: "Where it leads",
+    name: "Ten of Cups",
+  })
+})
+
 it("fills one position on a double tap in the card picker", async () => {
   await renderNewReading()
   await chooseSpread("Three cards")
-  await openCardPicker()
   const row = await screen.findByRole("button", { name: /^The Fool/ })
   jest.spyOn(Date, "now").mockReturnValue(Date.now())
 
