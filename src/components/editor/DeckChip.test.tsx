@@ -70,3 +70,20 @@ it("identifies the cards again when the deck changes", async () => {
     cards: [{ name: "The Tower", cardKey: "lenormand_tower" }],
   })
 })
+
+it("restores a name that was expanded before an oracle deck was chosen", async () => {
+  const device = await createTestDevice()
+  await insertDeck(device.database, { name: "Lantern" })
+  await renderNewReading(device)
+  await enterCards("love rx")
+
+  await pressButton("Deck, Lantern")
+  await pressButton("Add a deck")
+  await fillField("Deck name", "Tide Oracle")
+  await pressButton("Done")
+  await screen.findByRole("button", { name: "Deck, Tide Oracle" })
+
+  expect(await submitReading(device)).toMatchObject({
+    cards: [{ name: "Love", cardKey: null, reversed: true }],
+  })
+})

@@ -1,9 +1,11 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteDeck } from "@/lib/decks/deletion"
+import { createCollection } from "@/lib/records/collection"
+import { NO_DECK, resolveDeck } from "@/lib/records/deckIdentity"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 
-import { findDefaultDeck, listDeckChoices } from "./deckChoice"
+import { findDefaultDeck, listDeckChoices, reparseShorthand } from "./deckChoice"
 
 let database: Database
 
@@ -84,5 +86,27 @@ describe("findDefaultDeck", () => {
     })
 
     expect(await findDefaultDeck(database, GUEST_SCOPE)).toMatchObject({ deckId: deck.id })
+  })
+})
+
+describe("reparseShorthand", () => {
+  const CARD = { ...buildCard({ name: "Justice", cardKey: "justice" }), shorthand: "XI" }
+
+  it.each([
+    ["custom", { name: "XI", cardKey: null }],
+    ["thoth", { name: "Lust", cardKey: "strength" }],
+    [null, { name: "Justice", cardKey: "justice" }],
+  ] as const)("parses XI again for the card system %s", (cardSystem, expected) => {
+    const deck = resolveDeck(createCollection(), { ...NO_DECK, cardSystem })
+
+    expect(reparseShorthand([CARD], deck, "en")).toMatchObject([expected])
+  })
+
+  it("does not change a card from a second deck", () => {
+    const deck = resolveDeck(createCollection(), { ...NO_DECK, cardSystem: "custom" })
+
+    expect(reparseShorthand([{ ...CARD, deckNameText: "Lantern" }], deck, "en")).toMatchObject([
+      { name: "Justice" },
+    ])
   })
 })

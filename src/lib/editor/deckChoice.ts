@@ -2,6 +2,7 @@ import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 import { uniqBy } from "es-toolkit/array/uniqBy"
 import { v4 as createUuid } from "uuid"
 
+import { createCardParser } from "@/lib/cards/cardParser"
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { inferCardSystem } from "@/lib/cards/inferCardSystem"
 import type { Database } from "@/lib/database/createDatabase"
@@ -9,11 +10,13 @@ import { getDeckKind } from "@/lib/decks/deckKind"
 import { buildNewDeckContent } from "@/lib/decks/form"
 import { saveDeck } from "@/lib/decks/storage"
 import { listUsedDecks } from "@/lib/decks/usage"
+import type { Language } from "@/lib/i18n/languages"
 import type { Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import {
   convertToResolvedDeck,
   findDeck,
+  hasOwnDeck,
   NO_DECK,
   pickDeckReference,
   resolveDeck,
@@ -24,11 +27,30 @@ import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { JournalScope } from "@/lib/records/scope"
 import type { Deck } from "@/lib/records/types"
 import { selectVisibleReadings } from "@/lib/records/visibility"
+import { capitalizeText } from "@/lib/utils/text"
+
+import type { FormCard } from "./schema"
 
 type NewDeck = { name: string; cardSystem: CardSystem }
 
 export function createDeckReference(deck: Deck): DeckReference {
   return pickDeckReference(convertToResolvedDeck(deck))
+}
+
+/** Parses the `shorthand` of each card again, as if it had been typed after choosing `deck`. */
+export function reparseShorthand(
+  cards: FormCard[],
+  deck: ResolvedDeck,
+  language: Language,
+): FormCard[] {
+  const { parseCard } = createCardParser(deck, language)
+  return cards.map(card => {
+    if (!card.shorthand || hasOwnDeck(card, deck)) return card
+    const { name, cardKey } = parseCard(card.shorthand).card
+    // "3 of bows" still names its card in a tarot deck that lacks that suit name.
+    if (!cardKey && deck.cardSystem !== "custom") return card
+    return { ...card, name: capitalizeText(name), cardKey }
+  })
 }
 
 /** The deck of the latest visible reading that has one, and otherwise the only owned deck. */

@@ -117,7 +117,7 @@ function convertFromSpreadValues(values: SpreadValues): Pick<ReadingContent, "la
         ? position
         : { ...position, label: getLabel(order) },
     ),
-    cards: values.cards.map(card => {
+    cards: values.cards.map(({ shorthand, ...card }) => {
       const order = card.order < FIRST_EXTRA_ORDER ? card.order : lastOrder + 1
       lastOrder = Math.max(lastOrder, order)
       return { ...card, order, position: getLabel(card.order), note: card.note?.trim() || null }

@@ -14,7 +14,10 @@ import type { RecordedInstant } from "@/lib/time/localTime"
 import type { PickerState } from "./pickerState"
 
 /** A card's label is not part of it, because the label stays when the card moves. */
-export type FormCard = Omit<DrawnCard, "position">
+export type FormCard = Omit<DrawnCard, "position"> & {
+  /** Draft only: the typed text that was expanded to `name`. */
+  shorthand?: string
+}
 
 /** The spread and its cards. A change of spread replaces only the fields of `ReadingSpread`. */
 export type SpreadValues = ReadingSpread & {

@@ -40,7 +40,8 @@ export function CardBrowser({ context, onDraw, ...listProps }: CardBrowserProps)
     if (category === "recent" || category === "major" || category === "lenormand") {
       return t(`cardPicker.categories.${category}`)
     }
-    return getTermName(category, context.deck.cardSystem, context.language)
+    const { suitNames, cardSystem } = context.deck
+    return suitNames?.[category] ?? getTermName(category, cardSystem, context.language)
   }
 
   function getHint() {

@@ -7,8 +7,10 @@ import { resolveCard, type Collection } from "@/lib/records/collection"
 import { resolveDeck, type DeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
 import { normalizeName } from "@/lib/utils/text"
 
+import type { FormCard } from "../schema"
+
 /** A card as the picker shows it: with the user's name and photo, and its draws in this deck. */
-export type PickerCard = KnownCard & { reversed: boolean }
+export type PickerCard = KnownCard & Pick<FormCard, "reversed" | "shorthand">
 
 type CardSource = {
   collection: Collection

@@ -56,6 +56,14 @@ it.each([
   ])
 })
 
+it.each([
+  ["Love rx", "Love"],
+  ["Universe", "Universe"],
+  ["the sun", undefined],
+])("records the shorthand of %j as %j", (line, expected) => {
+  expect(resolveLine(line, TAROT)?.map(card => card.shorthand)).toEqual([expected])
+})
+
 it.each(["Emp", "three", "XIX, queen", " , "])("selects nothing for %j without a choice", line => {
   expect(resolveLine(line, TAROT)).toBeUndefined()
 })

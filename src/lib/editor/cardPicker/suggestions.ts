@@ -28,7 +28,9 @@ export function findSuggestions(text: string, context: SuggestionContext): CardS
   const { card: parsedCard, matchType } = parser.parseCard(text)
   const freeTextCard = createFreeTextCard(text, context)
   const isExact = matchType ? matchType !== "ambiguous" : freeTextCard.isRenamed
-  const exactCard = isExact ? createPickerCard(parsedCard, context) : null
+  const isExpanded = normalizeName(parsedCard.name) !== normalizeName(freeTextCard.name)
+  const shorthand = isExpanded && freeTextCard.isFreeText ? freeTextCard.name : undefined
+  const exactCard = isExact ? { ...createPickerCard(parsedCard, context), shorthand } : null
 
   const catalogCards = compact(
     suggestCardKeys(text, deck, language).map(key => catalogCardsByKey.get(key)),
@@ -55,7 +57,8 @@ export function findSuggestions(text: string, context: SuggestionContext): CardS
     if (similarCards.length > 0 || (hasSeparator(text) && ownCards.length > 0)) return null
     const [catalogCard, otherCard] = candidates.filter(card => card.cardKey)
     if (!catalogCard) return freeTextCard
-    return otherCard || deck.cardSystem === null ? null : catalogCard
+    if (otherCard || deck.cardSystem === null) return null
+    return { ...catalogCard, shorthand: freeTextCard.name }
   }
 
   return { exactCard, candidates, freeTextCard, defaultCard: exactCard ?? findDefaultCard() }

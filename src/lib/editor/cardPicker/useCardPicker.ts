@@ -86,7 +86,7 @@ export function useCardPicker(initialTarget: CardTarget): CardPickerControls {
   }
 
   function createAssignment({ card, position }: CardSelection): CardAssignment {
-    const fields = pick(card, ["name", "cardKey", "isFreeText", "reversed"])
+    const fields = pick(card, ["name", "cardKey", "isFreeText", "reversed", "shorthand"])
     return { card: { ...fields, ...(isSecondDeck ? deck : NO_DECK) }, position: position ?? label }
   }
 
