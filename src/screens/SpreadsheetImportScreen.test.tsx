@@ -12,6 +12,7 @@ import {
   renderApp,
   type TestDevice,
 } from "@test/renderApp"
+import { importText } from "@test/spreadsheet"
 
 const CSV_TEXT = 'Date,Question,Cards\n2024-05-14,Stay or go?,"Stay: 6oS, hermit rx"\n2024-05-15,,'
 
@@ -104,6 +105,17 @@ it("replaces a differing text once it is checked", async () => {
   expect(await screen.findByText("1 reading updated")).toBeOnTheScreen()
 })
 
+it("counts the single readings that a corrected row layout replaces", async () => {
+  const device = await createTestDevice()
+  const text = "Date,Question,Card\n2024-05-14,Move?,sun\n2024-05-14,Move?,moon"
+  await importText(device.database, text, { rowLayout: "rowPerReading" })
+  await openFile(device, text)
+
+  await pressButton(/^One reading/)
+
+  expect(await screen.findByText(/also replaces 1 single-card reading/)).toBeOnTheScreen()
+})
+
 it("offers to restore a backup", async () => {
   await openFile(await createTestDevice(), readFixture("backup-version-1.zip"))
 
@@ -157,4 +169,16 @@ it("keeps the review when picking another file is cancelled", async () => {
   await pressButton("Choose another file")
 
   expect(await screen.findByRole("heading", { name: "1 reading found" })).toBeOnTheScreen()
+})
+
+it("exports a spreadsheet from the entry beside the import", async () => {
+  const device = await createTestDevice()
+  await insertReading(device.database)
+  await renderApp(device)
+  await pressButton("Settings")
+  await pressButton("Export and import")
+
+  await pressButton(/^Export a spreadsheet/)
+
+  expect(await screen.findByText(/It has 1 reading, without photos/)).toBeOnTheScreen()
 })

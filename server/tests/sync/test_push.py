@@ -20,6 +20,14 @@ def test_new_records_are_stored_unchanged(device):
     assert device.pull_records() == records
 
 
+def test_version_8_mutation_id_is_stored_unchanged(device):
+    reading = build_reading() | {"mutationId": "3f2b8c1e-7d4a-8b6f-9c2e-5a1d0e7b4c93"}
+
+    device.push_records(reading)
+
+    assert device.pull_records() == [reading]
+
+
 def test_accepted_result_contains_stored_record(device):
     reading = build_reading()
 

@@ -4,6 +4,7 @@ import type { Language } from "@/lib/i18n/languages"
 import { normalizeName } from "@/lib/utils/text"
 
 import type { CardSystem } from "./catalog/cardKeys"
+import { isRankWord } from "./matching/matchMinorCard"
 import { splitOrientation } from "./orientation"
 import { parseCardEntry } from "./parseCardEntry"
 import { hasSeparator } from "./splitCardEntries"
@@ -19,10 +20,12 @@ export type ParserDeck = {
   ownCards?: NamedCard[]
 }
 
-export type ParsedCard = {
+type ParsedCard = {
   /** Has the text as its name if `matchType` is "ambiguous" or null. */
   card: OrientedCard
   matchType: "ownName" | "fullName" | "shorthand" | "ambiguous" | null
+  /** The normalized text if it is only a rank, such as "5" in "2, 5 and 9 of cups". */
+  bareRank: string | null
 }
 
 export type CardParser = {
@@ -49,9 +52,11 @@ export function createCardParser(deck: ParserDeck, language: Language): CardPars
 
   function parseCard(text: string): ParsedCard {
     const ownCard = findOwnCard(text)
-    if (ownCard) return { card: ownCard, matchType: "ownName" }
+    if (ownCard) return { card: ownCard, matchType: "ownName", bareRank: null }
     const { card, matchType } = parseCardEntry(text, cardSystem, language, suitNames)
-    return { card: { ...card, isFreeText: false }, matchType }
+    const name = matchType === "fullName" ? "" : normalizeName(splitOrientation(text).name)
+    const bareRank = isRankWord(name) ? name : null
+    return { card: { ...card, isFreeText: false }, matchType, bareRank }
   }
 
   const namesWithSeparator = ownCards

@@ -23,7 +23,7 @@ it.each(["Seven of Chalices", "Le Bateleur", "XVII The Star", "Zwei Schwerter"])
   },
 )
 
-it("takes the reversal mark off free text", () => {
+it("removes the reversal mark from free text", () => {
   expect(parseCardEntry("Otter (R)", "custom", "en")).toEqual({
     card: { name: "Otter", cardKey: null, reversed: true },
     matchType: null,

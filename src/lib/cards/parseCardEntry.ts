@@ -8,7 +8,7 @@ import { isStopWord } from "./matching/nameWords"
 import { splitOrientation } from "./orientation"
 import { getCardName, type SuitNames } from "./vocabulary/cardNames"
 
-export type CardChoice = { name: string; cardKey: CardKey | null; reversed: boolean }
+type CardChoice = { name: string; cardKey: CardKey | null; reversed: boolean }
 
 type ParsedCardEntry = {
   /** Free text unless exactly one catalog card matches. */

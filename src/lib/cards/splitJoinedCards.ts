@@ -1,6 +1,6 @@
 import { memoize } from "es-toolkit/function/memoize"
 
-import { normalizeName } from "@/lib/utils/text"
+import { splitFoldedWords } from "@/lib/utils/text"
 
 import type { CardParser } from "./cardParser"
 import type { MinorSuit } from "./catalog/cardKeys"
@@ -49,11 +49,12 @@ function segmentWords(words: string[], parser: CardParser): string[] | null {
     for (let end = Math.min(start + MAX_CARD_WORD_COUNT, words.length); end > start; end--) {
       if (CONJUNCTION.test(words[end - 1] ?? "")) continue
       const part = words.slice(start, end).join(" ")
-      const isCard = parser.parseCard(part).matchType !== null
-      const rest = isCard || isBareRank(part) ? segmentFrom(end) : null
+      const { matchType, bareRank } = parser.parseCard(part)
+      const rest = matchType || bareRank ? segmentFrom(end) : null
       if (!rest) continue
       const [nextPart = ""] = rest
-      if (isCard || isBareRank(nextPart) || findSuit(nextPart, parser)) return [part, ...rest]
+      const hasSuit = parser.parseCard(nextPart).bareRank || findSuit(nextPart, parser)
+      if (matchType || hasSuit) return [part, ...rest]
     }
     return null
   })
@@ -74,14 +75,14 @@ function isUnseparatedList(parts: string[], parser: CardParser): boolean {
 function propagateSuit(texts: string[], rankWordIndex: 0 | -1, parser: CardParser): string[] {
   let source = ""
   return texts.map(text => {
-    const suit = findSuit(source, parser)
-    const { matchType } = parser.parseCard(text)
-    if (!suit || matchType === "ownName" || matchType === "fullName" || !isBareRank(text)) {
+    const { bareRank: rank } = parser.parseCard(text)
+    const suit = rank && findSuit(source, parser)
+    if (!rank || !suit) {
       source = text
       return text
     }
-    const rank = normalizeCardText(text)
-    const sourceRank = normalizeCardText(source).split(" ").at(rankWordIndex) ?? ""
+    const sourceWords = splitFoldedWords(splitOrientation(source).name)
+    const sourceRank = sourceWords.at(rankWordIndex) ?? ""
     // In "IV, 8 of wands", the different notation marks a major card.
     if (!isRankWord(sourceRank) || isRomanNumeral(rank) !== isRomanNumeral(sourceRank)) return text
     return `${rank}_${suit}${splitOrientation(text).isReversed ? " rx" : ""}`
@@ -91,15 +92,6 @@ function propagateSuit(texts: string[], rankWordIndex: 0 | -1, parser: CardParse
 function findSuit(text: string, parser: CardParser): MinorSuit | null {
   const card = findCatalogCard(parser.parseCard(text).card.cardKey)
   return card && "rank" in card ? card.suit : null
-}
-
-function isBareRank(text: string): boolean {
-  return isRankWord(normalizeCardText(text))
-}
-
-/** Removes the orientation mark and, as name matching does, all punctuation. */
-function normalizeCardText(text: string): string {
-  return normalizeName(splitOrientation(text).name)
 }
 
 function isRomanNumeral(word: string): boolean {

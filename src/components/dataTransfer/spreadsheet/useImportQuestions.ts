@@ -10,7 +10,7 @@ import { useDateFormatter } from "@/lib/time/useDateFormatter"
 const YEAR_OPTION_COUNT = 24
 const ROW_LAYOUTS = ["rowPerCard", "rowPerReading"] as const
 
-export type ImportQuestion = {
+type ImportQuestion = {
   /** The key in `ImportChoices` that takes an option's `value`. */
   choice: NonNullable<ParseResult["missingChoice"]>
   icon: LucideIcon

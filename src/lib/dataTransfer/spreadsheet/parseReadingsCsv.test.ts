@@ -1,3 +1,4 @@
+import { readingContentSchema } from "@/lib/records/schemas/reading"
 import { NOW } from "@test/factories"
 
 import { parseReadingsCsv } from "./parseReadingsCsv"
@@ -44,7 +45,7 @@ describe("the file's layout", () => {
     },
   )
 
-  it("is not misled by unquoted commas in a semicolon file", () => {
+  it("detects the semicolon in a file with more unquoted commas", () => {
     const { readings } = parseReadingsCsv("Tag;Karten\n14.05.2024;Mond, Sonne, Stern, Welt")
 
     expect(readings[0]?.cards).toHaveLength(4)
@@ -113,12 +114,32 @@ describe("text", () => {
   })
 })
 
+it("returns content that the reading schema accepts unchanged", () => {
+  const [reading] = parseReadingsCsv(
+    "Date,Cards,Meaning,Tags,For,Look back\n2024-05-14 (dusk),Now: sun - warm,a < b,#home,Noor,2024-06-01",
+  ).readings
+
+  expect(reading).toMatchObject(readingContentSchema.parse(reading))
+})
+
+it.each([
+  ["Date,Card\n2024-05-14,sun", "de525d7b-3daf-5809-8ade-2251180d4efc"],
+  ["Date,Position,Card\n2024-05-14,Stay,sun\n,Go,moon", "4d7c1b78-27da-5829-b3a4-b3e8ea18fa51"],
+])("derives the id that an import of schema version 1 gave %j", (text, expectedId) => {
+  const { readings } = parseReadingsCsv(text)
+
+  expect(readings.flatMap(({ id, alternativeIds }) => [id, ...alternativeIds])).toContain(
+    expectedId,
+  )
+})
+
 describe("skipped rows", () => {
   it.each([
     ["missing_date", ",Sun"],
     ["invalid_date", "last week,Sun"],
     ["invalid_date", "2023-02-29,Sun"],
     ["future_date", "2027-01-10,Sun"],
+    ["invalid_time", "2024-05-15T08:00+15:00,Sun"],
     ["no_cards", "2024-05-15,n/a"],
     ["too_many_cards", `2024-05-15,${"Sun+".repeat(101)}`],
     ["name_too_long", `2024-05-15,${"a".repeat(81)}`],

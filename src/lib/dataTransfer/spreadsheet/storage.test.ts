@@ -3,6 +3,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import { listDeletions } from "@/lib/journal/recentlyDeleted/storage"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { findRecord } from "@/lib/records/storage"
+import { createArchive, createStorageDevice, restoreArchive } from "@test/backup"
 import {
   createTestDatabase,
   editReading,
@@ -56,6 +57,16 @@ describe("importReadings", () => {
       ownerId: "first-user",
       syncState: "pending",
     })
+  })
+
+  it("stores versions that a backup can restore", async () => {
+    const source = await createStorageDevice()
+    const target = await createStorageDevice()
+    await importText(source.database, CSV_TEXT)
+
+    await restoreArchive(target, (await createArchive(source)).bytes)
+
+    expect(await listJournal(target.database)).toHaveLength(2)
   })
 
   it("stores nothing if a later batch fails", async () => {

@@ -44,6 +44,7 @@ it.each([
   ["Title", "New moon check-in", "question"],
   ["Last edited", "2024-06-01", "notes"],
   ["Suit", "Major", "notes"],
+  ["What did you ask?", "Move?", "question"],
   ["What I asked", "Move?", "question"],
   ["Who asked?", "Noor", "querent"],
   ["Für wen", "Noor", "querent"],

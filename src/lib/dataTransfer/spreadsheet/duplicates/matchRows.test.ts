@@ -186,6 +186,17 @@ describe("an import with a wrong row layout", () => {
     },
   )
 
+  it("joins single readings that are not marked as imported", async () => {
+    await importText(database, TEXT, { rowLayout: "rowPerReading" })
+    for (const reading of await listJournal(database)) await editReading(database, reading, {})
+
+    await importText(database, TEXT, { rowLayout: "rowPerCard", isReplacing: true })
+
+    expect(await listContents(database)).toMatchObject([
+      { type: "custom", cards: [{ note: "Warm" }, { note: "Foggy" }] },
+    ])
+  })
+
   it("keeps a single reading that has text of its own", async () => {
     await importText(database, TEXT, { rowLayout: "rowPerReading" })
     await editReading(database, (await listJournal(database))[0]!, { outcome: "We did" })
