@@ -78,7 +78,7 @@ it("restores a name that was expanded before an oracle deck was chosen", async (
   await enterCards("love rx")
 
   await pressButton("Deck, Lantern")
-  await pressButton("Add a deck")
+  await pressButton("Add another deck")
   await fillField("Deck name", "Tide Oracle")
   await pressButton("Done")
   await screen.findByRole("button", { name: "Deck, Tide Oracle" })

@@ -1,6 +1,6 @@
-import { readTable } from "../table/readTable"
 import { proposeColumnMapping } from "./proposeColumnMapping"
 import { assignColumnField } from "./reconcileColumns"
+import { readTable } from "../table/readTable"
 
 function proposeFields(text: string): string[] {
   return proposeColumnMapping(readTable(text)).map(({ field }) => field)

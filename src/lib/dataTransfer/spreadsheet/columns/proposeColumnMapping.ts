@@ -1,7 +1,5 @@
 import { isOrientationMark, parseOrientation } from "@/lib/cards/orientation"
 
-import { findHeaderField, hasTrait } from "../format/headerFields"
-import type { ColumnField, ColumnMapping, Table } from "../format/types"
 import {
   sampleColumn,
   hasCatalogCards,
@@ -12,6 +10,8 @@ import {
   isMajority,
 } from "./columnContent"
 import { reconcileColumns } from "./reconcileColumns"
+import { findHeaderField, hasTrait } from "../format/headerFields"
+import type { ColumnField, ColumnMapping, Table } from "../format/types"
 
 /** These pair up by their order, so an empty one still counts. */
 const PAIRED_FIELDS: (ColumnField | null)[] = ["cards", "position", "reversed", "upright"]

@@ -1,11 +1,11 @@
 import { matchMinorCard } from "@/lib/cards/matching/matchMinorCard"
 import { splitNameWords } from "@/lib/cards/matching/nameWords"
 
+import { hasCatalogCards, hasYear, isMajority, sampleColumn } from "./columnContent"
+import { findNamedColumn } from "./describeColumns"
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
 import type { ColumnField, ColumnMapping, MappedColumn, Table } from "../format/types"
-import { hasCatalogCards, hasYear, isMajority, sampleColumn } from "./columnContent"
-import { findNamedColumn } from "./describeColumns"
 
 const SAMPLE_ROW_COUNT = 50
 const MAX_CARD_HEADER_WORD_COUNT = 4

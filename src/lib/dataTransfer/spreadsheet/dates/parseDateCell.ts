@@ -1,5 +1,5 @@
-import type { DateCandidates, DateTime } from "../format/types"
 import { splitTime } from "./splitTime"
+import type { DateCandidates, DateTime } from "../format/types"
 
 const MAX_DATE_LENGTH = 100
 /** As in POSIX, 69 is 1969 and 68 is 2068. */

@@ -15,9 +15,9 @@ import { isImportVersion } from "@/lib/records/version"
 import { selectOwnedReadings } from "@/lib/records/visibility"
 import { normalizeName } from "@/lib/utils/text"
 
+import { DEFAULT_TIME, includesReading, listChanges, type FieldChange } from "./compareReadings"
 import { CELL_FORMATTERS } from "../format/roundTripFields"
 import type { ImportRequest, ParsedReading } from "../format/types"
-import { DEFAULT_TIME, includesReading, listChanges, type FieldChange } from "./compareReadings"
 
 const TEXT_KEYS = ["question", "interpretation", "notes", "outcome", "querent"] as const
 

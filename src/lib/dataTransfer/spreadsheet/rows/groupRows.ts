@@ -1,8 +1,8 @@
 import { splitCardEntries } from "@/lib/cards/splitCardEntries"
 
-import type { ColumnField, RowLayout } from "../format/types"
 import { getValue, type DatedRow, type RowGroup } from "./fieldCells"
 import { readSpread } from "./readSpread"
+import type { ColumnField, RowLayout } from "../format/types"
 
 const SHARED_FIELDS: ColumnField[] = ["time", "question", "spread"]
 const CARD_COUNTS: Record<string, number> = { single: 1, three: 3, celtic_cross: 10 }

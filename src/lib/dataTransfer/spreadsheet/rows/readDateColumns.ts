@@ -1,8 +1,8 @@
+import { getValue, type DatedRow, type MappedRow } from "./fieldCells"
 import { findAmbiguousDate, listDateOrders } from "../dates/dateOrder"
 import { fillMissingYears, isAfterToday } from "../dates/missingYears"
 import { findMonthName, parseYear, splitDateRemark } from "../dates/parseDateCell"
 import type { ColumnField, DateOrder, ImportChoices, ParseResult } from "../format/types"
-import { getValue, type DatedRow, type MappedRow } from "./fieldCells"
 
 type DateQuestions = Pick<ParseResult, "ambiguousDate" | "yearlessDate">
 type DateColumns = DateQuestions & { rows: DatedRow[]; dateOrder: DateOrder }

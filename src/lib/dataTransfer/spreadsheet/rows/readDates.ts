@@ -3,11 +3,11 @@ import dayjs from "dayjs"
 import { MINUTE_MS } from "@/lib/time/durations"
 import { getRecordedTime, type RecordedInstant, createRecordedInstant } from "@/lib/time/localTime"
 
+import { getValue, type DatedRow } from "./fieldCells"
 import { parseDateCell } from "../dates/parseDateCell"
 import { parseTimeCell } from "../dates/splitTime"
 import { RowError } from "../format/errors"
 import type { DateOrder, DateTime } from "../format/types"
-import { getValue, type DatedRow } from "./fieldCells"
 
 const MIN_YEAR = 1900
 const MAX_YEAR = 9999
