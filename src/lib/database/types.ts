@@ -49,7 +49,13 @@ type DeckColumns = {
 }
 
 /** Derived from `records`: each deck that a live reading or card entry belongs to. */
-export type DeckReferencesTable = DeckColumns & { recordRowId: number; isSecondDeck: number }
+export type DeckReferencesTable = DeckColumns & {
+  recordRowId: number
+  isSecondDeck: number
+  ownerId: string
+  /** The reading's `occurredAt`, or null for a card entry. */
+  drawnAt: number | null
+}
 
 /** Derived from `records`: the cards of each live reading, as stored, and what each resolves to. */
 export type DrawnCardsTable = DeckColumns & {

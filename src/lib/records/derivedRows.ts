@@ -44,7 +44,12 @@ export function buildReadingRows(
     return { reference, identifiedCard: identifyCard(collection, reference) }
   })
   const decks = [content, ...content.cards.filter(card => hasOwnDeck(card, content))]
-  const deckReferences = buildDeckReferenceRows(decks, recordRowId, collection)
+  const drawnAt = Date.parse(content.occurredAt)
+  const deckReferences = buildDeckReferenceRows(
+    decks,
+    { recordRowId, ownerId: reading.ownerId, drawnAt },
+    collection,
+  )
   // A name that the collection decides can change without a rebuild, so search resolves it.
   const storedNames = [
     ...cards.map(({ identifiedCard }) => (identifiedCard.isRenamed ? null : identifiedCard.name)),
@@ -52,7 +57,6 @@ export function buildReadingRows(
   ]
   const searchText = buildSearchText([...storedNames, ...listWrittenTexts(content)].join("\n"))
   const tags = content.tags.map(name => ({ recordRowId, tagKey: getLabelKey(name), name }))
-  const drawnAt = Date.parse(content.occurredAt)
 
   return {
     readings: [buildReadingRow(reading, recordRowId)],
@@ -78,7 +82,7 @@ export function buildDeckCardRows(
     ],
     deckReferences: buildDeckReferenceRows(
       [{ ...content, cardSystem: null }],
-      recordRowId,
+      { recordRowId, ownerId, drawnAt: null },
       collection,
     ),
   }
@@ -146,11 +150,17 @@ function buildDrawnCardRow(
 /** The first of `references` is the record's own deck. */
 function buildDeckReferenceRows(
   references: DeckReference[],
-  recordRowId: number,
+  {
+    recordRowId,
+    ownerId,
+    drawnAt,
+  }: Pick<DeckReferencesTable, "recordRowId" | "ownerId" | "drawnAt">,
   collection: Collection,
 ): DeckReferencesTable[] {
   const rows = references.map((reference, index) => ({
     recordRowId,
+    ownerId,
+    drawnAt,
     deckKey: resolveDeck(collection, reference).deckKey,
     isSecondDeck: index === 0 ? 0 : 1,
     ...pickDeckReference(reference),

@@ -16,7 +16,7 @@ export function getOwnerId(scope: OwnerScope): string {
 }
 
 export function isInOwnerScope(
-  table: "records" | "readings" | "deckCards",
+  table: "records" | "readings" | "deckCards" | "deckReferences",
   scope: OwnerScope,
 ): RawBuilder<boolean> {
   return sql`${sql.table(table)}.ownerId = ${getOwnerId(scope)}`

@@ -11,6 +11,10 @@ import type { Reading } from "./types"
 // In hours, so that a daylight saving change does not alter the length of the 30 days.
 const FREE_WINDOW_HOURS = 720
 
+const TIME_COLUMNS = { readings: "readings.occurredAt", deckReferences: "deckReferences.drawnAt" }
+
+type DatedTable = keyof typeof TIME_COLUMNS
+
 export type ReadingsQuery = SelectQueryBuilder<Tables, "readings", object>
 export type CardsQuery = SelectQueryBuilder<Tables, "readings" | "drawnCards", object>
 export type CardScanQuery = SelectQueryBuilder<Tables, "drawnCards", object>
@@ -35,6 +39,17 @@ export async function loadReadings(query: ReadingsQuery): Promise<Reading[]> {
 
 export function selectVisibleReadings(database: Database, scope: JournalScope): ReadingsQuery {
   return database.selectFrom("readings").where(isVisible(scope))
+}
+
+/** The decks of `selectVisibleReadings` without the join, which dominates an aggregate. */
+export function selectVisibleDeckReferences(
+  database: Database,
+  scope: JournalScope,
+): SelectQueryBuilder<Tables, "deckReferences", object> {
+  return database
+    .selectFrom("deckReferences")
+    .where("drawnAt", "is not", null)
+    .where(isVisible(scope, "deckReferences"))
 }
 
 export function selectCountedReadings(database: Database, scope: JournalScope): ReadingsQuery {
@@ -102,10 +117,15 @@ function isCounted(scope: JournalScope): RawBuilder<boolean> {
 }
 
 /** The one predicate behind every list, search, count and statistic. */
-function isVisible(scope: JournalScope): RawBuilder<boolean> {
-  return sql`(${isInOwnerScope("readings", scope)} and ${isWithinTier(scope)})`
+function isVisible(scope: JournalScope, table: DatedTable = "readings"): RawBuilder<boolean> {
+  return sql`(${isInOwnerScope(table, scope)} and ${isWithinTier(scope, table)})`
 }
 
-function isWithinTier({ isPremium, now }: JournalScope): RawBuilder<boolean> {
-  return isPremium ? sql`true` : sql`readings.occurredAt >= ${getFreeWindowStart(now).getTime()}`
+function isWithinTier(
+  { isPremium, now }: JournalScope,
+  table: DatedTable = "readings",
+): RawBuilder<boolean> {
+  return isPremium
+    ? sql`true`
+    : sql`${sql.ref(TIME_COLUMNS[table])} >= ${getFreeWindowStart(now).getTime()}`
 }

@@ -39,9 +39,11 @@ export const ownDecksAndSpreads = [
     deckNameText text,
     cardSystem text,
     isSecondDeck integer not null,
+    ownerId text not null,
+    drawnAt integer,
     primary key (recordRowId, deckKey)
   ) strict, without rowid`,
-  `create index deckReferencesByDeck on deckReferences (deckKey)`,
+  `create index deckReferencesByDeck on deckReferences (deckKey, drawnAt desc, ownerId)`,
 
   `drop table drawnCards`,
   `create table drawnCards (
