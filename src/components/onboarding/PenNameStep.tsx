@@ -23,13 +23,14 @@ export function PenNameStep({ navigation }: StepProps) {
     penName: hasPenName ? profile.penName : "",
     archetype: profile.archetype,
   })
-  const openNextStep = () => openScreen("Archetype")
-  const resetPenName = useSkipChoice("penName", openNextStep)
 
   function openScreen(name: keyof OnboardingParamList) {
     dismissKeyboard()
     navigation.navigate(name)
   }
+
+  const openNextStep = () => openScreen("Archetype")
+  const resetPenName = useSkipChoice("penName", openNextStep)
 
   /** A saved name is reset only if the user has emptied the field. */
   function skipStep() {

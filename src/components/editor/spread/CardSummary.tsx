@@ -16,8 +16,9 @@ type CardSummaryProps = { card: FormCard; readingDeck: DeckReference }
 
 export function CardSummary({ card: formCard, readingDeck }: CardSummaryProps) {
   const collection = useCollection()
+  const language = useLanguage()
   const card = { ...formCard, ...resolveDrawnCard(collection, formCard, readingDeck) }
-  const keywords = formatKeywords(card, useLanguage())
+  const keywords = formatKeywords(card, language)
   const deckName = card.deckNameText
 
   return (

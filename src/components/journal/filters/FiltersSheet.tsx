@@ -31,8 +31,8 @@ export function FiltersSheet({ value, onChange, matchCount, onClose }: FiltersSh
   const { DateTimePicker } = useServices()
   const currentDate = useCurrentDate()
   const { data: labels, isPending } = useUsedLabels()
-  const { tags = [], querents = [], spreadNames = [] } = labels ?? {}
   const [editedBound, setEditedBound] = useState<DateBound | null>(null)
+  const { tags = [], querents = [], spreadNames = [] } = labels ?? {}
 
   function setBound(bound: DateBound, date: Date) {
     const filters: AdvancedFilters = { ...value, [bound]: formatIsoDate(date) }
