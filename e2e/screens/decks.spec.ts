@@ -91,4 +91,10 @@ test("a deck with the longest texts", async ({ openApp, page, t }) => {
 
   await page.getByRole("button", { name: "4. Whatever" }).scrollIntoViewIfNeeded()
   await app.captureScreen("deck-editor-longest-themes")
+
+  await page.getByRole("button", { name: t("common.close") }).click()
+  await app.runAction("deleteGuestDecks")
+  await page.getByRole("button", { name: t("common.edit"), exact: true }).click()
+  await expect(page.getByText(t("drafts.missing"))).toBeVisible()
+  await app.captureScreen("editor-record-missing")
 })

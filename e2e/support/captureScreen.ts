@@ -14,7 +14,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await writeFile(path.join(directory, `${name}.png`), await takeStableScreenshot(page))
 
   if (project.metadata.isAccessibilityScanSkipped) return
-  expect.soft(await findSeriousViolations(page), `axe violations on "${name}"`).toEqual([])
+  // A toast that fades out during a scan has low contrast, so only a lasting violation fails.
+  await expect
+    .configure({ soft: true })
+    .poll(() => findSeriousViolations(page), { message: `axe violations on "${name}"` })
+    .toEqual([])
 }
 
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
