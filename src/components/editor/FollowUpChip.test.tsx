@@ -5,7 +5,7 @@ import { submitDateTimePicker } from "@test/TestDateTimePicker"
 async function renderFollowUpOptions(): Promise<TestDevice> {
   const device = await renderNewReading()
   await enterCards("The Sun")
-  await pressButton("Look back on this later")
+  await pressButton("Look back")
   return device
 }
 

@@ -15,7 +15,7 @@ import { Text } from "./Text"
 import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement"
 
 /** In points, at font scale 1. */
-const MIN_TEXT_WIDTH = 192
+const MIN_TEXT_WIDTH = 208
 
 const VARIANTS = {
   info: { background: "bg-surface-muted", tone: "accent", defaultIcon: Info, role: undefined },

@@ -8,6 +8,7 @@ import { Button, type Action } from "./Button"
 import { InlineIcon } from "./Icon"
 import type { ToastVariant } from "./showToast"
 import { Text } from "./Text"
+import { DarkThemeProvider } from "./themeProviders"
 
 const VARIANT_ICONS = {
   success: { icon: CircleCheck, tone: "accent" },
@@ -33,24 +34,27 @@ export function ToastMessage({ message, variant, action, isVisible }: ToastMessa
   }
 
   return (
-    <View
-      aria-hidden={!isVisible}
-      style={!(action && isVisible) && styles.passive}
-      className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-card"
-    >
-      <InlineIcon {...VARIANT_ICONS[variant]} />
-      <Text variant="label" className="shrink">
-        {message}
-      </Text>
-      {action && (
-        <Button
-          variant="ghost"
-          size="compact"
-          className="-my-3 -mr-2"
-          label={action.label}
-          onPress={runAction}
-        />
-      )}
-    </View>
+    // In the light theme, a toast would have the colour of the notices that it covers.
+    <DarkThemeProvider>
+      <View
+        aria-hidden={!isVisible}
+        style={!(action && isVisible) && styles.passive}
+        className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-card"
+      >
+        <InlineIcon {...VARIANT_ICONS[variant]} />
+        <Text variant="label" className="shrink">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            variant="ghost"
+            size="compact"
+            className="-my-3 -mr-2"
+            label={action.label}
+            onPress={runAction}
+          />
+        )}
+      </View>
+    </DarkThemeProvider>
   )
 }

@@ -41,7 +41,7 @@ export function CardGridRow({ cards, isUndrawnDimmed, onOpen }: CardGridRowProps
           <Text variant="caption" numberOfLines={3} className="-mx-1 text-center">
             {name}
           </Text>
-          {drawCount > 0 && (
+          {drawCount > 1 && (
             <View className="absolute -top-1.5 -right-1.5 min-w-6 rounded-full border-2 border-background bg-gold px-1.5 py-px">
               <Text variant="caption" tone="onGold" className="text-center font-body-semibold">
                 {drawCount}

@@ -83,7 +83,7 @@ export const editor: Translations["editor"] = {
     result: "Wohin es führt",
   },
   followUp: {
-    add: "Später zurückblicken",
+    add: "Rückblick",
     title: "Wann möchtest du zurückblicken?",
     scheduled: "Zurückblicken: {{date}}",
     inOneWeek: "In einer Woche",

@@ -81,7 +81,7 @@ export const editor = {
     result: "Where it leads",
   },
   followUp: {
-    add: "Look back on this later",
+    add: "Look back",
     title: "When will you look back?",
     scheduled: "Look back: {{date}}",
     inOneWeek: "In a week",

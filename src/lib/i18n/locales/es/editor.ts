@@ -83,7 +83,7 @@ export const editor: Translations["editor"] = {
     result: "Adónde lleva",
   },
   followUp: {
-    add: "Volver a mirar más adelante",
+    add: "Volver a mirar",
     title: "¿Cuándo quieres volver a mirar?",
     scheduled: "Volver a mirar: {{date}}",
     inOneWeek: "Dentro de una semana",

@@ -83,7 +83,7 @@ export const editor: Translations["editor"] = {
     result: "Où cela mène",
   },
   followUp: {
-    add: "Y revenir plus tard",
+    add: "Y revenir",
     title: "Quand veux-tu y revenir ?",
     scheduled: "Y revenir : {{date}}",
     inOneWeek: "Dans une semaine",
