@@ -8,7 +8,13 @@ import type { Deck } from "@/lib/records/types"
 import { ignoreProgress } from "@/lib/utils/progress"
 import { readingContentArbitrary } from "@test/arbitraries"
 import { createTestDatabase, insertDeck, insertReading } from "@test/database"
-import { buildCard, buildReadingContent, GUEST_SCOPE, NOW } from "@test/factories"
+import {
+  buildCard,
+  buildDeckCardContent,
+  buildReadingContent,
+  GUEST_SCOPE,
+  NOW,
+} from "@test/factories"
 
 import { parseReadingsCsv } from "./parseReadingsCsv"
 import { formatReadingsCsvHeader, formatReadingsCsvRows, writeSpreadsheet } from "./readingsCsv"
@@ -46,6 +52,15 @@ it("writes a reading as readable cells, at the time that its clock showed", () =
     "Past: The Star (reversed)\nOtter",
     "Wait & see",
   ])
+})
+
+it("writes a renamed card under its current name", () => {
+  const content = buildReadingContent({ cards: [buildCard({ name: "Ottre", cardKey: null })] })
+  const renamedEntries = [buildDeckCardContent({ name: "Otter", formerNames: ["Ottre"] })]
+
+  const row = formatReadingsCsvRows([{ content }], createCollection({ renamedEntries }), "en")
+
+  expect(Papa.parse<string[]>(row, { delimiter: "," }).data[0]?.[5]).toBe("Otter")
 })
 
 it.each([

@@ -4,7 +4,7 @@ import Papa from "papaparse"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import type { Language } from "@/lib/i18n/languages"
-import { refreshReferences, type Collection } from "@/lib/records/collection"
+import { refreshReferences, resolveDrawnCard, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { WriteScope } from "@/lib/records/scope"
@@ -110,13 +110,22 @@ export function formatReadingsCsvRows(
   language: Language,
 ): string {
   return readings
-    .map(({ content }) => refreshReferences(collection, content))
+    .map(({ content }) => applyCardNames(collection, refreshReferences(collection, content)))
     .map(content => [
       ...FIELDS.map(field => CELL_FORMATTERS[field](content)),
       serializeRoundTripFields(content),
     ])
     .map(cells => formatRow(cells, language))
     .join("")
+}
+
+/** Replaces each card's stored name with its current one. */
+function applyCardNames(collection: Collection, content: ReadingContent): ReadingContent {
+  const cards = content.cards.map(card => {
+    const { name, isFreeText } = resolveDrawnCard(collection, card, content)
+    return { ...card, name, isFreeText }
+  })
+  return { ...content, cards }
 }
 
 function formatRow(cells: string[], language: Language): string {
