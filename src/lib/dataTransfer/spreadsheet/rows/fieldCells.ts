@@ -60,6 +60,7 @@ export function getValue(cells: FieldCell[] = []): string {
 
 /** The cells of `field` in all `rows`, labelled by their header, without empty and repeated ones. */
 export function listDistinctCells(rows: RowGroup, field: ColumnField): FieldCell[] {
+  if (!rows.some(({ fields }) => fields[field])) return []
   const cells = rows.flatMap(({ fields }) => fields[field] ?? []).filter(cell => cell.value !== "")
   return uniqBy(cells, cell => cell.value).map(labelWithHeader)
 }

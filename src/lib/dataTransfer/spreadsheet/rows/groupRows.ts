@@ -23,7 +23,7 @@ export function groupRows(rows: DatedRow[], rowLayout?: RowLayout): GroupedRows 
 
     const { dateCell, date } = isUndated && rowLayout === "rowPerCard" ? group[0] : row
     if (isContinuation ?? rowLayout === "rowPerCard") group?.push(row)
-    else rowGroups.push([{ ...row, dateCell, date }])
+    else rowGroups.push([isUndated ? { ...row, dateCell, date } : row])
   }
   return { rowGroups, ambiguousRow }
 }

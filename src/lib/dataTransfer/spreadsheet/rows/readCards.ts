@@ -58,7 +58,7 @@ export function readCards(row: FieldCells, mainDeck: ResolvedDeck, context: RowC
     const cards = splitCardLine(line, parser).map(({ position: label, text, note }) => {
       const { name, cardKey, isFreeText, reversed } = parser.parseCard(text).card
       const position = label ?? (column.cardSystem || isRank ? null : column.label)
-      return { name, position, reversed, cardKey, ...secondDeck, isFreeText, note }
+      return Object.assign({ name, position, reversed, cardKey, isFreeText, note }, secondDeck)
     })
     return applyModifiers(cards, column.index)
   }
