@@ -8,11 +8,14 @@ const LIST_MARKER = /^(?:[-*•–]|\d{1,2}[.)])\s+/
 /** The colon in a time such as "11:11" ends no position. */
 const POSITION_PREFIX = /^([^:"“„«]+)(?!(?<=\d):\d\d\b):(.*)$/
 const MARKDOWN_EMPHASIS = /(?<!\w)([*_`]{1,3})(?=\S)([^*_`\n]+)\1(?!\w)/g
+/** The name of a tag would be read as a suit or a numeral: "<b>2" as the Two of Batons. */
+const INLINE_HTML = /<\/?(?:[bisu]|em|strong)>|&nbsp;/gi
 const QUOTED_NAME = /^["“„«]([^"“”»]+)["“”»]/
 
 /** Splits "Past: 3oC, tower rx + HP" at its punctuation. `splitCardLine` adds the deck's rules. */
 export function splitCardEntries(line: string): CardEntry[] {
-  const items = line.replace(MARKDOWN_EMPHASIS, "$2").match(LIST_ITEMS) ?? []
+  const plainLine = line.replace(MARKDOWN_EMPHASIS, "$2").replace(INLINE_HTML, " ")
+  const items = plainLine.match(LIST_ITEMS) ?? []
   return items.flatMap(splitListItem).filter(entry => entry.text !== "")
 }
 

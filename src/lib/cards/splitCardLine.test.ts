@@ -78,7 +78,8 @@ it.each([
   ["[3, 4 and 8 of wands]", "Three of Wands | Four of Wands | Eight of Wands"],
   ["**Past:** _moon rx_, __Otter__", "Past=The Moon↓ | Otter"],
   ["* three_of_cups\n* the_sun", "Three of Cups | The Sun"],
-])("ignores the Markdown in %j", (line, expected) => {
+  ["<b>3, 4 and 8 of cups</b>&nbsp;", "Three of Cups | Four of Cups | Eight of Cups"],
+])("ignores the markup in %j", (line, expected) => {
   expect(formatLine(line, TAROT)).toBe(expected)
 })
 
