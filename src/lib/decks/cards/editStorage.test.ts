@@ -150,6 +150,15 @@ describe("renameCard", () => {
     expect(await listEntryContents()).toMatchObject([{ name: "Otter", meaning: "Play\n\nRest" }])
   })
 
+  it("keeps the spelling of the card that it merges into", async () => {
+    await insertDraw(OTTER)
+    await insertDraw(buildOracleCard("Ottre"))
+
+    await applyRename(buildOracleCard("Ottre"), "otter")
+
+    expect(await listDrawCounts(ORACLE)).toEqual([["Otter", 2]])
+  })
+
   it("keeps two entries if the meanings exceed the limit together", async () => {
     await insertDeckCard(database, { ...ORACLE, name: "Ottre", meaning: "a".repeat(3_000) })
     await insertDeckCard(database, { ...ORACLE, meaning: "b".repeat(3_000) })

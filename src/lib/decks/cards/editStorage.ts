@@ -13,6 +13,7 @@ import type { Photo } from "@/lib/records/schemas/fields"
 import type { JournalScope, WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import type { DeckCard } from "@/lib/records/types"
+import { normalizeName } from "@/lib/utils/text"
 
 import { buildEditRecords, createEntry, filterByDeck, findLatestPhoto } from "./entryMerge"
 import { listCardEntries } from "./entryStorage"
@@ -88,10 +89,11 @@ export function renameCard(
     for (const { identity } of cards) {
       entries.push(...(await listCardEntries(transaction, { identity }, scope)))
     }
+    const otherName = plan.action === "merge" ? plan.otherCard.name : name
     const edit = {
       card: {
         ...card,
-        name,
+        name: normalizeName(otherName) === normalizeName(name) ? otherName : name,
         cardKey: cards.find(({ cardKey }) => cardKey !== null)?.cardKey ?? null,
         isFreeText: cards.some(({ isFreeText }) => isFreeText),
       },
