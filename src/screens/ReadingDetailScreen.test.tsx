@@ -5,7 +5,7 @@ import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { findRecord } from "@/lib/records/storage"
 import type { Reading } from "@/lib/records/types"
 import { DAY_MS } from "@/lib/time/durations"
-import { editReading, insertDeck, insertReading } from "@test/database"
+import { editReading, insertDeck, insertDeckCard, insertReading } from "@test/database"
 import { buildCard, buildPhoto, GUEST_SCOPE, subtractDaysFromNow } from "@test/factories"
 import { createTestDevice, pressButton, renderApp, type TestDevice } from "@test/renderApp"
 import { submitDateTimePicker } from "@test/TestDateTimePicker"
@@ -182,4 +182,14 @@ it("writes no version when an editor is saved unchanged", async () => {
   await screen.findByRole("button", { name: "Edit" })
 
   expect(await findRecord(device.database, reading.id)).toEqual(reading)
+})
+
+it("shows a card's own meaning instead of its keywords", async () => {
+  const card = { name: "The Moon", cardKey: "the_moon" } as const
+  await insertDeckCard(device.database, { ...card, meaning: "My grandmother" })
+
+  await openReading({ cards: [buildCard(card)] })
+
+  expect(await screen.findByText("My grandmother")).toBeOnTheScreen()
+  expect(screen.queryByText("Dreams, uncertainty, instinct")).toBeNull()
 })

@@ -1,5 +1,6 @@
 import { View } from "react-native"
 
+import { useOwnMeanings } from "@/lib/decks/cards/queries"
 import type { ResolvedDrawnCard } from "@/lib/records/collection"
 import { useDrawOrdinals } from "@/lib/statistics/queries"
 
@@ -12,9 +13,10 @@ type DrawnCardListProps = {
   onPress: (order: number) => void
 }
 
-/** Owns the ordinals query, so that its result does not render the spread again. */
+/** Owns its queries, so that their results do not render the spread again. */
 export function DrawnCardList({ readingId, cards, positionCount, onPress }: DrawnCardListProps) {
   const drawOrdinals = useDrawOrdinals(readingId)
+  const ownMeanings = useOwnMeanings(cards.map(card => card.identity))
 
   return (
     <View>
@@ -24,6 +26,7 @@ export function DrawnCardList({ readingId, cards, positionCount, onPress }: Draw
           card={card}
           positionCount={positionCount}
           drawOrdinal={drawOrdinals[card.id]}
+          ownMeaning={ownMeanings[card.identity]}
           onPress={onPress}
         />
       ))}

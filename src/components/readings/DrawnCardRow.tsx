@@ -10,27 +10,36 @@ import { useLanguage } from "@/lib/i18n/i18n"
 import type { ResolvedDrawnCard } from "@/lib/records/collection"
 import type { DrawOrdinal } from "@/lib/statistics/types"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-import { capitalizeText, joinLabels } from "@/lib/utils/text"
+import { capitalizeText, createExcerpt, joinLabels } from "@/lib/utils/text"
 
 import { DrawOrdinalTag } from "./DrawOrdinalTag"
+
+const MEANING_EXCERPT_LENGTH = 70
 
 type DrawnCardRowProps = {
   card: ResolvedDrawnCard
   /** A card whose `order` is not below this is an extra card. */
   positionCount: number
   drawOrdinal?: DrawOrdinal
+  ownMeaning?: string
   onPress: (order: number) => void
 }
 
-export function DrawnCardRow({ card, positionCount, drawOrdinal, onPress }: DrawnCardRowProps) {
+export function DrawnCardRow({
+  card,
+  positionCount,
+  drawOrdinal,
+  ownMeaning,
+  onPress,
+}: DrawnCardRowProps) {
   const { t } = useTranslation()
   const language = useLanguage()
   const { order, position, note } = card
   // The user's own words replace the catalog's keywords.
-  const details = joinLabels([
-    card.secondDeckName,
-    !note && capitalizeText(formatKeywords(card, language)),
-  ])
+  const meaning = ownMeaning
+    ? createExcerpt(ownMeaning, MEANING_EXCERPT_LENGTH)
+    : capitalizeText(formatKeywords(card, language))
+  const details = joinLabels([card.secondDeckName, !note && meaning])
 
   function getCaption() {
     if (order >= positionCount) return position ?? t("editor.extraCards.title")

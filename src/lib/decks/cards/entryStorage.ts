@@ -1,3 +1,6 @@
+import { groupBy } from "es-toolkit/array/groupBy"
+import { mapValues } from "es-toolkit/object/mapValues"
+
 import type { Database } from "@/lib/database/createDatabase"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import { parseRecordRow } from "@/lib/records/rows"
@@ -5,6 +8,8 @@ import { MAX_READING_PHOTO_COUNT } from "@/lib/records/schemas/reading"
 import { isInOwnerScope, type JournalScope, type OwnerScope } from "@/lib/records/scope"
 import type { DeckCard } from "@/lib/records/types"
 import { selectOwnedReadings, selectVisibleReadings } from "@/lib/records/visibility"
+
+import { joinMeanings } from "./meanings"
 
 /** `reversed` is the card's orientation in the photo's reading. */
 export type ReadingPhoto = { photoId: string; reversed: boolean }
@@ -15,16 +20,36 @@ export async function listCardEntries(
   filter: { deckKey: string } | { identity: string },
   scope: OwnerScope,
 ): Promise<DeckCard[]> {
-  const rows = await database
-    .selectFrom("deckCards")
+  const rows = await selectEntries(database, scope)
     .where(({ and }) => and(filter))
+    .execute()
+  return rows.map(parseRecordRow<DeckCard>)
+}
+
+/** The user's meanings by identity. A card without entries is absent. */
+export async function loadOwnMeanings(
+  database: Database,
+  identities: string[],
+  scope: OwnerScope,
+): Promise<Record<string, string>> {
+  const rows = await selectEntries(database, scope)
+    .select("identity")
+    .where("identity", "in", identities)
+    .execute()
+  return mapValues(
+    groupBy(rows, row => row.identity),
+    cardRows => joinMeanings(cardRows.map(parseRecordRow<DeckCard>)),
+  )
+}
+
+function selectEntries(database: Database, scope: OwnerScope) {
+  return database
+    .selectFrom("deckCards")
     .where(isInOwnerScope("deckCards", scope))
     .innerJoin("records", "records.rowId", "deckCards.recordRowId")
     .selectAll("records")
     .orderBy("records.updatedAt", "desc")
     .orderBy("records.rowId", "desc")
-    .execute()
-  return rows.map(parseRecordRow<DeckCard>)
 }
 
 /** The entries whose deletion removes a card from its deck. Empty for a catalog or a drawn card. */

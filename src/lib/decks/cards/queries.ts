@@ -29,6 +29,7 @@ import {
   listCardEntries,
   listCardReadingPhotos,
   listRemovableEntries,
+  loadOwnMeanings,
   type ReadingPhoto,
 } from "./entryStorage"
 import { buildKnownCards, loadStoredCards, type KnownCard } from "./knownCardStorage"
@@ -84,6 +85,14 @@ export function useOwnMeaning(
     async (database, scope) => joinMeanings(await listCardEntries(database, { identity }, scope)),
     { placeholderData: isPreviousDataKept ? keepPreviousData : undefined },
   )
+}
+
+/** By identity. Empty until loaded. */
+export function useOwnMeanings(identities: string[]): Record<string, string> {
+  const { data } = useJournalQuery(["ownMeanings", identities], (database, scope) =>
+    loadOwnMeanings(database, identities, scope),
+  )
+  return data ?? {}
 }
 
 /** The user's own meaning, or else the catalog's. Null while loading, and if there is neither. */
