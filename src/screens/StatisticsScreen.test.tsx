@@ -104,6 +104,14 @@ it("counts the dormant readings that it omits", async () => {
   expect(await screen.findByText("2 resting readings left out")).toBeOnTheScreen()
 })
 
+it("explains an empty state if the readings have a querent", async () => {
+  await insertPastReadings(device.database, [0, 1, 2], { querent: "Ines" })
+
+  await renderStatistics()
+
+  expect(await screen.findByText(/Readings for others stay out/)).toBeOnTheScreen()
+})
+
 it("shows the readings of a selected querent", async () => {
   await insertPastReadings(device.database, [0, 1, 2])
   await insertPastReadings(device.database, [0, 1], { querent: "Ines" })

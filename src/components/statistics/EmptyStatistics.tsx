@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
+import { useUsedLabels } from "@/lib/readings/queries"
 import { useStatistics } from "@/lib/statistics/queries"
 import { type StatisticsFilters, MIN_READING_COUNT } from "@/lib/statistics/types"
 
@@ -16,6 +17,7 @@ type EmptyStatisticsProps = {
 export function EmptyStatistics({ filters, onSelectAllTime }: EmptyStatisticsProps) {
   const { t } = useTranslation()
   const { data, isPending, isError, refetch } = useStatistics({ ...filters, range: "allTime" })
+  const { querents = [] } = useUsedLabels().data ?? {}
 
   if (isPending) return null
   if (isError) return <ErrorState onRetry={refetch} />
@@ -32,10 +34,13 @@ export function EmptyStatistics({ filters, onSelectAllTime }: EmptyStatisticsPro
     )
   }
 
+  const body = t("statistics.empty.body", { count: MIN_READING_COUNT - data.readingCount })
+  const areQuerentsOmitted = filters.querent === null && querents.length > 0
+
   return (
     <ReadingsEmptyState
       title={t("statistics.empty.title")}
-      body={t("statistics.empty.body", { count: MIN_READING_COUNT - data.readingCount })}
+      body={areQuerentsOmitted ? `${body} ${t("reading.querent.body")}` : body}
       actionLabel={t("reading.new")}
     />
   )
