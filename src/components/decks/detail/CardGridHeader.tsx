@@ -7,10 +7,10 @@ import { PlaceholderPanel } from "@/components/decks/PlaceholderPanel"
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
 import type { KnownCard } from "@/lib/decks/cards/queries"
-import { pickDeckReference, type DeckReference } from "@/lib/records/deckIdentity"
+import { pickDeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
 
 type CardGridHeaderProps = {
-  deck: DeckReference
+  deck: ResolvedDeck
   cards: KnownCard[]
   /** The deck's size, which exceeds the length of `cards` while some names are unknown. */
   cardCount: number
@@ -32,6 +32,15 @@ export function CardGridHeader({
     onPress: () => navigation.navigate("AddCards", pickDeckReference(deck)),
   }
 
+  function getCaption() {
+    if (drawnCount === 0) return t(`decks.detail.noneDrawn.${range}`)
+    // A deck that has only the names of its drawn cards would read as fully drawn.
+    if (deck.cardCount === null && drawnCount === cardCount) {
+      return t("decks.detail.drawnCount", { count: drawnCount })
+    }
+    return t(`decks.detail.drawn.${range}`, { drawnCount, cardCount })
+  }
+
   if (cards.length === 0) {
     return (
       <PlaceholderPanel
@@ -44,9 +53,7 @@ export function CardGridHeader({
   return (
     <View className="-mt-2 flex-row items-center gap-3">
       <Text variant="caption" tone="muted" className="flex-1">
-        {drawnCount === 0
-          ? t(`decks.detail.noneDrawn.${range}`)
-          : t(`decks.detail.drawn.${range}`, { drawnCount, cardCount })}
+        {getCaption()}
       </Text>
       <Button variant="ghost" size="compact" className="-mr-2 max-w-1/2" {...addAction} />
     </View>

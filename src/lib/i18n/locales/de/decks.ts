@@ -100,6 +100,8 @@ export const decks: Translations["decks"] = {
       allTime: "{{drawnCount}} von {{cardCount}} gezogen",
       thirtyDays: "{{drawnCount}} von {{cardCount}} in den letzten 30 Tagen",
     },
+    drawnCount_one: "Bisher {{count}} Karte gezogen",
+    drawnCount_other: "{{count}} verschiedene Karten gezogen",
     noneDrawn: {
       allTime: "Noch keine gezogen",
       thirtyDays: "Keine in den letzten 30 Tagen",

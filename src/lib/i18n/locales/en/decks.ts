@@ -97,6 +97,8 @@ export const decks = {
       allTime: "You have drawn {{drawnCount}} of {{cardCount}}",
       thirtyDays: "{{drawnCount}} of {{cardCount}} drawn in the last 30 days",
     },
+    drawnCount_one: "{{count}} card drawn so far",
+    drawnCount_other: "{{count}} different cards drawn",
     noneDrawn: {
       allTime: "None drawn yet",
       thirtyDays: "None drawn in the last 30 days",

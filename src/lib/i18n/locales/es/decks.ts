@@ -100,6 +100,8 @@ export const decks: Translations["decks"] = {
       allTime: "Has sacado {{drawnCount}} de {{cardCount}}",
       thirtyDays: "{{drawnCount}} de {{cardCount}} en los últimos 30 días",
     },
+    drawnCount_one: "Has sacado {{count}} carta",
+    drawnCount_other: "Has sacado {{count}} cartas distintas",
     noneDrawn: {
       allTime: "Aún no has sacado ninguna",
       thirtyDays: "Ninguna en los últimos 30 días",

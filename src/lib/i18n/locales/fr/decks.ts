@@ -100,6 +100,8 @@ export const decks: Translations["decks"] = {
       allTime: "Tu en as tiré {{drawnCount}} sur {{cardCount}}",
       thirtyDays: "{{drawnCount}} sur {{cardCount}} ces 30 derniers jours",
     },
+    drawnCount_one: "{{count}} carte tirée jusqu’ici",
+    drawnCount_other: "{{count}} cartes différentes tirées",
     noneDrawn: {
       allTime: "Aucune tirée pour l’instant",
       thirtyDays: "Aucune ces 30 derniers jours",
