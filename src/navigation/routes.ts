@@ -56,7 +56,7 @@ export type RootStackParamList = {
   AddCards: DeckReference
   DeckEditor: (NewDeckFields & { deckId?: string }) | undefined
   SpreadDesigner: SpreadDesignerParams
-  Paywall: undefined
+  Paywall: { reason: "deckLimit" } | undefined
   Settings: undefined
   ProfileEditor: undefined
   SignIn: undefined

@@ -37,6 +37,16 @@ it("adds the new names of a pasted list to the grid", async () => {
   expect(await screen.findByText("You have drawn 1 of 3")).toBeOnTheScreen()
 })
 
+it("states no total for a deck of unknown size", async () => {
+  const { id: deckId } = await insertDeck(device.database, ORACLE)
+  const cards = ["Heron", "Otter"].map(name => buildCard({ name, cardKey: null }))
+  await insertReading(device.database, { deckId, cards })
+
+  await openDeck()
+
+  expect(await screen.findByText("2 different cards drawn")).toBeOnTheScreen()
+})
+
 it("resumes a kept card list from Home", async () => {
   await insertDeck(device.database, ORACLE)
   await openDeck()
@@ -64,7 +74,7 @@ it("starts a reading with the deck", async () => {
 
 it.each([
   [5, "Read with this deck"],
-  [6, "Keep every page awake"],
+  [6, "The free journal holds 5 decks, your wish list included."],
 ])("with %i decks on the free tier, Mark as acquired shows %j", async (deckCount, expectedText) => {
   await insertDecks(device.database, deckCount - 1)
   await insertDeck(device.database, WISH)

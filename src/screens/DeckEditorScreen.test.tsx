@@ -43,6 +43,19 @@ async function saveAndReadDeck(): Promise<DeckContent | undefined> {
 }
 
 describe("a new deck", () => {
+  it("takes the name and card system of a deck that only readings have", async () => {
+    await insertReading(device.database, { deckNameText: "Blue Owl", cardSystem: "lenormand" })
+    await startNewDeck("blu")
+
+    await pressButton("Blue Owl")
+
+    expect(await saveAndReadDeck()).toMatchObject({
+      name: "Blue Owl",
+      kind: "oracle",
+      cardSystem: "lenormand",
+    })
+  })
+
   it("stores a tarot deck's card system, majors-only count, notes and photo", async () => {
     await startNewDeck("Moss")
     await pressRadio("Thoth")

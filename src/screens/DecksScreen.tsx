@@ -28,7 +28,7 @@ export function DecksScreen({ navigation, route }: TabScreenProps<"Decks">) {
 
   function addDeck() {
     if (canAddDeck) navigation.navigate("DeckEditor", { status: selectedStatus })
-    else navigation.navigate("Paywall")
+    else navigation.navigate("Paywall", { reason: "deckLimit" })
   }
 
   const addButton = (

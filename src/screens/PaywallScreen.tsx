@@ -5,11 +5,13 @@ import { BenefitList } from "@/components/billing/BenefitList"
 import { CheckoutSection } from "@/components/billing/CheckoutSection"
 import { PaywallLayout } from "@/components/billing/PaywallLayout"
 import { showToast } from "@/components/ui/showToast"
+import { Text } from "@/components/ui/Text"
+import { FREE_DECK_LIMIT } from "@/lib/billing/quota"
 import { useIsPremium } from "@/lib/billing/store"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
 import type { RootScreenProps } from "@/navigation/routes"
 
-export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
+export function PaywallScreen({ navigation, route }: RootScreenProps<"Paywall">) {
   const { t } = useTranslation()
   const isPremium = useIsPremium()
 
@@ -26,6 +28,11 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
 
   return (
     <PaywallLayout onClose={navigation.goBack}>
+      {route.params?.reason === "deckLimit" && (
+        <Text variant="bodySmall" tone="muted">
+          {t("billing.paywall.deckLimit", { limit: FREE_DECK_LIMIT })}
+        </Text>
+      )}
       <BenefitList />
       <CheckoutSection />
     </PaywallLayout>

@@ -14,7 +14,7 @@ const BENEFITS = [
   { name: "history", icon: BookOpen },
   { name: "calendar", icon: CalendarDays },
   { name: "statistics", icon: Sparkles },
-  { name: "typeFilter", icon: SlidersHorizontal },
+  { name: "advancedSearch", icon: SlidersHorizontal },
 ] as const
 
 export function BenefitList() {

@@ -8,7 +8,7 @@ export type ReadingQuota = {
   renewsAt: Date | null
 }
 
-const FREE_DECK_LIMIT = 5
+export const FREE_DECK_LIMIT = 5
 
 export type DeckAccess = { canAddDeck: boolean; canAcquireDeck: boolean }
 

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import { useEffect } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
+import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { getEditedRecordId, type DraftSession } from "@/lib/records/drafts/types"
 import { useDraft, type DraftControls } from "@/lib/records/drafts/useDraft"
 import type { DeckContent } from "@/lib/records/schemas/deck"
@@ -46,7 +47,7 @@ export function useDeckForm(
     const isAddition = session.baseVersion === null
     const isAcquisition = storedDeck?.content.status === "wished" && content.status === "owned"
     if ((isAddition && !canAddDeck) || (isAcquisition && !canAcquireDeck)) {
-      navigation.navigate("Paywall")
+      navigation.navigate("Paywall", { reason: "deckLimit" })
     } else {
       draft.saveContent(content)
     }
@@ -61,6 +62,13 @@ export function useDeckForm(
   }
 
   return { form, draft, storedDeck, submitForm, markAsAcquired }
+}
+
+/** Applies the user's choice, which overrides the name from now on. */
+export function setCardSystem({ getValues, setValue }: DeckForm, cardSystem: CardSystem): void {
+  if (getValues("fallbackSystem")) setValue("fallbackSystem", null)
+  setValue("kind", getDeckKind(cardSystem))
+  setValue("cardSystem", cardSystem)
 }
 
 /** Keeps a new deck's kind and card system in line with its name, until the user chooses one. */

@@ -20,7 +20,7 @@ export function DeckMainAction({ deck, record }: DeckMainActionProps) {
   const acquisition = useAcquireDeck()
 
   function addDeck() {
-    if (!canAddDeck) return navigation.navigate("Paywall")
+    if (!canAddDeck) return navigation.navigate("Paywall", { reason: "deckLimit" })
     navigation.navigate("DeckEditor", {
       name: deck.deckNameText ?? "",
       cardSystem: deck.cardSystem,
@@ -28,7 +28,7 @@ export function DeckMainAction({ deck, record }: DeckMainActionProps) {
   }
 
   function acquireDeck(wishedDeck: Deck) {
-    if (!canAcquireDeck) return navigation.navigate("Paywall")
+    if (!canAcquireDeck) return navigation.navigate("Paywall", { reason: "deckLimit" })
     acquisition.mutate(wishedDeck, {
       onSuccess: () => {
         playSuccessHaptic()

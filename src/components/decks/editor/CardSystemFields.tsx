@@ -5,26 +5,20 @@ import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
-import { getDeckKind, KIND_CARD_SYSTEMS } from "@/lib/decks/deckKind"
-import type { DeckForm } from "@/lib/decks/useDeckForm"
+import { KIND_CARD_SYSTEMS } from "@/lib/decks/deckKind"
+import { setCardSystem, type DeckForm } from "@/lib/decks/useDeckForm"
 import { DECK_KINDS, type DeckKind } from "@/lib/records/schemas/deck"
 
 import { FieldGroup } from "./FieldGroup"
 
 type CardSystemFieldsProps = { form: DeckForm }
 
-export function CardSystemFields({
-  form: { control, getValues, setValue },
-}: CardSystemFieldsProps) {
+export function CardSystemFields({ form }: CardSystemFieldsProps) {
+  const { control } = form
   const { t } = useTranslation()
   const [selectedKind, selectedSystem] = useWatch({ control, name: ["kind", "cardSystem"] })
 
-  function selectSystem(cardSystem: CardSystem) {
-    // The user's choice overrides the name from now on.
-    if (getValues("fallbackSystem")) setValue("fallbackSystem", null)
-    setValue("kind", getDeckKind(cardSystem))
-    setValue("cardSystem", cardSystem)
-  }
+  const selectSystem = (cardSystem: CardSystem) => setCardSystem(form, cardSystem)
 
   function selectKind(kind: DeckKind) {
     selectSystem(kind === selectedKind ? selectedSystem : KIND_CARD_SYSTEMS[kind][0])

@@ -48,7 +48,7 @@ export function DeckEditor({ session, onSaved, onDeleted }: DeckEditorProps) {
     >
       {session.isRestored && <RestoredDraftNotice />}
       {storedDeck && <CoverPreview form={form} storedDeck={storedDeck} />}
-      <NameFields form={form} deckId={session.id} />
+      <NameFields form={form} deckId={session.id} isNew={isNew} />
       {storedDeck?.content.status === "wished" ? (
         <Button
           variant="secondary"

@@ -11,11 +11,14 @@ import {
 } from "@/lib/records/schemas/deck"
 import { normalizeName } from "@/lib/utils/text"
 
+import { DeckSuggestions } from "./DeckSuggestions"
 import { FieldGroup } from "./FieldGroup"
 
 type FieldsProps = { form: DeckForm }
+type NameFieldsProps = FieldsProps & { deckId: string; isNew: boolean }
 
-export function NameFields({ form: { control }, deckId }: FieldsProps & { deckId: string }) {
+export function NameFields({ form, deckId, isNew }: NameFieldsProps) {
+  const { control } = form
   const { t } = useTranslation()
   const normalizedName = normalizeName(useWatch({ control, name: "name" }))
   const otherNames = useCollection()
@@ -40,6 +43,7 @@ export function NameFields({ form: { control }, deckId }: FieldsProps & { deckId
           autoFocus={normalizedName === ""}
         />
       </FieldGroup>
+      {isNew && <DeckSuggestions form={form} />}
       <ControlledTextField
         control={control}
         name="author"

@@ -33,7 +33,7 @@ export function DeletionList({ deletions }: DeletionListProps) {
     // The deck limit applies only if a deck that was added since has taken the freed slot.
     const isSlotTaken =
       record.recordType === "deck" && decks.some(deck => deck.createdAt > record.deletedAt)
-    if (isSlotTaken && !canAddDeck) return navigation.navigate("Paywall")
+    if (isSlotTaken && !canAddDeck) return navigation.navigate("Paywall", { reason: "deckLimit" })
     restoreRecords(recordIds, {
       onSuccess: () => showToast(t(isDormant ? "deletion.restoredDormant" : "deletion.restored")),
       onError: showActionError,

@@ -3,6 +3,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { LabelSuggestions } from "@/components/records/LabelSuggestions"
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { Dialog } from "@/components/ui/Dialog"
@@ -11,8 +12,6 @@ import { getQuerentLabel } from "@/lib/readings/labels"
 import { useUsedLabels } from "@/lib/readings/queries"
 import { suggestLabels } from "@/lib/readings/tags"
 import { MAX_QUERENT_LENGTH, readingContentSchema } from "@/lib/records/schemas/reading"
-
-import { LabelSuggestions } from "./LabelSuggestions"
 
 const querentSchema = readingContentSchema.shape.querent
 

@@ -5,6 +5,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { LabelSuggestions } from "@/components/records/LabelSuggestions"
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import { Dialog } from "@/components/ui/Dialog"
@@ -12,8 +13,6 @@ import { TextField } from "@/components/ui/TextField"
 import { useUsedLabels } from "@/lib/readings/queries"
 import { mergeTags, suggestLabels } from "@/lib/readings/tags"
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH, readingContentSchema } from "@/lib/records/schemas/reading"
-
-import { LabelSuggestions } from "./LabelSuggestions"
 
 type TagsChipProps = { value: string[]; onChange: (tags: string[]) => void }
 

@@ -14,12 +14,13 @@ export const billing: Translations["billing"] = {
   paywall: {
     productName: "Duskleaf Premium",
     title: "Jede Seite bleibt wach",
+    deckLimit: "Das kostenlose Tagebuch fasst {{limit}} Decks, die Wunschliste mitgezählt.",
     benefits: {
       unlimited: "Legungen und Decks ohne Limit",
       history: "Dein Tagebuch von Anfang an",
       calendar: "Der Kalender, Tag für Tag",
       statistics: "Muster über Monate und Jahre",
-      typeFilter: "Suche nach Art der Legung",
+      advancedSearch: "Filter für Legeart, Person, Mond und Datum",
     },
     plan: "Abo",
     planCaptions: {

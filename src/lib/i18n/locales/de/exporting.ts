@@ -110,7 +110,7 @@ export const exporting: Translations["exporting"] = {
   rejections: {
     not_a_backup: {
       title: "Das ist keine Sicherung von Duskleaf",
-      body: "Wähle die ZIP-Datei, deren Name mit „Duskleaf-backup“ beginnt. Falls du sie entpackt hast, packe den ganzen Ordner wieder als ZIP.",
+      body: "Wähle die ZIP-Datei, deren Name mit „Duskleaf-backup“ beginnt. Falls du sie entpackt hast, packe den ganzen Ordner wieder als ZIP. Eine CSV-Datei gehört zu „Tabelle importieren“.",
     },
     multiple_backups: {
       title: "Diese Datei enthält mehrere Sicherungen",

@@ -12,12 +12,13 @@ export const billing = {
   paywall: {
     productName: "Duskleaf Premium",
     title: "Keep every page awake",
+    deckLimit: "The free journal holds {{limit}} decks, your wish list included.",
     benefits: {
       unlimited: "Unlimited readings and decks",
       history: "Your whole journal, back to the first day",
       calendar: "The calendar, day by day",
       statistics: "Patterns across months and years",
-      typeFilter: "Search by reading type",
+      advancedSearch: "Filters for spread, person, moon and date",
     },
     plan: "Plan",
     planCaptions: {

@@ -104,7 +104,7 @@ export const exporting = {
   rejections: {
     not_a_backup: {
       title: "This isn’t a Duskleaf backup",
-      body: "Choose the ZIP file whose name starts with “Duskleaf-backup”. If you unzipped it, zip the whole folder again.",
+      body: "Choose the ZIP file whose name starts with “Duskleaf-backup”. If you unzipped it, zip the whole folder again. A CSV file goes under “Import a spreadsheet”.",
     },
     multiple_backups: {
       title: "This file holds several backups",

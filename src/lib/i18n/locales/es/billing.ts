@@ -14,12 +14,13 @@ export const billing: Translations["billing"] = {
   paywall: {
     productName: "Duskleaf Premium",
     title: "Cada página, despierta",
+    deckLimit: "En el diario gratuito caben {{limit}} barajas, contando tu lista de deseos.",
     benefits: {
       unlimited: "Lecturas y barajas sin límite",
       history: "Tu diario, desde el primer día",
       calendar: "El calendario, día a día",
       statistics: "Patrones de meses y años",
-      typeFilter: "Búsqueda por tipo de lectura",
+      advancedSearch: "Filtros por tirada, persona, luna y fecha",
     },
     plan: "Plan",
     planCaptions: {

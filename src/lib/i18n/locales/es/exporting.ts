@@ -109,7 +109,7 @@ export const exporting: Translations["exporting"] = {
   rejections: {
     not_a_backup: {
       title: "No es una copia de Duskleaf",
-      body: "Elige el archivo ZIP cuyo nombre empieza por «Duskleaf-backup». Si lo descomprimiste, vuelve a comprimir la carpeta entera.",
+      body: "Elige el archivo ZIP cuyo nombre empieza por «Duskleaf-backup». Si lo descomprimiste, vuelve a comprimir la carpeta entera. Para un archivo CSV, usa «Importar una hoja de cálculo».",
     },
     multiple_backups: {
       title: "Este archivo contiene varias copias",

@@ -14,12 +14,13 @@ export const billing: Translations["billing"] = {
   paywall: {
     productName: "Duskleaf Premium",
     title: "Chaque page en éveil",
+    deckLimit: "Le journal gratuit accueille {{limit}} jeux, liste d’envies comprise.",
     benefits: {
       unlimited: "Tirages et jeux illimités",
       history: "Ton journal depuis le début",
       calendar: "Le calendrier, jour après jour",
       statistics: "Les tendances, au fil des ans",
-      typeFilter: "La recherche par type de tirage",
+      advancedSearch: "Les filtres par tirage, personne, lune et date",
     },
     plan: "Formule",
     planCaptions: {

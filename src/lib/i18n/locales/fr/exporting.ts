@@ -110,7 +110,7 @@ export const exporting: Translations["exporting"] = {
   rejections: {
     not_a_backup: {
       title: "Ce n’est pas une sauvegarde Duskleaf",
-      body: "Choisis le fichier ZIP dont le nom commence par « Duskleaf-backup ». Si tu l’as décompressé, compresse à nouveau tout le dossier.",
+      body: "Choisis le fichier ZIP dont le nom commence par « Duskleaf-backup ». Si tu l’as décompressé, compresse à nouveau tout le dossier. Pour un fichier CSV, choisis « Importer un tableau ».",
     },
     multiple_backups: {
       title: "Ce fichier contient plusieurs sauvegardes",
