@@ -1,8 +1,9 @@
+import { omit } from "es-toolkit/object/omit"
 import { isEqual } from "es-toolkit/predicate/isEqual"
 import { createContext, use } from "react"
 import { useWatch } from "react-hook-form"
 
-import type { ReadingForm, SpreadValues } from "./schema"
+import type { ReadingForm, SpreadValues, SpreadView } from "./schema"
 import { listCustomSpreads } from "./spreadChange"
 
 const SPREAD_FIELDS = ["type", "customTypeLabel", "layout", "typedLabels", "cards"] as const
@@ -16,20 +17,17 @@ export function useReadingForm(): ReadingForm {
   return form
 }
 
-/**
- * For display only: every `note` is null, so that typing a note does not render the caller.
- * `updateSpread` passes its callback the complete values.
- */
-export function useSpreadValues(): SpreadValues {
+/** Omits the notes, so that typing one does not render the caller. */
+export function useSpreadValues(): SpreadView {
   return useWatch({
     control: useReadingForm().control,
     name: SPREAD_FIELDS,
-    compute: ([type, customTypeLabel, layout, typedLabels, cards]): SpreadValues => ({
+    compute: ([type, customTypeLabel, layout, typedLabels, cards]): SpreadView => ({
       type,
       customTypeLabel,
       layout,
       typedLabels,
-      cards: cards.map(card => ({ ...card, note: null })),
+      cards: cards.map(card => omit(card, ["note"])),
     }),
   })
 }

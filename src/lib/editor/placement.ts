@@ -13,7 +13,7 @@ import {
   FIRST_EXTRA_ORDER,
   listEmptyOrders,
 } from "./positions"
-import type { FormCard, SpreadValues } from "./schema"
+import type { FormCard, SpreadValues, SpreadView } from "./schema"
 import { addPositions, fitSpread } from "./spreadChange"
 
 type PickedCard = Omit<FormCard, "id" | "order" | "note">
@@ -26,7 +26,7 @@ export type CardAssignment = { card: PickedCard; position: string | null }
  * position goes there. The others go to `startOrder`, then to the empty positions, then past the end.
  */
 export function listTargetOrders(
-  values: SpreadValues,
+  values: SpreadView,
   startOrder: number,
   assignments: Pick<CardAssignment, "position">[],
 ): number[] {

@@ -20,12 +20,17 @@ export type FormCard = Omit<DrawnCard, "position"> & {
 }
 
 /** The spread and its cards. A change of spread replaces only the fields of `ReadingSpread`. */
-export type SpreadValues = ReadingSpread & {
+export type SpreadValues<Card = FormCard> = ReadingSpread & {
   /** Sorted by `order`, which is distinct. */
-  cards: FormCard[]
+  cards: Card[]
   /** By `order`: the labels that the user typed, which override those of `layout`. */
   typedLabels: Record<number, string>
 }
+
+export type CardView = Omit<FormCard, "note">
+
+/** It lacks the notes, so the type check rejects writing it back to the form. */
+export type SpreadView = SpreadValues<CardView>
 
 /** The fields that the form holds in another shape. It carries every other field unchanged. */
 type ConvertedField = keyof RecordedInstant | keyof DeckReference | keyof SpreadValues

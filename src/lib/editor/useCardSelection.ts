@@ -2,13 +2,13 @@ import { useState } from "react"
 import { useFormState } from "react-hook-form"
 
 import { useReadingForm } from "./context"
-import { findInvalidCard, type FormCard } from "./schema"
+import { findInvalidCard, type CardView } from "./schema"
 
 /** `selectedId` is undefined only while `cards` is empty. */
 type CardSelection = { selectedId: string | undefined; selectCard: (cardId: string) => void }
 
 /** Also selects the first of any new `cards`, and a card that blocks Save. */
-export function useCardSelection(cards: FormCard[]): CardSelection {
+export function useCardSelection(cards: CardView[]): CardSelection {
   const { control, getValues } = useReadingForm()
   const { submitCount } = useFormState({ control })
   const [requestedId, selectCard] = useState<string>()

@@ -5,14 +5,14 @@ import { CardFace } from "@/components/cards/CardFace"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
 import { formatKeywords } from "@/lib/editor/cardPicker/labels"
-import type { FormCard } from "@/lib/editor/schema"
+import type { CardView } from "@/lib/editor/schema"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { resolveDrawnCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { DeckReference } from "@/lib/records/deckIdentity"
 import { capitalizeText } from "@/lib/utils/text"
 
-type CardSummaryProps = { card: FormCard; readingDeck: DeckReference }
+type CardSummaryProps = { card: CardView; readingDeck: DeckReference }
 
 export function CardSummary({ card: formCard, readingDeck }: CardSummaryProps) {
   const collection = useCollection()

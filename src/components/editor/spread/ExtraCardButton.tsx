@@ -13,7 +13,7 @@ import { ListSection } from "@/components/ui/ListSection"
 import { Sheet } from "@/components/ui/Sheet"
 import type { CardTarget } from "@/lib/editor/pickerState"
 import { getNewExtraOrder, getNewPositionOrder } from "@/lib/editor/positions"
-import type { SpreadValues } from "@/lib/editor/schema"
+import type { SpreadView } from "@/lib/editor/schema"
 import { createExcerpt } from "@/lib/utils/text"
 
 /** Keeps "Clarifier for …" within MAX_LABEL_LENGTH in every language. */
@@ -25,7 +25,7 @@ const EXTRA_CARD_KINDS = [
 ] as const
 
 type ExtraCardButtonProps = {
-  values: SpreadValues
+  values: SpreadView
   selectedCard: DiagramCard
   onAdd: (target: CardTarget) => void
 }

@@ -13,7 +13,7 @@ import { updateSpread, useReadingForm, useSpreadValues } from "../context"
 import type { CardTarget } from "../pickerState"
 import { listTargetOrders, placeCards, updateCard, type CardAssignment } from "../placement"
 import { findCard, getPositionTitle, listEmptyOrders } from "../positions"
-import type { FormCard, SpreadValues } from "../schema"
+import type { CardView, SpreadValues } from "../schema"
 import type { CardSelection } from "./parseCardLine"
 
 export type CardPickerControls = {
@@ -21,7 +21,7 @@ export type CardPickerControls = {
   input: string
   hasUnsavedInput: boolean
   /** The card whose name is being corrected. */
-  correctedCard: FormCard | undefined
+  correctedCard: CardView | undefined
   /** The deck that cards are taken from. */
   deck: DeckReference
   readingDeck: DeckReference
@@ -104,7 +104,7 @@ export function useCardPicker(initialTarget: CardTarget): CardPickerControls {
   }
 
   function listPositionTitles(selections: CardSelection[]): string[] {
-    const nextValues = placeSelections(values, selections)
+    const nextValues = placeSelections(form.getValues(), selections)
     return listTargetOrders(values, order, selections.map(createAssignment)).map(cardOrder =>
       getPositionTitle(nextValues, cardOrder, t),
     )
