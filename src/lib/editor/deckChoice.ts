@@ -1,14 +1,8 @@
-import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 import { uniqBy } from "es-toolkit/array/uniqBy"
-import { v4 as createUuid } from "uuid"
 
 import { createCardParser } from "@/lib/cards/cardParser"
-import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { inferCardSystem } from "@/lib/cards/inferCardSystem"
 import type { Database } from "@/lib/database/createDatabase"
-import { getDeckKind } from "@/lib/decks/deckKind"
-import { buildNewDeckContent } from "@/lib/decks/form"
-import { saveDeck } from "@/lib/decks/storage"
 import { listUsedDecks } from "@/lib/decks/usage"
 import type { Language } from "@/lib/i18n/languages"
 import type { Collection } from "@/lib/records/collection"
@@ -23,15 +17,12 @@ import {
   type DeckReference,
   type ResolvedDeck,
 } from "@/lib/records/deckIdentity"
-import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { JournalScope } from "@/lib/records/scope"
 import type { Deck } from "@/lib/records/types"
 import { selectVisibleReadings } from "@/lib/records/visibility"
 import { capitalizeText } from "@/lib/utils/text"
 
 import type { FormCard } from "./schema"
-
-type NewDeck = { name: string; cardSystem: CardSystem }
 
 export function createDeckReference(deck: Deck): DeckReference {
   return pickDeckReference(convertToResolvedDeck(deck))
@@ -90,17 +81,6 @@ export async function listDeckChoices(
     ...usedDecks,
     ...collection.decks.map(createDeckReference).reverse(),
   ])
-}
-
-export function useDeckChoices(): UseQueryResult<ResolvedDeck[]> {
-  return useJournalQuery(["deckChoices"], listDeckChoices)
-}
-
-export function useAddOwnedDeck(): UseMutationResult<Deck, Error, NewDeck> {
-  return useJournalMutation((database, deck: NewDeck, scope) => {
-    const content = { ...buildNewDeckContent("owned"), ...deck, kind: getDeckKind(deck.cardSystem) }
-    return saveDeck(database, { id: createUuid(), baseVersion: null, content }, scope)
-  })
 }
 
 /** Omits wished, deleted and repeated decks. A typed deck without a system gets its name's. */

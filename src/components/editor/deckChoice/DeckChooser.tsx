@@ -16,7 +16,7 @@ import { buildNewDeckContent } from "@/lib/decks/form"
 import { useDeckAccess } from "@/lib/decks/queries"
 import { useDuplicateNameLabels } from "@/lib/decks/useDuplicateNameLabels"
 import { useSpreadValues } from "@/lib/editor/context"
-import { useDeckChoices } from "@/lib/editor/deckChoice"
+import { useDeckChoices } from "@/lib/editor/queries"
 import { useCollection } from "@/lib/records/context"
 import {
   findDeck,

@@ -15,7 +15,8 @@ import { Text } from "@/components/ui/Text"
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { suggestCardSystem } from "@/lib/decks/deckKind"
 import { useDeckAccess } from "@/lib/decks/queries"
-import { createDeckReference, useAddOwnedDeck } from "@/lib/editor/deckChoice"
+import { createDeckReference } from "@/lib/editor/deckChoice"
+import { useAddOwnedDeck } from "@/lib/editor/queries"
 import { useCollection } from "@/lib/records/context"
 import {
   NO_DECK,
