@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import { useIsShortScreen } from "@/lib/theme/layout"

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import { SCREEN_PADDING, useEffectiveHeight } from "@/lib/theme/layout"

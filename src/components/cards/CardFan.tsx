@@ -22,6 +22,14 @@ type CardFanProps = {
   variant?: keyof typeof VARIANTS
 }
 
+const DECORATIVE_CARDS: FaceCard[] = [
+  { name: "", cardKey: "lenormand_sun" },
+  { name: "", cardKey: "the_moon" },
+  { name: "", cardKey: "lenormand_lily" },
+]
+
+type DecorativeCardFanProps = { cardWidth: number }
+
 /** The first three cards. Its size does not depend on their count, so that list rows align. */
 export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) {
   const { offset, angle, width } = VARIANTS[variant]
@@ -46,4 +54,8 @@ export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) 
       })}
     </View>
   )
+}
+
+export function DecorativeCardFan({ cardWidth }: DecorativeCardFanProps) {
+  return <CardFan cards={DECORATIVE_CARDS} cardWidth={cardWidth} variant="wide" />
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ProgressBar } from "@/components/ui/ProgressBar"

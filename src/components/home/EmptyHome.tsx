@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 
 import { ExistingAccountButton } from "@/components/account/ExistingAccountButton"
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { DormantBanner } from "@/components/journal/DormantBanner"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { useIsFirstSyncPending } from "@/lib/account/sync/queries"

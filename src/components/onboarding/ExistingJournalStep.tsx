@@ -3,7 +3,7 @@ import LogIn from "lucide-react-native/icons/log-in"
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { RestoreFlow } from "@/components/dataTransfer/backup/RestoreFlow"
 import { useBackupPicker } from "@/components/dataTransfer/backup/useBackupPicker"
 import { EmptyState } from "@/components/ui/EmptyState"

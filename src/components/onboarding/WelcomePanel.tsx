@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"
 import { useContentWidth, useIsShortScreen } from "@/lib/theme/layout"

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { useIsShortScreen } from "@/lib/theme/layout"
 

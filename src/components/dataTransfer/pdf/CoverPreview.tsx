@@ -1,6 +1,6 @@
 import { View } from "react-native"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { MoonIcon } from "@/components/time/MoonIcon"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Text } from "@/components/ui/Text"

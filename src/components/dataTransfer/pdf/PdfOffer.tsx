@@ -2,7 +2,7 @@ import BookOpen from "lucide-react-native/icons/book-open"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"

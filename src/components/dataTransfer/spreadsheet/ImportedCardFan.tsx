@@ -1,5 +1,4 @@
-import { CardFan } from "@/components/cards/CardFan"
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { CardFan, DecorativeCardFan } from "@/components/cards/CardFan"
 import type { ParsedReading } from "@/lib/dataTransfer/spreadsheet/format/types"
 import { useIsShortScreen } from "@/lib/theme/layout"
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import type { SpreadsheetFile } from "@/lib/dataTransfer/spreadsheet/readingsCsv"
 import type { TaskState } from "@/lib/utils/useCancellableTask"
 

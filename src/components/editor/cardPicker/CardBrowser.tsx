@@ -3,7 +3,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { EmptyState } from "@/components/ui/EmptyState"

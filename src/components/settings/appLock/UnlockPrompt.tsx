@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { DecorativeCardFan } from "@/components/cards/DecorativeCardFan"
+import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
 import { DarkThemeProvider } from "@/components/ui/themeProviders"
