@@ -77,9 +77,10 @@ it("deletes every record that has the spread's name", async () => {
 })
 
 describe("the spread of a saved reading", () => {
-  async function renderDetail(): Promise<TestDevice> {
+  async function renderDetail(
+    cards = [buildCard({ position: "Stay" }), buildCard({ order: 2, position: "Jumper" })],
+  ): Promise<TestDevice> {
     const device = await createTestDevice()
-    const cards = [buildCard({ position: "Stay" }), buildCard({ order: 2, position: "Jumper" })]
     await insertReading(device.database, {
       question: "Which way?",
       type: "custom",
@@ -102,6 +103,12 @@ describe("the spread of a saved reading", () => {
     expect(await listSpreads(database, GUEST_SCOPE)).toMatchObject([
       { content: { name: "Fork", layout: [{ label: "Stay" }, { label: null }] } },
     ])
+  })
+
+  it("is offered for a reading without cards", async () => {
+    await renderDetail([])
+
+    expect(await screen.findByRole("button", { name: "Save to My spreads" })).toBeOnTheScreen()
   })
 
   it("starts a new reading", async () => {

@@ -39,6 +39,9 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
     if (card) navigation.navigate("CardHistory", card)
   }
 
+  const spreadActions = (spread.layout.length > 1 || spread.type === "custom") && (
+    <SpreadActions spread={spread} />
+  )
   const cardList = cards.length > 0 && (
     <DetailSection title={t("reading.cards")}>
       <DrawnCardList
@@ -47,7 +50,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
         positionCount={spread.layout.length}
         onPress={openCard}
       />
-      {(spread.layout.length > 1 || spread.type === "custom") && <SpreadActions spread={spread} />}
+      {spreadActions}
     </DetailSection>
   )
 
@@ -72,6 +75,7 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
       )}
       {Boolean(content.outcome) && <OutcomeSection reading={reading} />}
       {!areCardsFirst && cardList}
+      {cards.length === 0 && spreadActions}
       {content.photos.length > 0 && (
         <DetailSection title={t("reading.photos")}>
           <PhotoGallery photos={content.photos} cards={content.cards} />
