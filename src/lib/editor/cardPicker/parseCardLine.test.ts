@@ -75,6 +75,7 @@ it("requires a choice for an ordinary word in a deck of unknown system", () => {
 it.each([
   ["Dragonlfy", "Dragonfly"],
   ["Dragenfly", "Dragonfly"],
+  ["Rivl", "Rival"],
   ["Rest, Th", "Rest, Then Rise"],
   ["Rival, rest, then", "Rest, Then Rise"],
 ])("suggests an own name for %j and requires a choice", (line, expected) => {

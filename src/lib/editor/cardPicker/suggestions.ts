@@ -9,7 +9,7 @@ import { normalizeName } from "@/lib/utils/text"
 
 import { createPickerCard, type PickerCard, type SuggestionContext } from "./context"
 
-const MIN_TYPO_LENGTH = 5
+const MIN_TYPO_LENGTH = 4
 /** In a shorter name, one other letter often makes another name: "Horse", "House". */
 const MIN_SUBSTITUTION_LENGTH = 7
 
