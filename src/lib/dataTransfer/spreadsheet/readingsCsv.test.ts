@@ -150,13 +150,13 @@ it("links a reading and a card from a second deck to their decks again", async (
   expect(readings).toMatchObject([{ deckId: tarotDeck.id, cards: [{ deckId: oracleDeck.id }] }])
 })
 
-it("keeps the name of a second deck that the importing journal lacks", async () => {
+it("imports a second deck that the journal lacks as a typed deck", async () => {
   const deck = await insertDeck(await createTestDatabase(), { name: "Tide Oracle" })
   const csv = formatCsv([buildReadingContent({ cards: [buildCard({ deckId: deck.id })] })], [deck])
 
   const { readings } = parseReadingsCsv(csv, { now: NOW })
 
-  expect(readings).toMatchObject([{ cards: [{ deckId: deck.id, deckNameText: "Tide Oracle" }] }])
+  expect(readings).toMatchObject([{ cards: [{ deckId: null, deckNameText: "Tide Oracle" }] }])
 })
 
 it("adds nothing to the journal that it came from", async () => {

@@ -14,6 +14,7 @@ export type RowContext = {
   dateOrder: DateOrder
   /** An empty `deckName` resolves to the default deck. */
   findDeck: (deckName: string) => ResolvedDeck
+  deckIds: Set<string>
   getCardParser: (deck: ResolvedDeck) => CardParser
   /** By `deckKey`. An entry takes effect if it is set before the deck's first row is parsed. */
   ownCards: Map<string, NamedCard[]>
@@ -37,5 +38,6 @@ export function createRowContext(options: ParseOptions, dateOrder: DateOrder): R
     // Decks without names of their own share the parser, and so the cache, of their system.
     { getCacheKey: deck => (hasOwnNames(deck) ? deck.deckKey : deck.cardSystem) },
   )
-  return { now: options.now ?? new Date(), dateOrder, findDeck, getCardParser, ownCards }
+  const deckIds = new Set(collection.decks.map(deck => deck.id))
+  return { now: options.now ?? new Date(), dateOrder, findDeck, deckIds, getCardParser, ownCards }
 }

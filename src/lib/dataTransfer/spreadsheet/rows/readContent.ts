@@ -11,13 +11,6 @@ import {
 import { convertPlainTextToHtml } from "@/lib/utils/richText"
 import { countCodePoints } from "@/lib/utils/text"
 
-import type { RowContext } from "./context"
-import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
-import { getCardId } from "./ids"
-import { readCards, readExactCards } from "./readCards"
-import { readFollowUpDate, readInstant } from "./readDates"
-import { readSpread } from "./readSpread"
-import { readSharedText } from "./readText"
 import { parseAnswer, parseBoolean, parseTags } from "../format/cellText"
 import { RowError } from "../format/errors"
 import { hasTrait } from "../format/headerFields"
@@ -28,6 +21,13 @@ import {
   type CardValues,
 } from "../format/roundTripFields"
 import type { SkipReason } from "../format/types"
+import type { RowContext } from "./context"
+import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
+import { getCardId } from "./ids"
+import { readCards, readExactCards } from "./readCards"
+import { readFollowUpDate, readInstant } from "./readDates"
+import { readSpread } from "./readSpread"
+import { readSharedText } from "./readText"
 
 const SELF_PATTERN = /^(?:me|myself|self|ich|mich|selbst|yo|m[ií]|moi)$/i
 /** The fields that a cell can make invalid. Validating only these takes a fraction of the time. */
@@ -93,7 +93,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
     querent: querent && (exact || !SELF_PATTERN.test(querent.value)) ? querent.value : null,
     isFavorite: listDistinctCells(rows, "isFavorite").some(cell => parseBoolean(cell.value)),
     answer: answer ? parseAnswer(answer.value) : null,
-    cards: cards.map(buildDrawnCard),
+    cards: cards.map((card, index) => buildDrawnCard(card, index, context)),
     photos: [],
   }
   for (const [field, reason] of VALIDATED_FIELDS) {
@@ -103,11 +103,13 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   return content
 }
 
-function buildDrawnCard(card: CardValues, index: number): DrawnCard {
+function buildDrawnCard(card: CardValues, index: number, { deckIds }: RowContext): DrawnCard {
   const isTooLong =
     countCodePoints(card.name) > MAX_CARD_NAME_LENGTH ||
     countCodePoints(card.position ?? "") > MAX_LABEL_LENGTH ||
     countCodePoints(card.deckNameText ?? "") > MAX_DECK_NAME_LENGTH
   if (isTooLong) throw new RowError("name_too_long")
-  return { id: getCardId(index), order: index, ...card }
+  // A `deckId` from another journal would count as a deleted deck, which the editor never offers.
+  const deckId = card.deckId && deckIds.has(card.deckId) ? card.deckId : null
+  return { id: getCardId(index), order: index, ...card, deckId }
 }
