@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from "kysely"
 import type { DrawnCardsTable } from "@/lib/database/types"
 
 import { resolveCard, type Collection, type ResolvedCard } from "./collection"
+import type { ReadingsQuery } from "./visibility"
 
 /** The columns of `drawnCards` that `resolveCardRow` needs. */
 export const CARD_REFERENCE_COLUMNS = [
@@ -26,4 +27,15 @@ export function resolveCardRow<Row extends CardReferenceRow>(
 /** A reading belongs to its own deck and to the second deck of any of its cards. */
 export function isReadingOfDeck(deckKey: string): RawBuilder<boolean> {
   return sql`readings.recordRowId in (select recordRowId from deckReferences where deckKey = ${deckKey})`
+}
+
+/** True if one of `readings` has the card `identity`. */
+export async function isCardDrawn(readings: ReadingsQuery, identity: string): Promise<boolean> {
+  const draw = await readings
+    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
+    .select("drawnCards.id")
+    .where("identity", "=", identity)
+    .limit(1)
+    .executeTakeFirst()
+  return draw !== undefined
 }

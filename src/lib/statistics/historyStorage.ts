@@ -5,6 +5,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import type { Collection } from "@/lib/records/collection"
+import { isCardDrawn } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
 import {
   selectCountedCards,
@@ -51,7 +52,7 @@ export async function loadCardHistory(
     querentDrawCount,
     lastDate: days.at(-1)?.localDate ?? null,
     timeline: days.length >= MIN_TIMELINE_DAY_COUNT ? buildTimeline(days, null, scope.now) : null,
-    hasDormantReadings: await hasDormantDraw(database, card.identity, scope),
+    hasDormantReadings: await isCardDrawn(selectDormantReadings(database, scope), card.identity),
   }
 }
 
@@ -89,18 +90,4 @@ export async function listCoOccurringCards(
     .orderBy(({ fn }) => fn.countAll(), "desc")
     .limit(MAX_LISTED_CARD_COUNT)
   return mergeDrawCounts(await listDrawCounts(database, mostDrawnCards, ["identity"], collection))
-}
-
-async function hasDormantDraw(
-  database: Database,
-  identity: string,
-  scope: JournalScope,
-): Promise<boolean> {
-  const draw = await selectDormantReadings(database, scope)
-    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
-    .select("drawnCards.id")
-    .where("identity", "=", identity)
-    .limit(1)
-    .executeTakeFirst()
-  return draw !== undefined
 }

@@ -3,6 +3,7 @@ import { mapValues } from "es-toolkit/object/mapValues"
 
 import type { Database } from "@/lib/database/createDatabase"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
+import { isCardDrawn } from "@/lib/records/drawnCardRows"
 import { parseRecordRow } from "@/lib/records/rows"
 import { MAX_READING_PHOTO_COUNT } from "@/lib/records/schemas/reading"
 import { isInOwnerScope, type JournalScope, type OwnerScope } from "@/lib/records/scope"
@@ -58,23 +59,9 @@ export async function listRemovableEntries(
   { cardKey, identity }: Pick<IdentifiedCard, "cardKey" | "identity">,
   scope: OwnerScope,
 ): Promise<DeckCard[]> {
-  if (cardKey !== null || (await isCardDrawn(database, identity, scope))) return []
+  if (cardKey !== null || (await isCardDrawn(selectOwnedReadings(database, scope), identity)))
+    return []
   return listCardEntries(database, { identity }, scope)
-}
-
-/** True if any of the owner's readings has the card `identity`, dormant ones included. */
-export async function isCardDrawn(
-  database: Database,
-  identity: string,
-  scope: OwnerScope,
-): Promise<boolean> {
-  const draw = await selectOwnedReadings(database, scope)
-    .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
-    .select("drawnCards.id")
-    .where("identity", "=", identity)
-    .limit(1)
-    .executeTakeFirst()
-  return draw !== undefined
 }
 
 /** The latest photos of the visible readings in which `card` was drawn from its deck. */

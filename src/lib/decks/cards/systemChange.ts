@@ -1,11 +1,12 @@
 import type { Database } from "@/lib/database/createDatabase"
 import type { Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
-import { CARD_REFERENCE_COLUMNS, resolveCardRow } from "@/lib/records/drawnCardRows"
+import { CARD_REFERENCE_COLUMNS, isCardDrawn, resolveCardRow } from "@/lib/records/drawnCardRows"
 import type { WriteScope } from "@/lib/records/scope"
+import { selectOwnedReadings } from "@/lib/records/visibility"
 
 import { saveCardMeaning } from "./editStorage"
-import { isCardDrawn, listCardEntries } from "./entryStorage"
+import { listCardEntries } from "./entryStorage"
 import { joinMeanings, listDistinctMeanings } from "./meanings"
 
 /**
@@ -30,7 +31,7 @@ export async function copyCatalogMeanings(
     const { cardKey } = resolveCardRow(previousCollection, row)
     const card = resolveCardRow(collection, row)
     if (cardKey === null || cardKey === card.cardKey) continue
-    if (await isCardDrawn(transaction, cardKey, scope)) continue
+    if (await isCardDrawn(selectOwnedReadings(transaction, scope), cardKey)) continue
 
     const sourceEntries = await listCardEntries(transaction, { identity: cardKey }, scope)
     const ownText = joinMeanings(
