@@ -1,5 +1,8 @@
 import { foldText } from "@/lib/utils/text"
 
+import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
+import { removeStopWords, splitNameWords } from "./nameWords"
+import { createTermIndex, type TermIndex } from "./termIndex"
 import {
   MINOR_SUITS,
   RANKS,
@@ -12,9 +15,6 @@ import { MAX_PIP_NUMBER } from "../catalog/catalogCards"
 import { parseNumeral } from "../catalog/romanNumerals"
 import type { SuitNames } from "../vocabulary/cardNames"
 import { ORDINARY_WORDS } from "../vocabulary/shorthand"
-import { createApproximateMatch, createMatch, type CardMatch } from "./cardMatch"
-import { removeStopWords, splitNameWords } from "./nameWords"
-import { createTermIndex, type TermIndex } from "./termIndex"
 
 const MIN_PREFIX_LENGTH = 2
 const MIN_TYPO_LENGTH = 4

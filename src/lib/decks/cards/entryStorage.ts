@@ -1,7 +1,9 @@
 import { groupBy } from "es-toolkit/array/groupBy"
 import { mapValues } from "es-toolkit/object/mapValues"
+import type { Selectable, SelectQueryBuilder } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
+import type { RecordsTable, Tables } from "@/lib/database/types"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import { isCardDrawn } from "@/lib/records/drawnCardRows"
 import { parseRecordRow } from "@/lib/records/rows"
@@ -43,7 +45,10 @@ export async function loadOwnMeanings(
   )
 }
 
-function selectEntries(database: Database, scope: OwnerScope) {
+function selectEntries(
+  database: Database,
+  scope: OwnerScope,
+): SelectQueryBuilder<Tables, "deckCards" | "records", Selectable<RecordsTable>> {
   return database
     .selectFrom("deckCards")
     .where(isInOwnerScope("deckCards", scope))

@@ -20,7 +20,7 @@ export const billing: Translations["billing"] = {
       history: "Dein Tagebuch von Anfang an",
       calendar: "Der Kalender, Tag für Tag",
       statistics: "Muster über Monate und Jahre",
-      advancedSearch: "Filter für Legeart, Person, Mond und Datum",
+      advancedSearch: "Filter nach Art, Person, Datum",
     },
     plan: "Abo",
     planCaptions: {

@@ -18,7 +18,7 @@ export const billing = {
       history: "Your whole journal, back to the first day",
       calendar: "The calendar, day by day",
       statistics: "Patterns across months and years",
-      advancedSearch: "Filters for spread, person, moon and date",
+      advancedSearch: "Filters for type, person, moon and date",
     },
     plan: "Plan",
     planCaptions: {

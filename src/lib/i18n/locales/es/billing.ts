@@ -20,7 +20,7 @@ export const billing: Translations["billing"] = {
       history: "Tu diario, desde el primer día",
       calendar: "El calendario, día a día",
       statistics: "Patrones de meses y años",
-      advancedSearch: "Filtros por tirada, persona, luna y fecha",
+      advancedSearch: "Filtros de tipo, persona y fecha",
     },
     plan: "Plan",
     planCaptions: {

@@ -20,7 +20,7 @@ export const billing: Translations["billing"] = {
       history: "Ton journal depuis le début",
       calendar: "Le calendrier, jour après jour",
       statistics: "Les tendances, au fil des ans",
-      advancedSearch: "Les filtres par tirage, personne, lune et date",
+      advancedSearch: "Filtres par type, personne, date",
     },
     plan: "Formule",
     planCaptions: {
