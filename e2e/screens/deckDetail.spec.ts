@@ -42,6 +42,25 @@ test("a card's page, photo, meaning and name", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
   const decks = new DeckDriver(page, t)
   await decks.openDeck("Kitchen Drawer Oracle")
+  await decks.getButton(/^Candle Stub/).click()
+  await expect(page.getByText(t("decks.card.readings"))).toBeVisible()
+  await app.captureScreen("card-page")
+
+  await decks.getButton(t("common.edit")).click()
+  await expect(page.getByLabel(t("decks.meaning.prompt"))).toBeVisible()
+  await app.captureScreen("card-meaning-editor")
+
+  await decks.getButton(t("common.close")).click()
+  await decks.getButton(t("decks.more")).click()
+  await app.captureScreen("card-menu")
+
+  await decks.getButton(t("decks.card.rename.action")).click()
+  await page.getByLabel(t("decks.card.rename.label"), { exact: true }).fill("Torch")
+  await expect(decks.getButton(t("decks.card.rename.confirmMerge"))).toBeVisible()
+  await app.captureScreen("card-merge")
+
+  await decks.getButton(t("common.cancel")).click()
+  await app.goBack()
   await decks.getButton("Bottle Opener").click()
   await expect(page.getByText(t("decks.card.notDrawn.allTime"))).toBeVisible()
   await app.captureScreen("card-page-undrawn")
@@ -60,24 +79,6 @@ test("a card's page, photo, meaning and name", async ({ openApp, page, t }) => {
   await decks.getButton(t("photos.crop.save")).click()
   await expect(decks.getButton(t("decks.card.photo.change"))).toBeVisible()
   await app.captureScreen("card-photo-saved")
-
-  await app.goBack()
-  await decks.getButton(/^Candle Stub/).click()
-  await expect(page.getByText(t("decks.card.readings"))).toBeVisible()
-  await app.captureScreen("card-page")
-
-  await decks.getButton(t("common.edit")).click()
-  await expect(page.getByLabel(t("decks.meaning.prompt"))).toBeVisible()
-  await app.captureScreen("card-meaning-editor")
-
-  await decks.getButton(t("common.close")).click()
-  await decks.getButton(t("decks.more")).click()
-  await app.captureScreen("card-menu")
-
-  await decks.getButton(t("decks.card.rename.action")).click()
-  await page.getByLabel(t("decks.card.rename.label"), { exact: true }).fill("Torch")
-  await expect(decks.getButton(t("decks.card.rename.confirmMerge"))).toBeVisible()
-  await app.captureScreen("card-merge")
 })
 
 test("card faces from a reading's photo", async ({ openApp, page, t }) => {

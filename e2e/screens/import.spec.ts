@@ -105,6 +105,7 @@ test("the review of a spreadsheet, and its questions", async ({ openApp, page, t
   await expect(page.getByRole("radio", { name: t("importing.fields.date") })).toBeInViewport()
   await app.captureScreen("import-review-column-sheet")
 
+  await page.getByRole("button", { name: t("common.close") }).click()
   await chooseFile(app, t("importing.pickAnotherFile"), AMBIGUOUS_LOG)
   await expect(page.getByText(t("importing.dateOrder.body"))).toBeVisible()
   await app.captureScreen("import-date-order")
