@@ -1,11 +1,11 @@
 import { useRef } from "react"
 import type { FieldErrors } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { EditorHeader } from "@/components/records/drafts/EditorHeader"
 import { RestoredDraftNotice } from "@/components/records/drafts/RestoredDraftNotice"
+import { ChipRow } from "@/components/ui/ChipRow"
 import { FormatToolbar } from "@/components/ui/richText/FormatToolbar"
 import { useRichTextControls } from "@/components/ui/richText/useRichTextControls"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
@@ -57,10 +57,10 @@ export function ReadingEditor() {
     >
       {session.isRestored && <RestoredDraftNotice />}
       {quotaRenewsAt && <QuotaNotice renewsAt={quotaRenewsAt} />}
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipRow>
         <TimeChip />
         <DeckChip />
-      </View>
+      </ChipRow>
       <TimeNotice />
       <QuestionField />
       <SpreadNameField />

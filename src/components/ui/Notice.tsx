@@ -49,6 +49,8 @@ export function Notice({
   const { t } = useTranslation()
   const { background, tone, defaultIcon, role } = VARIANTS[variant]
   const minTextWidth = useScaledWidth(MIN_TEXT_WIDTH)
+  // Only the first text leaves room for the dismiss button.
+  const dismissPadding = onDismiss && "pr-8"
   useVoiceOverAnnouncement(role === "alert" ? (title ?? body) : undefined)
 
   return (
@@ -64,12 +66,20 @@ export function Notice({
           accessible
           role={role}
           aria-live="polite"
-          className={mergeClassNames("shrink grow gap-0.5 py-2", !onDismiss && "pr-3")}
+          className="shrink grow gap-0.5 py-2 pr-3"
           style={{ flexBasis: onDismiss ? "100%" : minTextWidth }}
         >
-          {title !== undefined && <Text variant="labelStrong">{title}</Text>}
+          {title !== undefined && (
+            <Text variant="labelStrong" className={dismissPadding}>
+              {title}
+            </Text>
+          )}
           {body !== undefined && (
-            <Text variant="bodySmall" tone={title === undefined ? "default" : "muted"}>
+            <Text
+              variant="bodySmall"
+              tone={title === undefined ? "default" : "muted"}
+              className={title === undefined ? dismissPadding : undefined}
+            >
               {body}
             </Text>
           )}
@@ -84,7 +94,7 @@ export function Notice({
           tone="muted"
           label={t("common.dismiss")}
           onPress={onDismiss}
-          className="mt-0.5"
+          className="absolute top-0.5 right-1.5"
         />
       )}
     </View>

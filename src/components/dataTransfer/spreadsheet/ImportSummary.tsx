@@ -17,8 +17,8 @@ export function ImportSummary({ fileName, preview }: ImportSummaryProps) {
   const { readings, updates, skippedRows } = preview
   const emptyReason = findEmptyReason(preview)
   const updateLabel = t("importing.updates.count", { count: updates.length })
-  const title =
-    readings.length > 0 ? t("importing.readingCount", { count: readings.length }) : updateLabel
+  const countKey = updates.length > 0 ? "importing.updates.newCount" : "importing.readingCount"
+  const title = readings.length > 0 ? t(countKey, { count: readings.length }) : updateLabel
 
   function formatPeriod() {
     const dates = [minBy, maxBy].flatMap(findReading => {

@@ -19,7 +19,7 @@ const HEADER_KEYWORDS: [ColumnField, string][] = [
   ["cardNote", "^card notes$"],
   [
     "tags",
-    "^(tags|hashtags|labels|categor(y|ies?|ias?)|kategorien?|schlagwort(er?)?|etiquetas?|etiquettes?)$",
+    "^(tags|hashtags|labels|categor(y|ies?|ias?)|kategorien?|(schlag|stich)wort(er?)?|etiquetas?|etiquettes?)$",
   ],
   [
     "querent",

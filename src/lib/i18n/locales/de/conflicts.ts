@@ -52,7 +52,7 @@ export const conflicts: Translations["conflicts"] = {
     notes: "Notizen",
     outcome: "Was passiert ist",
     followUpDate: "Rückblick",
-    tags: "Schlagwörter",
+    tags: "Stichwörter",
     isFavorite: "Favorit",
     author: "Von",
     status: "Sammlung",

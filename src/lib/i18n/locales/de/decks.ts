@@ -42,7 +42,7 @@ export const decks: Translations["decks"] = {
     kind: "Art",
     cardSystem: "Kartennamen",
     majorsOnly: "Nur Große Arkana",
-    majorsOnlyHint: "Du ziehst aus 22 statt aus 78 Karten.",
+    majorsOnlyHint: "Wenn du aus 22 statt 78 Karten ziehst.",
     cardCount: "Anzahl der Karten",
     optional: "Optional",
     cardCountHint:
@@ -87,8 +87,8 @@ export const decks: Translations["decks"] = {
   },
   detail: {
     read: "Mit diesem Deck legen",
-    notInCollection: "Nicht bei deinen Decks",
-    addToCollection: "Zu meinen Decks hinzufügen",
+    notInCollection: "Nicht im Regal",
+    addToCollection: "Deck aufnehmen",
     acquired: "Steht jetzt in deinem Regal",
     missing: "Dieses Deck ist nicht mehr da",
     sections: {
@@ -176,7 +176,7 @@ export const decks: Translations["decks"] = {
       body: "Jede Legung mit diesem Deck zeigt dann den neuen Namen.",
       label: "Name der Karte",
       merge:
-        "Dieser Name gehört zu „{{name}}“. Beide Karten werden dauerhaft eine, mit allen Legungen und beiden Bedeutungen.",
+        "Es gibt schon die Karte „{{name}}“. Beide Karten werden dauerhaft eine, mit allen Legungen und beiden Bedeutungen.",
       reject:
         "„{{name}}“ ist eine andere Karte dieses Decks. Benenne zuerst jene um oder wähle einen anderen Namen.",
       confirmMerge: "Karten zusammenführen",

@@ -85,7 +85,7 @@ export const editor: Translations["editor"] = {
   followUp: {
     add: "Rückblick",
     title: "Wann möchtest du zurückblicken?",
-    scheduled: "Zurückblicken: {{date}}",
+    scheduled: "Rückblick: {{date}}",
     inOneWeek: "In einer Woche",
     inFourWeeks: "In vier Wochen",
     pickDate: "Tag wählen",

@@ -58,6 +58,8 @@ export const importing: Translations["importing"] = {
     },
   },
   updates: {
+    newCount_one: "{{count, number}} neue Legung",
+    newCount_other: "{{count, number}} neue Legungen",
     count_one: "{{count, number}} Legung hat sich geändert",
     count_other: "{{count, number}} Legungen haben sich geändert",
     conflictBody:
@@ -142,7 +144,7 @@ export const importing: Translations["importing"] = {
     followUpDate: "Tag zum Zurückblicken",
     outcome: "Was passiert ist",
     cardNote: "Notiz zur Karte",
-    tags: "Schlagwörter",
+    tags: "Stichwörter",
     querent: "Für wen",
     isFavorite: "Favorit",
     answer: "Antwort (Ja oder Nein)",

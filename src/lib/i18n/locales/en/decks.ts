@@ -40,7 +40,7 @@ export const decks = {
     kind: "Kind",
     cardSystem: "Card names",
     majorsOnly: "Major arcana only",
-    majorsOnlyHint: "You draw from 22 cards, not 78.",
+    majorsOnlyHint: "If you draw from 22 cards, not 78.",
     cardCount: "Number of cards",
     optional: "Optional",
     cardCountHint: "Lets Patterns show which cards come up more often than by chance.",
@@ -173,7 +173,7 @@ export const decks = {
       body: "Every reading with this deck will show the new name.",
       label: "Card name",
       merge:
-        "This name belongs to “{{name}}”. The two cards become one for good, with all their readings and both meanings.",
+        "There is already a card called “{{name}}”. The two cards become one for good, with all their readings and both meanings.",
       reject:
         "“{{name}}” is another card of this deck. Rename that one first, or choose another name.",
       confirmMerge: "Merge the cards",

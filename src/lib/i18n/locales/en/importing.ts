@@ -55,6 +55,8 @@ export const importing = {
     },
   },
   updates: {
+    newCount_one: "{{count, number}} new reading",
+    newCount_other: "{{count, number}} new readings",
     count_one: "{{count, number}} reading has changed",
     count_other: "{{count, number}} readings have changed",
     conflictBody:

@@ -43,7 +43,7 @@ export const decks: Translations["decks"] = {
     kind: "Tipo",
     cardSystem: "Nombres de las cartas",
     majorsOnly: "Solo arcanos mayores",
-    majorsOnlyHint: "Usas 22 cartas en vez de 78.",
+    majorsOnlyHint: "Si usas 22 cartas en vez de 78.",
     cardCount: "Número de cartas",
     optional: "Opcional",
     cardCountHint: "Así verás en Patrones si una carta sale más de lo que cabe esperar por azar.",
@@ -177,7 +177,7 @@ export const decks: Translations["decks"] = {
       body: "Todas las lecturas con esta baraja mostrarán el nombre nuevo.",
       label: "Nombre de la carta",
       merge:
-        "Este nombre es de «{{name}}». Las dos cartas serán una para siempre, con todas sus lecturas y ambos significados.",
+        "Ya existe la carta «{{name}}». Las dos cartas serán una para siempre, con todas sus lecturas y ambos significados.",
       reject: "«{{name}}» es otra carta de esta baraja. Cambia antes su nombre o elige otro.",
       confirmMerge: "Unir las cartas",
       renamed: "Nombre cambiado",

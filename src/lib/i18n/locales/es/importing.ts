@@ -58,6 +58,8 @@ export const importing: Translations["importing"] = {
     },
   },
   updates: {
+    newCount_one: "{{count, number}} lectura nueva",
+    newCount_other: "{{count, number}} lecturas nuevas",
     count_one: "{{count, number}} lectura ha cambiado",
     count_other: "{{count, number}} lecturas han cambiado",
     conflictBody:

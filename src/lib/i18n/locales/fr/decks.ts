@@ -42,7 +42,7 @@ export const decks: Translations["decks"] = {
     kind: "Type",
     cardSystem: "Noms des cartes",
     majorsOnly: "Arcanes majeurs seuls",
-    majorsOnlyHint: "Tu tires parmi 22 cartes au lieu de 78.",
+    majorsOnlyHint: "Si tu tires parmi 22 cartes au lieu de 78.",
     cardCount: "Nombre de cartes",
     optional: "Facultatif",
     cardCountHint:
@@ -177,7 +177,7 @@ export const decks: Translations["decks"] = {
       body: "Tous les tirages avec ce jeu afficheront le nouveau nom.",
       label: "Nom de la carte",
       merge:
-        "Ce nom est celui de « {{name}} ». Les deux cartes n’en feront plus qu’une pour de bon, avec tous leurs tirages et leurs deux significations.",
+        "Il existe déjà une carte « {{name}} ». Les deux cartes n’en feront plus qu’une pour de bon, avec tous leurs tirages et leurs deux significations.",
       reject:
         "« {{name}} » est une autre carte de ce jeu. Renomme-la d’abord ou choisis un autre nom.",
       confirmMerge: "Fusionner les cartes",

@@ -58,6 +58,8 @@ export const importing: Translations["importing"] = {
     },
   },
   updates: {
+    newCount_one: "{{count, number}} nouveau tirage",
+    newCount_other: "{{count, number}} nouveaux tirages",
     count_one: "{{count, number}} tirage a changé",
     count_other: "{{count, number}} tirages ont changé",
     conflictBody:
