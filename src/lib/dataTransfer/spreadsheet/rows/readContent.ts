@@ -1,5 +1,6 @@
 import { MAX_DECK_NAME_LENGTH } from "@/lib/records/schemas/deck"
 import {
+  applyReadingDefaults,
   MAX_CARD_NAME_LENGTH,
   MAX_LABEL_LENGTH,
   MAX_INTERPRETATION_LENGTH,
@@ -75,7 +76,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const isExactHtml = html && formatInterpretationCell(html) === text
   const isExactDeck =
     exact && !deck.isInCollection && (exact.deckNameText ?? deck.deckNameText) === deck.deckNameText
-  const content: ReadingContent = {
+  const content = applyReadingDefaults({
     occurredAt,
     utcOffsetMinutes,
     deckId: deck.deckId,
@@ -95,7 +96,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
     answer: answer ? parseAnswer(answer.value) : null,
     cards: cards.map((card, index) => buildDrawnCard(card, index, context)),
     photos: [],
-  }
+  })
   for (const [field, reason] of VALIDATED_FIELDS) {
     const schema = readingContentSchema.shape[field]
     if (content[field] && !schema.safeParse(content[field]).success) throw new RowError(reason)
