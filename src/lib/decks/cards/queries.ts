@@ -58,8 +58,10 @@ type CardFaceCrop = { card: CardReference; uri: string; region: CropRegion }
 
 /** The resolved card, with its display name as `name`. */
 export function useDisplayedCard(reference: CardReference): ResolvedCard {
-  const card = resolveCard(useCollection(), reference)
-  return { ...card, name: getDisplayName(card, useLanguage()) }
+  const collection = useCollection()
+  const language = useLanguage()
+  const card = resolveCard(collection, reference)
+  return { ...card, name: getDisplayName(card, language) }
 }
 
 /** See `buildKnownCards`. It serves a typed or deleted deck too. */

@@ -93,10 +93,10 @@ export function useCardPicker(initialTarget: CardTarget): CardPickerControls {
   function placeSelections(current: SpreadValues, selections: CardSelection[]): SpreadValues {
     const assignments = selections.map(createAssignment)
     let nextValues = placeCards(current, order, assignments, t)
-    for (const [cardOrder, { note }] of zip(
-      listTargetOrders(current, order, assignments),
-      selections,
-    )) {
+    const targetOrders = listTargetOrders(current, order, assignments)
+    // React Compiler skips a hook that has a nested pattern in a for-of declaration.
+    for (const [cardOrder, selection] of zip(targetOrders, selections)) {
+      const { note } = selection
       const notes = [findCard(nextValues, cardOrder)?.note, note].filter(Boolean)
       if (note) nextValues = updateCard(nextValues, cardOrder, { note: notes.join("\n") })
     }
