@@ -1,9 +1,9 @@
-import { memoize } from "es-toolkit/function/memoize"
 import dayjs, { type Dayjs } from "dayjs"
 import "dayjs/locale/de"
 import "dayjs/locale/es"
 import "dayjs/locale/fr"
 import advancedFormat from "dayjs/plugin/advancedFormat"
+import { memoize } from "es-toolkit/function/memoize"
 import type { TFunction } from "i18next"
 
 import type { Language } from "@/lib/i18n/languages"

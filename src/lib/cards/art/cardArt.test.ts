@@ -1,6 +1,6 @@
-import { CATALOG_CARDS } from "../catalog/catalogCards"
 import { buildCardArt } from "./cardArt"
 import { WORD_EMBLEMS } from "./wordEmblems"
+import { CATALOG_CARDS } from "../catalog/catalogCards"
 
 const CARDS = CATALOG_CARDS.map(({ key }) => ({ name: "", cardKey: key }))
 const TOWER = { name: "The Tower", cardKey: "the_tower" }

@@ -1,7 +1,6 @@
 import type { ColorToken } from "@/lib/theme/tokens"
 import { escapeHtml } from "@/lib/utils/richText"
 
-import type { CardSystem } from "../catalog/cardKeys"
 import { buildCardArt, buildPhotoOverlayArt, type CardArt } from "./cardArt"
 import type { FaceCard } from "./cardDesign"
 import { buildCardLabels, type CardLabel } from "./cardLabels"
@@ -12,6 +11,7 @@ import {
   CARD_WIDTH,
   type FaceDetail,
 } from "./drawing/geometry"
+import type { CardSystem } from "../catalog/cardKeys"
 
 const CARD_SIZE = `width="${CARD_WIDTH}" height="${CARD_HEIGHT}"`
 
