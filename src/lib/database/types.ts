@@ -78,6 +78,7 @@ type DeckCardsTable = {
   deckKey: string
   identity: string
   photoId: string | null
+  photoOrder: number | null
 }
 
 /** Derived from `records`: the photos of each record that still has content. */

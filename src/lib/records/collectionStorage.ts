@@ -63,6 +63,7 @@ function listCardPhotos(
     .select(["deckKey", "identity", "photoId"])
     .where("photoId", "is not", null)
     .where(isInOwnerScope("deckCards", scope))
+    .orderBy("photoOrder")
     .orderBy("updatedAt")
     .orderBy("photoId")
     .$narrowType<{ photoId: NotNull }>()

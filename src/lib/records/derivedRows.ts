@@ -75,10 +75,10 @@ export function buildDeckCardRows(
   collection: Collection,
 ): DerivedRows {
   const { deckKey, identity } = identifyDeckCard(collection, content)
-  const photoId = content.photo?.id ?? null
+  const photo = { photoId: content.photo?.id ?? null, photoOrder: content.photo?.order ?? null }
   return {
     deckCards: [
-      { recordRowId, ownerId, updatedAt: Date.parse(updatedAt), deckKey, identity, photoId },
+      { recordRowId, ownerId, updatedAt: Date.parse(updatedAt), deckKey, identity, ...photo },
     ],
     deckReferences: buildDeckReferenceRows(
       [{ ...content, cardSystem: null }],

@@ -70,7 +70,8 @@ export const ownDecksAndSpreads = [
     updatedAt integer not null,
     deckKey text not null,
     identity text not null,
-    photoId text
+    photoId text,
+    photoOrder integer
   ) strict`,
   `create index deckCardsByCard on deckCards (identity)`,
   `create index deckCardsByDeck on deckCards (deckKey)`,

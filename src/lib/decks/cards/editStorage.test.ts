@@ -110,6 +110,26 @@ it("shows a catalog card's photo in its own deck only", async () => {
   expect((await loadCard(buildCard({ deckNameText: "Other" }))).photoId).toBeNull()
 })
 
+describe("a new photo and a later entry with the photo that it replaced", () => {
+  const photo = buildPhoto()
+
+  beforeEach(async () => {
+    const { content } = await insertDeckCard(database, { ...ORACLE, photo: buildPhoto() })
+    await saveCardPhoto(database, { card: OTTER, photo }, GUEST_SCOPE)
+    await insertDeckCard(database, { ...content, meaning: "Play" }, LATER)
+  })
+
+  it("resolve to the new photo", async () => {
+    expect((await loadCard(OTTER)).photoId).toBe(photo.id)
+  })
+
+  it("merge into an entry with the new photo", async () => {
+    await saveMeaning(OTTER, "Rest", ["Play"])
+
+    expect(await listEntryContents()).toMatchObject([{ photo: { id: photo.id } }])
+  })
+})
+
 describe("renameCard", () => {
   it("rewrites no reading", async () => {
     const reading = await insertDraw(OTTER)

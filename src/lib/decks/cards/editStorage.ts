@@ -62,8 +62,11 @@ export function saveCardPhoto(
 ): Promise<Photo | null> {
   return runInTransaction(database, async transaction => {
     const { collection, card, entries } = await loadCard(transaction, reference, scope)
-    await putRecords(transaction, buildEditRecords(collection, { card, entries, photo }, scope))
-    return findLatestPhoto(filterByDeck(collection, entries, card.deckKey))
+    const previousPhoto = findLatestPhoto(filterByDeck(collection, entries, card.deckKey))
+    const order = previousPhoto ? previousPhoto.order + 1 : 0
+    const edit = { card, entries, photo: photo && { ...photo, order } }
+    await putRecords(transaction, buildEditRecords(collection, edit, scope))
+    return previousPhoto
   })
 }
 

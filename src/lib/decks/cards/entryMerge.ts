@@ -72,13 +72,15 @@ export function filterByDeck(
   return entries.filter(entry => identifyDeckCard(collection, entry.content).deckKey === deckKey)
 }
 
-/** The photo id breaks a tie, as it does for `Collection.photoIdsByKey`. */
+/**
+ * A card photo's `order` is one above that of the photo that it replaced, so another device's later
+ * edit of the meaning does not bring that photo back. `listCardPhotos` sorts by the same keys.
+ */
 export function findLatestPhoto(entries: DeckCard[]): Photo | null {
-  const photoEntries = entries.filter(entry => entry.content.photo)
-  return (
-    sortBy(photoEntries, ["updatedAt", entry => entry.content.photo?.id]).at(-1)?.content.photo ??
-    null
+  const candidates = entries.flatMap(({ content: { photo }, updatedAt }) =>
+    photo ? { ...photo, updatedAt, photo } : [],
   )
+  return sortBy(candidates, ["order", "updatedAt", "id"]).at(-1)?.photo ?? null
 }
 
 function buildContents(
