@@ -36,6 +36,7 @@ test("card picker", async ({ openApp, page, t }) => {
   await app.captureScreen("picker-deck-list")
 
   await oracleOption.click()
+  await expect(page.getByText("Ball of String")).toBeVisible()
   await app.captureScreen("picker-learned-cards")
 })
 

@@ -41,7 +41,9 @@ export function ImportQuestionStep({ preview, onAnswer }: ImportQuestionStepProp
                 </Text>
               </Surface>
             ) : (
-              <Chip key={value} label={label} onPress={() => onAnswer({ [choice]: value })} />
+              <View key={value} className="min-w-18">
+                <Chip label={label} onPress={() => onAnswer({ [choice]: value })} />
+              </View>
             ),
           )}
         </View>

@@ -1,10 +1,10 @@
 import { useState } from "react"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
-import { ChipRow } from "@/components/ui/ChipRow"
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { TextField } from "@/components/ui/TextField"
 import type { TextInputProps } from "@/components/ui/TextInput"
@@ -52,7 +52,11 @@ export function DesignField({ form, labelListRef }: DesignFieldProps) {
 
   return (
     <>
-      <ChipRow role="radiogroup" aria-label={t("spreads.designer.shape")}>
+      <View
+        className="flex-row flex-wrap gap-x-2"
+        role="radiogroup"
+        aria-label={t("spreads.designer.shape")}
+      >
         {[...SHAPE_NAMES, ...(hasManualLayout ? [null] : [])].map(shape => (
           <Chip
             key={shape ?? "manual"}
@@ -62,7 +66,7 @@ export function DesignField({ form, labelListRef }: DesignFieldProps) {
             onPress={() => selectShape(shape)}
           />
         ))}
-      </ChipRow>
+      </View>
       <FieldMessage error={translateIssue(t, fieldState.error)} />
       <DesignCanvas
         design={design}

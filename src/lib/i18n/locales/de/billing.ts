@@ -52,7 +52,7 @@ export const billing: Translations["billing"] = {
     unlocked: "Premium ist aktiv. Jede Seite ist wach.",
   },
   tiers: {
-    free: "Gratisversion",
+    free: "Gratis",
     premium: "Premium",
   },
   subscription: {

@@ -84,7 +84,7 @@ export const editor: Translations["editor"] = {
   },
   followUp: {
     add: "Rückblick",
-    title: "Wann möchtest du zurückblicken?",
+    title: "Wann blickst du zurück?",
     scheduled: "Rückblick: {{date}}",
     inOneWeek: "In einer Woche",
     inFourWeeks: "In vier Wochen",

@@ -66,8 +66,7 @@ export const exporting: Translations["exporting"] = {
     description: "Dein ganzes Tagebuch in einer Datei",
     progress: "Dein Tagebuch wird eingepackt",
     readyTitle: "Jetzt noch speichern",
-    readyBody:
-      "Wähle einen privaten Ort außerhalb dieses Handys. Wer die Datei hat, kann sie lesen.",
+    readyBody: "Verwahre sie gut und außerhalb dieses Handys. Wer die Datei hat, kann sie lesen.",
     failure: "Die Sicherung ließ sich nicht erstellen",
     invalidRecord:
       "„{{name}}“ enthält etwas, das sich nicht wiederherstellen ließe. Öffne den Eintrag, speichere ihn neu und versuch es noch einmal.",

@@ -17,7 +17,7 @@ export const onboarding: Translations["onboarding"] = {
   },
   PenName: {
     title: "Wie dürfen wir dich nennen?",
-    body: "Jeder Name passt. Du brauchst kein Konto.",
+    body: "Du brauchst dafür kein Konto.",
   },
   Archetype: {
     title: "Was passt am besten zu dir, {{penName}}?",

@@ -66,7 +66,7 @@ export const exporting: Translations["exporting"] = {
     progress: "Reuniendo tu diario",
     readyTitle: "Ahora guarda tu copia",
     readyBody:
-      "Elige un lugar privado, fuera de este teléfono. Quien tenga el archivo puede leerlo.",
+      "Consérvala en un lugar privado, fuera de este teléfono. Quien tenga el archivo puede leerlo.",
     failure: "No se ha podido crear la copia",
     invalidRecord:
       "«{{name}}» contiene algo que no se podría restaurar. Abre esa entrada, guárdala otra vez e inténtalo de nuevo.",

@@ -65,8 +65,7 @@ export const exporting: Translations["exporting"] = {
     description: "Tout ton journal dans un fichier",
     progress: "Préparation de la sauvegarde",
     readyTitle: "Il reste à l’enregistrer",
-    readyBody:
-      "Choisis un endroit privé, hors de ce téléphone. Quiconque a le fichier peut le lire.",
+    readyBody: "Garde-la en lieu sûr, hors de ce téléphone. Quiconque a le fichier peut le lire.",
     failure: "La sauvegarde n’a pas pu être créée",
     invalidRecord:
       "« {{name}} » contient un élément impossible à restaurer. Ouvre cette entrée, enregistre-la de nouveau, puis réessaie.",
