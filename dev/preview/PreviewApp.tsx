@@ -1,8 +1,8 @@
 import { Suspense } from "react"
 
-import { DevApp, type DevAppProps } from "../controls/DevApp"
 import { PreviewMessage } from "./PreviewMessage"
 import { useSqliteWorkerStatus } from "./sqliteWorker"
+import { DevApp, type DevAppProps } from "../controls/DevApp"
 
 const MESSAGES = {
   blocked: {

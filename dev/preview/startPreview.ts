@@ -7,8 +7,6 @@ import { systemClock } from "@/platform/systemClock"
 import { createFakeDeviceAuthentication } from "@dev/fakes/createFakeDeviceAuthentication"
 import { createFakeReminderService } from "@dev/fakes/createFakeReminderService"
 
-import type { DevEnvironment } from "../controls/createDevServices"
-import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "../controls/devEnvironment"
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker"
 import { createBrowserDocumentService } from "./browserDocumentService"
 import { openBrowserPhotoFileStorage } from "./browserPhotoFileStorage"
@@ -16,6 +14,8 @@ import { browserPhotoPicker } from "./browserPickers"
 import { canvasImageEncoder } from "./canvasImageEncoder"
 import { APP_STARTED_EVENT, createPreviewControls } from "./previewControls"
 import { startSqliteWorker } from "./sqliteWorker"
+import type { DevEnvironment } from "../controls/createDevServices"
+import { DEV_LEGAL_URLS, getDevApiUrl, startDevEnvironment } from "../controls/devEnvironment"
 
 const browserLogFile: LogFile = {
   readText: () => localStorage.getItem("errorLog") ?? "",

@@ -2,9 +2,9 @@ import { z } from "zod"
 
 import { buildCard, buildReadingContent } from "@test/factories"
 
-import openApi from "../../../server/openapi.json"
 import { applyRecordDefaults, RECORD_TYPES } from "./recordTypes"
 import { profileContentSchema } from "./schemas/profile"
+import openApi from "../../../server/openapi.json"
 
 const LIMIT_KEYWORDS = ["minLength", "maxLength", "minItems", "maxItems", "minimum", "maximum"]
 const CONTENT_TYPES = Object.entries({ ...RECORD_TYPES, profile: { schema: profileContentSchema } })

@@ -20,11 +20,11 @@ import { useSuggestionContext } from "@/lib/editor/cardPicker/queries"
 import type { CardPickerControls } from "@/lib/editor/cardPicker/useCardPicker"
 import type { DeckReference } from "@/lib/records/deckIdentity"
 
-import { DeckChooser } from "../deckChoice/DeckChooser"
 import { AddFreeTextRow } from "./AddFreeTextRow"
 import { CardBrowser } from "./CardBrowser"
 import { LinePreview } from "./LinePreview"
 import { SuggestionList } from "./SuggestionList"
+import { DeckChooser } from "../deckChoice/DeckChooser"
 
 type CardSearchProps = {
   picker: CardPickerControls

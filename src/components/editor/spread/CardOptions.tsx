@@ -22,8 +22,8 @@ import { isValidPosition } from "@/lib/editor/schema"
 import { MAX_LABEL_LENGTH } from "@/lib/records/schemas/reading"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
 
-import { SheetScrollView } from "../cardPicker/SheetScrollView"
 import { CardSummary } from "./CardSummary"
+import { SheetScrollView } from "../cardPicker/SheetScrollView"
 
 type CardOptionsProps = {
   cardId: string

@@ -1,9 +1,9 @@
 import { LANGUAGES } from "@/lib/i18n/languages"
 
+import { buildCardLabels } from "./cardLabels"
 import { CARD_SYSTEMS } from "../catalog/cardKeys"
 import { listCatalogCards } from "../catalog/catalogCards"
 import { getCardName } from "../vocabulary/cardNames"
-import { buildCardLabels } from "./cardLabels"
 
 function getNameLines(name: string): string[] {
   return buildCardLabels({ name, cardKey: null }, null).map(label => label.text)

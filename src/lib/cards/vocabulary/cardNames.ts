@@ -1,9 +1,9 @@
 import type { Language } from "@/lib/i18n/languages"
 
-import type { MinorSuit, CardKey, CardSystem } from "../catalog/cardKeys"
-import { getCatalogCard, type MinorCard } from "../catalog/catalogCards"
 import { VOCABULARIES } from "./"
 import type { Term } from "./types"
+import type { MinorSuit, CardKey, CardSystem } from "../catalog/cardKeys"
+import { getCatalogCard, type MinorCard } from "../catalog/catalogCards"
 
 /** A deck's own word for each suit. Null keeps the catalog's word. */
 export type SuitNames = Record<MinorSuit, string | null>

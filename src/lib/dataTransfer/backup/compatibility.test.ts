@@ -14,8 +14,8 @@ import { insertReading } from "@test/database"
 import { GUEST_SCOPE, NOW } from "@test/factories"
 import { JPEG_BYTES } from "@test/photos"
 
-import { parseReadingsCsv } from "../spreadsheet/parseReadingsCsv"
 import { validateBackup } from "./validateBackup"
+import { parseReadingsCsv } from "../spreadsheet/parseReadingsCsv"
 
 // Never regenerate this fixture: it represents the backups that users already have.
 const ARCHIVE = readFixture("backup-version-1.zip")

@@ -17,14 +17,7 @@ import type { Photo } from "@/lib/records/schemas/fields"
 import type { DeckCard } from "@/lib/records/types"
 import { useServices, type CropRegion } from "@/lib/services"
 
-import {
-  addCards,
-  renameCard,
-  saveCardPhoto,
-  type CardAddition,
-  type CardPhotoEdit,
-  type CardRename,
-} from "./editStorage"
+import { renameCard, saveCardPhoto, type CardPhotoEdit, type CardRename } from "./editStorage"
 import {
   listCardEntries,
   listCardReadingPhotos,
@@ -37,7 +30,7 @@ import { joinMeanings } from "./meanings"
 
 export type { KnownCard }
 
-export type KnownCardsQuery = {
+type KnownCardsQuery = {
   /** Empty until loaded. */
   cards: KnownCard[]
   isPending: boolean
@@ -134,10 +127,6 @@ export function useCardReadingPhotos(card: IdentifiedCard): UseQueryResult<Readi
   return useJournalQuery(["cardReadingPhotos", card.deckKey, card.identity], (database, scope) =>
     listCardReadingPhotos(database, card, scope),
   )
-}
-
-export function useAddCards(): UseMutationResult<void, Error, CardAddition> {
-  return useJournalMutation(addCards)
 }
 
 export function useRenameCard(): UseMutationResult<void, Error, CardRename> {

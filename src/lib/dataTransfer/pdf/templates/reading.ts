@@ -5,12 +5,12 @@ import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { convertPlainTextToHtml, sanitizeRichText } from "@/lib/utils/richText"
 import { joinLabels } from "@/lib/utils/text"
 
-import { listTextSections } from "../../textSections"
 import { markup, type Markup } from "./markup"
 import { renderMoon } from "./moon"
 import { renderPhotos } from "./photos"
 import { renderSpread } from "./spread"
 import type { TemplateContext } from "./types"
+import { listTextSections } from "../../textSections"
 
 /** In characters. A longer title is set smaller. */
 const MAX_LARGE_TITLE_LENGTH = 120
