@@ -39,7 +39,7 @@ export function ToastMessage({ message, variant, action, isVisible }: ToastMessa
       <View
         aria-hidden={!isVisible}
         style={!(action && isVisible) && styles.passive}
-        className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-border bg-surface-muted px-4 py-3 shadow-card"
+        className="mx-5 max-w-120 flex-row items-center gap-2.5 rounded-panel border border-outline bg-surface-muted px-4 py-3 shadow-card"
       >
         <InlineIcon {...VARIANT_ICONS[variant]} />
         <Text variant="label" className="shrink">
