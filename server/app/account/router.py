@@ -26,7 +26,7 @@ async def delete_account(session: Session, context: Context, claims: Claims) -> 
         await delete_user(session, context.media_storage, account.user_id)
 
 
-@router.get("/account/status")
+@router.get("/account/status", responses=describe_errors(ErrorCode.INVALID_REQUEST))
 async def get_account_status(
     session: Session, context: Context, user_id: Annotated[UUID, Query(alias="userId")]
 ) -> AccountStatus:
