@@ -3,6 +3,7 @@ import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 import { getDeckAccess, type DeckAccess } from "@/lib/billing/quota"
 import { useIsPremium } from "@/lib/billing/store"
 import { listDecks } from "@/lib/records/collectionStorage"
+import { useCollection } from "@/lib/records/context"
 import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { Deck } from "@/lib/records/types"
 
@@ -14,8 +15,8 @@ export function useDecks(): UseQueryResult<Deck[]> {
 }
 
 export function useDeckAccess(): DeckAccess {
-  const { data: decks } = useDecks()
-  return getDeckAccess(decks?.length ?? 0, useIsPremium())
+  const { decks } = useCollection()
+  return getDeckAccess(decks.length, useIsPremium())
 }
 
 /** Empty until loaded. */
