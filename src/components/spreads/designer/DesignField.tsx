@@ -1,10 +1,10 @@
 import { useState } from "react"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
+import { ChipRow } from "@/components/ui/ChipRow"
 import { FieldMessage } from "@/components/ui/FieldMessage"
 import { TextField } from "@/components/ui/TextField"
 import type { TextInputProps } from "@/components/ui/TextInput"
@@ -52,11 +52,7 @@ export function DesignField({ form, labelListRef }: DesignFieldProps) {
 
   return (
     <>
-      <View
-        className="flex-row flex-wrap gap-x-2"
-        role="radiogroup"
-        aria-label={t("spreads.designer.shape")}
-      >
+      <ChipRow role="radiogroup" aria-label={t("spreads.designer.shape")}>
         {[...SHAPE_NAMES, ...(hasManualLayout ? [null] : [])].map(shape => (
           <Chip
             key={shape ?? "manual"}
@@ -66,7 +62,7 @@ export function DesignField({ form, labelListRef }: DesignFieldProps) {
             onPress={() => selectShape(shape)}
           />
         ))}
-      </View>
+      </ChipRow>
       <FieldMessage error={translateIssue(t, fieldState.error)} />
       <DesignCanvas
         design={design}
