@@ -10,12 +10,17 @@ const SYMBOLS = "\\p{S}%&@§"
 export const CHARACTER_TOKEN = `[${UNSPACED_LETTERS}${SYMBOLS}]`
 export const WORD_TOKEN = `(?:[a-z]+|(?![${UNSPACED_LETTERS}])[\\p{L}\\p{N}\\p{M}])+`
 
-const TOKENS = new RegExp(`${WORD_TOKEN}|${CHARACTER_TOKEN}`, "gu")
+const CHARACTER_TOKENS = new RegExp(CHARACTER_TOKEN, "gu")
+const SEPARATORS = new RegExp(`[^ \\p{L}\\p{N}\\p{M}${UNSPACED_LETTERS}${SYMBOLS}]`, "gu")
 
 /** The folded tokens of `text`, each between two spaces: "Don’t go!" is " dont go ". */
 export function tokenizeText(text: string): string {
-  const tokens = foldText(text.replace(APOSTROPHES, "")).match(TOKENS)
-  return tokens ? ` ${tokens.join(" ")} ` : ""
+  const tokens = foldText(text.replace(APOSTROPHES, ""))
+    .replace(CHARACTER_TOKENS, " $& ")
+    .replace(SEPARATORS, " ")
+    .replace(/ {2,}/g, " ")
+    .trim()
+  return tokens && ` ${tokens} `
 }
 
 /**
