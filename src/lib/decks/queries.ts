@@ -8,7 +8,12 @@ import { useJournalMutation, useJournalQuery } from "@/lib/records/queries"
 import type { Deck } from "@/lib/records/types"
 
 import { acquireDeck } from "./storage"
-import { hasDormantReadings, listUsedDecks, type UsedDeck } from "./usage"
+import {
+  listUsedDecks,
+  summarizeDeckReadings,
+  type DeckReadingSummary,
+  type UsedDeck,
+} from "./usage"
 
 export function useDecks(): UseQueryResult<Deck[]> {
   return useJournalQuery(["decks"], listDecks)
@@ -28,8 +33,8 @@ export function useAcquireDeck(): UseMutationResult<void, Error, Deck> {
   return useJournalMutation(acquireDeck)
 }
 
-export function useHasDormantReadings(deckKey: string): UseQueryResult<boolean> {
-  return useJournalQuery(["hasDormantReadings", deckKey], (database, scope) =>
-    hasDormantReadings(database, deckKey, scope),
+export function useDeckReadingSummary(deckKey: string): UseQueryResult<DeckReadingSummary> {
+  return useJournalQuery(["deckReadingSummary", deckKey], (database, scope) =>
+    summarizeDeckReadings(database, deckKey, scope),
   )
 }

@@ -7,6 +7,9 @@ import { selectDormantReadings, selectVisibleDeckReferences } from "@/lib/record
 
 export type UsedDeck = ResolvedDeck & { readingCount: number; lastUsedAt: number }
 
+/** `readingCount` covers the visible readings. */
+export type DeckReadingSummary = { readingCount: number; hasDormantReadings: boolean }
+
 /** The named decks of the visible readings, second decks included, most recently used first. */
 export async function listUsedDecks(database: Database, scope: JournalScope): Promise<UsedDeck[]> {
   const collection = await loadCollection(database, scope)
@@ -34,15 +37,19 @@ export async function listUsedDecks(database: Database, scope: JournalScope): Pr
     .filter(deck => deck.deckNameText)
 }
 
-export async function hasDormantReadings(
+export async function summarizeDeckReadings(
   database: Database,
   deckKey: string,
   scope: JournalScope,
-): Promise<boolean> {
-  const row = await selectDormantReadings(database, scope)
+): Promise<DeckReadingSummary> {
+  const { readingCount } = await selectVisibleDeckReferences(database, scope)
+    .select(({ fn }) => fn.countAll<number>().as("readingCount"))
+    .where("deckKey", "=", deckKey)
+    .executeTakeFirstOrThrow()
+  const dormantRow = await selectDormantReadings(database, scope)
     .select("recordRowId")
     .where(isReadingOfDeck(deckKey))
     .limit(1)
     .executeTakeFirst()
-  return row !== undefined
+  return { readingCount, hasDormantReadings: dormantRow !== undefined }
 }

@@ -9,9 +9,14 @@ import { useJournalQuery } from "@/lib/records/queries"
 import { listDeckFilters } from "./deckFilters"
 import { listReadings, type JournalPage, type JournalRequest } from "./storage"
 
-export function useFilteredReadings(filters: JournalRequest): ReadingPagesQuery<JournalPage> {
-  return useReadingPages(["readings", filters], (database, request, scope) =>
-    listReadings(database, { ...filters, ...request }, scope),
+export function useFilteredReadings(
+  filters: JournalRequest,
+  options?: { isEnabled: boolean },
+): ReadingPagesQuery<JournalPage> {
+  return useReadingPages(
+    ["readings", filters],
+    (database, request, scope) => listReadings(database, { ...filters, ...request }, scope),
+    options,
   )
 }
 

@@ -78,6 +78,7 @@ export function useLatestReadings(): UseQueryResult<LatestReadings> {
 export function useReadingPages<Page extends ReadingPage>(
   key: QueryKey,
   loadPage: (database: Database, request: PageRequest, scope: JournalScope) => Promise<Page>,
+  { isEnabled } = { isEnabled: true },
 ): ReadingPagesQuery<Page> {
   const isQueryEnabled = useFocusCondition()
   const { database, getScope, buildQueryKey } = useJournalAccess()
@@ -87,7 +88,7 @@ export function useReadingPages<Page extends ReadingPage>(
     initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
     select: mergePages<Page>,
-    enabled: isQueryEnabled,
+    enabled: isEnabled && isQueryEnabled,
     placeholderData: (previousData, previousQuery) =>
       previousQuery && partialMatchKey(previousQuery.queryKey, buildQueryKey([]))
         ? previousData

@@ -10,7 +10,7 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { FlashListCell } from "@/components/ui/FlashListCell"
 import { SegmentedControl } from "@/components/ui/SegmentedControl"
 import { useKnownCards, type KnownCard } from "@/lib/decks/cards/queries"
-import { useHasDormantReadings } from "@/lib/decks/queries"
+import { useDeckReadingSummary } from "@/lib/decks/queries"
 import { useFilteredReadings } from "@/lib/journal/queries"
 import { pickCardReference } from "@/lib/records/cardIdentity"
 import type { ResolvedDeck } from "@/lib/records/deckIdentity"
@@ -47,11 +47,14 @@ export function DeckDetail({ deck, record, notices, renderReading }: DeckDetailP
   const { columnCount } = useCardGrid()
   const isNarrow = useIsStacked(MIN_COUNT_LABEL_WIDTH)
   const cardsQuery = useKnownCards(deck)
-  const dormancyQuery = useHasDormantReadings(deck.deckKey)
-  const readingsQuery = useFilteredReadings({ deckKey: deck.deckKey })
+  const summaryQuery = useDeckReadingSummary(deck.deckKey)
   const [selectedSection, setSection] = useState<Section | null>(null)
+  const readingsQuery = useFilteredReadings(
+    { deckKey: deck.deckKey },
+    { isEnabled: selectedSection === "readings" },
+  )
 
-  const queries = [cardsQuery, dormancyQuery, readingsQuery]
+  const queries = [cardsQuery, summaryQuery, readingsQuery]
   if (queries.some(query => query.isError)) {
     return (
       <View className="flex-1 px-5">
@@ -59,11 +62,10 @@ export function DeckDetail({ deck, record, notices, renderReading }: DeckDetailP
       </View>
     )
   }
-  if (queries.some(query => query.isPending)) return null
+  if (cardsQuery.isPending || !summaryQuery.data) return null
 
   const { cards } = cardsQuery
-  const readingCount = readingsQuery.data?.matchCount ?? 0
-  const hasDormantReadings = dormancyQuery.data ?? false
+  const { readingCount, hasDormantReadings } = summaryQuery.data
   const cardCount = Math.max(deck.cardCount ?? 0, cards.length)
   const sections = listSections(record, readingCount)
   const section = sections.find(name => name === selectedSection) ?? sections[0]
