@@ -4,6 +4,7 @@ import { useEffect } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
+import { useCollection } from "@/lib/records/context"
 import { getEditedRecordId, type DraftSession } from "@/lib/records/drafts/types"
 import { useDraft, type DraftControls } from "@/lib/records/drafts/useDraft"
 import type { DeckContent } from "@/lib/records/schemas/deck"
@@ -11,7 +12,7 @@ import type { Deck } from "@/lib/records/types"
 
 import { getDeckKind, suggestCardSystem } from "./deckKind"
 import { deckFormSchema, replaceNullTexts, type DeckFormValues } from "./form"
-import { useDeckAccess, useDecks } from "./queries"
+import { useDeckAccess } from "./queries"
 import { saveDeck } from "./storage"
 
 export type DeckForm = UseFormReturn<DeckFormValues, unknown, DeckContent>
@@ -31,8 +32,8 @@ export function useDeckForm(
 ): DeckFormControls {
   const navigation = useNavigation()
   const { canAddDeck, canAcquireDeck } = useDeckAccess()
-  const { data: decks } = useDecks()
-  const storedDeck = decks?.find(deck => deck.id === getEditedRecordId(session))
+  const { decks } = useCollection()
+  const storedDeck = decks.find(deck => deck.id === getEditedRecordId(session))
   const form = useForm({
     // A draft from schema version 1 has null in each text field that was added since.
     defaultValues: { ...session.values, ...replaceNullTexts(session.values) },

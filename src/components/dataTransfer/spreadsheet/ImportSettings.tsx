@@ -5,7 +5,7 @@ import { ListSection } from "@/components/ui/ListSection"
 import { assignColumnField } from "@/lib/dataTransfer/spreadsheet/columns/reconcileColumns"
 import type { ColumnField, ImportChoices } from "@/lib/dataTransfer/spreadsheet/format/types"
 import type { ImportPreview } from "@/lib/dataTransfer/spreadsheet/preview"
-import { useDecks } from "@/lib/decks/queries"
+import { useCollection } from "@/lib/records/context"
 
 import { ChoiceRow } from "./ChoiceRow"
 import { ColumnRow } from "./ColumnRow"
@@ -19,7 +19,7 @@ type ImportSettingsProps = {
 
 export function ImportSettings({ preview, choices, onChange }: ImportSettingsProps) {
   const { t } = useTranslation()
-  const { data: decks = [] } = useDecks()
+  const { decks } = useCollection()
   const questions = useImportQuestions(preview)
   const columns = choices.columnMapping ?? preview.columnMapping
   const deckOptions = decks.map(({ id, content }) => ({ value: id, label: content.name }))
