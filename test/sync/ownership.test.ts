@@ -1,53 +1,29 @@
 import { randomUUID } from "node:crypto"
 
-import { acknowledgeDeletion, deleteAccount } from "@/lib/account/accountDeletion"
-import { listMergeOffers, type MergeOffer } from "@/lib/account/guestMerge"
-import { listOwnerRows } from "@/lib/account/ownerRows"
-import { reconcileOwnership } from "@/lib/account/ownershipUpgrade"
-import { invalidateSession, listSignInOffers } from "@/lib/account/session"
+import { listSignInOffers } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
-import { loadSession } from "@/lib/account/store"
 import { findReadingQuota } from "@/lib/billing/storage"
 import { findDefaultDeck } from "@/lib/editor/deckChoice"
-import { findProfile } from "@/lib/profile/storage"
-import { updateProfile } from "@/lib/profile/store"
-import { saveReading } from "@/lib/readings/storage"
-import { findLatestDraft, listDrafts, putDraft } from "@/lib/records/drafts/storage"
+import { findLatestDraft } from "@/lib/records/drafts/storage"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
-import { getOwnerId, GUEST_OWNER_ID } from "@/lib/records/scope"
+import { GUEST_OWNER_ID } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import { insertDeck, insertDraft, insertReading } from "@test/database"
 import { GUEST_SCOPE } from "@test/factories"
 import { storePhoto } from "@test/photos"
 import { getSharedServer } from "@test/server/sharedServer"
 
+import {
+  deleteAccountOnly,
+  expireSession,
+  getPenName,
+  listOffers,
+  setPenName,
+} from "./accountActions"
 import { createSyncedPair, downloadAccount, runCycles } from "./scenarios"
 import { createSyncDevice, createUniqueEmail, dropRequest, type SyncDevice } from "./SyncDevice"
 
 const server = getSharedServer()
-
-function expireSession(device: SyncDevice): Promise<void> {
-  return invalidateSession(device, device.session, "expired")
-}
-
-function deleteAccountOnly(device: SyncDevice): Promise<void> {
-  return deleteAccount(device, device.session, { shouldRemoveJournal: false })
-}
-
-function listOffers({ database, session }: SyncDevice): Promise<MergeOffer[]> {
-  return listMergeOffers(database, session.userId)
-}
-
-async function setPenName(device: SyncDevice, penName: string): Promise<void> {
-  await loadSession(device)
-  await updateProfile(device, { penName })
-}
-
-async function getPenName(device: SyncDevice): Promise<string | undefined> {
-  await loadSession(device)
-  const ownerId = getOwnerId(await device.getScope())
-  return (await findProfile(device.keyValueStorage, ownerId))?.content.penName
-}
 
 it.each([
   ["sign-out", (device: SyncDevice) => device.signOut()],
@@ -198,104 +174,6 @@ describe("after an expiry", () => {
     const tokens = { userId: phone.session.userId, accessToken: "", refreshToken: "" }
 
     expect(await listSignInOffers(phone.database, { method: "email", email, tokens })).toEqual([])
-  })
-})
-
-describe("after an account deletion", () => {
-  async function createDeviceWithKeptJournal() {
-    const { email, phone, tablet } = await createSyncedPair(server.url)
-    await phone.deleteReading(await phone.insertReading({ notes: "deleted" }))
-    await insertDraft(phone.database, phone.session.userId)
-    await setPenName(phone, "Wren")
-    await deleteAccountOnly(phone)
-    await phone.insertReading({ notes: "guest" })
-    return { email, phone, tablet }
-  }
-
-  it("gives the guest the readings, the draft and the profile", async () => {
-    const { phone } = await createDeviceWithKeptJournal()
-
-    expect(await phone.listNotes()).toEqual(["guest", "original"])
-    expect(await findLatestDraft(phone.database, GUEST_OWNER_ID)).not.toBeNull()
-    expect(await getPenName(phone)).toBe("Wren")
-  })
-
-  it("offers the kept rows apart from the guest's own", async () => {
-    const { email, phone } = await createDeviceWithKeptJournal()
-
-    await phone.signIn(email)
-
-    expect(await listOffers(phone)).toMatchObject([
-      { source: "guest", counts: { readingCount: 1, draftCount: 0 } },
-      { source: "deletedAccount", counts: { readingCount: 1, draftCount: 1 } },
-    ])
-  })
-
-  it("uploads the kept rows without their tombstones", async () => {
-    const { email, phone } = await createDeviceWithKeptJournal()
-
-    await phone.signIn(email, ["deletedAccount"])
-    await phone.runCycle()
-
-    const { database, session } = await downloadAccount(server.url, email)
-    expect(await listOwnerRows(database, session.userId)).toMatchObject([{ kind: "reading" }])
-  })
-
-  describe("with the draft of a deleted reading", () => {
-    async function mergeKeptDraft() {
-      const { email, phone, reading } = await createSyncedPair(server.url)
-      const key = { ownerId: reading.ownerId, recordType: "reading" } as const
-      await putDraft(phone.database, key, { id: reading.id, baseVersion: reading, values: {} })
-      await phone.deleteReading(reading)
-      await deleteAccountOnly(phone)
-      await phone.signIn(email, ["deletedAccount"])
-      return { phone, reading }
-    }
-
-    it("moves the draft without the tombstone", async () => {
-      const { phone } = await mergeKeptDraft()
-
-      expect(await listOwnerRows(phone.database, phone.session.userId)).toMatchObject([
-        { kind: "draft" },
-      ])
-    })
-
-    it("can save the moved draft", async () => {
-      const { phone, reading } = await mergeKeptDraft()
-      const { draft } = (await findLatestDraft(phone.database, phone.session.userId))!
-
-      await saveReading(
-        phone.database,
-        { ...draft, content: reading.content },
-        await phone.getScope(),
-      )
-
-      expect(await phone.listNotes()).toEqual(["original"])
-    })
-  })
-
-  it("keeps what an open editor wrote after the rows became the guest's", async () => {
-    const { phone } = await createSyncedPair(server.url)
-    const key = { ownerId: phone.session.userId, recordType: "reading" } as const
-    const draft = { id: randomUUID(), baseVersion: null }
-    await putDraft(phone.database, key, { ...draft, values: { notes: "earlier" } })
-    await deleteAccountOnly(phone)
-    await putDraft(phone.database, key, { ...draft, values: { notes: "later" } })
-
-    await reconcileOwnership(phone)
-
-    const drafts = await listDrafts(phone.database, GUEST_OWNER_ID)
-    expect(drafts.map(({ draft }) => draft.values.notes)).toEqual(["later", "earlier"])
-  })
-
-  it("removes only the account's rows from a device that detects it", async () => {
-    const { tablet } = await createDeviceWithKeptJournal()
-    await expect(tablet.runCycle()).rejects.toThrow("session_ended")
-    await tablet.insertReading({ notes: "guest" })
-
-    await acknowledgeDeletion(tablet, tablet.session, { shouldRemoveJournal: true })
-
-    expect(await tablet.listNotes()).toEqual(["guest"])
   })
 })
 
