@@ -63,7 +63,9 @@ export function listChanges(account: Account, cursor: number): RecordEntry[] {
 
 export function listMissingMediaKeys(account: Account): string[] {
   const liveRecords = listRecords(account).flatMap(record =>
-    record.recordType === "profile" || record.deletedAt ? [] : convertFromSyncRecord(record, account.userId),
+    record.recordType === "profile" || record.deletedAt
+      ? []
+      : convertFromSyncRecord(record, account.userId),
   )
   return listPhotoIds(liveRecords).filter(key => !account.mediaFiles.has(key))
 }

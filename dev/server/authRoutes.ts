@@ -4,17 +4,30 @@ import type { ApiSchemas, TokenResponse } from "@/lib/api/types"
 
 import { createAccount, type Account } from "./account"
 import { HttpError } from "./HttpError"
-import { isAccountDeleted, parseBody, authenticateRequest, requireSession, type AuthSession, type Routes, type ServerState } from "./state"
+import {
+  isAccountDeleted,
+  parseBody,
+  authenticateRequest,
+  requireSession,
+  type AuthSession,
+  type Routes,
+  type ServerState,
+} from "./state"
 
 const CODE_LIFETIME_MS = 10 * 60_000
 const MAX_ATTEMPT_COUNT = 5
 
 export const AUTH_ROUTES: Routes = {
   "POST /auth/code/request"(state, request) {
-    if (state.switches.isRejecting) throw new HttpError(429, "rate_limited", { "Retry-After": "720" })
+    if (state.switches.isRejecting)
+      throw new HttpError(429, "rate_limited", { "Retry-After": "720" })
     const email = normalizeEmail(parseBody<ApiSchemas["CodeRequest"]>(request).email)
     const code = String(randomInt(100_000, 1_000_000))
-    state.codesByEmail.set(email, { code, expiresAt: Date.now() + CODE_LIFETIME_MS, attemptCount: 0 })
+    state.codesByEmail.set(email, {
+      code,
+      expiresAt: Date.now() + CODE_LIFETIME_MS,
+      attemptCount: 0,
+    })
     state.onCodeSent?.(email, code)
   },
 
@@ -25,7 +38,8 @@ export const AUTH_ROUTES: Routes = {
     if (!sentCode) throw new HttpError(400, "code_invalid")
     if (Date.now() >= sentCode.expiresAt) throw new HttpError(400, "code_expired")
     sentCode.attemptCount += 1
-    if (sentCode.attemptCount > MAX_ATTEMPT_COUNT) throw new HttpError(400, "code_attempts_exceeded")
+    if (sentCode.attemptCount > MAX_ATTEMPT_COUNT)
+      throw new HttpError(400, "code_attempts_exceeded")
     if (body.code !== sentCode.code) throw new HttpError(400, "code_invalid")
     if (sentCode.isUsed) throw new HttpError(400, "code_used")
     sentCode.isUsed = true
@@ -83,7 +97,11 @@ function findOrCreateAccount(state: ServerState, email: string): Account {
   return account
 }
 
-function issueTokens(state: ServerState, session: AuthSession, keptTokens: string[] = []): TokenResponse {
+function issueTokens(
+  state: ServerState,
+  session: AuthSession,
+  keptTokens: string[] = [],
+): TokenResponse {
   const [accessToken, refreshToken] = [randomUUID(), randomUUID()]
   state.sessionsByAccessToken.set(accessToken, session)
   state.sessionsByRefreshToken.set(refreshToken, session)

@@ -23,7 +23,10 @@ export type ServerState = {
   accountsByEmail: Map<string, Account>
   /** The deletion markers, which a restore keeps. */
   deletedUserIds: Set<string>
-  codesByEmail: Map<string, { code: string; expiresAt: number; attemptCount: number; isUsed?: true }>
+  codesByEmail: Map<
+    string,
+    { code: string; expiresAt: number; attemptCount: number; isUsed?: true }
+  >
   sessionsByAccessToken: Map<string, AuthSession>
   sessionsByRefreshToken: Map<string, AuthSession>
   /** For each active session, the token that was used last, followed by its successors. */

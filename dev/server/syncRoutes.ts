@@ -21,7 +21,11 @@ export const SYNC_ROUTES: Routes = {
 
   "POST /sync/push"(state, request): ApiSchemas["PushResponse"] {
     const account = authenticateRequest(state, request)
-    const { records, schemaVersion = 1, ...checkpoint } = parseBody<ApiSchemas["PushRequest"]>(request)
+    const {
+      records,
+      schemaVersion = 1,
+      ...checkpoint
+    } = parseBody<ApiSchemas["PushRequest"]>(request)
     checkSchemaVersion(account, schemaVersion)
     const epoch = checkEpochAndCursor(state, account, checkpoint)
     account.schemaVersion = schemaVersion
@@ -32,7 +36,9 @@ export const SYNC_ROUTES: Routes = {
       return { id: record.id, status: "accepted", record: mergeRecord(account, record) }
     })
     const pushedIds = new Set(records.map(record => record.id))
-    const hasChangedCopy = listChanges(account, start).some(({ record }) => !pushedIds.has(record.id))
+    const hasChangedCopy = listChanges(account, start).some(
+      ({ record }) => !pushedIds.has(record.id),
+    )
     const cursorRange = hasChangedCopy ? null : { start, end: account.latestRevision }
     return { epoch, results, cursorRange }
   },
@@ -58,7 +64,8 @@ export const SYNC_ROUTES: Routes = {
     const { mediaFiles } = authenticateRequest(state, request)
     const key = path.basename(request.url.pathname)
     if (state.switches.isRejecting) throw new HttpError(403, "media_quota_exceeded")
-    if (request.body.toString("hex", 0, 2) !== JPEG_SIGNATURE) throw new HttpError(422, "media_invalid")
+    if (request.body.toString("hex", 0, 2) !== JPEG_SIGNATURE)
+      throw new HttpError(422, "media_invalid")
     if (!mediaFiles.has(key)) mediaFiles.set(key, request.body)
   },
 

@@ -3,7 +3,8 @@ export function setUpServer<Server extends { stop(): Promise<void> }>(
   startServer: () => Promise<Server>,
   lifetime: "suite" | "test" = "suite",
 ): Server {
-  const [runBefore, runAfter] = lifetime === "suite" ? [beforeAll, afterAll] : [beforeEach, afterEach]
+  const [runBefore, runAfter] =
+    lifetime === "suite" ? [beforeAll, afterAll] : [beforeEach, afterEach]
   const server = {} as Server
   runBefore(async () => {
     Object.assign(server, await startServer())
