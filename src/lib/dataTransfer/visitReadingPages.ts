@@ -1,29 +1,30 @@
-import type { Database } from "@/lib/database/createDatabase"
-import { loadReadingPage, type PageCursor } from "@/lib/readings/paging"
-import type { OwnerScope } from "@/lib/records/scope"
+import { chunk } from "es-toolkit/array/chunk"
+
+import { orderByRecordedTime } from "@/lib/readings/paging"
 import type { Reading } from "@/lib/records/types"
-import { selectOwnedReadings } from "@/lib/records/visibility"
-import type { ProgressReporter } from "@/lib/utils/progress"
+import { loadReadings, type ReadingsQuery } from "@/lib/records/visibility"
+import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 const PAGE_SIZE = 100
 
-/** Visits every reading in `scope`, dormant ones included, newest first. */
+/**
+ * Visits the readings of `query` by their recorded time. The row ids are listed first, so a
+ * concurrent write cannot repeat or skip a reading.
+ */
 export async function visitReadingPages(
-  database: Database,
-  scope: OwnerScope,
-  visitPage: (readings: Reading[]) => Promise<void>,
+  query: ReadingsQuery,
+  direction: "asc" | "desc",
+  visitPage: (readings: Reading[], reportPageProgress: ProgressReporter) => Promise<void>,
   reportProgress: ProgressReporter,
 ): Promise<void> {
-  const query = selectOwnedReadings(database, scope)
-  const { readingCount } = await query
-    .select(({ fn }) => fn.countAll<number>().as("readingCount"))
-    .executeTakeFirstOrThrow()
+  const orderedQuery = orderByRecordedTime(query, direction)
+  const rowIds = (await orderedQuery.select("recordRowId").execute()).map(row => row.recordRowId)
 
-  let cursor: PageCursor | null = null
-  for (let visitedCount = 0; visitedCount < readingCount; visitedCount += PAGE_SIZE) {
-    await reportProgress(visitedCount / readingCount)
-    const page = await loadReadingPage(query, { cursor, pageSize: PAGE_SIZE })
-    await visitPage(page.readings)
-    cursor = page.nextCursor
+  for (const [pageIndex, pageRowIds] of chunk(rowIds, PAGE_SIZE).entries()) {
+    const start = (pageIndex * PAGE_SIZE) / rowIds.length
+    const end = start + pageRowIds.length / rowIds.length
+    await reportProgress(start)
+    const readings = await loadReadings(orderedQuery.where("recordRowId", "in", pageRowIds))
+    await visitPage(readings, scaleProgress(reportProgress, start, end))
   }
 }

@@ -13,10 +13,7 @@ export type PageCursor = { localDate: string; occurredAt: number; rowId: number 
 export type PageRequest = { cursor?: PageCursor | null; pageSize?: number }
 export type ReadingPage = { readings: Reading[]; nextCursor: PageCursor | null }
 
-/**
- * Loads the readings of `query` that follow `cursor`, newest first. The recorded date sorts before
- * the instant, so that travel across time zones cannot interleave two days or months.
- */
+/** Loads the readings of `query` that follow `cursor`, newest first. */
 export async function loadReadingPage(
   query: ReadingsQuery,
   { cursor, pageSize = DEFAULT_PAGE_SIZE }: PageRequest,
@@ -27,7 +24,7 @@ export async function loadReadingPage(
         < (${cursor.localDate}, ${cursor.occurredAt}, ${cursor.rowId})`,
     )
   }
-  const rows = await orderByNewest(query)
+  const rows = await orderByRecordedTime(query, "desc")
     .innerJoin("records", "records.rowId", "readings.recordRowId")
     .selectAll("records")
     .select(["readings.localDate", "readings.occurredAt"])
@@ -51,7 +48,7 @@ export async function loadCountedPage(
 ): Promise<ReadingPage & { matchCount: number }> {
   // SQLite keeps a subquery's order for any aggregate other than count(), min() and max().
   const { rowIdsJson } = await database
-    .selectFrom(orderByNewest(query).select("readings.recordRowId").as("matches"))
+    .selectFrom(orderByRecordedTime(query, "desc").select("readings.recordRowId").as("matches"))
     .select(sql<string>`json_group_array(recordRowId)`.as("rowIdsJson"))
     .executeTakeFirstOrThrow()
   const rowIds: number[] = JSON.parse(rowIdsJson)
@@ -61,9 +58,16 @@ export async function loadCountedPage(
   return { ...(await loadReadingPage(firstMatches, { pageSize })), matchCount: rowIds.length }
 }
 
-function orderByNewest(query: ReadingsQuery): ReadingsQuery {
+/**
+ * The recorded date sorts before the instant, so that travel across time zones cannot interleave
+ * two days or months.
+ */
+export function orderByRecordedTime(
+  query: ReadingsQuery,
+  direction: "asc" | "desc",
+): ReadingsQuery {
   return query
-    .orderBy("readings.localDate", "desc")
-    .orderBy("readings.occurredAt", "desc")
-    .orderBy("readings.recordRowId", "desc")
+    .orderBy("readings.localDate", direction)
+    .orderBy("readings.occurredAt", direction)
+    .orderBy("readings.recordRowId", direction)
 }

@@ -6,6 +6,7 @@ import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import { profileContentSchema, type ProfileContent } from "@/lib/records/schemas/profile"
 import type { WriteScope } from "@/lib/records/scope"
 import type { LiveRecord } from "@/lib/records/types"
+import { selectOwnedReadings } from "@/lib/records/visibility"
 import { scaleProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import { BackupError } from "../BackupError"
@@ -78,7 +79,12 @@ async function writeJournalEntry(
 "createdAt": "${scope.now.toISOString()}",
 "profile": ${JSON.stringify(profile)},
 "records": [`)
-  await visitReadingPages(database, scope, appendRecords, reportProgress)
+  await visitReadingPages(
+    selectOwnedReadings(database, scope),
+    "desc",
+    appendRecords,
+    reportProgress,
+  )
   const readingCount = recordCount
   const otherRecords = await listRecordsExceptReadings(database, scope)
   await appendRecords(otherRecords)

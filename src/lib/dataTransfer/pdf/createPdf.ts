@@ -1,9 +1,12 @@
 import { compact } from "es-toolkit/array/compact"
 
 import type { ReadingContent } from "@/lib/records/schemas/reading"
+import type { Reading } from "@/lib/records/types"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import type { ProgressReporter } from "@/lib/utils/progress"
 
 import type { ExportedFile } from "../exportedFile"
+import { visitReadingPages } from "../visitReadingPages"
 import { addSizes, countUtf8Bytes, isWithinLimits, MAX_HTML_BYTE_COUNT } from "./parts"
 import {
   createContext,
@@ -13,7 +16,7 @@ import {
   type PdfRequest,
   type PrintJob,
 } from "./printJob"
-import { visitBookReadings } from "./storage"
+import { selectBookReadings } from "./storage"
 import { renderPartDocument, renderReadingDocument } from "./templates/documents"
 
 export async function createReadingPdf(
@@ -55,13 +58,18 @@ export async function createBookPdfs(
     size = job.emptySize
   }
 
-  await visitBookReadings(job.database, year, job.scope, async (content, progress) => {
-    await job.reportProgress(progress)
-    const reading = await embedReading(content, job)
-    if (!isWithinLimits(addSizes(size, reading.size))) await printPart(files.length + 1)
-    readings.push(reading)
-    size = addSizes(size, reading.size)
-  })
+  async function appendPage(page: Reading[], reportPageProgress: ProgressReporter): Promise<void> {
+    for (const [index, { content }] of page.entries()) {
+      await reportPageProgress(index / page.length)
+      const reading = await embedReading(content, job)
+      if (!isWithinLimits(addSizes(size, reading.size))) await printPart(files.length + 1)
+      readings.push(reading)
+      size = addSizes(size, reading.size)
+    }
+  }
+
+  const query = selectBookReadings(job.database, year, job.scope)
+  await visitReadingPages(query, "asc", appendPage, job.reportProgress)
   await printPart(files.length > 0 ? files.length + 1 : null)
   await job.reportProgress(1)
   return files

@@ -9,6 +9,7 @@ import { loadCollection } from "@/lib/records/collectionStorage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { WriteScope } from "@/lib/records/scope"
 import type { Reading } from "@/lib/records/types"
+import { selectOwnedReadings } from "@/lib/records/visibility"
 import type { DocumentService } from "@/lib/services"
 import { formatIsoDate } from "@/lib/time/localTime"
 import type { ProgressReporter } from "@/lib/utils/progress"
@@ -95,7 +96,7 @@ export async function writeReadingsCsv(
   }
 
   await appendText(formatReadingsCsvHeader(language))
-  await visitReadingPages(database, scope, appendPage, reportProgress)
+  await visitReadingPages(selectOwnedReadings(database, scope), "desc", appendPage, reportProgress)
   return readingCount
 }
 
