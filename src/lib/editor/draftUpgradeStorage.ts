@@ -6,6 +6,7 @@ import { i18n } from "@/lib/i18n/i18n"
 import { LANGUAGES } from "@/lib/i18n/languages"
 import type { OutcomeFormValues } from "@/lib/readings/followUp/schema"
 import { NO_DECK } from "@/lib/records/deckIdentity"
+import { resolveReadingType } from "@/lib/records/readingType"
 import {
   applyCardDefaults,
   applyReadingDefaults,
@@ -62,7 +63,7 @@ function convertVersion3Values({ slots, cardLine, ...values }: Version3Values): 
   )
   return {
     ...values,
-    type: values.type === "single" && layout.length > 1 ? "custom" : values.type,
+    type: resolveReadingType({ type: values.type, layout, cards: [] }),
     customTypeLabel: values.type === "custom" ? values.customTypeLabel : "",
     deck: { ...NO_DECK, ...values.deck },
     layout,

@@ -4,13 +4,9 @@ import { isEqual } from "es-toolkit/predicate/isEqual"
 import type { TFunction } from "i18next"
 
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
+import { MAX_SINGLE_CARD_COUNT } from "@/lib/records/readingType"
 import type { ReadingType } from "@/lib/records/schemas/reading"
-import {
-  countPositions,
-  createTypeLayout,
-  MAX_SINGLE_CARD_COUNT,
-  type ReadingSpread,
-} from "@/lib/spreads/readingLayout"
+import { countPositions, createTypeLayout, type ReadingSpread } from "@/lib/spreads/readingLayout"
 import { createGrid, resizeLayout, hasSameCenters } from "@/lib/spreads/shapes"
 
 import { FIRST_EXTRA_ORDER } from "./positions"

@@ -51,6 +51,22 @@ it.each<[JournalRequest, string[]]>([
   expect(await listQuestions(request)).toEqual(expectedQuestions)
 })
 
+it.each([
+  [[0, 1], "single"],
+  [[0, 0], "single"],
+  [[0, 4], "custom"],
+  [[0, 0, 0], "custom"],
+  [[0, 1, 2, 3, 4, 5, 6], "custom"],
+])("lists a stored single-card reading with the orders %j as %s", async (orders, expectedType) => {
+  const cards = orders.map(order => buildCard({ order }))
+  await insertReading(database, { question: "Stored", type: "single", cards })
+
+  expect({
+    single: await listQuestions({ type: "single" }),
+    custom: await listQuestions({ type: "custom" }),
+  }).toEqual({ single: [], custom: [], [expectedType]: ["Stored"] })
+})
+
 it("finds a reading by the second deck of one of its cards", async () => {
   const deck = await insertDeck(database)
   await insertReading(database, { question: "Other", deckNameText: "Borrowed" })

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next"
 
 import { useCollection } from "@/lib/records/context"
 import { resolveDeck } from "@/lib/records/deckIdentity"
+import { resolveReadingType } from "@/lib/records/readingType"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
-import { arrangeCards } from "@/lib/spreads/readingLayout"
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
@@ -29,8 +29,7 @@ export function useReadingCaptionFormatter(
   }
 
   return content => {
-    // `arrangeCards` changes the type of a "single" reading that has several positions.
-    const spread = content.type === "single" ? arrangeCards(content, t) : content
+    const spread = { type: resolveReadingType(content), customTypeLabel: content.customTypeLabel }
     // The row's one card face already shows the type.
     const deckName = spread.type === "single" ? resolveDeck(collection, content).deckNameText : null
     return joinLabels([

@@ -23,6 +23,7 @@ import {
   type DeckReference,
 } from "./deckIdentity"
 import { getPendingFollowUpDate, parseOutcomeNotes } from "./outcomeNotes"
+import { resolveReadingType } from "./readingType"
 import type { DrawnCard, ReadingContent } from "./schemas/reading"
 import { buildSearchText, capitalizeInitials } from "./searchText"
 import type { DeckCard, Reading } from "./types"
@@ -115,7 +116,7 @@ function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
     occurredAt: Date.parse(content.occurredAt),
     localDate: formatIsoDate(getRecordedTime(content)),
     moonPhase: getRecordedMoonPhase(content),
-    type: content.type,
+    type: resolveReadingType(content),
     customTypeLabel: spreadName,
     spreadKey: spreadName && getLabelKey(spreadName),
     querent: content.querent || null,

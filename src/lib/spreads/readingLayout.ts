@@ -2,11 +2,15 @@ import { sortBy } from "es-toolkit/array/sortBy"
 import type { TFunction } from "i18next"
 
 import {
-  MAX_CARD_COUNT,
-  type DrawnCard,
-  type LayoutPosition,
-  type ReadingContent,
-  type ReadingType,
+  hasValidOrders,
+  MAX_SINGLE_CARD_COUNT,
+  resolveReadingType,
+} from "@/lib/records/readingType"
+import type {
+  DrawnCard,
+  LayoutPosition,
+  ReadingContent,
+  ReadingType,
 } from "@/lib/records/schemas/reading"
 import type { SpreadContent } from "@/lib/records/schemas/spread"
 
@@ -26,9 +30,6 @@ const CELTIC_CROSS = [
   ["hopesAndFears", 3.2, -0.9],
   ["result", 3.2, -2.7],
 ] as const
-
-/** Two cards are a single card with its clarifier. */
-export const MAX_SINGLE_CARD_COUNT = 2
 
 /** A spread as a reading holds it. A preset or a saved spread has the type "custom". */
 export type ReadingSpread = { type: ReadingType; customTypeLabel: string; layout: LayoutPosition[] }
@@ -75,17 +76,12 @@ export function arrangeCards<Card extends Pick<DrawnCard, "order">>(
   content: StoredSpread<Card>,
   t: TFunction,
 ): ReadingSpread & { cards: Card[] } {
-  const orders = content.cards.map(card => card.order)
-  const hasValidOrders =
-    new Set(orders).size === orders.length &&
-    (content.layout !== null || countPositions(orders) <= MAX_CARD_COUNT)
-  const cards = hasValidOrders
+  const cards = hasValidOrders(content)
     ? sortBy(content.cards, ["order"])
     : content.cards.map((card, order) => ({ ...card, order }))
   const positionCount = countPositions(cards.map(card => card.order))
   const layout = content.layout ?? createTypeLayout(content.type, t, positionCount)
-  // Before schema version 2, a single-card reading could have any number of positions.
-  const type = content.type === "single" && layout.length > 1 ? "custom" : content.type
+  const type = resolveReadingType(content)
   return { type, customTypeLabel: content.customTypeLabel ?? "", layout, cards }
 }
 

@@ -76,3 +76,12 @@ it.each([
 ])("splits %j against %j", (text, otherText, expected) => {
   expect(splitChangedText(text, otherText)).toEqual(expected)
 })
+
+it("labels a stored single-card reading with three cards as a custom spread", () => {
+  const cards = [0, 1, 2].map(order => buildCard({ order }))
+  const content = buildReadingContent({ type: "single", cards })
+
+  expect(listDifferences(content, { ...content, type: "three" }, CONTEXT)).toEqual([
+    { field: "type", text: "Custom spread", otherText: "Three cards" },
+  ])
+})

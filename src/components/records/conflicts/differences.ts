@@ -3,6 +3,7 @@ import { isEqual } from "es-toolkit/predicate/isEqual"
 import type { TFunction } from "i18next"
 
 import { getReadingTypeLabel } from "@/lib/readings/labels"
+import { resolveReadingType } from "@/lib/records/readingType"
 import type { DeckContent } from "@/lib/records/schemas/deck"
 import type { DeckCardContent } from "@/lib/records/schemas/deckCard"
 import type { Photo } from "@/lib/records/schemas/fields"
@@ -52,7 +53,8 @@ const FORMATTERS: Record<Field, FormatField> = {
   },
   querent: content => content.querent,
   deckNameText: content => content.deckNameText,
-  type: (content, { t }) => getReadingTypeLabel(content, t),
+  type: (content, { t }) =>
+    getReadingTypeLabel({ ...content, type: resolveReadingType(content) }, t),
   layout: content => content.layout?.map(({ label }, index) => label ?? index + 1).join(", "),
   cards: (content, { t }) => content.cards.map(card => formatCard(card, t)).join("\n"),
   answer: ({ answer }, { t }) => answer && t(`conflicts.answers.${answer}`),
