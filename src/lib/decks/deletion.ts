@@ -45,11 +45,12 @@ export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): P
         return isOutdated(reading.content, content) ? buildMinorChange({ ...reading, content }) : []
       }),
       ...usedEntries.flatMap(entry => {
-        const refreshedEntry = refreshEntry(collection, entry)
+        // As in the readings, the id of a deck that was deleted earlier is kept.
+        const refreshedEntry = refreshEntry(collection, entry, entry.content.deckId ?? deck.id)
         return isEqual(entry, refreshedEntry) ? [] : buildMinorChange(refreshedEntry)
       }),
       ...unusedEntries.map(entry => ({
-        ...buildMinorChange(refreshEntry(collection, entry)),
+        ...buildMinorChange(refreshEntry(collection, entry, deck.id)),
         deletedAt: scope.now.toISOString(),
       })),
     ])
@@ -58,8 +59,8 @@ export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): P
   })
 }
 
-function refreshEntry(collection: Collection, entry: DeckCard): DeckCard {
-  const { deckId, deckNameText, cardKey } = identifyDeckCard(collection, entry.content)
+function refreshEntry(collection: Collection, entry: DeckCard, deckId: string): DeckCard {
+  const { deckNameText, cardKey } = identifyDeckCard(collection, entry.content)
   return { ...entry, content: { ...entry.content, deckId, deckNameText, cardKey } }
 }
 

@@ -11,6 +11,7 @@ import type { WriteScope } from "@/lib/records/scope"
 import { findLiveRecord } from "@/lib/records/storage"
 import type { Deck, RecordEdit } from "@/lib/records/types"
 
+import { linkTransferredEntries } from "./cards/nameTransfer"
 import { copyCatalogMeanings } from "./cards/systemChange"
 
 /** A renamed deck keeps its earlier name, which readings may store without its id. */
@@ -30,6 +31,7 @@ export function saveDeck(
     const content = { ...edit.content, formerNames }
     const previousCollection = await loadCollection(transaction, scope)
     const deck = await saveRecord(transaction, "deck", { ...edit, content }, scope)
+    await linkTransferredEntries(transaction, previousCollection, scope)
     await copyCatalogMeanings(transaction, { deckKey: deck.id, previousCollection }, scope)
     return deck
   })

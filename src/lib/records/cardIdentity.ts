@@ -1,4 +1,5 @@
 import { compact } from "es-toolkit/array/compact"
+import { partition } from "es-toolkit/array/partition"
 import { sortBy } from "es-toolkit/array/sortBy"
 import { uniq } from "es-toolkit/array/uniq"
 
@@ -8,6 +9,7 @@ import { matchCardName } from "@/lib/cards/matching/matchCardName"
 import { normalizeName } from "@/lib/utils/text"
 
 import {
+  isFromOtherDeck,
   pickDeckReference,
   resolveDeck,
   type DeckIndex,
@@ -37,14 +39,20 @@ export type CardIndex = DeckIndex & {
   renamedCardsByKey: Map<string, IdentifiedCard>
 }
 
-/** `renamedEntries` are newest first. Entries that share a name are one card, named by the newest. */
+/**
+ * `renamedEntries` are newest first. Entries that share a name are one card, named by the newest.
+ * An entry from another deck counts as older than the deck's own.
+ */
 export function createCardIndex(
   deckIndex: DeckIndex,
   renamedEntries: DeckCardContent[],
 ): CardIndex {
   const renamedCardsByKey = new Map<string, IdentifiedCard>()
   const ranksByCard = new Map<IdentifiedCard, number>()
-  for (const entry of renamedEntries) {
+  const [inheritedEntries, ownEntries] = partition(renamedEntries, entry =>
+    isFromOtherDeck(entry, resolveDeck(deckIndex, { ...entry, cardSystem: null })),
+  )
+  for (const entry of [...ownEntries, ...inheritedEntries]) {
     const aliases = listAliases(deckIndex, entry)
     const card = { ...identifyEntry(deckIndex, entry), name: entry.name, isRenamed: true }
     const keys = [card, ...aliases].map(getDeckCardKey)
@@ -86,6 +94,12 @@ export function getDeckCardKey(card: Pick<IdentifiedCard, "deckKey" | "identity"
 
 export function getIdentityOfKey(deckCardKey: string): string {
   return deckCardKey.slice(deckCardKey.indexOf(KEY_SEPARATOR) + 1)
+}
+
+/** The photo's `order`, offset so that the photo of an entry from another deck sorts before any own one. */
+export function getPhotoRank(entry: DeckCardContent, deck: DeckReference): number | null {
+  const offset = isFromOtherDeck(entry, deck) ? Number.MIN_SAFE_INTEGER : 0
+  return entry.photo && entry.photo.order + offset
 }
 
 /** A catalog card keeps its `cardKey`, so two catalog cards never merge. */

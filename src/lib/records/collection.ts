@@ -19,6 +19,7 @@ import {
   hasOwnDeck,
   NO_DECK,
   pickDeckReference,
+  refreshDeckReference,
   resolveDeck,
   type DeckReference,
 } from "./deckIdentity"
@@ -100,10 +101,10 @@ export function resolveReading(collection: Collection, content: ReadingContent):
 export function refreshReferences(collection: Collection, content: ReadingContent): ReadingContent {
   const cards = content.cards.map(storedCard => {
     const card = resolveDrawnCard(collection, storedCard, content)
-    const deck = hasOwnDeck(storedCard, content) ? pickDeckReference(card) : NO_DECK
+    const deck = hasOwnDeck(storedCard, content) ? refreshDeckReference(storedCard, card) : NO_DECK
     return { ...storedCard, ...deck, cardKey: card.cardKey }
   })
-  return { ...content, ...pickDeckReference(resolveDeck(collection, content)), cards }
+  return { ...content, ...refreshDeckReference(content, resolveDeck(collection, content)), cards }
 }
 
 /** The name of a card outside any one reading. A catalog card takes the app's language. */

@@ -96,6 +96,22 @@ export function pickDeckReference({
   return { deckId, deckNameText, cardSystem }
 }
 
+/** True if `reference`, which resolves to `deck` by name, has the id of another, deleted deck. */
+export function isFromOtherDeck(
+  reference: Pick<DeckReference, "deckId">,
+  deck: DeckReference,
+): boolean {
+  return reference.deckId !== null && reference.deckId !== deck.deckId
+}
+
+/** `deck` is what `stored` resolves to. A deleted deck's id is kept, because it may be restored. */
+export function refreshDeckReference(
+  stored: Pick<DeckReference, "deckId">,
+  { deckId, deckNameText, cardSystem }: DeckReference,
+): DeckReference {
+  return { deckId: stored.deckId ?? deckId, deckNameText, cardSystem }
+}
+
 /** True if `card` names a deck of its own, and so does not follow the reading's. */
 export function hasOwnDeck(card: DeckReference, readingDeck: DeckReference): boolean {
   return card.deckId ? card.deckId !== readingDeck.deckId : Boolean(card.deckNameText)

@@ -12,7 +12,7 @@ import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { extractPlainText } from "@/lib/utils/richText"
 import { getLabelKey } from "@/lib/utils/text"
 
-import { identifyCard, identifyDeckCard, type IdentifiedCard } from "./cardIdentity"
+import { getPhotoRank, identifyCard, identifyDeckCard, type IdentifiedCard } from "./cardIdentity"
 import type { Collection } from "./collection"
 import {
   findDeck,
@@ -75,8 +75,9 @@ export function buildDeckCardRows(
   recordRowId: number,
   collection: Collection,
 ): DerivedRows {
-  const { deckKey, identity } = identifyDeckCard(collection, content)
-  const photo = { photoId: content.photo?.id ?? null, photoOrder: content.photo?.order ?? null }
+  const card = identifyDeckCard(collection, content)
+  const { deckKey, identity } = card
+  const photo = { photoId: content.photo?.id ?? null, photoOrder: getPhotoRank(content, card) }
   return {
     deckCards: [
       { recordRowId, ownerId, updatedAt: Date.parse(updatedAt), deckKey, identity, ...photo },

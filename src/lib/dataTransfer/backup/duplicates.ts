@@ -68,15 +68,23 @@ function getDrawKey({ content }: Reading): string {
   return JSON.stringify([minute, cards.length > 0 ? cards : content.interpretation])
 }
 
+/** The references to a replaced deck resolve by name, so a name of several decks pairs none. */
 function findDuplicateDecks(backupDecks: Deck[], storedDecks: Deck[]): Map<string, Duplicate> {
   const deckIndex = createDeckIndex(sortBy(backupDecks, ["createdAt"]))
+  const sharedNameDecks = new Set([backupDecks, storedDecks].flatMap(listDecksWithSharedName))
   const duplicates = new Map<string, Duplicate>()
   for (const stored of storedDecks) {
     const deck = findDeck(deckIndex, { deckId: null, deckNameText: stored.content.name })
     if (!deck || duplicates.has(deck.id)) continue
+    if (sharedNameDecks.has(deck) || sharedNameDecks.has(stored)) continue
     duplicates.set(deck.id, { stored, mergedContent: mergeDecks(deck.content, stored.content) })
   }
   return duplicates
+}
+
+function listDecksWithSharedName(decks: Deck[]): Deck[] {
+  const groups = Object.values(groupBy(decks, deck => normalizeName(deck.content.name)))
+  return groups.filter(group => group.length > 1).flat()
 }
 
 /** `backup` and `stored` have the same `getDrawKey`. */

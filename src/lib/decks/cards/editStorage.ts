@@ -8,7 +8,7 @@ import type { Language } from "@/lib/i18n/languages"
 import { identifyCard, type CardReference, type IdentifiedCard } from "@/lib/records/cardIdentity"
 import { getDisplayName, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
-import { resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
+import { isFromOtherDeck, resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
 import type { Photo } from "@/lib/records/schemas/fields"
 import type { JournalScope, WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
@@ -62,11 +62,13 @@ export function saveCardPhoto(
 ): Promise<Photo | null> {
   return runInTransaction(database, async transaction => {
     const { collection, card, entries } = await loadCard(transaction, reference, scope)
-    const previousPhoto = findLatestPhoto(filterByDeck(collection, entries, card.deckKey))
-    const order = previousPhoto ? previousPhoto.order + 1 : 0
+    const deckEntries = filterByDeck(collection, entries, card.deckKey)
+    const ownEntries = deckEntries.filter(entry => !isFromOtherDeck(entry.content, card))
+    const latestPhoto = findLatestPhoto(deckEntries)
+    const order = latestPhoto ? latestPhoto.order + 1 : 0
     const edit = { card, entries, photo: photo && { ...photo, order } }
     await putRecords(transaction, buildEditRecords(collection, edit, scope))
-    return previousPhoto
+    return findLatestPhoto(ownEntries) ?? latestPhoto
   })
 }
 

@@ -1,4 +1,6 @@
 import { chunk } from "es-toolkit/array/chunk"
+import { difference } from "es-toolkit/array/difference"
+import { partition } from "es-toolkit/array/partition"
 import { sortBy } from "es-toolkit/array/sortBy"
 import { uniqBy } from "es-toolkit/array/uniqBy"
 import { isEqual } from "es-toolkit/predicate/isEqual"
@@ -6,8 +8,8 @@ import { v4 as createUuid } from "uuid"
 
 import { identifyDeckCard, type IdentifiedCard } from "@/lib/records/cardIdentity"
 import type { Collection } from "@/lib/records/collection"
-import { NO_DECK, NO_DECK_KEY } from "@/lib/records/deckIdentity"
-import { buildLocalChange, createRecordMetadata } from "@/lib/records/localWrite"
+import { isFromOtherDeck, NO_DECK, NO_DECK_KEY } from "@/lib/records/deckIdentity"
+import { buildLocalChange, buildMinorChange, createRecordMetadata } from "@/lib/records/localWrite"
 import { listFormerNames, MAX_FORMER_NAME_COUNT } from "@/lib/records/schemas/deck"
 import { deckCardContentSchema, type DeckCardContent } from "@/lib/records/schemas/deckCard"
 import type { Photo } from "@/lib/records/schemas/fields"
@@ -32,26 +34,45 @@ type CardEdit = CardChanges & {
   entries: DeckCard[]
 }
 
+/** A card's entries in one deck. `inheritedEntries` are those for which `isFromOtherDeck` holds. */
+type EntryGroup = { card: IdentifiedCard; ownEntries: DeckCard[]; inheritedEntries: DeckCard[] }
+
 /**
  * The records that store `edit` and merge the card's entries: one entry in each deck, or several if
  * one cannot hold the meanings or the former names. A catalog card's meaning has no `deckId`.
+ * The entries of a deleted deck of the same name stay separate, because it may be restored.
  */
 export function buildEditRecords(
   collection: Collection,
-  { card, entries, meanings = listDistinctMeanings(entries), ...deckChanges }: CardEdit,
+  { card, entries, meanings, ...deckChanges }: CardEdit,
   scope: WriteScope,
 ): JournalRecord[] {
   const entryCards = entries.map(entry => identifyDeckCard(collection, entry.content))
   const meaningCard = card.cardKey === null ? card : { ...card, ...NO_DECK, deckKey: NO_DECK_KEY }
   const deckCards = uniqBy([card, ...entryCards, meaningCard], item => item.deckKey)
+  const groups = deckCards.map(deckCard => {
+    const [inheritedEntries, ownEntries] = partition(
+      filterByDeck(collection, entries, deckCard.deckKey),
+      entry => isFromOtherDeck(entry.content, deckCard),
+    )
+    return { card: deckCard, ownEntries, inheritedEntries }
+  })
+  const mergedEntries = difference(
+    entries,
+    groups.flatMap(group => group.inheritedEntries),
+  )
+  const mergedMeanings = meanings ?? listDistinctMeanings(mergedEntries)
 
-  return deckCards.flatMap(deckCard => {
-    const deckEntries = filterByDeck(collection, entries, deckCard.deckKey)
-    const contents = buildContents(deckCard, deckEntries, {
-      ...(deckCard === card && deckChanges),
-      meanings: deckCard.deckKey === meaningCard.deckKey ? meanings : [],
+  return groups.flatMap(group => {
+    const changes = group.card === card ? deckChanges : {}
+    const contents = buildContents(group, {
+      ...changes,
+      meanings: group.card.deckKey === meaningCard.deckKey ? mergedMeanings : [],
     })
-    return replaceEntries(deckEntries, contents, scope)
+    return [
+      ...replaceEntries(group.ownEntries, contents, scope),
+      ...clearReplacedFields(group.inheritedEntries, { ...changes, meanings }),
+    ]
   })
 }
 
@@ -84,12 +105,13 @@ export function findLatestPhoto(entries: DeckCard[]): Photo | null {
 }
 
 function buildContents(
-  card: IdentifiedCard,
-  entries: DeckCard[],
+  { card, ownEntries, inheritedEntries }: EntryGroup,
   changes: CardChanges,
 ): DeckCardContent[] {
-  const storedContents = entries.map(entry => entry.content)
-  const { formerNames = [], meanings = [], photo = findLatestPhoto(entries) } = changes
+  // Only its names identify a non-catalog card, and `card.name` may come from an inherited entry.
+  const namingEntries = card.cardKey === null ? [...ownEntries, ...inheritedEntries] : ownEntries
+  const storedContents = namingEntries.map(entry => entry.content)
+  const { formerNames = [], meanings = [], photo = findLatestPhoto(ownEntries) } = changes
   // Two devices may have given the card different names, and readings may hold either.
   const storedNames = storedContents
     .filter(content => content.formerNames.length > 0)
@@ -116,6 +138,18 @@ function buildContents(
 function mergeFormerNames(name: string, formerNames: string[]): string[] {
   const distinctNames = listFormerNames(name, formerNames)
   return distinctNames.length > 0 ? distinctNames : formerNames.slice(0, 1)
+}
+
+/** Clears the meanings that `changes` replace and the photo that they remove. Omits unchanged entries. */
+function clearReplacedFields(entries: DeckCard[], { meanings, photo }: CardChanges): DeckCard[] {
+  return entries.flatMap(entry => {
+    const content = {
+      ...entry.content,
+      ...(meanings && { meaning: null }),
+      ...(photo === null && { photo }),
+    }
+    return isEqual(entry.content, content) ? [] : buildMinorChange({ ...entry, content })
+  })
 }
 
 /** Writes `contents` over `entries`. Unchanged entries are omitted, and surplus ones are deleted. */
