@@ -3,6 +3,7 @@ import { runInTransaction } from "@/lib/database/operations"
 import { refreshReferences } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { saveRecord } from "@/lib/records/localWrite"
+import { preserveNoteDate } from "@/lib/records/outcomeNotes"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope, OwnerScope, WriteScope } from "@/lib/records/scope"
 import { findLiveRecord } from "@/lib/records/storage"
@@ -44,6 +45,12 @@ export function saveReading(
 ): Promise<Reading> {
   return runInTransaction(database, async transaction => {
     const content = refreshReferences(await loadCollection(transaction, scope), edit.content)
+    if (edit.baseVersion && content.followUpDate && content.outcome) {
+      const stored = await findReading(transaction, edit.id, scope)
+      if (stored?.content.outcome === content.outcome) {
+        content.outcome = preserveNoteDate(stored, scope.now).content.outcome
+      }
+    }
     return saveRecord(transaction, "reading", { ...edit, content }, scope)
   })
 }

@@ -1,12 +1,16 @@
 import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { countCodePoints } from "@/lib/utils/text"
 
-import type { Reading } from "./types"
+import { MAX_OUTCOME_LENGTH } from "./schemas/reading"
+import type { JournalRecord, Reading } from "./types"
 
 // The capture group keeps each date in the result of `split`.
 const DATE_HEADING = /^(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))$/m
 
 /** `date` is "YYYY-MM-DD". It is null for text that precedes the first date heading. */
 type OutcomeNote = { date: string | null; text: string }
+
+type ReadingVersion = Pick<Reading, "content" | "updatedAt">
 
 /** An outcome is plain text in which each note follows a line that holds only its date. */
 export function parseOutcomeNotes(outcome: string | null): OutcomeNote[] {
@@ -31,13 +35,30 @@ export function appendOutcomeNote(outcome: string, text: string, date: string): 
  * `followUpDate`, unless the last note was written on or after it. An undated note, from an import
  * or from schema version 1, counts as written at `updatedAt`.
  */
-export function getPendingFollowUpDate({
-  content: { followUpDate, outcome, utcOffsetMinutes },
-  updatedAt,
-}: Pick<Reading, "content" | "updatedAt">): string | null {
+export function getPendingFollowUpDate(reading: ReadingVersion): string | null {
+  const { followUpDate, outcome } = reading.content
   const lastNote = followUpDate && parseOutcomeNotes(outcome).at(-1)
   if (!lastNote) return followUpDate
-  const noteDate =
-    lastNote.date ?? formatIsoDate(getRecordedTime({ occurredAt: updatedAt, utcOffsetMinutes }))
-  return noteDate < followUpDate ? followUpDate : null
+  return (lastNote.date ?? getUpdateDate(reading)) < followUpDate ? followUpDate : null
+}
+
+/**
+ * Call it before `record` gets a version dated `now`. If that alone would end a pending follow-up,
+ * the undated note gets a heading with the date of `updatedAt`, provided that the heading fits.
+ */
+export function preserveNoteDate<Stored extends JournalRecord>(record: Stored, now: Date): Stored {
+  if (record.recordType !== "reading" || !record.content) return record
+  const reading = { content: record.content, updatedAt: record.updatedAt }
+  const endsFollowUp =
+    getPendingFollowUpDate(reading) !== null &&
+    getPendingFollowUpDate({ ...reading, updatedAt: now.toISOString() }) === null
+  if (!endsFollowUp) return record
+
+  const outcome = `${getUpdateDate(reading)}\n${reading.content.outcome}`
+  if (countCodePoints(outcome) > MAX_OUTCOME_LENGTH) return record
+  return { ...record, content: { ...reading.content, outcome } }
+}
+
+function getUpdateDate({ content: { utcOffsetMinutes }, updatedAt }: ReadingVersion): string {
+  return formatIsoDate(getRecordedTime({ occurredAt: updatedAt, utcOffsetMinutes }))
 }

@@ -3,6 +3,7 @@ import { partition } from "es-toolkit/array/partition"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { preserveNoteDate } from "@/lib/records/outcomeNotes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 import { createNextVersion, isImportVersion, markAsImport } from "@/lib/records/version"
@@ -23,7 +24,8 @@ export function importReadings(
   const maxCreatedAt = getFreeWindowStart(scope.now).toISOString()
 
   function listWrites(match: RowMatch): Write[] {
-    const { record, changes, isDeleted } = match
+    const { changes, isDeleted } = match
+    const record = match.record && preserveNoteDate(match.record, scope.now)
     if (isDeleted && !request.includesDeleted) return []
     if (!record?.content || !(changes || isDeleted))
       return [{ record: buildNewRecord(match, maxCreatedAt, scope), previousContent: null }]

@@ -4,6 +4,7 @@ import { deleteDeck } from "@/lib/decks/deletion"
 import { deleteUnreferencedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
 import { parseDraftPhotoIds } from "@/lib/records/drafts/storage"
 import { buildLocalChange, buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
+import { preserveNoteDate } from "@/lib/records/outcomeNotes"
 import { listPhotoIds } from "@/lib/records/recordTypes"
 import { parseRecordRow } from "@/lib/records/rows"
 import { isInOwnerScope, type JournalScope, type WriteScope } from "@/lib/records/scope"
@@ -25,7 +26,7 @@ export function deleteRecords(
       if (record.recordType === "deck") {
         deletedIds.push(...(await deleteDeck(transaction, record, scope)))
       } else {
-        await deleteRecord(transaction, record, scope)
+        await deleteRecord(transaction, preserveNoteDate(record, scope.now), scope)
         deletedIds.push(record.id)
       }
     }

@@ -3,6 +3,7 @@ import { runInTransaction } from "@/lib/database/operations"
 import { normalizeName } from "@/lib/utils/text"
 
 import { buildMinorChange, deleteRecord, saveRecord } from "../localWrite"
+import { preserveNoteDate } from "../outcomeNotes"
 import { parseRecordRow, selectLiveRecords } from "../rows"
 import { MAX_LABEL_LENGTH } from "../schemas/reading"
 import type { OwnerScope, WriteScope } from "../scope"
@@ -59,9 +60,11 @@ async function assignUniqueName(database: Database, spread: Spread): Promise<Spr
  */
 export function chooseVersion(
   database: Database,
-  { chosen, other }: VersionChoice,
+  choice: VersionChoice,
   scope: WriteScope,
 ): Promise<string> {
+  const chosen = preserveNoteDate(choice.chosen, scope.now)
+  const other = preserveNoteDate(choice.other, scope.now)
   return runInTransaction(database, async transaction => {
     const isCopyChosen = chosen.conflictSourceId === other.id
     const copy = isCopyChosen ? chosen : other
