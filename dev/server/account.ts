@@ -45,6 +45,7 @@ export function copyAccount(account: Account): Account {
 
 export function storeRecord(account: Account, record: SyncRecord): void {
   account.latestRevision += 1
+  account.mutationLog.add(`${record.id} ${record.mutationId}`)
   // Deleting first moves the entry to the end of the map.
   account.entries.delete(record.id)
   account.entries.set(record.id, {

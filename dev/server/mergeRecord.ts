@@ -1,17 +1,29 @@
 import { v5 as deriveUuid } from "uuid"
 
 import type { SyncRecord } from "@/lib/api/types"
-import { hasOwnContent } from "@/lib/records/conflicts/ownContent"
+import { isEqualExceptMinorFields, mergeMinorFields } from "@/lib/records/minorFields"
 import { applyRecordDefaults } from "@/lib/records/recordTypes"
 
 import { storeRecord, type Account } from "./account"
 
 /** Applies the conflict rules of docs/sync.md, and returns the stored record. */
 export function mergeRecord(account: Account, incoming: SyncRecord): SyncRecord {
-  const { id, mutationId, ancestorMutationIds } = incoming
-  const stored = account.entries.get(id)?.record
-  if (stored && account.mutationLog.has(`${id} ${mutationId}`)) return stored
+  const stored = account.entries.get(incoming.id)?.record
+  const isReplay = stored && account.mutationLog.has(`${incoming.id} ${incoming.mutationId}`)
+  if (!isReplay) mergeVersion(account, stored, incoming)
 
+  const winner = account.entries.get(incoming.id)?.record ?? incoming
+  const merged = mergeMinorFields(mergeMinorFields(winner, stored ?? winner), incoming)
+  if (merged !== winner) storeRecord(account, merged)
+  return merged
+}
+
+function mergeVersion(
+  account: Account,
+  stored: SyncRecord | undefined,
+  incoming: SyncRecord,
+): void {
+  const { id, mutationId, ancestorMutationIds } = incoming
   if (!stored || ancestorMutationIds.includes(stored.mutationId)) {
     storeRecord(account, incoming)
   } else if (Date.parse(incoming.updatedAt) > Date.parse(stored.updatedAt)) {
@@ -27,7 +39,6 @@ export function mergeRecord(account: Account, incoming: SyncRecord): SyncRecord 
     const copy = account.entries.get(deriveUuid(ancestorId, id))?.record
     if (copy?.mutationId === ancestorId) storeRecord(account, createTombstone(copy))
   }
-  return account.entries.get(id)?.record ?? incoming
 }
 
 function storeConflictCopy(account: Account, loser: SyncRecord, winner: SyncRecord): void {
@@ -35,8 +46,8 @@ function storeConflictCopy(account: Account, loser: SyncRecord, winner: SyncReco
   const id = deriveUuid(loser.mutationId, loser.id)
   const loserContent = applyRecordDefaults(loser.recordType, loser.content)
   const winnerContent = winner.content && applyRecordDefaults(loser.recordType, winner.content)
-  if (account.entries.has(id) || !hasOwnContent(loserContent, winnerContent)) return
-  storeRecord(account, { ...loser, id, conflictSourceId: loser.id })
+  if (winnerContent && isEqualExceptMinorFields(loserContent, winnerContent)) return
+  if (!account.entries.has(id)) storeRecord(account, { ...loser, id, conflictSourceId: loser.id })
 }
 
 function createTombstone(copy: SyncRecord): SyncRecord {

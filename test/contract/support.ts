@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto"
 
+import { mapValues } from "es-toolkit/object/mapValues"
+
 import { createAuthorizedClient } from "@/lib/account/authorizedClient"
 import type { ApiSchemas, SendRequest } from "@/lib/api/types"
+import type { MinorFields } from "@/lib/records/minorFields"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { createNextVersion } from "@/lib/records/version"
 import { buildReadingContent, NOW } from "@test/factories"
@@ -29,4 +32,13 @@ export function buildRecord(content: Partial<ReadingContent> = {}): ReadingRecor
 export function buildEdit(baseRecord: ReadingRecord, notes: string, delayMs = 0): ReadingRecord {
   const version = createNextVersion(baseRecord, new Date(NOW.getTime() + delayMs))
   return { ...baseRecord, ...version, content: { ...baseRecord.content, notes } }
+}
+
+export function buildMinorChange(
+  record: ReadingRecord,
+  changes: Partial<MinorFields>,
+  delayMs: number,
+): ReadingRecord {
+  const minorChangeTimes = mapValues(changes, () => new Date(NOW.getTime() + delayMs).toISOString())
+  return { ...record, minorChangeTimes, content: { ...record.content, ...changes } }
 }

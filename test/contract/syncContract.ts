@@ -4,7 +4,13 @@ import { pullRecords, pushRecords, SCHEMA_VERSION } from "@/lib/api/syncRoutes"
 import type { SendRequest, SyncRecord } from "@/lib/api/types"
 import { NOW, buildCard } from "@test/factories"
 
-import { buildEdit, buildRecord, createAccountClient, type ContractServer } from "./support"
+import {
+  buildEdit,
+  buildMinorChange,
+  buildRecord,
+  createAccountClient,
+  type ContractServer,
+} from "./support"
 
 export function describeSyncContract(server: ContractServer): void {
   const original = buildRecord({ notes: "original" })
@@ -71,20 +77,48 @@ export function describeSyncContract(server: ContractServer): void {
     expect(await listLiveNotes()).toEqual(expectedNotes)
   })
 
-  it.each([
-    [{ isFavorite: true }, ["original"]],
-    [{ outcome: null }, ["original", "original (copy)"]],
-    [{ isFavorite: true, tags: [] }, ["original", "original (copy)"]],
-    [{ isFavorite: true, outcome: "rewritten" }, ["original", "original (copy)"]],
-  ])("merges the change %j with a later outcome note into %j", async (changes, expectedNotes) => {
-    const base = buildRecord({ notes: "original", outcome: "first", tags: ["work"] })
+  describe("a minor field", () => {
+    const favorite = buildMinorChange(original, { isFavorite: true }, 1_000)
+    const unfavorite = buildMinorChange(original, { isFavorite: false }, 2_000)
+    const postponed = buildMinorChange(original, { followUpDate: "2027-02-01" }, 3_000)
 
-    await pushInOrder(
-      { ...buildEdit(base, "", 1_000), content: { ...base.content, ...changes } },
-      { ...buildEdit(base, "", 2_000), content: { ...base.content, outcome: "first, second" } },
-    )
+    it.each([
+      ["is merged from a replay", [laterEdit, favorite], { notes: "later", isFavorite: true }],
+      ["survives a descendant", [favorite, laterEdit], { notes: "later", isFavorite: true }],
+      ["takes a later change", [favorite, unfavorite], { isFavorite: false }],
+      ["ignores an earlier change", [unfavorite, favorite], { isFavorite: false }],
+      [
+        "is not written to a purged tombstone",
+        [{ ...laterEdit, deletedAt: NOW.toISOString(), content: null }, favorite],
+        null,
+      ],
+    ])("%s", async (_rule, records, expectedContent) => {
+      await pushInOrder(...records)
 
-    expect(await listLiveNotes()).toEqual(expectedNotes)
+      const response = await pullRecords(client, { since: 0 })
+      expect(response.records).toMatchObject([{ content: expectedContent }])
+    })
+
+    it("is merged with its time, independently of the other field", async () => {
+      await pushInOrder(favorite, postponed)
+
+      expect((await pullRecords(client, { since: 1 })).records).toEqual([
+        {
+          ...original,
+          content: { ...original.content, isFavorite: true, followUpDate: "2027-02-01" },
+          minorChangeTimes: {
+            isFavorite: "2027-01-08T09:00:01.000Z",
+            followUpDate: "2027-01-08T09:00:03.000Z",
+          },
+        },
+      ])
+    })
+
+    it("makes no copy of a concurrent version that is otherwise equal", async () => {
+      await pushInOrder(laterEdit, buildEdit(favorite, "later"))
+
+      expect(await listLiveNotes()).toEqual(["later"])
+    })
   })
 
   describe("the tombstone of a superseded copy", () => {

@@ -24,7 +24,7 @@ export async function findViolations(
   email: string,
   freshDevice: SyncDevice,
 ): Promise<string[]> {
-  const { actors, textStates, hasServerRestore } = simulation
+  const { actors, textStates, favoriteIds, deletedIds, hasServerRestore } = simulation
   const violations: string[] = []
   const expectedState = await loadDeviceState(freshDevice)
   checkShownOwner(simulation, { ownerName: email }, await listShownRecords(freshDevice))
@@ -39,6 +39,14 @@ export async function findViolations(
     const occurrenceCount = visibleTexts.filter(visibleText => visibleText === text).length
     if (state.ownerName === email && !isExpectedCount(occurrenceCount, state)) {
       violations.push(`${state.status} "${text}" is visible ${occurrenceCount} times`)
+    }
+  }
+
+  for (const { id, recordType, conflictSourceId, content } of expectedState.records) {
+    // A purged tombstone has no minor fields, and the server can delete a conflict copy.
+    const canBeLost = hasServerRestore || deletedIds.has(id) || conflictSourceId !== null
+    if (recordType === "reading" && favoriteIds.has(id) && !content.isFavorite && !canBeLost) {
+      violations.push(`"${content.notes}" has lost isFavorite`)
     }
   }
 

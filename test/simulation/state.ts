@@ -57,6 +57,9 @@ export type Simulation = {
   delayedRequests: HttpRequest[]
   /** Each save writes a unique text. */
   textStates: Map<string, TextState>
+  /** The readings on which `isFavorite` was set. No action clears it. */
+  favoriteIds: Set<string>
+  deletedIds: Set<string>
 }
 
 export async function createSimulation(apiUrl: string, seed: number): Promise<Simulation> {
@@ -92,5 +95,7 @@ export async function createSimulation(apiUrl: string, seed: number): Promise<Si
     hasServerRestore: random.getBoolean(SERVER_RESTORE_PROBABILITY),
     delayedRequests: [],
     textStates: new Map(),
+    favoriteIds: new Set(),
+    deletedIds: new Set(),
   }
 }

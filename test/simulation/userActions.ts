@@ -1,10 +1,14 @@
 import { randomUUID } from "node:crypto"
 
+import { pick } from "es-toolkit/object/pick"
+
 import { RETENTION_MS } from "@/lib/journal/recentlyDeleted/deletions"
 import { restoreRecords } from "@/lib/journal/recentlyDeleted/storage"
 import { findProfile, saveProfileChanges } from "@/lib/profile/storage"
 import { deleteRecord, saveRecord } from "@/lib/records/localWrite"
+import { MINOR_FIELDS } from "@/lib/records/minorFields"
 import { ARCHETYPES, PACES } from "@/lib/records/schemas/profile"
+import { findRecord } from "@/lib/records/storage"
 import type { RecordEdit } from "@/lib/records/types"
 
 import { checkShownOwner } from "./invariants"
@@ -20,6 +24,11 @@ import type { Actor, Simulation } from "./state"
 
 // A small journal makes concurrent edits of one record likely.
 const MAX_CREATED_RECORD_COUNT = 2
+const MINOR_CHANGES = [
+  { isFavorite: true },
+  { followUpDate: "2027-02-01" },
+  { followUpDate: "2027-03-01" },
+]
 
 export async function createRecord(simulation: Simulation, actor: Actor): Promise<void> {
   if (!actor.isWriter) return
@@ -66,6 +75,19 @@ export async function restoreDeletedRecord(
   state.isRestored = true
 }
 
+/** Any actor can do this, because it must neither change a text's status nor make a conflict copy. */
+export async function changeMinorField(
+  { random, favoriteIds }: Simulation,
+  { device }: Actor,
+): Promise<void> {
+  const readings = await device.listReadings()
+  if (readings.length === 0) return
+  const reading = random.pickUniform(readings)
+  const changes = random.pickUniform(MINOR_CHANGES)
+  if (changes.isFavorite) favoriteIds.add(reading.id)
+  await device.saveMinorChange(reading, changes)
+}
+
 export async function editProfile({ random }: Simulation, actor: Actor): Promise<void> {
   const { keyValueStorage, session } = actor.device
   const profile = actor.isSignedIn && (await findProfile(keyValueStorage, session.userId))
@@ -78,7 +100,7 @@ export async function editProfile({ random }: Simulation, actor: Actor): Promise
 }
 
 function closeOpenRecord(
-  { textStates }: Simulation,
+  { textStates, deletedIds }: Simulation,
   actor: Actor,
   status: "replaced" | "deleted",
 ): SimulatedRecord | null {
@@ -87,7 +109,10 @@ function closeOpenRecord(
   const state = textStates.get(getText(record))!
   // A restored text has several versions, and this change may not descend from all of them.
   state.status = state.isRestored || state.status === "undetermined" ? "undetermined" : status
-  if (status === "deleted") state.deletionCount += 1
+  if (status === "deleted") {
+    state.deletionCount += 1
+    deletedIds.add(record.id)
+  }
   actor.openRecord = null
   return record
 }
@@ -100,6 +125,11 @@ async function saveNewText(
 ): Promise<void> {
   const text = `text ${textStates.size}`
   textStates.set(text, { ownerName, status: "current", deletionCount: 0 })
-  const content = CONTENT_BUILDERS[recordType](text)
+  // As in `rebaseDraft`, the edit keeps the stored MINOR_FIELDS.
+  const stored = await findRecord(device.database, edit.id)
+  const content = {
+    ...CONTENT_BUILDERS[recordType](text),
+    ...pick<Record<string, unknown>, string>(stored?.content ?? {}, MINOR_FIELDS),
+  }
   await saveRecord(device.database, recordType, { ...edit, content }, await device.getScope())
 }

@@ -15,7 +15,8 @@ import type { HttpRequest, SendRequest } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
 import { listReadings } from "@/lib/journal/storage"
 import { createLogger } from "@/lib/logging/createLogger"
-import { deleteRecord } from "@/lib/records/localWrite"
+import { deleteRecord, saveMinorChange } from "@/lib/records/localWrite"
+import type { MinorFields } from "@/lib/records/minorFields"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope } from "@/lib/records/scope"
 import { findRecord } from "@/lib/records/storage"
@@ -142,6 +143,10 @@ export class SyncDevice implements Device {
 
   async editReading(baseReading: Reading, changes: Partial<ReadingContent>): Promise<Reading> {
     return editReading(this.database, baseReading, changes, await this.getScope())
+  }
+
+  async saveMinorChange(reading: Reading, changes: Partial<MinorFields>): Promise<void> {
+    await saveMinorChange(this.database, reading, changes, await this.getScope())
   }
 
   async deleteReading(baseReading: Reading): Promise<void> {

@@ -3,7 +3,6 @@ import { partition } from "es-toolkit/array/partition"
 import { runMaintenance } from "@/lib/account/maintenance"
 import { findReadingQuota } from "@/lib/billing/storage"
 import { chooseVersion, keepConflictCopy } from "@/lib/records/conflicts/storage"
-import { saveMinorChange } from "@/lib/records/localWrite"
 import { isConflictCopy } from "@/lib/records/version"
 import { subtractDaysFromNow } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"
@@ -81,27 +80,6 @@ it.each([
     await secondDevice.runCycle()
 
     expect(await (await downloadAccount(server.url, email)).listNotes()).toEqual(["offline edit"])
-  },
-)
-
-it.each([
-  ["minor change", { followUpDate: "2027-02-01" }],
-  ["outcome", { followUpDate: "2027-02-01" }],
-  ["outcome", { isFavorite: true }],
-])(
-  "keeps an outcome in place with no copy (%s pushed first, change %j)",
-  async (first, changes) => {
-    const { phone, tablet, reading } = await createSyncedPair(server.url)
-    tablet.clock.advanceTime(60_000)
-    await tablet.editReading(reading, { outcome: "It went well" })
-    phone.clock.advanceTime(120_000)
-    await saveMinorChange(phone.database, reading, changes, await phone.getScope())
-
-    await (first === "outcome" ? runCycles(tablet, phone) : runCycles(phone, tablet, phone))
-
-    expect(await phone.listReadings()).toMatchObject([
-      { id: reading.id, content: { outcome: "It went well" } },
-    ])
   },
 )
 

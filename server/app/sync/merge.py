@@ -2,6 +2,7 @@
 
 Saved text is lost only when a descendant version replaces or deletes it. `updated_at` decides which
 of two concurrent versions keeps the record's id; the other one becomes a conflict copy.
+MINOR_FIELDS hold no text and are not part of a version: each takes its latest change.
 """
 
 from collections.abc import Iterable
@@ -11,10 +12,9 @@ from typing import NamedTuple
 from uuid import UUID, uuid5
 
 from app.sync.fields import format_timestamp
-from app.sync.records import SyncRecord
+from app.sync.records import MinorChangeTimes, SyncRecord
 
-# The fields of a minor change. They hold no text, so a difference in them needs no conflict copy.
-MINOR_FIELDS = {"follow_up_date", "is_favorite"}
+MINOR_FIELDS = frozenset(MinorChangeTimes.model_fields)
 
 
 class Mutation(NamedTuple):
@@ -56,19 +56,48 @@ def merge_records(
     """Return the state after applying `incoming_records` in order. No argument is modified."""
     state = MergeState(dict(initial_state.records), set(initial_state.mutation_log))
     for incoming in incoming_records:
-        if state.is_replay(incoming):
-            continue
         stored = state.records.get(incoming.id)
-        if stored is None or stored.mutation_id in incoming.ancestor_mutation_ids:
-            state.store_record(incoming)
-        elif incoming.updated_at > stored.updated_at:
-            state.store_record(incoming)
-            _store_conflict_copy(state, loser=stored, winner=incoming)
-        else:
-            state.log_mutation(incoming)
-            _store_conflict_copy(state, loser=incoming, winner=stored)
-        _supersede_ancestors(state, incoming, now)
+        if not state.is_replay(incoming):
+            _merge_version(state, stored, incoming)
+            _supersede_ancestors(state, incoming, now)
+        if stored is not None:
+            _merge_minor_fields(state, stored)
+            _merge_minor_fields(state, incoming)
     return state
+
+
+def _merge_version(state: MergeState, stored: SyncRecord | None, incoming: SyncRecord) -> None:
+    if stored is None or stored.mutation_id in incoming.ancestor_mutation_ids:
+        state.store_record(incoming)
+    elif incoming.updated_at > stored.updated_at:
+        state.store_record(incoming)
+        _store_conflict_copy(state, loser=stored, winner=incoming)
+    else:
+        state.log_mutation(incoming)
+        _store_conflict_copy(state, loser=incoming, winner=stored)
+
+
+def _merge_minor_fields(state: MergeState, source: SyncRecord) -> None:
+    """Apply the later minor changes of `source` to the current record, which keeps its version."""
+    if source.record_type != "reading" or not source.minor_change_times or not source.content:
+        return
+    current = state.records[source.id]
+    if current.record_type != "reading" or not current.content:
+        return
+    times = current.minor_change_times or MinorChangeTimes()
+    later_times = {
+        name: time
+        for name, time in source.minor_change_times
+        if time and time > (getattr(times, name) or "")
+    }
+    if later_times:
+        values = {name: getattr(source.content, name) for name in later_times}
+        update = {
+            "content": current.content.model_copy(update=values),
+            "minor_change_times": times.model_copy(update=later_times),
+        }
+        merged = current.model_copy(update=update)
+        state.records[merged.id] = state.changed_records[merged.id] = merged
 
 
 def _store_conflict_copy(state: MergeState, loser: SyncRecord, winner: SyncRecord) -> None:
@@ -80,21 +109,10 @@ def _store_conflict_copy(state: MergeState, loser: SyncRecord, winner: SyncRecor
 
 
 def _has_own_content(loser: SyncRecord, winner: SyncRecord) -> bool:
-    """Return False if `loser` equals `winner` except in MINOR_FIELDS.
-
-    Also False for a minor change if `winner` only appended to `outcome`.
-    """
-    names = {
-        name for name, value in loser.content or () if value != getattr(winner.content, name, None)
-    }
-    # Without a minor change, the shorter outcome is a removal.
-    if names & MINOR_FIELDS and _get_outcome(winner).startswith(_get_outcome(loser)):
-        names.discard("outcome")
-    return bool(names - MINOR_FIELDS)
-
-
-def _get_outcome(record: SyncRecord) -> str:
-    return getattr(record.content, "outcome", None) or ""
+    return any(
+        name not in MINOR_FIELDS and value != getattr(winner.content, name, None)
+        for name, value in loser.content or ()
+    )
 
 
 def _supersede_ancestors(state: MergeState, incoming: SyncRecord, now: datetime) -> None:

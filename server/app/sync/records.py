@@ -38,8 +38,16 @@ class BaseRecord(RecordModel, Generic[ContentT]):
         return self
 
 
+class MinorChangeTimes(RecordModel):
+    """When each content field of the same name last changed. The later change wins a merge."""
+
+    follow_up_date: Timestamp | None = None
+    is_favorite: Timestamp | None = None
+
+
 class ReadingRecord(BaseRecord[ReadingContent]):
     record_type: Literal["reading"]
+    minor_change_times: Annotated[MinorChangeTimes | None, SinceVersion2] = None
 
 
 class DeckRecord(BaseRecord[DeckContent]):

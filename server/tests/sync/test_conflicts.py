@@ -25,9 +25,9 @@ COPY = LOSER | {
 
 @pytest.fixture(params=[list, reversed], ids=["in order", "in reverse order"])
 def push_concurrent_versions(request, device):
-    def push_versions(*versions):
+    def push_versions(*versions, **fields):
         for version in request.param(versions):
-            device.push_records(version)
+            device.push_records(version, **fields)
 
     return push_versions
 
@@ -41,16 +41,16 @@ def test_later_version_wins_and_loser_becomes_conflict_copy(device, push_concurr
     }
 
 
-@pytest.mark.parametrize("outcome", [None, "first note"])
-def test_minor_change_that_loses_to_an_outcome_note_gets_no_copy(
-    device, push_concurrent_versions, outcome
-):
-    base = build_reading(outcome=outcome)
-    winner = edit_record(base, LATER_TIME, outcome="first note, second note")
+def test_minor_change_is_merged_into_a_concurrent_version(device, push_concurrent_versions):
+    times = {"minorChangeTimes": {"isFavorite": EARLIER_TIME}}
+    favorite = BASE | times | {"content": BASE["content"] | {"isFavorite": True}}
 
-    push_concurrent_versions(edit_record(base, EARLIER_TIME, followUpDate="2025-05-01"), winner)
+    push_concurrent_versions(favorite, WINNER, schemaVersion=2)
 
-    assert device.pull_records() == [winner | {"ancestorMutationIds": []}]
+    content = WINNER["content"] | {"isFavorite": True}
+    assert device.pull_records(schemaVersion=2) == [
+        WINNER | times | {"ancestorMutationIds": [], "content": content}
+    ]
 
 
 @pytest.mark.parametrize(

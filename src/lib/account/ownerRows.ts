@@ -1,3 +1,4 @@
+import { keyBy } from "es-toolkit/array/keyBy"
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
@@ -5,9 +6,10 @@ import { selectJsonValues } from "@/lib/database/operations"
 import { rebuildDerivedRows } from "@/lib/records/derivedStorage"
 import { detachDraft, moveDraft } from "@/lib/records/drafts/storage"
 import { buildUnsyncedFields } from "@/lib/records/localWrite"
-import { parseRecordRow } from "@/lib/records/rows"
+import { mergeMinorFields } from "@/lib/records/minorFields"
+import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import { putRecords, removeRecords } from "@/lib/records/storage"
-import type { RecordType } from "@/lib/records/types"
+import type { JournalRecord, RecordType } from "@/lib/records/types"
 
 const OWNER_TABLES = [
   "drafts",
@@ -78,9 +80,14 @@ async function transferRecords(
   // A backup restore can give both owners the same version under different ids.
   const targetVersions = records.select("mutationId").where("ownerId", "=", targetOwnerId)
   const duplicates = await selectedRecords
-    .select("id")
+    .selectAll()
     .where("mutationId", "in", targetVersions)
     .execute()
+  await transferMinorChanges(
+    transaction,
+    duplicates.flatMap(row => (row.minorChangeTimesJson ? parseRecordRow(row) : [])),
+    targetOwnerId,
+  )
   await removeRecords(
     transaction,
     duplicates.map(row => row.id),
@@ -99,6 +106,24 @@ async function transferRecords(
     transaction,
     remainingRows.map(row => row.rowId),
   )
+}
+
+/** Merges each of `sourceRecords` into the target owner's record with the same `mutationId`. */
+async function transferMinorChanges(
+  transaction: Database,
+  sourceRecords: JournalRecord[],
+  targetOwnerId: string,
+): Promise<void> {
+  const sourcesByMutationId = keyBy(sourceRecords, record => record.mutationId)
+  const rows = await selectLiveRecords(transaction, "reading", { userId: targetOwnerId })
+    .where("mutationId", "in", selectJsonValues(Object.keys(sourcesByMutationId)))
+    .execute()
+  const mergedRecords = rows.flatMap(row => {
+    const target = parseRecordRow(row)
+    const merged = mergeMinorFields(target, sourcesByMutationId[row.mutationId] ?? target)
+    return merged === target ? [] : { ...merged, ...buildUnsyncedFields(targetOwnerId) }
+  })
+  await putRecords(transaction, mergedRecords)
 }
 
 async function transferDrafts(

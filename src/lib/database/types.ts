@@ -17,6 +17,7 @@ export type RecordsTable = {
   syncState: "local" | "pending" | "synced" | "failed"
   syncErrorCode: string | null
   contentJson: string | null
+  minorChangeTimesJson: string | null
 }
 
 /** Derived from `records`: the filter and sort columns of each live reading. */

@@ -1,6 +1,12 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 
+import {
+  isEqualExceptMinorFields,
+  listChangedMinorFields,
+  type MinorChangeTimes,
+  type MinorFields,
+} from "./minorFields"
 import { RECORD_TYPES } from "./recordTypes"
 import { getOwnerId, GUEST_OWNER_ID, type OwnerScope, type WriteScope } from "./scope"
 import { findLiveRecord, findRecord, putRecords } from "./storage"
@@ -10,13 +16,11 @@ import type {
   RecordEdit,
   RecordType,
   JournalRecord,
-  RecordBody,
+  Reading,
   RecordMetadata,
-  RecordVersion,
 } from "./types"
-import { createNextVersion } from "./version"
+import { createNextVersion, getNextTimestamp } from "./version"
 
-type RecordChange = { id: string } & RecordVersion & RecordBody
 type LocalFields = Pick<RecordMetadata, "ownerId" | "syncState" | "syncErrorCode">
 
 /** An account's change is queued for sync even after its session has expired. */
@@ -33,63 +37,97 @@ export function createRecordMetadata(id: string, ownerId: string, createdAt: Dat
   return { id, ...createNextVersion(null, createdAt), ...buildUnsyncedFields(ownerId) }
 }
 
-/** Stores a change made on this device. Rejects if the record belongs to another owner. */
-function writeLocalChange<Change extends RecordChange>(
+/** Includes tombstones. Rejects if the record belongs to another owner. */
+async function findOwnRecord(
   database: Database,
-  change: Change,
+  id: string,
   scope: OwnerScope,
-): Promise<Change & LocalFields> {
-  return runInTransaction(database, async transaction => {
-    const storedRecord = await findRecord(transaction, change.id)
-    const record = { ...change, ...buildUnsyncedFields(getOwnerId(scope)) }
-    if (storedRecord && storedRecord.ownerId !== record.ownerId) {
-      throw new Error(`Record ${change.id} is outside the owner scope`)
-    }
-    await putRecords(transaction, [record])
-    return record
-  })
+): Promise<JournalRecord | null> {
+  const record = await findRecord(database, id)
+  if (record && record.ownerId !== getOwnerId(scope)) {
+    throw new Error(`Record ${id} is outside the owner scope`)
+  }
+  return record
 }
 
 /** `baseRecord` is the version that was on screen when the confirmation opened. */
-export async function deleteRecord(
+export function deleteRecord(
   database: Database,
   baseRecord: JournalRecord,
   scope: WriteScope,
 ): Promise<void> {
-  const version = createNextVersion(baseRecord, scope.now)
-  const tombstone = { ...baseRecord, ...version, deletedAt: scope.now.toISOString() }
-  await writeLocalChange(database, tombstone, scope)
+  return runInTransaction(database, async transaction => {
+    await findOwnRecord(transaction, baseRecord.id, scope)
+    const record = buildLocalChange({ ...baseRecord, ownerId: getOwnerId(scope) }, scope.now)
+    await putRecords(transaction, [{ ...record, deletedAt: scope.now.toISOString() }])
+  })
 }
 
-/** Validates `edit.content`, and stores it as the version that follows `edit.baseVersion`. */
+/**
+ * Validates `edit.content`, and stores it as the version that follows `edit.baseVersion`. A change
+ * to MINOR_FIELDS alone keeps the stored version.
+ */
 export async function saveRecord<Type extends RecordType>(
   database: Database,
   recordType: Type,
   edit: RecordEdit<ContentByType[Type]>,
   scope: WriteScope,
 ): Promise<LiveRecord<Type>> {
+  const { id, baseVersion } = edit
   const content = RECORD_TYPES[recordType].schema.parse(edit.content)
-  const version = createNextVersion(edit.baseVersion, scope.now)
-  const change = { ...version, id: edit.id, recordType, content } as RecordChange
-  return (await writeLocalChange(database, change, scope)) as LiveRecord<Type>
+  return runInTransaction(database, async transaction => {
+    const stored = await findOwnRecord(transaction, id, scope)
+    const keepsVersion = stored !== null && isMinorChange(stored, { ...edit, content })
+    const record = {
+      ...(keepsVersion ? stored : createNextVersion(baseVersion, scope.now)),
+      ...buildUnsyncedFields(getOwnerId(scope)),
+      id,
+      recordType,
+      content,
+      minorChangeTimes: stored ? updateMinorChangeTimes(stored, content, scope.now) : undefined,
+    } as LiveRecord<Type>
+    await putRecords(transaction, [record as JournalRecord])
+    return record
+  })
 }
 
-/**
- * Applies `changes` that write no text, such as `followUpDate` or `isFavorite`, to the stored
- * version of `record`. They never displace a concurrent edit: see `buildMinorChange`.
- */
-export function saveMinorChange<Type extends RecordType>(
+/** Applies `changes` to the stored version of `record`. Does nothing if that has been deleted. */
+export function saveMinorChange(
   database: Database,
-  record: { recordType: Type; id: string },
-  changes: Partial<ContentByType[Type]>,
-  scope: OwnerScope,
+  record: Pick<Reading, "recordType" | "id">,
+  changes: Partial<MinorFields>,
+  scope: WriteScope,
 ): Promise<void> {
   return runInTransaction(database, async transaction => {
-    const stored = await findLiveRecord<LiveRecord>(transaction, record, scope)
+    const stored = await findLiveRecord<Reading>(transaction, record, scope)
     if (!stored) return
-    const content = RECORD_TYPES[record.recordType].schema.parse({ ...stored.content, ...changes })
-    await putRecords(transaction, [buildMinorChange({ ...stored, content } as LiveRecord)])
+    const edit = { id: stored.id, baseVersion: stored, content: { ...stored.content, ...changes } }
+    if (isMinorChange(stored, edit)) await saveRecord(transaction, "reading", edit, scope)
   })
+}
+
+function isMinorChange(stored: JournalRecord, edit: RecordEdit<LiveRecord["content"]>): boolean {
+  return (
+    stored.mutationId === edit.baseVersion?.mutationId &&
+    stored.deletedAt === null &&
+    stored.content !== null &&
+    listChangedMinorFields(stored.content, edit.content).length > 0 &&
+    isEqualExceptMinorFields(stored.content, edit.content)
+  )
+}
+
+function updateMinorChangeTimes(
+  stored: JournalRecord,
+  content: LiveRecord["content"],
+  now: Date,
+): MinorChangeTimes | undefined {
+  let times = stored.minorChangeTimes
+  for (const field of listChangedMinorFields(stored.content ?? content, content)) {
+    const previousTime = times?.[field]
+    const time = previousTime ? getNextTimestamp(previousTime, now) : now.toISOString()
+    times = { ...times, [field]: time }
+  }
+  return times
 }
 
 /** `record` as its next version, not deleted and queued for sync. */
@@ -101,8 +139,8 @@ export function buildLocalChange<Changed extends JournalRecord>(
 }
 
 /**
- * The next version for a change that writes no text, such as postponing or starring. Its `updatedAt`
- * is 1 ms after that of `record`, so that a concurrent edit keeps the record's id.
+ * The next version for a change that writes no text, such as a restore. Its `updatedAt` is 1 ms
+ * after that of `record`, so that a concurrent edit keeps the record's id.
  */
 export function buildMinorChange<Changed extends JournalRecord>(record: Changed): Changed {
   return buildLocalChange(record, new Date(record.updatedAt))

@@ -21,6 +21,7 @@ export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
     mutationId: row.mutationId,
     ancestorMutationIds: JSON.parse(row.ancestorMutationIdsJson),
     conflictSourceId: row.conflictSourceId,
+    minorChangeTimes: row.minorChangeTimesJson ? JSON.parse(row.minorChangeTimesJson) : undefined,
     syncState: row.syncState,
     syncErrorCode: row.syncErrorCode,
     content:
@@ -42,10 +43,15 @@ export function serializeRecord(record: JournalRecord): Insertable<RecordsTable>
     mutationId: record.mutationId,
     ancestorMutationIdsJson: JSON.stringify(record.ancestorMutationIds),
     conflictSourceId: record.conflictSourceId,
+    minorChangeTimesJson: serializeMinorChangeTimes(record),
     syncState: record.syncState,
     syncErrorCode: record.syncErrorCode,
     contentJson: record.content === null ? null : JSON.stringify(record.content),
   }
+}
+
+export function serializeMinorChangeTimes({ minorChangeTimes }: JournalRecord): string | null {
+  return minorChangeTimes ? JSON.stringify(minorChangeTimes) : null
 }
 
 export function selectLiveRecords(

@@ -1,5 +1,6 @@
 import type { RecordsTable } from "@/lib/database/types"
 
+import type { MinorChangeTimes } from "./minorFields"
 import type { DeckContent } from "./schemas/deck"
 import type { DeckCardContent } from "./schemas/deckCard"
 import type { ProfileContent } from "./schemas/profile"
@@ -20,6 +21,7 @@ export type SyncState = RecordsTable["syncState"]
 
 export type RecordMetadata = RecordVersion & {
   id: string
+  minorChangeTimes?: MinorChangeTimes
   ownerId: string
   syncState: SyncState
   syncErrorCode: string | null

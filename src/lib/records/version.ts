@@ -14,16 +14,19 @@ export function createNextVersion(baseVersion: RecordVersion | null, now: Date):
       conflictSourceId: null,
     }
   }
-  // The base version may come from a device whose clock is ahead of this one.
-  const updatedAt = new Date(Math.max(now.getTime(), Date.parse(baseVersion.updatedAt) + 1))
   return {
     createdAt: baseVersion.createdAt,
-    updatedAt: updatedAt.toISOString(),
+    updatedAt: getNextTimestamp(baseVersion.updatedAt, now),
     deletedAt: null,
     mutationId: createUuid(),
     ancestorMutationIds: [...baseVersion.ancestorMutationIds, baseVersion.mutationId],
     conflictSourceId: baseVersion.conflictSourceId,
   }
+}
+
+/** Always later than `previousTimestamp`, which may come from a device whose clock is ahead. */
+export function getNextTimestamp(previousTimestamp: string, now: Date): string {
+  return new Date(Math.max(now.getTime(), Date.parse(previousTimestamp) + 1)).toISOString()
 }
 
 /** The id is derived as on the server, so that one version never gets two copies. */
@@ -50,6 +53,7 @@ export function markAsImport<Version extends RecordVersion>(version: Version): V
   return { ...version, mutationId: version.mutationId.replace(/(?<=^.{14})4/, "8") }
 }
 
-export function isImportVersion({ mutationId }: RecordVersion): boolean {
-  return /^.{14}8/.test(mutationId)
+/** False after a minor change, which is the user's edit although it keeps `mutationId`. */
+export function isImportVersion({ mutationId, minorChangeTimes }: RecordMetadata): boolean {
+  return /^.{14}8/.test(mutationId) && !minorChangeTimes
 }

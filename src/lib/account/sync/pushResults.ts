@@ -1,10 +1,11 @@
 import type { SyncRecord } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
+import { serializeMinorChangeTimes } from "@/lib/records/rows"
 import type { JournalRecord } from "@/lib/records/types"
 
 import { advanceCursor } from "./checkpointStorage"
 import type { PushOutcome } from "./pushRequest"
-import { storeReceivedRecords } from "./receivedRecords"
+import { mayDifferFromStored, storeReceivedRecords } from "./receivedRecords"
 import { loadStoredVersions, markRecordFailed, markRecordsSynced } from "./recordStorage"
 
 export async function storePushResults(
@@ -17,17 +18,20 @@ export async function storePushResults(
   const acceptedIds: string[] = []
   const replacingRecords: SyncRecord[] = []
 
-  for (const [index, { id, mutationId }] of pushedRecords.entries()) {
+  for (const [index, record] of pushedRecords.entries()) {
+    const { id, mutationId } = record
     const result = results[index]
     if (!result) throw new Error(`The push response has no result at index ${index}`)
     // A record that was edited during the request stays pending.
-    if (storedVersions.get(id)?.mutationId !== mutationId) continue
+    const stored = storedVersions.get(id)
+    if (stored?.mutationId !== mutationId) continue
+    if (stored.minorChangeTimesJson !== serializeMinorChangeTimes(record)) continue
 
     if (result.status === "rejected") {
       await markRecordFailed(transaction, id, result.errorCode)
     } else {
       acceptedIds.push(id)
-      if (result.record.mutationId !== mutationId) replacingRecords.push(result.record)
+      if (mayDifferFromStored(result.record, stored)) replacingRecords.push(result.record)
     }
   }
   await markRecordsSynced(transaction, acceptedIds)

@@ -28,7 +28,7 @@ export async function storeReceivedRecords(
   const storedVersions = await loadStoredVersions(transaction, records)
   const changedRecords = records.filter(record => {
     const stored = storedVersions.get(record.id)
-    return !stored || (stored.syncState === "synced" && stored.mutationId !== record.mutationId)
+    return !stored || (stored.syncState === "synced" && mayDifferFromStored(record, stored))
   })
   const erasedRecords: JournalRecord[] = []
   for (const { id, content } of changedRecords) {
@@ -38,4 +38,12 @@ export async function storeReceivedRecords(
   await markNewPhotosAbsent(transaction, ownerId, changedRecords)
   await putRecords(transaction, changedRecords)
   return erasedRecords
+}
+
+/** The server merges minor changes into a version without changing its `mutationId`. */
+export function mayDifferFromStored(
+  received: { mutationId: string; minorChangeTimes?: object | null },
+  stored: { mutationId: string },
+): boolean {
+  return received.mutationId !== stored.mutationId || Boolean(received.minorChangeTimes)
 }

@@ -4,7 +4,10 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { RecordsTable } from "@/lib/database/types"
 import type { SyncState } from "@/lib/records/types"
 
-type StoredVersion = Pick<Selectable<RecordsTable>, "mutationId" | "syncState">
+type StoredVersion = Pick<
+  Selectable<RecordsTable>,
+  "mutationId" | "minorChangeTimesJson" | "syncState"
+>
 
 export async function countRecordsInState(
   database: Database,
@@ -28,7 +31,7 @@ export async function loadStoredVersions(
   const ids = records.map(record => record.id)
   const rows = await database
     .selectFrom("records")
-    .select(["id", "mutationId", "syncState"])
+    .select(["id", "mutationId", "minorChangeTimesJson", "syncState"])
     .where("id", "in", ids)
     .execute()
   return new Map(rows.map(row => [row.id, row]))

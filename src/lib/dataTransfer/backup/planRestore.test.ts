@@ -78,6 +78,21 @@ describe("a reading with one id", () => {
     expect(await listTargetNotes()).toEqual(["newer"])
   })
 
+  it.each([
+    [{ isFavorite: true }, { followUpDate: "2027-02-01" }],
+    [{ isFavorite: true }, { notes: "newer" }],
+    [{ notes: "newer" }, { isFavorite: true }],
+  ])("merges the backup's change %j with the stored change %j", async (backupChange, change) => {
+    await editReading(source.database, reading, backupChange)
+    await editReading(target.database, reading, change)
+
+    expect((await restoreSource()).changeCounts).toEqual({ ...NO_CHANGES, updated: 1 })
+    expect((await restoreSource()).changeCounts).toEqual(NO_CHANGES)
+    expect(await listAllReadings(target)).toMatchObject([
+      { content: { ...backupChange, ...change } },
+    ])
+  })
+
   it("gets the photo of a descendant", async () => {
     await editReading(source.database, reading, { photos: [await storePhoto(source.services)] })
 

@@ -3,8 +3,8 @@ import { isEqual } from "es-toolkit/predicate/isEqual"
 import { v5 as createNameUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { hasOwnContent } from "@/lib/records/conflicts/ownContent"
 import { buildMinorChange, buildUnsyncedFields } from "@/lib/records/localWrite"
+import { isEqualExceptMinorFields, mergeMinorFields } from "@/lib/records/minorFields"
 import { mapRecordIds } from "@/lib/records/recordTypes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import type { JournalRecord, LiveRecord, RecordVersion } from "@/lib/records/types"
@@ -41,11 +41,28 @@ export async function planRestore(
     return tombstone ? { ...record, ...createNextVersion(tombstone, scope.now) } : record
   }
 
-  function planConflictCopy(record: LiveRecord): RestoreChange | null {
+  /** Empty if the backup or the journal has the copy. */
+  function planConflictCopy(record: LiveRecord): LiveRecord[] {
     const copy = buildConflictCopy(record)
     if (foreignIds.hiddenIds.has(copy.id)) copy.id = createNameUuid(copy.ownerId, copy.id)
-    if (backupIds.has(copy.id) || isLive(storedById.get(copy.id))) return null
-    return { kind: "different", records: [buildAddition(copy)] }
+    return backupIds.has(copy.id) || isLive(storedById.get(copy.id)) ? [] : [buildAddition(copy)]
+  }
+
+  function planMerge(record: LiveRecord, stored: LiveRecord): RestoreChange | null {
+    const isVersionKnown =
+      record.mutationId === stored.mutationId ||
+      isAncestor(record, stored) ||
+      isEqual(record.content, stored.content)
+    if (!isVersionKnown && isAncestor(stored, record)) {
+      const descendant = mergeMinorFields(buildDescendant(record, stored), stored)
+      return { kind: "updated", records: [descendant] }
+    }
+    const needsCopy = !isVersionKnown && !isEqualExceptMinorFields(record.content, stored.content)
+    const copies = needsCopy ? planConflictCopy(record) : []
+    const merged = mergeMinorFields(stored, record)
+    const updates = merged === stored ? [] : [{ ...merged, ...buildUnsyncedFields(stored.ownerId) }]
+    if (copies.length > 0) return { kind: "different", records: [...updates, ...copies] }
+    return updates.length > 0 ? { kind: "updated", records: updates } : null
   }
 
   function planRecord(record: LiveRecord): RestoreChange | null {
@@ -53,10 +70,7 @@ export async function planRestore(
     const duplicate = duplicates.get(record.id)
     if (duplicate) return planDuplicate(buildAddition(record), duplicate, scope.now)
     if (!isLive(stored)) return { kind: "new", records: [buildAddition(record)] }
-    if (isAncestor(record, stored) || isEqual(record.content, stored.content)) return null
-    if (isAncestor(stored, record))
-      return { kind: "updated", records: [buildDescendant(record, stored)] }
-    return hasOwnContent(record.content, stored.content) ? planConflictCopy(record) : null
+    return planMerge(record, stored)
   }
 
   return backupRecords.flatMap(record => planRecord(record) ?? [])

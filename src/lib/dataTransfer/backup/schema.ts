@@ -1,5 +1,6 @@
 import { z } from "zod"
 
+import { MINOR_FIELDS } from "@/lib/records/minorFields"
 import { RECORD_TYPES } from "@/lib/records/recordTypes"
 import { instantSchema } from "@/lib/records/schemas/fields"
 import { profileContentSchema } from "@/lib/records/schemas/profile"
@@ -32,6 +33,7 @@ const metadataSchema = z.object({
   mutationId: idSchema,
   ancestorMutationIds: z.array(idSchema).max(MAX_ANCESTOR_COUNT),
   conflictSourceId: idSchema.nullable(),
+  minorChangeTimes: z.partialRecord(z.enum(MINOR_FIELDS), instantSchema.nullish()).optional(),
 })
 
 type RecordSchema<Type extends RecordType> = z.ZodObject<

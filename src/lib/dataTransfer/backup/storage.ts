@@ -2,7 +2,7 @@ import { differenceBy } from "es-toolkit/array/differenceBy"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { splitIntoBatches } from "@/lib/database/operations"
-import { parseRecordRow } from "@/lib/records/rows"
+import { parseRecordRow, serializeMinorChangeTimes } from "@/lib/records/rows"
 import { getOwnerId, isInOwnerScope, type OwnerScope } from "@/lib/records/scope"
 import type { JournalRecord, LiveRecord } from "@/lib/records/types"
 import type { PhotoFileStorage } from "@/lib/services"
@@ -31,7 +31,7 @@ export async function loadForeignIds(database: Database, scope: OwnerScope): Pro
   }
 }
 
-/** What differs between a backup and the journal. A version that both have is in neither field. */
+/** What differs between a backup and the journal. A record that is equal in both is omitted. */
 type JournalDifference = {
   backupRecords: LiveRecord[]
   /** Includes tombstones. */
@@ -44,17 +44,19 @@ export async function loadDifference(
   scope: OwnerScope,
 ): Promise<JournalDifference> {
   const records = database.selectFrom("records").where(isInOwnerScope("records", scope))
-  const storedVersions = await records.select(["id", "mutationId"]).execute()
-  const getVersionKey = (version: { id: string; mutationId: string }): string =>
-    version.id + version.mutationId
+  const storedRows = await records.select(["id", "mutationId", "minorChangeTimesJson"]).execute()
+  const getStateKey = (value: (typeof storedRows)[number] | LiveRecord): string =>
+    value.id +
+    value.mutationId +
+    ("content" in value ? serializeMinorChangeTimes(value) : value.minorChangeTimesJson)
 
   const storedById = new Map<string, JournalRecord>()
-  const changedIds = differenceBy(storedVersions, backupRecords, getVersionKey).map(({ id }) => id)
+  const changedIds = differenceBy(storedRows, backupRecords, getStateKey).map(({ id }) => id)
   for (const batch of splitIntoBatches(changedIds)) {
     const rows = await records.selectAll().where("id", "in", batch).execute()
     for (const row of rows) storedById.set(row.id, parseRecordRow(row))
   }
-  return { backupRecords: differenceBy(backupRecords, storedVersions, getVersionKey), storedById }
+  return { backupRecords: differenceBy(backupRecords, storedRows, getStateKey), storedById }
 }
 
 /** Those of `photoIds` that a stored record references and that have no file. */

@@ -37,7 +37,9 @@ async function insertVersionOneRows(database: Database): Promise<void> {
   const cards = READING.content.cards.map(({ deckNameText, ...card }) => card)
   const contentJson = JSON.stringify({ ...READING.content, cards })
   const otherRows = [DECK, CARDLESS_READING, TOMBSTONE].map(serializeRecord)
-  const recordRows = [{ ...serializeRecord(READING), contentJson }, ...otherRows]
+  const recordRows = [{ ...serializeRecord(READING), contentJson }, ...otherRows].map(
+    ({ minorChangeTimesJson, ...row }) => row,
+  )
   await database.insertInto("records").values(recordRows).execute()
   await putDraft(database, DRAFT_KEY, { id: "draft", baseVersion: null, values: DRAFT_VALUES })
 }

@@ -1,4 +1,5 @@
 export const ownDecksAndSpreads = [
+  `alter table records add column minorChangeTimesJson text`,
   `create index recordsWithFormerNames on records (recordType, updatedAt, id)
     where recordType = 'deckCard' and json_array_length(contentJson, '$.formerNames') > 0`,
 

@@ -34,15 +34,26 @@ function listNotes(readings: Reading[]): (string | null)[] {
 }
 
 it("merges a change to another field into a descendant of both versions", async () => {
-  const { mutationId } = await editReading(database, reading, { isFavorite: true })
+  const { mutationId } = await editReading(database, reading, { querent: "Wren" })
 
   expect(await saveDraft({ notes: "draft" })).toMatchObject([
     {
       ancestorMutationIds: [reading.mutationId, mutationId],
-      content: { notes: "draft", isFavorite: true },
+      content: { notes: "draft", querent: "Wren" },
     },
   ])
 })
+
+it.each([{}, { notes: "stored" }])(
+  "keeps a minor change that was saved with %j since the draft began",
+  async changes => {
+    await editReading(database, reading, { ...changes, isFavorite: true })
+
+    expect((await saveDraft({ notes: "draft" })).at(-1)).toMatchObject({
+      content: { notes: "draft", isFavorite: true },
+    })
+  },
+)
 
 it.each(["local", "synced"] as const)(
   "keeps a %s change to the same field as a conflict copy",

@@ -1,9 +1,12 @@
+import { omit } from "es-toolkit/object/omit"
+import { pick } from "es-toolkit/object/pick"
+import { pickBy } from "es-toolkit/object/pickBy"
 import { isEqual } from "es-toolkit/predicate/isEqual"
 
 import type { Database } from "@/lib/database/createDatabase"
 
-import { MINOR_FIELDS } from "../conflicts/ownContent"
 import { buildUnsyncedFields } from "../localWrite"
+import { MINOR_FIELDS } from "../minorFields"
 import type { OwnerScope } from "../scope"
 import { findLiveRecord, putRecords } from "../storage"
 import type { LiveRecord, RecordEdit } from "../types"
@@ -15,7 +18,7 @@ type Fields = Record<string, unknown>
 /**
  * Returns the edit that saves `content`. If the record has changed since the draft began, and in
  * other fields than the draft, the edit has both changes. Otherwise the stored version becomes
- * a conflict copy.
+ * a conflict copy, and only its MINOR_FIELDS are merged.
  */
 export async function rebaseDraft<Content>(
   transaction: Database,
@@ -25,29 +28,24 @@ export async function rebaseDraft<Content>(
 ): Promise<RecordEdit<Content>> {
   const edit = { id, baseVersion, content }
   const stored = await findLiveRecord<LiveRecord>(transaction, { ...key, id }, scope)
-  if (!stored || stored.mutationId === baseVersion?.mutationId) return edit
+  if (!stored) return edit
+  const isSameVersion = stored.mutationId === baseVersion?.mutationId
+  const base: Fields = { ...baseContent }
+  const changes = pickBy(content as Fields, (value, name) => !isEqual(value, base[name]))
+  const merged: Fields = { ...stored.content, ...changes }
 
-  const mergedFields =
-    baseContent && mergeFields({ ...baseContent }, stored.content, content as Fields)
-  if (mergedFields) return { id, baseVersion: stored, content: mergedFields as Content }
-
+  if (isSameVersion || (baseContent && !hasConflict(base, stored.content, changes))) {
+    return { id, baseVersion: stored, content: merged as Content }
+  }
   await putRecords(transaction, [
     { ...buildConflictCopy(stored), ...buildUnsyncedFields(stored.ownerId) },
   ])
-  return edit
+  return { ...edit, content: { ...content, ...pick(merged, MINOR_FIELDS) } }
 }
 
-/**
- * A three-way merge. Null if `stored` and `edited` changed one field to different values, except
- * for MINOR_FIELDS, where `edited` wins.
- */
-function mergeFields(base: Fields, stored: Fields, edited: Fields): Fields | null {
-  const edits = Object.entries(edited).filter(([name, value]) => !isEqual(value, base[name]))
-  const hasConflict = edits.some(
-    ([name, value]) =>
-      !MINOR_FIELDS.has(name) &&
-      !isEqual(stored[name], base[name]) &&
-      !isEqual(stored[name], value),
+/** True if `stored` and `changes` give a field other than MINOR_FIELDS different new values. */
+function hasConflict(base: Fields, stored: Fields, changes: Fields): boolean {
+  return Object.entries(omit(changes, MINOR_FIELDS)).some(
+    ([name, value]) => !isEqual(stored[name], base[name]) && !isEqual(stored[name], value),
   )
-  return hasConflict ? null : { ...stored, ...Object.fromEntries(edits) }
 }
