@@ -22,8 +22,8 @@ export function injectFaults<Base extends Services>(services: Base): Base {
     },
     systemSettings: {
       ...systemSettings,
-      isNotificationPermissionDenied: async () =>
-        isFlagSet("isNotificationDenied") || systemSettings.isNotificationPermissionDenied(),
+      isNotificationPermissionDenied: async options =>
+        isFlagSet("isNotificationDenied") || systemSettings.isNotificationPermissionDenied(options),
     },
     photoPicker: {
       ...photoPicker,

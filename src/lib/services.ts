@@ -74,8 +74,11 @@ export interface LinkService {
 }
 
 export interface SystemSettings {
-  /** Never prompts. False while the user has not been asked. */
-  isNotificationPermissionDenied(): Promise<boolean>
+  /**
+   * Never prompts. False while the user has not been asked. `wasRequested` reports a request by an
+   * earlier process, which Android does not.
+   */
+  isNotificationPermissionDenied(options: { wasRequested: boolean }): Promise<boolean>
   openAppSettings(): Promise<void>
 }
 

@@ -4,8 +4,6 @@ import {
   type NotificationPermissionsStatus,
 } from "expo-notifications"
 
-import { useSettingsStore } from "@/lib/settings/store"
-
 import { createNotificationPermission } from "./notificationPermission"
 
 jest.mock("expo-notifications", () => ({
@@ -20,8 +18,6 @@ function mockResponse(fields: { status: string; canAskAgain: boolean; granted?: 
   jest.mocked(requestPermissionsAsync).mockResolvedValue(response)
 }
 
-afterEach(() => useSettingsStore.setState({ remindersOn: false }))
-
 it.each([
   { status: "undetermined", canAskAgain: true, expected: false },
   { status: "denied", canAskAgain: true, expected: false },
@@ -32,7 +28,7 @@ it.each([
   async ({ expected, ...response }) => {
     mockResponse(response)
 
-    expect(await createNotificationPermission().isDenied()).toBe(expected)
+    expect(await createNotificationPermission().isDenied({ wasRequested: false })).toBe(expected)
   },
 )
 
@@ -42,7 +38,7 @@ it("reports denial after a rejected request although canAskAgain is true", async
 
   await permission.request()
 
-  expect(await permission.isDenied()).toBe(true)
+  expect(await permission.isDenied({ wasRequested: false })).toBe(true)
 })
 
 it.each([
@@ -59,7 +55,6 @@ it.each([
 
 it("reports the denial of a request that an earlier process made", async () => {
   mockResponse({ status: "denied", canAskAgain: true })
-  useSettingsStore.setState({ remindersOn: true })
 
-  expect(await createNotificationPermission().isDenied()).toBe(true)
+  expect(await createNotificationPermission().isDenied({ wasRequested: true })).toBe(true)
 })

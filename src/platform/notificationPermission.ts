@@ -1,11 +1,11 @@
 import { getPermissionsAsync, PermissionStatus, requestPermissionsAsync } from "expo-notifications"
 
-import { useSettingsStore } from "@/lib/settings/store"
+import type { SystemSettings } from "@/lib/services"
 
 export type NotificationPermission = {
   request(): Promise<boolean>
   isGranted(): Promise<boolean>
-  isDenied(): Promise<boolean>
+  isDenied: SystemSettings["isNotificationPermissionDenied"]
 }
 
 // Reads `status` throughout: on Android, `granted` ignores the app's notification switch.
@@ -24,12 +24,10 @@ export function createNotificationPermission(): NotificationPermission {
       const { status } = await getPermissionsAsync()
       return status === PermissionStatus.GRANTED
     },
-    async isDenied() {
+    async isDenied({ wasRequested }) {
       const { status, canAskAgain } = await getPermissionsAsync()
-      // `remindersOn` is set only after a request, and unlike `hasRequested` it outlasts a restart.
-      const wasRequested = hasRequested || useSettingsStore.getState().remindersOn
       // Android 13 and later report "denied" with canAskAgain before the first request.
-      return status === PermissionStatus.DENIED && (wasRequested || !canAskAgain)
+      return status === PermissionStatus.DENIED && (hasRequested || wasRequested || !canAskAgain)
     },
   }
 }

@@ -8,7 +8,7 @@ import {
 
 import { useJournalQuery } from "@/lib/records/queries"
 import { useServices, type FollowUpReminder } from "@/lib/services"
-import { updateSettings } from "@/lib/settings/store"
+import { updateSettings, useSettingsStore } from "@/lib/settings/store"
 
 import { listFollowUpReminders } from "./storage"
 
@@ -18,7 +18,11 @@ export function useIsNotificationPermissionDenied(): UseQueryResult<boolean> {
   const { systemSettings } = useServices()
   return useQuery({
     queryKey: PERMISSION_KEY,
-    queryFn: () => systemSettings.isNotificationPermissionDenied(),
+    queryFn: () => {
+      // `remindersOn` is set only after a permission request, and outlasts a restart.
+      const wasRequested = useSettingsStore.getState().remindersOn
+      return systemSettings.isNotificationPermissionDenied({ wasRequested })
+    },
   })
 }
 
