@@ -1,8 +1,11 @@
+import { randomUUID } from "node:crypto"
+
 import { partition } from "es-toolkit/array/partition"
 
 import { runMaintenance } from "@/lib/account/maintenance"
 import { findReadingQuota } from "@/lib/billing/storage"
 import { chooseVersion, keepConflictCopy } from "@/lib/records/conflicts/storage"
+import { putRecords } from "@/lib/records/storage"
 import { isConflictCopy } from "@/lib/records/version"
 import { subtractDaysFromNow } from "@test/factories"
 import { setUpServer } from "@test/server/setUpServer"
@@ -56,6 +59,21 @@ it.each(["request", "response"])(
     await tablet.runCycle()
 
     expect(await tablet.listNotes()).toEqual(["second"])
+  },
+)
+
+it.each([0, 1, 11_999])(
+  "pushes a record with 12,000 ancestors, the stored version at index %i, with no copy",
+  async index => {
+    const { phone, tablet, reading } = await createSyncedPair(server.url)
+    const edit = await phone.editReading(reading, { notes: "edited" })
+    const ancestorMutationIds = Array.from({ length: 12_000 }, (): string => randomUUID())
+    ancestorMutationIds[index] = reading.mutationId
+    await putRecords(phone.database, [{ ...edit, ancestorMutationIds }])
+
+    await runCycles(phone, tablet)
+
+    expect(await tablet.listNotes()).toEqual(["edited"])
   },
 )
 

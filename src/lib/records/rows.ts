@@ -6,6 +6,7 @@ import type { RecordsTable, Tables } from "@/lib/database/types"
 import { applyRecordDefaults } from "./recordTypes"
 import { isInOwnerScope, type OwnerScope } from "./scope"
 import type { JournalRecord, RecordType } from "./types"
+import { truncateAncestors } from "./version"
 
 /** The caller's query determines `Result`. Content is validated when written, not when read. */
 export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
@@ -19,7 +20,7 @@ export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
     updatedAt: new Date(row.updatedAt).toISOString(),
     deletedAt: row.deletedAt === null ? null : new Date(row.deletedAt).toISOString(),
     mutationId: row.mutationId,
-    ancestorMutationIds: JSON.parse(row.ancestorMutationIdsJson),
+    ancestorMutationIds: truncateAncestors(JSON.parse(row.ancestorMutationIdsJson)),
     conflictSourceId: row.conflictSourceId,
     minorChangeTimes: row.minorChangeTimesJson ? JSON.parse(row.minorChangeTimesJson) : undefined,
     syncState: row.syncState,

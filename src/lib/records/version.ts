@@ -2,6 +2,9 @@ import { v4 as createUuid, v5 as deriveUuid } from "uuid"
 
 import type { RecordMetadata, RecordVersion } from "./types"
 
+/** The limit of the server and of a backup. */
+export const MAX_ANCESTOR_COUNT = 10_000
+
 /** `baseVersion` is the version that the user saw when the edit began, or null for a new record. */
 export function createNextVersion(baseVersion: RecordVersion | null, now: Date): RecordVersion {
   if (!baseVersion) {
@@ -22,6 +25,16 @@ export function createNextVersion(baseVersion: RecordVersion | null, now: Date):
     ancestorMutationIds: [...baseVersion.ancestorMutationIds, baseVersion.mutationId],
     conflictSourceId: baseVersion.conflictSourceId,
   }
+}
+
+/**
+ * Keeps the oldest and the newest ids: the server has the version from before the device went
+ * offline, or a recent one. An omitted id can cause a conflict copy, but no loss.
+ */
+export function truncateAncestors(mutationIds: string[]): string[] {
+  if (mutationIds.length <= MAX_ANCESTOR_COUNT) return mutationIds
+  const halfCount = MAX_ANCESTOR_COUNT / 2
+  return [...mutationIds.slice(0, halfCount), ...mutationIds.slice(-halfCount)]
 }
 
 /** Always later than `previousTimestamp`, which may come from a device whose clock is ahead. */

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto"
+
 import { listDeletions } from "@/lib/journal/recentlyDeleted/storage"
 import { listReadings } from "@/lib/journal/storage"
 import { listDecks } from "@/lib/records/collectionStorage"
@@ -91,6 +93,16 @@ describe("a reading with one id", () => {
     expect(await listAllReadings(target)).toMatchObject([
       { content: { ...backupChange, ...change } },
     ])
+  })
+
+  it("is replaced by a descendant that has 12,000 ancestors", async () => {
+    const edited = await editReading(source.database, reading, { notes: "newer" })
+    edited.ancestorMutationIds.push(...Array.from({ length: 11_999 }, () => randomUUID()))
+    await putRecords(source.database, [edited])
+
+    await restoreSource()
+
+    expect(await listTargetNotes()).toEqual(["newer"])
   })
 
   it("gets the photo of a descendant", async () => {

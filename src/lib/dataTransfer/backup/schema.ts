@@ -5,6 +5,7 @@ import { RECORD_TYPES } from "@/lib/records/recordTypes"
 import { instantSchema } from "@/lib/records/schemas/fields"
 import { profileContentSchema } from "@/lib/records/schemas/profile"
 import type { ContentByType, RecordType } from "@/lib/records/types"
+import { MAX_ANCESTOR_COUNT } from "@/lib/records/version"
 
 export const BACKUP_FORMAT = "duskleaf-backup"
 export const BACKUP_VERSION = 2
@@ -16,8 +17,6 @@ export const CSV_ENTRY_NAME = "readings.csv"
 export const MAX_JOURNAL_BYTE_COUNT = 128_000_000
 /** Twice the size of the largest photo's uncompressed pixels. */
 export const MAX_PHOTO_BYTE_COUNT = 16_000_000
-/** With the largest content, a record stays within the limits of jsonLimits.ts. */
-const MAX_ANCESTOR_COUNT = 10_000
 
 export function getPhotoEntryName(photoId: string): string {
   return `photos/${photoId}.jpg`
@@ -31,6 +30,7 @@ const metadataSchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   mutationId: idSchema,
+  // With the largest content, a record stays within the limits of jsonLimits.ts.
   ancestorMutationIds: z.array(idSchema).max(MAX_ANCESTOR_COUNT),
   conflictSourceId: idSchema.nullable(),
   minorChangeTimes: z.partialRecord(z.enum(MINOR_FIELDS), instantSchema.nullish()).optional(),
