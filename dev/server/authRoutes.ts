@@ -74,8 +74,9 @@ export const AUTH_ROUTES: Routes = {
   },
 
   "GET /account/status"(state, { url }): ApiSchemas["AccountStatus"] {
-    const accounts = [...state.accountsByEmail.values()]
-    return { exists: accounts.some(({ userId }) => userId === url.searchParams.get("userId")) }
+    const userId = url.searchParams.get("userId") ?? ""
+    const exists = [...state.accountsByEmail.values()].some(account => account.userId === userId)
+    return { exists, isDeleted: state.deletedUserIds.has(userId) }
   },
 
   "DELETE /account"(state, request) {

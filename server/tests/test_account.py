@@ -106,7 +106,7 @@ def test_sign_in_does_not_wait_for_key_share_lock_of_upload(client, device, cloc
 def test_status_reports_existing_account(client, device):
     response = client.get("/account/status", params={"userId": device.user_id})
 
-    assert response.json() == {"exists": True}
+    assert response.json() == {"exists": True, "isDeleted": False}
 
 
 def test_status_reports_deleted_account(client, device):
@@ -114,4 +114,4 @@ def test_status_reports_deleted_account(client, device):
 
     response = client.get("/account/status", params={"userId": device.user_id})
 
-    assert response.json() == {"exists": False}
+    assert response.json() == {"exists": False, "isDeleted": True}

@@ -83,4 +83,4 @@ class TestAccountDeletedAfterDump:
     def test_status_reports_the_deletion(self, client, device):
         response = client.get("/account/status", params={"userId": device.user_id})
 
-        assert response.json() == {"exists": False}
+        assert response.json() == {"exists": False, "isDeleted": True}

@@ -1,4 +1,9 @@
-import { refreshTokens, requestAccountDeletion, verifyIdToken } from "@/lib/api/authRoutes"
+import {
+  fetchAccountStatus,
+  refreshTokens,
+  requestAccountDeletion,
+  verifyIdToken,
+} from "@/lib/api/authRoutes"
 import { createHttpClient } from "@/lib/api/httpClient"
 import { pullRecords, pushRecords } from "@/lib/api/syncRoutes"
 import type { SendRequest } from "@/lib/api/types"
@@ -19,7 +24,7 @@ describe.each([
 
   async function signIn() {
     const sendRequest = createHttpClient(server.url)
-    const { accessToken, refreshToken } = await verifyIdToken(sendRequest, {
+    const { userId, accessToken, refreshToken } = await verifyIdToken(sendRequest, {
       provider: "apple",
       idToken: `test:${createUniqueEmail()}`,
       nonce: "test-nonce",
@@ -28,6 +33,7 @@ describe.each([
     const client: SendRequest = request => sendRequest({ ...request, headers })
     return {
       client,
+      fetchStatus: () => fetchAccountStatus(sendRequest, userId),
       refreshSession: () => refreshTokens(sendRequest, { accessToken, refreshToken }),
     }
   }
@@ -52,6 +58,17 @@ describe.each([
     restoreBackup()
 
     await expect(refreshSession()).rejects.toThrow("unauthorized")
+  })
+
+  it("distinguishes a lost account from a deleted one", async () => {
+    const restoreBackup = server.createBackup()
+    const [lostAccount, deletedAccount] = [await signIn(), await signIn()]
+    await requestAccountDeletion(deletedAccount.client)
+
+    restoreBackup()
+
+    expect(await lostAccount.fetchStatus()).toEqual({ exists: false, isDeleted: false })
+    expect(await deletedAccount.fetchStatus()).toEqual({ exists: false, isDeleted: true })
   })
 
   it("repeats an account deletion that followed the backup", async () => {

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto"
 import type { Device } from "@/lib/account/device"
 import type { MergeSource } from "@/lib/account/guestMerge"
 import { getJournalUserId, type Session } from "@/lib/account/schema"
-import { signOut, startSession } from "@/lib/account/session"
+import { fetchSignInOffers, signOut, startSession } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
 import { runSyncCycle } from "@/lib/account/sync/cycle"
 import type { SyncObserver } from "@/lib/account/sync/types"
@@ -58,7 +58,9 @@ export async function startTestSession(
 ): Promise<Session> {
   const credential = { idToken: `test:${email}`, nonce: "test-nonce" }
   const tokens = await verifyIdToken(device.sendRequest, { provider: "google", ...credential })
-  return startSession(device, { method: "google", email, tokens, mergeSources })
+  const identity = { method: "google", email, tokens } as const
+  await fetchSignInOffers(device, identity)
+  return startSession(device, { ...identity, mergeSources })
 }
 
 export async function dropRequest(): Promise<never> {

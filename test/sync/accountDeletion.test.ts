@@ -11,6 +11,7 @@ import { getSharedServer } from "@test/server/sharedServer"
 
 import { deleteAccountOnly, getPenName, listOffers, setPenName } from "./accountActions"
 import { createSyncedPair, downloadAccount } from "./scenarios"
+import { createUniqueEmail, dropRequest } from "./SyncDevice"
 
 const server = getSharedServer()
 
@@ -109,5 +110,53 @@ describe("after an account deletion", () => {
     await acknowledgeDeletion(tablet, tablet.session, { shouldRemoveJournal: true })
 
     expect(await tablet.listNotes()).toEqual(["guest"])
+  })
+})
+
+describe("a device that was signed out during the account's deletion", () => {
+  async function createSignedOutDevice() {
+    const { email, phone, tablet } = await createSyncedPair(server.url)
+    await tablet.deleteReading(await tablet.insertReading({ notes: "deleted" }))
+    await tablet.signOut()
+    await deleteAccountOnly(phone)
+    return { email, tablet }
+  }
+
+  it("offers the journal as a deleted account's", async () => {
+    const { email, tablet } = await createSignedOutDevice()
+
+    await tablet.signIn(email)
+
+    expect(await listOffers(tablet)).toMatchObject([
+      { source: "deletedAccount", counts: { readingCount: 1 } },
+    ])
+  })
+
+  it("uploads the accepted rows without their tombstones", async () => {
+    const { email, tablet } = await createSignedOutDevice()
+
+    await tablet.signIn(email, ["previousAccount", "deletedAccount"])
+    await tablet.runCycle()
+
+    const { database, session } = await downloadAccount(server.url, email)
+    expect(await listOwnerRows(database, session.userId)).toMatchObject([{ kind: "reading" }])
+  })
+
+  it("hides a declined journal from the guest and from another address", async () => {
+    const { email, tablet } = await createSignedOutDevice()
+    await tablet.signIn(email)
+
+    await tablet.signOut()
+    expect(await tablet.listNotes()).toEqual([])
+    await tablet.signIn(createUniqueEmail())
+
+    expect(await listOffers(tablet)).toEqual([])
+  })
+
+  it("starts no session while the account's status is unknown", async () => {
+    const { email, tablet } = await createSignedOutDevice()
+    tablet.interceptNextRequest("/account/status", dropRequest)
+
+    await expect(tablet.signIn(email)).rejects.toThrow("network_error")
   })
 })

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 
-import { listSignInOffers } from "@/lib/account/session"
+import { fetchSignInOffers } from "@/lib/account/session"
 import { findSession } from "@/lib/account/storage"
 import { findReadingQuota } from "@/lib/billing/storage"
 import { findDefaultDeck } from "@/lib/editor/deckChoice"
@@ -173,7 +173,7 @@ describe("after an expiry", () => {
     await expireSession(phone)
     const tokens = { userId: phone.session.userId, accessToken: "", refreshToken: "" }
 
-    expect(await listSignInOffers(phone.database, { method: "email", email, tokens })).toEqual([])
+    expect(await fetchSignInOffers(phone, { method: "email", email, tokens })).toEqual([])
   })
 })
 

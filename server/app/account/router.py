@@ -30,9 +30,11 @@ async def delete_account(session: Session, context: Context, claims: Claims) -> 
 async def get_account_status(
     session: Session, context: Context, user_id: Annotated[UUID, Query(alias="userId")]
 ) -> AccountStatus:
-    """Lets a device distinguish the rows of a signed-out account from those of a deleted one.
+    """Lets a device distinguish the rows of a signed-out, a deleted and a lost account.
 
     It needs no token: the device has none for that account, and a user id cannot be guessed.
     """
     await recover_from_restore(session, context.media_storage)
-    return AccountStatus(exists=await session.get(User, user_id) is not None)
+    exists = await session.get(User, user_id) is not None
+    is_deleted = not exists and await confirm_deletion(session, context.media_storage, user_id)
+    return AccountStatus(exists=exists, is_deleted=is_deleted)

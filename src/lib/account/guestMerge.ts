@@ -1,18 +1,20 @@
 import { countBy } from "es-toolkit/array/countBy"
 import { partition } from "es-toolkit/array/partition"
 
+import { fetchAccountStatus } from "@/lib/api/authRoutes"
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import { transferProfile } from "@/lib/profile/storage"
 import { GUEST_OWNER_ID } from "@/lib/records/scope"
 
-import type { DeviceStorage } from "./device"
+import type { Device, DeviceStorage } from "./device"
 import { listPreviousUserIds } from "./identities"
 import { deleteOwnerRows, listOwnerRows, transferOwnerRows, type OwnerRow } from "./ownerRows"
 
 /**
- * Where rows that can join an account come from: the same identity under an earlier user id, the
- * guest, or a deleted account whose rows the guest has kept.
+ * Where rows that can join an account come from: an account of the same identity that a server
+ * restore has lost, the guest, or a deleted account. A deleted account's rows are the guest's, or
+ * still hidden if the device was signed out.
  */
 const MERGE_SOURCES = ["previousAccount", "guest", "deletedAccount"] as const
 
@@ -24,6 +26,18 @@ export type MergeOffer = {
 }
 
 type RowGroup = { source: MergeSource; ownerId: string; rows: OwnerRow[] }
+
+/** Asks the server which earlier accounts of an identity were deleted, and stores the answer. */
+export async function markDeletedOwners(
+  { database, sendRequest }: Pick<Device, "database" | "sendRequest">,
+  userId: string,
+  identityHashes: string[],
+): Promise<void> {
+  for (const ownerId of await listPreviousUserIds(database, userId, identityHashes)) {
+    const { isDeleted } = await fetchAccountStatus(sendRequest, ownerId)
+    if (isDeleted) await database.replaceInto("deletedOwners").values({ ownerId }).execute()
+  }
+}
 
 /** `identityHashes` are those of a sign-in that has not started a session yet. */
 export async function listMergeOffers(
@@ -54,7 +68,7 @@ export function mergeOfferedRows(
     for (const { source, ownerId, rows } of await loadRowGroups(transaction, userId, [])) {
       if (!sources.includes(source)) continue
       await transferOwnerRows(transaction, ownerId, userId, rows)
-      if (source !== "previousAccount") continue
+      if (ownerId === GUEST_OWNER_ID) continue
       await deleteOwnerRows(transaction, ownerId)
       await transferProfile(keyValueStorage, ownerId, userId)
     }
@@ -77,17 +91,18 @@ async function loadRowGroups(
   )
   const groups: RowGroup[] = [
     { source: "guest", ownerId: GUEST_OWNER_ID, rows: guestRows },
-    // Omits the tombstones, whose deleted text must not reach the server again.
-    { source: "deletedAccount", ownerId: GUEST_OWNER_ID, rows: keptRows.filter(isLive) },
+    { source: "deletedAccount", ownerId: GUEST_OWNER_ID, rows: keptRows },
   ]
+  const deletedOwners = await database.selectFrom("deletedOwners").selectAll().execute()
   for (const ownerId of await listPreviousUserIds(database, userId, identityHashes)) {
-    groups.push({
-      source: "previousAccount",
-      ownerId,
-      rows: await listOwnerRows(database, ownerId),
-    })
+    const isDeleted = deletedOwners.some(owner => owner.ownerId === ownerId)
+    const source = isDeleted ? "deletedAccount" : "previousAccount"
+    groups.push({ source, ownerId, rows: await listOwnerRows(database, ownerId) })
   }
-  return groups
+  // The text in a deleted account's tombstones must not reach the server again.
+  return groups.map(group =>
+    group.source === "deletedAccount" ? { ...group, rows: group.rows.filter(isLive) } : group,
+  )
 }
 
 function isLive(row: OwnerRow): boolean {

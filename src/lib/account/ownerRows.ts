@@ -17,6 +17,7 @@ const OWNER_TABLES = [
   "photoSyncStates",
   "recordIdAliases",
   "accountIdentities",
+  "deletedOwners",
 ] as const
 
 /** A record, or a draft whose record is deleted or has not been saved yet. */

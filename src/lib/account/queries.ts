@@ -20,7 +20,7 @@ import { eraseJournal } from "./erasure"
 import { listMergeOffers, mergeOfferedRows, type MergeOffer, type MergeSource } from "./guestMerge"
 import type { Session, VerifiedIdentity } from "./schema"
 import {
-  listSignInOffers,
+  fetchSignInOffers,
   signOut,
   startSession,
   type SignInRequest,
@@ -67,8 +67,8 @@ export function useVerifyWithProvider(): Mutation<OAuthProvider, VerifiedIdentit
 }
 
 export function useListSignInOffers(): Mutation<VerifiedIdentity, MergeOffer[]> {
-  const database = useDatabase()
-  return useMutation({ mutationFn: identity => listSignInOffers(database, identity) })
+  const device = useDevice()
+  return useMutation({ mutationFn: identity => fetchSignInOffers(device, identity) })
 }
 
 /** The rows on this device that the shown account has not taken. */

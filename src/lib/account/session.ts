@@ -11,6 +11,7 @@ import type { Device } from "./device"
 import { eraseJournal } from "./erasure"
 import {
   listMergeOffers,
+  markDeletedOwners,
   mergeGuestRecords,
   mergeOfferedRows,
   type MergeOffer,
@@ -26,11 +27,20 @@ export type SignInRequest = VerifiedIdentity & { mergeSources?: MergeSource[] }
 export type InvalidSessionStatus = "expired" | "deletionDetected"
 export type SignOutOptions = { shouldRemoveJournal: boolean }
 
+/** What to ask about before `startSession`. */
+export async function fetchSignInOffers(
+  device: Device,
+  identity: VerifiedIdentity,
+): Promise<MergeOffer[]> {
+  await markDeletedOwners(device, identity.tokens.userId, hashIdentities(identity))
+  return listSignInOffers(device.database, identity)
+}
+
 /**
- * What to ask about before `startSession`. The device's first sign-in and the renewal of an expired
- * session ask nothing. Any other sign-in may be another person's.
+ * The device's first sign-in and the renewal of an expired session have no offers. Any other
+ * sign-in may be another person's.
  */
-export async function listSignInOffers(
+async function listSignInOffers(
   database: Database,
   identity: VerifiedIdentity,
 ): Promise<MergeOffer[]> {

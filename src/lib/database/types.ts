@@ -160,6 +160,8 @@ export type Tables = DerivedTables & {
   sessionFlags: { name: SessionFlag }
   /** See `recoverDeletedJournals`. */
   unverifiedOwners: { ownerId: string }
+  /** See `markDeletedOwners`. */
+  deletedOwners: { ownerId: string }
   accountIdentities: AccountIdentitiesTable
   deletedAccountRecords: DeletedAccountRecordsTable
   syncCheckpoints: SyncCheckpointsTable

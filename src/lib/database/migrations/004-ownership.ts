@@ -10,6 +10,8 @@ export const ownership = [
     userId text not null
   ) strict, without rowid`,
 
+  `create table deletedOwners (ownerId text primary key) strict, without rowid`,
+
   `create table sessionFlags (name text primary key) strict, without rowid`,
   `insert into sessionFlags select 'needsOwnershipUpgrade' from session`,
 
