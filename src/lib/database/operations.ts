@@ -6,6 +6,8 @@ import type { Tables } from "./types"
 
 // Keeps a multi-row statement far below SQLite's limit of 32,766 parameters.
 const BATCH_SIZE = 500
+/** Small enough that most inserts of a long write reuse one prepared statement. */
+const INSERT_ROW_COUNT = 100
 
 /** Joins the caller's transaction if `database` is one, and starts a transaction otherwise. */
 export function runInTransaction<Result>(
@@ -37,7 +39,7 @@ export async function insertRows<Table extends keyof Tables>(
   const placeholders = `(${columns.map(() => "?").join()})`
   // OR FAIL avoids a statement journal. A failure rolls back the whole transaction anyway.
   const prefix = `insert or fail into "${table}" ("${columns.join('","')}") values `
-  for (const batch of splitIntoBatches<Record<string, unknown>>(rows)) {
+  for (const batch of chunk<Record<string, unknown>>(rows, INSERT_ROW_COUNT)) {
     // Kysely's insert builder allocates for each value, which takes as long as the insert itself.
     const parameters: unknown[] = []
     for (const row of batch) for (const column of columns) parameters.push(row[column])
