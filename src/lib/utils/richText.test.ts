@@ -67,6 +67,10 @@ it("extracts one line for each block", () => {
   )
 })
 
+it("decodes escaped text once, and keeps it as text", () => {
+  expect(extractPlainText("<p>&lt;b&gt; &amp;lt; &amp;</p>")).toBe("<b> &lt; &")
+})
+
 it("counts an entity and an emoji as one code point each", () => {
   expect(countVisibleCodePoints("<p>&amp;</p><p>🌙</p>")).toBe(2)
 })

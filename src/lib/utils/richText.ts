@@ -12,15 +12,21 @@ const STORED_TAGS = new Map<string, string>([
   ["strong", "b"],
   ["em", "i"],
 ])
-const LINE_END_TAGS = new Set(["p", "br", "li", "blockquote"])
 const CONTAINER_TAGS = new Set(["ul", "ol", "blockquote"])
 const LINE_TAGS = new Set(["p", "li"])
+
+const LINE_END_PATTERN = /<\/(?:p|li|blockquote)>|<br>/g
+const TAG_PATTERN = /<[^<>]*>/g
 
 /** The innermost container and the distinct inline tags around a text node. */
 type Format = { containerTag?: string; inlineTags: string[] }
 
 export function escapeHtml(text: string): string {
   return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;")
+}
+
+function unescapeHtml(html: string): string {
+  return html.replaceAll("&lt;", "<").replaceAll("&gt;", ">").replaceAll("&amp;", "&")
 }
 
 /**
@@ -110,29 +116,21 @@ function getLineTag({ containerTag }: Format): string {
   return containerTag === "ul" || containerTag === "ol" ? "li" : "p"
 }
 
-/** The visible text of `html`, with one line for each paragraph or list item that has text. */
+/** The text of sanitized `html`, with one line for each paragraph or list item that has text. */
 export function extractPlainText(html: string): string {
   return extractLines(html)
     .filter(line => line.trim() !== "")
     .join("\n")
 }
 
-/** Line breaks are not counted, as on the server. */
+/** `html` is sanitized. Line breaks are not counted, as on the server. */
 export function countVisibleCodePoints(html: string): number {
   return countCodePoints(extractLines(html).join(""))
 }
 
+/** Sanitized `html` has only bare tags and the entities of `escapeHtml`, so it needs no parser. */
 function extractLines(html: string): string[] {
-  let plainText = ""
-  new Parser({
-    ontext: text => {
-      plainText += text
-    },
-    onclosetag: tag => {
-      if (LINE_END_TAGS.has(tag)) plainText += "\n"
-    },
-  }).end(html)
-  return plainText.split("\n")
+  return unescapeHtml(html.replace(LINE_END_PATTERN, "\n").replace(TAG_PATTERN, "")).split("\n")
 }
 
 export function convertPlainTextToHtml(text: string): string {

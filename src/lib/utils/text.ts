@@ -1,3 +1,4 @@
+const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff]+/g
 const COMBINING_MARK_PATTERN = /\p{M}/gu
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu
 // With the u flag, the surrogate range matches unpaired surrogates only.
@@ -20,6 +21,11 @@ const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join("")}]
 
 /** Folds case and accents, so that "L'Étoile" and "l'etoile" compare as equal. */
 export function foldText(text: string): string {
+  // Normalization and property classes are slow, and ASCII needs neither.
+  return text.replace(NON_ASCII_RUN_PATTERN, foldNonAsciiText).toLowerCase()
+}
+
+function foldNonAsciiText(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
@@ -56,6 +62,11 @@ export function capitalizeText(text: string): string {
 /** Counts Unicode code points, as the server does. `text.length` counts UTF-16 code units. */
 export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0)
+}
+
+/** True if `text` has more than `maxLength` code points. */
+export function exceedsLength(text: string | null, maxLength: number): boolean {
+  return text !== null && text.length > maxLength && countCodePoints(text) > maxLength
 }
 
 /** Joins the parts that have text with a middle dot. */
