@@ -20,11 +20,27 @@ type MoonEvent = "new" | "full"
 
 export const MOON_PHASES: MoonPhaseName[] = QUARTERS.flatMap(({ start, span }) => [start, span])
 
+const MEAN_NEW_MOON_TIMESTAMP = Date.UTC(2000, 0, 6, 14, 20)
+const MEAN_CYCLE_MS = 29.530588861 * DAY_MS
+/** A quarter starts at most 20 hours before or after its mean start. */
+const MAX_QUARTER_DEVIATION_MS = 0.9 * DAY_MS
+
 // Memoized because every reading of a day, and every render of its cell, uses the same midnights.
 const getQuarter = memoize((timestamp: number): Quarter => {
-  const { phase } = getMoonIllumination(new Date(timestamp))
-  return QUARTERS[Math.floor(phase * QUARTERS.length)] ?? QUARTERS[0]
+  // getMoonIllumination is slow, and matters only near the start of a quarter.
+  const meanQuarter = getMeanQuarter(timestamp - MAX_QUARTER_DEVIATION_MS)
+  if (meanQuarter === getMeanQuarter(timestamp + MAX_QUARTER_DEVIATION_MS)) return meanQuarter
+  return getQuarterOfCycle(getMoonIllumination(new Date(timestamp)).phase)
 })
+
+function getMeanQuarter(timestamp: number): Quarter {
+  return getQuarterOfCycle((timestamp - MEAN_NEW_MOON_TIMESTAMP) / MEAN_CYCLE_MS)
+}
+
+/** `cycleCount` is the number of cycles since a new moon. It may be fractional and negative. */
+function getQuarterOfCycle(cycleCount: number): Quarter {
+  return QUARTERS.at(Math.floor(cycleCount * QUARTERS.length) % QUARTERS.length) ?? QUARTERS[0]
+}
 
 /** The phase of the day on which a reading was recorded, at its own UTC offset. */
 export function getRecordedMoonPhase(instant: RecordedInstant): MoonPhaseName {
