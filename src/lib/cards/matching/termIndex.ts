@@ -1,8 +1,11 @@
+import { groupBy } from "es-toolkit/array/groupBy"
+import { uniq } from "es-toolkit/array/uniq"
+
 import { VOCABULARIES } from "../vocabulary"
-import { isTypoOf } from "./isTypoOf"
-import { removeStopWords, splitNameWords } from "./nameWords"
 import { SHORTHAND } from "../vocabulary/shorthand"
 import type { Term } from "../vocabulary/types"
+import { isTypoOf } from "./isTypoOf"
+import { removeStopWords, splitNameWords } from "./nameWords"
 
 /** Looks terms up by a spelling: the folded words of a name, joined without spaces. */
 export type TermIndex<T extends Term> = {
@@ -13,19 +16,21 @@ export type TermIndex<T extends Term> = {
   isFullName(spelling: string): boolean
 }
 
-type Spellings<T> = { termBySpelling: Map<string, T>; termByFullName: Map<string, T> }
+type Spellings<T> = {
+  termBySpelling: Map<string, T>
+  termByFullName: Map<string, T>
+  entriesByInitial: Record<string, { spelling: string; term: T }[]>
+}
 
 /** Covers every language and card system. The tables are built on first use. */
 export function createTermIndex<T extends Term>(terms: readonly T[]): TermIndex<T> {
   let spellings: Spellings<T> | undefined
   const getSpellings = (): Spellings<T> => (spellings ??= buildSpellings(terms))
 
-  function filterTerms(isMatch: (spelling: string) => boolean): T[] {
-    const matches = new Set<T>()
-    getSpellings().termBySpelling.forEach((term, spelling) => {
-      if (isMatch(spelling)) matches.add(term)
-    })
-    return [...matches]
+  /** Tests only the spellings that have the initial of `input`. */
+  function filterTerms(input: string, isMatch: (spelling: string) => boolean): T[] {
+    const entries = getSpellings().entriesByInitial[input.charAt(0)] ?? []
+    return uniq(entries.filter(entry => isMatch(entry.spelling)).map(entry => entry.term))
   }
 
   return {
@@ -33,8 +38,8 @@ export function createTermIndex<T extends Term>(terms: readonly T[]): TermIndex<
       const { termBySpelling, termByFullName } = getSpellings()
       return termBySpelling.get(spelling) ?? termByFullName.get(spelling) ?? null
     },
-    findByPrefix: prefix => filterTerms(spelling => spelling.startsWith(prefix)),
-    findByTypo: input => filterTerms(spelling => isTypoOf(input, spelling)),
+    findByPrefix: prefix => filterTerms(prefix, spelling => spelling.startsWith(prefix)),
+    findByTypo: input => filterTerms(input, spelling => isTypoOf(input, spelling)),
     isFullName: spelling => getSpellings().termByFullName.has(spelling),
   }
 }
@@ -50,7 +55,9 @@ function buildSpellings<T extends Term>(terms: readonly T[]): Spellings<T> {
     }
     for (const spelling of SHORTHAND[term] ?? []) termBySpelling.set(spelling, term)
   }
-  return { termBySpelling, termByFullName }
+  const entries = Array.from(termBySpelling, ([spelling, term]) => ({ spelling, term }))
+  const entriesByInitial = groupBy(entries, entry => entry.spelling.charAt(0))
+  return { termBySpelling, termByFullName, entriesByInitial }
 }
 
 function listNames(term: Term): string[] {
