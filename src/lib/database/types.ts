@@ -61,7 +61,8 @@ export type DeckReferencesTable = DeckColumns & {
 /** Derived from `records`: the cards of each live reading, as stored, and what each resolves to. */
 export type DrawnCardsTable = DeckColumns & {
   recordRowId: number
-  id: string
+  /** The index in the reading's `cards`. */
+  cardIndex: number
   name: string
   cardKey: string | null
   isFreeText: number

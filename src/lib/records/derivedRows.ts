@@ -7,21 +7,14 @@ import type {
   DrawnCardsTable,
   ReadingsTable,
 } from "@/lib/database/types"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { formatRecordedDate } from "@/lib/time/localTime"
 import { getRecordedMoonPhase } from "@/lib/time/moonPhase"
 import { extractPlainText } from "@/lib/utils/richText"
 import { getLabelKey } from "@/lib/utils/text"
 
 import { getPhotoRank, identifyCard, identifyDeckCard, type IdentifiedCard } from "./cardIdentity"
 import type { Collection } from "./collection"
-import {
-  findDeck,
-  getCardDeck,
-  hasOwnDeck,
-  pickDeckReference,
-  resolveDeck,
-  type DeckReference,
-} from "./deckIdentity"
+import { findDeck, getCardDeck, hasOwnDeck, resolveDeck, type DeckReference } from "./deckIdentity"
 import { getPendingFollowUpDate, parseOutcomeNotes } from "./outcomeNotes"
 import { resolveReadingType } from "./readingType"
 import type { DrawnCard, ReadingContent } from "./schemas/reading"
@@ -38,10 +31,10 @@ export function buildReadingRows(
 ): DerivedRows {
   const { content } = reading
   const cards = content.cards.map(card => {
-    const { id, name, cardKey, isFreeText, reversed } = card
+    const { name, cardKey, isFreeText, reversed } = card
     const { deckId, deckNameText, cardSystem } = getCardDeck(card, content)
     // This runs for each card of an import or a rebuild, where object spreads are slow.
-    const reference = { id, name, cardKey, isFreeText, reversed, deckId, deckNameText, cardSystem }
+    const reference = { name, cardKey, isFreeText, reversed, deckId, deckNameText, cardSystem }
     return { reference, identifiedCard: identifyCard(collection, reference) }
   })
   const decks = [content, ...content.cards.filter(card => hasOwnDeck(card, content))]
@@ -63,8 +56,8 @@ export function buildReadingRows(
     readings: [buildReadingRow(reading, recordRowId)],
     readingTags: uniqBy(tags, tag => tag.tagKey),
     readingTexts: [{ recordRowId, searchText: capitalizeInitials(searchText) }],
-    drawnCards: cards.map(({ reference, identifiedCard }) =>
-      buildDrawnCardRow(reference, identifiedCard, { recordRowId, drawnAt }),
+    drawnCards: cards.map(({ reference, identifiedCard }, cardIndex) =>
+      buildDrawnCardRow(reference, identifiedCard, { recordRowId, cardIndex, drawnAt }),
     ),
     deckReferences,
   }
@@ -115,7 +108,7 @@ function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
     recordRowId,
     ownerId: reading.ownerId,
     occurredAt: Date.parse(content.occurredAt),
-    localDate: formatIsoDate(getRecordedTime(content)),
+    localDate: formatRecordedDate(content),
     moonPhase: getRecordedMoonPhase(content),
     type: resolveReadingType(content),
     customTypeLabel: spreadName,
@@ -129,12 +122,16 @@ function buildReadingRow(reading: Reading, recordRowId: number): ReadingsTable {
 }
 
 function buildDrawnCardRow(
-  card: Omit<DrawnCard, "order" | "position" | "note">,
+  card: Omit<DrawnCard, "id" | "order" | "position" | "note">,
   { deckKey, identity }: IdentifiedCard,
-  { recordRowId, drawnAt }: Pick<DrawnCardsTable, "recordRowId" | "drawnAt">,
+  {
+    recordRowId,
+    cardIndex,
+    drawnAt,
+  }: Pick<DrawnCardsTable, "recordRowId" | "cardIndex" | "drawnAt">,
 ): DrawnCardsTable {
   return {
-    id: card.id,
+    cardIndex,
     name: card.name,
     cardKey: card.cardKey,
     isFreeText: card.isFreeText ? 1 : 0,
@@ -165,7 +162,9 @@ function buildDeckReferenceRows(
     drawnAt,
     deckKey: resolveDeck(collection, reference).deckKey,
     isSecondDeck: index === 0 ? 0 : 1,
-    ...pickDeckReference(reference),
+    deckId: reference.deckId,
+    deckNameText: reference.deckNameText,
+    cardSystem: reference.cardSystem,
   }))
   return uniqBy(rows, row => row.deckKey)
 }

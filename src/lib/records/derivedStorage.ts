@@ -1,17 +1,17 @@
 import { groupBy } from "es-toolkit/array/groupBy"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { splitIntoBatches, insertRows } from "@/lib/database/operations"
+import { splitIntoBatches, insertRows, selectJsonValues } from "@/lib/database/operations"
 import type { DerivedTables } from "@/lib/database/types"
 
 import type { Collection } from "./collection"
 import { loadCollection } from "./collectionStorage"
 import type { DerivedRows } from "./derivedRows"
-import { listPhotoIds, RECORD_TYPES } from "./recordTypes"
+import { listPhotos, RECORD_TYPES } from "./recordTypes"
 import { parseRecordRow } from "./rows"
 import type { JournalRecord, LiveRecord, RecordType } from "./types"
 
-export type StoredRecord = JournalRecord & { rowId: number }
+export type StoredRecord = { record: JournalRecord; rowId: number }
 
 type DerivedTable = keyof DerivedTables
 
@@ -30,7 +30,9 @@ export async function insertDerivedRows(
   database: Database,
   records: StoredRecord[],
 ): Promise<void> {
-  for (const [userId, ownRecords] of Object.entries(groupBy(records, record => record.ownerId))) {
+  for (const [userId, ownRecords] of Object.entries(
+    groupBy(records, ({ record }) => record.ownerId),
+  )) {
     await insertOwnerRows(database, ownRecords, await loadCollection(database, { userId }))
   }
 }
@@ -40,9 +42,9 @@ export async function rebuildDerivedRows(database: Database, rowIds: number[]): 
     const rows = await database
       .selectFrom("records")
       .selectAll()
-      .where("rowId", "in", batch)
+      .where("rowId", "in", selectJsonValues(batch))
       .execute()
-    const records = rows.map(row => ({ ...parseRecordRow(row), rowId: row.rowId }))
+    const records = rows.map(row => ({ record: parseRecordRow(row), rowId: row.rowId }))
     await deleteDerivedRows(database, batch)
     await insertDerivedRows(database, records)
   }
@@ -55,8 +57,9 @@ export async function rebuildAllDerivedRows(database: Database): Promise<void> {
 }
 
 export async function deleteDerivedRows(database: Database, rowIds: number[]): Promise<void> {
+  const rowIdList = selectJsonValues(rowIds)
   for (const table of DERIVED_TABLES) {
-    await database.deleteFrom(table).where("recordRowId", "in", rowIds).execute()
+    await database.deleteFrom(table).where("recordRowId", "in", rowIdList).execute()
   }
 }
 
@@ -65,13 +68,15 @@ async function insertOwnerRows(
   records: StoredRecord[],
   collection: Collection,
 ): Promise<void> {
-  const rowsByRecord = records.map(record => ({
-    ...(isLiveRecord(record) ? buildDerivedRows(record, record.rowId, collection) : {}),
+  const rowsByRecord = records.map(({ record, rowId }) => {
+    const rows = isLiveRecord(record) ? buildDerivedRows(record, rowId, collection) : {}
     // A tombstone keeps its photos until its content is purged.
-    photos: listPhotoIds([record]).map(id => ({ recordRowId: record.rowId, id })),
-  }))
+    rows.photos = listPhotos(record).map(({ id }) => ({ recordRowId: rowId, id }))
+    return rows
+  })
   for (const table of DERIVED_TABLES) {
-    const rows = rowsByRecord.flatMap<DerivedTables[DerivedTable]>(rows => rows[table] ?? [])
+    const rows: DerivedTables[DerivedTable][] = []
+    for (const recordRows of rowsByRecord) rows.push(...(recordRows[table] ?? []))
     await insertRows(database, table, rows)
   }
 }
@@ -84,6 +89,6 @@ function buildDerivedRows<Type extends RecordType>(
   return RECORD_TYPES[record.recordType].buildDerivedRows(record, rowId, collection)
 }
 
-function isLiveRecord(record: StoredRecord): record is StoredRecord & LiveRecord {
+function isLiveRecord(record: JournalRecord): record is LiveRecord {
   return record.deletedAt === null && record.content !== null
 }

@@ -33,7 +33,7 @@ export function isReadingOfDeck(deckKey: string): RawBuilder<boolean> {
 export async function isCardDrawn(readings: ReadingsQuery, identity: string): Promise<boolean> {
   const draw = await readings
     .innerJoin("drawnCards", "drawnCards.recordRowId", "readings.recordRowId")
-    .select("drawnCards.id")
+    .select("identity")
     .where("identity", "=", identity)
     .limit(1)
     .executeTakeFirst()

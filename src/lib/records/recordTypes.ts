@@ -92,7 +92,10 @@ export function listRecordIds(records: JournalRecord[]): string[] {
   return [...ids]
 }
 
-function listPhotos<Type extends RecordType>({ recordType, content }: RecordBody<Type>): Photo[] {
+export function listPhotos<Type extends RecordType>({
+  recordType,
+  content,
+}: RecordBody<Type>): Photo[] {
   return content ? RECORD_TYPES[recordType].listPhotos(content) : []
 }
 

@@ -33,8 +33,9 @@ export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
   return record as Result
 }
 
-export function serializeRecord(record: JournalRecord): Insertable<RecordsTable> {
+export function serializeRecord(record: JournalRecord, rowId: number): Insertable<RecordsTable> {
   return {
+    rowId,
     id: record.id,
     recordType: record.recordType,
     ownerId: record.ownerId,

@@ -1,5 +1,10 @@
 import type { Database } from "@/lib/database/createDatabase"
-import { insertRows, runInTransaction, splitIntoBatches } from "@/lib/database/operations"
+import {
+  insertRows,
+  runInTransaction,
+  selectJsonValues,
+  splitIntoBatches,
+} from "@/lib/database/operations"
 
 import { runWithIdentityUpdate } from "./collectionChange"
 import { type StoredRecord, deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
@@ -57,10 +62,10 @@ async function replaceRows(database: Database, records: JournalRecord[]): Promis
   )
   // A record keeps its rowId, which orders readings that have the same occurredAt.
   const storedRecords = records.map((record, index) => ({
-    ...record,
+    record,
     rowId: previousRowIds.get(record.id) ?? nextRowId + index,
   }))
-  const rows = storedRecords.map(record => ({ rowId: record.rowId, ...serializeRecord(record) }))
+  const rows = storedRecords.map(({ record, rowId }) => serializeRecord(record, rowId))
   await insertRows(database, "records", rows)
   return storedRecords
 }
@@ -69,7 +74,7 @@ async function replaceRows(database: Database, records: JournalRecord[]): Promis
 async function removeBatch(database: Database, ids: string[]): Promise<Map<string, number>> {
   const rows = await database
     .deleteFrom("records")
-    .where("id", "in", ids)
+    .where("id", "in", selectJsonValues(ids))
     .returning(["id", "rowId"])
     .execute()
   const rowIds = new Map(rows.map(row => [row.id, row.rowId]))

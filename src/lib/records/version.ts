@@ -8,9 +8,10 @@ export const MAX_ANCESTOR_COUNT = 10_000
 /** `baseVersion` is the version that the user saw when the edit began, or null for a new record. */
 export function createNextVersion(baseVersion: RecordVersion | null, now: Date): RecordVersion {
   if (!baseVersion) {
+    const createdAt = now.toISOString()
     return {
-      createdAt: now.toISOString(),
-      updatedAt: now.toISOString(),
+      createdAt,
+      updatedAt: createdAt,
       deletedAt: null,
       mutationId: createUuid(),
       ancestorMutationIds: [],

@@ -4,8 +4,8 @@ import { upgradeReadingDrafts } from "@/lib/editor/draftUpgradeStorage"
 import { rebuildAllDerivedRows } from "@/lib/records/derivedStorage"
 import { createSpreadsFromReadings } from "@/lib/spreads/upgradeStorage"
 
-/** The default of 2,000 KiB is smaller than the `readings` table of a large journal. */
-const PAGE_CACHE_KIB = 16_000
+/** Holds the tables that a search of 20,000 readings scans. SQLite allocates only what it reads. */
+const PAGE_CACHE_KIB = 32_000
 /** Commits of many records are a quarter faster than with the default of 4,096. */
 const PAGE_SIZE_BYTES = 16_384
 

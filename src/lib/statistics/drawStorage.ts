@@ -21,7 +21,7 @@ export async function listDrawCounts(
   // With max(), SQLite takes the primary key from the latest draw. Joining that one draw afterwards
   // lets the aggregate read only an index.
   const counts = query
-    .select(["recordRowId", "id"])
+    .select(["recordRowId", "cardIndex"])
     .select(({ fn }) => [
       fn.countAll<number>().as("drawCount"),
       fn.sum<number>("reversed").as("reversedCount"),
@@ -33,7 +33,7 @@ export async function listDrawCounts(
     .innerJoin("drawnCards", join =>
       join
         .onRef("drawnCards.recordRowId", "=", "counts.recordRowId")
-        .onRef("drawnCards.id", "=", "counts.id"),
+        .onRef("drawnCards.cardIndex", "=", "counts.cardIndex"),
     )
     .select([...CARD_REFERENCE_COLUMNS, "drawCount", "reversedCount", "lastDrawnAt"])
     .execute()

@@ -19,10 +19,11 @@ export async function loadDrawOrdinals(
   scope: JournalScope,
 ): Promise<Record<string, DrawOrdinal>> {
   const visibleCards = selectOwnCards(database, scope)
-  const rowId = database.selectFrom("records").select("rowId").where("records.id", "=", readingId)
   const draws = await visibleCards
-    .select(["id", "identity", "occurredAt", "readings.recordRowId"])
-    .where("readings.recordRowId", "=", rowId)
+    .innerJoin("records", "records.rowId", "readings.recordRowId")
+    .select(["identity", "occurredAt", "readings.recordRowId"])
+    .select(sql<string>`contentJson ->> format('$.cards[%d].id', cardIndex)`.as("id"))
+    .where("records.id", "=", readingId)
     .execute()
   if (!draws[0]) return {}
 

@@ -11,8 +11,8 @@ export type RecordedInstant = { occurredAt: string; utcOffsetMinutes: number }
  * The wall-clock time in the time zone where a reading was recorded. The result is in UTC mode,
  * so the device's time zone cannot shift it: format it, but do not compare it with an instant.
  */
-export function getRecordedTime({ occurredAt, utcOffsetMinutes }: RecordedInstant): Dayjs {
-  return dayjs.utc(Date.parse(occurredAt) + utcOffsetMinutes * MINUTE_MS)
+export function getRecordedTime(instant: RecordedInstant): Dayjs {
+  return dayjs.utc(getWallClockTimestamp(instant))
 }
 
 /** Pairs `date` with the device's UTC offset at that instant. */
@@ -23,9 +23,23 @@ export function createRecordedInstant(date: Date): RecordedInstant {
 
 /** A `Date` is formatted in the device's time zone. */
 export function formatIsoDate(time: Dayjs | Date): string {
-  // Every row, calendar cell and stored reading calls this, and `format` parses its pattern twice.
   const day = dayjs(time)
-  return `${padNumber(day.year(), 4)}-${padNumber(day.month() + 1, 2)}-${padNumber(day.date(), 2)}`
+  return joinDateParts(day.year(), day.month(), day.date())
+}
+
+/** The "YYYY-MM-DD" of `getRecordedTime`. */
+export function formatRecordedDate(instant: RecordedInstant): string {
+  const date = new Date(getWallClockTimestamp(instant))
+  return joinDateParts(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate())
+}
+
+function getWallClockTimestamp({ occurredAt, utcOffsetMinutes }: RecordedInstant): number {
+  return Date.parse(occurredAt) + utcOffsetMinutes * MINUTE_MS
+}
+
+/** Runs for every row, calendar cell and stored reading. `format` and `toISOString` are slower. */
+function joinDateParts(year: number, monthIndex: number, day: number): string {
+  return `${padNumber(year, 4)}-${padNumber(monthIndex + 1, 2)}-${padNumber(day, 2)}`
 }
 
 function padNumber(value: number, digitCount: number): string {

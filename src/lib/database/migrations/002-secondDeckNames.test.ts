@@ -36,8 +36,10 @@ const DRAFT_VALUES = { photos: [], slots: [{ card: null }, { card: { name: "Fern
 async function insertVersionOneRows(database: Database): Promise<void> {
   const cards = READING.content.cards.map(({ deckNameText, ...card }) => card)
   const contentJson = JSON.stringify({ ...READING.content, cards })
-  const otherRows = [DECK, CARDLESS_READING, TOMBSTONE].map(serializeRecord)
-  const recordRows = [{ ...serializeRecord(READING), contentJson }, ...otherRows].map(
+  const otherRows = [DECK, CARDLESS_READING, TOMBSTONE].map((record, index) =>
+    serializeRecord(record, index + 2),
+  )
+  const recordRows = [{ ...serializeRecord(READING, 1), contentJson }, ...otherRows].map(
     ({ minorChangeTimesJson, ...row }) => row,
   )
   await database.insertInto("records").values(recordRows).execute()

@@ -49,7 +49,7 @@ export const ownDecksAndSpreads = [
   `drop table drawnCards`,
   `create table drawnCards (
     recordRowId integer not null,
-    id text not null,
+    cardIndex integer not null,
     name text not null,
     cardKey text,
     isFreeText integer not null,
@@ -60,7 +60,7 @@ export const ownDecksAndSpreads = [
     identity text not null,
     reversed integer not null,
     drawnAt integer not null,
-    primary key (recordRowId, id)
+    primary key (recordRowId, cardIndex)
   ) strict, without rowid`,
   `create index drawnCardsByCard on drawnCards (identity, deckKey, drawnAt desc, reversed)`,
   `create index drawnCardsByDeck on drawnCards (deckKey, identity, drawnAt desc)`,

@@ -64,12 +64,12 @@ export async function loadStoredCards(
     )
     .with("latestDraws", query => {
       const uncountedRowIds = query.selectFrom("uncountedReadings").select("recordRowId")
-      // With max(), SQLite takes `recordRowId` and `id` from the latest draw.
+      // With max(), SQLite takes `recordRowId` and `cardIndex` from the latest draw.
       return query
         .selectFrom("drawnCards")
         .select(({ fn }) => [
           "recordRowId",
-          "id",
+          "cardIndex",
           fn.max("drawnAt").as("lastDrawnAt"),
           fn
             .countAll<number>()
@@ -83,7 +83,7 @@ export async function loadStoredCards(
     // The aggregate reads only the index, so the names are read once for each card.
     .selectFrom("latestDraws")
     .innerJoin("drawnCards", "drawnCards.recordRowId", "latestDraws.recordRowId")
-    .whereRef("drawnCards.id", "=", "latestDraws.id")
+    .whereRef("drawnCards.cardIndex", "=", "latestDraws.cardIndex")
     .select([...CARD_REFERENCE_COLUMNS, "identity", "drawCount", "lastDrawnAt"])
     .execute()
 

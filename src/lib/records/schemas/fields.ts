@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { countCodePoints, removeUnstorableCharacters } from "@/lib/utils/text"
+import { exceedsLength, removeUnstorableCharacters } from "@/lib/utils/text"
 
 /** `id` is also the name of the photo's file and its media key on the server. */
 export const photoSchema = z.object({
@@ -23,7 +23,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .overwrite(removeUnstorableCharacters)
     .trim()
-    .refine(text => countCodePoints(text) <= maxLength, "tooLong")
+    .refine(text => !exceedsLength(text, maxLength), "tooLong")
     .meta({ maxLength })
 }
 

@@ -33,7 +33,7 @@ export const MAX_QUERENT_LENGTH = 60
 export const MAX_LAYOUT_COORDINATE = 100
 const MAX_CARD_KEY_LENGTH = 80
 const MAX_INTERPRETATION_BYTE_COUNT = 200_000
-const MAX_UTC_OFFSET_MINUTES = 14 * 60
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60
 
 /** Such `html` is within both limits, so it need not be parsed or encoded to be measured. */
 function isShortHtml(html: string): boolean {

@@ -1,5 +1,5 @@
-import { splitTime } from "./splitTime"
 import type { DateCandidates, DateTime } from "../format/types"
+import { splitTime } from "./splitTime"
 
 const MAX_DATE_LENGTH = 100
 /** As in POSIX, 69 is 1969 and 68 is 2068. */
@@ -27,7 +27,7 @@ const MONTH_NAMES = [
   "october oktober octubre octobre",
   "november noviembre novembre",
   "december dezember diciembre decembre",
-].map(names => names.split(" "))
+].map(names => ` ${names}`)
 
 const WEEKDAY_NAMES = [
   "monday tuesday wednesday thursday friday saturday sunday",
@@ -52,7 +52,8 @@ export function parseDateCell(cell: string): DateCandidates | null {
   if (cell.length > MAX_DATE_LENGTH) return null
   const { dateText, time } = splitTime(convertSerialDate(cell).replace(RANGE_END, ""))
   const words = dateText.match(/\p{L}+/gu) ?? []
-  if (!words.every(word => findMonthNumber(word) || isIgnorableDateWord(word))) return null
+  const months = words.map(findMonthNumber)
+  if (!words.every((word, index) => months[index] || isIgnorableDateWord(word))) return null
 
   function buildDate(yearText: string | undefined, month = 0, day = 0): DateTime | null {
     const year = yearText ? parseYear(yearText) : null
@@ -61,7 +62,7 @@ export function parseDateCell(cell: string): DateCandidates | null {
   }
 
   // "mar." before a month or a numeric date is Tuesday in Spanish and French.
-  const month = NUMERIC_DATE.test(dateText) ? null : words.map(findMonthNumber).findLast(Boolean)
+  const month = NUMERIC_DATE.test(dateText) ? null : months.findLast(Boolean)
   const parts = dateText.replace(COMPACT_ISO_DATE, "$1-$2-$3").match(/\d+/g) ?? []
   if (parts.length > (month ? 2 : 3)) return null
   const [first, second, third] = parts.map(Number)
@@ -112,9 +113,7 @@ function convertSerialDate(cell: string): string {
 /** Returns 1 to 12 for a folded month name or its abbreviation. */
 function findMonthNumber(word: string): number | null {
   if (word.length < MIN_MONTH_LENGTH) return null
-  const [names, otherNames] = MONTH_NAMES.filter(monthNames =>
-    monthNames.some(name => name.startsWith(word)),
-  )
+  const [names, otherNames] = MONTH_NAMES.filter(monthNames => monthNames.includes(` ${word}`))
   // "jui" begins both juin and juillet.
   return names && !otherNames ? MONTH_NAMES.indexOf(names) + 1 : null
 }
@@ -126,5 +125,5 @@ function isIgnorableDateWord(word: string): boolean {
 
 /** The English name of the one-based `monthNumber`. */
 export function findMonthName(monthNumber: number): string | null {
-  return MONTH_NAMES[monthNumber - 1]?.[0] ?? null
+  return MONTH_NAMES[monthNumber - 1]?.split(" ")[1] ?? null
 }

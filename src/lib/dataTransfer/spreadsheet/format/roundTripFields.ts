@@ -6,7 +6,7 @@ import {
   type ReadingContent,
   type ReadingType,
 } from "@/lib/records/schemas/reading"
-import { MINUTE_MS } from "@/lib/time/durations"
+import { formatRecordedDate, getRecordedTime } from "@/lib/time/localTime"
 import { extractPlainText } from "@/lib/utils/richText"
 
 // The app's own CSV ends with a column of JSON that holds what the readable cells leave out. The
@@ -43,8 +43,8 @@ const SPREAD_NAMES: Record<ReadingType, string> = {
 
 /** The readable cell of each field. */
 export const CELL_FORMATTERS = {
-  date: content => formatWallClockTime(content).slice(0, "YYYY-MM-DD".length),
-  time: content => formatWallClockTime(content).slice(-"HH:mm".length),
+  date: formatRecordedDate,
+  time: content => getRecordedTime(content).format("HH:mm"),
   question: content => content.question ?? "",
   spread: formatSpreadCell,
   deck: content => content.deckNameText ?? "",
@@ -91,10 +91,4 @@ export function formatSpreadCell(spread: Pick<ReadingContent, "type" | "customTy
 
 export function formatInterpretationCell(html: string): string {
   return extractPlainText(html).trim()
-}
-
-/** Runs for every row of an import, where formatting with dayjs is measurably slower. */
-function formatWallClockTime({ occurredAt, utcOffsetMinutes }: ReadingContent): string {
-  const time = new Date(Date.parse(occurredAt) + utcOffsetMinutes * MINUTE_MS)
-  return time.toISOString().slice(0, "YYYY-MM-DDTHH:mm".length)
 }

@@ -2,10 +2,10 @@ import { uniq } from "es-toolkit/array/uniq"
 import { memoize } from "es-toolkit/function/memoize"
 import { parse as parseUuid, v5 as createNameUuid } from "uuid"
 
-import type { DatedRow, RowGroup } from "./fieldCells"
 import { parseDateCell } from "../dates/parseDateCell"
 import { hasTrait } from "../format/headerFields"
 import type { ColumnMapping, ParsedReading, TableRow } from "../format/types"
+import type { DatedRow, RowGroup } from "./fieldCells"
 
 // Changing this would make every row of an already imported file look new.
 const NAMESPACE = parseUuid("1b017830-5ae7-4cc1-b796-6decc7bcbd7b")
@@ -34,8 +34,11 @@ export function createReadingIdGenerator(
 
   function generateId(rowText: string): string {
     // uuid's own conversion of a string to bytes takes longer than the hash.
-    const id = createNameUuid(encoder.encode(rowText), lastIds.get(rowText) ?? NAMESPACE)
-    lastIds.set(rowText, id)
+    const bytes = encoder.encode(rowText)
+    const firstId = createNameUuid(bytes, NAMESPACE)
+    const lastId = lastIds.get(firstId)
+    const id = lastId ? createNameUuid(bytes, lastId) : firstId
+    lastIds.set(firstId, id)
     return id
   }
 

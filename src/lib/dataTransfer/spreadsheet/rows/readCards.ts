@@ -5,12 +5,12 @@ import { splitCardLine } from "@/lib/cards/splitCardLine"
 import { NO_DECK, pickDeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
 import { normalizeName } from "@/lib/utils/text"
 
-import type { RowContext } from "./context"
-import { getValue, joinValues, type FieldCell, type FieldCells } from "./fieldCells"
-import { assignCardNotes, type RowCards } from "./readText"
 import { parseBoolean } from "../format/cellText"
 import { RowError } from "../format/errors"
 import { formatCardNotesCell, formatCardsCell, type CardValues } from "../format/roundTripFields"
+import type { RowContext } from "./context"
+import { getValue, joinValues, type FieldCell, type FieldCells } from "./fieldCells"
+import { assignCardNotes, type RowCards } from "./readText"
 
 /** Above any valid list. A longer cell is rejected without being parsed. */
 const MAX_CARD_LIST_LENGTH = 40_000
@@ -32,11 +32,12 @@ export function readExactCards(row: FieldCells, exactCards: CardValues[]): RowCa
 /** Reads the cards of each card column, with the position, orientation and note columns of each. */
 export function readCards(row: FieldCells, mainDeck: ResolvedDeck, context: RowContext): RowCards {
   const rowDeck = getValue(row.deck) ? context.findDeck(getValue(row.deck)) : mainDeck
+  const { cardNote = [], position = [], upright = [], reversed = [] } = row
+  const modifierCells = cardNote.concat(position, upright, reversed)
   const unassignedTexts: string[] = []
 
   function applyModifiers(cards: CardValues[], cardColumnIndex: number | null): CardValues[] {
-    const { cardNote = [], position = [], upright = [], reversed = [] } = row
-    for (const cell of [...cardNote, ...position, ...upright, ...reversed]) {
+    for (const cell of modifierCells) {
       if (cell.column.cardColumnIndex !== cardColumnIndex || cell.value === "") continue
       if (cardNote.includes(cell)) unassignedTexts.push(assignCardNotes(cards, cell.value))
       else if (position.includes(cell)) cards = applyPositions(cards, cell.value)
@@ -97,7 +98,6 @@ function applyReversals(cards: CardValues[], cell: FieldCell, parser: CardParser
 
 /** `cell` holds one label for each card. Any other text labels the first card. */
 function applyPositions(cards: CardValues[], cell: string): CardValues[] {
-  if (cell === "") return cards
   const labels = [LIST_SEPARATOR, "/"]
     .map(separator => cell.split(separator))
     .find(items => items.length === cards.length) ?? [cell]

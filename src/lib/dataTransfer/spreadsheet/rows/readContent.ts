@@ -1,24 +1,20 @@
 import { MAX_DECK_NAME_LENGTH } from "@/lib/records/schemas/deck"
 import {
-  applyReadingDefaults,
   MAX_CARD_NAME_LENGTH,
   MAX_LABEL_LENGTH,
   MAX_INTERPRETATION_LENGTH,
   type DrawnCard,
   MAX_CARD_COUNT,
-  readingContentSchema,
+  MAX_NOTES_LENGTH,
+  MAX_OUTCOME_LENGTH,
+  MAX_QUESTION_LENGTH,
+  MAX_TAG_COUNT,
+  MAX_UTC_OFFSET_MINUTES,
   type ReadingContent,
 } from "@/lib/records/schemas/reading"
 import { convertPlainTextToHtml } from "@/lib/utils/richText"
-import { countCodePoints } from "@/lib/utils/text"
+import { exceedsLength } from "@/lib/utils/text"
 
-import type { RowContext } from "./context"
-import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
-import { getCardId } from "./ids"
-import { readCards, readExactCards } from "./readCards"
-import { readFollowUpDate, readInstant } from "./readDates"
-import { readSpread } from "./readSpread"
-import { readSharedText } from "./readText"
 import { parseAnswer, parseBoolean, parseTags } from "../format/cellText"
 import { RowError } from "../format/errors"
 import { hasTrait } from "../format/headerFields"
@@ -29,18 +25,15 @@ import {
   type CardValues,
 } from "../format/roundTripFields"
 import type { SkipReason } from "../format/types"
+import type { RowContext } from "./context"
+import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
+import { getCardId } from "./ids"
+import { readCards, readExactCards } from "./readCards"
+import { readFollowUpDate, readInstant } from "./readDates"
+import { readSpread } from "./readSpread"
+import { readSharedText } from "./readText"
 
 const SELF_PATTERN = /^(?:me|myself|self|ich|mich|selbst|yo|m[ií]|moi)$/i
-/** The fields that a cell can make invalid. Validating only these takes a fraction of the time. */
-const VALIDATED_FIELDS: [keyof ReadingContent, SkipReason][] = [
-  ["utcOffsetMinutes", "invalid_time"],
-  ["question", "question_too_long"],
-  ["customTypeLabel", "name_too_long"],
-  ["deckNameText", "name_too_long"],
-  ["notes", "text_too_long"],
-  ["outcome", "text_too_long"],
-  ["tags", "text_too_long"],
-]
 
 /** Throws a `RowError` if `rows` are not a valid reading. */
 export function readContent(rows: RowGroup, context: RowContext): ReadingContent {
@@ -60,7 +53,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const cards = cardsByRow.flatMap(row => row.cards)
   if (cards.length === 0 && text === "") throw new RowError("no_cards")
   if (cards.length > MAX_CARD_COUNT) throw new RowError("too_many_cards")
-  if (countCodePoints(text.replaceAll("\n", "")) > MAX_INTERPRETATION_LENGTH)
+  if (exceedsLength(text.replaceAll("\n", ""), MAX_INTERPRETATION_LENGTH))
     throw new RowError("text_too_long")
 
   const spreadName = getValue(fields.spread)
@@ -76,7 +69,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const isExactHtml = html && formatInterpretationCell(html) === text
   const isExactDeck =
     exact && !deck.isInCollection && (exact.deckNameText ?? deck.deckNameText) === deck.deckNameText
-  const content = applyReadingDefaults({
+  const content: ReadingContent = {
     occurredAt,
     utcOffsetMinutes,
     deckId: deck.deckId,
@@ -96,19 +89,28 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
     answer: answer ? parseAnswer(answer.value) : null,
     cards: cards.map((card, index) => buildDrawnCard(card, index, context)),
     photos: [],
-  })
-  for (const [field, reason] of VALIDATED_FIELDS) {
-    const schema = readingContentSchema.shape[field]
-    if (content[field] && !schema.safeParse(content[field]).success) throw new RowError(reason)
   }
+  const reason = findExceededLimit(content)
+  if (reason) throw new RowError(reason)
   return content
+}
+
+/** The limits that a cell can exceed. Checking these takes a fraction of the schema's time. */
+function findExceededLimit(content: ReadingContent): SkipReason | null {
+  if (Math.abs(content.utcOffsetMinutes) > MAX_UTC_OFFSET_MINUTES) return "invalid_time"
+  if (exceedsLength(content.question, MAX_QUESTION_LENGTH)) return "question_too_long"
+  if (exceedsLength(content.customTypeLabel, MAX_LABEL_LENGTH)) return "name_too_long"
+  if (exceedsLength(content.deckNameText, MAX_DECK_NAME_LENGTH)) return "name_too_long"
+  if (exceedsLength(content.notes, MAX_NOTES_LENGTH)) return "text_too_long"
+  if (exceedsLength(content.outcome, MAX_OUTCOME_LENGTH)) return "text_too_long"
+  return content.tags.length > MAX_TAG_COUNT ? "text_too_long" : null
 }
 
 function buildDrawnCard(card: CardValues, index: number, { deckIds }: RowContext): DrawnCard {
   const isTooLong =
-    countCodePoints(card.name) > MAX_CARD_NAME_LENGTH ||
-    countCodePoints(card.position ?? "") > MAX_LABEL_LENGTH ||
-    countCodePoints(card.deckNameText ?? "") > MAX_DECK_NAME_LENGTH
+    exceedsLength(card.name, MAX_CARD_NAME_LENGTH) ||
+    exceedsLength(card.position, MAX_LABEL_LENGTH) ||
+    exceedsLength(card.deckNameText, MAX_DECK_NAME_LENGTH)
   if (isTooLong) throw new RowError("name_too_long")
   // A `deckId` from another journal would count as a deleted deck, which the editor never offers.
   const deckId = card.deckId && deckIds.has(card.deckId) ? card.deckId : null

@@ -1,8 +1,8 @@
 import { MAX_CARD_NOTE_LENGTH } from "@/lib/records/schemas/reading"
-import { countCodePoints } from "@/lib/utils/text"
+import { exceedsLength } from "@/lib/utils/text"
 
-import { joinLines, joinValues, type FieldCell, type RowGroup } from "./fieldCells"
 import type { CardValues } from "../format/roundTripFields"
+import { joinLines, joinValues, type FieldCell, type RowGroup } from "./fieldCells"
 
 /** `unassignedTexts` were meant for a card that is missing or has no room for them. */
 export type RowCards = { cards: CardValues[]; unassignedTexts: string[] }
@@ -45,7 +45,7 @@ export function assignCardNotes(cards: CardValues[], cell: string): string {
 /** Returns false, and changes nothing, if there is no card or its note would be too long. */
 function appendCardNote(card: CardValues | undefined, text: string | null): boolean {
   const note = joinLines([card?.note, text])
-  if (!card || countCodePoints(note) > MAX_CARD_NOTE_LENGTH) return false
+  if (!card || exceedsLength(note, MAX_CARD_NOTE_LENGTH)) return false
   card.note = note || null
   return true
 }
