@@ -128,3 +128,24 @@ test("designing a first spread", async ({ openApp, page, t }) => {
   await expect(page.getByText(t("validation.required"))).toBeVisible()
   await app.captureScreen("spread-designer-invalid")
 })
+
+test("a saved spread with a long name", async ({ openApp, page, t }) => {
+  const name = "Entscheidungsfindung zwischen Bleiben, Gehen und Neuanfangen"
+  const app = await openApp()
+  const editor = new EditorDriver(page, t)
+  await editor.openNewReading()
+  await editor.openSpreadChooser()
+  await editor.getButton(t("spreads.design")).click()
+  await page.getByRole("textbox", { name: t("spreads.name") }).fill(name)
+  await page.getByRole("textbox", { name: t("spreads.designer.positions") }).fill("A\nB\nC")
+  await editor.getButton(t("common.save")).click()
+  await expect(editor.getButton(`${t("spreads.title")}, ${name}`)).toBeVisible()
+  await editor.enterCards(buildCardLine(3))
+  await app.captureScreen("spread-long-name-editor")
+
+  await editor.openSpreadChooser()
+  const title = page.getByRole("radio", { name }).getByText(name)
+  await expect(title).toBeVisible()
+  await app.captureScreen("spread-chooser-long-name")
+  expect(await title.evaluate(text => text.scrollHeight - text.clientHeight)).toBeLessThan(2)
+})

@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check"
 import Pencil from "lucide-react-native/icons/pencil"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import Svg, { Path } from "react-native-svg"
 
 import { Icon } from "@/components/ui/Icon"
@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/Text"
 import { getCardRadius } from "@/lib/cards/art/drawing/geometry"
 import type { LayoutPosition } from "@/lib/records/schemas/reading"
 import { computeGeometry, type PositionGeometry } from "@/lib/spreads/geometry"
+import { estimateLineCount } from "@/lib/spreads/labelGeometry"
 import type { ReadingSpread } from "@/lib/spreads/readingLayout"
 import { useColorToken } from "@/lib/theme/colorTokens"
 import { useContentWidth, useScaledWidth } from "@/lib/theme/layout"
@@ -22,6 +23,13 @@ const MIN_TILE_WIDTH = 132
 const THUMBNAIL_HEIGHT = 112
 const THUMBNAIL_PADDING = 12
 const MAX_THUMBNAIL_CARD_WIDTH = 28
+const NAME_FONT_SIZE = 16
+/** The sum of both sides. */
+const NAME_PADDING = 24
+const EDITABLE_NAME_PADDING = 40
+
+/** In a tile of one column. */
+const MAX_NAME_LINE_COUNT = 3
 
 type SpreadTileProps = {
   spread: ReadingSpread
@@ -34,10 +42,8 @@ type SpreadTileProps = {
 /** For a wrapping row with the class `gap-3`. */
 export function SpreadTile({ spread, notes, isSelected, onSelect, onEdit }: SpreadTileProps) {
   const { t } = useTranslation()
-  const rowWidth = useContentWidth() + TILE_GAP
-  const columnCount = Math.floor(rowWidth / (useScaledWidth(MIN_TILE_WIDTH) + TILE_GAP))
-  const width = Math.floor(rowWidth / columnCount - TILE_GAP)
   const name = spread.customTypeLabel || t("reading.types.custom")
+  const width = useTileWidth(name, onEdit ? EDITABLE_NAME_PADDING : NAME_PADDING)
   const cardCount = t("spreads.cardCount", { count: spread.layout.length })
 
   return (
@@ -52,7 +58,6 @@ export function SpreadTile({ spread, notes, isSelected, onSelect, onEdit }: Spre
         <View className="gap-0.5 px-3 pt-2.5 pb-3">
           <Text
             variant="subheading"
-            numberOfLines={3}
             className={mergeClassNames("text-[16px] leading-[21px]", onEdit && "pr-4")}
           >
             {name}
@@ -81,6 +86,21 @@ export function SpreadTile({ spread, notes, isSelected, onSelect, onEdit }: Spre
       )}
     </View>
   )
+}
+
+/** The width of one column, or of two if `name` would break inside a word or take too many lines. */
+function useTileWidth(name: string, namePadding: number): number {
+  const { fontScale } = useWindowDimensions()
+  const rowWidth = useContentWidth() + TILE_GAP
+  const columnCount = Math.floor(rowWidth / (useScaledWidth(MIN_TILE_WIDTH) + TILE_GAP))
+  const columnWidth = rowWidth / columnCount
+  const lineCount = estimateLineCount(
+    name,
+    columnWidth - TILE_GAP - namePadding,
+    NAME_FONT_SIZE * fontScale,
+  )
+  const columnSpan = lineCount > MAX_NAME_LINE_COUNT ? Math.min(2, columnCount) : 1
+  return Math.floor(columnSpan * columnWidth - TILE_GAP)
 }
 
 function SpreadThumbnail({ layout, width }: { layout: LayoutPosition[]; width: number }) {

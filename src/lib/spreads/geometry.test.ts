@@ -13,6 +13,10 @@ import { applyLabels, createTypeLayout } from "./readingLayout"
 import { createGrid, createPosition, SHAPE_NAMES, SHAPES } from "./shapes"
 
 const OPTIONS = { width: 322, maxHeight: 460, maxCardWidth: 100, fontSize: 11 }
+/** The diagram's widths on screens of 320, 360 and 390 points. */
+const LANGUAGE_WIDTH_PAIRS = LANGUAGES.flatMap(language =>
+  [252, 292, 322].map(width => [language, width] as const),
+)
 
 function areOverlapping(first: Box, second: Box): boolean {
   return (
@@ -23,9 +27,9 @@ function areOverlapping(first: Box, second: Box): boolean {
   )
 }
 
-function hasOverlap(layout: LayoutPosition[]): boolean {
-  const boxes = computeGeometry(layout, OPTIONS).positions.flatMap(({ box, label }) =>
-    label ? [box, label.box] : [box],
+function hasOverlap(layout: LayoutPosition[], width = OPTIONS.width): boolean {
+  const boxes = computeGeometry(layout, { ...OPTIONS, width }).positions.flatMap(
+    ({ box, label }) => (label ? [box, label.box] : [box]),
   )
   return boxes.some((box, index) => boxes.slice(0, index).some(other => areOverlapping(box, other)))
 }
@@ -45,31 +49,37 @@ it("shrinks the cards of a tall layout to maxHeight", () => {
   expect(computeGeometry(createGrid(5, 1), OPTIONS).height).toBeCloseTo(460)
 })
 
-it.each(LANGUAGES)("overlaps no card or label of any preset in %s", language => {
-  const presets = listPresets(dayjs(NOW), i18n.getFixedT(language))
+it.each(LANGUAGE_WIDTH_PAIRS)(
+  "overlaps no card or label of any preset in %s at width %i",
+  (language, width) => {
+    const presets = listPresets(dayjs(NOW), i18n.getFixedT(language))
 
-  expect(
-    presets.filter(preset => hasOverlap(preset.layout)).map(preset => preset.customTypeLabel),
-  ).toEqual([])
-})
+    expect(
+      presets
+        .filter(preset => hasOverlap(preset.layout, width))
+        .map(preset => preset.customTypeLabel),
+    ).toEqual([])
+  },
+)
 
 it.each(SHAPE_NAMES)("overlaps no card of the shape %s", shape => {
   expect(range(1, 101).filter(count => hasOverlap(SHAPES[shape](count)))).toEqual([])
 })
 
-it.each(LANGUAGES)(
-  "labels all of the year ahead in %s, whichever month it starts with",
-  language => {
-    const numberedMonths = range(12).filter(month => {
+it.each(LANGUAGE_WIDTH_PAIRS)(
+  "labels all of the year ahead without overlap in %s at width %i, from any month",
+  (language, width) => {
+    const failingMonths = range(12).filter(month => {
       const { layout } = createPreset(
         "yearAhead",
         dayjs(NOW).month(month),
         i18n.getFixedT(language),
       )
-      return computeGeometry(layout, OPTIONS).positions.some(position => position.isNumbered)
+      const { positions } = computeGeometry(layout, { ...OPTIONS, width })
+      return positions.some(position => position.isNumbered) || hasOverlap(layout, width)
     })
 
-    expect(numberedMonths).toEqual([])
+    expect(failingMonths).toEqual([])
   },
 )
 
@@ -92,4 +102,21 @@ it("numbers only the position whose label has no room", () => {
     false,
     true,
   ])
+})
+
+it.each([252, 292, 322])("reserves the 58 points that “September” measures at width %i", width => {
+  const labelWidths = range(12).flatMap(month => {
+    const { layout } = createPreset("yearAhead", dayjs(NOW).month(month), i18n.t)
+    const { positions } = computeGeometry(layout, { ...OPTIONS, width })
+    return positions.flatMap(({ label }) => (label?.text === "September" ? label.box.width : []))
+  })
+
+  expect(labelWidths.filter(labelWidth => labelWidth >= 58)).toHaveLength(12)
+})
+
+it.each(LANGUAGES)("labels all of the horseshoe in %s at width 252", language => {
+  const { layout } = createPreset("horseshoe", dayjs(NOW), i18n.getFixedT(language))
+  const { positions } = computeGeometry(layout, { ...OPTIONS, width: 252 })
+
+  expect(positions.filter(position => position.label)).toHaveLength(7)
 })

@@ -1,7 +1,13 @@
 import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
 import type { LayoutPosition } from "@/lib/records/schemas/reading"
 
-import { fitLabel, getBottom, type Box, type LabelGeometry } from "./labelGeometry"
+import {
+  fitLabel,
+  fitRemainingLabel,
+  getBottom,
+  type Box,
+  type LabelGeometry,
+} from "./labelGeometry"
 
 /** If a smaller fraction of the labels has room, every position is numbered. */
 const MIN_LABELLED_FRACTION = 0.75
@@ -59,7 +65,8 @@ export function computeGeometry(
     const geometry = addLabels(fitLayout(layout, options, spacing), layout, fontSize)
     if (countLabels(geometry.positions) > countLabels(best.positions)) best = geometry
   }
-  return countLabels(best.positions) >= labelCount * MIN_LABELLED_FRACTION ? best : unlabelled
+  if (countLabels(best.positions) < labelCount * MIN_LABELLED_FRACTION) return unlabelled
+  return addLabels(best, layout, fontSize, fitRemainingLabel)
 }
 
 /** The geometry of the part of `layout` inside `viewport`, which is in card widths. */
@@ -134,10 +141,11 @@ function addLabels(
   geometry: SpreadGeometry,
   layout: LayoutPosition[],
   fontSize: number,
+  fitText: typeof fitLabel = fitLabel,
 ): SpreadGeometry {
   const positions = geometry.positions.map((position, index) => {
     const text = layout[index]?.label
-    const label = text ? fitLabel(text, position.box, geometry, fontSize) : null
+    const label = text && !position.label ? fitText(text, position.box, geometry, fontSize) : null
     return label ? { ...position, label, isNumbered: false } : position
   })
   const height = Math.max(...positions.map(({ box, label }) => getBottom(label?.box ?? box)))

@@ -6,9 +6,17 @@ import { Pressable, View } from "react-native"
 import { InlineIcon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { getReadingTypeLabel } from "@/lib/readings/labels"
+import { estimateLineCount } from "@/lib/spreads/labelGeometry"
 import type { ReadingSpread } from "@/lib/spreads/readingLayout"
+import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import type { EditorNavigation } from "@/navigation/routes"
+
+/** In points. MIN_NAME_WIDTH is what the smallest screen leaves beside the extra card button. */
+const MIN_NAME_WIDTH = 88
+const NAME_FONT_SIZE = 14
+
+const MAX_NAME_LINE_COUNT = 2
 
 type SpreadChipProps = { spread: ReadingSpread }
 
@@ -16,6 +24,7 @@ export function SpreadChip({ spread }: SpreadChipProps) {
   const { t } = useTranslation()
   const navigation = useNavigation<EditorNavigation>()
   const name = getReadingTypeLabel(spread, t)
+  const isNameLong = estimateLineCount(name, MIN_NAME_WIDTH, NAME_FONT_SIZE) > MAX_NAME_LINE_COUNT
 
   function openChooser() {
     dismissKeyboard()
@@ -27,10 +36,13 @@ export function SpreadChip({ spread }: SpreadChipProps) {
       role="button"
       aria-label={`${t("spreads.title")}, ${name}`}
       onPress={openChooser}
-      className="min-h-11 max-w-full grow basis-32 items-start justify-center active:opacity-70"
+      className={mergeClassNames(
+        "min-h-11 max-w-full grow items-start justify-center py-1 active:opacity-70",
+        isNameLong ? "basis-44" : "basis-32",
+      )}
     >
       <View className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-on-hero/12 py-1 pr-2.5 pl-3.5">
-        <Text variant="label" tone="onHero" numberOfLines={1} className="shrink">
+        <Text variant="label" tone="onHero" numberOfLines={MAX_NAME_LINE_COUNT} className="shrink">
           {name}
         </Text>
         <InlineIcon icon={ChevronDown} tone="onHero" size={16} />
