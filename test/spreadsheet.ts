@@ -1,8 +1,14 @@
 import type { Database } from "@/lib/database/createDatabase"
-import type { ImportChoices, ImportedVersion } from "@/lib/dataTransfer/spreadsheet/format/types"
+import type {
+  ImportChoices,
+  ImportedVersion,
+  ParseOptions,
+  ParseResult,
+} from "@/lib/dataTransfer/spreadsheet/format/types"
 import { buildImportPreview } from "@/lib/dataTransfer/spreadsheet/preview"
 import { importReadings } from "@/lib/dataTransfer/spreadsheet/storage"
 import { readTable } from "@/lib/dataTransfer/spreadsheet/table/readTable"
+import { createTableParser } from "@/lib/dataTransfer/spreadsheet/tableParser"
 import { listReadings } from "@/lib/journal/storage"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { JournalScope } from "@/lib/records/scope"
@@ -12,6 +18,13 @@ import { PREMIUM_SCOPE } from "./factories"
 
 /** `isReplacing` chooses the file's version in every conflict. */
 type ImportOptions = ImportChoices & { scope?: JournalScope; isReplacing?: boolean }
+
+/** Parses `text` as the preview does, without a journal to compare it with. */
+export function parseReadingsCsv(text: string, options: ParseOptions = {}): ParseResult {
+  const { result, rowGroups, parseRowGroup } = createTableParser(readTable(text), options)
+  rowGroups.forEach(parseRowGroup)
+  return result
+}
 
 /** Previews and imports `text`, as the import screen does. */
 export async function importText(

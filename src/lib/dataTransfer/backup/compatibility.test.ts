@@ -13,9 +13,9 @@ import {
 import { insertReading } from "@test/database"
 import { GUEST_SCOPE, NOW } from "@test/factories"
 import { JPEG_BYTES } from "@test/photos"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
 import { validateBackup } from "./validateBackup"
-import { parseReadingsCsv } from "../spreadsheet/parseReadingsCsv"
 
 // Never regenerate this fixture: it represents the backups that users already have.
 const ARCHIVE = readFixture("backup-version-1.zip")

@@ -18,8 +18,8 @@ import {
 import { editReading, insertDeck, insertDeckCard, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, NOW, PREMIUM_SCOPE } from "@test/factories"
 import { storePhoto } from "@test/photos"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
-import { parseReadingsCsv } from "../spreadsheet/parseReadingsCsv"
 import { importReadings } from "../spreadsheet/storage"
 
 const NO_CHANGES = { new: 0, updated: 0, different: 0 }

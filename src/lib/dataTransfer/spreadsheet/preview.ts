@@ -5,15 +5,16 @@ import { listKnownCards } from "@/lib/decks/cards/knownCardStorage"
 import { DEFAULT_LANGUAGE } from "@/lib/i18n/languages"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import type { JournalScope } from "@/lib/records/scope"
-import { getFreeWindowStart } from "@/lib/records/visibility"
+import { getFreeWindowStart, selectOwnedReadings } from "@/lib/records/visibility"
 import { ignoreProgress, type ProgressReporter } from "@/lib/utils/progress"
 
 import type { FieldChange } from "./duplicates/compareReadings"
 import { matchRows } from "./duplicates/matchRows"
+import { findYearOffset } from "./duplicates/yearOffset"
 import { createRowExcerpt, ImportError } from "./format/errors"
 import type { ImportRequest, ParsedReading, ParseOptions, ParseResult, Table } from "./format/types"
-import { createTableParser } from "./parseReadingsCsv"
 import { getValue } from "./rows/fieldCells"
+import { createTableParser } from "./tableParser"
 
 /** Small enough for the screen to respond between two batches. */
 const PARSE_BATCH_SIZE = 100
@@ -42,7 +43,7 @@ type EmptyReason = "no_date_column" | "no_card_column" | "only_duplicates" | "on
 export async function buildImportPreview(
   database: Database,
   table: Table,
-  options: Omit<ParseOptions, "collection" | "now">,
+  { includesDeleted, ...options }: Omit<ParseOptions, "collection" | "now">,
   scope: JournalScope,
   reportProgress: ProgressReporter = ignoreProgress,
 ): Promise<ImportPreview> {
@@ -65,7 +66,9 @@ export async function buildImportPreview(
     parser.parseRowGroup(rows)
   }
 
-  const matches = await matchRows(database, result, scope)
+  const ownReadings = selectOwnedReadings(database, scope)
+  const yearOffset = result.yearlessDate ? await findYearOffset(ownReadings, result.readings) : 0
+  const matches = await matchRows(database, { readings: result.readings, yearOffset }, scope)
   const readings: ParsedReading[] = []
   const updates: ReadingUpdate[] = []
   const skippedIds = new Set<string>()
@@ -74,7 +77,7 @@ export async function buildImportPreview(
     if (record && changes && changes.length + supersededCount > 0) {
       const hasConflict = supersededCount > 0 || changes.some(change => change.isConflict)
       updates.push({ ...row, mutationId: record.mutationId, changes, hasConflict, supersededCount })
-    } else if (changes || (isDeleted && !options.includesDeleted)) {
+    } else if (changes || (isDeleted && !includesDeleted)) {
       const cells = [row.question ?? "", row.cards.map(({ name }) => name).join(", ")]
       const excerpt = createRowExcerpt({ rowNumber: row.rowNumber, cells })
       result.skippedRows.push({ reason: changes ? "duplicate" : "deleted", ...excerpt })
@@ -87,7 +90,7 @@ export async function buildImportPreview(
     ...result,
     readings,
     updates: sortBy(updates, [update => !update.hasConflict]),
-    request: { readings: pendingRows, skippedIds, includesDeleted: options.includesDeleted },
+    request: { readings: pendingRows, skippedIds, yearOffset, includesDeleted },
     dormantCount: readings.filter(({ occurredAt }) => Date.parse(occurredAt) < windowStart).length,
     deletedCount: matches.filter(match => match.isDeleted).length,
   }

@@ -15,8 +15,8 @@ import {
   GUEST_SCOPE,
   NOW,
 } from "@test/factories"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
-import { parseReadingsCsv } from "./parseReadingsCsv"
 import { formatReadingsCsvHeader, formatReadingsCsvRows, writeSpreadsheet } from "./readingsCsv"
 import { importReadings } from "./storage"
 

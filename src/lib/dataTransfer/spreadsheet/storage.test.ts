@@ -12,9 +12,8 @@ import {
   insertReading,
 } from "@test/database"
 import { GUEST_SCOPE, NOW, PREMIUM_SCOPE } from "@test/factories"
-import { importText, listContents, listJournal } from "@test/spreadsheet"
+import { importText, listContents, listJournal, parseReadingsCsv } from "@test/spreadsheet"
 
-import { parseReadingsCsv } from "./parseReadingsCsv"
 import { importReadings, undoImport } from "./storage"
 
 const CSV_TEXT = "Date,Deck,Card\n2024-05-14T08:00Z,Tide,Sun\n2027-01-07T08:00Z,Tide,Moon"

@@ -2,7 +2,7 @@ import { partition } from "es-toolkit/array/partition"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
-import { buildUnsyncedFields } from "@/lib/records/localWrite"
+import { buildLocalChange, buildUnsyncedFields } from "@/lib/records/localWrite"
 import { preserveNoteDate } from "@/lib/records/outcomeNotes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
@@ -92,8 +92,8 @@ function buildNewRecord(match: RowMatch, maxCreatedAt: string, scope: WriteScope
 
 /** The successor of an import version is one too. */
 function buildSuccessor(record: ReadingRecord, now: Date): ReadingRecord {
-  const version = { ...createNextVersion(record, now), ...buildUnsyncedFields(record.ownerId) }
-  return { ...record, ...(isImportVersion(record) ? markAsImport(version) : version) }
+  const successor = buildLocalChange(record, now)
+  return isImportVersion(record) ? markAsImport(successor) : successor
 }
 
 function buildTombstone(record: ReadingRecord, now: Date): ReadingRecord {

@@ -6,7 +6,7 @@ import { parseDateCell } from "../dates/parseDateCell"
 import { parseTimeCell } from "../dates/splitTime"
 import type { Table } from "../format/types"
 
-const SAMPLE_SIZE = 50
+export const SAMPLE_SIZE = 50
 const MAX_NAME_WORD_COUNT = 6
 
 /** The first cells of a column that are not empty. */
@@ -26,8 +26,7 @@ export function hasDates(values: string[]): boolean {
 }
 
 export function hasYear(value: string): boolean {
-  const candidates = parseDateCell(value)
-  return candidates !== null && Object.values(candidates).some(date => date?.year)
+  return Object.values(parseDateCell(value) ?? {}).some(date => date?.year)
 }
 
 export function hasTimes(values: string[]): boolean {

@@ -5,10 +5,10 @@ import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { inferCardSystem } from "@/lib/cards/inferCardSystem"
 import { capitalizeText, normalizeName } from "@/lib/utils/text"
 
-import { hasYear, sampleColumn } from "./columnContent"
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
 import type { ColumnMapping, MappedColumn, Table, ColumnField } from "../format/types"
+import { hasYear, sampleColumn } from "./columnContent"
 
 /** About half of all cards are upright. Far fewer marks mean that the column was rarely filled in. */
 const MIN_CHECKED_RATIO = 0.25
@@ -16,7 +16,7 @@ const MIN_CHECKED_RATIO = 0.25
 export type ColumnDescriptor = MappedColumn & {
   /** The header, where that says more than the field does: "Past", "Mood". */
   label: string | null
-  /** The card column that a position, orientation or note column describes. Null means all. */
+  /** The card column that a suit, position, orientation or note column describes. Null means all. */
   cardColumnIndex: number | null
   /** Overrides the deck's system under a header such as "Oracle card". */
   cardSystem: CardSystem | null
@@ -27,10 +27,10 @@ export type ColumnDescriptor = MappedColumn & {
   isCreationTime: boolean
 }
 
-const MODIFIER_FIELDS: ColumnField[] = ["position", "reversed", "upright", "cardNote"]
+const MODIFIER_FIELDS: ColumnField[] = ["suit", "position", "reversed", "upright", "cardNote"]
 /** The parts of a card column's header that name no position. */
 const CARD_WORDS =
-  /^\d+(?:st|nd|rd|th|\.|$)|(?<!\p{L})(?:cards?|karten?|cart[ae]s?|position|tarot|name|drawn|pulled|first|second|third)(?: d(?:u|el?)(?= ))?[ _#]*\d*(?!\p{L})/giu
+  /^\d+(?:st|nd|rd|th|\.|$)|(?<!\p{L})(?:cards?|karten?|cart[ae]s?|position|tarot|name|drawn|pulled|first|second|third|ran[gk]|number|value|wert|zahl|nummer|n[uú]m[eé]ro|valor|valeur)(?: d(?:u|el?)(?= ))?[ _#]*\d*(?!\p{L})/giu
 
 /** Derives once for each column what reading its cells requires. Card columns are in card order. */
 export function describeColumns(columns: ColumnMapping, table: Table): ColumnDescriptor[] {
@@ -45,10 +45,15 @@ export function describeColumns(columns: ColumnMapping, table: Table): ColumnDes
   }))
 }
 
+export function isCardColumn({ field }: MappedColumn): boolean {
+  return field === "cards" || field === "rank"
+}
+
 function getLabel(column: MappedColumn, columns: ColumnMapping): string | null {
   const { header, field } = column
+  const isUnlabelled = columns.filter(isCardColumn).length === 1 || hasTrait(header, "title")
+  if (isCardColumn(column)) return isUnlabelled ? null : getPositionLabel(column) || null
   if (field !== "notes" && columns.filter(other => other.field === field).length === 1) return null
-  if (field === "cards") return hasTrait(header, "title") ? null : getPositionLabel(column) || null
   if (field !== "interpretation" && findHeaderField(header) === field) return null
   return header.replace(/\s+/g, " ").replace(/:$/, "") || null
 }
@@ -68,7 +73,7 @@ function isCountColumn({ header, index }: MappedColumn, table: Table): boolean {
 
 function findCardColumn(column: MappedColumn, columns: ColumnMapping): MappedColumn | null {
   if (!MODIFIER_FIELDS.includes(column.field)) return null
-  const cardColumns = columns.filter(({ field }) => field === "cards" || field === "rank")
+  const cardColumns = columns.filter(isCardColumn)
   const siblingColumns = columns.filter(({ field }) => field === column.field)
 
   const namedColumn = findNamedColumn(column.header, cardColumns)
@@ -100,7 +105,7 @@ function getPositionLabel({ header }: MappedColumn): string {
 function sortCardColumns(columns: ColumnMapping): ColumnMapping {
   const [spreadColumns, otherColumns] = partition(
     columns,
-    ({ field, header }) => field === "cards" && !hasTrait(header, "extraCard"),
+    column => isCardColumn(column) && !hasTrait(column.header, "extraCard"),
   )
   const isNumbered = spreadColumns.every(({ header }) => findHeaderNumber(header))
   const getNumber = ({ header }: MappedColumn): number => Number(findHeaderNumber(header))

@@ -1,30 +1,20 @@
+import { inferCardSystem } from "@/lib/cards/inferCardSystem"
 import { matchMinorCard } from "@/lib/cards/matching/matchMinorCard"
 import { splitNameWords } from "@/lib/cards/matching/nameWords"
 
-import { hasCatalogCards, hasYear, isMajority, sampleColumn } from "./columnContent"
-import { findNamedColumn } from "./describeColumns"
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
-import type { ColumnField, ColumnMapping, MappedColumn, Table } from "../format/types"
+import {
+  FIELD_RULES,
+  type ColumnField,
+  type ColumnMapping,
+  type MappedColumn,
+  type Table,
+} from "../format/types"
+import { hasCatalogCards, hasYear, isMajority, SAMPLE_SIZE, sampleColumn } from "./columnContent"
+import { findNamedColumn, isCardColumn } from "./describeColumns"
 
-const SAMPLE_ROW_COUNT = 50
 const MAX_CARD_HEADER_WORD_COUNT = 4
-
-const SINGLE_COLUMN_FIELDS: ColumnField[] = [
-  "date",
-  "day",
-  "month",
-  "year",
-  "time",
-  "question",
-  "deck",
-  "spread",
-  "followUpDate",
-  "querent",
-  "isFavorite",
-  "answer",
-  "roundTripFields",
-]
 
 /** Corrects the proposed fields that depend on the other columns. */
 export function reconcileColumns(columns: ColumnMapping, table: Table): ColumnMapping {
@@ -37,8 +27,7 @@ export function reconcileColumns(columns: ColumnMapping, table: Table): ColumnMa
   /** True if another column has the same information, or `column` is incomplete without one. */
   function belongsInNotes(column: MappedColumn): boolean {
     const { field, header } = column
-    const isSingle = SINGLE_COLUMN_FIELDS.includes(field)
-    if (isSingle && column !== findBestColumn(columns, field)) return true
+    if (FIELD_RULES[field].isSingle && column !== findBestColumn(columns, field)) return true
     if (field === "day" || field === "month" || field === "year") {
       if (dateColumn) return field !== "year" || listValues(dateColumn).every(hasYear)
       return !findBestColumn(columns, "day") || !findBestColumn(columns, "month")
@@ -71,23 +60,26 @@ function isCardMetadata(header: string, values: string[]): boolean {
 function reconcileSuitAndRank(columns: ColumnMapping, { rows }: Table): ColumnMapping {
   const suitColumn = findBestColumn(columns, "suit")
   const rankColumn = findBestColumn(columns, "rank")
-  const cardsColumn = columns.find(({ field, sampleValue }) => field === "cards" && sampleValue)
-  if (suitColumn && rankColumn && !cardsColumn) return columns
+  const hasCardsColumn = columns.some(({ field, sampleValue }) => field === "cards" && sampleValue)
+  if (suitColumn && rankColumn && !hasCardsColumn) return columns
 
-  if (suitColumn && cardsColumn && !rankColumn) {
-    const hasBareRanks = rows
-      .slice(0, SAMPLE_ROW_COUNT)
-      .filter(({ cells }) => cells[suitColumn.index])
-      .map(({ cells }) => `${cells[cardsColumn.index]} ${cells[suitColumn.index]}`)
-      .some(name => matchMinorCard(splitNameWords(name), null))
-    if (hasBareRanks) return replaceField(columns, ({ field }) => field === "cards", "rank")
-  }
+  const rankColumns = rankColumn ? [] : columns.filter(canTakeSuit)
+  const hasBareRanks = rows.slice(0, SAMPLE_SIZE).some(({ cells }) => {
+    const suit = suitColumn && cells[suitColumn.index]
+    const names = suit ? rankColumns.map(({ index }) => `${cells[index]} ${suit}`) : []
+    return names.some(name => matchMinorCard(splitNameWords(name), null))
+  })
+  if (hasBareRanks) return replaceField(columns, canTakeSuit, "rank")
   return replaceField(columns, ({ field }) => field === "suit" || field === "rank", "notes")
+}
+
+function canTakeSuit({ field, header }: MappedColumn): boolean {
+  return field === "cards" && !hasTrait(header, "extraCard") && inferCardSystem(header) !== "custom"
 }
 
 /** Among several card columns, text is a card's note if it names the card or follows each one. */
 function reconcileCardNotes(columns: ColumnMapping): ColumnMapping {
-  const cardColumns = columns.filter(({ field }) => field === "cards")
+  const cardColumns = columns.filter(isCardColumn)
 
   function isCardNote({ header }: MappedColumn): boolean {
     const headerField = findHeaderField(header)
@@ -113,9 +105,7 @@ export function assignColumnField(
   columnIndex: number,
   field: ColumnField,
 ): ColumnMapping {
-  return columns.map(column => {
-    if (column.index === columnIndex) return { ...column, field }
-    const isReplaced = column.field === field && SINGLE_COLUMN_FIELDS.includes(field)
-    return isReplaced ? { ...column, field: "notes" } : column
-  })
+  const { isSingle } = FIELD_RULES[field]
+  const others = replaceField(columns, column => isSingle && column.field === field, "notes")
+  return replaceField(others, ({ index }) => index === columnIndex, field)
 }

@@ -1,5 +1,5 @@
-import { parseDateCell } from "./parseDateCell"
 import type { AmbiguousDate, DateCandidates, DateOrder } from "../format/types"
+import { parseDateCell } from "./parseDateCell"
 
 /** The example if none of the file's dates fits every order, as with "25/2" and "2/26". */
 const EXAMPLE_DATE = "03/04/25"
@@ -35,8 +35,7 @@ function listDayAndMonthOrders(dates: DateCandidates[]): DateOrder[] {
   const needsDayFirst = dates.some(date => date.dayFirst && !date.monthFirst)
   const needsMonthFirst = dates.some(date => date.monthFirst && !date.dayFirst)
   if (needsDayFirst !== needsMonthFirst) return needsDayFirst ? ["dayFirst"] : ["monthFirst"]
-  if (dates.some(date => date.dayFirst?.day !== date.monthFirst?.day)) {
-    return ["dayFirst", "monthFirst"]
-  }
+  const isAmbiguous = dates.some(date => date.dayFirst?.day !== date.monthFirst?.day)
+  if (isAmbiguous) return ["dayFirst", "monthFirst"]
   return dates.some(date => date.dayFirst) ? ["dayFirst"] : []
 }

@@ -67,8 +67,9 @@ export function parseDateCell(cell: string): DateCandidates | null {
   if (parts.length > (month ? 2 : 3)) return null
   const [first, second, third] = parts.map(Number)
   const yearFirst = month ? buildDate(parts[0], month, second) : buildDate(parts[0], second, third)
-  if (parts[0]?.length === 4) return createSingleCandidate(yearFirst)
-  if (month) return createSingleCandidate(buildDate(parts[1], month, first))
+  const startsWithYear = parts[0]?.length === 4
+  const date = startsWithYear ? yearFirst : buildDate(parts[1], month ?? 0, first)
+  if (startsWithYear || month) return date && { dayFirst: date, monthFirst: date, yearFirst: date }
 
   const dayFirst = buildDate(parts[2], second, first)
   const monthFirst = buildDate(parts[2], first, second)
@@ -96,10 +97,6 @@ export function parseYear(text: string): number | null {
   if (/^\d{4}$/.test(text)) return Number(text)
   if (!/^\d\d$/.test(text)) return null
   return Number(text) + (Number(text) < FIRST_SHORT_YEAR_OF_1900S ? 2000 : 1900)
-}
-
-function createSingleCandidate(date: DateTime | null): DateCandidates | null {
-  return date && { dayFirst: date, monthFirst: date, yearFirst: date }
 }
 
 /** Converts a serial date to ISO 8601 without an offset. Any other `cell` is returned unchanged. */

@@ -36,10 +36,6 @@ function buildTime(match: RegExpExecArray): TimeOfDay | null {
   const offset = Number(offsetHours) * 60 + Number(offsetMinutes)
   const signedOffset = sign === "-" ? 0 - offset : offset
   const utcOffsetMinutes = utcMark || sign ? signedOffset : null
-  return { hour: convertTo24Hours(hour, meridiem), minute, second, utcOffsetMinutes }
-}
-
-function convertTo24Hours(hour: number, meridiem: string | undefined): number {
-  if (!meridiem || hour > 12) return hour
-  return (hour % 12) + (meridiem.startsWith("p") ? 12 : 0)
+  const dayHour = meridiem && hour <= 12 ? (hour % 12) + (meridiem.startsWith("p") ? 12 : 0) : hour
+  return { hour: dayHour, minute, second, utcOffsetMinutes }
 }

@@ -1,9 +1,8 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { createTestDatabase, editReading } from "@test/database"
 import { buildCard, PREMIUM_SCOPE } from "@test/factories"
-import { importText, listContents, listJournal } from "@test/spreadsheet"
+import { importText, listContents, listJournal, parseReadingsCsv } from "@test/spreadsheet"
 
-import { parseReadingsCsv } from "../parseReadingsCsv"
 import { buildImportPreview } from "../preview"
 import { importReadings, undoImport } from "../storage"
 import { readTable } from "../table/readTable"

@@ -1,14 +1,14 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteRecord } from "@/lib/records/localWrite"
 import { findRecord, putRecords } from "@/lib/records/storage"
+import { formatRecordedDate } from "@/lib/time/localTime"
 import { createTestDatabase, editReading, insertDeck } from "@test/database"
 import { PREMIUM_SCOPE } from "@test/factories"
-import { importText, listContents, listJournal } from "@test/spreadsheet"
+import { importText, listContents, listJournal, parseReadingsCsv } from "@test/spreadsheet"
 
 import { proposeColumnMapping } from "../columns/proposeColumnMapping"
 import { assignColumnField } from "../columns/reconcileColumns"
 import type { ColumnField, ImportChoices } from "../format/types"
-import { parseReadingsCsv } from "../parseReadingsCsv"
 import { undoImport } from "../storage"
 import { readTable } from "../table/readTable"
 
@@ -153,6 +153,49 @@ describe("an import with a wrong choice", () => {
       "2024-01",
       "2023-12",
     ])
+  })
+})
+
+describe("a yearless log that was imported with a wrong year", () => {
+  const HEADER = "Date,Card,Notes\n"
+  const ROWS = "4-Jan,sun,\n2-Jan,moon,\n30-Dec,star,"
+  const CORRECTION = { firstYear: 2024, isReplacing: true }
+
+  async function listDates(): Promise<string[]> {
+    return (await listContents(database)).map(formatRecordedDate)
+  }
+
+  beforeEach(async () => {
+    await importText(database, HEADER + ROWS, { firstYear: 2021 })
+  })
+
+  it.each([
+    ["edited", ROWS.replace("sun,", "sun,Warm"), ["2024-01-04", "2024-01-02", "2023-12-30"]],
+    ["added", `6-Jan,fool,\n${ROWS}`, ["2024-01-06", "2024-01-04", "2024-01-02", "2023-12-30"]],
+  ])("is corrected after its first row was %s", async (_change, rows, expected) => {
+    await importText(database, HEADER + rows, CORRECTION)
+
+    expect(await listDates()).toEqual(expected)
+  })
+
+  it("is corrected without moving the other readings of the wrong year", async () => {
+    await importText(database, "Date,Card\n2021-01-04,fool\n2021-01-02,world")
+
+    await importText(database, `${HEADER}${ROWS}Cold`, CORRECTION)
+
+    expect((await listDates()).slice(2)).toEqual(["2023-12-30", "2021-01-04", "2021-01-02"])
+  })
+
+  it("keeps its dates without confirmation", async () => {
+    await importText(database, `${HEADER}${ROWS}Cold`, { firstYear: 2024 })
+
+    expect(await listDates()).toEqual(["2021-01-04", "2021-01-02", "2020-12-30"])
+  })
+
+  it("is distinguished from a log that has one equal row and no other common day", async () => {
+    await importText(database, `${HEADER}5-Jan,fool,\n4-Jan,sun,`, CORRECTION)
+
+    expect(await listDates()).toHaveLength(5)
   })
 })
 

@@ -15,9 +15,10 @@ import { isImportVersion } from "@/lib/records/version"
 import { selectOwnedReadings } from "@/lib/records/visibility"
 import { normalizeName } from "@/lib/utils/text"
 
-import { DEFAULT_TIME, includesReading, listChanges, type FieldChange } from "./compareReadings"
 import { CELL_FORMATTERS } from "../format/roundTripFields"
 import type { ImportRequest, ParsedReading } from "../format/types"
+import { DEFAULT_TIME, includesReading, listChanges, type FieldChange } from "./compareReadings"
+import { formatShiftedDate } from "./yearOffset"
 
 const TEXT_KEYS = ["question", "interpretation", "notes", "outcome", "querent"] as const
 
@@ -39,7 +40,7 @@ export type RowMatch = {
 /** Pairs each row with at most one stored reading: by id, or else by its day and cards. */
 export async function matchRows(
   database: Database,
-  { readings: rows, skippedIds = new Set() }: ImportRequest,
+  { readings: rows, skippedIds = new Set(), yearOffset }: ImportRequest,
   scope: OwnerScope,
 ): Promise<RowMatch[]> {
   const collection = await loadCollection(database, scope)
@@ -67,15 +68,19 @@ export async function matchRows(
   }
 
   const matches = rows.map(row => createMatch(row))
-  const newDates = matches.filter(isNewReading).map(match => CELL_FORMATTERS.date(match.row))
-  const readings = await listReadingsOfDays(database, newDates, scope)
+  const yearOffsets = yearOffset ? [0, yearOffset] : [0]
+  const listUnmatchedDates = ({ row, changes, isDeleted }: RowMatch): string[] =>
+    changes || isDeleted ? [] : yearOffsets.map(offset => formatShiftedDate(row, offset))
+  const readings = await listReadingsOfDays(database, matches.flatMap(listUnmatchedDates), scope)
   if (readings.length === 0) return matches
 
   const matchedIds = new Set([...skippedIds, ...ids.map(getOwnId)])
   const listCandidates = createCandidateIndex(readings, collection)
 
   function matchContent(match: RowMatch, isAccepted: typeof isCompatible): RowMatch {
-    for (const record of isNewReading(match) ? listCandidates(match.row) : []) {
+    for (const record of listUnmatchedDates(match).flatMap(date =>
+      listCandidates(date, match.row),
+    )) {
       if (matchedIds.has(record.id) || !isAccepted(record.content, match.row)) continue
       matchedIds.add(record.id)
       return createMatch(match.row, record)
@@ -89,20 +94,16 @@ export async function matchRows(
     .map(match => matchContent(match, isCompatible))
 }
 
-function isNewReading({ changes, isDeleted }: RowMatch): boolean {
-  return !changes && !isDeleted
-}
-
-/** Returns a function that lists the readings with a row's day and cards. */
+/** Returns a function that lists the readings of `date` that have the cards of `row`. */
 function createCandidateIndex(
   readings: Reading[],
   collection: Collection,
-): (row: ParsedReading) => Reading[] {
+): (date: string, row: ParsedReading) => Reading[] {
   const { date: getDate } = CELL_FORMATTERS
 
-  function getKey(content: ReadingContent, deck: DeckReference): string {
+  function getKey(content: ReadingContent, deck: DeckReference, date = getDate(content)): string {
     const identities = content.cards.map(card => resolveDrawnCard(collection, card, deck).identity)
-    return [getDate(content), ...identities.sort()].join("\n")
+    return [date, ...identities.sort()].join("\n")
   }
 
   const readingsByKey = groupBy(readings, ({ content }) => getKey(content, content))
@@ -110,15 +111,14 @@ function createCandidateIndex(
   const contents = readings.map(reading => reading.content)
   const decks = uniqBy(contents, item => getDate(item) + JSON.stringify(pickDeckReference(item)))
   const decksByDate = groupBy(decks, getDate)
-  return row =>
-    decksByDate[getDate(row)]?.flatMap(deck => readingsByKey[getKey(row, deck)] ?? []) ?? []
+  return (date, row) =>
+    decksByDate[date]?.flatMap(deck => readingsByKey[getKey(row, deck, date)] ?? []) ?? []
 }
 
 function isUnchanged(stored: ReadingContent, row: ParsedReading): boolean {
   const hasSameText = TEXT_KEYS.every(key => !row[key] || stored[key] === row[key])
-  const isEqual =
-    hasSameText && row.cards.every((card, index) => card.reversed === stored.cards[index]?.reversed)
-  return isEqual && isCompatible(stored, row)
+  const isFlipped = row.cards.some((card, index) => card.reversed !== stored.cards[index]?.reversed)
+  return hasSameText && !isFlipped && isCompatible(stored, row)
 }
 
 /** False if both have a time or a question, and these differ. Without cards, the text counts too. */

@@ -3,7 +3,7 @@ import { uniqBy } from "es-toolkit/array/uniqBy"
 import type { Answer } from "@/lib/records/schemas/reading"
 import { foldText, normalizeName } from "@/lib/utils/text"
 
-import type { ColumnField } from "./types"
+import { FIELD_RULES, type ColumnField } from "./types"
 
 /** What people and programs write for "nothing", and spreadsheet errors. */
 const EMPTY_VALUE_PATTERN = /^(?:[-–—]+|#?n\/a|#[a-z/0]+[!?]|na|nan|null|none|\\n)$/i
@@ -11,14 +11,6 @@ const EMPTY_VALUE_PATTERN = /^(?:[-–—]+|#?n\/a|#[a-z/0]+[!?]|na|nan|null|non
 const FORMATTED_NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i
 /** Notion exports a linked page as its title, followed by its address in brackets. */
 const NOTION_LINKS = / \((?:https:[^\s()]+|[^\s()]+\.(?:md|csv))\)/g
-const NUMERIC_FIELDS: ColumnField[] = ["day", "month", "year", "rank", "reversed", "upright"]
-const FREE_TEXT_FIELDS: ColumnField[] = [
-  "question",
-  "interpretation",
-  "notes",
-  "outcome",
-  "cardNote",
-]
 
 const TRUE_VALUE =
   /^(?:t|true|y|yes|1|x|checked|j|ja|wahr|s|si|verdadero|o|oui|v|vrai|[✓✔✅☑★⭐❤]\ufe0f?)$/
@@ -31,9 +23,9 @@ const ESCAPED_START = /^[=+\-@\t\r']/
 
 /** Removes what the exporting program added to a cell. Free text is returned unchanged. */
 export function cleanCell(cell: string, field: ColumnField): string {
-  if (FREE_TEXT_FIELDS.includes(field)) return cell
+  if (FIELD_RULES[field].cellType === "freeText") return cell
   if (EMPTY_VALUE_PATTERN.test(cell)) return ""
-  const isFormattedNumber = NUMERIC_FIELDS.includes(field) && FORMATTED_NUMBER.test(cell)
+  const isFormattedNumber = FIELD_RULES[field].cellType === "numeric" && FORMATTED_NUMBER.test(cell)
   return isFormattedNumber ? String(Number(cell.replace(",", "."))) : cell.replace(NOTION_LINKS, "")
 }
 

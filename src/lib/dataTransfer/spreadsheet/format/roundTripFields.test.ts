@@ -1,7 +1,7 @@
 import { createCollection } from "@/lib/records/collection"
 import { buildCard, buildReadingContent, NOW } from "@test/factories"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
-import { parseReadingsCsv } from "../parseReadingsCsv"
 import { formatReadingsCsvHeader, formatReadingsCsvRows } from "../readingsCsv"
 
 const content = buildReadingContent({

@@ -71,12 +71,9 @@ export function parseRoundTripFields(cell: string): CsvRoundTripFields | null {
 }
 
 export function formatCardsCell(cards: CardValues[]): string {
-  return cards
-    .map(({ position, name, reversed }) => {
-      const label = position ? `${position}: ${name}` : name
-      return reversed ? `${label} (reversed)` : label
-    })
-    .join("\n")
+  const formatCard = ({ position, name, reversed }: CardValues): string =>
+    `${position ? `${position}: ` : ""}${name}${reversed ? " (reversed)" : ""}`
+  return cards.map(formatCard).join("\n")
 }
 
 export function formatCardNotesCell(cards: CardValues[]): string {

@@ -7,35 +7,37 @@ export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024
 export const MAX_ROW_COUNT = 50_000
 export const MAX_COLUMN_COUNT = 400
 
-export const COLUMN_FIELDS = [
-  "date",
-  "time",
-  "question",
-  "cards",
-  "suit",
-  "rank",
-  "reversed",
-  "upright",
-  "position",
-  "cardNote",
-  "deck",
-  "spread",
-  "interpretation",
-  "notes",
-  "followUpDate",
-  "outcome",
-  "tags",
-  "querent",
-  "isFavorite",
-  "answer",
-  "day",
-  "month",
-  "year",
-  "roundTripFields",
-  "ignored",
-] as const
+/** `isSingle` means that only one column can have the field. `cellType` selects its cleaning. */
+export const FIELD_RULES = {
+  date: { isSingle: true, cellType: "value" },
+  time: { isSingle: true, cellType: "value" },
+  question: { isSingle: true, cellType: "freeText" },
+  cards: { isSingle: false, cellType: "value" },
+  suit: { isSingle: false, cellType: "value" },
+  rank: { isSingle: false, cellType: "numeric" },
+  reversed: { isSingle: false, cellType: "numeric" },
+  upright: { isSingle: false, cellType: "numeric" },
+  position: { isSingle: false, cellType: "value" },
+  cardNote: { isSingle: false, cellType: "freeText" },
+  deck: { isSingle: true, cellType: "value" },
+  spread: { isSingle: true, cellType: "value" },
+  interpretation: { isSingle: false, cellType: "freeText" },
+  notes: { isSingle: false, cellType: "freeText" },
+  followUpDate: { isSingle: true, cellType: "value" },
+  outcome: { isSingle: false, cellType: "freeText" },
+  tags: { isSingle: false, cellType: "value" },
+  querent: { isSingle: true, cellType: "value" },
+  isFavorite: { isSingle: true, cellType: "value" },
+  answer: { isSingle: true, cellType: "value" },
+  day: { isSingle: true, cellType: "numeric" },
+  month: { isSingle: true, cellType: "numeric" },
+  year: { isSingle: true, cellType: "numeric" },
+  roundTripFields: { isSingle: true, cellType: "value" },
+  ignored: { isSingle: false, cellType: "value" },
+} as const
 
-export type ColumnField = (typeof COLUMN_FIELDS)[number]
+export type ColumnField = keyof typeof FIELD_RULES
+export const COLUMN_FIELDS = Object.keys(FIELD_RULES) as ColumnField[]
 
 export type MappedColumn = {
   /** Zero-based. */
@@ -89,6 +91,8 @@ export type ImportRequest = {
   readings: ParsedReading[]
   /** The stored readings that the preview paired with skipped rows. They match no other row. */
   skippedIds?: Set<string>
+  /** A row also matches a reading this many years later: see `findYearOffset`. */
+  yearOffset?: number
   /** The stored versions whose differing values the user chose to replace with the file's. */
   replacedMutationIds?: Set<string>
   /** Also imports the readings that the user has deleted. */

@@ -1,5 +1,7 @@
+import { parseReadingsCsv } from "@test/spreadsheet"
+
 import { formatCardsCell } from "../format/roundTripFields"
-import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
+import type { ParseResult } from "../format/types"
 
 const FIRST_ROW = "2024-05-14,Move?,Stay,sun"
 

@@ -1,9 +1,9 @@
 import { createCollection } from "@/lib/records/collection"
 import { createTestDatabase, insertDeck } from "@test/database"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
 import { formatCardsCell } from "../format/roundTripFields"
-import type { ParseOptions } from "../format/types"
-import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
+import type { ParseOptions, ParseResult } from "../format/types"
 
 async function createLenormandCollection() {
   const deck = await insertDeck(await createTestDatabase(), {
@@ -51,6 +51,12 @@ it.each([
   ["Suit,Rank", "Major Arcana,The Moon", "The Moon"],
   ["Card,Suit", "3,Swords", "Three of Swords"],
   ["Card,Suit", "Queen,Swords", "Queen of Swords"],
+  ["Past,Future,Suit", "2,Queen,Cups", "Past: Two of Cups\nFuture: Queen of Cups"],
+  ["Suit,Past card,Future card", "Cups,The Tower,King", "Past: The Tower\nFuture: King of Cups"],
+  ["Card,Suit,Oracle card", "3,Cups,Otter", "Three of Cups\nOtter"],
+  ["Suit,Card 2,Card 1", "Cups,5,2", "Two of Cups\nFive of Cups"],
+  ["Suit,Past rank,Future rank", "Cups,2,5", "Past: Two of Cups\nFuture: Five of Cups"],
+  ["Rank 1,Suit 1,Rank 2,Suit 2", "2,Cups,5,Wands", "Two of Cups\nFive of Wands"],
 ])("reads the columns %j with the cells %j", (headers, cells, expected) => {
   expect(parseRow(headers, cells).readings.map(({ cards }) => formatCardsCell(cards))).toEqual([
     expected,

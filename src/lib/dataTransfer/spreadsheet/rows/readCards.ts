@@ -46,7 +46,7 @@ export function readCards(row: FieldCells, mainDeck: ResolvedDeck, context: RowC
     return cards
   }
 
-  function readColumn({ column, value }: FieldCell, index: number): CardValues[] {
+  function readColumn({ column, value }: FieldCell): CardValues[] {
     if (value.length > MAX_CARD_LIST_LENGTH) throw new RowError("text_too_long")
     // A header such as "Oracle card" names a second deck.
     const hasOwnSystem = column.cardSystem !== null && column.cardSystem !== rowDeck.cardSystem
@@ -55,10 +55,11 @@ export function readCards(row: FieldCells, mainDeck: ResolvedDeck, context: RowC
     const secondDeck = cardDeck.deckKey === mainDeck.deckKey ? NO_DECK : pickDeckReference(cardDeck)
     const parser = context.getCardParser(deck)
     const isRank = column.field === "rank" && value !== ""
-    const line = isRank ? joinSuitAndRank(row.suit?.[index]?.value ?? "", value, parser) : value
+    const suit = row.suit?.find(cell => [null, column.index].includes(cell.column.cardColumnIndex))
+    const line = isRank ? joinSuitAndRank(suit?.value ?? "", value, parser) : value
     const cards = splitCardLine(line, parser).map(({ position: label, text, note }) => {
       const { name, cardKey, isFreeText, reversed } = parser.parseCard(text).card
-      const position = label ?? (column.cardSystem || isRank ? null : column.label)
+      const position = label ?? (column.cardSystem ? null : column.label)
       return Object.assign({ name, position, reversed, cardKey, isFreeText, note }, secondDeck)
     })
     return applyModifiers(cards, column.index)

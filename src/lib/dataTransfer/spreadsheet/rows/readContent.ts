@@ -41,6 +41,7 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const [{ fields, dateRemark }] = rows
   const exact = parseRoundTripFields(getValue(fields.roundTripFields))
   const { occurredAt, utcOffsetMinutes } = readInstant(rows[0], exact, context.now)
+  if (Math.abs(utcOffsetMinutes) > MAX_UTC_OFFSET_MINUTES) throw new RowError("invalid_time")
   const deck = context.findDeck(getValue(fields.deck))
   const cardsByRow = rows.map(
     ({ fields: row }) =>
@@ -53,65 +54,56 @@ export function readContent(rows: RowGroup, context: RowContext): ReadingContent
   const cards = cardsByRow.flatMap(row => row.cards)
   if (cards.length === 0 && text === "") throw new RowError("no_cards")
   if (cards.length > MAX_CARD_COUNT) throw new RowError("too_many_cards")
-  if (exceedsLength(text.replaceAll("\n", ""), MAX_INTERPRETATION_LENGTH))
-    throw new RowError("text_too_long")
+  checkLength(text.replaceAll("\n", ""), MAX_INTERPRETATION_LENGTH, "text_too_long")
 
   const spreadName = getValue(fields.spread)
   const spreadCards = cards.filter(({ position }) => !position || !hasTrait(position, "extraCard"))
   const isExactSpread = exact && formatSpreadCell(exact) === spreadName
   const spread = isExactSpread ? exact : readSpread(spreadName, spreadCards.length)
   const tagsText = joinLines(listDistinctCells(rows, "tags").map(cell => cell.value))
+  const tags = exact?.tags.join(", ") === tagsText ? exact.tags : parseTags(tagsText)
+  if (tags.length > MAX_TAG_COUNT) throw new RowError("text_too_long")
   const [followUp, ...otherFollowUps] = listDistinctCells(rows, "followUpDate")
   const [querent, ...otherQuerents] = listDistinctCells(rows, "querent")
   const [answer, ...otherAnswers] = listDistinctCells(rows, "answer")
-  const otherValues = joinValues([...otherFollowUps, ...otherQuerents, ...otherAnswers])
+  const extras = joinValues([...otherFollowUps, ...otherQuerents, ...otherAnswers])
   const html = exact?.interpretation
   const isExactHtml = html && formatInterpretationCell(html) === text
   const isExactDeck =
     exact && !deck.isInCollection && (exact.deckNameText ?? deck.deckNameText) === deck.deckNameText
-  const content: ReadingContent = {
+  return {
     occurredAt,
     utcOffsetMinutes,
     deckId: deck.deckId,
-    deckNameText: deck.deckNameText,
+    deckNameText: checkLength(deck.deckNameText, MAX_DECK_NAME_LENGTH, "name_too_long"),
     cardSystem: isExactDeck ? exact.cardSystem : deck.cardSystem,
     type: spread.type,
-    customTypeLabel: spread.customTypeLabel,
+    customTypeLabel: checkLength(spread.customTypeLabel, MAX_LABEL_LENGTH, "name_too_long"),
     layout: exact?.type === spread.type ? exact.layout : null,
-    question: getValue(fields.question) || null,
+    question: checkLength(getValue(fields.question), MAX_QUESTION_LENGTH, "question_too_long"),
     interpretation: isExactHtml ? html : convertPlainTextToHtml(text),
-    notes: joinLines([dateRemark, notes, otherValues]) || null,
+    notes: checkLength(joinLines([dateRemark, notes, extras]), MAX_NOTES_LENGTH, "text_too_long"),
     followUpDate: followUp ? readFollowUpDate(followUp.value, context.dateOrder) : null,
-    outcome: outcome || null,
-    tags: exact?.tags.join(", ") === tagsText ? exact.tags : parseTags(tagsText),
+    outcome: checkLength(outcome, MAX_OUTCOME_LENGTH, "text_too_long"),
+    tags,
     querent: querent && (exact || !SELF_PATTERN.test(querent.value)) ? querent.value : null,
     isFavorite: listDistinctCells(rows, "isFavorite").some(cell => parseBoolean(cell.value)),
     answer: answer ? parseAnswer(answer.value) : null,
     cards: cards.map((card, index) => buildDrawnCard(card, index, context)),
     photos: [],
   }
-  const reason = findExceededLimit(content)
-  if (reason) throw new RowError(reason)
-  return content
 }
 
-/** The limits that a cell can exceed. Checking these takes a fraction of the schema's time. */
-function findExceededLimit(content: ReadingContent): SkipReason | null {
-  if (Math.abs(content.utcOffsetMinutes) > MAX_UTC_OFFSET_MINUTES) return "invalid_time"
-  if (exceedsLength(content.question, MAX_QUESTION_LENGTH)) return "question_too_long"
-  if (exceedsLength(content.customTypeLabel, MAX_LABEL_LENGTH)) return "name_too_long"
-  if (exceedsLength(content.deckNameText, MAX_DECK_NAME_LENGTH)) return "name_too_long"
-  if (exceedsLength(content.notes, MAX_NOTES_LENGTH)) return "text_too_long"
-  if (exceedsLength(content.outcome, MAX_OUTCOME_LENGTH)) return "text_too_long"
-  return content.tags.length > MAX_TAG_COUNT ? "text_too_long" : null
+/** Returns `text`, or null if it is empty. Takes a fraction of the time of the schema. */
+function checkLength(text: string | null, maxLength: number, reason: SkipReason): string | null {
+  if (exceedsLength(text, maxLength)) throw new RowError(reason)
+  return text || null
 }
 
 function buildDrawnCard(card: CardValues, index: number, { deckIds }: RowContext): DrawnCard {
-  const isTooLong =
-    exceedsLength(card.name, MAX_CARD_NAME_LENGTH) ||
-    exceedsLength(card.position, MAX_LABEL_LENGTH) ||
-    exceedsLength(card.deckNameText, MAX_DECK_NAME_LENGTH)
-  if (isTooLong) throw new RowError("name_too_long")
+  checkLength(card.name, MAX_CARD_NAME_LENGTH, "name_too_long")
+  checkLength(card.position, MAX_LABEL_LENGTH, "name_too_long")
+  checkLength(card.deckNameText, MAX_DECK_NAME_LENGTH, "name_too_long")
   // A `deckId` from another journal would count as a deleted deck, which the editor never offers.
   const deckId = card.deckId && deckIds.has(card.deckId) ? card.deckId : null
   return { id: getCardId(index), order: index, ...card, deckId }

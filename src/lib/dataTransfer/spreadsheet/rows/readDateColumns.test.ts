@@ -2,9 +2,9 @@ import { execFileSync } from "node:child_process"
 
 import { getRecordedTime } from "@/lib/time/localTime"
 import { NOW } from "@test/factories"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
-import type { ParseOptions } from "../format/types"
-import { parseReadingsCsv, type ParseResult } from "../parseReadingsCsv"
+import type { ParseOptions, ParseResult } from "../format/types"
 
 function parseDates(cells: string[], options: ParseOptions = {}): ParseResult {
   return parseReadingsCsv(["Date\tCard", ...cells.map(cell => `${cell}\tSun`)].join("\n"), {

@@ -1,13 +1,12 @@
 import { proposeColumnMapping } from "./columns/proposeColumnMapping"
 import { createRowExcerpt, RowError } from "./format/errors"
-import type { ParseOptions, ParseResult, Table, TableRow } from "./format/types"
+import type { ParseOptions, ParseResult, Table } from "./format/types"
 import { createRowContext, type RowContext } from "./rows/context"
 import { getValue, mapRows, type RowGroup } from "./rows/fieldCells"
 import { groupRows } from "./rows/groupRows"
 import { createReadingIdGenerator } from "./rows/ids"
 import { readContent } from "./rows/readContent"
 import { readDateColumns } from "./rows/readDateColumns"
-import { readTable } from "./table/readTable"
 
 /** Enough rows to distinguish the daily logs of two years. */
 const FILE_ID_ROW_COUNT = 3
@@ -20,16 +19,10 @@ type TableParser = {
   parseRowGroup: (rows: RowGroup) => void
 }
 
-/** Reads CSV or TSV text. Throws an `ImportError` for a file that is malformed or over a limit. */
-export function parseReadingsCsv(text: string, options: ParseOptions = {}): ParseResult {
-  const { result, rowGroups, parseRowGroup } = createTableParser(readTable(text), options)
-  rowGroups.forEach(parseRowGroup)
-  return result
-}
-
 /** Makes the decisions that hold for the whole file, so that its rows can be parsed one by one. */
 export function createTableParser(table: Table, options: ParseOptions): TableParser {
   const { columnMapping = proposeColumnMapping(table), now = new Date() } = options
+  const columnCount = table.headers.length || Infinity
   const dateColumns = readDateColumns(mapRows(table, columnMapping), options, now)
   const { ambiguousDate, yearlessDate } = dateColumns
   const { rowGroups, ambiguousRow } = groupRows(dateColumns.rows, options.rowLayout)
@@ -54,7 +47,9 @@ export function createTableParser(table: Table, options: ParseOptions): TablePar
 
   function parseRowGroup(rows: RowGroup): void {
     try {
-      if (rows.some(row => hasExtraCells(row, table))) throw new RowError("extra_cells")
+      // An unquoted separator in a cell moves every later cell into the wrong column.
+      if (rows.some(row => row.cells.slice(columnCount).some(Boolean)))
+        throw new RowError("extra_cells")
       const [{ rowNumber, date, fields }] = rows
       const hasTime = Boolean(date?.time ?? getValue(fields.time))
       const content = readContent(rows, context)
@@ -67,9 +62,4 @@ export function createTableParser(table: Table, options: ParseOptions): TablePar
   }
 
   return { result, context, rowGroups, parseRowGroup }
-}
-
-/** An unquoted separator in a cell moves every later cell into the wrong column. */
-function hasExtraCells({ cells }: TableRow, { headers }: Table): boolean {
-  return headers.length > 0 && cells.slice(headers.length).some(Boolean)
 }

@@ -1,7 +1,6 @@
 import { readingContentSchema } from "@/lib/records/schemas/reading"
 import { NOW } from "@test/factories"
-
-import { parseReadingsCsv } from "./parseReadingsCsv"
+import { parseReadingsCsv } from "@test/spreadsheet"
 
 const ROWS = [
   ["Date", "Cards", "Notes"],
