@@ -76,3 +76,17 @@ test("subscription statuses and the profile editor", async ({ openApp, page, t }
   await expect(editButton).toBeVisible()
   await app.captureScreen("settings-long-name")
 })
+
+test("a profile draft", async ({ openApp, page, t }) => {
+  const app = await openApp()
+  await page.getByRole("button", { name: t("settings.title") }).click()
+  await page.getByRole("button", { name: t("settings.editProfile") }).click()
+  await page.getByRole("textbox").fill("Juniper")
+  await page.getByRole("button", { name: t("common.close") }).click()
+  await page.getByRole("button", { name: t("drafts.close.keep") }).click()
+  await page.getByRole("button", { name: t("common.back"), exact: true }).click()
+  await page.getByText(t("drafts.labels.profile")).click()
+
+  await expect(page.getByText(t("drafts.restored"))).toBeVisible()
+  await app.captureScreen("profile-editor-draft")
+})

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native"
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { createDefaultProfile } from "@/lib/profile/defaults"
 import { findProfile } from "@/lib/profile/storage"
@@ -78,6 +78,24 @@ it("keeps the stored profile when changes are discarded", async () => {
   await pressButton("Discard")
 
   expect(await screen.findByText("Traveler")).toBeOnTheScreen()
+})
+
+it("resumes a kept draft from Home, and saves only its changed field", async () => {
+  const services = await enterPenName("Juniper")
+  await pressButton("Close")
+  await pressButton("Keep for later")
+  await act(() => updateProfile(services, { archetype: "sage" }))
+  await pressButton("Back")
+
+  await pressButton(/Unfinished profile/)
+  await pressButton("Save")
+
+  await screen.findByRole("button", { name: "Settings" })
+  await waitFor(() => expect(screen.queryByText("Unfinished profile")).toBeNull())
+  expect((await findProfile(services.keyValueStorage, "guest"))?.content).toMatchObject({
+    penName: "Juniper",
+    archetype: "sage",
+  })
 })
 
 it("keeps the input after a failed save", async () => {

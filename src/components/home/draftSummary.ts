@@ -13,6 +13,7 @@ import {
 /** The values of any editor that identify its draft. */
 type IdentifyingValues = {
   name?: string
+  penName?: string
   question?: string
   deck?: DeckReference
   cards?: DrawnCard[]
@@ -25,11 +26,11 @@ type DraftSummary = { title: string; cards: (DrawnCard & ResolvedCard)[] }
 
 export function summarizeDraft(draft: Draft, collection: Collection, t: TFunction): DraftSummary {
   const values = draft.values as IdentifyingValues
-  const { name, question, deck, baseContent } = values
+  const { name, penName, question, deck, baseContent } = values
   const readingDeck = { ...NO_DECK, ...(baseContent ?? deck) }
   const cards = ((baseContent ?? values).cards ?? [])
     .map(applyCardDefaults)
     .map(card => ({ ...card, ...resolveDrawnCard(collection, card, readingDeck) }))
-  const title = (name ?? question ?? baseContent?.question)?.trim()
+  const title = (name ?? penName ?? question ?? baseContent?.question)?.trim()
   return { title: title || summarizeCards(cards, t), cards }
 }

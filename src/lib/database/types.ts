@@ -94,7 +94,7 @@ type ReadingTextsTable = { recordRowId: number; searchText: string }
 
 type DraftsTable = {
   ownerId: string
-  recordType: RecordsTable["recordType"]
+  recordType: RecordsTable["recordType"] | "profile"
   /** The record that the draft edits or creates. */
   recordId: string
   draftJson: string

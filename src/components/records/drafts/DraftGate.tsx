@@ -10,10 +10,9 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useDraftSession } from "@/lib/records/drafts/queries"
 import type { DraftRequest } from "@/lib/records/drafts/sessions"
-import type { DraftSession } from "@/lib/records/drafts/types"
-import type { JournalRecord } from "@/lib/records/types"
+import type { DraftSession, EditableRecord } from "@/lib/records/drafts/types"
 
-type DraftGateProps<EditedRecord extends JournalRecord, Values> = DraftRequest<
+type DraftGateProps<EditedRecord extends EditableRecord, Values> = DraftRequest<
   EditedRecord,
   Values
 > & {
@@ -21,7 +20,7 @@ type DraftGateProps<EditedRecord extends JournalRecord, Values> = DraftRequest<
 }
 
 /** Opens an editor on the stored draft of `recordId`, or else on its record. */
-export function DraftGate<EditedRecord extends JournalRecord, Values>({
+export function DraftGate<EditedRecord extends EditableRecord, Values>({
   children: renderEditor,
   ...request
 }: DraftGateProps<EditedRecord, Values>) {

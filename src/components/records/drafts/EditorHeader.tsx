@@ -23,7 +23,7 @@ export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
   const { isTaskRunning, hasSaveFailed, hasWriteFailed, discardGuard, keepForLater } = draft
 
   async function keepDraft() {
-    if (await keepForLater?.()) showToast(t("drafts.close.kept"))
+    if (await keepForLater()) showToast(t("drafts.close.kept"))
   }
 
   return (
@@ -51,7 +51,7 @@ export function EditorHeader({ title, draft, onSave }: EditorHeaderProps) {
       )}
       <DiscardDialog
         {...discardGuard}
-        onKeep={keepForLater && keepDraft}
+        onKeep={keepDraft}
         onConfirm={() => discardGuard.onConfirm().catch(showDiscardError)}
       />
     </>

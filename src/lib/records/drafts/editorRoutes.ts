@@ -1,9 +1,8 @@
 import type { RootRoute } from "@/navigation/routes"
 
-import type { RecordType } from "../types"
-import type { Draft, DraftValues, StoredDraft } from "./types"
+import type { Draft, DraftType, DraftValues, StoredDraft } from "./types"
 
-type EditorType = RecordType | "cardList"
+type EditorType = DraftType | "cardList"
 
 /** Each editor passes the id to `DraftGate`, which finds the draft even if no record has that id. */
 const EDITOR_ROUTES: Record<EditorType, (draft: Draft) => RootRoute> = {
@@ -12,6 +11,7 @@ const EDITOR_ROUTES: Record<EditorType, (draft: Draft) => RootRoute> = {
   cardList: ({ values }) => ["AddCards", values.deck],
   spread: ({ id }) => ["SpreadDesigner", { spreadId: id }],
   deck: ({ id }) => ["DeckEditor", { deckId: id }],
+  profile: () => ["ProfileEditor", undefined],
 }
 
 /** The route that resumes `storedDraft`. */

@@ -3,15 +3,14 @@ import { useId } from "react"
 
 import { useJournalAccess, useJournalQuery } from "../queries"
 import { getOwnerId } from "../scope"
-import type { JournalRecord } from "../types"
 import { loadDraftSession, type DraftRequest } from "./sessions"
 import { listDrafts } from "./storage"
-import type { DraftSession, StoredDraft } from "./types"
+import type { DraftSession, EditableRecord, StoredDraft } from "./types"
 
 const DRAFTS_KEY = ["drafts"]
 
 /** Not a journal query: a pull, a purchase or a sign-out must not reload an open editor. */
-export function useDraftSession<EditedRecord extends JournalRecord, Values>(
+export function useDraftSession<EditedRecord extends EditableRecord, Values>(
   request: DraftRequest<EditedRecord, Values>,
 ): UseQueryResult<DraftSession<Values> | null> {
   const { database, getScope } = useJournalAccess()

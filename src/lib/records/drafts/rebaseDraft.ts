@@ -8,9 +8,10 @@ import type { Database } from "@/lib/database/createDatabase"
 import { buildUnsyncedFields } from "../localWrite"
 import { MINOR_FIELDS } from "../minorFields"
 import type { OwnerScope } from "../scope"
-import { findLiveRecord, putRecords } from "../storage"
-import type { LiveRecord, RecordEdit } from "../types"
+import { putRecords } from "../storage"
+import type { RecordEdit } from "../types"
 import { buildConflictCopy } from "../version"
+import { findEditedRecord } from "./sessions"
 import type { DraftSession } from "./types"
 
 type Fields = Record<string, unknown>
@@ -27,7 +28,7 @@ export async function rebaseDraft<Content>(
   scope: OwnerScope,
 ): Promise<RecordEdit<Content>> {
   const edit = { id, baseVersion, content }
-  const stored = await findLiveRecord<LiveRecord>(transaction, { ...key, id }, scope)
+  const stored = await findEditedRecord(transaction, { ...key, id }, scope)
   if (!stored) return edit
   const isSameVersion = stored.mutationId === baseVersion?.mutationId
   const base: Fields = { ...baseContent }

@@ -2,13 +2,13 @@ import { v4 as createUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
 
-import { getOwnerId, type JournalScope } from "../scope"
+import { getOwnerId, type JournalScope, type OwnerScope } from "../scope"
 import { findLiveRecord } from "../storage"
-import type { JournalRecord, RecordVersion } from "../types"
+import type { LiveRecord, RecordVersion } from "../types"
 import { findDraft } from "./storage"
-import type { Draft, DraftSession } from "./types"
+import type { Draft, DraftSession, EditableRecord } from "./types"
 
-export type DraftRequest<EditedRecord extends JournalRecord, Values> = {
+export type DraftRequest<EditedRecord extends EditableRecord, Values> = {
   recordType: EditedRecord["recordType"]
   /** The id of a record or of a stored draft. Undefined starts a new record. */
   recordId: string | undefined
@@ -22,7 +22,7 @@ export type DraftRequest<EditedRecord extends JournalRecord, Values> = {
 }
 
 /** Null if the requested record has no draft and does not exist. */
-export async function loadDraftSession<EditedRecord extends JournalRecord, Values>(
+export async function loadDraftSession<EditedRecord extends EditableRecord, Values>(
   database: Database,
   request: DraftRequest<EditedRecord, Values>,
   scope: JournalScope,
@@ -38,7 +38,17 @@ export async function loadDraftSession<EditedRecord extends JournalRecord, Value
   return draft && { ...draft, key, isRestored: storedDraft !== null }
 }
 
-async function createDraft<EditedRecord extends JournalRecord, Values>(
+/** Null for the profile, which is not in the database. Its draft is always that of a new record. */
+export async function findEditedRecord(
+  database: Database,
+  { recordType, id }: Pick<EditableRecord, "recordType" | "id">,
+  scope: OwnerScope,
+): Promise<LiveRecord | null> {
+  if (recordType === "profile") return null
+  return findLiveRecord<LiveRecord>(database, { recordType, id }, scope)
+}
+
+async function createDraft<EditedRecord extends EditableRecord, Values>(
   database: Database,
   { recordType, recordId, buildValues }: DraftRequest<EditedRecord, Values>,
   scope: JournalScope,
@@ -46,9 +56,9 @@ async function createDraft<EditedRecord extends JournalRecord, Values>(
   if (recordId === undefined) {
     return { id: createUuid(), baseVersion: null, values: await buildValues(null, database, scope) }
   }
-  const record = await findLiveRecord<EditedRecord>(database, { recordType, id: recordId }, scope)
+  const record = await findEditedRecord(database, { recordType, id: recordId }, scope)
   if (!record) return null
-  const values = await buildValues(record, database, scope)
+  const values = await buildValues(record as EditedRecord, database, scope)
   return {
     id: recordId,
     baseVersion: pickVersion(record),

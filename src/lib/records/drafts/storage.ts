@@ -19,6 +19,7 @@ export async function listDrafts(database: Database, ownerId: string): Promise<S
     .execute()
   return rows.map(({ recordType, draftJson }) => {
     const draft = JSON.parse(draftJson)
+    if (recordType === "profile") return { recordType, draft }
     const values = applyRecordDefaults(recordType, draft.values)
     const baseContent = draft.baseContent && applyRecordDefaults(recordType, draft.baseContent)
     return { recordType, draft: { ...draft, values, baseContent } }

@@ -7,10 +7,10 @@ import { runInTransaction } from "@/lib/database/operations"
 import { useDatabase } from "../context"
 import { useJournalMutation } from "../queries"
 import type { JournalScope } from "../scope"
-import { findLiveRecord } from "../storage"
 import type { RecordEdit } from "../types"
 import { useRefreshDrafts } from "./queries"
 import { rebaseDraft } from "./rebaseDraft"
+import { findEditedRecord } from "./sessions"
 import { deleteDraft } from "./storage"
 import type { DraftSession, DraftValues } from "./types"
 import { useDiscardGuard, type DiscardGuard } from "./useDiscardGuard"
@@ -35,7 +35,7 @@ export type DraftStatus = {
   hasWriteFailed: boolean
   discardGuard: DiscardGuard
   /** Answers `discardGuard` by leaving with the draft stored. Resolves to false if that failed. */
-  keepForLater?: () => Promise<boolean>
+  keepForLater: () => Promise<boolean>
 }
 
 export type DraftControls<Content> = DraftStatus & {
@@ -64,7 +64,7 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
   const { mutate, isError } = useJournalMutation((database, content: Content, scope) =>
     runInTransaction(database, async transaction => {
       await deleteDraft(transaction, rowKey)
-      const stored = await findLiveRecord(transaction, { ...session.key, id: session.id }, scope)
+      const stored = await findEditedRecord(transaction, { ...session.key, id: session.id }, scope)
       // A version without a change would turn another device's concurrent edit into a conflict copy.
       if (stored && isEqual(stored.content, content)) return stored as SavedRecord
       return saveRecord(transaction, await rebaseDraft(transaction, session, content, scope), scope)

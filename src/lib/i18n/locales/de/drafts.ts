@@ -27,6 +27,7 @@ export const drafts: Translations["drafts"] = {
     deckCard: "Angefangene Karte",
     cardList: "Angefangene Kartenliste",
     spread: "Angefangenes Legemuster",
+    profile: "Angefangenes Profil",
     edit: "Offene Änderungen",
   },
   resume: "Mach da weiter, wo du warst",

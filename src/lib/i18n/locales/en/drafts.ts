@@ -22,6 +22,7 @@ export const drafts = {
     deckCard: "Unfinished card",
     cardList: "Unfinished card list",
     spread: "Unfinished spread",
+    profile: "Unfinished profile",
     edit: "Unsaved changes",
   },
   resume: "Pick up where you left off",

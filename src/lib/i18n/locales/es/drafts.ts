@@ -25,6 +25,7 @@ export const drafts: Translations["drafts"] = {
     deckCard: "Carta sin terminar",
     cardList: "Lista de cartas sin terminar",
     spread: "Tirada sin terminar",
+    profile: "Perfil sin terminar",
     edit: "Cambios sin guardar",
   },
   resume: "Sigue donde lo dejaste",

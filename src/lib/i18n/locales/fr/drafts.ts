@@ -25,6 +25,7 @@ export const drafts: Translations["drafts"] = {
     deckCard: "Carte en cours",
     cardList: "Liste de cartes en cours",
     spread: "Disposition en cours",
+    profile: "Profil en cours",
     edit: "Modifications en cours",
   },
   resume: "Reprends où tu en étais",
