@@ -8,7 +8,7 @@ import { getDeckCardKey, identifyDeckCard } from "@/lib/records/cardIdentity"
 import { refreshReferences, resolveReading, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
-import { buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
+import { buildBackdatedChange, deleteRecord } from "@/lib/records/localWrite"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
@@ -42,15 +42,17 @@ export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): P
     await putRecords(transaction, [
       ...readings.flatMap(reading => {
         const content = refreshReferences(collection, reading.content)
-        return isOutdated(reading.content, content) ? buildMinorChange({ ...reading, content }) : []
+        return isOutdated(reading.content, content)
+          ? buildBackdatedChange({ ...reading, content })
+          : []
       }),
       ...usedEntries.flatMap(entry => {
         // As in the readings, the id of a deck that was deleted earlier is kept.
         const refreshedEntry = refreshEntry(collection, entry, entry.content.deckId ?? deck.id)
-        return isEqual(entry, refreshedEntry) ? [] : buildMinorChange(refreshedEntry)
+        return isEqual(entry, refreshedEntry) ? [] : buildBackdatedChange(refreshedEntry)
       }),
       ...unusedEntries.map(entry => ({
-        ...buildMinorChange(refreshEntry(collection, entry, deck.id)),
+        ...buildBackdatedChange(refreshEntry(collection, entry, deck.id)),
         deletedAt: scope.now.toISOString(),
       })),
     ])

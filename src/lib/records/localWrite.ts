@@ -142,6 +142,6 @@ export function buildLocalChange<Changed extends JournalRecord>(
  * The next version for a change that writes no text, such as a restore. Its `updatedAt` is 1 ms
  * after that of `record`, so that a concurrent edit keeps the record's id.
  */
-export function buildMinorChange<Changed extends JournalRecord>(record: Changed): Changed {
+export function buildBackdatedChange<Changed extends JournalRecord>(record: Changed): Changed {
   return buildLocalChange(record, new Date(record.updatedAt))
 }

@@ -2,7 +2,7 @@ import { uniqBy } from "es-toolkit/array/uniqBy"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
-import { buildMinorChange, saveRecord } from "@/lib/records/localWrite"
+import { buildBackdatedChange, saveRecord } from "@/lib/records/localWrite"
 import { parseRecordRow, selectLiveRecords } from "@/lib/records/rows"
 import type { SpreadContent } from "@/lib/records/schemas/spread"
 import type { OwnerScope, WriteScope } from "@/lib/records/scope"
@@ -37,7 +37,9 @@ export function saveSpread(
     )
     for (const record of duplicates) {
       if (record.content.notes && record.content.notes !== storedNotes) {
-        await putRecords(transaction, [{ ...buildMinorChange(record), conflictSourceId: edit.id }])
+        await putRecords(transaction, [
+          { ...buildBackdatedChange(record), conflictSourceId: edit.id },
+        ])
       } else {
         const duplicateEdit = { ...edit, id: record.id, baseVersion: record }
         await saveRecord(transaction, "spread", duplicateEdit, scope)

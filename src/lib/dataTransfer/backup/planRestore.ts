@@ -3,7 +3,7 @@ import { isEqual } from "es-toolkit/predicate/isEqual"
 import { v5 as createNameUuid } from "uuid"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { buildMinorChange, buildUnsyncedFields } from "@/lib/records/localWrite"
+import { buildBackdatedChange, buildUnsyncedFields } from "@/lib/records/localWrite"
 import { isEqualExceptMinorFields, mergeMinorFields } from "@/lib/records/minorFields"
 import { mapRecordIds } from "@/lib/records/recordTypes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
@@ -112,7 +112,7 @@ function planDuplicate(
   if (!mergedContent) {
     return {
       kind: "different",
-      records: [record, { ...buildMinorChange(stored), conflictSourceId: record.id }],
+      records: [record, { ...buildBackdatedChange(stored), conflictSourceId: record.id }],
     }
   }
   const mergedRecord = isEqual(mergedContent, record.content)
@@ -121,7 +121,7 @@ function planDuplicate(
   // A null `content` keeps the tombstone out of Recently deleted. It also makes the server erase the
   // photos, possibly before `mergedRecord` references them, so a record with photos keeps its content.
   const content = stored.content.photos.length > 0 ? stored.content : null
-  const tombstone = { ...buildMinorChange(stored), deletedAt: now.toISOString(), content }
+  const tombstone = { ...buildBackdatedChange(stored), deletedAt: now.toISOString(), content }
   return { kind: "updated", records: [mergedRecord, tombstone] as JournalRecord[] }
 }
 

@@ -9,7 +9,11 @@ import { v4 as createUuid } from "uuid"
 import { identifyDeckCard, type IdentifiedCard } from "@/lib/records/cardIdentity"
 import type { Collection } from "@/lib/records/collection"
 import { isFromOtherDeck, NO_DECK, NO_DECK_KEY } from "@/lib/records/deckIdentity"
-import { buildLocalChange, buildMinorChange, createRecordMetadata } from "@/lib/records/localWrite"
+import {
+  buildLocalChange,
+  buildBackdatedChange,
+  createRecordMetadata,
+} from "@/lib/records/localWrite"
 import { listFormerNames, MAX_FORMER_NAME_COUNT } from "@/lib/records/schemas/deck"
 import { deckCardContentSchema, type DeckCardContent } from "@/lib/records/schemas/deckCard"
 import type { Photo } from "@/lib/records/schemas/fields"
@@ -148,7 +152,7 @@ function clearReplacedFields(entries: DeckCard[], { meanings, photo }: CardChang
       ...(meanings && { meaning: null }),
       ...(photo === null && { photo }),
     }
-    return isEqual(entry.content, content) ? [] : buildMinorChange({ ...entry, content })
+    return isEqual(entry.content, content) ? [] : buildBackdatedChange({ ...entry, content })
   })
 }
 

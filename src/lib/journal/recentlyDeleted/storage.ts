@@ -3,7 +3,7 @@ import { compactDatabase, runInTransaction, selectJsonValues } from "@/lib/datab
 import { deleteDeck } from "@/lib/decks/deletion"
 import { deleteUnreferencedPhotos, type JournalStorage } from "@/lib/photos/photoCleanup"
 import { parseDraftPhotoIds } from "@/lib/records/drafts/storage"
-import { buildLocalChange, buildMinorChange, deleteRecord } from "@/lib/records/localWrite"
+import { buildLocalChange, buildBackdatedChange, deleteRecord } from "@/lib/records/localWrite"
 import { preserveNoteDate } from "@/lib/records/outcomeNotes"
 import { listPhotoIds } from "@/lib/records/recordTypes"
 import { parseRecordRow } from "@/lib/records/rows"
@@ -51,7 +51,7 @@ export function restoreRecords(
 ): Promise<void> {
   return runInTransaction(database, async transaction => {
     const records = await listDeletedRecords(transaction, scope, ids)
-    await putRecords(transaction, records.map(buildMinorChange))
+    await putRecords(transaction, records.map(buildBackdatedChange))
   })
 }
 

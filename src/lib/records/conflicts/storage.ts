@@ -2,7 +2,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction } from "@/lib/database/operations"
 import { normalizeName } from "@/lib/utils/text"
 
-import { buildMinorChange, deleteRecord, saveRecord } from "../localWrite"
+import { buildBackdatedChange, deleteRecord, saveRecord } from "../localWrite"
 import { preserveNoteDate } from "../outcomeNotes"
 import { parseRecordRow, selectLiveRecords } from "../rows"
 import { MAX_LABEL_LENGTH } from "../schemas/reading"
@@ -36,7 +36,7 @@ export async function findConflictingRecord(
 export function keepConflictCopy(database: Database, copy: LiveRecord): Promise<void> {
   return runInTransaction(database, async transaction => {
     const record = copy.recordType === "spread" ? await assignUniqueName(transaction, copy) : copy
-    await putRecords(transaction, [{ ...buildMinorChange(record), conflictSourceId: copy.id }])
+    await putRecords(transaction, [{ ...buildBackdatedChange(record), conflictSourceId: copy.id }])
   })
 }
 
