@@ -12,19 +12,19 @@ from app.errors import ApiError
 from app.media.models import IS_UNREFERENCED, MediaFile
 from app.media.purge import UNREFERENCED_FILE_RETENTION, purge_expired_file
 from app.sync.models import StoredRecord
-from app.sync.records import SyncRecord, list_photo_ids
+from app.sync.versions import RecordVersion
 
 logger = logging.getLogger(__name__)
 
 
 def list_erased_keys(
-    stored: Mapping[UUID, SyncRecord], incoming: Iterable[SyncRecord]
+    stored: Mapping[UUID, RecordVersion], incoming: Iterable[RecordVersion]
 ) -> set[UUID]:
     return {
         key
         for record in incoming
-        if record.content is None and record.id in stored
-        for key in list_photo_ids(stored[record.id])
+        if not record.has_content and record.id in stored
+        for key in stored[record.id].photo_ids
     }
 
 

@@ -16,12 +16,12 @@ from app.sync.merge import MergeState, Mutation, get_conflict_copy_id, merge_rec
 from app.sync.mutation_log import find_logged_mutations, log_mutations
 from app.sync.push_queries import load_records, save_records
 from app.sync.quota import count_stored_bytes, count_written_bytes, is_within_quota
-from app.sync.records import SyncRecord, list_media_keys, serialize_record
 from app.sync.schema_versions import check_schema_versions
 from app.sync.schemas import AcceptedResult, CursorRange, PushRequest, PushResponse, RejectedResult
 from app.sync.validation import validate_record
+from app.sync.versions import RecordVersion, list_media_keys
 
-PushItem = SyncRecord | RejectedResult
+PushItem = RecordVersion | RejectedResult
 
 
 async def apply_push(
@@ -50,10 +50,8 @@ async def apply_push(
         items = [_apply_quota(item, stored, used_bytes, quota_bytes) for item in items]
         incoming = _list_valid_records(items)
 
-    documents, changed_ids = await _merge_and_save_records(
-        session, account, stored, incoming, context.clock()
-    )
-    response_length = sum(len(documents[record.id]) for record in incoming)
+    merged = await _merge_and_save_records(session, account, stored, incoming, context.clock())
+    response_length = sum(len(merged.records[record.id].document) for record in incoming)
     check_push_limit(response_length, MAX_RESPONSE_LENGTH, "characters in its response")
     await session.commit()
     if erased_keys := list_erased_keys(stored.records, incoming):
@@ -62,14 +60,14 @@ async def apply_push(
     results = [
         item
         if isinstance(item, RejectedResult)
-        else AcceptedResult(id=item.id, status="accepted", record=documents[item.id])
+        else AcceptedResult(id=item.id, status="accepted", record=merged.records[item.id].document)
         for item in items
     ]
-    cursor_range = _get_cursor_range(incoming, changed_ids, account.latest_revision)
+    cursor_range = _get_cursor_range(incoming, set(merged.changed_records), account.latest_revision)
     return PushResponse(epoch=account.epoch, results=results, cursor_range=cursor_range)
 
 
-def _list_valid_records(items: list[PushItem]) -> list[SyncRecord]:
+def _list_valid_records(items: list[PushItem]) -> list[RecordVersion]:
     return [item for item in items if not isinstance(item, RejectedResult)]
 
 
@@ -84,7 +82,7 @@ def _apply_quota(item: PushItem, stored: MergeState, used_bytes: int, quota_byte
 
 
 async def _load_merge_state(
-    session: AsyncSession, user_id: UUID, incoming: list[SyncRecord]
+    session: AsyncSession, user_id: UUID, incoming: list[RecordVersion]
 ) -> MergeState:
     ancestor_count = sum(len(record.ancestor_mutation_ids) for record in incoming)
     check_push_limit(ancestor_count, MAX_ANCESTOR_COUNT, "ancestorMutationIds")
@@ -106,10 +104,9 @@ async def _merge_and_save_records(
     session: AsyncSession,
     account: Account,
     stored: MergeState,
-    incoming: list[SyncRecord],
+    incoming: list[RecordVersion],
     now: datetime,
-) -> tuple[dict[UUID, str], set[UUID]]:
-    """Return the current JSON of each affected record by id, and the ids that changed."""
+) -> MergeState:
     merged = merge_records(stored, incoming, now)
     # Conflict copy ids are known only after a merge, and a stored copy must not be overwritten.
     if copy_ids := merged.changed_records.keys() - {record.id for record in incoming}:
@@ -117,29 +114,27 @@ async def _merge_and_save_records(
         merged = merge_records(stored, incoming, now)
 
     changed = list(merged.changed_records.values())
-    documents = {record.id: serialize_record(record) for record in merged.records.values()}
-    changed_documents = [documents[record.id] for record in changed]
     mutations = merged.mutation_log - stored.mutation_log
-    used_bytes = account.record_byte_count + count_written_bytes(changed_documents, len(mutations))
-    await save_records(
-        session, replace(account, record_byte_count=used_bytes), changed, changed_documents, now
-    )
+    used_bytes = account.record_byte_count + count_written_bytes(changed, len(mutations))
+    await save_records(session, replace(account, record_byte_count=used_bytes), changed, now)
     await log_mutations(session, account.user_id, mutations)
     await update_reference_counts(
         session, account.user_id, _diff_references(stored.records, changed), now
     )
-    return documents, set(merged.changed_records)
+    return merged
 
 
 def _get_cursor_range(
-    incoming: list[SyncRecord], changed_ids: set[UUID], previous_revision: int
+    incoming: list[RecordVersion], changed_ids: set[UUID], previous_revision: int
 ) -> CursorRange | None:
     if changed_ids - {record.id for record in incoming}:
         return None
     return CursorRange(start=previous_revision, end=previous_revision + len(changed_ids))
 
 
-def _diff_references(stored: dict[UUID, SyncRecord], changed: list[SyncRecord]) -> Counter[UUID]:
+def _diff_references(
+    stored: dict[UUID, RecordVersion], changed: list[RecordVersion]
+) -> Counter[UUID]:
     replaced = [stored[record.id] for record in changed if record.id in stored]
     deltas_by_key = Counter(key for record in changed for key in list_media_keys(record))
     deltas_by_key.subtract(key for record in replaced for key in list_media_keys(record))

@@ -11,14 +11,15 @@ from app.account.models import User
 from app.database import unnest_values
 from app.sync.limits import MAX_LOADED_BYTES, check_push_limit
 from app.sync.models import StoredRecord
-from app.sync.records import SyncRecord, record_adapter
+from app.sync.records import record_adapter
+from app.sync.versions import RecordVersion, create_version
 
 TOMBSTONE_CONTENT_RETENTION = timedelta(days=30)
 
 
 async def load_records(
     session: AsyncSession, user_id: UUID, record_ids: Collection[UUID]
-) -> dict[UUID, SyncRecord]:
+) -> dict[UUID, RecordVersion]:
     # Filters by id first. Given both conditions at once, PostgreSQL scans all records of a user
     # whom the table statistics omit, because it estimates that there are none.
     matches = (
@@ -38,7 +39,7 @@ async def load_records(
     records = {}
     for row in rows:
         check_push_limit(row.total_bytes, MAX_LOADED_BYTES, "bytes of stored records")
-        record = record_adapter.validate_json(row.document)
+        record = create_version(record_adapter.validate_json(row.document))
         records[record.id] = record
     return records
 
@@ -46,17 +47,16 @@ async def load_records(
 async def save_records(
     session: AsyncSession,
     account: Account,
-    records: Sequence[SyncRecord],
-    documents: Sequence[str],
+    records: Sequence[RecordVersion],
     now: datetime,
 ) -> None:
-    """Upsert `records`, whose JSON is `documents`, with the next revisions, and save `account`."""
+    """Upsert `records` with the next revisions, and save `account`."""
     first_revision = account.latest_revision + 1
     rows = select(
         literal(account.user_id).label("user_id"),
         unnest_values(StoredRecord.id, [record.id for record in records]),
         unnest_values(StoredRecord.revision, range(first_revision, first_revision + len(records))),
-        unnest_values(StoredRecord.document, documents),
+        unnest_values(StoredRecord.document, [record.document for record in records]),
         unnest_values(
             StoredRecord.content_expires_at,
             [_get_content_expiry(record, now) for record in records],
@@ -83,8 +83,8 @@ async def save_records(
     )
 
 
-def _get_content_expiry(record: SyncRecord, now: datetime) -> datetime | None:
-    if record.deleted_at is None or record.content is None:
+def _get_content_expiry(record: RecordVersion, now: datetime) -> datetime | None:
+    if record.deleted_at is None or not record.has_content:
         return None
     # A device clock in the future must not extend the retention.
     return min(datetime.fromisoformat(record.deleted_at), now) + TOMBSTONE_CONTENT_RETENTION

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.sync.models import LoggedMutation, StoredRecord
-from app.sync.records import SyncRecord
+from app.sync.versions import RecordVersion
 
 # The approximate size of a row and its index entries, without a document.
 ROW_OVERHEAD_BYTES = 200
@@ -15,13 +15,13 @@ ROW_OVERHEAD_BYTES = 200
 TOMBSTONE_QUOTA_FACTOR = 2
 
 
-def is_within_quota(record: SyncRecord, used_bytes: int, quota_bytes: int) -> bool:
+def is_within_quota(record: RecordVersion, used_bytes: int, quota_bytes: int) -> bool:
     return used_bytes < quota_bytes * (TOMBSTONE_QUOTA_FACTOR if record.deleted_at else 1)
 
 
-def count_written_bytes(documents: Collection[str], log_row_count: int) -> int:
-    document_bytes = sum(len(document.encode()) for document in documents)
-    return document_bytes + (len(documents) + log_row_count) * ROW_OVERHEAD_BYTES
+def count_written_bytes(records: Collection[RecordVersion], log_row_count: int) -> int:
+    document_bytes = sum(len(record.document.encode()) for record in records)
+    return document_bytes + (len(records) + log_row_count) * ROW_OVERHEAD_BYTES
 
 
 async def count_stored_bytes(session: AsyncSession, user_id: UUID) -> int:

@@ -76,11 +76,6 @@ SyncRecord = TypeAliasType(
 record_adapter: TypeAdapter[SyncRecord] = TypeAdapter(SyncRecord)
 
 
-def list_media_keys(record: SyncRecord) -> list[UUID]:
-    """Return the keys of the files that `record` references. A tombstone references none."""
-    return [] if record.deleted_at else list_photo_ids(record)
-
-
 def list_photo_ids(record: SyncRecord) -> list[UUID]:
     content = record.content
     match content:
@@ -92,8 +87,3 @@ def list_photo_ids(record: SyncRecord) -> list[UUID]:
             return []
         case _:
             assert_never(content)
-
-
-def serialize_record(record: SyncRecord) -> str:
-    """Return only the fields that were pushed, so that an older app receives no newer field."""
-    return record.model_dump_json(exclude_unset=True)

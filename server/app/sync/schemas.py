@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 import orjson
-from pydantic import Field, PlainValidator, StrictInt
+from pydantic import BeforeValidator, Field, PlainValidator, StrictInt
 
 from app.schemas import ApiModel
 from app.sync.fields import Sanitized
@@ -16,7 +16,7 @@ UnvalidatedRecord = Annotated[
 ]
 # The JSON text of a stored SyncRecord, which orjson embeds in a response without parsing it.
 RecordDocument = Annotated[
-    object, PlainValidator(orjson.Fragment, json_schema_input_type=SyncRecord)
+    object, BeforeValidator(orjson.Fragment, json_schema_input_type=SyncRecord)
 ]
 
 

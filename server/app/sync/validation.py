@@ -2,8 +2,9 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
-from app.sync.records import SyncRecord, record_adapter
+from app.sync.records import record_adapter
 from app.sync.schemas import RejectedResult
+from app.sync.versions import RecordVersion, create_version
 
 LIMIT_ERROR_TYPES = {"string_too_long", "too_long"}
 # Listing the errors takes about 1 KB for each, and every unknown field is one.
@@ -12,7 +13,7 @@ MAX_LISTED_ERROR_COUNT = 1000
 
 def validate_record(
     value: object, user_id: UUID, schema_version: int
-) -> SyncRecord | RejectedResult:
+) -> RecordVersion | RejectedResult:
     try:
         record = record_adapter.validate_python(value, context={"schema_version": schema_version})
     except ValidationError as error:
@@ -24,7 +25,7 @@ def validate_record(
         )
     if record.record_type == "profile" and record.id != user_id:
         return RejectedResult(id=str(record.id), status="rejected", error_code="invalid_record")
-    return record
+    return create_version(record)
 
 
 def _is_limit_error(error: ValidationError) -> bool:
