@@ -27,6 +27,16 @@ it("needs no choice for a journal of one year", async () => {
   expect(await saveResult(device)).toEqual(["Duskleaf.pdf"])
 })
 
+it("states that the book includes the private notes before it is shared", async () => {
+  await insertReading(device.database, { notes: "By the window" })
+  await openDataTransfer(device)
+
+  await pressButton("Make a PDF")
+
+  await screen.findByText("Your book is ready")
+  expect(screen.getByText(/includes your private notes/)).toBeVisible()
+})
+
 it("is made for a chosen year of dormant readings", async () => {
   await insertReading(device.database)
   await insertReading(device.database, { occurredAt: subtractDaysFromNow(100) })

@@ -57,8 +57,10 @@ export const exporting: Translations["exporting"] = {
     wholeJournal: "Ganzes Tagebuch",
     progress: "Die Seiten entstehen",
     readyTitle: "Dein Buch ist fertig",
-    readyBody_one: "Du kannst es speichern, drucken oder verschicken.",
-    readyBody_other: "Es hat {{count, number}} Teile, jeder ist ein eigenes PDF.",
+    readyBody_one:
+      "Es enthält auch deine privaten Notizen. Du kannst es speichern, drucken oder verschicken.",
+    readyBody_other:
+      "Es enthält auch deine privaten Notizen und hat {{count, number}} Teile, jeder ist ein eigenes PDF.",
     failure: "Das PDF ließ sich nicht erstellen",
   },
   backup: {

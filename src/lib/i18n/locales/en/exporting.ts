@@ -52,8 +52,10 @@ export const exporting = {
     wholeJournal: "Whole journal",
     progress: "Setting the pages",
     readyTitle: "Your book is ready",
-    readyBody_one: "It is yours to save, print or send.",
-    readyBody_other: "It comes in {{count, number}} parts, each a PDF of its own.",
+    readyBody_one:
+      "It includes your private notes. Save it, print it or send it to someone you trust.",
+    readyBody_other:
+      "It includes your private notes and comes in {{count, number}} parts, each a PDF of its own.",
     failure: "The PDF couldn’t be made",
   },
   backup: {

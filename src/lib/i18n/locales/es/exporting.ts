@@ -56,8 +56,10 @@ export const exporting: Translations["exporting"] = {
     wholeJournal: "Todo el diario",
     progress: "Componiendo las páginas",
     readyTitle: "Tu libro está listo",
-    readyBody_one: "Guárdalo, imprímelo o envíaselo a alguien de confianza.",
-    readyBody_other: "Tiene {{count, number}} partes, cada una en su propio PDF.",
+    readyBody_one:
+      "Incluye tus notas privadas. Guárdalo, imprímelo o envíaselo a alguien de confianza.",
+    readyBody_other:
+      "Incluye tus notas privadas y tiene {{count, number}} partes, cada una en su propio PDF.",
     failure: "No se ha podido crear el PDF",
   },
   backup: {

@@ -56,8 +56,10 @@ export const exporting: Translations["exporting"] = {
     wholeJournal: "Tout le journal",
     progress: "Mise en page en cours",
     readyTitle: "Ton livre est prêt",
-    readyBody_one: "Enregistre-le, imprime-le ou envoie-le à une personne de confiance.",
-    readyBody_other: "Il compte {{count, number}} parties, chacune dans son propre PDF.",
+    readyBody_one:
+      "Il contient tes notes privées. Enregistre-le, imprime-le ou envoie-le à une personne de confiance.",
+    readyBody_other:
+      "Il contient tes notes privées et compte {{count, number}} parties, chacune dans son propre PDF.",
     failure: "Le PDF n’a pas pu être créé",
   },
   backup: {
