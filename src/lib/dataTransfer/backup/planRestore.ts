@@ -5,6 +5,7 @@ import { v5 as createNameUuid } from "uuid"
 import type { Database } from "@/lib/database/createDatabase"
 import { buildBackdatedChange, buildUnsyncedFields } from "@/lib/records/localWrite"
 import { isEqualExceptMinorFields, mergeMinorFields } from "@/lib/records/minorFields"
+import { preserveNoteDate } from "@/lib/records/outcomeNotes"
 import { mapRecordIds } from "@/lib/records/recordTypes"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
 import type { JournalRecord, LiveRecord, RecordVersion } from "@/lib/records/types"
@@ -38,7 +39,8 @@ export async function planRestore(
   // a version that it already has as a replay.
   function buildAddition(record: LiveRecord): LiveRecord {
     const tombstone = storedById.get(record.id)
-    return tombstone ? { ...record, ...createNextVersion(tombstone, scope.now) } : record
+    if (!tombstone) return record
+    return { ...preserveNoteDate(record, scope.now), ...createNextVersion(tombstone, scope.now) }
   }
 
   /** Empty if the backup or the journal has the copy. */
@@ -117,7 +119,10 @@ function planDuplicate(
   }
   const mergedRecord = isEqual(mergedContent, record.content)
     ? record
-    : { ...record, ...createNextVersion(record, now), content: mergedContent }
+    : {
+        ...preserveNoteDate({ ...record, content: mergedContent } as LiveRecord, now),
+        ...createNextVersion(record, now),
+      }
   // A null `content` keeps the tombstone out of Recently deleted. It also makes the server erase the
   // photos, possibly before `mergedRecord` references them, so a record with photos keeps its content.
   const content = stored.content.photos.length > 0 ? stored.content : null

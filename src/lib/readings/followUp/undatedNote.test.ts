@@ -2,10 +2,15 @@ import type { Database } from "@/lib/database/createDatabase"
 import { undoImport } from "@/lib/dataTransfer/spreadsheet/storage"
 import { deleteRecords, restoreRecords } from "@/lib/journal/recentlyDeleted/storage"
 import { chooseVersion } from "@/lib/records/conflicts/storage"
-import { putRecords } from "@/lib/records/storage"
+import { putRecords, removeRecords } from "@/lib/records/storage"
 import type { Reading } from "@/lib/records/types"
 import { buildConflictCopy } from "@/lib/records/version"
-import { createStorageDevice, type StorageDevice } from "@test/backup"
+import {
+  createArchive,
+  createStorageDevice,
+  restoreArchive,
+  type StorageDevice,
+} from "@test/backup"
 import { editReading, insertReading } from "@test/database"
 import { PREMIUM_SCOPE } from "@test/factories"
 import { importText } from "@test/spreadsheet"
@@ -48,6 +53,23 @@ it.each<[string, (reading: Reading) => Promise<unknown>]>([
       const copy = buildConflictCopy(reading)
       await putRecords(database, [copy])
       await chooseVersion(database, { chosen: copy, other: reading }, DUE_SCOPE)
+    },
+  ],
+  [
+    "a backup's restore over a tombstone",
+    async reading => {
+      const { bytes } = await createArchive(device)
+      await deleteRecords(database, [reading], DUE_SCOPE)
+      await restoreArchive(device, bytes, { scope: DUE_SCOPE })
+    },
+  ],
+  [
+    "a backup's merge with a duplicate",
+    async reading => {
+      const { bytes } = await createArchive(device)
+      await removeRecords(database, [reading.id])
+      await insertReading(database, { notes: "Later" })
+      await restoreArchive(device, bytes, { scope: DUE_SCOPE })
     },
   ],
 ])("keeps the follow-up due after %s on its day", async (_label, applyChange) => {
