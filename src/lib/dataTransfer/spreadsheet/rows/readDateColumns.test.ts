@@ -79,7 +79,7 @@ it.each([
 ])("puts a date without a time at noon of that day in %s", (timeZone, expected) => {
   // Jest cannot change the time zone of its own process.
   const script = `
-    const { parseReadingsCsv } = require("./src/lib/dataTransfer/spreadsheet/parseReadingsCsv.ts")
+    const { parseReadingsCsv } = require("./test/spreadsheet.ts")
     const [reading] = parseReadingsCsv("Date,Card\\n2021-01-01,Sun").readings
     process.stdout.write(reading.occurredAt + " " + reading.utcOffsetMinutes)`
 
