@@ -46,15 +46,16 @@ export async function loadCountedPage(
   query: ReadingsQuery,
   pageSize = DEFAULT_PAGE_SIZE,
 ): Promise<ReadingPage & { matchCount: number }> {
-  // SQLite keeps a subquery's order for any aggregate other than count(), min() and max().
+  // SQLite keeps a subquery's order for any aggregate other than count(), min() and max(). Oldest
+  // first, most rowIds are consecutive, and SQLite then finds a joined row without a search.
   const { rowIdsJson } = await database
-    .selectFrom(orderByRecordedTime(query, "desc").select("readings.recordRowId").as("matches"))
+    .selectFrom(orderByRecordedTime(query, "asc").select("readings.recordRowId").as("matches"))
     .select(sql<string>`json_group_array(recordRowId)`.as("rowIdsJson"))
     .executeTakeFirstOrThrow()
   const rowIds: number[] = JSON.parse(rowIdsJson)
   const firstMatches = database
     .selectFrom("readings")
-    .where("recordRowId", "in", selectJsonValues(rowIds.slice(0, pageSize + 1)))
+    .where("recordRowId", "in", selectJsonValues(rowIds.slice(-pageSize - 1)))
   return { ...(await loadReadingPage(firstMatches, { pageSize })), matchCount: rowIds.length }
 }
 

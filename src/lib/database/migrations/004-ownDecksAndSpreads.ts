@@ -22,6 +22,10 @@ export const ownDecksAndSpreads = [
   `create index readingsByTime on readings (occurredAt, ownerId)`,
   `create index readingsByDate on readings (localDate, occurredAt, recordRowId, ownerId)`,
   `create index readingsByFollowUp on readings (followUpDate) where followUpDate is not null`,
+  `create index readingsByQuerent on readings (querentKey, ownerId, occurredAt, querent)
+    where querentKey is not null`,
+  `create index readingsBySpread on readings (spreadKey, ownerId, occurredAt, customTypeLabel)
+    where spreadKey is not null`,
 
   `create table readingTags (
     recordRowId integer not null,
@@ -29,6 +33,7 @@ export const ownDecksAndSpreads = [
     name text not null,
     primary key (recordRowId, tagKey)
   ) strict, without rowid`,
+  `create index readingTagsByTag on readingTags (tagKey, recordRowId, name)`,
 
   `drop table readingSearch`,
   `create table readingTexts (recordRowId integer primary key, searchText text not null) strict`,

@@ -12,7 +12,7 @@ import { createCardFinder } from "./cardFinder"
 import { parseSearchTerms, type SearchTerm } from "./terms"
 
 /** The initial, which may be stored as a capital, and the frequent letters after it. Leaves 3 characters. */
-const INITIAL_AND_COMMON_LETTERS = /^.[aeinorst]*(?=.{3})/u
+const INITIAL_AND_COMMON_LETTERS = /^.[aehinorst]*(?=.{3})/u
 
 type Predicate = RawBuilder<boolean>
 
