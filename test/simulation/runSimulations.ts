@@ -4,7 +4,7 @@ import { DAY_MS } from "@/lib/time/durations"
 import type { RealServer } from "@test/server/startRealServer"
 import { downloadAccount, runCycles } from "@test/sync/scenarios"
 
-import { findViolations } from "./invariants"
+import { checkFavorites, findViolations } from "./invariants"
 import * as sessionActions from "./sessionActions"
 import { createSimulation, type Actor, type Simulation } from "./state"
 import * as systemActions from "./systemActions"
@@ -75,7 +75,9 @@ async function runRandomSteps(simulation: Simulation): Promise<void> {
   const { random, actors } = simulation
   for (let step = 0; step < STEP_COUNT_PER_PHASE; step++) {
     const runAction = random.pickUniform(WEIGHTED_ACTIONS)
-    await runAction(simulation, random.pickUniform(actors))
+    const actor = random.pickUniform(actors)
+    await runAction(simulation, actor)
+    await checkFavorites(simulation, actor)
   }
 }
 

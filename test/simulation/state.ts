@@ -32,6 +32,8 @@ export type Actor = {
   cycle: SteppedCycle
   /** The version that the open editor or delete confirmation shows. */
   openRecord: SimulatedRecord | null
+  /** The readings on which this actor has set `isFavorite`. No action clears it. */
+  favoriteIds: Set<string>
 }
 
 export type TextState = {
@@ -57,8 +59,6 @@ export type Simulation = {
   delayedRequests: HttpRequest[]
   /** Each save writes a unique text. */
   textStates: Map<string, TextState>
-  /** The readings on which `isFavorite` was set. No action clears it. */
-  favoriteIds: Set<string>
   deletedIds: Set<string>
 }
 
@@ -85,6 +85,7 @@ export async function createSimulation(apiUrl: string, seed: number): Promise<Si
       guestName: `guest ${index}`,
       ownerName: `guest ${index}`,
       openRecord: null,
+      favoriteIds: new Set(),
     })
   }
   return {
@@ -95,7 +96,6 @@ export async function createSimulation(apiUrl: string, seed: number): Promise<Si
     hasServerRestore: random.getBoolean(SERVER_RESTORE_PROBABILITY),
     delayedRequests: [],
     textStates: new Map(),
-    favoriteIds: new Set(),
     deletedIds: new Set(),
   }
 }

@@ -27,7 +27,7 @@ const MAX_CREATED_RECORD_COUNT = 2
 const MINOR_CHANGES = [
   { isFavorite: true },
   { followUpDate: "2027-02-01" },
-  { followUpDate: "2027-03-01" },
+  { followUpDate: "2027-03-01", isFavorite: true },
 ]
 
 export async function createRecord(simulation: Simulation, actor: Actor): Promise<void> {
@@ -77,8 +77,8 @@ export async function restoreDeletedRecord(
 
 /** Any actor can do this, because it must neither change a text's status nor make a conflict copy. */
 export async function changeMinorField(
-  { random, favoriteIds }: Simulation,
-  { device }: Actor,
+  { random }: Simulation,
+  { device, favoriteIds }: Actor,
 ): Promise<void> {
   const readings = await device.listReadings()
   if (readings.length === 0) return
