@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util"
 
 import { findProfile } from "@/lib/profile/storage"
+import { MINOR_FIELDS } from "@/lib/records/minorFields"
 import type { SyncDevice } from "@test/sync/SyncDevice"
 
 import { getText, isLive, listShownRecords, type SimulatedRecord } from "./records"
@@ -18,16 +19,17 @@ export function checkShownOwner(
   if (leakedText !== undefined) throw new Error(`"${leakedText}" is shown to ${ownerName}`)
 }
 
-/** Throws if a reading on the actor's device has lost the `isFavorite` that the actor set. */
-export async function checkFavorites(
-  { deletedIds }: Simulation,
-  { device, favoriteIds }: Actor,
-): Promise<void> {
-  for (const id of favoriteIds.difference(deletedIds)) {
-    const reading = await device.getReading(id)
-    // A purged tombstone has no minor fields, and the server can delete a conflict copy.
-    if (reading?.content?.isFavorite === false && reading.conflictSourceId === null) {
-      throw new Error(`"${reading.content.notes}" has lost isFavorite`)
+/** Throws if an earlier minor change has replaced one that the actor's device has shown. */
+export async function checkMinorChanges({ device, shownChangeTimes }: Actor): Promise<void> {
+  for (const { id, conflictSourceId, minorChangeTimes, content } of await device.listReadings()) {
+    // The server can delete and purge a conflict copy, which erases its minor fields.
+    if (conflictSourceId !== null) continue
+    for (const field of MINOR_FIELDS) {
+      const time = minorChangeTimes?.[field] ?? ""
+      if (time < (shownChangeTimes.get(`${id} ${field}`) ?? "")) {
+        throw new Error(`"${content.notes}" has lost a change to ${field}`)
+      }
+      shownChangeTimes.set(`${id} ${field}`, time)
     }
   }
 }

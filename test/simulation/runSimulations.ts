@@ -4,7 +4,7 @@ import { DAY_MS } from "@/lib/time/durations"
 import type { RealServer } from "@test/server/startRealServer"
 import { downloadAccount, runCycles } from "@test/sync/scenarios"
 
-import { checkFavorites, findViolations } from "./invariants"
+import { checkMinorChanges, findViolations } from "./invariants"
 import * as sessionActions from "./sessionActions"
 import { createSimulation, type Actor, type Simulation } from "./state"
 import * as systemActions from "./systemActions"
@@ -18,7 +18,7 @@ const ACTION_WEIGHTS: [(simulation: Simulation, actor: Actor) => Promise<void>, 
   [userActions.saveOpenRecord, 11],
   [userActions.deleteOpenRecord, 4],
   [userActions.restoreDeletedRecord, 2],
-  [userActions.changeMinorField, 5],
+  [userActions.changeMinorField, 10],
   [userActions.editProfile, 1],
   [sessionActions.signIn, 8],
   [sessionActions.signOut, 1],
@@ -77,7 +77,7 @@ async function runRandomSteps(simulation: Simulation): Promise<void> {
     const runAction = random.pickUniform(WEIGHTED_ACTIONS)
     const actor = random.pickUniform(actors)
     await runAction(simulation, actor)
-    await checkFavorites(simulation, actor)
+    if (simulation.hasPermanentReadings) await checkMinorChanges(actor)
   }
 }
 
@@ -105,6 +105,7 @@ async function checkAccount(
   }
   // The first round pushes every change, and only its last device has pulled them all.
   await runCycles(...devices, ...devices.slice(0, -1))
+  if (simulation.hasPermanentReadings) await Promise.all(simulation.actors.map(checkMinorChanges))
   const freshDevice = await downloadAccount(server.url, email)
   return findViolations(simulation, email, freshDevice).finally(() =>
     freshDevice.database.destroy(),

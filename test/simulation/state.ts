@@ -19,6 +19,7 @@ const DEVICE_COUNT = 3
 const SINGLE_WRITER_PROBABILITY = 0.3
 const SERVER_RESTORE_PROBABILITY = 0.3
 const OUTDATED_APP_PROBABILITY = 0.2
+const PERMANENT_READINGS_SEED_INTERVAL = 3
 const CLOCK_SKEWS_HOURS = [-1000, -3, 1, 1, 1, 3, 1000]
 
 export type Actor = {
@@ -32,8 +33,8 @@ export type Actor = {
   cycle: SteppedCycle
   /** The version that the open editor or delete confirmation shows. */
   openRecord: SimulatedRecord | null
-  /** The readings on which this actor has set `isFavorite`. No action clears it. */
-  favoriteIds: Set<string>
+  /** The time of the latest minor change that the device has shown, by "<record id> <field>". */
+  shownChangeTimes: Map<string, string>
 }
 
 export type TextState = {
@@ -55,11 +56,12 @@ export type Simulation = {
   emails: [string, string]
   actors: Actor[]
   hasServerRestore: boolean
+  /** If true, every record is a reading and none is deleted, so minor changes often race edits. */
+  hasPermanentReadings: boolean
   /** Pushes that the network can still deliver, any number of times. */
   delayedRequests: HttpRequest[]
   /** Each save writes a unique text. */
   textStates: Map<string, TextState>
-  deletedIds: Set<string>
 }
 
 export async function createSimulation(apiUrl: string, seed: number): Promise<Simulation> {
@@ -85,7 +87,7 @@ export async function createSimulation(apiUrl: string, seed: number): Promise<Si
       guestName: `guest ${index}`,
       ownerName: `guest ${index}`,
       openRecord: null,
-      favoriteIds: new Set(),
+      shownChangeTimes: new Map(),
     })
   }
   return {
@@ -94,8 +96,8 @@ export async function createSimulation(apiUrl: string, seed: number): Promise<Si
     emails: [createUniqueEmail(), createUniqueEmail()],
     actors,
     hasServerRestore: random.getBoolean(SERVER_RESTORE_PROBABILITY),
+    hasPermanentReadings: seed % PERMANENT_READINGS_SEED_INTERVAL === 0,
     delayedRequests: [],
     textStates: new Map(),
-    deletedIds: new Set(),
   }
 }

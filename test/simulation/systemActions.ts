@@ -70,7 +70,7 @@ export async function prepareServerRestore(simulation: Simulation): Promise<void
   for (const actor of simulation.actors) {
     actor.cycle = new SteppedCycle(actor.device)
     actor.openRecord = null
-    actor.favoriteIds.clear()
+    actor.shownChangeTimes.clear()
     const rows = await actor.device.database
       .selectFrom("records")
       .selectAll()

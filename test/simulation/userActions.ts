@@ -26,15 +26,18 @@ import type { Actor, Simulation } from "./state"
 const MAX_CREATED_RECORD_COUNT = 2
 const MINOR_CHANGES = [
   { isFavorite: true },
+  { isFavorite: false },
   { followUpDate: "2027-02-01" },
-  { followUpDate: "2027-03-01", isFavorite: true },
+  { followUpDate: "2027-03-01" },
 ]
 
 export async function createRecord(simulation: Simulation, actor: Actor): Promise<void> {
   if (!actor.isWriter) return
   const records = (await listShownRecords(actor.device)).filter(isLive)
   if (records.length >= MAX_CREATED_RECORD_COUNT) return
-  const recordType = simulation.random.pickUniform(SIMULATED_TYPES)
+  const recordType = simulation.hasPermanentReadings
+    ? "reading"
+    : simulation.random.pickUniform(SIMULATED_TYPES)
   await saveNewText(simulation, actor, recordType, { id: randomUUID(), baseVersion: null })
 }
 
@@ -52,6 +55,7 @@ export async function saveOpenRecord(simulation: Simulation, actor: Actor): Prom
 }
 
 export async function deleteOpenRecord(simulation: Simulation, actor: Actor): Promise<void> {
+  if (simulation.hasPermanentReadings) return
   const record = closeOpenRecord(simulation, actor, "deleted")
   if (record) await deleteRecord(actor.device.database, record, await actor.device.getScope())
 }
@@ -77,15 +81,14 @@ export async function restoreDeletedRecord(
 
 /** Any actor can do this, because it must neither change a text's status nor make a conflict copy. */
 export async function changeMinorField(
-  { random }: Simulation,
-  { device, favoriteIds }: Actor,
+  { random, actors }: Simulation,
+  { device }: Actor,
 ): Promise<void> {
-  const readings = await device.listReadings()
+  // Only readings that an editor has open, so that the change is likely to race an edit.
+  const openIds = actors.map(actor => actor.openRecord?.id)
+  const readings = (await device.listReadings()).filter(({ id }) => openIds.includes(id))
   if (readings.length === 0) return
-  const reading = random.pickUniform(readings)
-  const changes = random.pickUniform(MINOR_CHANGES)
-  if (changes.isFavorite) favoriteIds.add(reading.id)
-  await device.saveMinorChange(reading, changes)
+  await device.saveMinorChange(random.pickUniform(readings), random.pickUniform(MINOR_CHANGES))
 }
 
 export async function editProfile({ random }: Simulation, actor: Actor): Promise<void> {
@@ -100,7 +103,7 @@ export async function editProfile({ random }: Simulation, actor: Actor): Promise
 }
 
 function closeOpenRecord(
-  { textStates, deletedIds }: Simulation,
+  { textStates }: Simulation,
   actor: Actor,
   status: "replaced" | "deleted",
 ): SimulatedRecord | null {
@@ -109,10 +112,7 @@ function closeOpenRecord(
   const state = textStates.get(getText(record))!
   // A restored text has several versions, and this change may not descend from all of them.
   state.status = state.isRestored || state.status === "undetermined" ? "undetermined" : status
-  if (status === "deleted") {
-    state.deletionCount += 1
-    deletedIds.add(record.id)
-  }
+  if (status === "deleted") state.deletionCount += 1
   actor.openRecord = null
   return record
 }
