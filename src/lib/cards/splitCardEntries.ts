@@ -29,7 +29,10 @@ function splitListItem(listItem: string): CardEntry[] {
   const { position, text } = splitPosition(item)
   return (text.match(JOINED_CARDS) ?? [])
     .map((part, index) => (index === 0 ? { position, text: part } : splitPosition(part)))
-    .map(entry => ({ ...entry, text: entry.text.trim().replace(QUOTED_NAME, "$1").trim() }))
+    .map(entry => ({
+      position: entry.position,
+      text: entry.text.trim().replace(QUOTED_NAME, "$1").trim(),
+    }))
 }
 
 function splitPosition(text: string): CardEntry {

@@ -1,4 +1,5 @@
 import { chunk } from "es-toolkit/array/chunk"
+import { difference } from "es-toolkit/array/difference"
 import { type RawBuilder, sql, CompiledQuery, type Insertable } from "kysely"
 
 import type { Database } from "./createDatabase"
@@ -29,22 +30,30 @@ export async function compactDatabase(database: Database): Promise<void> {
   await sql`pragma wal_checkpoint(truncate)`.execute(database)
 }
 
-/** Every row must have the columns of the first. */
+/**
+ * Every row must have the columns of the first. With `keyColumns`, a row that violates a unique
+ * constraint updates the stored row's other columns.
+ */
 export async function insertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
   rows: Insertable<Tables[Table]>[],
+  keyColumns?: (keyof Tables[Table] & string)[],
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {})
   const placeholders = `(${columns.map(() => "?").join()})`
   // OR FAIL avoids a statement journal. A failure rolls back the whole transaction anyway.
   const prefix = `insert or fail into "${table}" ("${columns.join('","')}") values `
+  const assignments = difference(columns, keyColumns ?? columns).map(
+    name => `"${name}" = excluded."${name}"`,
+  )
+  const suffix = keyColumns ? ` on conflict do update set ${assignments.join()}` : ""
   for (const batch of chunk<Record<string, unknown>>(rows, INSERT_ROW_COUNT)) {
     // Kysely's insert builder allocates for each value, which takes as long as the insert itself.
     const parameters: unknown[] = []
     for (const row of batch) for (const column of columns) parameters.push(row[column])
     await database.executeQuery(
-      CompiledQuery.raw(prefix + batch.map(() => placeholders).join(), parameters),
+      CompiledQuery.raw(prefix + batch.map(() => placeholders).join() + suffix, parameters),
     )
   }
 }

@@ -8,9 +8,11 @@ import { isInOwnerScope, type OwnerScope } from "./scope"
 import type { JournalRecord, RecordType } from "./types"
 import { truncateAncestors } from "./version"
 
+export type RecordRow = Selectable<RecordsTable>
+
 /** The caller's query determines `Result`. Content is validated when written, not when read. */
 export function parseRecordRow<Result extends JournalRecord = JournalRecord>(
-  row: Selectable<RecordsTable>,
+  row: RecordRow,
 ): Result {
   const record = {
     id: row.id,
@@ -60,7 +62,7 @@ export function selectLiveRecords(
   database: Database,
   recordType: RecordType,
   scope: OwnerScope,
-): SelectQueryBuilder<Tables, "records", Selectable<RecordsTable>> {
+): SelectQueryBuilder<Tables, "records", RecordRow> {
   return database
     .selectFrom("records")
     .selectAll()

@@ -8,7 +8,7 @@ import {
 
 import { runWithIdentityUpdate } from "./collectionChange"
 import { type StoredRecord, deleteDerivedRows, insertDerivedRows } from "./derivedStorage"
-import { parseRecordRow, selectLiveRecords, serializeRecord } from "./rows"
+import { parseRecordRow, selectLiveRecords, serializeRecord, type RecordRow } from "./rows"
 import type { OwnerScope } from "./scope"
 import type { JournalRecord } from "./types"
 
@@ -33,6 +33,15 @@ export async function findRecord(database: Database, id: string): Promise<Journa
   return row ? parseRecordRow(row) : null
 }
 
+/** The unparsed rows of `ids`, by id. They may be tombstones, and of any owner. */
+export async function findRecordRows(
+  database: Database,
+  ids: string[],
+): Promise<Map<string, RecordRow>> {
+  const query = database.selectFrom("records").selectAll().where("id", "in", selectJsonValues(ids))
+  return new Map((await query.execute()).map(row => [row.id, row]))
+}
+
 /** Inserts or replaces `records`, whose ids must be distinct, and rebuilds their derived rows. */
 export async function putRecords(database: Database, records: JournalRecord[]): Promise<void> {
   await runInTransaction(database, async transaction => {
@@ -43,7 +52,8 @@ export async function putRecords(database: Database, records: JournalRecord[]): 
 /** Removes records from this device only: it leaves no tombstone to sync. */
 export async function removeRecords(database: Database, ids: string[]): Promise<void> {
   await runInTransaction(database, async transaction => {
-    for (const batch of splitIntoBatches(ids)) await removeBatch(transaction, batch)
+    await clearDerivedRows(transaction, ids)
+    await transaction.deleteFrom("records").where("id", "in", selectJsonValues(ids)).execute()
   })
 }
 
@@ -56,7 +66,7 @@ async function putBatch(database: Database, records: JournalRecord[]): Promise<v
 
 async function replaceRows(database: Database, records: JournalRecord[]): Promise<StoredRecord[]> {
   const nextRowId = await getNextRowId(database)
-  const previousRowIds = await removeBatch(
+  const previousRowIds = await clearDerivedRows(
     database,
     records.map(record => record.id),
   )
@@ -66,16 +76,16 @@ async function replaceRows(database: Database, records: JournalRecord[]): Promis
     rowId: previousRowIds.get(record.id) ?? nextRowId + index,
   }))
   const rows = storedRecords.map(({ record, rowId }) => serializeRecord(record, rowId))
-  await insertRows(database, "records", rows)
+  await insertRows(database, "records", rows, ["rowId", "id"])
   return storedRecords
 }
 
-/** Returns the rowId of each removed record, by record id. */
-async function removeBatch(database: Database, ids: string[]): Promise<Map<string, number>> {
+/** Deletes the derived rows of the stored records among `ids`, and returns their rowIds by id. */
+async function clearDerivedRows(database: Database, ids: string[]): Promise<Map<string, number>> {
   const rows = await database
-    .deleteFrom("records")
+    .selectFrom("records")
+    .select(["id", "rowId"])
     .where("id", "in", selectJsonValues(ids))
-    .returning(["id", "rowId"])
     .execute()
   const rowIds = new Map(rows.map(row => [row.id, row.rowId]))
   if (rowIds.size > 0) await deleteDerivedRows(database, [...rowIds.values()])

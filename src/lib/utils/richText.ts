@@ -134,10 +134,10 @@ function extractLines(html: string): string[] {
 }
 
 export function convertPlainTextToHtml(text: string): string {
-  return text
-    .split(/\r\n|[\r\n]/)
+  return escapeHtml(text)
+    .split(/[\r\n]/)
     .filter(line => line.trim() !== "")
-    .map(line => `<p>${escapeHtml(line)}</p>`)
+    .map(line => `<p>${line}</p>`)
     .join("")
 }
 

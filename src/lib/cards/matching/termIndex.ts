@@ -2,10 +2,10 @@ import { groupBy } from "es-toolkit/array/groupBy"
 import { uniq } from "es-toolkit/array/uniq"
 
 import { VOCABULARIES } from "../vocabulary"
-import { SHORTHAND } from "../vocabulary/shorthand"
-import type { Term } from "../vocabulary/types"
 import { isTypoOf } from "./isTypoOf"
 import { removeStopWords, splitNameWords } from "./nameWords"
+import { SHORTHAND } from "../vocabulary/shorthand"
+import type { Term } from "../vocabulary/types"
 
 /** Looks terms up by a spelling: the folded words of a name, joined without spaces. */
 export type TermIndex<T extends Term> = {

@@ -79,8 +79,8 @@ export async function buildImportPreview(
       updates.push({ ...row, mutationId: record.mutationId, changes, hasConflict, supersededCount })
     } else if (changes || (isDeleted && !includesDeleted)) {
       const cells = [row.question ?? "", row.cards.map(({ name }) => name).join(", ")]
-      const excerpt = createRowExcerpt({ rowNumber: row.rowNumber, cells })
-      result.skippedRows.push({ reason: changes ? "duplicate" : "deleted", ...excerpt })
+      const { rowNumber, excerpt } = createRowExcerpt({ rowNumber: row.rowNumber, cells })
+      result.skippedRows.push({ reason: changes ? "duplicate" : "deleted", rowNumber, excerpt })
       skippedIds.add(id)
     } else readings.push(row)
   }

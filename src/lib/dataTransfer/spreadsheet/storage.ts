@@ -4,12 +4,13 @@ import type { Database } from "@/lib/database/createDatabase"
 import { runInTransaction, splitIntoBatches } from "@/lib/database/operations"
 import { buildLocalChange, buildUnsyncedFields } from "@/lib/records/localWrite"
 import { preserveNoteDate } from "@/lib/records/outcomeNotes"
+import { parseRecordRow } from "@/lib/records/rows"
 import { getOwnerId, type WriteScope } from "@/lib/records/scope"
-import { putRecords } from "@/lib/records/storage"
+import { findRecordRows, putRecords } from "@/lib/records/storage"
 import { createNextVersion, isImportVersion, markAsImport } from "@/lib/records/version"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 
-import { findRecords, matchRows, type ReadingRecord, type RowMatch } from "./duplicates/matchRows"
+import { matchRows, pickContent, type ReadingRecord, type RowMatch } from "./duplicates/matchRows"
 import type { ImportedVersion, ImportRequest } from "./format/types"
 
 type Write = Pick<ImportedVersion, "previousContent"> & { record: ReadingRecord }
@@ -65,10 +66,11 @@ export function undoImport(
   return runInTransaction(database, async transaction => {
     for (const batch of splitIntoBatches(versions)) {
       const ids = batch.map(({ id }) => id)
-      const records = await findRecords(transaction, ids)
+      const rows = await findRecordRows(transaction, ids)
       const revertedRecords = batch.flatMap(({ id, mutationId, previousContent }) => {
-        const record = records.get(id)
-        if (record?.mutationId !== mutationId) return []
+        const row = rows.get(id)
+        if (row?.mutationId !== mutationId) return []
+        const record = parseRecordRow<ReadingRecord>(row)
         if (!previousContent) return buildTombstone(record, scope.now)
         return buildSuccessor({ ...record, content: previousContent }, scope.now)
       })
@@ -78,7 +80,7 @@ export function undoImport(
 }
 
 function buildNewRecord(match: RowMatch, maxCreatedAt: string, scope: WriteScope): ReadingRecord {
-  const { id, alternativeIds, laterRowIds, rowNumber, hasTime, ...content } = match.row
+  const content = pickContent(match.row)
   const createdAt = content.occurredAt < maxCreatedAt ? content.occurredAt : maxCreatedAt
   return {
     id: match.id,

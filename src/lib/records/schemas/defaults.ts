@@ -20,14 +20,17 @@ export function createDefaultsApplier<Schema extends z.ZodObject>(
   )
 
   return input => {
-    const output: Fields = { ...input }
+    const fields: Fields = input
+    // Most stored content is complete, and is returned without a copy.
+    let changes: Fields | undefined
     for (const { key, field } of defaults) {
-      if (output[key] === undefined) output[key] = field.def.defaultValue
+      if (fields[key] === undefined) (changes ??= {})[key] = field.def.defaultValue
     }
     for (const { key, applyItemDefaults } of lists) {
-      const items = output[key]
-      if (Array.isArray(items)) output[key] = items.map(applyItemDefaults)
+      const items = fields[key]
+      if (Array.isArray(items) && items.some(item => applyItemDefaults(item) !== item))
+        (changes ??= {})[key] = items.map(applyItemDefaults)
     }
-    return output as z.output<Schema>
+    return (changes ? { ...fields, ...changes } : fields) as z.output<Schema>
   }
 }

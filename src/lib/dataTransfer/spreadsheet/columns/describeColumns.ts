@@ -5,10 +5,10 @@ import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
 import { inferCardSystem } from "@/lib/cards/inferCardSystem"
 import { capitalizeText, normalizeName } from "@/lib/utils/text"
 
+import { hasYear, sampleColumn } from "./columnContent"
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
 import type { ColumnMapping, MappedColumn, Table, ColumnField } from "../format/types"
-import { hasYear, sampleColumn } from "./columnContent"
 
 /** About half of all cards are upright. Far fewer marks mean that the column was rarely filled in. */
 const MIN_CHECKED_RATIO = 0.25

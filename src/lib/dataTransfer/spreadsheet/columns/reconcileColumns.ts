@@ -2,6 +2,8 @@ import { inferCardSystem } from "@/lib/cards/inferCardSystem"
 import { matchMinorCard } from "@/lib/cards/matching/matchMinorCard"
 import { splitNameWords } from "@/lib/cards/matching/nameWords"
 
+import { hasCatalogCards, hasYear, isMajority, SAMPLE_SIZE, sampleColumn } from "./columnContent"
+import { findNamedColumn, isCardColumn } from "./describeColumns"
 import { parseBoolean } from "../format/cellText"
 import { findHeaderField, hasTrait } from "../format/headerFields"
 import {
@@ -11,8 +13,6 @@ import {
   type MappedColumn,
   type Table,
 } from "../format/types"
-import { hasCatalogCards, hasYear, isMajority, SAMPLE_SIZE, sampleColumn } from "./columnContent"
-import { findNamedColumn, isCardColumn } from "./describeColumns"
 
 const MAX_CARD_HEADER_WORD_COUNT = 4
 

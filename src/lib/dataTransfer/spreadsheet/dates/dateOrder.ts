@@ -1,5 +1,5 @@
-import type { AmbiguousDate, DateCandidates, DateOrder } from "../format/types"
 import { parseDateCell } from "./parseDateCell"
+import type { AmbiguousDate, DateCandidates, DateOrder } from "../format/types"
 
 /** The example if none of the file's dates fits every order, as with "25/2" and "2/26". */
 const EXAMPLE_DATE = "03/04/25"

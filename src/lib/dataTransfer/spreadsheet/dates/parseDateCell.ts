@@ -1,11 +1,12 @@
-import type { DateCandidates, DateTime } from "../format/types"
 import { splitTime } from "./splitTime"
+import type { DateCandidates, DateTime } from "../format/types"
 
 const MAX_DATE_LENGTH = 100
 /** As in POSIX, 69 is 1969 and 68 is 2068. */
 const FIRST_SHORT_YEAR_OF_1900S = 69
 /** Notion writes a date range as "start → end". */
 const RANGE_END = / → .*/
+const LAST_WORD = /(?:^|[\s(])[^\s(]*$/
 const COMPACT_ISO_DATE = /^(\d{4})(\d\d)(\d\d)$/
 const NUMERIC_DATE = /\d([./-])\d+\1\d/
 
@@ -78,12 +79,10 @@ export function parseDateCell(cell: string): DateCandidates | null {
 
 /** Splits "31/12/2026 (party)" after the longest start that is a date. Null if there is none. */
 export function splitDateRemark(cell: string): DateWithRemark | null {
-  const words = cell.slice(0, MAX_DATE_LENGTH).split(/(?=[\s(])/)
-  for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    const text = words.slice(0, wordCount).join("")
+  for (let text = cell.slice(0, MAX_DATE_LENGTH); text; text = text.replace(LAST_WORD, "")) {
     const candidates = parseDateCell(text)
     // Without a time, a final "AM" or "at" starts the remark.
-    const lastWord = words[wordCount - 1]?.trim().toLowerCase() ?? ""
+    const lastWord = text.slice(text.search(LAST_WORD)).trim().toLowerCase()
     if (!candidates || (STOP_WORDS.has(lastWord) && !splitTime(text).time)) continue
     const remark = cell.slice(text.length).replace(/^[\s,;:–-]*(?:\((.*)\)$)?/, "$1")
     // A bare number is more likely a mistyped part of the date.

@@ -7,18 +7,19 @@ import { selectJsonValues } from "@/lib/database/operations"
 import { resolveDrawnCard, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { pickDeckReference, type DeckReference } from "@/lib/records/deckIdentity"
-import { parseRecordRow } from "@/lib/records/rows"
+import { parseRecordRow, type RecordRow } from "@/lib/records/rows"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import { type OwnerScope, getOwnerId, isInOwnerScope } from "@/lib/records/scope"
+import { findRecordRows } from "@/lib/records/storage"
 import type { Reading, RecordBody, RecordMetadata } from "@/lib/records/types"
 import { isImportVersion } from "@/lib/records/version"
 import { selectOwnedReadings } from "@/lib/records/visibility"
 import { normalizeName } from "@/lib/utils/text"
 
-import { CELL_FORMATTERS } from "../format/roundTripFields"
-import type { ImportRequest, ParsedReading } from "../format/types"
 import { DEFAULT_TIME, includesReading, listChanges, type FieldChange } from "./compareReadings"
 import { formatShiftedDate } from "./yearOffset"
+import { CELL_FORMATTERS } from "../format/roundTripFields"
+import type { ImportRequest, ParsedReading } from "../format/types"
 
 const TEXT_KEYS = ["question", "interpretation", "notes", "outcome", "querent"] as const
 
@@ -46,22 +47,23 @@ export async function matchRows(
   const collection = await loadCollection(database, scope)
   const ownerId = getOwnerId(scope)
   const ids = rows.flatMap(row => [row.id, ...row.alternativeIds, ...row.laterRowIds])
-  const records = await findRecords(database, ids)
+  const records = await findRecordRows(database, ids)
   // An id that another owner on this device holds is replaced by one derived from it.
   const isForeign = (id: string): boolean => (records.get(id)?.ownerId ?? ownerId) !== ownerId
   const getOwnId = (id: string): string => (isForeign(id) ? createNameUuid(ownerId, id) : id)
-  const derivedRecords = await findRecords(database, ids.filter(isForeign).map(getOwnId))
-  const listOwnRecords = (rowIds: string[]): ReadingRecord[] =>
+  const derivedRecords = await findRecordRows(database, ids.filter(isForeign).map(getOwnId))
+  const listOwnRows = (rowIds: string[]): RecordRow[] =>
     rowIds.map(getOwnId).flatMap(id => records.get(id) ?? derivedRecords.get(id) ?? [])
 
   function createMatch(row: ParsedReading, contentMatch?: Reading): RowMatch {
-    const record = contentMatch ?? listOwnRecords([row.id, ...row.alternativeIds])[0]
+    const [recordRow] = listOwnRows([row.id, ...row.alternativeIds])
+    const record = contentMatch ?? (recordRow && parseMatchedRow(recordRow, pickContent(row)))
     const isImported = record !== undefined && isImportVersion(record)
     const stored = record?.deletedAt === null ? record.content : null
     const changes = stored && listChanges(stored, row, isImported && !contentMatch, collection)
-    const supersededRecords = listOwnRecords(stored ? row.laterRowIds : []).filter(
-      ({ deletedAt, content }) => !deletedAt && content && includesReading(row, content),
-    )
+    const supersededRecords = listOwnRows(stored ? row.laterRowIds : [])
+      .map(parseRecordRow<ReadingRecord>)
+      .filter(({ deletedAt, content }) => !deletedAt && content && includesReading(row, content))
     const isDeleted = Boolean(record?.deletedAt) && !isImported
     const id = record?.id ?? getOwnId(row.id)
     return { row, id, record, changes, supersededRecords, isDeleted }
@@ -131,12 +133,15 @@ function isCompatible(stored: ReadingContent, row: ParsedReading): boolean {
   })
 }
 
-export async function findRecords(
-  database: Database,
-  ids: string[],
-): Promise<Map<string, ReadingRecord>> {
-  const query = database.selectFrom("records").selectAll().where("id", "in", selectJsonValues(ids))
-  return new Map((await query.execute()).map(row => [row.id, parseRecordRow<ReadingRecord>(row)]))
+export function pickContent(row: ParsedReading): ReadingContent {
+  const { id, alternativeIds, laterRowIds, rowNumber, hasTime, ...content } = row
+  return content
+}
+
+/** A repeated import mostly finds `content` stored, and need not parse and compare it. */
+function parseMatchedRow(row: RecordRow, content: ReadingContent): ReadingRecord {
+  if (row.contentJson !== JSON.stringify(content)) return parseRecordRow(row)
+  return { ...parseRecordRow<ReadingRecord>({ ...row, contentJson: null }), content }
 }
 
 /** The readings of `localDates`, dormant ones included, then those in Recently deleted. */

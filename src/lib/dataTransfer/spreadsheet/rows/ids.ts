@@ -1,11 +1,11 @@
-import { uniq } from "es-toolkit/array/uniq"
+import { uniqBy } from "es-toolkit/array/uniqBy"
 import { memoize } from "es-toolkit/function/memoize"
 import { parse as parseUuid, v5 as createNameUuid } from "uuid"
 
+import type { DatedRow, RowGroup } from "./fieldCells"
 import { parseDateCell } from "../dates/parseDateCell"
 import { hasTrait } from "../format/headerFields"
 import type { ColumnMapping, ParsedReading, TableRow } from "../format/types"
-import type { DatedRow, RowGroup } from "./fieldCells"
 
 // Changing this would make every row of an already imported file look new.
 const NAMESPACE = parseUuid("1b017830-5ae7-4cc1-b796-6decc7bcbd7b")
@@ -51,7 +51,7 @@ export function createReadingIdGenerator(
       return Object.values(parseDateCell(cell) ?? {}).map(date => [date?.year ?? year, cell])
     })
     const dates = [[year, row.dateCell], ...otherDates]
-    return uniq(dates.map(date => JSON.stringify([...date, cells]))).map(generateId)
+    return uniqBy(dates, String).map(date => generateId(JSON.stringify([...date, cells])))
   }
 
   return rows => {

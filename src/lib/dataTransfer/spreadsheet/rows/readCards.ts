@@ -5,12 +5,12 @@ import { splitCardLine } from "@/lib/cards/splitCardLine"
 import { NO_DECK, pickDeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
 import { normalizeName } from "@/lib/utils/text"
 
-import { parseBoolean } from "../format/cellText"
-import { RowError } from "../format/errors"
-import { formatCardNotesCell, formatCardsCell, type CardValues } from "../format/roundTripFields"
 import type { RowContext } from "./context"
 import { getValue, joinValues, type FieldCell, type FieldCells } from "./fieldCells"
 import { assignCardNotes, type RowCards } from "./readText"
+import { parseBoolean } from "../format/cellText"
+import { RowError } from "../format/errors"
+import { formatCardNotesCell, formatCardsCell, type CardValues } from "../format/roundTripFields"
 
 /** Above any valid list. A longer cell is rejected without being parsed. */
 const MAX_CARD_LIST_LENGTH = 40_000

@@ -15,6 +15,13 @@ import {
 import { convertPlainTextToHtml } from "@/lib/utils/richText"
 import { exceedsLength } from "@/lib/utils/text"
 
+import type { RowContext } from "./context"
+import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
+import { getCardId } from "./ids"
+import { readCards, readExactCards } from "./readCards"
+import { readFollowUpDate, readInstant } from "./readDates"
+import { readSpread } from "./readSpread"
+import { readSharedText } from "./readText"
 import { parseAnswer, parseBoolean, parseTags } from "../format/cellText"
 import { RowError } from "../format/errors"
 import { hasTrait } from "../format/headerFields"
@@ -25,13 +32,6 @@ import {
   type CardValues,
 } from "../format/roundTripFields"
 import type { SkipReason } from "../format/types"
-import type { RowContext } from "./context"
-import { getValue, joinLines, joinValues, listDistinctCells, type RowGroup } from "./fieldCells"
-import { getCardId } from "./ids"
-import { readCards, readExactCards } from "./readCards"
-import { readFollowUpDate, readInstant } from "./readDates"
-import { readSpread } from "./readSpread"
-import { readSharedText } from "./readText"
 
 const SELF_PATTERN = /^(?:me|myself|self|ich|mich|selbst|yo|m[ií]|moi)$/i
 

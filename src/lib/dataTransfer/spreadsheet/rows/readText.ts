@@ -1,8 +1,8 @@
 import { MAX_CARD_NOTE_LENGTH } from "@/lib/records/schemas/reading"
 import { exceedsLength } from "@/lib/utils/text"
 
-import type { CardValues } from "../format/roundTripFields"
 import { joinLines, joinValues, type FieldCell, type RowGroup } from "./fieldCells"
+import type { CardValues } from "../format/roundTripFields"
 
 /** `unassignedTexts` were meant for a card that is missing or has no room for them. */
 export type RowCards = { cards: CardValues[]; unassignedTexts: string[] }

@@ -28,8 +28,6 @@ const MAX_LEADING_ROW_COUNT = 100
 const MIN_CELL_COUNT = 2
 
 export function readTable(fileText: string): Table {
-  if (fileText.length > MAX_FILE_BYTE_COUNT) throw new ImportError("file_too_large")
-
   const text = removeUnstorableCharacters(fileText).replace(/\r\n?/g, "\n")
   const allRows = readRows(text, detectDelimiter(text))
   const headerIndex = findHeaderIndex(allRows.slice(0, MAX_LEADING_ROW_COUNT).map(row => row.cells))
@@ -48,10 +46,9 @@ function detectDelimiter(text: string): string {
   const config = { delimitersToGuess: DELIMITERS, skipEmptyLines: "greedy", preview: 1 } as const
   const { delimiter } = Papa.parse(sample, config).meta
   // In a file typed by hand, a space after each delimiter would hide an opening quote.
-  const isSpaced = !sample.includes(`${delimiter}"`) && sample.includes(`${delimiter} "`)
-  return isSpaced && sample.split("\n", 1)[0]?.includes(`${delimiter} `)
-    ? `${delimiter} `
-    : delimiter
+  const hasHiddenQuote = !sample.includes(`${delimiter}"`) && sample.includes(`${delimiter} "`)
+  const isSpaced = hasHiddenQuote && sample.split("\n", 1)[0]?.includes(`${delimiter} `)
+  return isSpaced ? `${delimiter} ` : delimiter
 }
 
 function readRows(text: string, delimiter: string): TableRow[] {
@@ -87,10 +84,7 @@ function findHeaderIndex(allRows: string[][]): number {
     rows,
     (cells, index) => index <= knownHeaderIndex || !cells.some(parseDateCell),
   )
-  const header = maxBy(
-    topRows,
-    cells => compact(cells).length + cells.filter(findHeaderField).length,
-  )
+  const header = maxBy(topRows, row => compact(row).length + row.filter(findHeaderField).length)
   return header ? allRows.indexOf(header) : -1
 }
 
