@@ -101,12 +101,13 @@ describe("undoImport", () => {
     expect(await listJournal(database)).toEqual([reading])
   })
 
-  it("leaves a tombstone to sync", async () => {
+  it("leaves an empty tombstone to sync", async () => {
     const [version] = await importText(database, CSV_TEXT, { scope: FIRST_USER_SCOPE })
 
     await undoImport(database, [version!], FIRST_USER_SCOPE)
 
     expect(await findRecord(database, version!.id)).toMatchObject({
+      content: null,
       deletedAt: NOW.toISOString(),
       syncState: "pending",
       ancestorMutationIds: [version!.mutationId],

@@ -61,7 +61,7 @@ export function importReadings(
 export function undoImport(
   database: Database,
   versions: ImportedVersion[],
-  scope: WriteScope,
+  { now }: WriteScope,
 ): Promise<void> {
   return runInTransaction(database, async transaction => {
     for (const batch of splitIntoBatches(versions)) {
@@ -71,8 +71,9 @@ export function undoImport(
         const row = rows.get(id)
         if (row?.mutationId !== mutationId) return []
         const record = parseRecordRow<ReadingRecord>(row)
-        if (!previousContent) return buildTombstone(record, scope.now)
-        return buildSuccessor({ ...record, content: previousContent }, scope.now)
+        if (previousContent) return buildSuccessor({ ...record, content: previousContent }, now)
+        // Recently deleted omits an import version, so nothing can restore its content.
+        return buildTombstone(isImportVersion(record) ? { ...record, content: null } : record, now)
       })
       await putRecords(transaction, revertedRecords)
     }

@@ -3,7 +3,6 @@ import type { Collection } from "@/lib/records/collection"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 
 export const MAX_FILE_MEGABYTES = 25
-export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024
 export const MAX_ROW_COUNT = 50_000
 export const MAX_COLUMN_COUNT = 400
 

@@ -11,7 +11,7 @@ import { ImportError } from "../format/errors"
 import { findHeaderField } from "../format/headerFields"
 import {
   MAX_COLUMN_COUNT,
-  MAX_FILE_BYTE_COUNT,
+  MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
   type Table,
   type TableRow,
@@ -95,7 +95,7 @@ function isKnownHeaderRow(cells: string[]): boolean {
 }
 
 export async function readSpreadsheetText(file: InputFile): Promise<string> {
-  if (file.byteCount > MAX_FILE_BYTE_COUNT) throw new ImportError("file_too_large")
+  if (file.byteCount > MAX_FILE_MEGABYTES * 1024 * 1024) throw new ImportError("file_too_large")
 
   const bytes = await file.readBytes(0, file.byteCount)
   try {
