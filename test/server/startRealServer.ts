@@ -59,11 +59,6 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
   await once(server, "spawn")
   const exitPromise = once(server, "exit")
 
-  async function runCli(...args: string[]): Promise<string> {
-    const { stdout } = await promisify(execFile)(PYTHON_PATH, ["-m", "dev.cli", ...args], options)
-    return stdout
-  }
-
   await waitUntilResponding(server, url)
   return {
     url,
@@ -71,13 +66,16 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
     outboxDirectory: env.OUTBOX_DIRECTORY,
     processId: server.pid,
     readSignInCode: email => readSignInCode(env.OUTBOX_DIRECTORY, email),
-    runCommand: (command, now = new Date()) => runCli("--now", now.toISOString(), command),
+    async runCommand(command, now = new Date()) {
+      const cliArguments = ["-m", "dev.cli", "--now", now.toISOString(), command]
+      return (await promisify(execFile)(PYTHON_PATH, cliArguments, options)).stdout
+    },
     createBackup: () => createBackup(env.DATABASE_URL),
     async stop() {
       server.kill()
       await exitPromise
       await rm(dataDirectory, { recursive: true, force: true })
-      await runCli("drop-database", "--yes")
+      await dropDatabase(env.DATABASE_URL)
     },
   }
 }
@@ -86,6 +84,13 @@ function createDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? "postgresql:///")
   url.pathname = `/duskleaf_test_${randomBytes(8).toString("hex")}`
   return url.href
+}
+
+async function dropDatabase(databaseUrl: string): Promise<void> {
+  const url = new URL(databaseUrl)
+  const databaseName = url.pathname.slice(1)
+  url.pathname = "/postgres"
+  await promisify(execFile)("dropdb", ["--force", `--maintenance-db=${url.href}`, databaseName])
 }
 
 function createBackup(databaseUrl: string): () => void {
