@@ -6,15 +6,12 @@ const getProjectName = suite => suite.context.config.displayName.name
 
 /**
  * With an empty cache, concurrent whole-app suites would each transform the same files. One such
- * suite for each platform starts first, and the other workers run the Node suites meanwhile.
+ * suite starts first, and the other workers run the Node suites meanwhile.
  */
 module.exports = class SuiteSequencer extends Sequencer {
   sort(unsortedSuites) {
     const suites = super.sort(unsortedSuites)
-    const acceptanceSuites = suites.filter(suite => suite.path.includes("acceptance"))
-    const firstSuites = PLATFORMS.flatMap(
-      platform => acceptanceSuites.find(suite => getProjectName(suite) === platform) ?? [],
-    )
+    const firstSuites = suites.filter(suite => suite.path.includes("acceptance")).slice(0, 1)
     const nodeSuites = suites.filter(suite => !PLATFORMS.includes(getProjectName(suite)))
     return [...new Set([...firstSuites, ...nodeSuites, ...suites])]
   }
