@@ -4,7 +4,7 @@ import { renderHook } from "@testing-library/react-native"
 import { useCalendars, Weekday, type Calendar } from "expo-localization"
 
 import { ServicesContext } from "@/lib/services"
-import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
+import { useCreateDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
 import { createTestServices } from "@test/createTestServices"
 
 jest.mock("expo-localization", () => ({
@@ -24,7 +24,7 @@ it.each([
   const services = createTestServices()
   setDeviceCalendar({ uses24hourClock })
 
-  const { result } = await renderHook(useDateFormatter, {
+  const { result } = await renderHook(useCreateDateFormatter, {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   })
 

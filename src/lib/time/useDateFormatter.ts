@@ -1,4 +1,5 @@
 import { useCalendars, useLocales, Weekday } from "expo-localization"
+import { createContext, use } from "react"
 import { useTranslation } from "react-i18next"
 
 import { useLanguage } from "@/lib/i18n/i18n"
@@ -8,7 +9,17 @@ import { useCurrentDate } from "./useCurrentDate"
 
 const MONTH_FIRST_REGIONS = new Set<string | null>(["US", "CA", "PH"])
 
+/** Shares one formatter, because each needs two synchronous native calls, listeners and a timer. */
+export const DateFormatterContext = createContext<DateFormatter | null>(null)
+
 export function useDateFormatter(): DateFormatter {
+  const dateFormatter = use(DateFormatterContext)
+  if (!dateFormatter) throw new Error("useDateFormatter was called outside DateFormatterContext")
+  return dateFormatter
+}
+
+/** The value for DateFormatterContext. */
+export function useCreateDateFormatter(): DateFormatter {
   const { t } = useTranslation()
   const language = useLanguage()
   const [locale] = useLocales()
