@@ -19,10 +19,11 @@ export function DormantBanner({ isCompact = false, className }: DormantBannerPro
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { data: dormantCount = 0 } = useDormantCount()
-  const title = t("journal.dormant.title", { count: dormantCount })
   const openPaywall = () => navigation.navigate("Paywall")
 
   if (dormantCount === 0) return null
+
+  const title = t("journal.dormant.title", { count: dormantCount })
 
   if (isCompact) {
     return (

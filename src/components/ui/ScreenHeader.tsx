@@ -19,6 +19,7 @@ type ScreenHeaderProps = {
 export function ScreenHeader({ title, onBack, onClose, actions, children }: ScreenHeaderProps) {
   const { t } = useTranslation()
   const [actionsWidth, setActionsWidth] = useState(0)
+  const hasCenter = title !== undefined || children !== undefined
 
   return (
     <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
@@ -47,7 +48,9 @@ export function ScreenHeader({ title, onBack, onClose, actions, children }: Scre
         </View>
         <View
           className="min-w-8 flex-row items-center justify-end"
-          onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+          onLayout={
+            hasCenter ? event => setActionsWidth(event.nativeEvent.layout.width) : undefined
+          }
         >
           {actions}
         </View>

@@ -1,5 +1,6 @@
 import {
   MutationCache,
+  notifyManager,
   QueryCache,
   QueryClient,
   useQuery,
@@ -13,6 +14,9 @@ import { loadStoredState } from "./loadStoredState"
 
 // TanStack Query also polls at this interval while a mutation outlasts its screen, so 0 would spin.
 const MUTATION_GC_TIME_MS = 100
+
+// The default is `setTimeout`, which on a phone delays each result until the next frame.
+notifyManager.setScheduler(queueMicrotask)
 
 export function useStoredState(): UseQueryResult<Database> {
   const services = useServices()

@@ -18,7 +18,7 @@ export function findRecurrences(groups: CardGroup[]): Recurrence[] {
   const recurrences = groups
     .flatMap(({ cards, drawCount, size }) =>
       cards
-        .filter(card => card.drawCount >= MIN_DRAW_COUNT)
+        .filter(card => card.drawCount >= Math.max(MIN_DRAW_COUNT, drawCount / size))
         .map(card => ({
           card,
           expectedCount: drawCount / size,

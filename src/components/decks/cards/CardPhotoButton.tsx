@@ -28,7 +28,6 @@ export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
   const { t } = useTranslation()
   const openCropScreen = useOpenCropScreen()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { data: readingPhotos = [] } = useCardReadingPhotos(card)
   const { mutateAsync: setCardPhoto } = useSetCardPhoto()
   const hasPhoto = card.photoId !== null
   const label = t(hasPhoto ? "decks.card.photo.change" : "decks.card.photo.add")
@@ -74,24 +73,38 @@ export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
           },
         ]}
       >
-        {readingPhotos.length > 0 && (
-          <>
-            <Text variant="caption" tone="muted" isHeading className="px-1 pt-2">
-              {t("decks.card.photo.fromReading")}
-            </Text>
-            <View className="flex-row flex-wrap gap-2">
-              {readingPhotos.map((photo, index) => (
-                <PhotoOption
-                  key={photo.photoId}
-                  photoId={photo.photoId}
-                  label={t("photos.position", { number: index + 1, total: readingPhotos.length })}
-                  onSelect={uri => cropReadingPhoto(uri, photo.reversed)}
-                />
-              ))}
-            </View>
-          </>
-        )}
+        <ReadingPhotoGrid card={card} onSelect={cropReadingPhoto} />
       </ActionSheet>
+    </>
+  )
+}
+
+type ReadingPhotoGridProps = {
+  card: ResolvedCard
+  onSelect: (uri: string, reversed: boolean) => void
+}
+
+function ReadingPhotoGrid({ card, onSelect }: ReadingPhotoGridProps) {
+  const { t } = useTranslation()
+  const { data: readingPhotos = [] } = useCardReadingPhotos(card)
+
+  if (readingPhotos.length === 0) return null
+
+  return (
+    <>
+      <Text variant="caption" tone="muted" isHeading className="px-1 pt-2">
+        {t("decks.card.photo.fromReading")}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        {readingPhotos.map((photo, index) => (
+          <PhotoOption
+            key={photo.photoId}
+            photoId={photo.photoId}
+            label={t("photos.position", { number: index + 1, total: readingPhotos.length })}
+            onSelect={uri => onSelect(uri, photo.reversed)}
+          />
+        ))}
+      </View>
     </>
   )
 }

@@ -60,10 +60,14 @@ export function useRequestSync(): UseMutationResult<void, Error, void> {
 /** The first rejection among `records`. */
 export function useRejection(records: LiveRecord[]): UseQueryResult<Rejection | null> {
   const versions = records.map(({ id, mutationId, syncState }) => [id, mutationId, syncState])
-  return useJournalQuery(["rejection", versions], async database => {
-    const rejections = await Promise.all(records.map(record => findRejection(database, record)))
-    return rejections.find(Boolean) ?? null
-  })
+  return useJournalQuery(
+    ["rejection", versions],
+    async database => {
+      const rejections = await Promise.all(records.map(record => findRejection(database, record)))
+      return rejections.find(Boolean) ?? null
+    },
+    { enabled: records.some(record => record.syncState !== "local") },
+  )
 }
 
 export function useRejectedRecords(): UseQueryResult<RejectedRecord[]> {

@@ -1,10 +1,10 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { getCardDeck } from "@/lib/records/deckIdentity"
+import { selectJsonValues } from "@/lib/database/operations"
+import { CARD_REFERENCE_COLUMNS } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
-import { loadReadings, selectVisibleReadings, type ReadingsQuery } from "@/lib/records/visibility"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { selectVisibleReadings, type ReadingsQuery } from "@/lib/records/visibility"
 
 import type { DaySummaries, ReadingCounts } from "./types"
 
@@ -27,20 +27,23 @@ export async function loadDaySummaries(
     .groupBy("localDate")
     .execute()
   const rowIds = days.map(day => day.recordRowId)
-  const firstReadings = await loadReadings(readings.where("recordRowId", "in", rowIds))
-  const contentsByDate = new Map(
-    firstReadings.map(({ content }) => [formatIsoDate(getRecordedTime(content)), content]),
+  const cardRows = await database
+    .selectFrom("drawnCards")
+    .select(["recordRowId", "reversed", ...CARD_REFERENCE_COLUMNS])
+    .where("recordRowId", "in", selectJsonValues(rowIds))
+    .where("cardIndex", "=", 0)
+    .execute()
+  const cardsByRowId = new Map(
+    cardRows.map(({ recordRowId, ...card }) => [
+      recordRowId,
+      { ...card, isFreeText: card.isFreeText === 1, reversed: card.reversed === 1 },
+    ]),
   )
-
   return Object.fromEntries(
-    days.map(({ localDate, readingCount }) => {
-      const content = contentsByDate.get(localDate)
-      const card = content?.cards[0]
-      return [
-        localDate,
-        { readingCount, firstCard: card && { ...card, ...getCardDeck(card, content) } },
-      ]
-    }),
+    days.map(({ localDate, recordRowId, readingCount }) => [
+      localDate,
+      { readingCount, firstCard: cardsByRowId.get(recordRowId) },
+    ]),
   )
 }
 
