@@ -2,6 +2,7 @@ import { drawCardPicture } from "@dev/sample/drawCardPicture"
 
 import { DeckDriver } from "../support/DeckDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollToTop } from "../support/scrollToTop"
 
 /** A 2000 x 1500 picture of the sample deck's cards, lying askew on a cloth. */
 function buildSpreadPhoto(names: string[]) {
@@ -90,7 +91,9 @@ test("card faces from a reading's photo", async ({ openApp, page, t }) => {
   await app.chooseFiles(decks.getButton(t("photos.sources.gallery")), photo)
   await decks.getButton(t("photos.remove", { number: 1 })).waitFor()
   await decks.getButton(t("common.save")).click()
-  await decks.getButton(t("photos.useForFaces", { count: 3 })).click()
+  const facesButton = decks.getButton(t("photos.useForFaces", { count: 3 }))
+  await scrollToTop(facesButton)
+  await facesButton.click()
 
   await decks.getButton(t("photos.crop.controls.zoomIn")).click({ clickCount: 9 })
   await decks.getButton(t("photos.crop.saveAndContinue")).click()

@@ -5,17 +5,17 @@ test("statistics", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
   await app.openTab("Statistics")
   await page.getByRole("radio", { name: t("statistics.ranges.threeMonths") }).click()
-  const timelineTitle = page.getByText(t("statistics.timeline.titles.week"))
-  await expect(timelineTitle).toBeVisible()
+  const highlight = page.getByText(t("statistics.highlight.recurring"), { exact: true })
+  await expect(highlight).toBeVisible()
   await app.captureScreen("statistics-recurring")
 
   await scrollToTop(page.getByRole("heading", { name: t("statistics.suits.title") }))
   await app.captureScreen("statistics-suits")
 
-  await scrollToTop(timelineTitle)
+  await scrollToTop(page.getByText(t("statistics.timeline.titles.week")))
   await app.captureScreen("statistics-timeline")
 
-  await page.getByText(t("statistics.highlight.recurring"), { exact: true }).click()
+  await highlight.click()
   const statisticsButton = page.getByText(t("decks.card.statistics"))
   await expect(statisticsButton).toBeVisible()
   await app.captureScreen("card-history")

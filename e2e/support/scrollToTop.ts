@@ -1,5 +1,13 @@
-import type { Locator } from "@playwright/test"
+import { expect, type Locator } from "@playwright/test"
 
-export function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate(element => element.scrollIntoView())
+/** Scrolls `locator` to the top of the screen. Content below the window mounts on the first scroll. */
+export async function scrollToTop(locator: Locator): Promise<void> {
+  const { mouse } = locator.page()
+  await expect(async () => {
+    if ((await locator.count()) > 0) return
+    await mouse.move(4, 300)
+    await mouse.wheel(0, 1)
+    await locator.waitFor({ timeout: 300 })
+  }).toPass({ intervals: [0], timeout: 30_000 })
+  await locator.evaluate(element => element.scrollIntoView())
 }

@@ -39,6 +39,19 @@ it.each([
   expect(await screen.findByRole("radio", { checked: true })).toHaveAccessibleName(expected)
 })
 
+it("shows the rest of a day that has more than 30 readings", async () => {
+  const device = await createTestDevice({ isPremium: true })
+  const occurredAt = device.services.clock.getNow().toISOString()
+  await insertReading(device.database, { occurredAt, question: "The first of the day" })
+  for (let index = 0; index < 30; index++) await insertReading(device.database, { occurredAt })
+  await renderApp(device)
+  await openTab("Calendar")
+
+  await pressButton("Show more readings")
+
+  expect(await screen.findByText("The first of the day")).toBeOnTheScreen()
+})
+
 it("jumps to the first reading in a month of another year", async () => {
   await openCalendar()
 

@@ -1,6 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { useRef } from "react"
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { HomeSyncNotice } from "@/components/account/HomeSyncNotice"
 import { SignInOffer } from "@/components/account/SignInOffer"
@@ -14,31 +13,31 @@ import { HomePrompt } from "@/components/readings/followUp/HomePrompt"
 import { useSyncRefreshControl } from "@/components/records/useSyncRefreshControl"
 import { MoonSpreadOffer } from "@/components/spreads/MoonSpreadOffer"
 import { ErrorState } from "@/components/ui/ErrorState"
+import { LazyScrollScreen, type LazyScrollRef } from "@/components/ui/LazyScrollScreen"
 import { Screen } from "@/components/ui/Screen"
-import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useLatestReadings } from "@/lib/readings/queries"
 
 export function HomeScreen() {
   const { data, isPending, isError, refetch } = useLatestReadings()
   const refreshControl = useSyncRefreshControl()
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const scrollRef = useRef<LazyScrollRef>(null)
   useScrollToTop(scrollRef)
 
   if (isPending) return <Screen />
 
   if (isError) {
     return (
-      <ScrollScreen>
+      <LazyScrollScreen>
         <HomeHeader isJournalEmpty={false} />
         <ErrorState onRetry={refetch} />
-      </ScrollScreen>
+      </LazyScrollScreen>
     )
   }
 
   const { readings, isJournalEmpty } = data
 
   return (
-    <ScrollScreen scrollRef={scrollRef} refreshControl={refreshControl}>
+    <LazyScrollScreen scrollRef={scrollRef} refreshControl={refreshControl}>
       <HomeHeader isJournalEmpty={isJournalEmpty} />
       <DailyMessagePanel />
       {readings.length === 0 ? (
@@ -59,6 +58,6 @@ export function HomeScreen() {
           <LatestReadings readings={readings} />
         </>
       )}
-    </ScrollScreen>
+    </LazyScrollScreen>
   )
 }

@@ -9,8 +9,8 @@ import { DeleteRecordDialog } from "@/components/records/DeleteRecordDialog"
 import { KeptCopyState } from "@/components/records/KeptCopyState"
 import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { ErrorState } from "@/components/ui/ErrorState"
+import { LazyScrollScreen } from "@/components/ui/LazyScrollScreen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
-import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useReadingWithDormancy } from "@/lib/readings/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
@@ -21,7 +21,7 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
 
   if (!data?.reading || (data.isDormant && !isOpenedAfterSave)) {
     return (
-      <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
+      <LazyScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
         {isError && <ErrorState onRetry={refetch} />}
         {!isError && data?.reading && <UnavailableReading isDormant />}
         {!isError && data?.reading === null && (
@@ -29,7 +29,7 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
             <UnavailableReading isDormant={false} />
           </KeptCopyState>
         )}
-      </ScrollScreen>
+      </LazyScrollScreen>
     )
   }
 
@@ -44,7 +44,7 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
   )
 
   return (
-    <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}>
+    <LazyScrollScreen header={<ScreenHeader onBack={navigation.goBack} actions={actions} />}>
       <DormantReadingNotice occurredAt={reading.content.occurredAt} isDormant={isDormant} />
       <RecordSyncNotices record={reading} onDelete={openDeleteDialog} />
       <ReadingDetail reading={reading} />
@@ -55,6 +55,6 @@ export function ReadingDetailScreen({ navigation, route }: RootScreenProps<"Read
           onDeleted={navigation.goBack}
         />
       )}
-    </ScrollScreen>
+    </LazyScrollScreen>
   )
 }

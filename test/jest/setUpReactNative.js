@@ -23,6 +23,9 @@ timeoutManager.setTimeoutProvider({
   clearInterval: interval => clearInterval(interval),
 })
 
+// The preset's View has no layout. Everything counts as visible, so that LazyContent mounts.
+require("react-native").View.prototype.getBoundingClientRect = () => ({ top: 0 })
+
 // React Native's preset makes this a mock function, which would record each of React's calls.
 performance.now = Date.now
 

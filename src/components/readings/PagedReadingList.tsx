@@ -17,7 +17,7 @@ import { capitalizeText } from "@/lib/utils/text"
 import { ReadingRow } from "./ReadingRow"
 
 /** In points. Until the list first scrolls, rows outside the viewport only delay the visible ones. */
-const INITIAL_DRAW_DISTANCE = 30
+const INITIAL_DRAW_DISTANCE = 0
 const SCROLLING_DRAW_DISTANCE = 250
 
 type ListItem = ReadingListItem | { type: "header"; key: string; element: ReactElement }
@@ -34,8 +34,6 @@ type PagedReadingListProps = Pick<ScrollViewProps, "refreshControl"> & {
   isHeaderTall?: boolean
   emptyState?: ReactElement
   hasMonthHeadings?: boolean
-  /** Each row shows its time instead of its date. */
-  isSingleDay?: boolean
   searchTerms?: SearchTerm[]
   cardIdentity?: string
   ref?: Ref<PagedReadingListRef>
@@ -48,7 +46,6 @@ export function PagedReadingList({
   isHeaderTall = false,
   emptyState,
   hasMonthHeadings = false,
-  isSingleDay = false,
   searchTerms,
   cardIdentity,
   refreshControl,
@@ -56,7 +53,7 @@ export function PagedReadingList({
 }: PagedReadingListProps) {
   const contentStyle = useListContentStyle()
   const { formatDate } = useDateFormatter()
-  const formatCaption = useReadingCaptionFormatter(isSingleDay)
+  const formatCaption = useReadingCaptionFormatter()
   const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE)
   const rows = data && !isError ? buildListItems(data.readings, hasMonthHeadings) : []
   const hasHeaderItem = header !== undefined && isHeaderTall && rows.length > 0

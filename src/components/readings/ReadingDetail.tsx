@@ -6,6 +6,7 @@ import { AnswerHeading } from "@/components/spreads/AnswerHeading"
 import { SpreadActions } from "@/components/spreads/SpreadActions"
 import { SpreadPanel } from "@/components/spreads/SpreadPanel"
 import { DetailSection } from "@/components/ui/DetailSection"
+import { LazyContent } from "@/components/ui/LazyScrollScreen"
 import { RichTextView } from "@/components/ui/richText/RichTextView"
 import { Text } from "@/components/ui/Text"
 import { resolveReading } from "@/lib/records/collection"
@@ -73,20 +74,22 @@ export function ReadingDetail({ reading }: ReadingDetailProps) {
           <RichTextView html={content.interpretation} />
         </DetailSection>
       )}
-      {Boolean(content.outcome) && <OutcomeSection reading={reading} />}
-      {!areCardsFirst && cardList}
-      {cards.length === 0 && spreadActions}
-      {content.photos.length > 0 && (
-        <DetailSection title={t("reading.photos")}>
-          <PhotoGallery photos={content.photos} cards={content.cards} />
-        </DetailSection>
-      )}
-      {Boolean(content.notes) && (
-        <DetailSection title={t("reading.notes")}>
-          <Text selectable>{content.notes}</Text>
-        </DetailSection>
-      )}
-      {!content.outcome && <OutcomeSection reading={reading} />}
+      <LazyContent>
+        {Boolean(content.outcome) && <OutcomeSection reading={reading} />}
+        {!areCardsFirst && cardList}
+        {cards.length === 0 && spreadActions}
+        {content.photos.length > 0 && (
+          <DetailSection title={t("reading.photos")}>
+            <PhotoGallery photos={content.photos} cards={content.cards} />
+          </DetailSection>
+        )}
+        {Boolean(content.notes) && (
+          <DetailSection title={t("reading.notes")}>
+            <Text selectable>{content.notes}</Text>
+          </DetailSection>
+        )}
+        {!content.outcome && <OutcomeSection reading={reading} />}
+      </LazyContent>
     </>
   )
 }

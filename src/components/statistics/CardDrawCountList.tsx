@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next"
 import { Pressable, ScrollView, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
-import { FaceFrame } from "@/components/cards/FaceFrame"
 import { DetailSection } from "@/components/ui/DetailSection"
 import { Text } from "@/components/ui/Text"
 import { useLanguage } from "@/lib/i18n/i18n"
@@ -38,19 +37,13 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
     const frequency = formatFrequency(card.drawCount, t)
     return (
       // An index key lets another range reuse the views.
-      <View key={index}>
-        <View aria-hidden className="items-center gap-1.5">
-          {hasScrolled || index < visibleCardCount ? (
-            <CardFace {...attachPhotoId(collection, card)} name={name} width={CARD_WIDTH} />
-          ) : (
-            <FaceFrame width={CARD_WIDTH} className="bg-surface-muted" />
-          )}
-          {hasRepeats && (
-            <Text variant="caption" tone="muted">
-              {frequency}
-            </Text>
-          )}
-        </View>
+      <View key={index} className="items-center gap-1.5">
+        <CardFace {...attachPhotoId(collection, card)} name={name} width={CARD_WIDTH} />
+        {hasRepeats && (
+          <Text aria-hidden variant="caption" tone="muted">
+            {frequency}
+          </Text>
+        )}
         <Pressable
           role="button"
           aria-label={`${name}, ${frequency}`}
@@ -68,10 +61,10 @@ export function CardDrawCountList({ title, cards }: CardDrawCountListProps) {
         showsHorizontalScrollIndicator={false}
         className="-mx-5"
         contentContainerClassName="px-5 pt-1"
-        contentContainerStyle={{ gap: CARD_GAP }}
+        contentContainerStyle={{ gap: CARD_GAP, minWidth: cards.length * (CARD_WIDTH + CARD_GAP) }}
         onScroll={() => setHasScrolled(true)}
       >
-        {cards.map(renderCard)}
+        {(hasScrolled ? cards : cards.slice(0, visibleCardCount)).map(renderCard)}
       </ScrollView>
     </DetailSection>
   )

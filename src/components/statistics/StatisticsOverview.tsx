@@ -1,3 +1,4 @@
+import { LazyContent } from "@/components/ui/LazyScrollScreen"
 import type { Statistics } from "@/lib/statistics/types"
 
 import { CardHighlights } from "./CardHighlights"
@@ -20,9 +21,15 @@ export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
     <>
       <CardHighlights statistics={statistics} />
       {hasSeveralSuits && <SuitChart suitShares={suitShares} />}
-      {hasBothOrientations && <ReversedChart reversedCount={reversedCount} drawCount={drawCount} />}
-      {hasSeveralDecks && <DeckChart deckDrawCounts={deckDrawCounts} totalDrawCount={drawCount} />}
-      {hasSeveralPeriods && <TimelineChart timeline={timeline} />}
+      <LazyContent>
+        {hasBothOrientations && (
+          <ReversedChart reversedCount={reversedCount} drawCount={drawCount} />
+        )}
+        {hasSeveralDecks && (
+          <DeckChart deckDrawCounts={deckDrawCounts} totalDrawCount={drawCount} />
+        )}
+        {hasSeveralPeriods && <TimelineChart timeline={timeline} />}
+      </LazyContent>
     </>
   )
 }

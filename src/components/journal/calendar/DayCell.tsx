@@ -47,6 +47,17 @@ export function DayCell({
     moonEvent && t(`moon.${moonEvent}`),
   ]
 
+  const dayNumber = (
+    <Text
+      variant="caption"
+      tone={PERIOD_TONES[period]}
+      maxFontSizeMultiplier={1.5}
+      className={period === "today" ? "font-body-semibold underline" : undefined}
+    >
+      {Number(date.slice(-2))}
+    </Text>
+  )
+
   return (
     <Pressable
       role="radio"
@@ -59,17 +70,14 @@ export function DayCell({
         isSelected ? "border-accent bg-surface-muted" : "border-transparent",
       )}
     >
-      <View className="flex-row items-center gap-[3px]">
-        <Text
-          variant="caption"
-          tone={PERIOD_TONES[period]}
-          maxFontSizeMultiplier={1.5}
-          className={period === "today" ? "font-body-semibold underline" : undefined}
-        >
-          {Number(date.slice(-2))}
-        </Text>
-        {moonEvent && <MoonIcon phase={moonEvent} size={10} />}
-      </View>
+      {moonEvent ? (
+        <View className="flex-row items-center gap-[3px]">
+          {dayNumber}
+          <MoonIcon phase={moonEvent} size={10} />
+        </View>
+      ) : (
+        dayNumber
+      )}
       {firstCard && (
         <CardFace
           {...resolveCard(collection, firstCard)}

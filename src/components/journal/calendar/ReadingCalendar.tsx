@@ -2,18 +2,16 @@ import { useNavigation } from "@react-navigation/native"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
-import { NoReadingsPanel } from "@/components/readings/NoReadingsPanel"
-import { PagedReadingList } from "@/components/readings/PagedReadingList"
 import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
-import { Screen } from "@/components/ui/Screen"
+import { LazyScrollScreen } from "@/components/ui/LazyScrollScreen"
 import { addMonths, getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
 import { useDaySummaries } from "@/lib/journal/calendar/queries"
 import { useDateSelection } from "@/lib/journal/calendar/useDateSelection"
-import { useFilteredReadings } from "@/lib/journal/queries"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
 import { DayHeading } from "./DayHeading"
+import { DayReadings } from "./DayReadings"
 import { MonthGrid } from "./MonthGrid"
 import { MonthHeader } from "./MonthHeader"
 import { SwipeStepper } from "./SwipeStepper"
@@ -24,7 +22,6 @@ export function ReadingCalendar() {
   const currentDate = useCurrentDate()
   const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
   const isFuture = selectedDate > currentDate
-  const readingsQuery = useFilteredReadings({ localDate: selectedDate })
   const month = getMonthOfDate(selectedDate)
   const summaries = useDaySummaries(month)
 
@@ -46,30 +43,20 @@ export function ReadingCalendar() {
   )
 
   return (
-    <Screen isPadded={false} header={<MonthHeader month={month} onChange={selectMonth} />}>
-      <PagedReadingList
-        query={readingsQuery}
-        isSingleDay
-        header={
-          <>
-            <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
-              <MonthGrid
-                selectedDate={selectedDate}
-                currentDate={currentDate}
-                summaries={summaries}
-                onSelectDate={selectDate}
-              />
-            </SwipeStepper>
-            <DayHeading date={selectedDate} actions={actions} />
-          </>
-        }
-        emptyState={
-          <NoReadingsPanel
-            message={t(isFuture ? "calendar.futureDay" : "calendar.emptyDay")}
-            onCreateReading={isFuture ? undefined : openEditor}
-          />
-        }
-      />
-    </Screen>
+    <LazyScrollScreen
+      header={<MonthHeader month={month} onChange={selectMonth} />}
+      className="gap-0 pt-0"
+    >
+      <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
+        <MonthGrid
+          selectedDate={selectedDate}
+          currentDate={currentDate}
+          summaries={summaries}
+          onSelectDate={selectDate}
+        />
+      </SwipeStepper>
+      <DayHeading date={selectedDate} actions={actions} />
+      <DayReadings date={selectedDate} isFuture={isFuture} onCreateReading={openEditor} />
+    </LazyScrollScreen>
   )
 }

@@ -11,6 +11,7 @@ export const calendar: Translations["calendar"] = {
   },
   chooseMonth: "Zu einem Monat springen",
   emptyDay: "Keine Legung an diesem Tag.",
+  showMore: "Weitere Legungen anzeigen",
   futureDay: "Dieser Tag liegt noch vor dir.",
   newReading: "Neue Legung an diesem Tag",
   locked: {

@@ -9,6 +9,7 @@ export const calendar = {
   },
   chooseMonth: "Go to a month",
   emptyDay: "No readings on this day.",
+  showMore: "Show more readings",
   futureDay: "This day is still to come.",
   newReading: "New reading on this day",
   locked: {

@@ -11,6 +11,7 @@ export const calendar: Translations["calendar"] = {
   },
   chooseMonth: "Ir a un mes",
   emptyDay: "No hay lecturas este día.",
+  showMore: "Mostrar más lecturas",
   futureDay: "Este día aún está por llegar.",
   newReading: "Nueva lectura en este día",
   locked: {

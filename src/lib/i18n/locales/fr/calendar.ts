@@ -11,6 +11,7 @@ export const calendar: Translations["calendar"] = {
   },
   chooseMonth: "Aller à un mois",
   emptyDay: "Aucun tirage ce jour-là.",
+  showMore: "Afficher plus de tirages",
   futureDay: "Ce jour est encore à venir.",
   newReading: "Nouveau tirage à cette date",
   locked: {
