@@ -1,11 +1,12 @@
 import { defineConfig } from "@playwright/test"
 
-import { CHROMIUM_ARGUMENTS, findChromiumPath } from "./e2e/support/chromium"
+import { findChromiumPath } from "./e2e/support/chromium"
 import type { PhoneOptions } from "./e2e/support/fixtures"
 
 const HOST = "127.0.0.1"
 const port = Number(process.env.E2E_PORT ?? 8090)
 const baseURL = `http://${HOST}:${port}`
+const executablePath = findChromiumPath()
 
 const SCREENSHOT_OPTIONS = {
   // CI needs the accessibility scans, and a quarter of the pixels encodes faster.
@@ -22,17 +23,27 @@ export default defineConfig<PhoneOptions>({
   expect: { timeout: 30_000 },
   use: {
     baseURL,
+    // Keeps the compiled bundle between tests. The `startApp` fixture clears the storage.
+    reuseContext: true,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/London",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
+    // A test's page closes before optimized code repays its compilation.
+    launchOptions: {
+      executablePath,
+      args: ["--disable-gpu", "--js-flags=--max-opt=1 --liftoff-only"],
+    },
   },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
-    { name: "benchmark", testDir: "benchmarks" },
+    {
+      name: "benchmark",
+      testDir: "benchmarks",
+      use: { reuseContext: false, launchOptions: { executablePath, args: ["--disable-gpu"] } },
+    },
     {
       name: "screenshots-light",
       testDir: "e2e/screens",

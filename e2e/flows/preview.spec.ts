@@ -1,5 +1,8 @@
 import { expect, test } from "../support/fixtures"
 
+// These tests close their page, or load it without `openApp`.
+test.use({ reuseContext: false })
+
 test("a second tab explains that the preview is already open", async ({ openApp, context }) => {
   await openApp()
   const secondTab = await context.newPage()

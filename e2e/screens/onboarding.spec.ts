@@ -1,6 +1,5 @@
-import { startInMemoryServer } from "@dev/server/startInMemoryServer"
-
-import { expect, test } from "../support/fixtures"
+import { test } from "../support/accountFixtures"
+import { expect } from "../support/fixtures"
 
 test("onboarding steps", async ({ openApp, page, t }) => {
   const app = await openApp({ isOnboarded: false })
@@ -41,9 +40,7 @@ test("onboarding with a long pen name", async ({ openApp, page, t }) => {
   await app.captureScreen("onboarding-archetype-long-name")
 })
 
-test("onboarding with an existing journal", async ({ openApp, page, t }) => {
-  const server = await startInMemoryServer()
-  page.on("close", () => server.stop())
+test("onboarding with an existing journal", async ({ openApp, page, server, t }) => {
   const app = await openApp({ isOnboarded: false, apiUrl: server.url })
   await app.captureScreen("onboarding-pen-name-with-account")
   await page.getByRole("button", { name: t("onboarding.existingJournal.link") }).click()

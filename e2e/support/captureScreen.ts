@@ -5,6 +5,15 @@ import AxeBuilder from "@axe-core/playwright"
 import { expect, test, type Page } from "@playwright/test"
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../screenshots")
+// Keyboard scrolling, page structure and user style sheets have no phone equivalent.
+const BROWSER_ONLY_RULES = [
+  "scrollable-region-focusable",
+  "region",
+  "landmark-one-main",
+  "page-has-heading-one",
+  "skip-link",
+  "avoid-inline-spacing",
+]
 
 /** Writes e2e/screenshots/<project>/<name>.png, and fails the test on a serious axe violation. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
@@ -44,8 +53,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ["violations"], iframes: false })
-    // This rule is about scrolling with a keyboard in a browser, and has no phone equivalent.
-    .disableRules("scrollable-region-focusable")
+    .disableRules(BROWSER_ONLY_RULES)
     .analyze()
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -1,28 +1,12 @@
 import { existsSync } from "node:fs"
 import path from "node:path"
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"]
-
-const DISABLED_FEATURES = [
-  // Each new window would load the address bar's popups, at a second of CPU time per test.
-  "WebUIOmniboxPopup",
-  "WebUIOmniboxAimPopup",
-  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults.
-  "AimEnabled",
-  "AvoidUnnecessaryBeforeUnloadCheckSync",
-  "DestroyProfileOnBrowserClose",
-  "HttpsUpgrades",
-  "LensOverlay",
-  "MediaRouter",
-  "NetworkTimeServiceQuerying",
-  "OptimizationHints",
-  "PaintHolding",
-  "PreconnectToSearch",
-]
-
-export const CHROMIUM_ARGUMENTS = [
-  "--disable-gpu",
-  `--disable-features=${DISABLED_FEATURES.join(",")}`,
+// The headless shell comes first, because it opens a page without building a browser window.
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
 ]
 
 /** Returns undefined if none is installed. Playwright then uses its own download. */

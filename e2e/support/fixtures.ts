@@ -26,12 +26,13 @@ export const test = baseTest.extend<PhoneOptions & Fixtures>({
 
   t: ({ locale }, provide) => provide(i18n.getFixedT(locale ?? "en")),
 
-  startApp: async ({ t, safeAreaInsets }, provide) => {
+  startApp: async ({ t, baseURL, safeAreaInsets }, provide) => {
     const consoleProblems: string[] = []
     await provide(async (page, initialState = {}) => {
       recordConsoleProblems(page.context(), consoleProblems)
       const devTools = await page.context().newCDPSession(page)
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: safeAreaInsets })
+      await devTools.send("Storage.clearDataForOrigin", { origin: baseURL!, storageTypes: "all" })
       await seedInitialState(page, initialState)
       await page.goto("/")
       const app = new AppDriver(page, t)
