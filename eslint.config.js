@@ -99,6 +99,10 @@ module.exports = defineConfig([
       "import/default": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+      // Each of these analyses every component, for a fault that tsc reports too.
+      "react/no-direct-mutation-state": "off",
+      "react/no-this-in-sfc": "off",
+      "react/require-render-return": "off",
       "import/order": [
         "error",
         {
