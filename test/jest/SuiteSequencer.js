@@ -5,13 +5,13 @@ const PLATFORMS = ["ios", "android"]
 const getProjectName = suite => suite.context.config.displayName.name
 
 /**
- * With an empty cache, concurrent whole-app suites would each transform the same files. One such
- * suite starts first, and the other workers run the Node suites meanwhile.
+ * With an empty cache, concurrent whole-app suites would each transform the same files. The suite
+ * that loads every module starts first, and the other workers run the Node suites meanwhile.
  */
 module.exports = class SuiteSequencer extends Sequencer {
   sort(unsortedSuites) {
     const suites = super.sort(unsortedSuites)
-    const firstSuites = suites.filter(suite => suite.path.includes("acceptance")).slice(0, 1)
+    const firstSuites = suites.filter(suite => suite.path.endsWith("modules.test.tsx"))
     const nodeSuites = suites.filter(suite => !PLATFORMS.includes(getProjectName(suite)))
     return [...new Set([...firstSuites, ...nodeSuites, ...suites])]
   }

@@ -13,8 +13,17 @@ exports.getCacheKey = (source, filePath, { config }) =>
     .update([TRANSFORMER_VERSION, path.relative(config.rootDir, filePath), source].join("\0"))
     .digest("hex")
 
-exports.process = (source, filePath) =>
-  esbuild.transformSync(source, {
+// Nearly every suite loads kysely, and each of its 250 modules would be resolved and compiled.
+const BUNDLED_ENTRY_PATH = require.resolve("kysely")
+
+function bundleEntry(filePath) {
+  const options = { entryPoints: [filePath], bundle: true, format: "cjs", write: false }
+  return { code: esbuild.buildSync(options).outputFiles[0].text }
+}
+
+exports.process = (source, filePath) => {
+  if (filePath === BUNDLED_ENTRY_PATH) return bundleEntry(filePath)
+  return esbuild.transformSync(source, {
     loader: LOADERS[path.extname(filePath)] ?? "jsx",
     jsx: "automatic",
     format: "cjs",
@@ -23,3 +32,4 @@ exports.process = (source, filePath) =>
     sourcefile: path.basename(filePath, ".mjs"),
     sourcemap: true,
   })
+}

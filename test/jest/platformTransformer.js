@@ -34,11 +34,12 @@ function writeFileAtomically(filePath, text) {
 
 exports.createTransformer = ({ platform }) => {
   const preset = require(`jest-expo/${platform}/jest-preset`)
-  const [babelJestPath, { presets, caller }] = preset.transform["\\.[jt]sx?$"]
+  const [babelJestPath, { caller }] = preset.transform["\\.[jt]sx?$"]
 
   function createBabelTransformer(isNodeModule) {
     return require(babelJestPath).createTransformer({
-      presets,
+      // A suite then loads only the screens that it opens.
+      presets: [["babel-preset-expo", isNodeModule ? {} : { lazyImports: () => true }]],
       babelrc: false,
       configFile: false,
       // The bundles are built for Hermes and with React Compiler, so the tests run the same code.
@@ -49,6 +50,11 @@ exports.createTransformer = ({ platform }) => {
   const packageTransformer = createBabelTransformer(true)
   const sourceTransformer = createBabelTransformer(false)
 
+  function selectTransformer(source, filePath) {
+    if (!needsBabel(source, filePath)) return esbuildTransformer
+    return filePath.includes("node_modules") ? packageTransformer : sourceTransformer
+  }
+
   function getCacheKey(source, filePath, options) {
     return hashTexts([
       TRANSFORMER_VERSION,
@@ -58,13 +64,11 @@ exports.createTransformer = ({ platform }) => {
   }
 
   function transformFile(source, filePath, options) {
-    if (!needsBabel(source, filePath)) return esbuildTransformer.process(source, filePath)
     // Jest's own cache is separate for each project.
     const cacheKey = getCacheKey(source, filePath, options)
-    const cachePath = path.join(options.config.cacheDirectory, `babel-${cacheKey}.json`)
+    const cachePath = path.join(options.config.cacheDirectory, `platform-${cacheKey}.json`)
     if (!existsSync(cachePath)) {
-      const transformer = filePath.includes("node_modules") ? packageTransformer : sourceTransformer
-      const { code, map } = transformer.process(source, filePath, options)
+      const { code, map } = selectTransformer(source, filePath).process(source, filePath, options)
       writeFileAtomically(cachePath, JSON.stringify({ code, map }))
     }
     return JSON.parse(readFileSync(cachePath, "utf8"))

@@ -4,8 +4,8 @@ require("@shopify/flash-list/jestSetup")
 const { timeoutManager } = require("@tanstack/react-query")
 const { cleanup, configure } = require("@testing-library/react-native/pure")
 
-// Rendering the whole app can exceed the default of 1 s on a busy machine.
-configure({ asyncUtilTimeout: 15_000 })
+// A screen's first render loads its modules, which exceeds the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 30_000 })
 
 // The automatic cleanup first waits one macrotask, in which pending work renders outside act().
 afterEach(cleanup)
