@@ -17,7 +17,7 @@ const SCREENSHOT_OPTIONS = {
 export default defineConfig<PhoneOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? "100%" : undefined,
+  workers: process.env.CI ? "125%" : undefined,
   reporter: "list",
   timeout: 300_000,
   expect: { timeout: 30_000 },

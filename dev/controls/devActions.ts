@@ -15,8 +15,8 @@ import {
   completeOnboarding,
   deleteGuestDecks,
   deletePhotoFiles,
-  loadFiveYearJournal,
   resetApp,
+  seedGeneratedJournal,
   seedJournal,
   showHiddenJournalNotice,
 } from "./journalActions"
@@ -27,7 +27,10 @@ export const DEV_ACTIONS = {
     seedJournal(environment, loadSampleJournal),
   ),
   loadFiveYearJournal: createJournalAction("Load five years", environment =>
-    seedJournal(environment, loadFiveYearJournal),
+    seedGeneratedJournal(environment, 2000),
+  ),
+  loadMediumJournal: createJournalAction("Load 600 readings", environment =>
+    seedGeneratedJournal(environment, 600),
   ),
   loadEdgeCaseJournal: createJournalAction("Load the edge cases", environment =>
     seedJournal(environment, loadEdgeCaseJournal),

@@ -22,7 +22,7 @@ const SAMPLE_PROFILE = {
   pace: "daily",
 } as const
 
-const FIVE_YEAR_JOURNAL = { seed: 1, readingCount: 2000, deckCount: 15 }
+const GENERATOR_OPTIONS = { seed: 1, deckCount: 15 }
 
 export async function completeOnboarding({ services }: DevEnvironment): Promise<void> {
   await loadSettings(services.keyValueStorage)
@@ -65,13 +65,20 @@ async function runWithDatabase(
   }
 }
 
-export async function loadFiveYearJournal(
-  database: Database,
-  ownerId: string,
-  now: Date,
+/** The readings span five years. */
+export function seedGeneratedJournal(
+  environment: DevEnvironment,
+  readingCount: number,
 ): Promise<void> {
-  const { decks, readings } = generateJournal({ ...FIVE_YEAR_JOURNAL, ownerId, now })
-  await putRecords(database, [...decks, ...readings])
+  return seedJournal(environment, (database, ownerId, now) => {
+    const { decks, readings } = generateJournal({
+      ...GENERATOR_OPTIONS,
+      readingCount,
+      ownerId,
+      now,
+    })
+    return putRecords(database, [...decks, ...readings])
+  })
 }
 
 /** The open screens are not refreshed, as in the moment before a pull finishes. */

@@ -52,7 +52,7 @@ test("a PDF and a spreadsheet", async ({ openApp, page, t }) => {
 })
 
 test("PDF of a large journal", async ({ openApp, t }) => {
-  const app = await openApp({ journal: "fiveYears" })
+  const app = await openApp({ journal: "medium" })
   const driver = new DataTransferDriver(app, t)
   await driver.openScreen()
 

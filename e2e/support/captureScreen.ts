@@ -4,6 +4,7 @@ import path from "node:path"
 import AxeBuilder from "@axe-core/playwright"
 import { expect, test, type Page } from "@playwright/test"
 
+const AXE_PATH = require.resolve("axe-core/axe.min.js")
 const OUTPUT_DIRECTORY = path.join(__dirname, "../screenshots")
 // Keyboard scrolling, page structure and user style sheets have no phone equivalent.
 const BROWSER_ONLY_RULES = [
@@ -47,10 +48,9 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   // By default, every scan evaluates the 1.3 MB source of axe twice.
-  const isAxeLoaded = await page.evaluate(() => "axe" in window)
-  const axeSource = isAxeLoaded ? "/* axe is loaded */" : undefined
+  if (!(await page.evaluate(() => "axe" in window))) await page.addScriptTag({ path: AXE_PATH })
   // Legacy mode skips a second page that only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page, axeSource })
+  const { violations } = await new AxeBuilder({ page, axeSource: "/* axe is loaded */" })
     .setLegacyMode()
     .options({ resultTypes: ["violations"], iframes: false })
     .disableRules(BROWSER_ONLY_RULES)

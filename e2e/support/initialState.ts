@@ -8,6 +8,7 @@ const JOURNAL_ACTIONS = {
   empty: [],
   sample: ["loadSampleJournal"],
   edgeCases: ["loadEdgeCaseJournal"],
+  medium: ["loadMediumJournal"],
   fiveYears: ["loadFiveYearJournal"],
 } satisfies Record<string, DevActionId[]>
 
