@@ -1,6 +1,13 @@
 import { globSync } from "node:fs"
 import path from "node:path"
 
+import { screen } from "@testing-library/react-native"
+
+import { renderNewReading } from "./editor"
+
+// With an empty cache, this suite transforms the whole app.
+jest.setTimeout(600_000)
+
 const SOURCE_PATTERN = path.join(
   __dirname,
   "../src/{components,lib,navigation,screens}/**/*.ts?(x)",
@@ -12,4 +19,11 @@ it("loads every module of the app", () => {
 
   expect(modulePaths).toContain(path.join(__dirname, "../src/screens/HomeScreen.tsx"))
   expect(() => modulePaths.forEach(modulePath => jest.requireActual(modulePath))).not.toThrow()
-}, 600_000)
+})
+
+// React Native loads a component when it is first rendered.
+it("loads the native components of Home and the editor", async () => {
+  await renderNewReading()
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen()
+})

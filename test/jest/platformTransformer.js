@@ -5,6 +5,7 @@ const path = require("node:path")
 
 const esbuildTransformer = require("./esbuildTransformer")
 
+const TEST_DIRECTORY = path.resolve(__dirname, "..")
 const VERSION_FILES = [__filename, "../../jest.config.js", "../../package-lock.json"]
 // These are written in Flow, except the last, which redeclares `module`.
 const BABEL_PACKAGE_PATTERN =
@@ -18,10 +19,12 @@ const TRANSFORMER_VERSION = hashTexts(
 // Babel replaces `process.env.EXPO_OS`. All other output is equal on both platforms.
 const isPlatformDependent = source => source.includes("EXPO_OS")
 
+const isTestCode = filePath => filePath.includes(".test.") || filePath.startsWith(TEST_DIRECTORY)
+
 function needsBabel(source, filePath) {
   if (isPlatformDependent(source) || /jest\.(mock|spyOn)\(/.test(source)) return true
   if (filePath.includes("node_modules")) return BABEL_PACKAGE_PATTERN.test(filePath)
-  if (filePath.includes(".test.")) return false
+  if (isTestCode(filePath)) return false
   // React Compiler changes only components and hooks.
   return filePath.endsWith(".tsx") || /function use[A-Z]/.test(source)
 }
@@ -36,10 +39,9 @@ exports.createTransformer = ({ platform }) => {
   const preset = require(`jest-expo/${platform}/jest-preset`)
   const [babelJestPath, { caller }] = preset.transform["\\.[jt]sx?$"]
 
-  function createBabelTransformer(isNodeModule) {
+  function createBabelTransformer({ isNodeModule = false, lazyImports } = {}) {
     return require(babelJestPath).createTransformer({
-      // A suite then loads only the screens that it opens.
-      presets: [["babel-preset-expo", isNodeModule ? {} : { lazyImports: () => true }]],
+      presets: [["babel-preset-expo", { lazyImports }]],
       babelrc: false,
       configFile: false,
       // The bundles are built for Hermes and with React Compiler, so the tests run the same code.
@@ -47,12 +49,15 @@ exports.createTransformer = ({ platform }) => {
     })
   }
 
-  const packageTransformer = createBabelTransformer(true)
-  const sourceTransformer = createBabelTransformer(false)
+  const packageTransformer = createBabelTransformer({ isNodeModule: true })
+  const testTransformer = createBabelTransformer()
+  // With lazy imports, a suite loads only the screens that it opens.
+  const appTransformer = createBabelTransformer({ lazyImports: () => true })
 
   function selectTransformer(source, filePath) {
     if (!needsBabel(source, filePath)) return esbuildTransformer
-    return filePath.includes("node_modules") ? packageTransformer : sourceTransformer
+    if (filePath.includes("node_modules")) return packageTransformer
+    return isTestCode(filePath) ? testTransformer : appTransformer
   }
 
   function getCacheKey(source, filePath, options) {
