@@ -158,5 +158,6 @@ describe("a device that was signed out during the account's deletion", () => {
     tablet.interceptNextRequest("/account/status", dropRequest)
 
     await expect(tablet.signIn(email)).rejects.toThrow("network_error")
+    expect((await tablet.getScope()).userId).toBeNull()
   })
 })
