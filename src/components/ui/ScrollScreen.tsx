@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from "react"
-import { View, type ScrollViewProps } from "react-native"
+import { View } from "react-native"
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -14,7 +14,7 @@ import { Screen } from "./Screen"
 /** In points below the caret: enough for the field's padding and its error message. */
 const CARET_MARGIN = 48
 
-type ScrollScreenProps = Pick<ScrollViewProps, "refreshControl"> & {
+type ScrollScreenProps = {
   children: ReactNode
   header?: ReactNode
   /** Fixed below the content, and above the keyboard while that is open. */
@@ -30,7 +30,6 @@ export function ScrollScreen({
   footer,
   footerClassName,
   scrollRef,
-  refreshControl,
   className,
 }: ScrollScreenProps) {
   const bottomInset = useBottomInset()
@@ -41,7 +40,6 @@ export function ScrollScreen({
     <Screen header={header} isPadded={false} footerHeight={footerHeight}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        refreshControl={refreshControl}
         bottomOffset={CARET_MARGIN + footerHeight}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
