@@ -10,7 +10,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import type { Reading } from "@/lib/records/types"
 import { createPreset } from "@/lib/spreads/presets"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { formatRecordedDate } from "@/lib/time/localTime"
 import { findMoonEvent } from "@/lib/time/moonPhase"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
@@ -28,7 +28,7 @@ export function MoonSpreadOffer({ latestReadings }: MoonSpreadOfferProps) {
   const isUsed = latestReadings.some(
     ({ content }) =>
       content.customTypeLabel === spread.customTypeLabel &&
-      formatIsoDate(getRecordedTime(content)) === currentDate,
+      formatRecordedDate(content) === currentDate,
   )
   if (isUsed) return null
 

@@ -1,5 +1,5 @@
 import type { Reading } from "@/lib/records/types"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { formatRecordedDate } from "@/lib/time/localTime"
 
 export type ReadingListItem =
   /** `month` is "YYYY-MM". */
@@ -9,7 +9,7 @@ export function buildListItems(readings: Reading[], hasMonthHeadings: boolean): 
   const items: ReadingListItem[] = []
   let previousMonth: string | null = null
   for (const reading of readings) {
-    const month = formatIsoDate(getRecordedTime(reading.content)).slice(0, "YYYY-MM".length)
+    const month = formatRecordedDate(reading.content).slice(0, "YYYY-MM".length)
     if (hasMonthHeadings && month !== previousMonth) {
       items.push({ type: "month", key: month, month })
     }

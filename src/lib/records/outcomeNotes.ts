@@ -1,5 +1,5 @@
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
-import { countCodePoints } from "@/lib/utils/text"
+import { formatRecordedDate } from "@/lib/time/localTime"
+import { exceedsLength } from "@/lib/utils/text"
 
 import { MAX_OUTCOME_LENGTH } from "./schemas/reading"
 import type { JournalRecord, Reading } from "./types"
@@ -55,10 +55,10 @@ export function preserveNoteDate<Stored extends JournalRecord>(record: Stored, n
   if (!endsFollowUp) return record
 
   const outcome = `${getUpdateDate(reading)}\n${reading.content.outcome}`
-  if (countCodePoints(outcome) > MAX_OUTCOME_LENGTH) return record
+  if (exceedsLength(outcome, MAX_OUTCOME_LENGTH)) return record
   return { ...record, content: { ...reading.content, outcome } }
 }
 
 function getUpdateDate({ content: { utcOffsetMinutes }, updatedAt }: ReadingVersion): string {
-  return formatIsoDate(getRecordedTime({ occurredAt: updatedAt, utcOffsetMinutes }))
+  return formatRecordedDate({ occurredAt: updatedAt, utcOffsetMinutes })
 }

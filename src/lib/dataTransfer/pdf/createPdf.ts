@@ -2,7 +2,7 @@ import { compact } from "es-toolkit/array/compact"
 
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { Reading } from "@/lib/records/types"
-import { formatIsoDate, getRecordedTime } from "@/lib/time/localTime"
+import { formatRecordedDate } from "@/lib/time/localTime"
 import type { ProgressReporter } from "@/lib/utils/progress"
 
 import type { ExportedFile } from "../exportedFile"
@@ -26,7 +26,7 @@ export async function createReadingPdf(
   const job = await createPrintJob(request)
   const { content, photosById, missingPhotoIds } = await embedReading(storedContent, job)
   const html = renderReadingDocument(content, createContext(job, photosById))
-  const file = await printDocument(html, [formatIsoDate(getRecordedTime(content))], job)
+  const file = await printDocument(html, [formatRecordedDate(content)], job)
   return { ...file, missingPhotoCount: missingPhotoIds.length }
 }
 

@@ -6,8 +6,8 @@ import { uniqBy } from "es-toolkit/array/uniqBy"
 import { MAX_DECK_CARD_COUNT } from "@/lib/records/schemas/deck"
 import { MAX_CARD_NAME_LENGTH } from "@/lib/records/schemas/reading"
 import {
-  countCodePoints,
   createExcerpt,
+  exceedsLength,
   normalizeName,
   removeUnstorableCharacters,
 } from "@/lib/utils/text"
@@ -56,7 +56,7 @@ export function previewCardList(list: DeckCardList, text: string): CardListPrevi
   }
   const findCards = createNameLookup(list)
   const [knownNames, newNames] = partition(names, name => findCards(name).length > 0)
-  const longName = newNames.find(name => countCodePoints(name) > MAX_CARD_NAME_LENGTH)
+  const longName = newNames.find(name => exceedsLength(name, MAX_CARD_NAME_LENGTH))
   return { newNames, knownNames, issue: longName ? createIssue("nameTooLong", longName) : null }
 }
 

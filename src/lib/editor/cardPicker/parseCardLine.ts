@@ -1,7 +1,7 @@
 import { splitCardEntries } from "@/lib/cards/splitCardEntries"
 import { splitCardLine, type LineCard } from "@/lib/cards/splitCardLine"
 import { MAX_CARD_NAME_LENGTH, MAX_CARD_NOTE_LENGTH } from "@/lib/records/schemas/reading"
-import { countCodePoints, normalizeName, removeUnstorableCharacters } from "@/lib/utils/text"
+import { exceedsLength, normalizeName, removeUnstorableCharacters } from "@/lib/utils/text"
 
 import { isValidPosition } from "../schema"
 import type { PickerCard, SuggestionContext } from "./context"
@@ -65,7 +65,7 @@ export function getLineSelections(
 
 function buildLine(line: string, lineCards: LineCard[], context: SuggestionContext): CardLine {
   if (!lineCards.every(card => isValidPosition(card.position))) return rejectLine("positionTooLong")
-  if (lineCards.some(({ note }) => countCodePoints(note ?? "") > MAX_CARD_NOTE_LENGTH))
+  if (lineCards.some(({ note }) => exceedsLength(note, MAX_CARD_NOTE_LENGTH)))
     return rejectLine("tooLong")
   if (lineCards.some(({ text }) => isNameTooLong(context.parser.parseCard(text).card)))
     return rejectLine("cardNameTooLong")
@@ -103,7 +103,7 @@ function joinIncompleteName(cards: LineCard[], { parser }: SuggestionContext): L
 }
 
 function isNameTooLong({ name }: { name: string }): boolean {
-  return countCodePoints(name) > MAX_CARD_NAME_LENGTH
+  return exceedsLength(name, MAX_CARD_NAME_LENGTH)
 }
 
 function rejectLine(errorCode: CardLine["errorCode"]): CardLine {
