@@ -28,7 +28,7 @@ test("a reading with cards, formatted text and a photo is found after a restart"
   await page.getByRole("searchbox").fill("equin")
   await editor.getButton(/Should I take the studio/).click()
 
-  await expect(page.locator("b", { hasText: "equinox" })).toBeVisible()
+  await expect(page.getByText("equinox").last()).toHaveCSS("font-family", "Inter_700Bold")
   await expect(page.getByText("The High Priestess").last()).toBeVisible()
   await expect(editor.getButton("Photo 1 of 1").locator("img")).toHaveJSProperty(
     "naturalWidth",
