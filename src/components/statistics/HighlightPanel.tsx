@@ -1,13 +1,14 @@
 import { Pressable } from "react-native"
 
 import { useLanguage } from "@/lib/i18n/i18n"
-import { attachPhotoId, getDisplayName, type ResolvedCard } from "@/lib/records/collection"
+import type { IdentifiedCard } from "@/lib/records/cardIdentity"
+import { attachPhotoId, getDisplayName } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 
 import { CardHeroPanel } from "./CardHeroPanel"
 import { useOpenCardHistory } from "./useOpenCardHistory"
 
-type HighlightPanelProps = { card: ResolvedCard; overline: string; description: string }
+type HighlightPanelProps = { card: IdentifiedCard; overline: string; description: string }
 
 export function HighlightPanel({ card, overline, description }: HighlightPanelProps) {
   const language = useLanguage()

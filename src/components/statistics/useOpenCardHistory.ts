@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 
 import { useLanguage } from "@/lib/i18n/i18n"
-import { getDisplayName, type ResolvedCard } from "@/lib/records/collection"
+import type { IdentifiedCard } from "@/lib/records/cardIdentity"
+import { getDisplayName } from "@/lib/records/collection"
 import type { RootStackParamList } from "@/navigation/routes"
 
-export function useOpenCardHistory(): (card: ResolvedCard) => void {
+export function useOpenCardHistory(): (card: IdentifiedCard) => void {
   const navigation = useNavigation()
   const language = useLanguage()
 

@@ -2,10 +2,10 @@ import { sql, type RawBuilder } from "kysely"
 
 import type { DrawnCardsTable } from "@/lib/database/types"
 
-import { resolveCard, type Collection, type ResolvedCard } from "./collection"
+import { identifyCard, type CardIndex, type IdentifiedCard } from "./cardIdentity"
 import type { ReadingsQuery } from "./visibility"
 
-/** The columns of `drawnCards` that `resolveCardRow` needs. */
+/** The columns of `drawnCards` that `identifyCardRow` needs. */
 export const CARD_REFERENCE_COLUMNS = [
   "name",
   "cardKey",
@@ -17,11 +17,8 @@ export const CARD_REFERENCE_COLUMNS = [
 
 type CardReferenceRow = Pick<DrawnCardsTable, (typeof CARD_REFERENCE_COLUMNS)[number]>
 
-export function resolveCardRow<Row extends CardReferenceRow>(
-  collection: Collection,
-  row: Row,
-): Omit<Row, keyof CardReferenceRow> & ResolvedCard {
-  return { ...row, ...resolveCard(collection, { ...row, isFreeText: row.isFreeText === 1 }) }
+export function identifyCardRow(index: CardIndex, row: CardReferenceRow): IdentifiedCard {
+  return identifyCard(index, { ...row, isFreeText: row.isFreeText === 1 })
 }
 
 /** A reading belongs to its own deck and to the second deck of any of its cards. */

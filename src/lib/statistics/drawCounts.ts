@@ -1,22 +1,32 @@
 import { groupBy } from "es-toolkit/array/groupBy"
-import { maxBy } from "es-toolkit/array/maxBy"
 import { sumBy } from "es-toolkit/math/sumBy"
 
-import type { CardDrawCounts, DeckDrawCounts } from "./types"
+import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DeckDrawCounts } from "./types"
+
+type CardTotals = { latest: CardDrawCounts; drawCount: number; reversedCount: number }
 
 export function countDraws(drawCounts: readonly { drawCount: number }[]): number {
   return sumBy(drawCounts, counts => counts.drawCount)
 }
 
-/** One entry for each card, most drawn first. Among equals, the latest drawn comes first. */
-export function mergeDrawCounts(drawCounts: CardDrawCounts[]): CardDrawCounts[] {
-  return Object.values(groupBy(drawCounts, counts => counts.identity))
-    .flatMap(group => {
-      const latestDraw = maxBy(group, counts => counts.lastDrawnAt)
-      const reversedCount = sumBy(group, counts => counts.reversedCount)
-      return latestDraw ? { ...latestDraw, drawCount: countDraws(group), reversedCount } : []
+/** One entry for each of the most drawn cards. Among equals, the latest drawn comes first. */
+export function listMostDrawnCards(drawCounts: CardDrawCounts[]): CardDrawCounts[] {
+  const totalsByIdentity = new Map<string, CardTotals>()
+  for (const counts of drawCounts) {
+    const totals = totalsByIdentity.get(counts.identity)
+    totalsByIdentity.set(counts.identity, {
+      latest: totals && totals.latest.lastDrawnAt >= counts.lastDrawnAt ? totals.latest : counts,
+      drawCount: (totals?.drawCount ?? 0) + counts.drawCount,
+      reversedCount: (totals?.reversedCount ?? 0) + counts.reversedCount,
     })
-    .sort((left, right) => right.drawCount - left.drawCount || right.lastDrawnAt - left.lastDrawnAt)
+  }
+  return [...totalsByIdentity.values()]
+    .sort(
+      (left, right) =>
+        right.drawCount - left.drawCount || right.latest.lastDrawnAt - left.latest.lastDrawnAt,
+    )
+    .slice(0, MAX_LISTED_CARD_COUNT)
+    .map(({ latest, ...totals }) => ({ ...latest, ...totals }))
 }
 
 /** The decks that have a name, most used first. */

@@ -1,6 +1,6 @@
 import type { Database } from "@/lib/database/createDatabase"
 import type { Collection } from "@/lib/records/collection"
-import { CARD_REFERENCE_COLUMNS, resolveCardRow } from "@/lib/records/drawnCardRows"
+import { CARD_REFERENCE_COLUMNS, identifyCardRow } from "@/lib/records/drawnCardRows"
 import type { CardScanQuery, ReadingsQuery } from "@/lib/records/visibility"
 
 import type { CardDrawCounts } from "./types"
@@ -37,5 +37,12 @@ export async function listDrawCounts(
     )
     .select([...CARD_REFERENCE_COLUMNS, "drawCount", "reversedCount", "lastDrawnAt"])
     .execute()
-  return rows.map(row => resolveCardRow(collection, row))
+  return rows.map(row => {
+    const { drawCount, reversedCount, lastDrawnAt } = row
+    return Object.assign(identifyCardRow(collection, row), {
+      drawCount,
+      reversedCount,
+      lastDrawnAt,
+    })
+  })
 }

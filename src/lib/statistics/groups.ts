@@ -2,7 +2,7 @@ import { groupBy } from "es-toolkit/array/groupBy"
 
 import { MAJOR_CARD_COUNT, listCatalogCards } from "@/lib/cards/catalog/catalogCards"
 
-import { countDraws, mergeDrawCounts } from "./drawCounts"
+import { countDraws, listMostDrawnCards } from "./drawCounts"
 import type { CardDrawCounts } from "./types"
 
 /** The draws from a card system of one size, or from one custom deck. */
@@ -10,7 +10,7 @@ export type CardGroup = {
   size: number
   /** Includes draws outside `cards`: omitting them would understate every expected count. */
   drawCount: number
-  /** One entry for each drawn card that is known to be among the group's `size`. */
+  /** The most drawn of the cards that are known to be among the group's `size`. */
   cards: CardDrawCounts[]
 }
 
@@ -28,7 +28,7 @@ export function buildCardGroups(drawCounts: CardDrawCounts[]): CardGroup[] {
         ? groupDrawCounts.map(counts => counts.identity)
         : listCatalogCards(cardSystem, size).map(card => card.key),
     )
-    const cards = mergeDrawCounts(groupDrawCounts).filter(card => identities.has(card.identity))
+    const cards = listMostDrawnCards(groupDrawCounts.filter(card => identities.has(card.identity)))
     return { size, drawCount: countDraws(groupDrawCounts), cards }
   })
 }

@@ -13,7 +13,7 @@ import {
   selectDormantReadings,
 } from "@/lib/records/visibility"
 
-import { countDraws, mergeDrawCounts } from "./drawCounts"
+import { countDraws, listMostDrawnCards } from "./drawCounts"
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { buildTimeline } from "./timeline"
 import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type CardHistory } from "./types"
@@ -89,5 +89,7 @@ export async function listCoOccurringCards(
     .having(({ fn }) => fn.countAll(), ">=", MIN_CO_OCCURRENCE_COUNT)
     .orderBy(({ fn }) => fn.countAll(), "desc")
     .limit(MAX_LISTED_CARD_COUNT)
-  return mergeDrawCounts(await listDrawCounts(database, mostDrawnCards, ["identity"], collection))
+  return listMostDrawnCards(
+    await listDrawCounts(database, mostDrawnCards, ["identity"], collection),
+  )
 }

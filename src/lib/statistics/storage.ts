@@ -37,6 +37,7 @@ export async function loadStatistics(
   const dateCounts = await readings
     .select(({ fn }) => ["localDate", fn.countAll<number>().as("readingCount")])
     .groupBy("localDate")
+    .orderBy("localDate")
     .execute()
 
   return {

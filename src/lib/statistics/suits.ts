@@ -1,3 +1,5 @@
+import { groupBy } from "es-toolkit/array/groupBy"
+
 import { MINOR_SUITS } from "@/lib/cards/catalog/cardKeys"
 import {
   findCatalogCard,
@@ -15,11 +17,13 @@ const TAROT_CARDS = [...MAJOR_CARDS, ...MINOR_CARDS]
 /** Omits majors-only decks, which cannot yield another suit. Empty without any other tarot draw. */
 export function computeSuitShares(drawCounts: CardDrawCounts[]): SuitShare[] {
   const eligibleDrawCounts = drawCounts.filter(counts => counts.cardCount !== MAJOR_CARD_COUNT)
+  const drawCountsBySuit = groupBy(
+    eligibleDrawCounts,
+    counts => findCatalogCard(counts.cardKey)?.suit ?? "none",
+  )
   const suitDrawCounts = TAROT_SUITS.map(suit => ({
     suit,
-    drawCount: countDraws(
-      eligibleDrawCounts.filter(counts => findCatalogCard(counts.cardKey)?.suit === suit),
-    ),
+    drawCount: countDraws(drawCountsBySuit[suit] ?? []),
   }))
   const totalCount = countDraws(suitDrawCounts)
   if (totalCount === 0) return []

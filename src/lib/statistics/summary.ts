@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit/math/sumBy"
 
-import { countDraws, countDrawsByDeck, mergeDrawCounts } from "./drawCounts"
+import { countDraws, countDrawsByDeck, listMostDrawnCards } from "./drawCounts"
 import { buildCardGroups } from "./groups"
 import { findRecurrences } from "./recurrence"
 import { computeSuitShares } from "./suits"
@@ -8,7 +8,7 @@ import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DrawSummary } from "./
 
 export function summarizeDraws(drawCounts: CardDrawCounts[]): DrawSummary {
   const groups = buildCardGroups(drawCounts)
-  const mostDrawnCards = mergeDrawCounts(drawCounts).slice(0, MAX_LISTED_CARD_COUNT)
+  const mostDrawnCards = listMostDrawnCards(drawCounts)
   return {
     drawCount: countDraws(drawCounts),
     reversedCount: sumBy(drawCounts, counts => counts.reversedCount),

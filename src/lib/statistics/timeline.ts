@@ -1,5 +1,5 @@
 import dayjs from "dayjs"
-import { sumBy } from "es-toolkit/math/sumBy"
+import { compact } from "es-toolkit/array/compact"
 
 import { formatIsoDate } from "@/lib/time/localTime"
 
@@ -12,26 +12,27 @@ const UNIT_LIMITS = [
   { unit: "month", maxDayCount: 3 * 366 },
 ] as const
 
-/** Covers `rangeStart` to `now`, and any date that another time zone puts outside them. */
+/**
+ * Covers `rangeStart` to `now`, and any date that another time zone puts outside them. `counts` are
+ * sorted by date.
+ */
 export function buildTimeline(counts: DateCount[], rangeStart: Date | null, now: Date): Timeline {
-  let firstDate = formatIsoDate(rangeStart ?? now)
-  let lastDate = formatIsoDate(now)
-  for (const { localDate } of counts) {
-    if (localDate < firstDate) firstDate = localDate
-    if (localDate > lastDate) lastDate = localDate
-  }
+  const outerDates = [formatIsoDate(rangeStart ?? now), formatIsoDate(now)]
+  const dates = compact([...outerDates, counts[0]?.localDate, counts.at(-1)?.localDate]).sort()
 
   // In UTC, where no day is shortened by daylight saving.
-  const lastDay = dayjs.utc(lastDate)
-  const dayCount = lastDay.diff(dayjs.utc(firstDate), "day")
+  const lastDay = dayjs.utc(dates.at(-1))
+  const dayCount = lastDay.diff(dayjs.utc(dates[0]), "day")
   const unit = UNIT_LIMITS.find(limit => dayCount <= limit.maxDayCount)?.unit ?? "year"
-  const firstDay = dayjs.utc(firstDate).startOf(unit === "week" ? "day" : unit)
+  const firstDay = dayjs.utc(dates[0]).startOf(unit === "week" ? "day" : unit)
 
-  const buckets = Array.from({ length: lastDay.diff(firstDay, unit) + 1 }, (_, index) => {
-    const startDate = formatIsoDate(firstDay.add(index, unit))
-    const endDate = formatIsoDate(firstDay.add(index + 1, unit))
-    const days = counts.filter(({ localDate }) => localDate >= startDate && localDate < endDate)
-    return { localDate: startDate, readingCount: sumBy(days, day => day.readingCount) }
-  })
+  const buckets = Array.from({ length: lastDay.diff(firstDay, unit) + 1 }, (_, index) => ({
+    localDate: formatIsoDate(firstDay.add(index, unit)),
+    readingCount: 0,
+  }))
+  for (const { localDate, readingCount } of counts) {
+    const bucket = buckets.findLast(candidate => candidate.localDate <= localDate)
+    if (bucket) bucket.readingCount += readingCount
+  }
   return { unit, buckets }
 }

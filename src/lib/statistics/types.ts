@@ -1,5 +1,5 @@
 import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
-import type { ResolvedCard } from "@/lib/records/collection"
+import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 
 import type { StatisticsRange } from "./ranges"
 
@@ -8,7 +8,7 @@ export const MIN_READING_COUNT = 3
 export const MAX_LISTED_CARD_COUNT = 10
 
 /** The name and the deck are those of the latest draw. */
-export type CardDrawCounts = ResolvedCard & {
+export type CardDrawCounts = IdentifiedCard & {
   drawCount: number
   reversedCount: number
   /** In milliseconds since the Unix epoch. */

@@ -1,7 +1,7 @@
 import type { Database } from "@/lib/database/createDatabase"
 import type { Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
-import { CARD_REFERENCE_COLUMNS, isCardDrawn, resolveCardRow } from "@/lib/records/drawnCardRows"
+import { CARD_REFERENCE_COLUMNS, isCardDrawn, identifyCardRow } from "@/lib/records/drawnCardRows"
 import type { WriteScope } from "@/lib/records/scope"
 import { selectOwnedReadings } from "@/lib/records/visibility"
 
@@ -28,8 +28,8 @@ export async function copyCatalogMeanings(
     .execute()
 
   for (const row of rows) {
-    const { cardKey } = resolveCardRow(previousCollection, row)
-    const card = resolveCardRow(collection, row)
+    const { cardKey } = identifyCardRow(previousCollection, row)
+    const card = identifyCardRow(collection, row)
     if (cardKey === null || cardKey === card.cardKey) continue
     if (await isCardDrawn(selectOwnedReadings(transaction, scope), cardKey)) continue
 
