@@ -23,6 +23,7 @@
   --color-hero-edge: #191335;
   --color-on-hero: #fbf5e6;
   --color-on-hero-muted: #cfc6ea;
+  --color-card-frame: #e9c77b80;
   --color-moon-outline: #a8853c;
   --color-switch-thumb: #ffffff;
   --color-shadow: #0b071a59;

@@ -1,11 +1,10 @@
 import dayjs, { type Dayjs } from "dayjs"
-import ChevronLeft from "lucide-react-native/icons/chevron-left"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { Pressable, View } from "react-native"
 
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useLanguage } from "@/lib/i18n/i18n"
+import { ChevronLeft, ChevronRight } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { formatIsoDate } from "@/lib/time/localTime"
 

@@ -1,9 +1,9 @@
 import { useFonts } from "expo-font"
-import AppWindow from "lucide-react-native/icons/app-window"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
+import { AppWindow } from "@/lib/theme/icons"
 
 type PreviewMessageProps = { title: string; body: string }
 

@@ -38,7 +38,7 @@ test("a reading from start to finish", async ({ openApp, page, t }) => {
     page.getByRole("heading", { name: t("photos.position", { number: 2, total: 2 }) }),
   ).toBeVisible()
   // The viewer is dark in both themes, and axe does not check the contrast of icons.
-  await expect(editor.getButton(t("common.close")).locator("svg")).toHaveCSS(
+  await expect(editor.getButton(t("common.close")).locator("path")).toHaveCSS(
     "stroke",
     "rgb(244, 239, 230)",
   )

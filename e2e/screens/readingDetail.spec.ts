@@ -91,6 +91,7 @@ test("a reading that was deleted from its card's history", async ({ openApp, pag
   const app = await openApp({ journal: "sample" })
   await page.getByRole("button", { name: "bring to the clinic" }).click()
   await page.getByRole("button", { name: /^Page of Cups/ }).click()
+  await scrollToTop(page.getByRole("heading", { name: t("decks.card.readings") }))
   await page.getByRole("button", { name: "bring to the clinic" }).click()
   await page.getByRole("button", { name: t("common.delete") }).click()
   await page.getByRole("button", { name: t("deletion.confirmation.actions.reading") }).click()

@@ -1,15 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
-import type { LucideIcon } from "lucide-react-native"
-import CalendarDays from "lucide-react-native/icons/calendar-days"
-import House from "lucide-react-native/icons/house"
-import Layers from "lucide-react-native/icons/layers"
-import NotebookPen from "lucide-react-native/icons/notebook-pen"
-import Sparkles from "lucide-react-native/icons/sparkles"
+import type { LucideIconData } from "lucide-react-native"
+import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Platform, Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { CalendarDays, House, Layers, NotebookPen, Sparkles } from "@/lib/theme/icons"
 
 import type { TabParamList } from "./routes"
 
@@ -18,7 +15,7 @@ export const TAB_BAR_HEIGHT = 60
 
 type TabName = keyof TabParamList
 
-const TAB_ICONS: Record<TabName, LucideIcon> = {
+const TAB_ICONS: Record<TabName, LucideIconData> = {
   Home: House,
   Journal: NotebookPen,
   Calendar: CalendarDays,
@@ -57,7 +54,12 @@ type TabButtonProps = Pick<BottomTabBarProps, "navigation"> & {
   isFocused: boolean
 }
 
-function TabButton({ routeKey, name, isFocused, navigation }: TabButtonProps) {
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isFocused,
+  navigation,
+}: TabButtonProps) {
   const { t } = useTranslation()
   const label = t(`tabs.${name}`)
   const tone = isFocused ? "accent" : "muted"
@@ -92,4 +94,4 @@ function TabButton({ routeKey, name, isFocused, navigation }: TabButtonProps) {
       </Text>
     </Pressable>
   )
-}
+})

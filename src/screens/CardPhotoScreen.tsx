@@ -1,5 +1,4 @@
 import { StatusBar } from "expo-status-bar"
-import ImageOff from "lucide-react-native/icons/image-off"
 import { useTranslation } from "react-i18next"
 
 import { CardPhotoEditor } from "@/components/decks/cards/CardPhotoEditor"
@@ -9,6 +8,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Spinner } from "@/components/ui/Spinner"
 import { DarkThemeProvider } from "@/components/ui/themeProviders"
 import { useImageSize } from "@/lib/photos/queries"
+import { ImageOff } from "@/lib/theme/icons"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function CardPhotoScreen({ navigation, route }: RootScreenProps<"CardPhoto">) {

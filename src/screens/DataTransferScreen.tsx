@@ -1,5 +1,3 @@
-import Archive from "lucide-react-native/icons/archive"
-import ArchiveRestore from "lucide-react-native/icons/archive-restore"
 import { useTranslation } from "react-i18next"
 
 import { BackupFlow } from "@/components/dataTransfer/backup/BackupFlow"
@@ -16,6 +14,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useWriteBackup } from "@/lib/dataTransfer/backup/queries"
 import { useCreateBookPdfs } from "@/lib/dataTransfer/pdf/queries"
 import { useWriteSpreadsheet } from "@/lib/dataTransfer/spreadsheet/queries"
+import { Archive, ArchiveRestore } from "@/lib/theme/icons"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DataTransferScreen({ navigation }: RootScreenProps<"DataTransfer">) {

@@ -1,7 +1,3 @@
-import Layers from "lucide-react-native/icons/layers"
-import ListPlus from "lucide-react-native/icons/list-plus"
-import Pencil from "lucide-react-native/icons/pencil"
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -19,6 +15,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useReadingCaptionFormatter } from "@/lib/readings/useReadingCaptionFormatter"
 import { useCollection } from "@/lib/records/context"
 import { findDeck, NO_DECK, pickDeckReference, resolveDeck } from "@/lib/records/deckIdentity"
+import { Layers, ListPlus, Pencil, Trash } from "@/lib/theme/icons"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function DeckDetailScreen({ navigation, route }: RootScreenProps<"DeckDetail">) {

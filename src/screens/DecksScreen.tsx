@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -11,6 +10,7 @@ import { TabHeader } from "@/components/ui/TabHeader"
 import { useDeckAccess, useDecks } from "@/lib/decks/queries"
 import { DECK_STATUSES, type DeckStatus } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
+import { Plus } from "@/lib/theme/icons"
 import { joinLabels } from "@/lib/utils/text"
 import type { TabScreenProps } from "@/navigation/routes"
 

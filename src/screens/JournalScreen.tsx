@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -6,6 +5,7 @@ import { JournalBrowser } from "@/components/journal/JournalBrowser"
 import { IconButton } from "@/components/ui/IconButton"
 import { Screen } from "@/components/ui/Screen"
 import { TabHeader } from "@/components/ui/TabHeader"
+import { Plus } from "@/lib/theme/icons"
 import type { TabScreenProps } from "@/navigation/routes"
 
 export function JournalScreen({ navigation, route: { params } }: TabScreenProps<"Journal">) {

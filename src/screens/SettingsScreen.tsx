@@ -1,6 +1,4 @@
 import Constants from "expo-constants"
-import Download from "lucide-react-native/icons/download"
-import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -20,6 +18,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { Text } from "@/components/ui/Text"
 import { useUserId } from "@/lib/account/store"
+import { Download, Trash } from "@/lib/theme/icons"
 import type { RootScreenProps } from "@/navigation/routes"
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {

@@ -1,5 +1,3 @@
-import LogOut from "lucide-react-native/icons/log-out"
-import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -7,6 +5,7 @@ import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import type { SessionEndAction } from "@/lib/account/queries"
 import type { Session } from "@/lib/account/schema"
+import { LogOut, UserRoundX } from "@/lib/theme/icons"
 
 import { EndSessionDialog } from "./EndSessionDialog"
 

@@ -1,12 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import CloudOff from "lucide-react-native/icons/cloud-off"
-import CloudUpload from "lucide-react-native/icons/cloud-upload"
-import KeyRound from "lucide-react-native/icons/key-round"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { useLatestSession } from "@/lib/account/store"
 import { useServices } from "@/lib/services"
+import { CloudOff, CloudUpload, KeyRound } from "@/lib/theme/icons"
 
 import { SyncRow } from "./sync/SyncRow"
 

@@ -1,9 +1,9 @@
-import MailOpen from "lucide-react-native/icons/mail-open"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { IconBadge } from "@/components/ui/IconBadge"
 import { Text } from "@/components/ui/Text"
+import { MailOpen } from "@/lib/theme/icons"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 type CodeHeadingProps = { email: string }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
+import { UserRoundX } from "@/lib/theme/icons"
 
 export function DeletedAccountNotice() {
   const { t } = useTranslation()

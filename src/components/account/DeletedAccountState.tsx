@@ -1,4 +1,3 @@
-import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -8,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { showSaveError } from "@/components/ui/showToast"
 import { useAcknowledgeDeletion } from "@/lib/account/queries"
 import type { Session } from "@/lib/account/schema"
+import { UserRoundX } from "@/lib/theme/icons"
 
 type DeletedAccountStateProps = { session: Session }
 

@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Feather from "lucide-react-native/icons/feather"
-import KeyRound from "lucide-react-native/icons/key-round"
-import MoonStar from "lucide-react-native/icons/moon-star"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -9,6 +6,7 @@ import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
 import { useLatestSession } from "@/lib/account/store"
+import { Feather, KeyRound, MoonStar } from "@/lib/theme/icons"
 
 import { DeletedAccountState } from "./DeletedAccountState"
 import { EndSessionDialog } from "./EndSessionDialog"

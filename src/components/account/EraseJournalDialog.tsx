@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Download from "lucide-react-native/icons/download"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
@@ -8,6 +7,7 @@ import { Notice } from "@/components/ui/Notice"
 import { showToast } from "@/components/ui/showToast"
 import { useEraseJournal } from "@/lib/account/queries"
 import { useJournal } from "@/lib/records/context"
+import { Download } from "@/lib/theme/icons"
 
 type EraseJournalDialogProps = { onClose: () => void }
 

@@ -1,9 +1,9 @@
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
+import { Trash } from "@/lib/theme/icons"
 
 import { EraseJournalDialog } from "./EraseJournalDialog"
 

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import KeyRound from "lucide-react-native/icons/key-round"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { showSaveError } from "@/components/ui/showToast"
 import { useClearSessionFlag, useSessionFlag } from "@/lib/account/queries"
+import { KeyRound } from "@/lib/theme/icons"
 
 export function ExpiredSessionNotice() {
   const { t } = useTranslation()

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import BookLock from "lucide-react-native/icons/book-lock"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { showSaveError } from "@/components/ui/showToast"
 import { useClearSessionFlag, useSessionFlag } from "@/lib/account/queries"
+import { BookLock } from "@/lib/theme/icons"
 
 type HiddenJournalNoticeProps = { isExpired: boolean }
 

@@ -1,11 +1,10 @@
-import KeyRound from "lucide-react-native/icons/key-round"
-import UserRound from "lucide-react-native/icons/user-round"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import type { Session } from "@/lib/account/schema"
 import { useProfile } from "@/lib/profile/store"
+import { KeyRound, UserRound } from "@/lib/theme/icons"
 
 type IdentitySectionProps = { session: Session }
 

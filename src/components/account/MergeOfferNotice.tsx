@@ -1,4 +1,3 @@
-import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -6,6 +5,7 @@ import { Notice } from "@/components/ui/Notice"
 import { showSaveError, showToast } from "@/components/ui/showToast"
 import type { MergeSource } from "@/lib/account/guestMerge"
 import { useMergeOfferedRows, useMergeOffers } from "@/lib/account/queries"
+import { CloudUpload } from "@/lib/theme/icons"
 
 import { describeCounts } from "./describeCounts"
 import { MergeDialog } from "./MergeDialog"

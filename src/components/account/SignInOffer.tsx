@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import CloudUpload from "lucide-react-native/icons/cloud-upload"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
@@ -8,6 +7,7 @@ import { useLatestSession } from "@/lib/account/store"
 import { useLatestReadings } from "@/lib/readings/queries"
 import { useServices } from "@/lib/services"
 import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
+import { CloudUpload } from "@/lib/theme/icons"
 
 const MIN_READING_COUNT = 3
 

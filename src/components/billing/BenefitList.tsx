@@ -1,13 +1,15 @@
-import BookOpen from "lucide-react-native/icons/book-open"
-import CalendarDays from "lucide-react-native/icons/calendar-days"
-import InfinityIcon from "lucide-react-native/icons/infinity"
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
-import Sparkles from "lucide-react-native/icons/sparkles"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { InlineIcon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import {
+  BookOpen,
+  CalendarDays,
+  InfinityIcon,
+  SlidersHorizontal,
+  Sparkles,
+} from "@/lib/theme/icons"
 
 const BENEFITS = [
   { name: "unlimited", icon: InfinityIcon },

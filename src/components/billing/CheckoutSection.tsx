@@ -1,4 +1,3 @@
-import CloudOff from "lucide-react-native/icons/cloud-off"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -10,6 +9,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { useProducts } from "@/lib/billing/queries"
 import type { Plan } from "@/lib/services"
+import { CloudOff } from "@/lib/theme/icons"
 
 import { CheckoutForm } from "./CheckoutForm"
 

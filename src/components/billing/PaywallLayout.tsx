@@ -1,5 +1,4 @@
 import { StatusBar } from "expo-status-bar"
-import X from "lucide-react-native/icons/x"
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { IconButton } from "@/components/ui/IconButton"
 import { MAX_BAR_FONT_SCALE, Text } from "@/components/ui/Text"
+import { X } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { PaywallHero } from "./PaywallHero"

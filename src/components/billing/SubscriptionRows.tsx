@@ -1,8 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import ExternalLink from "lucide-react-native/icons/external-link"
-import LockOpen from "lucide-react-native/icons/lock-open"
-import RefreshCw from "lucide-react-native/icons/refresh-cw"
-import Sparkles from "lucide-react-native/icons/sparkles"
 import { useTranslation } from "react-i18next"
 import { Linking, Platform } from "react-native"
 
@@ -12,6 +8,7 @@ import { isPremiumStatus } from "@/lib/billing/entitlementCache"
 import { useRefreshEntitlement } from "@/lib/billing/queries"
 import { useEntitlementStore } from "@/lib/billing/store"
 import { useSubscriptionDescription } from "@/lib/billing/useSubscriptionDescription"
+import { ExternalLink, LockOpen, RefreshCw, Sparkles } from "@/lib/theme/icons"
 
 const STORE_SUBSCRIPTIONS_URL =
   Platform.OS === "ios"

@@ -1,28 +1,18 @@
-import type { ReactNode } from "react"
-import type { ViewStyle } from "react-native"
-import Svg, { Path } from "react-native-svg"
+import { View, type ViewStyle } from "react-native"
 
-import { buildCardArt, buildPhotoOverlayArt, type CardArt } from "@/lib/cards/art/cardArt"
-import type { FaceCard } from "@/lib/cards/art/cardDesign"
+import { buildCardArt } from "@/lib/cards/art/cardArt"
+import { getCardHue, type FaceCard } from "@/lib/cards/art/cardDesign"
 import { buildCardLabels } from "@/lib/cards/art/cardLabels"
-import {
-  CARD_GRADIENT,
-  CARD_HEIGHT,
-  CARD_WIDTH,
-  getCardHeight,
-  getFaceDetail,
-} from "@/lib/cards/art/drawing/geometry"
+import { CARD_WIDTH, getFaceDetail } from "@/lib/cards/art/drawing/geometry"
 import type { CardSystem } from "@/lib/cards/catalog/cardKeys"
-import { useColorToken, useHueGradient } from "@/lib/theme/colorTokens"
-import type { Hue } from "@/lib/theme/tokens"
+import { useColorResolver } from "@/lib/theme/colorTokens"
 
+import { ArtSvg } from "./ArtSvg"
 import { CardFaceLabel } from "./CardFaceLabel"
-import { FaceFrame } from "./FaceFrame"
+import { buildFaceStyle } from "./faceStyles"
 
-const VIEW_BOX = `0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`
-const GRADIENT_RADII = formatAsPercentages(CARD_GRADIENT.r, CARD_GRADIENT.r)
-const GRADIENT_CENTER = formatAsPercentages(CARD_GRADIENT.cx, CARD_GRADIENT.cy)
-const GRADIENT_GEOMETRY = `ellipse ${GRADIENT_RADII} at ${GRADIENT_CENTER}`
+/** The distance from a card's edge to the inside of its frame, as a fraction of its width. */
+const FRAME_INSET_RATIO = 0.05
 
 export type FaceProps = FaceCard & {
   width: number
@@ -31,8 +21,6 @@ export type FaceProps = FaceCard & {
   isLabelHidden?: boolean
   style?: ViewStyle
 }
-
-type GradientFrameProps = Pick<FaceProps, "width" | "style"> & { hue: Hue; children: ReactNode }
 
 /** The generated face of a card that has no photo. */
 export function ArtFace({
@@ -44,65 +32,35 @@ export function ArtFace({
   isLabelHidden,
   style,
 }: FaceProps) {
+  const getColor = useColorResolver()
   const card = { name, cardKey, reversed }
   const detail = getFaceDetail(width, isLabelHidden)
-  const { hue, paths } = buildCardArt(card, detail)
+  const art = buildCardArt(card, detail)
   const labels = detail === "labelled" ? buildCardLabels(card, cardSystem) : []
-  // Inside the JSX, this call would make React Compiler rebuild the art when `style` changes.
+  // Inside the JSX, these calls would make React Compiler rebuild the art when `style` changes.
+  const faceStyle = buildFaceStyle(width, getColor, art.hue)
   const labelElements = labels.map(label => (
     <CardFaceLabel key={label.centerY} label={label} scale={width / CARD_WIDTH} />
   ))
 
   return (
-    <GradientFrame hue={hue} width={width} style={style}>
-      <ArtSvg hue={hue} paths={paths} width={width} />
+    <View aria-hidden style={[faceStyle, style]}>
+      <ArtSvg art={art} width={width} />
       {labelElements}
-    </GradientFrame>
+    </View>
   )
 }
 
-/** The marker of a reversed card, on a transparent layer of the card's size. */
-export function ReversedMarker({ width }: Pick<FaceProps, "width">) {
-  return (
-    <ArtSvg {...buildPhotoOverlayArt({ reversed: true }, getFaceDetail(width))} width={width} />
-  )
-}
+/** Only the hue and the frame, in one view. For a small card whose motif another card covers. */
+export function CoveredFace({ name, cardKey, width, style }: FaceProps) {
+  const getColor = useColorResolver()
+  const faceStyle = {
+    ...buildFaceStyle(width, getColor, getCardHue({ name, cardKey })),
+    outlineStyle: "solid",
+    outlineColor: getColor("card-frame"),
+    outlineWidth: 1,
+    outlineOffset: -FRAME_INSET_RATIO * width,
+  } as const
 
-// React Compiler does not memoize the art in a component that also passes its hue to a hook.
-function GradientFrame({ hue, width, style, children }: GradientFrameProps) {
-  const backgroundImage = useHueGradient(hue, GRADIENT_GEOMETRY)
-
-  return (
-    <FaceFrame width={width} style={[{ backgroundImage }, style]}>
-      {children}
-    </FaceFrame>
-  )
-}
-
-function ArtSvg({ hue, paths, width }: CardArt & Pick<FaceProps, "width">) {
-  const colors = { gold: useColorToken("gold"), edge: useColorToken(`${hue}-edge`) }
-
-  return (
-    <Svg
-      width={width}
-      height={getCardHeight(width)}
-      viewBox={VIEW_BOX}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      {paths.map(({ color, ...attributes }, index) => (
-        <Path
-          key={index}
-          fill={attributes.fillOpacity > 0 ? colors[color] : "none"}
-          stroke={attributes.strokeWidth > 0 ? colors[color] : "none"}
-          {...attributes}
-        />
-      ))}
-    </Svg>
-  )
-}
-
-/** `x` and `y` are in card units. */
-function formatAsPercentages(x: number, y: number): string {
-  return `${(100 * x) / CARD_WIDTH}% ${((100 * y) / CARD_HEIGHT).toFixed(1)}%`
+  return <View style={[faceStyle, style]} />
 }

@@ -1,11 +1,14 @@
 import { Image } from "expo-image"
 import { StyleSheet, View } from "react-native"
 
-import { getCardRadius } from "@/lib/cards/art/drawing/geometry"
+import { buildPhotoOverlayArt } from "@/lib/cards/art/cardArt"
+import { getCardRadius, getFaceDetail } from "@/lib/cards/art/drawing/geometry"
 import { usePhotoUri } from "@/lib/photos/queries"
+import { useColorResolver } from "@/lib/theme/colorTokens"
 
-import { ArtFace, ReversedMarker, type FaceProps } from "./ArtFace"
-import { FaceFrame } from "./FaceFrame"
+import { ArtFace, type FaceProps } from "./ArtFace"
+import { ArtSvg } from "./ArtSvg"
+import { buildFaceStyle } from "./faceStyles"
 
 /**
  * The user's photo of the card if it has a `photoId`, and generated art otherwise. Decorative: the
@@ -19,12 +22,13 @@ export function CardFace(props: FaceProps) {
 function PhotoFace(props: FaceProps & { photoId: string }) {
   const { photoId, width, reversed, style } = props
   const { data: uri, isPending } = usePhotoUri(photoId)
+  const getColor = useColorResolver()
 
   // Sync has not downloaded the file yet.
   if (!uri && !isPending) return <ArtFace {...props} />
 
   return (
-    <FaceFrame width={width} className="bg-surface-muted" style={style}>
+    <View aria-hidden className="bg-surface-muted" style={[buildFaceStyle(width, getColor), style]}>
       {uri && (
         <View className="flex-1 overflow-hidden" style={{ borderRadius: getCardRadius(width) }}>
           <Image
@@ -36,11 +40,14 @@ function PhotoFace(props: FaceProps & { photoId: string }) {
           />
           {reversed && (
             <View className="absolute inset-0">
-              <ReversedMarker width={width} />
+              <ArtSvg
+                art={buildPhotoOverlayArt({ reversed }, getFaceDetail(width))}
+                width={width}
+              />
             </View>
           )}
         </View>
       )}
-    </FaceFrame>
+    </View>
   )
 }

@@ -1,8 +1,9 @@
 import { View } from "react-native"
 
 import type { FaceCard } from "@/lib/cards/art/cardDesign"
-import { getCardHeight } from "@/lib/cards/art/drawing/geometry"
+import { getCardHeight, getFaceDetail } from "@/lib/cards/art/drawing/geometry"
 
+import { CoveredFace } from "./ArtFace"
 import { CardFace } from "./CardFace"
 import { EmptyCardSlot } from "./EmptyCardSlot"
 
@@ -34,6 +35,8 @@ type DecorativeCardFanProps = { cardWidth: number }
 export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) {
   const { offset, angle, width } = VARIANTS[variant]
   const visibleCards = cards.slice(0, MAX_CARD_COUNT)
+  const frontIndex = Math.min(1, visibleCards.length - 1)
+  const areMotifsCovered = variant === "narrow" && getFaceDetail(cardWidth) === "reduced"
 
   return (
     <View
@@ -50,7 +53,12 @@ export function CardFan({ cards, cardWidth, variant = "narrow" }: CardFanProps) 
           { rotate: `${position * angle}deg` },
         ]
         const style = { position: "absolute", transform, zIndex: position === 0 ? 1 : 0 } as const
-        return <CardFace key={index} {...card} width={cardWidth} isLabelHidden style={style} />
+        const isCovered = areMotifsCovered && index !== frontIndex && !card.photoId
+        const Face = isCovered ? CoveredFace : CardFace
+        // The front card keeps its key, and so its views, when a list recycles the row.
+        return (
+          <Face key={index - frontIndex} {...card} width={cardWidth} isLabelHidden style={style} />
+        )
       })}
     </View>
   )

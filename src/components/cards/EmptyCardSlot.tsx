@@ -1,8 +1,8 @@
-import Plus from "lucide-react-native/icons/plus"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { getCardHeight, getCardRadius } from "@/lib/cards/art/drawing/geometry"
+import { Plus } from "@/lib/theme/icons"
 
 type EmptyCardSlotProps = {
   width: number

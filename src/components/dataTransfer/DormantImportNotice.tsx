@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import Moon from "lucide-react-native/icons/moon"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { useIsPremium } from "@/lib/billing/store"
+import { Moon } from "@/lib/theme/icons"
 
 type DormantImportNoticeProps = { count: number; stage: "preview" | "result" }
 

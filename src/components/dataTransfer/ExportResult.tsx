@@ -1,7 +1,4 @@
 import { sumBy } from "es-toolkit/math/sumBy"
-import Book from "lucide-react-native/icons/book"
-import FolderDown from "lucide-react-native/icons/folder-down"
-import Share from "lucide-react-native/icons/share"
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -13,6 +10,7 @@ import { Notice } from "@/components/ui/Notice"
 import { Sheet } from "@/components/ui/Sheet"
 import { useVoiceOverAnnouncement } from "@/components/ui/useVoiceOverAnnouncement"
 import { useSaveFiles, useShareFile, type ExportedFile } from "@/lib/dataTransfer/exportedFile"
+import { Book, FolderDown, Share } from "@/lib/theme/icons"
 
 import { MissingPhotosNotice } from "./MissingPhotosNotice"
 import { TaskLayout } from "./TaskLayout"

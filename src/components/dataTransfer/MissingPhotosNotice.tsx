@@ -1,7 +1,7 @@
-import ImageOff from "lucide-react-native/icons/image-off"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
+import { ImageOff } from "@/lib/theme/icons"
 
 type MissingPhotosNoticeProps = { count: number; source: "device" | "backup" }
 

@@ -1,4 +1,3 @@
-import SearchX from "lucide-react-native/icons/search-x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -8,6 +7,7 @@ import { applyDeckFilters, DEFAULT_DECK_FILTERS } from "@/lib/decks/deckList"
 import { useDeckUsages } from "@/lib/decks/queries"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
+import { SearchX } from "@/lib/theme/icons"
 
 import { DeckFilterBar } from "./DeckFilterBar"
 import { DeckGrid } from "./DeckGrid"

@@ -2,11 +2,11 @@ import { View } from "react-native"
 
 import { CardFan } from "@/components/cards/CardFan"
 import { PhotoImage } from "@/components/photos/PhotoImage"
-import { GradientFill } from "@/components/ui/GradientFill"
 import { getCardHue } from "@/lib/cards/art/cardDesign"
 import { getCoverSeed } from "@/lib/decks/coverSeed"
 import { useCollection } from "@/lib/records/context"
 import type { DeckContent } from "@/lib/records/schemas/deck"
+import { useHueGradient } from "@/lib/theme/colorTokens"
 
 /** A card's width as a fraction of the cover's height. */
 const CARD_WIDTH_RATIO = 0.42
@@ -22,9 +22,9 @@ type DeckCoverProps = {
 export function DeckCover({ content, height, deckKey }: DeckCoverProps) {
   const [coverPhoto] = content.photos
   const seed = getCoverSeed(content)
+  const backgroundImage = useHueGradient(getCardHue({ name: seed, cardKey: null }))
   const cardFan = (
-    <View className="size-full items-center justify-center">
-      <GradientFill hue={getCardHue({ name: seed, cardKey: null })} />
+    <View className="size-full items-center justify-center" style={{ backgroundImage }}>
       <View className="absolute inset-0 bg-shadow" />
       <DeckFan seed={seed} deckKey={deckKey} cardWidth={height * CARD_WIDTH_RATIO} />
     </View>

@@ -1,5 +1,3 @@
-import ArrowDownUp from "lucide-react-native/icons/arrow-down-up"
-import TagIcon from "lucide-react-native/icons/tag"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -11,6 +9,7 @@ import { SearchField } from "@/components/ui/SearchField"
 import { DECK_SORT_ORDERS, listThemes, type DeckFilters } from "@/lib/decks/deckList"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
+import { ArrowDownUp, TagIcon } from "@/lib/theme/icons"
 
 const STATUS_SORT_ORDERS = { owned: DECK_SORT_ORDERS, wished: ["recentlyAdded", "name"] } as const
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import Moon from "lucide-react-native/icons/moon"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
+import { Moon } from "@/lib/theme/icons"
 
 type DormantHistoryNoticeProps = { subject: "deck" | "card" }
 

@@ -1,10 +1,10 @@
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
 import { CardFan } from "@/components/cards/CardFan"
 import { EmptyState } from "@/components/ui/EmptyState"
 import type { CardKey } from "@/lib/cards/catalog/cardKeys"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
+import { Plus } from "@/lib/theme/icons"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 const ILLUSTRATION_CARD_KEYS: Record<DeckStatus, CardKey[]> = {

@@ -1,4 +1,3 @@
-import Layers from "lucide-react-native/icons/layers"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -9,6 +8,7 @@ import { reparseShorthand } from "@/lib/editor/deckChoice"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { useCollection } from "@/lib/records/context"
 import { NO_DECK, resolveDeck, type DeckReference } from "@/lib/records/deckIdentity"
+import { Layers } from "@/lib/theme/icons"
 
 import { DeckChooser } from "./deckChoice/DeckChooser"
 

@@ -1,4 +1,3 @@
-import History from "lucide-react-native/icons/history"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { FollowUpSheet } from "@/components/readings/FollowUpSheet"
 import { Chip } from "@/components/ui/Chip"
 import { useReadingForm } from "@/lib/editor/context"
+import { History } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 export function FollowUpChip() {

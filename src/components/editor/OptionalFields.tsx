@@ -1,4 +1,3 @@
-import PencilLine from "lucide-react-native/icons/pencil-line"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -16,6 +15,7 @@ import {
   MAX_OUTCOME_LENGTH,
   MAX_READING_PHOTO_COUNT,
 } from "@/lib/records/schemas/reading"
+import { PencilLine } from "@/lib/theme/icons"
 
 import { FollowUpChip } from "./FollowUpChip"
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import Hourglass from "lucide-react-native/icons/hourglass"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
+import { Hourglass } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 type QuotaNoticeProps = { renewsAt: Date }

@@ -1,4 +1,3 @@
-import Clock from "lucide-react-native/icons/clock"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -11,6 +10,7 @@ import {
   getMaximumPickerDate,
 } from "@/lib/editor/readingTime"
 import { useServices } from "@/lib/services"
+import { Clock } from "@/lib/theme/icons"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"

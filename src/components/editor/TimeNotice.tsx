@@ -1,4 +1,3 @@
-import Moon from "lucide-react-native/icons/moon"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 
@@ -8,6 +7,7 @@ import { useIsPremium } from "@/lib/billing/store"
 import { useReadingForm } from "@/lib/editor/context"
 import { translateIssue } from "@/lib/i18n/translateIssue"
 import { getFreeWindowStart } from "@/lib/records/visibility"
+import { Moon } from "@/lib/theme/icons"
 import { useNow } from "@/lib/time/useCurrentDate"
 
 export function TimeNotice() {

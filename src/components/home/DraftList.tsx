@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
-import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -13,6 +11,7 @@ import { useCollection } from "@/lib/records/context"
 import { getEditorRoute, getEditorType } from "@/lib/records/drafts/editorRoutes"
 import { useDrafts } from "@/lib/records/drafts/queries"
 import type { StoredDraft } from "@/lib/records/drafts/types"
+import { ChevronRight, NotebookPen } from "@/lib/theme/icons"
 
 import { summarizeDraft } from "./draftSummary"
 

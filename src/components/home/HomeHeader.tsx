@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Settings from "lucide-react-native/icons/settings"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -7,6 +6,7 @@ import { MoonCaption } from "@/components/time/MoonCaption"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import { useProfile } from "@/lib/profile/store"
+import { Settings } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { getMoonPhase } from "@/lib/time/moonPhase"
 import { useClockValue, useCurrentDate } from "@/lib/time/useCurrentDate"

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { QuotaBadge } from "@/components/billing/QuotaBadge"
 import { Button } from "@/components/ui/Button"
+import { Plus } from "@/lib/theme/icons"
 
 export function NewReadingAction() {
   const { t } = useTranslation()

@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Lock from "lucide-react-native/icons/lock"
-import Moon from "lucide-react-native/icons/moon"
 import { useTranslation } from "react-i18next"
 import { Pressable } from "react-native"
 
@@ -8,6 +6,7 @@ import { InlineIcon } from "@/components/ui/Icon"
 import { Notice } from "@/components/ui/Notice"
 import { Text } from "@/components/ui/Text"
 import { useDormantCount } from "@/lib/readings/queries"
+import { Lock, Moon } from "@/lib/theme/icons"
 
 type DormantBannerProps = {
   /** One pressable row, which leaves room for the first result above the keyboard. */

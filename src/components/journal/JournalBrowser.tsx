@@ -1,5 +1,4 @@
 import { useScrollToTop } from "@react-navigation/native"
-import Star from "lucide-react-native/icons/star"
 import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -12,6 +11,7 @@ import { useFeatureAccess } from "@/lib/billing/gates"
 import type { AdvancedFilters } from "@/lib/journal/filters"
 import { useDeckSelection, useFilteredReadings } from "@/lib/journal/queries"
 import { useLatestReadings } from "@/lib/readings/queries"
+import { Star } from "@/lib/theme/icons"
 
 import { DormantBanner } from "./DormantBanner"
 import { EmptyJournal } from "./EmptyJournal"

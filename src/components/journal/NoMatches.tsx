@@ -1,9 +1,8 @@
-import Search from "lucide-react-native/icons/search"
-import Star from "lucide-react-native/icons/star"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { Search, Star } from "@/lib/theme/icons"
 
 type NoMatchesProps = { isFavoriteFilter: boolean; onClearFilters: () => void }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
@@ -10,6 +9,7 @@ import { useLanguage } from "@/lib/i18n/i18n"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
 import { attachPhotoId, getDisplayName } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
+import { ChevronRight } from "@/lib/theme/icons"
 import { joinLabels } from "@/lib/utils/text"
 
 type RecognizedCardRowProps = { card: IdentifiedCard }

@@ -1,4 +1,3 @@
-import LifeBuoy from "lucide-react-native/icons/life-buoy"
 import { useTranslation } from "react-i18next"
 
 import { Button, type Action } from "@/components/ui/Button"
@@ -6,6 +5,7 @@ import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { showToast } from "@/components/ui/showToast"
 import { useShareLog } from "@/lib/logging/queries"
+import { LifeBuoy } from "@/lib/theme/icons"
 
 export function ShareLogSection() {
   const { t } = useTranslation()

@@ -1,5 +1,3 @@
-import ArchiveRestore from "lucide-react-native/icons/archive-restore"
-import LogIn from "lucide-react-native/icons/log-in"
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -15,6 +13,7 @@ import { showSaveError } from "@/components/ui/showToast"
 import { useUserId } from "@/lib/account/store"
 import { useServices } from "@/lib/services"
 import { useUpdateSettings } from "@/lib/settings/store"
+import { ArchiveRestore, LogIn } from "@/lib/theme/icons"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 import type { StepProps } from "./steps"

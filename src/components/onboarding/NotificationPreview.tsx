@@ -1,9 +1,9 @@
-import Bell from "lucide-react-native/icons/bell"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { Bell } from "@/lib/theme/icons"
 
 export function NotificationPreview() {
   const { t } = useTranslation()

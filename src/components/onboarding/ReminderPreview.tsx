@@ -1,4 +1,3 @@
-import Pencil from "lucide-react-native/icons/pencil"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
@@ -9,6 +8,7 @@ import { InlineIcon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import type { Pace } from "@/lib/records/schemas/profile"
 import { parseReminderTime } from "@/lib/reminders/schedule"
+import { Pencil } from "@/lib/theme/icons"
 import { useIsShortScreen } from "@/lib/theme/layout"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 

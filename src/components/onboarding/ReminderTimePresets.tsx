@@ -1,10 +1,8 @@
-import Moon from "lucide-react-native/icons/moon"
-import Sun from "lucide-react-native/icons/sun"
-import Sunrise from "lucide-react-native/icons/sunrise"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
+import { Moon, Sun, Sunrise } from "@/lib/theme/icons"
 import { useIsStacked } from "@/lib/theme/layout"
 
 const MIN_WIDTH_WITH_ICONS = 330

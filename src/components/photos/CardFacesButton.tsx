@@ -1,9 +1,9 @@
-import Crop from "lucide-react-native/icons/crop"
 import type { ComponentProps } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { usePhotoUri } from "@/lib/photos/queries"
+import { Crop } from "@/lib/theme/icons"
 
 type CardFacesButtonProps = Pick<ComponentProps<typeof Button>, "variant" | "className"> & {
   photoId: string

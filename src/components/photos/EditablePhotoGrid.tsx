@@ -1,10 +1,10 @@
-import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
 import { Spinner } from "@/components/ui/Spinner"
 import type { Photo } from "@/lib/records/schemas/fields"
+import { X } from "@/lib/theme/icons"
 import { useContentWidth } from "@/lib/theme/layout"
 import { useDoubleTapGuard } from "@/lib/utils/useDoubleTapGuard"
 

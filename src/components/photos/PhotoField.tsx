@@ -1,5 +1,3 @@
-import Camera from "lucide-react-native/icons/camera"
-import ImagePlus from "lucide-react-native/icons/image-plus"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -7,6 +5,7 @@ import { View } from "react-native"
 import { Chip } from "@/components/ui/Chip"
 import { Text } from "@/components/ui/Text"
 import { usePhotoField, type PhotoFieldOptions } from "@/lib/photos/usePhotoField"
+import { Camera, ImagePlus } from "@/lib/theme/icons"
 
 import { EditablePhotoGrid } from "./EditablePhotoGrid"
 import { PhotoErrorNotice } from "./PhotoErrorNotice"

@@ -1,5 +1,4 @@
 import { Image } from "expo-image"
-import Hourglass from "lucide-react-native/icons/hourglass"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -7,6 +6,7 @@ import { StyleSheet, View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import { usePhotoUri } from "@/lib/photos/queries"
+import { Hourglass } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 type PhotoImageProps = {

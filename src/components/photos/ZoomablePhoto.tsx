@@ -1,4 +1,3 @@
-import ImageOff from "lucide-react-native/icons/image-off"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
@@ -8,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { useZoomGesture } from "@/lib/photos/useZoomGesture"
 import { getZoomBounds, type Size } from "@/lib/photos/zoom"
 import type { Photo } from "@/lib/records/schemas/fields"
+import { ImageOff } from "@/lib/theme/icons"
 
 import { PhotoImage } from "./PhotoImage"
 

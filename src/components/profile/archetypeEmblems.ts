@@ -1,17 +1,19 @@
-import type { LucideIcon } from "lucide-react-native"
-import BookOpen from "lucide-react-native/icons/book-open"
-import Compass from "lucide-react-native/icons/compass"
-import Eye from "lucide-react-native/icons/eye"
-import Feather from "lucide-react-native/icons/feather"
-import Flame from "lucide-react-native/icons/flame"
-import HeartHandshake from "lucide-react-native/icons/heart-handshake"
-import MoonStar from "lucide-react-native/icons/moon-star"
-import Shield from "lucide-react-native/icons/shield"
+import type { LucideIconData } from "lucide-react-native"
 
 import type { Archetype } from "@/lib/records/schemas/profile"
+import {
+  BookOpen,
+  Compass,
+  Eye,
+  Feather,
+  Flame,
+  HeartHandshake,
+  MoonStar,
+  Shield,
+} from "@/lib/theme/icons"
 import type { Hue } from "@/lib/theme/tokens"
 
-export const ARCHETYPE_EMBLEMS: Record<Archetype, { icon: LucideIcon; hue: Hue }> = {
+export const ARCHETYPE_EMBLEMS: Record<Archetype, { icon: LucideIconData; hue: Hue }> = {
   seer: { icon: Eye, hue: "violet" },
   healer: { icon: HeartHandshake, hue: "pink" },
   wanderer: { icon: Compass, hue: "teal" },

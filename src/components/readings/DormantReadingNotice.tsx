@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
 import dayjs from "dayjs"
-import Moon from "lucide-react-native/icons/moon"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { useDormancyDate } from "@/lib/readings/queries"
+import { Moon } from "@/lib/theme/icons"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 

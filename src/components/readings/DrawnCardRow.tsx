@@ -1,4 +1,3 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
@@ -9,6 +8,7 @@ import { formatCardLabel, formatKeywords } from "@/lib/editor/cardPicker/labels"
 import { useLanguage } from "@/lib/i18n/i18n"
 import type { ResolvedDrawnCard } from "@/lib/records/collection"
 import type { DrawOrdinal } from "@/lib/statistics/types"
+import { ChevronRight } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { capitalizeText, createExcerpt, joinLabels } from "@/lib/utils/text"
 

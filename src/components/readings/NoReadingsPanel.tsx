@@ -1,9 +1,9 @@
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
+import { Plus } from "@/lib/theme/icons"
 
 type NoReadingsPanelProps = { message: string; onCreateReading?: () => void }
 

@@ -96,6 +96,8 @@ export function PagedReadingList({
     <FlashList
       ref={ref}
       data={items}
+      // A tall header may fill the viewport, so that no row has to be mounted with it.
+      overrideProps={{ initialDrawBatchSize: isHeaderTall ? 1 : 6 }}
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

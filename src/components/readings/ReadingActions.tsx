@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native"
-import Pencil from "lucide-react-native/icons/pencil"
-import Trash from "lucide-react-native/icons/trash"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { IconButton } from "@/components/ui/IconButton"
 import type { Reading } from "@/lib/records/types"
+import { Pencil, Trash } from "@/lib/theme/icons"
 
 import { FavoriteButton } from "./FavoriteButton"
 

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import Image from "lucide-react-native/icons/image"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardFan } from "@/components/cards/CardFan"
-import { RecordStateTags } from "@/components/records/RecordStateTags"
-import { InlineIcon } from "@/components/ui/Icon"
+import { hasStateTags, RecordStateTags } from "@/components/records/RecordStateTags"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { describeMatch } from "@/lib/journal/search/excerpt"
@@ -16,10 +14,9 @@ import { resolveReading, type ResolvedDrawnCard } from "@/lib/records/collection
 import { useCollection } from "@/lib/records/context"
 import type { Reading } from "@/lib/records/types"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-import { capitalizeText } from "@/lib/utils/text"
 
-import { FavoriteStar } from "./FavoriteButton"
 import { HighlightedText } from "./HighlightedText"
+import { ReadingRowCaption } from "./ReadingRowCaption"
 
 const NO_TERMS: SearchTerm[] = []
 
@@ -64,24 +61,11 @@ export function ReadingRow({
     >
       <CardFan cards={moveToFront(content.cards, draw ?? match.card)} cardWidth={40} />
       <View className="flex-1 gap-px">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="caption" tone="muted" numberOfLines={1} className="flex-1">
-            {capitalizeText(caption)}
-          </Text>
-          {content.photos.length > 0 && (
-            <View
-              role="img"
-              aria-label={t("common.counts.photoCount", { count: content.photos.length })}
-            >
-              <InlineIcon icon={Image} tone="muted" size={14} />
-            </View>
-          )}
-          {content.isFavorite && (
-            <View role="img" aria-label={t("reading.favorite")}>
-              <FavoriteStar size={14} />
-            </View>
-          )}
-        </View>
+        <ReadingRowCaption
+          text={caption}
+          photoCount={content.photos.length}
+          isFavorite={content.isFavorite}
+        />
         <Text variant="subheading" numberOfLines={3}>
           <HighlightedText text={title} patterns={match.patterns} variant="title" />
         </Text>
@@ -90,7 +74,7 @@ export function ReadingRow({
             <HighlightedText text={excerpt} patterns={match.patterns} variant="body" />
           </Text>
         )}
-        <RecordStateTags record={reading} />
+        {hasStateTags(reading) && <RecordStateTags record={reading} />}
       </View>
     </Surface>
   )

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
 
 import { DecorativeCardFan } from "@/components/cards/CardFan"
 import { EmptyState } from "@/components/ui/EmptyState"
+import { Plus } from "@/lib/theme/icons"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 type ReadingsEmptyStateProps = { title: string; body: string; actionLabel: string }

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import Feather from "lucide-react-native/icons/feather"
-import Moon from "lucide-react-native/icons/moon"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
+import { Feather, Moon } from "@/lib/theme/icons"
 
 type UnavailableReadingProps = { isDormant: boolean }
 

@@ -1,4 +1,3 @@
-import Copy from "lucide-react-native/icons/copy"
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -15,6 +14,7 @@ import {
 } from "@/lib/records/conflicts/queries"
 import type { LiveRecord } from "@/lib/records/types"
 import { isConflictCopy } from "@/lib/records/version"
+import { Copy } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { DifferencePanel } from "./conflicts/DifferencePanel"

@@ -1,10 +1,10 @@
-import Copy from "lucide-react-native/icons/copy"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { useConflictingRecord } from "@/lib/records/conflicts/queries"
 import type { RecordType } from "@/lib/records/types"
+import { Copy } from "@/lib/theme/icons"
 
 import { useOpenRecord } from "./useOpenRecord"
 

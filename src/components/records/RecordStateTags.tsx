@@ -1,13 +1,16 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert"
-import Copy from "lucide-react-native/icons/copy"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Tag } from "@/components/ui/Tag"
 import type { RecordMetadata } from "@/lib/records/types"
 import { isConflictCopy } from "@/lib/records/version"
+import { CloudAlert, Copy } from "@/lib/theme/icons"
 
 type RecordStateTagsProps = { record: RecordMetadata }
+
+export function hasStateTags(record: RecordMetadata): boolean {
+  return isConflictCopy(record) || record.syncState === "failed"
+}
 
 export function RecordStateTags({ record }: RecordStateTagsProps) {
   const { t } = useTranslation()

@@ -1,10 +1,10 @@
-import BellOff from "lucide-react-native/icons/bell-off"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
 import { showActionError } from "@/components/ui/showToast"
 import { useIsNotificationPermissionDenied } from "@/lib/reminders/queries"
 import { useServices } from "@/lib/services"
+import { BellOff } from "@/lib/theme/icons"
 
 type NotificationPermissionNoticeProps = { className?: string }
 

@@ -1,6 +1,3 @@
-import Bell from "lucide-react-native/icons/bell"
-import Clock from "lucide-react-native/icons/clock"
-import Repeat from "lucide-react-native/icons/repeat"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -15,6 +12,7 @@ import { PACES } from "@/lib/records/schemas/profile"
 import { useSetRemindersOn } from "@/lib/reminders/queries"
 import { parseReminderTime } from "@/lib/reminders/schedule"
 import { useSettingsStore } from "@/lib/settings/store"
+import { Bell, Clock, Repeat } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { NotificationPermissionNotice } from "./NotificationPermissionNotice"

@@ -1,11 +1,8 @@
-import Moon from "lucide-react-native/icons/moon"
-import Smartphone from "lucide-react-native/icons/smartphone"
-import Sun from "lucide-react-native/icons/sun"
-import SunMoon from "lucide-react-native/icons/sun-moon"
 import { useTranslation } from "react-i18next"
 
 import { showSaveError } from "@/components/ui/showToast"
 import { APPEARANCES, useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
+import { Moon, Smartphone, Sun, SunMoon } from "@/lib/theme/icons"
 
 import { SelectRow } from "./SelectRow"
 

@@ -1,11 +1,11 @@
 import { useLocales } from "expo-localization"
-import Languages from "lucide-react-native/icons/languages"
 import { useTranslation } from "react-i18next"
 
 import { showSaveError } from "@/components/ui/showToast"
 import { LANGUAGES, resolveLanguage, type Language } from "@/lib/i18n/languages"
 import { useUpdateProfile } from "@/lib/profile/queries"
 import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
+import { Languages } from "@/lib/theme/icons"
 
 import { SelectRow } from "./SelectRow"
 

@@ -1,13 +1,13 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { useState } from "react"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { OptionSheet } from "@/components/ui/OptionSheet"
 
 type SelectRowProps<Value> = {
-  icon: LucideIcon
+  icon: LucideIconData
   label: string
-  options: { value: Value; label: string; description?: string; icon?: LucideIcon }[]
+  options: { value: Value; label: string; description?: string; icon?: LucideIconData }[]
   value: Value
   onChange: (value: Value) => void
 }

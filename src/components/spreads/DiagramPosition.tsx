@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus"
 import { Pressable, View, type ViewStyle } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
@@ -7,6 +6,7 @@ import { Icon } from "@/components/ui/Icon"
 import { getCardRadius } from "@/lib/cards/art/drawing/geometry"
 import type { ResolvedCard } from "@/lib/records/collection"
 import type { DrawnCard } from "@/lib/records/schemas/reading"
+import { Plus } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { NumberBadge, PositionNumber } from "./PositionMarks"

@@ -1,11 +1,11 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { Pressable } from "react-native"
 
 import { InlineIcon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 
 type PanelButtonProps = {
-  icon: LucideIcon
+  icon: LucideIconData
   label: string
   onPress: () => void
   "aria-label"?: string

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native"
 import { isEqual } from "es-toolkit/predicate/isEqual"
-import BookmarkPlus from "lucide-react-native/icons/bookmark-plus"
-import Repeat from "lucide-react-native/icons/repeat"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Chip } from "@/components/ui/Chip"
 import { useSpreads } from "@/lib/spreads/queries"
 import { convertToReadingSpread, type ReadingSpread } from "@/lib/spreads/readingLayout"
+import { BookmarkPlus, Repeat } from "@/lib/theme/icons"
 
 type SpreadActionsProps = { spread: ReadingSpread }
 

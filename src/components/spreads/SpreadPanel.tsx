@@ -1,5 +1,3 @@
-import ZoomIn from "lucide-react-native/icons/zoom-in"
-import ZoomOut from "lucide-react-native/icons/zoom-out"
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
@@ -13,6 +11,7 @@ import {
   type GeometryOptions,
   type SpreadGeometry,
 } from "@/lib/spreads/geometry"
+import { ZoomIn, ZoomOut } from "@/lib/theme/icons"
 import { useContentWidth } from "@/lib/theme/layout"
 
 import { PanelButton } from "./PanelButton"

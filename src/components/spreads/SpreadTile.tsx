@@ -1,5 +1,3 @@
-import Check from "lucide-react-native/icons/check"
-import Pencil from "lucide-react-native/icons/pencil"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
 import Svg, { Path } from "react-native-svg"
@@ -14,6 +12,7 @@ import { computeGeometry, type PositionGeometry } from "@/lib/spreads/geometry"
 import { estimateLineCount } from "@/lib/spreads/labelGeometry"
 import type { ReadingSpread } from "@/lib/spreads/readingLayout"
 import { useColorToken } from "@/lib/theme/colorTokens"
+import { Check, Pencil } from "@/lib/theme/icons"
 import { useContentWidth, useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 

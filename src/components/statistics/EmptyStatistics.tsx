@@ -1,4 +1,3 @@
-import Hourglass from "lucide-react-native/icons/hourglass"
 import { useTranslation } from "react-i18next"
 
 import { ReadingsEmptyState } from "@/components/readings/ReadingsEmptyState"
@@ -7,6 +6,7 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { useUsedLabels } from "@/lib/readings/queries"
 import { useStatistics } from "@/lib/statistics/queries"
 import { type StatisticsFilters, MIN_READING_COUNT } from "@/lib/statistics/types"
+import { Hourglass } from "@/lib/theme/icons"
 
 type EmptyStatisticsProps = {
   filters: Omit<StatisticsFilters, "range">

@@ -1,22 +1,24 @@
-import Hash from "lucide-react-native/icons/hash"
-import UserRound from "lucide-react-native/icons/user-round"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
 import { getQuerentLabel } from "@/lib/readings/labels"
-import { useUsedLabels } from "@/lib/readings/queries"
+import type { UsedLabels } from "@/lib/readings/usedLabels"
+import { Hash, UserRound } from "@/lib/theme/icons"
 
 /** A null `querent` is the user. */
 export type LabelFilters = { querent: string | null; tag: string | null }
 
-type LabelFilterChipsProps = { value: LabelFilters; onChange: (value: LabelFilters) => void }
+type LabelFilterChipsProps = {
+  labels: UsedLabels | undefined
+  value: LabelFilters
+  onChange: (value: LabelFilters) => void
+}
 
 /** Each chip appears once the journal has a value for it. */
-export function LabelFilterChips({ value, onChange }: LabelFilterChipsProps) {
+export function LabelFilterChips({ labels, value, onChange }: LabelFilterChipsProps) {
   const { t } = useTranslation()
-  const { data: labels } = useUsedLabels()
   const [openSheet, setOpenSheet] = useState<keyof LabelFilters | null>(null)
   const { tags = [], querents = [] } = labels ?? {}
 

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import Lock from "lucide-react-native/icons/lock"
 import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { ChipRow } from "@/components/ui/ChipRow"
 import { FREE_RANGE, STATISTICS_RANGES, type StatisticsRange } from "@/lib/statistics/ranges"
+import { Lock } from "@/lib/theme/icons"
 
 type RangeChipsProps = {
   value: StatisticsRange

@@ -8,7 +8,7 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { Text } from "@/components/ui/Text"
 import { useFeatureAccess } from "@/lib/billing/gates"
 import { useDeckSelection } from "@/lib/journal/queries"
-import { useDormantCount, useLatestReadings } from "@/lib/readings/queries"
+import { useDormantCount, useLatestReadings, useUsedLabels } from "@/lib/readings/queries"
 import { useStatistics } from "@/lib/statistics/queries"
 import { FREE_RANGE } from "@/lib/statistics/ranges"
 import { MIN_READING_COUNT } from "@/lib/statistics/types"
@@ -27,9 +27,19 @@ export function StatisticsBrowser() {
   const [labelFilters, setLabelFilters] = useState<LabelFilters>({ querent: null, tag: null })
   const filters = { ...labelFilters, deckKey: deck?.deckKey ?? null }
   const range = hasLongStatisticsRanges ? selectedRange : FREE_RANGE
-  const { data: statistics, isSuccess, isError, refetch } = useStatistics({ ...filters, range })
+  const { data: labels } = useUsedLabels()
+  const {
+    data: statistics,
+    isPending,
+    isSuccess,
+    isError,
+    refetch,
+  } = useStatistics({ ...filters, range })
   const isJournalEmpty = useLatestReadings().data?.isJournalEmpty ?? false
   const { data: dormantCount = 0 } = useDormantCount()
+
+  // Only until the first load ends, so that the chips and the charts appear in one frame.
+  if (isPending) return null
 
   return (
     <>
@@ -42,7 +52,7 @@ export function StatisticsBrowser() {
           />
           <ChipRow>
             <DeckFilterChip value={deck} onChange={setDeck} />
-            <LabelFilterChips value={labelFilters} onChange={setLabelFilters} />
+            <LabelFilterChips labels={labels} value={labelFilters} onChange={setLabelFilters} />
           </ChipRow>
           <View className="flex-row flex-wrap justify-between gap-x-3 pt-1.5">
             {isSuccess && statistics.readingCount > 0 && (

@@ -1,5 +1,6 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { useState } from "react"
+
+import { Ellipsis } from "@/lib/theme/icons"
 
 import type { Action } from "./Button"
 import { IconButton } from "./IconButton"

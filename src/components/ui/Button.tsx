@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { Pressable, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
@@ -29,7 +29,7 @@ type ButtonProps = {
   onPress: () => void
   variant?: keyof typeof VARIANTS
   size?: keyof typeof SIZES
-  icon?: LucideIcon
+  icon?: LucideIconData
   isLoading?: boolean
   isDisabled?: boolean
   className?: string
@@ -40,7 +40,7 @@ type ButtonProps = {
 export type Action = {
   label: string
   onPress: () => void
-  icon?: LucideIcon
+  icon?: LucideIconData
 }
 
 export function Button({

@@ -1,6 +1,6 @@
-import Check from "lucide-react-native/icons/check"
 import { Pressable, View } from "react-native"
 
+import { Check } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { Icon } from "./Icon"

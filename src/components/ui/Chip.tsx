@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { Pressable, View } from "react-native"
 
 import { useScaledWidth } from "@/lib/theme/layout"
@@ -13,8 +13,8 @@ const MAX_WIDTH = 280
 type ChipProps = {
   label: string
   onPress: () => void
-  icon?: LucideIcon
-  trailingIcon?: LucideIcon
+  icon?: LucideIconData
+  trailingIcon?: LucideIconData
   /** "radio" and "checkbox" announce `isSelected`. A button's label has to state its value. */
   role?: "button" | "radio" | "checkbox"
   isSelected?: boolean

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
-import { SectionHeader } from "./SectionHeader"
+import { Text } from "./Text"
 
 type DetailSectionProps = { title: string; children: ReactNode }
 
 export function DetailSection({ title, children }: DetailSectionProps) {
   return (
     <View className="gap-2 pt-1.5">
-      <SectionHeader title={title} />
+      <Text variant="heading" isHeading>
+        {title}
+      </Text>
       {children}
     </View>
   )

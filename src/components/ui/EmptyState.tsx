@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
@@ -17,7 +17,7 @@ type EmptyStateProps = {
   body?: string
   illustration?: ReactNode
   /** Drawn in a badge, for a state that has no `illustration`. */
-  icon?: LucideIcon
+  icon?: LucideIconData
   /** Shown as the screen's primary button. Other buttons go in `children`. */
   action?: Action
   children?: ReactNode

@@ -1,6 +1,7 @@
-import CloudMoon from "lucide-react-native/icons/cloud-moon"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+
+import { CloudMoon } from "@/lib/theme/icons"
 
 import { EmptyState } from "./EmptyState"
 

@@ -1,7 +1,7 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { CircleAlert } from "@/lib/theme/icons"
 import { countCodePoints } from "@/lib/utils/text"
 
 import { InlineIcon } from "./Icon"

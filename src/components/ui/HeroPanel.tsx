@@ -1,18 +1,20 @@
 import { View, type ViewProps } from "react-native"
 
+import { useHueGradient } from "@/lib/theme/colorTokens"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
-import { GradientFill } from "./GradientFill"
 import { StarField } from "./StarField"
 
 /** Dark in both themes: its content takes the tones "onHero", "onHeroMuted" and "gold". */
-export function HeroPanel({ children, className, ...viewProps }: ViewProps) {
+export function HeroPanel({ children, className, style, ...viewProps }: ViewProps) {
+  const backgroundImage = useHueGradient("hero")
+
   return (
     <View
       className={mergeClassNames("overflow-hidden rounded-panel bg-hero-edge p-5", className)}
+      style={[{ backgroundImage }, style]}
       {...viewProps}
     >
-      <GradientFill hue="hero" />
       <StarField />
       {children}
     </View>

@@ -1,26 +1,27 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { View } from "react-native"
 
+import { useHueGradient } from "@/lib/theme/colorTokens"
 import type { Hue } from "@/lib/theme/tokens"
 
-import { GradientFill } from "./GradientFill"
 import { Icon } from "./Icon"
 
 const ICON_SCALE = 0.48
 
 type IconBadgeProps = {
-  icon: LucideIcon
+  icon: LucideIconData
   hue: Hue
   size?: number
 }
 
 export function IconBadge({ icon, hue, size = 44 }: IconBadgeProps) {
+  const backgroundImage = useHueGradient(hue)
+
   return (
     <View
-      className="items-center justify-center overflow-hidden rounded-full"
-      style={{ width: size, height: size }}
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundImage }}
     >
-      <GradientFill hue={hue} />
       <Icon icon={icon} tone="gold" size={Math.round(size * ICON_SCALE)} />
     </View>
   )

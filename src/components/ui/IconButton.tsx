@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { Pressable } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
@@ -9,7 +9,7 @@ import { Icon } from "./Icon"
 const VARIANT_CLASSES = { plain: "", filled: "bg-surface-muted" }
 
 type IconButtonProps = {
-  icon: LucideIcon
+  icon: LucideIconData
   label: string
   onPress: () => void
   variant?: keyof typeof VARIANT_CLASSES

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { fireEvent, render, screen } from "@testing-library/react-native"
 import { Text, View } from "react-native"
 
@@ -11,15 +12,17 @@ function setContentTop(top: number) {
   jest.spyOn(View.prototype, "getBoundingClientRect").mockReturnValue({ top })
 }
 
-async function renderScreen(contentTop: number) {
+async function renderScreen(contentTop: number, tabBarHeight?: number) {
   setContentTop(contentTop)
   await render(
-    <LazyScrollScreen>
-      <Text>Heading</Text>
-      <LazyContent>
-        <Text>Chart</Text>
-      </LazyContent>
-    </LazyScrollScreen>,
+    <BottomTabBarHeightContext value={tabBarHeight}>
+      <LazyScrollScreen>
+        <Text>Heading</Text>
+        <LazyContent>
+          <Text>Chart</Text>
+        </LazyContent>
+      </LazyScrollScreen>
+    </BottomTabBarHeightContext>,
   )
 }
 
@@ -31,6 +34,12 @@ it("mounts content that starts inside the window", async () => {
 
 it("does not mount content below the window", async () => {
   await renderScreen(TOP_BELOW_WINDOW)
+
+  expect(screen.queryByText("Chart")).not.toBeOnTheScreen()
+})
+
+it("does not mount content that starts behind the tab bar", async () => {
+  await renderScreen(TOP_IN_WINDOW, 60)
 
   expect(screen.queryByText("Chart")).not.toBeOnTheScreen()
 })

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import {
   createContext,
   use,
@@ -54,21 +55,22 @@ export function LazyScrollScreen({
   )
 }
 
-/** Mounts its children once they start inside the window, or once its LazyScrollScreen scrolls. */
+/** Mounts its children once they start inside the viewport, or once its LazyScrollScreen scrolls. */
 export function LazyContent({ children }: PropsWithChildren) {
   const hasScrolled = use(HasScrolledContext)
   const { height: windowHeight } = useSafeAreaFrame()
-  const [isInWindow, setIsInWindow] = useState(false)
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0
+  const [isInViewport, setIsInViewport] = useState(false)
   const placeholderRef = useRef<ComponentRef<typeof View>>(null)
 
   function checkPosition() {
     const top = placeholderRef.current?.getBoundingClientRect().top
-    if (top !== undefined && top < windowHeight) setIsInWindow(true)
+    if (top !== undefined && top < windowHeight - tabBarHeight) setIsInViewport(true)
   }
 
   // Runs before the first paint. `onLayout` covers content above that shrinks later.
   useLayoutEffect(checkPosition)
 
-  if (hasScrolled || isInWindow) return children
+  if (hasScrolled || isInViewport) return children
   return <View ref={placeholderRef} onLayout={checkPosition} style={{ height: windowHeight }} />
 }

@@ -1,5 +1,6 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { Pressable } from "react-native"
+
+import { ChevronRight } from "@/lib/theme/icons"
 
 import { InlineIcon } from "./Icon"
 import { ListRowContent, type ListRowContentProps } from "./ListRowContent"

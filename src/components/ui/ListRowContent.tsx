@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
@@ -7,7 +7,7 @@ import { Text } from "./Text"
 
 export type ListRowContentProps = {
   label: string
-  icon?: LucideIcon
+  icon?: LucideIconData
   description?: string
   value?: string
   tone?: "default" | "danger"

@@ -1,10 +1,8 @@
-import type { LucideIcon } from "lucide-react-native"
-import CircleAlert from "lucide-react-native/icons/circle-alert"
-import Info from "lucide-react-native/icons/info"
-import X from "lucide-react-native/icons/x"
+import type { LucideIconData } from "lucide-react-native"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { CircleAlert, Info, X } from "@/lib/theme/icons"
 import { useScaledWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
@@ -31,7 +29,7 @@ type NoticeProps = {
   title?: string
   body?: string
   variant?: keyof typeof VARIANTS
-  icon?: LucideIcon
+  icon?: LucideIconData
   action?: Action
   onDismiss?: () => void
   className?: string

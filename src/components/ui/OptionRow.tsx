@@ -1,8 +1,8 @@
-import type { LucideIcon } from "lucide-react-native"
-import Check from "lucide-react-native/icons/check"
+import type { LucideIconData } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 
+import { Check } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { InlineIcon } from "./Icon"
@@ -11,7 +11,7 @@ import { Text } from "./Text"
 type OptionRowProps = {
   label: string
   description?: string
-  icon?: LucideIcon
+  icon?: LucideIconData
   image?: ReactNode
   isSelected: boolean
   onPress: () => void

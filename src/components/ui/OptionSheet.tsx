@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { View } from "react-native"
 
 import { playSelectionHaptic } from "@/lib/theme/haptics"
@@ -7,7 +7,7 @@ import { OptionRow } from "./OptionRow"
 import { Sheet, type SheetProps } from "./Sheet"
 
 type OptionSheetProps<Value> = SheetProps & {
-  options: readonly { value: Value; label: string; description?: string; icon?: LucideIcon }[]
+  options: readonly { value: Value; label: string; description?: string; icon?: LucideIconData }[]
   value: Value | undefined
   onChange: (value: Value) => void
 }

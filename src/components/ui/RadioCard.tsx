@@ -1,8 +1,8 @@
-import Check from "lucide-react-native/icons/check"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { playSelectionHaptic } from "@/lib/theme/haptics"
+import { Check } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { Icon } from "./Icon"

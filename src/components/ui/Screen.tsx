@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { useBottomInset } from "@/lib/theme/layout"
+import { useBottomInset, useScreenMargin } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { useReportBottomBars } from "./toastInset"
@@ -15,6 +15,7 @@ type ScreenProps = {
   isPadded?: boolean
   /** The height in points of a footer in `children`, which toasts must not cover. */
   footerHeight?: number
+  /** For the padded content. */
   className?: string
 }
 
@@ -26,23 +27,26 @@ export function Screen({
   className,
 }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets()
+  const margin = useScreenMargin()
   const bottomInset = useBottomInset()
   useReportBottomBars(footerHeight)
 
   return (
     <View
-      className="flex-1 items-center bg-background"
+      className="flex-1 bg-background"
       style={{
         paddingTop: top,
-        paddingLeft: left,
-        paddingRight: right,
+        paddingLeft: left + margin,
+        paddingRight: right + margin,
         paddingBottom: isPadded ? bottomInset : 0,
       }}
     >
-      <View className="w-full max-w-content flex-1">
-        {header && <View className="px-5">{header}</View>}
-        <View className={mergeClassNames("flex-1", isPadded && "px-5", className)}>{children}</View>
-      </View>
+      {header && <View className="px-5">{header}</View>}
+      {isPadded ? (
+        <View className={mergeClassNames("flex-1 px-5", className)}>{children}</View>
+      ) : (
+        children
+      )}
     </View>
   )
 }

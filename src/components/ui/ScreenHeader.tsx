@@ -1,8 +1,8 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left"
-import X from "lucide-react-native/icons/x"
 import { useState, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+
+import { ChevronLeft, X } from "@/lib/theme/icons"
 
 import { IconButton } from "./IconButton"
 import { FontScaleLimitContext, MAX_BAR_FONT_SCALE, Text } from "./Text"

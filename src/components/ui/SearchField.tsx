@@ -1,8 +1,7 @@
-import Search from "lucide-react-native/icons/search"
-import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { Search, X } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { InlineIcon } from "./Icon"

@@ -1,6 +1,7 @@
-import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+
+import { X } from "@/lib/theme/icons"
 
 import { IconButton } from "./IconButton"
 import { FontScaleLimitContext, MAX_BAR_FONT_SCALE, Text } from "./Text"

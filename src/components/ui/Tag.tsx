@@ -1,4 +1,4 @@
-import type { LucideIcon } from "lucide-react-native"
+import type { LucideIconData } from "lucide-react-native"
 import { View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
@@ -14,7 +14,7 @@ const TONE_CLASSES = {
 
 type TagProps = {
   label: string
-  icon?: LucideIcon
+  icon?: LucideIconData
   tone?: keyof typeof TONE_CLASSES
   className?: string
 }

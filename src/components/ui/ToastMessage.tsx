@@ -1,8 +1,7 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert"
-import CircleCheck from "lucide-react-native/icons/circle-check"
-import Info from "lucide-react-native/icons/info"
 import { StyleSheet, View } from "react-native"
 import Toast from "react-native-toast-message"
+
+import { CircleAlert, CircleCheck, Info } from "@/lib/theme/icons"
 
 import { Button, type Action } from "./Button"
 import { InlineIcon } from "./Icon"

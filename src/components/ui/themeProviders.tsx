@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from "react"
 import { ScopedTheme } from "uniwind"
 
-import { ColorTableContext, useColorTable } from "@/lib/theme/colorTokens"
+import { ColorResolverContext, useCreateColorResolver } from "@/lib/theme/colorTokens"
 
 /** Gives `useColorToken` the colours of the enclosing theme. */
 export function ColorTableProvider({ children }: PropsWithChildren) {
-  const colorTable = useColorTable()
-  return <ColorTableContext value={colorTable}>{children}</ColorTableContext>
+  const getColor = useCreateColorResolver()
+  return <ColorResolverContext value={getColor}>{children}</ColorResolverContext>
 }
 
 /** Applies the dark theme to class names and to `useColorToken`, whatever the app's theme. */

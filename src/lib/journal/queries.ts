@@ -20,8 +20,8 @@ export function useFilteredReadings(
   )
 }
 
-export function useDeckFilters(options: { enabled: boolean }): UseQueryResult<ResolvedDeck[]> {
-  return useJournalQuery(["deckFilters"], listDeckFilters, options)
+export function useDeckFilters(): UseQueryResult<ResolvedDeck[]> {
+  return useJournalQuery(["deckFilters"], listDeckFilters)
 }
 
 /** The selection follows its deck when that is renamed, deleted or added to the collection. */

@@ -6,34 +6,41 @@ import { COLOR_TOKENS, type ColorToken, type Hue } from "./tokens"
 
 const VARIABLE_NAMES = COLOR_TOKENS.map(token => `--color-${token}`)
 
-type ColorTable = Record<ColorToken, string>
+export type ColorResolver = (token: ColorToken) => string
 
 /** Shares one theme subscription among all icons and card faces. */
-export const ColorTableContext = createContext<ColorTable | null>(null)
+export const ColorResolverContext = createContext<ColorResolver>(getColorToken)
 
-/** The value for ColorTableContext. */
-export function useColorTable(): ColorTable {
-  const values = useCSSVariable(VARIABLE_NAMES)
-  return zipObject(
-    COLOR_TOKENS,
-    values.map(value => String(value ?? "transparent")),
-  )
+/** The value for ColorResolverContext. */
+export function useCreateColorResolver(): ColorResolver {
+  const valuesByToken = zipObject(COLOR_TOKENS, useCSSVariable(VARIABLE_NAMES))
+  return token => String(valuesByToken[token] ?? "transparent")
 }
 
 /**
- * The token's value in the current theme, for a prop that takes no class name. Outside
- * ColorTableContext, a theme change does not render the caller.
+ * Returns a function that gives a token's value in the current theme, for a prop that takes no class
+ * name. Outside ColorResolverContext, a theme change does not render the caller.
  */
+export function useColorResolver(): ColorResolver {
+  return use(ColorResolverContext)
+}
+
 export function useColorToken(token: ColorToken): string {
-  const colorTable = use(ColorTableContext)
-  return colorTable ? colorTable[token] : getColorToken(token)
+  return useColorResolver()(token)
 }
 
 /** A `backgroundImage` value. `geometry` is the size and position in CSS radial-gradient syntax. */
-export function useHueGradient(hue: Hue | "hero", geometry: string): string {
-  const centerColor = useColorToken(`${hue}-center`)
-  const edgeColor = useColorToken(`${hue}-edge`)
-  return `radial-gradient(${geometry}, ${centerColor}, ${edgeColor})`
+export function buildHueGradient(
+  hue: Hue | "hero",
+  geometry: string,
+  getColor: ColorResolver,
+): string {
+  return `radial-gradient(${geometry}, ${getColor(`${hue}-center`)}, ${getColor(`${hue}-edge`)})`
+}
+
+/** The `backgroundImage` of a panel or a badge. */
+export function useHueGradient(hue: Hue | "hero"): string {
+  return buildHueGradient(hue, "ellipse 100% 100% at 50% 10%", useColorResolver())
 }
 
 /** The token's value in the current theme, for code outside React, such as the PDF export. */

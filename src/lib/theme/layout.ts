@@ -29,9 +29,17 @@ export function useBottomInset(): number {
 
 /** The width in points between a screen's left and right padding. */
 export function useContentWidth(): number {
-  const { width } = useSafeAreaFrame()
+  return Math.min(useSafeWidth(), MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING
+}
+
+/** The width in points on each side of a screen's column, in a window that is wider than it. */
+export function useScreenMargin(): number {
+  return Math.max(0, useSafeWidth() - MAX_CONTENT_WIDTH) / 2
+}
+
+function useSafeWidth(): number {
   const { left, right } = useSafeAreaInsets()
-  return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING
+  return useSafeAreaFrame().width - left - right
 }
 
 /** `width` enlarged by the font scale, up to the content width. For a box that holds text. */

@@ -24,6 +24,7 @@ export const COLOR_TOKENS = [
   "on-gold",
   "on-hero",
   "on-hero-muted",
+  "card-frame",
   "moon-outline",
   "switch-thumb",
   "apple-button",

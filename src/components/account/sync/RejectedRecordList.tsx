@@ -1,8 +1,4 @@
 import { groupBy } from "es-toolkit/array/groupBy"
-import BookOpen from "lucide-react-native/icons/book-open"
-import Layers from "lucide-react-native/icons/layers"
-import LayoutGrid from "lucide-react-native/icons/layout-grid"
-import RectangleVertical from "lucide-react-native/icons/rectangle-vertical"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -14,6 +10,7 @@ import { Notice } from "@/components/ui/Notice"
 import { useRejectedRecords } from "@/lib/account/sync/queries"
 import { getReadingTitle } from "@/lib/readings/labels"
 import type { LiveRecord } from "@/lib/records/types"
+import { BookOpen, Layers, LayoutGrid, RectangleVertical } from "@/lib/theme/icons"
 
 const ICONS = { reading: BookOpen, deck: Layers, deckCard: RectangleVertical, spread: LayoutGrid }
 

@@ -1,4 +1,3 @@
-import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -9,6 +8,7 @@ import { Icon } from "@/components/ui/Icon"
 import { ProgressBar } from "@/components/ui/ProgressBar"
 import { Text } from "@/components/ui/Text"
 import { useRequestSync } from "@/lib/account/sync/queries"
+import { RefreshCw } from "@/lib/theme/icons"
 
 import { useSyncDescription } from "./useSyncDescription"
 

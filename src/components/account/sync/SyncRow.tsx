@@ -1,7 +1,7 @@
-import Cloud from "lucide-react-native/icons/cloud"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
+import { Cloud } from "@/lib/theme/icons"
 
 import { useSyncDescription } from "./useSyncDescription"
 

@@ -1,22 +1,24 @@
 import dayjs from "dayjs"
-import type { LucideIcon } from "lucide-react-native"
-import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up"
-import CloudAlert from "lucide-react-native/icons/cloud-alert"
-import CloudCheck from "lucide-react-native/icons/cloud-check"
-import CloudCog from "lucide-react-native/icons/cloud-cog"
-import CloudOff from "lucide-react-native/icons/cloud-off"
-import CloudSync from "lucide-react-native/icons/cloud-sync"
-import CloudUpload from "lucide-react-native/icons/cloud-upload"
-import Images from "lucide-react-native/icons/images"
+import type { LucideIconData } from "lucide-react-native"
 import { useTranslation } from "react-i18next"
 
 import type { SyncOverview } from "@/lib/account/sync/overview"
 import { useSyncOverview } from "@/lib/account/sync/queries"
 import type { SyncProgress } from "@/lib/account/sync/types"
+import {
+  CircleArrowUp,
+  CloudAlert,
+  CloudCheck,
+  CloudCog,
+  CloudOff,
+  CloudSync,
+  CloudUpload,
+  Images,
+} from "@/lib/theme/icons"
 import { useNow } from "@/lib/time/useCurrentDate"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
-const ICONS: Record<SyncOverview["kind"], LucideIcon> = {
+const ICONS: Record<SyncOverview["kind"], LucideIconData> = {
   synced: CloudCheck,
   syncing: CloudSync,
   pending: CloudUpload,
@@ -40,7 +42,7 @@ type SyncDetails = {
 }
 
 type SyncDescription = SyncDetails &
-  Pick<SyncOverview, "kind"> & { icon: LucideIcon; title: string }
+  Pick<SyncOverview, "kind"> & { icon: LucideIconData; title: string }
 
 /** The state of sync in the user's words. Null until it has loaded. */
 export function useSyncDescription(): SyncDescription | null {

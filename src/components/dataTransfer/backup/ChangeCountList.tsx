@@ -1,11 +1,9 @@
-import Copy from "lucide-react-native/icons/copy"
-import Plus from "lucide-react-native/icons/plus"
-import RefreshCw from "lucide-react-native/icons/refresh-cw"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import type { ChangeCounts } from "@/lib/dataTransfer/backup/planRestore"
+import { Copy, Plus, RefreshCw } from "@/lib/theme/icons"
 
 const ROWS = [
   { kind: "new", icon: Plus },

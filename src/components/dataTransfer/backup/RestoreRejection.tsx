@@ -1,9 +1,9 @@
-import FileArchive from "lucide-react-native/icons/file-archive"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
 import { BackupError } from "@/lib/dataTransfer/BackupError"
+import { FileArchive } from "@/lib/theme/icons"
 
 import { TaskLayout } from "../TaskLayout"
 

@@ -1,11 +1,10 @@
-import Check from "lucide-react-native/icons/check"
-import Feather from "lucide-react-native/icons/feather"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
 import type { RestoreOutcome } from "@/lib/dataTransfer/backup/queries"
+import { Check, Feather } from "@/lib/theme/icons"
 
 import { DormantImportNotice } from "../DormantImportNotice"
 import { MissingPhotosNotice } from "../MissingPhotosNotice"

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
@@ -7,6 +6,7 @@ import { Notice } from "@/components/ui/Notice"
 import { countRecords } from "@/lib/dataTransfer/backup/contentCounts"
 import { useChangeCounts } from "@/lib/dataTransfer/backup/queries"
 import type { ValidatedBackup } from "@/lib/dataTransfer/backup/validateBackup"
+import { Check } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { TaskLayout } from "../TaskLayout"

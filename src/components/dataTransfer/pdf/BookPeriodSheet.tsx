@@ -1,11 +1,10 @@
-import Book from "lucide-react-native/icons/book"
-import LibraryBig from "lucide-react-native/icons/library-big"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
 import { Sheet } from "@/components/ui/Sheet"
 import type { BookPeriod } from "@/lib/dataTransfer/pdf/parts"
+import { Book, LibraryBig } from "@/lib/theme/icons"
 
 type BookPeriodSheetProps = {
   periods: BookPeriod[]

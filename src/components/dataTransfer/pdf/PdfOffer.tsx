@@ -1,4 +1,3 @@
-import BookOpen from "lucide-react-native/icons/book-open"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -8,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState"
 import { ErrorState } from "@/components/ui/ErrorState"
 import type { BookPeriod } from "@/lib/dataTransfer/pdf/parts"
 import { useBookPeriods } from "@/lib/dataTransfer/pdf/queries"
+import { BookOpen } from "@/lib/theme/icons"
 
 import { BookPeriodSheet } from "./BookPeriodSheet"
 import { CoverPreview } from "./CoverPreview"

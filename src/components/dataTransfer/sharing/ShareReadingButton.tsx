@@ -1,4 +1,3 @@
-import Share from "lucide-react-native/icons/share"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -10,6 +9,7 @@ import { useShareFile, type ExportedFile } from "@/lib/dataTransfer/exportedFile
 import { useCreateReadingPdf } from "@/lib/dataTransfer/pdf/queries"
 import { useShareReadingText } from "@/lib/dataTransfer/sharing/queries"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { Share } from "@/lib/theme/icons"
 
 import { ShareReadingSheet } from "./ShareReadingSheet"
 

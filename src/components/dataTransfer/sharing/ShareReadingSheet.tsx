@@ -1,6 +1,4 @@
 import { xor } from "es-toolkit/array/xor"
-import FileText from "lucide-react-native/icons/file-text"
-import MessageSquareText from "lucide-react-native/icons/message-square-text"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -15,6 +13,7 @@ import {
   type PrivateField,
 } from "@/lib/dataTransfer/sharing/privateFields"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
+import { FileText, MessageSquareText } from "@/lib/theme/icons"
 
 const LABEL_KEYS = {
   cardNotes: "exporting.reading.cardNotes",

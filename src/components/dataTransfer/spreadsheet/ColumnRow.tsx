@@ -1,4 +1,3 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable } from "react-native"
@@ -12,6 +11,7 @@ import {
   type ColumnField,
   type MappedColumn,
 } from "@/lib/dataTransfer/spreadsheet/format/types"
+import { ChevronRight } from "@/lib/theme/icons"
 import { createExcerpt } from "@/lib/utils/text"
 
 import { COLUMN_FIELD_ICONS } from "./columnFieldIcons"

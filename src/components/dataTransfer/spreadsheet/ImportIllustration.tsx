@@ -1,4 +1,3 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -6,6 +5,7 @@ import { CardFan } from "@/components/cards/CardFan"
 import { HeroPanel } from "@/components/ui/HeroPanel"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
+import { ArrowDown } from "@/lib/theme/icons"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
 const EXAMPLE_CARDS = [

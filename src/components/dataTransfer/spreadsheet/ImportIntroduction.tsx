@@ -1,10 +1,10 @@
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
 import { EmptyState } from "@/components/ui/EmptyState"
 import { Notice } from "@/components/ui/Notice"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { FileSpreadsheet } from "@/lib/theme/icons"
 
 import { ImportHeader } from "./ImportHeader"
 import { ImportIllustration } from "./ImportIllustration"

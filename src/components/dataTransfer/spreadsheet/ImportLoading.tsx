@@ -1,10 +1,10 @@
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useTranslation } from "react-i18next"
 import Animated, { FadeIn } from "react-native-reanimated"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ProgressBar } from "@/components/ui/ProgressBar"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
+import { FileSpreadsheet } from "@/lib/theme/icons"
 
 import { ImportHeader } from "./ImportHeader"
 

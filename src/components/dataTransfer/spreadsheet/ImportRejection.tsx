@@ -1,4 +1,3 @@
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
@@ -9,6 +8,7 @@ import {
   MAX_FILE_MEGABYTES,
   MAX_ROW_COUNT,
 } from "@/lib/dataTransfer/spreadsheet/format/types"
+import { FileSpreadsheet } from "@/lib/theme/icons"
 
 import { ImportHeader } from "./ImportHeader"
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Undo2 from "lucide-react-native/icons/undo-2"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
@@ -10,6 +9,7 @@ import { showToast } from "@/components/ui/showToast"
 import type { ImportedVersion } from "@/lib/dataTransfer/spreadsheet/format/types"
 import type { ImportPreview } from "@/lib/dataTransfer/spreadsheet/preview"
 import { useUndoImport } from "@/lib/dataTransfer/spreadsheet/queries"
+import { Undo2 } from "@/lib/theme/icons"
 
 import { DormantImportNotice } from "../DormantImportNotice"
 import { ImportedCardFan } from "./ImportedCardFan"

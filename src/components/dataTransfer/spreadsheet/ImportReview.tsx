@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
 import { xor } from "es-toolkit/array/xor"
-import FolderOpen from "lucide-react-native/icons/folder-open"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -20,6 +19,7 @@ import {
   type ReadingUpdate,
   type ImportPreview,
 } from "@/lib/dataTransfer/spreadsheet/preview"
+import { FolderOpen } from "@/lib/theme/icons"
 import { SCREEN_PADDING } from "@/lib/theme/layout"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"

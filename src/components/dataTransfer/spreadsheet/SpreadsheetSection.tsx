@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native"
-import FileInput from "lucide-react-native/icons/file-input"
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useTranslation } from "react-i18next"
 
 import { ListRow } from "@/components/ui/ListRow"
 import { ListSection } from "@/components/ui/ListSection"
+import { FileInput, FileSpreadsheet } from "@/lib/theme/icons"
 
 type SpreadsheetSectionProps = { onExport: () => void }
 

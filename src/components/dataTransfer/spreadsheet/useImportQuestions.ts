@@ -1,10 +1,9 @@
 import { range } from "es-toolkit/math/range"
-import type { LucideIcon } from "lucide-react-native"
-import CalendarDays from "lucide-react-native/icons/calendar-days"
-import Rows3 from "lucide-react-native/icons/rows-3"
+import type { LucideIconData } from "lucide-react-native"
 import { useTranslation } from "react-i18next"
 
 import type { ParseResult } from "@/lib/dataTransfer/spreadsheet/format/types"
+import { CalendarDays, Rows3 } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 const YEAR_OPTION_COUNT = 24
@@ -13,7 +12,7 @@ const ROW_LAYOUTS = ["rowPerCard", "rowPerReading"] as const
 type ImportQuestion = {
   /** The key in `ImportChoices` that takes an option's `value`. */
   choice: NonNullable<ParseResult["missingChoice"]>
-  icon: LucideIcon
+  icon: LucideIconData
   title: string
   body: string
   /** Names the setting once the question is answered. */

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -7,6 +6,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Tag } from "@/components/ui/Tag"
 import { Text } from "@/components/ui/Text"
 import type { CardListPreview } from "@/lib/decks/cards/cardList"
+import { Check } from "@/lib/theme/icons"
 
 /** The preview of a pasted list of card names. */
 export function CardListPanel({ newNames, knownNames }: Omit<CardListPreview, "issue">) {

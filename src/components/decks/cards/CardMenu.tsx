@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Layers from "lucide-react-native/icons/layers"
-import TextCursorInput from "lucide-react-native/icons/text-cursor-input"
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -11,6 +8,7 @@ import { showActionError } from "@/components/ui/showToast"
 import { useRemovableEntries } from "@/lib/decks/cards/queries"
 import type { ResolvedCard } from "@/lib/records/collection"
 import { pickDeckReference } from "@/lib/records/deckIdentity"
+import { Layers, TextCursorInput, Trash } from "@/lib/theme/icons"
 
 import { RenameCardDialog } from "./RenameCardDialog"
 

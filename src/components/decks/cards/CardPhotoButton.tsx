@@ -1,7 +1,3 @@
-import Camera from "lucide-react-native/icons/camera"
-import Crop from "lucide-react-native/icons/crop"
-import ImageOff from "lucide-react-native/icons/image-off"
-import ImagePlus from "lucide-react-native/icons/image-plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
@@ -18,6 +14,7 @@ import { useOpenCropScreen } from "@/lib/photos/useCardPhotoPicker"
 import type { ResolvedCard } from "@/lib/records/collection"
 import type { Photo } from "@/lib/records/schemas/fields"
 import type { PhotoSource } from "@/lib/services"
+import { Camera, Crop, ImageOff, ImagePlus } from "@/lib/theme/icons"
 
 const COLUMN_COUNT = 3
 

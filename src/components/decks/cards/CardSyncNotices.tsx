@@ -1,4 +1,3 @@
-import Copy from "lucide-react-native/icons/copy"
 import { useTranslation } from "react-i18next"
 
 import { RejectionNotice } from "@/components/records/RecordSyncNotices"
@@ -7,6 +6,7 @@ import { showActionError } from "@/components/ui/showToast"
 import { useCardEntries } from "@/lib/decks/cards/queries"
 import { useKeepConflictCopy } from "@/lib/records/conflicts/queries"
 import { isConflictCopy } from "@/lib/records/version"
+import { Copy } from "@/lib/theme/icons"
 
 type CardSyncNoticesProps = { identity: string }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Feather from "lucide-react-native/icons/feather"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -14,6 +13,7 @@ import { findCardMeaning } from "@/lib/cards/cardMeanings"
 import type { CatalogCard } from "@/lib/cards/catalog/catalogCards"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { pickCardReference, type CardReference } from "@/lib/records/cardIdentity"
+import { Feather } from "@/lib/theme/icons"
 
 /** In characters. A longer text is easier to read in the body font. */
 const MAX_QUOTE_LENGTH = 320

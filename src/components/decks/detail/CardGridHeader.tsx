@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import ListPlus from "lucide-react-native/icons/list-plus"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -8,6 +7,7 @@ import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
 import type { KnownCard } from "@/lib/decks/cards/queries"
 import { pickDeckReference, type ResolvedDeck } from "@/lib/records/deckIdentity"
+import { ListPlus } from "@/lib/theme/icons"
 
 type CardGridHeaderProps = {
   deck: ResolvedDeck

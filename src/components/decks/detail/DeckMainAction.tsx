@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import PackageCheck from "lucide-react-native/icons/package-check"
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
 import { Button } from "@/components/ui/Button"
@@ -9,6 +7,7 @@ import { useAcquireDeck, useDeckAccess } from "@/lib/decks/queries"
 import type { ResolvedDeck } from "@/lib/records/deckIdentity"
 import type { Deck } from "@/lib/records/types"
 import { playSuccessHaptic } from "@/lib/theme/haptics"
+import { PackageCheck, Plus } from "@/lib/theme/icons"
 
 type DeckMainActionProps = { deck: ResolvedDeck; record: Deck | undefined }
 

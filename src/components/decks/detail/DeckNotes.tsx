@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import Banknote from "lucide-react-native/icons/banknote"
-import ExternalLink from "lucide-react-native/icons/external-link"
-import Pencil from "lucide-react-native/icons/pencil"
 import { useTranslation } from "react-i18next"
 import { Linking, View } from "react-native"
 
@@ -14,6 +11,7 @@ import { showToast } from "@/components/ui/showToast"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import type { Deck } from "@/lib/records/types"
+import { Banknote, ExternalLink, Pencil } from "@/lib/theme/icons"
 
 const HTTP_HOST = /^https?:\/\/(?:[^/\\?#]*@)?(?:www\.)?([^/\\?#]+)/i
 

@@ -1,5 +1,3 @@
-import PackageCheck from "lucide-react-native/icons/package-check"
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -16,6 +14,7 @@ import { useDeckForm } from "@/lib/decks/useDeckForm"
 import type { DraftSession } from "@/lib/records/drafts/types"
 import { MAX_DECK_NOTES_LENGTH } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
+import { PackageCheck, Trash } from "@/lib/theme/icons"
 
 import { CardCountField } from "./CardCountField"
 import { CardSystemFields } from "./CardSystemFields"

@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -11,6 +10,7 @@ import { getTermName } from "@/lib/cards/vocabulary/cardNames"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
 import { useLanguage } from "@/lib/i18n/i18n"
 import { MAX_SUIT_NAME_LENGTH } from "@/lib/records/schemas/deck"
+import { Plus } from "@/lib/theme/icons"
 import { useScaledWidth } from "@/lib/theme/layout"
 
 import { FieldGroup } from "./FieldGroup"

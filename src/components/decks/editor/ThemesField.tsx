@@ -1,5 +1,3 @@
-import Plus from "lucide-react-native/icons/plus"
-import X from "lucide-react-native/icons/x"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -9,6 +7,7 @@ import { ControlledTextField } from "@/components/ui/ControlledTextField"
 import { mergeThemes } from "@/lib/decks/form"
 import type { DeckForm } from "@/lib/decks/useDeckForm"
 import { MAX_THEME_COUNT, MAX_THEME_LENGTH } from "@/lib/records/schemas/deck"
+import { Plus, X } from "@/lib/theme/icons"
 
 import { FieldGroup } from "./FieldGroup"
 

@@ -1,4 +1,3 @@
-import Shuffle from "lucide-react-native/icons/shuffle"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -15,6 +14,7 @@ import {
   type CardCategory,
 } from "@/lib/editor/cardPicker/categories"
 import type { SuggestionContext } from "@/lib/editor/cardPicker/context"
+import { Shuffle } from "@/lib/theme/icons"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { SuggestionList, type SuggestionListProps } from "./SuggestionList"

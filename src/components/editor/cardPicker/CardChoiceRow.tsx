@@ -1,4 +1,3 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
@@ -6,6 +5,7 @@ import { Pressable, View } from "react-native"
 import { Icon } from "@/components/ui/Icon"
 import { Text } from "@/components/ui/Text"
 import type { PickerCard } from "@/lib/editor/cardPicker/context"
+import { ArrowDown } from "@/lib/theme/icons"
 
 /** In points. */
 export const ROW_FACE_WIDTH = 38

@@ -1,4 +1,3 @@
-import Layers from "lucide-react-native/icons/layers"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -19,6 +18,7 @@ import {
 import { useSuggestionContext } from "@/lib/editor/cardPicker/queries"
 import type { CardPickerControls } from "@/lib/editor/cardPicker/useCardPicker"
 import type { DeckReference } from "@/lib/records/deckIdentity"
+import { Layers } from "@/lib/theme/icons"
 
 import { AddFreeTextRow } from "./AddFreeTextRow"
 import { CardBrowser } from "./CardBrowser"

@@ -1,8 +1,5 @@
 import { sortBy } from "es-toolkit/array/sortBy"
 import { uniqBy } from "es-toolkit/array/uniqBy"
-import Ban from "lucide-react-native/icons/ban"
-import PencilLine from "lucide-react-native/icons/pencil-line"
-import Plus from "lucide-react-native/icons/plus"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -26,6 +23,7 @@ import {
   type ResolvedDeck,
 } from "@/lib/records/deckIdentity"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
+import { Ban, PencilLine, Plus } from "@/lib/theme/icons"
 
 import { DeckNameDialog } from "./DeckNameDialog"
 

@@ -1,9 +1,3 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down"
-import ArrowLeft from "lucide-react-native/icons/arrow-left"
-import ArrowRight from "lucide-react-native/icons/arrow-right"
-import PencilLine from "lucide-react-native/icons/pencil-line"
-import Replace from "lucide-react-native/icons/replace"
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -21,6 +15,7 @@ import { findCard, getPositionLabel, getPositionTitle, listOrders } from "@/lib/
 import { isValidPosition } from "@/lib/editor/schema"
 import { MAX_LABEL_LENGTH } from "@/lib/records/schemas/reading"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
+import { ArrowDown, ArrowLeft, ArrowRight, PencilLine, Replace, Trash } from "@/lib/theme/icons"
 
 import { CardSummary } from "./CardSummary"
 import { SheetScrollView } from "../cardPicker/SheetScrollView"

@@ -1,4 +1,3 @@
-import Layers from "lucide-react-native/icons/layers"
 import { View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
@@ -10,6 +9,7 @@ import { useLanguage } from "@/lib/i18n/i18n"
 import { resolveDrawnCard } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
 import type { DeckReference } from "@/lib/records/deckIdentity"
+import { Layers } from "@/lib/theme/icons"
 import { capitalizeText } from "@/lib/utils/text"
 
 type CardSummaryProps = { card: CardView; readingDeck: DeckReference }

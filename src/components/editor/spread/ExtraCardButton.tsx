@@ -1,8 +1,3 @@
-import Layers2 from "lucide-react-native/icons/layers-2"
-import LayoutGrid from "lucide-react-native/icons/layout-grid"
-import Lightbulb from "lucide-react-native/icons/lightbulb"
-import Plus from "lucide-react-native/icons/plus"
-import Sparkles from "lucide-react-native/icons/sparkles"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -14,6 +9,7 @@ import { Sheet } from "@/components/ui/Sheet"
 import type { CardTarget } from "@/lib/editor/pickerState"
 import { getNewExtraOrder, getNewPositionOrder } from "@/lib/editor/positions"
 import type { SpreadView } from "@/lib/editor/schema"
+import { Layers2, LayoutGrid, Lightbulb, Plus, Sparkles } from "@/lib/theme/icons"
 import { createExcerpt } from "@/lib/utils/text"
 
 /** Keeps "Clarifier for …" within MAX_LABEL_LENGTH in every language. */

@@ -1,6 +1,3 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
-import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -18,6 +15,7 @@ import { updateSpread, useReadingForm } from "@/lib/editor/context"
 import { updateCard } from "@/lib/editor/placement"
 import { isValidCardNote } from "@/lib/editor/schema"
 import { MAX_CARD_NOTE_LENGTH } from "@/lib/records/schemas/reading"
+import { ChevronLeft, ChevronRight, Ellipsis } from "@/lib/theme/icons"
 import { joinLabels } from "@/lib/utils/text"
 
 type SelectedCardProps = {

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/Text"
 import { getReadingTypeLabel } from "@/lib/readings/labels"
 import { estimateLineCount } from "@/lib/spreads/labelGeometry"
 import type { ReadingSpread } from "@/lib/spreads/readingLayout"
+import { ChevronDown } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import type { EditorNavigation } from "@/navigation/routes"

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import Lock from "lucide-react-native/icons/lock"
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { countActiveFilters } from "@/lib/journal/filters"
+import { Lock, SlidersHorizontal } from "@/lib/theme/icons"
 import { joinLabels } from "@/lib/utils/text"
 
 import { FiltersSheet, type FiltersSheetProps } from "./FiltersSheet"

@@ -1,5 +1,3 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days"
-import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -7,6 +5,7 @@ import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { Text } from "@/components/ui/Text"
 import type { AdvancedFilters } from "@/lib/journal/filters"
+import { CalendarDays, X } from "@/lib/theme/icons"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 const DATE_BOUNDS = ["startDate", "endDate"] as const

@@ -1,4 +1,3 @@
-import Layers from "lucide-react-native/icons/layers"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -6,6 +5,7 @@ import { Chip } from "@/components/ui/Chip"
 import { OptionSheet } from "@/components/ui/OptionSheet"
 import { useDeckFilters } from "@/lib/journal/queries"
 import type { ResolvedDeck, DeckReference } from "@/lib/records/deckIdentity"
+import { Layers } from "@/lib/theme/icons"
 
 type DeckFilterChipProps = {
   value: ResolvedDeck | null
@@ -15,17 +15,6 @@ type DeckFilterChipProps = {
 export function DeckFilterChip({ value, onChange }: DeckFilterChipProps) {
   const { t } = useTranslation()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const { data: filters = [], isPending } = useDeckFilters({ enabled: isSheetOpen })
-  const selectedKey = value?.deckKey ?? null
-  const options = filters.map(filter => ({
-    value: filter.deckKey,
-    label: filter.deckNameText ?? "",
-    description: filter.isInCollection ? undefined : t("journal.deckFilter.notInCollection"),
-  }))
-
-  function findFilter(key: string | null): DeckReference | null {
-    return filters.find(filter => filter.deckKey === key) ?? null
-  }
 
   return (
     <>
@@ -35,14 +24,33 @@ export function DeckFilterChip({ value, onChange }: DeckFilterChipProps) {
         isSelected={value !== null}
         onPress={() => setIsSheetOpen(true)}
       />
-      <OptionSheet
-        isOpen={isSheetOpen && !isPending}
-        onClose={() => setIsSheetOpen(false)}
-        title={t("journal.deckFilter.title")}
-        options={[{ value: null, label: t("journal.deckFilter.all") }, ...options]}
-        value={selectedKey}
-        onChange={key => onChange(findFilter(key))}
-      />
+      {isSheetOpen && (
+        <DeckFilterSheet value={value} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
+  )
+}
+
+type DeckFilterSheetProps = DeckFilterChipProps & { onClose: () => void }
+
+function DeckFilterSheet({ value, onChange, onClose }: DeckFilterSheetProps) {
+  const { t } = useTranslation()
+  const { data: filters = [], isPending } = useDeckFilters()
+
+  const options = filters.map(filter => ({
+    value: filter.deckKey,
+    label: filter.deckNameText ?? "",
+    description: filter.isInCollection ? undefined : t("journal.deckFilter.notInCollection"),
+  }))
+
+  return (
+    <OptionSheet
+      isOpen={!isPending}
+      onClose={onClose}
+      title={t("journal.deckFilter.title")}
+      options={[{ value: null, label: t("journal.deckFilter.all") }, ...options]}
+      value={value?.deckKey ?? null}
+      onChange={key => onChange(filters.find(filter => filter.deckKey === key) ?? null)}
+    />
   )
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
 import { FlashList } from "@shopify/flash-list"
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -12,6 +11,7 @@ import { useDeckAccess } from "@/lib/decks/queries"
 import type { Deletion } from "@/lib/journal/recentlyDeleted/deletions"
 import { useRestoreRecords } from "@/lib/journal/recentlyDeleted/queries"
 import { useCollection } from "@/lib/records/context"
+import { Trash } from "@/lib/theme/icons"
 import { useListContentStyle } from "@/lib/theme/layout"
 
 import { DeletionRow } from "./DeletionRow"

@@ -1,5 +1,3 @@
-import LayoutGrid from "lucide-react-native/icons/layout-grid"
-import Moon from "lucide-react-native/icons/moon"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
@@ -14,6 +12,7 @@ import type { Deletion } from "@/lib/journal/recentlyDeleted/deletions"
 import { getReadingTitle } from "@/lib/readings/labels"
 import { resolveCard, resolveReading } from "@/lib/records/collection"
 import { useCollection } from "@/lib/records/context"
+import { LayoutGrid, Moon } from "@/lib/theme/icons"
 import { getRecordedTime } from "@/lib/time/localTime"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 import { joinLabels } from "@/lib/utils/text"

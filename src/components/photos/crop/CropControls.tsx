@@ -1,17 +1,19 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down"
-import ArrowLeft from "lucide-react-native/icons/arrow-left"
-import ArrowRight from "lucide-react-native/icons/arrow-right"
-import ArrowUp from "lucide-react-native/icons/arrow-up"
-import RotateCcw from "lucide-react-native/icons/rotate-ccw"
-import RotateCw from "lucide-react-native/icons/rotate-cw"
-import RotateCwSquare from "lucide-react-native/icons/rotate-cw-square"
-import ZoomIn from "lucide-react-native/icons/zoom-in"
-import ZoomOut from "lucide-react-native/icons/zoom-out"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { IconButton } from "@/components/ui/IconButton"
 import type { CropChange } from "@/lib/photos/crop"
+import {
+  ArrowDown,
+  ArrowLeft,
+  ArrowRight,
+  ArrowUp,
+  RotateCcw,
+  RotateCw,
+  RotateCwSquare,
+  ZoomIn,
+  ZoomOut,
+} from "@/lib/theme/icons"
 
 /** In frame widths. */
 const MOVE_STEP = 0.06

@@ -7,11 +7,11 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import Svg, { Path } from "react-native-svg"
 
 import { CARD_HEIGHT, CARD_WIDTH, getCardRadius } from "@/lib/cards/art/drawing/geometry"
-import { buildRectanglePath } from "@/lib/cards/art/drawing/paths"
 import { useCropGesture } from "@/lib/photos/useCropGesture"
 import { fitSize, type Size } from "@/lib/photos/zoom"
 import type { CropRegion } from "@/lib/services"
 import { useColorToken } from "@/lib/theme/colorTokens"
+import { buildRectanglePath } from "@/lib/theme/paths"
 
 /** The frame's largest size as fractions of the viewport. The rest shows the neighbouring cards. */
 const FRAME_RATIOS = { width: 0.6, height: 0.86 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import PencilLine from "lucide-react-native/icons/pencil-line"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -7,6 +6,7 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/Button"
 import { Chip } from "@/components/ui/Chip"
 import type { Reading } from "@/lib/records/types"
+import { PencilLine } from "@/lib/theme/icons"
 
 import { RescheduleSheet } from "../RescheduleSheet"
 import { PromptPanel } from "./PromptPanel"

@@ -1,10 +1,10 @@
-import History from "lucide-react-native/icons/history"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 
 import { IconBadge } from "@/components/ui/IconBadge"
 import { Text } from "@/components/ui/Text"
 import type { Reading } from "@/lib/records/types"
+import { History } from "@/lib/theme/icons"
 
 import { ReadingList } from "../ReadingList"
 

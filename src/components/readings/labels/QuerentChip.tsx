@@ -1,4 +1,3 @@
-import UserRound from "lucide-react-native/icons/user-round"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -12,6 +11,7 @@ import { getQuerentLabel } from "@/lib/readings/labels"
 import { useUsedLabels } from "@/lib/readings/queries"
 import { suggestLabels } from "@/lib/readings/tags"
 import { MAX_QUERENT_LENGTH, readingContentSchema } from "@/lib/records/schemas/reading"
+import { UserRound } from "@/lib/theme/icons"
 
 const querentSchema = readingContentSchema.shape.querent
 

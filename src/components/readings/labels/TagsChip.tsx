@@ -1,6 +1,4 @@
 import { without } from "es-toolkit/array/without"
-import Hash from "lucide-react-native/icons/hash"
-import X from "lucide-react-native/icons/x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -13,6 +11,7 @@ import { TextField } from "@/components/ui/TextField"
 import { useUsedLabels } from "@/lib/readings/queries"
 import { mergeTags, suggestLabels } from "@/lib/readings/tags"
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH, readingContentSchema } from "@/lib/records/schemas/reading"
+import { Hash, X } from "@/lib/theme/icons"
 
 type TagsChipProps = { value: string[]; onChange: (tags: string[]) => void }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import BookDashed from "lucide-react-native/icons/book-dashed"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -11,6 +10,7 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useDraftSession } from "@/lib/records/drafts/queries"
 import type { DraftRequest } from "@/lib/records/drafts/sessions"
 import type { DraftSession, EditableRecord } from "@/lib/records/drafts/types"
+import { BookDashed } from "@/lib/theme/icons"
 
 type DraftGateProps<EditedRecord extends EditableRecord, Values> = DraftRequest<
   EditedRecord,

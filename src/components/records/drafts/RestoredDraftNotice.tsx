@@ -1,8 +1,8 @@
-import NotebookPen from "lucide-react-native/icons/notebook-pen"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 import { Notice } from "@/components/ui/Notice"
+import { NotebookPen } from "@/lib/theme/icons"
 
 export function RestoredDraftNotice() {
   const { t } = useTranslation()

@@ -1,10 +1,10 @@
-import LockKeyhole from "lucide-react-native/icons/lock-keyhole"
 import { useTranslation } from "react-i18next"
 
 import { showToast } from "@/components/ui/showToast"
 import { SwitchRow } from "@/components/ui/SwitchRow"
 import { useAuthenticateOwner, useIsAppLockAvailable } from "@/lib/settings/appLock/queries"
 import { useSettingsStore, useUpdateSettings } from "@/lib/settings/store"
+import { LockKeyhole } from "@/lib/theme/icons"
 
 export function AppLockRow() {
   const { t } = useTranslation()

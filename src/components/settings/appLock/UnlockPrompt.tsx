@@ -1,4 +1,3 @@
-import LockKeyholeOpen from "lucide-react-native/icons/lock-keyhole-open"
 import { useEffect, useEffectEvent } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/Button"
 import { Text } from "@/components/ui/Text"
 import { DarkThemeProvider } from "@/components/ui/themeProviders"
 import { useAuthenticateOwner } from "@/lib/settings/appLock/queries"
+import { LockKeyholeOpen } from "@/lib/theme/icons"
 import { useScaledWidth } from "@/lib/theme/layout"
 
 /** In points, at font scale 1. */

@@ -1,10 +1,3 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down"
-import ArrowLeft from "lucide-react-native/icons/arrow-left"
-import ArrowRight from "lucide-react-native/icons/arrow-right"
-import ArrowUp from "lucide-react-native/icons/arrow-up"
-import Plus from "lucide-react-native/icons/plus"
-import RectangleHorizontal from "lucide-react-native/icons/rectangle-horizontal"
-import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 import { AccessibilityInfo, View } from "react-native"
 
@@ -25,6 +18,15 @@ import {
   type SpreadDesign,
 } from "@/lib/spreads/design"
 import { playSelectionHaptic } from "@/lib/theme/haptics"
+import {
+  ArrowDown,
+  ArrowLeft,
+  ArrowRight,
+  ArrowUp,
+  Plus,
+  RectangleHorizontal,
+  Trash,
+} from "@/lib/theme/icons"
 import { useDoubleTapGuard } from "@/lib/utils/useDoubleTapGuard"
 
 const MOVES = [

@@ -1,4 +1,3 @@
-import Trash from "lucide-react-native/icons/trash"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -7,6 +6,7 @@ import { RecordSyncNotices } from "@/components/records/RecordSyncNotices"
 import { Button } from "@/components/ui/Button"
 import type { Spread } from "@/lib/records/types"
 import { useRecordsOfSpread } from "@/lib/spreads/queries"
+import { Trash } from "@/lib/theme/icons"
 
 type StoredSpreadProps = { spreadId: string; onDeleted: () => void }
 

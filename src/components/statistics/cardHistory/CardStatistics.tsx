@@ -1,6 +1,3 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down"
-import ChevronUp from "lucide-react-native/icons/chevron-up"
-import Sparkles from "lucide-react-native/icons/sparkles"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -9,6 +6,7 @@ import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { useCoOccurringCards } from "@/lib/statistics/queries"
 import type { Timeline } from "@/lib/statistics/types"
+import { ChevronDown, ChevronUp, Sparkles } from "@/lib/theme/icons"
 
 import { CardDrawCountList } from "../CardDrawCountList"
 import { TimelineChart } from "../TimelineChart"

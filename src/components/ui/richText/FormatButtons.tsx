@@ -1,12 +1,8 @@
-import Bold from "lucide-react-native/icons/bold"
-import Italic from "lucide-react-native/icons/italic"
-import List from "lucide-react-native/icons/list"
-import ListOrdered from "lucide-react-native/icons/list-ordered"
-import Quote from "lucide-react-native/icons/quote"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import type { OnChangeStateEvent } from "react-native-enriched-html"
 
+import { Bold, Italic, List, ListOrdered, Quote } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 
 import { Icon } from "../Icon"

@@ -1,7 +1,7 @@
-import KeyboardOff from "lucide-react-native/icons/keyboard-off"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
+import { KeyboardOff } from "@/lib/theme/icons"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 
 import { IconButton } from "../IconButton"

@@ -1,14 +1,15 @@
-import type { MinorSuit } from "../catalog/cardKeys"
+import { getIconPath, ICON_GRID_SIZE } from "@/lib/theme/iconPath"
 import {
   buildCirclePath,
   buildDottedRingPath,
   buildRaysPath,
   formatPolarPoint,
   repeatPath,
-} from "./drawing/paths"
-import type { Shape } from "./drawing/shape"
+} from "@/lib/theme/paths"
+
+import type { MinorSuit } from "../catalog/cardKeys"
+import type { Emblem, Shape } from "./drawing/shape"
 import { SUIT_EMBLEMS } from "./drawnEmblems"
-import { EMBLEM_GRID_SIZE, getEmblemPath, type Emblem } from "./emblemPath"
 
 const SCALLOP_COUNT = 16
 const COURT_SUIT_Y = 34
@@ -22,7 +23,7 @@ const SCALLOPS_PATH =
   )
 
 const SCALLOPED_RING: Shape[] = [
-  { path: DISC_PATH, color: "edge", fillOpacity: 0.55, isOrnament: true },
+  { path: DISC_PATH, fillColor: "edge", fillOpacity: 0.55, isOrnament: true },
   {
     path: DISC_PATH + SCALLOPS_PATH + buildRaysPath(SCALLOP_COUNT, 33, () => 37),
     strokeWidth: 0.7,
@@ -33,10 +34,10 @@ const SCALLOPED_RING: Shape[] = [
 
 function buildEmblemShape(emblem: Emblem, size: number, centerY: number): Shape {
   return {
-    path: getEmblemPath(emblem),
+    path: typeof emblem === "string" ? emblem : getIconPath(emblem),
     strokeWidth: 1.3,
     offset: [-size / 2, centerY - size / 2],
-    scale: size / EMBLEM_GRID_SIZE,
+    scale: size / ICON_GRID_SIZE,
   }
 }
 

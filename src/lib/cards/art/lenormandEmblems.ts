@@ -26,8 +26,8 @@ import { __iconData as sunMedium } from "lucide-react-native/icons/sun-medium"
 import { __iconData as treeDeciduous } from "lucide-react-native/icons/tree-deciduous"
 import { __iconData as venus } from "lucide-react-native/icons/venus"
 
+import type { Emblem } from "./drawing/shape"
 import { DRAWN_EMBLEMS } from "./drawnEmblems"
-import type { Emblem } from "./emblemPath"
 import type { LenormandKey } from "../catalog/cardKeys"
 
 export const LENORMAND_EMBLEMS: Record<LenormandKey, Emblem> = {

@@ -1,8 +1,9 @@
+import { ICON_GRID_SIZE } from "@/lib/theme/iconPath"
+import { repeatPath } from "@/lib/theme/paths"
+
 import type { MinorSuit } from "../catalog/cardKeys"
-import { repeatPath } from "./drawing/paths"
 import type { Shape } from "./drawing/shape"
 import { SUIT_EMBLEMS } from "./drawnEmblems"
-import { EMBLEM_GRID_SIZE } from "./emblemPath"
 
 /** `rows` holds the pip count of each row. Gaps are between centres, in card units. */
 type PipLayout = { rows: number[]; size: number; columnGap: number; rowGap: number }
@@ -25,7 +26,7 @@ export function buildPipShapes(suit: MinorSuit, count: number): Shape[] {
   if (!layout) throw new RangeError(`count must be from 2 to 10, received ${count}`)
 
   const { rows, size, columnGap, rowGap } = layout
-  const scale = size / EMBLEM_GRID_SIZE
+  const scale = size / ICON_GRID_SIZE
   const path = rows
     .map((columnCount, rowIndex) =>
       repeatPath(columnCount, columnIndex => {
@@ -40,7 +41,7 @@ export function buildPipShapes(suit: MinorSuit, count: number): Shape[] {
     {
       path,
       scale,
-      color: "edge",
+      fillColor: "edge",
       fillOpacity: 0.8,
       strokeWidth: 4,
       strokeOpacity: 0.3,

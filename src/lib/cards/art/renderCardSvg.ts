@@ -24,15 +24,19 @@ type CardSvgOptions = {
   photoUri?: string
 }
 
-function renderPaths({ hue, paths }: CardArt, getColor: CardSvgOptions["getColor"]): string {
-  const colors = { gold: getColor("gold"), edge: getColor(`${hue}-edge`) }
-  return paths
-    .map(
-      ({ d, transform, color, fillOpacity, strokeOpacity, strokeWidth }) =>
-        `<path d="${d}" transform="matrix(${transform.join(" ")})" fill="${colors[color]}" fill-opacity="${fillOpacity}"
-    stroke="${colors[color]}" stroke-opacity="${strokeOpacity}" stroke-width="${strokeWidth}"/>`,
-    )
-    .join("")
+function renderPaths(
+  { hue, origin, paths }: CardArt,
+  getColor: CardSvgOptions["getColor"],
+): string {
+  const colors = { gold: getColor("gold"), edge: getColor(`${hue}-edge`), none: "none" }
+  const elements = paths.map(
+    ({ d, transform = [1, 0, 0, 1, 0, 0], ...paint }) =>
+      `<path d="${d}" transform="matrix(${transform.join(" ")})"
+    fill="${colors[paint.fill ?? "none"]}" fill-opacity="${paint.fillOpacity ?? 1}"
+    stroke="${colors[paint.stroke ?? "none"]}" stroke-opacity="${paint.strokeOpacity ?? 1}"
+    stroke-width="${paint.strokeWidth ?? 0}"/>`,
+  )
+  return `<g transform="translate(${origin.join(" ")})">${elements.join("")}</g>`
 }
 
 function renderLabel({ text, centerY, fontSize }: CardLabel, color: string): string {

@@ -1,5 +1,11 @@
+import {
+  buildCirclePath,
+  buildDottedRingPath,
+  formatPolarPoint,
+  repeatPath,
+} from "@/lib/theme/paths"
+
 import type { RosetteMotif } from "./cardDesign"
-import { buildCirclePath, buildDottedRingPath, formatPolarPoint, repeatPath } from "./drawing/paths"
 import type { Shape } from "./drawing/shape"
 
 const CORE_RADIUS = 7
@@ -35,7 +41,7 @@ export function buildRosetteShapes(motif: RosetteMotif): Shape[] {
       strokeOpacity: 0.7,
       isOrnament: true,
     },
-    { path: petalsPath, color: "edge", fillOpacity: 0.85, isOrnament: true },
+    { path: petalsPath, fillColor: "edge", fillOpacity: 0.85, isOrnament: true },
     { path: petalsPath + buildCirclePath(CORE_RADIUS), strokeWidth: 1, fillOpacity: 0.1 },
     {
       path: buildPetalsPath(motif, 19, 0) + buildCirclePath(2.6),

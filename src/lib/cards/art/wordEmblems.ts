@@ -30,8 +30,8 @@ import { __iconData as wind } from "lucide-react-native/icons/wind"
 import type { Hue } from "@/lib/theme/tokens"
 import { splitFoldedWords } from "@/lib/utils/text"
 
+import type { Emblem } from "./drawing/shape"
 import { DRAWN_EMBLEMS } from "./drawnEmblems"
-import type { Emblem } from "./emblemPath"
 
 type WordEmblem = {
   emblem: Emblem

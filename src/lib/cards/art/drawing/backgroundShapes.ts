@@ -1,7 +1,7 @@
 import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
+import { buildRaysPath, buildSparklePath, repeatPath, type Point } from "@/lib/theme/paths"
 
 import { ART_HALF_HEIGHT, ART_HALF_WIDTH } from "./geometry"
-import { buildRaysPath, buildSparklePath, repeatPath, type Point } from "./paths"
 import type { Shape } from "./shape"
 
 const RAY_COUNT = 64
@@ -35,14 +35,17 @@ export function buildRayShape(radius: number, center: Point = [0, 0]): Shape {
   }
 
   const path = buildRaysPath(RAY_COUNT, radius, getDistanceToEdge, center)
-  return { path, strokeWidth: 0.4, strokeOpacity: 0.26, isOrnament: true }
+  return { path, strokeWidth: 0.4, strokeOpacity: 0.26 }
 }
 
-export function buildLandscapeShapes(path: string): Shape[] {
-  return [
-    { path, color: "edge", fillOpacity: 1, isOrnament: true },
-    { path: path + BORDER_PATH, strokeWidth: 0.5, strokeOpacity: 0.75, isOrnament: true },
-  ]
+export function buildLandscapeShape(path: string): Shape {
+  return {
+    path: path + BORDER_PATH,
+    fillColor: "edge",
+    fillOpacity: 1,
+    strokeWidth: 0.5,
+    strokeOpacity: 0.75,
+  }
 }
 
 /** Moves a round motif, which is centred on the origin, into the sky above `landscape`. */
@@ -50,7 +53,7 @@ export function buildSkyShapes(motifShapes: Shape[], landscape: string): Shape[]
   return [
     SKY_RAYS,
     { path: SPARKLES_PATH, fillOpacity: 1 },
-    ...buildLandscapeShapes(landscape),
+    buildLandscapeShape(landscape),
     ...motifShapes.map(({ offset: [x, y] = [0, 0], ...shape }): Shape => ({
       ...shape,
       offset: [x, y + SKY_CENTER_Y],

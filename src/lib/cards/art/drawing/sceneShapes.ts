@@ -1,5 +1,6 @@
-import { buildLandscapeShapes, buildRayShape } from "./backgroundShapes"
-import type { Point } from "./paths"
+import type { Point } from "@/lib/theme/paths"
+
+import { buildLandscapeShape, buildRayShape } from "./backgroundShapes"
 import type { Shape } from "./shape"
 
 /** Path data in card units, with the origin at the centre of the art, in painting order. */
@@ -16,12 +17,12 @@ export type Scene = {
 }
 
 export function buildSceneBackgroundShapes({ rays, landscape }: Scene): Shape[] {
-  return [buildRayShape(rays.radius, rays.center), ...buildLandscapeShapes(landscape)]
+  return [buildRayShape(rays.radius, rays.center), buildLandscapeShape(landscape)]
 }
 
 export function buildSceneShapes({ subject, lines, highlights }: Scene): Shape[] {
   return [
-    { path: subject, color: "edge", fillOpacity: 1, isOrnament: true },
+    { path: subject, fillColor: "edge", fillOpacity: 1, isOrnament: true },
     { path: subject, strokeWidth: 0.9, fillOpacity: 0.07 },
     { path: lines, strokeWidth: 0.55 },
     { path: highlights, fillOpacity: 1 },

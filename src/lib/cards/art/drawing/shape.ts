@@ -1,4 +1,12 @@
-import type { Point } from "./paths"
+import type { LucideIconData } from "lucide-react-native"
+
+import type { Point } from "@/lib/theme/paths"
+
+/** A lucide icon, or SVG path data on the same grid. */
+export type Emblem = LucideIconData | string
+
+/** "edge" is the darker colour of the card's hue. */
+export type ArtColor = "gold" | "edge"
 
 /** One path of a card's art, in card units, with the origin at the centre of the art. */
 export type Shape = {
@@ -8,8 +16,9 @@ export type Shape = {
   strokeOpacity?: number
   /** Without it the path has no fill. */
   fillOpacity?: number
-  /** Gold by default; "edge" is the darker colour of the card's hue. */
-  color?: "gold" | "edge"
+  /** Both are gold by default. */
+  strokeColor?: ArtColor
+  fillColor?: ArtColor
   offset?: Point
   scale?: number
   /** Omitted from the reduced face. */

@@ -1,4 +1,5 @@
 import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
+import { buildDottedRingPath } from "@/lib/theme/paths"
 
 import {
   buildCirclesPath,
@@ -10,7 +11,6 @@ import {
   mirrorPath,
   MOUNTAINS,
 } from "./scenePaths"
-import { buildDottedRingPath } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
 
 export const ACE_SCENES: Record<MinorSuit, Scene> = {

@@ -1,3 +1,5 @@
+import { buildDottedRingPath, buildStarPath, formatPolarPoint, repeatPath } from "@/lib/theme/paths"
+
 import {
   buildCirclesPath,
   buildSparklesPath,
@@ -7,7 +9,6 @@ import {
   mirrorPath,
   MOUNTAINS,
 } from "./scenePaths"
-import { buildDottedRingPath, buildStarPath, formatPolarPoint, repeatPath } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
 
 const WREATH_SEGMENT_COUNT = 18

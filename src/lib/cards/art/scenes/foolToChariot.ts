@@ -1,3 +1,5 @@
+import { buildDottedRingPath, buildRaysPath, buildStarPath, type Point } from "@/lib/theme/paths"
+
 import {
   BIRD,
   buildCirclesPath,
@@ -9,7 +11,6 @@ import {
   LEMNISCATE,
   mirrorPath,
 } from "./scenePaths"
-import { buildDottedRingPath, buildRaysPath, buildStarPath, type Point } from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
 
 const CROWN_STAR_CENTERS: Point[] = [

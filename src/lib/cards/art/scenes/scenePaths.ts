@@ -1,4 +1,4 @@
-import { buildCirclePath, buildSparklePath, repeatPath, type Point } from "../drawing/paths"
+import { buildCirclePath, buildSparklePath, repeatPath, type Point } from "@/lib/theme/paths"
 
 type Circle = [x: number, y: number, radius: number]
 

@@ -1,4 +1,13 @@
 import {
+  buildDottedRingPath,
+  buildRaysPath,
+  buildStarPath,
+  formatPolarPoint,
+  repeatPath,
+  type Point,
+} from "@/lib/theme/paths"
+
+import {
   buildCirclesPath,
   buildSparklesPath,
   buildWavesPath,
@@ -10,14 +19,6 @@ import {
   LEMNISCATE,
   mirrorPath,
 } from "./scenePaths"
-import {
-  buildDottedRingPath,
-  buildRaysPath,
-  buildStarPath,
-  formatPolarPoint,
-  repeatPath,
-  type Point,
-} from "../drawing/paths"
 import type { Scene } from "../drawing/sceneShapes"
 
 const MANE_CENTER: Point = [0, 3]

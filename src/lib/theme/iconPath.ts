@@ -1,11 +1,14 @@
+import { memoize } from "es-toolkit/function/memoize"
 import type { LucideIconData, LucideIconNode } from "lucide-react-native"
 
-import { buildCirclePath, buildRectanglePath } from "./drawing/paths"
+import { buildCirclePath, buildRectanglePath } from "./paths"
 
-export const EMBLEM_GRID_SIZE = 24
+export const ICON_GRID_SIZE = 24
 
-/** A lucide icon, or SVG path data on the same grid. */
-export type Emblem = LucideIconData | string
+/** Merges an icon's elements into one path, because each SVG element is a native view. */
+export const getIconPath = memoize((icon: LucideIconData): string =>
+  icon.node.map(convertElementToPath).join(""),
+)
 
 function convertElementToPath([tag, attributes]: LucideIconNode): string {
   const { d, cx, cy, r, x, y, width, height, rx = 0, x1, y1, x2, y2 } = attributes
@@ -22,9 +25,4 @@ function convertElementToPath([tag, attributes]: LucideIconNode): string {
     default:
       throw new Error(`Unsupported SVG element in emblem: ${tag}`)
   }
-}
-
-/** Merges an emblem's elements into one path, because each SVG node is a native view. */
-export function getEmblemPath(emblem: Emblem): string {
-  return typeof emblem === "string" ? emblem : emblem.node.map(convertElementToPath).join("")
 }
