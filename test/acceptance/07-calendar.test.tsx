@@ -12,11 +12,11 @@ async function findDayWithTwoReadings() {
   return screen.findByRole("radio", { name: "Tuesday, January 5, 2 readings" })
 }
 
-it("shows a dot only on the day that has readings", async () => {
+it("shows one dot for each reading, on its day only", async () => {
   const day = await findDayWithTwoReadings()
 
-  expect(within(day).getByTestId("reading-dot")).toBeOnTheScreen()
-  expect(screen.getAllByTestId("reading-dot")).toHaveLength(1)
+  expect(within(day).getAllByTestId("reading-dot")).toHaveLength(2)
+  expect(screen.getAllByTestId("reading-dot")).toHaveLength(2)
 })
 
 it("lists both readings when the day is pressed", async () => {

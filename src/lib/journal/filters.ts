@@ -23,7 +23,6 @@ export type AdvancedFilters = {
 export type ReadingFilters = AdvancedFilters & {
   deckKey?: string | null
   isFavorite?: boolean
-  localDate?: string
 }
 
 export function countActiveFilters(filters: ReadingFilters): number {
@@ -31,13 +30,12 @@ export function countActiveFilters(filters: ReadingFilters): number {
 }
 
 export function applyReadingFilters(query: ReadingsQuery, filters: ReadingFilters): ReadingsQuery {
-  const { type, spreadName, tag, querent, moonPhase, localDate, startDate, endDate } = filters
+  const { type, spreadName, tag, querent, moonPhase, startDate, endDate } = filters
   if (type) query = query.where("readings.type", "=", type)
   if (spreadName) query = query.where("spreadKey", "=", getLabelKey(spreadName))
   if (querent) query = query.where("querentKey", "=", getLabelKey(querent))
   if (querent === OWN_READINGS) query = query.where("querentKey", "is", null)
   if (moonPhase) query = query.where("moonPhase", "=", moonPhase)
-  if (localDate) query = query.where("localDate", "=", localDate)
   if (startDate) query = query.where("localDate", ">=", startDate)
   if (endDate) query = query.where("localDate", "<=", endDate)
   if (filters.isFavorite) query = query.where("isFavorite", "=", 1)

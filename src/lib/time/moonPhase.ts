@@ -1,4 +1,3 @@
-import dayjs from "dayjs"
 import { memoize } from "es-toolkit/function/memoize"
 import { getMoonIllumination } from "suncalc"
 
@@ -52,8 +51,11 @@ export function getRecordedMoonPhase(instant: RecordedInstant): MoonPhaseName {
 
 /** `localDate` is "YYYY-MM-DD", in the device's time zone. */
 export function getMoonPhase(localDate: string): MoonPhaseName {
-  const dayStart = dayjs(localDate)
-  return getPhaseOfDay(dayStart.valueOf(), dayStart.add(1, "day").valueOf())
+  // A date and time without an offset is parsed as local time.
+  return getPhaseOfDay(
+    Date.parse(`${localDate}T00:00`),
+    Date.parse(`${localDate}T23:59:59.999`) + 1,
+  )
 }
 
 export function findMoonEvent(localDate: string): MoonEvent | null {

@@ -1,5 +1,6 @@
 import { range } from "es-toolkit/math/range"
-import { useTranslation } from "react-i18next"
+import type { TFunction } from "i18next"
+import { memo } from "react"
 import { Pressable, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
@@ -12,8 +13,12 @@ import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { findMoonEvent } from "@/lib/time/moonPhase"
 
 const MAX_DOT_COUNT = 3
+/** In points, between the centres of two dots. */
+const DOT_PITCH = 6
 
 const PERIOD_TONES = { past: "default", today: "accent", future: "muted" } as const
+
+type Period = keyof typeof PERIOD_TONES
 
 type DayCellProps = {
   date: string
@@ -24,6 +29,8 @@ type DayCellProps = {
   faceWidth: number
   isSelected: boolean
   onSelect?: (date: string) => void
+  /** The grid's, because `useTranslation` adds a dozen hooks and a subscription to each cell. */
+  t: TFunction
 }
 
 export function DayCell({
@@ -34,10 +41,11 @@ export function DayCell({
   faceWidth,
   isSelected,
   onSelect,
+  t,
 }: DayCellProps) {
-  const { t } = useTranslation()
   const collection = useCollection()
   const { readingCount = 0, firstCard } = summary ?? {}
+  const dotCount = Math.min(readingCount, MAX_DOT_COUNT)
   const moonEvent = findMoonEvent(date)
   const period = classifyDate(date, currentDate)
   const labels = [
@@ -47,16 +55,7 @@ export function DayCell({
     moonEvent && t(`moon.${moonEvent}`),
   ]
 
-  const dayNumber = (
-    <Text
-      variant="caption"
-      tone={PERIOD_TONES[period]}
-      maxFontSizeMultiplier={1.5}
-      className={period === "today" ? "font-body-semibold underline" : undefined}
-    >
-      {Number(date.slice(-2))}
-    </Text>
-  )
+  const dayNumber = <DayNumber day={Number(date.slice(-2))} period={period} />
 
   return (
     <Pressable
@@ -66,7 +65,8 @@ export function DayCell({
       disabled={!onSelect}
       onPress={() => onSelect?.(date)}
       className={mergeClassNames(
-        "min-h-11 w-1/7 items-center rounded-[12px] border pt-0.5 pb-[3px] active:opacity-60",
+        "min-h-11 w-[14.28%] items-center rounded-[12px] border pt-0.5 active:opacity-60",
+        dotCount > 0 ? "pb-2.5" : "pb-[3px]",
         isSelected ? "border-accent bg-surface-muted" : "border-transparent",
       )}
     >
@@ -85,18 +85,32 @@ export function DayCell({
           width={faceWidth}
         />
       )}
-      {readingCount > 0 && (
-        <View testID="reading-dot" className="flex-row gap-0.5 pt-[3px]">
-          {range(Math.min(readingCount, MAX_DOT_COUNT)).map(index => (
-            <View key={index} className="size-1 rounded-full bg-accent" />
-          ))}
-        </View>
-      )}
+      {range(dotCount).map(index => (
+        <View
+          key={index}
+          testID="reading-dot"
+          className="absolute bottom-[3px] size-1 rounded-full bg-accent"
+          style={{ transform: [{ translateX: (index - (dotCount - 1) / 2) * DOT_PITCH }] }}
+        />
+      ))}
     </Pressable>
   )
 }
 
-function classifyDate(date: string, currentDate: string): keyof typeof PERIOD_TONES {
+const DayNumber = memo(function DayNumber({ day, period }: { day: number; period: Period }) {
+  return (
+    <Text
+      variant="caption"
+      tone={PERIOD_TONES[period]}
+      maxFontSizeMultiplier={1.5}
+      className={period === "today" ? "font-body-semibold underline" : undefined}
+    >
+      {day}
+    </Text>
+  )
+})
+
+function classifyDate(date: string, currentDate: string): Period {
   if (date === currentDate) return "today"
   return date < currentDate ? "past" : "future"
 }

@@ -5,15 +5,13 @@ import { NoReadingsPanel } from "@/components/readings/NoReadingsPanel"
 import { ReadingList } from "@/components/readings/ReadingList"
 import { Button } from "@/components/ui/Button"
 import { ErrorState } from "@/components/ui/ErrorState"
-import { useFilteredReadings } from "@/lib/journal/queries"
+import { useDayReadings } from "@/lib/journal/calendar/queries"
 
 type DayReadingsProps = { date: string; isFuture: boolean; onCreateReading: () => void }
 
 export function DayReadings({ date, isFuture, onCreateReading }: DayReadingsProps) {
   const { t } = useTranslation()
-  const { data, isError, hasNextPage, fetchNextPage, refetch } = useFilteredReadings({
-    localDate: date,
-  })
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useDayReadings(date)
 
   if (isError) return <ErrorState onRetry={refetch} />
   if (!data) return null

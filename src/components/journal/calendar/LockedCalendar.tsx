@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native"
-import Lock from "lucide-react-native/icons/lock"
 import { useTranslation } from "react-i18next"
 
 import { EmptyState } from "@/components/ui/EmptyState"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { TabHeader } from "@/components/ui/TabHeader"
+import { Lock } from "@/lib/theme/icons"
 
 import { BlurredPreview } from "./BlurredPreview"
 import { SampleCalendar } from "./SampleCalendar"

@@ -1,8 +1,14 @@
 import dayjs from "dayjs"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
-import { buildMonthGrid, getMonthOfDate, listWeekdays } from "@/lib/journal/calendar/monthGrid"
+import {
+  countLeadingColumns,
+  getMonthOfDate,
+  listMonthDates,
+  listWeekdays,
+} from "@/lib/journal/calendar/monthGrid"
 import type { DaySummaries } from "@/lib/journal/calendar/types"
 import { useContentWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
@@ -12,6 +18,8 @@ import { DayCell } from "./DayCell"
 
 /** In points: seven 44 pt cells. A narrower grid extends into the screen's padding. */
 const MIN_GRID_WIDTH = 308
+/** DayCell's width. Just under a seventh, so that rounding cannot wrap a row after six cells. */
+const CELL_WIDTH_PERCENT = 14.28
 const FACE_TO_GRID_WIDTH_RATIO = 0.086
 
 type MonthGridProps = {
@@ -24,9 +32,11 @@ type MonthGridProps = {
 }
 
 export function MonthGrid({ selectedDate, currentDate, summaries, onSelectDate }: MonthGridProps) {
+  const { t } = useTranslation()
   const { formatDate } = useDateFormatter()
   const firstWeekday = useFirstWeekday()
   const contentWidth = useContentWidth()
+  const month = getMonthOfDate(selectedDate)
 
   return (
     <View className={mergeClassNames("gap-px", contentWidth < MIN_GRID_WIDTH && "-mx-4")}>
@@ -43,26 +53,25 @@ export function MonthGrid({ selectedDate, currentDate, summaries, onSelectDate }
           </Text>
         ))}
       </View>
-      {buildMonthGrid(getMonthOfDate(selectedDate), firstWeekday).map((week, rowIndex) => (
-        <View key={rowIndex} className="flex-row">
-          {week.map((date, columnIndex) =>
-            date === null ? (
-              <View key={columnIndex} className="w-1/7" />
-            ) : (
-              <DayCell
-                key={columnIndex}
-                date={date}
-                dateLabel={formatDate(date, "weekdayDayMonth")}
-                currentDate={currentDate}
-                summary={summaries[date]}
-                faceWidth={Math.round(contentWidth * FACE_TO_GRID_WIDTH_RATIO)}
-                isSelected={date === selectedDate}
-                onSelect={onSelectDate}
-              />
-            ),
-          )}
-        </View>
-      ))}
+      <View className="flex-row flex-wrap gap-y-px">
+        <View
+          style={{ width: `${countLeadingColumns(month, firstWeekday) * CELL_WIDTH_PERCENT}%` }}
+        />
+        {listMonthDates(month).map((date, index) => (
+          <DayCell
+            // Another month reuses the cell, and its number stays the same.
+            key={index}
+            date={date}
+            dateLabel={formatDate(date, "weekdayDayMonth")}
+            currentDate={currentDate}
+            summary={summaries[date]}
+            faceWidth={Math.round(contentWidth * FACE_TO_GRID_WIDTH_RATIO)}
+            isSelected={date === selectedDate}
+            onSelect={onSelectDate}
+            t={t}
+          />
+        ))}
+      </View>
     </View>
   )
 }

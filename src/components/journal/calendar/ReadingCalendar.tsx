@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
-import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
 
 import { Chip } from "@/components/ui/Chip"
 import { IconButton } from "@/components/ui/IconButton"
 import { LazyScrollScreen } from "@/components/ui/LazyScrollScreen"
 import { addMonths, getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
-import { useDaySummaries } from "@/lib/journal/calendar/queries"
+import { useDayReadings, useDaySummaries } from "@/lib/journal/calendar/queries"
 import { useDateSelection } from "@/lib/journal/calendar/useDateSelection"
+import { Plus } from "@/lib/theme/icons"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
 import { DayHeading } from "./DayHeading"
@@ -23,7 +23,9 @@ export function ReadingCalendar() {
   const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
   const isFuture = selectedDate > currentDate
   const month = getMonthOfDate(selectedDate)
-  const summaries = useDaySummaries(month)
+  const { data: summaries = {} } = useDaySummaries(month)
+  // Pending only until the first load ends. A grid without its faces would be laid out twice.
+  const { isPending } = useDayReadings(selectedDate)
 
   function openEditor() {
     navigation.navigate("ReadingEditor", { localDate: selectedDate })
@@ -47,16 +49,20 @@ export function ReadingCalendar() {
       header={<MonthHeader month={month} onChange={selectMonth} />}
       className="gap-0 pt-0"
     >
-      <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
-        <MonthGrid
-          selectedDate={selectedDate}
-          currentDate={currentDate}
-          summaries={summaries}
-          onSelectDate={selectDate}
-        />
-      </SwipeStepper>
-      <DayHeading date={selectedDate} actions={actions} />
-      <DayReadings date={selectedDate} isFuture={isFuture} onCreateReading={openEditor} />
+      {!isPending && (
+        <>
+          <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
+            <MonthGrid
+              selectedDate={selectedDate}
+              currentDate={currentDate}
+              summaries={summaries}
+              onSelectDate={selectDate}
+            />
+          </SwipeStepper>
+          <DayHeading date={selectedDate} actions={actions} />
+          <DayReadings date={selectedDate} isFuture={isFuture} onCreateReading={openEditor} />
+        </>
+      )}
     </LazyScrollScreen>
   )
 }

@@ -1,25 +1,17 @@
-import { addMonths, buildMonthGrid } from "./monthGrid"
+import { addMonths, countLeadingColumns, listMonthDates } from "./monthGrid"
 
 it.each([
   ["Sunday", 0, 5],
   ["Monday", 1, 4],
   ["Saturday", 6, 6],
 ])("positions Friday 1 January in a week that starts on %s", (_name, firstWeekday, expected) => {
-  expect(buildMonthGrid("2027-01", firstWeekday).flat().indexOf("2027-01-01")).toBe(expected)
+  expect(countLeadingColumns("2027-01", firstWeekday)).toBe(expected)
 })
 
-it.each([
-  ["2027-02", 4],
-  ["2027-01", 5],
-  ["2027-05", 6],
-])("gives %s %i rows", (month, expected) => {
-  expect(buildMonthGrid(month, 1)).toHaveLength(expected)
-})
+it("lists the dates of a month up to its leap day", () => {
+  const dates = listMonthDates("2028-02")
 
-it("pads the row after a leap day with nulls", () => {
-  const lastRow = buildMonthGrid("2028-02", 1).at(-1)
-
-  expect(lastRow).toEqual(["2028-02-28", "2028-02-29", null, null, null, null, null])
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([29, "2028-02-01", "2028-02-29"])
 })
 
 it.each([

@@ -1,6 +1,5 @@
 import dayjs from "dayjs"
-
-import { formatIsoDate } from "@/lib/time/localTime"
+import { range } from "es-toolkit/math/range"
 
 const DAYS_PER_WEEK = 7
 
@@ -13,11 +12,9 @@ export function addMonths(month: string, monthCount: number): string {
   return dayjs(month).add(monthCount, "month").format("YYYY-MM")
 }
 
-function listMonthDates(month: string): string[] {
-  const firstDay = dayjs(month)
-  return Array.from({ length: firstDay.daysInMonth() }, (_, index) =>
-    formatIsoDate(firstDay.add(index, "day")),
-  )
+export function listMonthDates(month: string): string[] {
+  const days = range(1, dayjs(month).daysInMonth() + 1)
+  return days.map(day => `${month}-${String(day).padStart(2, "0")}`)
 }
 
 /** Weekdays are numbered from Sunday = 0. */
@@ -25,15 +22,7 @@ export function listWeekdays(firstWeekday: number): number[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (firstWeekday + index) % DAYS_PER_WEEK)
 }
 
-/** One row of dates for each week. A cell outside `month` is null. */
-export function buildMonthGrid(month: string, firstWeekday: number): (string | null)[][] {
-  const dates = listMonthDates(month)
-  const weekdays = listWeekdays(firstWeekday)
-  const offset = weekdays.indexOf(dayjs(month).day())
-  const rowCount = Math.ceil((offset + dates.length) / DAYS_PER_WEEK)
-  return Array.from({ length: rowCount }, (_, rowIndex) =>
-    weekdays.map(
-      (_, columnIndex) => dates[rowIndex * DAYS_PER_WEEK + columnIndex - offset] ?? null,
-    ),
-  )
+/** The number of columns before the first day of `month`. */
+export function countLeadingColumns(month: string, firstWeekday: number): number {
+  return listWeekdays(firstWeekday).indexOf(dayjs(month).day())
 }

@@ -1,7 +1,7 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { selectJsonValues } from "@/lib/database/operations"
+import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
 import { CARD_REFERENCE_COLUMNS } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
 import { selectVisibleReadings, type ReadingsQuery } from "@/lib/records/visibility"
@@ -15,7 +15,7 @@ export async function loadDaySummaries(
 ): Promise<DaySummaries> {
   const readings = selectReadingsOfPeriod(database, month, scope)
   // With min(), SQLite takes `recordRowId` from the earliest reading that passes the filter.
-  const days = await readings
+  const days = readings
     .select([
       "localDate",
       "recordRowId",
@@ -25,26 +25,30 @@ export async function loadDaySummaries(
       )`.as("firstDrawnAt"),
     ])
     .groupBy("localDate")
+  const rows = await database
+    .selectFrom(days.as("days"))
+    .leftJoin("drawnCards", join =>
+      join.onRef("drawnCards.recordRowId", "=", "days.recordRowId").on("cardIndex", "=", 0),
+    )
+    .select(["localDate", "readingCount", "reversed", ...CARD_REFERENCE_COLUMNS])
     .execute()
-  const rowIds = days.map(day => day.recordRowId)
-  const cardRows = await database
-    .selectFrom("drawnCards")
-    .select(["recordRowId", "reversed", ...CARD_REFERENCE_COLUMNS])
-    .where("recordRowId", "in", selectJsonValues(rowIds))
-    .where("cardIndex", "=", 0)
-    .execute()
-  const cardsByRowId = new Map(
-    cardRows.map(({ recordRowId, ...card }) => [
-      recordRowId,
-      { ...card, isFreeText: card.isFreeText === 1, reversed: card.reversed === 1 },
-    ]),
-  )
+
   return Object.fromEntries(
-    days.map(({ localDate, recordRowId, readingCount }) => [
-      localDate,
-      { readingCount, firstCard: cardsByRowId.get(recordRowId) },
-    ]),
+    rows.map(({ localDate, readingCount, name, ...card }) => {
+      const flags = { isFreeText: card.isFreeText === 1, reversed: card.reversed === 1 }
+      const firstCard = name === null ? undefined : { ...card, name, ...flags }
+      return [localDate, { readingCount, firstCard }]
+    }),
   )
+}
+
+export function listDayReadings(
+  database: Database,
+  { localDate, ...request }: PageRequest & { localDate: string },
+  scope: JournalScope,
+): Promise<ReadingPage> {
+  const readings = selectVisibleReadings(database, scope).where("localDate", "=", localDate)
+  return loadReadingPage(readings, request)
 }
 
 export async function countReadingsByMonth(

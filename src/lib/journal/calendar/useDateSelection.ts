@@ -15,7 +15,7 @@ export function useDateSelection(currentDate: string): DateSelection {
   // While null, the selection follows `currentDate` past midnight.
   const [selection, setSelection] = useState<{ month: string; date?: string } | null>(null)
   const month = selection?.month ?? getMonthOfDate(currentDate)
-  const firstReadingDate = Object.keys(useDaySummaries(month)).sort()[0] ?? `${month}-01`
+  const firstReadingDate = Object.keys(useDaySummaries(month).data ?? {}).sort()[0] ?? `${month}-01`
   const defaultDate = month === getMonthOfDate(currentDate) ? currentDate : firstReadingDate
   // Prefetches the adjacent months, so that a step renders its final selection in one pass.
   useDaySummaries(addMonths(month, -1))
