@@ -31,10 +31,11 @@ export default defineConfig<PhoneOptions>({
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
-    // A test's page closes before optimized code repays its compilation.
+    // A test's page closes before optimized code repays its compilation, and streaming would parse
+    // the bundle again although it is cached.
     launchOptions: {
       executablePath,
-      args: ["--disable-gpu", "--js-flags=--max-opt=1 --liftoff-only"],
+      args: ["--disable-gpu", "--js-flags=--max-opt=1 --liftoff-only --no-script-streaming"],
     },
   },
   projects: [

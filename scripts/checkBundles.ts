@@ -2,7 +2,7 @@ import { globSync, readFileSync, statSync } from "node:fs"
 
 const PLATFORMS = ["ios", "android"]
 // The limit of a release is 8 MB. Tree shaking, which `build:unshaken` skips, removes about 0.7 MB.
-const MAX_BUNDLE_BYTE_COUNT = process.env.EXPO_UNSTABLE_TREE_SHAKING === "0" ? 8_600_000 : 8_000_000
+const MAX_BUNDLE_BYTE_COUNT = process.env.CHECK_BUILD === "1" ? 8_600_000 : 8_000_000
 const APP_SOURCE = "/src/App.tsx"
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|node_modules\/duskleaf-dev)\//
 
