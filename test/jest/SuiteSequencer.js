@@ -13,6 +13,8 @@ module.exports = class SuiteSequencer extends Sequencer {
     const suites = super.sort(unsortedSuites)
     const firstSuites = suites.filter(suite => suite.path.endsWith("modules.test.tsx"))
     const nodeSuites = suites.filter(suite => !PLATFORMS.includes(getProjectName(suite)))
-    return [...new Set([...firstSuites, ...nodeSuites, ...suites])]
+    // Without timings, Jest estimates a duration from the file size, so these would start last.
+    const longSuites = suites.filter(suite => suite.path.endsWith("acceptance.test.tsx"))
+    return [...new Set([...firstSuites, ...nodeSuites, ...longSuites, ...suites])]
   }
 }
