@@ -50,7 +50,7 @@ const IMPORT_ZONES = [
 
 const BARREL_IMPORTS = [
   "es-toolkit",
-  "lucide-react-native",
+  "@lucide/icons",
   "@expo-google-fonts/inter",
   "@expo-google-fonts/fraunces",
 ].map(name => ({

@@ -1,8 +1,11 @@
 import { mkdir, writeFile } from "node:fs/promises"
 import path from "node:path"
 
-import AxeBuilder from "@axe-core/playwright"
 import { expect, test, type Page } from "@playwright/test"
+import type Axe from "axe-core"
+
+/** Defined in the page by the script at AXE_PATH. */
+declare const axe: typeof Axe
 
 const AXE_PATH = require.resolve("axe-core/axe.min.js")
 const OUTPUT_DIRECTORY = path.join(__dirname, "../screenshots")
@@ -47,15 +50,23 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  // By default, every scan evaluates the 1.3 MB source of axe twice.
   if (!(await page.evaluate(() => "axe" in window))) await page.addScriptTag({ path: AXE_PATH })
-  // Legacy mode skips a second page that only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page, axeSource: "/* axe is loaded */" })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"], iframes: false })
-    .disableRules(BROWSER_ONLY_RULES)
-    .analyze()
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`))
+  // Filters in the page, because the whole report is slow to serialize.
+  return page.evaluate(async disabledRules => {
+    const { violations } = await axe.run({
+      rules: Object.fromEntries(disabledRules.map(id => [id, { enabled: false }])),
+      reporter: "no-passes",
+      iframes: false,
+      preload: false,
+      selectors: false,
+    })
+    return violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html, any, all, none }) => {
+          const messages = [...any, ...all, ...none].map(check => check.message)
+          return `${id}: ${messages.join("; ")}\n${html}`
+        }),
+      )
+  }, BROWSER_ONLY_RULES)
 }

@@ -1,5 +1,5 @@
+import type { LucideIconData } from "@lucide/icons"
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
-import type { LucideIconData } from "lucide-react-native"
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Platform, Pressable, View } from "react-native"

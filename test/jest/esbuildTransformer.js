@@ -6,23 +6,35 @@ const path = require("node:path")
 const esbuild = require("esbuild")
 
 const LOADERS = { ".ts": "ts", ".tsx": "tsx" }
-const TRANSFORMER_VERSION = esbuild.version + readFileSync(__filename, "utf8")
+// The lock file covers esbuild's version and the files that `bundleEntry` inlines.
+const TRANSFORMER_VERSION = createHash("sha1")
+  .update(readFileSync(__filename))
+  .update(readFileSync(require.resolve("../../package-lock.json")))
+  .digest("hex")
 
 exports.getCacheKey = (source, filePath, { config }) =>
   createHash("sha1")
     .update([TRANSFORMER_VERSION, path.relative(config.rootDir, filePath), source].join("\0"))
     .digest("hex")
 
-// Nearly every suite loads kysely, and each of its 250 modules would be resolved and compiled.
-const BUNDLED_ENTRY_PATH = require.resolve("kysely")
+// Most suites load these packages, and Jest would resolve and compile each of their 450 modules.
+const BUNDLED_PACKAGE_PATTERN =
+  /node_modules\/(kysely|lodash|uuid|react-i18next|@tanstack|@react-navigation\/(core|routers))\//
 
+/** Inlines the relative imports of `filePath`. */
 function bundleEntry(filePath) {
-  const options = { entryPoints: [filePath], bundle: true, format: "cjs", write: false }
-  return { code: esbuild.buildSync(options).outputFiles[0].text }
+  const { outputFiles } = esbuild.buildSync({
+    entryPoints: [filePath],
+    bundle: true,
+    packages: "external",
+    platform: "node",
+    write: false,
+  })
+  return { code: outputFiles[0].text }
 }
 
 exports.process = (source, filePath) => {
-  if (filePath === BUNDLED_ENTRY_PATH) return bundleEntry(filePath)
+  if (BUNDLED_PACKAGE_PATTERN.test(filePath)) return bundleEntry(filePath)
   return esbuild.transformSync(source, {
     loader: LOADERS[path.extname(filePath)] ?? "jsx",
     jsx: "automatic",

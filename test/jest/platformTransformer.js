@@ -6,7 +6,7 @@ const path = require("node:path")
 const esbuildTransformer = require("./esbuildTransformer")
 
 const TEST_DIRECTORY = path.resolve(__dirname, "..")
-const VERSION_FILES = [__filename, "../../jest.config.js", "../../package-lock.json"]
+const VERSION_FILES = [__filename, "../../jest.config.js"]
 // These are written in Flow, except the last, which redeclares `module`.
 const BABEL_PACKAGE_PATTERN =
   /node_modules\/(@react-native[^/]*|react-native|react-native-get-random-values)\//
@@ -25,6 +25,8 @@ function needsBabel(source, filePath) {
   if (isPlatformDependent(source) || /jest\.(mock|spyOn)\(/.test(source)) return true
   if (filePath.includes("node_modules")) return BABEL_PACKAGE_PATTERN.test(filePath)
   if (isTestCode(filePath)) return false
+  // Babel's lazy imports load only the icons that a suite shows.
+  if (filePath.endsWith("/icons.ts")) return true
   // React Compiler changes only components and hooks.
   return filePath.endsWith(".tsx") || /function use[A-Z]/.test(source)
 }

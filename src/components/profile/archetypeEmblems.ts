@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 
 import type { Archetype } from "@/lib/records/schemas/profile"
 import {

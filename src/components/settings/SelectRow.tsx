@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import { useState } from "react"
 
 import { ListRow } from "@/components/ui/ListRow"

@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import { Pressable } from "react-native"
 
 import { InlineIcon } from "@/components/ui/Icon"

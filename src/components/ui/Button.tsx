@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import { Pressable, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"

@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 

@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import { useWindowDimensions, View } from "react-native"
 import Svg, { Path } from "react-native-svg"
 

@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import { View } from "react-native"
 
 import { useHueGradient } from "@/lib/theme/colorTokens"

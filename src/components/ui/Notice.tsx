@@ -1,4 +1,4 @@
-import type { LucideIconData } from "lucide-react-native"
+import type { LucideIconData } from "@lucide/icons"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 

@@ -1,5 +1,5 @@
+import type { LucideIconData, LucideIconNode } from "@lucide/icons"
 import { memoize } from "es-toolkit/function/memoize"
-import type { LucideIconData, LucideIconNode } from "lucide-react-native"
 
 import { buildCirclePath, buildRectanglePath } from "./paths"
 

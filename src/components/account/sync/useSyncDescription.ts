@@ -1,5 +1,5 @@
+import type { LucideIconData } from "@lucide/icons"
 import dayjs from "dayjs"
-import type { LucideIconData } from "lucide-react-native"
 import { useTranslation } from "react-i18next"
 
 import type { SyncOverview } from "@/lib/account/sync/overview"

@@ -1,5 +1,5 @@
+import type { LucideIconData } from "@lucide/icons"
 import { range } from "es-toolkit/math/range"
-import type { LucideIconData } from "lucide-react-native"
 import { useTranslation } from "react-i18next"
 
 import type { ParseResult } from "@/lib/dataTransfer/spreadsheet/format/types"
