@@ -14,16 +14,16 @@ export function ArtSvg({ art: { hue, origin, paths }, width }: ArtSvgProps) {
       width={width}
       height={getCardHeight(width)}
       viewBox={`${-origin[0]} ${-origin[1]} ${CARD_WIDTH} ${CARD_HEIGHT}`}
-      fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
     >
       {paths.map((path, index) => (
         <Path
-          key={index}
+          // On iOS, a view keeps its matrix when `transform` is removed.
+          key={path.transform ? `transformed-${index}` : index}
           {...path}
-          fill={path.fill && colors[path.fill]}
-          stroke={path.stroke && colors[path.stroke]}
+          fill={path.fill ? colors[path.fill] : "none"}
+          stroke={path.stroke ? colors[path.stroke] : "none"}
         />
       ))}
     </Svg>
