@@ -51,11 +51,10 @@ export function getRecordedMoonPhase(instant: RecordedInstant): MoonPhaseName {
 
 /** `localDate` is "YYYY-MM-DD", in the device's time zone. */
 export function getMoonPhase(localDate: string): MoonPhaseName {
-  // A date and time without an offset is parsed as local time.
-  return getPhaseOfDay(
-    Date.parse(`${localDate}T00:00`),
-    Date.parse(`${localDate}T23:59:59.999`) + 1,
-  )
+  const [year = 0, month = 1, day = 1] = localDate.split("-").map(Number)
+  const getMidnight = (dayOfMonth: number): number =>
+    new Date(year, month - 1, dayOfMonth).getTime()
+  return getPhaseOfDay(getMidnight(day), getMidnight(day + 1))
 }
 
 export function findMoonEvent(localDate: string): MoonEvent | null {
