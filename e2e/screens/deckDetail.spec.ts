@@ -110,6 +110,7 @@ test("a deleted deck's page", async ({ openApp, page, t }) => {
   await app.openTab("Journal")
   await decks.getButton(/Candle Stub/).click()
   await decks.getButton(t("common.edit")).waitFor()
+  await scrollToTop(decks.getButton(/Candle Stub/))
   await decks.getButton(/Candle Stub/).click()
   await page.getByText(t("decks.card.readings")).waitFor()
   await decks.getButton(t("decks.more")).click()

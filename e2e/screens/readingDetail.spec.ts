@@ -90,6 +90,7 @@ test("a dormant reading with photos, just after Save", async ({ openApp, page, t
 test("a reading that was deleted from its card's history", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample" })
   await page.getByRole("button", { name: "bring to the clinic" }).click()
+  await scrollToTop(page.getByRole("heading", { name: t("reading.cards"), exact: true }))
   await page.getByRole("button", { name: /^Page of Cups/ }).click()
   await scrollToTop(page.getByRole("heading", { name: t("decks.card.readings") }))
   await page.getByRole("button", { name: "bring to the clinic" }).click()

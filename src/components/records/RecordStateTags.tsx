@@ -16,7 +16,7 @@ export function RecordStateTags({ record }: RecordStateTagsProps) {
   const { t } = useTranslation()
   const hasSyncFailed = record.syncState === "failed"
 
-  if (!isConflictCopy(record) && !hasSyncFailed) return null
+  if (!hasStateTags(record)) return null
 
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">

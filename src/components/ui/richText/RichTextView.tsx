@@ -44,8 +44,8 @@ function renderBlock({ tag, lines }: TextBlock, blockIndex: number): ReactNode {
   return (
     <View key={blockIndex} role="list">
       {lines.map((spans, index) => (
-        <View key={index} role="listitem" className="flex-row gap-1.5">
-          <Text aria-hidden={tag === "ul"} tone="accent" className="min-w-5 text-center">
+        <View key={index} role="listitem" className="flex-row gap-1">
+          <Text aria-hidden={tag === "ul"} tone="accent" className="min-w-6 text-center">
             {getMarker(tag, index)}
           </Text>
           <Text selectable className="flex-1">
