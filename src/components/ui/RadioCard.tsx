@@ -28,7 +28,6 @@ export function RadioCard({
   className,
 }: RadioCardProps) {
   function selectCard() {
-    if (isDisabled) return
     playSelectionHaptic()
     onSelect()
   }
@@ -36,7 +35,7 @@ export function RadioCard({
   return (
     <Surface
       aria-label={label}
-      aria-disabled={isDisabled}
+      isDisabled={isDisabled}
       isSelected={isSelected}
       onPress={selectCard}
       className={mergeClassNames("p-3.5", isDisabled && !isSelected && "opacity-45", className)}
