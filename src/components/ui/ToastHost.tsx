@@ -33,7 +33,11 @@ export function ToastHost() {
   const bottom = useToastInset()
 
   return (
-    <View className="absolute inset-x-0 top-0 overflow-hidden" style={[styles.host, { bottom }]}>
+    <View
+      testID="toast-host"
+      className="absolute inset-x-0 top-0 overflow-hidden"
+      style={[styles.host, { bottom }]}
+    >
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
