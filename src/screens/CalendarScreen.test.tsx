@@ -107,6 +107,20 @@ it("shows the time of each reading of the selected day", async () => {
   expect(await screen.findByText("18:25 · Single card")).toBeOnTheScreen()
 })
 
+it("offers a retry if the day's readings fail to load", async () => {
+  const device = await createTestDevice({ isPremium: true })
+  await insertReading(device.database, { question: "Stay?" })
+  await renderApp(device)
+  await device.database.schema.alterTable("readings").renameTo("renamedReadings").execute()
+  await openTab("Calendar")
+  await screen.findByRole("button", { name: "Retry" })
+  await device.database.schema.alterTable("renamedReadings").renameTo("readings").execute()
+
+  await pressButton("Retry")
+
+  expect(await screen.findByRole("button", { name: /Stay\?/ })).toBeOnTheScreen()
+})
+
 describe("on the free tier", () => {
   it("draws sample dots in a month that has no readings", async () => {
     await openCalendar({ isPremium: false })

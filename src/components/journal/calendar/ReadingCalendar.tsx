@@ -24,8 +24,9 @@ export function ReadingCalendar() {
   const isFuture = selectedDate > currentDate
   const month = getMonthOfDate(selectedDate)
   const { data: summaries = {} } = useDaySummaries(month)
-  // Pending only until the first load ends. A grid without its faces would be laid out twice.
-  const { isPending } = useDayReadings(selectedDate)
+  const { isPending, errorUpdateCount } = useDayReadings(selectedDate)
+  // The grid waits for its faces, so that it is laid out once. A retry is also pending.
+  const isFirstLoad = isPending && errorUpdateCount === 0
 
   function openEditor() {
     navigation.navigate("ReadingEditor", { localDate: selectedDate })
@@ -49,7 +50,7 @@ export function ReadingCalendar() {
       header={<MonthHeader month={month} onChange={selectMonth} />}
       className="gap-0 pt-0"
     >
-      {!isPending && (
+      {!isFirstLoad && (
         <>
           <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
             <MonthGrid
