@@ -17,7 +17,7 @@ exports.getCacheKey = (source, filePath, { config }) =>
     .update([TRANSFORMER_VERSION, path.relative(config.rootDir, filePath), source].join("\0"))
     .digest("hex")
 
-// Most suites load these packages, and Jest would resolve and compile each of their 450 modules.
+// Most suites load these packages, and Jest would resolve and compile each of their modules.
 const BUNDLED_PACKAGE_PATTERN =
   /node_modules\/(kysely|lodash|uuid|react-i18next|@tanstack|@react-navigation\/(core|routers))\//
 
