@@ -8,6 +8,7 @@ import { buildCard, buildDeckCardContent, buildReadingContent, NOW } from "@test
 
 import { DataTransferDriver } from "../support/DataTransferDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollToTop } from "../support/scrollToTop"
 
 const PROFILE = {
   id: randomUUID(),
@@ -81,10 +82,11 @@ test("two versions of a reading", async ({ openApp, page, t }) => {
 
   await driver.getButton(t("common.done")).click()
   await app.restart()
-  await page
+  const sourceRow = page
     .getByRole("button", { name: "Is it time to move?" })
     .filter({ hasNotText: t("conflicts.title") })
-    .click()
+  await scrollToTop(sourceRow)
+  await sourceRow.click()
   await driver.getButton(t("conflicts.choose")).waitFor()
   await app.captureScreen("conflict-notice")
 
