@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { CardFan } from "@/components/cards/CardFan"
-import { hasStateTags, RecordStateTags } from "@/components/records/RecordStateTags"
+import { RecordStateTags } from "@/components/records/RecordStateTags"
 import { Surface } from "@/components/ui/Surface"
 import { Text } from "@/components/ui/Text"
 import { describeMatch } from "@/lib/journal/search/excerpt"
@@ -74,7 +74,7 @@ export function ReadingRow({
             <HighlightedText text={excerpt} patterns={match.patterns} variant="body" />
           </Text>
         )}
-        {hasStateTags(reading) && <RecordStateTags record={reading} />}
+        <RecordStateTags record={reading} />
       </View>
     </Surface>
   )

@@ -8,19 +8,21 @@ import { CloudAlert, Copy } from "@/lib/theme/icons"
 
 type RecordStateTagsProps = { record: RecordMetadata }
 
-export function hasStateTags(record: RecordMetadata): boolean {
-  return isConflictCopy(record) || record.syncState === "failed"
+export function RecordStateTags({ record }: RecordStateTagsProps) {
+  const isCopy = isConflictCopy(record)
+  const hasSyncFailed = record.syncState === "failed"
+  if (!isCopy && !hasSyncFailed) return null
+
+  return <StateTagRow isCopy={isCopy} hasSyncFailed={hasSyncFailed} />
 }
 
-export function RecordStateTags({ record }: RecordStateTagsProps) {
+/** Separate, so that a row without tags does not call `useTranslation`. */
+function StateTagRow({ isCopy, hasSyncFailed }: { isCopy: boolean; hasSyncFailed: boolean }) {
   const { t } = useTranslation()
-  const hasSyncFailed = record.syncState === "failed"
-
-  if (!hasStateTags(record)) return null
 
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
-      {isConflictCopy(record) && <Tag icon={Copy} label={t("conflicts.title")} />}
+      {isCopy && <Tag icon={Copy} label={t("conflicts.title")} />}
       {hasSyncFailed && <Tag icon={CloudAlert} tone="danger" label={t("sync.rejection.title")} />}
     </View>
   )
