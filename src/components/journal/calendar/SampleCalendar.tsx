@@ -2,7 +2,7 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/Text"
 import { listCatalogCards } from "@/lib/cards/catalog/catalogCards"
-import { getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
+import { buildMonthDate, getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
 import type { DaySummaries } from "@/lib/journal/calendar/types"
 import { NO_DECK } from "@/lib/records/deckIdentity"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
@@ -40,7 +40,7 @@ function buildSampleSummaries(month: string): DaySummaries {
     SAMPLE_DAYS.map(day => {
       const cardKey = cards[(day * CARD_STRIDE) % cards.length]?.key ?? null
       const firstCard = { ...NO_DECK, name: "", cardKey, isFreeText: false, reversed: false }
-      return [`${month}-${String(day).padStart(2, "0")}`, { readingCount: 1, firstCard }]
+      return [buildMonthDate(month, day), { readingCount: 1, firstCard }]
     }),
   )
 }

@@ -12,9 +12,13 @@ export function addMonths(month: string, monthCount: number): string {
   return dayjs(month).add(monthCount, "month").format("YYYY-MM")
 }
 
+export function buildMonthDate(month: string, day: number): string {
+  return `${month}-${String(day).padStart(2, "0")}`
+}
+
 export function listMonthDates(month: string): string[] {
   const days = range(1, dayjs(month).daysInMonth() + 1)
-  return days.map(day => `${month}-${String(day).padStart(2, "0")}`)
+  return days.map(day => buildMonthDate(month, day))
 }
 
 /** Weekdays are numbered from Sunday = 0. */
