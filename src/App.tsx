@@ -12,7 +12,7 @@ import { AppLockGate } from "@/components/settings/appLock/AppLockGate"
 import { BackgroundTasks } from "@/components/startup/BackgroundTasks"
 import { ErrorBoundary } from "@/components/startup/ErrorBoundary"
 import { StartupGate } from "@/components/startup/StartupGate"
-import { ColorTableProvider } from "@/components/ui/themeProviders"
+import { ColorResolverProvider } from "@/components/ui/themeProviders"
 import { ToastHost } from "@/components/ui/ToastHost"
 import { ServicesContext, type Services } from "@/lib/services"
 import { useApplySettings } from "@/lib/settings/useApplySettings"
@@ -28,7 +28,7 @@ export function App({ services }: AppProps) {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <ColorTableProvider>
+        <ColorResolverProvider>
           <GestureHandlerRootView style={{ flex: 1 }}>
             <SafeAreaProvider>
               <KeyboardProvider>
@@ -45,7 +45,7 @@ export function App({ services }: AppProps) {
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
-        </ColorTableProvider>
+        </ColorResolverProvider>
       </QueryClientProvider>
     </ServicesContext>
   )

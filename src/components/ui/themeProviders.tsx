@@ -4,7 +4,7 @@ import { ScopedTheme } from "uniwind"
 import { ColorResolverContext, useCreateColorResolver } from "@/lib/theme/colorTokens"
 
 /** Gives `useColorToken` the colours of the enclosing theme. */
-export function ColorTableProvider({ children }: PropsWithChildren) {
+export function ColorResolverProvider({ children }: PropsWithChildren) {
   const getColor = useCreateColorResolver()
   return <ColorResolverContext value={getColor}>{children}</ColorResolverContext>
 }
@@ -13,7 +13,7 @@ export function ColorTableProvider({ children }: PropsWithChildren) {
 export function DarkThemeProvider({ children }: PropsWithChildren) {
   return (
     <ScopedTheme theme="dark">
-      <ColorTableProvider>{children}</ColorTableProvider>
+      <ColorResolverProvider>{children}</ColorResolverProvider>
     </ScopedTheme>
   )
 }

@@ -23,6 +23,6 @@ function convertElementToPath([tag, attributes]: LucideIconNode): string {
     case "line":
       return `M${x1} ${y1}L${x2} ${y2}`
     default:
-      throw new Error(`Unsupported SVG element in emblem: ${tag}`)
+      throw new Error(`Unsupported SVG element in icon.node: ${tag}`)
   }
 }
