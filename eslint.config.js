@@ -180,6 +180,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["e2e/**/*.spec.ts"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "scrollIntoViewIfNeeded", message: "Use scrollIntoView, which retries." },
+      ],
+    },
+  },
+  {
     files: ["**/*.js"],
     languageOptions: {
       globals: { __dirname: "readonly", __filename: "readonly", jest: "readonly" },

@@ -1,9 +1,10 @@
 import { EMAIL, test } from "../support/accountFixtures"
 import { expect } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 test("sign-in", async ({ openApp, page, t, server, account }) => {
   const app = await openApp({ apiUrl: server.url, journal: "sample" })
-  await page.getByText(t("account.signIn.offer")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("account.signIn.offer")))
   await app.captureScreen("home-sign-in-offer")
 
   await account.getButton(t("account.signIn.action")).click()
@@ -60,7 +61,7 @@ test("account", async ({ openApp, page, t, server, account }) => {
   server.expireSessions()
   await app.runAction("showHiddenJournalNotice")
   await page.getByText(t("account.ended.expired.body")).waitFor()
-  await page.getByText(t("account.hiddenJournal.expiredBody")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("account.hiddenJournal.expiredBody")))
   await app.captureScreen("home-session-expired")
 
   await account.openSettings()
@@ -72,7 +73,7 @@ test("account", async ({ openApp, page, t, server, account }) => {
   await account.getButton(t("account.signOut.confirm")).click()
   await account.getButton(t("common.done")).waitFor()
   await app.runAction("showHiddenJournalNotice")
-  await page.getByText(t("account.hiddenJournal.body")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("account.hiddenJournal.body")))
   await app.captureScreen("home-hidden-journal")
 
   await app.runAction("loadEdgeCaseJournal")
@@ -84,7 +85,7 @@ test("account", async ({ openApp, page, t, server, account }) => {
 
   await account.getButton(t("account.merge.decline")).click()
   await account.getSyncRow("synced").click()
-  await account.getButton(t("account.merge.open")).scrollIntoViewIfNeeded()
+  await scrollIntoView(account.getButton(t("account.merge.open")))
   await app.captureScreen("account-merge-offer")
 })
 
@@ -121,7 +122,7 @@ test("first sync, rejections and deletion", async ({ openApp, page, t, server, a
   await page.route("**/sync/push", () => {})
   await app.runAction("toggleOffline")
   await app.restart()
-  await page.getByRole("progressbar").scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByRole("progressbar"))
   await app.captureScreen("home-first-sync")
 
   await account.openSettings()
@@ -149,7 +150,7 @@ test("first sync, rejections and deletion", async ({ openApp, page, t, server, a
 
   server.switches.isDroppingResponses = false
   await app.restart()
-  await account.getButton(t("account.remainingJournal.choose")).scrollIntoViewIfNeeded()
+  await scrollIntoView(account.getButton(t("account.remainingJournal.choose")))
   await app.captureScreen("home-account-deleted")
 
   await account.getButton(t("account.remainingJournal.choose")).click()

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 test("calendar", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
@@ -20,6 +21,6 @@ test("calendar", async ({ openApp, page, t }) => {
   await app.captureScreen("calendar-past-month")
 
   await page.getByRole("radio", { name: / 1\.? August/ }).click()
-  await page.getByText(t("calendar.emptyDay")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("calendar.emptyDay")))
   await app.captureScreen("calendar-empty-day")
 })

@@ -8,7 +8,7 @@ import { buildCard, buildDeckCardContent, buildReadingContent, NOW } from "@test
 
 import { DataTransferDriver } from "../support/DataTransferDriver"
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollToTop } from "../support/scrolling"
 
 const PROFILE = {
   id: randomUUID(),

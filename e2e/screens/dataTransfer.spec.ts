@@ -4,6 +4,7 @@ import { strToU8, zipSync } from "fflate"
 import type { AppDriver } from "../support/AppDriver"
 import { DataTransferDriver } from "../support/DataTransferDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 async function captureState(app: AppDriver, name: string, text: string): Promise<void> {
   await expect(app.page.getByText(text)).toBeVisible()
@@ -37,7 +38,7 @@ test("a PDF and a spreadsheet", async ({ openApp, page, t }) => {
   await captureState(app, "pdf-ready", t("exporting.pdf.readyTitle"))
 
   await driver.getButton(t("common.close")).click()
-  await driver.getButton(t("importing.export.label")).scrollIntoViewIfNeeded()
+  await scrollIntoView(driver.getButton(t("importing.export.label")))
   await app.captureScreen("spreadsheet-actions")
 
   await driver.getButton(t("importing.export.label")).click()

@@ -2,7 +2,7 @@ import { drawCardPicture } from "@dev/sample/drawCardPicture"
 
 import { DeckDriver } from "../support/DeckDriver"
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollToTop } from "../support/scrolling"
 
 /** A 2000 x 1500 picture of the sample deck's cards, lying askew on a cloth. */
 function buildSpreadPhoto(names: string[]) {

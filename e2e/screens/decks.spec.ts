@@ -1,5 +1,6 @@
 import { DeckDriver } from "../support/DeckDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 test("Decks, a tarot deck on the free tier and a wished deck", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample" })
@@ -29,7 +30,7 @@ test("Decks, a tarot deck on the free tier and a wished deck", async ({ openApp,
   await expect(page.getByLabel(t("decks.editor.name"))).toBeVisible()
   await app.captureScreen("deck-editor-wished")
 
-  await page.getByText(t("decks.editor.suitsHint")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("decks.editor.suitsHint")))
   await app.captureScreen("deck-editor-suits")
 
   await page.getByRole("button", { name: t("common.delete") }).click()
@@ -58,7 +59,7 @@ test("a new deck", async ({ openApp, page, t }) => {
     "assets/icon.png",
   )
   await expect(page.locator("img").first()).toBeVisible()
-  await page.getByLabel(t("decks.editor.notes")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByLabel(t("decks.editor.notes")))
   await app.captureScreen("deck-editor-filled")
 
   await page.getByRole("button", { name: t("common.close") }).click()
@@ -89,7 +90,7 @@ test("a deck with the longest texts", async ({ openApp, page, t }) => {
   await expect(page.getByLabel(t("decks.editor.name"))).toBeVisible()
   await app.captureScreen("deck-editor-longest-name")
 
-  await page.getByRole("button", { name: "4. Whatever" }).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByRole("button", { name: "4. Whatever" }))
   await app.captureScreen("deck-editor-longest-themes")
 
   await page.getByRole("button", { name: t("common.close") }).click()

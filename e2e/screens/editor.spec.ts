@@ -1,6 +1,7 @@
 import { buildPhotoFile } from "../support/buildPhotoFile"
 import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 test("a reading from start to finish", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample" })
@@ -100,7 +101,7 @@ test("notices and errors", async ({ openApp, page, t }) => {
 
   await editor.enterCards("XVIII")
   await editor.getButton(t("photos.sources.camera")).click()
-  await editor.getButton(t("common.openSettings")).scrollIntoViewIfNeeded()
+  await scrollIntoView(editor.getButton(t("common.openSettings")))
   await app.captureScreen("editor-camera-denied")
 
   await editor.getButton(new RegExp(`^${t("editor.time")}`)).click()
@@ -165,7 +166,7 @@ test("a photo whose file is missing", async ({ openApp, page, t }) => {
   await editor.getButton(t("common.edit")).waitFor()
   await app.runAction("deletePhotoFiles")
   await editor.getButton(/Where is the photo/).click()
-  await thumbnail.scrollIntoViewIfNeeded()
+  await scrollIntoView(thumbnail)
   await app.captureScreen("photo-missing-thumbnail")
 
   await thumbnail.click()

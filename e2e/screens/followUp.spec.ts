@@ -1,12 +1,12 @@
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollIntoView, scrollToTop } from "../support/scrolling"
 
 const OUTCOME = "She only needed me to listen. We walked to the harbour and I gave no advice."
 
 test("follow-up", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })
   const writeButton = page.getByRole("button", { name: t("followUp.write"), exact: true })
-  await writeButton.scrollIntoViewIfNeeded()
+  await scrollIntoView(writeButton)
   await app.captureScreen("follow-up-due")
 
   await writeButton.click()

@@ -4,6 +4,7 @@ import type { TFunction } from "i18next"
 
 import type { AppDriver } from "../support/AppDriver"
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 const CSV_TEXT = `My tarot log
 
@@ -112,7 +113,7 @@ test("the review of a spreadsheet, and its questions", async ({ openApp, page, t
 
   await page.getByRole("button", { name: t("importing.dateOrder.monthFirst") }).click()
   await page.getByRole("tab", { name: t("importing.tabs.columns") }).click()
-  await page.getByText(t("importing.defaultDeck.footer")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("importing.defaultDeck.footer")))
   await app.captureScreen("import-review-settings")
 
   await chooseFile(

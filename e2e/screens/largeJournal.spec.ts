@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollToTop } from "../support/scrolling"
 
 test("Calendar, Patterns and Decks with five years of random draws", async ({
   openApp,

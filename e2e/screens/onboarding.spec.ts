@@ -1,5 +1,6 @@
 import { test } from "../support/accountFixtures"
 import { expect } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 test("onboarding steps", async ({ openApp, page, t }) => {
   const app = await openApp({ isOnboarded: false })
@@ -31,7 +32,7 @@ test("onboarding with a long pen name", async ({ openApp, page, t }) => {
 
   await page.getByRole("textbox").fill("Wilhelmina Montgomery-Whitworth")
   await continueButton.click()
-  await page.getByText(t("validation.tooLong")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("validation.tooLong")))
   await app.captureScreen("onboarding-pen-name-invalid")
 
   await page.getByRole("textbox").fill("Wilhelmina Montgomery-Whitmore")

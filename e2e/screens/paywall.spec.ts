@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 import type { TFunction } from "i18next"
 
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 async function openPaywall(page: Page, t: TFunction) {
   await page.getByRole("tab", { name: t("tabs.Calendar") }).click()
@@ -45,18 +46,18 @@ test("paywall while the store is unavailable, after a trial and while loading", 
   await app.runAction("expireSubscription")
   await app.runAction("toggleBillingUnavailable")
   await openPaywall(page, t)
-  await retryButton.scrollIntoViewIfNeeded()
+  await scrollIntoView(retryButton)
   await app.captureScreen("paywall-unavailable")
 
   await page.getByRole("button", { name: t("common.close") }).click()
   await app.runAction("toggleBillingUnavailable")
   await openPaywall(page, t)
-  await page.getByText(t("billing.paywall.paid.action")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("billing.paywall.paid.action")))
   await app.captureScreen("paywall-no-trial")
 
   await app.runAction("toggleBillingPaused")
   await app.restart()
   await openPaywall(page, t)
-  await page.getByText(t("billing.paywall.loading")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("billing.paywall.loading")))
   await app.captureScreen("paywall-loading")
 })

@@ -4,7 +4,7 @@ import type { TFunction } from "i18next"
 import { buildPhotoFile } from "../support/buildPhotoFile"
 import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollToTop } from "../support/scrolling"
 
 const QUESTIONS_BY_JOURNAL = {
   sample: {

@@ -1,4 +1,5 @@
 import { expect, test } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 const CACHE_LIFETIME_MS = 72 * 60 * 60 * 1000
 
@@ -19,7 +20,7 @@ test("settings", async ({ openApp, page, t }) => {
     await page.getByRole("button", { name: t("common.close") }).click()
   }
 
-  await page.getByText(/^Duskleaf \d/).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(/^Duskleaf \d/))
   await app.captureScreen("settings-end")
 
   await page.getByRole("button", { name: t("settings.erase.label") }).click()
@@ -38,7 +39,7 @@ test("settings without notifications, a passcode or deleted records", async ({
   await expect(page.getByText(t("reminders.permissionDenied"))).toBeVisible()
   await app.captureScreen("settings-notifications-denied")
 
-  await page.getByText(t("appLock.needsPasscode")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("appLock.needsPasscode")))
   await app.captureScreen("app-lock-no-passcode")
 
   await page.getByRole("button", { name: t("deletion.list.title") }).click()

@@ -4,7 +4,7 @@ import type { PresetName } from "@/lib/spreads/presets"
 
 import { EditorDriver } from "../support/EditorDriver"
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollToTop } from "../support/scrolling"
 
 const CARD_COUNTS: [PresetName, number][] = [
   ["relationship", 5],

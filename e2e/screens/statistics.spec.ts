@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures"
-import { scrollToTop } from "../support/scrollToTop"
+import { scrollToTop } from "../support/scrolling"
 
 test("statistics", async ({ openApp, page, t }) => {
   const app = await openApp({ journal: "sample", isPremium: true })

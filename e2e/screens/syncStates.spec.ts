@@ -6,6 +6,7 @@ import { createSignedInDevice } from "@test/sync/SyncDevice"
 import { EMAIL, test } from "../support/accountFixtures"
 import { EditorDriver } from "../support/EditorDriver"
 import { expect } from "../support/fixtures"
+import { scrollIntoView } from "../support/scrolling"
 
 test("outdated versions", async ({ openApp, page, t, server, account }) => {
   const app = await openApp({ apiUrl: server.url, journal: "sample" })
@@ -25,7 +26,7 @@ test("outdated versions", async ({ openApp, page, t, server, account }) => {
   }
 
   await restartWithSchemaVersion(SCHEMA_VERSION - 1)
-  await page.getByText(t("sync.states.updateRequired.body")).scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("sync.states.updateRequired.body")))
   await app.captureScreen("home-update-required")
 
   await restartWithSchemaVersion(SCHEMA_VERSION + 1)
@@ -59,7 +60,7 @@ test("a photo that another phone has not uploaded", async ({
 
   await app.restart()
   await page.getByRole("button", { name: "Which way?" }).click()
-  await page.getByText(t("sync.absentPhoto")).first().scrollIntoViewIfNeeded()
+  await scrollIntoView(page.getByText(t("sync.absentPhoto")).first())
   await app.captureScreen("reading-absent-photo")
 })
 
