@@ -12,7 +12,7 @@ import {
 import { useServices } from "@/lib/services"
 import { Clock } from "@/lib/theme/icons"
 import { getRecordedTime } from "@/lib/time/localTime"
-import { useNow } from "@/lib/time/useCurrentDate"
+import { useNow } from "@/lib/time/useClockValue"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 export function TimeChip() {

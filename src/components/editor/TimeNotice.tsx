@@ -8,7 +8,7 @@ import { useReadingForm } from "@/lib/editor/context"
 import { translateIssue } from "@/lib/i18n/translateIssue"
 import { getFreeWindowStart } from "@/lib/records/visibility"
 import { Moon } from "@/lib/theme/icons"
-import { useNow } from "@/lib/time/useCurrentDate"
+import { useNow } from "@/lib/time/useClockValue"
 
 export function TimeNotice() {
   const { t } = useTranslation()

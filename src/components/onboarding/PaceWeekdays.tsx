@@ -6,7 +6,7 @@ import { listWeekdays } from "@/lib/journal/calendar/monthGrid"
 import type { Pace } from "@/lib/records/schemas/profile"
 import { REMINDER_WEEKDAYS } from "@/lib/reminders/schedule"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
-import { useNow } from "@/lib/time/useCurrentDate"
+import { useNow } from "@/lib/time/useClockValue"
 import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
 
 const VARIANTS = {

@@ -26,7 +26,7 @@ type DateFormatterOptions = {
   currentDate: string
 }
 
-export type DateFormatter = {
+export type DateFormatter = Pick<DateFormatterOptions, "currentDate"> & {
   formatDate(time: Time, style: DateStyle): string
   /** "08:12" or "8:12 AM". */
   formatTime(time: Time): string
@@ -38,6 +38,7 @@ export type DateFormatter = {
 
 export function createDateFormatter(options: DateFormatterOptions): DateFormatter {
   const { t, language, uses24HourClock, isMonthFirst, currentDate } = options
+  const currentYear = currentDate.slice(0, "YYYY".length)
   const previousDate = formatIsoDate(dayjs(currentDate).subtract(1, "day"))
   const getPattern = memoize((style: DateStyle): string =>
     t(`dates.${isMonthFirst ? "monthFirst" : "dayFirst"}.${style}`),
@@ -58,7 +59,7 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
     const date = formatIsoDate(dayjs(time))
     if (date === currentDate) return t("dates.today")
     if (date === previousDate) return t("dates.yesterday")
-    const isCurrentYear = dayjs(date).isSame(currentDate, "year")
+    const isCurrentYear = date.startsWith(currentYear)
     return formatDate(time, isCurrentYear ? "shortWeekdayDayMonth" : "shortDayMonthYear")
   }
 
@@ -66,5 +67,5 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
     return `${formatRelativeDate(time)}, ${formatTime(time)}`
   }
 
-  return { formatDate, formatTime, formatRelativeDate, formatRelativeDateTime }
+  return { currentDate, formatDate, formatTime, formatRelativeDate, formatRelativeDateTime }
 }

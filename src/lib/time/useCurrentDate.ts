@@ -1,28 +1,6 @@
-import { useEffect, useState, useSyncExternalStore } from "react"
+import { useDateFormatter } from "./useDateFormatter"
 
-import { useServices } from "@/lib/services"
-
-import { formatIsoDate } from "./localTime"
-import { subscribeToMinutes } from "./subscribeToMinutes"
-
-/** Evaluates `selectValue` every minute, and renders the caller only when the result changes. */
-export function useClockValue<Value extends string>(selectValue: (now: Date) => Value): Value {
-  const { clock } = useServices()
-  return useSyncExternalStore(
-    listener => subscribeToMinutes(clock, listener),
-    () => selectValue(clock.getNow()),
-  )
-}
-
-/** The device's date, as "YYYY-MM-DD". */
+/** The device's date, as "YYYY-MM-DD". All callers share one timer. */
 export function useCurrentDate(): string {
-  return useClockValue(formatIsoDate)
-}
-
-/** Renders the caller every minute. For the date alone, use `useCurrentDate`. */
-export function useNow(): Date {
-  const { clock } = useServices()
-  const [now, setNow] = useState(() => clock.getNow())
-  useEffect(() => subscribeToMinutes(clock, () => setNow(clock.getNow())), [clock])
-  return now
+  return useDateFormatter().currentDate
 }

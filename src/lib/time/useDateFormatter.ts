@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next"
 import { useLanguage } from "@/lib/i18n/i18n"
 
 import { createDateFormatter, type DateFormatter } from "./dateFormatter"
-import { useCurrentDate } from "./useCurrentDate"
+import { formatIsoDate } from "./localTime"
+import { useClockValue } from "./useClockValue"
 
 const MONTH_FIRST_REGIONS = new Set<string | null>(["US", "CA", "PH"])
 
@@ -24,7 +25,7 @@ export function useCreateDateFormatter(): DateFormatter {
   const language = useLanguage()
   const [locale] = useLocales()
   const [calendar] = useCalendars()
-  const currentDate = useCurrentDate()
+  const currentDate = useClockValue(formatIsoDate)
 
   return createDateFormatter({
     t,

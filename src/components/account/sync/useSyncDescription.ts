@@ -15,7 +15,7 @@ import {
   CloudUpload,
   Images,
 } from "@/lib/theme/icons"
-import { useNow } from "@/lib/time/useCurrentDate"
+import { useNow } from "@/lib/time/useClockValue"
 import { useDateFormatter } from "@/lib/time/useDateFormatter"
 
 const ICONS: Record<SyncOverview["kind"], LucideIconData> = {

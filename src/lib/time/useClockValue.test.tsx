@@ -4,7 +4,8 @@ import { ServicesContext } from "@/lib/services"
 import { createTestServices } from "@test/createTestServices"
 
 import { MINUTE_MS } from "./durations"
-import { useCurrentDate } from "./useCurrentDate"
+import { formatIsoDate } from "./localTime"
+import { useClockValue } from "./useClockValue"
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-08T23:57") }))
 afterEach(() => jest.useRealTimers())
@@ -16,7 +17,7 @@ it.each([
   const clock = { getNow: () => new Date(), subscribe: () => () => {} }
   const services = { ...createTestServices(), clock }
   const renderedDates: string[] = []
-  await renderHook(() => renderedDates.push(useCurrentDate()), {
+  await renderHook(() => renderedDates.push(useClockValue(formatIsoDate)), {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   })
 
