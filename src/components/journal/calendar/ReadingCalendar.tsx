@@ -1,67 +1,56 @@
-import { useNavigation } from "@react-navigation/native"
-import { useTranslation } from "react-i18next"
+import { useState } from "react"
 
-import { Chip } from "@/components/ui/Chip"
-import { IconButton } from "@/components/ui/IconButton"
+import { ErrorState } from "@/components/ui/ErrorState"
 import { LazyScrollScreen } from "@/components/ui/LazyScrollScreen"
 import { addMonths, getMonthOfDate } from "@/lib/journal/calendar/monthGrid"
-import { useDayReadings, useDaySummaries } from "@/lib/journal/calendar/queries"
-import { useDateSelection } from "@/lib/journal/calendar/useDateSelection"
-import { Plus } from "@/lib/theme/icons"
+import { useCalendarPage } from "@/lib/journal/calendar/queries"
+import type { CalendarSelection } from "@/lib/journal/calendar/types"
 import { useCurrentDate } from "@/lib/time/useCurrentDate"
 
-import { DayHeading } from "./DayHeading"
-import { DayReadings } from "./DayReadings"
 import { MonthGrid } from "./MonthGrid"
 import { MonthHeader } from "./MonthHeader"
+import { SelectedDay } from "./SelectedDay"
 import { SwipeStepper } from "./SwipeStepper"
 
 export function ReadingCalendar() {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
   const currentDate = useCurrentDate()
-  const { selectedDate, selectDate, selectMonth, resetSelection } = useDateSelection(currentDate)
-  const isFuture = selectedDate > currentDate
-  const month = getMonthOfDate(selectedDate)
-  const { data: summaries = {} } = useDaySummaries(month)
-  const { isPending, errorUpdateCount } = useDayReadings(selectedDate)
-  // The grid waits for its faces, so that it is laid out once. A retry is also pending.
-  const isFirstLoad = isPending && errorUpdateCount === 0
+  const currentMonth = getMonthOfDate(currentDate)
+  // While null, the selection follows `currentDate` past midnight.
+  const [selection, setSelection] = useState<CalendarSelection | null>(null)
+  const month = selection?.month ?? currentMonth
+  const query = useCalendarPage(selection ?? { month, date: currentDate })
+  const { data: page, isError, hasNextPage, fetchNextPage, refetch } = query
 
-  function openEditor() {
-    navigation.navigate("ReadingEditor", { localDate: selectedDate })
+  function selectMonth(nextMonth: string) {
+    setSelection(nextMonth === currentMonth ? null : { month: nextMonth })
   }
 
-  const actions = (
-    <>
-      {selectedDate !== currentDate && <Chip label={t("dates.today")} onPress={resetSelection} />}
-      <IconButton
-        icon={Plus}
-        variant="filled"
-        label={t("calendar.newReading")}
-        isDisabled={isFuture}
-        onPress={openEditor}
-      />
-    </>
-  )
+  function selectDate(date: string) {
+    setSelection({ month: getMonthOfDate(date), date })
+  }
 
   return (
     <LazyScrollScreen
       header={<MonthHeader month={month} onChange={selectMonth} />}
       className="gap-0 pt-0"
     >
-      {!isFirstLoad && (
+      {isError && <ErrorState onRetry={refetch} />}
+      {!isError && page && (
         <>
           <SwipeStepper onStep={step => selectMonth(addMonths(month, step))}>
             <MonthGrid
-              selectedDate={selectedDate}
+              selectedDate={page.selectedDate}
               currentDate={currentDate}
-              summaries={summaries}
+              summaries={page.summaries}
               onSelectDate={selectDate}
             />
           </SwipeStepper>
-          <DayHeading date={selectedDate} actions={actions} />
-          <DayReadings date={selectedDate} isFuture={isFuture} onCreateReading={openEditor} />
+          <SelectedDay
+            date={page.selectedDate}
+            readings={page.readings}
+            onShowMore={hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined}
+            onSelectToday={() => setSelection(null)}
+          />
         </>
       )}
     </LazyScrollScreen>

@@ -1,12 +1,15 @@
 import { mapValues } from "es-toolkit/object/mapValues"
 
+import type { Database } from "@/lib/database/createDatabase"
+import type { JournalScope } from "@/lib/records/scope"
 import { createTestDatabase, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
 
-import { countReadingsByMonth, loadDaySummaries } from "./storage"
+import { countReadingsByMonth, loadCalendarPage } from "./storage"
 
-async function countReadingsByDate(...parameters: Parameters<typeof loadDaySummaries>) {
-  return mapValues(await loadDaySummaries(...parameters), summary => summary?.readingCount)
+async function countReadingsByDate(database: Database, month: string, scope: JournalScope) {
+  const { summaries } = await loadCalendarPage(database, { month }, scope)
+  return mapValues(summaries, summary => summary?.readingCount)
 }
 
 async function createDatabaseWithReadings() {
@@ -64,7 +67,21 @@ it("takes a day's first card from its earliest reading that has cards", async ()
   await insertReading(database, { occurredAt: "2027-01-05T07:00:00Z", cards: [] })
   await insertReading(database, { occurredAt: "2027-01-05T22:00:00Z", cards: [] })
 
-  expect(await loadDaySummaries(database, "2027-01", PREMIUM_SCOPE)).toMatchObject({
+  const { summaries } = await loadCalendarPage(database, { month: "2027-01" }, PREMIUM_SCOPE)
+
+  expect(summaries).toMatchObject({
     "2027-01-05": { readingCount: 4, firstCard: { name: "Wren", deckNameText: "Hedge" } },
   })
+})
+
+it.each([
+  [{ month: "2026-11" }, "2026-11-30", 1],
+  [{ month: "2026-10" }, "2026-10-01", 0],
+  [{ month: "2026-12", date: "2026-12-31" }, "2026-12-31", 2],
+])("for %j, selects %s and lists its %i readings", async (selection, date, readingCount) => {
+  const database = await createDatabaseWithReadings()
+
+  const page = await loadCalendarPage(database, selection, PREMIUM_SCOPE)
+
+  expect([page.selectedDate, page.readings.length]).toEqual([date, readingCount])
 })

@@ -1,14 +1,26 @@
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
-import { loadReadingPage, type PageRequest, type ReadingPage } from "@/lib/readings/paging"
+import { loadReadingPage, type PageRequest } from "@/lib/readings/paging"
 import { CARD_REFERENCE_COLUMNS } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
 import { selectVisibleReadings, type ReadingsQuery } from "@/lib/records/visibility"
 
-import type { DaySummaries, ReadingCounts } from "./types"
+import { buildMonthDate } from "./monthGrid"
+import type { CalendarPage, CalendarSelection, DaySummaries, ReadingCounts } from "./types"
 
-export async function loadDaySummaries(
+export async function loadCalendarPage(
+  database: Database,
+  { month, date, ...request }: CalendarSelection & PageRequest,
+  scope: JournalScope,
+): Promise<CalendarPage> {
+  const summaries = await loadDaySummaries(database, month, scope)
+  const selectedDate = date ?? Object.keys(summaries).sort()[0] ?? buildMonthDate(month, 1)
+  const readings = selectVisibleReadings(database, scope).where("localDate", "=", selectedDate)
+  return { ...(await loadReadingPage(readings, request)), selectedDate, summaries }
+}
+
+async function loadDaySummaries(
   database: Database,
   month: string,
   scope: JournalScope,
@@ -40,15 +52,6 @@ export async function loadDaySummaries(
       return [localDate, { readingCount, firstCard }]
     }),
   )
-}
-
-export function listDayReadings(
-  database: Database,
-  { localDate, ...request }: PageRequest & { localDate: string },
-  scope: JournalScope,
-): Promise<ReadingPage> {
-  const readings = selectVisibleReadings(database, scope).where("localDate", "=", localDate)
-  return loadReadingPage(readings, request)
 }
 
 export async function countReadingsByMonth(
