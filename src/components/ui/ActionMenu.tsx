@@ -30,7 +30,7 @@ export function ActionMenu({ label, ...sheetProps }: ActionMenuProps) {
         onPress={() => setIsOpen(true)}
         className="-mr-2.5"
       />
-      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
+      {isOpen && <ActionSheet onClose={() => setIsOpen(false)} {...sheetProps} />}
     </>
   )
 }
@@ -40,14 +40,14 @@ export function ActionSheet({
   actions,
   children,
   ...sheetProps
-}: SheetProps & { actions: MenuActions }) {
+}: Omit<SheetProps, "isOpen"> & { actions: MenuActions }) {
   function runAction(action: Action) {
     sheetProps.onClose()
     action.onPress()
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet isOpen {...sheetProps}>
       <ListSection>
         {actions
           .filter(action => action !== false)

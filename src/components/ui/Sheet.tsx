@@ -19,16 +19,18 @@ export type SheetProps = {
 }
 
 /** As tall as its content, which scrolls. For a text field, use SheetScreen or Dialog. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  return isOpen && <OpenSheet {...sheetProps} />
+}
+
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, "isOpen">) {
   const { top, bottom } = useSafeAreaInsets()
   const { width: windowWidth } = useWindowDimensions()
   const sheetWidth = useContentWidth() + 2 * SCREEN_PADDING
 
   useEffect(() => {
-    if (isOpen) dismissKeyboard()
-  }, [isOpen])
-
-  if (!isOpen) return null
+    dismissKeyboard()
+  }, [])
 
   return (
     <Overlay label={title} onClose={onClose}>
