@@ -8,7 +8,7 @@ import { ErrorState } from "@/components/ui/ErrorState"
 import { Screen } from "@/components/ui/Screen"
 import { ScreenHeader } from "@/components/ui/ScreenHeader"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
-import { useDisplayedCard, useOwnMeaning } from "@/lib/decks/cards/queries"
+import { useDisplayedCard, useCardEntries } from "@/lib/decks/cards/queries"
 import { useCardHistory, useCardReadings } from "@/lib/statistics/queries"
 import type { RootScreenProps } from "@/navigation/routes"
 
@@ -17,11 +17,11 @@ export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHi
   const card = useDisplayedCard(route.params)
   const historyQuery = useCardHistory(card)
   // A rename changes the identity, but the page still shows the same card.
-  const meaningQuery = useOwnMeaning(card.identity, { isPreviousDataKept: true })
+  const entriesQuery = useCardEntries(card.identity, { isPreviousDataKept: true })
   const readingsQuery = useCardReadings(card.identity)
 
-  if (historyQuery.isError || meaningQuery.isError) {
-    const queries = [historyQuery, meaningQuery, readingsQuery]
+  if (historyQuery.isError || entriesQuery.isError) {
+    const queries = [historyQuery, entriesQuery, readingsQuery]
     return (
       <ScrollScreen header={<ScreenHeader onBack={navigation.goBack} />}>
         <ErrorState onRetry={() => queries.forEach(query => query.refetch())} />
@@ -34,7 +34,7 @@ export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHi
       isPadded={false}
       header={<ScreenHeader onBack={navigation.goBack} actions={<CardMenu card={card} />} />}
     >
-      {historyQuery.isSuccess && meaningQuery.isSuccess && !readingsQuery.isPending && (
+      {historyQuery.isSuccess && entriesQuery.isSuccess && !readingsQuery.isPending && (
         <PagedReadingList
           query={readingsQuery}
           cardIdentity={card.identity}
@@ -43,7 +43,7 @@ export function CardHistoryScreen({ navigation, route }: RootScreenProps<"CardHi
             <CardHistoryHeader
               card={card}
               history={historyQuery.data}
-              ownMeaning={meaningQuery.data}
+              entries={entriesQuery.data}
             />
           }
           emptyState={<PlaceholderPanel message={t("decks.card.noReadings")} />}

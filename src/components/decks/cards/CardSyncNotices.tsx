@@ -3,17 +3,16 @@ import { useTranslation } from "react-i18next"
 import { RejectionNotice } from "@/components/records/RecordSyncNotices"
 import { Notice } from "@/components/ui/Notice"
 import { showActionError } from "@/components/ui/showToast"
-import { useCardEntries } from "@/lib/decks/cards/queries"
 import { useKeepConflictCopy } from "@/lib/records/conflicts/queries"
+import type { DeckCard } from "@/lib/records/types"
 import { isConflictCopy } from "@/lib/records/version"
 import { Copy } from "@/lib/theme/icons"
 
-type CardSyncNoticesProps = { identity: string }
+type CardSyncNoticesProps = { entries: DeckCard[] }
 
 /** A card shows all of its entries as one, so a conflict needs no choice between versions. */
-export function CardSyncNotices({ identity }: CardSyncNoticesProps) {
+export function CardSyncNotices({ entries }: CardSyncNoticesProps) {
   const { t } = useTranslation()
-  const { data: entries = [] } = useCardEntries(identity)
   const { mutateAsync: keepConflictCopy } = useKeepConflictCopy()
   const copies = entries.filter(isConflictCopy)
 

@@ -8,8 +8,10 @@ import { DormantHistoryNotice } from "@/components/decks/DormantHistoryNotice"
 import { PhotoErrorNotice } from "@/components/photos/PhotoErrorNotice"
 import { SectionHeader } from "@/components/ui/SectionHeader"
 import { findCatalogCard } from "@/lib/cards/catalog/catalogCards"
+import { joinMeanings } from "@/lib/decks/cards/meanings"
 import { useCardPhotoPicker } from "@/lib/photos/useCardPhotoPicker"
 import type { ResolvedCard } from "@/lib/records/collection"
+import type { DeckCard } from "@/lib/records/types"
 import type { CardHistory } from "@/lib/statistics/types"
 import { useIsShortScreen } from "@/lib/theme/layout"
 
@@ -20,9 +22,9 @@ import { useHistoryDescription } from "./useHistoryDescription"
 /** In points. */
 const FACE_WIDTHS = { regular: 120, short: 92 }
 
-type CardHistoryHeaderProps = { card: ResolvedCard; history: CardHistory; ownMeaning: string }
+type CardHistoryHeaderProps = { card: ResolvedCard; history: CardHistory; entries: DeckCard[] }
 
-export function CardHistoryHeader({ card, history, ownMeaning }: CardHistoryHeaderProps) {
+export function CardHistoryHeader({ card, history, entries }: CardHistoryHeaderProps) {
   const { t } = useTranslation()
   const description = useHistoryDescription(history)
   const faceWidth = FACE_WIDTHS[useIsShortScreen() ? "short" : "regular"]
@@ -41,8 +43,8 @@ export function CardHistoryHeader({ card, history, ownMeaning }: CardHistoryHead
         <CardPhotoButton card={card} onPick={pickPhoto} />
       </CardHeroPanel>
       {errorCode && <PhotoErrorNotice errorCode={errorCode} />}
-      <CardSyncNotices identity={card.identity} />
-      <OwnMeaningSection card={card} text={ownMeaning} />
+      {entries.length > 0 && <CardSyncNotices entries={entries} />}
+      <OwnMeaningSection card={card} text={joinMeanings(entries)} />
       {catalogCard && <CatalogMeaningSection card={catalogCard} />}
       <CardStatistics identity={card.identity} timeline={history.timeline} />
       <SectionHeader title={t("decks.card.readings")} className="pt-1.5" />

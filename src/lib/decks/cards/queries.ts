@@ -70,18 +70,6 @@ export function useKnownCards(deck: DeckReference): KnownCardsQuery {
   return { cards, isPending, isError, refetch }
 }
 
-/** The data is "" if the user has written no meaning. */
-export function useOwnMeaning(
-  identity: string,
-  { isPreviousDataKept = false } = {},
-): UseQueryResult<string> {
-  return useJournalQuery(
-    ["ownMeaning", identity],
-    async (database, scope) => joinMeanings(await listCardEntries(database, { identity }, scope)),
-    { placeholderData: isPreviousDataKept ? keepPreviousData : undefined },
-  )
-}
-
 /** By identity. Empty until loaded. */
 export function useOwnMeanings(identities: string[]): Record<string, string> {
   const { data } = useJournalQuery(["ownMeanings", identities], (database, scope) =>
@@ -97,7 +85,8 @@ export function useCardMeaning(
   const { t } = useTranslation()
   const language = useLanguage()
   const { identity, cardKey, reversed = false } = card
-  const { data: ownText, isPending } = useOwnMeaning(identity)
+  const { data: entries = [], isPending } = useCardEntries(identity)
+  const ownText = joinMeanings(entries)
   const catalogMeaning = findCardMeaning({ cardKey, reversed }, language)
   const question = catalogMeaning?.question ?? null
 
@@ -111,9 +100,14 @@ export function useCardMeaning(
 }
 
 /** The card's entries in every deck. */
-export function useCardEntries(identity: string): UseQueryResult<DeckCard[]> {
-  return useJournalQuery(["cardEntries", identity], (database, scope) =>
-    listCardEntries(database, { identity }, scope),
+export function useCardEntries(
+  identity: string,
+  { isPreviousDataKept = false } = {},
+): UseQueryResult<DeckCard[]> {
+  return useJournalQuery(
+    ["cardEntries", identity],
+    (database, scope) => listCardEntries(database, { identity }, scope),
+    { placeholderData: isPreviousDataKept ? keepPreviousData : undefined },
   )
 }
 
