@@ -67,35 +67,33 @@ export function findInvalidCard(values: SpreadValues): { card: FormCard; message
   return null
 }
 
+const { shape } = readingContentSchema
+const { occurredAt, utcOffsetMinutes, deckId, deckNameText, cardSystem, ...contentFields } =
+  readingContentSchema.required().shape
+
+/** Every field but `time`, whose limit depends on the clock. */
+const FORM_FIELDS = {
+  ...contentFields,
+  deck: z.object({ deckId, deckNameText, cardSystem }),
+  question: shape.question.unwrap(),
+  customTypeLabel: shape.customTypeLabel.unwrap(),
+  layout: shape.layout.unwrap().unwrap(),
+  cards: z.custom<FormCard[]>(),
+  typedLabels: z.custom<SpreadValues["typedLabels"]>(),
+  notes: shape.notes.unwrap(),
+  outcome: shape.outcome.unwrap(),
+}
+
 /** `latestTime` is in milliseconds since the Unix epoch. */
 export function createReadingFormSchema(
   latestTime: number,
 ): z.ZodType<ReadingFormValues, ReadingFormValues> {
-  const { shape } = readingContentSchema
-  const {
-    occurredAt,
-    utcOffsetMinutes,
-    deckId,
-    deckNameText,
-    cardSystem,
-    cards,
-    ...unconvertedFields
-  } = readingContentSchema.required().shape
+  const timeSchema = z
+    .object({ occurredAt, utcOffsetMinutes })
+    .refine(time => Date.parse(time.occurredAt) <= latestTime, "futureDate")
+
   return z
-    .object({
-      ...unconvertedFields,
-      time: z
-        .object({ occurredAt, utcOffsetMinutes })
-        .refine(time => Date.parse(time.occurredAt) <= latestTime, "futureDate"),
-      deck: z.object({ deckId, deckNameText, cardSystem }),
-      question: shape.question.unwrap(),
-      customTypeLabel: shape.customTypeLabel.unwrap(),
-      layout: shape.layout.unwrap().unwrap(),
-      cards: z.custom<FormCard[]>(),
-      typedLabels: z.custom<SpreadValues["typedLabels"]>(),
-      notes: shape.notes.unwrap(),
-      outcome: shape.outcome.unwrap(),
-    })
+    .object({ ...FORM_FIELDS, time: timeSchema })
     .refine(values => values.interpretation !== "" || values.cards.length > 0, {
       path: ["cards"],
       message: "emptyReading",
