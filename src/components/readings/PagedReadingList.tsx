@@ -92,6 +92,10 @@ export function PagedReadingList({
     )
   }
 
+  // An empty list would be measured, and then rendered again for its rows.
+  if (!data && !isError) return null
+
+  const emptyElement = isError ? <ErrorState onRetry={refetch} /> : emptyState
   return (
     <FlashList
       ref={ref}
@@ -103,7 +107,7 @@ export function PagedReadingList({
       getItemType={item => item.type}
       CellRendererComponent={FlashListCell}
       ListHeaderComponent={hasHeaderItem ? null : header}
-      ListEmptyComponent={isError ? <ErrorState onRetry={refetch} /> : data && emptyState}
+      ListEmptyComponent={rows.length === 0 ? emptyElement : null}
       onEndReached={() => fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       // The default anchors the scroll offset to the visible rows, which hides a new first row.
