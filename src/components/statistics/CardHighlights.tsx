@@ -40,19 +40,22 @@ export function CardHighlights({ statistics }: CardHighlightsProps) {
 
   if (!topCard)
     return <CardDrawCountList title={t("statistics.recentlyDrawn")} cards={mostDrawnCards} />
-  if (topCard.drawCount === otherCards[0]?.drawCount) {
-    return <CardDrawCountList title={t("statistics.mostDrawn")} cards={repeatedCards} />
-  }
 
+  const isTied = topCard.drawCount === otherCards[0]?.drawCount
   const frequency = formatFrequency(topCard.drawCount, t)
   return (
     <>
-      <HighlightPanel
-        card={topCard}
-        overline={t("statistics.highlight.topCard")}
-        description={t("statistics.highlight.inReadings", { frequency, readingCount })}
+      {!isTied && (
+        <HighlightPanel
+          card={topCard}
+          overline={t("statistics.highlight.topCard")}
+          description={t("statistics.highlight.inReadings", { frequency, readingCount })}
+        />
+      )}
+      <CardDrawCountList
+        title={t(isTied ? "statistics.mostDrawn" : "statistics.alsoDrawn")}
+        cards={isTied ? repeatedCards : otherCards}
       />
-      <CardDrawCountList title={t("statistics.alsoDrawn")} cards={otherCards} />
     </>
   )
 }

@@ -1,5 +1,7 @@
+import { ErrorState } from "@/components/ui/ErrorState"
 import { LazyContent } from "@/components/ui/LazyScrollScreen"
-import type { Statistics } from "@/lib/statistics/types"
+import { useTimeline } from "@/lib/statistics/queries"
+import type { StatisticsFilters, Statistics } from "@/lib/statistics/types"
 
 import { CardHighlights } from "./CardHighlights"
 import { DeckChart } from "./DeckChart"
@@ -7,15 +9,14 @@ import { ReversedChart } from "./ReversedChart"
 import { SuitChart } from "./SuitChart"
 import { TimelineChart } from "./TimelineChart"
 
-type StatisticsOverviewProps = { statistics: Statistics }
+type StatisticsOverviewProps = { statistics: Statistics; filters: StatisticsFilters }
 
 /** A chart appears only if it has at least two values to compare. */
-export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
-  const { drawCount, reversedCount, suitShares, deckDrawCounts, timeline } = statistics
+export function StatisticsOverview({ statistics, filters }: StatisticsOverviewProps) {
+  const { drawCount, reversedCount, suitShares, deckDrawCounts } = statistics
   const hasSeveralSuits = suitShares.filter(({ share }) => share > 0).length > 1
   const hasBothOrientations = reversedCount > 0 && reversedCount < drawCount
   const hasSeveralDecks = deckDrawCounts.some(deck => deck.drawCount < drawCount)
-  const hasSeveralPeriods = timeline.buckets.filter(bucket => bucket.readingCount > 0).length > 1
 
   return (
     <>
@@ -28,8 +29,18 @@ export function StatisticsOverview({ statistics }: StatisticsOverviewProps) {
         {hasSeveralDecks && (
           <DeckChart deckDrawCounts={deckDrawCounts} totalDrawCount={drawCount} />
         )}
-        {hasSeveralPeriods && <TimelineChart timeline={timeline} />}
+        <ReadingTimeline filters={filters} />
       </LazyContent>
     </>
   )
+}
+
+/** Has its own query, which returns a row for each day and so runs only once the chart is mounted. */
+function ReadingTimeline({ filters }: Pick<StatisticsOverviewProps, "filters">) {
+  const { data: timeline, isError, refetch } = useTimeline(filters)
+  if (isError) return <ErrorState onRetry={refetch} />
+  if (!timeline) return null
+
+  const hasSeveralPeriods = timeline.buckets.filter(bucket => bucket.readingCount > 0).length > 1
+  return hasSeveralPeriods && <TimelineChart timeline={timeline} />
 }

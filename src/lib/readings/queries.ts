@@ -1,5 +1,4 @@
 import {
-  partialMatchKey,
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
@@ -81,7 +80,7 @@ export function useReadingPages<Page extends ReadingPage>(
   { isEnabled } = { isEnabled: true },
 ): ReadingPagesQuery<Page> {
   const isQueryEnabled = useFocusCondition()
-  const { database, getScope, buildQueryKey } = useJournalAccess()
+  const { database, getScope, buildQueryKey, keepPreviousResult } = useJournalAccess()
   return useInfiniteQuery({
     queryKey: buildQueryKey(key),
     queryFn: ({ pageParam }) => loadPage(database, { cursor: pageParam }, getScope()),
@@ -89,15 +88,15 @@ export function useReadingPages<Page extends ReadingPage>(
     getNextPageParam: page => page.nextCursor,
     select: mergePages<Page>,
     enabled: isEnabled && isQueryEnabled,
-    placeholderData: (previousData, previousQuery) =>
-      previousQuery && partialMatchKey(previousQuery.queryKey, buildQueryKey([]))
-        ? previousData
-        : undefined,
+    placeholderData: keepPreviousResult,
   })
 }
 
+/** Has no data on the premium tier. */
 export function useDormantCount(): UseQueryResult<number> {
-  return useJournalQuery(["dormantCount"], countDormantReadings)
+  return useJournalQuery(["dormantCount"], countDormantReadings, {
+    enabled: !useJournal().isPremium,
+  })
 }
 
 function mergePages<Page extends ReadingPage>({ pages }: InfiniteData<Page>): Page {

@@ -15,7 +15,7 @@ export const CARD_REFERENCE_COLUMNS = [
   "cardSystem",
 ] as const
 
-type CardReferenceRow = Pick<DrawnCardsTable, (typeof CARD_REFERENCE_COLUMNS)[number]>
+export type CardReferenceRow = Pick<DrawnCardsTable, (typeof CARD_REFERENCE_COLUMNS)[number]>
 
 export function identifyCardRow(index: CardIndex, row: CardReferenceRow): IdentifiedCard {
   return identifyCard(index, { ...row, isFreeText: row.isFreeText === 1 })

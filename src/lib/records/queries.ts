@@ -1,5 +1,6 @@
 import { NavigationContext } from "@react-navigation/native"
 import {
+  partialMatchKey,
   useMutation,
   useQuery,
   useQueryClient,
@@ -27,16 +28,24 @@ type JournalAccess = {
   database: Database
   getScope: () => JournalScope
   buildQueryKey: (key: QueryKey) => QueryKey
+  /** A `placeholderData` option that keeps a result only within one user and tier. */
+  keepPreviousResult: <Result>(
+    result?: Result,
+    query?: { queryKey: QueryKey },
+  ) => Result | undefined
 }
 
 export function useJournalAccess(): JournalAccess {
   const { database, userId, isPremium } = useJournal()
   const { clock } = useServices()
+  // A cached result is never shown to another user or on another tier.
+  const scopeKey = [...JOURNAL_KEY, { userId, isPremium }]
   return {
     database,
     getScope: () => ({ userId, isPremium, now: clock.getNow() }),
-    // A cached result is never shown to another user or on another tier.
-    buildQueryKey: key => [...JOURNAL_KEY, { userId, isPremium }, ...key],
+    buildQueryKey: key => [...scopeKey, ...key],
+    keepPreviousResult: (result, query) =>
+      query && partialMatchKey(query.queryKey, scopeKey) ? result : undefined,
   }
 }
 
@@ -62,17 +71,20 @@ export function refetchDeferredQueries(queryClient: QueryClient): void {
   )
 }
 
-export function useJournalQuery<Result>(
+export function useJournalQuery<Result, Data = Result>(
   key: QueryKey,
   readResult: (database: Database, scope: JournalScope) => Promise<Result>,
-  options?: Pick<UseQueryOptions<Result>, "placeholderData"> & { enabled?: boolean },
-): UseQueryResult<Result> {
+  options?: Pick<UseQueryOptions<Result, Error, Data>, "placeholderData" | "select"> & {
+    enabled?: boolean
+  },
+): UseQueryResult<Data> {
   const { database, getScope, buildQueryKey } = useJournalAccess()
   const isQueryEnabled = useFocusCondition()
   return useQuery({
     queryKey: buildQueryKey(key),
     queryFn: () => readResult(database, getScope()),
     placeholderData: options?.placeholderData,
+    select: options?.select,
     enabled: options?.enabled !== false && isQueryEnabled,
   })
 }

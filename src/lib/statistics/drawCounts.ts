@@ -1,9 +1,31 @@
 import { groupBy } from "es-toolkit/array/groupBy"
 import { sumBy } from "es-toolkit/math/sumBy"
 
-import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DeckDrawCounts } from "./types"
+import type { Collection } from "@/lib/records/collection"
+import { identifyCardRow } from "@/lib/records/drawnCardRows"
+
+import {
+  type DrawCountsRow,
+  MAX_LISTED_CARD_COUNT,
+  type CardDrawCounts,
+  type DeckDrawCounts,
+} from "./types"
 
 type CardTotals = { latest: CardDrawCounts; drawCount: number; reversedCount: number }
+
+export function identifyDrawCounts(
+  rows: DrawCountsRow[],
+  collection: Collection,
+): CardDrawCounts[] {
+  return rows.map(row => {
+    const { drawCount, reversedCount, lastDrawnAt } = row
+    return Object.assign(identifyCardRow(collection, row), {
+      drawCount,
+      reversedCount,
+      lastDrawnAt,
+    })
+  })
+}
 
 export function countDraws(drawCounts: readonly { drawCount: number }[]): number {
   return sumBy(drawCounts, counts => counts.drawCount)

@@ -1,9 +1,8 @@
 import type { Database } from "@/lib/database/createDatabase"
-import type { Collection } from "@/lib/records/collection"
-import { CARD_REFERENCE_COLUMNS, identifyCardRow } from "@/lib/records/drawnCardRows"
+import { CARD_REFERENCE_COLUMNS } from "@/lib/records/drawnCardRows"
 import type { CardScanQuery, ReadingsQuery } from "@/lib/records/visibility"
 
-import type { CardDrawCounts } from "./types"
+import type { DrawCountsRow } from "./types"
 
 /** Reads by primary key, which is faster than `scanCountedCards` for a part of the journal. */
 export function selectCardsOfReadings(database: Database, readings: ReadingsQuery): CardScanQuery {
@@ -11,13 +10,12 @@ export function selectCardsOfReadings(database: Database, readings: ReadingsQuer
   return database.selectFrom("drawnCards").where("recordRowId", "in", rowIds)
 }
 
-/** One entry for each distinct value of `groupColumns`. */
-export async function listDrawCounts(
+/** One row for each distinct value of `groupColumns`. */
+export function listDrawCounts(
   database: Database,
   query: CardScanQuery,
   groupColumns: ("identity" | "deckKey")[],
-  collection: Collection,
-): Promise<CardDrawCounts[]> {
+): Promise<DrawCountsRow[]> {
   // With max(), SQLite takes the primary key from the latest draw. Joining that one draw afterwards
   // lets the aggregate read only an index.
   const counts = query
@@ -28,7 +26,7 @@ export async function listDrawCounts(
       fn.max("drawnAt").as("lastDrawnAt"),
     ])
     .groupBy(groupColumns)
-  const rows = await database
+  return database
     .selectFrom(counts.as("counts"))
     .innerJoin("drawnCards", join =>
       join
@@ -37,12 +35,4 @@ export async function listDrawCounts(
     )
     .select([...CARD_REFERENCE_COLUMNS, "drawCount", "reversedCount", "lastDrawnAt"])
     .execute()
-  return rows.map(row => {
-    const { drawCount, reversedCount, lastDrawnAt } = row
-    return Object.assign(identifyCardRow(collection, row), {
-      drawCount,
-      reversedCount,
-      lastDrawnAt,
-    })
-  })
 }

@@ -13,7 +13,7 @@ import {
   selectDormantReadings,
 } from "@/lib/records/visibility"
 
-import { countDraws, listMostDrawnCards } from "./drawCounts"
+import { identifyDrawCounts, countDraws, listMostDrawnCards } from "./drawCounts"
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { buildTimeline } from "./timeline"
 import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type CardHistory } from "./types"
@@ -89,7 +89,6 @@ export async function listCoOccurringCards(
     .having(({ fn }) => fn.countAll(), ">=", MIN_CO_OCCURRENCE_COUNT)
     .orderBy(({ fn }) => fn.countAll(), "desc")
     .limit(MAX_LISTED_CARD_COUNT)
-  return listMostDrawnCards(
-    await listDrawCounts(database, mostDrawnCards, ["identity"], collection),
-  )
+  const rows = await listDrawCounts(database, mostDrawnCards, ["identity"])
+  return listMostDrawnCards(identifyDrawCounts(rows, collection))
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native"
-import { keepPreviousData, partialMatchKey, type UseQueryResult } from "@tanstack/react-query"
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query"
 
 import { useReadingPages, type ReadingPagesQuery } from "@/lib/readings/queries"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
@@ -8,8 +8,10 @@ import { useJournalAccess, useJournalQuery } from "@/lib/records/queries"
 
 import { listCardReadings, listCoOccurringCards, loadCardHistory } from "./historyStorage"
 import { loadDrawOrdinals } from "./ordinalStorage"
-import { loadStatistics } from "./storage"
+import { loadDrawTotals, loadTimeline } from "./storage"
+import { summarizeDraws } from "./summary"
 import type {
+  Timeline,
   CardDrawCounts,
   CardHistory,
   StatisticsFilters,
@@ -17,16 +19,22 @@ import type {
   Statistics,
 } from "./types"
 
-/** When `filters` change, the previous result of the same user and tier stays until it is replaced. */
 export function useStatistics(filters: StatisticsFilters): UseQueryResult<Statistics> {
-  const scopeKey = useJournalAccess().buildQueryKey([])
+  const collection = useCollection()
+  const { keepPreviousResult } = useJournalAccess()
   return useJournalQuery(
-    ["statistics", filters],
-    (database, scope) => loadStatistics(database, filters, scope),
-    {
-      placeholderData: (statistics, query) =>
-        query && partialMatchKey(query.queryKey, scopeKey) ? statistics : undefined,
-    },
+    ["drawTotals", filters],
+    (database, scope) => loadDrawTotals(database, filters, scope),
+    { placeholderData: keepPreviousResult, select: totals => summarizeDraws(totals, collection) },
+  )
+}
+
+export function useTimeline(filters: StatisticsFilters): UseQueryResult<Timeline> {
+  const { keepPreviousResult } = useJournalAccess()
+  return useJournalQuery(
+    ["timeline", filters],
+    (database, scope) => loadTimeline(database, filters, scope),
+    { placeholderData: keepPreviousResult },
   )
 }
 

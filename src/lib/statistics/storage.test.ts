@@ -1,10 +1,15 @@
+import { sumBy } from "es-toolkit/math/sumBy"
+
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteDeck } from "@/lib/decks/deletion"
+import { loadCollection } from "@/lib/records/collectionStorage"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
 import { buildCatalogCard, insertConflictCopy, insertPastReadings } from "@test/statistics"
 
-import { loadStatistics } from "./storage"
+import { loadDrawTotals, loadTimeline } from "./storage"
+import { summarizeDraws } from "./summary"
+import type { StatisticsFilters } from "./types"
 
 const ORACLE = { name: "Oracle", kind: "oracle", cardSystem: "custom" } as const
 const RIVER = buildCard({ name: "The River", cardKey: null })
@@ -15,8 +20,13 @@ beforeEach(async () => {
   database = await createTestDatabase()
 })
 
+async function loadStatistics(filters: StatisticsFilters, scope = PREMIUM_SCOPE) {
+  const totals = await loadDrawTotals(database, filters, scope)
+  return summarizeDraws(totals, await loadCollection(database, scope))
+}
+
 function loadAllTime(deckKey: string | null = null, scope = PREMIUM_SCOPE) {
-  return loadStatistics(database, { range: "allTime", deckKey }, scope)
+  return loadStatistics({ range: "allTime", deckKey }, scope)
 }
 
 it.each([
@@ -27,7 +37,7 @@ it.each([
 ] as const)("counts the readings and draws of the range %s", async (range, expectedCount) => {
   await insertPastReadings(database, [0, 30, 31, 100, 400])
 
-  expect(await loadStatistics(database, { range, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
+  expect(await loadStatistics({ range, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
     readingCount: expectedCount,
     drawCount: expectedCount,
   })
@@ -40,6 +50,17 @@ it("is unaffected by dormant readings on the free tier", async () => {
   await insertPastReadings(database, [31, 32, 400])
 
   expect(await loadAllTime(null, GUEST_SCOPE)).toEqual(statisticsBefore)
+})
+
+it.each([
+  ["premium", 3, PREMIUM_SCOPE],
+  ["free", 2, GUEST_SCOPE],
+])("on the %s tier, counts %i readings in a year's timeline", async (_, expectedCount, scope) => {
+  await insertPastReadings(database, [0, 1, 31, 400])
+
+  const { buckets } = await loadTimeline(database, { range: "year" }, scope)
+
+  expect(sumBy(buckets, bucket => bucket.readingCount)).toBe(expectedCount)
 })
 
 it("omits conflict copies", async () => {
@@ -136,9 +157,7 @@ it.each([
   await insertPastReadings(database, [0], { tags: ["work"] })
   await insertPastReadings(database, [0, 1, 2, 3], { querent: "Inès", tags: ["work"] })
 
-  expect(
-    await loadStatistics(database, { ...filters, deckKey: null }, PREMIUM_SCOPE),
-  ).toMatchObject({
+  expect(await loadStatistics({ ...filters, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
     readingCount: expectedCount,
     drawCount: expectedCount,
   })

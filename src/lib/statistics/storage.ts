@@ -1,48 +1,65 @@
-import { sumBy } from "es-toolkit/math/sumBy"
 import { sql } from "kysely"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { applyReadingFilters, OWN_READINGS } from "@/lib/journal/filters"
-import { loadCollection } from "@/lib/records/collectionStorage"
-import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
 import type { JournalScope } from "@/lib/records/scope"
-import { scanCountedCards, selectCountedReadings } from "@/lib/records/visibility"
+import {
+  type CardScanQuery,
+  type ReadingsQuery,
+  scanCountedCards,
+  selectCountedReadings,
+} from "@/lib/records/visibility"
 
 import { listDrawCounts, selectCardsOfReadings } from "./drawStorage"
 import { getRangeStart } from "./ranges"
-import { summarizeDraws } from "./summary"
 import { buildTimeline } from "./timeline"
-import type { Statistics, StatisticsFilters } from "./types"
+import type { DrawTotals, Timeline, StatisticsFilters } from "./types"
 
-export async function loadStatistics(
+export async function loadDrawTotals(
   database: Database,
-  { range, deckKey, querent, tag }: StatisticsFilters,
+  filters: StatisticsFilters,
   scope: JournalScope,
-): Promise<Statistics> {
-  const rangeStart = getRangeStart(range, scope.now)
-  const labelFilters = { querent: querent ?? OWN_READINGS, tag }
-  let readings = applyReadingFilters(selectCountedReadings(database, scope), labelFilters)
-  if (rangeStart) readings = readings.where("occurredAt", ">=", rangeStart.getTime())
-  let cards =
-    rangeStart || querent || tag
-      ? selectCardsOfReadings(database, readings)
-      : scanCountedCards(database, scope, sql`querentKey is null`)
+): Promise<DrawTotals> {
+  const { readingCount } = await selectFilteredReadings(database, filters, scope)
+    .select(({ fn }) => fn.countAll<number>().as("readingCount"))
+    .executeTakeFirstOrThrow()
+  const cards = selectFilteredCards(database, filters, scope)
+  return { readingCount, rows: await listDrawCounts(database, cards, ["identity", "deckKey"]) }
+}
 
-  if (deckKey) {
-    readings = readings.where(isReadingOfDeck(deckKey))
-    cards = cards.where("deckKey", "=", deckKey)
-  }
-  const collection = await loadCollection(database, scope)
-  const drawCounts = await listDrawCounts(database, cards, ["identity", "deckKey"], collection)
-  const dateCounts = await readings
+export async function loadTimeline(
+  database: Database,
+  filters: StatisticsFilters,
+  scope: JournalScope,
+): Promise<Timeline> {
+  const dateCounts = await selectFilteredReadings(database, filters, scope)
     .select(({ fn }) => ["localDate", fn.countAll<number>().as("readingCount")])
     .groupBy("localDate")
     .orderBy("localDate")
     .execute()
+  return buildTimeline(dateCounts, getRangeStart(filters.range, scope.now), scope.now)
+}
 
-  return {
-    ...summarizeDraws(drawCounts),
-    readingCount: sumBy(dateCounts, day => day.readingCount),
-    timeline: buildTimeline(dateCounts, rangeStart, scope.now),
-  }
+function selectFilteredReadings(
+  database: Database,
+  { range, deckKey, querent, tag }: StatisticsFilters,
+  scope: JournalScope,
+): ReadingsQuery {
+  const filters = { deckKey, querent: querent ?? OWN_READINGS, tag }
+  const readings = applyReadingFilters(selectCountedReadings(database, scope), filters)
+  const rangeStart = getRangeStart(range, scope.now)
+  return rangeStart ? readings.where("occurredAt", ">=", rangeStart.getTime()) : readings
+}
+
+/** `deckKey` applies to each card, because a reading may also have cards of a second deck. */
+function selectFilteredCards(
+  database: Database,
+  { deckKey, ...filters }: StatisticsFilters,
+  scope: JournalScope,
+): CardScanQuery {
+  const isWholeJournal = filters.range === "allTime" && !filters.querent && !filters.tag
+  const cards = isWholeJournal
+    ? scanCountedCards(database, scope, sql`querentKey is null`)
+    : selectCardsOfReadings(database, selectFilteredReadings(database, filters, scope))
+  return deckKey ? cards.where("deckKey", "=", deckKey) : cards
 }

@@ -1,15 +1,22 @@
 import { sumBy } from "es-toolkit/math/sumBy"
 
-import { countDraws, countDrawsByDeck, listMostDrawnCards } from "./drawCounts"
+import type { Collection } from "@/lib/records/collection"
+
+import { identifyDrawCounts, countDraws, countDrawsByDeck, listMostDrawnCards } from "./drawCounts"
 import { buildCardGroups } from "./groups"
 import { findRecurrences } from "./recurrence"
 import { computeSuitShares } from "./suits"
-import { MAX_LISTED_CARD_COUNT, type CardDrawCounts, type DrawSummary } from "./types"
+import { type DrawTotals, type Statistics, MAX_LISTED_CARD_COUNT } from "./types"
 
-export function summarizeDraws(drawCounts: CardDrawCounts[]): DrawSummary {
+export function summarizeDraws(
+  { readingCount, rows }: DrawTotals,
+  collection: Collection,
+): Statistics {
+  const drawCounts = identifyDrawCounts(rows, collection)
   const groups = buildCardGroups(drawCounts)
   const mostDrawnCards = listMostDrawnCards(drawCounts)
   return {
+    readingCount,
     drawCount: countDraws(drawCounts),
     reversedCount: sumBy(drawCounts, counts => counts.reversedCount),
     mostDrawnCards,

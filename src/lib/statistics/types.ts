@@ -1,5 +1,6 @@
 import type { MinorSuit } from "@/lib/cards/catalog/cardKeys"
 import type { IdentifiedCard } from "@/lib/records/cardIdentity"
+import type { CardReferenceRow } from "@/lib/records/drawnCardRows"
 
 import type { StatisticsRange } from "./ranges"
 
@@ -7,13 +8,17 @@ import type { StatisticsRange } from "./ranges"
 export const MIN_READING_COUNT = 3
 export const MAX_LISTED_CARD_COUNT = 10
 
-/** The name and the deck are those of the latest draw. */
-export type CardDrawCounts = IdentifiedCard & {
+type DrawCounts = {
   drawCount: number
   reversedCount: number
   /** In milliseconds since the Unix epoch. */
   lastDrawnAt: number
 }
+
+export type DrawCountsRow = CardReferenceRow & DrawCounts
+
+/** The name and the deck are those of the latest draw. */
+export type CardDrawCounts = IdentifiedCard & DrawCounts
 
 /** The counts, including those of `card`, cover only the group in which the card was tested. */
 export type Recurrence = {
@@ -33,7 +38,11 @@ export type DateCount = { localDate: string; readingCount: number }
 /** A bucket's `localDate` is its first day. */
 export type Timeline = { unit: "day" | "week" | "month" | "year"; buckets: DateCount[] }
 
-export type DrawSummary = {
+/** `rows` has one entry for each card of each deck. */
+export type DrawTotals = { readingCount: number; rows: DrawCountsRow[] }
+
+export type Statistics = {
+  readingCount: number
   drawCount: number
   reversedCount: number
   mostDrawnCards: CardDrawCounts[]
@@ -42,14 +51,12 @@ export type DrawSummary = {
   deckDrawCounts: DeckDrawCounts[]
 }
 
-export type Statistics = DrawSummary & { readingCount: number; timeline: Timeline }
-
 /** `ordinal` counts the card's draws in the 30 days that end with a reading. */
 export type DrawOrdinal = { ordinal: number; isFirstInJournal: boolean }
 
 export type StatisticsFilters = {
   range: StatisticsRange
-  deckKey: string | null
+  deckKey?: string | null
   /** Without it, only the user's own readings count. */
   querent?: string | null
   tag?: string | null
