@@ -57,8 +57,10 @@ export function useDormancyDate(occurredAt: string): string | null {
 }
 
 export function useSetFavorite(id: string): UseMutationResult<void, Error, boolean> {
-  return useJournalMutation((database, isFavorite, scope) =>
-    saveMinorChange(database, { recordType: "reading", id }, { isFavorite }, scope),
+  return useJournalMutation(
+    (database, isFavorite, scope) =>
+      saveMinorChange(database, { recordType: "reading", id }, { isFavorite }, scope),
+    { isReadingOnly: true },
   )
 }
 

@@ -1,5 +1,6 @@
 import { NavigationContext } from "@react-navigation/native"
 import {
+  type QueryFilters,
   partialMatchKey,
   useMutation,
   useQuery,
@@ -23,6 +24,7 @@ import type { JournalScope } from "./scope"
 
 /** The prefix of every query that reads the journal, and the key of every mutation that writes it. */
 export const JOURNAL_KEY = ["journal"] as const
+const COLLECTION_KEY = "collectionRecords"
 
 type JournalAccess = {
   database: Database
@@ -89,22 +91,31 @@ export function useJournalQuery<Result, Data = Result>(
   })
 }
 
+/** `isReadingOnly` states that `writeInput` stores no deck or card, so the collection stays valid. */
 export function useJournalMutation<Input, Result>(
   writeInput: (database: Database, input: Input, scope: JournalScope) => Promise<Result>,
+  { isReadingOnly = false } = {},
 ): UseMutationResult<Result, Error, Input> {
   const { database, getScope } = useJournalAccess()
   const queryClient = useQueryClient()
   return useMutation({
     mutationKey: JOURNAL_KEY,
     mutationFn: input => writeInput(database, input, getScope()),
-    onSettled: () => refreshJournalQueries(queryClient),
+    onSettled: () =>
+      refreshJournalQueries(
+        queryClient,
+        query => !isReadingOnly || query.queryKey.at(-1) !== COLLECTION_KEY,
+      ),
   })
 }
 
-export function refreshJournalQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: JOURNAL_KEY })
+export function refreshJournalQueries(
+  queryClient: QueryClient,
+  predicate?: QueryFilters["predicate"],
+): void {
+  void queryClient.invalidateQueries({ queryKey: JOURNAL_KEY, predicate })
 }
 
 export function useCollectionRecords(): UseQueryResult<CollectionRecords> {
-  return useJournalQuery(["collectionRecords"], loadCollectionRecords)
+  return useJournalQuery([COLLECTION_KEY], loadCollectionRecords)
 }
