@@ -8,7 +8,7 @@ import { getDeckCardKey, identifyDeckCard } from "@/lib/records/cardIdentity"
 import { refreshReferences, resolveReading, type Collection } from "@/lib/records/collection"
 import { loadCollection } from "@/lib/records/collectionStorage"
 import { isReadingOfDeck } from "@/lib/records/drawnCardRows"
-import { buildBackdatedChange, deleteRecord } from "@/lib/records/localWrite"
+import { buildReferenceChange, buildBackdatedChange, deleteRecord } from "@/lib/records/localWrite"
 import type { ReadingContent } from "@/lib/records/schemas/reading"
 import type { WriteScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
@@ -43,13 +43,13 @@ export function deleteDeck(database: Database, deck: Deck, scope: WriteScope): P
       ...readings.flatMap(reading => {
         const content = refreshReferences(collection, reading.content)
         return isOutdated(reading.content, content)
-          ? buildBackdatedChange({ ...reading, content })
+          ? buildReferenceChange({ ...reading, content })
           : []
       }),
       ...usedEntries.flatMap(entry => {
         // As in the readings, the id of a deck that was deleted earlier is kept.
         const refreshedEntry = refreshEntry(collection, entry, entry.content.deckId ?? deck.id)
-        return isEqual(entry, refreshedEntry) ? [] : buildBackdatedChange(refreshedEntry)
+        return isEqual(entry, refreshedEntry) ? [] : buildReferenceChange(refreshedEntry)
       }),
       ...unusedEntries.map(entry => ({
         ...buildBackdatedChange(refreshEntry(collection, entry, deck.id)),

@@ -19,7 +19,7 @@ import type {
   Reading,
   RecordMetadata,
 } from "./types"
-import { createNextVersion, getNextTimestamp } from "./version"
+import { deriveReferenceChangeId, createNextVersion, getNextTimestamp } from "./version"
 
 type LocalFields = Pick<RecordMetadata, "ownerId" | "syncState" | "syncErrorCode">
 
@@ -144,4 +144,12 @@ export function buildLocalChange<Changed extends JournalRecord>(
  */
 export function buildBackdatedChange<Changed extends JournalRecord>(record: Changed): Changed {
   return buildLocalChange(record, new Date(record.updatedAt))
+}
+
+/**
+ * The next version for a change of deck and card references alone. A concurrent edit or deletion
+ * replaces it without a conflict copy.
+ */
+export function buildReferenceChange<Changed extends JournalRecord>(record: Changed): Changed {
+  return { ...buildBackdatedChange(record), mutationId: deriveReferenceChangeId(record.mutationId) }
 }

@@ -5,6 +5,8 @@ import type { RecordMetadata, RecordVersion } from "./types"
 /** The limit of the server and of a backup. */
 export const MAX_ANCESTOR_COUNT = 10_000
 
+const REFERENCE_CHANGE_NAMESPACE = "8da4bc38-1e92-44f5-9b63-1811d4593b8e"
+
 /** `baseVersion` is the version that the user saw when the edit began, or null for a new record. */
 export function createNextVersion(baseVersion: RecordVersion | null, now: Date): RecordVersion {
   if (!baseVersion) {
@@ -36,6 +38,19 @@ export function truncateAncestors(mutationIds: string[]): string[] {
   if (mutationIds.length <= MAX_ANCESTOR_COUNT) return mutationIds
   const halfCount = MAX_ANCESTOR_COUNT / 2
   return [...mutationIds.slice(0, halfCount), ...mutationIds.slice(-halfCount)]
+}
+
+/**
+ * The `mutationId` of a version that changes only the deck and card references of the version
+ * `baseMutationId`. It is derived, so that a device can replace that version without having seen it.
+ */
+export function deriveReferenceChangeId(baseMutationId: string): string {
+  return deriveUuid(baseMutationId, REFERENCE_CHANGE_NAMESPACE)
+}
+
+/** A derived UUID has version 5. Two devices can give one such id to different contents. */
+export function isDerivedId(mutationId: string): boolean {
+  return /^.{14}5/.test(mutationId)
 }
 
 /** Always later than `previousTimestamp`, which may come from a device whose clock is ahead. */

@@ -2,6 +2,7 @@ import type { SyncRecord } from "@/lib/api/types"
 import type { Database } from "@/lib/database/createDatabase"
 import { findRecord, putRecords } from "@/lib/records/storage"
 import type { JournalRecord } from "@/lib/records/types"
+import { isDerivedId } from "@/lib/records/version"
 
 import { applyIdAliases, createIdAliases } from "./idAliases"
 import { markNewPhotosAbsent } from "./photoStorage"
@@ -40,10 +41,14 @@ export async function storeReceivedRecords(
   return erasedRecords
 }
 
-/** The server merges minor changes into a version without changing its `mutationId`. */
+/** One `mutationId` can have two contents: after a minor change, and if the id is derived. */
 export function mayDifferFromStored(
   received: { mutationId: string; minorChangeTimes?: object | null },
   stored: { mutationId: string },
 ): boolean {
-  return received.mutationId !== stored.mutationId || Boolean(received.minorChangeTimes)
+  return (
+    received.mutationId !== stored.mutationId ||
+    Boolean(received.minorChangeTimes) ||
+    isDerivedId(received.mutationId)
+  )
 }

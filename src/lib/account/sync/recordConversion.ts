@@ -1,11 +1,23 @@
+import { union } from "es-toolkit/array/union"
+
 import type { SyncRecord } from "@/lib/api/types"
 import { applyRecordDefaults } from "@/lib/records/recordTypes"
-import type { JournalRecord, Profile, RecordMetadata } from "@/lib/records/types"
+import type { RecordVersion, JournalRecord, Profile, RecordMetadata } from "@/lib/records/types"
+import { deriveReferenceChangeId, truncateAncestors } from "@/lib/records/version"
 
 /** Omits the local fields, because the server rejects a record that has an unknown field. */
 export function convertToSyncRecord(record: JournalRecord | Profile): SyncRecord {
   const { ownerId, syncState, syncErrorCode, ...syncRecord } = record
-  return syncRecord
+  return { ...syncRecord, ancestorMutationIds: listReplacedMutationIds(record) }
+}
+
+/** Adds the reference change that another device may have made to the last synced version. */
+function listReplacedMutationIds({ mutationId, ancestorMutationIds }: RecordVersion): string[] {
+  const [syncedId] = ancestorMutationIds
+  if (!syncedId) return []
+
+  const replacedIds = union(ancestorMutationIds, [deriveReferenceChangeId(syncedId)])
+  return truncateAncestors(replacedIds.filter(id => id !== mutationId))
 }
 
 export function convertFromSyncRecord(

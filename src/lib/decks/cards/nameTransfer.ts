@@ -4,7 +4,7 @@ import type { Database } from "@/lib/database/createDatabase"
 import type { Collection } from "@/lib/records/collection"
 import { listDecks } from "@/lib/records/collectionStorage"
 import { createDeckIndex, findDeck } from "@/lib/records/deckIdentity"
-import { buildBackdatedChange } from "@/lib/records/localWrite"
+import { buildReferenceChange } from "@/lib/records/localWrite"
 import type { OwnerScope } from "@/lib/records/scope"
 import { putRecords } from "@/lib/records/storage"
 
@@ -31,7 +31,7 @@ export async function linkTransferredEntries(
     const linkedEntries = entries.flatMap(entry => {
       const deckId = findDeck(previousCollection, entry.content)?.id
       if (entry.content.deckId !== null || !deckId || !otherDeckKeys.includes(deckId)) return []
-      return buildBackdatedChange({ ...entry, content: { ...entry.content, deckId } })
+      return buildReferenceChange({ ...entry, content: { ...entry.content, deckId } })
     })
     await putRecords(transaction, linkedEntries)
   }
