@@ -6,16 +6,20 @@ import { useIsPremium } from "@/lib/billing/store"
 import { createCollection } from "@/lib/records/collection"
 import { CollectionContext, JournalContext, type Journal } from "@/lib/records/context"
 import { useCollectionRecords } from "@/lib/records/queries"
+import { DateFormatterContext, useCreateDateFormatter } from "@/lib/time/useDateFormatter"
 
 type JournalProviderProps = Pick<Journal, "database"> & { children: ReactNode }
 
 export function JournalProvider({ database, children }: JournalProviderProps) {
   const userId = getJournalUserId(useLatestSession())
   const isPremium = useIsPremium()
+  const dateFormatter = useCreateDateFormatter()
 
   return (
     <JournalContext value={{ database, userId, isPremium }}>
-      <CollectionProvider>{children}</CollectionProvider>
+      <DateFormatterContext value={dateFormatter}>
+        <CollectionProvider>{children}</CollectionProvider>
+      </DateFormatterContext>
     </JournalContext>
   )
 }

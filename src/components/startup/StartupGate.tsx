@@ -9,7 +9,6 @@ import { Screen } from "@/components/ui/Screen"
 import { ScrollScreen } from "@/components/ui/ScrollScreen"
 import { useStoredState } from "@/lib/startup/queries"
 import { FONT_ASSETS } from "@/lib/theme/fonts"
-import { DateFormatterContext, useCreateDateFormatter } from "@/lib/time/useDateFormatter"
 
 import { JournalProvider } from "./JournalProvider"
 
@@ -22,7 +21,6 @@ export function StartupGate({ children }: StartupGateProps) {
   const { t } = useTranslation()
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
   const { data: database, isPending, refetch } = useStoredState()
-  const dateFormatter = useCreateDateFormatter()
   // If the fonts fail to load, the journal still opens, in the system font.
   const isLoading = isPending || (!areFontsLoaded && !fontError)
 
@@ -44,9 +42,5 @@ export function StartupGate({ children }: StartupGateProps) {
       </ScrollScreen>
     )
   }
-  return (
-    <DateFormatterContext value={dateFormatter}>
-      <JournalProvider database={database}>{children}</JournalProvider>
-    </DateFormatterContext>
-  )
+  return <JournalProvider database={database}>{children}</JournalProvider>
 }
