@@ -1,6 +1,5 @@
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteDeck } from "@/lib/decks/deletion"
-import { loadStatistics } from "@/lib/statistics/storage"
 import {
   createTestDatabase,
   editDeck,
@@ -9,6 +8,7 @@ import {
   insertReading,
 } from "@test/database"
 import { buildCard, buildPhoto, GUEST_SCOPE, NOW } from "@test/factories"
+import { loadStatistics } from "@test/statistics"
 
 import { createCollection, getDisplayName, resolveCard } from "./collection"
 import { loadCollectionRecords } from "./collectionStorage"

@@ -2,14 +2,16 @@ import { sumBy } from "es-toolkit/math/sumBy"
 
 import type { Database } from "@/lib/database/createDatabase"
 import { deleteDeck } from "@/lib/decks/deletion"
-import { loadCollection } from "@/lib/records/collectionStorage"
 import { createTestDatabase, editDeck, insertDeck, insertReading } from "@test/database"
 import { buildCard, GUEST_SCOPE, PREMIUM_SCOPE } from "@test/factories"
-import { buildCatalogCard, insertConflictCopy, insertPastReadings } from "@test/statistics"
+import {
+  loadStatistics,
+  buildCatalogCard,
+  insertConflictCopy,
+  insertPastReadings,
+} from "@test/statistics"
 
-import { loadDrawTotals, loadTimeline } from "./storage"
-import { summarizeDraws } from "./summary"
-import type { StatisticsFilters } from "./types"
+import { loadTimeline } from "./storage"
 
 const ORACLE = { name: "Oracle", kind: "oracle", cardSystem: "custom" } as const
 const RIVER = buildCard({ name: "The River", cardKey: null })
@@ -20,13 +22,8 @@ beforeEach(async () => {
   database = await createTestDatabase()
 })
 
-async function loadStatistics(filters: StatisticsFilters, scope = PREMIUM_SCOPE) {
-  const totals = await loadDrawTotals(database, filters, scope)
-  return summarizeDraws(totals, await loadCollection(database, scope))
-}
-
 function loadAllTime(deckKey: string | null = null, scope = PREMIUM_SCOPE) {
-  return loadStatistics({ range: "allTime", deckKey }, scope)
+  return loadStatistics(database, { range: "allTime", deckKey }, scope)
 }
 
 it.each([
@@ -37,7 +34,7 @@ it.each([
 ] as const)("counts the readings and draws of the range %s", async (range, expectedCount) => {
   await insertPastReadings(database, [0, 30, 31, 100, 400])
 
-  expect(await loadStatistics({ range, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
+  expect(await loadStatistics(database, { range, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
     readingCount: expectedCount,
     drawCount: expectedCount,
   })
@@ -157,7 +154,9 @@ it.each([
   await insertPastReadings(database, [0], { tags: ["work"] })
   await insertPastReadings(database, [0, 1, 2, 3], { querent: "Inès", tags: ["work"] })
 
-  expect(await loadStatistics({ ...filters, deckKey: null }, PREMIUM_SCOPE)).toMatchObject({
+  expect(
+    await loadStatistics(database, { ...filters, deckKey: null }, PREMIUM_SCOPE),
+  ).toMatchObject({
     readingCount: expectedCount,
     drawCount: expectedCount,
   })
