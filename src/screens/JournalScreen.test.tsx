@@ -237,7 +237,7 @@ it("keeps filtering by a deck after the deck is deleted", async () => {
   await pressButton(/^Moss/)
   await pressButton("More actions")
   await pressButton("Delete")
-  await pressButton("Delete")
+  await pressButton("Delete deck")
   await openTab("Journal")
   await pressButton("Moss")
 
