@@ -1,7 +1,7 @@
 import { range } from "es-toolkit/math/range"
 import type { TFunction } from "i18next"
 import { memo } from "react"
-import { Pressable, View } from "react-native"
+import { StyleSheet, Pressable, View } from "react-native"
 
 import { CardFace } from "@/components/cards/CardFace"
 import { MoonIcon } from "@/components/time/MoonIcon"
@@ -12,11 +12,16 @@ import { useCollection } from "@/lib/records/context"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { findMoonEvent } from "@/lib/time/moonPhase"
 
+/** Just under a seventh, so that rounding cannot wrap a row after six cells. */
+export const CELL_WIDTH_PERCENT = 14.28
+
 const MAX_DOT_COUNT = 3
 /** In points, between the centres of two dots. */
 const DOT_PITCH = 6
 
 const PERIOD_TONES = { past: "default", today: "accent", future: "muted" } as const
+
+const styles = StyleSheet.create({ cell: { width: `${CELL_WIDTH_PERCENT}%` } })
 
 type Period = keyof typeof PERIOD_TONES
 
@@ -65,10 +70,11 @@ export function DayCell({
       disabled={!onSelect}
       onPress={() => onSelect?.(date)}
       className={mergeClassNames(
-        "min-h-11 w-[14.28%] items-center rounded-[12px] border pt-0.5 active:opacity-60",
+        "min-h-11 items-center rounded-[12px] border pt-0.5 active:opacity-60",
         dotCount > 0 ? "pb-2.5" : "pb-[3px]",
         isSelected ? "border-accent bg-surface-muted" : "border-transparent",
       )}
+      style={styles.cell}
     >
       {moonEvent ? (
         <View className="flex-row items-center gap-[3px]">

@@ -14,12 +14,10 @@ import { useContentWidth } from "@/lib/theme/layout"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
 import { useDateFormatter, useFirstWeekday } from "@/lib/time/useDateFormatter"
 
-import { DayCell } from "./DayCell"
+import { CELL_WIDTH_PERCENT, DayCell } from "./DayCell"
 
 /** In points: seven 44 pt cells. A narrower grid extends into the screen's padding. */
 const MIN_GRID_WIDTH = 308
-/** DayCell's width. Just under a seventh, so that rounding cannot wrap a row after six cells. */
-const CELL_WIDTH_PERCENT = 14.28
 const FACE_TO_GRID_WIDTH_RATIO = 0.086
 
 type MonthGridProps = {
