@@ -3,6 +3,7 @@ import { render, screen, userEvent } from "@testing-library/react-native"
 import "@/lib/i18n/i18n"
 
 import { OptionSheet } from "./OptionSheet"
+import { FontScaleLimitContext } from "./Text"
 
 const OPTIONS = [
   { value: "daily", label: "Daily" },
@@ -45,4 +46,21 @@ it("closes on a tap behind a sheet that has not opened", async () => {
   await userEvent.press(screen.getByTestId("sheet-dismiss-area", { includeHiddenElements: true }))
 
   expect(onClose).toHaveBeenCalledTimes(1)
+})
+
+it("does not inherit the font scale limit of the bar that opens it", async () => {
+  await render(
+    <FontScaleLimitContext value={1.3}>
+      <OptionSheet
+        isOpen
+        title="Pace"
+        options={OPTIONS}
+        value="daily"
+        onChange={jest.fn()}
+        onClose={jest.fn()}
+      />
+    </FontScaleLimitContext>,
+  )
+
+  expect(screen.getByText("Weekly")).not.toHaveProp("maxFontSizeMultiplier", 1.3)
 })

@@ -3,6 +3,8 @@ import { Modal, Platform, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { FullWindowOverlay } from "react-native-screens"
 
+import { FontScaleLimitContext } from "./Text"
+
 type OverlayProps = {
   onClose: () => void
   children: ReactNode
@@ -25,7 +27,8 @@ export function Overlay({ onClose, children, label }: OverlayProps) {
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
       {/* Takes the initial focus, so that it does not go to a control that is still off screen. */}
       <View tabIndex={-1} className="flex-1 outline-0">
-        {children}
+        {/* An overlay that a bar opens has room for text of any size. */}
+        <FontScaleLimitContext value={undefined}>{children}</FontScaleLimitContext>
       </View>
     </GestureHandlerRootView>
   )
