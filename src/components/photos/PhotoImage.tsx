@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
 import { Icon } from "@/components/ui/Icon"
-import { Text } from "@/components/ui/Text"
+import { MAX_BAR_FONT_SCALE, Text } from "@/components/ui/Text"
 import { usePhotoUri } from "@/lib/photos/queries"
 import { Hourglass } from "@/lib/theme/icons"
 import { mergeClassNames } from "@/lib/theme/mergeClassNames"
@@ -60,7 +60,13 @@ function AbsentPhotoLabel() {
   return (
     <View className="items-center gap-1 px-1.5">
       <Icon icon={Hourglass} tone="muted" size={20} />
-      <Text variant="caption" tone="muted" numberOfLines={3} className="text-center">
+      <Text
+        variant="caption"
+        tone="muted"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="text-center"
+      >
         {t("sync.absentPhoto")}
       </Text>
     </View>

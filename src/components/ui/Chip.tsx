@@ -43,7 +43,7 @@ export function Chip({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClassNames(
-        "min-h-11 justify-center py-[3px]",
+        "min-h-11 shrink justify-center py-[3px]",
         isDisabled ? "opacity-45" : "active:opacity-70",
       )}
       style={{ maxWidth }}

@@ -8,6 +8,8 @@ import type { Box } from "./labelGeometry"
 
 /** In points. */
 const MAX_CARD_WIDTH = 64
+/** In points, above and below a fitted layout. It holds a label at its largest font size. */
+const LABEL_SPACE = 28
 /** In card widths: the free space on each side of a fitted layout, and the least before a refit. */
 const FITTED_MARGIN = 0.5
 const MIN_MARGIN = 0.1
@@ -35,6 +37,7 @@ function fitViewport(layout: LayoutPosition[], size: Size): CanvasViewport {
     MAX_CARD_WIDTH,
     size.width / (bounds.width + 2 * FITTED_MARGIN),
     size.height / (bounds.height + 2 * FITTED_MARGIN),
+    (size.height - 2 * LABEL_SPACE) / bounds.height,
   )
   const [width, height] = [size.width / cardWidth, size.height / cardWidth]
   const left = bounds.left - (width - bounds.width) / 2

@@ -8,7 +8,7 @@ import { getReadingTypeLabel } from "@/lib/readings/labels"
 import { estimateLineCount } from "@/lib/spreads/labelGeometry"
 import type { ReadingSpread } from "@/lib/spreads/readingLayout"
 import { ChevronDown } from "@/lib/theme/icons"
-import { mergeClassNames } from "@/lib/theme/mergeClassNames"
+import { useScaledWidth } from "@/lib/theme/layout"
 import { dismissKeyboard } from "@/lib/utils/dismissKeyboard"
 import type { EditorNavigation } from "@/navigation/routes"
 
@@ -17,6 +17,8 @@ const MIN_NAME_WIDTH = 88
 const NAME_FONT_SIZE = 14
 
 const MAX_NAME_LINE_COUNT = 2
+/** In points at font scale 1. With less room, the extra card button wraps to the next line. */
+const MIN_WIDTHS = { shortName: 128, longName: 176 }
 
 type SpreadChipProps = { spread: ReadingSpread }
 
@@ -25,6 +27,7 @@ export function SpreadChip({ spread }: SpreadChipProps) {
   const navigation = useNavigation<EditorNavigation>()
   const name = getReadingTypeLabel(spread, t)
   const isNameLong = estimateLineCount(name, MIN_NAME_WIDTH, NAME_FONT_SIZE) > MAX_NAME_LINE_COUNT
+  const flexBasis = useScaledWidth(MIN_WIDTHS[isNameLong ? "longName" : "shortName"])
 
   function openChooser() {
     dismissKeyboard()
@@ -36,10 +39,8 @@ export function SpreadChip({ spread }: SpreadChipProps) {
       role="button"
       aria-label={`${t("spreads.title")}, ${name}`}
       onPress={openChooser}
-      className={mergeClassNames(
-        "min-h-11 max-w-full grow items-start justify-center py-1 active:opacity-70",
-        isNameLong ? "basis-44" : "basis-32",
-      )}
+      className="min-h-11 max-w-full grow items-start justify-center py-1 active:opacity-70"
+      style={{ flexBasis }}
     >
       <View className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-on-hero/12 py-1 pr-2.5 pl-3.5">
         <Text variant="label" tone="onHero" numberOfLines={MAX_NAME_LINE_COUNT} className="shrink">
