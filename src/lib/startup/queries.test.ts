@@ -1,4 +1,4 @@
-import { MutationObserver } from "@tanstack/react-query"
+import { QueryObserver, MutationObserver } from "@tanstack/react-query"
 
 import { createTestServices } from "@test/createTestServices"
 
@@ -28,4 +28,17 @@ it("logs a failed mutation", async () => {
 
 it("does not log a cancelled task", async () => {
   expect(await logFailedMutation(AbortSignal.abort().reason)).toBe("")
+})
+
+it("does not repeat a failed query when the window regains focus", async () => {
+  const queryClient = createQueryClient(createTestServices().logger)
+  const queryFn = jest.fn(() => Promise.reject(new RangeError()))
+  const observer = new QueryObserver(queryClient, { queryKey: ["products"], queryFn })
+  const unsubscribe = observer.subscribe(() => {})
+  await observer.refetch()
+
+  queryClient.getQueryCache().onFocus()
+
+  expect(queryFn).toHaveBeenCalledTimes(1)
+  unsubscribe()
 })

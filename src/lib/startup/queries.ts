@@ -34,7 +34,14 @@ export function createQueryClient(logger: Logger): QueryClient {
     }),
     // The data is local: it is readable offline, and it changes only when the app invalidates it.
     defaultOptions: {
-      queries: { networkMode: "always", staleTime: Infinity, gcTime: 0, retry: false },
+      queries: {
+        networkMode: "always",
+        staleTime: Infinity,
+        gcTime: 0,
+        retry: false,
+        // A query that can change in the background refetches itself with `useOnForeground`.
+        refetchOnWindowFocus: false,
+      },
       mutations: { networkMode: "always", gcTime: MUTATION_GC_TIME_MS },
     },
   })
