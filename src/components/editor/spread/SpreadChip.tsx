@@ -43,7 +43,12 @@ export function SpreadChip({ spread }: SpreadChipProps) {
       style={{ flexBasis }}
     >
       <View className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-on-hero/12 py-1 pr-2.5 pl-3.5">
-        <Text variant="label" tone="onHero" numberOfLines={MAX_NAME_LINE_COUNT} className="shrink">
+        <Text
+          variant="label"
+          tone="onHero"
+          numberOfLines={MAX_NAME_LINE_COUNT}
+          className="min-w-0 shrink"
+        >
           {name}
         </Text>
         <InlineIcon icon={ChevronDown} tone="onHero" size={16} />
