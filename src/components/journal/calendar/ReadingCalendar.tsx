@@ -26,7 +26,8 @@ export function ReadingCalendar() {
   }
 
   function selectDate(date: string) {
-    setSelection({ month: getMonthOfDate(date), date })
+    // The previous grid stays until `month` has loaded, and a press on it must not undo the step.
+    if (getMonthOfDate(date) === month) setSelection({ month, date })
   }
 
   return (
