@@ -69,6 +69,7 @@ test("statistics of a rarely used deck, and failed reads", async ({ openApp, pag
   await app.captureScreen("statistics-error")
 
   await app.runAction("toggleDatabaseReadFailure")
+  await retryButton.click()
   const card = page.getByRole("button", { name: `, ${t("statistics.frequency", { count: 1 })}` })
   await expect(card.first()).toBeVisible()
   await app.runAction("toggleDatabaseReadFailure")
