@@ -4,12 +4,12 @@ import type { LayoutPosition } from "@/lib/records/schemas/reading"
 
 import { isArrangedManually, type SpreadDesign } from "./design"
 import { getLayoutBounds } from "./geometry"
-import type { Box } from "./labelGeometry"
+import { getBottom, type Box } from "./labelGeometry"
 
 /** In points. */
 const MAX_CARD_WIDTH = 64
-/** In points, above and below a fitted layout. It holds a label at its largest font size. */
-const LABEL_SPACE = 28
+/** In points, around a fitted layout. `below` holds a label at its largest font size. */
+const MIN_SPACE = { above: 10, below: 28 }
 /** In card widths: the free space on each side of a fitted layout, and the least before a refit. */
 const FITTED_MARGIN = 0.5
 const MIN_MARGIN = 0.1
@@ -37,11 +37,12 @@ function fitViewport(layout: LayoutPosition[], size: Size): CanvasViewport {
     MAX_CARD_WIDTH,
     size.width / (bounds.width + 2 * FITTED_MARGIN),
     size.height / (bounds.height + 2 * FITTED_MARGIN),
-    (size.height - 2 * LABEL_SPACE) / bounds.height,
+    (size.height - MIN_SPACE.above - MIN_SPACE.below) / bounds.height,
   )
   const [width, height] = [size.width / cardWidth, size.height / cardWidth]
   const left = bounds.left - (width - bounds.width) / 2
-  return { left, top: bounds.top - (height - bounds.height) / 2, width, height, cardWidth }
+  const bottomMargin = Math.max((height - bounds.height) / 2, MIN_SPACE.below / cardWidth)
+  return { left, top: getBottom(bounds) + bottomMargin - height, width, height, cardWidth }
 }
 
 function containsLayout(viewport: Box, layout: LayoutPosition[]): boolean {
