@@ -74,7 +74,7 @@ export function StatisticsBrowser() {
       {isError && <ErrorState onRetry={refetch} />}
       {isSuccess &&
         (statistics.readingCount >= MIN_READING_COUNT ? (
-          <StatisticsOverview statistics={statistics} filters={{ ...filters, range }} />
+          <StatisticsOverview statistics={statistics} />
         ) : (
           <EmptyStatistics filters={filters} onSelectAllTime={() => setSelectedRange("allTime")} />
         ))}

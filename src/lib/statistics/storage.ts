@@ -24,7 +24,8 @@ export async function loadDrawTotals(
     .select(({ fn }) => fn.countAll<number>().as("readingCount"))
     .executeTakeFirstOrThrow()
   const cards = selectFilteredCards(database, filters, scope)
-  return { readingCount, rows: await listDrawCounts(database, cards, ["identity", "deckKey"]) }
+  const rows = await listDrawCounts(database, cards, ["identity", "deckKey"])
+  return { filters, readingCount, rows }
 }
 
 export async function loadTimeline(

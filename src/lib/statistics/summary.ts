@@ -9,13 +9,14 @@ import { computeSuitShares } from "./suits"
 import { type DrawTotals, type Statistics, MAX_LISTED_CARD_COUNT } from "./types"
 
 export function summarizeDraws(
-  { readingCount, rows }: DrawTotals,
+  { filters, readingCount, rows }: DrawTotals,
   collection: Collection,
 ): Statistics {
   const drawCounts = identifyDrawCounts(rows, collection)
   const groups = buildCardGroups(drawCounts)
   const mostDrawnCards = listMostDrawnCards(drawCounts)
   return {
+    filters,
     readingCount,
     drawCount: countDraws(drawCounts),
     reversedCount: sumBy(drawCounts, counts => counts.reversedCount),

@@ -39,9 +39,11 @@ export type DateCount = { localDate: string; readingCount: number }
 export type Timeline = { unit: "day" | "week" | "month" | "year"; buckets: DateCount[] }
 
 /** `rows` has one entry for each card of each deck. */
-export type DrawTotals = { readingCount: number; rows: DrawCountsRow[] }
+export type DrawTotals = { filters: StatisticsFilters; readingCount: number; rows: DrawCountsRow[] }
 
 export type Statistics = {
+  /** Those of this result, which stays on screen while the next one loads. */
+  filters: StatisticsFilters
   readingCount: number
   drawCount: number
   reversedCount: number
