@@ -40,32 +40,28 @@ export function LabelFilterChips({ labels, value, onChange }: LabelFilterChipsPr
           onPress={() => setOpenSheet("tag")}
         />
       )}
-      {openSheet === "querent" && (
-        <OptionSheet
-          isOpen
-          onClose={() => setOpenSheet(null)}
-          title={t("journal.filters.querent")}
-          options={[null, ...querents].map(querent => ({
-            value: querent,
-            label: getQuerentLabel(querent, t),
-          }))}
-          value={value.querent}
-          onChange={querent => onChange({ ...value, querent })}
-        />
-      )}
-      {openSheet === "tag" && (
-        <OptionSheet
-          isOpen
-          onClose={() => setOpenSheet(null)}
-          title={t("reading.tags.title")}
-          options={[
-            { value: null, label: t("statistics.allTags") },
-            ...tags.map(tag => ({ value: tag, label: `#${tag}` })),
-          ]}
-          value={value.tag}
-          onChange={tag => onChange({ ...value, tag })}
-        />
-      )}
+      <OptionSheet
+        isOpen={openSheet === "querent"}
+        onClose={() => setOpenSheet(null)}
+        title={t("journal.filters.querent")}
+        options={[null, ...querents].map(querent => ({
+          value: querent,
+          label: getQuerentLabel(querent, t),
+        }))}
+        value={value.querent}
+        onChange={querent => onChange({ ...value, querent })}
+      />
+      <OptionSheet
+        isOpen={openSheet === "tag"}
+        onClose={() => setOpenSheet(null)}
+        title={t("reading.tags.title")}
+        options={[
+          { value: null, label: t("statistics.allTags") },
+          ...tags.map(tag => ({ value: tag, label: `#${tag}` })),
+        ]}
+        value={value.tag}
+        onChange={tag => onChange({ ...value, tag })}
+      />
     </>
   )
 }

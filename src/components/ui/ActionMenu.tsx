@@ -30,7 +30,7 @@ export function ActionMenu({ label, ...sheetProps }: ActionMenuProps) {
         onPress={() => setIsOpen(true)}
         className="-mr-2.5"
       />
-      {isOpen && <ActionSheet onClose={() => setIsOpen(false)} {...sheetProps} />}
+      <ActionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
     </>
   )
 }
@@ -40,14 +40,14 @@ export function ActionSheet({
   actions,
   children,
   ...sheetProps
-}: Omit<SheetProps, "isOpen"> & { actions: MenuActions }) {
+}: SheetProps & { actions: MenuActions }) {
   function runAction(action: Action) {
     sheetProps.onClose()
     action.onPress()
   }
 
   return (
-    <Sheet isOpen {...sheetProps}>
+    <Sheet {...sheetProps}>
       <ListSection>
         {actions
           .filter(action => action !== false)

@@ -94,11 +94,8 @@ export function useReadingPages<Page extends ReadingPage>(
   })
 }
 
-/** Has no data on the premium tier. */
 export function useDormantCount(): UseQueryResult<number> {
-  return useJournalQuery(["dormantCount"], countDormantReadings, {
-    enabled: !useJournal().isPremium,
-  })
+  return useJournalQuery(["dormantCount"], countDormantReadings)
 }
 
 function mergePages<Page extends ReadingPage>({ pages }: InfiniteData<Page>): Page {

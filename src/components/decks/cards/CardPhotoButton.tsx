@@ -55,28 +55,23 @@ export function CardPhotoButton({ card, onPick }: CardPhotoButtonProps) {
           </Text>
         </View>
       </Pressable>
-      {isSheetOpen && (
-        <ActionSheet
-          onClose={() => setIsSheetOpen(false)}
-          title={label}
-          actions={[
-            { icon: Camera, label: t("photos.sources.camera"), onPress: () => onPick("camera") },
-            {
-              icon: ImagePlus,
-              label: t("photos.sources.gallery"),
-              onPress: () => onPick("gallery"),
-            },
-            hasPhoto && {
-              icon: ImageOff,
-              tone: "danger",
-              label: t("decks.card.photo.remove"),
-              onPress: () => setCardPhoto({ card, photo: null }).then(offerUndo, showActionError),
-            },
-          ]}
-        >
-          <ReadingPhotoGrid card={card} onSelect={cropReadingPhoto} />
-        </ActionSheet>
-      )}
+      <ActionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={label}
+        actions={[
+          { icon: Camera, label: t("photos.sources.camera"), onPress: () => onPick("camera") },
+          { icon: ImagePlus, label: t("photos.sources.gallery"), onPress: () => onPick("gallery") },
+          hasPhoto && {
+            icon: ImageOff,
+            tone: "danger",
+            label: t("decks.card.photo.remove"),
+            onPress: () => setCardPhoto({ card, photo: null }).then(offerUndo, showActionError),
+          },
+        ]}
+      >
+        <ReadingPhotoGrid card={card} onSelect={cropReadingPhoto} />
+      </ActionSheet>
     </>
   )
 }

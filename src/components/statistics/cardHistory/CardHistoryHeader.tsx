@@ -43,7 +43,7 @@ export function CardHistoryHeader({ card, history, entries }: CardHistoryHeaderP
         <CardPhotoButton card={card} onPick={pickPhoto} />
       </CardHeroPanel>
       {errorCode && <PhotoErrorNotice errorCode={errorCode} />}
-      {entries.length > 0 && <CardSyncNotices entries={entries} />}
+      <CardSyncNotices entries={entries} />
       <OwnMeaningSection card={card} text={joinMeanings(entries)} />
       {catalogCard && <CatalogMeaningSection card={catalogCard} />}
       <CardStatistics identity={card.identity} timeline={history.timeline} />
