@@ -60,7 +60,7 @@ export function useSetFavorite(id: string): UseMutationResult<void, Error, boole
   return useJournalMutation(
     (database, isFavorite, scope) =>
       saveMinorChange(database, { recordType: "reading", id }, { isFavorite }, scope),
-    { isReadingOnly: true },
+    { isCollectionUnchanged: true },
   )
 }
 

@@ -94,13 +94,13 @@ it.each([
   [false, ["Moss"]],
   [true, []],
 ])(
-  "with isReadingOnly %s, holds the decks %j after a write",
-  async (isReadingOnly, expectedNames) => {
+  "after a write with isCollectionUnchanged %s, the cached decks are %j",
+  async (isCollectionUnchanged, expectedNames) => {
     const { result } = await renderHook(
       () => ({
         records: useCollectionRecords().data,
         mutation: useJournalMutation(database => insertDeck(database, { name: "Moss" }), {
-          isReadingOnly,
+          isCollectionUnchanged,
         }),
         fetchCount: useIsFetching(),
       }),

@@ -91,10 +91,10 @@ export function useJournalQuery<Result, Data = Result>(
   })
 }
 
-/** `isReadingOnly` states that `writeInput` stores no deck or card, so the collection stays valid. */
+/** Set `isCollectionUnchanged` if `writeInput` stores no deck or card, to skip reloading them. */
 export function useJournalMutation<Input, Result>(
   writeInput: (database: Database, input: Input, scope: JournalScope) => Promise<Result>,
-  { isReadingOnly = false } = {},
+  { isCollectionUnchanged = false } = {},
 ): UseMutationResult<Result, Error, Input> {
   const { database, getScope } = useJournalAccess()
   const queryClient = useQueryClient()
@@ -104,7 +104,7 @@ export function useJournalMutation<Input, Result>(
     onSettled: () =>
       refreshJournalQueries(
         queryClient,
-        query => !isReadingOnly || query.queryKey.at(-1) !== COLLECTION_KEY,
+        query => !isCollectionUnchanged || query.queryKey.at(-1) !== COLLECTION_KEY,
       ),
   })
 }

@@ -42,7 +42,7 @@ export type Timeline = { unit: "day" | "week" | "month" | "year"; buckets: DateC
 export type DrawTotals = { filters: StatisticsFilters; readingCount: number; rows: DrawCountsRow[] }
 
 export type Statistics = {
-  /** Those of this result, which stays on screen while the next one loads. */
+  /** The filters that produced this result. They differ from the selected ones during a load. */
   filters: StatisticsFilters
   readingCount: number
   drawCount: number

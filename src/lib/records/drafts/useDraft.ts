@@ -61,25 +61,23 @@ export function useDraft<Values extends DraftValues, Content, SavedRecord>(
   // A second tap can arrive before the mutation's state has rendered.
   const hasSaveStartedRef = useRef(false)
 
-  const { mutate, isError } = useJournalMutation(
-    (database, content: Content, scope) =>
-      runInTransaction(database, async transaction => {
-        await deleteDraft(transaction, rowKey)
-        const stored = await findEditedRecord(
-          transaction,
-          { ...session.key, id: session.id },
-          scope,
-        )
-        // A version without a change would turn another device's concurrent edit into a conflict copy.
-        if (stored && isEqual(stored.content, content)) return stored as SavedRecord
-        return saveRecord(
-          transaction,
-          await rebaseDraft(transaction, session, content, scope),
-          scope,
-        )
-      }),
-    { isReadingOnly: session.key.recordType === "reading" },
-  )
+  function storeContent(
+    database: Database,
+    content: Content,
+    scope: JournalScope,
+  ): Promise<SavedRecord> {
+    return runInTransaction(database, async transaction => {
+      await deleteDraft(transaction, rowKey)
+      const stored = await findEditedRecord(transaction, { ...session.key, id: session.id }, scope)
+      // A version without a change would turn another device's concurrent edit into a conflict copy.
+      if (stored && isEqual(stored.content, content)) return stored as SavedRecord
+      return saveRecord(transaction, await rebaseDraft(transaction, session, content, scope), scope)
+    })
+  }
+
+  const { mutate, isError } = useJournalMutation(storeContent, {
+    isCollectionUnchanged: session.key.recordType === "reading",
+  })
 
   const handleUnmount = useEffectEvent(refreshDrafts)
   useEffect(() => () => handleUnmount(), [])
