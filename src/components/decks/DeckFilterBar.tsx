@@ -9,7 +9,7 @@ import { SearchField } from "@/components/ui/SearchField"
 import { DECK_SORT_ORDERS, listThemes, type DeckFilters } from "@/lib/decks/deckList"
 import type { DeckStatus } from "@/lib/records/schemas/deck"
 import type { Deck } from "@/lib/records/types"
-import { ArrowDownUp, TagIcon } from "@/lib/theme/icons"
+import { ArrowDownUp, Tag } from "@/lib/theme/icons"
 
 const STATUS_SORT_ORDERS = { owned: DECK_SORT_ORDERS, wished: ["recentlyAdded", "name"] } as const
 
@@ -43,7 +43,7 @@ export function DeckFilterBar({ decks, status, filters, onChange }: DeckFilterBa
         />
         {themes.length > 0 && (
           <Chip
-            icon={TagIcon}
+            icon={Tag}
             label={themeName ?? t("decks.list.allThemes")}
             isSelected={themeName !== null}
             onPress={() => setOpenSheet("theme")}
